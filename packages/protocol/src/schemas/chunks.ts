@@ -1,0 +1,117 @@
+import * as v from 'valibot'
+
+import { countSchema, idSchema } from './common'
+import { fileDiffSchema } from './diffs'
+
+const toolActionSchema = v.picklist(['read', 'search', 'edit', 'command', 'fetch', 'other'])
+
+const approvalOptionSchema = v.object({
+  id: v.string(),
+  label: v.string(),
+  kind: v.picklist(['allow_once', 'allow_always', 'reject_once', 'reject_always']),
+})
+
+const questionOptionSchema = v.object({
+  id: v.string(),
+  label: v.string(),
+  description: v.optional(v.string()),
+})
+
+const planStepSchema = v.object({
+  text: v.string(),
+  status: v.picklist(['pending', 'running', 'done']),
+})
+
+const fileMentionSchema = v.object({ path: v.string(), line: v.optional(countSchema) })
+
+const position = { sessionId: idSchema, turnId: idSchema, seq: countSchema }
+
+function chunkOf<const Kind extends string, Entries extends v.ObjectEntries>(
+  kind: Kind,
+  entries: Entries,
+) {
+  return v.object({ ...position, ...entries, kind: v.literal(kind) })
+}
+
+const knownChunkSchemas = [
+  chunkOf('text', { text: v.string() }),
+  chunkOf('thought', { text: v.string() }),
+  // The whole state of a tool call but its output. A later chunk with the same id replaces it.
+  chunkOf('tool', {
+    toolId: v.string(),
+    action: toolActionSchema,
+    title: v.string(),
+    status: v.picklist(['running', 'done', 'failed']),
+    files: v.array(fileMentionSchema),
+    command: v.optional(v.string()),
+    exitCode: v.optional(v.number()),
+    diffs: v.optional(v.array(fileDiffSchema)),
+  }),
+  // Appended to a tool call's output. `omittedBefore` counts characters cut just before it.
+  chunkOf('output', {
+    toolId: v.string(),
+    text: v.string(),
+    omittedBefore: v.optional(countSchema),
+  }),
+  // Replaces the turn's plan.
+  chunkOf('plan', { steps: v.array(planStepSchema) }),
+  chunkOf('approval', {
+    requestId: v.string(),
+    options: v.array(approvalOptionSchema),
+    toolId: v.optional(v.string()),
+    action: v.optional(toolActionSchema),
+    title: v.optional(v.string()),
+    command: v.optional(v.string()),
+    diffs: v.optional(v.array(fileDiffSchema)),
+    /** Markdown, such as a plan to agree to, when there is no command or diff to show. */
+    detail: v.optional(v.string()),
+  }),
+  chunkOf('question', {
+    requestId: v.string(),
+    text: v.string(),
+    options: v.array(questionOptionSchema),
+    allowsSeveral: v.boolean(),
+    allowsNote: v.boolean(),
+  }),
+  // Closes an approval or a question. With no `answer`, it was withdrawn.
+  chunkOf('resolved', {
+    requestId: v.string(),
+    answer: v.optional(v.object({ optionIds: v.array(v.string()), note: v.optional(v.string()) })),
+  }),
+  // A sentence from the bridge, not from the agent.
+  chunkOf('notice', { text: v.string() }),
+  chunkOf('title', { title: v.string() }),
+  chunkOf('end', {
+    status: v.picklist(['complete', 'stopped', 'failed']),
+    reason: v.optional(v.string()),
+  }),
+] as const
+
+const knownKinds: string[] = knownChunkSchemas.map((schema) => schema.entries.kind.literal)
+
+/** A newer bridge's chunk shows nothing, but it still counts in the turn's sequence. */
+const unknownChunkSchema = v.object({
+  ...position,
+  kind: v.pipe(
+    v.string(),
+    v.notValues(knownKinds),
+    v.transform(() => 'unknown' as const),
+  ),
+})
+
+export const chunkSchema = v.variant('kind', [...knownChunkSchemas, unknownChunkSchema])
+
+export type Chunk = v.InferOutput<typeof chunkSchema>
+
+type WithoutPosition<Each> = Each extends unknown ? Omit<Each, keyof typeof position> : never
+
+/** A chunk before it has its place in a turn. */
+export type ChunkBody<Kind extends Chunk['kind'] = Chunk['kind']> = WithoutPosition<
+  Extract<Chunk, { kind: Kind }>
+>
+
+export type ToolAction = v.InferOutput<typeof toolActionSchema>
+export type ApprovalOption = v.InferOutput<typeof approvalOptionSchema>
+export type QuestionOption = v.InferOutput<typeof questionOptionSchema>
+export type PlanStep = v.InferOutput<typeof planStepSchema>
+export type FileMention = v.InferOutput<typeof fileMentionSchema>

@@ -1,0 +1,15 @@
+const ENDS_IN_HALF_A_CHARACTER = /[\uD800-\uDBFF]$/
+
+/** The start of the text, never cut through an emoji. */
+export function takeStart(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(ENDS_IN_HALF_A_CHARACTER, '')
+}
+
+export function shorten(text: string, maxLength: number): string {
+  return text.length > maxLength ? `${takeStart(text, maxLength - 1)}…` : text
+}
+
+/** "1 file", "2 files". */
+export function countOf(count: number, noun: string, plural = `${noun}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`
+}
