@@ -1,0 +1,102 @@
+import { Readable, Writable } from 'node:stream'
+import { setImmediate as nextTurnOfLoop } from 'node:timers/promises'
+
+import {
+  type AgentRequestMethod,
+  type AgentRequestParamsByMethod,
+  type AgentRequestResponsesByMethod,
+  ndJsonStream,
+  PROTOCOL_VERSION,
+  RequestError,
+} from '@agentclientprotocol/sdk'
+
+import { version } from '../../../package.json'
+import type { Processes, Program } from '../../system/processes'
+import type { Slot } from '../slots'
+import { type AgentListener, createClientApp } from './clientApp'
+import { explainFailure, isSignedOut } from './failures'
+
+/** For everything but a prompt, which may rightly take hours. */
+const ANSWER_TIMEOUT_MS = 60_000
+/** Time for an agent to save its chat. Copilot outlives SIGTERM, so SIGKILL follows. */
+const EXIT_GRACE_MS = 300
+
+interface Launch {
+  slot: Slot
+  program: Program
+  processes: Processes
+  cwd: string
+  signal: AbortSignal
+  listener?: AgentListener
+  onSignedOut: () => void
+}
+
+export type AgentProcess = Awaited<ReturnType<typeof startAgentProcess>>
+
+/** Starts an agent and greets it. Its requests reject with a sentence for the user. */
+export async function startAgentProcess({
+  slot,
+  program,
+  processes,
+  cwd,
+  signal,
+  listener,
+  onSignedOut,
+}: Launch) {
+  signal.throwIfAborted()
+
+  const child = processes.start(program, slot.args, { cwd, isLongLived: true })
+  const stream = ndJsonStream(
+    Writable.toWeb(child.stdin),
+    Readable.toWeb(child.stdout) as ReadableStream<Uint8Array>,
+  )
+  const connection = createClientApp(listener).connect(stream)
+  const close = () => connection.close()
+
+  // Healthy agents write to stderr too, and would block if nobody read it.
+  child.stderr.resume()
+  signal.addEventListener('abort', close)
+  const ended = connection.closed.then(async () => {
+    child.stdin.end()
+    await child.end(EXIT_GRACE_MS)
+  })
+
+  function refuse(error: unknown): never {
+    if (isSignedOut(error)) onSignedOut()
+    throw explainFailure(error, slot)
+  }
+
+  async function request<Method extends AgentRequestMethod>(
+    method: Method,
+    params: AgentRequestParamsByMethod[Method],
+  ): Promise<AgentRequestResponsesByMethod[Method]> {
+    const deadline = method === 'session/prompt' ? undefined : setTimeout(close, ANSWER_TIMEOUT_MS)
+    try {
+      return await connection.agent.request<AgentRequestResponsesByMethod[Method]>(method, params)
+    } catch (error) {
+      return refuse(error)
+    } finally {
+      clearTimeout(deadline)
+      // The SDK can hand over an answer before the updates that came just ahead of it.
+      await nextTurnOfLoop()
+    }
+  }
+
+  function cancel(sessionId: string): void {
+    connection.agent.notify('session/cancel', { sessionId }).catch(close)
+  }
+
+  const greeting = await request('initialize', {
+    protocolVersion: PROTOCOL_VERSION,
+    clientInfo: { name: 'farperch', version },
+    clientCapabilities: { elicitation: { form: {} } },
+  })
+  const capabilities = greeting.agentCapabilities ?? {}
+
+  // Claude Code would otherwise admit to being signed out only at the first prompt.
+  const auth =
+    capabilities.auth?.status && (await request('auth/status', {}).catch(() => undefined))
+  if (auth?.state === 'unauthenticated') refuse(RequestError.authRequired())
+
+  return { label: slot.label, capabilities, request, cancel, ended }
+}

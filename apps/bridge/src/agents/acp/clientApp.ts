@@ -1,0 +1,55 @@
+import { client, type SessionUpdate, type ToolCallUpdate } from '@agentclientprotocol/sdk'
+import type { ChunkBody } from '@farperch/protocol'
+import * as v from 'valibot'
+
+import type { Ask } from '../requests'
+import {
+  approveCursorPlan,
+  askCursorQuestions,
+  cursorPlanSchema,
+  cursorQuestionsSchema,
+} from './cursorRequests'
+import { fillForm } from './forms'
+
+export type ApprovalSubject = Omit<ChunkBody<'approval'>, 'kind' | 'requestId' | 'options'>
+
+export interface AgentListener {
+  onUpdate: (update: SessionUpdate) => void
+  /** A permission request is partial, so this fills it out from the tool call of the same id. */
+  describeApproval: (toolCall: ToolCallUpdate) => ApprovalSubject
+  ask: Ask
+}
+
+/** What an agent may send to us. With no listener, its requests are refused as unknown. */
+export function createClientApp(listener?: AgentListener) {
+  const app = client({ name: 'farperch' })
+  if (!listener) return app
+
+  const { onUpdate, describeApproval, ask } = listener
+  return app
+    .onNotification('session/update', ({ params }) => onUpdate(params.update))
+    .onRequest('session/request_permission', async ({ params, signal }) => {
+      const options = params.options.map(({ optionId, name, kind }) => ({
+        id: optionId,
+        label: name,
+        kind,
+      }))
+      const answer = await ask(
+        { kind: 'approval', ...describeApproval(params.toolCall), options },
+        signal,
+      )
+
+      const optionId = answer?.optionIds[0]
+      return {
+        outcome:
+          optionId === undefined ? { outcome: 'cancelled' } : { outcome: 'selected', optionId },
+      }
+    })
+    .onRequest('elicitation/create', ({ params, signal }) => fillForm(params, ask, signal))
+    .onRequest('cursor/ask_question', v.parser(cursorQuestionsSchema), ({ params, signal }) =>
+      askCursorQuestions(params, ask, signal),
+    )
+    .onRequest('cursor/create_plan', v.parser(cursorPlanSchema), ({ params, signal }) =>
+      approveCursorPlan(params, ask, signal),
+    )
+}

@@ -1,0 +1,51 @@
+import { RequestError } from '@agentclientprotocol/sdk'
+import { FarperchError, shorten } from '@farperch/protocol'
+import * as v from 'valibot'
+
+import type { Slot } from '../slots'
+
+const AUTHENTICATION_REQUIRED = -32000
+const MAX_DETAIL_LENGTH = 400
+const GENERIC_PREFIX = /^Internal error:? ?/
+
+const openElsewhereSchema = v.object({ reason: v.literal('thread_active_writer') })
+const detailSchema = v.object({ message: v.optional(v.string()), details: v.optional(v.string()) })
+
+export function isSignedOut(error: unknown): boolean {
+  return error instanceof RequestError && error.code === AUTHENTICATION_REQUIRED
+}
+
+function readDetail({ message, data }: RequestError): string {
+  const nested = v.is(detailSchema, data) ? (data.details ?? data.message) : undefined
+  return shorten(message.replace(GENERIC_PREFIX, '') || (nested ?? ''), MAX_DETAIL_LENGTH)
+}
+
+/** Anything but a JSON-RPC error means that the connection, and so the process, has gone. */
+export function explainFailure(
+  error: unknown,
+  { label, command, args, howToSignIn }: Slot,
+): FarperchError {
+  const advice = `Try again. If it keeps happening, run \`${[command, ...args].join(' ')}\` on your Mac to see why.`
+
+  if (!(error instanceof RequestError)) {
+    return new FarperchError('unavailable', `${label} stopped unexpectedly. ${advice}`)
+  }
+  if (isSignedOut(error)) {
+    return new FarperchError(
+      'unavailable',
+      `${label} needs you to sign in. ${howToSignIn} on your Mac.`,
+    )
+  }
+  if (v.is(openElsewhereSchema, error.data)) {
+    return new FarperchError(
+      'busy',
+      `This chat is still open in ${label} on your Mac. Close it there, then try again.`,
+    )
+  }
+
+  const detail = readDetail(error)
+  return new FarperchError(
+    'internal',
+    detail ? `${label} failed: ${detail}` : `${label} failed. ${advice}`,
+  )
+}

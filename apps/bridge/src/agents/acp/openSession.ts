@@ -1,0 +1,40 @@
+import type { NewSessionResponse } from '@agentclientprotocol/sdk'
+import { FarperchError, hasCode } from '@farperch/protocol'
+
+import type { AgentProcess } from './agentProcess'
+
+export interface SessionRequest {
+  cwd: string
+  remoteSessionId?: string
+  /** Has the agent replay the chat, and fails if it cannot. */
+  wantsHistory: boolean
+}
+
+async function restore(
+  agent: AgentProcess,
+  sessionId: string,
+  { cwd, wantsHistory }: SessionRequest,
+): Promise<NewSessionResponse> {
+  const { loadSession, sessionCapabilities } = agent.capabilities
+  const canSkipReplay = sessionCapabilities?.resume && !wantsHistory
+  if (!canSkipReplay && !loadSession)
+    throw new FarperchError('internal', `${agent.label} cannot reopen a chat.`)
+
+  const method = canSkipReplay ? 'session/resume' : 'session/load'
+  return { ...(await agent.request(method, { sessionId, cwd, mcpServers: [] })), sessionId }
+}
+
+/** Goes on with the agent's memory of the chat where it has one, and otherwise starts afresh. */
+export async function openSession(
+  agent: AgentProcess,
+  request: SessionRequest,
+): Promise<NewSessionResponse> {
+  const { cwd, remoteSessionId, wantsHistory } = request
+  try {
+    if (remoteSessionId) return await restore(agent, remoteSessionId, request)
+  } catch (error) {
+    // A sign-out, a crash or a chat open at the desk will pass, and the memory is still there.
+    if (wantsHistory || !hasCode(error, 'internal')) throw error
+  }
+  return agent.request('session/new', { cwd, mcpServers: [] })
+}

@@ -1,0 +1,43 @@
+import type { ContentBlock, ContentChunk } from '@agentclientprotocol/sdk'
+import { type ChunkBody, MAX_PIECE_BYTES, takeStart } from '@farperch/protocol'
+
+const MAX_JSON_BYTES_PER_CHARACTER = 6
+const MAX_PIECE_LENGTH = Math.floor(MAX_PIECE_BYTES / MAX_JSON_BYTES_PER_CHARACTER)
+
+export function readContent(content: ContentBlock): string {
+  if (content.type === 'text') return content.text
+
+  return content.type === 'resource_link' ? ` \`${content.name}\` ` : ` [${content.type}] `
+}
+
+/** Turns an agent's stream of words into chunks that are small and hold only whole characters. */
+export function createProse(kind: 'text' | 'thought') {
+  let halfCharacter = ''
+  let lastMessageId: ContentChunk['messageId']
+
+  function apply({ content, messageId }: ContentChunk): ChunkBody[] {
+    const startsNewMessage = lastMessageId && messageId && messageId !== lastMessageId
+    let rest = (startsNewMessage ? '\n\n' : halfCharacter) + readContent(content)
+
+    const chunks: ChunkBody[] = []
+    for (
+      let text = takeStart(rest, MAX_PIECE_LENGTH);
+      text;
+      text = takeStart(rest, MAX_PIECE_LENGTH)
+    ) {
+      chunks.push({ kind, text })
+      rest = rest.slice(text.length)
+    }
+
+    halfCharacter = rest
+    lastMessageId = messageId
+    return chunks
+  }
+
+  /** Something else has come between, so the next message needs no blank line to set it apart. */
+  function interrupt(): void {
+    lastMessageId = undefined
+  }
+
+  return { apply, interrupt }
+}

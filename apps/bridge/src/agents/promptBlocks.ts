@@ -1,0 +1,36 @@
+import { basename } from 'node:path'
+import { pathToFileURL } from 'node:url'
+
+import type { ContentBlock } from '@agentclientprotocol/sdk'
+import { FarperchError, type Params } from '@farperch/protocol'
+
+import type { Roots } from '../system/roots'
+import type { SessionFolders } from './sessionFolders'
+
+export async function buildPromptBlocks(
+  { sessionId, text, imageIds = [], filePaths = [] }: Params<'agent.send'>,
+  roots: Roots,
+  sessionFolders: SessionFolders,
+): Promise<ContentBlock[]> {
+  const words: ContentBlock[] = text.trim() ? [{ type: 'text', text }] : []
+  if (words.length + imageIds.length === 0)
+    throw new FarperchError('bad_request', 'The prompt is blank.')
+
+  async function toImage(imageId: string): Promise<ContentBlock> {
+    return {
+      type: 'image',
+      mimeType: 'image/jpeg',
+      data: await sessionFolders.readImageAsBase64(sessionId, imageId),
+    }
+  }
+
+  async function toLink(path: string): Promise<ContentBlock> {
+    return {
+      type: 'resource_link',
+      name: basename(path),
+      uri: pathToFileURL(await roots.resolve(path)).href,
+    }
+  }
+
+  return [...words, ...(await Promise.all([...imageIds.map(toImage), ...filePaths.map(toLink)]))]
+}

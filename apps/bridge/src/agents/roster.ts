@@ -1,0 +1,93 @@
+import {
+  type Agent,
+  AGENT_IDS,
+  type AgentId,
+  FarperchError,
+  toFarperchError,
+} from '@farperch/protocol'
+
+import type { FeatureContext } from '../feature'
+import type { Program } from '../system/processes'
+import { type AgentProcess, startAgentProcess } from './acp/agentProcess'
+import type { AgentListener } from './acp/clientApp'
+import { type Slot, slotFor } from './slots'
+
+export interface Launch {
+  agentId: AgentId
+  cwd: string
+  /** Ends the process. */
+  signal: AbortSignal
+  listener?: AgentListener
+}
+
+export type Roster = ReturnType<typeof createRoster>
+
+/** Knows which agents are installed and signed in, and starts them. */
+export function createRoster({ host, config, processes, dataFolder }: FeatureContext) {
+  const signedOut = new Set<AgentId>()
+  const signInChecks = new Map<AgentId, Promise<void>>()
+  const slot = (agentId: AgentId) => slotFor(agentId, config)
+
+  async function findAgent({
+    label,
+    command,
+    adaptedCommand,
+    howToInstall,
+  }: Slot): Promise<Program> {
+    const program = await host.findProgram(command)
+    if (program) return program
+
+    const lacksOnlyAdapter = adaptedCommand && (await host.findProgram(adaptedCommand))
+    const problem = lacksOnlyAdapter
+      ? 'is installed, but its ACP adapter is not'
+      : 'is not installed'
+    throw new FarperchError('unavailable', `${label} ${problem}. ${howToInstall} on your Mac.`)
+  }
+
+  async function start({ agentId, ...launch }: Launch): Promise<AgentProcess> {
+    const program = await findAgent(slot(agentId))
+    const onSignedOut = () => signedOut.add(agentId)
+    return startAgentProcess({ ...launch, slot: slot(agentId), program, processes, onSignedOut })
+  }
+
+  /** Starts the agent for one short errand. */
+  async function consult<Answer>(
+    agentId: AgentId,
+    ask: (agent: AgentProcess) => Promise<Answer>,
+  ): Promise<Answer> {
+    const errand = new AbortController()
+    try {
+      return await ask(await start({ agentId, cwd: dataFolder, signal: errand.signal }))
+    } finally {
+      errand.abort()
+    }
+  }
+
+  async function checkSignIn(agentId: AgentId): Promise<void> {
+    try {
+      // An agent with no `auth/status` shows that it is signed out only when asked for a chat.
+      await consult(agentId, async (agent) => {
+        if (!agent.capabilities.auth?.status)
+          await agent.request('session/new', { cwd: dataFolder, mcpServers: [] })
+      })
+      signedOut.delete(agentId)
+    } finally {
+      signInChecks.delete(agentId)
+    }
+  }
+
+  async function describe(id: AgentId): Promise<Agent> {
+    const { label } = slot(id)
+    try {
+      await findAgent(slot(id))
+      // Starting an agent takes a second, so only one that was seen signed out is asked again.
+      if (signedOut.has(id) && !signInChecks.has(id)) signInChecks.set(id, checkSignIn(id))
+      await signInChecks.get(id)
+      return { id, label, available: true }
+    } catch (error) {
+      return { id, label, available: false, reason: toFarperchError(error).message }
+    }
+  }
+
+  return { slot, start, consult, list: () => Promise.all(AGENT_IDS.map(describe)) }
+}

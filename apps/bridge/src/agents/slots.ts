@@ -1,0 +1,68 @@
+import { type AgentId, DEFAULT_AGENT_LABELS } from '@farperch/protocol'
+
+import type { Config } from '../config'
+
+/** One of the four places for an agent, and what the bridge knows of the agent in it. */
+export interface Slot {
+  id: AgentId
+  label: string
+  command: string
+  args: string[]
+  howToInstall: string
+  howToSignIn: string
+  /** The agent's own command, where ACP comes through a separate adapter. */
+  adaptedCommand?: string
+  /** Followed by a chat's id, this resumes the chat in a terminal. */
+  resumeCommand?: string
+}
+
+const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
+  terminalAgent: {
+    command: 'claude-agent-acp',
+    args: [],
+    howToInstall:
+      'With Node 22 or later, run `npm install -g @agentclientprotocol/claude-agent-acp`',
+    howToSignIn: 'Run `claude-agent-acp --cli auth login`',
+    adaptedCommand: 'claude',
+    resumeCommand: 'claude --resume',
+  },
+  aiEditor: {
+    command: 'cursor-agent',
+    args: ['acp'],
+    howToInstall: 'Install Cursor’s command-line tool from cursor.com/cli',
+    howToSignIn: 'Run `cursor-agent login`',
+  },
+  editorAssistant: {
+    command: 'copilot',
+    args: ['--acp'],
+    howToInstall: 'Run `npm install -g @github/copilot`',
+    howToSignIn: 'Run `copilot login`',
+    resumeCommand: 'copilot --resume',
+  },
+  cliAgent: {
+    command: 'codex-acp',
+    args: [],
+    howToInstall: 'With Node 20 or later, run `npm install -g @agentclientprotocol/codex-acp`',
+    howToSignIn: 'Run `codex login`',
+    adaptedCommand: 'codex',
+    resumeCommand: 'codex resume',
+  },
+}
+
+export function slotFor(id: AgentId, config: Config): Slot {
+  const builtIn = { id, label: DEFAULT_AGENT_LABELS[id], ...BUILT_IN[id] }
+  const custom = config.agents[id]
+  if (!custom) return builtIn
+
+  // Without a label of its own, it is taken to be the usual agent at another path.
+  const isOtherAgent = custom.label !== undefined && custom.label !== builtIn.label
+  return {
+    id,
+    label: custom.label ?? builtIn.label,
+    command: custom.command,
+    args: custom.args,
+    howToInstall: `Check \`${custom.command}\` in the bridge’s config.json`,
+    howToSignIn: isOtherAgent ? 'Sign in to it' : builtIn.howToSignIn,
+    resumeCommand: isOtherAgent ? undefined : builtIn.resumeCommand,
+  }
+}

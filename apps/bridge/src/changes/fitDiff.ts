@@ -1,0 +1,53 @@
+import { type DiffLine, type FileDiff, type Hunk, MAX_PIECE_BYTES } from '@farperch/protocol'
+
+/** A hunk as a unified diff has it: each line starts with a space, `+` or `-`. */
+export interface UnifiedHunk {
+  newStart?: number
+  lines: string[]
+}
+
+const LINE_KINDS: Record<string, DiffLine['kind'] | undefined> = {
+  ' ': 'context',
+  '+': 'added',
+  '-': 'removed',
+}
+const JSON_BYTES_AROUND_A_LINE = 32
+
+function toDiffLines(unifiedLines: string[]): DiffLine[] {
+  return unifiedLines.flatMap((line) => {
+    const kind = LINE_KINDS[line.charAt(0)]
+    return kind ? [{ kind, text: line.slice(1).replace(/\r$/, '') }] : []
+  })
+}
+
+/** Keeps as much of a diff as fits in `maxBytes`, and counts all of it. */
+export function fitDiff(
+  path: string,
+  unifiedHunks: UnifiedHunk[],
+  maxBytes = MAX_PIECE_BYTES,
+): FileDiff {
+  const wholeHunks = unifiedHunks.map(({ newStart, lines }) => ({
+    newStart,
+    lines: toDiffLines(lines),
+  }))
+  const allLines = wholeHunks.flatMap((hunk) => hunk.lines)
+  let bytesLeft = maxBytes
+
+  function fits(line: DiffLine): boolean {
+    bytesLeft -= Buffer.byteLength(line.text) + JSON_BYTES_AROUND_A_LINE
+    return bytesLeft >= 0
+  }
+
+  const hunks: Hunk[] = wholeHunks
+    .map((hunk) => ({ ...hunk, lines: hunk.lines.filter(fits) }))
+    .filter((hunk) => hunk.lines.length > 0)
+  const omittedLines = allLines.length - hunks.flatMap((hunk) => hunk.lines).length
+
+  return {
+    path,
+    added: allLines.filter((line) => line.kind === 'added').length,
+    removed: allLines.filter((line) => line.kind === 'removed').length,
+    hunks,
+    omittedLines: omittedLines || undefined,
+  }
+}

@@ -1,0 +1,5 @@
+import type { networkInterfaces } from 'node:os'
+
+export interface Network {
+  interfaces: typeof networkInterfaces
+}

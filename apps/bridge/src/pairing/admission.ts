@@ -1,0 +1,93 @@
+import {
+  challengePhone,
+  FarperchError,
+  type FrameStream,
+  KEY_BYTES,
+  type Proof,
+  toFarperchError,
+} from '@farperch/protocol'
+
+import { nodeByteTools as tools } from '../server/byteTools'
+import type { AdmittedPhone } from '../server/server'
+import type { Identity, PairedPhone } from './identity'
+import type { Invitations } from './invitations'
+
+const MAX_PHONE_NAME_LENGTH = 60
+const CONTROL_CHARACTERS = /\p{Cc}/gu
+
+interface Dependencies {
+  macName: string
+  identity: Identity
+  invitations: Invitations
+  say: (line: string) => void
+}
+
+/** The name is printed in the bridge's terminal, where control characters would be obeyed. */
+function printable(phoneName: string): string {
+  return phoneName.replace(CONTROL_CHARACTERS, '').trim().slice(0, MAX_PHONE_NAME_LENGTH) || 'Phone'
+}
+
+/** Decides who may connect: a phone that is paired, or one that holds the current pairing code. */
+export function createAdmission({ macName, identity, invitations, say }: Dependencies) {
+  const sayFailure = (error: unknown) => say(toFarperchError(error).message)
+
+  async function confirm({ id, name, channelKey }: PairedPhone): Promise<void> {
+    const current = identity.phones().find((phone) => phone.channelKey === channelKey)
+    if (!current) throw new FarperchError('unauthorized', 'The phone was replaced or revoked.')
+
+    invitations.spend(id)
+    // A full disk must not lock out a phone whose keys are already saved.
+    const saved = identity.markSeen(id).catch(sayFailure)
+    if (current.lastSeenAt) return
+
+    await saved
+    say(`Paired with ${name}.`)
+  }
+
+  async function admitPaired(proof: Proof): Promise<AdmittedPhone | undefined> {
+    const phone = identity
+      .phones()
+      .find(({ sharedKey }) => proof.isSignedWith(tools.decodeBase64(sharedKey)))
+    const proven = phone && proof.verify(tools.decodeBase64(phone.channelKey))
+    if (!proven) return undefined
+
+    return {
+      phoneId: phone.id,
+      channel: await proven.accept(macName),
+      confirm: () => confirm(phone),
+    }
+  }
+
+  async function admitInvited(proof: Proof): Promise<AdmittedPhone | undefined> {
+    const invitation = invitations.honoured()
+    if (!invitation || !proof.isSignedWith(invitation.sharedKey)) return undefined
+
+    const proven = proof.verify(invitation.sharedKey)
+    if (!proven) return undefined
+
+    const channelKey = tools.randomBytes(KEY_BYTES)
+    const phone: PairedPhone = {
+      id: invitation.phoneId,
+      name: printable(proven.phoneName),
+      sharedKey: tools.encodeBase64(invitation.sharedKey),
+      channelKey: tools.encodeBase64(channelKey),
+      pairedAt: Date.now(),
+    }
+    await identity.savePhone(phone).catch((error: unknown) => {
+      sayFailure(error)
+      throw error
+    })
+
+    const channel = await proven.accept(macName, channelKey)
+    return { phoneId: phone.id, channel, confirm: () => confirm(phone) }
+  }
+
+  return async function admit(frames: FrameStream): Promise<AdmittedPhone> {
+    const proof = await challengePhone(frames, tools, identity.bridgeId)
+    const admitted = (await admitPaired(proof)) ?? (await admitInvited(proof))
+    if (admitted) return admitted
+
+    await proof.refuse()
+    throw new FarperchError('unauthorized', 'The phone is not paired.')
+  }
+}

@@ -1,0 +1,37 @@
+import type { Socket } from 'node:net'
+
+export const HANDSHAKE_TIMEOUT_MS = 5000
+export const MAX_WAITING = 64
+
+type Visitor = Pick<Socket, 'remoteAddress' | 'destroy'>
+
+/** Holds the connections that have not finished the handshake, for a short time and up to a cap. */
+export function createWaitingRoom() {
+  const deadlines = new Map<Visitor, NodeJS.Timeout>()
+
+  function leave(visitor: Visitor): void {
+    clearTimeout(deadlines.get(visitor))
+    deadlines.delete(visitor)
+  }
+
+  function turnAway(visitor: Visitor): void {
+    leave(visitor)
+    visitor.destroy()
+  }
+
+  /** The oldest from the busiest address, so that a flood only ever pushes itself out. */
+  function pickVisitorToDrop(): Visitor {
+    const visitors = [...deadlines.keys()]
+    const crowdOf = ({ remoteAddress }: Visitor) =>
+      visitors.filter((other) => other.remoteAddress === remoteAddress).length
+
+    return visitors.reduce((picked, next) => (crowdOf(next) > crowdOf(picked) ? next : picked))
+  }
+
+  function enter(visitor: Visitor): void {
+    deadlines.set(visitor, setTimeout(turnAway, HANDSHAKE_TIMEOUT_MS, visitor))
+    if (deadlines.size > MAX_WAITING) turnAway(pickVisitorToDrop())
+  }
+
+  return { enter, leave }
+}

@@ -1,0 +1,111 @@
+import { openAgents } from './agents/openAgents'
+import { openBuilds } from './builds/openBuilds'
+import { openChanges } from './changes/openChanges'
+import { readConfig } from './config'
+import { openDiscovery } from './discovery/openDiscovery'
+import type { FeatureContext } from './feature'
+import { openFiles } from './files/openFiles'
+import type { Host } from './host'
+import { openMirror } from './mirror/openMirror'
+import { createAdmission } from './pairing/admission'
+import { createPairingHandlers } from './pairing/handlers'
+import { openIdentity } from './pairing/identity'
+import { createInvitations } from './pairing/invitations'
+import { openProjects } from './projects/openProjects'
+import { findUsualRoots } from './projects/usualRoots'
+import type { Handlers } from './server/handlers'
+import { listen } from './server/listen'
+import { createServer } from './server/server'
+import { makeOwnerOnlyFolder } from './storage/ownerOnly'
+import { readMacName } from './system/macName'
+import { createProcesses } from './system/processes'
+import { openRoots } from './system/roots'
+import { startSleepGuard } from './system/sleepGuard'
+
+export interface BridgeOptions {
+  /** Every interface, when absent. */
+  listenHost?: string
+  port: number
+  name?: string
+  /** The usual folders under the home folder, when absent. */
+  roots?: string[]
+  dataFolder: string
+  say: (line: string) => void
+}
+
+export type Bridge = Awaited<ReturnType<typeof startBridge>>
+
+export async function startBridge(host: Host, options: BridgeOptions) {
+  const { listenHost, dataFolder, say } = options
+
+  // Whatever can be wrong with the command line shows before anything is written.
+  const roots = await openRoots(options.roots ?? (await findUsualRoots(host.homeFolder)))
+  const config = await readConfig(dataFolder)
+  const listener = await listen(options.port, listenHost)
+
+  makeOwnerOnlyFolder(dataFolder)
+  const identity = await openIdentity(dataFolder)
+  const processes = createProcesses()
+  const name = options.name ?? (await readMacName(processes, await host.findProgram('scutil')))
+  const mac = { bridgeId: identity.bridgeId, name, port: listener.port }
+
+  const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
+  const context: FeatureContext = { host, config, dataFolder, roots, processes, sleepGuard, say }
+  const agents = await openAgents(context)
+  const projects = openProjects(context)
+  const files = openFiles(context)
+  const changes = openChanges(context)
+  const builds = await openBuilds(context)
+  const mirror = openMirror(context)
+  const discovery = openDiscovery(context, { ...mac, listenHost })
+  const features = [discovery, agents, projects, files, changes, builds, mirror]
+
+  const handlers: Handlers = {
+    ping: () => ({}),
+    ...createPairingHandlers(revoke),
+    ...discovery.handlers,
+    ...agents.handlers,
+    ...projects.handlers,
+    ...files.handlers,
+    ...changes.handlers,
+    ...builds.handlers,
+    ...mirror.handlers,
+  }
+  const invitations = createInvitations()
+  const server = createServer({
+    admit: createAdmission({ macName: name, identity, invitations, say }),
+    handlers,
+  })
+  listener.accept((socket) => void server.serve(socket))
+
+  async function revoke(phoneId: string): Promise<void> {
+    await identity.removePhone(phoneId)
+    // A phone that asked for this gets its answer first.
+    setImmediate(server.disconnect, phoneId)
+  }
+
+  async function report(): Promise<string[]> {
+    const reports = await Promise.all(
+      features.map(async (feature) => (await feature.report?.()) ?? []),
+    )
+    return reports.flat()
+  }
+
+  async function close(): Promise<void> {
+    await listener.close()
+    await Promise.all(features.map(async (feature) => feature.close?.()))
+    await processes.endAll()
+  }
+
+  return {
+    ...mac,
+    lanHost: discovery.lanHost,
+    invite: () => invitations.create({ ...mac, host: discovery.lanHost() }),
+    invitation: invitations.honoured,
+    phones: identity.phones,
+    isConnected: server.isConnected,
+    revoke,
+    report,
+    close,
+  }
+}

@@ -1,0 +1,45 @@
+import { open } from 'node:fs/promises'
+
+import * as v from 'valibot'
+
+import { systemErrorCode } from '../system/systemError'
+
+const BATCH_BYTES = 64 * 1024
+
+async function readWholeLines(path: string, offset: number): Promise<Buffer> {
+  const file = await open(path)
+  try {
+    // A single line can be longer than a batch.
+    for (let length = BATCH_BYTES; ; length *= 2) {
+      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, offset)
+      const end = buffer.subarray(0, bytesRead).lastIndexOf('\n') + 1
+      if (end > 0 || bytesRead < length) return buffer.subarray(0, end)
+    }
+  } finally {
+    await file.close()
+  }
+}
+
+/**
+ * The next whole lines after `offset`: 64 KB of them, or more to hold one longer line. Undefined at
+ * the file's end, at a half-written last line, and for a file that has been deleted.
+ */
+export async function readJournalBatch<Entry>(
+  path: string,
+  offset: number,
+  schema: v.GenericSchema<unknown, Entry>,
+): Promise<{ entries: Entry[]; nextOffset: number } | undefined> {
+  const bytes = await readWholeLines(path, offset).catch((error: unknown) => {
+    if (systemErrorCode(error) !== 'ENOENT') throw error
+  })
+  if (!bytes?.length) return undefined
+
+  const lineSchema = v.pipe(v.string(), v.parseJson(), schema)
+  const lines = bytes.toString().trimEnd().split('\n')
+  const entries = lines.flatMap((line) => {
+    // A power cut can leave a damaged line. It must not cost the lines around it.
+    const parsed = v.safeParse(lineSchema, line)
+    return parsed.success ? [parsed.output] : []
+  })
+  return { entries, nextOffset: offset + bytes.length }
+}

@@ -1,0 +1,146 @@
+import { existsSync } from 'node:fs'
+import { readdir, rm, stat } from 'node:fs/promises'
+import { basename, join } from 'node:path'
+
+import type * as v from 'valibot'
+
+import { readJournalBatch } from './journalReader'
+import { type JournalWriter, openJournalWriter } from './journalWriter'
+import { makeOwnerOnlyFolder, writeMarker } from './ownerOnly'
+
+const DAY_MS = 24 * 60 * 60 * 1000
+export const JOURNAL_LIFE_MS = 30 * DAY_MS
+
+const UNFINISHED = '.unfinished'
+
+/** The record of one turn or build. It lets a phone catch up from any point, at its own pace. */
+export interface Journal<Entry> {
+  /** Throws a FarperchError when the disk refuses. */
+  append: (entry: Entry) => void
+  /** The work has ended, so a restart will leave this journal alone. More may still be appended. */
+  markFinished: () => void
+  /** Nothing more will be appended, so followers stop at the end. */
+  close: () => void
+  /** For when the disk refuses: closes the journal, and gives followers one last entry from memory. */
+  abandon: (lastEntry: Entry) => void
+}
+
+interface JournalFormat<Entry> {
+  schema: v.GenericSchema<unknown, Entry>
+  /** What to append to a journal that the last run of the bridge left unfinished. */
+  finishInterrupted: (entries: Entry[]) => Entry[]
+}
+
+export type Journals<Entry> = Awaited<ReturnType<typeof openJournals<Entry>>>
+
+/** A folder of append-only files, one for each id, kept for 30 days. */
+export async function openJournals<Entry>(folder: string, format: JournalFormat<Entry>) {
+  const writers = new Map<string, JournalWriter>()
+  const unsavedLastEntries = new Map<string, Entry>()
+  const pathOf = (id: string) => join(folder, `${id}.jsonl`)
+  // An empty file beside the journal, so that a start need not read a month of them.
+  const markerOf = (id: string) => join(folder, `${id}${UNFINISHED}`)
+
+  function close(id: string): void {
+    writers.get(id)?.close()
+    writers.delete(id)
+  }
+
+  function openForWriting(id: string, keptBytes: number): Journal<Entry> {
+    const writer = openJournalWriter(pathOf(id), keptBytes)
+    writers.set(id, writer)
+
+    function markFinished(): void {
+      // A marker left behind costs only a read at the next start.
+      if (!unsavedLastEntries.has(id)) rm(markerOf(id), { force: true }).catch(console.error)
+    }
+
+    function abandon(lastEntry: Entry): void {
+      unsavedLastEntries.set(id, lastEntry)
+      close(id)
+    }
+
+    return { append: writer.append, markFinished, abandon, close: () => close(id) }
+  }
+
+  function create(id: string): Journal<Entry> {
+    writeMarker(markerOf(id))
+    return openForWriting(id, 0)
+  }
+
+  /** Every entry from the first, in batches, and then new ones for as long as any may come. */
+  async function* follow(id: string, signal: AbortSignal): AsyncGenerator<Entry[]> {
+    const writer = writers.get(id)
+    let offset = 0
+
+    while (writer ? await writer.growsPast(offset, signal) : !signal.aborted) {
+      const batch = await readJournalBatch(pathOf(id), offset, format.schema)
+      if (!batch || signal.aborted) break
+
+      offset = batch.nextOffset
+      yield batch.entries
+    }
+
+    const unsaved = unsavedLastEntries.get(id)
+    if (unsaved && !signal.aborted) yield [unsaved]
+  }
+
+  async function readStart(id: string): Promise<Entry[]> {
+    const batch = await readJournalBatch(pathOf(id), 0, format.schema)
+    return batch?.entries ?? []
+  }
+
+  async function remove(id: string): Promise<void> {
+    close(id)
+    unsavedLastEntries.delete(id)
+    await rm(pathOf(id), { force: true })
+    await rm(markerOf(id), { force: true })
+  }
+
+  async function finishInterrupted(id: string): Promise<void> {
+    const batches: Entry[][] = []
+    let offset = 0
+    let batch
+    while ((batch = await readJournalBatch(pathOf(id), offset, format.schema))) {
+      batches.push(batch.entries)
+      offset = batch.nextOffset
+    }
+    if (offset === 0) return remove(id)
+
+    const journal = openForWriting(id, offset)
+    for (const entry of format.finishInterrupted(batches.flat())) journal.append(entry)
+    journal.markFinished()
+    journal.close()
+  }
+
+  async function listIds(extension: string): Promise<string[]> {
+    const names = await readdir(folder)
+    return names.filter((name) => name.endsWith(extension)).map((name) => basename(name, extension))
+  }
+
+  async function removeExpired(): Promise<void> {
+    for (const id of await listIds('.jsonl')) {
+      const { mtimeMs } = await stat(pathOf(id))
+      if (Date.now() - mtimeMs > JOURNAL_LIFE_MS && !writers.has(id)) await remove(id)
+    }
+  }
+
+  makeOwnerOnlyFolder(folder)
+  await removeExpired()
+  for (const id of await listIds(UNFINISHED)) await finishInterrupted(id)
+  const dailySweep = setInterval(() => void removeExpired().catch(console.error), DAY_MS).unref()
+
+  function closeAll(): void {
+    clearInterval(dailySweep)
+    for (const id of writers.keys()) close(id)
+  }
+
+  return {
+    has: (id: string) => existsSync(pathOf(id)),
+    create,
+    follow,
+    readStart,
+    remove,
+    closeAll,
+  }
+}

@@ -1,0 +1,110 @@
+import { spawn } from 'node:child_process'
+import type { Readable, Writable } from 'node:stream'
+import { text } from 'node:stream/consumers'
+
+/** An executable, with the arguments that always come first. */
+export interface Program {
+  command: string
+  args: string[]
+}
+
+export interface StartOptions {
+  cwd?: string
+  /** Added to the bridge's own environment. */
+  env?: NodeJS.ProcessEnv
+  /** Ends the process at once when it aborts. */
+  signal?: AbortSignal
+  /** For a process that could run on for long if the bridge were killed outright. */
+  isLongLived?: boolean
+}
+
+export interface Child {
+  stdin: Writable
+  stdout: Readable
+  stderr: Readable
+  /** The exit code, or null if it was killed or could not start. It never rejects. */
+  exited: Promise<number | null>
+  /** Sends SIGTERM to the whole process group, and SIGKILL once the grace has passed. */
+  end: (graceMs?: number) => Promise<void>
+}
+
+export type Processes = ReturnType<typeof createProcesses>
+
+function signalGroup(pid: number | undefined, signal: NodeJS.Signals): void {
+  try {
+    if (pid) process.kill(-pid, signal)
+  } catch {
+    // The group has already gone.
+  }
+}
+
+/** A shell that waits on a pipe from the bridge, and kills the group when the bridge is no more. */
+function startWatchdog(pid: number) {
+  const script = 'read -r line; kill -s KILL -- "-$1"'
+  return spawn('/bin/sh', ['-c', script, 'farperch-watchdog', String(pid)], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  }).on('error', console.error)
+}
+
+/** Starts and ends every child process. Each leads its own group, so its children end with it. */
+export function createProcesses() {
+  const running = new Set<Child>()
+
+  function start(program: Program, args: string[], options: StartOptions = {}): Child {
+    const spawned = spawn(program.command, [...program.args, ...args], {
+      cwd: options.cwd,
+      env: { ...process.env, ...options.env },
+      detached: true,
+    })
+    const { pid, stdin, stdout, stderr } = spawned
+    const watchdog = options.isLongLived && pid ? startWatchdog(pid) : undefined
+    const kill = () => signalGroup(pid, 'SIGKILL')
+
+    const exited = new Promise<number | null>((resolve) => {
+      spawned.on('exit', resolve).on('error', () => resolve(null))
+    }).finally(() => {
+      kill()
+      watchdog?.kill('SIGKILL')
+      options.signal?.removeEventListener('abort', kill)
+      running.delete(child)
+    })
+
+    async function end(graceMs = 0): Promise<void> {
+      if (!running.has(child)) return
+
+      signalGroup(pid, 'SIGTERM')
+      const timer = setTimeout(kill, graceMs)
+      await exited
+      clearTimeout(timer)
+    }
+
+    // Writing to a child that has died fails. Its exit tells the caller.
+    stdin.on('error', () => stdin.destroy())
+    options.signal?.addEventListener('abort', kill)
+    if (options.signal?.aborted) kill()
+
+    const child: Child = { stdin, stdout, stderr, exited, end }
+    running.add(child)
+    return child
+  }
+
+  /** Runs a program to its end. Only for output that is known to be small. */
+  async function run(program: Program, args: string[], options?: StartOptions) {
+    const child = start(program, args, options)
+    child.stdin.end()
+
+    const [stdout, stderr, exitCode] = await Promise.all([
+      text(child.stdout),
+      text(child.stderr),
+      child.exited,
+    ])
+    return { stdout, stderr, exitCode }
+  }
+
+  async function endAll(): Promise<void> {
+    await Promise.all([...running].map((child) => child.end()))
+  }
+
+  return { start, run, endAll }
+}
