@@ -1,0 +1,3 @@
+export function LinkOpener() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function BuildDock(_props: { projectPath: string }) {
+  return null
+}

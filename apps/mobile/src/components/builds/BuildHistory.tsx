@@ -1,0 +1,3 @@
+export function BuildHistory(_props: { projectPath: string }) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function LastBuild(_props: { projectPath: string }) {
+  return null
+}

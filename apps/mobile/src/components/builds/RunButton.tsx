@@ -1,0 +1,3 @@
+export function RunButton(_props: { projectPath: string }) {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ChangeList(_props: { projectPath: string }) {
+  return null
+}

@@ -1,0 +1,19 @@
+import type { GitMark } from '../../hooks/useGitSummary'
+import type { Tone } from '../../theme'
+import { Text } from '../ui/Text'
+
+const TONES: Record<GitMark, Tone> = {
+  modified: 'warning',
+  added: 'good',
+  renamed: 'accent',
+  deleted: 'failed',
+  conflicted: 'failed',
+}
+
+export function GitLetter({ mark }: { mark: GitMark }) {
+  return (
+    <Text variant="smallStrong" tone={TONES[mark]} aria-label={mark}>
+      {mark.charAt(0).toUpperCase()}
+    </Text>
+  )
+}

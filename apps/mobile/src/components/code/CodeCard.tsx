@@ -1,0 +1,70 @@
+import { Fragment, memo, useDeferredValue } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { highlightSlice } from '../../services/code/highlight'
+import { findLanguage, type Language } from '../../services/code/languages'
+import type { CodeSlice } from '../../services/code/slices'
+import type { CodeBlock } from '../../services/markdown/blocks'
+import { codeSurface, colors, row, space } from '../../theme'
+import { CopyButton } from '../ui/CopyButton'
+import { Text } from '../ui/Text'
+import { Spans } from './Spans'
+
+/** About a screenful. The slices in between are coloured when the phone has time to spare. */
+const URGENT_SLICES_AT_EACH_END = 3
+
+interface SliceProps {
+  slice: CodeSlice
+  language?: Language
+  isUrgent: boolean
+}
+
+function ColouredSlice({ slice, language, isUrgent }: SliceProps) {
+  const isColoured = useDeferredValue(true, isUrgent)
+
+  return (
+    <Text variant="code">
+      {highlightSlice(slice, isColoured ? language : undefined).map((spans, index) => (
+        <Fragment key={index}>
+          {index > 0 && '\n'}
+          <Spans spans={spans} />{' '}
+        </Fragment>
+      ))}
+    </Text>
+  )
+}
+
+const Slice = memo(ColouredSlice, (before, after) => before.slice === after.slice)
+
+export function CodeCard({ code: { label, slices } }: { code: CodeBlock }) {
+  const language = findLanguage(label)
+  const isUrgent = (index: number) =>
+    Math.min(index, slices.length - 1 - index) < URGENT_SLICES_AT_EACH_END
+
+  return (
+    <View style={codeSurface}>
+      <View style={styles.header}>
+        <Text variant="label" tone="faint" numberOfLines={1} style={styles.label}>
+          {label || 'Code'}
+        </Text>
+        <CopyButton
+          label="Copy code"
+          readText={() => slices.flatMap(({ lines }) => lines).join('\n')}
+        />
+      </View>
+      <ScrollView horizontal>
+        <View style={styles.lines}>
+          {slices.map((slice, index) => (
+            <Slice key={index} slice={slice} language={language} isUrgent={isUrgent(index)} />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { ...row, paddingLeft: space.md, borderBottomWidth: 1, borderColor: colors.border },
+  label: { flex: 1 },
+  lines: { paddingHorizontal: space.md, paddingVertical: 10 },
+})

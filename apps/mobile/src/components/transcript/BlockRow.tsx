@@ -1,0 +1,37 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { Block } from '../../services/transcript/blocks'
+import { space } from '../../theme'
+import { BlockView } from './BlockView'
+import { Fold } from './FoldCard'
+
+interface Props {
+  block: Block
+  /** Absent until the user has opened or closed this block's card. */
+  isOpen?: boolean
+  onFold: (key: string, isOpen: boolean) => void
+  onLongPress: (block: Block) => void
+}
+
+function gapAbove(block: Block) {
+  if (block.kind === 'prompt') return styles.newTurn
+
+  return block.kind === 'prose' && block.markdown.type === 'item' ? styles.listItem : undefined
+}
+
+export const BlockRow = memo(function BlockRow({ block, isOpen, onFold, onLongPress }: Props) {
+  return (
+    <View style={[styles.row, gapAbove(block)]}>
+      <Fold value={{ isOpen, setIsOpen: (next) => onFold(block.key, next) }}>
+        <BlockView block={block} onLongPress={() => onLongPress(block)} />
+      </Fold>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingTop: 10 },
+  newTurn: { paddingTop: space.lg },
+  listItem: { paddingTop: 6 },
+})

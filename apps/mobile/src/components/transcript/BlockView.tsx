@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react'
+import { Pressable } from 'react-native'
+
+import type { Block } from '../../services/transcript/blocks'
+import { PromptImages } from '../composer/PromptImages'
+import { MarkdownView } from '../markdown/MarkdownView'
+import { ApprovalCard } from './ApprovalCard'
+import { EditsRow } from './EditsRow'
+import { FailureCard } from './FailureCard'
+import { LookupsCard } from './LookupsCard'
+import { PlanCard } from './PlanCard'
+import { PromptBubble } from './PromptBubble'
+import { QuestionCard } from './QuestionCard'
+import { ProgressLine, StatusLine } from './StatusLine'
+import { ThoughtCard } from './ThoughtCard'
+import { ToolCard } from './ToolCard'
+
+const MENU_ACTIONS = [{ name: 'longpress', label: 'Copy or share' }]
+
+interface Props {
+  block: Block
+  onLongPress: () => void
+}
+
+function MenuTarget({ block, onLongPress, children }: Props & { children: ReactNode }) {
+  // As one element for a screen reader, a code card would lose its own Copy button.
+  const isOneElement = block.kind !== 'prose' || block.markdown.type !== 'code'
+
+  return (
+    <Pressable
+      accessible={isOneElement}
+      accessibilityActions={MENU_ACTIONS}
+      onAccessibilityAction={onLongPress}
+      onLongPress={onLongPress}
+    >
+      {children}
+    </Pressable>
+  )
+}
+
+export function BlockView(props: Props) {
+  const { block } = props
+
+  switch (block.kind) {
+    case 'prompt':
+      return (
+        <>
+          <PromptImages turnId={block.turnId} images={block.prompt.images} />
+          <MenuTarget {...props}>
+            <PromptBubble text={block.prompt.text} />
+          </MenuTarget>
+        </>
+      )
+    case 'prose':
+      return (
+        <MenuTarget {...props}>
+          <MarkdownView block={block.markdown} />
+        </MenuTarget>
+      )
+    case 'thought':
+      return <ThoughtCard text={block.text} />
+    case 'lookups':
+      return <LookupsCard tools={block.tools} />
+    case 'tool':
+      return <ToolCard tool={block.tool} isLive={block.isLive} />
+    case 'plan':
+      return <PlanCard steps={block.steps} />
+    case 'approval':
+      return <ApprovalCard turnId={block.turnId} approval={block.approval} />
+    case 'question':
+      return <QuestionCard turnId={block.turnId} question={block.question} />
+    case 'notice':
+      return <StatusLine tone="warning" text={block.text} />
+    case 'progress':
+      return <ProgressLine doing={block.doing} since={block.since} />
+    case 'edits':
+      return <EditsRow fileCount={block.fileCount} />
+    case 'outcome':
+      return <StatusLine tone="faint" text={block.text} />
+    case 'failure':
+      return <FailureCard turnId={block.turnId} failure={block.failure} canRetry={block.canRetry} />
+  }
+}

@@ -1,0 +1,36 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+
+import type { Failure } from '../../db/turnShapes'
+import { useAction } from '../../hooks/useAction'
+import { useMac } from '../../hooks/useMac'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Sentence } from '../ui/Sentence'
+import { Status } from '../ui/Status'
+
+const HEADLINES: Record<Failure['cause'], string> = {
+  link: 'Connection lost',
+  unsent: 'Not sent',
+  agent: 'Failed',
+}
+
+const LINK_LOST = 'The agent keeps working on your Mac. The rest arrives when you reconnect.'
+
+interface Props {
+  turnId: string
+  failure: Failure
+  canRetry: boolean
+}
+
+export function FailureCard({ turnId, failure, canRetry }: Props) {
+  const { turns } = useMac()
+  const retry = useAction(() => turns.retry(turnId))
+
+  return (
+    <Card attention={canRetry ? 'failed' : undefined}>
+      <Status label={HEADLINES[failure.cause]} tone="failed" />
+      <Sentence>{failure.cause === 'link' ? LINK_LOST : failure.reason}</Sentence>
+      {canRetry && <Button label="Retry" icon={RotateCw} onPress={retry.run} />}
+    </Card>
+  )
+}

@@ -1,0 +1,54 @@
+import type { PlanStep } from '@farperch/protocol'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Square from 'lucide-react-native/icons/square'
+import SquareArrowRight from 'lucide-react-native/icons/square-arrow-right'
+import SquareCheck from 'lucide-react-native/icons/square-check'
+import { StyleSheet, View } from 'react-native'
+
+import { row, space, type Tone } from '../../theme'
+import { type Glyph, Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { FoldCard } from './FoldCard'
+
+const LOOKS: Record<PlanStep['status'], { icon: Glyph; tone: Tone; word: string }> = {
+  pending: { icon: Square, tone: 'faint', word: 'To do' },
+  running: { icon: SquareArrowRight, tone: 'accent', word: 'In progress' },
+  done: { icon: SquareCheck, tone: 'good', word: 'Done' },
+}
+
+export function PlanCard({ steps }: { steps: PlanStep[] }) {
+  const doneCount = steps.filter(({ status }) => status === 'done').length
+
+  return (
+    <FoldCard
+      icon={ListChecks}
+      tone="secondary"
+      label="Plan"
+      summary={`${doneCount} of ${steps.length} done`}
+      startsOpen={doneCount < steps.length}
+    >
+      {steps.map(({ text, status }, index) => (
+        <View
+          key={index}
+          accessible
+          aria-label={`${LOOKS[status].word}: ${text}`}
+          style={styles.step}
+        >
+          <Icon glyph={LOOKS[status].icon} size={16} tone={LOOKS[status].tone} />
+          <Text
+            variant="small"
+            tone={status === 'running' ? 'primary' : 'secondary'}
+            style={styles.text}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+    </FoldCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  step: { ...row, gap: space.sm },
+  text: { flex: 1 },
+})

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native'
+
+import { colors, radius, space } from '../../theme'
+import { Text } from '../ui/Text'
+
+export function PromptBubble({ text }: { text: string }) {
+  if (text === '') return null
+
+  return (
+    <View style={styles.bubble}>
+      <Text>{text}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '88%',
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderWidth: 1,
+    borderColor: colors.accentFill,
+    borderRadius: radius.card,
+    borderBottomRightRadius: space.xs,
+    backgroundColor: colors.accentWash,
+  },
+})

@@ -1,0 +1,97 @@
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { Answer, QuestionPart } from '../../db/turnShapes'
+import { useAction } from '../../hooks/useAction'
+import { useConnection } from '../../hooks/useConnection'
+import { useMac } from '../../hooks/useMac'
+import { space } from '../../theme'
+import { Button } from '../ui/Button'
+import { ChoiceRows } from '../ui/ChoiceRows'
+import { Text } from '../ui/Text'
+import { TextField } from '../ui/TextField'
+import { FoldCard } from './FoldCard'
+import { WaitingCard } from './WaitingCard'
+
+interface Props {
+  turnId: string
+  question: QuestionPart
+}
+
+function describeOutcome({ outcome, options, text }: QuestionPart): {
+  label: string
+  summary: string
+} {
+  if (!outcome || outcome === 'withdrawn') return { label: 'Withdrawn', summary: text }
+
+  const picked = options
+    .filter(({ id }) => outcome.optionIds.includes(id))
+    .map(({ label }) => label)
+  const summary = [...picked, outcome.note].filter(Boolean).join(', ')
+  return summary ? { label: 'Answered', summary } : { label: 'Skipped', summary: text }
+}
+
+function OpenQuestion({ turnId, question }: Props) {
+  const { requestId, text, options, allowsSeveral, allowsNote } = question
+  const { turns } = useMac()
+  const { offlineReason } = useConnection()
+  const [optionIds, setOptionIds] = useState<string[]>([])
+  const [note, setNote] = useState('')
+  const send = useAction((answer: Answer) => turns.choose(turnId, requestId, answer))
+
+  const cannotSend = send.isRunning || offlineReason !== undefined
+  const isUnanswered = optionIds.length === 0 && note.trim() === ''
+
+  function toggle(id: string): void {
+    const kept = allowsSeveral ? optionIds.filter((other) => other !== id) : []
+    setOptionIds(optionIds.includes(id) ? kept : [...kept, id])
+  }
+
+  return (
+    <WaitingCard status="Needs your answer" title={text}>
+      <ChoiceRows
+        choices={options}
+        selectedIds={optionIds}
+        allowsSeveral={allowsSeveral}
+        onPick={toggle}
+      />
+      {allowsNote && <TextField label="In your own words" value={note} onChangeText={setNote} />}
+      <View style={styles.buttons}>
+        <Button
+          label="Skip"
+          disabled={cannotSend}
+          onPress={() => send.run({ optionIds: [] })}
+          style={styles.skip}
+        />
+        <Button
+          kind="primary"
+          label="Answer"
+          disabled={cannotSend || isUnanswered}
+          onPress={() => send.run({ optionIds, note: note.trim() || undefined })}
+          style={styles.answer}
+        />
+      </View>
+    </WaitingCard>
+  )
+}
+
+export function QuestionCard({ turnId, question }: Props) {
+  // The key keeps a recycled row from carrying one question's answer into another.
+  if (!question.outcome)
+    return <OpenQuestion key={question.requestId} turnId={turnId} question={question} />
+
+  const outcome = describeOutcome(question)
+  return (
+    <FoldCard {...outcome} icon={MessageCircleQuestionMark} tone="secondary">
+      <Text variant="smallStrong">{question.text}</Text>
+      {outcome.summary !== question.text && <Text variant="small">{outcome.summary}</Text>}
+    </FoldCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  skip: { flexGrow: 1 },
+  answer: { flexGrow: 3 },
+})

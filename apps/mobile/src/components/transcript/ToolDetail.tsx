@@ -1,0 +1,25 @@
+import { Fragment } from 'react'
+
+import type { ToolPart } from '../../db/turnShapes'
+import { DiffCard } from '../code/DiffCard'
+import { PlainCode } from '../code/PlainCode'
+import { FileLink } from './FileLink'
+
+type Props = Partial<Pick<ToolPart, 'command' | 'diffs' | 'files' | 'output'>>
+
+/** All that there is to show of a tool call, whether it is proposed or done. */
+export function ToolDetail({ command, diffs, files = [], output = '' }: Props) {
+  return (
+    <>
+      {command !== undefined && <PlainCode>{command}</PlainCode>}
+      {diffs?.map((diff, index) => (
+        <Fragment key={index}>
+          <FileLink file={files.find(({ path }) => path === diff.path) ?? diff} />
+          <DiffCard diff={diff} />
+        </Fragment>
+      ))}
+      {!diffs && files.map((file, index) => <FileLink key={index} file={file} />)}
+      {output.trim() !== '' && <PlainCode tone="secondary">{output.trimEnd()}</PlainCode>}
+    </>
+  )
+}

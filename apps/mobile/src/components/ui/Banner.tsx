@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react'
+import { AccessibilityInfo, StyleSheet } from 'react-native'
+import Animated, { FadeInUp } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { colors, glassSurface, MOTION_MS, radius, readableColumn, space } from '../../theme'
+import { Touchable } from './Touchable'
+
+const SHOWN_FOR_MS = 6000
+
+interface Props {
+  /** All that the banner says, for a screen reader. */
+  label: string
+  onPress: () => void
+  onTimeout: () => void
+  children: ReactNode
+}
+
+/** Drops in over the top of whatever screen is showing, for a few seconds. */
+export function Banner({ label, onPress, onTimeout, children }: Props) {
+  const { top } = useSafeAreaInsets()
+  const timeOut = useEffectEvent(onTimeout)
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label)
+    const timer = setTimeout(() => timeOut(), SHOWN_FOR_MS)
+    return () => clearTimeout(timer)
+  }, [label])
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(MOTION_MS)}
+      style={[styles.place, { top: top + space.xs }]}
+    >
+      <Touchable aria-label={label} onPress={onPress} style={styles.banner}>
+        {children}
+      </Touchable>
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.md, right: space.md },
+  banner: {
+    ...glassSurface,
+    ...readableColumn,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+    backgroundColor: colors.sheet,
+    boxShadow: '0 8px 24px rgba(0,0,0,0.5)',
+  },
+})

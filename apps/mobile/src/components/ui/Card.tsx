@@ -1,0 +1,22 @@
+import { StyleSheet, View, type ViewProps } from 'react-native'
+
+import { glassSurface, radius, space, type Tone } from '../../theme'
+import { Brackets } from './Brackets'
+
+interface Props extends ViewProps {
+  /** Gives the card corner brackets in this tone. */
+  attention?: Tone
+}
+
+export function Card({ attention, style, children, ...props }: Props) {
+  return (
+    <View style={[styles.card, style]} {...props}>
+      {children}
+      {attention && <Brackets tone={attention} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { ...glassSurface, gap: space.sm, padding: 14, borderRadius: radius.card },
+})

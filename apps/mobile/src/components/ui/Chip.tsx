@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native'
+
+import { colors, glassSurface, radius, row, space, type Tone } from '../../theme'
+import { Dot } from './Dot'
+import { Text } from './Text'
+import { Touchable, type TouchableProps } from './Touchable'
+
+interface Props extends Pick<TouchableProps, 'onPress' | 'aria-label'> {
+  label: string
+  isSelected: boolean
+  isGreyed?: boolean
+  dot?: Tone
+}
+
+export function Chip({ label, isSelected, isGreyed, dot, ...props }: Props) {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      style={styles.target}
+      {...props}
+    >
+      <View style={[styles.chip, isSelected && styles.selected, isGreyed && styles.greyed]}>
+        {dot && <Dot tone={isSelected ? 'onFill' : dot} />}
+        <Text variant="smallStrong" tone={isSelected ? 'onFill' : 'secondary'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
+  chip: {
+    ...glassSurface,
+    ...row,
+    justifyContent: 'center',
+    gap: 7,
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderRadius: radius.chip,
+  },
+  selected: {
+    backgroundColor: colors.accentFill,
+    borderColor: colors.accentFill,
+    borderTopColor: colors.accentFill,
+  },
+  greyed: { opacity: 0.55 },
+})

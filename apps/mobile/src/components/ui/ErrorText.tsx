@@ -1,0 +1,12 @@
+import { Text } from './Text'
+
+/** Shows nothing while there is no error. */
+export function ErrorText({ error }: { error?: { message: string } }) {
+  if (!error) return null
+
+  return (
+    <Text role="alert" variant="small" tone="failed">
+      {error.message}
+    </Text>
+  )
+}

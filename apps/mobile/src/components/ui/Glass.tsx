@@ -1,0 +1,22 @@
+import { StyleSheet, View, type ViewProps } from 'react-native'
+
+import { useApp } from '../../hooks/useApp'
+import { colors, outline } from '../../theme'
+
+/** Real blur, for bars and docks. Cards and rows use the tint alone, since blur costs frames. */
+export function Glass({ style, children, ...props }: ViewProps) {
+  const { Blur } = useApp().device
+
+  return (
+    <View style={[styles.glass, style]} {...props}>
+      <Blur />
+      <View style={[StyleSheet.absoluteFill, styles.tint]} />
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  glass: { ...outline, borderTopColor: colors.borderTop, overflow: 'hidden' },
+  tint: { backgroundColor: colors.glass },
+})

@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { View } from 'react-native'
+
+import { type Tone, tones } from '../../theme'
+
+export type Glyph = LucideIcon
+
+interface Props {
+  glyph: Glyph
+  size?: number
+  tone?: Tone
+}
+
+export function Icon({ glyph: Shape, size = 20, tone = 'secondary' }: Props) {
+  return (
+    <View aria-hidden>
+      <Shape size={size} color={tones[tone]} strokeWidth={1.8} />
+    </View>
+  )
+}

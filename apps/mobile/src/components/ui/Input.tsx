@@ -1,0 +1,35 @@
+import type { Ref } from 'react'
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
+
+import { textVariants, tones } from '../../theme'
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>
+}
+
+/** A bare text input in our type and colours. */
+export function Input({ style, ...props }: InputProps) {
+  return (
+    <TextInput
+      keyboardAppearance="dark"
+      placeholderTextColor={tones.faint}
+      selectionColor={tones.accent}
+      maxFontSizeMultiplier={2}
+      style={[styles.input, style]}
+      {...props}
+    />
+  )
+}
+
+const { fontFamily, fontSize } = textVariants.body
+
+const styles = StyleSheet.create({
+  input: {
+    fontFamily,
+    fontSize,
+    color: tones.primary,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+})

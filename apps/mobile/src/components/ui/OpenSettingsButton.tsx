@@ -1,0 +1,11 @@
+import Settings from 'lucide-react-native/icons/settings'
+
+import { useAction } from '../../hooks/useAction'
+import { useApp } from '../../hooks/useApp'
+import { Button } from './Button'
+
+/** Goes to the system's page for this app, where a denied permission can be granted. */
+export function OpenSettingsButton() {
+  const open = useAction(useApp().device.links.openSettings)
+  return <Button kind="primary" label="Open Settings" icon={Settings} onPress={open.run} />
+}

@@ -1,0 +1,63 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { row, space, type TextVariant, type Tone } from '../../theme'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { Touchable, type TouchableProps } from './Touchable'
+
+export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string
+  tone?: Tone
+  subtitle?: string
+  subtitleVariant?: TextVariant
+  leading?: ReactNode
+  /** Faint text before the chevron. */
+  value?: string
+  /** Takes the chevron's place. Pass `null` for neither. */
+  trailing?: ReactNode
+}
+
+const CHEVRON = <Icon glyph={ChevronRight} size={18} tone="faint" />
+
+export function Row(props: RowProps) {
+  const {
+    title,
+    tone,
+    subtitle,
+    subtitleVariant = 'small',
+    leading,
+    value,
+    trailing = CHEVRON,
+    ...touchable
+  } = props
+
+  return (
+    <Touchable style={styles.row} {...touchable}>
+      {leading}
+      <View style={styles.words}>
+        <Text variant={subtitle === undefined ? 'body' : 'strong'} tone={tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant={subtitleVariant} tone="faint" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text tone="faint" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { ...row, gap: 10, minHeight: 52, paddingHorizontal: 14, paddingVertical: space.md - 1 },
+  words: { flex: 1 },
+  value: { maxWidth: '45%' },
+})

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { HeaderBar } from './HeaderBar'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+
+interface Props {
+  title?: string
+  subtitle?: string
+  /** Buttons for the right-hand end. */
+  children?: ReactNode
+}
+
+export function ScreenHeader({ title, subtitle, children }: Props) {
+  const navigation = useNavigation()
+
+  return (
+    <HeaderBar>
+      <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="small" tone="faint" numberOfLines={1} ellipsizeMode="middle">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </HeaderBar>
+  )
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+})

@@ -1,0 +1,52 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet'
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useRef } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { colors, radius, row, space } from '../../theme'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+
+export interface SheetProps {
+  title: string
+  /** The caller answers by unmounting the sheet. */
+  onClose: () => void
+  children?: ReactNode
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it must. Mount it only while it is open. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const scroller = useRef<ScrollView>(null)
+
+  return (
+    <TrueSheet
+      detents={['auto']}
+      initialDetentIndex={0}
+      cornerRadius={radius.sheet}
+      backgroundColor={colors.sheet}
+      grabberOptions={{ color: colors.borderTop }}
+      scrollableRef={scroller}
+      onDidDismiss={onClose}
+    >
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton label="Close" icon={X} kind="quiet" onPress={onClose} />
+        </View>
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, padding: space.lg, paddingBottom: space.xl },
+  header: { ...row, gap: space.sm },
+  title: { flex: 1 },
+})

@@ -1,0 +1,72 @@
+import { type ReactNode, useRef } from 'react'
+import { StyleSheet } from 'react-native'
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
+
+import { centered, colors, space } from '../../theme'
+import { type Glyph, Icon } from './Icon'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+const ACTION_WIDTH = 88
+
+interface SwipeAction {
+  label: string
+  icon: Glyph
+  onPress: () => void
+}
+
+/** Rows are see-through, so the button slides in beside the row and does not wait behind it. */
+function SlidingAction({
+  label,
+  icon,
+  onPress,
+  drag,
+}: SwipeAction & { drag: SharedValue<number> }) {
+  const position = useAnimatedStyle(() => ({
+    transform: [{ translateX: ACTION_WIDTH + drag.get() }],
+  }))
+
+  return (
+    <Animated.View style={position}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.action}>
+        <Icon glyph={icon} tone="onFill" />
+        <Text variant="smallStrong" tone="onFill" maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  )
+}
+
+/** A swipe to the left shows one destructive action. Give that action a second way in too. */
+export function SwipeRow({ action, children }: { action: SwipeAction; children: ReactNode }) {
+  const swipeable = useRef<SwipeableMethods>(null)
+
+  function act(): void {
+    swipeable.current?.close()
+    action.onPress()
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={(_progress, drag) => (
+        <SlidingAction {...action} onPress={act} drag={drag} />
+      )}
+    >
+      {children}
+    </Swipeable>
+  )
+}
+
+const styles = StyleSheet.create({
+  action: {
+    ...centered,
+    flex: 1,
+    gap: space.xs,
+    width: ACTION_WIDTH,
+    backgroundColor: colors.destructiveFill,
+  },
+})

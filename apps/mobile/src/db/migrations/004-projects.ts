@@ -1,0 +1,3 @@
+import type { Statement } from '../../device/database'
+
+export const createProjectTables: Statement[] = []

@@ -1,0 +1,38 @@
+import { FarperchError, hasCode } from '@farperch/protocol'
+
+import type { Database } from '../device/database'
+import { migrate } from './migrate'
+
+function refuseStatement(cause: unknown): never {
+  console.error(cause)
+  throw new FarperchError(
+    'unavailable',
+    'Farperch couldn’t use this phone’s storage. Free some space and try again.',
+  )
+}
+
+/** Opens and migrates the database. Whatever goes wrong, then or later, has a sentence for the user. */
+export async function openStorage(openDatabase: () => Promise<Database>): Promise<Database> {
+  let database: Database | undefined
+  try {
+    database = await openDatabase()
+    await migrate(database)
+  } catch (error) {
+    await database?.close()
+    if (hasCode(error, 'other_version')) throw error
+
+    console.error(error)
+    throw new FarperchError(
+      'unavailable',
+      'Farperch couldn’t open your saved chats. They are untouched. Free some space on this phone and try again.',
+    )
+  }
+
+  const { query, transact, close } = database
+  return {
+    query: <Row>(statement: Parameters<typeof query>[0]) =>
+      query<Row>(statement).catch(refuseStatement),
+    transact: (statements) => transact(statements).catch(refuseStatement),
+    close,
+  }
+}

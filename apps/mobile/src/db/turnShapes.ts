@@ -1,0 +1,58 @@
+import type { ChunkBody } from '@farperch/protocol'
+
+export interface Attachment {
+  id: string
+  /** Relative to the app's own folder. */
+  path: string
+  width: number
+  height: number
+  bytes: number
+}
+
+export interface Prompt {
+  text: string
+  images: Attachment[]
+  /** Files on the Mac that the text mentions. */
+  filePaths: string[]
+}
+
+export type Answer = NonNullable<ChunkBody<'resolved'>['answer']>
+
+interface Answerable {
+  /** Absent while the agent waits. */
+  outcome?: Answer | 'withdrawn'
+}
+
+export type ProsePart = ChunkBody<'text' | 'thought'> & {
+  /** The turn ended here, so later words start a part of their own. */
+  isClosed?: boolean
+}
+export type ToolPart = ChunkBody<'tool'> & { output: string }
+export type ApprovalPart = ChunkBody<'approval'> & Answerable
+export type QuestionPart = ChunkBody<'question'> & Answerable
+export type Part = ProsePart | ToolPart | ApprovalPart | QuestionPart | ChunkBody<'plan' | 'notice'>
+
+export type Failure =
+  /** The link dropped, and the agent may well be working on. */
+  | { cause: 'link' }
+  /** The agent never got the prompt. */
+  | { cause: 'unsent'; reason: string }
+  /** The turn itself ended in failure. */
+  | { cause: 'agent'; reason: string }
+
+export interface Reply {
+  status: 'sending' | 'streaming' | 'complete' | 'failed' | 'stopped'
+  parts: Part[]
+  lastSeq: number
+  /** False for as long as the bridge may owe this reply its end. */
+  isSettled: boolean
+  failure: Failure | null
+}
+
+export interface Turn {
+  id: string
+  sessionId: string
+  createdAt: number
+  prompt: Prompt
+  reply: Reply
+}

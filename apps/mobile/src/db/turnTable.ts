@@ -1,0 +1,89 @@
+import type { Database, Statement } from '../device/database'
+import { type Flag, sql } from './sql'
+import type { Attachment, Failure, Part, Reply, Turn } from './turnShapes'
+import { insertTurn, saveReply } from './turnWrites'
+
+interface TurnRow {
+  id: string
+  sessionId: string
+  createdAt: number
+  text: string
+  filePaths: string
+  images: string
+  status: Reply['status']
+  lastSeq: number
+  isSettled: Flag
+  failure: string
+  parts: string
+}
+
+const SELECT_TURNS = `
+  SELECT reply.turnId AS id, reply.sessionId, reply.createdAt, prompt.text, prompt.filePaths,
+    reply.status, reply.lastSeq, reply.isSettled, ifnull(reply.failure, 'null') AS failure,
+    (SELECT '[' || ifnull(group_concat(json), '') || ']'
+      FROM (SELECT json FROM parts WHERE messageId = reply.id ORDER BY position)) AS parts,
+    (SELECT json_group_array(json_object('id', id, 'path', path, 'width', width, 'height', height, 'bytes', bytes))
+      FROM (SELECT * FROM attachments WHERE messageId = prompt.id ORDER BY position)) AS images
+  FROM messages AS reply
+  CROSS JOIN messages AS prompt ON prompt.turnId = reply.turnId AND prompt.role = 'user'
+  WHERE reply.role = 'agent' AND `
+
+function toTurn(row: TurnRow): Turn {
+  const { id, sessionId, createdAt, text, status, lastSeq } = row
+  const images = JSON.parse(row.images) as Attachment[]
+  const filePaths = JSON.parse(row.filePaths) as string[]
+  const parts = JSON.parse(row.parts) as Part[]
+  const failure = JSON.parse(row.failure) as Failure | null
+
+  const reply = { status, parts, lastSeq, isSettled: row.isSettled === 1, failure }
+  return { id, sessionId, createdAt, prompt: { text, images, filePaths }, reply }
+}
+
+export type TurnTable = ReturnType<typeof createTurnTable>
+
+/** Reads and writes whole turns: two messages, with their attachments and parts. Lists are oldest first. */
+export function createTurnTable({ query, transact }: Database, macId: string) {
+  async function select(condition: Statement): Promise<Turn[]> {
+    const rows = await query<TurnRow>({ ...condition, sql: SELECT_TURNS + condition.sql })
+    return rows.map(toTurn)
+  }
+
+  async function listLatest(sessionId: string, count: number): Promise<Turn[]> {
+    const turns = await select(
+      sql`reply.sessionId = ${sessionId} ORDER BY reply.position DESC LIMIT ${count}`,
+    )
+    return turns.reverse()
+  }
+
+  async function listBefore({ id, sessionId }: Turn, count: number): Promise<Turn[]> {
+    const turns = await select(sql`reply.sessionId = ${sessionId}
+      AND reply.position < (SELECT min(position) FROM messages WHERE turnId = ${id})
+      ORDER BY reply.position DESC LIMIT ${count}`)
+    return turns.reverse()
+  }
+
+  /** Starts with the given turn itself. */
+  function listFrom(
+    { id, sessionId }: Pick<Turn, 'id' | 'sessionId'>,
+    count: number,
+  ): Promise<Turn[]> {
+    return select(sql`reply.sessionId = ${sessionId}
+      AND reply.position > (SELECT min(position) FROM messages WHERE turnId = ${id})
+      ORDER BY reply.position LIMIT ${count}`)
+  }
+
+  function listUnsettled(): Promise<Turn[]> {
+    return select(sql`reply.position IN (
+      SELECT position FROM messages INDEXED BY unsettledMessages
+      WHERE isSettled = 0 AND sessionId IN (SELECT id FROM sessions WHERE macId = ${macId}))`)
+  }
+
+  return {
+    listLatest,
+    listBefore,
+    listFrom,
+    listUnsettled,
+    insert: (turns: Turn[]) => transact(turns.flatMap(insertTurn)),
+    saveReply: (turn: Turn, savedParts: Part[]) => transact(saveReply(turn, savedParts)),
+  }
+}

@@ -1,0 +1,55 @@
+import type { Statement } from '../device/database'
+import { foldForSearch } from './foldForSearch'
+import { sql } from './sql'
+import type { Part, Turn } from './turnShapes'
+
+const promptIdOf = (turn: Turn) => `${turn.id}/prompt`
+const replyIdOf = (turn: Turn) => `${turn.id}/reply`
+
+export function readProse(parts: Part[]): string {
+  return parts.flatMap((part) => (part.kind === 'text' ? [part.text.trim()] : [])).join('\n\n')
+}
+
+/** Writes only the parts that are not among `savedParts`, and the `seq` that they go up to. */
+export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
+  const { status, parts, lastSeq, isSettled, failure } = turn.reply
+  const id = replyIdOf(turn)
+  // Folding a long reply several times a second would be wasted, so it waits until the reply rests.
+  const text = status === 'streaming' ? '' : readProse(parts)
+
+  const savePart = (part: Part, position: number) =>
+    part === savedParts[position]
+      ? []
+      : [sql`REPLACE INTO parts VALUES (${id}, ${position}, ${JSON.stringify(part)})`]
+
+  return [
+    sql`UPDATE messages
+      SET status = ${status}, lastSeq = ${lastSeq}, isSettled = ${isSettled},
+        failure = ${failure && JSON.stringify(failure)},
+        text = ${text}, searchText = ${foldForSearch(text)}
+      WHERE id = ${id}`,
+    ...parts.flatMap(savePart),
+  ]
+}
+
+export function insertTurn(turn: Turn): Statement[] {
+  const { id, sessionId, createdAt } = turn
+  const { text, images, filePaths } = turn.prompt
+
+  const attachments = images.map(
+    (image, position) => sql`
+      INSERT INTO attachments (messageId, position, id, path, width, height, bytes)
+      VALUES (${promptIdOf(turn)}, ${position}, ${image.id}, ${image.path},
+        ${image.width}, ${image.height}, ${image.bytes})`,
+  )
+
+  return [
+    sql`INSERT INTO messages (id, sessionId, turnId, role, status, createdAt, filePaths, text, searchText)
+      VALUES (${promptIdOf(turn)}, ${sessionId}, ${id}, 'user', 'complete', ${createdAt},
+        ${JSON.stringify(filePaths)}, ${text}, ${foldForSearch(text)})`,
+    sql`INSERT INTO messages (id, sessionId, turnId, role, status, createdAt)
+      VALUES (${replyIdOf(turn)}, ${sessionId}, ${id}, 'agent', 'sending', ${createdAt})`,
+    ...attachments,
+    ...saveReply(turn, []),
+  ]
+}

@@ -1,0 +1,3 @@
+export type Haptic = 'tap' | 'attention' | 'success' | 'failure'
+
+export type PlayHaptic = (haptic: Haptic) => void

@@ -1,0 +1,3 @@
+import type { Dictation } from '../dictation'
+
+export const dictation: Dictation = {}

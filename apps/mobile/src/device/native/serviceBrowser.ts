@@ -1,0 +1,3 @@
+import type { ServiceBrowser } from '../serviceBrowser'
+
+export const serviceBrowser: ServiceBrowser = {}

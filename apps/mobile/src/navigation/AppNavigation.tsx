@@ -1,0 +1,25 @@
+import { createStaticNavigation, DarkTheme } from '@react-navigation/native'
+import { useStore } from 'zustand'
+
+import { AppServices } from '../hooks/useApp'
+import { MacServices } from '../hooks/useMac'
+import type { App } from '../services/createApp'
+import { colors } from '../theme'
+import { rootStack } from './routes'
+
+const Navigation = createStaticNavigation(rootStack)
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } }
+
+export function AppNavigation({ app }: { app: App }) {
+  const { open, openCount } = useStore(app.activeMac.store)
+
+  // The key remounts every screen with each Mac, so nothing of one can show under another.
+  return (
+    <AppServices value={app}>
+      <MacServices key={openCount} value={open}>
+        <Navigation theme={THEME} />
+      </MacServices>
+    </AppServices>
+  )
+}

@@ -1,0 +1,97 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import FolderOpen from 'lucide-react-native/icons/folder-open'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import Monitor from 'lucide-react-native/icons/monitor'
+import Settings from 'lucide-react-native/icons/settings'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { Glass } from '../components/ui/Glass'
+import { type Glyph, Icon } from '../components/ui/Icon'
+import { Text } from '../components/ui/Text'
+import { Touchable } from '../components/ui/Touchable'
+import { useMac } from '../hooks/useMac'
+import type { TabName } from '../hooks/useShowTab'
+import { centered, colors, readableColumn, space, tones } from '../theme'
+
+const ICONS: Record<TabName, Glyph> = {
+  Chat: MessageSquare,
+  Projects: FolderOpen,
+  Screen: Monitor,
+  Settings,
+}
+
+interface TabProps {
+  name: TabName
+  isSelected: boolean
+  badgeCount: number
+  onPress: () => void
+}
+
+function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
+  const tone = isSelected ? 'accent' : 'faint'
+  const label = badgeCount > 0 ? `${name}, ${badgeCount} unread` : name
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon glyph={ICONS[name]} size={22} tone={tone} />
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1} style={styles.name}>
+        {name}
+      </Text>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="label" maxFontSizeMultiplier={1} style={styles.count}>
+            {badgeCount}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  )
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const unreadCount = useStore(
+    useMac().sessionStore,
+    ({ sessions }) => sessions.filter(({ isUnread }) => isUnread).length,
+  )
+
+  return (
+    <Glass style={[styles.bar, { paddingBottom: Math.max(insets.bottom - space.sm, 0) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as TabName}
+            isSelected={index === state.index}
+            badgeCount={name === 'Chat' ? unreadCount : 0}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+      </View>
+    </Glass>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
+  tabs: { ...readableColumn, flexDirection: 'row' },
+  tab: { ...centered, flex: 1, gap: 3, paddingVertical: space.sm },
+  name: { fontSize: 10 },
+  badge: {
+    ...centered,
+    position: 'absolute',
+    top: space.xs,
+    left: '56%',
+    minWidth: 16,
+    paddingHorizontal: 3,
+    borderRadius: space.xs,
+    backgroundColor: tones.warning,
+  },
+  count: { color: colors.background, letterSpacing: 0 },
+})

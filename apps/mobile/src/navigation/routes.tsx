@@ -1,0 +1,81 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { useHasMac } from '../hooks/useMac'
+import { AboutScreen } from '../screens/AboutScreen'
+import { BuildLogScreen } from '../screens/BuildLogScreen'
+import { ChatScreen } from '../screens/ChatScreen'
+import { CommitScreen } from '../screens/CommitScreen'
+import { ConnectionScreen } from '../screens/ConnectionScreen'
+import { DeskChatsScreen } from '../screens/DeskChatsScreen'
+import { DiffScreen } from '../screens/DiffScreen'
+import { DiscoveryScreen } from '../screens/DiscoveryScreen'
+import { FileScreen } from '../screens/FileScreen'
+import { ImageScreen } from '../screens/ImageScreen'
+import { MacSwitcherScreen } from '../screens/MacSwitcherScreen'
+import { MirrorFullScreen } from '../screens/MirrorFullScreen'
+import { MirrorScreen } from '../screens/MirrorScreen'
+import { OnboardingScreen } from '../screens/OnboardingScreen'
+import { ProjectScreen } from '../screens/ProjectScreen'
+import { ProjectsScreen } from '../screens/ProjectsScreen'
+import { ScannerScreen } from '../screens/ScannerScreen'
+import { SessionsScreen } from '../screens/SessionsScreen'
+import { SettingsScreen } from '../screens/SettingsScreen'
+import { Overlays } from './Overlays'
+import { TabBar } from './TabBar'
+
+const homeTabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: {
+    Chat: ChatScreen,
+    Projects: ProjectsScreen,
+    Screen: MirrorScreen,
+    Settings: SettingsScreen,
+  },
+})
+
+const useHasNoMac = () => !useHasMac()
+
+/** Each screen declares its own params. The first screen of the first group that applies opens. */
+export const rootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false, orientation: 'portrait_up' },
+  layout: ({ children }) => <Overlays>{children}</Overlays>,
+  groups: {
+    Paired: {
+      if: useHasMac,
+      screens: {
+        Home: homeTabs,
+        MacSwitcher: MacSwitcherScreen,
+        Connection: ConnectionScreen,
+        Sessions: SessionsScreen,
+        DeskChats: DeskChatsScreen,
+        Image: { screen: ImageScreen, options: { animation: 'fade' } },
+        Project: ProjectScreen,
+        File: FileScreen,
+        Diff: DiffScreen,
+        Commit: CommitScreen,
+        BuildLog: BuildLogScreen,
+        MirrorFull: {
+          screen: MirrorFullScreen,
+          options: {
+            animation: 'fade',
+            orientation: 'landscape',
+            gestureEnabled: false,
+            autoHideHomeIndicator: true,
+          },
+        },
+        About: AboutScreen,
+      },
+    },
+    Unpaired: { if: useHasNoMac, screens: { Onboarding: OnboardingScreen } },
+    Pairing: { screens: { Discovery: DiscoveryScreen, Scanner: ScannerScreen } },
+  },
+})
+
+type RootStack = typeof rootStack
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library learns our routes
+  interface RootNavigator extends RootStack {}
+}

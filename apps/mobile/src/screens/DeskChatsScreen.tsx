@@ -1,0 +1,3 @@
+export function DeskChatsScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function MacSwitcherScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function MirrorFullScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function MirrorScreen() {
+  return null
+}

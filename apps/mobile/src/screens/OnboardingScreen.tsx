@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native'
+import Radar from 'lucide-react-native/icons/radar'
+import ScanLine from 'lucide-react-native/icons/scan-line'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { Button } from '../components/ui/Button'
+import { Card } from '../components/ui/Card'
+import { Logo } from '../components/ui/Logo'
+import { Screen } from '../components/ui/Screen'
+import { Text } from '../components/ui/Text'
+import { space } from '../theme'
+
+const SHORT_SCREEN_HEIGHT = 700
+
+export function OnboardingScreen() {
+  const navigation = useNavigation()
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+
+  return (
+    <Screen isVivid>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={[styles.welcome, isShort && styles.tight]}>
+          <Logo size={isShort ? 48 : 92} />
+          <Text variant="label" tone="warning">
+            Farperch
+          </Text>
+          <Text role="heading" variant={isShort ? 'title' : 'display'}>
+            {'Your Mac,\nfrom anywhere\nyou sit.'}
+          </Text>
+          <Text tone="secondary">
+            Chat with coding agents, run builds and drive the screen. Phone to Mac, with nothing in
+            between.
+          </Text>
+        </View>
+        <Card attention="warning">
+          <Text variant="label" tone="faint">
+            First, on your Mac
+          </Text>
+          <Text>Start the free Farperch bridge. It shows a pairing code.</Text>
+        </Card>
+        <Button
+          kind="primary"
+          label="Scan QR"
+          icon={ScanLine}
+          onPress={() => navigation.navigate('Scanner')}
+        />
+        <Button
+          label="Find on network"
+          icon={Radar}
+          onPress={() => navigation.navigate('Discovery')}
+        />
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  welcome: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingHorizontal: space.sm },
+  tight: { gap: space.sm },
+})

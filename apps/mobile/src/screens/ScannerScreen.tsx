@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native'
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
+import QrCode from 'lucide-react-native/icons/qr-code'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { CodeConfirmation } from '../components/pairing/CodeConfirmation'
+import { PairingProblem } from '../components/pairing/PairingProblem'
+import { PasteSheet } from '../components/pairing/PasteSheet'
+import { ScanFrame } from '../components/pairing/ScanFrame'
+import { Viewfinder } from '../components/pairing/Viewfinder'
+import { Button } from '../components/ui/Button'
+import { Dock } from '../components/ui/Dock'
+import { HeaderBar } from '../components/ui/HeaderBar'
+import { Icon } from '../components/ui/Icon'
+import { IconButton } from '../components/ui/IconButton'
+import { Screen } from '../components/ui/Screen'
+import { Text } from '../components/ui/Text'
+import { useAction } from '../hooks/useAction'
+import { useApp } from '../hooks/useApp'
+import type { PairingOffer } from '../services/pairing/pairingService'
+
+export function ScannerScreen() {
+  const navigation = useNavigation()
+  const { pairing, playHaptic } = useApp()
+  const [offer, setOffer] = useState<PairingOffer>()
+  const [isPasting, setIsPasting] = useState(false)
+
+  function takeCode(text: string): void {
+    setOffer(pairing.readCode(text))
+    playHaptic('success')
+  }
+
+  const scan = useAction(takeCode, { showsOwnError: true })
+
+  return (
+    <Screen isVivid reachesBottom>
+      <HeaderBar>
+        <IconButton label="Close scanner" icon={X} onPress={() => navigation.goBack()} />
+      </HeaderBar>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        {offer ? (
+          <>
+            <ScanFrame tone="good" share={0.22}>
+              <Icon glyph={QrCode} size={104} tone="faint" />
+            </ScanFrame>
+            <Dock>
+              <CodeConfirmation offer={offer} onReject={() => setOffer(undefined)} />
+            </Dock>
+          </>
+        ) : (
+          <>
+            <Viewfinder onScan={scan.run} />
+            <Dock>
+              <Text role="heading" variant="heading">
+                Scan the code on your Mac
+              </Text>
+              <Text tone="secondary">
+                The bridge shows it in the terminal. Press Enter there for a new one.
+              </Text>
+              {scan.error && <PairingProblem error={scan.error} />}
+              <Button
+                label="Paste the pairing string"
+                icon={ClipboardPaste}
+                onPress={() => setIsPasting(true)}
+              />
+            </Dock>
+          </>
+        )}
+      </ScrollView>
+      {isPasting && <PasteSheet onSubmit={takeCode} onClose={() => setIsPasting(false)} />}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+})

@@ -1,0 +1,41 @@
+import type { Route } from '../../db/macTable'
+import type { ConnectionState } from '../../stores/connectionStore'
+import type { Tone } from '../../theme'
+
+export const ROUTE_NAMES: Record<Route, string> = { lan: 'LAN', vpn: 'VPN' }
+
+export interface ConnectionWords {
+  /** For the header, beside the dot. */
+  summary: string
+  tone: Tone
+  /** Why the Mac can't be used, with no full stop. Absent when it can. */
+  offlineReason?: string
+}
+
+export function describeConnection(state: ConnectionState, macName: string): ConnectionWords {
+  switch (state.status) {
+    case 'connected':
+      return { summary: `connected · ${ROUTE_NAMES[state.route]}`, tone: 'good' }
+    case 'connecting':
+    case 'authenticating':
+      return {
+        summary: 'connecting',
+        tone: 'warning',
+        offlineReason: `${macName} isn’t connected yet`,
+      }
+    case 'offline':
+      return { summary: 'offline', tone: 'failed', offlineReason: `${macName} is offline` }
+    case 'error':
+      return state.errorCode === 'unauthorized'
+        ? {
+            summary: 'needs re-pairing',
+            tone: 'failed',
+            offlineReason: `${macName} needs re-pairing`,
+          }
+        : {
+            summary: 'needs an update',
+            tone: 'failed',
+            offlineReason: `${macName} runs another version`,
+          }
+  }
+}

@@ -1,0 +1,44 @@
+import type { Client } from '@farperch/protocol'
+
+import type { Route } from '../../db/macTable'
+
+const PING_INTERVAL_MS = 10_000
+const PING_TIMEOUT_MS: Record<Route, number> = { lan: 3000, vpn: 10_000 }
+const MISSES_BEFORE_GIVING_UP = 2
+
+export type Heartbeat = ReturnType<typeof startHeartbeat>
+
+/** Pings the bridge, and closes the client when the link has died. */
+export function startHeartbeat(
+  client: Client,
+  route: Route,
+  onAnswer: (latencyMs: number) => void,
+) {
+  let misses = 0
+  let timer: ReturnType<typeof setTimeout> | undefined
+
+  function pingNow(): void {
+    const sentAt = Date.now()
+    const bytesBefore = client.bytesReceived()
+    // A ping fails only with its connection, which the caller is already watching.
+    client.call('ping', {}).then(
+      () => onAnswer(Date.now() - sentAt),
+      () => undefined,
+    )
+
+    clearTimeout(timer)
+    timer = setTimeout(() => judge(bytesBefore), PING_TIMEOUT_MS[route])
+  }
+
+  // Any bytes count as an answer, so that a slow download is not taken for a dead link.
+  function judge(bytesBefore: number): void {
+    misses = client.bytesReceived() > bytesBefore ? 0 : misses + 1
+
+    if (misses === 0) timer = setTimeout(pingNow, PING_INTERVAL_MS - PING_TIMEOUT_MS[route])
+    else if (misses < MISSES_BEFORE_GIVING_UP) pingNow()
+    else client.close()
+  }
+
+  pingNow()
+  return { pingNow, stop: () => clearTimeout(timer) }
+}

@@ -1,0 +1,5 @@
+import type { MacContext } from '../contexts'
+
+export function openFiles(_context: MacContext & { activityStore: unknown }) {
+  return {}
+}

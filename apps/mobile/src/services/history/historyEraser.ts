@@ -1,0 +1,5 @@
+import type { AppContext } from '../contexts'
+
+export function createHistoryEraser(_context: AppContext) {
+  return {}
+}

@@ -1,0 +1,5 @@
+import type { MacContext } from '../contexts'
+
+export function openHistory(_context: MacContext) {
+  return {}
+}

@@ -1,0 +1,39 @@
+import type { Mac, MacChanges, MacTable, NewMac } from '../../db/macTable'
+import type { MacStore } from '../../stores/macStore'
+import type { KeyRing, MacKeys } from './keyRing'
+
+interface Dependencies {
+  macTable: MacTable
+  macStore: MacStore
+  keyRing: KeyRing
+}
+
+export type MacRecords = ReturnType<typeof createMacRecords>
+
+export function createMacRecords({ macTable, macStore, keyRing }: Dependencies) {
+  async function reload(): Promise<void> {
+    macStore.setState({ macs: await macTable.list() })
+  }
+
+  function find(matches: (mac: Mac) => boolean): Mac | undefined {
+    return macStore.getState().macs.find(matches)
+  }
+
+  async function savePaired(mac: NewMac, keys: MacKeys): Promise<void> {
+    await keyRing.write(mac.id, keys)
+    await macTable.savePaired(mac)
+    await reload()
+  }
+
+  async function update(macId: string, changes: MacChanges): Promise<void> {
+    await macTable.update(macId, changes)
+    await reload()
+  }
+
+  async function markActive(macId: string): Promise<void> {
+    await macTable.markActive(macId)
+    await reload()
+  }
+
+  return { reload, find, savePaired, update, markActive, readKeys: keyRing.read }
+}

@@ -1,0 +1,5 @@
+import type { MacContext } from '../contexts'
+
+export function openMirror(_context: MacContext) {
+  return {}
+}

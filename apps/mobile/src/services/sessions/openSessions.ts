@@ -1,0 +1,70 @@
+import type { AgentId } from '@farperch/protocol'
+
+import { createSessionTable, type Session } from '../../db/sessionTable'
+import { createAgentStore } from '../../stores/agentStore'
+import type { ProjectStore } from '../../stores/projectStore'
+import { createSessionStore } from '../../stores/sessionStore'
+import { createAgentService } from '../agents/agentService'
+import type { MacContext } from '../contexts'
+import { createSessionService, type SessionStart } from './sessionService'
+
+interface Dependencies extends MacContext {
+  projectStore: ProjectStore
+  projects: { markUsed: (path: string) => Promise<void> }
+}
+
+export async function openSessions(dependencies: Dependencies) {
+  const {
+    database,
+    macId,
+    connection,
+    settingsStore,
+    projectStore,
+    projects,
+    createId,
+    runInBackground,
+  } = dependencies
+  const sessionTable = createSessionTable(database, macId)
+  const agentStore = createAgentStore()
+  const agents = createAgentService({ connection, agentStore })
+  const pickAgent = (): AgentId => agents.pickAvailable(settingsStore.getState().defaultAgent)
+
+  async function insertSession({
+    agentId = pickAgent(),
+    projectPath = null,
+  }: SessionStart): Promise<string> {
+    const id = createId()
+    await sessionTable.insert({ id, agentId, projectPath, title: 'New chat' })
+    return id
+  }
+
+  async function loadSessions(): Promise<{ sessions: Session[]; current: Session }> {
+    const currentId = (await sessionTable.findLastOpenedId()) ?? (await insertSession({}))
+    const sessions = await sessionTable.list()
+    const current = sessions.find(({ id }) => id === currentId)
+    if (!current) throw new Error('The current session is missing')
+
+    return { sessions, current }
+  }
+
+  const sessionStore = createSessionStore(await loadSessions())
+  const markProjectUsed = projects.markUsed
+  const sessions = createSessionService({
+    sessionTable,
+    sessionStore,
+    projectStore,
+    insertSession,
+    markProjectUsed,
+  })
+
+  /** Spares the user an empty chat with an agent that this Mac does not have. */
+  async function meetAgents(): Promise<void> {
+    await agents.refresh()
+
+    const { isEmpty, agentId } = sessionStore.getState().current
+    if (isEmpty) await sessions.switchTo({ agentId: agents.pickAvailable(agentId) })
+  }
+
+  connection.onConnect(() => runInBackground(meetAgents()))
+  return { sessionStore, sessions, agentStore, agents }
+}

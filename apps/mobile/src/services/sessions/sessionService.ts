@@ -1,0 +1,112 @@
+import { type AgentId, shorten } from '@farperch/protocol'
+
+import type { Session, SessionChanges, SessionTable } from '../../db/sessionTable'
+import type { ProjectStore } from '../../stores/projectStore'
+import type { SessionStore } from '../../stores/sessionStore'
+
+const MAX_TITLE_LENGTH = 80
+
+export interface SessionStart {
+  agentId?: AgentId
+  projectPath?: string | null
+}
+
+interface Dependencies {
+  sessionTable: SessionTable
+  sessionStore: SessionStore
+  projectStore: ProjectStore
+  /** Saves an empty session and gives its id. */
+  insertSession: (start: SessionStart) => Promise<string>
+  markProjectUsed: (path: string) => Promise<void>
+}
+
+export type SessionService = ReturnType<typeof createSessionService>
+
+const toTitle = (text: string) => shorten(text.trim().replace(/\s+/g, ' '), MAX_TITLE_LENGTH)
+
+/** Nothing of the user's is in it, so it is not worth keeping or listing. */
+export const isBlank = (session: Session) =>
+  session.isEmpty && !session.hasDraft && session.titleSource === 'none'
+
+export function createSessionService(dependencies: Dependencies) {
+  const { sessionTable, sessionStore, projectStore, insertSession, markProjectUsed } = dependencies
+  const find = (sessionId: string) =>
+    sessionStore.getState().sessions.find(({ id }) => id === sessionId)
+
+  async function reload(openedId?: string): Promise<void> {
+    const sessions = await sessionTable.list()
+    sessionStore.setState(({ current }) => ({
+      sessions,
+      current: sessions.find(({ id }) => id === (openedId ?? current.id)) ?? current,
+    }))
+  }
+
+  async function update(sessionId: string, changes: SessionChanges): Promise<void> {
+    await sessionTable.update(sessionId, changes)
+    await reload()
+  }
+
+  async function open(sessionId: string): Promise<void> {
+    const abandoned = (await sessionTable.list()).filter(
+      (session) => session.id !== sessionId && isBlank(session),
+    )
+    for (const { id } of abandoned) await sessionTable.remove(id)
+
+    await sessionTable.markOpened(sessionId)
+    await reload(sessionId)
+  }
+
+  async function startNew(start: SessionStart = {}): Promise<void> {
+    await open(await insertSession(start))
+  }
+
+  /** Another agent or project changes an empty session in place, and otherwise starts a new one. */
+  async function switchTo(change: SessionStart): Promise<void> {
+    const { id, isEmpty, agentId, projectPath } = sessionStore.getState().current
+    const wanted = { agentId, projectPath, ...change }
+    if (wanted.agentId === agentId && wanted.projectPath === projectPath) return
+
+    await (isEmpty ? update(id, change) : startNew(wanted))
+  }
+
+  async function openLatestIn(projectPath: string): Promise<void> {
+    const latest = sessionStore
+      .getState()
+      .sessions.find((session) => session.projectPath === projectPath)
+    await (latest ? open(latest.id) : startNew({ projectPath }))
+  }
+
+  /** Until its first prompt, a session that was given no project goes with the last one used. */
+  function projectPathOf({ projectPath, isEmpty }: Session): string | undefined {
+    return projectPath ?? (isEmpty ? projectStore.getState().projects[0]?.path : undefined)
+  }
+
+  /** Takes the session as it was before the prompt was saved. */
+  async function notePrompt(session: Session, text: string): Promise<void> {
+    const projectPath = projectPathOf(session) ?? null
+    const title: SessionChanges = { title: toTitle(text) || 'Image', titleSource: 'prompt' }
+
+    await sessionTable.markUpdated(session.id)
+    await update(session.id, { projectPath, ...(session.titleSource === 'none' && title) })
+    if (projectPath) await markProjectUsed(projectPath)
+  }
+
+  async function takeAgentTitle(sessionId: string, text: string): Promise<void> {
+    const title = toTitle(text)
+    if (title && find(sessionId)?.titleSource !== 'user')
+      await update(sessionId, { title, titleSource: 'agent' })
+  }
+
+  return {
+    find,
+    reload,
+    update,
+    open,
+    startNew,
+    switchTo,
+    openLatestIn,
+    projectPathOf,
+    notePrompt,
+    takeAgentTitle,
+  }
+}

@@ -1,0 +1,48 @@
+import type { Reply } from '../../db/turnShapes'
+import type { Activity } from '../../stores/activityStore'
+import { endReply, isRequest } from './applyChunk'
+
+export const isLive = ({ status }: Reply) => status === 'sending' || status === 'streaming'
+
+const isCutOff = (reply: Reply) => reply.failure?.cause === 'link'
+
+/** What the agent is doing, as far as the phone knows. It works on while the link is down. */
+export function readActivity(reply: Reply): Activity | undefined {
+  if (reply.status === 'stopped') return undefined
+  if (reply.parts.some((part) => isRequest(part) && !part.outcome)) return 'waiting'
+
+  return reply.isSettled ? undefined : 'working'
+}
+
+export function markCutOff(reply: Reply): Reply {
+  return isLive(reply) ? { ...reply, status: 'failed', failure: { cause: 'link' } } : reply
+}
+
+/** The bridge has the turn, even if no chunk has come to show it. */
+export function markTaken(reply: Reply): Reply {
+  return reply.status === 'sending' || isCutOff(reply)
+    ? { ...reply, status: 'streaming', failure: null }
+    : reply
+}
+
+export function markSending(reply: Reply): Reply {
+  return { ...reply, status: 'sending', isSettled: false, failure: null }
+}
+
+/** It stays unsettled, so that what was said before the stop arrived is still fetched. */
+export function markStopped(reply: Reply): Reply {
+  return reply.isSettled ? reply : { ...reply, status: 'stopped', failure: null }
+}
+
+/** The bridge does not have the turn: it never took it, or has let go of it since. */
+export function markNotOnBridge(reply: Reply, reason: string): Reply {
+  if (reply.isSettled) return reply
+  if (reply.status === 'stopped') return endReply(reply, { status: 'stopped' })
+  if (reply.lastSeq > 0) {
+    return endReply(reply, {
+      status: 'failed',
+      reason: 'Your Mac no longer has the rest of this reply.',
+    })
+  }
+  return { ...reply, status: 'failed', isSettled: true, failure: { cause: 'unsent', reason } }
+}

@@ -1,0 +1,5 @@
+import type { MacContext } from '../contexts'
+
+export function openViewer(_context: MacContext) {
+  return {}
+}

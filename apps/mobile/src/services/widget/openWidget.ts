@@ -1,0 +1,5 @@
+import type { AppContext } from '../contexts'
+
+export function openWidget(_context: AppContext & { toasts: unknown }) {
+  return {}
+}

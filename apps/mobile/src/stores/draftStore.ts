@@ -1,0 +1,11 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Prompt } from '../db/turnShapes'
+
+/** By session id. */
+type DraftState = Record<string, Prompt | undefined>
+
+export type DraftStore = StoreApi<DraftState>
+
+export const createDraftStore = (saved: DraftState): DraftStore =>
+  createStore<DraftState>(() => ({ ...saved }))

@@ -1,0 +1,15 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Session } from '../db/sessionTable'
+
+interface SessionState {
+  /** The most recently updated first. */
+  sessions: Session[]
+  /** The one that the Chat tab shows. There always is one. */
+  current: Session
+}
+
+export type SessionStore = StoreApi<SessionState>
+
+export const createSessionStore = (loaded: SessionState): SessionStore =>
+  createStore<SessionState>(() => ({ ...loaded }))

@@ -1,0 +1,14 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+export interface Toast {
+  text: string
+  isFailure: boolean
+}
+
+interface ToastState {
+  toast?: Toast
+}
+
+export type ToastStore = StoreApi<ToastState>
+
+export const createToastStore = (): ToastStore => createStore<ToastState>(() => ({}))
