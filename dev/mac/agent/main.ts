@@ -1,0 +1,105 @@
+// A real ACP process that follows a script. It reads and edits the demo's scratch files.
+import { randomUUID } from 'node:crypto'
+import { Readable, Writable } from 'node:stream'
+
+import {
+  agent,
+  type AgentContext,
+  ndJsonStream,
+  PROTOCOL_VERSION,
+  type PromptRequest,
+  type PromptResponse,
+  type SessionUpdate,
+} from '@agentclientprotocol/sdk'
+
+import { openMemory, type SavedChat, userSays } from './memory'
+import { describeOptions } from './options'
+import { COMMANDS, playScript } from './script'
+
+const [memoryFolder = '', projectsFolder = ''] = process.argv.slice(2)
+const memory = openMemory(memoryFolder, projectsFolder)
+
+// Like the real agents, it starts in a mode that does not ask.
+const chosen: Record<string, string | boolean> = { model: 'careful', mode: 'auto' }
+let chat: SavedChat
+let turn = new AbortController()
+
+async function open(client: AgentContext, opened: SavedChat, replay: SessionUpdate[] = []) {
+  chat = opened
+  const commands: SessionUpdate = {
+    sessionUpdate: 'available_commands_update',
+    availableCommands: COMMANDS,
+  }
+  for (const update of [...replay, commands])
+    await client.notify('session/update', { sessionId: chat.sessionId, update })
+
+  return { sessionId: chat.sessionId, configOptions: describeOptions(chosen) }
+}
+
+async function answer(
+  client: AgentContext,
+  { sessionId, prompt }: PromptRequest,
+): Promise<PromptResponse> {
+  const text = prompt.map((block) => (block.type === 'text' ? block.text : '')).join('')
+  const { signal } = (turn = new AbortController())
+
+  function send(update: SessionUpdate): Promise<void> {
+    chat.history.push(update)
+    return client.notify('session/update', { sessionId, update })
+  }
+
+  chat.history.push(userSays(text))
+  chat.title ??= text
+  memory.save(chat)
+  try {
+    await playScript({
+      client,
+      sessionId,
+      cwd: chat.cwd,
+      prompt,
+      text,
+      asksFirst: chosen.mode === 'default',
+      signal,
+      send,
+    })
+    return { stopReason: 'end_turn' }
+  } catch (error) {
+    if (signal.aborted) return { stopReason: 'cancelled' }
+    throw error
+  } finally {
+    memory.save(chat)
+  }
+}
+
+agent({ name: 'farperch-demo' })
+  .onRequest('initialize', () => ({
+    protocolVersion: PROTOCOL_VERSION,
+    agentCapabilities: {
+      loadSession: true,
+      promptCapabilities: { image: true },
+      sessionCapabilities: { list: {}, resume: {} },
+    },
+  }))
+  .onRequest('session/new', ({ client, params }) =>
+    open(client, { sessionId: randomUUID(), cwd: params.cwd, history: [] }),
+  )
+  .onRequest('session/resume', ({ client, params }) => open(client, memory.read(params.sessionId)))
+  .onRequest('session/load', ({ client, params }) => {
+    const saved = memory.read(params.sessionId)
+    return open(client, saved, saved.history)
+  })
+  .onRequest('session/list', () => ({
+    sessions: memory.list().map(({ history, ...info }) => info),
+  }))
+  .onRequest('session/set_config_option', ({ params }) => {
+    chosen[params.configId] = params.value
+    return { configOptions: describeOptions(chosen) }
+  })
+  .onRequest('session/prompt', ({ client, params }) => answer(client, params))
+  .onNotification('session/cancel', () => turn.abort())
+  .connect(
+    ndJsonStream(
+      Writable.toWeb(process.stdout),
+      Readable.toWeb(process.stdin) as ReadableStream<Uint8Array>,
+    ),
+  )

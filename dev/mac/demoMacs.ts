@@ -1,0 +1,39 @@
+import { rm } from 'node:fs/promises'
+import { join } from 'node:path'
+
+import getPort, { portNumbers } from 'get-port'
+
+import { startDemoMac } from './demoMac'
+
+const MAC_NAMES = ['Studio Mac', 'Travel MacBook']
+/** Clear of the real bridge's port, so that both can run at once. */
+const FIRST_PORT = 7431
+
+export type DemoMacs = Awaited<ReturnType<typeof startDemoMacs>>
+
+export async function startDemoMacs(folder: string) {
+  const places: { name: string; port: number }[] = []
+  for (const name of MAC_NAMES) {
+    places.push({
+      name,
+      port: await getPort({ host: '127.0.0.1', port: portNumbers(FIRST_PORT, FIRST_PORT + 99) }),
+    })
+  }
+
+  const startAll = () =>
+    Promise.all(places.map(({ name, port }) => startDemoMac(join(folder, name), name, port)))
+  let macs = await startAll()
+
+  async function close(): Promise<void> {
+    await Promise.all(macs.map(({ bridge }) => bridge.close()))
+  }
+
+  /** Forgets every phone, chat and edit. */
+  async function startOver(): Promise<void> {
+    await close()
+    for (const name of MAC_NAMES) await rm(join(folder, name), { recursive: true, force: true })
+    macs = await startAll()
+  }
+
+  return { list: () => macs, startOver, close }
+}

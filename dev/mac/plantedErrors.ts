@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+
+/** The demo's story: these fail the build of Tides until the agent has mended them. */
+const PLANTED_ERRORS = [
+  {
+    file: 'Sources/TideTable.swift',
+    broken: 'tides = decoded.sorted()',
+    mended: 'tides = decoded.sorted { $0.time < $1.time }',
+    message: "type 'Tide' does not conform to 'Comparable'",
+  },
+  {
+    file: 'Sources/main.swift',
+    broken: 'table.next(after: .now)',
+    mended: 'forecast.next(after: .now)',
+    message: "cannot find 'table' in scope",
+  },
+]
+
+/** Those that are still in the project's files, each with its place. */
+export async function findPlantedErrors(projectPath: string) {
+  const found = []
+  for (const planted of PLANTED_ERRORS) {
+    const path = join(projectPath, planted.file)
+    const lines = (await readFile(path, 'utf8').catch(() => '')).split('\n')
+    const index = lines.findIndex((line) => line.includes(planted.broken))
+
+    const source = lines[index]
+    if (source)
+      found.push({
+        ...planted,
+        path,
+        source,
+        line: index + 1,
+        column: source.indexOf(planted.broken) + 1,
+      })
+  }
+  return found
+}

@@ -1,0 +1,38 @@
+import type { Device } from '@farperch/mobile/src/device/device'
+
+import { overWifi } from '../../phone/overWifi'
+import { createStandInAbilities } from '../../phone/standInAbilities'
+import { createStandInLinks } from '../../phone/standInLinks'
+import type { Shelf } from '../../phone/surroundings'
+import { conditions } from '../sharedConditions'
+import { byteTools } from './byteTools'
+import { PreviewCamera } from './PreviewCamera'
+import { openRelaySocket } from './relaySocket'
+import { openSavedDatabase } from './savedDatabase'
+
+const shelf: Shelf = {
+  get: (name) => localStorage.getItem(name) ?? undefined,
+  set: (name, value) => localStorage.setItem(name, value),
+  delete: (name) => localStorage.removeItem(name),
+  keys: () => Object.keys(localStorage),
+}
+
+const surroundings = { conditions, shelf }
+
+export const previewDevice = {
+  ...createStandInAbilities(surroundings),
+  phoneName: 'Browser preview',
+  byteTools,
+  openSocket: overWifi(openRelaySocket, conditions),
+  openDatabase: openSavedDatabase,
+  playHaptic: (haptic) => console.debug(`Haptic: ${haptic}`),
+  clipboard: {
+    read: () => navigator.clipboard.readText(),
+    write: (text) => void navigator.clipboard.writeText(text),
+  },
+  // A desktop browser has no share sheet.
+  share: (text) => navigator.clipboard.writeText(text),
+  links: createStandInLinks(surroundings, (url) => window.open(url, '_blank', 'noopener')),
+  QrCamera: PreviewCamera,
+  Blur: () => <div style={{ position: 'absolute', inset: 0, backdropFilter: 'blur(22px)' }} />,
+} satisfies Device

@@ -1,0 +1,5 @@
+import type { previewDevice } from './previewDevice'
+
+export function receiveWidgetLinks(_device: typeof previewDevice): void {
+  return
+}

@@ -1,0 +1,21 @@
+import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
+
+/** A browser has no TCP, so the preview's server dials for it. */
+export const openRelaySocket: OpenSocket = ({ port, onOpen }) => {
+  const socket = new WebSocket(`ws://${location.host}/relay?port=${port}`)
+  socket.binaryType = 'arraybuffer'
+
+  return {
+    listen({ onData, onClose }) {
+      // The relay sends one text message, when its own socket has opened.
+      socket.onmessage = ({ data }: MessageEvent<ArrayBuffer | string>) =>
+        typeof data === 'string' ? onOpen() : onData(new Uint8Array(data))
+      socket.onclose = onClose
+    },
+    write(bytes) {
+      if (socket.readyState === WebSocket.OPEN) socket.send(bytes.slice())
+      return Promise.resolve()
+    },
+    close: () => socket.close(),
+  }
+}

@@ -1,0 +1,73 @@
+import { createReadStream, readdirSync } from 'node:fs'
+import type { IncomingMessage, ServerResponse } from 'node:http'
+import { dirname, extname, join } from 'node:path'
+
+import type { DemoMacs } from '../mac/demoMacs'
+import { isFromPreview } from './ownOrigin'
+
+const FONTS_FOLDER = join(__dirname, '../../apps/mobile/assets/fonts')
+const SHEET_LIBRARY = dirname(require.resolve('@lodev09/react-native-true-sheet'))
+
+const FILES = new Map([
+  ['/', join(__dirname, 'panel/index.html')],
+  ['/app', join(__dirname, 'app/index.html')],
+  ['/static/sheet.css', join(SHEET_LIBRARY, 'web/vaul/style.css')],
+  ['/static/sql-wasm.js', require.resolve('sql.js/dist/sql-wasm.js')],
+  ['/static/sql-wasm.wasm', require.resolve('sql.js/dist/sql-wasm.wasm')],
+  ...readdirSync(FONTS_FOLDER).map(
+    (name) => [`/static/${name}`, join(FONTS_FOLDER, name)] as const,
+  ),
+])
+
+const CONTENT_TYPES: Record<string, string> = {
+  '.html': 'text/html',
+  '.css': 'text/css',
+  '.js': 'text/javascript',
+  '.wasm': 'application/wasm',
+}
+
+function findControl(
+  name: string,
+  macs: DemoMacs,
+  readProgress: () => number,
+): (() => unknown) | undefined {
+  const [first, macControl = ''] = name.split('/')
+  if (first === 'progress') return readProgress
+  if (first === 'start-over') return macs.startOver
+  if (first === 'macs') {
+    return () =>
+      macs
+        .list()
+        .map(({ bridge }) => ({ bridgeId: bridge.bridgeId, name: bridge.name, port: bridge.port }))
+  }
+  return macs.list()[Number(first)]?.controls[macControl]
+}
+
+/** Serves the two pages, their files and the demo's controls. Gives false for what is Metro's. */
+export function createPageServer(macs: DemoMacs, readProgress: () => number) {
+  async function runControl(
+    name: string,
+    request: IncomingMessage,
+    response: ServerResponse,
+  ): Promise<void> {
+    const control = findControl(name, macs, readProgress)
+    if (control && isFromPreview(request)) response.end(JSON.stringify((await control()) ?? null))
+    else response.writeHead(403).end()
+  }
+
+  return (request: IncomingMessage, response: ServerResponse): boolean => {
+    const { pathname } = new URL(request.url ?? '', 'http://localhost')
+    const file = FILES.get(pathname)
+    if (file) {
+      response.writeHead(200, {
+        'content-type': CONTENT_TYPES[extname(file)] ?? 'application/octet-stream',
+      })
+      createReadStream(file).pipe(response)
+      return true
+    }
+
+    const [, controlName] = pathname.split('/demo/')
+    if (controlName) void runControl(controlName, request, response)
+    return Boolean(controlName)
+  }
+}

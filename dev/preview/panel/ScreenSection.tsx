@@ -1,0 +1,3 @@
+export function ScreenSection() {
+  return null
+}

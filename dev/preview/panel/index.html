@@ -1,0 +1,81 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Farperch preview</title>
+    <link rel="icon" href="data:," />
+    <script>
+      if (innerWidth < 780) location.replace('/app')
+    </script>
+    <style>
+      @font-face {
+        font-family: Body;
+        src: url(/static/Geist-Regular.ttf);
+      }
+      @font-face {
+        font-family: Title;
+        src: url(/static/SourceSerif4-Bold.ttf);
+      }
+      body {
+        display: flex;
+        justify-content: center;
+        gap: 40px;
+        margin: 24px;
+        background: #26231f;
+        color: #f6efe1;
+        font: 14px/20px Body;
+        color-scheme: dark;
+      }
+      iframe {
+        flex: none;
+        position: sticky;
+        top: 24px;
+        border: 0;
+        border-radius: 24px;
+        background: #13110e;
+      }
+      #panel {
+        width: 360px;
+      }
+      h1 {
+        margin: 0;
+        font: 30px/35px Title;
+      }
+      h2 {
+        margin: 20px 0 8px;
+        color: #a39885;
+        font-size: 11px;
+        letter-spacing: 1.2px;
+        text-transform: uppercase;
+      }
+      p,
+      ol {
+        margin: 8px 0;
+        color: #cfc4b2;
+      }
+      ol {
+        padding-left: 20px;
+      }
+      label {
+        display: block;
+        padding: 2px 0;
+      }
+      button {
+        margin: 6px 6px 0 0;
+        padding: 8px 12px;
+        border: 1px solid #f6efe138;
+        border-radius: 10px;
+        background: #13110e;
+        color: inherit;
+        font: inherit;
+        cursor: pointer;
+      }
+    </style>
+  </head>
+  <body>
+    <iframe title="Farperch" src="/app" width="390" height="844"></iframe>
+    <div id="panel"></div>
+    <script defer src="/dev/preview/panel/main.bundle?platform=web"></script>
+  </body>
+</html>

@@ -1,0 +1,20 @@
+import { createStore } from 'zustand/vanilla'
+
+import { FAIR_CONDITIONS } from '../phone/conditions'
+
+const STORAGE_NAME = 'conditions'
+
+function readSaved(): typeof FAIR_CONDITIONS {
+  return {
+    ...FAIR_CONDITIONS,
+    ...(JSON.parse(localStorage.getItem(STORAGE_NAME) ?? '{}') as object),
+  }
+}
+
+/** The panel and the app are two pages, which stay in step through localStorage. */
+export const conditions = createStore(readSaved)
+
+conditions.subscribe((current) => localStorage.setItem(STORAGE_NAME, JSON.stringify(current)))
+window.addEventListener('storage', ({ key }) => {
+  if (key === STORAGE_NAME) conditions.setState(readSaved())
+})
