@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native'
+
+import { happen, passTime, renderPairedApp, renderUnpairedApp } from '../support/renderApp'
+
+const EXPIRED = 'This code has expired; refresh it on the Mac.'
+
+async function renderScanner() {
+  const app = await renderUnpairedApp()
+  await app.tap('Scan QR')
+  return { ...app, scan: (text) => happen(() => app.phone.showToCamera(text)) }
+}
+
+async function scanOldCode() {
+  const app = await renderScanner()
+  const code = app.bridge.invite()
+  await passTime(120_001)
+  await app.scan(code)
+  return app
+}
+
+test('acceptance 2: a scanned and confirmed code shows "connected · LAN"', async () => {
+  const { bridge, scan, tap } = await renderScanner()
+  await scan(bridge.invite())
+
+  await tap('Codes match')
+
+  expect(await screen.findByText('connected · LAN')).toBeOnTheScreen()
+})
+
+test('acceptance 2: a paired Mac is still there after a relaunch', async () => {
+  const { relaunch } = await renderPairedApp()
+
+  await relaunch()
+
+  expect(screen.getByRole('button', { name: 'Studio Mac, connected · LAN' })).toBeOnTheScreen()
+})
+
+test('acceptance 3: a code older than 120 s shows the expiry message', async () => {
+  await scanOldCode()
+
+  expect(screen.getByText(EXPIRED)).toBeOnTheScreen()
+})
+
+test('acceptance 3: a code older than 120 s saves nothing', async () => {
+  const { phone } = await scanOldCode()
+
+  const keys = [...phone.shelf.keys()].filter((name) => name.includes('farperch.mac'))
+  expect([...phone.sqlite.exec('SELECT * FROM macs'), ...keys]).toEqual([])
+})
+
+test('acceptance 11: a Mac whose key was reset shows "needs re-pairing"', async () => {
+  const { bridge, relaunch } = await renderPairedApp()
+  bridge.resetKeys()
+
+  await relaunch()
+
+  expect(screen.getByText('needs re-pairing')).toBeOnTheScreen()
+})
+
+test('the phone shows the same six digits as the Mac', async () => {
+  const { bridge, scan } = await renderScanner()
+
+  await scan(bridge.invite())
+
+  expect(screen.getByLabelText(/^Code \d/)).toHaveTextContent(bridge.confirmationCode())
+})
+
+test('"They don’t match" goes back to scanning', async () => {
+  const { bridge, scan, tap } = await renderScanner()
+  await scan(bridge.invite())
+
+  await tap('They don’t match')
+
+  expect(screen.getByText('Scan the code on your Mac')).toBeOnTheScreen()
+})
+
+test('some other QR gets a message of its own', async () => {
+  const { scan } = await renderScanner()
+
+  await scan('https://example.com/menu')
+
+  expect(screen.getByText(/isn’t a Farperch pairing code/)).toBeOnTheScreen()
+})
+
+test.each([EXPIRED, /the clocks .* may differ/])(
+  'a code that the Mac refuses shows %s',
+  async (words) => {
+    const { bridge, scan, tap } = await renderScanner()
+    await scan(bridge.invite())
+    bridge.invite()
+
+    await tap('Codes match')
+
+    expect(screen.getByText(words)).toBeOnTheScreen()
+  },
+)
+
+test('a Mac that does not answer is named, with what to check', async () => {
+  const { bridge, scan, tap } = await renderScanner()
+  await scan(bridge.invite())
+  bridge.addresses.length = 0
+
+  await tap('Codes match')
+  await passTime(8000)
+
+  expect(screen.getByText(/Couldn’t reach Studio Mac.*same Wi-Fi/)).toBeOnTheScreen()
+})
+
+test('a denied camera offers the way to Settings', async () => {
+  const { phone } = await renderScanner()
+
+  await happen(() => phone.conditions.setState({ isCameraDenied: true }))
+
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
+})
+
+test('a pasted pairing string works with the camera denied', async () => {
+  const { bridge, phone, tap } = await renderScanner()
+  await happen(() => phone.conditions.setState({ isCameraDenied: true }))
+  phone.effects.clipboard = bridge.invite()
+
+  await tap('Paste the pairing string')
+  await tap('Paste')
+  await tap('Continue')
+
+  expect(screen.getByRole('button', { name: 'Codes match' })).toBeOnTheScreen()
+})

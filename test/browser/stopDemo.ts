@@ -1,0 +1,1 @@
+export { cleanUpTest as default } from '../support/afterTest'

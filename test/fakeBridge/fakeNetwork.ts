@@ -1,0 +1,25 @@
+import type { Address, OpenSocket } from '@farperch/mobile/src/device/sockets'
+
+import type { FakeBridge } from './fakeBridge'
+import { createSocketPair } from './socketPair'
+
+/** Joins a phone to fake bridges, by their addresses. A dial to any other address gets silence. */
+export function createFakeNetwork(...bridges: FakeBridge[]) {
+  const dials: (Address & { at: number })[] = []
+
+  const openSocket: OpenSocket = ({ host, port, onOpen }) => {
+    const [phoneEnd, bridgeEnd] = createSocketPair()
+    const bridge = bridges.find(({ addresses }) =>
+      addresses.some((each) => each.host === host && each.port === port),
+    )
+
+    dials.push({ host, port, at: Date.now() })
+    if (bridge) {
+      queueMicrotask(onOpen)
+      bridge.accept(bridgeEnd)
+    }
+    return phoneEnd
+  }
+
+  return { openSocket, bridges, dials }
+}

@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { makeTempFolder, writeFiles } from './tempFolder'
+
+export interface Quirks {
+  capabilities?: object
+  /** By method: the `result` or the `error` to give in place of the usual answer. */
+  answers?: Record<string, object>
+  /** Updates to replay on `session/load`. */
+  history?: object[]
+}
+
+interface LoggedRequest {
+  pid: number
+  method: string
+  params: Record<string, unknown>
+}
+
+/** A prompt that the test agent acts out. The steps are listed in `testAgent.js`. */
+export const script = (...steps: object[]) => JSON.stringify(steps)
+
+export function createTestAgent(quirks: Quirks = {}) {
+  const folder = makeTempFolder({ 'log.jsonl': '', 'quirks.json': JSON.stringify(quirks) })
+
+  /** What every process of this agent has been sent. */
+  function received(method: string): LoggedRequest[] {
+    const lines = readFileSync(join(folder, 'log.jsonl'), 'utf8').split('\n').slice(0, -1)
+    return lines
+      .map((line) => JSON.parse(line) as LoggedRequest)
+      .filter((each) => each.method === method)
+  }
+
+  return {
+    program: { command: process.execPath, args: [join(__dirname, 'testAgent.js'), folder] },
+    /** Takes effect with the next process. */
+    setQuirks: (next: Quirks) => writeFiles(folder, { 'quirks.json': JSON.stringify(next) }),
+    received,
+  }
+}

@@ -1,0 +1,63 @@
+const path = require('node:path')
+
+const ESM_ONLY = [
+  '@noble',
+  '@agentclientprotocol',
+  '@vscode/ripgrep',
+  'marked',
+  'uuid',
+  'get-port',
+  'fuzzysort',
+]
+const REACT_NATIVE = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@lodev09',
+  '@dr.pogodin',
+  'lucide-react-native',
+  'standard-navigation',
+]
+
+const compileOnly = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`]
+
+const shared = {
+  rootDir: path.resolve(__dirname, '../..'),
+  roots: ['apps', 'packages', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`),
+  clearMocks: true,
+}
+
+/** For the protocol, the bridge and the phone's services, none of which import React Native. */
+const nodeProject = {
+  ...shared,
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: compileOnly(ESM_ONLY),
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpEveryTest.ts'],
+}
+
+/** For components, and for the adapters to native libraries. */
+const phoneProject = {
+  ...shared,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: compileOnly([...ESM_ONLY, ...REACT_NATIVE]),
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/setUpEveryTest.ts',
+    '<rootDir>/test/support/mockNativeViews.js',
+  ],
+}
+
+module.exports = { nodeProject, phoneProject }

@@ -1,0 +1,66 @@
+import { setImmediate as nextTurnOfLoop } from 'node:timers/promises'
+
+import { Root } from '@farperch/mobile/src/Root'
+import { act, render, screen, userEvent } from '@testing-library/react-native'
+
+import { createFakeBridge, type FakeBridge } from '../fakeBridge/fakeBridge'
+import { createFakeNetwork } from '../fakeBridge/fakeNetwork'
+import { afterTest } from './afterTest'
+import { startPairedApp } from './testApp'
+import { createTestPhone, type TestPhone } from './testPhone'
+
+const A_FEW_FRAMES_MS = 50
+
+/** Does something from outside the app, such as the bridge speaking, and lets the screens catch up. */
+export async function happen(event?: () => unknown): Promise<void> {
+  await act(async () => {
+    await event?.()
+    await nextTurnOfLoop()
+    await jest.advanceTimersByTimeAsync(A_FEW_FRAMES_MS)
+  })
+}
+
+export const passTime = (ms: number) => happen(() => jest.advanceTimersByTimeAsync(ms))
+
+/** Renders the whole app. Doing so again on the same phone is a relaunch. */
+export async function renderApp(phone: TestPhone) {
+  const user = userEvent.setup()
+  render(<Root device={phone.device} />)
+  afterTest(() => happen())
+  await happen()
+
+  /** Presses a button, or a control of another role, and lets what follows happen. */
+  async function tap(name: string | RegExp, role = 'button'): Promise<void> {
+    await user.press(await screen.findByRole(role, { name }))
+    await happen()
+  }
+
+  async function relaunch(): Promise<void> {
+    screen.unmount()
+    await happen()
+    await renderApp(phone)
+  }
+
+  return { user, tap, relaunch }
+}
+
+export async function renderUnpairedApp(bridge: FakeBridge = createFakeBridge()) {
+  const network = createFakeNetwork(bridge)
+  const phone = await createTestPhone(network.openSocket)
+  return { ...(await renderApp(phone)), phone, bridge, network }
+}
+
+/** Opens at Chat, connected. */
+export async function renderPairedApp(given?: FakeBridge) {
+  const { app, phone, bridge, network } = await startPairedApp(given)
+  await app.close()
+  return { ...(await renderApp(phone)), phone, bridge, network }
+}
+
+/** The prompt has reached the fake bridge, whose agent has yet to say anything. */
+export async function renderChatAfterPrompt(text = 'explain main.swift', bridge?: FakeBridge) {
+  const app = await renderPairedApp(bridge)
+  await app.user.paste(screen.getByLabelText('Message'), text)
+  await app.tap('Send')
+  return { ...app, agent: app.bridge.agent }
+}

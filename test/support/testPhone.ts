@@ -1,0 +1,63 @@
+import { nodeByteTools } from '@farperch/bridge/src/server/byteTools'
+import type { Device } from '@farperch/mobile/src/device/device'
+import type { Haptic } from '@farperch/mobile/src/device/haptics'
+import type { QrCameraProps } from '@farperch/mobile/src/device/qrCamera'
+import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
+import { useEffect } from 'react'
+import initSqlJs from 'sql.js'
+import { createStore, useStore } from 'zustand'
+
+import { FAIR_CONDITIONS } from '../../dev/phone/conditions'
+import { overWifi } from '../../dev/phone/overWifi'
+import { adaptSqlJs } from '../../dev/phone/sqlJsDatabase'
+import { createStandInAbilities } from '../../dev/phone/standInAbilities'
+import { createStandInLinks } from '../../dev/phone/standInLinks'
+
+export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>
+
+/** A Device whose storage outlives each app that is started on it. */
+export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uint8Array) {
+  const conditions = createStore(() => FAIR_CONDITIONS)
+  const surroundings = { conditions, shelf: new Map<string, string>() }
+  const sqlite = new (await initSqlJs()).Database(databaseFile)
+  /** What the app has done to the phone. */
+  const effects = {
+    haptics: [] as Haptic[],
+    shared: [] as string[],
+    openedUrls: [] as string[],
+    clipboard: '',
+  }
+  const camera: Partial<Pick<QrCameraProps, 'onScan'>> = {}
+
+  function QrCamera({ onScan, onProblem }: QrCameraProps) {
+    const { isCameraDenied } = useStore(conditions)
+    useEffect(() => onProblem(isCameraDenied ? 'denied' : undefined), [isCameraDenied, onProblem])
+    useEffect(() => void Object.assign(camera, { onScan }), [onScan])
+    return null
+  }
+
+  const device = {
+    ...createStandInAbilities(surroundings),
+    phoneName: 'Test phone',
+    byteTools: nodeByteTools,
+    openSocket: overWifi(openSocket, conditions),
+    openDatabase: () => Promise.resolve(adaptSqlJs(sqlite)),
+    playHaptic: (haptic) => effects.haptics.push(haptic),
+    clipboard: {
+      read: () => Promise.resolve(effects.clipboard),
+      write: (text) => (effects.clipboard = text),
+    },
+    share: (text) => Promise.resolve(void effects.shared.push(text)),
+    links: createStandInLinks(surroundings, (url) => effects.openedUrls.push(url)),
+    QrCamera,
+    Blur: () => null,
+  } satisfies Device
+
+  return {
+    ...surroundings,
+    device,
+    sqlite,
+    effects,
+    showToCamera: (text: string) => camera.onScan?.(text),
+  }
+}
