@@ -42,5 +42,10 @@ export function createDraftService({
     await change(id, { text: written ? `${written}\n\n${text}` : text })
   }
 
-  return { read, change, addToProject }
+  /** For a session that is about to be deleted. Its row goes with the session. */
+  function forget(sessionId: string): void {
+    draftStore.setState({ [sessionId]: undefined })
+  }
+
+  return { read, change, addToProject, forget }
 }
