@@ -1,0 +1,46 @@
+import { type MacInput, MAX_INPUT_EVENTS } from './schemas/mirror'
+
+interface Batch {
+  events: MacInput[]
+  delivered: Promise<unknown>
+}
+
+function merge(last: MacInput | undefined, next: MacInput): MacInput | undefined {
+  if (last?.kind === 'move' && next.kind === 'move') return next
+  if (last?.kind === 'scroll' && next.kind === 'scroll') {
+    return { kind: 'scroll', dx: last.dx + next.dx, dy: last.dy + next.dy }
+  }
+  return undefined
+}
+
+/**
+ * Delivers input in order, one batch at a time. Moves and scrolls that wait side by side become
+ * one, so a slow link or a busy Mac builds no backlog.
+ */
+export function createInputQueue(deliver: (events: MacInput[]) => Promise<unknown>) {
+  let waiting: Batch | undefined
+  let settled: Promise<unknown> = Promise.resolve()
+
+  function startBatch(): Batch {
+    const events: MacInput[] = []
+    const delivered = settled.then(() => {
+      if (waiting?.events === events) waiting = undefined
+      return deliver(events)
+    })
+
+    settled = Promise.allSettled([delivered])
+    return { events, delivered }
+  }
+
+  /** Settles as the delivery of the event does. */
+  function add(event: MacInput): Promise<unknown> {
+    if (!waiting || waiting.events.length === MAX_INPUT_EVENTS) waiting = startBatch()
+
+    const merged = merge(waiting.events.at(-1), event)
+    if (merged) waiting.events.pop()
+    waiting.events.push(merged ?? event)
+    return waiting.delivered
+  }
+
+  return { add, whenSettled: () => settled }
+}
