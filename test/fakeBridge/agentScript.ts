@@ -47,7 +47,7 @@ export function createAgentScript(emit: Emit) {
 
   function follow(turnId: string, afterSeq: number) {
     const turn = findTurn(turnId)
-    if (!turn) throw new FarperchError('not_found', 'The Mac has no record of this prompt.')
+    if (!turn) throw new FarperchError('not_found', 'This prompt didn’t reach your Mac.')
 
     for (const chunk of turn.chunks.slice(afterSeq)) emit('agent.chunk', chunk)
     return { remoteSessionId: `remote-${turn.sessionId}` }

@@ -77,6 +77,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   }
 
   function send(params: Params<'agent.send'>): void {
+    latest?.finishStopping()
     refuseIfWorking()
 
     const turn = archive.begin({ sessionId, turnId: params.turnId }, keeper.close)

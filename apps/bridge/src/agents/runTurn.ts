@@ -92,6 +92,11 @@ export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeCha
     setTimeout(stopByForce, STOP_GRACE_MS).unref()
   }
 
+  /** The user has moved on to the next prompt, so the agent's grace is over. */
+  function finishStopping(): void {
+    if (isStopped) stopByForce()
+  }
+
   function onChunk(chunk: ChunkBody): void {
     const isUnwantedProse = isStopped && (chunk.kind === 'text' || chunk.kind === 'thought')
     if (promptedChat && !isUnwantedProse) turn.append(chunk)
@@ -109,5 +114,6 @@ export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeCha
     onChunk,
     ask,
     stop,
+    finishStopping,
   }
 }

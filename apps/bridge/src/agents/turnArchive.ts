@@ -39,7 +39,7 @@ export async function openTurnArchive(dataFolder: string, sessionFolders: Sessio
 
   function follow(peer: Peer, turnId: string, afterSeq: number): void {
     if (!journals.has(turnId))
-      throw new FarperchError('not_found', 'The Mac has no record of this prompt.')
+      throw new FarperchError('not_found', 'This prompt didn’t reach your Mac.')
 
     cursors.start(peer, turnId, async (signal) => {
       for await (const entries of journals.follow(turnId, signal)) {

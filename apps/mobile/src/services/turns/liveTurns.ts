@@ -29,6 +29,8 @@ export function createLiveTurns(onChange: (turn: Turn, before: Turn) => void) {
     changeReply,
     find: (turnId: string) => turns.get(turnId),
     list: () => [...turns.values()],
+    listIn: (sessionId: string) =>
+      [...turns.values()].filter((turn) => turn.sessionId === sessionId),
     forget: (turnId: string) => turns.delete(turnId),
   }
 }

@@ -16,6 +16,7 @@ import { applyChunk } from './applyChunk'
 import { createAttention } from './attention'
 import { createLiveTurns } from './liveTurns'
 import { createReplySaver } from './replySaver'
+import { createTurnAdopter } from './turnAdopter'
 import { createTurnFollower } from './turnFollower'
 import { createTurnService } from './turnService'
 
@@ -38,12 +39,14 @@ export async function openTurns(dependencies: Dependencies) {
   const redraw = oncePerFrame(showChanges)
   const liveTurns = createLiveTurns((turn, before) => {
     saver.noteChange(turn, before)
+    adopter.noteChange(turn)
     redraw.request()
   })
 
   const shared = { ...dependencies, turnTable, transcriptStore, liveTurns }
   const follower = createTurnFollower(shared)
   const transcript = createTranscriptService({ ...shared, follower })
+  const adopter = createTurnAdopter({ ...shared, follower })
   const activity = createActivityTracker(shared)
   const attention = createAttention(shared)
   const turns = createTurnService({ ...shared, follower, onNewTurn })
@@ -55,12 +58,18 @@ export async function openTurns(dependencies: Dependencies) {
 
   function onNewTurn(turn: Turn): void {
     transcript.append(turn)
-    activity.refresh()
+    showChanges()
+
+    // The bridge adds nothing to a turn once its session has a newer one.
+    runInBackground(saver.saveNow())
+    for (const { id, reply } of liveTurns.listIn(turn.sessionId)) {
+      if (reply.isSettled) liveTurns.forget(id)
+    }
   }
 
   function onChunk(chunk: Chunk): void {
     const isNew = liveTurns.changeReply(chunk.turnId, (reply) => applyChunk(reply, chunk))
-    if (!isNew) return
+    if (!isNew || adopter.isAdopting(chunk.turnId)) return
 
     activity.noteChunk(chunk)
     attention.noteChunk(chunk)
@@ -71,7 +80,7 @@ export async function openTurns(dependencies: Dependencies) {
 
   /** For a session that is about to be deleted, so that nothing more is written for it. */
   function forgetTurnsOf(sessionId: string): void {
-    for (const { id } of liveTurns.list().filter((turn) => turn.sessionId === sessionId)) {
+    for (const { id } of liveTurns.listIn(sessionId)) {
       liveTurns.forget(id)
       saver.forget(id)
     }
@@ -99,5 +108,5 @@ export async function openTurns(dependencies: Dependencies) {
   activity.refresh()
   await transcript.load()
 
-  return { transcriptStore, transcript, turns, attention, forgetTurnsOf }
+  return { transcriptStore, transcript, turns, attention, forgetTurnsOf, adoptTurns: adopter.adopt }
 }

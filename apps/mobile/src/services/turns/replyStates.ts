@@ -1,3 +1,5 @@
+import type { FarperchError } from '@farperch/protocol'
+
 import type { Reply } from '../../db/turnShapes'
 import type { Activity } from '../../stores/activityStore'
 import { endReply, isRequest } from './applyChunk'
@@ -34,8 +36,9 @@ export function markStopped(reply: Reply): Reply {
   return reply.isSettled ? reply : { ...reply, status: 'stopped', failure: null }
 }
 
-/** The bridge does not have the turn: it never took it, or has let go of it since. */
-export function markNotOnBridge(reply: Reply, reason: string): Reply {
+/** A send or a follow failed. Unless the link is to blame, the bridge does not have the turn. */
+export function markRefused(reply: Reply, { code, message: reason }: FarperchError): Reply {
+  if (code === 'offline') return markCutOff(reply)
   if (reply.isSettled) return reply
   if (reply.status === 'stopped') return endReply(reply, { status: 'stopped' })
   if (reply.lastSeq > 0) {

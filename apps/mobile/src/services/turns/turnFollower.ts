@@ -1,10 +1,10 @@
-import { type FarperchError, type Result, toFarperchError } from '@farperch/protocol'
+import { type Result, toFarperchError } from '@farperch/protocol'
 
 import type { Turn } from '../../db/turnShapes'
 import type { Connection } from '../connection/connection'
 import type { SessionService } from '../sessions/sessionService'
 import type { LiveTurns } from './liveTurns'
-import { markCutOff, markNotOnBridge, markTaken } from './replyStates'
+import { markCutOff, markRefused, markTaken } from './replyStates'
 
 interface Dependencies {
   connection: Connection
@@ -33,16 +33,14 @@ export function createTurnFollower({ connection, liveTurns, sessions }: Dependen
 
     const taken = await connection
       .call('agent.follow', { turnId, afterSeq: turn.reply.lastSeq })
-      .catch((error: unknown) => noteRefusal(turnId, toFarperchError(error)))
+      .catch((error: unknown) => noteRefusal(turnId, error))
     if (taken && !turn.reply.isSettled) await noteTaken(turn, taken)
   }
 
-  function noteRefusal(turnId: string, { code, message }: FarperchError): undefined {
+  function noteRefusal(turnId: string, error: unknown): undefined {
     const isBeingRetried = liveTurns.find(turnId)?.reply.status === 'sending'
-    if (code === 'offline' || isBeingRetried) return
-
-    const reason = code === 'not_found' ? 'This prompt didn’t reach your Mac.' : message
-    liveTurns.changeReply(turnId, (reply) => markNotOnBridge(reply, reason))
+    if (!isBeingRetried)
+      liveTurns.changeReply(turnId, (reply) => markRefused(reply, toFarperchError(error)))
   }
 
   async function followUnsettled(): Promise<void> {

@@ -9,7 +9,7 @@ import type { DeliverPrompt } from '../drafts/promptCourier'
 import type { SessionService } from '../sessions/sessionService'
 import { NEW_REPLY } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
-import { isLive, markCutOff, markNotOnBridge, markSending, markStopped } from './replyStates'
+import { isLive, markRefused, markSending, markStopped } from './replyStates'
 import type { TurnFollower } from './turnFollower'
 
 interface Dependencies extends MacContext {
@@ -29,11 +29,7 @@ export function createTurnService(dependencies: Dependencies) {
     dependencies
 
   function noteUndelivered(turnId: string, error: unknown): undefined {
-    const { code, message } = toFarperchError(error)
-    liveTurns.changeReply(
-      turnId,
-      code === 'offline' ? markCutOff : (reply) => markNotOnBridge(reply, message),
-    )
+    liveTurns.changeReply(turnId, (reply) => markRefused(reply, toFarperchError(error)))
     if (hasCode(error, 'unavailable')) runInBackground(agents.refresh())
   }
 
@@ -66,9 +62,7 @@ export function createTurnService(dependencies: Dependencies) {
   }
 
   async function stop(sessionId: string): Promise<void> {
-    const unsettled = liveTurns
-      .list()
-      .filter((turn) => turn.sessionId === sessionId && !turn.reply.isSettled)
+    const unsettled = liveTurns.listIn(sessionId).filter(({ reply }) => !reply.isSettled)
     for (const { id } of unsettled) {
       liveTurns.changeReply(id, markStopped)
       await callEventually('agent.stop', { turnId: id })
