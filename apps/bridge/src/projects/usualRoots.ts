@@ -1,9 +1,28 @@
-import { readdir } from 'node:fs/promises'
+import { readdir, stat } from 'node:fs/promises'
 import { join } from 'node:path'
 
-const USUAL_NAMES = ['Developer', 'Projects', 'Code', 'src', 'dev', 'repos', 'Documents', 'Desktop']
+const USUAL_NAMES = [
+  'developer',
+  'development',
+  'projects',
+  'code',
+  'src',
+  'dev',
+  'repos',
+  'git',
+  'github',
+  'workspace',
+  'documents',
+  'desktop',
+]
 
+/** The folders of the home folder where developers keep code, in any case of letters. */
 export async function findUsualRoots(homeFolder: string): Promise<string[]> {
   const names = await readdir(homeFolder)
-  return USUAL_NAMES.filter((name) => names.includes(name)).map((name) => join(homeFolder, name))
+  const paths = USUAL_NAMES.flatMap((usualName) =>
+    names.filter((name) => name.toLowerCase() === usualName),
+  ).map((name) => join(homeFolder, name))
+
+  const infos = await Promise.all(paths.map((path) => stat(path).catch(() => undefined)))
+  return paths.filter((_, index) => infos[index]?.isDirectory())
 }

@@ -3,19 +3,35 @@ import { dirname, join, resolve as resolvePath, sep } from 'node:path'
 
 import { FarperchError } from '@farperch/protocol'
 
-import { describeSystemError } from './systemError'
+import { describeSystemError, systemErrorCode } from './systemError'
 
 /** The folders that a phone may see. */
 export interface Roots {
   /** Real paths, in the order given. */
   folders: string[]
-  /** The real path. Rejects with `forbidden` outside the roots, and `not_found` inside them. */
+  /** The real path. Rejects with `forbidden` outside the roots, whether or not it exists. */
   resolve: (path: string) => Promise<string>
 }
 
+/** For real paths, which are spelled as they are on the disk. */
 export function isWithin(folder: string, path: string): boolean {
-  const withSeparator = (each: string) => join(each, sep).normalize('NFC')
-  return withSeparator(path).startsWith(withSeparator(folder))
+  return join(path, sep).startsWith(join(folder, sep))
+}
+
+/** Throws the user's sentence for a system error on a file or folder inside the roots. */
+export function refuseUnopened(error: unknown): never {
+  const code = systemErrorCode(error)
+  if (code === 'EPERM') {
+    throw new FarperchError(
+      'permission_missing',
+      'macOS keeps the bridge out of this folder. Allow its terminal under Files & Folders in Privacy & Security.',
+    )
+  }
+
+  throw new FarperchError(
+    code === 'EACCES' ? 'permission_missing' : 'not_found',
+    `That can’t be opened on the Mac: ${describeSystemError(error)}.`,
+  )
 }
 
 async function openRoot(folder: string): Promise<string> {
@@ -33,7 +49,9 @@ async function openRoot(folder: string): Promise<string> {
 export async function openRoots(givenFolders: string[]): Promise<Roots> {
   const folders = [...new Set(await Promise.all(givenFolders.map(openRoot)))]
 
-  async function resolve(path: string): Promise<string> {
+  async function resolve(givenPath: string): Promise<string> {
+    // With `..` taken out first, a path cannot test a folder outside by passing through it.
+    const path = resolvePath(givenPath)
     const realPath = await realpath(path).catch((error: unknown) => refuseUnreachable(path, error))
     if (folders.some((folder) => isWithin(folder, realPath))) return realPath
 
@@ -42,11 +60,8 @@ export async function openRoots(givenFolders: string[]): Promise<Roots> {
 
   async function refuseUnreachable(path: string, error: unknown): Promise<never> {
     // Judging the parent first keeps a phone from learning what exists outside the roots.
-    await resolve(dirname(resolvePath(path)))
-    throw new FarperchError(
-      'not_found',
-      `That can’t be opened on the Mac: ${describeSystemError(error)}.`,
-    )
+    if (!folders.includes(path)) await resolve(dirname(path))
+    return refuseUnopened(error)
   }
 
   return { folders, resolve }

@@ -1,7 +1,65 @@
 import type { StaticScreenProps } from '@react-navigation/native'
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
-type Props = StaticScreenProps<{ path: string; section?: 'files' | 'changes' | 'builds' }>
+import { BuildDock } from '../components/builds/BuildDock'
+import { BuildHistory } from '../components/builds/BuildHistory'
+import { ChangeList } from '../components/changes/ChangeList'
+import { type Section, SectionSegments } from '../components/projects/SectionSegments'
+import { IconButton } from '../components/ui/IconButton'
+import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { useApp } from '../hooks/useApp'
+import { useChatInProject } from '../hooks/useChatInProject'
+import { useMac } from '../hooks/useMac'
+import { abbreviateHome } from '../services/projects/projectWords'
+import { fileNameOf } from '../services/text/paths'
 
-export function ProjectScreen(_props: Props) {
-  return null
+type Props = StaticScreenProps<{ path: string; section?: Section }>
+
+function Project({ path, section: firstSection = 'files' }: Props['route']['params']) {
+  const { toasts } = useApp()
+  const mac = useMac()
+  const { projects, homeFolder } = useStore(mac.projectStore)
+  const chat = useChatInProject()
+  const [section, setSection] = useState(firstSection)
+
+  const name = fileNameOf(path)
+  const canBuild = projects.some((project) => project.path === path && project.kind !== 'folder')
+
+  useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
+
+  return (
+    <Screen reachesBottom={canBuild}>
+      <ScreenHeader title={name} subtitle={abbreviateHome(path, homeFolder)}>
+        <IconButton
+          label={`Chat in ${name}`}
+          icon={MessageSquarePlus}
+          onPress={() => chat.run(path)}
+        />
+      </ScreenHeader>
+      <SectionSegments
+        changeCount={0}
+        canBuild={canBuild}
+        section={section}
+        onSelect={setSection}
+      />
+      <View style={styles.section}>
+        {section === 'changes' && <ChangeList projectPath={path} />}
+        {section === 'builds' && <BuildHistory projectPath={path} />}
+      </View>
+      {canBuild && <BuildDock projectPath={path} />}
+    </Screen>
+  )
 }
+
+/** A link can give the open screen new params, and it then starts afresh. */
+export function ProjectScreen({ route: { params } }: Props) {
+  return <Project key={JSON.stringify(params)} {...params} />
+}
+
+const styles = StyleSheet.create({
+  section: { flex: 1 },
+})

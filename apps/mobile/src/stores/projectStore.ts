@@ -1,13 +1,16 @@
+import type { FarperchError, FoundProject, SharedRoot } from '@farperch/protocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export interface Project {
-  path: string
-  name: string
-}
+export type Project = FoundProject
 
 interface ProjectState {
   /** The first is the one last used or, failing that, the one most recently changed. */
   projects: Project[]
+  /** Where the bridge looked. Absent until this Mac has answered once. */
+  roots?: SharedRoot[]
+  homeFolder?: string
+  /** Why the last refresh failed. */
+  error?: FarperchError
 }
 
 export type ProjectStore = StoreApi<ProjectState>

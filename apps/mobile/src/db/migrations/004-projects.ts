@@ -1,3 +1,20 @@
-import type { Statement } from '../../device/database'
+import { sql } from '../sql'
 
-export const createProjectTables: Statement[] = []
+export const createProjectTables = [
+  sql`CREATE TABLE projectLists (
+    macId TEXT PRIMARY KEY REFERENCES macs ON DELETE CASCADE,
+    json TEXT NOT NULL
+  )`,
+  sql`CREATE TABLE projectUses (
+    seq INTEGER PRIMARY KEY,
+    macId TEXT NOT NULL REFERENCES macs ON DELETE CASCADE,
+    path TEXT NOT NULL,
+    UNIQUE (macId, path)
+  )`,
+  sql`CREATE TABLE treePlaces (
+    macId TEXT NOT NULL REFERENCES macs ON DELETE CASCADE,
+    projectPath TEXT NOT NULL,
+    json TEXT NOT NULL,
+    PRIMARY KEY (macId, projectPath)
+  )`,
+]

@@ -1,0 +1,28 @@
+import { readdir } from 'node:fs/promises'
+
+import { type SharedRoot, toFarperchError } from '@farperch/protocol'
+
+import { refuseUnopened } from '../system/roots'
+
+async function checkRoot(path: string): Promise<SharedRoot> {
+  try {
+    await readdir(path).catch(refuseUnopened)
+    return { path }
+  } catch (error) {
+    return { path, problem: toFarperchError(error).message }
+  }
+}
+
+export function checkRoots(folders: string[]): Promise<SharedRoot[]> {
+  return Promise.all(folders.map(checkRoot))
+}
+
+/** Reading Documents or Desktop makes macOS ask, which is best done while the user is at the desk. */
+export async function reportRoots(folders: string[]): Promise<string[]> {
+  if (folders.length === 0) return ['  ✗ No folder is shared. Name one with --root.']
+
+  const roots = await checkRoots(folders)
+  return roots.map(({ path, problem }) =>
+    problem ? `  ✗ ${path}: ${problem}` : `  ✓ Sharing ${path}`,
+  )
+}

@@ -1,0 +1,48 @@
+import { shorten, type TextMatch } from '@farperch/protocol'
+
+const EXCERPT_LENGTH = 120
+/** Little enough that the match shows on a narrow phone. */
+const MAX_LEAD_LENGTH = 24
+
+const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g
+const STARTS_WITH_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
+
+/** Accents may be composed or not, and a phone's keyboard curls quotes and joins two hyphens. */
+export function spellingsOf(query: string): string[] {
+  const straightened = query.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replaceAll('—', '--')
+  const spellings = [query, straightened].flatMap((text) => [
+    text,
+    text.normalize('NFC'),
+    text.normalize('NFD'),
+  ])
+  return [...new Set(spellings)]
+}
+
+/** Finds again what ripgrep found. Its own offsets run to megabytes for one long line. */
+export function patternFor(query: string): RegExp {
+  const escaped = spellingsOf(query).map((spelling) => spelling.replace(REGEXP_SYNTAX, '\\$&'))
+  return new RegExp(escaped.join('|'), 'iu')
+}
+
+export function excerptContext(line: string): string {
+  return shorten(line.trim(), EXCERPT_LENGTH)
+}
+
+function shortenLead(lead: string): string {
+  if (lead.length <= MAX_LEAD_LENGTH) return lead
+
+  return `…${lead.slice(1 - MAX_LEAD_LENGTH).replace(STARTS_WITH_HALF_A_CHARACTER, '')}`
+}
+
+export function excerptMatch(
+  line: string,
+  pattern: RegExp,
+): Pick<TextMatch, 'text' | 'start' | 'end'> {
+  const found = pattern.exec(line)
+  const index = found?.index ?? 0
+  const matched = found?.[0] ?? ''
+
+  const lead = shortenLead(line.slice(0, index).trimStart())
+  const rest = shorten(line.slice(index + matched.length).trimEnd(), EXCERPT_LENGTH)
+  return { text: lead + matched + rest, start: lead.length, end: lead.length + matched.length }
+}

@@ -1,0 +1,73 @@
+import { join } from 'node:path'
+
+import { FarperchError, type NameMatch, type Params } from '@farperch/protocol'
+import fuzzysort, { type Prepared } from 'fuzzysort'
+
+import type { Roots } from '../system/roots'
+import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
+
+const MAX_NAMES = 50
+/** Long enough to type a name, and short enough that a new file soon shows. */
+const LIST_LIFETIME_MS = 10_000
+
+interface ListedFile {
+  /** As it is on the disk, which may be with decomposed accents. */
+  relativePath: string
+  target: Prepared
+}
+
+async function listFiles(ripgrep: Ripgrep, folder: string) {
+  const signal = AbortSignal.timeout(SEARCH_TIMEOUT_MS)
+  const files: ListedFile[] = []
+
+  for await (const paths of ripgrep({ folder, args: ['--files'], separator: '\0', signal })) {
+    for (const path of paths) {
+      const relativePath = path.slice('./'.length)
+      files.push({ relativePath, target: fuzzysort.prepare(relativePath.normalize('NFC')) })
+    }
+  }
+  if (signal.aborted) {
+    throw new FarperchError('unavailable', 'Listing this project’s files took too long.')
+  }
+
+  return { files, snapshot: fuzzysort.snapshot(files, { key: 'target' }) }
+}
+
+type FileList = Awaited<ReturnType<typeof listFiles>>
+
+/** What to offer before anything is typed: the shortest paths, which are those near the top. */
+function suggest(folder: string, { files }: FileList): NameMatch[] {
+  return files
+    .map(({ relativePath }) => relativePath)
+    .filter((relativePath) => !relativePath.startsWith('.'))
+    .sort((one, other) => one.length - other.length)
+    .slice(0, MAX_NAMES)
+    .map((relativePath) => ({ path: join(folder, relativePath), indexes: [] }))
+}
+
+function rank(folder: string, { snapshot }: FileList, query: string): NameMatch[] {
+  return fuzzysort
+    .go(query.normalize('NFC'), snapshot, { limit: MAX_NAMES, threshold: 0 })
+    .map(({ obj, indexes }) => ({ path: join(folder, obj.relativePath), indexes: [...indexes] }))
+}
+
+export function createNameSearch(roots: Roots, ripgrep: Ripgrep) {
+  let latest: { folder: string; list: Promise<FileList>; expiresAt: number } | undefined
+
+  function listOrReuse(folder: string, relist: boolean): Promise<FileList> {
+    if (!relist && latest?.folder === folder && Date.now() < latest.expiresAt) return latest.list
+
+    const list = listFiles(ripgrep, folder).catch((error: unknown) => {
+      latest = undefined
+      throw error
+    })
+    latest = { folder, list, expiresAt: Date.now() + LIST_LIFETIME_MS }
+    return list
+  }
+
+  return async function findNames({ path, query, relist = false }: Params<'fs.find'>) {
+    const folder = await roots.resolve(path)
+    const list = await listOrReuse(folder, relist)
+    return query === '' ? suggest(folder, list) : rank(folder, list, query)
+  }
+}

@@ -1,0 +1,62 @@
+import { opendir } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
+
+import { rgPath } from '@vscode/ripgrep'
+
+import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/ownFolders'
+import type { Processes } from '../system/processes'
+import { refuseUnopened, type Roots } from '../system/roots'
+
+/** Reading a file that is only in iCloud can wait for ever. */
+export const SEARCH_TIMEOUT_MS = 10_000
+
+// A user's config could name a preprocessor to run, or follow links out of the roots.
+const ALWAYS = ['--no-config', '--no-messages', '--null', '--hidden', '--glob=!{.git,.DS_Store}']
+
+const WITHOUT_GIT = [
+  '--no-require-git',
+  '--no-ignore-parent',
+  ...DEPENDENCY_AND_BUILD_FOLDERS.map((name) => `--glob=!${name}/`),
+]
+
+interface Run {
+  /** A real path inside the roots. Paths in the output are within it, and start with `./`. */
+  folder: string
+  args: string[]
+  separator: '\n' | '\0'
+  signal: AbortSignal
+}
+
+/** Gives ripgrep's records, a batch at a time. Leaving the loop ends the process. */
+export type Ripgrep = (run: Run) => AsyncGenerator<string[]>
+
+export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
+  async function isInRepository(folder: string): Promise<boolean> {
+    const gitPath = await roots.resolve(join(folder, '.git')).catch(() => undefined)
+    if (gitPath) return true
+
+    return !roots.folders.includes(folder) && isInRepository(dirname(folder))
+  }
+
+  return async function* ripgrep({ folder, args, separator, signal }) {
+    // ripgrep would take a folder that it cannot open for one with no matches.
+    const opened = await opendir(folder).catch(refuseUnopened)
+    await opened.close()
+
+    const ignoreRules = (await isInRepository(folder)) ? [] : WITHOUT_GIT
+    const program = { command: rgPath, args: [...ALWAYS, ...ignoreRules] }
+    const child = processes.start(program, [...args, '--', '.'], { cwd: folder, signal })
+    child.stderr.resume()
+
+    try {
+      let unfinished = ''
+      for await (const text of child.stdout.setEncoding('utf8') as AsyncIterable<string>) {
+        const records = (unfinished + text).split(separator)
+        unfinished = records.pop() ?? ''
+        yield records
+      }
+    } finally {
+      void child.end()
+    }
+  }
+}

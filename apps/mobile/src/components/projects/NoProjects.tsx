@@ -1,0 +1,60 @@
+import type { SharedRoot } from '@farperch/protocol'
+import FolderSearch from 'lucide-react-native/icons/folder-search'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/useAction'
+import { useConnection } from '../../hooks/useConnection'
+import { useMac } from '../../hooks/useMac'
+import { abbreviateHome } from '../../services/projects/projectWords'
+import { OfflineNotice } from '../macs/OfflineNotice'
+import { Button } from '../ui/Button'
+import { Loading } from '../ui/Loading'
+import { Notice } from '../ui/Notice'
+import { RootProblems } from './RootProblems'
+
+const HOW_TO_ADD =
+  'To choose the folders, start it with `npm run bridge -- --root ~/Folder`, and one `--root` for each.'
+
+function describeWhereItLooked(roots: SharedRoot[], homeFolder?: string): string {
+  if (roots.length === 0) return 'The bridge found none of the usual folders, such as ~/Developer.'
+
+  const places = roots.map(({ path }) => abbreviateHome(path, homeFolder)).join(', ')
+  return `The bridge looked for Xcode projects, Swift packages and git repositories in ${places}.`
+}
+
+/** Why the list is empty: not loaded yet, offline, failed, or nothing found. */
+export function NoProjects() {
+  const { projectStore, projects } = useMac()
+  const { roots, homeFolder, error } = useStore(projectStore)
+  const { offlineReason } = useConnection()
+  const refresh = useAction(projects.refresh, { showsOwnError: true })
+
+  if (offlineReason)
+    return <OfflineNotice message="Farperch lists your projects once it reconnects." />
+  if (error) {
+    return (
+      <Notice
+        icon={TriangleAlert}
+        tone="failed"
+        title="Couldn’t load the projects"
+        message={error.message}
+      >
+        <Button label="Retry" icon={RotateCw} onPress={refresh.run} />
+      </Notice>
+    )
+  }
+  if (!roots) return <Loading label="Looking for projects" />
+
+  return (
+    <Notice
+      icon={FolderSearch}
+      title="No projects found on this Mac"
+      message={`${describeWhereItLooked(roots, homeFolder)}\n\n${HOW_TO_ADD}`}
+    >
+      <RootProblems />
+      <Button label="Look again" icon={RotateCw} isBusy={refresh.isRunning} onPress={refresh.run} />
+    </Notice>
+  )
+}

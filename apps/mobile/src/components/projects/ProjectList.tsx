@@ -1,0 +1,76 @@
+import { countOf } from '@farperch/protocol'
+import { FlashList } from '@shopify/flash-list'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { RefreshControl, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/useAction'
+import { useMac } from '../../hooks/useMac'
+import { searchProjects } from '../../services/projects/projectWords'
+import { space, tones } from '../../theme'
+import { GroupCell } from '../ui/GroupCell'
+import { Notice } from '../ui/Notice'
+import { SectionLabel } from '../ui/SectionLabel'
+import { ProjectRow } from './ProjectRow'
+import { RecentProject } from './RecentProject'
+import { RootProblems } from './RootProblems'
+
+export function ProjectList({ query }: { query: string }) {
+  const mac = useMac()
+  const { projects, homeFolder } = useStore(mac.projectStore)
+  const refresh = useAction(mac.projects.refresh)
+
+  const [recent, ...others] = projects
+  const isSearching = query !== ''
+  const listed = isSearching ? searchProjects(projects, query, homeFolder) : others
+  if (isSearching && listed.length === 0) {
+    return (
+      <Notice
+        icon={SearchX}
+        title="No matches"
+        message={`No project’s name or path has “${query}”.`}
+      />
+    )
+  }
+
+  const header = isSearching ? (
+    <SectionLabel>{countOf(listed.length, 'match', 'matches')}</SectionLabel>
+  ) : (
+    <View>
+      <SectionLabel>Recent</SectionLabel>
+      {recent && <RecentProject key={recent.path} project={recent} />}
+      {others.length > 0 && <SectionLabel>All projects</SectionLabel>}
+    </View>
+  )
+
+  return (
+    <FlashList
+      data={listed}
+      keyExtractor={({ path }) => path}
+      renderItem={({ item, index }) => (
+        <GroupCell isFirst={index === 0} isLast={index === listed.length - 1}>
+          <ProjectRow project={item} homeFolder={homeFolder} />
+        </GroupCell>
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={RootProblems}
+      ListFooterComponentStyle={styles.footer}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isRunning}
+          onRefresh={refresh.run}
+          tintColor={tones.accent}
+        />
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg },
+  footer: { gap: space.md, paddingVertical: space.md },
+})
