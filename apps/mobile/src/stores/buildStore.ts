@@ -1,20 +1,17 @@
-import type { BuildAction, BuildStatus } from '@farperch/protocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export interface BuildRun {
-  id: string
-  projectPath: string
-  action: BuildAction
-  status: BuildStatus
-  startedAt: number
-  endedAt: number | null
-}
+import type { ChoicesByProject } from '../db/buildChoiceTable'
+import type { BuildRun } from '../db/buildRunTable'
+
+export type { BuildRun }
 
 interface BuildState {
   /** This Mac's runs, the newest first. */
   runs: BuildRun[]
+  choices: ChoicesByProject
 }
 
 export type BuildStore = StoreApi<BuildState>
 
-export const createBuildStore = (): BuildStore => createStore<BuildState>(() => ({ runs: [] }))
+export const createBuildStore = (): BuildStore =>
+  createStore<BuildState>(() => ({ runs: [], choices: {} }))

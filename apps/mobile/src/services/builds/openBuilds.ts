@@ -1,6 +1,28 @@
-import { createBuildStore } from '../../stores/buildStore'
-import type { MacContext } from '../contexts'
+import { isBuildActive } from '@farperch/protocol'
 
-export function openBuilds(_context: MacContext) {
-  return Promise.resolve({ buildStore: createBuildStore() })
+import { createBuildChoiceTable } from '../../db/buildChoiceTable'
+import { createBuildRunTable } from '../../db/buildRunTable'
+import { createBuildStore } from '../../stores/buildStore'
+import { createLiveLogStore } from '../../stores/liveLogStore'
+import type { MacContext } from '../contexts'
+import { createBuildService } from './buildService'
+import { createChoiceService } from './choiceService'
+import { createRunFollower } from './runFollower'
+
+export async function openBuilds(context: MacContext) {
+  const runTable = createBuildRunTable(context.database, context.macId)
+  const choiceTable = createBuildChoiceTable(context.database, context.macId)
+  const buildStore = createBuildStore()
+  const liveLogStore = createLiveLogStore()
+  buildStore.setState({ runs: await runTable.list(), choices: await choiceTable.readAll() })
+
+  const dependencies = { ...context, runTable, choiceTable, buildStore, liveLogStore }
+  const follower = createRunFollower(dependencies)
+  const buildChoices = createChoiceService(dependencies)
+  const builds = createBuildService({ ...dependencies, follower, buildChoices })
+
+  const unfinished = buildStore.getState().runs.find(isBuildActive)
+  if (unfinished) follower.watch(unfinished, await runTable.readLog(unfinished.id))
+
+  return { buildStore, liveLogStore, builds, buildChoices }
 }

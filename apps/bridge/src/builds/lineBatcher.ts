@@ -1,0 +1,35 @@
+import type { LogLine } from '@farperch/protocol'
+
+import type { ReadLine } from './log/logReader'
+
+const BATCH_INTERVAL_MS = 40
+const BATCH_BYTES = 48 * 1024
+
+/** Numbers lines, and hands them on in batches that are small enough for one event. */
+export function createLineBatcher(onBatch: (lines: LogLine[]) => void) {
+  let batch: LogLine[] = []
+  let bytes = 0
+  let lastSeq = 0
+  let timer: NodeJS.Timeout | undefined
+
+  function flush(): void {
+    const lines = batch
+    clearTimeout(timer)
+    timer = undefined
+    batch = []
+    bytes = 0
+
+    if (lines.length > 0) onBatch(lines)
+  }
+
+  function add(line: ReadLine): void {
+    lastSeq += 1
+    batch.push({ seq: lastSeq, ...line })
+    bytes += Buffer.byteLength(JSON.stringify(line))
+
+    if (bytes >= BATCH_BYTES) flush()
+    else timer ??= setTimeout(flush, BATCH_INTERVAL_MS)
+  }
+
+  return { add, flush, lastSeq: () => lastSeq }
+}

@@ -1,0 +1,75 @@
+import { basename } from 'node:path'
+
+import type { LogLine } from '@farperch/protocol'
+
+export interface Diagnostic extends Pick<LogLine, 'location'> {
+  level: 'error' | 'warning'
+  /** The same for each repeat of it. */
+  identity: string
+  summary: string
+}
+
+export const TARGET_SUFFIX = / \(in target '.*' from project '.*'\)$/
+
+const SEVERITY = /(?:^|: )(?:fatal )?(error|warning): /
+const FILE_AND_LINE = /^([^\s"|][^"|]*?):(\d{1,9})(?::\d+)?$/
+const ABSOLUTE_PATH = /^\/[^\s/*]/
+const TOOL_OR_PROJECT = /^(?:[\w.+-]*|[^\s"|][^"|]*\.xc(?:odeproj|workspace))$/
+
+const UNDEFINED_SYMBOL = /^ {2}"?(\S.*?)"?, referenced from:$/
+const DUPLICATE_SYMBOL = /^duplicate symbol '?(.+?)'? in:?$/
+const LINKER_COMPLAINT = /^ld: (?!note: )/
+
+const RESTATEMENTS = [
+  /^(?:error: )?Command \S+ (?:failed with a nonzero exit code|emitted errors)/,
+  /^(?:\S+: )?error: [\w-]+ command failed (?:with exit code|due to signal)/,
+  /^(?:ld: )?Undefined symbols/,
+  /^ld: (?:symbol\(s\) not found|\d+ duplicate symbol)/,
+  /^error: fatalError$/,
+]
+
+/** Such a line says that something failed, and not why. */
+export function restatesFailure(text: string): boolean {
+  return RESTATEMENTS.some((restatement) => restatement.test(text))
+}
+
+/** `place: error: message`, where the place is a file, a project, a tool or nothing. */
+function parseCompilerForm(text: string): Diagnostic | undefined {
+  const severity = SEVERITY.exec(text)
+  if (!severity) return undefined
+
+  const place = text.slice(0, severity.index)
+  const [, path, line] = FILE_AND_LINE.exec(place) ?? []
+  const isAbsolute = ABSOLUTE_PATH.test(place)
+  if (!path && !isAbsolute && !TOOL_OR_PROJECT.test(place)) return undefined
+
+  const identity = text.replace(TARGET_SUFFIX, '')
+  return {
+    level: severity[1] === 'error' ? 'error' : 'warning',
+    identity,
+    summary: basename(place) + identity.slice(place.length),
+    location: path && isAbsolute ? { path, line: Math.max(1, Number(line)) } : undefined,
+  }
+}
+
+function describeLinkerError(text: string): string | undefined {
+  const [, undefinedSymbol] = UNDEFINED_SYMBOL.exec(text) ?? []
+  if (undefinedSymbol) return `error: Undefined symbol: ${undefinedSymbol}`
+
+  const [, duplicateSymbol] = DUPLICATE_SYMBOL.exec(text) ?? []
+  if (duplicateSymbol) return `error: Duplicate symbol: ${duplicateSymbol}`
+
+  return LINKER_COMPLAINT.test(text) ? text : undefined
+}
+
+function parseLinkerForm(text: string): Diagnostic | undefined {
+  const summary = describeLinkerError(text)
+  return summary === undefined ? undefined : { level: 'error', identity: summary, summary }
+}
+
+/** The error or warning that a line of the log reports, if it reports one. */
+export function parseDiagnostic(text: string): Diagnostic | undefined {
+  if (restatesFailure(text)) return undefined
+
+  return parseCompilerForm(text) ?? parseLinkerForm(text)
+}

@@ -1,0 +1,21 @@
+import { once } from 'node:events'
+import { createInterface } from 'node:readline'
+import type { Readable } from 'node:stream'
+import { stripVTControlCharacters } from 'node:util'
+
+import { shorten } from '@farperch/protocol'
+
+import { createDumpDetector } from './environmentDumps'
+
+export const MAX_LINE_LENGTH = 2000
+
+/** Gives each line of a tool's output that may leave the Mac, with no colour and of a sane length. */
+export async function readLines(output: Readable, onLine: (text: string) => void): Promise<void> {
+  const isDump = createDumpDetector()
+
+  createInterface({ input: output, crlfDelay: Infinity }).on('line', (line) => {
+    const text = stripVTControlCharacters(line)
+    if (!isDump(text) && text.trim() !== '') onLine(shorten(text.trimEnd(), MAX_LINE_LENGTH))
+  })
+  await once(output, 'close')
+}

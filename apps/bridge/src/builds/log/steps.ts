@@ -1,0 +1,45 @@
+import { basename } from 'node:path'
+
+import { TARGET_SUFFIX } from './diagnostics'
+
+const STEP_NAME = /^[A-Z][A-Za-z]+(?=[ \\])/
+/** Xcode puts a backslash before a space that is part of a name. */
+const BETWEEN_WORDS = /(?<!\\) /
+const ESCAPE = /\\(.)/g
+const SOURCE_FILE = /\.(?:swift|mm?|c|cc|cpp|metal)$/
+
+/** Steps of which a build has hundreds, and which say nothing of how far it has got. */
+const HOUSEKEEPING =
+  /^(?:Copy|Cp|CreateBuildDirectory|Emit|Extract|MkDir|ProcessProductPackaging|Register|ScanDependencies|SwiftDriver|SwiftMerge|SymLink|Touch|WriteAuxiliaryFile)/
+
+interface Step {
+  /** Such as "SwiftCompile Tide.swift". */
+  summary: string
+  isHousekeeping: boolean
+}
+
+function findSubject(name: string, words: string[]): string | undefined {
+  if (name === 'PhaseScriptExecution') return words[0]
+
+  const paths = words.filter((word) => word.startsWith('/'))
+  const path = paths.find((each) => SOURCE_FILE.test(each)) ?? paths[0]
+  return path && basename(path)
+}
+
+/** The step that a line of the log begins, if it begins one. */
+export function parseStep(text: string): Step | undefined {
+  if (!STEP_NAME.test(text) || !TARGET_SUFFIX.test(text)) return undefined
+
+  const [name = '', ...words] = text
+    .replace(TARGET_SUFFIX, '')
+    .split(BETWEEN_WORDS)
+    .map((word) => word.replace(ESCAPE, '$1'))
+  const subject = findSubject(name, words)
+  // Each file of a batch goes on to get a step of its own.
+  const isBatch = words.some((word) => word.startsWith('Compiling '))
+
+  return {
+    summary: subject ? `${name} ${subject}` : name,
+    isHousekeeping: isBatch || HOUSEKEEPING.test(name),
+  }
+}

@@ -1,0 +1,68 @@
+import type { Simulator } from '@farperch/protocol'
+
+import type { BuildChoice, BuildChoiceTable } from '../../db/buildChoiceTable'
+import type { BuildStore } from '../../stores/buildStore'
+import type { Connection } from '../connection/connection'
+import { fileNameOf } from '../text/paths'
+
+export const NO_CHOICE: BuildChoice = { scheme: null, simulatorId: null, simulatorName: null }
+
+interface Dependencies {
+  connection: Connection
+  choiceTable: BuildChoiceTable
+  buildStore: BuildStore
+}
+
+/** With no full stop. Absent when both are chosen. */
+export function describeMissingChoice({ scheme, simulatorId }: BuildChoice): string | undefined {
+  const missing = [!scheme && 'a scheme', !simulatorId && 'a simulator'].filter(Boolean)
+  return missing.length > 0 ? `Choose ${missing.join(' and ')}` : undefined
+}
+
+/** The only scheme, or the one that has the project's name. */
+function findObviousScheme(schemes: string[], projectPath: string): string | undefined {
+  const folderName = fileNameOf(projectPath).normalize().toLowerCase()
+  const namesake = schemes.find((scheme) => scheme.normalize().toLowerCase() === folderName)
+  return schemes.length === 1 ? schemes[0] : namesake
+}
+
+export type ChoiceService = ReturnType<typeof createChoiceService>
+
+export function createChoiceService({ connection, choiceTable, buildStore }: Dependencies) {
+  const read = (projectPath: string) => buildStore.getState().choices[projectPath] ?? NO_CHOICE
+  const listSchemes = (projectPath: string) => connection.call('build.schemes', { projectPath })
+  const listSimulators = () => connection.call('build.simulators', {})
+
+  /** The store changes first, so that a scheme and a simulator chosen together both hold. */
+  async function change(projectPath: string, changes: Partial<BuildChoice>): Promise<void> {
+    const choice = { ...read(projectPath), ...changes }
+    buildStore.setState(({ choices }) => ({ choices: { ...choices, [projectPath]: choice } }))
+    await choiceTable.save(projectPath, choice)
+  }
+
+  const chooseScheme = (projectPath: string, scheme: string) => change(projectPath, { scheme })
+  const chooseSimulator = (projectPath: string, { id, name }: Simulator) =>
+    change(projectPath, { simulatorId: id, simulatorName: name })
+
+  async function suggestSimulator(projectPath: string): Promise<void> {
+    const simulators = await listSimulators()
+    const lastUsedId = buildStore.getState().runs[0]?.simulatorId
+    const obvious =
+      simulators.find(({ id }) => id === lastUsedId) ?? simulators.find(({ isBooted }) => isBooted)
+    if (obvious && !read(projectPath).simulatorId) await chooseSimulator(projectPath, obvious)
+  }
+
+  async function suggestScheme(projectPath: string): Promise<void> {
+    const obvious = findObviousScheme(await listSchemes(projectPath), projectPath)
+    if (obvious && !read(projectPath).scheme) await chooseScheme(projectPath, obvious)
+  }
+
+  /** Fills in what the user has not chosen, where the answer is obvious. */
+  async function suggest(projectPath: string): Promise<BuildChoice> {
+    if (!read(projectPath).simulatorId) await suggestSimulator(projectPath)
+    if (!read(projectPath).scheme) await suggestScheme(projectPath)
+    return read(projectPath)
+  }
+
+  return { listSchemes, listSimulators, chooseScheme, chooseSimulator, suggest }
+}

@@ -1,0 +1,45 @@
+import { type LogLine, toFarperchError } from '@farperch/protocol'
+
+import { type BuildRun, KEPT_LOG_LINES } from '../../db/buildRunTable'
+import { createLiveRun, type LiveRun, type RunDependencies } from './liveRun'
+
+const NOT_ON_THE_MAC = 'Your Mac has no record of this build. Start it again.'
+
+export type RunFollower = ReturnType<typeof createRunFollower>
+
+/** Hands the bridge's events to the one live run, and catches it up after each lost link. */
+export function createRunFollower(dependencies: RunDependencies) {
+  const { connection, runInBackground, onClose } = dependencies
+  let live: LiveRun | undefined
+
+  const findActive = (runId: string) => (live?.id === runId && live.isActive() ? live : undefined)
+
+  function watch(run: BuildRun, savedLines: LogLine[]): void {
+    live = createLiveRun(run, savedLines, dependencies)
+  }
+
+  async function release(): Promise<void> {
+    const released = live
+    live = undefined
+    await released?.close()
+  }
+
+  async function catchUp(run: LiveRun): Promise<void> {
+    try {
+      const afterSeq = run.lastSeq()
+      await connection.call('build.follow', { runId: run.id, afterSeq, tail: KEPT_LOG_LINES })
+    } catch (error) {
+      const { code, message } = toFarperchError(error)
+      if (code !== 'offline') run.fail(code === 'not_found' ? NOT_ON_THE_MAC : message)
+    }
+  }
+
+  connection.on('build.log', ({ runId, lines }) => findActive(runId)?.addLines(lines))
+  connection.on('build.status', (progress) => findActive(progress.runId)?.noteProgress(progress))
+  connection.onConnect(() => {
+    if (live?.isActive()) runInBackground(catchUp(live))
+  })
+  onClose(release)
+
+  return { watch, release, findActive }
+}
