@@ -3,11 +3,11 @@ import type { Links } from '@farperch/mobile/src/device/links'
 import { FAIR_CONDITIONS } from './conditions'
 import type { Surroundings } from './surroundings'
 
-export function createStandInLinks(
-  { conditions }: Surroundings,
-  open: (url: string) => unknown,
-): Links {
-  return {
+export function createStandInLinks({ conditions }: Surroundings, open: (url: string) => unknown) {
+  let listener: ((url: string) => void) | undefined
+  const launchUrls: string[] = []
+
+  const links: Links = {
     async open(url) {
       await open(url)
     },
@@ -21,5 +21,19 @@ export function createStandInLinks(
       }))
       return Promise.resolve()
     },
+
+    onReceive(next) {
+      listener = next
+      for (const url of launchUrls.splice(0)) next(url)
+      return () => (listener = undefined)
+    },
   }
+
+  /** Hands the app a link. One that isn't running gets it at its launch. */
+  function deliver(url: string): void {
+    if (listener) listener(url)
+    else launchUrls.push(url)
+  }
+
+  return { ...links, deliver }
 }

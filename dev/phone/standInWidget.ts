@@ -1,7 +1,20 @@
-import type { Widget } from '@farperch/mobile/src/device/widget'
+import type { Widget, WidgetSnapshot } from '@farperch/mobile/src/device/widget'
 
 import type { Surroundings } from './surroundings'
 
-export function createStandInWidget(_surroundings: Surroundings): Widget {
-  return {}
+export const WIDGET_SHELF_NAME = 'widget'
+
+export function createStandInWidget({ shelf }: Surroundings) {
+  const widget: Widget = {
+    show: (snapshot) => shelf.set(WIDGET_SHELF_NAME, JSON.stringify(snapshot)),
+    clear: () => shelf.delete(WIDGET_SHELF_NAME),
+  }
+
+  /** What is on the Home Screen. */
+  function look(): WidgetSnapshot | undefined {
+    const json = shelf.get(WIDGET_SHELF_NAME)
+    return json ? (JSON.parse(json) as WidgetSnapshot) : undefined
+  }
+
+  return { ...widget, look }
 }

@@ -1,5 +1,6 @@
+import { widgetLinks } from '../widgetLinks'
 import type { previewDevice } from './previewDevice'
 
-export function receiveWidgetLinks(_device: typeof previewDevice): void {
-  return
+export function receiveWidgetLinks(device: typeof previewDevice): void {
+  widgetLinks.addEventListener('message', ({ data }) => device.links.deliver(String(data)))
 }

@@ -1,27 +1,47 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { Platform } from 'react-native'
-import { useCameraDevice, useCameraPermission } from 'react-native-vision-camera'
+import {
+  type CameraDevice,
+  getDefaultCameraDevice,
+  useCameraPermission,
+} from 'react-native-vision-camera'
 
 import type { QrCameraProps } from '../qrCamera'
 import { SnapshotScanner } from './SnapshotScanner'
 import { SystemScanner } from './SystemScanner'
 
+function BackCamera({ onScan, onProblem }: QrCameraProps) {
+  const [camera, setCamera] = useState<CameraDevice>()
+
+  // The library's hook can't tell a camera that is still loading from none at all.
+  useEffect(() => {
+    getDefaultCameraDevice('back').then(
+      (found) => {
+        setCamera(found)
+        onProblem(found ? undefined : 'unavailable')
+      },
+      () => onProblem('unavailable'),
+    )
+  }, [onProblem])
+
+  if (!camera) return null
+
+  const Scanner = Platform.OS === 'ios' ? SystemScanner : SnapshotScanner
+  return <Scanner camera={camera} onScan={onScan} onError={() => onProblem('unavailable')} />
+}
+
 export function QrCamera({ onScan, onProblem }: QrCameraProps) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission()
-  const camera = useCameraDevice('back')
 
   useEffect(() => {
-    if (hasPermission) return onProblem(camera ? undefined : 'unavailable')
+    if (hasPermission) return
     if (!canRequestPermission) return onProblem('denied')
 
     // After a first refusal Android would still let us ask, so the answer itself is what counts.
     requestPermission().then((isGranted) => {
       if (!isGranted) onProblem('denied')
     }, console.error)
-  }, [hasPermission, canRequestPermission, requestPermission, camera, onProblem])
+  }, [hasPermission, canRequestPermission, requestPermission, onProblem])
 
-  if (!hasPermission || !camera) return null
-
-  const Scanner = Platform.OS === 'ios' ? SystemScanner : SnapshotScanner
-  return <Scanner camera={camera} onScan={onScan} onError={() => onProblem('unavailable')} />
+  return hasPermission ? <BackCamera onScan={onScan} onProblem={onProblem} /> : null
 }

@@ -18,11 +18,11 @@ async function lookForCode(camera: CameraRef): Promise<string | undefined> {
   const middle = await snapshot.cropAsync(left, top, left + side, top + side)
   const small = await middle.resizeAsync(LOOK_PIXELS, LOOK_PIXELS)
   const { buffer, width, height } = await small.toRawPixelDataAsync()
+  for (const image of [snapshot, middle, small]) image.dispose()
+
   const code = jsQR(new Uint8ClampedArray(buffer), width, height, {
     inversionAttempts: 'dontInvert',
   })
-
-  for (const image of [snapshot, middle, small]) image.dispose()
   return code?.data
 }
 

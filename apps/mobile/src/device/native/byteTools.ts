@@ -3,7 +3,14 @@ import 'react-native-get-random-values'
 import { type ByteTools, TAG_BYTES } from '@farperch/protocol'
 import { concatBytes, randomBytes } from '@noble/hashes/utils.js'
 import { fromByteArray, toByteArray } from 'react-native-quick-base64'
-import { Buffer, createCipheriv, createDecipheriv } from 'react-native-quick-crypto'
+import {
+  Buffer,
+  bufferToString,
+  createCipheriv,
+  createDecipheriv,
+  stringToBuffer,
+  toArrayBuffer,
+} from 'react-native-quick-crypto'
 
 const CIPHER = 'chacha20-poly1305'
 
@@ -20,8 +27,9 @@ export const byteTools: ByteTools = {
     return concatBytes(decipher.update(sealed.subarray(0, -TAG_BYTES)), decipher.final())
   },
   randomBytes,
-  encodeUtf8: (text) => Buffer.from(text, 'utf8'),
-  decodeUtf8: (bytes) => Buffer.from(bytes).toString('utf8'),
+  // The library's Buffer does UTF-8 in JavaScript. These two do it in C++.
+  encodeUtf8: (text) => new Uint8Array(stringToBuffer(text, 'utf8')),
+  decodeUtf8: (bytes) => bufferToString(toArrayBuffer(bytes), 'utf8'),
   encodeBase64: (bytes) => fromByteArray(bytes),
   decodeBase64: (text) => toByteArray(text),
 }

@@ -4,7 +4,7 @@ import type { Device } from '../device'
 import { Blur } from './Blur'
 import { byteTools } from './byteTools'
 import { clipboard } from './clipboard'
-import { openDatabase } from './database'
+import { createDatabaseOpener } from './database'
 import { dictation } from './dictation'
 import { files } from './files'
 import { playHaptic } from './haptics'
@@ -29,7 +29,7 @@ export const nativeDevice: Device = {
   phoneName: readPhoneName(),
   byteTools,
   openSocket,
-  openDatabase,
+  openDatabase: createDatabaseOpener(),
   keychain,
   preferences: openPreferences(),
   serviceBrowser,

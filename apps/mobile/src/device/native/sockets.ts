@@ -5,11 +5,18 @@ import TcpSocket from 'react-native-tcp-socket'
 import type { OpenSocket } from '../sockets'
 
 export const openSocket: OpenSocket = ({ host, port, timeoutMs, onOpen }) => {
-  const socket = TcpSocket.createConnection({ host, port, connectTimeout: timeoutMs }, onOpen)
+  const socket = TcpSocket.createConnection({ host, port, connectTimeout: timeoutMs }, onConnect)
   const unfinishedWrites = new Set<() => void>()
   let listener: ByteListener | undefined
-  // Android crashes on a write after the close, and the library's own flag is set too late.
+  // Android crashes on any use after the close, and the library's own flag is set too late.
   let isClosed = false
+
+  function onConnect(): void {
+    if (isClosed) return
+
+    socket.setNoDelay(true)
+    onOpen()
+  }
 
   function close(): void {
     if (isClosed) return
@@ -38,7 +45,6 @@ export const openSocket: OpenSocket = ({ host, port, timeoutMs, onOpen }) => {
     })
   }
 
-  socket.setNoDelay(true)
   socket.on('data', (data) => listener?.onData(data as Uint8Array))
   socket.on('error', close).on('end', close).on('close', close)
   return { listen: (next) => (listener = next), write, close }
