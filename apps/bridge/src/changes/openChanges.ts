@@ -1,7 +1,28 @@
-import type { changeCalls } from '@farperch/protocol'
+import { type changeCalls, FarperchError } from '@farperch/protocol'
 
 import type { Feature, FeatureContext } from '../feature'
+import { readCommit } from './commits'
+import { readDiff } from './diffs'
+import { findRepository, type Repository } from './repository'
+import { readStatus } from './status'
 
-export function openChanges(_context: FeatureContext): Feature<typeof changeCalls> {
-  return { handlers: {} }
+export function openChanges(context: FeatureContext): Feature<typeof changeCalls> {
+  async function requireRepository(projectPath: string): Promise<Repository> {
+    const repository = await findRepository(context, projectPath)
+    if (!repository) throw new FarperchError('not_found', 'This project is not under git.')
+
+    return repository
+  }
+
+  return {
+    handlers: {
+      async 'git.status'({ projectPath }) {
+        const repository = await findRepository(context, projectPath)
+        return { repository: repository && (await readStatus(repository)) }
+      },
+      'git.show': async ({ projectPath, commitId }) =>
+        readCommit(await requireRepository(projectPath), commitId),
+      'git.diff': async (params) => readDiff(await requireRepository(params.projectPath), params),
+    },
+  }
 }

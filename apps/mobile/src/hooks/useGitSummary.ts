@@ -1,12 +1,27 @@
-export type GitMark = 'modified' | 'added' | 'renamed' | 'deleted' | 'conflicted'
+import type { ChangedFile } from '@farperch/protocol'
+import { useMemo } from 'react'
+
+import { useGitStatus } from './useGitStatus'
+
+export type GitMark = ChangedFile['mark']
 
 export interface GitSummary {
   branch: string
-  /** Each changed file, by its absolute path. */
+  /** Each changed file, by its absolute path in NFC: git and the disk may spell accents apart. */
   marks: Map<string, GitMark>
 }
 
 /** Keeps itself fresh. Absent until it is known, and for a project with no git. */
-export function useGitSummary(_projectPath: string): GitSummary | undefined {
-  return undefined
+export function useGitSummary(projectPath: string): GitSummary | undefined {
+  const loaded = useGitStatus(projectPath)
+  const repository = loaded.status === 'ready' ? loaded.data.repository : undefined
+
+  return useMemo(
+    () =>
+      repository && {
+        branch: repository.branch,
+        marks: new Map(repository.files.map(({ path, mark }) => [path.normalize('NFC'), mark])),
+      },
+    [repository],
+  )
 }

@@ -1,3 +1,60 @@
-export function ChangeList(_props: { projectPath: string }) {
-  return null
+import CheckCheck from 'lucide-react-native/icons/check-check'
+import GitBranch from 'lucide-react-native/icons/git-branch'
+import { RefreshControl } from 'react-native'
+
+import { useAction } from '../../hooks/useAction'
+import { useGitStatus } from '../../hooks/useGitStatus'
+import { useMac } from '../../hooks/useMac'
+import { listCommitRows, listFileRows } from '../../services/changes/changeRows'
+import { tones } from '../../theme'
+import { FromMac } from '../macs/FromMac'
+import { Notice } from '../ui/Notice'
+import { BranchCard } from './BranchCard'
+import { ChangeRows } from './ChangeRows'
+
+const NOT_UNDER_GIT = (
+  <Notice
+    icon={GitBranch}
+    title="Not under git"
+    message="Run `git init` in this project on the Mac, and its changes will show here."
+  />
+)
+
+const NO_CHANGES = (
+  <Notice
+    icon={CheckCheck}
+    tone="good"
+    title="No changes"
+    message="What you or an agent change shows here until it is pushed."
+  />
+)
+
+export function ChangeList({ projectPath }: { projectPath: string }) {
+  const { refreshGitStatus } = useMac()
+  const loaded = useGitStatus(projectPath)
+  const pull = useAction(() => refreshGitStatus(projectPath))
+
+  return (
+    <FromMac loaded={loaded} subject="the changes">
+      {({ repository }) =>
+        repository ? (
+          <ChangeRows
+            projectPath={projectPath}
+            rows={[...listFileRows(repository), ...listCommitRows(repository)]}
+            ListHeaderComponent={<BranchCard repository={repository} />}
+            ListEmptyComponent={NO_CHANGES}
+            refreshControl={
+              <RefreshControl
+                refreshing={pull.isRunning}
+                onRefresh={pull.run}
+                tintColor={tones.faint}
+              />
+            }
+          />
+        ) : (
+          NOT_UNDER_GIT
+        )
+      }
+    </FromMac>
+  )
 }

@@ -1,0 +1,73 @@
+import { type Commit, type CommitDetail, FarperchError, shorten } from '@farperch/protocol'
+
+import { compareCommit, MAX_LISTED_FILES } from './comparison'
+import { parseCounts, parseNames } from './gitOutput'
+import type { Repository } from './repository'
+import type { Git } from './safeGit'
+
+const MAX_UNPUSHED = 50
+const MAX_SUBJECT_LENGTH = 300
+const MAX_BODY_LENGTH = 10_000
+
+const LOG = [
+  'log',
+  '-z',
+  '--format=%H%n%ct%n%an%n%s%n%b',
+  '--encoding=UTF-8',
+  // Checking a signature runs the config's `gpg.program`.
+  '--no-show-signature',
+  // Before the first commit there is no HEAD.
+  '--ignore-missing',
+]
+
+async function readLog(git: Git, ...args: string[]): Promise<{ commit: Commit; body: string }[]> {
+  const entries = (await git(...LOG, ...args)).toString().split('\0').slice(0, -1)
+
+  return entries.map((entry) => {
+    const [id = '', seconds, author = '', subject = '', ...body] = entry.split('\n')
+    const committedAt = Number(seconds) * 1000
+    return {
+      commit: { id, author, committedAt, subject: shorten(subject, MAX_SUBJECT_LENGTH) },
+      body: shorten(body.join('\n').trim(), MAX_BODY_LENGTH),
+    }
+  })
+}
+
+/** The commits on this branch that no remote is known to have. */
+export async function listUnpushed({ git, prefix }: Repository) {
+  // Naming the folder would also hide merges and empty commits, so it is done only where it must be.
+  const scope = prefix === '' ? [] : ['.']
+  const log = await readLog(
+    git,
+    `--max-count=${MAX_UNPUSHED + 1}`,
+    'HEAD',
+    '--not',
+    '--remotes',
+    '--',
+    ...scope,
+  )
+
+  return {
+    unpushed: log.slice(0, MAX_UNPUSHED).map(({ commit }) => commit),
+    hasMoreUnpushed: log.length > MAX_UNPUSHED,
+  }
+}
+
+export async function readCommit({ git, locate }: Repository, id: string): Promise<CommitDetail> {
+  const [entry] = await readLog(git, '--max-count=1', id, '--')
+  if (!entry) throw new FarperchError('not_found', 'That commit is no longer in the repository.')
+
+  const compare = compareCommit(git, id)
+  const [files, counts] = await Promise.all([
+    compare('--name-status').then(parseNames),
+    compare('--numstat').then(parseCounts),
+  ])
+  const listed = files.slice(0, MAX_LISTED_FILES)
+
+  return {
+    ...entry.commit,
+    body: entry.body,
+    files: listed.map((file) => locate({ ...file, counts: counts.get(file.path) })),
+    omittedFiles: files.length - listed.length,
+  }
+}

@@ -1,0 +1,34 @@
+import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
+
+/** More changed files than this are counted, and not listed. */
+export const MAX_LISTED_FILES = 1000
+
+const OPTIONS = [
+  '--relative',
+  '--find-renames',
+  '--no-ext-diff',
+  '--no-textconv',
+  SKIP_INSIDE_SUBMODULES,
+]
+const AGAINST_FIRST_PARENT = ['-r', '--root', '--no-commit-id', '--diff-merges=first-parent']
+
+/** Gives the differences in a format such as `--numstat`, for the named files or the whole project. */
+export type Comparison = (format: string, names?: string[]) => Promise<string>
+
+function compareWith(git: Git, command: string[], base: string): Comparison {
+  return async (format, names = ['.']) =>
+    (await git(...command, ...OPTIONS, format, '-z', base, '--', ...names)).toString()
+}
+
+export function compareCommit(git: Git, commitId: string): Comparison {
+  return compareWith(git, ['diff-tree', ...AGAINST_FIRST_PARENT], commitId)
+}
+
+/** The folder against the last commit or, before the first one, against nothing. */
+export async function compareUncommitted(git: Git): Promise<Comparison> {
+  const head = await git('rev-list', '--ignore-missing', '--max-count=1', 'HEAD', '--')
+  const base = head.length > 0 ? head : await git('hash-object', '-t', 'tree', '--stdin')
+
+  // Not `git diff`, which rewrites the index even when it is told to take no locks.
+  return compareWith(git, ['diff-index'], base.toString().trim())
+}

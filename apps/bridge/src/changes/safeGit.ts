@@ -1,0 +1,99 @@
+import type { Readable } from 'node:stream'
+
+import { FarperchError, shorten } from '@farperch/protocol'
+
+import type { Processes, Program } from '../system/processes'
+
+const TIMEOUT_MS = 20_000
+const MAX_OUTPUT_BYTES = 16 * 1024 * 1024
+const MAX_COMPLAINT_LENGTH = 200
+
+const ENVIRONMENT = {
+  // An agent's `git add` would fail while we held the index's lock.
+  GIT_OPTIONAL_LOCKS: '0',
+  // A partial clone fetches what it lacks, through a program that its config may name.
+  GIT_NO_LAZY_FETCH: '1',
+  GIT_ALLOW_PROTOCOL: '',
+  GIT_LITERAL_PATHSPECS: '1',
+  LC_ALL: 'C',
+  FARPERCH_BLANK: '',
+  // The shell that started the bridge may have pointed these at another repository.
+  GIT_DIR: undefined,
+  GIT_WORK_TREE: undefined,
+  GIT_INDEX_FILE: undefined,
+  GIT_CONFIG: undefined,
+}
+
+/** Git would run itself in each submodule, under that one's config, to see if it is dirty. */
+export const SKIP_INSIDE_SUBMODULES = '--ignore-submodules=dirty'
+
+/** Runs one git command, and gives its output. */
+export type Git = (...args: string[]) => Promise<Buffer>
+
+/** Unlike `-c`, this takes a key with `=` in it. */
+const blankSetting = (key: string) => `--config-env=${key}=FARPERCH_BLANK`
+
+const FIXED_OPTIONS = [
+  '--no-pager',
+  ...['-c', 'core.hooksPath=/dev/null'],
+  blankSetting('core.fsmonitor'),
+  blankSetting('diff.suppressBlankEmpty'),
+]
+
+async function readOutput(stream: Readable): Promise<Buffer> {
+  const pieces: Buffer[] = []
+  let length = 0
+
+  for await (const piece of stream as AsyncIterable<Buffer>) {
+    length += piece.length
+    if (length > MAX_OUTPUT_BYTES)
+      throw new FarperchError('too_large', 'These changes are too large to show on a phone.')
+
+    pieces.push(piece)
+  }
+  return Buffer.concat(pieces)
+}
+
+function describeComplaint(stderr: Buffer): string {
+  const lines = stderr.toString().trim().split('\n')
+  const cause = lines.find((line) => line.startsWith('fatal: ')) ?? lines[0] ?? ''
+  return `Git stopped on the Mac: ${shorten(cause.replace('fatal: ', ''), MAX_COMPLAINT_LENGTH)}`
+}
+
+/** A git that only looks: it takes no locks, and runs no program that any config names. */
+export async function openSafeGit(
+  processes: Processes,
+  program: Program,
+  folder: string,
+): Promise<Git> {
+  async function run(...args: string[]): Promise<Buffer> {
+    const signal = AbortSignal.timeout(TIMEOUT_MS)
+    const child = processes.start(program, ['-C', folder, ...FIXED_OPTIONS, ...args], {
+      env: ENVIRONMENT,
+      signal,
+    })
+    child.stdin.end()
+
+    const [stdout, stderr, exitCode] = await Promise.all([
+      readOutput(child.stdout),
+      readOutput(child.stderr),
+      child.exited,
+    ]).finally(child.end)
+    if (exitCode === 0) return stdout
+
+    const message = signal.aborted ? 'Git took too long on the Mac.' : describeComplaint(stderr)
+    throw new FarperchError('unavailable', message)
+  }
+
+  // No switch turns filters off, so each one is blanked by name.
+  const keys = (await run('config', '--list', '--name-only', '-z')).toString().split('\0')
+  const filterKeys = keys.filter((key) => key.startsWith('filter.'))
+  if (filterKeys.some((key) => key.includes('\uFFFD'))) {
+    throw new FarperchError(
+      'unavailable',
+      'This repository has a git filter whose name is not UTF-8, so the bridge can’t turn it off.',
+    )
+  }
+
+  return (...args) => run(...filterKeys.map(blankSetting), ...args)
+}

@@ -1,0 +1,64 @@
+import { constants, type Stats } from 'node:fs'
+import { open, stat } from 'node:fs/promises'
+import { buffer } from 'node:stream/consumers'
+
+import { FarperchError, MAX_PREVIEW_BYTES } from '@farperch/protocol'
+
+import { describeSystemError } from '../system/systemError'
+
+const KB = 1024
+
+// The file may be swapped for a pipe or a link after it was checked.
+const WITHOUT_WAITING_OR_FOLLOWING =
+  constants.O_RDONLY | constants.O_NONBLOCK | constants.O_NOFOLLOW
+
+function refuseUnreadable(error: unknown): never {
+  const cause = describeSystemError(error)
+  throw new FarperchError('unavailable', `This file can’t be read on the Mac: ${cause}.`)
+}
+
+/** Rounded up, so that a file just past the limit never seems to be within it. */
+function describeSize(bytes: number): string {
+  if (bytes < KB * KB) return `${Math.ceil(bytes / KB)} KB`
+
+  return `${(bytes / KB / KB).toLocaleString('en-US', { maximumFractionDigits: 1 })} MB`
+}
+
+function checkSize(bytes: number): void {
+  if (bytes <= MAX_PREVIEW_BYTES) return
+
+  throw new FarperchError(
+    'too_large',
+    `This file is ${describeSize(bytes)}. Files open up to ${describeSize(MAX_PREVIEW_BYTES)}.`,
+  )
+}
+
+export async function inspectFile(realPath: string): Promise<Stats> {
+  const info = await stat(realPath).catch(refuseUnreadable)
+  if (info.isFile()) return info
+
+  const kind = info.isDirectory() ? 'a folder' : 'a pipe, a socket or a device'
+  throw new FarperchError('not_text', `This is ${kind}, so it has no text to show.`)
+}
+
+/** Refuses, unread, whatever is too large or could keep a read waiting. */
+export async function readSmallFile(realPath: string): Promise<Buffer> {
+  const { size, blocks } = await inspectFile(realPath)
+  checkSize(size)
+
+  const isOnlyInICloud = size > 0 && blocks === 0
+  if (isOnlyInICloud) {
+    throw new FarperchError(
+      'unavailable',
+      'This file is only in iCloud. Download it on the Mac, then try again.',
+    )
+  }
+
+  const file = await open(realPath, WITHOUT_WAITING_OR_FOLLOWING).catch(refuseUnreadable)
+  // `end` is inclusive, so a file that has grown past the limit meanwhile is noticed.
+  const bytes = await buffer(file.createReadStream({ end: MAX_PREVIEW_BYTES })).catch(
+    refuseUnreadable,
+  )
+  checkSize(bytes.length)
+  return bytes
+}

@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import { StyleSheet } from 'react-native'
+
+import type { ChangeRow } from '../../services/changes/changeRows'
+import { space } from '../../theme'
+import { GroupCell } from '../ui/GroupCell'
+import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
+import { ChangedFileRow } from './ChangedFileRow'
+import { CommitRow } from './CommitRow'
+
+interface Props extends Pick<
+  FlashListProps<ChangeRow>,
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'refreshControl'
+> {
+  projectPath: string
+  /** The commit that the files belong to, if they are committed. */
+  commitId?: string
+  rows: ChangeRow[]
+}
+
+export function ChangeRows({ projectPath, commitId, rows, ...list }: Props) {
+  function renderRow({ item }: { item: ChangeRow }) {
+    switch (item.type) {
+      case 'label':
+        return <SectionLabel>{item.text}</SectionLabel>
+      case 'note':
+        return (
+          <Text variant="small" tone="faint" style={styles.note}>
+            {item.text}
+          </Text>
+        )
+      case 'file':
+        return (
+          <GroupCell {...item.place}>
+            <ChangedFileRow projectPath={projectPath} file={item.file} commitId={commitId} />
+          </GroupCell>
+        )
+      case 'commit':
+        return (
+          <GroupCell {...item.place}>
+            <CommitRow projectPath={projectPath} commit={item.commit} />
+          </GroupCell>
+        )
+    }
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      // A file that an agent has just changed should push the commits down, and so come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...list}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  note: { paddingTop: space.md, textAlign: 'center' },
+})

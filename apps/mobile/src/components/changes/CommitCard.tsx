@@ -1,0 +1,38 @@
+import type { CommitDetail } from '@farperch/protocol'
+import { StyleSheet, View } from 'react-native'
+
+import { useCommitByline } from '../../hooks/useCommitByline'
+import { sumCounts } from '../../services/changes/changeRows'
+import { row, space } from '../../theme'
+import { DiffCounts } from '../code/DiffCounts'
+import { Card } from '../ui/Card'
+import { Text } from '../ui/Text'
+
+export function CommitCard({ commit }: { commit: CommitDetail }) {
+  const byline = useCommitByline(commit)
+
+  return (
+    <Card style={styles.card}>
+      <Text variant="heading" selectable>
+        {commit.subject}
+      </Text>
+      {commit.body !== '' && (
+        <Text tone="secondary" selectable>
+          {commit.body}
+        </Text>
+      )}
+      <View style={styles.footer}>
+        <Text variant="small" tone="faint" style={styles.byline}>
+          {byline}
+        </Text>
+        <DiffCounts {...sumCounts(commit.files)} />
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: space.sm },
+  footer: { ...row, gap: space.sm },
+  byline: { flex: 1 },
+})

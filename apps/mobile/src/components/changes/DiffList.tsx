@@ -1,0 +1,62 @@
+import type { FileDiff } from '@farperch/protocol'
+import { FlashList } from '@shopify/flash-list'
+import Equal from 'lucide-react-native/icons/equal'
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { numberDiffRows } from '../../services/changes/numberDiffRows'
+import { space } from '../../theme'
+import { DiffRowView } from '../code/DiffRowView'
+import { Notice } from '../ui/Notice'
+import { CodePane } from '../viewer/CodePane'
+import { NumberedLine } from '../viewer/NumberedLine'
+
+interface Props {
+  diff: FileDiff
+  onOpenLine: (line: number) => void
+}
+
+export function DiffList({ diff, onOpenLine }: Props) {
+  const rows = useMemo(() => numberDiffRows(diff), [diff])
+  const lastLine = rows.reduce((last, { line }) => line ?? last, 0)
+
+  if (rows.length === 0)
+    return (
+      <Notice
+        icon={Equal}
+        title="No lines changed"
+        message="The file is empty, or only its name or its permissions differ."
+      />
+    )
+
+  return (
+    <CodePane>
+      <FlashList
+        data={rows}
+        getItemType={({ row }) => row.kind}
+        contentContainerStyle={styles.content}
+        renderItem={({ item: { row, line } }) => (
+          <NumberedLine
+            number={line}
+            lastNumber={lastLine}
+            aria-label={
+              row.kind === 'added' || row.kind === 'removed'
+                ? `${row.kind}: ${row.text}`
+                : undefined
+            }
+            onPress={line === undefined ? undefined : () => onOpenLine(line)}
+          >
+            <View style={styles.change}>
+              <DiffRowView row={row} />
+            </View>
+          </NumberedLine>
+        )}
+      />
+    </CodePane>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: space.sm },
+  change: { flex: 1 },
+})

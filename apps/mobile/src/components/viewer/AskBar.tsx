@@ -1,0 +1,46 @@
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useAction } from '../../hooks/useAction'
+import { useMac } from '../../hooks/useMac'
+import { useShowTab } from '../../hooks/useShowTab'
+import { Button } from '../ui/Button'
+import { BottomBar } from './BottomBar'
+
+interface Props {
+  projectPath: string
+  /** Ends the button's label: "Ask about lines 8–10". */
+  subject: string
+  /** Gives the text that joins the draft. */
+  writeMention: () => string
+  hint?: string
+  /** Icon buttons, to go before the main one. */
+  children?: ReactNode
+}
+
+export function AskBar({ projectPath, subject, writeMention, hint, children }: Props) {
+  const { drafts } = useMac()
+  const showTab = useShowTab()
+  const ask = useAction(async () => {
+    await drafts.addToProject(projectPath, writeMention())
+    showTab('Chat')
+  })
+
+  return (
+    <BottomBar hint={hint}>
+      {children}
+      <Button
+        kind="primary"
+        icon={MessageSquarePlus}
+        label={`Ask about ${subject}`}
+        onPress={ask.run}
+        style={styles.ask}
+      />
+    </BottomBar>
+  )
+}
+
+const styles = StyleSheet.create({
+  ask: { flex: 1 },
+})

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { colors, readableColumn, row, space } from '../../theme'
+import { Text } from '../ui/Text'
+
+/** The controls under a file. It clears the home bar, so give its Screen `reachesBottom`. */
+export function BottomBar({ hint, children }: { hint?: string; children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets()
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(bottom, space.md) }]}>
+      {hint !== undefined && (
+        <Text aria-live="polite" variant="small" tone="faint" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+      <View style={styles.controls}>{children}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.glass,
+  },
+  hint: { marginTop: -space.xs, textAlign: 'center' },
+  controls: { ...row, ...readableColumn, gap: space.sm },
+})

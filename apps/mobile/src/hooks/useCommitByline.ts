@@ -1,0 +1,13 @@
+import type { Commit } from '@farperch/protocol'
+
+import { shortCommitId } from '../services/changes/changeRows'
+import { formatAgo } from '../services/text/format'
+import { useNow } from './useNow'
+
+const REFRESH_MS = 60_000
+
+/** Its short id, its author and how long ago it was made. */
+export function useCommitByline({ id, author, committedAt }: Commit): string {
+  const now = useNow(REFRESH_MS)
+  return [shortCommitId(id), author, formatAgo(committedAt, now)].join(' · ')
+}

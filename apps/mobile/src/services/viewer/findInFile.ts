@@ -1,0 +1,38 @@
+import type { Stretch } from './codeDocument'
+
+export const MAX_MATCHES = 1000
+
+const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g
+
+function toPattern(query: string): RegExp {
+  const literal = query
+    .replace(REGEXP_SYNTAX, '\\$&')
+    // A phone's keyboard curls the quotes that code has straight.
+    .replace(/["“”]/g, '["“”]')
+    .replace(/['‘’]/g, "['‘’]")
+
+  return new RegExp(`${literal.normalize('NFC')}|${literal.normalize('NFD')}`, 'gi')
+}
+
+/** The first `MAX_MATCHES` places that hold the query, whatever their case. */
+export function findInFile(lines: string[], query: string): Stretch[] {
+  if (query === '') return []
+
+  const pattern = toPattern(query)
+  const matches: Stretch[] = []
+
+  for (const [index, text] of lines.entries()) {
+    for (let found = pattern.exec(text); found; found = pattern.exec(text)) {
+      matches.push({ line: index + 1, start: found.index, end: pattern.lastIndex })
+      if (matches.length === MAX_MATCHES) return matches
+    }
+  }
+  return matches
+}
+
+/** "2 of 14". */
+export function describeMatches(index: number, count: number): string {
+  if (count === 0) return 'No matches'
+
+  return `${index + 1} of ${count}${count === MAX_MATCHES ? '+' : ''}`
+}

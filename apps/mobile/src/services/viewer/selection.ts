@@ -1,0 +1,44 @@
+import { FarperchError } from '@farperch/protocol'
+
+/** Lines count from 1. The anchor was tapped first, and may lie on either side of the reach. */
+export interface Selection {
+  anchor: number
+  reach: number
+}
+
+export interface LineRange {
+  first: number
+  last: number
+}
+
+export const selectLine = (line: number): Selection => ({ anchor: line, reach: line })
+
+/** One tap selects a line, and later ones move the other end. A tap on an end lets go. */
+export function tapLine(selection: Selection | undefined, line: number): Selection | undefined {
+  if (!selection) return selectLine(line)
+  if (line === selection.anchor || line === selection.reach) return undefined
+
+  return { ...selection, reach: line }
+}
+
+/** Kept within the file, which an agent may have shortened since. */
+export function rangeOf({ anchor, reach }: Selection, lineCount: number): LineRange {
+  const keepWithin = (line: number) => Math.max(1, Math.min(line, lineCount))
+  return { first: keepWithin(Math.min(anchor, reach)), last: keepWithin(Math.max(anchor, reach)) }
+}
+
+/** "line 8", "lines 8–10". */
+export function describeRange({ first, last }: LineRange): string {
+  return first === last ? `line ${first}` : `lines ${first}–${last}`
+}
+
+export function readRange(lines: string[], { first, last }: LineRange): string {
+  return lines.slice(first - 1, last).join('\n')
+}
+
+export function parseLineNumber(typed: string, lineCount: number): number {
+  const line = Number(typed)
+  if (Number.isInteger(line) && line >= 1 && line <= lineCount) return line
+
+  throw new FarperchError('bad_request', `Enter a number from 1 to ${lineCount}.`)
+}

@@ -1,0 +1,8 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+interface ViewerState {
+  wrapsLines: boolean
+}
+
+export const createViewerStore = (saved: ViewerState): StoreApi<ViewerState> =>
+  createStore<ViewerState>(() => saved)
