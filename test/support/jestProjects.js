@@ -2,6 +2,7 @@ const path = require('node:path')
 
 const ESM_ONLY = [
   '@noble',
+  '@scure',
   '@agentclientprotocol',
   '@vscode/ripgrep',
   'marked',

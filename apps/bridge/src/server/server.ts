@@ -29,7 +29,7 @@ interface Dependencies {
 }
 
 function closeWhenSilent(socket: Socket): void {
-  const timer = setTimeout(() => socket.destroy(), SILENCE_TIMEOUT_MS)
+  const timer = setTimeout(() => socket.destroy(), SILENCE_TIMEOUT_MS).unref()
   socket.on('data', () => timer.refresh()).on('close', () => clearTimeout(timer))
 }
 

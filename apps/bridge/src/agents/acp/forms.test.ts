@@ -1,0 +1,52 @@
+import { fillForm } from './forms'
+
+const CHOICES = [
+  { const: 'debug', title: 'Debug' },
+  { const: 'release', title: 'Release' },
+]
+const ONE_OF = { type: 'string', oneOf: CHOICES }
+
+async function fill(properties, answer, message = 'The agent needs your input.') {
+  const ask = jest.fn().mockResolvedValue(answer)
+  const response = await fillForm(
+    { message, requestedSchema: { properties } },
+    ask,
+    new AbortController().signal,
+  )
+  return { response, questions: ask.mock.calls.map(([question]) => question) }
+}
+
+test.each([
+  ['the message', { title: 'Config' }, 'Which one?'],
+  ['the field’s title', { title: 'Which one?', description: 'Config' }, undefined],
+])('the question is found in %s', async (_name, wording, message) => {
+  const { questions } = await fill({ config: { ...ONE_OF, ...wording } }, undefined, message)
+
+  expect(questions).toMatchObject([{ text: 'Which one?' }])
+})
+
+test.each([
+  ['one choice', { config: ONE_OF }, { optionIds: ['debug'] }, { config: 'debug' }],
+  [
+    'several choices',
+    { config: { type: 'array', items: { anyOf: CHOICES } } },
+    { optionIds: ['debug'] },
+    { config: ['debug'] },
+  ],
+  ['a yes', { clean: { type: 'boolean' } }, { optionIds: ['yes'] }, { clean: true }],
+  [
+    'a note beside a choice',
+    { config: ONE_OF, other: { type: 'string' } },
+    { optionIds: [], note: 'Both' },
+    { other: 'Both' },
+  ],
+])('%s goes back in the form’s own shape', async (_name, properties, answer, content) => {
+  expect((await fill(properties, answer)).response).toEqual({ action: 'accept', content })
+})
+
+test.each([
+  ['skipped', { optionIds: [] }, 'decline'],
+  ['withdrawn', undefined, 'cancel'],
+])('a question that is %s gives no content', async (_name, answer, action) => {
+  expect((await fill({ config: ONE_OF }, answer)).response).toEqual({ action })
+})

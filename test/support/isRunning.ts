@@ -1,0 +1,9 @@
+import { spawnSync } from 'node:child_process'
+
+/** A zombie has ended. It only waits for its parent to notice. */
+export function isRunning(pid: number): boolean {
+  const state = spawnSync('ps', ['-o', 'stat=', '-p', String(pid)], {
+    encoding: 'utf8',
+  }).stdout.trim()
+  return state !== '' && !state.startsWith('Z')
+}
