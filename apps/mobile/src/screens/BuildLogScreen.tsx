@@ -1,7 +1,66 @@
 import type { StaticScreenProps } from '@react-navigation/native'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import Share from 'lucide-react-native/icons/share'
+import SquareTerminal from 'lucide-react-native/icons/square-terminal'
+import { useState } from 'react'
+import { useStore } from 'zustand'
+
+import { BuildLog } from '../components/builds/BuildLog'
+import { FromMac } from '../components/macs/FromMac'
+import { IconButton } from '../components/ui/IconButton'
+import { Notice } from '../components/ui/Notice'
+import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { useAction } from '../hooks/useAction'
+import { useApp } from '../hooks/useApp'
+import { useBuildLog } from '../hooks/useBuildLog'
+import { useMac } from '../hooks/useMac'
+import { withoutDetail, writeSharedLog } from '../services/builds/logTexts'
+import type { BuildRun } from '../stores/buildStore'
 
 type Props = StaticScreenProps<{ runId: string }>
 
-export function BuildLogScreen(_props: Props) {
-  return null
+function RunLog({ run }: { run: BuildRun }) {
+  const { device } = useApp()
+  const log = useBuildLog(run.id)
+  const [isRaw, setIsRaw] = useState(false)
+
+  const share = useAction(() => {
+    const lines = log.status === 'ready' ? log.data : []
+    return device.share(writeSharedLog(run, isRaw ? lines : withoutDetail(lines)))
+  })
+
+  return (
+    <Screen>
+      <ScreenHeader title="Build log" subtitle={`${run.scheme} · ${run.simulatorName}`}>
+        <IconButton
+          label={isRaw ? 'Show the short log' : 'Show the full log'}
+          icon={SquareTerminal}
+          tone={isRaw ? 'accent' : undefined}
+          onPress={() => setIsRaw(!isRaw)}
+        />
+        <IconButton label="Share the log" icon={Share} onPress={share.run} />
+      </ScreenHeader>
+      <FromMac loaded={log} subject="the log">
+        {(lines) => <BuildLog run={run} lines={lines} isRaw={isRaw} />}
+      </FromMac>
+    </Screen>
+  )
+}
+
+export function BuildLogScreen({ route: { params } }: Props) {
+  const { buildStore } = useMac()
+  const run = useStore(buildStore, ({ runs }) => runs.find(({ id }) => id === params.runId))
+  if (run) return <RunLog key={run.id} run={run} />
+
+  return (
+    <Screen>
+      <ScreenHeader title="Build log" />
+      <Notice
+        icon={ScrollText}
+        title="This log is no longer kept"
+        message="Newer ones are under Builds in the project."
+      />
+    </Screen>
+  )
 }

@@ -5,14 +5,15 @@ import { parseStep } from './steps'
 
 export type ReadLine = Omit<LogLine, 'seq'>
 
-/** Indented text and numbered source belong to the line above them. */
-const CONTINUATION = /^(?:\s|\d+ \|)/
+/** Indented text, numbered source and notes belong to the line above them. */
+const CONTINUATION = /^\s|^\d+ \||:\d+: note: /
+const FOLDER_OF_NOTE = /^\/[^:]*\/(?=[^/:]+:[\d:]+ note: )/
 const SCRIPT_COMMAND = /^ {4}\/bin\/sh -c /
 const CHATTER = [
   /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\.\d+ /,
   /^(?:Command line invocation|Failed frontend command|The following build commands failed):/,
   /^(?:--- xcodebuild: WARNING|\{ platform:|\(\d+ failures?\)|note: |Build description )/,
-  /^(?:ClangStatCache|CreateBuildDirectory|ExecuteExternalTool) /,
+  /^(?:ClangStatCache|CreateBuild|ExecuteExternalTool|SendProject|WriteAuxiliaryFile)/,
   /^\/\S+\/usr\/bin\/\S+ -/,
 ]
 
@@ -42,7 +43,10 @@ export function createLogReader() {
     isUnderDetail = isDetail && !SCRIPT_COMMAND.test(text)
 
     if (restatesFailure(text)) restatedFailure ??= latestStep ? `${text} (${latestStep})` : text
-    return isDetail ? { text, level: 'info', isDetail } : { text, level: 'info' }
+    if (isDetail) return { text, level: 'info', isDetail }
+
+    const summary = text.replace(FOLDER_OF_NOTE, '')
+    return summary === text ? { text, level: 'info' } : { text, level: 'info', summary }
   }
 
   function read(text: string): ReadLine {

@@ -1,3 +1,12 @@
-export function LastBuild(_props: { projectPath: string }) {
-  return null
+import { useNow } from '../../hooks/useNow'
+import { useProjectBuilds } from '../../hooks/useProjectBuilds'
+import { describeLatest } from '../../services/builds/runWords'
+import { Status } from '../ui/Status'
+
+export function LastBuild({ projectPath }: { projectPath: string }) {
+  const [latest] = useProjectBuilds(projectPath).runs
+  const now = useNow(30_000)
+  if (!latest) return <Status label="No builds yet" tone="faint" />
+
+  return <Status {...describeLatest(latest, now)} />
 }

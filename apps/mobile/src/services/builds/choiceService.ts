@@ -1,6 +1,7 @@
 import type { Simulator } from '@farperch/protocol'
 
 import type { BuildChoice, BuildChoiceTable } from '../../db/buildChoiceTable'
+import { foldForSearch } from '../../db/foldForSearch'
 import type { BuildStore } from '../../stores/buildStore'
 import type { Connection } from '../connection/connection'
 import { fileNameOf } from '../text/paths'
@@ -19,10 +20,15 @@ export function describeMissingChoice({ scheme, simulatorId }: BuildChoice): str
   return missing.length > 0 ? `Choose ${missing.join(' and ')}` : undefined
 }
 
+export function matchSchemes(schemes: string[], query: string): string[] {
+  const wanted = foldForSearch(query.trim())
+  return schemes.filter((scheme) => foldForSearch(scheme).includes(wanted))
+}
+
 /** The only scheme, or the one that has the project's name. */
 function findObviousScheme(schemes: string[], projectPath: string): string | undefined {
-  const folderName = fileNameOf(projectPath).normalize().toLowerCase()
-  const namesake = schemes.find((scheme) => scheme.normalize().toLowerCase() === folderName)
+  const folderName = foldForSearch(fileNameOf(projectPath))
+  const namesake = schemes.find((scheme) => foldForSearch(scheme) === folderName)
   return schemes.length === 1 ? schemes[0] : namesake
 }
 

@@ -1,0 +1,72 @@
+import type { LogLine } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { wordingOf } from '../../services/builds/logTexts'
+import { row, space, tones, wash } from '../../theme'
+import { Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+interface Props {
+  line: LogLine
+  isRaw: boolean
+  /** The error that was last jumped to. */
+  isMarked: boolean
+}
+
+export const LogRow = memo(function LogRow({ line, isRaw, isMarked }: Props) {
+  const navigation = useNavigation()
+  const { level, location } = line
+  const wording = isRaw ? line.text : wordingOf(line)
+
+  if (level === 'info') {
+    return (
+      <Text variant="code" tone={line.isDetail ? 'faint' : 'secondary'} style={styles.plain}>
+        {wording}
+      </Text>
+    )
+  }
+
+  const tone = level === 'error' ? 'failed' : 'warning'
+  const tint = { backgroundColor: wash(tone), borderColor: tones[tone] }
+  const style = [styles.issue, tint, !isMarked && styles.unmarked]
+  const words = (
+    <Text variant="code" tone={tone} selectable={!location} style={styles.words}>
+      {wording}
+    </Text>
+  )
+  if (!location) return <View style={style}>{words}</View>
+
+  return (
+    <Touchable
+      aria-label={wording}
+      accessibilityHint="Opens the file at this line"
+      onPress={() => navigation.navigate('File', location)}
+      style={style}
+    >
+      {words}
+      <Icon glyph={ChevronRight} size={16} tone={tone} />
+    </Touchable>
+  )
+})
+
+const EDGE_WIDTH = 3
+
+const styles = StyleSheet.create({
+  plain: { paddingHorizontal: space.md, paddingVertical: 2 },
+  issue: {
+    ...row,
+    marginVertical: 2,
+    paddingVertical: 2,
+    paddingLeft: space.md - EDGE_WIDTH,
+    paddingRight: space.xs,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderLeftWidth: EDGE_WIDTH,
+  },
+  unmarked: { borderTopColor: 'transparent', borderBottomColor: 'transparent' },
+  words: { flex: 1 },
+})

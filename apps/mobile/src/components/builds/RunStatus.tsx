@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useNow } from '../../hooks/useNow'
+import { describeStatus, describeTimes } from '../../services/builds/runWords'
+import type { BuildRun } from '../../stores/buildStore'
+import { row, space } from '../../theme'
+import { Status } from '../ui/Status'
+import { Text } from '../ui/Text'
+
+/** A run's state, with how long it took and how long ago. */
+export function RunStatus({ run }: { run: BuildRun }) {
+  const now = useNow(run.endedAt === null ? 1000 : 30_000)
+
+  return (
+    <View style={styles.status}>
+      <View aria-live="polite">
+        <Status {...describeStatus(run)} />
+      </View>
+      <Text variant="small" tone="faint">
+        {describeTimes(run, now)}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: { ...row, flex: 1, flexWrap: 'wrap', columnGap: space.sm },
+})
