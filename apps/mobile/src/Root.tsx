@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { CrashBoundary } from './components/app/CrashBoundary'
 import { Button } from './components/ui/Button'
 import { Notice } from './components/ui/Notice'
 import { Screen } from './components/ui/Screen'
@@ -26,7 +27,7 @@ export function Root({ device }: { device: Device }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar barStyle="light-content" />
-          {app && <AppNavigation app={app} />}
+          <CrashBoundary>{app && <AppNavigation app={app} />}</CrashBoundary>
           {start.status === 'failed' && (
             <Screen>
               <Notice

@@ -1,0 +1,89 @@
+import { FarperchError } from '@farperch/protocol'
+
+import type { LinkStore } from '../../stores/linkStore'
+import type { MacStore } from '../../stores/macStore'
+import type { Project } from '../../stores/projectStore'
+import { describeConnection } from '../connection/describeConnection'
+import type { ActiveMac } from '../macs/activeMac'
+import type { OpenMac } from '../openMac'
+import type { Toasts } from '../toasts'
+import { readLink, type WidgetUrls } from './appLinks'
+import { reachMac } from './reachMac'
+
+interface Dependencies {
+  activeMac: ActiveMac
+  macStore: MacStore
+  linkStore: LinkStore
+  toasts: Toasts
+  widgetUrls: WidgetUrls
+}
+
+/** The project of the build that the widget shows or, with none, the one last used. */
+function findLastProject({ buildStore, projectStore }: OpenMac): Project {
+  const { projects } = projectStore.getState()
+  const [lastRun] = buildStore.getState().runs
+  const project = projects.find(({ path }) => path === lastRun?.projectPath) ?? projects[0]
+  if (!project) throw new FarperchError('not_found', 'There is no project to build yet.')
+
+  return project
+}
+
+export function createLinkService(dependencies: Dependencies) {
+  const { activeMac, macStore, linkStore, toasts, widgetUrls } = dependencies
+
+  function requireMac(): OpenMac {
+    const { open } = activeMac.store.getState()
+    if (!open) throw new FarperchError('not_found', 'Pair a Mac first.')
+
+    return open
+  }
+
+  async function waitForConnection(mac: OpenMac, project: Project): Promise<void> {
+    const macName = macStore.getState().macs.find(({ id }) => id === mac.macId)?.name ?? 'Your Mac'
+    toasts.show(`${project.name} builds as soon as ${macName} answers.`)
+    const { offlineReason } = describeConnection(await reachMac(mac), macName)
+    if (offlineReason)
+      throw new FarperchError('offline', `${offlineReason}, so ${project.name} wasn’t built.`)
+
+    // A build may have ended while the app was away. That news comes ahead of this answer.
+    await mac.connection.call('ping', {})
+  }
+
+  async function build(project: Project): Promise<void> {
+    const mac = requireMac()
+    linkStore.setState({ destination: { screen: 'Project', path: project.path } })
+    await waitForConnection(mac, project)
+
+    const runId = await mac.builds.startRemembered(project.path, 'build')
+    toasts.dismiss()
+    linkStore.setState({ destination: { screen: 'BuildLog', runId } })
+  }
+
+  async function follow(url: string): Promise<void> {
+    const link = readLink(url)
+    if (!link) throw new FarperchError('not_found', 'Farperch doesn’t know that link.')
+
+    const mac = requireMac()
+    stopAsking()
+    if (link === 'chat') return linkStore.setState({ destination: { screen: 'Chat' } })
+    if (url === widgetUrls.buildUrl) return build(findLastProject(mac))
+
+    linkStore.setState({ projectToConfirm: findLastProject(mac) })
+  }
+
+  function stopAsking(): void {
+    linkStore.setState({ projectToConfirm: undefined })
+  }
+
+  function confirmBuild(project: Project): void {
+    stopAsking()
+    build(project).catch(toasts.showFailure)
+  }
+
+  return {
+    follow: (url: string) => void follow(url).catch(toasts.showFailure),
+    markArrived: () => linkStore.setState({ destination: undefined }),
+    confirmBuild,
+    stopAsking,
+  }
+}

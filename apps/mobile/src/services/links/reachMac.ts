@@ -1,0 +1,29 @@
+import type { ConnectionState } from '../../stores/connectionStore'
+import type { MacContext } from '../contexts'
+
+type Link = Pick<MacContext, 'connection' | 'connectionStore'>
+
+function isDialling({ status }: ConnectionState): boolean {
+  return status === 'connecting' || status === 'authenticating'
+}
+
+function tryOnce({ connection, connectionStore }: Link): Promise<ConnectionState> {
+  return new Promise((resolve) => {
+    const stopWatching = connectionStore.subscribe((state) => {
+      if (isDialling(state)) return
+
+      stopWatching()
+      resolve(state)
+    })
+    if (!isDialling(connectionStore.getState())) connection.tryNow()
+  })
+}
+
+/** Gives the outcome of a fresh try, even while auto-reconnect is off. */
+export async function reachMac(link: Link): Promise<ConnectionState> {
+  const seemedConnected = link.connection.isConnected()
+  const state = await tryOnce(link)
+
+  // A socket often dies while the app is suspended, and the first try only finds that out.
+  return seemedConnected && state.status === 'offline' ? tryOnce(link) : state
+}
