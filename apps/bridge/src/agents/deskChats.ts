@@ -1,37 +1,21 @@
-import type { SessionInfo } from '@agentclientprotocol/sdk'
 import {
   type AgentId,
-  type DeskChat,
   FarperchError,
   MAX_PIECE_BYTES,
   type Params,
   type Result,
-  shorten,
 } from '@farperch/protocol'
 
-import type { AgentProcess } from './acp/agentProcess'
 import { findChatFolder } from './chatKeeper'
 import { createHistoryRecorder, type ImportedTurn } from './historyRecorder'
+import { listDeskChats } from './listDeskChats'
 import type { LiveSession, SessionDependencies } from './liveSession'
 import type { LiveSessions } from './liveSessions'
 
-const MAX_LISTED_CHATS = 200
-const MAX_TITLE_LENGTH = 200
+const PLAIN_WORD = /^[\w./-]+$/
 
-const quoteForShell = (word: string) => `'${word.replaceAll("'", `'\\''`)}'`
-
-async function listRecent(agent: AgentProcess): Promise<SessionInfo[]> {
-  const { sessionCapabilities, loadSession } = agent.capabilities
-  if (!sessionCapabilities?.list || !loadSession) return []
-
-  let page = await agent.request('session/list', {})
-  const chats = [...page.sessions]
-  while (page.nextCursor && page.sessions.length > 0 && chats.length < MAX_LISTED_CHATS) {
-    page = await agent.request('session/list', { cursor: page.nextCursor })
-    chats.push(...page.sessions)
-  }
-  return chats.slice(0, MAX_LISTED_CHATS)
-}
+const quoteForShell = (word: string) =>
+  PLAIN_WORD.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`
 
 function takePiece(turns: ImportedTurn[]): ImportedTurn[] {
   let bytes = 0
@@ -48,22 +32,7 @@ export function createDeskChats(
 ) {
   const histories = new WeakMap<LiveSession, ImportedTurn[]>()
 
-  async function toDeskChat({ sessionId, cwd, title, updatedAt }: SessionInfo): Promise<DeskChat> {
-    return {
-      remoteSessionId: sessionId,
-      projectPath: await roots.resolve(cwd),
-      title: title ? shorten(title, MAX_TITLE_LENGTH) : undefined,
-      updatedAt: Date.parse(updatedAt ?? '') || undefined,
-    }
-  }
-
-  /** Chats in folders that have gone, or that lie outside the roots, are left out. */
-  async function list(agentId: AgentId): Promise<DeskChat[]> {
-    const chats = await Promise.allSettled(
-      (await roster.consult(agentId, listRecent)).map(toDeskChat),
-    )
-    return chats.flatMap((chat) => (chat.status === 'fulfilled' ? [chat.value] : []))
-  }
+  const list = (agentId: AgentId) => roster.consult(agentId, (agent) => listDeskChats(agent, roots))
 
   async function readHistory(
     session: LiveSession,

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto'
 
-import type { SessionUpdate } from '@agentclientprotocol/sdk'
-import { FarperchError, MAX_PROMPT_LENGTH, type Result, shorten } from '@farperch/protocol'
+import type { ContentChunk, SessionUpdate } from '@agentclientprotocol/sdk'
+import {
+  FarperchError,
+  MAX_PROMPT_LENGTH,
+  type Result,
+  shorten,
+  toFarperchError,
+} from '@farperch/protocol'
 
 import { readContent } from './acp/prose'
 import { createTranslator } from './acp/translator'
@@ -9,6 +15,18 @@ import type { Turn } from './turn'
 import type { TurnArchive } from './turnArchive'
 
 export type ImportedTurn = Result<'agent.import'>['turns'][number]
+
+interface Recording {
+  turn: Turn
+  prompt: string
+  promptId?: ContentChunk['messageId']
+  hasReply: boolean
+}
+
+/** A prompt that was stopped has no reply, so only its id sets the next one apart. */
+function startsNextPrompt({ hasReply, promptId }: Recording, { messageId }: ContentChunk): boolean {
+  return hasReply || Boolean(messageId && promptId && messageId !== promptId)
+}
 
 /** Writes down an agent's replay of a chat as ended turns, one for each of the user's prompts. */
 export function createHistoryRecorder(
@@ -18,8 +36,21 @@ export function createHistoryRecorder(
 ) {
   const translator = createTranslator()
   const imported: ImportedTurn[] = []
-  let current: { turn: Turn; prompt: string; hasReply: boolean } | undefined
-  let hasFailed = false
+  let current: Recording | undefined
+  let failure: FarperchError | undefined
+
+  function noteWriteFailure(): void {
+    failure = new FarperchError(
+      'unavailable',
+      'The bridge could not save that chat. Is the Mac’s disk full?',
+    )
+  }
+
+  function beginTurn(promptId?: Recording['promptId']): Recording {
+    const turn = archive.begin({ sessionId, turnId: randomUUID() }, noteWriteFailure)
+    turn.noteChat(remoteSessionId)
+    return { turn, prompt: '', promptId, hasReply: false }
+  }
 
   function endTurn(): void {
     if (!current) return
@@ -32,33 +63,37 @@ export function createHistoryRecorder(
     current = undefined
   }
 
-  function addToPrompt(text: string): void {
-    if (current?.hasReply) endTurn()
-    if (!current) {
-      const turn = archive.begin({ sessionId, turnId: randomUUID() }, () => (hasFailed = true))
-      turn.noteChat(remoteSessionId)
-      current = { turn, prompt: '', hasReply: false }
-    }
-    current.prompt += text
+  function addToPrompt(piece: ContentChunk): void {
+    if (current && startsNextPrompt(current, piece)) endTurn()
+
+    current ??= beginTurn(piece.messageId)
+    current.prompt += readContent(piece.content)
   }
 
-  function record(update: SessionUpdate): void {
-    if (update.sessionUpdate === 'user_message_chunk')
-      return addToPrompt(readContent(update.content))
-    if (!current) return
-
-    for (const chunk of translator.translate(update)) {
+  function addToReply(update: SessionUpdate): void {
+    for (const chunk of translator.translate(update).filter(({ kind }) => kind !== 'title')) {
+      // A history that the agent has shortened can begin with a reply.
+      current ??= beginTurn()
       current.turn.append(chunk)
       current.hasReply = true
     }
   }
 
+  /** A throw would only be logged by the SDK, and leave a hole, so it is kept for `listTurns`. */
+  function record(update: SessionUpdate): void {
+    if (failure) return
+
+    try {
+      if (update.sessionUpdate === 'user_message_chunk') addToPrompt(update)
+      else addToReply(update)
+    } catch (error) {
+      failure = toFarperchError(error)
+    }
+  }
+
   function listTurns(): ImportedTurn[] {
-    if (hasFailed)
-      throw new FarperchError(
-        'unavailable',
-        'The bridge could not save that chat. Is the Mac’s disk full?',
-      )
+    if (failure) throw failure
+
     return imported
   }
 
