@@ -4,7 +4,7 @@ const ESM_ONLY = [
   '@noble',
   '@scure',
   '@agentclientprotocol',
-  '@vscode/ripgrep',
+  'exifreader',
   'marked',
   'uuid',
   'get-port',

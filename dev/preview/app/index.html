@@ -39,6 +39,9 @@
         background: #13110e;
         color-scheme: dark;
       }
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
       }

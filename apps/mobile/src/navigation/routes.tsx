@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import { guardScreen } from '../components/app/CrashBoundary'
 import { useHasMac } from '../hooks/useMac'
 import { AboutScreen } from '../screens/AboutScreen'
 import { BuildLogScreen } from '../screens/BuildLogScreen'
@@ -21,11 +22,13 @@ import { ProjectsScreen } from '../screens/ProjectsScreen'
 import { ScannerScreen } from '../screens/ScannerScreen'
 import { SessionsScreen } from '../screens/SessionsScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
+import { lockPhoneTo } from './orientation'
 import { Overlays } from './Overlays'
 import { TabBar } from './TabBar'
 
 const homeTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: guardScreen,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Chat: ChatScreen,
@@ -39,8 +42,9 @@ const useHasNoMac = () => !useHasMac()
 
 /** Each screen declares its own params. The first screen of the first group that applies opens. */
 export const rootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false, orientation: 'portrait_up' },
+  screenOptions: { headerShown: false, orientation: lockPhoneTo('portrait_up') },
   layout: ({ children }) => <Overlays>{children}</Overlays>,
+  screenLayout: guardScreen,
   groups: {
     Paired: {
       if: useHasMac,
@@ -60,7 +64,7 @@ export const rootStack = createNativeStackNavigator({
           screen: MirrorFullScreen,
           options: {
             animation: 'fade',
-            orientation: 'landscape',
+            orientation: lockPhoneTo('landscape'),
             gestureEnabled: false,
             autoHideHomeIndicator: true,
           },

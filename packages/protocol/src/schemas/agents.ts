@@ -127,7 +127,6 @@ export const agentCalls = {
   'agent.import': {
     params: v.object({
       ...chat,
-      projectPath: pathSchema,
       remoteSessionId: requiredTextSchema,
       offset: v.optional(countSchema),
     }),
