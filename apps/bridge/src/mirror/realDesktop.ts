@@ -1,10 +1,44 @@
-import type { Host } from '../host'
-import type { Processes } from '../system/processes'
-import type { Desktop } from './desktop'
+import type { MacInput } from '@farperch/protocol'
 
-export function createRealDesktop(_machine: {
-  processes: Processes
-  findProgram: Host['findProgram']
-}): Desktop {
-  return {}
+import { createCamera } from './camera'
+import type { Desktop, DesktopSession } from './desktop'
+import type { Machine } from './machine'
+import { typeText } from './typeText'
+import { createWorker, workerScript } from './worker'
+import type { InputMethods } from './workers/input'
+
+const isMac = process.platform === 'darwin'
+
+/** Input has a worker of its own, so that a click never waits behind a capture. */
+function openSession(machine: Machine): DesktopSession {
+  const camera = createCamera(machine)
+  const input = createWorker<InputMethods>({
+    processes: machine.processes,
+    script: workerScript('input.ts'),
+    failureWords: 'The Mac’s desktop could not be reached',
+  })
+  const performOne = (event: MacInput) => input.ask('perform', event)
+
+  async function perform(events: MacInput[]): Promise<void> {
+    for (const event of events) {
+      if (event.kind !== 'text') await performOne(event)
+      else await typeText(event.text, { ...machine, isMac, perform: performOne })
+    }
+  }
+
+  async function close(): Promise<void> {
+    await Promise.all([camera.close(), input.close()])
+  }
+
+  return {
+    findMissingPermissions: () => input.ask('findMissingPermissions'),
+    findCursor: () => input.ask('findCursor'),
+    capture: camera.capture,
+    perform,
+    close,
+  }
+}
+
+export function createRealDesktop(machine: Machine): Desktop {
+  return { needsPermissions: isMac, open: () => openSession(machine) }
 }

@@ -1,5 +1,7 @@
 import * as v from 'valibot'
 
+import { emptySchema } from './common'
+
 export const SCREEN_QUALITIES = ['low', 'medium', 'high'] as const
 export type ScreenQuality = (typeof SCREEN_QUALITIES)[number]
 
@@ -64,9 +66,36 @@ const macInputSchema = v.variant('kind', [
   }),
 ])
 
-export const mirrorCalls = {}
+const pixelCountSchema = v.pipe(v.number(), v.integer(), v.minValue(1))
 
-export const mirrorEvents = {}
+const screenFrameSchema = v.object({
+  /** Base64. Left to the image decoder to check, as a pattern over every frame would slow the phone. */
+  jpeg: v.string(),
+  width: pixelCountSchema,
+  height: pixelCountSchema,
+})
+
+export const mirrorCalls = {
+  // Again while watching, it changes the quality.
+  'screen.start': {
+    params: v.object({ quality: screenQualitySchema }),
+    result: v.object({ missingPermissions: v.array(v.picklist(SCREEN_PERMISSIONS)) }),
+  },
+  // Asks for one frame event. It is answered after that event, or when the watching stops.
+  'screen.frame': { params: emptySchema, result: emptySchema },
+  'screen.stop': { params: emptySchema, result: emptySchema },
+  'input.event': {
+    params: v.object({ events: v.pipe(v.array(macInputSchema), v.maxLength(MAX_INPUT_EVENTS)) }),
+    result: emptySchema,
+  },
+}
+
+export const mirrorEvents = {
+  'screen.frame': screenFrameSchema,
+  // The cursor is not in the picture.
+  'screen.cursor': screenPointSchema,
+}
 
 export type ScreenPoint = v.InferOutput<typeof screenPointSchema>
 export type MacInput = v.InferOutput<typeof macInputSchema>
+export type ScreenFrame = v.InferOutput<typeof screenFrameSchema>

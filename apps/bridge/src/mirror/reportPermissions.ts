@@ -1,0 +1,29 @@
+import {
+  SCREEN_PERMISSION_NAMES,
+  SCREEN_PERMISSIONS,
+  type ScreenPermission,
+  toFarperchError,
+} from '@farperch/protocol'
+
+import type { Desktop } from './desktop'
+
+function describe(permission: ScreenPermission, missing: ScreenPermission[]): string {
+  const name = SCREEN_PERMISSION_NAMES[permission]
+  if (!missing.includes(permission)) return `  ✓ ${name} is allowed.`
+
+  return `  ✗ The Screen tab needs ${name}. Allow this terminal in System Settings › Privacy & Security › ${name}, then restart the bridge.`
+}
+
+export async function reportPermissions(desktop: Desktop): Promise<string[]> {
+  if (!desktop.needsPermissions) return []
+
+  const session = desktop.open()
+  try {
+    const missing = await session.findMissingPermissions()
+    return SCREEN_PERMISSIONS.map((permission) => describe(permission, missing))
+  } catch (error) {
+    return [`  ✗ ${toFarperchError(error).message}`]
+  } finally {
+    await session.close()
+  }
+}

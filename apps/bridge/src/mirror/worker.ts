@@ -1,0 +1,82 @@
+import { join } from 'node:path'
+import { createInterface } from 'node:readline'
+import { pathToFileURL } from 'node:url'
+
+import { FarperchError } from '@farperch/protocol'
+
+import type { Child, Processes } from '../system/processes'
+import type { WorkerAnswer, WorkerMethods } from './workers/answerRequests'
+
+export const WORKER_TIMEOUT_MS = 10_000
+
+/** JSON leaves these two bare, and `readline` may end a line at them. */
+const UNICODE_LINE_ENDS = /[\u2028\u2029]/g
+
+interface Setup {
+  processes: Pick<Processes, 'start'>
+  script: string
+  /** Begins the sentence that tells of a failure, such as "The screen could not be captured". */
+  failureWords: string
+}
+
+export const workerScript = (name: string) => join(__dirname, 'workers', name)
+
+function toLine(request: unknown): string {
+  const escape = (character: string) => `\\u${character.charCodeAt(0).toString(16)}`
+  return `${JSON.stringify(request).replace(UNICODE_LINE_ENDS, escape)}\n`
+}
+
+/**
+ * Runs native code in a child process, where a crash or a hang cannot take the bridge with it.
+ * The child starts on the first request, and again on the first after it has died.
+ */
+export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
+  let running: { child: Child; lines: AsyncIterator<string, undefined> } | undefined
+  let settled: Promise<unknown> = Promise.resolve()
+  let isClosed = false
+
+  const fail = (cause: string) =>
+    new FarperchError('unavailable', `${setup.failureWords}: ${cause}.`)
+
+  function start() {
+    const loader = pathToFileURL(require.resolve('tsx')).href
+    const node = { command: process.execPath, args: ['--import', loader] }
+    const child = setup.processes.start(node, [setup.script], { isLongLived: true })
+    child.stderr.resume()
+    return { child, lines: createInterface({ input: child.stdout })[Symbol.asyncIterator]() }
+  }
+
+  async function exchange(request: unknown): Promise<unknown> {
+    if (isClosed) throw fail('the mirror has stopped')
+
+    running ??= start()
+    const { child, lines } = running
+    const timer = setTimeout(() => void child.end(), WORKER_TIMEOUT_MS)
+    child.stdin.write(toLine(request))
+    const { value: line } = await lines.next()
+    clearTimeout(timer)
+
+    // A worker that dies in mid-answer leaves half a line.
+    if (!line?.endsWith('}')) {
+      running = undefined
+      throw fail('the bridge’s helper stopped answering')
+    }
+
+    const answer = JSON.parse(line) as WorkerAnswer
+    if ('failure' in answer) throw fail(answer.failure)
+    return answer.result
+  }
+
+  function ask<Name extends keyof Methods>(method: Name, ...inputs: Parameters<Methods[Name]>) {
+    const answer = settled.then(() => exchange({ method, inputs }))
+    settled = Promise.allSettled([answer])
+    return answer as Promise<Awaited<ReturnType<Methods[Name]>>>
+  }
+
+  async function close(): Promise<void> {
+    isClosed = true
+    await running?.child.end()
+  }
+
+  return { ask, close }
+}

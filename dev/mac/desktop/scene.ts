@@ -1,0 +1,75 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+export const SCREEN = { width: 1280, height: 800 }
+export const MENU_BAR_HEIGHT = 28
+export const TITLE_HEIGHT = 40
+export const SIDEBAR_WIDTH = 190
+export const LINE_HEIGHT = 26
+export const ROW_HEIGHT = 30
+
+export const MENU_ITEMS = ['Jump to Top', 'Jump to End']
+const FILES = ['TideTable.swift', 'main.swift', 'Station.swift', 'Tide.swift']
+
+export interface Point {
+  x: number
+  y: number
+}
+
+export interface Box extends Point {
+  width: number
+  height: number
+}
+
+export interface OpenFile {
+  name: string
+  text: string
+}
+
+export type Scene = ReturnType<typeof createScene>
+
+function openFile(name: string): OpenFile {
+  return { name, text: readFileSync(join(__dirname, '../projects/Tides/Sources', name), 'utf8') }
+}
+
+/** All that is on the drawn Mac: an editor and a simulator on one desktop, a terminal on the next. */
+export function createScene() {
+  return {
+    space: 'editor' as 'editor' | 'terminal',
+    showsOverview: false,
+    window: { x: 48, y: 64, width: 860, height: 620 },
+    files: FILES.map(openFile),
+    fileIndex: 0,
+    caret: 0,
+    selectedLength: 0,
+    scrolled: 0,
+    menuAt: undefined as Point | undefined,
+    isAskingForLocation: true,
+    terminalLines: [''],
+  }
+}
+
+export const textOf = (scene: Scene) => scene.files[scene.fileIndex]?.text ?? ''
+
+export function isInside({ x, y }: Point, box: Box): boolean {
+  return x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.height
+}
+
+export const PHONE: Box = { x: 950, y: 74, width: 284, height: 600 }
+export const ALERT_BUTTONS: Box = { x: PHONE.x + 30, y: PHONE.y + 330, width: 224, height: 44 }
+
+/** Where the editor's parts are, for drawing them and for telling what a click has hit. */
+export function layOut({ window: { x, y, width, height }, files, menuAt }: Scene) {
+  const top = y + TITLE_HEIGHT
+  return {
+    title: { x, y, width, height: TITLE_HEIGHT },
+    fileList: { x, y: top + 38, width: SIDEBAR_WIDTH, height: files.length * ROW_HEIGHT },
+    code: {
+      x: x + SIDEBAR_WIDTH,
+      y: top,
+      width: width - SIDEBAR_WIDTH,
+      height: height - TITLE_HEIGHT - 8,
+    },
+    menu: menuAt && { ...menuAt, width: 170, height: MENU_ITEMS.length * ROW_HEIGHT },
+  }
+}
