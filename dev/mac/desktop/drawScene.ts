@@ -27,7 +27,8 @@ function drawTerminal({ terminalLines }: Scene): string {
 }
 
 function drawSpace(scene: Scene, space: Scene['space']): string {
-  const windows = space === 'editor' ? drawSimulator(scene) + drawEditor(scene) : drawTerminal(scene)
+  const windows =
+    space === 'editor' ? drawSimulator(scene) + drawEditor(scene) : drawTerminal(scene)
   return rect(WHOLE_SCREEN, 'url(#wallpaper)') + windows
 }
 

@@ -1,3 +1,77 @@
+import { GRANT_PERMISSIONS_SENTENCE } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import Minimize from 'lucide-react-native/icons/minimize'
+import { StatusBar, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { ButtonTray } from '../components/mirror/ButtonTray'
+import { DesktopButtons } from '../components/mirror/DesktopButtons'
+import { FrameRate } from '../components/mirror/FrameRate'
+import { KeyboardBar } from '../components/mirror/KeyboardBar'
+import { MirrorGate } from '../components/mirror/MirrorGate'
+import { QualityButton } from '../components/mirror/QualityControls'
+import { Stage } from '../components/mirror/Stage'
+import { ZoomButton } from '../components/mirror/ZoomButton'
+import { IconButton } from '../components/ui/IconButton'
+import { Screen } from '../components/ui/Screen'
+import { Text } from '../components/ui/Text'
+import { useMac } from '../hooks/useMac'
+import { useTypingOnMac } from '../hooks/useTypingOnMac'
+import { space } from '../theme'
+
 export function MirrorFullScreen() {
-  return null
+  const navigation = useNavigation()
+  const isDenied = useStore(useMac().mirrorStore, ({ feed }) => feed.status === 'denied')
+  const typing = useTypingOnMac()
+
+  return (
+    <Screen isFullWidth>
+      <StatusBar hidden />
+      <View style={styles.room}>
+        <MirrorGate>
+          {/* Above the keyboard, the whole picture would be too small to read. */}
+          <Stage fit={typing.isOpen ? 'width' : 'whole'} />
+          {isDenied && (
+            <Text variant="small" tone="warning" style={styles.reason}>
+              {GRANT_PERMISSIONS_SENTENCE}
+            </Text>
+          )}
+        </MirrorGate>
+        {!typing.isOpen && (
+          <>
+            <ButtonTray style={styles.left}>
+              <DesktopButtons />
+              <ZoomButton />
+            </ButtonTray>
+            <ButtonTray style={styles.right}>
+              <IconButton
+                label="Leave full screen"
+                icon={Minimize}
+                kind="quiet"
+                onPress={() => navigation.goBack()}
+              />
+              <IconButton
+                label="Keyboard"
+                icon={Keyboard}
+                kind="quiet"
+                disabled={!typing.canType}
+                onPress={typing.open}
+              />
+              <QualityButton />
+              <FrameRate isStacked />
+            </ButtonTray>
+          </>
+        )}
+      </View>
+      {typing.isOpen && <KeyboardBar onClose={typing.close} />}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  room: { flex: 1, justifyContent: 'center' },
+  reason: { padding: space.xs, textAlign: 'center' },
+  left: { left: space.sm },
+  right: { right: space.sm },
+})

@@ -1,0 +1,33 @@
+import AppWindow from 'lucide-react-native/icons/app-window'
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
+
+import { useCanControlMac } from '../../hooks/useCanControlMac'
+import { useMac } from '../../hooks/useMac'
+import { DESKTOP_ACTIONS } from '../../services/mirror/desktopActions'
+import { IconButton } from '../ui/IconButton'
+
+const BUTTONS = [
+  { swipe: 'right', icon: ArrowLeftToLine },
+  { swipe: 'up', icon: LayoutDashboard },
+  { swipe: 'down', icon: AppWindow },
+  { swipe: 'left', icon: ArrowRightToLine },
+] as const
+
+/** One button for each three-finger swipe. */
+export function DesktopButtons() {
+  const { trackpad } = useMac()
+  const canControl = useCanControlMac()
+
+  return BUTTONS.map(({ swipe, icon }) => (
+    <IconButton
+      key={swipe}
+      label={DESKTOP_ACTIONS[swipe].label}
+      icon={icon}
+      kind="quiet"
+      disabled={!canControl}
+      onPress={() => trackpad.swipe(swipe)}
+    />
+  ))
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+
+import { centered, colors, glassSurface, radius, tones } from '../../theme'
+import { type Glyph, Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable, type TouchableProps } from '../ui/Touchable'
+
+export interface KeyFace {
+  label: string
+  /** Shown in place of the label. */
+  icon?: Glyph
+}
+
+interface Props extends KeyFace, Omit<TouchableProps, 'children'> {
+  isOn?: boolean
+  isLocked?: boolean
+}
+
+export function KeyCap({ label, icon, isOn, isLocked, ...props }: Props) {
+  return (
+    <Touchable aria-label={label} style={styles.target} {...props}>
+      <View style={[styles.cap, isOn && styles.on]}>
+        {icon ? (
+          <Icon glyph={icon} size={18} tone={isOn ? 'onFill' : 'primary'} />
+        ) : (
+          <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        )}
+        {isLocked && <View style={styles.lock} />}
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1 },
+  cap: { ...glassSurface, ...centered, position: 'absolute', inset: 3, borderRadius: radius.chip },
+  on: { backgroundColor: colors.accentFill },
+  lock: { position: 'absolute', bottom: 3, width: 16, height: 2, backgroundColor: tones.onFill },
+})

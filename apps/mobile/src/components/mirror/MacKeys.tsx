@@ -1,0 +1,72 @@
+import { type Modifier, type NamedKey } from '@farperch/protocol'
+import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowLeft from 'lucide-react-native/icons/arrow-left'
+import ArrowRight from 'lucide-react-native/icons/arrow-right'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import Command from 'lucide-react-native/icons/command'
+import CornerDownLeft from 'lucide-react-native/icons/corner-down-left'
+import Delete from 'lucide-react-native/icons/delete'
+import Option from 'lucide-react-native/icons/option'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useMac } from '../../hooks/useMac'
+import { useRepeatWhileHeld } from '../../hooks/useRepeatWhileHeld'
+import { type KeyFace, KeyCap } from './KeyCap'
+
+function PlainKey({ name, ...face }: KeyFace & { name: NamedKey }) {
+  const { macKeyboard } = useMac()
+  const press = () => macKeyboard.pressKey(name)
+  const repeat = useRepeatWhileHeld(press)
+
+  return <KeyCap {...face} onPress={press} onLongPress={repeat.start} onPressOut={repeat.stop} />
+}
+
+function ModifierKey({ name, ...face }: KeyFace & { name: Modifier }) {
+  const { macKeyboard, macKeyboardStore: store } = useMac()
+  const isOn = useStore(store, ({ modifiers }) => modifiers.includes(name))
+  const isLocked = useStore(store, ({ lockedModifiers }) => lockedModifiers.includes(name))
+
+  return (
+    <KeyCap
+      {...face}
+      role="switch"
+      aria-checked={isOn}
+      accessibilityHint="Applies to the next key. Hold to lock it."
+      isOn={isOn}
+      isLocked={isLocked}
+      onPress={() => macKeyboard.toggleModifier(name)}
+      onLongPress={() => macKeyboard.lockModifier(name)}
+    />
+  )
+}
+
+/** The keys that a phone's keyboard lacks, in two groups that wrap as wholes. */
+export function MacKeys() {
+  return (
+    <>
+      <View style={styles.group}>
+        <PlainKey name="escape" label="Esc" />
+        <PlainKey name="tab" label="Tab" />
+        <ModifierKey name="command" label="Command" icon={Command} />
+        <ModifierKey name="option" label="Option" icon={Option} />
+        <ModifierKey name="control" label="Control" icon={ChevronUp} />
+        <ModifierKey name="shift" label="Shift" icon={ArrowBigUp} />
+      </View>
+      <View style={styles.group}>
+        <PlainKey name="left" label="Left arrow" icon={ArrowLeft} />
+        <PlainKey name="up" label="Up arrow" icon={ArrowUp} />
+        <PlainKey name="down" label="Down arrow" icon={ArrowDown} />
+        <PlainKey name="right" label="Right arrow" icon={ArrowRight} />
+        <PlainKey name="delete" label="Delete" icon={Delete} />
+        <PlainKey name="return" label="Return" icon={CornerDownLeft} />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexGrow: 1 },
+})

@@ -1,0 +1,62 @@
+import {
+  GRANT_PERMISSIONS_SENTENCE,
+  SCREEN_PERMISSION_NAMES,
+  type ScreenPermission,
+} from '@farperch/protocol'
+import ShieldAlert from 'lucide-react-native/icons/shield-alert'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { useMac } from '../../hooks/useMac'
+import { readableColumn, space } from '../../theme'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Notice } from '../ui/Notice'
+import { Status } from '../ui/Status'
+import { Text } from '../ui/Text'
+
+interface Props {
+  missing: ScreenPermission[]
+}
+
+function advise(missing: ScreenPermission[]): string {
+  const names = missing.map((permission) => SCREEN_PERMISSION_NAMES[permission]).join(' and ')
+  return `In System Settings › Privacy & Security, turn on ${names} for the terminal that runs the bridge. Then restart the bridge.`
+}
+
+function CheckAgainButton() {
+  return <Button label="Check again" onPress={useMac().mirrorFeed.restart} />
+}
+
+/** In place of the picture. */
+export function PermissionNotice({ missing }: Props) {
+  return (
+    <Notice
+      icon={ShieldAlert}
+      tone="warning"
+      title={GRANT_PERMISSIONS_SENTENCE}
+      message={advise(missing)}
+    >
+      <CheckAgainButton />
+    </Notice>
+  )
+}
+
+/** In place of the trackpad, under a picture that can only be watched. */
+export function PermissionCard({ missing }: Props) {
+  return (
+    <ScrollView contentContainerStyle={styles.room}>
+      <Card attention="warning">
+        <Status label="View only" tone="warning" />
+        <Text variant="strong">{GRANT_PERMISSIONS_SENTENCE}</Text>
+        <Text variant="small" tone="secondary">
+          {advise(missing)}
+        </Text>
+        <CheckAgainButton />
+      </Card>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  room: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: space.md },
+})

@@ -1,0 +1,97 @@
+import { hasCode, type ScreenFrame, type ScreenQuality, toFarperchError } from '@farperch/protocol'
+
+import type { Feed, MirrorStore } from '../../stores/mirrorStore'
+import type { MacContext } from '../contexts'
+import { oncePerFrame } from '../oncePerFrame'
+import { measureFrameRate } from './frameRate'
+
+interface Dependencies extends Pick<MacContext, 'connection' | 'device' | 'runInBackground'> {
+  mirrorStore: MirrorStore
+}
+
+/** Asks for frames one at a time, and only while someone can see them. */
+export function createMirrorFeed(dependencies: Dependencies) {
+  const { connection, device, mirrorStore, runInBackground } = dependencies
+  let viewerCount = 0
+  let running: AbortController | undefined
+
+  const askToStart = () =>
+    connection.call('screen.start', { quality: mirrorStore.getState().quality })
+
+  async function run(signal: AbortSignal): Promise<void> {
+    const show = (feed: Feed) => {
+      if (!signal.aborted) mirrorStore.setState({ feed })
+    }
+
+    try {
+      const { missingPermissions } = await askToStart()
+      const isDenied = missingPermissions.length > 0
+      show(isDenied ? { status: 'denied', missingPermissions } : { status: 'live' })
+      if (missingPermissions.includes('screenRecording')) return
+
+      while (!signal.aborted) await connection.call('screen.frame', {})
+    } catch (error) {
+      if (signal.aborted || hasCode(error, 'offline')) return
+
+      show({ status: 'failed', reason: toFarperchError(error).message })
+      await connection.call('screen.stop', {})
+    }
+  }
+
+  function start(): void {
+    running = new AbortController()
+    measureFrameRate(mirrorStore, running.signal)
+    runInBackground(run(running.signal))
+  }
+
+  function stop(): void {
+    if (!running) return
+
+    running.abort()
+    running = undefined
+    mirrorStore.setState({ feed: { status: 'starting' }, framesPerSecond: 0 })
+    runInBackground(connection.call('screen.stop', {}))
+  }
+
+  function startOrStop(): void {
+    const isSeen = viewerCount > 0 && device.lifecycle.isInForeground()
+    if (!isSeen || !connection.isConnected()) stop()
+    else if (!running) start()
+  }
+
+  // Waiting a frame lets the tab hand over to full screen without a restart.
+  const stopIfUnseen = oncePerFrame(startOrStop)
+
+  /** Gives back the function that stops watching. */
+  function watch(): () => void {
+    viewerCount += 1
+    startOrStop()
+
+    return () => {
+      viewerCount -= 1
+      stopIfUnseen.request()
+    }
+  }
+
+  function receive(frame: ScreenFrame): void {
+    const number = (mirrorStore.getState().frame?.number ?? 0) + 1
+    mirrorStore.setState({ frame: { ...frame, number } })
+  }
+
+  function setQuality(quality: ScreenQuality): void {
+    mirrorStore.setState({ quality })
+    if (running) runInBackground(askToStart())
+  }
+
+  function restart(): void {
+    stop()
+    startOrStop()
+  }
+
+  function close(): void {
+    viewerCount = 0
+    stop()
+  }
+
+  return { watch, receive, setQuality, startOrStop, restart, close }
+}
