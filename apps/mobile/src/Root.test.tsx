@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native'
+
+import { createFakeNetwork } from '../../../test/fakeBridge/fakeNetwork'
+import { captureErrors } from '../../../test/support/captureErrors'
+import {
+  happen,
+  passTime,
+  renderApp,
+  renderPairedApp,
+  renderUnpairedApp,
+} from '../../../test/support/renderApp'
+import { createTestPhone } from '../../../test/support/testPhone'
+
+const WELL_PAST_EVERY_TIMEOUT_MS = 60_000
+
+const openWhileRunning = ({ phone }, url) => happen(() => phone.device.links.deliver(url))
+
+async function openFromCold({ phone }, url) {
+  screen.unmount()
+  await happen()
+  phone.device.links.deliver(url)
+  await renderApp(phone)
+}
+
+const widgetOf = ({ phone }) => phone.device.widget.look()
+
+describe.each([
+  ['warm', openWhileRunning],
+  ['cold', openFromCold],
+])('from a %s start', (_start, openLink) => {
+  test('Open chat shows Chat', async () => {
+    const app = await renderPairedApp()
+    await app.tap('Projects', 'tab')
+
+    await openLink(app, widgetOf(app).chatUrl)
+
+    expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected()
+  })
+
+  test('Build last project builds unasked, and shows the log', async () => {
+    const app = await renderPairedApp()
+
+    await openLink(app, widgetOf(app).buildUrl)
+
+    expect(await screen.findByText('Build log')).toBeOnTheScreen()
+    expect(app.bridge.received('build.start')).toHaveLength(1)
+  })
+})
+
+describe('Build last project with the Mac out of reach', () => {
+  async function renderAfterOfflineTap() {
+    const app = await renderPairedApp()
+    await happen(() => app.phone.conditions.setState({ isWifiOff: true }))
+    await passTime(WELL_PAST_EVERY_TIMEOUT_MS)
+    await openWhileRunning(app, widgetOf(app).buildUrl)
+    await passTime(3000)
+    return app
+  }
+
+  test('says why it cannot build', async () => {
+    await renderAfterOfflineTap()
+
+    expect(screen.getByText('Studio Mac is offline, so Tides wasn’t built.')).toBeOnTheScreen()
+  })
+
+  test('does not build when the Mac comes back later', async () => {
+    const { phone, bridge } = await renderAfterOfflineTap()
+
+    await happen(() => phone.conditions.setState({ isWifiOff: false }))
+    await passTime(WELL_PAST_EVERY_TIMEOUT_MS)
+
+    expect(bridge.received('build.start')).toEqual([])
+  })
+})
+
+describe('a build link from elsewhere', () => {
+  test.each([
+    ['Build', 1],
+    ['Cancel', 0],
+  ])('asks first, and %s starts %d builds', async (answer, buildCount) => {
+    const app = await renderPairedApp()
+    await openWhileRunning(app, 'farperch://build?key=guess')
+
+    await app.tap(answer)
+
+    expect(app.bridge.received('build.start')).toHaveLength(buildCount)
+  })
+
+  test('asks for a Mac when none is paired', async () => {
+    const app = await renderUnpairedApp()
+
+    await openWhileRunning(app, 'farperch://build')
+
+    expect(screen.getByText('Pair a Mac first.')).toBeOnTheScreen()
+  })
+})
+
+describe('a screen that throws', () => {
+  async function renderCrashedScanner() {
+    captureErrors()
+    const phone = await createTestPhone(createFakeNetwork().openSocket)
+    const camera = jest.spyOn(phone.device, 'QrCamera').mockImplementation(() => {
+      throw new Error('The camera broke')
+    })
+    const { tap } = await renderApp(phone)
+    await tap('Scan QR')
+    return { tap, camera }
+  }
+
+  test('offers a way back', async () => {
+    const { tap } = await renderCrashedScanner()
+
+    await tap('Go back')
+
+    expect(screen.getByRole('button', { name: 'Scan QR' })).toBeOnTheScreen()
+  })
+
+  test('can be tried again', async () => {
+    const { tap, camera } = await renderCrashedScanner()
+    camera.mockRestore()
+
+    await tap('Try again')
+
+    expect(screen.queryByText('This screen stopped working')).not.toBeOnTheScreen()
+  })
+})
+
+test('a database from a newer version is explained in place of the app', async () => {
+  const phone = await createTestPhone(createFakeNetwork().openSocket)
+  phone.sqlite.run('PRAGMA user_version = 999')
+
+  await renderApp(phone)
+
+  expect(screen.getByText(/saved by a newer version of Farperch/)).toBeOnTheScreen()
+})
+
+test('a database that failed to open can be tried again', async () => {
+  captureErrors()
+  const phone = await createTestPhone(createFakeNetwork().openSocket)
+  jest.spyOn(phone.device, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'))
+  const { tap } = await renderApp(phone)
+
+  await tap('Try again')
+
+  expect(screen.getByRole('button', { name: 'Scan QR' })).toBeOnTheScreen()
+})

@@ -1,0 +1,91 @@
+import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+import { until } from '../../../../../test/support/until'
+
+async function startWithProject() {
+  const paired = await startPairedApp()
+  const { links, widget } = paired.phone.device
+  await until(() => paired.mac.projectStore.getState().projects.length)
+
+  return { ...paired, tapBuild: () => links.deliver(widget.look().buildUrl) }
+}
+
+function untilFailure(app) {
+  return until(() => {
+    const { toast } = app.toastStore.getState()
+    return toast?.isFailure && toast.text
+  })
+}
+
+const untilBuild = (bridge, index = 0) => until(() => bridge.received('build.start')[index])
+
+describe('the widget’s build link', () => {
+  test('builds the project that was built last, not the one opened last', async () => {
+    const { mac, bridge, tapBuild } = await startWithProject()
+    await mac.builds.startRemembered(TIDES.path, 'run')
+    bridge.builds.finish()
+    mac.projectStore.setState({ projects: [{ ...TIDES, path: '/Users/dev/Ledger' }, TIDES] })
+
+    tapBuild()
+
+    expect(await untilBuild(bridge, 1)).toMatchObject({ projectPath: TIDES.path, action: 'build' })
+  })
+
+  test('builds when the last build ended while the app was closed', async () => {
+    const { app, mac, phone, bridge, tapBuild } = await startWithProject()
+    await mac.builds.startRemembered(TIDES.path, 'build')
+    await app.close()
+    bridge.builds.finish()
+
+    tapBuild()
+    await startApp(phone)
+
+    expect(await untilBuild(bridge, 1)).toMatchObject({ projectPath: TIDES.path })
+  })
+
+  test('dials again when the socket has died unnoticed, even with auto-reconnect off', async () => {
+    const { app, bridge, tapBuild } = await startWithProject()
+    app.changeSettings({ autoReconnect: false })
+    bridge.drop()
+
+    tapBuild()
+
+    expect(await untilBuild(bridge)).toMatchObject({ projectPath: TIDES.path })
+  })
+
+  test('says so when the Mac needs re-pairing', async () => {
+    const { app, bridge, tapBuild } = await startWithProject()
+    bridge.resetKeys()
+    bridge.drop()
+
+    tapBuild()
+
+    expect(await untilFailure(app)).toBe('Studio Mac needs re-pairing, so Tides wasn’t built.')
+  })
+
+  test('says so when a build is running', async () => {
+    const { app, mac, tapBuild } = await startWithProject()
+    await mac.builds.startRemembered(TIDES.path, 'build')
+
+    tapBuild()
+
+    expect(await untilFailure(app)).toBe('Tides is still building.')
+  })
+
+  test('says so when there is no project', async () => {
+    const { app, mac, tapBuild } = await startWithProject()
+    mac.projectStore.setState({ projects: [] })
+
+    tapBuild()
+
+    expect(await untilFailure(app)).toBe('There is no project to build yet.')
+  })
+})
+
+test('a link that the app does not know says so', async () => {
+  const { app, phone } = await startPairedApp()
+
+  phone.device.links.deliver('farperch://erase')
+
+  expect(await untilFailure(app)).toBe('Farperch doesn’t know that link.')
+})
