@@ -4,14 +4,11 @@ import { createFakeNetwork } from '../../../test/fakeBridge/fakeNetwork'
 import { captureErrors } from '../../../test/support/captureErrors'
 import {
   happen,
-  passTime,
   renderApp,
   renderPairedApp,
   renderUnpairedApp,
 } from '../../../test/support/renderApp'
 import { createTestPhone } from '../../../test/support/testPhone'
-
-const WELL_PAST_EVERY_TIMEOUT_MS = 60_000
 
 const openWhileRunning = ({ phone }, url) => happen(() => phone.device.links.deliver(url))
 
@@ -44,32 +41,6 @@ describe.each([
 
     expect(await screen.findByText('Build log')).toBeOnTheScreen()
     expect(app.bridge.received('build.start')).toHaveLength(1)
-  })
-})
-
-describe('Build last project with the Mac out of reach', () => {
-  async function renderAfterOfflineTap() {
-    const app = await renderPairedApp()
-    await happen(() => app.phone.conditions.setState({ isWifiOff: true }))
-    await passTime(WELL_PAST_EVERY_TIMEOUT_MS)
-    await openWhileRunning(app, widgetOf(app).buildUrl)
-    await passTime(3000)
-    return app
-  }
-
-  test('says why it cannot build', async () => {
-    await renderAfterOfflineTap()
-
-    expect(screen.getByText('Studio Mac is offline, so Tides wasn’t built.')).toBeOnTheScreen()
-  })
-
-  test('does not build when the Mac comes back later', async () => {
-    const { phone, bridge } = await renderAfterOfflineTap()
-
-    await happen(() => phone.conditions.setState({ isWifiOff: false }))
-    await passTime(WELL_PAST_EVERY_TIMEOUT_MS)
-
-    expect(bridge.received('build.start')).toEqual([])
   })
 })
 

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { useStore } from 'zustand'
 
 import { useApp } from '../../hooks/useApp'
+import { useIsNavigationReady } from '../../hooks/useIsNavigationReady'
 import { useShowTab } from '../../hooks/useShowTab'
 import type { Destination } from '../../stores/linkStore'
 import { Button } from '../ui/Button'
@@ -14,6 +15,7 @@ export function LinkOpener() {
   const { linkStore, appLinks } = useApp()
   const { destination, projectToConfirm } = useStore(linkStore)
   const navigation = useNavigation()
+  const isReady = useIsNavigationReady()
   const showTab = useShowTab()
 
   const goTo = useEffectEvent((place: Destination) => {
@@ -30,8 +32,8 @@ export function LinkOpener() {
   })
 
   useEffect(() => {
-    if (destination) goTo(destination)
-  }, [destination])
+    if (isReady && destination) goTo(destination)
+  }, [isReady, destination])
 
   if (!projectToConfirm) return null
 

@@ -1,4 +1,5 @@
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { afterTest } from '../../../../../test/support/afterTest'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 
@@ -79,6 +80,37 @@ describe('the widget’s build link', () => {
     tapBuild()
 
     expect(await untilFailure(app)).toBe('There is no project to build yet.')
+  })
+})
+
+describe('the widget’s build link with the Mac out of reach', () => {
+  const A_MINUTE_MS = 60_000
+
+  async function startAfterOfflineTap() {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+    afterTest(jest.useRealTimers)
+    const paired = await startWithProject()
+
+    paired.phone.conditions.setState({ isWifiOff: true })
+    paired.tapBuild()
+    await jest.advanceTimersByTimeAsync(A_MINUTE_MS)
+    return paired
+  }
+
+  test('says why it cannot build', async () => {
+    const { app } = await startAfterOfflineTap()
+
+    expect(await untilFailure(app)).toBe('Studio Mac is offline, so Tides wasn’t built.')
+  })
+
+  test('does not build when the Mac comes back later', async () => {
+    const { phone, mac, bridge } = await startAfterOfflineTap()
+
+    phone.conditions.setState({ isWifiOff: false })
+    await jest.advanceTimersByTimeAsync(A_MINUTE_MS)
+    await until(mac.connection.isConnected)
+
+    expect(bridge.received('build.start')).toEqual([])
   })
 })
 
