@@ -1,3 +1,4 @@
+import type { Repository } from './repository'
 import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
 
 /** More changed files than this are counted, and not listed. */
@@ -24,11 +25,12 @@ export function compareCommit(git: Git, commitId: string): Comparison {
   return compareWith(git, ['diff-tree', ...AGAINST_FIRST_PARENT], commitId)
 }
 
-/** The folder against the last commit or, before the first one, against nothing. */
-export async function compareUncommitted(git: Git): Promise<Comparison> {
-  const head = await git('rev-list', '--ignore-missing', '--max-count=1', 'HEAD', '--')
-  const base = head.length > 0 ? head : await git('hash-object', '-t', 'tree', '--stdin')
+async function askEmptyTreeId(git: Git): Promise<string> {
+  return (await git('hash-object', '-t', 'tree', '--stdin')).toString().trim()
+}
 
+/** The folder against the last commit or, before the first one, against nothing. */
+export async function compareUncommitted({ git, headId }: Repository): Promise<Comparison> {
   // Not `git diff`, which rewrites the index even when it is told to take no locks.
-  return compareWith(git, ['diff-index'], base.toString().trim())
+  return compareWith(git, ['diff-index'], headId ?? (await askEmptyTreeId(git)))
 }

@@ -49,7 +49,7 @@ async function readHunks(repository: Repository, change: Change): Promise<Unifie
   const { git, readText } = repository
   const { name, oldName, commitId } = change
 
-  const compare = commitId ? compareCommit(git, commitId) : await compareUncommitted(git)
+  const compare = commitId ? compareCommit(git, commitId) : await compareUncommitted(repository)
   const patch = await compare('--patch', [name, oldName])
   if (patch.includes('\nBinary files ')) return diffAsText(repository, change, patch)
   if (patch !== '' || commitId) return parsePatch(patch).flatMap(({ hunks }) => hunks)

@@ -1,12 +1,12 @@
 import { type changeCalls, FarperchError } from '@farperch/protocol'
 
-import type { Feature, FeatureContext } from '../feature'
+import type { Feature } from '../feature'
 import { readCommit } from './commits'
 import { readDiff } from './diffs'
-import { findRepository, type Repository } from './repository'
+import { findRepository, type GitContext, type Repository } from './repository'
 import { readStatus } from './status'
 
-export function openChanges(context: FeatureContext): Feature<typeof changeCalls> {
+export function openChanges(context: GitContext): Feature<typeof changeCalls> {
   async function requireRepository(projectPath: string): Promise<Repository> {
     const repository = await findRepository(context, projectPath)
     if (!repository) throw new FarperchError('not_found', 'This project is not under git.')

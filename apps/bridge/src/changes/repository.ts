@@ -5,13 +5,20 @@ import { type ChangedFile, FarperchError, hasCode } from '@farperch/protocol'
 import type { FeatureContext } from '../feature'
 import { decodeText } from '../files/decodeText'
 import { readSmallFile } from '../files/readSmallFile'
+import type { Host } from '../host'
 import { isWithin } from '../system/roots'
 import { type Git, openSafeGit } from './safeGit'
+
+export interface GitContext extends Pick<FeatureContext, 'processes' | 'roots'> {
+  host: Pick<Host, 'findProgram'>
+}
 
 /** A project's view of the repository that it is in. A name is a path from the project's folder. */
 export interface Repository {
   /** Runs in the project's folder. */
   git: Git
+  /** Absent before the first commit. */
+  headId?: string
   /** The way from the repository's top to the project. Usually they are one, and it is empty. */
   prefix: string
   /** Rejects with `forbidden` outside the project. The file need not exist any more. */
@@ -21,17 +28,19 @@ export interface Repository {
   readText: (name: string) => Promise<string>
 }
 
-async function askFolder(git: Git, option: string): Promise<string> {
-  const output = await git('rev-parse', '--path-format=absolute', option)
-  return output.toString().replace(/\n$/, '')
-}
+const WHEREABOUTS = [
+  'rev-parse',
+  '--path-format=absolute',
+  '--show-toplevel',
+  '--git-common-dir',
+  '--revs-only',
+  'HEAD',
+]
+const TWO_FOLDERS_AND_ANY_ID = /^(.+)\n(.+)\n(?:([0-9a-f]+)\n)?$/
 
-async function findFolders(git: Git): Promise<[top: string, history: string] | undefined> {
+async function askWhereabouts(git: Git): Promise<string | undefined> {
   try {
-    return await Promise.all([
-      askFolder(git, '--show-toplevel'),
-      askFolder(git, '--git-common-dir'),
-    ])
+    return (await git(...WHEREABOUTS)).toString()
   } catch (error) {
     if (hasCode(error, 'unavailable') && error.message.includes('not a git repository'))
       return undefined
@@ -42,7 +51,7 @@ async function findFolders(git: Git): Promise<[top: string, history: string] | u
 
 /** Absent for a project that is not under git. */
 export async function findRepository(
-  { host, processes, roots }: FeatureContext,
+  { host, processes, roots }: GitContext,
   projectPath: string,
 ): Promise<Repository | undefined> {
   const folder = await roots.resolve(projectPath)
@@ -50,13 +59,16 @@ export async function findRepository(
   if (!program) throw new FarperchError('unavailable', 'Git is not installed on the Mac.')
 
   const git = await openSafeGit(processes, program, folder)
-  const folders = await findFolders(git)
-  if (!folders) return undefined
+  const whereabouts = await askWhereabouts(git)
+  if (whereabouts === undefined) return undefined
+
+  const [, top, gitFolder, headId] = TWO_FOLDERS_AND_ANY_ID.exec(whereabouts) ?? []
+  if (!top || !gitFolder)
+    throw new FarperchError('unavailable', 'This repository has a line break in its path.')
 
   // A `.git` file or `core.worktree` can lead out of the roots, as a link can.
-  const [top] = folders
   const isShared = (path: string) => roots.folders.some((root) => isWithin(root, path))
-  if (!folders.every(isShared) || !isWithin(top, folder)) {
+  if (!isShared(top) || !isShared(gitFolder) || !isWithin(top, folder)) {
     throw new FarperchError(
       'forbidden',
       'This project’s repository is outside the folders that the bridge shares.',
@@ -76,6 +88,7 @@ export async function findRepository(
 
   return {
     git,
+    headId,
     prefix: relative(top, folder),
     nameOf,
     locate: ({ path, oldPath, ...file }) => ({

@@ -55,7 +55,7 @@ async function countNewFile(
 }
 
 export async function readStatus(repository: Repository): Promise<RepositoryStatus> {
-  const compare = await compareUncommitted(repository.git)
+  const compare = await compareUncommitted(repository)
   const [{ branch, tracked, untracked }, counts, commits] = await Promise.all([
     listUncommitted(repository),
     compare('--numstat').then(parseCounts),

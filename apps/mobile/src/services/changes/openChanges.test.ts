@@ -1,0 +1,35 @@
+import { startPairedApp } from '../../../../../test/support/testApp'
+import { until } from '../../../../../test/support/until'
+
+const TIDES = '/Code/Tides'
+
+test('all who ask at once share one call', async () => {
+  const { mac, bridge } = await startPairedApp()
+
+  await Promise.all([mac.refreshGitStatus(TIDES), mac.refreshGitStatus(TIDES)])
+
+  expect(bridge.received('git.status')).toHaveLength(1)
+})
+
+test('an edit during the call leads to one more', async () => {
+  const { mac, bridge } = await startPairedApp()
+  const refreshing = mac.refreshGitStatus(TIDES)
+
+  mac.activityStore.setState({ editCounts: { [TIDES]: 3 } })
+  await refreshing
+
+  expect(bridge.received('git.status')).toHaveLength(2)
+})
+
+test('the last answer outlasts a lost connection', async () => {
+  const { mac, bridge } = await startPairedApp()
+  bridge.changes.setStatus(TIDES, { branch: 'spring' })
+  await mac.refreshGitStatus(TIDES)
+  bridge.addresses.length = 0
+  bridge.drop()
+  await until(() => !mac.connection.isConnected())
+
+  await mac.refreshGitStatus(TIDES)
+
+  expect(mac.gitStatusStore.getState()[TIDES].answer.repository.branch).toBe('spring')
+})

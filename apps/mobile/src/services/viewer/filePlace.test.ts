@@ -1,0 +1,14 @@
+import { describePlace, placeFile } from './filePlace'
+
+const PROJECTS = [
+  { path: '/Code/Tides', name: 'Tides' },
+  { path: '/Code/Tides/Kit', name: 'HarborKit' },
+]
+
+test.each([
+  ['/Code/Tides/Sources/Charts/Chart.swift', 'Tides › Sources › Charts'],
+  ['/Code/Tides/Kit/Package.swift', 'HarborKit'],
+  ['/Code/Tides-old/notes.md', 'Tides-old'],
+])('%s is in %s', (path, trail) => {
+  expect(describePlace(placeFile(PROJECTS, path))).toBe(trail)
+})

@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process'
+import { mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { openChanges } from '@farperch/bridge/src/changes/openChanges'
+import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
+import { openRoots } from '@farperch/bridge/src/system/roots'
+
+import { afterTest } from './afterTest'
+import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
+
+const GIT: Program = { command: 'git', args: [] }
+const IDENTITY = ['-c', 'user.name=Tester', '-c', 'user.email=tester@example.com']
+
+/** A real repository with no commit yet. The machine's own git settings play no part. */
+export function makeRepository(folder: string) {
+  const env = { ...process.env, GIT_CONFIG_GLOBAL: '/dev/null', GIT_CONFIG_NOSYSTEM: '1' }
+  const git = (...args: string[]) =>
+    execFileSync('git', [...IDENTITY, ...args], { cwd: folder, env, stdio: 'pipe' })
+      .toString()
+      .trim()
+  const write = (files: FileTree) => writeFiles(folder, files)
+
+  /** Commits everything in the folder, and gives the commit's id. */
+  function commit(files: FileTree, message = 'Start'): string {
+    write(files)
+    git('add', '--all')
+    git('commit', '--allow-empty', '--message', message)
+    return git('rev-parse', 'HEAD')
+  }
+
+  mkdirSync(folder, { recursive: true })
+  git('init', '--initial-branch=main', '--template=')
+  return { git, write, commit, at: (name: string) => join(folder, name) }
+}
+
+/** The bridge's own handlers for Changes, with one repository in their root. */
+export async function openTestProject(programs: Record<string, Program | undefined> = {}) {
+  const root = makeTempFolder()
+  const projectPath = join(root, 'Tides')
+  const repository = makeRepository(projectPath)
+  const processes = createProcesses()
+  afterTest(processes.endAll)
+
+  const host = { findProgram: (name: string) => Promise.resolve({ git: GIT, ...programs }[name]) }
+  const { handlers } = openChanges({ host, processes, roots: await openRoots([root]) })
+  const peer = {
+    phoneId: 'phone',
+    signal: new AbortController().signal,
+    emit: () => Promise.resolve(),
+  }
+
+  return {
+    ...repository,
+    root,
+    status: async (path = projectPath) =>
+      (await handlers['git.status']({ projectPath: path }, peer)).repository,
+    show: (commitId: string) => handlers['git.show']({ projectPath, commitId }, peer),
+    diff: (name: string, more: { oldPath?: string; commitId?: string } = {}) =>
+      handlers['git.diff']({ projectPath, path: repository.at(name), ...more }, peer),
+  }
+}
