@@ -6,7 +6,9 @@ import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
+import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
 import { searchProjects } from '../../services/projects/projectWords'
+import type { Project } from '../../stores/projectStore'
 import { space, tones } from '../../theme'
 import { GroupCell } from '../ui/GroupCell'
 import { Notice } from '../ui/Notice'
@@ -19,17 +21,14 @@ export function ProjectList({ query }: { query: string }) {
   const mac = useMac()
   const { projects, homeFolder } = useStore(mac.projectStore)
   const refresh = useAction(mac.projects.refresh)
+  const listRef = useScrollToTopOn<Project>(query)
 
   const [recent, ...others] = projects
   const isSearching = query !== ''
   const listed = isSearching ? searchProjects(projects, query, homeFolder) : others
   if (isSearching && listed.length === 0) {
     return (
-      <Notice
-        icon={SearchX}
-        title="No matches"
-        message={`No project’s name or path has “${query}”.`}
-      />
+      <Notice icon={SearchX} title="No matches" message="Try part of a project’s name or path." />
     )
   }
 
@@ -45,6 +44,7 @@ export function ProjectList({ query }: { query: string }) {
 
   return (
     <FlashList
+      ref={listRef}
       data={listed}
       keyExtractor={({ path }) => path}
       renderItem={({ item, index }) => (

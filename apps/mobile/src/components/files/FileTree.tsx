@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
+import { RefreshControl, StyleSheet, View } from 'react-native'
+
+import { useAction } from '../../hooks/useAction'
+import type { GitSummary } from '../../hooks/useGitSummary'
+import { useMac } from '../../hooks/useMac'
+import { useTreeRows } from '../../hooks/useTreeRows'
+import { countByFolder, type EntryRow, type TreeRow } from '../../services/files/treeRows'
+import { glassSurface, radius, space, tones } from '../../theme'
+import { OfflineNotice } from '../macs/OfflineNotice'
+import { Loading } from '../ui/Loading'
+import { EntryMenu } from './EntryMenu'
+import { TreeEntry } from './TreeEntry'
+import { TreeNote } from './TreeNote'
+
+const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
+
+export function FileTree({ projectPath, git }: { projectPath: string; git?: GitSummary }) {
+  const navigation = useNavigation()
+  const { fileTree } = useMac()
+  const { rows, startIndex } = useTreeRows(projectPath)
+  const refresh = useAction(() => fileTree.refresh(projectPath))
+  const [menuRow, setMenuRow] = useState<EntryRow>()
+
+  // Git on a Mac composes the accents that the disk may keep apart.
+  const marks = useMemo(
+    () => new Map([...(git?.marks ?? [])].map(([path, mark]) => [path.normalize('NFC'), mark])),
+    [git],
+  )
+  const changeCounts = useMemo(() => countByFolder(marks.keys()), [marks])
+
+  const [firstRow] = rows
+  if (startIndex === undefined || !firstRow) return <Loading label="Loading the files" />
+  if (firstRow.kind === 'note' && firstRow.error?.code === 'offline')
+    return <OfflineNotice message="Farperch loads the files once it reconnects." />
+
+  function open({ path, entry }: EntryRow): void {
+    if (entry.kind === 'folder') void fileTree.toggle(projectPath, path)
+    else navigation.navigate('File', { path })
+  }
+
+  function renderRow({ item: row }: { item: TreeRow }) {
+    if (row.kind === 'note')
+      return <TreeNote {...row} onRetry={() => void fileTree.refresh(projectPath, row.path)} />
+
+    const composedPath = row.path.normalize('NFC')
+    return (
+      <TreeEntry
+        row={row}
+        mark={marks.get(composedPath)}
+        changeCount={changeCounts.get(composedPath)}
+        onPress={() => open(row)}
+        onLongPress={() => setMenuRow(row)}
+      />
+    )
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ kind, path }) => kind + path}
+        getItemType={({ kind }) => kind}
+        initialScrollIndex={Math.min(startIndex, rows.length - 1) || undefined}
+        viewabilityConfig={MOSTLY_IN_VIEW}
+        onViewableItemsChanged={({ viewableItems: [top] }) => {
+          if (top) fileTree.rememberTopPath(projectPath, top.item.path)
+        }}
+        refreshControl={
+          <RefreshControl
+            refreshing={refresh.isRunning}
+            onRefresh={refresh.run}
+            tintColor={tones.accent}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.card}
+      />
+      {menuRow && (
+        <EntryMenu projectPath={projectPath} row={menuRow} onClose={() => setMenuRow(undefined)} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    marginHorizontal: space.lg,
+    marginVertical: space.md,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  card: { ...glassSurface, paddingVertical: space.xs, borderRadius: radius.card },
+})

@@ -1,0 +1,77 @@
+import type { NameMatch, Result } from '@farperch/protocol'
+import { FlashList } from '@shopify/flash-list'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useState } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+
+import { useFileSearch } from '../../hooks/useFileSearch'
+import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
+import { type SearchRow, toNameRows, toTextRows } from '../../services/files/searchRows'
+import { space, tones } from '../../theme'
+import { FromMac } from '../macs/FromMac'
+import { Loading } from '../ui/Loading'
+import { Notice } from '../ui/Notice'
+import { SearchRowView } from './SearchRowView'
+
+function GapBetweenFiles({
+  leadingItem,
+  trailingItem,
+}: Record<'leadingItem' | 'trailingItem', SearchRow>) {
+  return leadingItem.kind === 'text' && trailingItem.kind === 'file' && <View style={styles.gap} />
+}
+
+export function SearchResults({ projectPath, query }: { projectPath: string; query: string }) {
+  const { found, isSearching } = useFileSearch(projectPath, query)
+  const [unfoldedQuery, setUnfoldedQuery] = useState<string>()
+  const listRef = useScrollToTopOn<SearchRow>(query)
+
+  function renderFound({ names, text }: { names: NameMatch[]; text: Result<'fs.search'> }) {
+    const showsAllNames = unfoldedQuery === query || text.files.length === 0
+    const rows = [...toNameRows(names, showsAllNames), ...toTextRows(text)]
+
+    if (rows.length === 0 && isSearching) return <Loading label="Searching" />
+    if (rows.length === 0) {
+      const message =
+        'Try fewer letters. Ignored files, and the text of files over 512 KB, are left out.'
+      return <Notice icon={SearchX} title="No matches" message={message} />
+    }
+
+    return (
+      <View style={styles.results}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          renderItem={({ item }) => (
+            <SearchRowView
+              projectPath={projectPath}
+              row={item}
+              onShowAllNames={() => setUnfoldedQuery(query)}
+            />
+          )}
+          getItemType={({ kind }) => kind}
+          ItemSeparatorComponent={GapBetweenFiles}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+        {isSearching && (
+          <ActivityIndicator aria-label="Searching" color={tones.faint} style={styles.spinner} />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <FromMac loaded={found} subject="the matches">
+      {renderFound}
+    </FromMac>
+  )
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  gap: { height: space.md },
+  spinner: { position: 'absolute', top: 14, right: space.lg },
+})

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native'
+
+import type { SearchRow } from '../../services/files/searchRows'
+import { space } from '../../theme'
+import { GroupCell } from '../ui/GroupCell'
+import { Row } from '../ui/Row'
+import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
+import { FoundFile } from './FoundFile'
+import { FoundText } from './FoundText'
+
+interface Props {
+  projectPath: string
+  row: SearchRow
+  onShowAllNames: () => void
+}
+
+export function SearchRowView({ projectPath, row, onShowAllNames }: Props) {
+  if (row.kind === 'label') return <SectionLabel>{row.text}</SectionLabel>
+  if (row.kind === 'note') {
+    return (
+      <Text variant="small" tone="faint" style={styles.note}>
+        {row.text}
+      </Text>
+    )
+  }
+
+  return (
+    <GroupCell isFirst={row.isFirst} isLast={row.isLast}>
+      {row.kind === 'name' && <FoundFile projectPath={projectPath} {...row.match} />}
+      {row.kind === 'moreNames' && (
+        <Row
+          title={`Show ${row.count} more`}
+          tone="accent"
+          trailing={null}
+          onPress={onShowAllNames}
+        />
+      )}
+      {row.kind === 'file' && <FoundFile projectPath={projectPath} {...row} />}
+      {row.kind === 'text' && <FoundText {...row} />}
+    </GroupCell>
+  )
+}
+
+const styles = StyleSheet.create({
+  note: { paddingTop: space.lg, textAlign: 'center' },
+})

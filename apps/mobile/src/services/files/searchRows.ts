@@ -1,0 +1,69 @@
+import { countOf, type NameMatch, type Result, type TextMatch } from '@farperch/protocol'
+
+/** Few enough that the first text match shows without scrolling. */
+const NAMES_AT_FIRST = 3
+
+const CUT_SHORT_NOTES = {
+  count: 'There are more matches. Type more to narrow them.',
+  time: 'The search ran out of time, so there may be more. Files that are only in iCloud slow it down.',
+}
+
+export type SearchCell =
+  | { kind: 'name'; match: NameMatch }
+  | { kind: 'moreNames'; count: number }
+  | { kind: 'file'; path: string; line?: number; countLabel: string }
+  | { kind: 'text'; path: string; match: TextMatch }
+
+export type SearchRow =
+  | { kind: 'label'; text: string }
+  | { kind: 'note'; text: string }
+  | (SearchCell & { isFirst: boolean; isLast: boolean })
+
+function asCard(cells: SearchCell[]): SearchRow[] {
+  return cells.map((cell, index) => ({
+    ...cell,
+    isFirst: index === 0,
+    isLast: index === cells.length - 1,
+  }))
+}
+
+export function toNameRows(names: NameMatch[], showsAll: boolean): SearchRow[] {
+  if (names.length === 0) return []
+
+  const isFolded = !showsAll && names.length > NAMES_AT_FIRST + 1
+  const shown = isFolded ? names.slice(0, NAMES_AT_FIRST) : names
+  const cells = shown.map((match): SearchCell => ({ kind: 'name', match }))
+  if (isFolded) cells.push({ kind: 'moreNames', count: names.length - shown.length })
+
+  return [{ kind: 'label', text: 'File names' }, ...asCard(cells)]
+}
+
+/** A line that a neighbouring match shows already is not shown again as context. */
+function withoutRepeats(match: TextMatch, index: number, matches: TextMatch[]): TextMatch {
+  const linesFromPrevious = match.line - (matches[index - 1]?.line ?? -Infinity)
+  const linesToNext = (matches[index + 1]?.line ?? Infinity) - match.line
+  return {
+    ...match,
+    lineBefore: linesFromPrevious > 2 ? match.lineBefore : undefined,
+    lineAfter: linesToNext > 1 ? match.lineAfter : undefined,
+  }
+}
+
+export function toTextRows({ files, cutShortBy }: Result<'fs.search'>): SearchRow[] {
+  const rows = files.flatMap(({ path, matches, hasMore }) =>
+    asCard([
+      {
+        kind: 'file',
+        path,
+        line: matches[0]?.line,
+        countLabel: `${matches.length}${hasMore ? '+' : ''}`,
+      },
+      ...matches.map(withoutRepeats).map((match): SearchCell => ({ kind: 'text', path, match })),
+    ]),
+  )
+
+  if (files.length > 0)
+    rows.unshift({ kind: 'label', text: `Text in ${countOf(files.length, 'file')}` })
+  if (cutShortBy) rows.push({ kind: 'note', text: CUT_SHORT_NOTES[cutShortBy] })
+  return rows
+}

@@ -1,0 +1,65 @@
+import type { FarperchError, FolderEntry } from '@farperch/protocol'
+
+import type { TreeState } from '../../stores/treeStore'
+
+export interface EntryRow {
+  kind: 'entry'
+  path: string
+  depth: number
+  entry: FolderEntry
+  isOpen: boolean
+  isLoading: boolean
+}
+
+/** Stands under the open folder at `path`. With no error, it says that the folder is empty. */
+export interface NoteRow {
+  kind: 'note'
+  path: string
+  depth: number
+  error?: FarperchError
+}
+
+export type TreeRow = EntryRow | NoteRow
+
+/** The tree as one flat list, so that it can be virtualised. */
+export function toTreeRows(
+  projectPath: string,
+  listings: TreeState['listings'],
+  openFolders: string[] = [],
+): TreeRow[] {
+  const open = new Set(openFolders)
+  const rows: TreeRow[] = []
+
+  function addContents(folder: string, depth: number): void {
+    const listing = listings[folder]
+    if (!listing) return
+
+    const note: NoteRow = { kind: 'note', path: folder, depth }
+    if (listing.status === 'failed') rows.push({ ...note, error: listing.error })
+    if (listing.status === 'ready' && listing.entries.length === 0) rows.push(note)
+
+    for (const entry of listing.entries) {
+      const path = `${folder}/${entry.name}`
+      const isOpen = entry.kind === 'folder' && open.has(path)
+      const isLoading = isOpen && (listings[path]?.status ?? 'loading') === 'loading'
+
+      rows.push({ kind: 'entry', path, depth, entry, isOpen, isLoading })
+      if (isOpen) addContents(path, depth + 1)
+    }
+  }
+
+  addContents(projectPath, 0)
+  return rows
+}
+
+/** How many of the files lie in each folder, however deep. */
+export function countByFolder(filePaths: Iterable<string>): Map<string, number> {
+  const counts = new Map<string, number>()
+  for (const path of filePaths) {
+    for (let end = path.lastIndexOf('/'); end > 0; end = path.lastIndexOf('/', end - 1)) {
+      const folder = path.slice(0, end)
+      counts.set(folder, (counts.get(folder) ?? 0) + 1)
+    }
+  }
+  return counts
+}
