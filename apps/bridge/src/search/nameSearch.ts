@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 
 import { FarperchError, type NameMatch, type Params } from '@farperch/protocol'
-import fuzzysort, { type Prepared } from 'fuzzysort'
+import fuzzysort from 'fuzzysort'
 
 import type { Roots } from '../system/roots'
 import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
@@ -10,35 +10,27 @@ const MAX_NAMES = 50
 /** Long enough to type a name, and short enough that a new file soon shows. */
 const LIST_LIFETIME_MS = 10_000
 
-interface ListedFile {
-  /** As it is on the disk, which may be with decomposed accents. */
-  relativePath: string
-  target: Prepared
-}
-
 async function listFiles(ripgrep: Ripgrep, folder: string) {
   const signal = AbortSignal.timeout(SEARCH_TIMEOUT_MS)
-  const files: ListedFile[] = []
+  const relativePaths: string[] = []
 
   for await (const paths of ripgrep({ folder, args: ['--files'], separator: '\0', signal })) {
-    for (const path of paths) {
-      const relativePath = path.slice('./'.length)
-      files.push({ relativePath, target: fuzzysort.prepare(relativePath.normalize('NFC')) })
-    }
+    for (const path of paths) relativePaths.push(path.slice('./'.length))
   }
   if (signal.aborted) {
     throw new FarperchError('unavailable', 'Listing this project’s files took too long.')
   }
 
-  return { files, snapshot: fuzzysort.snapshot(files, { key: 'target' }) }
+  // Names are compared with their accents composed, and opened as the disk spells them.
+  const snapshot = fuzzysort.snapshot(relativePaths, { key: (path) => path.normalize('NFC') })
+  return { relativePaths, snapshot }
 }
 
 type FileList = Awaited<ReturnType<typeof listFiles>>
 
 /** What to offer before anything is typed: the shortest paths, which are those near the top. */
-function suggest(folder: string, { files }: FileList): NameMatch[] {
-  return files
-    .map(({ relativePath }) => relativePath)
+function suggest(folder: string, { relativePaths }: FileList): NameMatch[] {
+  return relativePaths
     .filter((relativePath) => !relativePath.startsWith('.'))
     .sort((one, other) => one.length - other.length)
     .slice(0, MAX_NAMES)
@@ -48,7 +40,7 @@ function suggest(folder: string, { files }: FileList): NameMatch[] {
 function rank(folder: string, { snapshot }: FileList, query: string): NameMatch[] {
   return fuzzysort
     .go(query.normalize('NFC'), snapshot, { limit: MAX_NAMES, threshold: 0 })
-    .map(({ obj, indexes }) => ({ path: join(folder, obj.relativePath), indexes: [...indexes] }))
+    .map(({ obj, indexes }) => ({ path: join(folder, obj), indexes: [...indexes] }))
 }
 
 export function createNameSearch(roots: Roots, ripgrep: Ripgrep) {

@@ -23,13 +23,7 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
   const { rows, startIndex } = useTreeRows(projectPath)
   const refresh = useAction(() => fileTree.refresh(projectPath))
   const [menuRow, setMenuRow] = useState<EntryRow>()
-
-  // Git on a Mac composes the accents that the disk may keep apart.
-  const marks = useMemo(
-    () => new Map([...(git?.marks ?? [])].map(([path, mark]) => [path.normalize('NFC'), mark])),
-    [git],
-  )
-  const changeCounts = useMemo(() => countByFolder(marks.keys()), [marks])
+  const changeCounts = useMemo(() => countByFolder(git?.marks.keys() ?? []), [git])
 
   const [firstRow] = rows
   if (startIndex === undefined || !firstRow) return <Loading label="Loading the files" />
@@ -49,7 +43,7 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
     return (
       <TreeEntry
         row={row}
-        mark={marks.get(composedPath)}
+        mark={git?.marks.get(composedPath)}
         changeCount={changeCounts.get(composedPath)}
         onPress={() => open(row)}
         onLongPress={() => setMenuRow(row)}

@@ -1,0 +1,91 @@
+import { FarperchError } from '@farperch/protocol'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
+
+import { createFakeBridge } from '../../../../test/fakeBridge/fakeBridge'
+import { TIDES } from '../../../../test/fakeBridge/projectScript'
+import { happen, passTime, renderPairedApp } from '../../../../test/support/renderApp'
+
+const SITE = { path: '/Users/dev/Developer/site', name: 'site', kind: 'folder' }
+
+async function renderProjects(found = [TIDES, SITE]) {
+  const bridge = createFakeBridge()
+  bridge.projects.found.splice(0, Infinity, ...found)
+  const app = await renderPairedApp(bridge)
+  await app.tap('Projects', 'tab')
+  return app
+}
+
+async function renderTides() {
+  const app = await renderProjects()
+  await app.tap(/Workspace · ~\/Developer\/Tides/)
+  return app
+}
+
+async function renderSearchFor(query) {
+  const app = await renderTides()
+  await app.user.paste(screen.getByLabelText('Find a file or text'), query)
+  await passTime(200)
+  return app
+}
+
+test('a Mac with no projects says where the bridge looked, and how to add a folder', async () => {
+  await renderProjects([])
+
+  expect(screen.getByText('No projects found on this Mac')).toBeOnTheScreen()
+  expect(screen.getByText(/in ~\/Developer\..*--root/s)).toBeOnTheScreen()
+})
+
+test('pulling the list down finds a new project', async () => {
+  const { bridge } = await renderProjects([TIDES])
+  bridge.projects.found.push(SITE)
+
+  await happen(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'))
+
+  expect(screen.getByText('Folder · ~/Developer/site')).toBeOnTheScreen()
+})
+
+test('Chat starts a session in that project', async () => {
+  const { tap, user, bridge } = await renderProjects()
+
+  await tap('Chat in site')
+  await user.paste(screen.getByLabelText('Message'), 'hi')
+  await tap('Send')
+
+  expect(bridge.received('agent.send')).toMatchObject([{ projectPath: SITE.path }])
+})
+
+test('a plain repository has no Builds', async () => {
+  const { tap } = await renderProjects()
+
+  await tap(/Folder · /)
+
+  expect(screen.getByLabelText('Section')).toHaveTextContent('FilesChanges')
+})
+
+test('Retry on a folder’s error lists the folder', async () => {
+  const { tap, bridge } = await renderTides()
+  jest
+    .spyOn(bridge.handlers, 'fs.list')
+    .mockRejectedValueOnce(new FarperchError('not_found', 'Gone.'))
+  await tap('Sources')
+
+  await tap('Retry')
+
+  expect(screen.getByText('main.swift')).toBeOnTheScreen()
+})
+
+test('a search shows the names and the lines that match', async () => {
+  await renderSearchFor('table')
+
+  expect(screen.getByRole('button', { name: 'Sources/TideTable.swift' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Line 3: print(table.title)' })).toBeOnTheScreen()
+})
+
+test('Cancel leaves a search for the tree', async () => {
+  const { tap } = await renderSearchFor('nothing like it')
+
+  await tap('Cancel')
+
+  expect(screen.getByText('README.md')).toBeOnTheScreen()
+})
