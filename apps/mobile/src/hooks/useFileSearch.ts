@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react'
 
 import type { Loaded } from './useLoad'
 import { useMac } from './useMac'
-import { useMacLoad } from './useMacLoad'
+import { useProjectLoad } from './useProjectLoad'
 
 const TYPING_PAUSE_MS = 100
 
@@ -29,10 +29,12 @@ function useLastAnswer<Data>(loaded: Loaded<Data>, before: Data): Data {
 export function useFileSearch(projectPath: string, typed: string) {
   const { findNames, findText } = useMac().fileSearch
   const query = usePausedText(typed)
-  const names = useMacLoad(
+  const names = useProjectLoad(
+    projectPath,
     useCallback(() => findNames(projectPath, query), [findNames, projectPath, query]),
   )
-  const text = useMacLoad(
+  const text = useProjectLoad(
+    projectPath,
     useCallback(() => findText(projectPath, query), [findText, projectPath, query]),
   )
   const data = { names: useLastAnswer(names, []), text: useLastAnswer(text, { files: [] }) }

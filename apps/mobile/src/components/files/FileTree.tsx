@@ -19,9 +19,11 @@ const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
 
 export function FileTree({ projectPath, git }: { projectPath: string; git?: GitSummary }) {
   const navigation = useNavigation()
-  const { fileTree } = useMac()
+  const { fileTree, refreshGitStatus } = useMac()
   const { rows, startIndex } = useTreeRows(projectPath)
-  const refresh = useAction(() => fileTree.refresh(projectPath))
+  const refresh = useAction(() =>
+    Promise.all([fileTree.refresh(projectPath), refreshGitStatus(projectPath)]),
+  )
   const [menuRow, setMenuRow] = useState<EntryRow>()
   const changeCounts = useMemo(() => countByFolder(git?.marks.keys() ?? []), [git])
 

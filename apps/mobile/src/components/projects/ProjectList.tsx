@@ -20,10 +20,12 @@ import { RootProblems } from './RootProblems'
 export function ProjectList({ query }: { query: string }) {
   const mac = useMac()
   const { projects, homeFolder } = useStore(mac.projectStore)
-  const refresh = useAction(mac.projects.refresh)
+  const [recent, ...others] = projects
+  const refresh = useAction(() =>
+    Promise.all([mac.projects.refresh(), recent && mac.refreshGitStatus(recent.path)]),
+  )
   const listRef = useScrollToTopOn<Project>(query)
 
-  const [recent, ...others] = projects
   const isSearching = query !== ''
   const listed = isSearching ? searchProjects(projects, query, homeFolder) : others
   if (isSearching && listed.length === 0) {

@@ -7,12 +7,14 @@ import { createFileTree } from './fileTree'
 import { createFolderLoader } from './folderLoader'
 import { createTreePlaces } from './treePlaces'
 
-export async function openFiles(context: MacContext & { activityStore: ActivityStore }) {
+export function openFiles(context: MacContext & { activityStore: ActivityStore }) {
   const { database, macId, connection, activityStore, runInBackground, onClose } = context
   const treePlaceTable = createTreePlaceTable(database, macId)
-  const treeStore = createTreeStore(await treePlaceTable.readAll())
+  const treeStore = createTreeStore()
   const places = createTreePlaces({ treePlaceTable, treeStore, runInBackground })
   const loadFolder = createFolderLoader(connection.call, treeStore)
+
+  runInBackground(places.restore())
   onClose(places.saveNow)
 
   return {

@@ -20,6 +20,10 @@ export function createTreePlaces({ treePlaceTable, treeStore, runInBackground }:
   const read = (projectPath: string): TreePlace =>
     treeStore.getState().places[projectPath] ?? { openFolders: [] }
 
+  async function restore(): Promise<void> {
+    treeStore.setState({ places: await treePlaceTable.readAll() })
+  }
+
   function change(projectPath: string, changes: Partial<TreePlace>): void {
     const place = { ...read(projectPath), ...changes }
     treeStore.setState(({ places }) => ({ places: { ...places, [projectPath]: place } }))
@@ -36,5 +40,5 @@ export function createTreePlaces({ treePlaceTable, treeStore, runInBackground }:
     await Promise.all(saves)
   }
 
-  return { read, change, saveNow }
+  return { read, restore, change, saveNow }
 }
