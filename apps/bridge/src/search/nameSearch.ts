@@ -1,4 +1,4 @@
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 
 import { FarperchError, type NameMatch, type Params } from '@farperch/protocol'
 import fuzzysort from 'fuzzysort'
@@ -22,7 +22,9 @@ async function listFiles(ripgrep: Ripgrep, folder: string) {
   }
 
   // Names are compared with their accents composed, and opened as the disk spells them.
-  const snapshot = fuzzysort.snapshot(relativePaths, { key: (path) => path.normalize('NFC') })
+  const snapshot = fuzzysort.snapshot(relativePaths, {
+    keys: [(path) => basename(path).normalize('NFC'), (path) => path.normalize('NFC')],
+  })
   return { relativePaths, snapshot }
 }
 
@@ -37,10 +39,20 @@ function suggest(folder: string, { relativePaths }: FileList): NameMatch[] {
     .map((relativePath) => ({ path: join(folder, relativePath), indexes: [] }))
 }
 
+/** In the name if all of the query is there, and otherwise anywhere in the path. */
+function findMatchedIndexes(query: string, path: string): number[] {
+  const nameStart = path.lastIndexOf('/') + 1
+  const inName = fuzzysort.single(query, path.slice(nameStart))
+  if (inName) return inName.indexes.map((index) => nameStart + index)
+
+  return [...(fuzzysort.single(query, path)?.indexes ?? [])]
+}
+
 function rank(folder: string, { snapshot }: FileList, query: string): NameMatch[] {
-  return fuzzysort
-    .go(query.normalize('NFC'), snapshot, { limit: MAX_NAMES, threshold: 0 })
-    .map(({ obj, indexes }) => ({ path: join(folder, obj), indexes: [...indexes] }))
+  return fuzzysort.go(query, snapshot, { limit: MAX_NAMES, threshold: 0 }).map(({ obj: path }) => ({
+    path: join(folder, path),
+    indexes: findMatchedIndexes(query, path.normalize('NFC')),
+  }))
 }
 
 export function createNameSearch(roots: Roots, ripgrep: Ripgrep) {
@@ -60,6 +72,6 @@ export function createNameSearch(roots: Roots, ripgrep: Ripgrep) {
   return async function findNames({ path, query, relist = false }: Params<'fs.find'>) {
     const folder = await roots.resolve(path)
     const list = await listOrReuse(folder, relist)
-    return query === '' ? suggest(folder, list) : rank(folder, list, query)
+    return query === '' ? suggest(folder, list) : rank(folder, list, query.normalize('NFC'))
   }
 }

@@ -16,5 +16,5 @@ export interface TreeState {
 
 export type TreeStore = StoreApi<TreeState>
 
-export const createTreeStore = (): TreeStore =>
-  createStore<TreeState>(() => ({ listings: {}, places: {} }))
+export const createTreeStore = (places: TreeState['places']): TreeStore =>
+  createStore<TreeState>(() => ({ listings: {}, places }))

@@ -7,14 +7,12 @@ import { createFileTree } from './fileTree'
 import { createFolderLoader } from './folderLoader'
 import { createTreePlaces } from './treePlaces'
 
-export function openFiles(context: MacContext & { activityStore: ActivityStore }) {
+export async function openFiles(context: MacContext & { activityStore: ActivityStore }) {
   const { database, macId, connection, activityStore, runInBackground, onClose } = context
   const treePlaceTable = createTreePlaceTable(database, macId)
-  const treeStore = createTreeStore()
+  const treeStore = createTreeStore(await treePlaceTable.readAll())
   const places = createTreePlaces({ treePlaceTable, treeStore, runInBackground })
   const loadFolder = createFolderLoader(connection.call, treeStore)
-
-  runInBackground(places.restore())
   onClose(places.saveNow)
 
   return {

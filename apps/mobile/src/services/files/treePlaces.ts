@@ -20,10 +20,6 @@ export function createTreePlaces({ treePlaceTable, treeStore, runInBackground }:
   const read = (projectPath: string): TreePlace =>
     treeStore.getState().places[projectPath] ?? { openFolders: [] }
 
-  async function restore(): Promise<void> {
-    treeStore.setState({ places: await treePlaceTable.readAll() })
-  }
-
   function change(projectPath: string, changes: Partial<TreePlace>): void {
     const place = { ...read(projectPath), ...changes }
     treeStore.setState(({ places }) => ({ places: { ...places, [projectPath]: place } }))
@@ -40,5 +36,5 @@ export function createTreePlaces({ treePlaceTable, treeStore, runInBackground }:
     await Promise.all(saves)
   }
 
-  return { read, restore, change, saveNow }
+  return { read, change, saveNow }
 }
