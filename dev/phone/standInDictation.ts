@@ -1,7 +1,24 @@
-import type { Dictation } from '@farperch/mobile/src/device/dictation'
+import { deniedMicrophone, type Dictation } from '@farperch/mobile/src/device/dictation'
 
 import type { Surroundings } from './surroundings'
 
-export function createStandInDictation(_surroundings: Surroundings): Dictation {
-  return {}
+export const SPOKEN_SENTENCE = 'Explain how the next tide is found'
+export const WORD_MS = 300
+
+/** Opens no microphone, and hears the same sentence each time, word by word. */
+export function createStandInDictation({ conditions }: Surroundings): Dictation {
+  return {
+    async listen(onWords, signal) {
+      if (conditions.getState().isMicrophoneDenied) throw deniedMicrophone()
+
+      const heard: string[] = []
+      for (const word of SPOKEN_SENTENCE.split(' ')) {
+        await new Promise<void>((resolve) => setTimeout(resolve, WORD_MS))
+        if (signal.aborted) return
+
+        heard.push(word)
+        onWords(heard.join(' '))
+      }
+    },
+  }
 }

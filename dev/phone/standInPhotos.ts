@@ -1,7 +1,37 @@
-import type { Photos } from '@farperch/mobile/src/device/photos'
+import { deniedSource, type Photos, type PickedPhoto } from '@farperch/mobile/src/device/photos'
 
+import samplePhotos from './samplePhotos.json'
+import { JPEG_URI_START, shelfNameOf } from './standInFiles'
 import type { Surroundings } from './surroundings'
 
-export function createStandInPhotos(_surroundings: Surroundings): Photos {
-  return {}
+const SAMPLE_SIZE = { width: 480, height: 360 }
+
+export function toPickedPhoto({ name, base64 }: { name: string; base64: string }): PickedPhoto {
+  return { name, uri: JPEG_URI_START + base64, bytes: atob(base64).length }
+}
+
+/** Each pick gives the next of a few small drawings, which are JPEGs that need no scaling. */
+export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos {
+  let pickCount = 0
+
+  return {
+    pick(source) {
+      const { isCameraDenied, isPhotoLibraryDenied } = conditions.getState()
+      if (source === 'camera' ? isCameraDenied : isPhotoLibraryDenied)
+        return Promise.reject(deniedSource(source))
+
+      const index = pickCount % samplePhotos.length
+      pickCount += 1
+      return Promise.resolve(samplePhotos.slice(index, index + 1).map(toPickedPhoto))
+    },
+
+    saveAsJpeg({ uri, bytes }, path) {
+      if (!uri.startsWith(JPEG_URI_START)) return Promise.reject(new Error('Not an image'))
+
+      shelf.set(shelfNameOf(path), uri.slice(JPEG_URI_START.length))
+      return Promise.resolve({ ...SAMPLE_SIZE, bytes })
+    },
+
+    discard: () => Promise.resolve(),
+  }
 }

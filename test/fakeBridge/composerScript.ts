@@ -1,5 +1,48 @@
+import type { Handlers } from '@farperch/bridge/src/server/handlers'
+import type { Offer, Params } from '@farperch/protocol'
+
 import type { Emit } from './script'
 
-export function createComposerScript(_emit: Emit) {
-  return { handlers: {} }
+const COMMANDS = [
+  { name: 'compact', description: 'Shorten the conversation' },
+  { name: 'review', description: 'Review the changes', hint: 'branch' },
+]
+const MODELS = [
+  { id: 'large', label: 'Large' },
+  { id: 'small', label: 'Small' },
+]
+const MODES = [
+  { id: 'default', label: 'Ask first' },
+  { id: 'auto', label: 'Auto' },
+  { id: 'plan', label: 'Plan' },
+]
+
+type Picks = Pick<Params<'agent.open'>, 'modelId' | 'modeId'>
+
+export function createComposerScript(emit: Emit) {
+  /** A test may change this before the chat opens. */
+  const abilities = { acceptsImages: true }
+
+  function makeOffer({ modelId = 'large', modeId = 'default' }: Picks): Offer {
+    return {
+      ...abilities,
+      commands: COMMANDS,
+      models: { currentId: modelId, choices: MODELS },
+      modes: { currentId: modeId, choices: MODES },
+    }
+  }
+
+  const handlers: Partial<Handlers> = {
+    'agent.open': makeOffer,
+    'agent.configure': makeOffer,
+    'agent.upload': () => ({}),
+  }
+
+  return {
+    handlers,
+    abilities,
+    /** The agent changes its mode by itself. */
+    enterMode: (sessionId: string, modeId: string) =>
+      emit('agent.offer', { sessionId, offer: makeOffer({ modeId }) }),
+  }
 }

@@ -1,1 +1,31 @@
-export type Photos = object
+import { FarperchError } from '@farperch/protocol'
+
+export type PhotoSource = 'library' | 'camera'
+
+/** A temporary copy of what the user picked, in whatever format it had. */
+export interface PickedPhoto {
+  name: string
+  uri: string
+  bytes: number
+}
+
+export interface Photos {
+  /**
+   * Gives none if the user cancels, and may give more than the limit on an older phone.
+   * Fails with `permission_missing` or `unavailable`.
+   */
+  pick: (source: PhotoSource, limit: number) => Promise<PickedPhoto[]>
+  /** Writes it among the app's files: upright, scaled down to fit, and with no location data. */
+  saveAsJpeg: (
+    photo: PickedPhoto,
+    path: string,
+    maxEdge: number,
+  ) => Promise<{ width: number; height: number; bytes: number }>
+  /** Deletes the temporary copy. */
+  discard: (photo: PickedPhoto) => Promise<void>
+}
+
+export function deniedSource(source: PhotoSource): FarperchError {
+  const ability = source === 'camera' ? 'the camera' : 'your photos'
+  return new FarperchError('permission_missing', `Allow Farperch to use ${ability} in Settings.`)
+}

@@ -1,7 +1,20 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 
-type Props = StaticScreenProps<{ path: string }>
+import { ZoomableImage } from '../components/composer/ZoomableImage'
+import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
+import type { Attachment } from '../db/turnShapes'
+import { useApp } from '../hooks/useApp'
+import { formatBytes } from '../services/text/format'
 
-export function ImageScreen(_props: Props) {
-  return null
+export function ImageScreen({ route }: StaticScreenProps<Attachment>) {
+  const { path, width, height, bytes } = route.params
+  const { files } = useApp().device
+
+  return (
+    <Screen isFullWidth reachesBottom>
+      <ScreenHeader title="Image" subtitle={`${width} × ${height} · ${formatBytes(bytes)}`} />
+      <ZoomableImage uri={files.uriOf(path)} aspectRatio={width / height} />
+    </Screen>
+  )
 }

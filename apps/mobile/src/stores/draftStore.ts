@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Prompt } from '../db/turnShapes'
 
-/** By session id. */
+/** By session id. Only a draft with something in it is here. */
 type DraftState = Record<string, Prompt | undefined>
 
 export type DraftStore = StoreApi<DraftState>

@@ -1,71 +1,104 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import Square from 'lucide-react-native/icons/square'
-import { StyleSheet, View } from 'react-native'
+import AtSign from 'lucide-react-native/icons/at-sign'
+import ImagePlus from 'lucide-react-native/icons/image-plus'
+import { useRef } from 'react'
+import { StyleSheet, type TextInput, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
-import { useApp } from '../../hooks/useApp'
+import { useAgentLabel } from '../../hooks/useAgentLabel'
+import { useAttaching } from '../../hooks/useAttaching'
 import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
+import { useTyping } from '../../hooks/useTyping'
 import { EMPTY_DRAFT } from '../../services/drafts/draftService'
-import { radius, row, space } from '../../theme'
+import { describeLength, findObstacle, isBlankDraft } from '../../services/drafts/sendRules'
+import { findCue, startMention, type Typing } from '../../services/suggestions/typedCue'
+import { radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Glass } from '../ui/Glass'
 import { IconButton } from '../ui/IconButton'
 import { Input } from '../ui/Input'
-import { Text } from '../ui/Text'
+import { AttachTray } from './AttachTray'
+import { ChatOptionsButton } from './ChatOptionsButton'
+import { DictateButton } from './DictateButton'
+import { DraftImages } from './DraftImages'
+import { SendButton } from './SendButton'
+import { SendStatus } from './SendStatus'
+import { Suggestions } from './Suggestions'
 
 export function Composer() {
-  const { toasts } = useApp()
-  const { sessionStore, agentStore, activityStore, draftStore, drafts, turns } = useMac()
+  const { sessionStore, draftStore, chatOptionStore } = useMac()
   const session = useStore(sessionStore, (state) => state.current)
-  const agent = useStore(agentStore, ({ agents }) =>
-    agents.find(({ id }) => id === session.agentId),
-  )
   const draft = useStore(draftStore, (state) => state[session.id] ?? EMPTY_DRAFT)
-  const isWorking = useStore(activityStore, ({ bySession }) => session.id in bySession)
+  const acceptsImages = useStore(chatOptionStore, ({ offer }) => offer?.acceptsImages)
+  const agentLabel = useAgentLabel(session.agentId)
   const { offlineReason } = useConnection()
 
-  const stop = useAction(() => turns.stop(session.id))
-  const send = useAction(async () => {
-    await turns.send(session, { ...draft, text: draft.text.trim() })
-    await drafts.change(session.id, EMPTY_DRAFT)
-  })
+  const field = useRef<TextInput>(null)
+  const { typing, edit, fieldProps } = useTyping(session.id, draft.text)
+  const attaching = useAttaching(session.id)
+
+  const obstacle = findObstacle(draft, { agentLabel, acceptsImages, offlineReason })
+  const canSend = !obstacle && !isBlankDraft(draft) && !attaching.isRunning
+
+  function editAndGoOn(next: Typing, mentionedPath?: string): void {
+    attaching.close()
+    edit(next, mentionedPath)
+    field.current?.focus()
+  }
+
+  function mention(): void {
+    editAndGoOn(findCue(typing)?.kind === 'file' ? typing : startMention(typing))
+  }
 
   return (
     <Glass style={styles.composer}>
-      <View>
+      {attaching.isOpen ? (
+        <AttachTray attaching={attaching} agentLabel={agentLabel} acceptsImages={acceptsImages} />
+      ) : (
+        <Suggestions typing={typing} agentLabel={agentLabel} onEdit={editAndGoOn} />
+      )}
+      <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
+      <View style={styles.fieldRoom}>
         <Input
+          {...fieldProps}
+          ref={field}
           multiline
           aria-label="Message"
-          placeholder={`Message ${agent?.label ?? 'the agent'}`}
-          value={draft.text}
-          onChangeText={(text) => toasts.runInBackground(drafts.change(session.id, { text }))}
-          style={styles.input}
+          placeholder={`Message ${agentLabel}`}
+          onChange={attaching.close}
+          style={styles.field}
         />
       </View>
+      <SendStatus obstacle={obstacle} length={describeLength(draft)} />
       <View style={styles.tools}>
-        <Text variant="small" tone="faint" style={styles.reason}>
-          {offlineReason && `Can’t send: ${offlineReason}`}
-        </Text>
-        {isWorking ? (
-          <IconButton kind="destructive" label="Stop" icon={Square} onPress={stop.run} />
-        ) : (
-          <IconButton
-            kind="primary"
-            label="Send"
-            icon={ArrowUp}
-            disabled={offlineReason !== undefined || draft.text.trim() === ''}
-            onPress={send.run}
-          />
-        )}
+        <IconButton
+          kind="quiet"
+          label="Attach image"
+          icon={ImagePlus}
+          tone={attaching.isOpen ? 'accent' : undefined}
+          aria-expanded={attaching.isOpen}
+          onPress={attaching.toggle}
+        />
+        <IconButton kind="quiet" label="Mention a file" icon={AtSign} onPress={mention} />
+        <ChatOptionsButton agentId={session.agentId} agentLabel={agentLabel} />
+        <DictateButton sessionId={session.id} />
+        <SendButton session={session} canSend={canSend} obstacle={obstacle} onSend={attaching.close} />
       </View>
     </Glass>
   )
 }
 
 const styles = StyleSheet.create({
-  composer: { marginHorizontal: space.md, marginBottom: 10, borderRadius: radius.composer },
-  input: { maxHeight: 160, paddingHorizontal: 14, paddingTop: space.md },
-  tools: { ...row, padding: 6, paddingLeft: 14 },
-  reason: { flex: 1 },
+  // Above a small phone's keyboard, the tray and the text give way so that the buttons stay in view.
+  composer: { flexShrink: 1, marginHorizontal: space.md, marginBottom: 10, borderRadius: radius.composer },
+  fieldRoom: { flexShrink: 1, minHeight: TOUCH_TARGET },
+  field: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 176,
+    paddingHorizontal: 14,
+    paddingTop: 14,
+    paddingBottom: space.xs,
+    textAlignVertical: 'top',
+  },
+  tools: { ...row, paddingLeft: 2, paddingRight: 6, paddingBottom: 6 },
 })

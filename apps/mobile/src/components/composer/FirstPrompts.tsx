@@ -1,13 +1,70 @@
-import MessageSquare from 'lucide-react-native/icons/message-square'
+import Compass from 'lucide-react-native/icons/compass'
+import GitCompare from 'lucide-react-native/icons/git-compare'
+import Wrench from 'lucide-react-native/icons/wrench'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
-import { Notice } from '../ui/Notice'
+import { useAction } from '../../hooks/useAction'
+import { useAgentLabel } from '../../hooks/useAgentLabel'
+import { useChatProjectPath } from '../../hooks/useChatProjectPath'
+import { useConnection } from '../../hooks/useConnection'
+import { useMac } from '../../hooks/useMac'
+import { useProjectName } from '../../hooks/useProjectName'
+import { space } from '../../theme'
+import { Icon } from '../ui/Icon'
+import { Row } from '../ui/Row'
+import { RowGroup } from '../ui/RowGroup'
+import { Text } from '../ui/Text'
 
+const PROMPTS = [
+  { icon: Compass, text: 'Give me a tour of this project' },
+  { icon: GitCompare, text: 'What changed since the last commit?' },
+  { icon: Wrench, text: 'Find and fix any build errors' },
+]
+
+/** Fills an empty chat. A prompt goes into the draft, where it can be edited before it is sent. */
 export function FirstPrompts() {
+  const { sessionStore, drafts } = useMac()
+  const session = useStore(sessionStore, (state) => state.current)
+  const agentLabel = useAgentLabel(session.agentId)
+  const project = useProjectName(useChatProjectPath() ?? null)
+  const { macName } = useConnection()
+  const write = useAction((text: string) => drafts.change(session.id, { text }))
+
   return (
-    <Notice
-      icon={MessageSquare}
-      title="What shall we work on?"
-      message="The agent runs on your Mac."
-    />
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      style={styles.fill}
+      contentContainerStyle={styles.content}
+    >
+      <View style={styles.words}>
+        <Text role="heading" variant="title">
+          What shall we work on?
+        </Text>
+        <Text tone="secondary">
+          {project ? `${agentLabel} works in ${project}, on ${macName}.` : `${agentLabel} works on ${macName}.`}
+        </Text>
+      </View>
+      {!session.hasDraft && (
+        <RowGroup>
+          {PROMPTS.map(({ icon, text }) => (
+            <Row
+              key={text}
+              title={text}
+              leading={<Icon glyph={icon} tone="accent" />}
+              trailing={null}
+              onPress={() => write.run(text)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </ScrollView>
   )
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.lg, padding: space.md },
+  words: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.xs },
+})

@@ -1,3 +1,95 @@
-import type { Dictation } from '../dictation'
+import { FarperchError } from '@farperch/protocol'
+import { PermissionsAndroid, Platform } from 'react-native'
+import { VoiceError, VoiceErrorCode, VoiceEvent, VoiceKit, VoiceMode } from 'react-native-voicekit'
 
-export const dictation: Dictation = {}
+import { deniedMicrophone, type Dictation } from '../dictation'
+import { lifecycle } from './lifecycle'
+import { createPhraseJoiner } from './phraseJoiner'
+
+const SILENCE_TIMEOUT_MS = 4000
+
+function explain({ code }: VoiceError): FarperchError {
+  switch (code) {
+    case VoiceErrorCode.PERMISSION_DENIED:
+    case VoiceErrorCode.PERMISSION_RESTRICTED:
+    case VoiceErrorCode.PERMISSION_NOT_DETERMINED:
+      return deniedMicrophone()
+    case VoiceErrorCode.SPEECH_RECOGNIZER_NOT_AVAILABLE:
+      return new FarperchError(
+        'unavailable',
+        'This phone can’t recognise your language by itself, and Farperch never sends your voice to a server. Downloading the language in the system’s dictation settings may fix that.',
+      )
+    default:
+      return new FarperchError(
+        'unavailable',
+        'The phone stopped listening. Check that dictation is on in the system’s settings, and that no other app has the microphone.',
+      )
+  }
+}
+
+/** On Android the library would ask without waiting for the answer. On iOS it waits. */
+async function askForMicrophone(): Promise<void> {
+  if (Platform.OS !== 'android') return
+
+  const answer = await PermissionsAndroid.request('android.permission.RECORD_AUDIO')
+  if (answer !== 'granted') throw deniedMicrophone()
+}
+
+/** `ended` gives the library's error, if that is what ended the listening. */
+function watchRecogniser(onWords: (words: string) => void, signal: AbortSignal) {
+  const joinPhrases = createPhraseJoiner()
+  let end: (error?: VoiceError) => void
+  const ended = new Promise<VoiceError | undefined>((resolve) => (end = resolve))
+
+  function onResult(phrase: string): void {
+    if (phrase && !signal.aborted) onWords(joinPhrases(phrase))
+  }
+
+  function endUnless(isStillOn: boolean): void {
+    if (!isStillOn) end()
+  }
+
+  const onError = (error: VoiceError) => end(error)
+
+  VoiceKit.addListener(VoiceEvent.PartialResult, onResult)
+  VoiceKit.addListener(VoiceEvent.Result, onResult)
+  VoiceKit.addListener(VoiceEvent.ListeningStateChange, endUnless)
+  VoiceKit.addListener(VoiceEvent.Error, onError)
+  const unwatchLifecycle = lifecycle.onChange(endUnless)
+  signal.addEventListener('abort', () => end())
+
+  function unwatch(): void {
+    VoiceKit.removeListener(VoiceEvent.PartialResult, onResult)
+    VoiceKit.removeListener(VoiceEvent.Result, onResult)
+    VoiceKit.removeListener(VoiceEvent.ListeningStateChange, endUnless)
+    VoiceKit.removeListener(VoiceEvent.Error, onError)
+    unwatchLifecycle()
+  }
+
+  return { ended, unwatch }
+}
+
+/** Our patch makes the library refuse wherever it would otherwise send audio to a server. */
+export const dictation: Dictation = {
+  async listen(onWords, signal) {
+    await askForMicrophone()
+    if (signal.aborted) return
+
+    const { ended, unwatch } = watchRecogniser(onWords, signal)
+    try {
+      await VoiceKit.startListening({
+        locale: Intl.DateTimeFormat().resolvedOptions().locale,
+        mode: VoiceMode.ContinuousAndStop,
+        silenceTimeoutMs: SILENCE_TIMEOUT_MS,
+        useOnDeviceRecognizer: true,
+      })
+      const failure = await ended
+      if (failure) throw failure
+    } catch (error) {
+      throw error instanceof VoiceError ? explain(error) : error
+    } finally {
+      unwatch()
+      await VoiceKit.stopListening()
+    }
+  },
+}

@@ -1,11 +1,30 @@
-import { DocumentDirectoryPath, exists, unlink } from '@dr.pogodin/react-native-fs'
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  read,
+  unlink,
+} from '@dr.pogodin/react-native-fs'
 
 import type { Files } from '../files'
 
 const toAbsolute = (path: string) => `${DocumentDirectoryPath}/attachments/${path}`
 
+/** Makes the file's folder, which iCloud is not to back up, and gives the file's absolute path. */
+export async function prepareToWrite(path: string): Promise<string> {
+  const folder = path.slice(0, path.lastIndexOf('/'))
+  await mkdir(toAbsolute(folder), { NSURLIsExcludedFromBackupKey: true })
+  return toAbsolute(path)
+}
+
+export async function unlinkIfThere(absolutePath: string): Promise<void> {
+  if (await exists(absolutePath)) await unlink(absolutePath)
+}
+
 export const files: Files = {
-  async remove(path) {
-    if (await exists(toAbsolute(path))) await unlink(toAbsolute(path))
-  },
+  uriOf: (path) => `file://${toAbsolute(path)}`,
+  readAsBase64: (path, offset, length) => read(toAbsolute(path), length, offset, 'base64'),
+  move: async (from, to) => moveFile(toAbsolute(from), await prepareToWrite(to)),
+  remove: (path) => unlinkIfThere(toAbsolute(path)),
 }

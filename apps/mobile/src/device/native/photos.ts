@@ -1,3 +1,63 @@
-import type { Photos } from '../photos'
+import { stat } from '@dr.pogodin/react-native-fs'
+import { FarperchError } from '@farperch/protocol'
+import { Platform } from 'react-native'
+import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker'
+import { type Image, Images } from 'react-native-nitro-image'
+import { VisionCamera } from 'react-native-vision-camera'
 
-export const photos: Photos = {}
+import { deniedSource, type Photos, type PickedPhoto } from '../photos'
+import { prepareToWrite, unlinkIfThere } from './files'
+
+const JPEG_QUALITY = 85
+
+/** The picker never asks for the camera: it shows black on iOS, and fails on Android. */
+async function takePhoto() {
+  if (!(await VisionCamera.requestCameraPermission())) throw deniedSource('camera')
+
+  return launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
+}
+
+function toPickedPhoto({ uri = '', fileName, fileSize = 0 }: Asset, index: number): PickedPhoto {
+  // On iOS the picker makes up a UUID, which would tell the user nothing.
+  const realName = Platform.OS === 'android' ? fileName : undefined
+  return { name: realName ?? `Photo ${index + 1}`, uri, bytes: fileSize }
+}
+
+/** Redraws even a small image, which is what applies its orientation on iOS. */
+async function loadScaledDown(uri: string, maxEdge: number): Promise<Image> {
+  const original = await Images.loadFromFileAsync(uri)
+  const scale = Math.min(1, maxEdge / Math.max(original.width, original.height))
+  const scaled = (edge: number) => Math.max(1, Math.round(edge * scale))
+  const image = await original.resizeAsync(scaled(original.width), scaled(original.height))
+
+  // At the same size, Android shares the pixels between the two.
+  if (scale < 1) original.dispose()
+  return image
+}
+
+export const photos: Photos = {
+  async pick(source, selectionLimit) {
+    const { assets = [], errorCode } = await (source === 'camera'
+      ? takePhoto()
+      : launchImageLibrary({ mediaType: 'photo', selectionLimit }))
+
+    if (errorCode === 'permission') throw deniedSource(source)
+    if (errorCode === 'camera_unavailable')
+      throw new FarperchError('unavailable', 'This device has no camera.')
+    if (errorCode) throw new FarperchError('unavailable', 'That photo couldn’t be opened. Try another.')
+
+    return assets.map(toPickedPhoto)
+  },
+
+  // Only pixels are encoded, so the location and all other metadata stay behind.
+  async saveAsJpeg({ uri }, path, maxEdge) {
+    const image = await loadScaledDown(uri, maxEdge)
+    const absolutePath = await prepareToWrite(path)
+    await image.saveToFileAsync(absolutePath, 'jpg', JPEG_QUALITY)
+
+    const { size } = await stat(absolutePath)
+    return { width: image.width, height: image.height, bytes: size }
+  },
+
+  discard: ({ uri }) => unlinkIfThere(uri),
+}

@@ -2,7 +2,9 @@ import type { DraftTable } from '../../db/draftTable'
 import type { Prompt } from '../../db/turnShapes'
 import type { DraftStore } from '../../stores/draftStore'
 import type { SessionStore } from '../../stores/sessionStore'
-import type { SessionService } from '../sessions/sessionService'
+import type { ImageFiles } from '../images/imageFiles'
+import type { SessionService, SessionStart } from '../sessions/sessionService'
+import { listMentioned } from '../suggestions/mentions'
 
 export const EMPTY_DRAFT: Prompt = { text: '', images: [], filePaths: [] }
 
@@ -11,35 +13,62 @@ interface Dependencies {
   draftStore: DraftStore
   sessionStore: SessionStore
   sessions: SessionService
+  imageFiles: ImageFiles
 }
 
 export type DraftService = ReturnType<typeof createDraftService>
 
-export function createDraftService({
-  draftTable,
-  draftStore,
-  sessionStore,
-  sessions,
-}: Dependencies) {
+const hasContent = ({ text, images }: Prompt) => text !== '' || images.length > 0
+
+export function createDraftService(dependencies: Dependencies) {
+  const { draftTable, draftStore, sessionStore, sessions, imageFiles } = dependencies
   const read = (sessionId: string) => draftStore.getState()[sessionId] ?? EMPTY_DRAFT
+  const currentId = () => sessionStore.getState().current.id
 
   /** The store changes first, because the text field cannot wait for the database. */
   async function change(sessionId: string, changes: Partial<Prompt>): Promise<void> {
-    const draft = { ...read(sessionId), ...changes }
-    draftStore.setState({ [sessionId]: draft })
+    const before = read(sessionId)
+    const draft = { ...before, ...changes }
+    const isKept = hasContent(draft)
+    draftStore.setState({ [sessionId]: isKept ? draft : undefined })
 
-    const hasDraft = draft.text !== '' || draft.images.length > 0
-    await (hasDraft ? draftTable.save(sessionId, draft) : draftTable.remove(sessionId))
-    if (hasDraft !== sessions.find(sessionId)?.hasDraft) await sessions.reload()
+    await (isKept ? draftTable.save(sessionId, draft) : draftTable.remove(sessionId))
+    if (isKept !== hasContent(before)) await sessions.reload()
   }
 
   /** Opens the project's latest session, or a new one, and adds the text to its draft. */
   async function addToProject(projectPath: string, text: string): Promise<void> {
     await sessions.openLatestIn(projectPath)
 
-    const { id } = sessionStore.getState().current
-    const written = read(id).text.trimEnd()
-    await change(id, { text: written ? `${written}\n\n${text}` : text })
+    const written = read(currentId()).text.trimEnd()
+    await change(currentId(), { text: written ? `${written}\n\n${text}` : text })
+  }
+
+  /** Takes text that has just gained a mention of the file. */
+  function addMention(sessionId: string, text: string, filePath: string): Promise<void> {
+    const filePaths = new Set([...listMentioned(read(sessionId)), filePath])
+    return change(sessionId, { text, filePaths: [...filePaths] })
+  }
+
+  /** `sessions.switchTo`, with the draft going along if that starts a new session. */
+  async function switchTo(start: SessionStart): Promise<void> {
+    const fromId = currentId()
+    await sessions.switchTo(start)
+
+    const toId = currentId()
+    if (toId === fromId) return
+
+    const draft = read(fromId)
+    const images = await Promise.all(draft.images.map((image) => imageFiles.move(image, toId)))
+    await change(toId, { ...draft, images })
+    await change(fromId, EMPTY_DRAFT)
+  }
+
+  /** The draft is emptied only once `send` has it safe. */
+  async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
+    const draft = read(sessionId)
+    await send({ text: draft.text.trim(), images: draft.images, filePaths: listMentioned(draft) })
+    await change(sessionId, EMPTY_DRAFT)
   }
 
   /** For a session that is about to be deleted. Its row goes with the session. */
@@ -47,5 +76,5 @@ export function createDraftService({
     draftStore.setState({ [sessionId]: undefined })
   }
 
-  return { read, change, addToProject, forget }
+  return { read, change, addToProject, addMention, switchTo, submit, forget }
 }

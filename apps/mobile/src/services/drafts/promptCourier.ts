@@ -4,6 +4,7 @@ import type { Session } from '../../db/sessionTable'
 import type { Turn } from '../../db/turnShapes'
 import type { ChatOptionService } from '../chatOptions/chatOptionService'
 import type { Connection } from '../connection/connection'
+import type { UploadImages } from '../images/imageUploader'
 
 /** Gives the bridge's answer, or nothing if the prompt stopped being wanted before it was sent. */
 export type DeliverPrompt = (
@@ -15,16 +16,19 @@ export type DeliverPrompt = (
 interface Dependencies {
   connection: Connection
   chatOptions: ChatOptionService
+  uploadImages: UploadImages
 }
 
-export function createPromptCourier({ connection, chatOptions }: Dependencies): DeliverPrompt {
-  return async (session, { id: turnId, prompt }, isWanted) => {
+export function createPromptCourier({ connection, chatOptions, uploadImages }: Dependencies): DeliverPrompt {
+  return async (session, turn, isWanted) => {
+    // Settled first, so that nothing picked during a slow upload redirects the prompt.
+    const chat = chatOptions.describeChat(session)
+    const { text, images, filePaths } = turn.prompt
+
+    if (images.length > 0) await uploadImages(turn, isWanted)
     if (!isWanted()) return undefined
 
-    return connection.call('agent.send', {
-      ...chatOptions.describeChat(session),
-      turnId,
-      text: prompt.text,
-    })
+    const imageIds = images.map(({ id }) => id)
+    return connection.call('agent.send', { ...chat, turnId: turn.id, text, imageIds, filePaths })
   }
 }

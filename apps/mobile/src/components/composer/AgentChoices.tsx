@@ -1,0 +1,51 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+
+import type { ChatSetting } from '../../db/chatChoiceTable'
+import { useAction } from '../../hooks/useAction'
+import { useConnection } from '../../hooks/useConnection'
+import { useMac } from '../../hooks/useMac'
+import { useOffer } from '../../hooks/useOffer'
+import { Button } from '../ui/Button'
+import { ChoiceRows } from '../ui/ChoiceRows'
+import { ErrorText } from '../ui/ErrorText'
+import { Loading } from '../ui/Loading'
+import { Sentence } from '../ui/Sentence'
+import { Text } from '../ui/Text'
+
+/** The models or the modes that the agent offers. */
+export function AgentChoices({ setting, agentLabel }: { setting: ChatSetting; agentLabel: string }) {
+  const { chatOptions } = useMac()
+  const { offlineReason } = useConnection()
+  const { offer, error, reload } = useOffer()
+  const list = setting === 'model' ? offer?.models : offer?.modes
+
+  const choose = useAction(
+    async (choiceId: string) => {
+      const choice = list?.choices.find(({ id }) => id === choiceId)
+      if (choice) await chatOptions.choose(setting, choice)
+    },
+    { showsOwnError: true },
+  )
+
+  if (offlineReason) return <Sentence>{`Can’t change the ${setting}: ${offlineReason}.`}</Sentence>
+  if (error) {
+    return (
+      <>
+        <Sentence role="alert">{error.message}</Sentence>
+        <Button label="Retry" icon={RotateCw} onPress={reload} />
+      </>
+    )
+  }
+  if (!offer) return <Loading label={`Starting ${agentLabel}`} />
+  if (!list) return <Sentence>{`${agentLabel} offers no choice of ${setting}.`}</Sentence>
+
+  return (
+    <>
+      <ErrorText error={choose.error} />
+      <ChoiceRows choices={list.choices} selectedIds={[list.currentId]} onPick={choose.run} />
+      <Text variant="small" tone="faint">
+        {`Applies to every chat with ${agentLabel} in this project.`}
+      </Text>
+    </>
+  )
+}

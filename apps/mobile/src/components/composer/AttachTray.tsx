@@ -1,0 +1,56 @@
+import Camera from 'lucide-react-native/icons/camera'
+import Images from 'lucide-react-native/icons/images'
+import X from 'lucide-react-native/icons/x'
+import { StyleSheet, View } from 'react-native'
+
+import type { Attaching } from '../../hooks/useAttaching'
+import { row, space } from '../../theme'
+import { ErrorText } from '../ui/ErrorText'
+import { IconButton } from '../ui/IconButton'
+import { ExplanationSheet } from './ExplanationSheet'
+import { Tray, TrayNote, TrayRow } from './Tray'
+
+interface Props {
+  attaching: Attaching
+  agentLabel: string
+  /** Absent until the agent has said. */
+  acceptsImages?: boolean
+}
+
+export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Props) {
+  const { error, refusals, pickFrom, close } = attaching
+  if (error?.code === 'permission_missing')
+    return <ExplanationSheet title="Can’t add an image" error={error} onClose={close} />
+
+  const message = error?.message ?? refusals.join('\n')
+  if (message) {
+    return (
+      <Tray>
+        <View style={styles.refusals}>
+          <View style={styles.words}>
+            <ErrorText error={{ message }} />
+          </View>
+          <IconButton kind="quiet" label="Dismiss" icon={X} onPress={close} />
+        </View>
+      </Tray>
+    )
+  }
+
+  return (
+    <Tray>
+      {acceptsImages ? (
+        <>
+          <TrayRow icon={Images} label="Photo library" onPress={() => pickFrom('library')} />
+          <TrayRow icon={Camera} label="Take a photo" onPress={() => pickFrom('camera')} />
+        </>
+      ) : (
+        <TrayNote>{`${agentLabel} doesn’t take images. Switch agent to send one.`}</TrayNote>
+      )}
+    </Tray>
+  )
+}
+
+const styles = StyleSheet.create({
+  refusals: { ...row, paddingLeft: 14, paddingRight: 6 },
+  words: { flex: 1, paddingVertical: space.sm },
+})

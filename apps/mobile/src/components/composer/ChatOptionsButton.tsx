@@ -1,0 +1,65 @@
+import type { AgentId } from '@farperch/protocol'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Folder from 'lucide-react-native/icons/folder'
+import { memo, useState } from 'react'
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useChatProjectPath } from '../../hooks/useChatProjectPath'
+import { useMac } from '../../hooks/useMac'
+import { useProjectName } from '../../hooks/useProjectName'
+import { nameMode } from '../../services/chatOptions/choices'
+import { row, space } from '../../theme'
+import { Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { ChatOptionsSheet } from './ChatOptionsSheet'
+
+/** On a narrower phone, or with larger text, the words need the icons' room. */
+const MIN_WIDTH_FOR_ICONS = 360
+
+const WORDS = { variant: 'small', tone: 'secondary', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const
+
+interface Props {
+  agentId: AgentId
+  agentLabel: string
+}
+
+/** Names the project and the mode that the next prompt will run in, and opens the sheet for them. */
+export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agentLabel }: Props) {
+  const projectPath = useChatProjectPath()
+  const project = useProjectName(projectPath ?? null) ?? 'No project'
+  const mode = useStore(useMac().chatOptionStore, (state) => nameMode(state, { agentId, projectPath }))
+  const { width, fontScale } = useWindowDimensions()
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
+  const [isOpen, setIsOpen] = useState(false)
+
+  function open(): void {
+    Keyboard.dismiss()
+    setIsOpen(true)
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={mode ? `Chat options: ${project}, ${mode}` : `Chat options: ${project}`}
+        onPress={open}
+        style={styles.button}
+      >
+        {hasIcons && <Icon glyph={Folder} size={15} />}
+        <Text {...WORDS} style={styles.project}>
+          {project}
+        </Text>
+        {mode !== undefined && <Text {...WORDS} style={styles.mode}>{`· ${mode}`}</Text>}
+        {hasIcons && <Icon glyph={ChevronDown} size={15} />}
+      </Touchable>
+      {isOpen && <ChatOptionsSheet agentLabel={agentLabel} onClose={() => setIsOpen(false)} />}
+    </>
+  )
+})
+
+const styles = StyleSheet.create({
+  button: { ...row, flex: 1, gap: space.xs, paddingLeft: space.xs },
+  project: { flexShrink: 1 },
+  mode: { maxWidth: '60%' },
+})

@@ -1,0 +1,29 @@
+import { useOffer } from '../../hooks/useOffer'
+import { matchCommands } from '../../services/suggestions/matchCommands'
+import { TrayNote, TrayRow } from './Tray'
+
+interface Props {
+  query: string
+  agentLabel: string
+  onPick: (command: string) => void
+}
+
+export function CommandSuggestions({ query, agentLabel, onPick }: Props) {
+  const { offer, error } = useOffer()
+  if (!offer && error) return <TrayNote>{error.message}</TrayNote>
+  if (!offer) return <TrayNote isBusy>{`Asking ${agentLabel} for its commands`}</TrayNote>
+  if (offer.commands.length === 0) return <TrayNote>{`${agentLabel} has no commands.`}</TrayNote>
+
+  const commands = matchCommands(offer.commands, query)
+  if (commands.length === 0) return <TrayNote>{`No command matches “${query}”.`}</TrayNote>
+
+  // An agent may have two commands of one name, from the user and from the project.
+  return commands.map(({ name, description, hint }, index) => (
+    <TrayRow
+      key={index}
+      label={`/${name}`}
+      detail={hint ? `${hint} · ${description}` : description}
+      onPress={() => onPick(`/${name}`)}
+    />
+  ))
+}

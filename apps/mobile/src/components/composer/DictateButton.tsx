@@ -1,0 +1,47 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import Mic from 'lucide-react-native/icons/mic'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useAction } from '../../hooks/useAction'
+import { useMac } from '../../hooks/useMac'
+import { space, tones, wash } from '../../theme'
+import { IconButton } from '../ui/IconButton'
+import { ExplanationSheet } from './ExplanationSheet'
+
+export function DictateButton({ sessionId }: { sessionId: string }) {
+  const { dictation } = useMac()
+  const { run, isRunning, error } = useAction(() => dictation.listen(sessionId), { showsOwnError: true })
+  const [dismissedError, setDismissedError] = useState<Error>()
+
+  // The microphone is never on while this button is out of sight.
+  useFocusEffect(useCallback(() => dictation.stop, [dictation]))
+
+  if (isRunning) {
+    return (
+      <IconButton
+        kind="quiet"
+        label="Finish dictating"
+        icon={AudioLines}
+        tone="failed"
+        onPress={dictation.stop}
+        style={[styles.button, styles.listening]}
+      />
+    )
+  }
+
+  return (
+    <>
+      <IconButton kind="quiet" label="Dictate" icon={Mic} onPress={run} style={styles.button} />
+      {error && error !== dismissedError && (
+        <ExplanationSheet title="Can’t dictate" error={error} onClose={() => setDismissedError(error)} />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { marginRight: space.xs },
+  listening: { borderWidth: 1, borderColor: tones.failed, backgroundColor: wash('failed') },
+})

@@ -1,0 +1,15 @@
+import type { FarperchError } from '@farperch/protocol'
+
+import { OpenSettingsButton } from '../ui/OpenSettingsButton'
+import { Sentence } from '../ui/Sentence'
+import { Sheet, type SheetProps } from '../ui/Sheet'
+
+/** Why the microphone or the camera can't be used. */
+export function ExplanationSheet({ error, ...sheet }: SheetProps & { error: FarperchError }) {
+  return (
+    <Sheet {...sheet}>
+      <Sentence>{error.message}</Sentence>
+      {error.code === 'permission_missing' && <OpenSettingsButton />}
+    </Sheet>
+  )
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/useAction'
+import { useChatProjectPath } from '../../hooks/useChatProjectPath'
+import { useMac } from '../../hooks/useMac'
+import { abbreviateHome, searchProjects } from '../../services/projects/projectWords'
+import { ChoiceRows } from '../ui/ChoiceRows'
+import { ErrorText } from '../ui/ErrorText'
+import { SearchField } from '../ui/SearchField'
+import { Sentence } from '../ui/Sentence'
+import { Text } from '../ui/Text'
+
+/** The most recently used come first, and a search finds the rest. */
+const MAX_ROWS = 8
+
+export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
+  const { projectStore, sessionStore, drafts } = useMac()
+  const { projects, homeFolder } = useStore(projectStore)
+  const hasPrompts = useStore(sessionStore, ({ current }) => !current.isEmpty)
+  const currentPath = useChatProjectPath()
+  const [query, setQuery] = useState('')
+
+  const pick = useAction(
+    async (projectPath: string) => {
+      await drafts.switchTo({ projectPath })
+      onPicked()
+    },
+    { showsOwnError: true },
+  )
+
+  if (projects.length === 0)
+    return <Sentence>No projects found on this Mac. The agent works in the bridge’s first folder.</Sentence>
+
+  const matches = searchProjects(projects, query, homeFolder)
+  const choices = matches.slice(0, MAX_ROWS).map(({ path, name }) => ({
+    id: path,
+    label: name,
+    description: abbreviateHome(path, homeFolder),
+  }))
+
+  return (
+    <>
+      {projects.length > MAX_ROWS && (
+        <SearchField placeholder={`Search all ${projects.length} projects`} value={query} onChangeText={setQuery} />
+      )}
+      {hasPrompts && (
+        <Text variant="small" tone="faint">
+          Another project starts a new chat, and your draft goes along.
+        </Text>
+      )}
+      <ErrorText error={pick.error} />
+      {choices.length > 0 ? (
+        <ChoiceRows choices={choices} selectedIds={[currentPath]} onPick={pick.run} />
+      ) : (
+        <Text tone="secondary">{`No project matches “${query.trim()}”.`}</Text>
+      )}
+    </>
+  )
+}

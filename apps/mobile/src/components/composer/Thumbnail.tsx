@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import { Image, StyleSheet } from 'react-native'
+
+import type { Attachment } from '../../db/turnShapes'
+import { useApp } from '../../hooks/useApp'
+import { codeSurface } from '../../theme'
+import { Touchable } from '../ui/Touchable'
+
+interface Props {
+  image: Attachment
+  label: string
+  size: number
+}
+
+/** A tap opens the image full screen. */
+export function Thumbnail({ image, label, size }: Props) {
+  const navigation = useNavigation()
+  const { files } = useApp().device
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('Image', image)}
+      style={[codeSurface, { width: size, height: size }]}
+    >
+      <Image
+        source={{ uri: files.uriOf(image.path) }}
+        resizeMethod="resize"
+        accessibilityIgnoresInvertColors
+        style={StyleSheet.absoluteFill}
+      />
+    </Touchable>
+  )
+}

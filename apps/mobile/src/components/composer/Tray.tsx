@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react'
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
+
+import { colors, row, space, tones, TOUCH_TARGET } from '../../theme'
+import { type Glyph, Icon } from '../ui/Icon'
+import { Sentence } from '../ui/Sentence'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+/** The half row shows that there is more to scroll to. */
+const VISIBLE_ROWS = 4.5
+
+/** A list at the top of the composer. Unlike a sheet, it leaves the keyboard up. */
+export function Tray({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="always" style={styles.tray}>
+      {children}
+    </ScrollView>
+  )
+}
+
+interface RowProps {
+  icon?: Glyph
+  label: string
+  detail?: string
+  onPress: () => void
+}
+
+export function TrayRow({ icon, label, detail, onPress }: RowProps) {
+  return (
+    <Touchable aria-label={label} accessibilityHint={detail} onPress={onPress} style={styles.line}>
+      {icon && <Icon glyph={icon} size={18} tone="accent" />}
+      <Text variant="strong" numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="small" tone="faint" numberOfLines={1} style={styles.rest}>
+        {detail}
+      </Text>
+    </Touchable>
+  )
+}
+
+export function TrayNote({ isBusy, children }: { isBusy?: boolean; children: string }) {
+  return (
+    <View style={styles.line}>
+      {isBusy && <ActivityIndicator color={tones.accent} />}
+      <Sentence variant="small" style={styles.rest}>
+        {children}
+      </Sentence>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tray: {
+    flexGrow: 0,
+    minHeight: TOUCH_TARGET,
+    maxHeight: VISIBLE_ROWS * TOUCH_TARGET,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  line: { ...row, gap: 10, minHeight: TOUCH_TARGET, paddingHorizontal: 14, paddingVertical: space.sm },
+  label: { flexShrink: 1 },
+  rest: { flex: 1 },
+})

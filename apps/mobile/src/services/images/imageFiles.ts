@@ -1,0 +1,26 @@
+import type { Attachment } from '../../db/turnShapes'
+import type { PickedPhoto } from '../../device/photos'
+import type { MacContext } from '../contexts'
+
+const MAX_EDGE_PX = 2048
+
+export type ImageFiles = ReturnType<typeof createImageFiles>
+
+/** An image lies in its session's folder, inside its Mac's, so that deleting either deletes it. */
+export function createImageFiles({ device, macId, createId }: MacContext) {
+  const pathOf = (sessionId: string, imageId: string) => `${macId}/${sessionId}/${imageId}.jpg`
+
+  async function save(photo: PickedPhoto, sessionId: string): Promise<Attachment> {
+    const id = createId()
+    const path = pathOf(sessionId, id)
+    return { id, path, ...(await device.photos.saveAsJpeg(photo, path, MAX_EDGE_PX)) }
+  }
+
+  async function move(image: Attachment, sessionId: string): Promise<Attachment> {
+    const path = pathOf(sessionId, image.id)
+    await device.files.move(image.path, path)
+    return { ...image, path }
+  }
+
+  return { save, move }
+}

@@ -1,0 +1,44 @@
+/** Only this much before the cursor is read, so a keystroke costs the same in a draft of any size. */
+const MAX_CUE_LENGTH = 200
+
+/** A second slash makes it a path. */
+const COMMAND_SO_FAR = /^\s*\/([^\s/]*)$/
+/** An @ inside a word belongs to an address. */
+const MENTION_SO_FAR = /(?:^|[\s(])@([^\s@]*)$/
+
+export interface Typing {
+  text: string
+  cursor: number
+}
+
+/** A `/command` or an `@file` that is being typed at the cursor. */
+export interface Cue {
+  kind: 'command' | 'file'
+  /** What follows the sign. */
+  query: string
+}
+
+export function findCue({ text, cursor }: Typing): Cue | undefined {
+  const recent = text.slice(Math.max(0, cursor - MAX_CUE_LENGTH), cursor)
+
+  const command = cursor <= MAX_CUE_LENGTH ? COMMAND_SO_FAR.exec(recent)?.[1] : undefined
+  if (command !== undefined) return { kind: 'command', query: command }
+
+  const file = MENTION_SO_FAR.exec(recent)?.[1]
+  return file === undefined ? undefined : { kind: 'file', query: file }
+}
+
+/** Puts the finished word and a space in the cue's place. */
+export function completeCue({ text, cursor }: Typing, cue: Cue, word: string): Typing {
+  const signAt = cursor - cue.query.length - 1
+  const start = `${text.slice(0, signAt)}${word} `
+  return { text: start + text.slice(cursor).replace(/^ /, ''), cursor: start.length }
+}
+
+/** Makes room for another word, unless there is some already. */
+export const endWithSpace = (text: string) => (/\S/.test(text.slice(-1)) ? `${text} ` : text)
+
+export function startMention({ text, cursor }: Typing): Typing {
+  const start = `${endWithSpace(text.slice(0, cursor))}@`
+  return { text: start + text.slice(cursor), cursor: start.length }
+}
