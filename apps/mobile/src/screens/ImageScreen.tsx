@@ -7,8 +7,8 @@ import type { Attachment } from '../db/turnShapes'
 import { useApp } from '../hooks/useApp'
 import { formatBytes } from '../services/text/format'
 
-export function ImageScreen({ route }: StaticScreenProps<Attachment>) {
-  const { path, width, height, bytes } = route.params
+export function ImageScreen({ route }: StaticScreenProps<{ image: Attachment }>) {
+  const { path, width, height, bytes } = route.params.image
   const { files } = useApp().device
 
   return (

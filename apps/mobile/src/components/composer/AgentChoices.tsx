@@ -13,7 +13,13 @@ import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
 
 /** The models or the modes that the agent offers. */
-export function AgentChoices({ setting, agentLabel }: { setting: ChatSetting; agentLabel: string }) {
+export function AgentChoices({
+  setting,
+  agentLabel,
+}: {
+  setting: ChatSetting
+  agentLabel: string
+}) {
   const { chatOptions } = useMac()
   const { offlineReason } = useConnection()
   const { offer, error, reload } = useOffer()

@@ -18,7 +18,12 @@ import { ChatOptionsSheet } from './ChatOptionsSheet'
 /** On a narrower phone, or with larger text, the words need the icons' room. */
 const MIN_WIDTH_FOR_ICONS = 360
 
-const WORDS = { variant: 'small', tone: 'secondary', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const
+const WORDS = {
+  variant: 'small',
+  tone: 'secondary',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.3,
+} as const
 
 interface Props {
   agentId: AgentId
@@ -29,7 +34,9 @@ interface Props {
 export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agentLabel }: Props) {
   const projectPath = useChatProjectPath()
   const project = useProjectName(projectPath ?? null) ?? 'No project'
-  const mode = useStore(useMac().chatOptionStore, (state) => nameMode(state, { agentId, projectPath }))
+  const mode = useStore(useMac().chatOptionStore, (state) =>
+    nameMode(state, { agentId, projectPath }),
+  )
   const { width, fontScale } = useWindowDimensions()
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
   const [isOpen, setIsOpen] = useState(false)

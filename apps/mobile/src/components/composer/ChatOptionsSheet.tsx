@@ -14,7 +14,13 @@ const SUBJECTS: { id: Subject; label: string }[] = [
   { id: 'mode', label: 'Mode' },
 ]
 
-export function ChatOptionsSheet({ agentLabel, onClose }: { agentLabel: string; onClose: () => void }) {
+export function ChatOptionsSheet({
+  agentLabel,
+  onClose,
+}: {
+  agentLabel: string
+  onClose: () => void
+}) {
   const [subject, setSubject] = useState<Subject>('project')
 
   return (

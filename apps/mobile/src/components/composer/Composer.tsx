@@ -81,7 +81,12 @@ export function Composer() {
         <IconButton kind="quiet" label="Mention a file" icon={AtSign} onPress={mention} />
         <ChatOptionsButton agentId={session.agentId} agentLabel={agentLabel} />
         <DictateButton sessionId={session.id} />
-        <SendButton session={session} canSend={canSend} obstacle={obstacle} onSend={attaching.close} />
+        <SendButton
+          session={session}
+          canSend={canSend}
+          obstacle={obstacle}
+          onSend={attaching.close}
+        />
       </View>
     </Glass>
   )
@@ -89,7 +94,12 @@ export function Composer() {
 
 const styles = StyleSheet.create({
   // Above a small phone's keyboard, the tray and the text give way so that the buttons stay in view.
-  composer: { flexShrink: 1, marginHorizontal: space.md, marginBottom: 10, borderRadius: radius.composer },
+  composer: {
+    flexShrink: 1,
+    marginHorizontal: space.md,
+    marginBottom: 10,
+    borderRadius: radius.composer,
+  },
   fieldRoom: { flexShrink: 1, minHeight: TOUCH_TARGET },
   field: {
     flexShrink: 1,

@@ -12,7 +12,9 @@ import { ExplanationSheet } from './ExplanationSheet'
 
 export function DictateButton({ sessionId }: { sessionId: string }) {
   const { dictation } = useMac()
-  const { run, isRunning, error } = useAction(() => dictation.listen(sessionId), { showsOwnError: true })
+  const { run, isRunning, error } = useAction(() => dictation.listen(sessionId), {
+    showsOwnError: true,
+  })
   const [dismissedError, setDismissedError] = useState<Error>()
 
   // The microphone is never on while this button is out of sight.
@@ -35,7 +37,11 @@ export function DictateButton({ sessionId }: { sessionId: string }) {
     <>
       <IconButton kind="quiet" label="Dictate" icon={Mic} onPress={run} style={styles.button} />
       {error && error !== dismissedError && (
-        <ExplanationSheet title="Can’t dictate" error={error} onClose={() => setDismissedError(error)} />
+        <ExplanationSheet
+          title="Can’t dictate"
+          error={error}
+          onClose={() => setDismissedError(error)}
+        />
       )}
     </>
   )

@@ -46,7 +46,11 @@ export function DraftImages({ sessionId, images, isAdding }: Props) {
       ))}
       {isAdding && (
         <View style={styles.place}>
-          <ActivityIndicator aria-label="Adding images" color={tones.accent} style={styles.pending} />
+          <ActivityIndicator
+            aria-label="Adding images"
+            color={tones.accent}
+            style={styles.pending}
+          />
         </View>
       )}
     </ScrollView>

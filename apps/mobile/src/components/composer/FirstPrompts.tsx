@@ -43,7 +43,9 @@ export function FirstPrompts() {
           What shall we work on?
         </Text>
         <Text tone="secondary">
-          {project ? `${agentLabel} works in ${project}, on ${macName}.` : `${agentLabel} works on ${macName}.`}
+          {project
+            ? `${agentLabel} works in ${project}, on ${macName}.`
+            : `${agentLabel} works on ${macName}.`}
         </Text>
       </View>
       {!session.hasDraft && (

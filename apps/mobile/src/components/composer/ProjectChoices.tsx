@@ -30,7 +30,11 @@ export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
   )
 
   if (projects.length === 0)
-    return <Sentence>No projects found on this Mac. The agent works in the bridge’s first folder.</Sentence>
+    return (
+      <Sentence>
+        No projects found on this Mac. The agent works in the bridge’s first folder.
+      </Sentence>
+    )
 
   const matches = searchProjects(projects, query, homeFolder)
   const choices = matches.slice(0, MAX_ROWS).map(({ path, name }) => ({
@@ -42,7 +46,11 @@ export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
   return (
     <>
       {projects.length > MAX_ROWS && (
-        <SearchField placeholder={`Search all ${projects.length} projects`} value={query} onChangeText={setQuery} />
+        <SearchField
+          placeholder={`Search all ${projects.length} projects`}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       {hasPrompts && (
         <Text variant="small" tone="faint">

@@ -24,6 +24,12 @@ export function SendStatus({ obstacle, length }: { obstacle?: string; length?: s
 }
 
 const styles = StyleSheet.create({
-  status: { ...row, flexWrap: 'wrap', columnGap: space.sm, paddingHorizontal: 14, paddingVertical: space.xs },
+  status: {
+    ...row,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+  },
   length: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 })

@@ -22,7 +22,12 @@ export function Suggestions({ typing, agentLabel, onEdit }: Props) {
   if (cue.kind === 'command') {
     return (
       <Tray>
-        <CommandSuggestions key={agentLabel} query={cue.query} agentLabel={agentLabel} onPick={complete} />
+        <CommandSuggestions
+          key={agentLabel}
+          query={cue.query}
+          agentLabel={agentLabel}
+          onPick={complete}
+        />
       </Tray>
     )
   }
@@ -30,7 +35,12 @@ export function Suggestions({ typing, agentLabel, onEdit }: Props) {
   return (
     <Tray>
       {projectPath ? (
-        <FileSuggestions key={projectPath} query={cue.query} projectPath={projectPath} onPick={complete} />
+        <FileSuggestions
+          key={projectPath}
+          query={cue.query}
+          projectPath={projectPath}
+          onPick={complete}
+        />
       ) : (
         <TrayNote>Pick a project below to mention its files.</TrayNote>
       )}

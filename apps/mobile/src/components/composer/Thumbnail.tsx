@@ -20,7 +20,7 @@ export function Thumbnail({ image, label, size }: Props) {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => navigation.navigate('Image', image)}
+      onPress={() => navigation.navigate('Image', { image })}
       style={[codeSurface, { width: size, height: size }]}
     >
       <Image

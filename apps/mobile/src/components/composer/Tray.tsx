@@ -59,7 +59,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  line: { ...row, gap: 10, minHeight: TOUCH_TARGET, paddingHorizontal: 14, paddingVertical: space.sm },
+  line: {
+    ...row,
+    gap: 10,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+  },
   label: { flexShrink: 1 },
   rest: { flex: 1 },
 })

@@ -44,7 +44,8 @@ export const photos: Photos = {
     if (errorCode === 'permission') throw deniedSource(source)
     if (errorCode === 'camera_unavailable')
       throw new FarperchError('unavailable', 'This device has no camera.')
-    if (errorCode) throw new FarperchError('unavailable', 'That photo couldn’t be opened. Try another.')
+    if (errorCode)
+      throw new FarperchError('unavailable', 'That photo couldn’t be opened. Try another.')
 
     return assets.map(toPickedPhoto)
   },

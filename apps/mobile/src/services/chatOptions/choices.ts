@@ -18,12 +18,17 @@ export function findChoice(
 ): ChatChoice | undefined {
   return choices.find(
     (choice) =>
-      choice.agentId === agentId && choice.projectPath === projectPath && choice.setting === setting,
+      choice.agentId === agentId &&
+      choice.projectPath === projectPath &&
+      choice.setting === setting,
   )
 }
 
 /** The mode that the chat is in, or else the one it will open in. Some agents have none. */
-export function nameMode({ offer, choices }: ChatOptionState, chat: AgentInProject): string | undefined {
+export function nameMode(
+  { offer, choices }: ChatOptionState,
+  chat: AgentInProject,
+): string | undefined {
   if (!offer) return findChoice(choices, chat, 'mode')?.label ?? DEFAULT_MODE_LABEL
 
   const { modes } = offer

@@ -21,7 +21,8 @@ interface Dependencies {
 
 /** Starts the agent while the user types, and keeps the store's offer true to the current chat. */
 export function keepChatReady(dependencies: Dependencies): void {
-  const { connection, chatOptions, chatOptionStore, draftStore, projectStore, sessionStore } = dependencies
+  const { connection, chatOptions, chatOptionStore, draftStore, projectStore, sessionStore } =
+    dependencies
   let chat = chatOptions.currentChat()
   let nextOpenAt = 0
 
@@ -36,7 +37,8 @@ export function keepChatReady(dependencies: Dependencies): void {
 
   function openAfresh(): void {
     nextOpenAt = 0
-    openIfWriting()
+    // A chat with a past may have been handed to a terminal, so it waits for a keystroke.
+    if (sessionStore.getState().current.remoteSessionId === null) openIfWriting()
   }
 
   function followCurrentChat(): void {
@@ -48,7 +50,9 @@ export function keepChatReady(dependencies: Dependencies): void {
     openAfresh()
   }
 
-  draftStore.subscribe(openIfWriting)
+  draftStore.subscribe((drafts, before) => {
+    if (drafts[chat.sessionId] !== before[chat.sessionId]) openIfWriting()
+  })
   sessionStore.subscribe(followCurrentChat)
   projectStore.subscribe(followCurrentChat)
   connection.onConnect(openAfresh)

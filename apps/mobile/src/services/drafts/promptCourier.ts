@@ -19,7 +19,11 @@ interface Dependencies {
   uploadImages: UploadImages
 }
 
-export function createPromptCourier({ connection, chatOptions, uploadImages }: Dependencies): DeliverPrompt {
+export function createPromptCourier({
+  connection,
+  chatOptions,
+  uploadImages,
+}: Dependencies): DeliverPrompt {
   return async (session, turn, isWanted) => {
     // Settled first, so that nothing picked during a slow upload redirects the prompt.
     const chat = chatOptions.describeChat(session)

@@ -22,7 +22,11 @@ function cutIntoPieces(image: Attachment) {
 }
 
 /** One piece is on its way at a time, so that pings and Stop never wait behind a whole image. */
-export function createImageUploader({ device, connection, uploadStore }: Dependencies): UploadImages {
+export function createImageUploader({
+  device,
+  connection,
+  uploadStore,
+}: Dependencies): UploadImages {
   return async ({ id: turnId, sessionId, prompt: { images } }, isWanted) => {
     const totalBytes = images.reduce((sum, { bytes }) => sum + bytes, 0)
     let sentBytes = 0

@@ -1,0 +1,78 @@
+import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { startApp } from '../../../../../test/support/testApp'
+import { makePhoto, startComposer } from '../../../../../test/support/testComposer'
+import { until } from '../../../../../test/support/until'
+
+const OTHER_PROJECT = '/Users/dev/Developer/Logbook'
+const README = `${TIDES.path}/README.md`
+
+async function startWithSecondDraft() {
+  const composer = await startComposer()
+  await composer.type('first')
+  await composer.send()
+  await composer.type('second')
+  await composer.attach(makePhoto('chart.jpg'))
+  return composer
+}
+
+test('a draft and its images survive a relaunch', async () => {
+  const { app, phone, session, draft } = await startWithSecondDraft()
+  await app.close()
+
+  const { mac } = await startApp(phone)
+
+  expect(mac().drafts.read(session().id)).toEqual({ ...draft(), text: 'second' })
+})
+
+test('a new chat with only a draft is still there after a visit to another', async () => {
+  const { mac, session, type, draft } = await startComposer()
+  const { id } = session()
+  await type('half a thought')
+
+  await mac.sessions.startNew()
+  await mac.sessions.open(id)
+
+  expect(draft().text).toBe('half a thought')
+})
+
+describe('another project, after the first prompt,', () => {
+  test('moves the draft to a new session', async () => {
+    const { mac, session } = await startWithSecondDraft()
+
+    await mac.drafts.switchTo({ projectPath: OTHER_PROJECT })
+
+    expect(session()).toMatchObject({ projectPath: OTHER_PROJECT, isEmpty: true })
+    expect(mac.draftStore.getState()).toEqual({
+      [session().id]: expect.objectContaining({ text: 'second' }),
+    })
+  })
+
+  test('moves the draft’s image into the new session’s folder', async () => {
+    const { mac, session, draft, listFiles } = await startWithSecondDraft()
+
+    await mac.drafts.switchTo({ projectPath: OTHER_PROJECT })
+
+    expect(listFiles()).toEqual([`files/${mac.macId}/${session().id}/${draft().images[0].id}.jpg`])
+  })
+})
+
+test('a send with no link keeps the draft', async () => {
+  const { mac, type, send, draft } = await startComposer()
+  await type('keep me')
+  mac.connection.close()
+  await until(() => !mac.connection.isConnected())
+
+  await expect(send()).rejects.toThrow('offline')
+
+  expect(draft().text).toBe('keep me')
+})
+
+test('a file whose mention was deleted is not sent', async () => {
+  const { mac, bridge, session, type, send } = await startComposer()
+  await mac.drafts.addMention(session().id, 'read @README.md ', README)
+  await type('read something else')
+
+  await send()
+
+  expect(await until(() => bridge.received('agent.send')[0])).toMatchObject({ filePaths: [] })
+})

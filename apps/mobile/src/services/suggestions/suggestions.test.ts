@@ -1,0 +1,74 @@
+import { fc } from '../../../../../test/support/properties'
+import { matchCommands } from './matchCommands'
+import { listMentioned, toMention } from './mentions'
+import { completeCue, findCue, startMention } from './typedCue'
+
+const anyText = fc.string({
+  unit: fc.constantFrom('a', 'é', '🌊', '@', '/', '(', ' ', '\n', '\r\n'),
+})
+const anyName = fc.string({
+  unit: fc.constantFrom('a', 'é', '.', ' ', '"', '+', '['),
+  minLength: 1,
+})
+const typingBetween = (before, after = '') => ({ text: before + after, cursor: before.length })
+
+test.each([
+  ['/', { kind: 'command', query: '' }],
+  [' /Rev', { kind: 'command', query: 'Rev' }],
+  ['@', { kind: 'file', query: '' }],
+  ['see\r\n@Sources/Marée', { kind: 'file', query: 'Sources/Marée' }],
+  ['/review (@main', { kind: 'file', query: 'main' }],
+])('%j is a cue', (text, cue) => {
+  expect(findCue(typingBetween(text))).toEqual(cue)
+})
+
+test.each(['', '/review ', '/Users/dev', 'and/or', 'see /', 'dev@example', '@State '])(
+  '%j is no cue',
+  (text) => {
+    expect(findCue(typingBetween(text))).toBeUndefined()
+  },
+)
+
+test('the @ button starts a mention wherever the cursor is', () => {
+  fc.assert(
+    fc.property(anyText, anyText, (before, after) => {
+      const typing = startMention(typingBetween(before, after))
+
+      expect(findCue(typing)).toEqual({ kind: 'file', query: '' })
+    }),
+  )
+})
+
+test('completing a cue changes nothing around it', () => {
+  fc.assert(
+    fc.property(anyText, anyText, (before, after) => {
+      const typing = typingBetween(`${before} @ma`, ` ${after}`)
+
+      const completed = completeCue(typing, findCue(typing), '@main.swift')
+
+      expect(completed).toEqual(typingBetween(`${before} @main.swift `, after))
+    }),
+  )
+})
+
+test('a mention of any file name is found again', () => {
+  fc.assert(
+    fc.property(anyText, anyName, anyName, (words, folder, name) => {
+      const filePaths = [`/Tides/${folder}/${name}`]
+      const text = words + toMention(`${folder}/${name}`) + words
+
+      expect(listMentioned({ text, filePaths, images: [] })).toEqual(filePaths)
+    }),
+  )
+})
+
+test('commands match in any case, those that start with the query first', () => {
+  const commands = ['security-review', 'compact', 'review'].map((name) => ({
+    name,
+    description: '',
+  }))
+
+  const names = matchCommands(commands, 'REV').map(({ name }) => name)
+
+  expect(names).toEqual(['review', 'security-review'])
+})

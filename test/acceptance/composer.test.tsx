@@ -1,0 +1,156 @@
+import { WORD_MS } from '../../dev/phone/standInDictation'
+import * as blockViews from '@farperch/mobile/src/components/transcript/BlockView'
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { TIDES } from '../fakeBridge/projectScript'
+import { happen, passTime, renderChatAfterPrompt, renderPairedApp } from '../support/renderApp'
+
+const field = () => screen.getByLabelText('Message')
+const sendButton = () => screen.getByLabelText('Send')
+
+/** Replaces the draft's text. */
+async function write(text) {
+  await userEvent.paste(field(), text)
+  await happen()
+}
+
+async function attachImage({ tap }) {
+  await tap('Attach image')
+  await tap('Photo library')
+}
+
+async function renderChatWithImages(count) {
+  const app = await renderPairedApp()
+  for (let added = 0; added < count; added += 1) await attachImage(app)
+  return app
+}
+
+async function renderChatAfterTwoSpokenWords() {
+  const { tap } = await renderPairedApp()
+  await write('Hello.')
+  await tap('Dictate')
+  await passTime(2 * WORD_MS - 100)
+}
+
+test('acceptance 6: the fifth image is refused with a limit message', async () => {
+  const app = await renderChatWithImages(4)
+
+  await attachImage(app)
+
+  expect(screen.getByText('A message can have at most 4 images.')).toBeOnTheScreen()
+  expect(screen.getAllByLabelText(/^Attached image/)).toHaveLength(4)
+})
+
+test('a sent image opens full screen', async () => {
+  const { tap } = await renderChatWithImages(1)
+  await tap('Send')
+
+  await tap('Sent image 1')
+
+  expect(screen.getByLabelText('Image, full screen')).toBeOnTheScreen()
+})
+
+test('an agent that takes no images says so before sending', async () => {
+  const app = await renderPairedApp()
+  app.bridge.composer.abilities.acceptsImages = false
+
+  await attachImage(app)
+
+  expect(screen.getByText('Can’t send: Claude Code doesn’t take images')).toBeOnTheScreen()
+  expect(sendButton()).toBeDisabled()
+})
+
+test('a denied camera offers Settings', async () => {
+  const { phone, tap } = await renderPairedApp()
+  phone.conditions.setState({ isCameraDenied: true })
+  await tap('Attach image')
+
+  await tap('Take a photo')
+
+  expect(screen.getByLabelText('Open Settings')).toBeOnTheScreen()
+})
+
+test('a paste past the limit is kept, and Send says why it is off', async () => {
+  await renderPairedApp()
+
+  await write('x'.repeat(20_500))
+
+  expect(screen.getByText('Can’t send: 500 characters too long')).toBeOnTheScreen()
+  expect(sendButton()).toBeDisabled()
+})
+
+test('a keystroke redraws no message', async () => {
+  const drawBlock = jest.spyOn(blockViews, 'BlockView')
+  const { agent } = await renderChatAfterPrompt()
+  await happen(() => agent.say('It prints the next tide.'))
+  const drawCount = drawBlock.mock.calls.length
+
+  await write('w')
+  await write('wh')
+
+  expect(drawCount).toBeGreaterThan(0)
+  expect(drawBlock).toHaveBeenCalledTimes(drawCount)
+})
+
+test('dictation adds words to the draft as they come', async () => {
+  await renderChatAfterTwoSpokenWords()
+
+  expect(field()).toHaveDisplayValue('Hello. Explain how')
+})
+
+test('dictation never overwrites an edit', async () => {
+  await renderChatAfterTwoSpokenWords()
+
+  await write('Hello. Explain why')
+  await passTime(3 * WORD_MS)
+
+  expect(field()).toHaveDisplayValue('Hello. Explain why')
+})
+
+test('a denied microphone offers Settings', async () => {
+  const { phone, tap } = await renderPairedApp()
+  phone.conditions.setState({ isMicrophoneDenied: true })
+
+  await tap('Dictate')
+
+  expect(screen.getByLabelText('Open Settings')).toBeOnTheScreen()
+})
+
+test('/ completes one of the agent’s commands', async () => {
+  const { tap } = await renderPairedApp()
+  await write('/rev')
+
+  await tap('/review')
+
+  expect(field().props.value).toBe('/review ')
+})
+
+test('a file picked after @ goes with the prompt', async () => {
+  const { bridge, tap } = await renderPairedApp()
+  await write('explain @main')
+  await tap('main.swift')
+
+  await tap('Send')
+
+  expect(bridge.received('agent.send')).toMatchObject([
+    { text: 'explain @Sources/main.swift', filePaths: [`${TIDES.path}/Sources/main.swift`] },
+  ])
+})
+
+test('the composer names the mode picked in the sheet', async () => {
+  const { tap } = await renderPairedApp()
+  await tap('Chat options: Tides, Ask first')
+  await tap('Mode', 'radio')
+
+  await tap('Plan', 'radio')
+
+  expect(screen.getByLabelText('Chat options: Tides, Plan')).toBeOnTheScreen()
+})
+
+test('the composer names a mode that the agent entered by itself', async () => {
+  const { bridge, agent } = await renderChatAfterPrompt()
+
+  await happen(() => bridge.composer.enterMode(agent.turns[0].sessionId, 'auto'))
+
+  expect(screen.getByLabelText('Chat options: Tides, Auto')).toBeOnTheScreen()
+})

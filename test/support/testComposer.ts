@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto'
+
+import { toPickedPhoto } from '../../dev/phone/standInPhotos'
+import type { PickedPhoto } from '@farperch/mobile/src/device/photos'
+import type { OpenMac } from '@farperch/mobile/src/services/openMac'
+
+import { startPairedApp } from './testApp'
+import type { TestPhone } from './testPhone'
+import { until } from './until'
+
+export const makePhoto = (name: string, content = randomBytes(100)) =>
+  toPickedPhoto({ name, base64: content.toString('base64') })
+
+/** What a user does in the current session's composer, with no screens. */
+export function driveComposer(mac: OpenMac, phone: TestPhone) {
+  const session = () => mac.sessionStore.getState().current
+
+  function attach(...photos: PickedPhoto[]): Promise<string[]> {
+    phone.device.photos.pick = () => Promise.resolve(photos)
+    return mac.draftImages.attach(session().id, 'library')
+  }
+
+  async function send(): Promise<void> {
+    await mac.drafts.submit(session().id, (prompt) => mac.turns.send(session(), prompt))
+    await until(() => session().titleSource !== 'none')
+  }
+
+  return {
+    session,
+    draft: () => mac.drafts.read(session().id),
+    type: (text: string) => mac.drafts.change(session().id, { text }),
+    attach,
+    send,
+    listFiles: () => [...phone.shelf.keys()].filter((name) => name.startsWith('files/')),
+  }
+}
+
+/** Paired with the fake bridge, whose projects have arrived. */
+export async function startComposer() {
+  const started = await startPairedApp()
+  await until(() => started.mac.projectStore.getState().projects.length > 0)
+  return { ...started, ...driveComposer(started.mac, started.phone) }
+}
