@@ -1,3 +1,9 @@
 import type { Network } from '@farperch/bridge/src/discovery/network'
 
-export const loopbackNetwork: Network = { interfaces: () => ({}) }
+/** A Mac that is on no network, so that neither the demo nor a test can send multicast. */
+export const loopbackNetwork: Network = {
+  interfaces: () => ({}),
+  advertise() {
+    throw new Error('There is no network to advertise on')
+  },
+}

@@ -1,7 +1,67 @@
-import type { ServiceBrowser } from '@farperch/mobile/src/device/serviceBrowser'
+import type {
+  BrowseListener,
+  ServiceBrowser,
+  ServiceRecord,
+} from '@farperch/mobile/src/device/serviceBrowser'
+import type { Address } from '@farperch/mobile/src/device/sockets'
+import { PROTOCOL_VERSION } from '@farperch/protocol'
 
 import type { Surroundings } from './surroundings'
 
-export function createStandInServiceBrowser(_surroundings: Surroundings): ServiceBrowser {
-  return {}
+interface StandInServiceBrowser extends ServiceBrowser {
+  /** Replaces any record of the same name. */
+  advertise: (record: ServiceRecord) => void
+  withdraw: (name: string) => void
+  isBrowsing: () => boolean
+}
+
+/** What a bridge at that address would advertise. */
+export function recordFor(
+  { bridgeId, name }: { bridgeId: string; name: string },
+  { host, port }: Address,
+): ServiceRecord {
+  return { name, addresses: [host], port, txt: { id: bridgeId, name, v: String(PROTOCOL_VERSION) } }
+}
+
+/** Finds the records that the preview or a test puts on the air. */
+export function createStandInServiceBrowser({ conditions }: Surroundings): StandInServiceBrowser {
+  const records = new Map<string, ServiceRecord>()
+  const listeners = new Set<BrowseListener>()
+
+  function canHear(): boolean {
+    const { isWifiOff, isLocalNetworkDenied } = conditions.getState()
+    return !isWifiOff && !isLocalNetworkDenied
+  }
+
+  function tellEverything(listener: BrowseListener): void {
+    for (const record of records.values()) {
+      if (canHear()) listener.onFound(record)
+      else listener.onLost(record.name)
+    }
+    if (conditions.getState().isLocalNetworkDenied) listener.onDenied()
+  }
+
+  conditions.subscribe(({ isWifiOff, isLocalNetworkDenied }, before) => {
+    if (isWifiOff !== before.isWifiOff || isLocalNetworkDenied !== before.isLocalNetworkDenied)
+      listeners.forEach(tellEverything)
+  })
+
+  return {
+    browse(listener) {
+      listeners.add(listener)
+      queueMicrotask(() => {
+        if (listeners.has(listener)) tellEverything(listener)
+      })
+      return () => listeners.delete(listener)
+    },
+    advertise(record) {
+      records.set(record.name, record)
+      if (canHear()) listeners.forEach((listener) => listener.onFound(record))
+    },
+    withdraw(name) {
+      records.delete(name)
+      listeners.forEach((listener) => listener.onLost(name))
+    },
+    isBrowsing: () => listeners.size > 0,
+  }
 }

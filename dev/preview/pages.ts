@@ -2,6 +2,7 @@ import { createReadStream, readdirSync } from 'node:fs'
 import type { IncomingMessage, ServerResponse } from 'node:http'
 import { dirname, extname, join } from 'node:path'
 
+import type { DemoMac } from '../mac/demoMac'
 import type { DemoMacs } from '../mac/demoMacs'
 import { isFromPreview } from './ownOrigin'
 
@@ -26,6 +27,12 @@ const CONTENT_TYPES: Record<string, string> = {
   '.wasm': 'application/wasm',
 }
 
+export type DemoMacSummary = ReturnType<typeof summarise>
+
+function summarise({ bridge: { bridgeId, name, port, phones } }: DemoMac) {
+  return { bridgeId, name, port, hasPhone: phones().length > 0 }
+}
+
 function findControl(
   name: string,
   macs: DemoMacs,
@@ -34,12 +41,8 @@ function findControl(
   const [first, macControl = ''] = name.split('/')
   if (first === 'progress') return readProgress
   if (first === 'start-over') return macs.startOver
-  if (first === 'macs') {
-    return () =>
-      macs
-        .list()
-        .map(({ bridge }) => ({ bridgeId: bridge.bridgeId, name: bridge.name, port: bridge.port }))
-  }
+  if (first === 'macs') return () => macs.list().map(summarise)
+
   return macs.list()[Number(first)]?.controls[macControl]
 }
 

@@ -8,18 +8,33 @@ import { useStore } from 'zustand'
 
 import { askDemo } from '../askDemo'
 import { conditions } from '../sharedConditions'
+import { listDemoMacs } from './demoMacList'
 
 /** Long enough to choose the pairing string instead. */
 const AIMING_MS = 1500
 
+/** Aims as a person would: at the Mac that the screen names, or else at one still to be paired. */
+async function chooseMacIndex(): Promise<number> {
+  const macs = await listDemoMacs()
+  const headings = [...document.querySelectorAll<HTMLElement>('[role=heading]')]
+    .filter((heading) => heading.offsetParent !== null)
+    .map((heading) => heading.innerText)
+  const named = macs.findIndex(({ name }) => headings.some((heading) => heading.includes(name)))
+  if (named >= 0) return named
+
+  const isNewPhone = !Object.keys(localStorage).some((name) => name.startsWith('keychain/'))
+  const unpaired = macs.findIndex(({ hasPhone }) => !hasPhone)
+  return isNewPhone || unpaired < 0 ? 0 : unpaired
+}
+
 async function readCode(): Promise<string> {
-  const code = await askDemo<string>('0/show-code')
+  const code = await askDemo<string>(`${await chooseMacIndex()}/show-code`)
   return conditions.getState().isCodeOld
     ? code.replace(/"expires":\d+/, `"expires":${Date.now() - 1}`)
     : code
 }
 
-/** Finds the demo Mac's code after a moment, or at a tap. */
+/** Finds a demo Mac's code after a moment, or at a tap. */
 export function PreviewCamera({ onScan, onProblem }: QrCameraProps) {
   const { isCameraDenied, isCodeOld } = useStore(conditions)
   const scan = () => void readCode().then(onScan)

@@ -1,5 +1,11 @@
+import { recordFor } from '../../phone/standInServiceBrowser'
+import { listDemoMacs } from './demoMacList'
 import type { previewDevice } from './previewDevice'
 
-export function advertiseDemoMacs(_device: typeof previewDevice): void {
-  return
+/** A browser hears no multicast, so the preview's server says which Macs are running. */
+export function advertiseDemoMacs({ serviceBrowser }: typeof previewDevice): void {
+  void listDemoMacs().then((macs) => {
+    for (const mac of macs)
+      serviceBrowser.advertise(recordFor(mac, { host: '127.0.0.1', port: mac.port }))
+  })
 }

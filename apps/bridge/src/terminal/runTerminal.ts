@@ -1,7 +1,16 @@
 import { createInterface } from 'node:readline'
 
+import { toFarperchError } from '@farperch/protocol'
+
 import type { Bridge } from '../startBridge'
 import { drawInvitation } from './drawInvitation'
+import { createPhoneCommands } from './phoneCommands'
+
+const COMMANDS = `
+  Enter      Show a new pairing code
+  phones     List the paired phones
+  revoke N   Disconnect phone N and forget its keys
+  Ctrl-C     Stop the bridge`
 
 interface Terminal {
   bridge: Bridge
@@ -17,6 +26,8 @@ export async function runTerminal({
   say,
   keyboard,
 }: Terminal): Promise<void> {
+  const phones = createPhoneCommands(bridge)
+
   function showNewCode(): void {
     const invitation = bridge.invite()
     say(drawInvitation(invitation))
@@ -28,12 +39,23 @@ export async function runTerminal({
     }, invitation.expires - Date.now()).unref()
   }
 
+  async function obey(line: string): Promise<void> {
+    const [command = '', argument = ''] = line.trim().toLowerCase().split(/\s+/)
+
+    if (command === '') showNewCode()
+    else if (command === 'phones') say(phones.list())
+    else if (command === 'revoke') say(await phones.revoke(argument))
+    else say(`The commands are:${COMMANDS}`)
+  }
+
   say(`Farperch bridge: ${bridge.name} is listening on ${bridge.lanHost()}:${bridge.port}.`)
   for (const line of await bridge.report()) say(line)
 
   if (keyboard) {
-    say('Press Enter for a new pairing code, or Ctrl-C to stop.')
-    createInterface({ input: keyboard }).on('line', showNewCode)
+    say(COMMANDS)
+    createInterface({ input: keyboard }).on('line', (line) => {
+      obey(line).catch((error: unknown) => say(toFarperchError(error).message))
+    })
   }
 
   const hasPhone = bridge.phones().some((phone) => phone.lastSeenAt)

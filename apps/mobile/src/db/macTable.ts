@@ -10,6 +10,8 @@ export interface Mac {
   host: string
   port: number
   vpnHost: string | null
+  /** The user has set or cleared `vpnHost`. */
+  isVpnHostChosen: boolean
   pairedAt: number
   lastSeenAt: number | null
   lastRoute: Route | null
@@ -26,6 +28,7 @@ export function createMacTable({ query }: Database) {
     const rows = await query<Row<Mac>>(sql`SELECT * FROM macs ORDER BY rowid`)
     return rows.map((row) => ({
       ...row,
+      isVpnHostChosen: row.isVpnHostChosen === 1,
       needsPairing: row.needsPairing === 1,
       isActive: row.isActive === 1,
     }))
@@ -44,6 +47,8 @@ export function createMacTable({ query }: Database) {
     list,
     savePaired,
     update: (id: string, changes: MacChanges) => query(updateById('macs', id, changes)),
+    fillInVpnHost: (id: string, vpnHost: string) =>
+      query(sql`UPDATE macs SET vpnHost = ${vpnHost} WHERE id = ${id} AND NOT isVpnHostChosen`),
     markActive: (id: string) => query(sql`UPDATE macs SET isActive = (id = ${id})`),
     remove: (id: string) => query(sql`DELETE FROM macs WHERE id = ${id}`),
   }

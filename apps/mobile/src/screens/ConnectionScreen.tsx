@@ -1,3 +1,51 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { LocalNetworkDenied } from '../components/discovery/LocalNetworkDenied'
+import { ConnectionSummary } from '../components/macs/ConnectionSummary'
+import { PairAgainButton, TryNowButton } from '../components/macs/ReconnectButton'
+import { RemoteAccess } from '../components/macs/RemoteAccess'
+import { TriedAddresses } from '../components/macs/TriedAddresses'
+import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { useApp } from '../hooks/useApp'
+import { useMac } from '../hooks/useMac'
+import { useMacRecord } from '../hooks/useMacRecord'
+import { listTries, mayNeedPairing } from '../services/connection/describeDetails'
+import { space } from '../theme'
+
 export function ConnectionScreen() {
-  return null
+  const mac = useMacRecord()
+  const state = useStore(useMac().connectionStore)
+  const isDenied = useStore(useApp().nearbyStore, (nearby) => nearby.isDenied)
+  if (!mac) return null
+
+  const offersPairing = mayNeedPairing(state, mac)
+
+  return (
+    <Screen>
+      <ScreenHeader title="Connection" subtitle={mac.name} />
+      <ScrollView contentContainerStyle={styles.content}>
+        {isDenied && <LocalNetworkDenied />}
+        <View>
+          <ConnectionSummary mac={mac} state={state} />
+          <TriedAddresses tries={listTries(state)} />
+          <RemoteAccess mac={mac} />
+        </View>
+      </ScrollView>
+      <View style={styles.footer}>
+        <TryNowButton
+          kind={offersPairing || isDenied ? 'secondary' : 'primary'}
+          style={styles.action}
+        />
+        {offersPairing && <PairAgainButton kind="primary" style={styles.action} />}
+      </View>
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: { flexDirection: 'row', gap: space.sm, padding: space.lg },
+  action: { flex: 1 },
+})

@@ -1,3 +1,73 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import ScanLine from 'lucide-react-native/icons/scan-line'
+import { useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+
+import { AddressSheet } from '../components/discovery/AddressSheet'
+import { LocalNetworkDenied } from '../components/discovery/LocalNetworkDenied'
+import { NearbyMacList } from '../components/discovery/NearbyMacList'
+import { NothingFound } from '../components/discovery/NothingFound'
+import { Radar } from '../components/discovery/Radar'
+import { Button } from '../components/ui/Button'
+import { IconButton } from '../components/ui/IconButton'
+import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { Status } from '../components/ui/Status'
+import { Text } from '../components/ui/Text'
+import { useNearbyMacs } from '../hooks/useNearbyMacs'
+import { space } from '../theme'
+
+const RADAR_SHARE_OF_HEIGHT = 0.21
+
 export function DiscoveryScreen() {
-  return null
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const { height } = useWindowDimensions()
+  const { macs, isDenied } = useNearbyMacs()
+  const [isTyping, setIsTyping] = useState(false)
+
+  return (
+    <Screen isVivid>
+      <ScreenHeader>
+        <IconButton
+          label="Scan QR"
+          icon={ScanLine}
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      </ScreenHeader>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text role="heading" variant="title">
+          Macs nearby
+        </Text>
+        {isDenied ? (
+          <LocalNetworkDenied />
+        ) : (
+          <>
+            <Status label="Looking on this Wi-Fi" tone="accent" />
+            <Radar size={Math.round(height * RADAR_SHARE_OF_HEIGHT)} />
+            {macs.length > 0 && <NearbyMacList nearbyMacs={macs} />}
+            {macs.length === 0 && isFocused && <NothingFound />}
+          </>
+        )}
+      </ScrollView>
+      <Button
+        label="Enter an address"
+        icon={Keyboard}
+        onPress={() => setIsTyping(true)}
+        style={styles.footer}
+      />
+      {isTyping && (
+        <AddressSheet
+          onSubmit={(typedAddress) => navigation.navigate('Scanner', { typedAddress })}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: { margin: space.lg },
+})

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import X from 'lucide-react-native/icons/x'
@@ -19,16 +19,17 @@ import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/useAction'
 import { useApp } from '../hooks/useApp'
-import type { PairingOffer } from '../services/pairing/pairingService'
+import type { PairingAim, PairingOffer } from '../services/pairing/pairingOffer'
 
-export function ScannerScreen() {
+export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> | undefined>) {
+  const aim = route.params
   const navigation = useNavigation()
   const { pairing, playHaptic } = useApp()
   const [offer, setOffer] = useState<PairingOffer>()
   const [isPasting, setIsPasting] = useState(false)
 
   function takeCode(text: string): void {
-    setOffer(pairing.readCode(text))
+    setOffer(pairing.readCode(text, aim))
     playHaptic('success')
   }
 
@@ -54,7 +55,7 @@ export function ScannerScreen() {
             <Viewfinder onScan={scan.run} />
             <Dock>
               <Text role="heading" variant="heading">
-                Scan the code on your Mac
+                Scan the code on {aim?.mac?.name ?? 'your Mac'}
               </Text>
               <Text tone="secondary">
                 The bridge shows it in the terminal. Press Enter there for a new one.

@@ -17,14 +17,34 @@ export interface FailedDial {
 interface Unreached {
   failures: FailedDial[]
   nextTryAt?: number
+  /** A retry is under way, though the header still says what the last one came to. */
+  isTrying?: boolean
+}
+
+export type UnreachedState =
+  | ({ status: 'offline' } & Unreached)
+  | ({ status: 'error'; errorCode: 'unauthorized' | 'other_version' } & Unreached)
+
+export interface ConnectedState extends RoutedAddress {
+  status: 'connected'
+  latencyMs?: number
+  /** What was tried before the address that worked. */
+  failures: FailedDial[]
 }
 
 export type ConnectionState =
   | { status: 'connecting' }
   | { status: 'authenticating'; route: Route }
-  | { status: 'connected'; route: Route; latencyMs?: number }
-  | ({ status: 'offline' } & Unreached)
-  | ({ status: 'error'; errorCode: 'unauthorized' | 'other_version' } & Unreached)
+  | ConnectedState
+  | UnreachedState
+
+export function isUnreached(state: ConnectionState): state is UnreachedState {
+  return state.status === 'offline' || state.status === 'error'
+}
+
+export function isDialling(state: ConnectionState): boolean {
+  return isUnreached(state) ? state.isTrying === true : state.status !== 'connected'
+}
 
 export type ConnectionStore = StoreApi<ConnectionState>
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useApp } from '../../hooks/useApp'
-import type { PairingOffer } from '../../services/pairing/pairingService'
+import type { PairingOffer } from '../../services/pairing/pairingOffer'
 import { centered, codeSurface, fonts, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Text } from '../ui/Text'
@@ -45,6 +45,11 @@ export function CodeConfirmation({
       <Text role="heading" variant="title" numberOfLines={2}>
         {offer.name}
       </Text>
+      {offer.insteadOf !== undefined && (
+        <Text role="alert" tone="warning">
+          You chose {offer.insteadOf}, but this code is from a different Mac.
+        </Text>
+      )}
       <Text tone="secondary">Does your Mac show the same code?</Text>
       <Digits code={offer.confirmationCode} />
       {pair.error && <PairingProblem error={pair.error} />}
@@ -57,7 +62,7 @@ export function CodeConfirmation({
       />
       <Button
         kind="quiet"
-        label={pair.error ? 'Scan again' : 'They don’t match'}
+        label={pair.error || offer.insteadOf ? 'Scan again' : 'They don’t match'}
         disabled={pair.isRunning}
         onPress={onReject}
       />

@@ -8,6 +8,7 @@ export const createMacTables = [
     host TEXT NOT NULL,
     port INTEGER NOT NULL,
     vpnHost TEXT,
+    isVpnHostChosen INTEGER NOT NULL DEFAULT 0,
     pairedAt INTEGER NOT NULL,
     lastSeenAt INTEGER,
     lastRoute TEXT,

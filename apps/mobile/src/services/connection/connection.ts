@@ -7,7 +7,13 @@ import {
 } from '@farperch/protocol'
 
 import type { Route } from '../../db/macTable'
-import type { ConnectionStore, FailedDial } from '../../stores/connectionStore'
+import {
+  type ConnectedState,
+  type ConnectionState,
+  type ConnectionStore,
+  type FailedDial,
+  isUnreached,
+} from '../../stores/connectionStore'
 import { backoffDelayMs } from './backoff'
 import type { Reached } from './dial'
 import { type Heartbeat, startHeartbeat } from './heartbeat'
@@ -29,50 +35,57 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
   let attempt: AbortController | undefined
   let retryTimer: ReturnType<typeof setTimeout> | undefined
   let retries = 0
+  let isClosed = false
+
+  const setState = (state: ConnectionState) => connectionStore.setState(state, true)
 
   async function connect(): Promise<void> {
     stopTrying()
     attempt = new AbortController()
 
     const { signal } = attempt
+    const before = connectionStore.getState()
+    if (isUnreached(before)) setState({ ...before, isTrying: true, nextTryAt: undefined })
+
+    // A Mac that refuses opens its socket on every retry, which must not make the header flicker.
     const onOpen = (route: Route) => {
-      if (!signal.aborted && !link)
-        connectionStore.setState({ status: 'authenticating', route }, true)
+      if (!signal.aborted && !link && before.status !== 'error')
+        setState({ status: 'authenticating', route })
     }
     const { reached, failures } = await dialer.dial(signal, onOpen)
 
     if (signal.aborted) reached?.channel.close()
-    else if (reached) await stayConnected(reached, signal)
+    else if (reached) await stayConnected(reached, failures)
     else waitToRetry(failures)
   }
 
   async function stayConnected(
-    { channel, address: { route } }: Reached,
-    signal: AbortSignal,
+    { channel, address }: Reached,
+    failures: FailedDial[],
   ): Promise<void> {
+    const connected: ConnectedState = { status: 'connected', ...address, failures }
     const client = createClient(channel, listeners)
-    const heartbeat = startHeartbeat(client, route, (latencyMs) => {
-      if (link?.client === client)
-        connectionStore.setState({ status: 'connected', route, latencyMs }, true)
+    const heartbeat = startHeartbeat(client, address.route, (latencyMs) => {
+      if (link?.client === client) setState({ ...connected, latencyMs })
     })
     const bytesAtStart = client.bytesReceived()
     link = { client, heartbeat }
-    connectionStore.setState({ status: 'connected', route }, true)
+    setState(connected)
 
     await client.closed
     heartbeat.stop()
     link = undefined
-    if (signal.aborted) return
+    if (isClosed) return
 
     // A link that dropped without a word backs off, or the two sides would spin.
     if (client.bytesReceived() === bytesAtStart || !mayReconnect()) return waitToRetry([])
 
-    connectionStore.setState({ status: 'connecting' }, true)
+    setState({ status: 'connecting' })
     tryNow()
   }
 
   function waitToRetry(failures: FailedDial[]): void {
-    if (!mayReconnect()) return connectionStore.setState(dialer.describeFailure(failures), true)
+    if (!mayReconnect()) return setState(dialer.describeFailure(failures))
 
     const delayMs = backoffDelayMs(retries)
     retries += 1
@@ -80,10 +93,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
       () => (mayReconnect() ? void connect() : waitToRetry(failures)),
       delayMs,
     )
-    connectionStore.setState(
-      { ...dialer.describeFailure(failures), nextTryAt: Date.now() + delayMs },
-      true,
-    )
+    setState({ ...dialer.describeFailure(failures), nextTryAt: Date.now() + delayMs })
   }
 
   function stopTrying(): void {
@@ -93,6 +103,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
 
   /** Checks a live link at once. Without one, it dials and restarts the backoff. */
   function tryNow(): void {
+    if (isClosed) return
     if (link) return link.heartbeat.pingNow()
 
     retries = 0
@@ -117,6 +128,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
   }
 
   function close(): void {
+    isClosed = true
     stopTrying()
     link?.client.close()
   }

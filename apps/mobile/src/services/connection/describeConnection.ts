@@ -10,6 +10,8 @@ export interface ConnectionWords {
   tone: Tone
   /** Why the Mac can't be used, with no full stop. Absent when it can. */
   offlineReason?: string
+  /** Trying again will not help: the user must scan a new code. */
+  needsPairing?: boolean
 }
 
 export function describeConnection(state: ConnectionState, macName: string): ConnectionWords {
@@ -31,6 +33,7 @@ export function describeConnection(state: ConnectionState, macName: string): Con
             summary: 'needs re-pairing',
             tone: 'failed',
             offlineReason: `${macName} needs re-pairing`,
+            needsPairing: true,
           }
         : {
             summary: 'needs an update',

@@ -13,7 +13,12 @@ import type { Device } from '../../device/device'
 import type { FailedDial, RoutedAddress } from '../../stores/connectionStore'
 
 /** From the start of the dial to the end of the handshake. */
-const DIAL_TIMEOUT_MS: Record<Route, number> = { lan: 3000, vpn: 8000 }
+export const DIAL_TIMEOUT_MS: Record<Route, number> = { lan: 3000, vpn: 8000 }
+
+export interface DialTarget extends RoutedAddress {
+  /** The route's own, when absent. */
+  timeoutMs?: number
+}
 
 export interface DialRequest {
   device: Pick<Device, 'openSocket' | 'byteTools'>
@@ -26,6 +31,11 @@ export interface Reached extends Greeting {
   address: RoutedAddress
 }
 
+export interface DialOutcome {
+  reached?: Reached
+  failures: FailedDial[]
+}
+
 function explain(error: unknown): FarperchError {
   if (hasCode(error, 'unauthorized', 'other_mac', 'other_version')) return error
   if (hasCode(error, 'offline'))
@@ -34,10 +44,9 @@ function explain(error: unknown): FarperchError {
   return new FarperchError('bad_frame', 'What answered at that address is not this Mac’s bridge.')
 }
 
-export async function dial(address: RoutedAddress, request: DialRequest): Promise<Reached> {
+async function dial(address: DialTarget, request: DialRequest): Promise<Reached> {
   const { device, identity, signal, onOpen } = request
-  const { host, port, route } = address
-  const timeoutMs = DIAL_TIMEOUT_MS[route]
+  const { host, port, route, timeoutMs = DIAL_TIMEOUT_MS[route] } = address
   const frames = createFrameStream(
     device.openSocket({ host, port, timeoutMs, onOpen: () => onOpen?.(route) }),
   )
@@ -57,9 +66,9 @@ export async function dial(address: RoutedAddress, request: DialRequest): Promis
 
 /** Tries one address at a time, and stops at the first that works. */
 export async function dialInOrder(
-  addresses: RoutedAddress[],
+  addresses: DialTarget[],
   request: DialRequest,
-): Promise<{ reached?: Reached; failures: FailedDial[] }> {
+): Promise<DialOutcome> {
   const failures: FailedDial[] = []
   for (const address of addresses) {
     if (request.signal?.aborted) break

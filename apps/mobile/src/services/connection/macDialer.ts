@@ -2,40 +2,42 @@ import { type ErrorCode, toFarperchError } from '@farperch/protocol'
 
 import type { Mac, MacChanges, Route } from '../../db/macTable'
 import type { Device } from '../../device/device'
-import type { ConnectionState, FailedDial, RoutedAddress } from '../../stores/connectionStore'
+import type { Address } from '../../device/sockets'
+import type { FailedDial, RoutedAddress, UnreachedState } from '../../stores/connectionStore'
+import { hasAddress } from '../discovery/addresses'
 import type { MacKeys } from '../macs/keyRing'
-import { dialInOrder } from './dial'
+import { dialInOrder, type DialOutcome } from './dial'
+import { listSavedAddresses, planDials } from './routes'
 
 interface Dependencies {
   device: Device
   readMac: () => Mac
   readKeys: () => Promise<MacKeys>
+  readAdvertised: () => Address[]
   updateMac: (changes: MacChanges) => void
 }
 
-type Unreached = Extract<ConnectionState, { status: 'offline' | 'error' }>
+type OnOpen = (route: Route) => void
 
 export type MacDialer = ReturnType<typeof createMacDialer>
 
-function listAddresses({ host, port, vpnHost }: Mac): RoutedAddress[] {
-  const lan: RoutedAddress = { route: 'lan', host, port }
-  return vpnHost ? [lan, { route: 'vpn', host: vpnHost, port }] : [lan]
-}
-
-const anyHasCode = (failures: FailedDial[], code: ErrorCode) =>
-  failures.some(({ error }) => error.code === code)
-
 /** Dials one paired Mac by each of its routes, and notes on its record what came of that. */
-export function createMacDialer({ device, readMac, readKeys, updateMac }: Dependencies) {
-  async function tryEveryRoute(
-    signal: AbortSignal,
-    onOpen: (route: Route) => void,
-  ): ReturnType<typeof dialInOrder> {
-    const addresses = listAddresses(readMac())
+export function createMacDialer({
+  device,
+  readMac,
+  readKeys,
+  readAdvertised,
+  updateMac,
+}: Dependencies) {
+  let failedLastTime: Address[] = []
+
+  async function tryEveryRoute(signal: AbortSignal, onOpen: OnOpen): Promise<DialOutcome> {
+    const mac = readMac()
+    const addresses = planDials(mac, readAdvertised(), failedLastTime)
     try {
       const identity = {
         ...(await readKeys()),
-        bridgeId: readMac().bridgeId,
+        bridgeId: mac.bridgeId,
         phoneName: device.phoneName,
       }
       return await dialInOrder(addresses, { device, identity, signal, onOpen })
@@ -45,24 +47,35 @@ export function createMacDialer({ device, readMac, readKeys, updateMac }: Depend
     }
   }
 
-  async function dial(signal: AbortSignal, onOpen: (route: Route) => void) {
-    const { reached, failures } = await tryEveryRoute(signal, onOpen)
-
-    if (reached)
-      updateMac({ lastSeenAt: Date.now(), lastRoute: reached.address.route, needsPairing: false })
-    // A refusal is unproven, so it marks the Mac and deletes nothing.
-    else if (anyHasCode(failures, 'unauthorized') && !signal.aborted)
-      updateMac({ needsPairing: true })
-
-    return { reached, failures }
+  /** Anyone can advertise, so what is said at an address that was never proven does not count. */
+  function savedAddressSaid(code: ErrorCode, failures: FailedDial[]): boolean {
+    const saved = listSavedAddresses(readMac())
+    return failures.some(({ address, error }) => error.code === code && hasAddress(saved, address))
   }
 
-  function describeFailure(failures: FailedDial[]): Unreached {
-    if (anyHasCode(failures, 'other_version'))
+  /** The handshake has proven the address, so only now is a new one saved. */
+  function noteReached({ route, host, port }: RoutedAddress): void {
+    const lanAddress = route === 'lan' ? { host, port } : {}
+    updateMac({ ...lanAddress, lastSeenAt: Date.now(), lastRoute: route, needsPairing: false })
+  }
+
+  async function dial(signal: AbortSignal, onOpen: OnOpen): Promise<DialOutcome> {
+    const outcome = await tryEveryRoute(signal, onOpen)
+    if (signal.aborted) return outcome
+
+    failedLastTime = outcome.failures.map(({ address }) => address)
+    if (outcome.reached) noteReached(outcome.reached.address)
+    // A refusal is unproven, so it marks the Mac and deletes nothing.
+    else if (savedAddressSaid('unauthorized', outcome.failures)) updateMac({ needsPairing: true })
+
+    return outcome
+  }
+
+  function describeFailure(failures: FailedDial[]): UnreachedState {
+    if (savedAddressSaid('other_version', failures))
       return { status: 'error', errorCode: 'other_version', failures }
 
-    const needsPairing = readMac().needsPairing || anyHasCode(failures, 'unauthorized')
-    return needsPairing
+    return readMac().needsPairing || savedAddressSaid('unauthorized', failures)
       ? { status: 'error', errorCode: 'unauthorized', failures }
       : { status: 'offline', failures }
   }

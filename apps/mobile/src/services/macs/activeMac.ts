@@ -20,24 +20,45 @@ export type ActiveMac = ReturnType<typeof createActiveMac>
 /** Holds the one Mac that is open. */
 export function createActiveMac({ macRecords, openMac }: Dependencies) {
   const store = createStore<ActiveMacState>(() => ({ openCount: 0 }))
+  let lastStep = Promise.resolve()
 
-  async function close(): Promise<void> {
+  /** One at a time, or two quick switches would each leave a Mac connected. */
+  function inTurn(step: () => Promise<void>): Promise<void> {
+    lastStep = lastStep.then(step, step)
+    return lastStep
+  }
+
+  async function closeOpenMac(): Promise<void> {
     await store.getState().open?.close()
   }
 
   /** Opens the Mac that is marked active, or the first if none is. */
-  async function reopen(): Promise<void> {
-    await close()
-
+  async function openActiveMac(): Promise<void> {
     const mac = macRecords.find(({ isActive }) => isActive) ?? macRecords.find(() => true)
     const open = mac && (await openMac(mac))
     store.setState(({ openCount }) => ({ open, openCount: openCount + 1 }))
   }
 
-  async function switchTo(macId: string): Promise<void> {
-    await macRecords.markActive(macId)
-    await reopen()
+  /** Does the work while no Mac is open, then opens the active one, even if the work failed. */
+  async function reopenAround(work?: () => Promise<void>): Promise<void> {
+    try {
+      await closeOpenMac()
+      await work?.()
+    } finally {
+      await openActiveMac()
+    }
   }
 
-  return { store, reopen, switchTo, close }
+  /** For work that one Mac's services must not see half done. Another Mac stays connected. */
+  function whileClosed(macId: string, work: () => Promise<void>): Promise<void> {
+    return inTurn(() => (store.getState().open?.macId === macId ? reopenAround(work) : work()))
+  }
+
+  return {
+    store,
+    whileClosed,
+    reopen: () => inTurn(() => reopenAround()),
+    switchTo: (macId: string) => inTurn(() => reopenAround(() => macRecords.markActive(macId))),
+    close: () => inTurn(closeOpenMac),
+  }
 }

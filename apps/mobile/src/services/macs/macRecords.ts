@@ -35,5 +35,27 @@ export function createMacRecords({ macTable, macStore, keyRing }: Dependencies) 
     await reload()
   }
 
-  return { reload, find, savePaired, update, markActive, readKeys: keyRing.read }
+  /** Leaves alone an address that the user has set or cleared. */
+  async function fillInVpnHost(macId: string, vpnHost: string): Promise<void> {
+    await macTable.fillInVpnHost(macId, vpnHost)
+    await reload()
+  }
+
+  /** Every other table's rows go with the Mac's. */
+  async function remove(macId: string): Promise<void> {
+    await keyRing.remove(macId)
+    await macTable.remove(macId)
+    await reload()
+  }
+
+  return {
+    reload,
+    find,
+    savePaired,
+    update,
+    markActive,
+    fillInVpnHost,
+    remove,
+    readKeys: keyRing.read,
+  }
 }

@@ -1,26 +1,12 @@
-import {
-  deriveConfirmationCode,
-  deriveSharedKey,
-  expiredCodeError,
-  FarperchError,
-  hasCode,
-  parsePairingCode,
-} from '@farperch/protocol'
+import { expiredCodeError, FarperchError } from '@farperch/protocol'
 
 import type { Device } from '../../device/device'
-import type { Address } from '../../device/sockets'
-import { dial, type Reached } from '../connection/dial'
+import type { FailedDial, RoutedAddress } from '../../stores/connectionStore'
+import { dialInOrder } from '../connection/dial'
 import type { ActiveMac } from '../macs/activeMac'
+import type { MacKeys } from '../macs/keyRing'
 import type { MacRecords } from '../macs/macRecords'
-
-/** A code that has been read, and waits for the user to compare its digits. */
-export interface PairingOffer {
-  bridgeId: string
-  name: string
-  address: Address
-  sharedKey: Uint8Array
-  confirmationCode: string
-}
+import { type PairingAim, type PairingOffer, readOffer } from './pairingOffer'
 
 interface Dependencies {
   device: Device
@@ -29,50 +15,54 @@ interface Dependencies {
   createId: () => string
 }
 
+function explainFailure(name: string, failures: FailedDial[]): FarperchError {
+  const errors = failures.map(({ error }) => error)
+  if (errors.some(({ code }) => code === 'unauthorized')) return expiredCodeError()
+
+  const wrongAnswer = errors.find(({ code }) => code !== 'offline')
+  if (wrongAnswer) return wrongAnswer
+
+  const hosts = new Set(failures.map(({ address }) => address.host))
+  const network = failures[0]?.address.route === 'vpn' ? 'VPN' : 'Wi-Fi'
+  return new FarperchError(
+    'offline',
+    `Couldn’t reach ${name} at ${[...hosts].join(' or ')}. Check that the bridge is running, that both are on the same ${network}, and that Farperch may use the local network.`,
+  )
+}
+
 export function createPairingService({ device, macRecords, activeMac, createId }: Dependencies) {
-  function readCode(text: string): PairingOffer {
-    const { bridgeId, name, host, port, pairingSecret } = parsePairingCode(text, Date.now())
-    const sharedKey = deriveSharedKey(device.byteTools.decodeBase64(pairingSecret), bridgeId)
+  async function save(
+    offer: PairingOffer,
+    { route, host, port }: RoutedAddress,
+    keys: MacKeys,
+  ): Promise<string> {
+    const { bridgeId, name, hostInCode } = offer
+    const id = macRecords.find((mac) => mac.bridgeId === bridgeId)?.id ?? createId()
+    const lanHost = route === 'lan' ? host : hostInCode
 
-    return {
-      bridgeId,
-      name,
-      address: { host, port },
-      sharedKey,
-      confirmationCode: deriveConfirmationCode(sharedKey),
-    }
-  }
-
-  async function reach({ bridgeId, name, address, sharedKey }: PairingOffer): Promise<Reached> {
-    const identity = { bridgeId, sharedKey, phoneName: device.phoneName }
-    try {
-      return await dial({ ...address, route: 'lan' }, { device, identity })
-    } catch (error) {
-      if (hasCode(error, 'unauthorized')) throw expiredCodeError()
-      if (!hasCode(error, 'offline')) throw error
-
-      throw new FarperchError(
-        'offline',
-        `Couldn’t reach ${name} at ${address.host}. Check that the bridge is running and that both are on the same Wi-Fi.`,
-      )
-    }
+    await macRecords.savePaired({ id, bridgeId, name, host: lanHost, port }, keys)
+    if (route === 'vpn')
+      await macRecords.update(id, { vpnHost: host, isVpnHostChosen: host !== hostInCode })
+    return id
   }
 
   async function pair(offer: PairingOffer): Promise<void> {
-    const { bridgeId, name, address, sharedKey } = offer
-    const id = macRecords.find((mac) => mac.bridgeId === bridgeId)?.id ?? createId()
-    const { channel, channelKey } = await reach(offer)
+    const { bridgeId, name, addresses, sharedKey } = offer
+    const identity = { bridgeId, sharedKey, phoneName: device.phoneName }
+    const { reached, failures } = await dialInOrder(addresses, { device, identity })
+    if (!reached) throw explainFailure(name, failures)
 
-    try {
-      if (!channelKey) throw expiredCodeError()
-      await macRecords.savePaired({ id, bridgeId, name, ...address }, { sharedKey, channelKey })
-    } finally {
-      channel.close()
-    }
+    const { channel, channelKey, address } = reached
+    channel.close()
+    if (!channelKey) throw expiredCodeError()
 
+    const macId = await save(offer, address, { sharedKey, channelKey })
     // The Mac's own connection sends the first encrypted frame, which spends the code.
-    await activeMac.switchTo(id)
+    await activeMac.switchTo(macId)
   }
 
-  return { readCode, pair }
+  return {
+    readCode: (text: string, aim: PairingAim = {}) => readOffer(text, aim, device.byteTools),
+    pair,
+  }
 }

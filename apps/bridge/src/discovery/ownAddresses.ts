@@ -1,0 +1,73 @@
+import { MESH_IPV4 } from '@farperch/protocol'
+
+import type { Network, OwnAddress } from './network'
+
+const TUNNEL = /^(utun|tun|tap|ppp|ipsec|gpd|wg|wt|nordlynx)/
+/** ZeroTier's interfaces are `feth` on a Mac and `zt` on Linux. */
+const MESH_INTERFACE = /^(tailscale|feth|zt|nebula)/
+/** A Mac gives its virtual machines `bridge100` and up. */
+const VIRTUAL_MACHINE = /^(bridge\d{3}|vmnet|vmenet|vboxnet|vnic|virbr)/
+const CONTAINER = /^(docker|br-|podman|cni|flannel|lxc|lxd)/
+const SELF_ASSIGNED_PREFIX = '169.254.'
+const EVERY_INTERFACE = ['0.0.0.0', '::']
+
+export interface OwnAddresses {
+  /** The best comes first. */
+  lan: OwnAddress[]
+  vpnHost?: string
+  /** The address that a pairing code carries. */
+  pairingHost: string
+}
+
+function listOutward(interfaces: ReturnType<Network['interfaces']>): OwnAddress[] {
+  return Object.entries(interfaces).flatMap(([interfaceName, addresses = []]) =>
+    addresses
+      .filter(({ family, internal }) => family === 'IPv4' && !internal)
+      .map(({ address }) => ({ interfaceName, address })),
+  )
+}
+
+/** An office VPN is a tunnel too, but the phone cannot reach the Mac through it. */
+function isMesh({ interfaceName, address }: OwnAddress): boolean {
+  return (
+    MESH_INTERFACE.test(interfaceName) || (TUNNEL.test(interfaceName) && MESH_IPV4.test(address))
+  )
+}
+
+function isPhysical({ interfaceName }: OwnAddress): boolean {
+  return ![TUNNEL, MESH_INTERFACE, VIRTUAL_MACHINE, CONTAINER].some((kind) =>
+    kind.test(interfaceName),
+  )
+}
+
+function chooseLan(outward: OwnAddress[]): OwnAddress[] {
+  const physical = outward
+    .filter(isPhysical)
+    .sort((one, other) =>
+      one.interfaceName.localeCompare(other.interfaceName, 'en', { numeric: true }),
+    )
+  // A phone on a USB cable adds an interface with a self-assigned address.
+  const assigned = physical.filter(({ address }) => !address.startsWith(SELF_ASSIGNED_PREFIX))
+  return assigned.length > 0 ? assigned : physical
+}
+
+/** Where a phone can reach a bridge that listens on `listenHost`, or on every interface. */
+export function findOwnAddresses(
+  interfaces: ReturnType<Network['interfaces']>,
+  listenHost?: string,
+): OwnAddresses {
+  const outward = listOutward(interfaces)
+
+  if (listenHost !== undefined && !EVERY_INTERFACE.includes(listenHost)) {
+    const chosen = outward.filter(({ address }) => address === listenHost)
+    return {
+      lan: chosen.filter((each) => !isMesh(each)),
+      vpnHost: chosen.find(isMesh)?.address,
+      pairingHost: listenHost,
+    }
+  }
+
+  const lan = chooseLan(outward)
+  const vpnHost = outward.find(isMesh)?.address
+  return { lan, vpnHost, pairingHost: lan[0]?.address ?? vpnHost ?? '127.0.0.1' }
+}

@@ -1,0 +1,68 @@
+import Globe from 'lucide-react-native/icons/globe'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Unlink from 'lucide-react-native/icons/unlink'
+
+import type { Mac } from '../../db/macTable'
+import { useApp } from '../../hooks/useApp'
+import { ActionSheet } from '../ui/ActionSheet'
+import { ConfirmSheet } from '../ui/ConfirmSheet'
+import { EntrySheet } from '../ui/EntrySheet'
+import { VpnAddressSheet } from './VpnAddressSheet'
+
+export type MacSheetKind = 'menu' | 'rename' | 'vpn' | 'unpair'
+
+interface Props {
+  mac: Mac
+  kind: MacSheetKind
+  onOpen: (kind: MacSheetKind) => void
+  onClose: () => void
+}
+
+/** The menu of one paired Mac, and the sheets that it leads to. */
+export function MacSheet({ mac, kind, onOpen, onClose }: Props) {
+  const { macService } = useApp()
+
+  switch (kind) {
+    case 'menu':
+      return (
+        <ActionSheet
+          title={mac.name}
+          actions={[
+            { label: 'Rename', icon: Pencil, onPress: () => onOpen('rename') },
+            { label: 'Set the VPN address', icon: Globe, onPress: () => onOpen('vpn') },
+            {
+              label: 'Unpair…',
+              icon: Unlink,
+              isDestructive: true,
+              onPress: () => onOpen('unpair'),
+            },
+          ]}
+          onClose={onClose}
+        />
+      )
+    case 'rename':
+      return (
+        <EntrySheet
+          title="Rename this Mac"
+          explanation="The name changes on this phone only."
+          field={{ label: 'Name', autoCapitalize: 'words', selectTextOnFocus: true }}
+          initialText={mac.name}
+          submitLabel="Save"
+          onSubmit={(text) => macService.rename(mac, text)}
+          onClose={onClose}
+        />
+      )
+    case 'vpn':
+      return <VpnAddressSheet mac={mac} onClose={onClose} />
+    case 'unpair':
+      return (
+        <ConfirmSheet
+          title={`Unpair ${mac.name}?`}
+          message="This phone forgets the Mac’s keys, and deletes its chats, images and builds. Your projects on the Mac stay as they are."
+          confirmLabel="Unpair this Mac"
+          onConfirm={() => macService.unpair(mac)}
+          onClose={onClose}
+        />
+      )
+  }
+}

@@ -1,0 +1,45 @@
+import Globe from 'lucide-react-native/icons/globe'
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import type { Mac } from '../../db/macTable'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
+import { VpnAddressSheet } from './VpnAddressSheet'
+
+function explain({ vpnHost, isVpnHostChosen }: Mac): string {
+  if (vpnHost)
+    return isVpnHostChosen
+      ? 'You set this address.'
+      : 'The Mac reported this address, and keeps it up to date.'
+
+  return isVpnHostChosen
+    ? 'You cleared its VPN address. Set one to reach the Mac from elsewhere.'
+    : 'To reach the Mac from elsewhere, put it and this phone on a mesh VPN, such as Tailscale. Farperch learns the address the next time it connects.'
+}
+
+/** Whether the Mac can be reached away from its Wi-Fi, and how to make it so. */
+export function RemoteAccess({ mac }: { mac: Mac }) {
+  const [isEditing, setIsEditing] = useState(false)
+
+  return (
+    <View>
+      <SectionLabel>From elsewhere</SectionLabel>
+      <Card>
+        <Text variant="strong">
+          {mac.vpnHost ? 'Works over your VPN' : 'Works on this Wi-Fi only'}
+        </Text>
+        {mac.vpnHost !== null && (
+          <Text variant="code" selectable>
+            {mac.vpnHost}
+          </Text>
+        )}
+        <Text tone="secondary">{explain(mac)}</Text>
+        <Button label="Set the VPN address" icon={Globe} onPress={() => setIsEditing(true)} />
+      </Card>
+      {isEditing && <VpnAddressSheet mac={mac} onClose={() => setIsEditing(false)} />}
+    </View>
+  )
+}

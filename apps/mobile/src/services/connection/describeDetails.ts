@@ -1,0 +1,78 @@
+import type { Mac } from '../../db/macTable'
+import { type ConnectionState, isUnreached, type RoutedAddress } from '../../stores/connectionStore'
+import { formatAgo } from '../text/format'
+import { ROUTE_NAMES } from './describeConnection'
+
+interface Fact {
+  label: string
+  value: string
+}
+
+export interface Try {
+  address: RoutedAddress
+  outcome: string
+  hasWorked: boolean
+}
+
+export function adviseOn(state: ConnectionState): string {
+  switch (state.status) {
+    case 'connected':
+      return 'This phone talks straight to the Mac, and all of it is encrypted.'
+    case 'connecting':
+      return 'Looking for the Mac.'
+    case 'authenticating':
+      return 'The Mac has answered. Checking that it is yours.'
+    case 'offline':
+      return 'Check that the Mac is awake, that the bridge is running, and that both are on the same Wi-Fi or VPN.'
+    case 'error':
+      return state.errorCode === 'unauthorized'
+        ? 'The keys of this phone and the Mac no longer match. Scan a new code; your chats and builds are kept.'
+        : 'The app and the bridge are of different versions.'
+  }
+}
+
+function describeNextTry(state: ConnectionState, now: number): string {
+  if (!isUnreached(state) || state.isTrying) return 'Trying now'
+  if (state.nextTryAt === undefined) return 'Auto-reconnect is off'
+
+  return `In ${Math.max(1, Math.round((state.nextTryAt - now) / 1000))} s`
+}
+
+export function listFacts(state: ConnectionState, mac: Mac, now: number): Fact[] {
+  if (state.status === 'connected') {
+    const { route, latencyMs } = state
+    return [
+      { label: 'Route', value: ROUTE_NAMES[route] },
+      { label: 'Latency', value: latencyMs === undefined ? 'Measuring' : `${latencyMs} ms` },
+    ]
+  }
+
+  return [
+    { label: 'Next try', value: describeNextTry(state, now) },
+    { label: 'Last seen', value: formatAgo(mac.lastSeenAt ?? mac.pairedAt, now) },
+  ]
+}
+
+/** The last round of dials, in the order that they were made. */
+export function listTries(state: ConnectionState): Try[] {
+  if (state.status === 'connecting' || state.status === 'authenticating') return []
+
+  const failed = state.failures.map(({ address, error }) => ({
+    address,
+    outcome: error.message,
+    hasWorked: false,
+  }))
+  return state.status === 'connected'
+    ? [
+        ...failed,
+        { address: state, outcome: 'The Mac answered, and proved who it is.', hasWorked: true },
+      ]
+    : failed
+}
+
+/** A refusal at an advertised address does not mark the Mac, but the user may know it to be true. */
+export function mayNeedPairing(state: ConnectionState, mac: Mac): boolean {
+  const wasRefused =
+    isUnreached(state) && state.failures.some(({ error }) => error.code === 'unauthorized')
+  return mac.needsPairing || wasRefused
+}

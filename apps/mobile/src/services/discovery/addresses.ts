@@ -1,0 +1,24 @@
+import { MESH_IPV4 } from '@farperch/protocol'
+
+import type { Address } from '../../device/sockets'
+
+const TAILSCALE_IPV6 = /^fd7a:115c:a1e0:/
+const MESH_HOST_NAME = /\.(ts\.net|netbird\.cloud)$/
+
+export function formatAddress({ host, port }: Address): string {
+  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`
+}
+
+export function hasAddress(addresses: Address[], { host, port }: Address): boolean {
+  return addresses.some((each) => each.host === host && each.port === port)
+}
+
+/** Keeps the first of each. */
+export function withoutRepeats<Each extends Address>(addresses: Each[]): Each[] {
+  return addresses.filter((address, index) => !hasAddress(addresses.slice(0, index), address))
+}
+
+/** False is no proof: some VPNs use addresses that look like any LAN's. */
+export function isMeshHost(host: string): boolean {
+  return [MESH_IPV4, TAILSCALE_IPV6, MESH_HOST_NAME].some((form) => form.test(host))
+}

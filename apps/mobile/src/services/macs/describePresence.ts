@@ -1,0 +1,34 @@
+import type { Mac } from '../../db/macTable'
+import type { Tone } from '../../theme'
+import type { ConnectionWords } from '../connection/describeConnection'
+import { formatAgo } from '../text/format'
+
+export interface MacPresence {
+  status: string
+  tone: Tone
+  detail: string
+}
+
+interface Circumstances {
+  isNearby: boolean
+  now: number
+  /** Only the open Mac has one. */
+  connection?: ConnectionWords
+}
+
+/** The words under a Mac's name in the Mac Switcher. */
+export function describePresence(
+  mac: Mac,
+  { isNearby, now, connection }: Circumstances,
+): MacPresence {
+  const isConnected = connection !== undefined && connection.offlineReason === undefined
+  const lastSeen = `Last seen ${formatAgo(isConnected ? now : (mac.lastSeenAt ?? mac.pairedAt), now)}`
+  const detail = isNearby ? `${lastSeen} · nearby` : lastSeen
+
+  if (connection) return { status: connection.summary, tone: connection.tone, detail }
+  if (mac.needsPairing) return { status: 'needs re-pairing', tone: 'failed', detail }
+
+  return isNearby
+    ? { status: 'nearby', tone: 'accent', detail: lastSeen }
+    : { status: 'not nearby', tone: 'faint', detail: lastSeen }
+}

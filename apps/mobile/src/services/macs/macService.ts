@@ -1,0 +1,87 @@
+import { FarperchError } from '@farperch/protocol'
+
+import type { Mac } from '../../db/macTable'
+import { planDials } from '../connection/routes'
+import type { AppContext } from '../contexts'
+import type { Lookout } from '../discovery/lookout'
+import { parseTypedAddress } from '../discovery/typedAddress'
+import type { ActiveMac } from './activeMac'
+import { giveUpKeys } from './giveUpKeys'
+import type { MacKeys } from './keyRing'
+import type { MacRecords } from './macRecords'
+
+const MAX_NAME_LENGTH = 60
+
+interface Dependencies extends AppContext {
+  macRecords: MacRecords
+  activeMac: ActiveMac
+  lookout: Lookout
+}
+
+function parseName(text: string): string {
+  const name = text.replace(/\s+/g, ' ').trim()
+  if (name === '') throw new FarperchError('bad_request', 'Enter a name.')
+  if (name.length > MAX_NAME_LENGTH)
+    throw new FarperchError('bad_request', `A name has at most ${MAX_NAME_LENGTH} characters.`)
+
+  return name
+}
+
+function parseVpnHost(text: string, mac: Mac): string | null {
+  if (text.trim() === '') return null
+
+  const { host, port = mac.port } = parseTypedAddress(text)
+  if (port === mac.port) return host
+
+  throw new FarperchError(
+    'bad_request',
+    `This Mac’s bridge is on port ${mac.port}, over the VPN too. Leave the port out.`,
+  )
+}
+
+/** What the user can do to a paired Mac, whether or not it is the open one. */
+export function createMacService(dependencies: Dependencies) {
+  const { device, macRecords, activeMac, lookout, runInBackground, onClose } = dependencies
+  const appLifetime = new AbortController()
+  onClose(() => appLifetime.abort())
+
+  function findConnection(mac: Mac) {
+    const { open } = activeMac.store.getState()
+    return open?.macId === mac.id ? open.connection : undefined
+  }
+
+  async function rename(mac: Mac, text: string): Promise<void> {
+    await macRecords.update(mac.id, { name: parseName(text) })
+  }
+
+  /** Empty text clears it. After a change, the bridge's own report no longer fills it in. */
+  async function setVpnHost(mac: Mac, text: string): Promise<void> {
+    const vpnHost = parseVpnHost(text, mac)
+    if (vpnHost === mac.vpnHost) return
+
+    await macRecords.update(mac.id, { vpnHost, isVpnHostChosen: true })
+    findConnection(mac)?.tryNow()
+  }
+
+  function tellBridge(mac: Mac, keys: MacKeys): Promise<void> {
+    const identity = { ...keys, bridgeId: mac.bridgeId, phoneName: device.phoneName }
+    const addresses = planDials(mac, lookout.addressesOf(mac.bridgeId))
+    return giveUpKeys(addresses, { device, identity, signal: appLifetime.signal })
+  }
+
+  async function erase(mac: Mac): Promise<void> {
+    // A Mac whose keys are lost can still be unpaired. Its bridge just cannot be told.
+    const keys = await macRecords.readKeys(mac.id).catch(() => undefined)
+
+    // The row goes last, so that after a failure the Mac is still listed and can be unpaired again.
+    await device.files.remove(mac.id)
+    await macRecords.remove(mac.id)
+    if (keys) runInBackground(tellBridge(mac, keys))
+  }
+
+  function unpair(mac: Mac): Promise<void> {
+    return activeMac.whileClosed(mac.id, () => erase(mac))
+  }
+
+  return { rename, setVpnHost, unpair }
+}
