@@ -1,0 +1,141 @@
+import { FarperchError } from '@farperch/protocol'
+import { screen } from '@testing-library/react-native'
+
+import { TIDES } from '../../../../test/fakeBridge/projectScript'
+import { happen, passTime, renderPairedApp } from '../../../../test/support/renderApp'
+import { tones } from '../theme'
+
+const CODE = 'import Foundation\nlet high = tide(1)\nlet low = tide(2)\n'
+
+const at = (name) => `${TIDES.path}/${name}`
+const line = (number) => new RegExp(`^Line ${number}:`)
+
+async function renderTree(name = 'Tide.swift', text = CODE) {
+  const app = await renderPairedApp()
+  app.bridge.projects.files.set(at(name), text)
+  app.bridge.viewer.texts.set(at(name), text)
+  await app.tap('Projects', 'tab')
+  await app.tap(/^Tides/)
+  return { ...app, open: () => app.tap(new RegExp(`^${name}`)) }
+}
+
+async function renderFile(name?, text?) {
+  const app = await renderTree(name, text)
+  await app.open()
+  return app
+}
+
+test('a file opens highlighted', async () => {
+  await renderFile()
+
+  expect(screen.getByText('import')).toHaveStyle({ color: tones.failed })
+})
+
+test('"Ask about lines" puts them in the draft', async () => {
+  const { tap } = await renderFile()
+  await tap(line(2))
+  await tap(line(3))
+
+  await tap('Ask about lines 2–3')
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'In Tide.swift, lines 2–3:\n```swift\nlet high = tide(1)\nlet low = tide(2)\n```\n',
+  )
+})
+
+test('Copy takes only the selected lines', async () => {
+  const { tap, phone } = await renderFile()
+  await tap(line(2))
+
+  await tap('Copy line 2')
+
+  expect(await phone.device.clipboard.read()).toBe('let high = tide(1)')
+})
+
+test('stepping back from the first match goes round to the last', async () => {
+  const { tap, user } = await renderFile()
+  await tap('Find', 'switch')
+  await user.paste(screen.getByLabelText('Find in file'), 'TIDE(')
+
+  await tap('Previous match')
+
+  expect(screen.getByText('2 of 2')).toBeOnTheScreen()
+})
+
+test('Markdown opens rendered', async () => {
+  await renderFile('NOTES.md', '# Spring tides\r\n')
+
+  expect(screen.getByRole('heading', { name: 'Spring tides' })).toBeOnTheScreen()
+})
+
+test('an empty file says so', async () => {
+  await renderFile('Empty.swift', '')
+
+  expect(screen.getByText('This file is empty')).toBeOnTheScreen()
+})
+
+test('an image is shown', async () => {
+  const { bridge, open } = await renderTree('Icon.PNG')
+  bridge.viewer.images.set(at('Icon.PNG'), { format: 'png', width: 3, height: 2, base64: 'AAAA' })
+
+  await open()
+
+  expect(screen.getByLabelText('Icon.PNG')).toHaveProp('source', {
+    uri: 'data:image/png;base64,AAAA',
+  })
+})
+
+test('a refused file gives the Mac’s reason', async () => {
+  const { bridge, open } = await renderTree()
+  bridge.handlers['fs.read'] = () =>
+    Promise.reject(new FarperchError('too_large', 'This file is 2 MB.'))
+
+  await open()
+
+  expect(screen.getByText('This file is 2 MB.')).toBeOnTheScreen()
+})
+
+test('a file opened offline loads when the link returns', async () => {
+  const { bridge, open } = await renderTree()
+  const addresses = bridge.addresses.splice(0)
+  await happen(bridge.drop)
+  await open()
+
+  bridge.addresses.push(...addresses)
+  await passTime(5000)
+
+  expect(await screen.findByRole('button', { name: line(1) })).toBeOnTheScreen()
+})
+
+describe('from Changes', () => {
+  const EDITED = { path: at('Tide.swift'), mark: 'modified', counts: { added: 1, removed: 1 } }
+  const COMMIT = { id: 'a'.repeat(40), subject: 'Lower the tide', author: 'Tester', committedAt: 0 }
+
+  async function renderChanges(status) {
+    const app = await renderTree()
+    const { changes } = app.bridge
+    changes.setStatus(TIDES.path, status)
+    changes.hunks.set(EDITED.path, [{ newStart: 3, lines: ['-let low = 0', '+let low = tide(2)'] }])
+    changes.commits.set(COMMIT.id, { ...COMMIT, body: '', files: [EDITED], omittedFiles: 0 })
+    await app.tap('Changes', 'radio')
+    return app
+  }
+
+  test('a line of a diff opens the file at that line', async () => {
+    const { tap } = await renderChanges({ files: [EDITED] })
+    await tap('Tide.swift, modified, 1 added, 1 removed')
+
+    await tap('added: let low = tide(2)')
+
+    expect(screen.getByRole('button', { name: line(3) })).toBeSelected()
+  })
+
+  test('a commit that is not pushed leads to its own diff', async () => {
+    const { tap, bridge } = await renderChanges({ unpushed: [COMMIT] })
+    await tap(/^Lower the tide/)
+
+    await tap(/^Tide.swift, modified/)
+
+    expect(bridge.received('git.diff')).toMatchObject([{ path: EDITED.path, commitId: COMMIT.id }])
+  })
+})
