@@ -11,7 +11,7 @@ export interface Diagnostic extends Pick<LogLine, 'location'> {
 
 export const TARGET_SUFFIX = / \(in target '.*' from project '.*'\)$/
 
-const SEVERITY = /(?:^|: )(?:fatal )?(error|warning): /
+const SEVERITY = /(?:^|: )(?:fatal )?(error|warning|note): /
 const FILE_AND_LINE = /^([^\s"|][^"|]*?):(\d{1,9})(?::\d+)?$/
 const ABSOLUTE_PATH = /^\/[^\s/*]/
 const TOOL_OR_PROJECT = /^(?:[\w.+-]*|[^\s"|][^"|]*\.xc(?:odeproj|workspace))$/
@@ -36,7 +36,7 @@ export function restatesFailure(text: string): boolean {
 /** `place: error: message`, where the place is a file, a project, a tool or nothing. */
 function parseCompilerForm(text: string): Diagnostic | undefined {
   const severity = SEVERITY.exec(text)
-  if (!severity) return undefined
+  if (!severity || severity[1] === 'note') return undefined
 
   const place = text.slice(0, severity.index)
   const [, path, line] = FILE_AND_LINE.exec(place) ?? []

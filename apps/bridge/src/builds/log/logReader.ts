@@ -8,6 +8,8 @@ export type ReadLine = Omit<LogLine, 'seq'>
 /** Indented text, numbered source and notes belong to the line above them. */
 const CONTINUATION = /^\s|^\d+ \||:\d+: note: /
 const FOLDER_OF_NOTE = /^\/[^:]*\/(?=[^/:]+:[\d:]+ note: )/
+/** The compiler echoes a line of source, indented or not, after each place that it names. */
+const BEFORE_SOURCE = /:\d+:\d+: (?:error|warning|note): /
 const SCRIPT_COMMAND = /^ {4}\/bin\/sh -c /
 const CHATTER = [
   /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\.\d+ /,
@@ -24,6 +26,7 @@ export function createLogReader() {
   let restatedFailure: string | undefined
   let latestStep: string | undefined
   let isUnderDetail = false
+  let lastText = ''
 
   function readDiagnostic(text: string, { identity, ...diagnostic }: Diagnostic): ReadLine {
     const isRepeat = seen[diagnostic.level].has(identity)
@@ -35,10 +38,12 @@ export function createLogReader() {
     return { text, ...diagnostic }
   }
 
-  function readPlain(text: string): ReadLine {
-    const isDetail = CONTINUATION.test(text)
-      ? isUnderDetail
-      : CHATTER.some((chatter) => chatter.test(text))
+  function readPlain(text: string, textAbove: string): ReadLine {
+    const isSource = BEFORE_SOURCE.test(textAbove) && !text.startsWith('** ')
+    const isDetail =
+      isSource || CONTINUATION.test(text)
+        ? isUnderDetail
+        : CHATTER.some((chatter) => chatter.test(text))
     // What follows a script's command is the script's own output.
     isUnderDetail = isDetail && !SCRIPT_COMMAND.test(text)
 
@@ -50,11 +55,14 @@ export function createLogReader() {
   }
 
   function read(text: string): ReadLine {
+    const textAbove = lastText
+    lastText = text
+
     const diagnostic = parseDiagnostic(text)
     if (diagnostic) return readDiagnostic(text, diagnostic)
 
     const step = parseStep(text)
-    if (!step) return readPlain(text)
+    if (!step) return readPlain(text, textAbove)
 
     latestStep = step.summary
     isUnderDetail = true

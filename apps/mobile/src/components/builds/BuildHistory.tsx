@@ -57,7 +57,7 @@ export function BuildHistory({ projectPath }: { projectPath: string }) {
 }
 
 const styles = StyleSheet.create({
-  history: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  history: { paddingHorizontal: space.lg, paddingVertical: space.md },
   run: { gap: 2, paddingHorizontal: 14, paddingVertical: space.md },
   outcome: { ...row, gap: space.sm },
 })

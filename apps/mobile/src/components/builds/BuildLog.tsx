@@ -23,6 +23,10 @@ const ERROR_VIEW_POSITION = 0.3
 const keyOf = ({ seq }: LogLine) => String(seq)
 const typeOf = ({ level }: LogLine) => level
 
+function showsEveryRow(list: FlashListRef<LogLine>): boolean {
+  return list.getChildContainerDimensions().height < list.getWindowSize().height
+}
+
 interface Props {
   run: BuildRun
   lines: LogLine[]
@@ -35,10 +39,14 @@ export function BuildLog({ run, lines, isRaw }: Props) {
   const [isDrawn, setIsDrawn] = useState(false)
   const { isFollowing, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list)
 
-  const { firstError, markedSeq, label, jumpToNext } = useErrorJumps(rows, (index) => {
+  function scrollToRow(index: number): void {
+    if (!list.current || showsEveryRow(list.current)) return
+
     stopFollowing()
-    void list.current?.scrollToIndex({ index, viewPosition: ERROR_VIEW_POSITION })
-  })
+    void list.current.scrollToIndex({ index, viewPosition: ERROR_VIEW_POSITION })
+  }
+
+  const { firstError, markedSeq, label, jumpToNext } = useErrorJumps(rows, scrollToRow)
 
   const showCause = useEffectEvent(() => {
     if (isFollowing && markedSeq === undefined) jumpToNext()
@@ -90,7 +98,7 @@ export function BuildLog({ run, lines, isRaw }: Props) {
 }
 
 const styles = StyleSheet.create({
-  log: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  log: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
   surface: { ...codeSurface, flex: 1 },
   content: { paddingVertical: space.sm },
   jump: { position: 'absolute', right: space.sm, bottom: space.sm, backgroundColor: colors.sheet },

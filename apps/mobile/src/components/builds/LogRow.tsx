@@ -31,8 +31,7 @@ export const LogRow = memo(function LogRow({ line, isRaw, isMarked }: Props) {
   }
 
   const tone = level === 'error' ? 'failed' : 'warning'
-  const tint = { backgroundColor: wash(tone), borderColor: tones[tone] }
-  const style = [styles.issue, tint, !isMarked && styles.unmarked]
+  const style = [styles.issue, styles[level], isMarked && styles.marked]
   const words = (
     <Text variant="code" tone={tone} selectable={!location} style={styles.words}>
       {wording}
@@ -66,7 +65,10 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderLeftWidth: EDGE_WIDTH,
+    borderColor: 'transparent',
   },
-  unmarked: { borderTopColor: 'transparent', borderBottomColor: 'transparent' },
+  error: { backgroundColor: wash('failed'), borderLeftColor: tones.failed },
+  warning: { backgroundColor: wash('warning'), borderLeftColor: tones.warning },
+  marked: { borderTopColor: tones.failed, borderBottomColor: tones.failed },
   words: { flex: 1 },
 })

@@ -37,7 +37,7 @@ export function SimulatorSheet({ projectPath, onClose }: Props) {
 
     return runtimes.map((runtime) => (
       <Fragment key={runtime}>
-        <Text role="heading" variant="label" tone="faint">
+        <Text role="heading" variant="smallStrong" tone="faint">
           {runtime}
         </Text>
         <ChoiceRows

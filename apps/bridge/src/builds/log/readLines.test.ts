@@ -1,0 +1,43 @@
+import { Readable } from 'node:stream'
+
+import { fc } from '../../../../../test/support/properties'
+import { MAX_LINE_LENGTH, readLines } from './readLines'
+
+async function linesOf(...reads) {
+  const lines = []
+  const bytes = reads.map((read) => Buffer.from(read))
+  await readLines(Readable.from(bytes, { objectMode: false }), (line) => lines.push(line))
+  return lines
+}
+
+test('lines are the same wherever the reads are split', async () => {
+  const bytes = Buffer.from('\u001b[31mmarée 🌊\u001b[0m\r\n\nno line break')
+
+  await fc.assert(
+    fc.asyncProperty(fc.nat(bytes.length), async (split) => {
+      const lines = await linesOf(bytes.subarray(0, split), bytes.subarray(split))
+
+      expect(lines).toEqual(['marée 🌊', 'no line break'])
+    }),
+  )
+})
+
+test('a line of 64 KB is cut short', async () => {
+  const [line] = await linesOf('x'.repeat(64 * 1024))
+
+  expect(line).toHaveLength(MAX_LINE_LENGTH)
+})
+
+test.each([
+  ['by Xcode', '    export TOKEN\\=secret'],
+  ['with no escape', '    export TOKEN="se cret"'],
+  ['in colour', '\u001b[2m    export TOKEN=secret'],
+  ['by `env`', 'TOKEN=secret'],
+  ['by `set -x`', '+ export TOKEN=secret\n++ TOKEN=secret'],
+  ['with quoted line breaks', "    export TOKEN\\=se'\n'cr'\n'et"],
+  ['with escaped line breaks', '    export TOKEN\\=se\\\ncret'],
+  ['as a key', '    export KEY\\=-----BEGIN\\ KEY-----\nsecret\n-----END\\ KEY-----'],
+  ['with a lone quote', "    export TOKEN=it's"],
+])('a variable dumped %s is dropped, and nothing else', async (_how, dump) => {
+  expect(await linesOf(`before\n${dump}\nafter\n`)).toEqual(['before', 'after'])
+})

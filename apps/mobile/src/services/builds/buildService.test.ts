@@ -1,0 +1,169 @@
+import { FarperchError } from '@farperch/protocol'
+
+import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+import { until } from '../../../../../test/support/until'
+import { KEPT_LOG_LINES } from '../../db/buildRunTable'
+import { KEPT_RUNS_PER_PROJECT } from './buildService'
+
+const latestRun = (mac) => mac.buildStore.getState().runs[0]
+const liveLines = (mac) => mac.liveLogStore.getState().lines
+const untilEnded = (mac) => until(() => latestRun(mac).endedAt !== null && latestRun(mac))
+const textsOf = (lines) => lines.map(({ text }) => text)
+
+async function startBuilding() {
+  const paired = await startPairedApp()
+  const runId = await paired.mac.builds.startRemembered(TIDES.path, 'build')
+  paired.bridge.builds.print(['one'])
+  await until(() => liveLines(paired.mac).length > 0)
+
+  async function relaunch() {
+    await paired.app.close()
+    return (await startApp(paired.phone)).mac()
+  }
+  return { ...paired, xcode: paired.bridge.builds, runId, relaunch }
+}
+
+describe('starting', () => {
+  test('takes the project’s namesake scheme and the booted simulator', async () => {
+    const { bridge } = await startBuilding()
+
+    expect(bridge.received('build.start')).toMatchObject([
+      { projectPath: TIDES.path, scheme: 'Tides', simulatorId: 'iphone-17', action: 'build' },
+    ])
+  })
+
+  test('does not guess among other schemes', async () => {
+    const { mac, bridge } = await startPairedApp()
+    bridge.builds.schemes[0] = 'Staging'
+
+    await expect(mac.builds.startRemembered(TIDES.path, 'build')).rejects.toThrow('Choose a scheme')
+  })
+
+  test('twice at once makes one build', async () => {
+    const { mac, bridge } = await startPairedApp()
+    const start = () => mac.builds.startRemembered(TIDES.path, 'build')
+
+    await Promise.allSettled([start(), start()])
+
+    expect(bridge.received('build.start')).toHaveLength(1)
+  })
+
+  test('leaves no run behind when the Mac refuses', async () => {
+    const { mac, bridge } = await startPairedApp()
+    bridge.handlers['build.start'] = () => Promise.reject(new FarperchError('busy', 'Busy.'))
+
+    await expect(mac.builds.startRemembered(TIDES.path, 'build')).rejects.toThrow('Busy.')
+
+    expect(latestRun(mac)).toBeUndefined()
+  })
+})
+
+describe('after a lost link', () => {
+  test('the log catches up', async () => {
+    const { mac, bridge, xcode } = await startBuilding()
+
+    bridge.drop()
+    xcode.print(['two'])
+    xcode.finish()
+    await untilEnded(mac)
+
+    expect(textsOf(liveLines(mac))).toEqual(['one', 'two'])
+  })
+
+  test('a line that is sent again shows once', async () => {
+    const { mac, xcode } = await startBuilding()
+
+    xcode.runs[0].sendAfter(0, { status: 'succeeded' })
+    await untilEnded(mac)
+
+    expect(textsOf(liveLines(mac))).toEqual(['one'])
+  })
+
+  test('a run that the Mac does not know fails, and is not started again', async () => {
+    const { mac, bridge, xcode } = await startBuilding()
+
+    xcode.runs.pop()
+    bridge.drop()
+
+    expect((await untilEnded(mac)).status).toBe('failed')
+    expect(bridge.received('build.start')).toHaveLength(1)
+  })
+
+  test('a Stop that was tapped offline arrives', async () => {
+    const { mac, bridge, runId } = await startBuilding()
+    bridge.stall()
+
+    await mac.builds.stop(runId)
+    mac.connection.close()
+    await until(() => !mac.connection.isConnected())
+    mac.connection.tryNow()
+
+    expect((await untilEnded(mac)).status).toBe('stopped')
+  })
+
+  test('a run’s duration is the Mac’s own', async () => {
+    const { mac, xcode } = await startBuilding()
+
+    xcode.report({ status: 'succeeded', elapsedMs: 38_000 })
+
+    const { startedAt, endedAt } = await untilEnded(mac)
+    expect(endedAt - startedAt).toBe(38_000)
+  })
+})
+
+describe('after a relaunch', () => {
+  test('an unfinished run goes on from its last saved line', async () => {
+    const { bridge, relaunch } = await startBuilding()
+
+    await relaunch()
+
+    expect(await until(() => bridge.received('build.follow')[0])).toMatchObject({ afterSeq: 1 })
+  })
+
+  test('each project has its own choices', async () => {
+    const { mac, relaunch } = await startBuilding()
+    await mac.buildChoices.chooseScheme('/Logbook', 'Logbook Beta')
+
+    const { choices } = (await relaunch()).buildStore.getState()
+
+    expect(choices).toMatchObject({
+      [TIDES.path]: { scheme: 'Tides', simulatorName: 'iPhone 17' },
+      '/Logbook': { scheme: 'Logbook Beta', simulatorName: null },
+    })
+  })
+})
+
+test('a run that ends with an error has failed, whatever the Mac calls it', async () => {
+  const { mac, xcode } = await startBuilding()
+
+  xcode.report({ status: 'succeeded', errors: 1 })
+
+  expect((await untilEnded(mac)).status).toBe('failed')
+})
+
+test.each([
+  ['live', liveLines],
+  ['saved', (mac) => mac.builds.readLog(latestRun(mac).id)],
+])('the %s log keeps its newest lines, and an error before them', async (_which, read) => {
+  const { mac, xcode } = await startBuilding()
+  const newest = Array.from({ length: KEPT_LOG_LINES }, (_, index) => `line ${index}`)
+
+  xcode.print(['error: early', 'two', ...newest])
+  xcode.finish()
+  await untilEnded(mac)
+
+  expect(textsOf(await read(mac))).toEqual(['error: early', ...newest])
+})
+
+test('a project keeps only its newest runs', async () => {
+  const { mac, xcode, relaunch } = await startBuilding()
+
+  for (let count = 0; count < KEPT_RUNS_PER_PROJECT; count += 1) {
+    xcode.finish()
+    await untilEnded(mac)
+    await mac.builds.startRemembered(TIDES.path, 'build')
+  }
+
+  expect((await relaunch()).buildStore.getState().runs).toHaveLength(KEPT_RUNS_PER_PROJECT)
+})
