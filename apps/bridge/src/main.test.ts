@@ -1,31 +1,16 @@
-import { afterTest } from '../../../test/support/afterTest'
+import { startBridgeCommand } from '../../../test/support/bridgeCommand'
 import { createTestAgent, script } from '../../../test/support/createTestAgent'
 import { isRunning } from '../../../test/support/isRunning'
 import { startNpmScript } from '../../../test/support/npmScript'
-import { makeTempFolder } from '../../../test/support/tempFolder'
 import { until } from '../../../test/support/until'
 import { openWireSession } from '../../../test/support/wireChat'
 import { connectWireClient, readIdentity } from '../../../test/support/wireClient'
 
 async function startBridgeWithStubbornAgent() {
   const agent = createTestAgent()
-  const folder = makeTempFolder({
-    'config.json': JSON.stringify({ agents: { terminalAgent: agent.program } }),
-  })
-  const bridge = startNpmScript('bridge', [
-    '--host',
-    '127.0.0.1',
-    '--port',
-    '0',
-    '--root',
-    folder,
-    '--data-dir',
-    folder,
-  ])
-  afterTest(bridge.interrupt)
+  const bridge = await startBridgeCommand({ terminalAgent: agent.program })
+  const phone = await connectWireClient(bridge.port, readIdentity(bridge.pairingString))
 
-  const pairingString = await bridge.printed(/^(\{"v":.*\})$/m)
-  const phone = await connectWireClient(JSON.parse(pairingString).port, readIdentity(pairingString))
   const turn = await openWireSession(phone).send(script({ say: 'Working' }, { hang: true }))
   await turn.chunk('text')
   return { bridge, agentPid: agent.received('initialize')[0].pid }
