@@ -41,10 +41,10 @@ function mergeUpdate(update: ToolCallUpdate, known?: Tool): Tool {
   }
 }
 
-function carriesOutput(update: ToolCallUpdate, { action, status }: Tool): boolean {
+function carriesOutput(update: ToolCallUpdate, { action, status, files }: Tool): boolean {
   if (status === 'failed') return true
   // The viewer shows a file that was read, and the diff shows an edit.
-  if (action === 'read' || action === 'edit') return false
+  if (action === 'edit' || (action === 'read' && files.length > 0)) return false
 
   // Text that comes along with the input only describes the call.
   return status === 'done' || update.rawInput === undefined

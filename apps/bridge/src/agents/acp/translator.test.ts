@@ -110,7 +110,7 @@ test.each([
 
 test('a file that was read is not sent along', () => {
   const { ofKind } = translateAll(
-    starts({ kind: 'read' }),
+    starts({ kind: 'read', locations: [{ path: '/a.swift' }] }),
     updates({ status: 'completed', content: text('secret') }),
   )
 

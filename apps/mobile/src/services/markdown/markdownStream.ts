@@ -10,6 +10,7 @@ const MAX_BLOCK_LENGTH = 32_768
 
 const OPENING_FENCE = /^( {0,3})(`{3,}|~{3,})(.*)\n/
 const ITEM_NUMBER = /\d+/
+const ENDED_BY_BLANK_LINE = ['paragraph', 'heading', 'table', 'blockquote', 'hr']
 
 interface OpenFence {
   code: CodeBlock
@@ -60,6 +61,13 @@ function settleProse(stream: MarkdownStream): MarkdownStream {
   const wholeLines = stream.pending.slice(0, stream.pending.lastIndexOf('\n') + 1)
   const tokens = lex(wholeLines)
   const last = tokens.at(-1)
+  if (last && ENDED_BY_BLANK_LINE.includes(last.type) && wholeLines.endsWith('\n\n')) {
+    return {
+      settled: [...stream.settled, ...toBlocks(tokens)],
+      pending: stream.pending.slice(wholeLines.length),
+    }
+  }
+
   const lastSource = (last?.type === 'list' ? last.items.at(-1) : last)?.raw.trimEnd()
   const lastStart = lastSource ? wholeLines.lastIndexOf(lastSource) : -1
   if (lastStart === -1) return stream

@@ -14,6 +14,13 @@ export function createProseReader(turnId: string, partKey: string): ProseReader 
     return { kind: 'prose', key: `${partKey}/${index}`, turnId, markdown }
   }
 
+  /** A list item is lexed again until the next one's line is whole, but need not be drawn again. */
+  function reuseIfSame(markdown: MarkdownBlock, index: number): Block {
+    const block = toBlock(markdown, index)
+    const shown = last.blocks[index]
+    return shown && JSON.stringify(shown) === JSON.stringify(block) ? shown : block
+  }
+
   return (text, isArriving) => {
     if (text.length === last.length && isArriving === last.isArriving) return last.blocks
 
@@ -21,9 +28,10 @@ export function createProseReader(turnId: string, partKey: string): ProseReader 
     for (const markdown of stream.settled.slice(settled.length))
       settled.push(toBlock(markdown, settled.length))
 
-    const tail = readTail(stream, isArriving).map((markdown, index) =>
-      toBlock(markdown, settled.length + index),
-    )
+    const tail = readTail(stream, isArriving).map((markdown, offset, all) => {
+      const index = settled.length + offset
+      return offset < all.length - 1 ? reuseIfSame(markdown, index) : toBlock(markdown, index)
+    })
     last = { length: text.length, isArriving, blocks: settled.concat(tail) }
     return last.blocks
   }

@@ -9,7 +9,7 @@ import type { DeliverPrompt } from '../drafts/promptCourier'
 import type { SessionService } from '../sessions/sessionService'
 import { NEW_REPLY } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
-import { isLive, markRefused, markSending, markStopped } from './replyStates'
+import { markRefused, markSending, markStopped } from './replyStates'
 import type { TurnFollower } from './turnFollower'
 
 interface Dependencies extends MacContext {
@@ -73,7 +73,7 @@ export function createTurnService(dependencies: Dependencies) {
   async function retry(turnId: string): Promise<void> {
     const turn = liveTurns.find(turnId)
     const session = turn && sessions.find(turn.sessionId)
-    if (!session || isLive(turn.reply)) return
+    if (!session || turn.reply.status !== 'failed') return
 
     if (!connection.isConnected()) {
       connection.tryNow()

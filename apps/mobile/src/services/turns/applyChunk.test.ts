@@ -1,0 +1,64 @@
+import {
+  approvalChunk,
+  END_CHUNK,
+  replyTo,
+  textChunk,
+  toolChunk,
+} from '../../../../../test/support/replies'
+import { applyChunk } from './applyChunk'
+
+test.each([
+  ['a repeated', 1],
+  ['a premature', 3],
+])('%s chunk is ignored', (_name, seq) => {
+  const reply = replyTo([textChunk('One')])
+
+  expect(applyChunk(reply, { seq, kind: 'text', text: 'Other' })).toBe(reply)
+})
+
+test('text goes on across a chunk of an unknown kind', () => {
+  expect(replyTo([textChunk('One '), { kind: 'unknown' }, textChunk('two')]).parts).toEqual([
+    textChunk('One two'),
+  ])
+})
+
+test('a tool call keeps its place and its output as it changes', () => {
+  const { parts } = replyTo([
+    toolChunk({ status: 'running' }),
+    { kind: 'output', toolId: 'tool', text: 'ok' },
+    textChunk('Meanwhile'),
+    toolChunk({ status: 'done' }),
+  ])
+
+  expect(parts).toMatchObject([{ status: 'done', output: 'ok' }, { text: 'Meanwhile' }])
+})
+
+test('a cut in the output is marked', () => {
+  const [tool] = replyTo([
+    toolChunk(),
+    { kind: 'output', toolId: 'tool', text: 'end', omittedBefore: 9000 },
+  ]).parts
+
+  expect(tool.output).toBe('\n⋯ 9,000 characters left out ⋯\nend')
+})
+
+test('a new plan replaces the old one', () => {
+  const planOf = (status) => ({ kind: 'plan', steps: [{ text: 'Read', status }] })
+
+  expect(replyTo([planOf('running'), planOf('done')]).parts).toEqual([planOf('done')])
+})
+
+test('words after the end are a paragraph of their own', () => {
+  expect(replyTo([textChunk('Done.'), END_CHUNK, textChunk('Also')]).parts).toMatchObject([
+    { text: 'Done.' },
+    { text: 'Also' },
+  ])
+})
+
+test('words after the end leave the reply complete', () => {
+  expect(replyTo([END_CHUNK, textChunk('Also')]).status).toBe('complete')
+})
+
+test('the end withdraws an approval that is still waiting', () => {
+  expect(replyTo([approvalChunk(), END_CHUNK]).parts).toMatchObject([{ outcome: 'withdrawn' }])
+})
