@@ -50,13 +50,14 @@ export function createFakeBridge({
 
   const emit: Emit = (event, data) =>
     channels.forEach((channel) => void channel.send({ event, data }))
+  const agent = createAgentScript(emit)
   const scripts = {
-    agent: createAgentScript(emit),
+    agent,
     composer: createComposerScript(emit),
-    history: createHistoryScript(emit),
-    projects: createProjectScript(emit),
-    viewer: createViewerScript(emit),
-    changes: createChangeScript(emit),
+    history: createHistoryScript(agent),
+    projects: createProjectScript(),
+    viewer: createViewerScript(),
+    changes: createChangeScript(),
     builds: createBuildScript(emit),
     mirror: createMirrorScript(emit),
     discovery: createDiscoveryScript(emit),

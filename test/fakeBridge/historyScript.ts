@@ -1,5 +1,44 @@
-import type { Emit } from './script'
+import { randomUUID } from 'node:crypto'
 
-export function createHistoryScript(_emit: Emit) {
-  return { handlers: {} }
+import type { Handlers } from '@farperch/bridge/src/server/handlers'
+import type { AgentId, Chunk, DeskChat } from '@farperch/protocol'
+
+import type { createAgentScript } from './agentScript'
+
+interface Exchange {
+  prompt: string
+  reply: string
+}
+
+export interface FakeDeskChat extends DeskChat {
+  agentId: AgentId
+  history: Exchange[]
+}
+
+/** The chats that the agents keep on the Mac. A test adds to `deskChats`. */
+export function createHistoryScript(agent: ReturnType<typeof createAgentScript>) {
+  const deskChats: FakeDeskChat[] = []
+
+  function record(sessionId: string, { prompt, reply }: Exchange) {
+    const ids = { sessionId, turnId: randomUUID() }
+    const chunks: Chunk[] = [
+      { ...ids, seq: 1, kind: 'text', text: reply },
+      { ...ids, seq: 2, kind: 'end', status: 'complete' },
+    ]
+    agent.turns.push({ ...ids, chunks })
+    return { turnId: ids.turnId, prompt }
+  }
+
+  const handlers: Partial<Handlers> = {
+    'agent.deskChats': ({ agentId }) => deskChats.filter((chat) => chat.agentId === agentId),
+    'agent.import'({ sessionId, remoteSessionId }) {
+      const chat = deskChats.find((each) => each.remoteSessionId === remoteSessionId)
+      const turns = (chat?.history ?? []).map((exchange) => record(sessionId, exchange))
+      return { total: turns.length, turns }
+    },
+    'agent.release': ({ agentId, remoteSessionId }) =>
+      agentId === 'terminalAgent' ? { resumeCommand: `claude --resume ${remoteSessionId}` } : {},
+  }
+
+  return { handlers, deskChats }
 }

@@ -18,7 +18,8 @@ export interface Session {
   updatedAt: number
 }
 
-export type NewSession = Pick<Session, 'id' | 'agentId' | 'title' | 'projectPath'>
+export type NewSession = Pick<Session, 'id' | 'agentId' | 'title' | 'projectPath'> &
+  Partial<Pick<Session, 'titleSource' | 'remoteSessionId'>>
 export type SessionChanges = Partial<
   Pick<
     Session,
@@ -53,13 +54,26 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     return rows.map(toSession)
   }
 
-  async function insert({ id, agentId, title, projectPath }: NewSession): Promise<void> {
+  async function insert(session: NewSession): Promise<void> {
+    const { id, agentId, title, titleSource = 'none', projectPath, remoteSessionId } = session
     const now = Date.now()
     await transact([
-      sql`INSERT INTO sessions (id, macId, agentId, title, titleSource, projectPath, createdAt, updatedAt)
-        VALUES (${id}, ${macId}, ${agentId}, ${title}, 'none', ${projectPath}, ${now}, ${now})`,
+      sql`INSERT INTO sessions (id, macId, agentId, title, titleSource, projectPath,
+          remoteSessionId, createdAt, updatedAt)
+        VALUES (${id}, ${macId}, ${agentId}, ${title}, ${titleSource}, ${projectPath},
+          ${remoteSessionId}, ${now}, ${now})`,
       moveToTop(id),
     ])
+  }
+
+  async function titleFromPrompt(id: string, title: string): Promise<void> {
+    await query(sql`UPDATE sessions SET title = ${title}, titleSource = 'prompt'
+      WHERE id = ${id} AND titleSource = 'none'`)
+  }
+
+  async function titleFromAgent(id: string, title: string): Promise<void> {
+    await query(sql`UPDATE sessions SET title = ${title}, titleSource = 'agent'
+      WHERE id = ${id} AND titleSource != 'user'`)
   }
 
   async function markOpened(id: string): Promise<void> {
@@ -75,9 +89,23 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     return row?.id
   }
 
+  /** The prompts that reached the bridge, oldest first. */
+  async function listSentPrompts(id: string): Promise<string[]> {
+    const rows = await query<{ text: string }>(sql`
+      SELECT prompt.text FROM messages AS prompt
+      JOIN messages AS reply ON reply.turnId = prompt.turnId AND reply.role = 'agent'
+      WHERE prompt.sessionId = ${id} AND prompt.role = 'user'
+        AND (reply.lastSeq > 0 OR NOT reply.isSettled)
+      ORDER BY prompt.position`)
+    return rows.map(({ text }) => text)
+  }
+
   return {
     list,
+    listSentPrompts,
     insert,
+    titleFromPrompt,
+    titleFromAgent,
     markOpened,
     findLastOpenedId,
     update: (id: string, changes: SessionChanges) => query(updateById('sessions', id, changes)),

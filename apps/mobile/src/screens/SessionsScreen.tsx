@@ -1,3 +1,80 @@
+import type { AgentId } from '@farperch/protocol'
+import MessagesSquare from 'lucide-react-native/icons/messages-square'
+import SquarePen from 'lucide-react-native/icons/square-pen'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+
+import { AgentFilter } from '../components/sessions/AgentFilter'
+import { DeskChatsLink } from '../components/sessions/DeskChatsLink'
+import { SearchResults } from '../components/sessions/SearchResults'
+import { SessionList } from '../components/sessions/SessionList'
+import { SessionSheets, type SessionTask } from '../components/sessions/SessionSheets'
+import { Button } from '../components/ui/Button'
+import { IconButton } from '../components/ui/IconButton'
+import { Notice } from '../components/ui/Notice'
+import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { SearchField } from '../components/ui/SearchField'
+import { useAction } from '../hooks/useAction'
+import { useConnection } from '../hooks/useConnection'
+import { useMac } from '../hooks/useMac'
+import { useShowTab } from '../hooks/useShowTab'
+import { isBlank } from '../services/sessions/sessionService'
+import { space } from '../theme'
+
 export function SessionsScreen() {
-  return null
+  const { sessionStore, sessions } = useMac()
+  const { macName } = useConnection()
+  const showTab = useShowTab()
+  const [query, setQuery] = useState('')
+  const [agentId, setAgentId] = useState<AgentId>()
+  const [task, setTask] = useState<SessionTask>()
+
+  const listed = useStore(sessionStore).sessions.filter((session) => !isBlank(session))
+  const shown = agentId ? listed.filter((session) => session.agentId === agentId) : listed
+  const isSearching = query.trim() !== ''
+
+  const startNew = useAction(async () => {
+    await sessions.startNew({ agentId })
+    showTab('Chat')
+  })
+
+  function renderContent() {
+    if (isSearching)
+      return <SearchResults query={query} agentId={agentId} sessions={shown} onTask={setTask} />
+    if (shown.length > 0) return <SessionList key={agentId} sessions={shown} onTask={setTask} />
+
+    return (
+      <Notice icon={MessagesSquare} title="No sessions yet — say hi to an agent">
+        <Button kind="primary" label="Start a chat" onPress={startNew.run} />
+      </Notice>
+    )
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Sessions" subtitle={macName}>
+        <IconButton label="New session" icon={SquarePen} onPress={startNew.run} />
+      </ScreenHeader>
+      {(listed.length > 0 || isSearching) && (
+        <>
+          <SearchField
+            placeholder="Search all chats"
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+          <AgentFilter sessions={listed} selectedId={agentId} onSelect={setAgentId} />
+        </>
+      )}
+      {renderContent()}
+      {!isSearching && <DeskChatsLink />}
+      {task && <SessionSheets task={task} onTask={setTask} />}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg, marginVertical: 6 },
+})

@@ -1,5 +1,30 @@
+import { createSearchTable } from '../../db/searchTable'
+import { createSessionTable } from '../../db/sessionTable'
+import type { SessionStore } from '../../stores/sessionStore'
+import type { ChatOptionService } from '../chatOptions/chatOptionService'
 import type { MacContext } from '../contexts'
+import type { DraftService } from '../drafts/draftService'
+import type { SessionService } from '../sessions/sessionService'
+import type { Turns } from '../turns/openTurns'
+import { createChatSearch } from './chatSearch'
+import { createDeskChatService } from './deskChatService'
+import { createSessionRemover } from './sessionRemover'
 
-export function openHistory(_context: MacContext) {
-  return {}
+interface Dependencies extends MacContext, Turns {
+  sessionStore: SessionStore
+  sessions: SessionService
+  drafts: DraftService
+  chatOptions: ChatOptionService
+}
+
+export function openHistory(dependencies: Dependencies) {
+  const { database, macId } = dependencies
+  const searchTable = createSearchTable(database, macId)
+  const sessionTable = createSessionTable(database, macId)
+
+  return {
+    chatSearch: createChatSearch({ ...dependencies, searchTable }),
+    deskChats: createDeskChatService({ ...dependencies, sessionTable }),
+    removeSessions: createSessionRemover(dependencies),
+  }
 }

@@ -4,9 +4,10 @@ import { createSessionTable, type Session } from '../../db/sessionTable'
 import { createAgentStore } from '../../stores/agentStore'
 import type { ProjectStore } from '../../stores/projectStore'
 import { createSessionStore } from '../../stores/sessionStore'
+import type { SettingsState } from '../../stores/settingsStore'
 import { createAgentService } from '../agents/agentService'
 import type { MacContext } from '../contexts'
-import { createSessionService, type SessionStart } from './sessionService'
+import { createSessionService, isBlank, type SessionStart } from './sessionService'
 
 interface Dependencies extends MacContext {
   projectStore: ProjectStore
@@ -14,16 +15,8 @@ interface Dependencies extends MacContext {
 }
 
 export async function openSessions(dependencies: Dependencies) {
-  const {
-    database,
-    macId,
-    connection,
-    settingsStore,
-    projectStore,
-    projects,
-    createId,
-    runInBackground,
-  } = dependencies
+  const { device, database, macId, connection, createId, runInBackground, onClose } = dependencies
+  const { settingsStore, projectStore, projects } = dependencies
   const sessionTable = createSessionTable(database, macId)
   const agentStore = createAgentStore()
   const agents = createAgentService({ connection, agentStore })
@@ -65,6 +58,19 @@ export async function openSessions(dependencies: Dependencies) {
     if (isEmpty) await sessions.switchTo({ agentId: agents.pickAvailable(agentId) })
   }
 
+  function followDefaultAgent(settings: SettingsState, before: SettingsState): void {
+    if (settings.defaultAgent !== before.defaultAgent && isBlank(sessionStore.getState().current))
+      runInBackground(sessions.switchTo({ agentId: pickAgent() }))
+  }
+
+  /** The user may have been at the Mac, installing an agent or signing in. */
+  function recheckAgents(isInForeground: boolean): void {
+    const isAnyUnavailable = agentStore.getState().agents.some(({ available }) => !available)
+    if (isInForeground && isAnyUnavailable) runInBackground(agents.refresh())
+  }
+
   connection.onConnect(() => runInBackground(meetAgents()))
+  onClose(settingsStore.subscribe(followDefaultAgent))
+  onClose(device.lifecycle.onChange(recheckAgents))
   return { sessionStore, sessions, agentStore, agents }
 }

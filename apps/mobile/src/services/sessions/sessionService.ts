@@ -1,10 +1,9 @@
-import { type AgentId, shorten } from '@farperch/protocol'
+import type { AgentId } from '@farperch/protocol'
 
 import type { Session, SessionChanges, SessionTable } from '../../db/sessionTable'
 import type { ProjectStore } from '../../stores/projectStore'
 import type { SessionStore } from '../../stores/sessionStore'
-
-const MAX_TITLE_LENGTH = 80
+import { readOwnTitle, toTitle } from './titles'
 
 export interface SessionStart {
   agentId?: AgentId
@@ -21,8 +20,6 @@ interface Dependencies {
 }
 
 export type SessionService = ReturnType<typeof createSessionService>
-
-const toTitle = (text: string) => shorten(text.trim().replace(/\s+/g, ' '), MAX_TITLE_LENGTH)
 
 /** Nothing of the user's is in it, so it is not worth keeping or listing. */
 export const isBlank = (session: Session) =>
@@ -66,7 +63,7 @@ export function createSessionService(dependencies: Dependencies) {
     const wanted = { agentId, projectPath, ...change }
     if (wanted.agentId === agentId && wanted.projectPath === projectPath) return
 
-    await (isEmpty ? update(id, change) : startNew(wanted))
+    await (isEmpty ? update(id, { ...change, remoteSessionId: null }) : startNew(wanted))
   }
 
   async function openLatestIn(projectPath: string): Promise<void> {
@@ -84,17 +81,23 @@ export function createSessionService(dependencies: Dependencies) {
   /** Takes the session as it was before the prompt was saved. */
   async function notePrompt(session: Session, text: string): Promise<void> {
     const projectPath = projectPathOf(session) ?? null
-    const title: SessionChanges = { title: toTitle(text) || 'Image', titleSource: 'prompt' }
 
+    await sessionTable.titleFromPrompt(session.id, toTitle(text) || 'Image')
     await sessionTable.markUpdated(session.id)
-    await update(session.id, { projectPath, ...(session.titleSource === 'none' && title) })
+    await update(session.id, { projectPath })
     if (projectPath) await markProjectUsed(projectPath)
   }
 
   async function takeAgentTitle(sessionId: string, text: string): Promise<void> {
     const title = toTitle(text)
-    if (title && find(sessionId)?.titleSource !== 'user')
-      await update(sessionId, { title, titleSource: 'agent' })
+    if (!title) return
+
+    await sessionTable.titleFromAgent(sessionId, title)
+    await reload()
+  }
+
+  async function rename(sessionId: string, text: string): Promise<void> {
+    await update(sessionId, { title: readOwnTitle(text), titleSource: 'user' })
   }
 
   return {
@@ -108,5 +111,6 @@ export function createSessionService(dependencies: Dependencies) {
     projectPathOf,
     notePrompt,
     takeAgentTitle,
+    rename,
   }
 }

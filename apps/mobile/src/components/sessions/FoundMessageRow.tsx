@@ -1,0 +1,64 @@
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import type { FoundMessage } from '../../db/searchTable'
+import { useAction } from '../../hooks/useAction'
+import { useAgentLabel } from '../../hooks/useAgentLabel'
+import { useMac } from '../../hooks/useMac'
+import { useShowTab } from '../../hooks/useShowTab'
+import { makeSnippet } from '../../services/history/snippets'
+import { row, space, wash } from '../../theme'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+interface Props {
+  message: FoundMessage
+  words: string[]
+  day: string
+}
+
+export function FoundMessageRow({ message, words, day }: Props) {
+  const { chatSearch } = useMac()
+  const agentLabel = useAgentLabel(message.agentId)
+  const snippet = useMemo(() => makeSnippet(message.text, words), [message.text, words])
+  const showTab = useShowTab()
+
+  const open = useAction(async () => {
+    await chatSearch.openAt(message)
+    showTab('Chat')
+  })
+
+  return (
+    <Touchable onPress={open.run} style={styles.message}>
+      <View style={styles.header}>
+        <Text variant="strong" numberOfLines={1} style={styles.title}>
+          {message.sessionTitle}
+        </Text>
+        <Text variant="small" tone="faint">
+          {day}
+        </Text>
+      </View>
+      <Text variant="small" tone="secondary" numberOfLines={3}>
+        <Text variant="small" tone="faint">
+          {message.role === 'user' ? 'You' : agentLabel}:{' '}
+        </Text>
+        {snippet.map(({ text, isMatch }, index) =>
+          isMatch ? (
+            <Text key={index} variant="smallStrong" tone="warning" style={styles.match}>
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  message: { gap: 2, paddingHorizontal: 14, paddingVertical: space.md - 1 },
+  header: { ...row, gap: space.sm },
+  title: { flex: 1 },
+  match: { backgroundColor: wash('warning') },
+})

@@ -1,0 +1,89 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Trash from 'lucide-react-native/icons/trash'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import type { Session } from '../../db/sessionTable'
+import { useAction } from '../../hooks/useAction'
+import { useAgentLabel } from '../../hooks/useAgentLabel'
+import { useMac } from '../../hooks/useMac'
+import { useProjectName } from '../../hooks/useProjectName'
+import { useShowTab } from '../../hooks/useShowTab'
+import { describeSessionState } from '../../services/sessions/describeSessionState'
+import { row, space } from '../../theme'
+import { IconButton } from '../ui/IconButton'
+import { Status } from '../ui/Status'
+import { SwipeRow } from '../ui/SwipeRow'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import type { SessionTask } from './SessionSheets'
+
+interface Props {
+  session: Session
+  /** When it was last used: a time or a day. */
+  when: string
+  onTask: (task: SessionTask) => void
+}
+
+export function SessionRow({ session, when, onTask }: Props) {
+  const { activityStore, sessions } = useMac()
+  const activity = useStore(activityStore, ({ bySession }) => bySession[session.id])
+  const agentLabel = useAgentLabel(session.agentId)
+  const projectName = useProjectName(session.projectPath)
+  const showTab = useShowTab()
+
+  const open = useAction(async () => {
+    await sessions.open(session.id)
+    showTab('Chat')
+  })
+  const showMenu = () => onTask({ name: 'menu', session })
+  const askToDelete = () => onTask({ name: 'delete', session })
+
+  const state = describeSessionState(session, activity)
+  const place = projectName ? `${agentLabel} · ${projectName}` : agentLabel
+
+  // The list reuses its rows, and the key keeps one session's swipe from passing to another.
+  return (
+    <SwipeRow key={session.id} action={{ label: 'Delete', icon: Trash, onPress: askToDelete }}>
+      <View style={row}>
+        <Touchable
+          aria-label={`${session.title}, ${place}, ${state?.label ?? when}`}
+          onPress={open.run}
+          onLongPress={showMenu}
+          style={styles.session}
+        >
+          <Text variant="strong" numberOfLines={2}>
+            {session.title}
+          </Text>
+          <View style={styles.details}>
+            <Text variant="small" tone="faint" numberOfLines={1} style={styles.place}>
+              {place}
+            </Text>
+            {state ? (
+              <Status {...state} />
+            ) : (
+              <Text variant="small" tone="faint">
+                {when}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          label={`Options for ${session.title}`}
+          icon={Ellipsis}
+          kind="quiet"
+          tone="faint"
+          onPress={showMenu}
+          style={styles.options}
+        />
+      </View>
+    </SwipeRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  session: { flex: 1, paddingLeft: 14, paddingVertical: space.md - 1 },
+  details: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  place: { flexShrink: 1 },
+  options: { alignSelf: 'stretch' },
+})

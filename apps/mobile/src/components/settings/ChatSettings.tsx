@@ -1,0 +1,42 @@
+import Bot from 'lucide-react-native/icons/bot'
+import Vibrate from 'lucide-react-native/icons/vibrate'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/useAction'
+import { useApp } from '../../hooks/useApp'
+import { useMac } from '../../hooks/useMac'
+import { RowGroup } from '../ui/RowGroup'
+import { PickerRow } from './PickerRow'
+import { SwitchRow } from './SwitchRow'
+
+export function ChatSettings() {
+  const { settingsStore, changeSettings } = useApp()
+  const settings = useStore(settingsStore)
+  const { agents } = useStore(useMac().agentStore)
+  const change = useAction(changeSettings)
+
+  const agentChoices = agents.map(({ id, label, available }) => ({
+    id,
+    label,
+    description: available ? 'Ready on this Mac' : 'Unavailable on this Mac',
+  }))
+
+  return (
+    <RowGroup>
+      <PickerRow
+        title="Default agent"
+        icon={Bot}
+        explanation="New chats start with this agent. While it is unavailable, they start with the first that is ready."
+        choices={agentChoices}
+        selectedId={settings.defaultAgent}
+        onPick={(defaultAgent) => change.run({ defaultAgent })}
+      />
+      <SwitchRow
+        title="Haptics"
+        icon={Vibrate}
+        isOn={settings.haptics}
+        onChange={(haptics) => change.run({ haptics })}
+      />
+    </RowGroup>
+  )
+}

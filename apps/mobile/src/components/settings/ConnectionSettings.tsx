@@ -1,0 +1,54 @@
+import type { ScreenQuality } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import Laptop from 'lucide-react-native/icons/laptop'
+import Monitor from 'lucide-react-native/icons/monitor'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/useAction'
+import { useApp } from '../../hooks/useApp'
+import { Icon } from '../ui/Icon'
+import { Row } from '../ui/Row'
+import { RowGroup } from '../ui/RowGroup'
+import { PickerRow } from './PickerRow'
+import { SwitchRow } from './SwitchRow'
+
+const QUALITY_CHOICES: { id: ScreenQuality; label: string; description: string }[] = [
+  { id: 'low', label: 'Low', description: 'Uses the least data' },
+  { id: 'medium', label: 'Medium', description: 'Suits most networks' },
+  { id: 'high', label: 'High', description: 'The sharpest text, for fast Wi-Fi' },
+]
+
+export function ConnectionSettings() {
+  const navigation = useNavigation()
+  const { settingsStore, changeSettings, macStore } = useApp()
+  const settings = useStore(settingsStore)
+  const macCount = useStore(macStore, ({ macs }) => macs.length)
+  const change = useAction(changeSettings)
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        title="Auto-reconnect"
+        icon={RefreshCw}
+        isOn={settings.autoReconnect}
+        onChange={(autoReconnect) => change.run({ autoReconnect })}
+      />
+      <PickerRow
+        title="Screen quality"
+        icon={Monitor}
+        explanation="The Screen tab starts at this quality."
+        choices={QUALITY_CHOICES}
+        selectedId={settings.screenQuality}
+        onPick={(screenQuality) => change.run({ screenQuality })}
+      />
+      <Row
+        aria-label={`Paired Macs, ${macCount}`}
+        title="Paired Macs"
+        value={String(macCount)}
+        leading={<Icon glyph={Laptop} />}
+        onPress={() => navigation.navigate('MacSwitcher')}
+      />
+    </RowGroup>
+  )
+}

@@ -1,0 +1,93 @@
+import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
+import { exchange } from '../../../../../test/support/chatHistory'
+import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+import { createTurnTable } from '../../db/turnTable'
+import { NEW_REPLY } from '../turns/applyChunk'
+import { MAX_FOUND_MESSAGES } from './chatSearch'
+
+async function startWithPrompts(prompts) {
+  const paired = await startPairedApp()
+  const { macId, sessionStore } = paired.mac
+  const turns = prompts.map((text, index) => ({
+    id: `turn-${index}`,
+    sessionId: sessionStore.getState().current.id,
+    createdAt: index,
+    prompt: { text, images: [], filePaths: [] },
+    reply: { ...NEW_REPLY, status: 'complete', isSettled: true },
+  }))
+  await createTurnTable(await paired.phone.device.openDatabase(), macId).insert(turns)
+  return paired
+}
+
+async function findTexts(mac, query, agentId) {
+  const { messages } = await mac.chatSearch.find(query, agentId)
+  return messages.map(({ text }) => text)
+}
+
+test.each([
+  ['ignores case', 'TIDE', 'the tide', 'the time'],
+  ['ignores accents in the message', 'cafe', 'Café', 'cave'],
+  ['ignores accents in the query', 'résumé', 'resume', 'result'],
+  ['wants every word, in any order', ' load\n sort ', 'sort on load', 'sort on save'],
+  ['takes % as text', '100%', '100% done', '1000 done'],
+  ['takes _ as text', 'a_b', 'a_b', 'a-b'],
+  ['takes quotes as text', `' OR "1"`, `say ' OR "1"`, 'say or 1'],
+  ['takes a backslash as text', 'line \\n', 'line ends in \\n', 'line ends in n'],
+  ['takes a phone’s curly quote as a plain one', 'don’t', `don't`, 'dont'],
+])('a search %s', async (_name, query, match, other) => {
+  const { mac } = await startWithPrompts([match, other])
+
+  expect(await findTexts(mac, query)).toEqual([match])
+})
+
+test('a blank search finds nothing', async () => {
+  const { mac } = await startWithPrompts(['the tide'])
+
+  expect(await findTexts(mac, ' \n')).toEqual([])
+})
+
+test('replies are found too, the newest first', async () => {
+  const paired = await startPairedApp()
+  await exchange(paired, 'When is the tide?', 'The tide is at noon.')
+
+  expect(await findTexts(paired.mac, 'tide')).toEqual(['The tide is at noon.', 'When is the tide?'])
+})
+
+test('a search can keep to one agent', async () => {
+  const paired = await startWithPrompts(['tide for Claude Code'])
+  await paired.mac.sessions.startNew({ agentId: 'cliAgent' })
+  await exchange(paired, 'tide for Codex')
+
+  expect(await findTexts(paired.mac, 'tide', 'cliAgent')).toEqual(['tide for Codex'])
+})
+
+test('another Mac’s chats are not found', async () => {
+  const { app, phone, network } = await startWithPrompts(['the tide'])
+  const travelMac = createFakeBridge({ bridgeId: 'travel', host: 'travel.test' })
+  network.bridges.push(travelMac)
+  await app.close()
+  const { mac, pair } = await startApp(phone)
+
+  await pair(travelMac.invite())
+
+  expect(await findTexts(mac(), 'tide')).toEqual([])
+})
+
+test.each([
+  [MAX_FOUND_MESSAGES, false],
+  [MAX_FOUND_MESSAGES + 1, true],
+])('with %i matches, whether there are more is %s', async (count, hasMore) => {
+  const { mac } = await startWithPrompts(Array(count).fill('tide'))
+
+  expect(await mac.chatSearch.find('tide')).toMatchObject({ hasMore })
+})
+
+test('a result opens its session at that message', async () => {
+  const { mac } = await startWithPrompts(['first', 'the tide', ...Array(30).fill('later')])
+  await mac.sessions.startNew()
+  const { messages } = await mac.chatSearch.find('tide')
+
+  await mac.chatSearch.openAt(messages[0])
+
+  expect(mac.transcriptStore.getState().turns[0].prompt.text).toBe('the tide')
+})

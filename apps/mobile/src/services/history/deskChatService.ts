@@ -1,0 +1,111 @@
+import type { AgentId, DeskChat, Params, Result } from '@farperch/protocol'
+
+import type { Session, SessionTable } from '../../db/sessionTable'
+import type { SessionStore } from '../../stores/sessionStore'
+import type { ChatOptionService } from '../chatOptions/chatOptionService'
+import type { MacContext } from '../contexts'
+import type { SessionService } from '../sessions/sessionService'
+import { toTitle } from '../sessions/titles'
+import type { Turns } from '../turns/openTurns'
+import { findNewTurns } from './newTurns'
+
+export const UNTITLED_CHAT = 'Untitled chat'
+
+/** A session that its agent also keeps on the Mac. */
+export type SharedSession = Session & { remoteSessionId: string }
+
+type History = Result<'agent.import'>['turns']
+
+interface Dependencies extends MacContext, Pick<Turns, 'adoptTurns' | 'transcript'> {
+  sessionTable: SessionTable
+  sessionStore: SessionStore
+  sessions: SessionService
+  chatOptions: ChatOptionService
+}
+
+export const isShared = (session: Session): session is SharedSession =>
+  session.remoteSessionId !== null
+
+/** Hands chats between the desk and the phone. */
+export function createDeskChatService(dependencies: Dependencies) {
+  const { connection, callEventually, createId, runInBackground } = dependencies
+  const { sessionTable, sessionStore, sessions, chatOptions, transcript, adoptTurns } = dependencies
+
+  const describeChat = (session: SharedSession) => ({
+    ...chatOptions.describeChat(session),
+    remoteSessionId: session.remoteSessionId,
+  })
+
+  function findSession(agentId: AgentId, { remoteSessionId }: DeskChat): Session | undefined {
+    return sessionStore
+      .getState()
+      .sessions.find((each) => each.agentId === agentId && each.remoteSessionId === remoteSessionId)
+  }
+
+  /** The agent's chats that are not yet sessions on this phone. */
+  async function list(agentId: AgentId): Promise<DeskChat[]> {
+    const chats = await connection.call('agent.deskChats', { agentId })
+    return chats.filter((chat) => !findSession(agentId, chat))
+  }
+
+  async function fetchHistory(chat: Params<'agent.import'>): Promise<History> {
+    const { total, turns } = await connection.call('agent.import', chat)
+    while (turns.length < total) {
+      const piece = await connection.call('agent.import', { ...chat, offset: turns.length })
+      turns.push(...piece.turns)
+    }
+    return turns
+  }
+
+  function adopt(sessionId: string, history: History, createdAt = Date.now()): Promise<void> {
+    return adoptTurns(
+      history.map(({ turnId, prompt }) => ({
+        id: turnId,
+        sessionId,
+        createdAt,
+        prompt: { text: prompt, images: [], filePaths: [] },
+      })),
+    )
+  }
+
+  /** Makes a session of a desk chat, and opens it. */
+  async function bringOver(agentId: AgentId, chat: DeskChat): Promise<void> {
+    // A try that lost the link half way has made the session, whose replies heal by themselves.
+    const begun = findSession(agentId, chat)
+    if (begun) return sessions.open(begun.id)
+
+    const sessionId = createId()
+    const origin = { agentId, projectPath: chat.projectPath, remoteSessionId: chat.remoteSessionId }
+    const history = await fetchHistory({ ...origin, sessionId }).catch((error: unknown) => {
+      // The bridge may have opened the chat, and would keep the desk from having it.
+      runInBackground(callEventually('agent.forget', { sessionId }))
+      throw error
+    })
+
+    const title = toTitle(chat.title ?? history[0]?.prompt ?? '') || UNTITLED_CHAT
+    await sessionTable.insert({ ...origin, id: sessionId, title, titleSource: 'agent' })
+    await sessions.reload()
+    await adopt(sessionId, history, chat.updatedAt)
+    await sessions.open(sessionId)
+  }
+
+  /** Adds what was said at the desk since, opens the session, and gives the number of new turns. */
+  async function catchUp(session: SharedSession): Promise<number> {
+    const history = await fetchHistory(describeChat(session))
+    const newTurns = findNewTurns(history, await sessionTable.listSentPrompts(session.id))
+
+    if (newTurns.length > 0) {
+      await adopt(session.id, newTurns)
+      await sessionTable.markUpdated(session.id)
+    }
+    await sessions.open(session.id)
+    await transcript.load()
+    return newTurns.length
+  }
+
+  /** The bridge lets go of the chat, and gives the command that resumes it, if there is one. */
+  const handBack = (session: SharedSession) =>
+    connection.call('agent.release', describeChat(session))
+
+  return { list, bringOver, catchUp, handBack }
+}

@@ -1,0 +1,175 @@
+import { exchange } from '../../../../../test/support/chatHistory'
+import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+
+async function startEmpty() {
+  const paired = await startPairedApp()
+  const { sessions, sessionStore } = paired.mac
+  return {
+    ...paired,
+    sessions,
+    firstId: sessionStore.getState().current.id,
+    current: () => sessionStore.getState().current,
+    listed: () => sessionStore.getState().sessions,
+  }
+}
+
+async function startAfterPrompt(text = 'Sort the tides') {
+  const started = await startEmpty()
+  await exchange(started, text)
+  return started
+}
+
+describe('switching agent', () => {
+  test('changes an empty session in place', async () => {
+    const { sessions, listed, firstId } = await startEmpty()
+
+    await sessions.switchTo({ agentId: 'cliAgent' })
+
+    expect(listed()).toMatchObject([{ id: firstId, agentId: 'cliAgent' }])
+  })
+
+  test('starts a new session beside one that has messages', async () => {
+    const { sessions, listed } = await startAfterPrompt()
+
+    await sessions.switchTo({ agentId: 'cliAgent' })
+
+    expect(listed()).toMatchObject([{ agentId: 'cliAgent' }, { agentId: 'terminalAgent' }])
+  })
+
+  test('stays in the project', async () => {
+    const started = await startEmpty()
+    await started.sessions.switchTo({ projectPath: '/Code/Tides' })
+    await exchange(started, 'Sort the tides')
+
+    await started.sessions.switchTo({ agentId: 'cliAgent' })
+
+    expect(started.current().projectPath).toBe('/Code/Tides')
+  })
+
+  test('to the same one stays in the session', async () => {
+    const { sessions, current, firstId } = await startAfterPrompt()
+
+    await sessions.switchTo({ agentId: 'terminalAgent' })
+
+    expect(current().id).toBe(firstId)
+  })
+})
+
+describe('a title', () => {
+  test.each([
+    ['on one line', '  Sort\r\nthe tides ', 'Sort the tides'],
+    ['cut to 80 characters', 'x'.repeat(500), `${'x'.repeat(79)}…`],
+  ])('is the first prompt, %s', async (_name, prompt, title) => {
+    const { current } = await startAfterPrompt(prompt)
+
+    expect(current().title).toBe(title)
+  })
+
+  test('is not changed by a later prompt', async () => {
+    const started = await startAfterPrompt('Sort the tides')
+
+    await exchange(started, 'Now test it')
+
+    expect(started.current().title).toBe('Sort the tides')
+  })
+
+  test.each([
+    ['replaces the prompt', 'Tide order', 'Tide order'],
+    ['is ignored if it is blank', ' ', 'Sort the tides'],
+  ])('from the agent %s', async (_name, given, title) => {
+    const { sessions, current, firstId } = await startAfterPrompt('Sort the tides')
+
+    await sessions.takeAgentTitle(firstId, given)
+
+    expect(current().title).toBe(title)
+  })
+
+  test('of the user’s own outlasts the first prompt', async () => {
+    const started = await startEmpty()
+    await started.sessions.rename(started.firstId, 'Mine')
+
+    await exchange(started, 'Sort the tides')
+
+    expect(started.current().title).toBe('Mine')
+  })
+
+  test('of the user’s own outlasts the agent’s, even one that comes at the same moment', async () => {
+    const { sessions, current, firstId } = await startAfterPrompt()
+
+    await Promise.all([sessions.rename(firstId, 'Mine'), sessions.takeAgentTitle(firstId, 'Its')])
+
+    expect(current().title).toBe('Mine')
+  })
+
+  test.each([
+    ['blank', ' \n\uFEFF', 'A title can’t be blank.'],
+    ['too long', 'x'.repeat(81), 'A title can be at most 80 characters. This one has 81.'],
+  ])('that is %s is refused', async (_name, title, message) => {
+    const { sessions, firstId } = await startEmpty()
+
+    await expect(sessions.rename(firstId, title)).rejects.toThrow(message)
+  })
+})
+
+describe('leaving a session', () => {
+  test('that is blank deletes it', async () => {
+    const { sessions, firstId } = await startEmpty()
+
+    await sessions.startNew()
+
+    expect(sessions.find(firstId)).toBeUndefined()
+  })
+
+  test('that has only a draft keeps it', async () => {
+    const { mac, sessions, firstId } = await startEmpty()
+    await mac.drafts.change(firstId, { text: 'Sort the' })
+
+    await sessions.startNew()
+
+    expect(sessions.find(firstId)).toMatchObject({ hasDraft: true })
+  })
+})
+
+test('a prompt moves its session to the top', async () => {
+  const started = await startAfterPrompt('Older')
+  await started.sessions.startNew()
+  await exchange(started, 'Newer')
+  await started.sessions.open(started.firstId)
+
+  await exchange(started, 'Again')
+
+  expect(started.listed().map(({ title }) => title)).toEqual(['Older', 'Newer'])
+})
+
+test('a relaunch opens the session that was open', async () => {
+  const started = await startAfterPrompt('Older')
+  await started.sessions.startNew()
+  await exchange(started, 'Newer')
+  await started.sessions.open(started.firstId)
+  await started.app.close()
+
+  const { mac } = await startApp(started.phone)
+
+  expect(mac().sessionStore.getState().current.title).toBe('Older')
+})
+
+describe('opening a project’s chat', () => {
+  test('goes to its latest session', async () => {
+    const started = await startEmpty()
+    await started.sessions.switchTo({ projectPath: '/Code/Tides' })
+    await exchange(started, 'Sort the tides')
+    await started.sessions.startNew()
+
+    await started.sessions.openLatestIn('/Code/Tides')
+
+    expect(started.current().id).toBe(started.firstId)
+  })
+
+  test('starts one if it has none', async () => {
+    const { sessions, current } = await startAfterPrompt()
+
+    await sessions.openLatestIn('/Code/Logbook')
+
+    expect(current()).toMatchObject({ projectPath: '/Code/Logbook', isEmpty: true })
+  })
+})

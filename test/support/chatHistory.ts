@@ -1,0 +1,30 @@
+import type { Session } from '@farperch/mobile/src/db/sessionTable'
+
+import type { startPairedApp } from './testApp'
+import { until } from './until'
+
+type PairedApp = Awaited<ReturnType<typeof startPairedApp>>
+
+/** Sends a prompt in the current session, and gives that session once the agent is at work. */
+export async function startTurn({ mac, bridge }: PairedApp, text: string): Promise<Session> {
+  const readCurrent = () => mac.sessionStore.getState().current
+  const turnCount = bridge.agent.turns.length
+
+  await mac.turns.send(readCurrent(), { text, images: [], filePaths: [] })
+  await until(() => bridge.agent.turns.length > turnCount && readCurrent().remoteSessionId)
+  return readCurrent()
+}
+
+/** The same, once the agent's whole reply has been saved. */
+export async function exchange(paired: PairedApp, text: string, reply = 'Done.'): Promise<Session> {
+  const session = await startTurn(paired, text)
+  paired.bridge.agent.say(reply)
+  paired.bridge.agent.finish()
+
+  await until(() => countRows(paired, 'messages WHERE NOT isSettled') === 0)
+  return session
+}
+
+export function countRows({ phone }: Pick<PairedApp, 'phone'>, from: string): number {
+  return Number(phone.sqlite.exec(`SELECT count(*) FROM ${from}`)[0]?.values[0]?.[0])
+}
