@@ -28,7 +28,7 @@ export async function openMac(mac: Mac, dependencies: ConnectionDependencies) {
   const composer = await openComposer({ ...context, ...projects, ...sessions })
   const turns = await openTurns({ ...context, ...sessions, ...composer, activityStore })
   const history = openHistory({ ...context, ...sessions, ...composer, ...turns })
-  const files = openFiles({ ...context, ...projects, activityStore })
+  const files = await openFiles({ ...context, ...projects, activityStore })
   const viewer = openViewer({ ...context, ...projects, ...composer })
   const changes = openChanges({ ...context, activityStore })
   const builds = await openBuilds({ ...context, ...projects, ...composer })
