@@ -9,7 +9,7 @@ import { QrCamera } from './QrCamera'
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
-  getDefaultCameraDevice: jest.fn(),
+  VisionCamera: { createDeviceFactory: jest.fn() },
   useCameraPermission: jest.fn(),
   useObjectOutput: jest.fn(),
   isScannedCode: (object) => 'value' in object,
@@ -48,7 +48,9 @@ function photograph(text) {
 async function renderCamera({ os = 'ios', permission = GRANTED, hasCamera = true, takeSnapshot }) {
   jest.replaceProperty(Platform, 'OS', os)
   visionCamera.useCameraPermission.mockReturnValue(permission)
-  visionCamera.getDefaultCameraDevice.mockResolvedValue(hasCamera ? { id: 'back' } : undefined)
+  visionCamera.VisionCamera.createDeviceFactory.mockResolvedValue({
+    getDefaultCamera: (position) => (hasCamera ? { position } : undefined),
+  })
   visionCamera.Camera.mockImplementation(function Camera({ ref }) {
     useImperativeHandle(ref, () => ({ takeSnapshot }))
     return null

@@ -1,21 +1,22 @@
 import { useEffect, useState } from 'react'
 import { Platform } from 'react-native'
-import {
-  type CameraDevice,
-  getDefaultCameraDevice,
-  useCameraPermission,
-} from 'react-native-vision-camera'
+import { type CameraDevice, useCameraPermission, VisionCamera } from 'react-native-vision-camera'
 
 import type { QrCameraProps } from '../qrCamera'
 import { SnapshotScanner } from './SnapshotScanner'
 import { SystemScanner } from './SystemScanner'
+
+async function findBackCamera(): Promise<CameraDevice | undefined> {
+  const cameras = await VisionCamera.createDeviceFactory()
+  return cameras.getDefaultCamera('back')
+}
 
 function BackCamera({ onScan, onProblem }: QrCameraProps) {
   const [camera, setCamera] = useState<CameraDevice>()
 
   // The library's hook can't tell a camera that is still loading from none at all.
   useEffect(() => {
-    getDefaultCameraDevice('back').then(
+    findBackCamera().then(
       (found) => {
         setCamera(found)
         onProblem(found ? undefined : 'unavailable')
