@@ -1,7 +1,9 @@
-import type { ChangedFile, Params } from '@farperch/protocol'
+import type { ChangedFile } from '@farperch/protocol'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import FileCode from 'lucide-react-native/icons/file-code'
-import { useCallback } from 'react'
+import { useCallback, useState } from 'react'
 
 import { DiffList } from '../components/changes/DiffList'
 import { DiffCounts } from '../components/code/DiffCounts'
@@ -16,12 +18,21 @@ import { describeWhere, shortCommitId } from '../services/changes/changeRows'
 import { fileNameOf, relativeTo } from '../services/text/paths'
 import { mentionChange } from '../services/viewer/mentions'
 
-type Props = StaticScreenProps<Params<'git.diff'> & Pick<ChangedFile, 'mark'>>
+type Props = StaticScreenProps<{
+  projectPath: string
+  /** Absent for what is not committed yet. */
+  commitId?: string
+  file: ChangedFile
+  /** The list that the file was picked from, to step through. */
+  files: ChangedFile[]
+}>
 
 export function DiffScreen({ route: { params } }: Props) {
-  const { projectPath, path, oldPath, commitId, mark } = params
+  const { projectPath, commitId, files } = params
   const navigation = useNavigation()
   const { connection } = useMac()
+  const [file, setFile] = useState(params.file)
+  const { path, oldPath, mark } = file
   const loaded = useProjectLoad(
     projectPath,
     useCallback(
@@ -30,23 +41,38 @@ export function DiffScreen({ route: { params } }: Props) {
     ),
   )
 
+  const index = files.findIndex((each) => each.path === path)
+  const step = (by: 1 | -1) => setFile(files[index + by] ?? file)
   const openFile = (line?: number) => navigation.navigate('File', { path, line })
-  const subtitle = `${describeWhere(projectPath, params)} · ${commitId ? shortCommitId(commitId) : mark}`
+  const happening = commitId ? `${mark} in ${shortCommitId(commitId)}` : mark
 
   return (
     <Screen reachesBottom isFullWidth>
-      <ScreenHeader title={fileNameOf(path)} subtitle={subtitle}>
+      <ScreenHeader title={fileNameOf(path)} subtitle={describeWhere(projectPath, file)}>
         {loaded.status === 'ready' && <DiffCounts {...loaded.data} />}
+        {mark !== 'deleted' && <IconButton label="Open file" icon={FileCode} onPress={openFile} />}
       </ScreenHeader>
       <FileFromMac loaded={loaded} subject="the diff">
         {(diff) => <DiffList diff={diff} onOpenLine={openFile} />}
       </FileFromMac>
       <AskBar
         projectPath={projectPath}
-        subject="this change"
+        subject="this diff"
+        hint={`File ${index + 1} of ${files.length} · ${happening}`}
         writeMention={() => mentionChange(relativeTo(projectPath, path), commitId)}
       >
-        {mark !== 'deleted' && <IconButton label="Open file" icon={FileCode} onPress={openFile} />}
+        <IconButton
+          label="Previous file"
+          icon={ChevronUp}
+          disabled={index === 0}
+          onPress={() => step(-1)}
+        />
+        <IconButton
+          label="Next file"
+          icon={ChevronDown}
+          disabled={index === files.length - 1}
+          onPress={() => step(1)}
+        />
       </AskBar>
     </Screen>
   )

@@ -130,6 +130,17 @@ describe('from Changes', () => {
     expect(screen.getByRole('button', { name: line(3) })).toBeSelected()
   })
 
+  test('Next file steps to the next diff', async () => {
+    const { tap } = await renderChanges({
+      files: [EDITED, { path: at('Old.swift'), mark: 'deleted' }],
+    })
+    await tap(/^Tide.swift, modified/)
+
+    await tap('Next file')
+
+    expect(screen.getByText('File 2 of 2 · deleted')).toBeOnTheScreen()
+  })
+
   test('a commit that is not pushed leads to its own diff', async () => {
     const { tap, bridge } = await renderChanges({ unpushed: [COMMIT] })
     await tap(/^Lower the tide/)

@@ -1,3 +1,5 @@
+import type { ChangedFile } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
 import { FlashList, type FlashListProps } from '@shopify/flash-list'
 import { StyleSheet } from 'react-native'
 
@@ -20,6 +22,13 @@ interface Props extends Pick<
 }
 
 export function ChangeRows({ projectPath, commitId, rows, ...list }: Props) {
+  const navigation = useNavigation()
+
+  function openDiff(file: ChangedFile): void {
+    const files = rows.flatMap((row) => (row.type === 'file' ? [row.file] : []))
+    navigation.navigate('Diff', { projectPath, commitId, file, files })
+  }
+
   function renderRow({ item }: { item: ChangeRow }) {
     switch (item.type) {
       case 'label':
@@ -33,7 +42,11 @@ export function ChangeRows({ projectPath, commitId, rows, ...list }: Props) {
       case 'file':
         return (
           <GroupCell {...item.place}>
-            <ChangedFileRow projectPath={projectPath} file={item.file} commitId={commitId} />
+            <ChangedFileRow
+              projectPath={projectPath}
+              file={item.file}
+              onPress={() => openDiff(item.file)}
+            />
           </GroupCell>
         )
       case 'commit':

@@ -1,5 +1,4 @@
 import type { ChangedFile } from '@farperch/protocol'
-import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { describeWhere } from '../../services/changes/changeRows'
@@ -11,12 +10,11 @@ import { GitLetter } from './GitLetter'
 interface Props {
   projectPath: string
   file: ChangedFile
-  commitId?: string
+  onPress: () => void
 }
 
-export function ChangedFileRow({ projectPath, file, commitId }: Props) {
-  const navigation = useNavigation()
-  const { counts, ...change } = file
+export function ChangedFileRow({ projectPath, file, onPress }: Props) {
+  const { counts } = file
   const name = fileNameOf(file.path)
   const spokenCounts = counts ? `, ${counts.added} added, ${counts.removed} removed` : ''
 
@@ -31,7 +29,7 @@ export function ChangedFileRow({ projectPath, file, commitId }: Props) {
         </View>
       }
       trailing={counts && <DiffCounts {...counts} />}
-      onPress={() => navigation.navigate('Diff', { projectPath, commitId, ...change })}
+      onPress={onPress}
     />
   )
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, readableColumn, row, space } from '../../theme'
@@ -8,9 +9,11 @@ import { Text } from '../ui/Text'
 /** The controls under a file. It clears the home bar, so give its Screen `reachesBottom`. */
 export function BottomBar({ hint, children }: { hint?: string; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets()
+  const isOnKeyboard = useKeyboardState(({ isVisible }) => isVisible)
+  const paddingBottom = isOnKeyboard ? space.md : Math.max(bottom, space.md)
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, space.md) }]}>
+    <View style={[styles.bar, { paddingBottom }]}>
       {hint !== undefined && (
         <Text aria-live="polite" variant="small" tone="faint" style={styles.hint}>
           {hint}

@@ -56,6 +56,12 @@ describe('one 400 KB line', () => {
     expect(rows.join('')).toBe(line)
   })
 
+  test('leaves the next line its colours', () => {
+    expect(openDocument(`${line}\nlet`, swift).spansOf(2)).toEqual([
+      { text: 'let', tone: 'failed' },
+    ])
+  })
+
   test('comes in short rows', () => {
     expect(Math.max(...rows.map((row) => row.length))).toBe(MAX_ROW_LENGTH)
   })

@@ -7,6 +7,9 @@ import { appendLines, type CodeSlice, SLICE_LINES } from '../code/slices'
 /** A longer line goes on in further rows, so that no row is slow to lay out. */
 export const MAX_ROW_LENGTH = 500
 
+/** A longer line is data or minified code. It stays plain, and its neighbours keep their colours. */
+const MAX_HIGHLIGHTED_LINE_LENGTH = 5000
+
 const LINE_END = /\r\n?/g
 
 /** A line, or a stretch of a very long one. Lines count from 1. */
@@ -22,6 +25,8 @@ export interface CodeDocument {
   /** Highlights only the few lines around this one, and remembers them. */
   spansOf: (line: number) => Span[]
 }
+
+const isPlain = (line: string) => line.length > MAX_HIGHLIGHTED_LINE_LENGTH
 
 function listRows(lines: string[]): Stretch[] {
   const rows: Stretch[] = []
@@ -47,7 +52,9 @@ export function openDocument(text: string, language?: Language): CodeDocument {
   const highlighted = new Map<number, Span[][]>()
 
   function highlight(sliceIndex: number): Span[][] {
-    const unsliced = lines.slice(slices.length * SLICE_LINES, (sliceIndex + 1) * SLICE_LINES)
+    const unsliced = lines
+      .slice(slices.length * SLICE_LINES, (sliceIndex + 1) * SLICE_LINES)
+      .map((line) => (isPlain(line) ? '' : line))
     slices = appendLines(slices, unsliced, language?.syntax)
 
     const slice = slices[sliceIndex]
@@ -57,6 +64,9 @@ export function openDocument(text: string, language?: Language): CodeDocument {
   }
 
   function spansOf(line: number): Span[] {
+    const lineText = lines[line - 1] ?? ''
+    if (isPlain(lineText)) return [{ text: lineText }]
+
     const sliceIndex = Math.floor((line - 1) / SLICE_LINES)
     const spans = highlighted.get(sliceIndex) ?? highlight(sliceIndex)
     return spans[(line - 1) % SLICE_LINES] ?? []
