@@ -18,6 +18,7 @@ export interface FakeDeskChat extends DeskChat {
 /** The chats that the agents keep on the Mac. A test adds to `deskChats`. */
 export function createHistoryScript(agent: ReturnType<typeof createAgentScript>) {
   const deskChats: FakeDeskChat[] = []
+  const chatIdsByTurn = new Map<string, string>()
 
   function record(sessionId: string, { prompt, reply }: Exchange) {
     const ids = { sessionId, turnId: randomUUID() }
@@ -34,7 +35,13 @@ export function createHistoryScript(agent: ReturnType<typeof createAgentScript>)
     'agent.import'({ sessionId, remoteSessionId }) {
       const chat = deskChats.find((each) => each.remoteSessionId === remoteSessionId)
       const turns = (chat?.history ?? []).map((exchange) => record(sessionId, exchange))
+      for (const { turnId } of turns) chatIdsByTurn.set(turnId, remoteSessionId)
       return { total: turns.length, turns }
+    },
+    // An imported turn belongs to the chat that it came from.
+    async 'agent.follow'(params, peer) {
+      const taken = await agent.handlers['agent.follow']?.(params, peer)
+      return { remoteSessionId: chatIdsByTurn.get(params.turnId) ?? taken?.remoteSessionId }
     },
     'agent.release': ({ agentId, remoteSessionId }) =>
       agentId === 'terminalAgent' ? { resumeCommand: `claude --resume ${remoteSessionId}` } : {},

@@ -6,9 +6,9 @@ import { AgentPicker } from './AgentPicker'
 
 /** Switches the Chat tab's agent. */
 export function AgentChips() {
-  const { sessionStore, sessions } = useMac()
+  const { sessionStore, drafts } = useMac()
   const selectedId = useStore(sessionStore, ({ current }) => current.agentId)
-  const switchTo = useAction(sessions.switchTo)
+  const switchTo = useAction(drafts.switchTo)
 
   return <AgentPicker selectedId={selectedId} onPick={(agentId) => switchTo.run({ agentId })} />
 }

@@ -1,0 +1,130 @@
+import { FarperchError } from '@farperch/protocol'
+
+import { exchange } from '../../../../../test/support/chatHistory'
+import { startPairedApp } from '../../../../../test/support/testApp'
+import { until } from '../../../../../test/support/until'
+import { readProse } from '../../db/turnWrites'
+
+const WHY = { prompt: 'Why is it blank?', reply: 'It has no forecast.' }
+const WHERE = { prompt: 'Where should one go?', reply: 'In an app group.' }
+
+async function startWithDeskChat(changes = {}) {
+  const paired = await startPairedApp()
+  const chat = {
+    agentId: 'cliAgent',
+    remoteSessionId: 'desk-1',
+    title: 'The blank widget',
+    projectPath: '/Code/Tides',
+    history: [WHY, WHERE],
+    ...changes,
+  }
+  paired.bridge.history.deskChats.push(chat)
+  return { ...paired, chat, bringOver: () => paired.mac.deskChats.bringOver(chat.agentId, chat) }
+}
+
+const readTranscript = (mac) =>
+  mac.transcriptStore
+    .getState()
+    .turns.map(({ prompt, reply }) => ({ prompt: prompt.text, reply: readProse(reply.parts) }))
+
+const listBroughtOver = (mac) =>
+  mac.sessionStore.getState().sessions.filter((each) => each.remoteSessionId === 'desk-1')
+
+describe('bringing a desk chat over', () => {
+  test('shows its history', async () => {
+    const { mac, bringOver } = await startWithDeskChat()
+
+    await bringOver()
+
+    await until(() => readTranscript(mac).length)
+    expect(readTranscript(mac)).toEqual([WHY, WHERE])
+  })
+
+  test('lets the user go on with the same agent, project and chat', async () => {
+    const started = await startWithDeskChat()
+    await started.bringOver()
+
+    await exchange(started, 'Do that')
+
+    expect(started.bridge.received('agent.send')).toMatchObject([
+      { agentId: 'cliAgent', projectPath: '/Code/Tides', remoteSessionId: 'desk-1' },
+    ])
+  })
+
+  test.each([
+    ['its own title', 'The blank widget', 'The blank widget'],
+    ['its first prompt, if it has no title', undefined, WHY.prompt],
+  ])('names the session after %s', async (_name, title, expected) => {
+    const { mac, bringOver } = await startWithDeskChat({ title })
+
+    await bringOver()
+
+    expect(mac.sessionStore.getState().current.title).toBe(expected)
+  })
+
+  test('takes it off the list', async () => {
+    const { mac, bringOver } = await startWithDeskChat()
+
+    await bringOver()
+
+    expect(await mac.deskChats.list('cliAgent')).toEqual([])
+  })
+
+  test('asks on until every piece of the history has come', async () => {
+    const { mac, bridge, bringOver } = await startWithDeskChat()
+    const importAll = bridge.handlers['agent.import']
+    bridge.handlers['agent.import'] = ({ offset = 0, ...chat }) => {
+      const { total, turns } = importAll(chat)
+      return { total, turns: [turns[offset]] }
+    }
+
+    await bringOver()
+
+    await until(() => readTranscript(mac).length)
+    expect(readTranscript(mac)).toEqual([WHY, WHERE])
+  })
+
+  test('makes no session when the bridge refuses', async () => {
+    const { mac, bridge, bringOver } = await startWithDeskChat()
+    bridge.handlers['agent.import'] = () => Promise.reject(new FarperchError('busy', 'Still open.'))
+
+    await bringOver().catch(() => undefined)
+
+    expect(listBroughtOver(mac)).toEqual([])
+  })
+
+  test('again, after the link dropped half way, makes no second session', async () => {
+    const { mac, bridge, bringOver } = await startWithDeskChat()
+    jest.spyOn(bridge.handlers, 'agent.follow').mockImplementationOnce(() => {
+      bridge.drop()
+      return {}
+    })
+    await expect(bringOver()).rejects.toMatchObject({ code: 'offline' })
+    await until(mac.connection.isConnected)
+
+    await bringOver()
+
+    expect(listBroughtOver(mac)).toHaveLength(1)
+  })
+})
+
+describe('catching up', () => {
+  test('adds what was said at the desk since', async () => {
+    const { mac, chat, bringOver } = await startWithDeskChat({ history: [WHY] })
+    await bringOver()
+    chat.history.push(WHERE)
+
+    await mac.deskChats.catchUp(mac.sessionStore.getState().current)
+
+    expect(readTranscript(mac)).toEqual([WHY, WHERE])
+  })
+
+  test('repeats nothing when nothing was said', async () => {
+    const { mac, bringOver } = await startWithDeskChat()
+    await bringOver()
+
+    await mac.deskChats.catchUp(mac.sessionStore.getState().current)
+
+    expect(readTranscript(mac)).toEqual([WHY, WHERE])
+  })
+})
