@@ -15,11 +15,15 @@ export function startHeartbeat(
   onAnswer: (latencyMs: number) => void,
 ) {
   let misses = 0
+  let bytesAtPing = 0
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  function pingNow(): void {
+  // Any bytes count as an answer, so that a slow download is not taken for a dead link.
+  const isAnswered = () => client.bytesReceived() > bytesAtPing
+
+  function ping(): void {
     const sentAt = Date.now()
-    const bytesBefore = client.bytesReceived()
+    bytesAtPing = client.bytesReceived()
     // A ping fails only with its connection, which the caller is already watching.
     client.call('ping', {}).then(
       () => onAnswer(Date.now() - sentAt),
@@ -27,18 +31,25 @@ export function startHeartbeat(
     )
 
     clearTimeout(timer)
-    timer = setTimeout(() => judge(bytesBefore), PING_TIMEOUT_MS[route])
+    timer = setTimeout(judge, PING_TIMEOUT_MS[route])
   }
 
-  // Any bytes count as an answer, so that a slow download is not taken for a dead link.
-  function judge(bytesBefore: number): void {
-    misses = client.bytesReceived() > bytesBefore ? 0 : misses + 1
+  function judge(): void {
+    misses = isAnswered() ? 0 : misses + 1
 
-    if (misses === 0) timer = setTimeout(pingNow, PING_INTERVAL_MS - PING_TIMEOUT_MS[route])
-    else if (misses < MISSES_BEFORE_GIVING_UP) pingNow()
+    if (misses === 0) timer = setTimeout(ping, PING_INTERVAL_MS - PING_TIMEOUT_MS[route])
+    else if (misses < MISSES_BEFORE_GIVING_UP) ping()
     else client.close()
   }
 
-  pingNow()
+  /** A ping that is still waiting keeps its deadline, or asking often would hide a dead link. */
+  function pingNow(): void {
+    if (!isAnswered()) return
+
+    misses = 0
+    ping()
+  }
+
+  ping()
   return { pingNow, stop: () => clearTimeout(timer) }
 }

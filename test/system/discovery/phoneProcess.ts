@@ -1,0 +1,50 @@
+// The app's services on real sockets. It is a process of its own, so that it can have its own network.
+import { createApp } from '@farperch/mobile/src/services/createApp'
+import { formatAddress } from '@farperch/mobile/src/services/discovery/addresses'
+
+import '../../support/animationFrames'
+import { openNodeSocket } from '../../support/nodeSocket'
+import { createTestPhone } from '../../support/testPhone'
+import { bonjourBrowser } from './bonjourBrowser'
+
+export type PhoneRequest = { ask: 'look' | 'stopLooking' | 'comeToForeground' | 'report' } | { ask: 'pair'; code: string }
+
+export interface PhoneReport {
+  /** Each as "name at host:port". */
+  nearby: string[]
+  status?: string
+  savedAddress?: string
+}
+
+async function start() {
+  const { device, conditions } = await createTestPhone(openNodeSocket)
+
+  function comeToForeground(): void {
+    conditions.setState({ isInBackground: true })
+    conditions.setState({ isInBackground: false })
+  }
+
+  return { ...(await createApp({ ...device, serviceBrowser: bonjourBrowser })), comeToForeground }
+}
+
+const started = start()
+let stopLooking: (() => void) | undefined
+
+async function answer(request: PhoneRequest): Promise<PhoneReport> {
+  const { lookout, pairing, nearbyStore, macStore, activeMac, comeToForeground } = await started
+  if (request.ask === 'look') stopLooking = lookout.watch()
+  if (request.ask === 'stopLooking') stopLooking?.()
+  if (request.ask === 'comeToForeground') comeToForeground()
+  if (request.ask === 'pair') await pairing.pair(pairing.readCode(request.code))
+
+  return {
+    nearby: nearbyStore.getState().macs.map(({ name, addresses }) => `${name} at ${addresses.map(formatAddress).join()}`),
+    status: activeMac.store.getState().open?.connectionStore.getState().status,
+    savedAddress: macStore.getState().macs.map(formatAddress)[0],
+  }
+}
+
+process.on('message', (request: PhoneRequest) => {
+  void answer(request).then((report) => process.send?.(report))
+})
+process.on('disconnect', () => process.exit())
