@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { FarperchError } from './errors'
 import { base64KeySchema, portSchema, requiredTextSchema } from './schemas/common'
-import { PROTOCOL_VERSION } from './version'
+import { describeOtherVersion, PROTOCOL_VERSION } from './version'
 
 export const DEFAULT_PORT = 7420
 export const PAIRING_CODE_LIFE_MS = 120_000
@@ -35,8 +35,10 @@ function undoTerminalWrapping(text: string): string {
   return text.replace(LINE_BREAK_WITH_INDENT, '').replace(NAME_OR_WHITESPACE, '$1')
 }
 
-export function expiredCodeError(): FarperchError {
-  return new FarperchError('unauthorized', 'This code has expired; refresh it on the Mac.')
+export function expiredCodeError(cause?: FarperchError): FarperchError {
+  return new FarperchError('unauthorized', 'This code has expired; refresh it on the Mac.', {
+    cause,
+  })
 }
 
 function foreignCodeError(): FarperchError {
@@ -51,7 +53,13 @@ export function parsePairingCode(text: string, now: number): PairingCode {
 
   const anyVersion = v.safeParse(anyVersionSchema, undoTerminalWrapping(text))
   if (!anyVersion.success) throw foreignCodeError()
-  if (anyVersion.output.v !== PROTOCOL_VERSION) throw expiredCodeError()
+
+  const version = anyVersion.output.v
+  if (version !== PROTOCOL_VERSION) {
+    throw expiredCodeError(
+      new FarperchError('other_version', describeOtherVersion(Number(version))),
+    )
+  }
 
   const code = v.safeParse(pairingCodeSchema, anyVersion.output)
   if (!code.success) throw foreignCodeError()
