@@ -24,7 +24,7 @@ function findMatches(content: string, query: string): TextMatch[] {
 }
 
 /** A test may change `found`, `roots` and `files` in place. */
-export function createProjectScript(_emit?: unknown) {
+export function createProjectScript() {
   const found = [TIDES]
   const roots: SharedRoot[] = [{ path: '/Users/dev/Developer' }]
   const files = new Map([
