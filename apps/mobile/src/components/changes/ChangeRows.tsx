@@ -73,6 +73,6 @@ export function ChangeRows({ projectPath, commitId, rows, ...list }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  content: { padding: space.lg, paddingTop: space.md },
   note: { paddingTop: space.md, textAlign: 'center' },
 })

@@ -12,7 +12,7 @@ export function CommitCard({ commit }: { commit: CommitDetail }) {
   const byline = useCommitByline(commit)
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Text variant="heading" selectable>
         {commit.subject}
       </Text>
@@ -32,7 +32,6 @@ export function CommitCard({ commit }: { commit: CommitDetail }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: space.sm },
   footer: { ...row, gap: space.sm },
   byline: { flex: 1 },
 })

@@ -10,8 +10,8 @@ import { space } from '../../theme'
 import { CodeRow } from './CodeRow'
 import { countGutterColumns } from './NumberedLine'
 
-/** How many rows show above a line that is brought into view. */
-const CONTEXT_ROWS = 3
+/** A line that is brought into view has this much of the code before it on show, in points. */
+const CONTEXT_ABOVE = { viewOffset: -48 }
 
 interface Props {
   document: CodeDocument
@@ -28,6 +28,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const { document } = shared
   const list = useRef<FlashListRef<Stretch>>(null)
   const sideways = useRef<ScrollView>(null)
+  const topIndex = useRef(0)
   const screenWidth = useWindowDimensions().width
   const columnWidth = useColumnWidth()
 
@@ -38,25 +39,16 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const widthUpTo = (columns: number) =>
     (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
 
-  function findTopIndex({ line, start }: Stretch): number {
-    const index = findRowIndex(document, line, start)
-    const above = document.rows.slice(Math.max(index - CONTEXT_ROWS, 0), index)
-    const isContextTall =
-      wrapsLines && above.some((row) => widthUpTo(row.end - row.start) > screenWidth * 3)
-
-    return isContextTall ? index : index - above.length
-  }
-
-  const [firstIndex] = useState(() => (destination ? findTopIndex(destination) : 0))
+  const [firstIndex] = useState(() => destination && findRowIndex(document, destination.line))
   const [hasLoaded, setHasLoaded] = useState(false)
 
   const show = useEffectEvent((place: Stretch) => {
-    const rowStart = document.rows[findRowIndex(document, place.line, place.start)]?.start ?? 0
-    const rightEdge = widthUpTo(countColumns(document, { ...place, start: rowStart }))
+    const index = findRowIndex(document, place.line, place.start)
+    const start = document.rows[index]?.start ?? 0
+    const overhang = widthUpTo(countColumns(document, { ...place, start })) - screenWidth
 
-    if (!wrapsLines)
-      sideways.current?.scrollTo({ x: Math.max(rightEdge - screenWidth, 0), animated: false })
-    void list.current?.scrollToIndex({ index: findTopIndex(place), animated: false })
+    if (!wrapsLines) sideways.current?.scrollTo({ x: Math.max(overhang, 0), animated: false })
+    void list.current?.scrollToIndex({ index, animated: false, ...CONTEXT_ABOVE })
   })
 
   useEffect(() => {
@@ -67,9 +59,16 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
     if (hasLoaded && currentMatch) show(currentMatch)
   }, [hasLoaded, currentMatch])
 
+  // Wrapping changes the height of every row, and the reader should keep their place.
   useEffect(() => {
-    if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
+    sideways.current?.scrollTo({ x: 0, animated: false })
+    if (topIndex.current > 0)
+      void list.current?.scrollToIndex({ index: topIndex.current, animated: false })
   }, [wrapsLines])
+
+  function noteTopRow(): void {
+    topIndex.current = list.current?.getFirstVisibleIndex() ?? 0
+  }
 
   return (
     <ScrollView
@@ -83,7 +82,9 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
         <FlashList
           ref={list}
           data={document.rows}
-          initialScrollIndex={firstIndex || undefined}
+          initialScrollIndex={firstIndex}
+          initialScrollIndexParams={CONTEXT_ABOVE}
+          onScroll={noteTopRow}
           onLoad={() => setHasLoaded(true)}
           keyExtractor={({ line, start }) => `${line}:${start}`}
           keyboardDismissMode="on-drag"
