@@ -7,6 +7,7 @@ import { VisionCamera } from 'react-native-vision-camera'
 
 import { deniedSource, type Photos, type PickedPhoto } from '../photos'
 import { prepareToWrite, unlinkIfThere } from './files'
+import { turnUpright } from './turnUpright'
 
 const JPEG_QUALITY = 85
 
@@ -52,7 +53,8 @@ export const photos: Photos = {
 
   // Only pixels are encoded, so the location and all other metadata stay behind.
   async saveAsJpeg({ uri }, path, maxEdge) {
-    const image = await loadScaledDown(uri, maxEdge)
+    const scaled = await loadScaledDown(uri, maxEdge)
+    const image = Platform.OS === 'android' ? await turnUpright(scaled, uri) : scaled
     const absolutePath = await prepareToWrite(path)
     await image.saveToFileAsync(absolutePath, 'jpg', JPEG_QUALITY)
 
