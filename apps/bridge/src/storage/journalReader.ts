@@ -1,22 +1,23 @@
-import { open } from 'node:fs/promises'
+import { closeSync, existsSync, openSync, readSync } from 'node:fs'
+import { setImmediate as nextTurnOfLoop } from 'node:timers/promises'
 
 import * as v from 'valibot'
 
-import { systemErrorCode } from '../system/systemError'
-
 const BATCH_BYTES = 64 * 1024
 
-async function readWholeLines(path: string, offset: number): Promise<Buffer> {
-  const file = await open(path)
+/** Synchronous, so that a thousand followers never hold a thousand files open. */
+function readWholeLines(path: string, offset: number): Buffer {
+  const file = openSync(path, 'r')
   try {
     // A single line can be longer than a batch.
     for (let length = BATCH_BYTES; ; length *= 2) {
-      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(length), 0, length, offset)
+      const buffer = Buffer.allocUnsafe(length)
+      const bytesRead = readSync(file, buffer, 0, length, offset)
       const end = buffer.subarray(0, bytesRead).lastIndexOf('\n') + 1
       if (end > 0 || bytesRead < length) return buffer.subarray(0, end)
     }
   } finally {
-    await file.close()
+    closeSync(file)
   }
 }
 
@@ -29,9 +30,10 @@ export async function readJournalBatch<Entry>(
   offset: number,
   schema: v.GenericSchema<unknown, Entry>,
 ): Promise<{ entries: Entry[]; nextOffset: number } | undefined> {
-  const bytes = await readWholeLines(path, offset).catch((error: unknown) => {
-    if (systemErrorCode(error) !== 'ENOENT') throw error
-  })
+  // A long catch-up must leave room for pings and Stop.
+  await nextTurnOfLoop()
+
+  const bytes = existsSync(path) ? readWholeLines(path, offset) : undefined
   if (!bytes?.length) return undefined
 
   const lineSchema = v.pipe(v.string(), v.parseJson(), schema)
