@@ -1,11 +1,7 @@
-import type { ConnectionState } from '../../stores/connectionStore'
+import { type ConnectionState, isDialling } from '../../stores/connectionStore'
 import type { MacContext } from '../contexts'
 
 type Link = Pick<MacContext, 'connection' | 'connectionStore'>
-
-function isDialling({ status }: ConnectionState): boolean {
-  return status === 'connecting' || status === 'authenticating'
-}
 
 function tryOnce({ connection, connectionStore }: Link): Promise<ConnectionState> {
   return new Promise((resolve) => {
