@@ -10,8 +10,11 @@ import { findXcodeContainer } from './xcodeContainer'
 
 const makeRoot = (...paths) => makeTempFolder(Object.fromEntries(paths.map((path) => [path, ''])))
 
+/** The first root is the home folder too. */
+const findIn = (...roots) => findProjects(roots, roots[0])
+
 async function findKindsByPath(root) {
-  const projects = await findProjects([root])
+  const projects = await findIn(root)
   return Object.fromEntries(projects.map(({ path, kind }) => [relative(root, path), kind]))
 }
 
@@ -51,10 +54,10 @@ test.each([
   expect(await findKindsByPath(makeRoot(...paths))).toEqual(expected)
 })
 
-test.each(['node_modules', 'Pods', 'Carthage', 'DerivedData', 'build', '.build'])(
+test.each(['node_modules', 'Pods', 'Carthage', 'DerivedData', 'build', '.build', 'Library'])(
   'what is in %s is skipped',
   async (folder) => {
-    expect(await findProjects([makeRoot(`${folder}/Kit/Package.swift`)])).toEqual([])
+    expect(await findIn(makeRoot(`${folder}/Kit/Package.swift`))).toEqual([])
   },
 )
 
@@ -62,7 +65,7 @@ test('a link to a project outside is not followed', async () => {
   const root = makeRoot()
   symlinkSync(makeRoot('Package.swift'), join(root, 'Kit'))
 
-  expect(await findProjects([root])).toEqual([])
+  expect(await findIn(root)).toEqual([])
 })
 
 test('an unreadable folder hides no other project', async () => {
@@ -75,7 +78,7 @@ test('an unreadable folder hides no other project', async () => {
 test('a project under two roots is listed once', async () => {
   const root = makeRoot('Work/Kit/Package.swift')
 
-  expect(await findProjects([root, join(root, 'Work')])).toHaveLength(1)
+  expect(await findIn(root, join(root, 'Work'))).toHaveLength(1)
 })
 
 test('the project with the latest edit comes first', async () => {
@@ -88,7 +91,7 @@ test('the project with the latest edit comes first', async () => {
   const soon = new Date(Date.now() + 60_000)
   utimesSync(join(root, 'B/Sources/b.swift'), soon, soon)
 
-  const [first] = await findProjects([root])
+  const [first] = await findIn(root)
 
   expect(first.name).toBe('B')
 })

@@ -8,7 +8,11 @@ import { findContainerAmong } from './xcodeContainer'
 
 const MAX_DEPTH = 6
 
-async function findUnder(folder: string, depth: number): Promise<FoundProject[]> {
+async function findUnder(
+  folder: string,
+  depth: number,
+  userLibrary: string,
+): Promise<FoundProject[]> {
   const entries = await readEntriesOrNone(folder)
   const container = await findContainerAmong(folder, entries)
   const isRepository = entries.some(({ name }) => name === '.git')
@@ -24,15 +28,17 @@ async function findUnder(folder: string, depth: number): Promise<FoundProject[]>
     entries
       .filter(isOwnFolder)
       .map(({ name }) => join(folder, name))
-      .filter((child) => child !== containerFolder)
-      .map((child) => findUnder(child, depth + 1)),
+      .filter((child) => child !== containerFolder && child !== userLibrary)
+      .map((child) => findUnder(child, depth + 1, userLibrary)),
   )
   return [...here, ...below.flat()]
 }
 
 /** Every project under the roots, once each, the most recently changed first. */
-export async function findProjects(roots: string[]): Promise<FoundProject[]> {
-  const found = await Promise.all(roots.map((root) => findUnder(root, 0)))
+export async function findProjects(roots: string[], homeFolder: string): Promise<FoundProject[]> {
+  // Looking into other apps' data there would make macOS ask for each.
+  const userLibrary = join(homeFolder, 'Library')
+  const found = await Promise.all(roots.map((root) => findUnder(root, 0, userLibrary)))
   const byPath = new Map(found.flat().map((project) => [project.path, project]))
 
   // One at a time, so that other calls do not queue behind thousands of look-ups.

@@ -8,7 +8,7 @@ const NUMBER_WIDTH = 20
  */
 export function naturalKey(name: string): string {
   const folded = name.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase()
-  return `${folded.replace(NUMBER, (digits) => digits.padStart(NUMBER_WIDTH, '0'))}\0${name}`
+  return folded.replace(NUMBER, (digits) => digits.padStart(NUMBER_WIDTH, '0'))
 }
 
 export function compareKeys(one: string, other: string): number {

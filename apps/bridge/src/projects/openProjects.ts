@@ -16,7 +16,7 @@ export function openProjects(context: FeatureContext): Feature<typeof projectCal
 
   return {
     handlers: {
-      'project.list': () => findProjects(roots.folders),
+      'project.list': () => findProjects(roots.folders, host.homeFolder),
       'project.roots': async () => ({
         homeFolder: await realpath(host.homeFolder),
         roots: await checkRoots(roots.folders),

@@ -1,6 +1,7 @@
 import { opendir } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 
+import { FarperchError } from '@farperch/protocol'
 import { rgPath } from '@vscode/ripgrep'
 
 import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/ownFolders'
@@ -54,6 +55,14 @@ export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
         const records = (unfinished + text).split(separator)
         unfinished = records.pop() ?? ''
         yield records
+      }
+
+      const hasCrashed = (await child.exited) === null && !signal.aborted
+      if (hasCrashed) {
+        throw new FarperchError(
+          'unavailable',
+          'Search could not run on the Mac. Run `npm ci` there, and start the bridge again.',
+        )
       }
     } finally {
       void child.end()

@@ -9,10 +9,10 @@ import { openRoots } from '../system/roots'
 import { createRipgrep } from './ripgrep'
 import { createTextSearch } from './textSearch'
 
-async function openProject(files) {
+async function openProject(files, processes = createProcesses()) {
   const root = makeTempFolder(files)
   const roots = await openRoots([root])
-  const searchText = createTextSearch(roots, createRipgrep(createProcesses(), roots))
+  const searchText = createTextSearch(roots, createRipgrep(processes, roots))
   const peer = { signal: new AbortController().signal }
   return { root, search: (query, path = root) => searchText({ path, query }, peer) }
 }
@@ -132,6 +132,13 @@ test.each([
   const { search } = await openProject(Object.fromEntries(files))
 
   expect((await search('tide')).cutShortBy).toBe(cutShortBy)
+})
+
+test('a ripgrep that cannot start says so, rather than that nothing matched', async () => {
+  const start = () => createProcesses().start({ command: '/no/such/rg', args: [] }, [])
+  const { search } = await openProject({ a: 'tide' }, { start })
+
+  await expect(search('tide')).rejects.toMatchObject({ code: 'unavailable' })
 })
 
 test('a newer search cancels an older one', async () => {

@@ -12,6 +12,8 @@ const SEARCH_ARGS = [
   '--line-number',
   '--context=1',
   '--no-context-separator',
+  // So that a search which runs out of time has given up all that it found.
+  '--line-buffered',
   // A larger file could not be opened at its match.
   '--max-filesize=512K',
   // One more than is kept, to learn whether there are more.

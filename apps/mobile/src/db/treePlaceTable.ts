@@ -4,7 +4,7 @@ import { sql } from './sql'
 /** Where the user left a project's tree. */
 export interface TreePlace {
   openFolders: string[]
-  /** The row at the top. Unlike an offset, it holds when files come and go above it. */
+  /** The top row, once scrolled. Unlike an offset, it holds when files come and go above it. */
   topPath?: string
 }
 

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native'
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -23,21 +23,21 @@ import { fileNameOf } from '../services/text/paths'
 
 type Props = StaticScreenProps<{ path: string; section?: Section }>
 
-function Project({ path, section: firstSection = 'files' }: Props['route']['params']) {
+function Project({ path, section = 'files' }: Props['route']['params']) {
+  const navigation = useNavigation()
   const { toasts } = useApp()
   const mac = useMac()
   const { projects, homeFolder } = useStore(mac.projectStore)
   const git = useGitSummary(path)
   const chat = useChatInProject()
-  const [section, setSection] = useState(firstSection)
   const [typed, setTyped] = useState<string>()
 
   const name = fileNameOf(path)
   const subtitle = [git?.branch, abbreviateHome(path, homeFolder)].filter(Boolean).join(' · ')
   const canBuild = projects.some((project) => project.path === path && project.kind !== 'folder')
   // A search takes the whole screen, as the keyboard takes half of it.
-  const isSearching = typed !== undefined
-  const query = typed?.trim() ?? ''
+  const isSearching = section === 'files' && typed !== undefined
+  const query = isSearching ? typed.trim() : ''
   const showsDock = canBuild && !isSearching
 
   useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
@@ -56,7 +56,7 @@ function Project({ path, section: firstSection = 'files' }: Props['route']['para
           changeCount={git?.marks.size ?? 0}
           canBuild={canBuild}
           section={section}
-          onSelect={setSection}
+          onSelect={(chosen) => navigation.dispatch(CommonActions.setParams({ section: chosen }))}
         />
       )}
       {section === 'files' && <FileSearchBar query={typed} onChange={setTyped} />}
@@ -71,9 +71,9 @@ function Project({ path, section: firstSection = 'files' }: Props['route']['para
   )
 }
 
-/** A link can give the open screen new params, and it then starts afresh. */
+/** A link can point the open screen at another project, and it then starts afresh. */
 export function ProjectScreen({ route: { params } }: Props) {
-  return <Project key={JSON.stringify(params)} {...params} />
+  return <Project key={params.path} {...params} />
 }
 
 const styles = StyleSheet.create({

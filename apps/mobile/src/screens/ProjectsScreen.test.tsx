@@ -63,6 +63,16 @@ test('a plain repository has no Builds', async () => {
   expect(screen.getByLabelText('Section')).toHaveTextContent('FilesChanges')
 })
 
+test('a closed folder says how many of its files have changed', async () => {
+  const { tap, bridge } = await renderProjects()
+  const files = [{ path: `${TIDES.path}/Sources/main.swift`, mark: 'modified' }]
+  bridge.changes.setStatus(TIDES.path, { branch: 'main', files })
+
+  await tap(/Workspace · /)
+
+  expect(screen.getByRole('button', { name: 'Sources, 1 changed' })).toBeOnTheScreen()
+})
+
 test('Retry on a folder’s error lists the folder', async () => {
   const { tap, bridge } = await renderTides()
   jest

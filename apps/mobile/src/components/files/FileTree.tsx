@@ -61,9 +61,11 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
         keyExtractor={({ kind, path }) => kind + path}
         getItemType={({ kind }) => kind}
         initialScrollIndex={Math.min(startIndex, rows.length - 1) || undefined}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: space.xs }}
         viewabilityConfig={MOSTLY_IN_VIEW}
         onViewableItemsChanged={({ viewableItems: [top] }) => {
-          if (top) fileTree.rememberTopPath(projectPath, top.item.path)
+          if (top)
+            fileTree.rememberTopPath(projectPath, top.index === 0 ? undefined : top.item.path)
         }}
         refreshControl={
           <RefreshControl

@@ -15,7 +15,7 @@ import { Notice } from '../ui/Notice'
 import { RootProblems } from './RootProblems'
 
 const HOW_TO_ADD =
-  'To choose the folders, start it with `npm run bridge -- --root ~/Folder`, and one `--root` for each.'
+  'To choose the folders, name each one when you start it:\n`npm run bridge -- --root ~/Work`'
 
 function describeWhereItLooked(roots: SharedRoot[], homeFolder?: string): string {
   if (roots.length === 0) return 'The bridge found none of the usual folders, such as ~/Developer.'

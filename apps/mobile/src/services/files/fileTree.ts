@@ -56,7 +56,7 @@ export function createFileTree(dependencies: Dependencies) {
     toggle,
     keepFresh,
     readTopPath: (projectPath: string) => places.read(projectPath).topPath,
-    rememberTopPath: (projectPath: string, topPath: string) =>
+    rememberTopPath: (projectPath: string, topPath?: string) =>
       places.change(projectPath, { topPath }),
   }
 }

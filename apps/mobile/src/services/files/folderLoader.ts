@@ -20,15 +20,18 @@ export function createFolderLoader(call: Call, treeStore: TreeStore): LoadFolder
 
     // A whole listing stays on screen until its successor is whole, and while the Mac is offline.
     const hasWholeListing = treeStore.getState().listings[path]?.status === 'ready'
-    let entries: FolderEntry[] = []
+    const entries: FolderEntry[] = []
+    if (!hasWholeListing) show({ status: 'loading', entries: [] })
 
     try {
       while (isLatest()) {
-        if (!hasWholeListing) show({ status: 'loading', entries })
-
         const page = await call('fs.list', { path, offset: entries.length })
-        entries = entries.concat(page)
+        entries.push(...page)
         if (page.length < FOLDER_PAGE_SIZE) return show({ status: 'ready', entries })
+
+        // The first page fills the screen. Showing each one would lay the tree out again and again.
+        const isFirstPage = entries.length === page.length
+        if (isFirstPage && !hasWholeListing) show({ status: 'loading', entries: page })
       }
     } catch (thrown) {
       const error = toFarperchError(thrown)
