@@ -1,7 +1,7 @@
-import { WORD_MS } from '../../dev/phone/standInDictation'
 import * as blockViews from '@farperch/mobile/src/components/transcript/BlockView'
 import { screen, userEvent } from '@testing-library/react-native'
 
+import { WORD_MS } from '../../dev/phone/standInDictation'
 import { TIDES } from '../fakeBridge/projectScript'
 import { happen, passTime, renderChatAfterPrompt, renderPairedApp } from '../support/renderApp'
 
@@ -114,6 +114,14 @@ test('a denied microphone offers Settings', async () => {
   await tap('Dictate')
 
   expect(screen.getByLabelText('Open Settings')).toBeOnTheScreen()
+})
+
+test('a first prompt goes into the draft', async () => {
+  const { tap } = await renderPairedApp()
+
+  await tap('Give me a tour of this project')
+
+  expect(field()).toHaveDisplayValue('Give me a tour of this project')
 })
 
 test('/ completes one of the agent’s commands', async () => {

@@ -1,4 +1,5 @@
 import { SPOKEN_SENTENCE } from '../../dev/phone/standInDictation'
+import { until } from '../support/until'
 import { openPairedPreview, PHONE } from './preview'
 
 async function openPreviewWithImage() {
@@ -7,6 +8,19 @@ async function openPreviewWithImage() {
   await preview.tap('Photo library')
   await preview.control('Attached image 1').waitFor()
   return preview
+}
+
+/** The preview copies its database into IndexedDB a moment after each write. */
+function readSavedDatabase(page) {
+  return page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)))
+    const storage = await resultOf(indexedDB.open('keyval-store'))
+    const bytes = await resultOf(
+      storage.transaction('keyval').objectStore('keyval').get('database'),
+    )
+    return new TextDecoder().decode(bytes)
+  })
 }
 
 async function spreadTwoFingers({ devtools }) {
@@ -23,6 +37,7 @@ async function spreadTwoFingers({ devtools }) {
 test('a draft and its image survive a reload', async () => {
   const { page, control } = await openPreviewWithImage()
   await control('Message', 'textbox').fill('Why is this chart wrong?')
+  await until(async () => (await readSavedDatabase(page)).includes('chart wrong'))
 
   await page.reload()
 

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto'
 
-import { toPickedPhoto } from '../../dev/phone/standInPhotos'
 import type { PickedPhoto } from '@farperch/mobile/src/device/photos'
 import type { OpenMac } from '@farperch/mobile/src/services/openMac'
 
+import { toPickedPhoto } from '../../dev/phone/standInPhotos'
 import { startPairedApp } from './testApp'
 import type { TestPhone } from './testPhone'
 import { until } from './until'

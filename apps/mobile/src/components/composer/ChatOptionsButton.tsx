@@ -68,5 +68,5 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
 const styles = StyleSheet.create({
   button: { ...row, flex: 1, gap: space.xs, paddingLeft: space.xs },
   project: { flexShrink: 1 },
-  mode: { maxWidth: '60%' },
+  mode: { flexShrink: 0, maxWidth: '60%' },
 })

@@ -11,7 +11,12 @@ import { useMac } from '../../hooks/useMac'
 import { useTyping } from '../../hooks/useTyping'
 import { EMPTY_DRAFT } from '../../services/drafts/draftService'
 import { describeLength, findObstacle, isBlankDraft } from '../../services/drafts/sendRules'
-import { findCue, startMention, type Typing } from '../../services/suggestions/typedCue'
+import {
+  completeCue,
+  findCue,
+  startMention,
+  type Typing,
+} from '../../services/suggestions/typedCue'
 import { radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Glass } from '../ui/Glass'
 import { IconButton } from '../ui/IconButton'
@@ -34,6 +39,7 @@ export function Composer() {
 
   const field = useRef<TextInput>(null)
   const { typing, edit, fieldProps } = useTyping(session.id, draft.text)
+  const cue = findCue(typing)
   const attaching = useAttaching(session.id)
 
   const obstacle = findObstacle(draft, { agentLabel, acceptsImages, offlineReason })
@@ -46,17 +52,23 @@ export function Composer() {
   }
 
   function mention(): void {
-    editAndGoOn(findCue(typing)?.kind === 'file' ? typing : startMention(typing))
+    editAndGoOn(cue?.kind === 'file' ? typing : startMention(typing))
   }
 
   return (
     <Glass style={styles.composer}>
-      {attaching.isOpen ? (
+      {attaching.isOpen && (
         <AttachTray attaching={attaching} agentLabel={agentLabel} acceptsImages={acceptsImages} />
-      ) : (
-        <Suggestions typing={typing} agentLabel={agentLabel} onEdit={editAndGoOn} />
       )}
-      <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
+      {cue && !attaching.isOpen ? (
+        <Suggestions
+          cue={cue}
+          agentLabel={agentLabel}
+          onPick={(word, path) => editAndGoOn(completeCue(typing, cue, word), path)}
+        />
+      ) : (
+        <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
+      )}
       <View style={styles.fieldRoom}>
         <Input
           {...fieldProps}

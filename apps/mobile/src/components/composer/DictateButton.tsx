@@ -1,6 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Mic from 'lucide-react-native/icons/mic'
-import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
 

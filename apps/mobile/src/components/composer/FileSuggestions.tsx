@@ -17,12 +17,9 @@ interface Props {
 }
 
 export function FileSuggestions({ query, projectPath, onPick }: Props) {
-  const { connection } = useMac()
+  const { fileSearch } = useMac()
   const found = useMacLoad(
-    useCallback(
-      () => connection.call('fs.find', { path: projectPath, query }),
-      [connection, projectPath, query],
-    ),
+    useCallback(() => fileSearch.findNames(projectPath, query), [fileSearch, projectPath, query]),
   )
 
   // The last answer stays until the next one comes, or the tray would jump at each keystroke.

@@ -1,7 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass'
 import GitCompare from 'lucide-react-native/icons/git-compare'
 import Wrench from 'lucide-react-native/icons/wrench'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/useAction'
@@ -16,9 +16,11 @@ import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
 import { Text } from '../ui/Text'
 
+const MIN_HEIGHT_FOR_LARGE_TITLE = 640
+
 const PROMPTS = [
   { icon: Compass, text: 'Give me a tour of this project' },
-  { icon: GitCompare, text: 'What changed since the last commit?' },
+  { icon: GitCompare, text: 'Review my latest changes' },
   { icon: Wrench, text: 'Find and fix any build errors' },
 ]
 
@@ -29,6 +31,7 @@ export function FirstPrompts() {
   const agentLabel = useAgentLabel(session.agentId)
   const project = useProjectName(useChatProjectPath() ?? null)
   const { macName } = useConnection()
+  const hasRoom = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_TITLE
   const write = useAction((text: string) => drafts.change(session.id, { text }))
 
   return (
@@ -39,7 +42,7 @@ export function FirstPrompts() {
       contentContainerStyle={styles.content}
     >
       <View style={styles.words}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={hasRoom ? 'title' : 'heading'}>
           What shall we work on?
         </Text>
         <Text tone="secondary">
@@ -67,6 +70,6 @@ export function FirstPrompts() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: space.lg, padding: space.md },
-  words: { flexGrow: 1, justifyContent: 'center', gap: space.sm, paddingHorizontal: space.xs },
+  content: { flexGrow: 1, gap: space.md, padding: space.md },
+  words: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingHorizontal: space.xs },
 })

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, row, space, tones, TOUCH_TARGET } from '../../theme'
@@ -11,9 +11,16 @@ import { Touchable } from '../ui/Touchable'
 const VISIBLE_ROWS = 4.5
 
 /** A list at the top of the composer. Unlike a sheet, it leaves the keyboard up. */
-export function Tray({ children }: { children: ReactNode }) {
+export function Tray({ query, children }: { query?: string; children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null)
+
+  // A new query's best matches are at the top.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false })
+  }, [query])
+
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.tray}>
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="always" style={styles.tray}>
       {children}
     </ScrollView>
   )

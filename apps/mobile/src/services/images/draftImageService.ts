@@ -4,6 +4,7 @@ import type { Attachment } from '../../db/turnShapes'
 import type { Device } from '../../device/device'
 import type { PhotoSource, PickedPhoto } from '../../device/photos'
 import type { DraftService } from '../drafts/draftService'
+import type { SessionService } from '../sessions/sessionService'
 import { formatBytes } from '../text/format'
 import type { ImageFiles } from './imageFiles'
 
@@ -12,10 +13,11 @@ const LIMIT_MESSAGE = `A message can have at most ${MAX_PROMPT_IMAGES} images.`
 interface Dependencies {
   device: Device
   drafts: DraftService
+  sessions: SessionService
   imageFiles: ImageFiles
 }
 
-export function createDraftImageService({ device, drafts, imageFiles }: Dependencies) {
+export function createDraftImageService({ device, drafts, sessions, imageFiles }: Dependencies) {
   const roomIn = (sessionId: string) => MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
 
   /** Gives the reason, if the photo is refused. */
@@ -27,7 +29,11 @@ export function createDraftImageService({ device, drafts, imageFiles }: Dependen
     const image = await imageFiles.save(photo, sessionId).catch(() => undefined)
     if (!image) return `${photo.name} couldn’t be read as an image.`
 
-    await drafts.change(sessionId, { images: [...drafts.read(sessionId).images, image] })
+    // The session may have been deleted while the photo was being scaled.
+    const images = [...drafts.read(sessionId).images, image]
+    await (sessions.find(sessionId)
+      ? drafts.change(sessionId, { images })
+      : device.files.remove(image.path))
     return undefined
   }
 

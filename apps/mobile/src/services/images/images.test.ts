@@ -71,6 +71,16 @@ test('removing an image deletes its file', async () => {
   expect(listFiles()).toEqual([])
 })
 
+test('an image for a session that has gone leaves no file', async () => {
+  const { mac, session, listFiles } = await startComposer()
+  const abandonedId = session().id
+  await mac.sessions.startNew()
+
+  await mac.draftImages.attach(abandonedId, 'library')
+
+  expect(listFiles()).toEqual([])
+})
+
 test('progress rises piece by piece, and then goes', async () => {
   const { mac, bridge, send } = await startWithLargeImage()
   const shares = []
