@@ -48,7 +48,7 @@ describe('a build link from elsewhere', () => {
   test.each([
     ['Build', 1],
     ['Cancel', 0],
-  ])('asks first, and %s starts %d builds', async (answer, buildCount) => {
+  ])('asks first, and does as %s says', async (answer, buildCount) => {
     const app = await renderPairedApp()
     await openWhileRunning(app, 'farperch://build?key=guess')
 
