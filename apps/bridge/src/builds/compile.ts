@@ -8,6 +8,8 @@ import { createLogReader } from './log/logReader'
 import { readLines } from './log/readLines'
 import { describeExit, findAdvice } from './xcode/advice'
 
+/** The set-up is sound, and the project itself is at fault. */
+const BUILD_FAILED_EXIT_CODE = 65
 const STOP_GRACE_MS = 5000
 const PIPE_GRACE_MS = 2000
 /** When the set-up is at fault, `xcodebuild` says so within its last lines. */
@@ -24,6 +26,13 @@ async function readUntilExit(child: Child, onLine: (text: string) => void): Prom
   await reading
   clearTimeout(timer)
   return exitCode
+}
+
+function findCause(exitCode: number | null, firstError: string | undefined, lastLines: string[]) {
+  if (firstError && exitCode === BUILD_FAILED_EXIT_CODE) return firstError
+
+  const advice = findAdvice(lastLines.join('\n'), exitCode)
+  return advice ?? firstError ?? describeExit('xcodebuild', exitCode)
 }
 
 /** Runs `xcodebuild build` into the run's log. Throws the cause if the build fails. */
@@ -48,9 +57,8 @@ export async function compile(job: Job): Promise<void> {
 
   const unexplainedFailure = reader.finish()
   if (unexplainedFailure) run.addLine(unexplainedFailure)
-  if (exitCode === 0 && !reader.firstError()) return
 
-  const advice = findAdvice(lastLines.join('\n'), exitCode)
-  const cause = advice ?? reader.firstError() ?? describeExit('xcodebuild', exitCode)
-  throw new FarperchError('unavailable', cause)
+  const firstError = reader.firstError()
+  if (exitCode !== 0 || firstError)
+    throw new FarperchError('unavailable', findCause(exitCode, firstError, lastLines))
 }

@@ -31,5 +31,5 @@ export function createLineBatcher(onBatch: (lines: LogLine[]) => void) {
     else timer ??= setTimeout(flush, BATCH_INTERVAL_MS)
   }
 
-  return { add, flush, lastSeq: () => lastSeq }
+  return { add, flush }
 }

@@ -9,6 +9,7 @@ import {
 import type { Journal } from '../storage/journals'
 import { createLineBatcher } from './lineBatcher'
 import type { RunEntry } from './runRecords'
+import { createRunTail } from './runTail'
 
 export type Ending = { status: 'succeeded' | 'stopped' } | { status: 'failed'; reason: string }
 export type Run = ReturnType<typeof beginRun>
@@ -18,6 +19,7 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
   const startedAt = performance.now()
   const stopping = new AbortController()
   const batcher = createLineBatcher(writeLines)
+  const tail = createRunTail()
   let progress: BuildProgress = { status: 'queued', errors: 0, warnings: 0 }
   let statusCount = 0
 
@@ -41,6 +43,7 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
 
   function writeLines(lines: LogLine[]): void {
     write({ kind: 'log', lines })
+    tail.add(lines)
 
     const errors = lines.filter(({ level }) => level === 'error').length
     const warnings = lines.filter(({ level }) => level === 'warning').length
@@ -73,7 +76,8 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
     signal: stopping.signal,
     stop: () => stopping.abort(),
     addLine: batcher.add,
-    lastSeq: batcher.lastSeq,
+    progress: () => progress,
+    readTailAfter: tail.readAfter,
     markRunning: (step?: RunStep) => report({ status: 'running', step }),
     restate,
     end,

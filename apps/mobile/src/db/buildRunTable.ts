@@ -1,9 +1,13 @@
-import type { BuildAction, BuildStatus, LogLine, RunStep } from '@farperch/protocol'
+import {
+  type BuildAction,
+  type BuildStatus,
+  KEPT_LOG_LINES,
+  type LogLine,
+  type RunStep,
+} from '@farperch/protocol'
 
 import type { Database } from '../device/database'
 import { type Row, sql, updateById } from './sql'
-
-export const KEPT_LOG_LINES = 5000
 
 export interface BuildRequest {
   projectPath: string

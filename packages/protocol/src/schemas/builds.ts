@@ -2,6 +2,8 @@ import * as v from 'valibot'
 
 import { countSchema, emptySchema, idSchema, pathSchema, requiredTextSchema } from './common'
 
+/** A phone keeps this many of a run's newest lines, and every error before them. */
+export const KEPT_LOG_LINES = 5000
 const MAX_ARGUMENT_LENGTH = 1024
 
 /** Becomes one argument of one of Xcode's tools. */
@@ -46,8 +48,8 @@ export const buildProgressSchema = v.object({
   elapsedMs: v.optional(countSchema),
 })
 
-/** Lets the bridge skip lines, errors aside, that are more than this many behind the newest. */
-const tailSchema = v.optional(countSchema)
+/** Lets the bridge skip the lines that a phone would not keep. */
+const tailOnlySchema = v.optional(v.boolean())
 
 export const buildCalls = {
   'build.schemes': { params: v.object({ projectPath: pathSchema }), result: v.array(v.string()) },
@@ -59,12 +61,12 @@ export const buildCalls = {
       scheme: argumentSchema,
       simulatorId: argumentSchema,
       action: buildActionSchema,
-      tail: tailSchema,
+      tailOnly: tailOnlySchema,
     }),
     result: emptySchema,
   },
   'build.follow': {
-    params: v.object({ runId: idSchema, afterSeq: countSchema, tail: tailSchema }),
+    params: v.object({ runId: idSchema, afterSeq: countSchema, tailOnly: tailOnlySchema }),
     result: emptySchema,
   },
   'build.stop': { params: v.object({ runId: idSchema }), result: emptySchema },

@@ -17,5 +17,11 @@ export async function readLines(output: Readable, onLine: (text: string) => void
     const text = stripVTControlCharacters(line)
     if (!isDump(text) && text.trim() !== '') onLine(shorten(text.trimEnd(), MAX_LINE_LENGTH))
   })
+
+  // Node would read megabytes of a flood in one go, and keep every call waiting meanwhile.
+  output.on('data', () => {
+    output.pause()
+    setImmediate(() => output.resume())
+  })
   await once(output, 'close')
 }

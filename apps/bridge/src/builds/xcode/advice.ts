@@ -19,7 +19,7 @@ export const ADVICE = {
 
 /** The first that matches wins, so a cause comes before its symptom. */
 const SIGNS: [RegExp, string][] = [
-  [/requires Xcode|unable to find utility "simctl"/, ADVICE.onlyCommandLineTools],
+  [/xcodebuild'? requires Xcode|unable to find utility "simctl"/, ADVICE.onlyCommandLineTools],
   [/no developer tools were found|invalid active developer path/i, ADVICE.noXcode],
   [/(?:not agreed|Agreeing) to the Xcode.{0,30} license/, ADVICE.licence],
   [/xcodebuild -runFirstLaunch/, ADVICE.firstLaunch],

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useErrorJumps } from '../../hooks/useErrorJumps'
 import { useFollowEnd } from '../../hooks/useFollowEnd'
+import { useHeldLines } from '../../hooks/useHeldLines'
 import { withoutDetail } from '../../services/builds/logTexts'
 import type { BuildRun } from '../../stores/buildStore'
 import { codeSurface, colors, space } from '../../theme'
@@ -34,10 +35,11 @@ interface Props {
 }
 
 export function BuildLog({ run, lines, isRaw }: Props) {
-  const rows = useMemo(() => (isRaw ? lines : withoutDetail(lines)), [lines, isRaw])
   const list = useRef<FlashListRef<LogLine>>(null)
   const [isDrawn, setIsDrawn] = useState(false)
   const { isFollowing, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list)
+  const held = useHeldLines(lines, !isFollowing)
+  const rows = useMemo(() => (isRaw ? held : withoutDetail(held)), [held, isRaw])
 
   function scrollToRow(index: number): void {
     if (!list.current || showsEveryRow(list.current)) return
@@ -76,7 +78,7 @@ export function BuildLog({ run, lines, isRaw }: Props) {
           keyExtractor={keyOf}
           getItemType={typeOf}
           // Holding its place as old lines leave would scroll the list up, as only a user should.
-          maintainVisibleContentPosition={{ disabled: isFollowing }}
+          maintainVisibleContentPosition={{ disabled: true }}
           onLoad={() => setIsDrawn(true)}
           ListHeaderComponent={<LogNote run={run} lastSeq={lines.at(-1)?.seq} />}
           contentContainerStyle={styles.content}
@@ -91,7 +93,14 @@ export function BuildLog({ run, lines, isRaw }: Props) {
         )}
       </View>
       <LogActions run={run} lines={lines}>
-        {firstError && <Button label={label} icon={ArrowDownToLine} onPress={jumpToNext} />}
+        {firstError && (
+          <Button
+            label={label}
+            icon={ArrowDownToLine}
+            onPress={jumpToNext}
+            style={styles.nextError}
+          />
+        )}
       </LogActions>
     </View>
   )
@@ -100,6 +109,7 @@ export function BuildLog({ run, lines, isRaw }: Props) {
 const styles = StyleSheet.create({
   log: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
   surface: { ...codeSurface, flex: 1 },
+  nextError: { flexGrow: 1 },
   content: { paddingVertical: space.sm },
   jump: { position: 'absolute', right: space.sm, bottom: space.sm, backgroundColor: colors.sheet },
 })

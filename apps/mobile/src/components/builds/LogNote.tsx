@@ -1,7 +1,6 @@
-import { countOf, isBuildActive } from '@farperch/protocol'
+import { countOf, isBuildActive, KEPT_LOG_LINES } from '@farperch/protocol'
 import { StyleSheet } from 'react-native'
 
-import { KEPT_LOG_LINES } from '../../db/buildRunTable'
 import type { BuildRun } from '../../stores/buildStore'
 import { space } from '../../theme'
 import { Text } from '../ui/Text'

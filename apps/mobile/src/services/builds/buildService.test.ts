@@ -1,9 +1,8 @@
-import { FarperchError } from '@farperch/protocol'
+import { FarperchError, KEPT_LOG_LINES } from '@farperch/protocol'
 
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
-import { KEPT_LOG_LINES } from '../../db/buildRunTable'
 import { KEPT_RUNS_PER_PROJECT } from './buildService'
 
 const latestRun = (mac) => mac.buildStore.getState().runs[0]
@@ -92,11 +91,12 @@ describe('after a lost link', () => {
 
   test('a Stop that was tapped offline arrives', async () => {
     const { mac, bridge, runId } = await startBuilding()
-    bridge.stall()
+    const addresses = bridge.addresses.splice(0)
+    bridge.drop()
+    await until(() => mac.connectionStore.getState().status === 'offline')
 
     await mac.builds.stop(runId)
-    mac.connection.close()
-    await until(() => !mac.connection.isConnected())
+    bridge.addresses.push(...addresses)
     mac.connection.tryNow()
 
     expect((await untilEnded(mac)).status).toBe('stopped')

@@ -1,6 +1,6 @@
 import { type BuildAction, FarperchError, hasCode, isBuildActive } from '@farperch/protocol'
 
-import { type BuildRequest, type BuildRun, KEPT_LOG_LINES } from '../../db/buildRunTable'
+import type { BuildRequest, BuildRun } from '../../db/buildRunTable'
 import type { ChoiceService } from './choiceService'
 import type { RunDependencies } from './liveRun'
 import type { RunFollower } from './runFollower'
@@ -37,16 +37,9 @@ export function createBuildService(dependencies: Dependencies) {
   }
 
   async function send({ id: runId, projectPath, scheme, simulatorId, action }: BuildRun) {
+    const params = { runId, projectPath, scheme, simulatorId, action, tailOnly: true }
     try {
-      const tail = KEPT_LOG_LINES
-      await connection.call('build.start', {
-        runId,
-        projectPath,
-        scheme,
-        simulatorId,
-        action,
-        tail,
-      })
+      await connection.call('build.start', params)
     } catch (error) {
       // The Mac may have started before the link dropped. The next connection finds out.
       if (!hasCode(error, 'offline')) throw error

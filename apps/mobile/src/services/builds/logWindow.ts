@@ -1,6 +1,4 @@
-import type { LogLine } from '@farperch/protocol'
-
-import { KEPT_LOG_LINES } from '../../db/buildRunTable'
+import { KEPT_LOG_LINES, type LogLine } from '@farperch/protocol'
 
 /** A run's newest lines, and every error before them. */
 export function createLogWindow(savedLines: LogLine[]) {

@@ -1,6 +1,6 @@
 import { type LogLine, toFarperchError } from '@farperch/protocol'
 
-import { type BuildRun, KEPT_LOG_LINES } from '../../db/buildRunTable'
+import type { BuildRun } from '../../db/buildRunTable'
 import { createLiveRun, type LiveRun, type RunDependencies } from './liveRun'
 
 const NOT_ON_THE_MAC = 'Your Mac has no record of this build. Start it again.'
@@ -27,7 +27,7 @@ export function createRunFollower(dependencies: RunDependencies) {
   async function catchUp(run: LiveRun): Promise<void> {
     try {
       const afterSeq = run.lastSeq()
-      await connection.call('build.follow', { runId: run.id, afterSeq, tail: KEPT_LOG_LINES })
+      await connection.call('build.follow', { runId: run.id, afterSeq, tailOnly: true })
     } catch (error) {
       const { code, message } = toFarperchError(error)
       if (code !== 'offline') run.fail(code === 'not_found' ? NOT_ON_THE_MAC : message)
