@@ -1,6 +1,10 @@
 import { sql } from '../sql'
 
 export const createChatTables = [
+  sql`CREATE TABLE agents (
+    macId TEXT PRIMARY KEY REFERENCES macs ON DELETE CASCADE,
+    json TEXT NOT NULL
+  )`,
   // The two ranks count up, so that order never depends on the clock.
   sql`CREATE TABLE sessions (
     id TEXT PRIMARY KEY,

@@ -1,5 +1,5 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
-import { startPairedApp } from '../../../../../test/support/testApp'
+import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 
 const listAvailable = (mac) =>
@@ -54,4 +54,14 @@ test('coming back asks nothing when every agent is available', async () => {
   await leaveAndComeBack(paired)
 
   expect(paired.bridge.received('agent.list')).toHaveLength(1)
+})
+
+test('a launch with no link knows the agents as they last were', async () => {
+  const { app, phone } = await startWithOnly('cliAgent')
+  await app.close()
+  phone.conditions.setState({ isWifiOff: true })
+
+  const { mac } = await startApp(phone)
+
+  expect(listAvailable(mac())).toEqual(['cliAgent'])
 })

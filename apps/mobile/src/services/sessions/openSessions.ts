@@ -1,5 +1,6 @@
 import type { AgentId } from '@farperch/protocol'
 
+import { createAgentTable } from '../../db/agentTable'
 import { createSessionTable, type Session } from '../../db/sessionTable'
 import { createAgentStore } from '../../stores/agentStore'
 import type { ProjectStore } from '../../stores/projectStore'
@@ -18,8 +19,9 @@ export async function openSessions(dependencies: Dependencies) {
   const { device, database, macId, connection, createId, runInBackground, onClose } = dependencies
   const { settingsStore, projectStore, projects } = dependencies
   const sessionTable = createSessionTable(database, macId)
-  const agentStore = createAgentStore()
-  const agents = createAgentService({ connection, agentStore })
+  const agentTable = createAgentTable(database, macId)
+  const agentStore = createAgentStore(await agentTable.read())
+  const agents = createAgentService({ connection, agentTable, agentStore })
   const pickAgent = (): AgentId => agents.pickAvailable(settingsStore.getState().defaultAgent)
 
   async function insertSession({

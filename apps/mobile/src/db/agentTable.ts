@@ -1,0 +1,20 @@
+import type { Agent } from '@farperch/protocol'
+
+import type { Database } from '../device/database'
+import { sql } from './sql'
+
+export type AgentTable = ReturnType<typeof createAgentTable>
+
+/** The Mac's agents as its bridge last listed them, so that a launch starts with the right chips. */
+export function createAgentTable({ query }: Database, macId: string) {
+  async function read(): Promise<Agent[] | undefined> {
+    const [row] = await query<{ json: string }>(sql`SELECT json FROM agents WHERE macId = ${macId}`)
+    return row && (JSON.parse(row.json) as Agent[])
+  }
+
+  async function save(agents: Agent[]): Promise<void> {
+    await query(sql`REPLACE INTO agents VALUES (${macId}, ${JSON.stringify(agents)})`)
+  }
+
+  return { read, save }
+}
