@@ -97,10 +97,13 @@ test.each([
   expect(countRows({ phone }, 'messages')).toBe(count)
 })
 
-test.each([`Version ${version}`, 'Nothing is collected'])('About says "%s"', async (words) => {
+test.each([
+  ['Paired Macs, 1', /^Add a Mac/],
+  ['About and privacy', `Version ${version}`],
+])('%s leads to its screen', async (row, words) => {
   const { tap } = await renderSettings()
 
-  await tap('About and privacy')
+  await tap(row)
 
   expect(screen.getByText(words)).toBeOnTheScreen()
 })

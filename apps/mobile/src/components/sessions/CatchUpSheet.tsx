@@ -19,6 +19,7 @@ export function CatchUpSheet({ session, onClose }: Props) {
     const count = await deskChats.catchUp(session)
     const news = count === 0 ? 'Nothing new' : countOf(count, 'new reply', 'new replies')
     toasts.show(`${news} from your Mac`)
+    return session.id
   }, [toasts, deskChats, session])
 
   return <TransferSheet title={session.title} transfer={catchUp} onClose={onClose} />

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { Session } from '../../db/sessionTable'
-import { useAction } from '../../hooks/useAction'
 import { useAgentLabel } from '../../hooks/useAgentLabel'
 import { useMac } from '../../hooks/useMac'
+import { useOpenSession } from '../../hooks/useOpenSession'
 import { useProjectName } from '../../hooks/useProjectName'
-import { useShowTab } from '../../hooks/useShowTab'
 import { describeSessionState } from '../../services/sessions/describeSessionState'
 import { row, space } from '../../theme'
 import { IconButton } from '../ui/IconButton'
@@ -26,16 +25,12 @@ interface Props {
 }
 
 export function SessionRow({ session, when, onTask }: Props) {
-  const { activityStore, sessions } = useMac()
+  const { activityStore } = useMac()
   const activity = useStore(activityStore, ({ bySession }) => bySession[session.id])
   const agentLabel = useAgentLabel(session.agentId)
   const projectName = useProjectName(session.projectPath)
-  const showTab = useShowTab()
+  const openSession = useOpenSession()
 
-  const open = useAction(async () => {
-    await sessions.open(session.id)
-    showTab('Chat')
-  })
   const showMenu = () => onTask({ name: 'menu', session })
   const askToDelete = () => onTask({ name: 'delete', session })
 
@@ -48,7 +43,7 @@ export function SessionRow({ session, when, onTask }: Props) {
       <View style={row}>
         <Touchable
           aria-label={`${session.title}, ${place}, ${state?.label ?? when}`}
-          onPress={open.run}
+          onPress={() => openSession(session.id)}
           onLongPress={showMenu}
           style={styles.session}
         >

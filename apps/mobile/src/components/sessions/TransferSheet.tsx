@@ -1,28 +1,29 @@
 import { useEffect, useEffectEvent } from 'react'
 
 import { useLoad } from '../../hooks/useLoad'
-import { useShowTab } from '../../hooks/useShowTab'
+import { useOpenSession } from '../../hooks/useOpenSession'
 import { Sheet } from '../ui/Sheet'
 import { SheetWork } from './SheetWork'
 
 export interface Transfer {
   title: string
-  /** Runs when the sheet opens, and again if it changes, so keep it the same between renders. */
-  transfer: () => Promise<void>
+  /** Gives the session's id. It runs whenever it changes, so keep it the same between renders. */
+  transfer: () => Promise<string>
 }
 
 /** Waits while a chat's history comes from the Mac, then goes to the chat. */
 export function TransferSheet({ title, transfer, onClose }: Transfer & { onClose: () => void }) {
   const loaded = useLoad(transfer)
-  const showTab = useShowTab()
+  const openSession = useOpenSession()
+  const arrivedId = loaded.status === 'ready' ? loaded.data : undefined
 
-  const showChat = useEffectEvent(() => {
+  const showChat = useEffectEvent((sessionId: string) => {
     onClose()
-    showTab('Chat')
+    openSession(sessionId)
   })
   useEffect(() => {
-    if (loaded.status === 'ready') showChat()
-  }, [loaded.status])
+    if (arrivedId) showChat(arrivedId)
+  }, [arrivedId])
 
   return (
     <Sheet title={title} onClose={onClose}>

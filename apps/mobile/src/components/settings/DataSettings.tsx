@@ -38,7 +38,7 @@ export function DataSettings() {
       {isConfirming && (
         <ConfirmSheet
           title="Clear chat history?"
-          message="Every session, draft and image is deleted from this phone and from the bridge of each paired Mac, and agents at work are stopped. Your Macs stay paired, and each agent keeps its own history. This can’t be undone."
+          message="Every session, draft and image is deleted for good, from this phone and from each Mac’s bridge. Agents at work are stopped. An agent’s own history stays on the Mac."
           confirmLabel="Clear history"
           onConfirm={clearHistory}
           onClose={() => setIsConfirming(false)}

@@ -19,7 +19,10 @@ async function startWithDeskChat(changes = {}) {
     ...changes,
   }
   paired.bridge.history.deskChats.push(chat)
-  return { ...paired, chat, bringOver: () => paired.mac.deskChats.bringOver(chat.agentId, chat) }
+
+  const { deskChats, sessions } = paired.mac
+  const bringOver = () => deskChats.bringOver(chat.agentId, chat).then(sessions.open)
+  return { ...paired, chat, bringOver }
 }
 
 const readTranscript = (mac) =>
@@ -91,6 +94,14 @@ describe('bringing a desk chat over', () => {
     await bringOver().catch(() => undefined)
 
     expect(listBroughtOver(mac)).toEqual([])
+  })
+
+  test('twice at once makes one session', async () => {
+    const { mac, bringOver } = await startWithDeskChat()
+
+    await Promise.all([bringOver(), bringOver()])
+
+    expect(listBroughtOver(mac)).toHaveLength(1)
   })
 
   test('again, after the link dropped half way, makes no second session', async () => {

@@ -30,6 +30,7 @@ export const isShared = (session: Session): session is SharedSession =>
 export function createDeskChatService(dependencies: Dependencies) {
   const { connection, callEventually, createId, runInBackground } = dependencies
   const { sessionTable, sessionStore, sessions, chatOptions, transcript, adoptTurns } = dependencies
+  const arriving = new Map<string, Promise<string>>()
 
   const describeChat = (session: SharedSession) => ({
     ...chatOptions.describeChat(session),
@@ -68,12 +69,7 @@ export function createDeskChatService(dependencies: Dependencies) {
     )
   }
 
-  /** Makes a session of a desk chat, and opens it. */
-  async function bringOver(agentId: AgentId, chat: DeskChat): Promise<void> {
-    // A try that lost the link half way has made the session, whose replies heal by themselves.
-    const begun = findSession(agentId, chat)
-    if (begun) return sessions.open(begun.id)
-
+  async function makeSession(agentId: AgentId, chat: DeskChat): Promise<string> {
     const sessionId = createId()
     const origin = { agentId, projectPath: chat.projectPath, remoteSessionId: chat.remoteSessionId }
     const history = await fetchHistory({ ...origin, sessionId }).catch((error: unknown) => {
@@ -86,20 +82,34 @@ export function createDeskChatService(dependencies: Dependencies) {
     await sessionTable.insert({ ...origin, id: sessionId, title, titleSource: 'agent' })
     await sessions.reload()
     await adopt(sessionId, history, chat.updatedAt)
-    await sessions.open(sessionId)
+    return sessionId
   }
 
-  /** Adds what was said at the desk since, opens the session, and gives the number of new turns. */
+  /** Gives the id of the desk chat's session. However often it is asked, it makes only one. */
+  async function bringOver(agentId: AgentId, chat: DeskChat): Promise<string> {
+    const key = `${agentId}/${chat.remoteSessionId}`
+    const known = arriving.get(key) ?? findSession(agentId, chat)?.id
+    if (known) return known
+
+    const made = makeSession(agentId, chat).finally(() => arriving.delete(key))
+    arriving.set(key, made)
+    return made
+  }
+
+  /** Adds what was said at the desk since, and gives the number of new turns. */
   async function catchUp(session: SharedSession): Promise<number> {
     const history = await fetchHistory(describeChat(session))
     const newTurns = findNewTurns(history, await sessionTable.listSentPrompts(session.id))
+    if (newTurns.length === 0) return 0
 
-    if (newTurns.length > 0) {
+    try {
       await adopt(session.id, newTurns)
+    } finally {
+      // Even if the link drops, the turns are saved, and their replies heal by themselves.
       await sessionTable.markUpdated(session.id)
+      await sessions.reload()
+      if (sessionStore.getState().current.id === session.id) await transcript.load()
     }
-    await sessions.open(session.id)
-    await transcript.load()
     return newTurns.length
   }
 

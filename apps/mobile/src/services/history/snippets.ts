@@ -7,7 +7,7 @@ const LEAD_LENGTH = 32
 const SNIPPET_LENGTH = 200
 const BEYOND_ASCII = /[\u{80}-\u{10ffff}]/gu
 const FIRST_WORD = /^\S*/
-const EMPHASIS_AND_CODE_MARKS = /\*\*|`/g
+const EMPHASIS_AND_CODE_MARKS = /\*\*|```\w*|`/g
 
 export interface SnippetPiece {
   text: string
