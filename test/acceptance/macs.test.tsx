@@ -195,10 +195,10 @@ describe('the Mac Switcher', () => {
     expect(screen.getByRole('button', { name: 'Options for Desk' })).toBeOnTheScreen()
   })
 
-  test('unpairing the last Mac leads to Onboarding', async () => {
-    const { tap } = await renderSwitcher()
-    await tap('Options for Studio Mac')
-    await tap('Unpair…')
+  test('unpairing the last Mac leads to Onboarding, even in mid-reply', async () => {
+    const { agent, tap } = await renderChatAfterPrompt()
+    for (const name of [/^Studio Mac, connected/, 'Options for Studio Mac', 'Unpair…']) await tap(name)
+    await happen(() => agent.say('Half a reply'))
 
     await tap('Unpair this Mac')
 

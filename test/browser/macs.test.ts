@@ -1,8 +1,5 @@
 import { openPairedPreview } from './preview'
 
-const SWIPE_STEPS = 8
-const SWIPE_STEP_PX = 20
-
 /** Ends at the Mac Switcher, with Travel MacBook in use. */
 async function pairBothMacs() {
   const preview = await openPairedPreview()
@@ -16,12 +13,13 @@ async function pairBothMacs() {
 
 async function swipeLeft({ control, devtools }, name) {
   const { x, y, width, height } = await control(name).boundingBox()
-  const finger = (step) => [{ x: x + width - (step + 1) * SWIPE_STEP_PX, y: y + height / 2 }]
 
-  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: finger(0) })
-  for (let step = 1; step <= SWIPE_STEPS; step += 1)
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: finger(step) })
-  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+  await devtools.send('Input.synthesizeScrollGesture', {
+    gestureSourceType: 'touch',
+    x: x + width * 0.9,
+    y: y + height / 2,
+    xDistance: -width / 2,
+  })
 }
 
 test('two demo Macs can be paired and switched between', async () => {

@@ -40,6 +40,15 @@ test('gone: a bridge that stops says goodbye', async () => {
   expect(await phone.untilListed(0)).toMatchObject({ nearby: [] })
 })
 
+test('moved: a list that is open shows the new address in place of the old', async () => {
+  const { mac, phone } = await startListed()
+
+  mac.moveTo(NEW_HOST)
+
+  const { nearby } = await phone.untilShown(`Studio Mac at ${NEW_HOST}:7420`)
+  expect(nearby).toHaveLength(1)
+})
+
 test('moved: a running bridge whose address changes is found and connected again', async () => {
   const { mac, phone } = await startPaired()
 

@@ -75,6 +75,7 @@ async function startPhone({ under: [execPath, ...words] }: Namespace) {
     comeToForeground: () => send({ ask: 'comeToForeground' }),
     pair: (code: string) => send({ ask: 'pair', code }).then(() => untilStatus('connected')),
     untilListed: (count: number) => waitFor(({ nearby }) => nearby.length === count),
+    untilShown: (row: string) => waitFor(({ nearby }) => nearby.includes(row)),
     untilStatus,
     untilSaved: (address: string) => waitFor(({ savedAddress }) => savedAddress === address),
   }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import type { Service } from './describeService'
 import type { Advertised, Network, OwnAddress } from './network'
 
@@ -6,6 +8,11 @@ const CHECK_INTERVAL_MS = 1000
 /** A longer gap between two checks means that the Mac was asleep. */
 const SLEEP_GAP_MS = 10_000
 const RETRY_DELAY_MS = 30_000
+/**
+ * No goodbye can be sent from an address that has gone, and some browsers keep the old address
+ * until they hear one. So after a move, the service leaves and comes back once more.
+ */
+const REPEAT_AFTER_MOVE_MS = 1500
 
 interface Dependencies {
   service: Service
@@ -17,18 +24,18 @@ interface Dependencies {
 /** Keeps the service advertised at the Mac's current addresses, until it is stopped. */
 export function startAdvertiser({ service, advertise, listAddresses, say }: Dependencies) {
   let advertised: Advertised | undefined
-  let knownAddresses = ''
+  let knownAddresses = listAddresses()
   let checkedAt = Date.now()
-  let retryAt = Infinity
+  let repeatAt = Infinity
   let lastChange = Promise.resolve()
 
   function sayFailure(error: unknown): void {
-    retryAt = Date.now() + RETRY_DELAY_MS
+    repeatAt = Date.now() + RETRY_DELAY_MS
     say(`Couldn’t advertise this Mac (${String(error)}). Phones can still scan its code.`)
   }
 
   async function advertiseAt(addresses: OwnAddress[]): Promise<void> {
-    // The goodbye cannot be sent on a network that has gone.
+    // A goodbye that fails must not hold up the new address.
     await advertised?.withdraw().catch(() => undefined)
     advertised = undefined
     if (addresses.length === 0) return
@@ -45,14 +52,14 @@ export function startAdvertiser({ service, advertise, listAddresses, say }: Depe
   function check(): void {
     const now = Date.now()
     const addresses = listAddresses()
-    const hasMoved = JSON.stringify(addresses) !== knownAddresses
+    const hasMoved = !isDeepStrictEqual(addresses, knownAddresses)
     const hasSlept = now - checkedAt > SLEEP_GAP_MS
 
     checkedAt = now
-    if (!hasMoved && !hasSlept && now < retryAt) return
+    if (!hasMoved && !hasSlept && now < repeatAt) return
 
-    knownAddresses = JSON.stringify(addresses)
-    retryAt = Infinity
+    knownAddresses = addresses
+    repeatAt = hasMoved ? now + REPEAT_AFTER_MOVE_MS : Infinity
     void moveTo(addresses)
   }
 
@@ -63,6 +70,6 @@ export function startAdvertiser({ service, advertise, listAddresses, say }: Depe
     return moveTo([])
   }
 
-  check()
+  void moveTo(knownAddresses)
   return { stop }
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -16,8 +17,15 @@ import { space } from '../theme'
 
 export function ConnectionScreen() {
   const mac = useMacRecord()
-  const state = useStore(useMac().connectionStore)
+  const { connection, connectionStore } = useMac()
+  const state = useStore(connectionStore)
   const isDenied = useStore(useApp().nearbyStore, (nearby) => nearby.isDenied)
+
+  // A connection's first ping queues behind all that loads with it, so measure afresh.
+  useEffect(() => {
+    if (connection.isConnected()) connection.tryNow()
+  }, [connection])
+
   if (!mac) return null
 
   const offersPairing = mayNeedPairing(state, mac)

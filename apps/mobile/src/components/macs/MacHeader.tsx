@@ -48,7 +48,7 @@ export function MacHeader({ leading, trailing }: { leading?: ReactNode; trailing
         </Touchable>
         {trailing}
       </HeaderBar>
-      {needsPairing && <PairAgainButton kind="primary" style={styles.pairAgain} />}
+      {needsPairing && <PairAgainButton style={styles.pairAgain} />}
     </>
   )
 }

@@ -52,7 +52,8 @@ export function openConnection(mac: Mac, dependencies: ConnectionDependencies) {
   async function close(): Promise<void> {
     const wasConnected = connection.isConnected()
     connection.close()
-    if (wasConnected) await macRecords.update(mac.id, { lastSeenAt: Date.now() })
+    // A full disk must not stand in the way of a switch, or of the unpairing that would free it.
+    if (wasConnected) await macRecords.update(mac.id, { lastSeenAt: Date.now() }).catch(() => undefined)
   }
 
   connection.onConnect(() => runInBackground(learnVpnHost()))
