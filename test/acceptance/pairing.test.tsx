@@ -95,6 +95,17 @@ test.each([EXPIRED, /the clocks .* may differ/])(
   },
 )
 
+test.each([EXPIRED, /Update Farperch on this phone/])(
+  'a code from a newer bridge shows %s',
+  async (words) => {
+    const { bridge, scan } = await renderScanner()
+
+    await scan(bridge.invite().replace('"v":1', '"v":2'))
+
+    expect(screen.getByText(words)).toBeOnTheScreen()
+  },
+)
+
 test('a Mac that does not answer is named, with what to check', async () => {
   const { bridge, scan, tap } = await renderScanner()
   await scan(bridge.invite())

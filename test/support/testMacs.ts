@@ -32,7 +32,15 @@ export async function elapse(ms = 0): Promise<void> {
 
 /** The app's services on a fake clock, with the bridges on its network and none of them paired. */
 export async function startBeside(...bridges: FakeBridge[]) {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'requestAnimationFrame', 'cancelAnimationFrame'] })
+  jest.useFakeTimers({
+    doNotFake: [
+      'nextTick',
+      'queueMicrotask',
+      'setImmediate',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+    ],
+  })
   afterTest(() => jest.useRealTimers())
   const network = createFakeNetwork(...bridges)
   const phone = await createTestPhone(network.openSocket)

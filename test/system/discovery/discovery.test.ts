@@ -29,7 +29,10 @@ test('found: two bridges of the same name are both listed', async () => {
   await mac.startBridge('--port', '7421', '--data-dir', makeTempFolder())
 
   const { nearby } = await phone.untilListed(2)
-  expect(nearby.sort()).toEqual([`Studio Mac at ${MAC_HOST}:7420`, `Studio Mac at ${MAC_HOST}:7421`])
+  expect(nearby.sort()).toEqual([
+    `Studio Mac at ${MAC_HOST}:7420`,
+    `Studio Mac at ${MAC_HOST}:7421`,
+  ])
 })
 
 test('gone: a bridge that stops says goodbye', async () => {

@@ -7,7 +7,8 @@ import { openNodeSocket } from '../../support/nodeSocket'
 import { createTestPhone } from '../../support/testPhone'
 import { bonjourBrowser } from './bonjourBrowser'
 
-export type PhoneRequest = { ask: 'look' | 'stopLooking' | 'comeToForeground' | 'report' } | { ask: 'pair'; code: string }
+export type PhoneRequest =
+  { ask: 'look' | 'stopLooking' | 'comeToForeground' | 'report' } | { ask: 'pair'; code: string }
 
 export interface PhoneReport {
   /** Each as "name at host:port". */
@@ -38,7 +39,9 @@ async function answer(request: PhoneRequest): Promise<PhoneReport> {
   if (request.ask === 'pair') await pairing.pair(pairing.readCode(request.code))
 
   return {
-    nearby: nearbyStore.getState().macs.map(({ name, addresses }) => `${name} at ${addresses.map(formatAddress).join()}`),
+    nearby: nearbyStore
+      .getState()
+      .macs.map(({ name, addresses }) => `${name} at ${addresses.map(formatAddress).join()}`),
     status: activeMac.store.getState().open?.connectionStore.getState().status,
     savedAddress: macStore.getState().macs.map(formatAddress)[0],
   }

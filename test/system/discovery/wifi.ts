@@ -24,7 +24,14 @@ function makeBarePath(): string {
 }
 
 function createMac(namespace: Namespace) {
-  const under = [...namespace.under, 'env', '-i', `PATH=${makeBarePath()}`, `HOME=${makeTempFolder()}`, 'npm_config_update_notifier=false']
+  const under = [
+    ...namespace.under,
+    'env',
+    '-i',
+    `PATH=${makeBarePath()}`,
+    `HOME=${makeTempFolder()}`,
+    'npm_config_update_notifier=false',
+  ]
 
   /** Resolves once it has printed its code. Each start has the same home folder, and so the same id. */
   async function startBridge(...args: string[]) {

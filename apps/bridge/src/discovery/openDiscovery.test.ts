@@ -9,14 +9,18 @@ const BRIDGE_ID = '5f2c9a10-0000-4000-8000-000000000000'
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
-const describeInterface = ([name, address]) => [name, [{ address, family: 'IPv4', internal: name === 'lo0' }]]
+const describeInterface = ([name, address]) => [
+  name,
+  [{ address, family: 'IPv4', internal: name === 'lo0' }],
+]
 
 /** A Mac with these addresses, by interface. Nothing real is opened. */
 async function start(addresses, changes = {}) {
   const onAir = new Set()
   const said = []
   const network = {
-    interfaces: () => Object.fromEntries(Object.entries({ lo0: '127.0.0.1', ...addresses }).map(describeInterface)),
+    interfaces: () =>
+      Object.fromEntries(Object.entries({ lo0: '127.0.0.1', ...addresses }).map(describeInterface)),
     advertise: jest.fn((advertisement) => {
       onAir.add(advertisement)
       return { announced: Promise.resolve(), withdraw: async () => onAir.delete(advertisement) }
@@ -29,7 +33,8 @@ async function start(addresses, changes = {}) {
   afterTest(discovery.close)
   await jest.advanceTimersByTimeAsync(0)
 
-  const advertisedHosts = () => [...onAir].flatMap((each) => each.addresses.map(({ address }) => address))
+  const advertisedHosts = () =>
+    [...onAir].flatMap((each) => each.addresses.map(({ address }) => address))
   return { discovery, network, addresses, onAir, advertisedHosts, said }
 }
 

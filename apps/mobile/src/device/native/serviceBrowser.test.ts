@@ -16,7 +16,8 @@ function startBrowsing() {
     onFailed: () => heard.push('failed'),
   })
   const [scanId] = native.scan.mock.lastCall
-  const emit = (event, payload) => DeviceEventEmitter.emit(`RNZeroconf${event}`, { scanId, ...payload })
+  const emit = (event, payload) =>
+    DeviceEventEmitter.emit(`RNZeroconf${event}`, { scanId, ...payload })
   return { heard, stop, scanId, emit }
 }
 
@@ -32,7 +33,12 @@ test.each([
   ['a removed service is lost', 'Remove', { name: 'Studio Mac' }, ['lost Studio Mac']],
   ['error -65570 is a denial', 'Error', { code: -65570 }, ['denied']],
   ['another error of the search is a failure', 'Error', { code: -65563 }, ['failed']],
-  ['an error about one service is passed over', 'Error', { code: 'TIMEOUT', serviceName: 'Slow' }, []],
+  [
+    'an error about one service is passed over',
+    'Error',
+    { code: 'TIMEOUT', serviceName: 'Slow' },
+    [],
+  ],
 ])('%s', (_name, event, payload, expected) => {
   const { heard, emit } = startBrowsing()
 

@@ -1,5 +1,10 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
-import { createBridgeOnVpn, elapse, startConnected, VPN_ADDRESS } from '../../../../../test/support/testMacs'
+import {
+  createBridgeOnVpn,
+  elapse,
+  startConnected,
+  VPN_ADDRESS,
+} from '../../../../../test/support/testMacs'
 
 const HOME = { host: 'studio.test', port: 7420 }
 const STOP = { turnId: '0b9f6c1e-6f0e-4c0a-9a57-3f0d4a2b7c11' }
@@ -72,7 +77,10 @@ describe('routes', () => {
 
     await moveMac()
 
-    expect(state()).toMatchObject({ status: 'offline', failures: [{ error: { code: 'other_mac' } }] })
+    expect(state()).toMatchObject({
+      status: 'offline',
+      failures: [{ error: { code: 'other_mac' } }],
+    })
   })
 })
 
@@ -105,7 +113,10 @@ describe('retries', () => {
 
   test.each([
     ['coming to the foreground', ({ phone }) => leaveAndReturn(phone)],
-    ['seeing the Mac advertised', ({ advertise, bridge }) => advertise(bridge, { host: '198.51.100.9', port: 7420 })],
+    [
+      'seeing the Mac advertised',
+      ({ advertise, bridge }) => advertise(bridge, { host: '198.51.100.9', port: 7420 }),
+    ],
   ])('%s dials at once', async (_name, event) => {
     const started = await startOffline()
     await elapse(60_500)

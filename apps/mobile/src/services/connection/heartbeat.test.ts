@@ -13,7 +13,11 @@ function startLink(route, answerDelayMs?) {
     link.bytes += 1
   }
 
-  const client = { call, bytesReceived: () => link.bytes, close: () => (link.closedAt = Date.now()) }
+  const client = {
+    call,
+    bytesReceived: () => link.bytes,
+    close: () => (link.closedAt = Date.now()),
+  }
   const heartbeat = startHeartbeat(client, route, (latencyMs) => link.latencies.push(latencyMs))
   return { link, heartbeat }
 }

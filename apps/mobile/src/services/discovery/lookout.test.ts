@@ -6,7 +6,10 @@ import { createNearbyStore } from '../../stores/nearbyStore'
 import { createLookout } from './lookout'
 import { readRecord } from './nearbyMacs'
 
-const STUDIO = recordFor({ bridgeId: 'studio', name: 'Studio Mac' }, { host: '198.51.100.20', port: 7420 })
+const STUDIO = recordFor(
+  { bridgeId: 'studio', name: 'Studio Mac' },
+  { host: '198.51.100.20', port: 7420 },
+)
 
 afterEach(() => jest.useRealTimers())
 
@@ -31,7 +34,11 @@ test('a Mac with several records and addresses is listed once, newest and IPv4 f
   const { search, nearby } = startWatching()
 
   search.onFound(STUDIO)
-  search.onFound({ ...STUDIO, name: 'Studio Mac (2)', addresses: ['fe80::1', '2001:db8::1', '203.0.113.5'] })
+  search.onFound({
+    ...STUDIO,
+    name: 'Studio Mac (2)',
+    addresses: ['fe80::1', '2001:db8::1', '203.0.113.5'],
+  })
 
   const hosts = nearby().macs.map(({ addresses }) => addresses.map(({ host }) => host))
   expect(hosts).toEqual([['203.0.113.5', '2001:db8::1', '198.51.100.20']])

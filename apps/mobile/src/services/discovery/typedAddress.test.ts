@@ -44,7 +44,11 @@ test('a huge paste is refused', () => {
 })
 
 test('any address that the app shows can be typed back, in capitals and padded', () => {
-  const host = fc.oneof(fc.ipV4(), fc.domain(), fc.nat(0xffff).map((end) => `2001:db8::${end.toString(16)}`))
+  const host = fc.oneof(
+    fc.ipV4(),
+    fc.domain(),
+    fc.nat(0xffff).map((end) => `2001:db8::${end.toString(16)}`),
+  )
   const addresses = fc.record({ host, port: fc.integer({ min: 1, max: 65_535 }) })
 
   fc.assert(

@@ -1,11 +1,21 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
-import { createBridgeOnVpn, createTravelBridge, elapse, startConnected, VPN_ADDRESS } from '../../../../../test/support/testMacs'
+import {
+  createBridgeOnVpn,
+  createTravelBridge,
+  elapse,
+  startConnected,
+  VPN_ADDRESS,
+} from '../../../../../test/support/testMacs'
 
 /** Studio Mac is first in the list, and Travel MacBook is open. */
 async function startWithTwo() {
   const travel = createTravelBridge()
   const started = await startConnected(createFakeBridge(), travel)
-  return { ...started, bridges: [started.bridge, travel], macs: [started.saved(0), started.saved(1)] }
+  return {
+    ...started,
+    bridges: [started.bridge, travel],
+    macs: [started.saved(0), started.saved(1)],
+  }
 }
 
 describe('switching', () => {
@@ -24,7 +34,9 @@ describe('switching', () => {
   test('a call that was waiting at the switch never gets its answer', async () => {
     const { app, mac, macs, bridges } = await startWithTwo()
     bridges[1].handlers.ping = () => new Promise((resolve) => setTimeout(resolve, 500, {}))
-    const answer = mac().connection.call('ping', {}).catch((error) => error.code)
+    const answer = mac()
+      .connection.call('ping', {})
+      .catch((error) => error.code)
 
     await app.activeMac.switchTo(macs[0].id)
     await elapse(500)
@@ -101,7 +113,9 @@ describe('the VPN address', () => {
   test('with another port is explained', async () => {
     const { app, saved } = await startConnected()
 
-    await expect(app.macService.setVpnHost(saved(), 'studio.test:22')).rejects.toThrow('is on port 7420')
+    await expect(app.macService.setVpnHost(saved(), 'studio.test:22')).rejects.toThrow(
+      'is on port 7420',
+    )
   })
 })
 

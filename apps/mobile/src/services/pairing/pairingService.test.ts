@@ -1,7 +1,12 @@
 import { encodeFrame } from '@farperch/protocol'
 
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
-import { elapse, startBeside, startConnected, VPN_ADDRESS } from '../../../../../test/support/testMacs'
+import {
+  elapse,
+  startBeside,
+  startConnected,
+  VPN_ADDRESS,
+} from '../../../../../test/support/testMacs'
 
 const CHOSEN = { host: '198.51.100.20', port: 7500 }
 const STUDIO = { bridgeId: 'studio-mac', name: 'Studio Mac' }
@@ -12,7 +17,11 @@ async function startAlsoAt(...addresses) {
   const started = await startBeside(bridge)
   const { pairing } = started.app
 
-  return { ...started, bridge, pairWith: (aim) => pairing.pair(pairing.readCode(bridge.invite(), aim)) }
+  return {
+    ...started,
+    bridge,
+    pairWith: (aim) => pairing.pair(pairing.readCode(bridge.invite(), aim)),
+  }
 }
 
 test.each([
