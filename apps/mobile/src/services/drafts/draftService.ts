@@ -64,8 +64,17 @@ export function createDraftService(dependencies: Dependencies) {
     await change(fromId, EMPTY_DRAFT)
   }
 
+  /** Saved ahead of the first prompt, or the session would be without a project for a moment. */
+  async function settleProject(sessionId: string): Promise<void> {
+    const session = sessions.find(sessionId)
+    if (session?.isEmpty)
+      await sessions.update(sessionId, { projectPath: sessions.projectPathOf(session) ?? null })
+  }
+
   /** The draft is emptied only once `send` has it safe. */
   async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
+    await settleProject(sessionId)
+
     const draft = read(sessionId)
     await send({ text: draft.text.trim(), images: draft.images, filePaths: listMentioned(draft) })
     await change(sessionId, EMPTY_DRAFT)
