@@ -15,7 +15,7 @@ const CLEAN: RepositoryStatus = {
   hasMoreUnpushed: false,
 }
 
-export function createChangeScript(_emit?: unknown) {
+export function createChangeScript() {
   const repositories = new Map<string, RepositoryStatus>()
   /** A test fills these: commits by id, and each file's hunks by absolute path. */
   const commits = new Map<string, CommitDetail>()

@@ -8,7 +8,7 @@ function find<Content>(files: Map<string, Content>, path: string): Content {
   return content
 }
 
-export function createViewerScript(_emit?: unknown) {
+export function createViewerScript() {
   /** A test fills these, by absolute path. */
   const texts = new Map<string, string>()
   const images = new Map<string, FileImage>()

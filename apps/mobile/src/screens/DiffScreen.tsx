@@ -49,7 +49,6 @@ export function DiffScreen({ route: { params } }: Props) {
   return (
     <Screen reachesBottom isFullWidth>
       <ScreenHeader title={fileNameOf(path)} subtitle={describeWhere(projectPath, file)}>
-        {loaded.status === 'ready' && <DiffCounts {...loaded.data} />}
         {mark !== 'deleted' && <IconButton label="Open file" icon={FileCode} onPress={openFile} />}
       </ScreenHeader>
       <FileFromMac loaded={loaded} subject="the diff">
@@ -58,7 +57,12 @@ export function DiffScreen({ route: { params } }: Props) {
       <AskBar
         projectPath={projectPath}
         subject="this diff"
-        hint={`File ${index + 1} of ${files.length} · ${happening}`}
+        hint={
+          <>
+            {`File ${index + 1} of ${files.length} · ${happening} `}
+            {loaded.status === 'ready' && <DiffCounts {...loaded.data} />}
+          </>
+        }
         writeMention={() => mentionChange(relativeTo(projectPath, path), commitId)}
       >
         <IconButton

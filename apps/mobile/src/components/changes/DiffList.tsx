@@ -4,7 +4,7 @@ import Equal from 'lucide-react-native/icons/equal'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { numberDiffRows } from '../../services/changes/numberDiffRows'
+import { type DiffRow, listDiffRows } from '../../services/code/diffRows'
 import { space } from '../../theme'
 import { DiffRowView } from '../code/DiffRowView'
 import { Notice } from '../ui/Notice'
@@ -17,8 +17,25 @@ interface Props {
 }
 
 export function DiffList({ diff, onOpenLine }: Props) {
-  const rows = useMemo(() => numberDiffRows(diff), [diff])
+  const rows = useMemo(() => listDiffRows(diff), [diff])
   const lastLine = rows.reduce((last, { line }) => line ?? last, 0)
+
+  function renderRow({ item: row }: { item: DiffRow }) {
+    const { kind, text, line } = row
+
+    return (
+      <NumberedLine
+        number={line}
+        lastNumber={lastLine}
+        aria-label={kind === 'added' || kind === 'removed' ? `${kind}: ${text}` : undefined}
+        onPress={line === undefined ? undefined : () => onOpenLine(line)}
+      >
+        <View style={styles.change}>
+          <DiffRowView row={row} />
+        </View>
+      </NumberedLine>
+    )
+  }
 
   if (rows.length === 0)
     return (
@@ -33,24 +50,9 @@ export function DiffList({ diff, onOpenLine }: Props) {
     <CodePane>
       <FlashList
         data={rows}
-        getItemType={({ row }) => row.kind}
+        getItemType={({ kind }) => kind}
         contentContainerStyle={styles.content}
-        renderItem={({ item: { row, line } }) => (
-          <NumberedLine
-            number={line}
-            lastNumber={lastLine}
-            aria-label={
-              row.kind === 'added' || row.kind === 'removed'
-                ? `${row.kind}: ${row.text}`
-                : undefined
-            }
-            onPress={line === undefined ? undefined : () => onOpenLine(line)}
-          >
-            <View style={styles.change}>
-              <DiffRowView row={row} />
-            </View>
-          </NumberedLine>
-        )}
+        renderItem={renderRow}
       />
     </CodePane>
   )

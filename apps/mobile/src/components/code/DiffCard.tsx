@@ -1,5 +1,5 @@
 import { countOf, type FileDiff } from '@farperch/protocol'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { listDiffRows } from '../../services/code/diffRows'
@@ -13,7 +13,7 @@ const MORE_ROWS = 300
 /** A diff inside something else that scrolls. A long one opens a stretch at a time. */
 export function DiffCard({ diff }: { diff: FileDiff }) {
   const [shownCount, setShownCount] = useState(FIRST_ROWS)
-  const rows = listDiffRows(diff)
+  const rows = useMemo(() => listDiffRows(diff), [diff])
   const nextCount = Math.min(rows.length - shownCount, MORE_ROWS)
 
   return (

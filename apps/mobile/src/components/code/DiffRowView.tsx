@@ -1,11 +1,10 @@
-import { type DiffLine, shorten } from '@farperch/protocol'
+import type { DiffLine } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
 import type { DiffRow } from '../../services/code/diffRows'
 import { space, type Tone, wash } from '../../theme'
 import { Text } from '../ui/Text'
-
-const MAX_SHOWN_LENGTH = 2000
+import { LineText } from './LineText'
 
 const MARKS: Record<DiffLine['kind'], { sign: string; tone?: Tone }> = {
   context: { sign: ' ' },
@@ -24,20 +23,21 @@ export function DiffRowView({ row }: { row: DiffRow }) {
   }
 
   const { sign, tone } = MARKS[row.kind]
+  // The words that changed get the tint twice.
+  const tint = { backgroundColor: tone && wash(tone) }
+
   return (
-    <View style={[styles.line, tone && { backgroundColor: wash(tone) }]}>
-      <Text variant="code" tone={tone}>
+    <View style={[styles.line, tint]}>
+      <Text variant="code" tone={tone} style={styles.sign}>
         {sign}
       </Text>
-      <Text variant="code" tone={tone ? 'primary' : 'faint'} style={styles.text}>
-        {shorten(row.text, MAX_SHOWN_LENGTH)}
-      </Text>
+      <LineText layout={row.layOut()} styleMark={() => tint} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: 10 },
-  text: { flex: 1 },
+  line: { flexDirection: 'row', paddingHorizontal: 10 },
+  sign: { paddingRight: space.sm },
   note: { paddingHorizontal: 10, paddingVertical: 6 },
 })

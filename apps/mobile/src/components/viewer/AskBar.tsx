@@ -1,6 +1,6 @@
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
@@ -8,13 +8,16 @@ import { useShowTab } from '../../hooks/useShowTab'
 import { Button } from '../ui/Button'
 import { BottomBar } from './BottomBar'
 
+/** On a narrower phone, the label needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 375
+
 interface Props {
   projectPath: string
   /** Ends the button's label: "Ask about lines 8–10". */
   subject: string
   /** Gives the text that joins the draft. */
   writeMention: () => string
-  hint?: string
+  hint?: ReactNode
   /** Icon buttons, to go before the main one. */
   children?: ReactNode
 }
@@ -22,6 +25,7 @@ interface Props {
 export function AskBar({ projectPath, subject, writeMention, hint, children }: Props) {
   const { drafts } = useMac()
   const showTab = useShowTab()
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON
   const ask = useAction(async () => {
     await drafts.addToProject(projectPath, writeMention())
     showTab('Chat')
@@ -32,7 +36,7 @@ export function AskBar({ projectPath, subject, writeMention, hint, children }: P
       {children}
       <Button
         kind="primary"
-        icon={MessageSquarePlus}
+        icon={hasRoomForIcon ? MessageSquarePlus : undefined}
         label={`Ask about ${subject}`}
         onPress={ask.run}
         style={styles.ask}

@@ -7,7 +7,7 @@ import { colors, readableColumn, row, space } from '../../theme'
 import { Text } from '../ui/Text'
 
 /** The controls under a file. It clears the home bar, so give its Screen `reachesBottom`. */
-export function BottomBar({ hint, children }: { hint?: string; children: ReactNode }) {
+export function BottomBar({ hint, children }: { hint?: ReactNode; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets()
   const isOnKeyboard = useKeyboardState(({ isVisible }) => isVisible)
   const paddingBottom = isOnKeyboard ? space.md : Math.max(bottom, space.md)

@@ -120,7 +120,7 @@ describe('whatever the code and the query', () => {
     fc.assert(
       fc.property(code, query, (text, searched) => {
         const { rows, matches } = layOutAll(text, searched)
-        const marked = rows.flatMap(({ pieces }) => pieces.filter(({ match }) => match))
+        const marked = rows.flatMap(({ pieces }) => pieces.filter(({ mark }) => mark))
 
         expect(textOf(marked)).toBe(searched.repeat(matches.length))
       }),

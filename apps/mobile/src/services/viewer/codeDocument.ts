@@ -1,8 +1,8 @@
 import { takeStart } from '@farperch/protocol'
 
 import type { Span } from '../code/highlight'
+import { highlightLazily } from '../code/highlightLazily'
 import type { Language } from '../code/languages'
-import { highlightLazily } from './highlightLazily'
 
 /** A longer line goes on in further rows, so that no row is slow to lay out. */
 export const MAX_ROW_LENGTH = 500

@@ -1,6 +1,6 @@
-import { highlightSlice, type Span } from '../code/highlight'
-import type { Language } from '../code/languages'
-import { appendLines, type CodeSlice, SLICE_LINES } from '../code/slices'
+import { highlightSlice, type Span } from './highlight'
+import type { Language } from './languages'
+import { appendLines, type CodeSlice, SLICE_LINES } from './slices'
 
 /** A longer line is data or minified code. It stays plain, and its neighbours keep their colours. */
 const MAX_HIGHLIGHTED_LINE_LENGTH = 5000

@@ -1,0 +1,58 @@
+import type { Span } from './highlight'
+
+/** Deeper indentation than this would leave a wrapped line no room. */
+const HANGING_INDENT = /^(?: {1,16}|\t{1,4})/
+
+/** A part of a line. */
+export interface Extent {
+  start: number
+  end: number
+}
+
+export interface LineLayout {
+  /** The indent stands apart, so that a wrapped line goes on under its own start. */
+  indentColumns: number
+  /** Each is all inside one mark, or all outside any. */
+  pieces: { spans: Span[]; mark?: Extent }[]
+}
+
+/** iOS and Android each draw a tab in their own way. */
+export const expandTabs = (text: string) => text.replaceAll('\t', '    ')
+
+function cutSpans(spans: Span[], start: number, end: number): Span[] {
+  let offset = 0
+
+  return spans.flatMap(({ text, tone }) => {
+    const kept = text.slice(Math.max(start - offset, 0), Math.max(end - offset, 0))
+    offset += text.length
+    return kept === '' ? [] : [{ text: expandTabs(kept), tone }]
+  })
+}
+
+/** Lays out the `shown` part of a highlighted line. The marks come in order. */
+export function layOutLine(
+  text: string,
+  spans: Span[],
+  shown: Extent,
+  marks: Extent[],
+): LineLayout {
+  const indent = HANGING_INDENT.exec(text.slice(shown.start, shown.end))?.[0] ?? ''
+  const pieces: LineLayout['pieces'] = []
+  let position = shown.start + indent.length
+
+  function takeUpTo(wantedEnd: number, mark?: Extent): void {
+    const end = Math.min(wantedEnd, shown.end)
+    if (end <= position) return
+
+    pieces.push({ spans: cutSpans(spans, position, end), mark })
+    position = end
+  }
+
+  for (const mark of marks) {
+    takeUpTo(mark.start)
+    takeUpTo(mark.end, mark)
+  }
+  takeUpTo(shown.end)
+
+  return { indentColumns: expandTabs(indent).length, pieces }
+}
