@@ -35,14 +35,13 @@ export function makeRepository(folder: string) {
 }
 
 /** The bridge's own handlers for Changes, with one repository in their root. */
-export async function openTestProject(programs: Record<string, Program | undefined> = {}) {
-  const root = makeTempFolder()
+export async function openTestProject({ root = makeTempFolder(), hasGit = true } = {}) {
   const projectPath = join(root, 'Tides')
   const repository = makeRepository(projectPath)
   const processes = createProcesses()
   afterTest(processes.endAll)
 
-  const host = { findProgram: (name: string) => Promise.resolve({ git: GIT, ...programs }[name]) }
+  const host = { findProgram: () => Promise.resolve(hasGit ? GIT : undefined) }
   const { handlers } = openChanges({ host, processes, roots: await openRoots([root]) })
   const peer = {
     phoneId: 'phone',

@@ -49,7 +49,7 @@ async function askWhereabouts(git: Git): Promise<string | undefined> {
   }
 }
 
-/** Absent for a project that is not under git. */
+/** Absent for a project with no repository under the roots. */
 export async function findRepository(
   { host, processes, roots }: GitContext,
   projectPath: string,
@@ -66,9 +66,14 @@ export async function findRepository(
   if (!top || !gitFolder)
     throw new FarperchError('unavailable', 'This repository has a line break in its path.')
 
-  // A `.git` file or `core.worktree` can lead out of the roots, as a link can.
   const isShared = (path: string) => roots.folders.some((root) => isWithin(root, path))
-  if (!isShared(top) || !isShared(gitFolder) || !isWithin(top, folder)) {
+
+  // Such as a home folder that is kept under git for its dotfiles.
+  const isAboveRoots = isWithin(top, folder) && !isShared(top)
+  if (isAboveRoots) return undefined
+
+  // A `.git` file or `core.worktree` can lead out of the roots, as a link can.
+  if (!isShared(gitFolder) || !isWithin(top, folder)) {
     throw new FarperchError(
       'forbidden',
       'This project’s repository is outside the folders that the bridge shares.',

@@ -159,6 +159,14 @@ describe('the boundary', () => {
     await expect(status(outside.at('.'))).rejects.toMatchObject(FORBIDDEN)
   })
 
+  test('hides a repository that starts above the roots', async () => {
+    const { commit, at } = await openTestProject()
+    commit({ 'Code/file': 'one\n' })
+    const { status } = await openTestProject({ root: at('Code') })
+
+    expect(await status(at('Code'))).toBeUndefined()
+  })
+
   test('is not crossed by a .git file that points out', async () => {
     const { at, write, status, outside } = await startBesidePrivateRepository()
     rmSync(at('.git'), { recursive: true })

@@ -134,7 +134,7 @@ describe('the repository', () => {
   })
 
   test('a Mac with no git says so', async () => {
-    const { status } = await openTestProject({ git: undefined })
+    const { status } = await openTestProject({ hasGit: false })
 
     await expect(status()).rejects.toThrow('Git is not installed')
   })

@@ -15,8 +15,8 @@ import { ChangeRows } from './ChangeRows'
 const NOT_UNDER_GIT = (
   <Notice
     icon={GitBranch}
-    title="Not under git"
-    message="Run `git init` in this project on the Mac, and its changes will show here."
+    title="No git repository"
+    message="Run `git init` in this project or, if it is part of a larger repository, share that with `--root`."
   />
 )
 
@@ -25,7 +25,7 @@ const NO_CHANGES = (
     icon={CheckCheck}
     tone="good"
     title="No changes"
-    message="What you or an agent change shows here until it is pushed."
+    message="Edits and commits show here until they are pushed."
   />
 )
 

@@ -3,9 +3,9 @@ import { Text } from '../ui/Text'
 export function DiffCounts({ added, removed }: { added: number; removed: number }) {
   return (
     <Text variant="small" tone="good" aria-label={`${added} added, ${removed} removed`}>
-      +{added}{' '}
+      +{added.toLocaleString('en-US')}{' '}
       <Text variant="small" tone="failed">
-        −{removed}
+        −{removed.toLocaleString('en-US')}
       </Text>
     </Text>
   )
