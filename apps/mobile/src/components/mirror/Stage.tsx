@@ -39,7 +39,7 @@ export function Stage({ fit, children }: Props) {
       onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
       style={styles.stage}
     >
-      <View style={[styles.below, { top: pictureRoom.height }]}>{stage.width > 0 && children}</View>
+      <View style={[styles.below, { top: pictureRoom.height }]}>{children}</View>
       {showsPicture && <Viewport stage={stage} aspectRatio={aspectRatio} fit={fit} />}
       {showsPicture && status === 'live' && <TouchSurface pictureSize={pictureSize} />}
       {(status === 'starting' || aspectRatio === undefined) && (
