@@ -39,7 +39,7 @@ function dragTwoFingersUp() {
 
   onTouchesDown(landing)
   moves.forEach(onTouchesMove)
-  onTouchesUp(moves.at(-1))
+  onTouchesUp({ numberOfTouches: 0 })
 }
 
 describe('acceptance 9: a two-finger drag', () => {

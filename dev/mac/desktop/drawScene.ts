@@ -45,12 +45,12 @@ function drawOverview(scene: Scene): string {
   return rect(WHOLE_SCREEN, '#241f3a') + spaces.join('')
 }
 
-function drawMenuBar({ space }: Scene): string {
+function drawMenuBar({ space, lastShortcut }: Scene): string {
   return [
     rect({ ...WHOLE_SCREEN, height: MENU_BAR_HEIGHT }, '#00000050'),
     label(space === 'editor' ? 'Editor' : 'Terminal', 22, 19, { weight: 'bold' }),
     label(MENUS.join('      '), 104, 19),
-    label('Demo Mac      9:41', SCREEN.width - 20, 19, { anchor: 'end' }),
+    label(`${lastShortcut}      Demo Mac      9:41`, SCREEN.width - 20, 19, { anchor: 'end' }),
   ].join('')
 }
 

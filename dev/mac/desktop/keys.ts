@@ -43,7 +43,7 @@ function runShortcut(scene: Scene, shortcut: string): void {
     'control+up': { showsOverview: !scene.showsOverview },
     'command+tab': { space: otherSpace, showsOverview: false },
   }
-  Object.assign(scene, changes[shortcut])
+  Object.assign(scene, changes[shortcut], { lastShortcut: shortcut })
 }
 
 /** What the drawn Mac does with a key. */

@@ -46,6 +46,7 @@ export function createScene() {
     menuAt: undefined as Point | undefined,
     isAskingForLocation: true,
     terminalLines: [''],
+    lastShortcut: '',
   }
 }
 

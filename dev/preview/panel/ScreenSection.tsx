@@ -53,6 +53,7 @@ export function ScreenSection() {
           Deny {SCREEN_PERMISSION_NAMES[permission]}
         </label>
       ))}
+      <p>The permissions are read each time the Screen tab opens.</p>
       {Object.entries(GESTURES).map(([name, script]) => (
         <button key={name} onClick={() => play(script)}>
           {name}

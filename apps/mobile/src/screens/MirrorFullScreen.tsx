@@ -29,39 +29,41 @@ export function MirrorFullScreen() {
     <Screen isFullWidth>
       <StatusBar hidden />
       <View style={styles.room}>
-        <MirrorGate>
-          {/* Above the keyboard, the whole picture would be too small to read. */}
-          <Stage fit={typing.isOpen ? 'width' : 'whole'} />
-          {isDenied && (
-            <Text variant="small" tone="warning" style={styles.reason}>
-              {GRANT_PERMISSIONS_SENTENCE}
-            </Text>
-          )}
-        </MirrorGate>
         {!typing.isOpen && (
-          <>
-            <ButtonTray style={styles.left}>
-              <DesktopButtons />
-              <ZoomButton />
-            </ButtonTray>
-            <ButtonTray style={styles.right}>
-              <IconButton
-                label="Leave full screen"
-                icon={Minimize}
-                kind="quiet"
-                onPress={() => navigation.goBack()}
-              />
-              <IconButton
-                label="Keyboard"
-                icon={Keyboard}
-                kind="quiet"
-                disabled={!typing.canType}
-                onPress={typing.open}
-              />
-              <QualityButton />
-              <FrameRate isStacked />
-            </ButtonTray>
-          </>
+          <ButtonTray style={styles.tray}>
+            <DesktopButtons />
+            <ZoomButton />
+          </ButtonTray>
+        )}
+        <View style={styles.middle}>
+          <MirrorGate>
+            {/* Above the keyboard, the whole picture would be too small to read. */}
+            <Stage fit={typing.isOpen ? 'width' : 'whole'} />
+            {isDenied && (
+              <Text variant="small" tone="warning" style={styles.reason}>
+                {GRANT_PERMISSIONS_SENTENCE}
+              </Text>
+            )}
+          </MirrorGate>
+        </View>
+        {!typing.isOpen && (
+          <ButtonTray style={styles.tray}>
+            <IconButton
+              label="Leave full screen"
+              icon={Minimize}
+              kind="quiet"
+              onPress={() => navigation.goBack()}
+            />
+            <IconButton
+              label="Keyboard"
+              icon={Keyboard}
+              kind="quiet"
+              disabled={!typing.canType}
+              onPress={typing.open}
+            />
+            <QualityButton />
+            <FrameRate isStacked />
+          </ButtonTray>
         )}
       </View>
       {typing.isOpen && <KeyboardBar onClose={typing.close} />}
@@ -70,8 +72,8 @@ export function MirrorFullScreen() {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, justifyContent: 'center' },
+  room: { flex: 1, flexDirection: 'row' },
+  middle: { flex: 1 },
   reason: { padding: space.xs, textAlign: 'center' },
-  left: { left: space.sm },
-  right: { right: space.sm },
+  tray: { alignSelf: 'center', width: 58, marginHorizontal: space.sm },
 })

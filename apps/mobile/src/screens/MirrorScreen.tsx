@@ -22,7 +22,9 @@ import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { useMac } from '../hooks/useMac'
 import { useTypingOnMac } from '../hooks/useTypingOnMac'
-import { readableColumn, row, space } from '../theme'
+import { readableColumn, row, space, TOUCH_TARGET } from '../theme'
+
+const TRAY_BOTTOM = 20
 
 export function MirrorScreen() {
   const navigation = useNavigation()
@@ -36,7 +38,7 @@ export function MirrorScreen() {
       {!typing.isOpen && <MacHeader trailing={<FrameRate />} />}
       <MirrorGate>
         <View style={styles.room}>
-          <Stage fit="width">
+          <Stage fit="width" coveredHeight={showsTray ? TRAY_BOTTOM + TOUCH_TARGET + space.sm : 0}>
             {feed.status === 'denied' ? (
               <PermissionCard missing={feed.missingPermissions} />
             ) : (
@@ -82,7 +84,7 @@ export function MirrorScreen() {
 
 const styles = StyleSheet.create({
   room: { flex: 1, marginTop: space.xs },
-  tray: { ...row, alignSelf: 'center', bottom: space.md + space.sm },
+  tray: { ...row, position: 'absolute', alignSelf: 'center', bottom: TRAY_BOTTOM },
   toolbar: {
     ...row,
     ...readableColumn,

@@ -8,7 +8,7 @@ import { useMac } from '../../hooks/useMac'
 import { DESKTOP_ACTIONS } from '../../services/mirror/desktopActions'
 import { IconButton } from '../ui/IconButton'
 
-const BUTTONS = [
+export const SWIPE_BUTTONS = [
   { swipe: 'right', icon: ArrowLeftToLine },
   { swipe: 'up', icon: LayoutDashboard },
   { swipe: 'down', icon: AppWindow },
@@ -20,7 +20,7 @@ export function DesktopButtons() {
   const { trackpad } = useMac()
   const canControl = useCanControlMac()
 
-  return BUTTONS.map(({ swipe, icon }) => (
+  return SWIPE_BUTTONS.map(({ swipe, icon }) => (
     <IconButton
       key={swipe}
       label={DESKTOP_ACTIONS[swipe].label}

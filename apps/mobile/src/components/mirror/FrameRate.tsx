@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: radius.chip,
   },
-  stack: { ...centered, gap: space.xs, width: 56, paddingVertical: space.sm },
+  stack: { ...centered, gap: space.xs, paddingVertical: space.sm },
   words: { textAlign: 'center' },
 })

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -15,16 +15,22 @@ const USUAL_ASPECT_RATIO = 16 / 10
 
 interface Props {
   fit: Fit
+  /** How much of the bottom lies under buttons. A zoomed picture can move clear of it. */
+  coveredHeight?: number
   /** Fills the room below the picture, until a zoom covers it. */
   children?: ReactNode
 }
 
 /** The mirrored screen. The whole stage is a trackpad, on the picture and off it. */
-export function Stage({ fit, children }: Props) {
+export function Stage({ fit, coveredHeight = 0, children }: Props) {
   const { mirrorStore } = useMac()
   const status = useStore(mirrorStore, ({ feed }) => feed.status)
   const aspectRatio = useStore(mirrorStore, ({ frame }) => frame && frame.width / frame.height)
   const [stage, setStage] = useState<Size>({ width: 0, height: 0 })
+  const clearStage = useMemo(
+    () => ({ width: stage.width, height: stage.height - coveredHeight }),
+    [stage, coveredHeight],
+  )
 
   // The tab stays mounted under full screen, where it must not decode each frame a second time.
   const showsPicture = useIsFocused() && aspectRatio !== undefined
@@ -40,7 +46,7 @@ export function Stage({ fit, children }: Props) {
       style={styles.stage}
     >
       <View style={[styles.below, { top: pictureRoom.height }]}>{children}</View>
-      {showsPicture && <Viewport stage={stage} aspectRatio={aspectRatio} fit={fit} />}
+      {showsPicture && <Viewport stage={clearStage} aspectRatio={aspectRatio} fit={fit} />}
       {showsPicture && status === 'live' && <TouchSurface pictureSize={pictureSize} />}
       {(status === 'starting' || aspectRatio === undefined) && (
         <View style={[styles.waiting, pictureRoom]}>

@@ -38,7 +38,7 @@ export function TouchSurface({ pictureSize }: { pictureSize: Size }) {
     disableReanimated: true,
     onTouchesDown: (event) => trackpad.land(fingersOf(event), pictureSize),
     onTouchesMove: (event) => trackpad.move(fingersOf(event)),
-    onTouchesUp: () => trackpad.lift(),
+    onTouchesUp: (event) => trackpad.lift(event.numberOfTouches),
     onTouchesCancel: () => trackpad.cancel(),
   })
   useEffect(() => trackpad.cancel, [trackpad])

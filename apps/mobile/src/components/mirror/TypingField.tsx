@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useRef, useState } from 'react'
+import { StyleSheet, type TextInput, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/useMac'
@@ -8,12 +9,20 @@ import { Text } from '../ui/Text'
 
 /** A zero-width space. An empty field would give Backspace nothing to change, and so no event. */
 const ANCHOR = '\u200b'
-const LABEL = 'Type on the Mac'
+const AFTER_ANCHOR = { start: ANCHOR.length, end: ANCHOR.length }
 
 /** Opens the phone's keyboard, and sends each change to the Mac as it is made. */
 export function TypingField() {
   const { macKeyboard, macKeyboardStore } = useMac()
   const typed = useStore(macKeyboardStore, (keyboard) => keyboard.typed)
+  const modifierCount = useStore(macKeyboardStore, ({ modifiers }) => modifiers.length)
+  const input = useRef<TextInput>(null)
+  const [hasBeenFocused, setHasBeenFocused] = useState(false)
+
+  // A modifier waits for a letter, so it brings back a keyboard that was put away.
+  useEffect(() => {
+    if (modifierCount > 0) input.current?.focus()
+  }, [modifierCount])
 
   function change(text: string): void {
     if (text === '' && typed === '') macKeyboard.pressKey('delete')
@@ -25,14 +34,17 @@ export function TypingField() {
       <View aria-hidden style={styles.surface}>
         {typed === '' && (
           <Text tone="faint" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {LABEL}
+            Type here
           </Text>
         )}
       </View>
       <Input
-        aria-label={LABEL}
+        ref={input}
+        aria-label="Type on the Mac"
         value={ANCHOR + typed}
         onChangeText={change}
+        selection={hasBeenFocused ? undefined : AFTER_ANCHOR}
+        onFocus={() => setHasBeenFocused(true)}
         autoFocus
         multiline
         autoCapitalize="none"

@@ -1,6 +1,6 @@
 import { hasCode, type ScreenFrame, type ScreenQuality, toFarperchError } from '@farperch/protocol'
 
-import type { Feed, MirrorStore } from '../../stores/mirrorStore'
+import { type Feed, isSendingFrames, type MirrorStore } from '../../stores/mirrorStore'
 import type { MacContext } from '../contexts'
 import { oncePerFrame } from '../oncePerFrame'
 import { measureFrameRate } from './frameRate'
@@ -25,9 +25,12 @@ export function createMirrorFeed(dependencies: Dependencies) {
 
     try {
       const { missingPermissions } = await askToStart()
-      const isDenied = missingPermissions.length > 0
-      show(isDenied ? { status: 'denied', missingPermissions } : { status: 'live' })
-      if (missingPermissions.includes('screenRecording')) return
+      const denied: Feed = { status: 'denied', missingPermissions }
+      if (!isSendingFrames(denied)) return show(denied)
+
+      // Input waits for the first frame, so that nobody clicks on what the screen showed last time.
+      await connection.call('screen.frame', {})
+      show(missingPermissions.length > 0 ? denied : { status: 'live' })
 
       while (!signal.aborted) await connection.call('screen.frame', {})
     } catch (error) {

@@ -42,6 +42,7 @@ function extend(stroke: Stroke, fingers: Finger[]): { velocity: Point } {
  */
 export function createStrokeReader(listener: StrokeListener) {
   let stroke: Stroke | undefined
+  let hasFingersLeftOver = false
   let holdTimer: ReturnType<typeof setTimeout> | undefined
 
   function hold(held: Stroke): void {
@@ -54,7 +55,7 @@ export function createStrokeReader(listener: StrokeListener) {
 
   /** `fingers` are all that are down, here and in `move`. */
   function land(fingers: Finger[]): void {
-    const mayBeTap = stroke?.mayBeTap ?? true
+    const mayBeTap = stroke?.mayBeTap ?? !hasFingersLeftOver
     cancel()
 
     const next: Stroke = { mayBeTap, landed: fingers, latest: fingers, trail: [] }
@@ -79,16 +80,18 @@ export function createStrokeReader(listener: StrokeListener) {
     else listener.onMove(step, velocity)
   }
 
-  function lift(): void {
+  function lift(fingersLeft: number): void {
     if (stroke?.mayBeTap) listener.onTap(stroke.landed.length)
     if (stroke?.kind === 'scroll') listener.onScrollEnd(extend(stroke, stroke.latest).velocity)
     cancel()
+    hasFingersLeftOver = fingersLeft > 0
   }
 
   function cancel(): void {
     clearTimeout(holdTimer)
     if (stroke?.kind === 'drag') listener.onHold(false)
     stroke = undefined
+    hasFingersLeftOver = false
   }
 
   return { land, move, lift, cancel }

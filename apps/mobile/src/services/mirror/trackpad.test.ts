@@ -20,7 +20,7 @@ function createTestTrackpad() {
   const trackpad = createTrackpad({ pointerStore, macPointer, macKeyboard, playHaptic: jest.fn() })
 
   /** The fingers land one after another, as real ones do. */
-  function touch(script, { restMs = 0, stepMs = 16, end = trackpad.lift } = {}) {
+  function touch(script, { restMs = 0, stepMs = 16, end = () => trackpad.lift(0) } = {}) {
     const [first, ...rest] = script.map((fingers) => fingers.map((place, id) => ({ id, ...place })))
     first.forEach((_, index) => trackpad.land(first.slice(0, index + 1), PICTURE))
     jest.advanceTimersByTime(restMs)
@@ -78,6 +78,15 @@ test('a drag that the system cancels lets go of the button', () => {
   touch(dragScript(1, 60, 0), { restMs: HOLD_MS, end: trackpad.cancel })
 
   expect(buttons()).toEqual(['press', 'release'])
+})
+
+test('a finger that bounces at the end of a scroll does not click', () => {
+  const { touch, trackpad, buttons } = createTestTrackpad()
+  touch(dragScript(2, 0, -120), { end: () => trackpad.lift(1) })
+
+  touch(tapScript(2))
+
+  expect(buttons()).not.toContain('rightClick')
 })
 
 test('a quick finger takes the cursor further than a slow one', () => {
