@@ -1,6 +1,4 @@
-import type { Emit } from './script'
-
-export function createDiscoveryScript(_emit?: Emit) {
+export function createDiscoveryScript() {
   let vpnHost: string | undefined
 
   return {

@@ -60,7 +60,7 @@ export function createFakeBridge({
     changes: createChangeScript(),
     builds: createBuildScript(emit),
     mirror: createMirrorScript(emit),
-    discovery: createDiscoveryScript(emit),
+    discovery: createDiscoveryScript(),
   }
 
   /** A test may replace any of these. */
