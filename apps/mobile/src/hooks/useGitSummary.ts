@@ -7,6 +7,8 @@ export type GitMark = ChangedFile['mark']
 
 export interface GitSummary {
   branch: string
+  /** It includes any files past those that `marks` holds. */
+  changeCount: number
   /** Each changed file, by its absolute path in NFC: git and the disk may spell accents apart. */
   marks: Map<string, GitMark>
 }
@@ -20,6 +22,7 @@ export function useGitSummary(projectPath: string): GitSummary | undefined {
     () =>
       repository && {
         branch: repository.branch,
+        changeCount: repository.files.length + repository.omittedFiles,
         marks: new Map(repository.files.map(({ path, mark }) => [path.normalize('NFC'), mark])),
       },
     [repository],
