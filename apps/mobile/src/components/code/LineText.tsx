@@ -36,5 +36,5 @@ export function LineText({ layout: { indentColumns, pieces }, styleMark }: Props
 const styles = StyleSheet.create({
   // At a large text size, a deep indent could otherwise take the whole row.
   indent: { maxWidth: '35%' },
-  code: { flex: 1 },
+  code: { flex: 1, minWidth: 0 },
 })
