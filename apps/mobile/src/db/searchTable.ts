@@ -15,7 +15,7 @@ export interface FoundMessage {
 }
 
 interface Search {
-  /** Folded, and at least one. */
+  /** Folded. They are tried in this order. */
   words: string[]
   agentId?: AgentId
   limit: number
@@ -26,19 +26,20 @@ export type SearchTable = ReturnType<typeof createSearchTable>
 export function createSearchTable({ query }: Database, macId: string) {
   /** The newest messages that hold every word. */
   function findMessages({ words, agentId, limit }: Search): Promise<FoundMessage[]> {
-    // The longest word rules out most rows, so few reach the slower check of the others.
-    const [longest, ...others] = [...words].sort((one, other) => other.length - one.length)
+    // `instr` has no wildcards. CROSS JOIN makes it one pass from the newest message, with no sort.
+    const clauses = [
+      sql`SELECT messages.id, sessionId, title AS sessionTitle, agentId, turnId, role,
+          messages.createdAt, text
+        FROM messages CROSS JOIN sessions ON sessions.id = sessionId
+        WHERE macId = ${macId} AND agentId = ifnull(${agentId}, agentId)`,
+      ...words.map((word) => sql`AND instr(searchText, ${word})`),
+      sql`ORDER BY position DESC LIMIT ${limit}`,
+    ]
 
-    // `instr` has no wildcards. CROSS JOIN keeps this to one pass from the newest message, with no sort.
-    return query<FoundMessage>(sql`
-      SELECT messages.id, sessionId, title AS sessionTitle, agentId, turnId, role,
-        messages.createdAt, text
-      FROM messages CROSS JOIN sessions ON sessions.id = sessionId
-      WHERE instr(searchText, ${longest})
-        AND NOT EXISTS (
-          SELECT 1 FROM json_each(${JSON.stringify(others)}) WHERE NOT instr(searchText, value))
-        AND macId = ${macId} AND agentId = ifnull(${agentId}, agentId)
-      ORDER BY position DESC LIMIT ${limit}`)
+    return query<FoundMessage>({
+      sql: clauses.map((clause) => clause.sql).join(' '),
+      params: clauses.flatMap(({ params = [] }) => params),
+    })
   }
 
   return { findMessages }

@@ -40,6 +40,13 @@ test.each([
   expect(await findTexts(mac, query)).toEqual([match])
 })
 
+test('a pasted message of thousands of words finds itself', async () => {
+  const pasted = Array.from({ length: 3000 }, (_, index) => `w${index}`).join(' ')
+  const { mac } = await startWithPrompts([pasted, 'w1 w2'])
+
+  expect(await findTexts(mac, pasted)).toHaveLength(1)
+})
+
 test('a blank search finds nothing', async () => {
   const { mac } = await startWithPrompts(['the tide'])
 

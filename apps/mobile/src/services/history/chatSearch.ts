@@ -8,6 +8,9 @@ import type { Turns } from '../turns/openTurns'
 
 export const MAX_FOUND_MESSAGES = 100
 
+/** Enough to single out a pasted paragraph, and far below SQLite's limit on conditions. */
+const MAX_WORDS = 32
+
 export interface SearchResult {
   /** The query's words, folded. */
   words: string[]
@@ -21,7 +24,11 @@ interface Dependencies extends Pick<Turns, 'transcript'> {
   sessions: SessionService
 }
 
-const toWords = (query: string) => [...new Set(foldForSearch(query).match(/\S+/g))]
+/** The longest first, since they rule out the most. */
+function toWords(query: string): string[] {
+  const words = new Set(foldForSearch(query).match(/\S+/g))
+  return [...words].sort((one, other) => other.length - one.length).slice(0, MAX_WORDS)
+}
 
 export function filterByTitle(sessions: Session[], words: string[]): Session[] {
   return sessions.filter((session) => {
