@@ -1,6 +1,6 @@
+import Bot from 'lucide-react-native/icons/bot'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import HardDrive from 'lucide-react-native/icons/hard-drive'
-import Bot from 'lucide-react-native/icons/bot'
 import Lock from 'lucide-react-native/icons/lock'
 import Mic from 'lucide-react-native/icons/mic'
 import { StyleSheet, View } from 'react-native'

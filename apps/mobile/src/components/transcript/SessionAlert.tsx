@@ -1,8 +1,7 @@
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
-import { useShowTab } from '../../hooks/useShowTab'
+import { useOpenSession } from '../../hooks/useOpenSession'
 import type { Alert } from '../../stores/activityStore'
 import type { Tone } from '../../theme'
 import { Banner } from '../ui/Banner'
@@ -17,17 +16,12 @@ const HEADLINES: Record<Alert['news'], { label: string; tone: Tone }> = {
 
 /** News of a session that is not on screen. A tap goes to it. */
 export function SessionAlert() {
-  const { activityStore, sessionStore, sessions, attention } = useMac()
+  const { activityStore, sessionStore, attention } = useMac()
   const alert = useStore(activityStore, (state) => state.alert)
   const session = useStore(sessionStore, (state) =>
     state.sessions.find(({ id }) => id === alert?.sessionId),
   )
-  const showTab = useShowTab()
-
-  const open = useAction(async (sessionId: string) => {
-    await sessions.open(sessionId)
-    showTab('Chat')
-  })
+  const openSession = useOpenSession()
 
   if (!alert || !session) return null
 
@@ -35,7 +29,7 @@ export function SessionAlert() {
   return (
     <Banner
       label={`${headline.label}: ${session.title}`}
-      onPress={() => open.run(session.id)}
+      onPress={() => openSession(session.id)}
       onTimeout={attention.dismissAlert}
     >
       <Status {...headline} />

@@ -1,6 +1,8 @@
+import { use, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { colors, glassSurface, radius, row, space, type Tone } from '../../theme'
+import { ReportSelectedChip } from './ChipRow'
 import { Dot } from './Dot'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
@@ -13,11 +15,19 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'aria-label'> {
 }
 
 export function Chip({ label, isSelected, isGreyed, dot, ...props }: Props) {
+  const reportSelected = use(ReportSelectedChip)
+  const [middleX, setMiddleX] = useState(0)
+
+  useEffect(() => {
+    if (isSelected) reportSelected?.(middleX)
+  }, [isSelected, reportSelected, middleX])
+
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
+      onLayout={({ nativeEvent: { layout } }) => setMiddleX(layout.x + layout.width / 2)}
       style={styles.target}
       {...props}
     >
