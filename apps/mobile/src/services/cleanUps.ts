@@ -7,9 +7,15 @@ export function createCleanUps() {
     cleanUps.push(cleanUp)
   }
 
-  /** The last thing opened closes first, so that each outlasts whatever uses it. */
+  /** The last thing opened closes first, and one that fails stops no other. */
   async function runAll(): Promise<void> {
-    for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp()
+    for (const cleanUp of cleanUps.splice(0).reverse()) {
+      try {
+        await cleanUp()
+      } catch (error) {
+        console.error(error)
+      }
+    }
   }
 
   return { add, runAll }
