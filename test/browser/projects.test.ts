@@ -1,3 +1,4 @@
+import { until } from '../support/until'
 import { openPairedPreview, SMALL_PHONE } from './preview'
 
 async function openTides() {
@@ -14,4 +15,19 @@ test('a text match opens its file at that line', async () => {
   await tap(/^Line 19:/)
 
   expect(await read(/^Ask about/)).toBe('Ask about line 19')
+})
+
+test('the tree opens where it was left', async () => {
+  const { page, tap, control } = await openTides()
+  const readTop = async () => (await control(/^Widget/).boundingBox()).y
+  await tap(/^Sources/)
+  await control(/^main.swift/).hover()
+  await page.mouse.wheel(0, 2000)
+  await until(async () => (await readTop()) < SMALL_PHONE.height / 1.5)
+  const topWhenLeft = await readTop()
+  await tap('Back')
+
+  await tap(/^Tides/)
+
+  expect(Math.abs((await readTop()) - topWhenLeft)).toBeLessThan(44)
 })
