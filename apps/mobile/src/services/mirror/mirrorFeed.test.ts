@@ -84,3 +84,15 @@ test('without Accessibility the screen can still be watched', async () => {
 
   expect(shownFrame().jpeg).toBe('desktop')
 })
+
+test('a click before the first frame is dropped', async () => {
+  const { mac, bridge } = await startPairedApp()
+  bridge.handlers['screen.frame'] = () => new Promise(jest.fn())
+  mac.mirrorFeed.watch()
+  await until(() => bridge.received('screen.frame').length)
+
+  mac.macPointer.click()
+
+  await mac.connection.call('ping', {})
+  expect(bridge.received('input.event')).toEqual([])
+})
