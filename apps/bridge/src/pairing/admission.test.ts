@@ -1,9 +1,17 @@
 import { statSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { createFrameStream, greetBridge } from '@farperch/protocol'
+
+import { createSocketPair } from '../../../../test/fakeBridge/socketPair'
 import { afterTest } from '../../../../test/support/afterTest'
+import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { readIdentity, shakeHands } from '../../../../test/support/wireClient'
+import { nodeByteTools } from '../server/byteTools'
+import { createAdmission } from './admission'
+import { openIdentity } from './identity'
+import { createInvitations } from './invitations'
 
 const REFUSED = { code: 'unauthorized' }
 
@@ -16,6 +24,23 @@ async function startBridgeShowingCode() {
 async function startBridgeWithPhone() {
   const mac = await startTestBridge()
   return { mac, phone: await mac.connect() }
+}
+
+/** Admission alone, so that a test can act in the middle of a write. */
+async function startAdmission() {
+  const identity = await openIdentity(makeTempFolder())
+  const invitations = createInvitations()
+  const admit = createAdmission({ macName: 'Studio Mac', identity, invitations, say: jest.fn() })
+  const codeHolder = readIdentity(invitations.create({ bridgeId: identity.bridgeId }).pairingString)
+
+  async function admitCodeHolder() {
+    const [bridgeEnd, phoneEnd] = createSocketPair().map(createFrameStream)
+    const greeted = greetBridge(phoneEnd, nodeByteTools, codeHolder)
+    const [admitted] = await Promise.all([admit(bridgeEnd), greeted])
+    return admitted
+  }
+
+  return { identity, admitCodeHolder }
 }
 
 function setClock(time) {
@@ -100,6 +125,16 @@ test('of two phones that race with one code, the replaced one is cut off', async
   await channel.send({ id: 1, call: 'ping', params: {} })
 
   await expect(channel.receive()).rejects.toMatchObject({ code: 'offline' })
+})
+
+test('a phone is cut off even while its rival’s record is still being written', async () => {
+  const { identity, admitCodeHolder } = await startAdmission()
+  const first = await admitCodeHolder()
+  const rival = { ...identity.phones()[0], channelKey: Buffer.alloc(32).toString('base64') }
+
+  const both = Promise.all([identity.savePhone(rival), first.confirm()])
+
+  await expect(both).rejects.toMatchObject(REFUSED)
 })
 
 test('a phone that has unpaired is refused', async () => {

@@ -4,6 +4,7 @@ import {
   type FrameStream,
   KEY_BYTES,
   type Proof,
+  takeStart,
   toFarperchError,
 } from '@farperch/protocol'
 
@@ -24,24 +25,32 @@ interface Dependencies {
 
 /** The name is printed in the bridge's terminal, where control characters would be obeyed. */
 function printable(phoneName: string): string {
-  return phoneName.replace(CONTROL_CHARACTERS, '').trim().slice(0, MAX_PHONE_NAME_LENGTH) || 'Phone'
+  const name = phoneName.replace(CONTROL_CHARACTERS, '').trim()
+  return takeStart(name, MAX_PHONE_NAME_LENGTH) || 'Phone'
 }
 
 /** Decides who may connect: a phone that is paired, or one that holds the current pairing code. */
 export function createAdmission({ macName, identity, invitations, say }: Dependencies) {
   const sayFailure = (error: unknown) => say(toFarperchError(error).message)
 
-  async function confirm({ id, name, channelKey }: PairedPhone): Promise<void> {
-    const current = identity.phones().find((phone) => phone.channelKey === channelKey)
-    if (!current) throw new FarperchError('unauthorized', 'The phone was replaced or revoked.')
+  function requireRecord({ channelKey }: PairedPhone): PairedPhone {
+    const record = identity.phones().find((phone) => phone.channelKey === channelKey)
+    if (!record) throw new FarperchError('unauthorized', 'The phone was replaced or revoked.')
 
-    invitations.spend(id)
+    return record
+  }
+
+  async function confirm(phone: PairedPhone): Promise<void> {
+    const isPairing = requireRecord(phone).lastSeenAt === undefined
+    invitations.spend(phone.id)
     // A full disk must not lock out a phone whose keys are already saved.
-    const saved = identity.markSeen(id).catch(sayFailure)
-    if (current.lastSeenAt) return
+    const saved = identity.markSeen(phone).catch(sayFailure)
+    if (!isPairing) return
 
     await saved
-    say(`Paired with ${name}.`)
+    // Another phone with the same code may have had its record on the way to the disk.
+    requireRecord(phone)
+    say(`Paired with ${phone.name}.`)
   }
 
   async function admitPaired(proof: Proof): Promise<AdmittedPhone | undefined> {

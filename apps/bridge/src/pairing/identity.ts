@@ -19,7 +19,7 @@ const pairedPhoneSchema = v.object({
 })
 
 const identitySchema = v.object({
-  version: v.literal(FORMAT_VERSION, 'it is from another version of the bridge, as stated'),
+  version: v.literal(FORMAT_VERSION, 'A format that this bridge does not know'),
   bridgeId: requiredTextSchema,
   phones: v.array(pairedPhoneSchema),
 })
@@ -50,10 +50,10 @@ export async function openIdentity(dataFolder: string) {
 
   const without = (all: PairedPhone[], phoneId: string) => all.filter(({ id }) => id !== phoneId)
 
-  function markSeen(phoneId: string): Promise<void> {
+  function markSeen({ channelKey }: PairedPhone): Promise<void> {
     const lastSeenAt = Date.now()
     return changePhones((all) =>
-      all.map((phone) => (phone.id === phoneId ? { ...phone, lastSeenAt } : phone)),
+      all.map((phone) => (phone.channelKey === channelKey ? { ...phone, lastSeenAt } : phone)),
     )
   }
 

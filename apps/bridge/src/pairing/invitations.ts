@@ -10,7 +10,7 @@ import {
 } from '@farperch/protocol'
 
 /** Someone who scanned at the last second still has this long to compare the digits. */
-export const PAIRING_GRACE_MS = 60_000
+const PAIRING_GRACE_MS = 60_000
 
 /** One pairing code, and what the bridge must remember to honour it. */
 export interface Invitation {
