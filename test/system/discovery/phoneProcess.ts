@@ -1,6 +1,6 @@
 // The app's services on real sockets. It is a process of its own, so that it can have its own network.
 import { createApp } from '@farperch/mobile/src/services/createApp'
-import { formatAddress } from '@farperch/mobile/src/services/discovery/addresses'
+import { formatAddress } from '@farperch/protocol'
 
 import '../../support/animationFrames'
 import { openNodeSocket } from '../../support/nodeSocket'

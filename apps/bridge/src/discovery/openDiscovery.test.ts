@@ -50,6 +50,7 @@ describe('the pairing code', () => {
 
   test.each([
     ['passes over a self-assigned address', { en0: '169.254.3.4', en5: WIFI }, WIFI],
+    ['prefers the Wi-Fi to a Thunderbolt cable', { bridge0: OTHER, en0: WIFI }, WIFI],
     ['takes the lowest interface', { en10: OTHER, en2: WIFI }, WIFI],
     ['carries the VPN address when there is no LAN', { utun4: MESH }, MESH],
   ])('%s', async (_name, addresses, expected) => {

@@ -8,6 +8,7 @@ const MESH_INTERFACE = /^(tailscale|feth|zt|nebula)/
 /** A Mac gives its virtual machines `bridge100` and up. */
 const VIRTUAL_MACHINE = /^(bridge\d{3}|vmnet|vmenet|vboxnet|vnic|virbr)/
 const CONTAINER = /^(docker|br-|podman|cni|flannel|lxc|lxd)/
+const WIFI_OR_ETHERNET = /^(en|eth|wl)/
 const SELF_ASSIGNED_PREFIX = '169.254.'
 const EVERY_INTERFACE = ['0.0.0.0', '::']
 
@@ -40,12 +41,14 @@ function isPhysical({ interfaceName }: OwnAddress): boolean {
   )
 }
 
+/** By name alone, a Thunderbolt cable (`bridge0`) would come before the Wi-Fi (`en0`). */
+function likeliestFirst({ interfaceName: one }: OwnAddress, { interfaceName: other }: OwnAddress) {
+  const byKind = Number(WIFI_OR_ETHERNET.test(other)) - Number(WIFI_OR_ETHERNET.test(one))
+  return byKind || one.localeCompare(other, 'en', { numeric: true })
+}
+
 function chooseLan(outward: OwnAddress[]): OwnAddress[] {
-  const physical = outward
-    .filter(isPhysical)
-    .sort((one, other) =>
-      one.interfaceName.localeCompare(other.interfaceName, 'en', { numeric: true }),
-    )
+  const physical = outward.filter(isPhysical).sort(likeliestFirst)
   // A phone on a USB cable adds an interface with a self-assigned address.
   const assigned = physical.filter(({ address }) => !address.startsWith(SELF_ASSIGNED_PREFIX))
   return assigned.length > 0 ? assigned : physical

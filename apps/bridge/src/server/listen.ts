@@ -14,7 +14,7 @@ export interface Listener {
 
 function explainListenFailure(error: unknown, port: number, host?: string): string {
   if (systemErrorCode(error) === 'EADDRINUSE') {
-    return `Port ${port} is already in use. Is another bridge running? Stop it, or pass --port.`
+    return `Port ${port} is already in use. If that is another bridge, stop it. Otherwise pass --port.`
   }
   return `Cannot listen on ${host ?? 'this Mac'}, port ${port}: ${describeSystemError(error)}.`
 }

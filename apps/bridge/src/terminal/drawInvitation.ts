@@ -18,3 +18,11 @@ export function drawInvitation({ pairingString, confirmationCode }: Invitation):
     pairingString,
   ].join('\n')
 }
+
+/** Someone who scanned at the last second must know to compare the digits, and not press Enter. */
+export function describeExpiry({ confirmationCode }: Invitation): string {
+  return [
+    'The code has expired. Press Enter for a new one.',
+    `A phone that has already scanned it has one more minute to confirm ${confirmationCode}.`,
+  ].join('\n')
+}

@@ -1,5 +1,8 @@
 import { PassThrough } from 'node:stream'
 
+import { PAIRING_CODE_LIFE_MS } from '@farperch/protocol'
+
+import { afterTest } from '../../../../test/support/afterTest'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { until } from '../../../../test/support/until'
 import { runTerminal } from './runTerminal'
@@ -22,7 +25,7 @@ async function start({ phoneCount = 1, wantsPairing = false, hasKeyboard = true 
     return until(() => printed.shift())
   }
 
-  return { bridge, phones, greeting, type }
+  return { bridge, phones, greeting, printed, type }
 }
 
 test.each([
@@ -45,6 +48,17 @@ test('Enter shows a new code', async () => {
   const { bridge, type } = await start()
 
   expect(await type('')).toContain(bridge.invitation().pairingString)
+})
+
+test('the terminal says when the code has expired, and keeps its digits on show', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
+  afterTest(jest.useRealTimers)
+  const { bridge, printed } = await start({ phoneCount: 0 })
+
+  jest.advanceTimersByTime(PAIRING_CODE_LIFE_MS)
+
+  const { confirmationCode } = bridge.invitation()
+  expect(printed.join()).toMatch(new RegExp(`has expired.*${confirmationCode}`, 's'))
 })
 
 test('"phones" lists the paired phones, however it is typed', async () => {

@@ -1,9 +1,9 @@
 import { createInterface } from 'node:readline'
 
-import { toFarperchError } from '@farperch/protocol'
+import { formatAddress, toFarperchError } from '@farperch/protocol'
 
 import type { Bridge } from '../startBridge'
-import { drawInvitation } from './drawInvitation'
+import { describeExpiry, drawInvitation } from './drawInvitation'
 import { createPhoneCommands } from './phoneCommands'
 
 const COMMANDS = `
@@ -34,8 +34,7 @@ export async function runTerminal({
     if (!keyboard) return
 
     setTimeout(() => {
-      if (bridge.invitation() === invitation)
-        say('The code has expired. Press Enter for a new one.')
+      if (bridge.invitation() === invitation) say(describeExpiry(invitation))
     }, invitation.expires - Date.now()).unref()
   }
 
@@ -48,7 +47,8 @@ export async function runTerminal({
     else say(`The commands are:${COMMANDS}`)
   }
 
-  say(`Farperch bridge: ${bridge.name} is listening on ${bridge.lanHost()}:${bridge.port}.`)
+  const address = formatAddress({ host: bridge.lanHost(), port: bridge.port })
+  say(`Farperch bridge: ${bridge.name} is listening on ${address}.`)
   for (const line of await bridge.report()) say(line)
 
   if (keyboard) {

@@ -1,9 +1,8 @@
-import { describeOtherVersion, PROTOCOL_VERSION } from '@farperch/protocol'
+import { describeOtherVersion, formatAddress, PROTOCOL_VERSION } from '@farperch/protocol'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { StyleSheet, View } from 'react-native'
 
 import type { Mac } from '../../db/macTable'
-import { formatAddress } from '../../services/discovery/addresses'
 import type { NearbyMac } from '../../stores/nearbyStore'
 import { row, space } from '../../theme'
 import { macGlyph } from '../macs/macGlyph'

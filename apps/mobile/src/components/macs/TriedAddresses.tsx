@@ -1,8 +1,8 @@
+import { formatAddress } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
 import { ROUTE_NAMES } from '../../services/connection/describeConnection'
 import type { Try } from '../../services/connection/describeDetails'
-import { formatAddress } from '../../services/discovery/addresses'
 import { row, space } from '../../theme'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'

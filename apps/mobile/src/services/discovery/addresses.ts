@@ -5,10 +5,6 @@ import type { Address } from '../../device/sockets'
 const TAILSCALE_IPV6 = /^fd7a:115c:a1e0:/
 const MESH_HOST_NAME = /\.(ts\.net|netbird\.cloud)$/
 
-export function formatAddress({ host, port }: Address): string {
-  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`
-}
-
 export function hasAddress(addresses: Address[], { host, port }: Address): boolean {
   return addresses.some((each) => each.host === host && each.port === port)
 }

@@ -1,7 +1,6 @@
-import { FarperchError } from '@farperch/protocol'
+import { FarperchError, formatAddress } from '@farperch/protocol'
 
 import { fc } from '../../../../../test/support/properties'
-import { formatAddress } from './addresses'
 import { readAddressForm } from './addressForm'
 import { parseTypedAddress } from './typedAddress'
 
