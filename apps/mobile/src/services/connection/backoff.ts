@@ -1,7 +1,30 @@
 const FIRST_DELAY_MS = 1000
 const MAX_DELAY_MS = 30_000
+const BRIEF_LINK_MS = 2000
+const MAX_BRIEF_LINKS_IN_A_ROW = 3
 
-/** 1, 2, 4, 8 and 16 seconds, and then 30 for good. */
-export function backoffDelayMs(earlierRetries: number): number {
-  return Math.min(FIRST_DELAY_MS * 2 ** earlierRetries, MAX_DELAY_MS)
+/** Says how long to wait before the next dial. */
+export function createBackoff() {
+  let retries = 0
+  let briefLinks = 0
+
+  /** 1, 2, 4, 8 and 16 seconds, and then 30 for good. */
+  function nextDelayMs(): number {
+    const delayMs = Math.min(FIRST_DELAY_MS * 2 ** retries, MAX_DELAY_MS)
+    retries += 1
+    return delayMs
+  }
+
+  function restart(): void {
+    retries = 0
+  }
+
+  function noteLinkEnded(lastedMs: number): void {
+    briefLinks = lastedMs < BRIEF_LINK_MS ? briefLinks + 1 : 0
+  }
+
+  /** Links that keep dropping as soon as they are made must wait too, or the two sides would spin. */
+  const isFlapping = () => briefLinks > MAX_BRIEF_LINKS_IN_A_ROW
+
+  return { nextDelayMs, restart, noteLinkEnded, isFlapping }
 }

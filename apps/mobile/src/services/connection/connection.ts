@@ -14,7 +14,7 @@ import {
   type FailedDial,
   isUnreached,
 } from '../../stores/connectionStore'
-import { backoffDelayMs } from './backoff'
+import { createBackoff } from './backoff'
 import type { Reached } from './dial'
 import { type Heartbeat, startHeartbeat } from './heartbeat'
 import type { MacDialer } from './macDialer'
@@ -31,10 +31,10 @@ export type Connection = ReturnType<typeof createConnection>
 /** Orders the dial, the heartbeat and the backoff, and keeps the store true to them. */
 export function createConnection({ dialer, connectionStore, mayReconnect }: Dependencies) {
   const listeners = createEventListeners()
+  const backoff = createBackoff()
   let link: { client: Client; heartbeat: Heartbeat } | undefined
   let attempt: AbortController | undefined
   let retryTimer: ReturnType<typeof setTimeout> | undefined
-  let retries = 0
   let isClosed = false
 
   const setState = (state: ConnectionState) => connectionStore.setState(state, true)
@@ -68,7 +68,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     const heartbeat = startHeartbeat(client, address.route, (latencyMs) => {
       if (link?.client === client) setState({ ...connected, latencyMs })
     })
-    const bytesAtStart = client.bytesReceived()
+    const connectedAt = Date.now()
     link = { client, heartbeat }
     setState(connected)
 
@@ -77,8 +77,8 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     link = undefined
     if (isClosed) return
 
-    // A link that dropped without a word backs off, or the two sides would spin.
-    if (client.bytesReceived() === bytesAtStart || !mayReconnect()) return waitToRetry([])
+    backoff.noteLinkEnded(Date.now() - connectedAt)
+    if (backoff.isFlapping() || !mayReconnect()) return waitToRetry([])
 
     setState({ status: 'connecting' })
     tryNow()
@@ -87,8 +87,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
   function waitToRetry(failures: FailedDial[]): void {
     if (!mayReconnect()) return setState(dialer.describeFailure(failures))
 
-    const delayMs = backoffDelayMs(retries)
-    retries += 1
+    const delayMs = backoff.nextDelayMs()
     retryTimer = setTimeout(
       () => (mayReconnect() ? void connect() : waitToRetry(failures)),
       delayMs,
@@ -106,7 +105,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     if (isClosed) return
     if (link) return link.heartbeat.pingNow()
 
-    retries = 0
+    backoff.restart()
     void connect()
   }
 
