@@ -65,13 +65,15 @@ test('the phone shows the same six digits as the Mac', async () => {
   expect(screen.getByLabelText(/^Code \d/)).toHaveTextContent(bridge.confirmationCode())
 })
 
-test('"They don’t match" goes back to scanning', async () => {
+test('after "They don’t match", the camera does not offer the same code again', async () => {
   const { bridge, scan, tap } = await renderScanner()
-  await scan(bridge.invite())
-
+  const code = bridge.invite()
+  await scan(code)
   await tap('They don’t match')
 
-  expect(screen.getByText('Scan the code on your Mac')).toBeOnTheScreen()
+  await scan(code)
+
+  expect(screen.getByText(/digits didn’t match/)).toBeOnTheScreen()
 })
 
 test('some other QR gets a message of its own', async () => {
@@ -135,4 +137,13 @@ test('a pasted pairing string works with the camera denied', async () => {
   await tap('Continue')
 
   expect(screen.getByRole('button', { name: 'Codes match' })).toBeOnTheScreen()
+})
+
+test('Paste says when there is nothing to paste', async () => {
+  const { tap } = await renderScanner()
+  await tap('Paste the pairing string')
+
+  await tap('Paste')
+
+  expect(screen.getByText(/Nothing to paste/)).toBeOnTheScreen()
 })

@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -7,6 +7,7 @@ import { ConnectionSummary } from '../components/macs/ConnectionSummary'
 import { PairAgainButton, TryNowButton } from '../components/macs/ReconnectButton'
 import { RemoteAccess } from '../components/macs/RemoteAccess'
 import { TriedAddresses } from '../components/macs/TriedAddresses'
+import { VpnAddressSheet } from '../components/macs/VpnAddressSheet'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { useApp } from '../hooks/useApp'
@@ -20,6 +21,7 @@ export function ConnectionScreen() {
   const { connection, connectionStore } = useMac()
   const state = useStore(connectionStore)
   const isDenied = useStore(useApp().nearbyStore, (nearby) => nearby.isDenied)
+  const [isEditingVpn, setIsEditingVpn] = useState(false)
 
   // A connection's first ping queues behind all that loads with it, so measure afresh.
   useEffect(() => {
@@ -38,7 +40,7 @@ export function ConnectionScreen() {
         <View>
           <ConnectionSummary mac={mac} state={state} />
           <TriedAddresses tries={listTries(state)} />
-          <RemoteAccess mac={mac} />
+          <RemoteAccess mac={mac} onEdit={() => setIsEditingVpn(true)} />
         </View>
       </ScrollView>
       <View style={styles.footer}>
@@ -48,6 +50,8 @@ export function ConnectionScreen() {
         />
         {offersPairing && <PairAgainButton kind="primary" style={styles.action} />}
       </View>
+      {/* Inside the ScrollView, the first tap on Save would only put the keyboard away. */}
+      {isEditingVpn && <VpnAddressSheet mac={mac} onClose={() => setIsEditingVpn(false)} />}
     </Screen>
   )
 }

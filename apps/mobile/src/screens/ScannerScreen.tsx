@@ -18,22 +18,21 @@ import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/useAction'
-import { useApp } from '../hooks/useApp'
-import type { PairingAim, PairingOffer } from '../services/pairing/pairingOffer'
+import { usePairingOffer } from '../hooks/usePairingOffer'
+import type { PairingAim } from '../services/pairing/pairingOffer'
 
 export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> | undefined>) {
   const aim = route.params
   const navigation = useNavigation()
-  const { pairing, playHaptic } = useApp()
-  const [offer, setOffer] = useState<PairingOffer>()
+  const { offer, takeCode, rejectDigits, scanAgain } = usePairingOffer(aim)
   const [isPasting, setIsPasting] = useState(false)
 
-  function takeCode(text: string): void {
-    setOffer(pairing.readCode(text, aim))
-    playHaptic('success')
+  function takeText(text: string): void {
+    takeCode(text)
+    setIsPasting(false)
   }
 
-  const scan = useAction(takeCode, { showsOwnError: true })
+  const scan = useAction(takeText, { showsOwnError: true })
 
   return (
     <Screen isVivid reachesBottom>
@@ -47,7 +46,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
             <Dock>
-              <CodeConfirmation offer={offer} onReject={() => setOffer(undefined)} />
+              <CodeConfirmation offer={offer} onMismatch={rejectDigits} onScanAgain={scanAgain} />
             </Dock>
           </>
         ) : (
@@ -70,7 +69,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
           </>
         )}
       </ScrollView>
-      {isPasting && <PasteSheet onSubmit={takeCode} onClose={() => setIsPasting(false)} />}
+      {isPasting && <PasteSheet onSubmit={takeText} onClose={() => setIsPasting(false)} />}
     </Screen>
   )
 }

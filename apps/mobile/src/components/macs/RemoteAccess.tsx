@@ -1,5 +1,4 @@
 import Globe from 'lucide-react-native/icons/globe'
-import { useState } from 'react'
 import { View } from 'react-native'
 
 import type { Mac } from '../../db/macTable'
@@ -7,7 +6,6 @@ import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { SectionLabel } from '../ui/SectionLabel'
 import { Text } from '../ui/Text'
-import { VpnAddressSheet } from './VpnAddressSheet'
 
 function explain({ vpnHost, isVpnHostChosen }: Mac): string {
   if (vpnHost)
@@ -21,9 +19,7 @@ function explain({ vpnHost, isVpnHostChosen }: Mac): string {
 }
 
 /** Whether the Mac can be reached away from its Wi-Fi, and how to make it so. */
-export function RemoteAccess({ mac }: { mac: Mac }) {
-  const [isEditing, setIsEditing] = useState(false)
-
+export function RemoteAccess({ mac, onEdit }: { mac: Mac; onEdit: () => void }) {
   return (
     <View>
       <SectionLabel>From elsewhere</SectionLabel>
@@ -37,9 +33,8 @@ export function RemoteAccess({ mac }: { mac: Mac }) {
           </Text>
         )}
         <Text tone="secondary">{explain(mac)}</Text>
-        <Button label="Set the VPN address" icon={Globe} onPress={() => setIsEditing(true)} />
+        <Button label="Set the VPN address" icon={Globe} onPress={onEdit} />
       </Card>
-      {isEditing && <VpnAddressSheet mac={mac} onClose={() => setIsEditing(false)} />}
     </View>
   )
 }

@@ -27,15 +27,19 @@ function Digits({ code }: { code: string }) {
   )
 }
 
-export function CodeConfirmation({
-  offer,
-  onReject,
-}: {
+interface Props {
   offer: PairingOffer
-  onReject: () => void
-}) {
+  onMismatch: () => void
+  onScanAgain: () => void
+}
+
+export function CodeConfirmation({ offer, onMismatch, onScanAgain }: Props) {
   const { pairing } = useApp()
   const pair = useAction(() => pairing.pair(offer), { showsOwnError: true })
+  const wayBack =
+    pair.error || offer.insteadOf
+      ? { label: 'Scan again', onPress: onScanAgain }
+      : { label: 'They don’t match', onPress: onMismatch }
 
   return (
     <>
@@ -60,12 +64,7 @@ export function CodeConfirmation({
         isBusy={pair.isRunning}
         onPress={pair.run}
       />
-      <Button
-        kind="quiet"
-        label={pair.error || offer.insteadOf ? 'Scan again' : 'They don’t match'}
-        disabled={pair.isRunning}
-        onPress={onReject}
-      />
+      <Button kind="quiet" disabled={pair.isRunning} {...wayBack} />
     </>
   )
 }

@@ -1,10 +1,11 @@
+import { FarperchError } from '@farperch/protocol'
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useApp } from '../../hooks/useApp'
-import { textVariants } from '../../theme'
+import { space, textVariants } from '../../theme'
 import { Button } from '../ui/Button'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
@@ -12,7 +13,7 @@ import { TextField } from '../ui/TextField'
 import { PairingProblem } from './PairingProblem'
 
 interface Props {
-  /** Throws if the text is not a usable code. */
+  /** Closes the sheet, or throws if the text is not a usable code. */
   onSubmit: (text: string) => void
   onClose: () => void
 }
@@ -20,14 +21,18 @@ interface Props {
 export function PasteSheet({ onSubmit, onClose }: Props) {
   const { clipboard } = useApp().device
   const [text, setText] = useState('')
-  const paste = useAction(() => clipboard.read().then(setText))
-  const submit = useAction(
-    () => {
-      onSubmit(text)
-      onClose()
-    },
-    { showsOwnError: true },
-  )
+  const submit = useAction(onSubmit, { showsOwnError: true })
+
+  async function readClipboard(): Promise<void> {
+    const copied = await clipboard.read()
+    if (copied.trim() === '')
+      throw new FarperchError('bad_request', 'Nothing to paste. Copy the pairing string first.')
+
+    setText(copied)
+  }
+
+  const paste = useAction(readClipboard, { showsOwnError: true })
+  const isEmpty = text === ''
 
   return (
     <Sheet title="Paste the pairing string" onClose={onClose}>
@@ -39,18 +44,33 @@ export function PasteSheet({ onSubmit, onClose }: Props) {
         autoCorrect={false}
         value={text}
         onChangeText={setText}
+        error={paste.error}
         style={styles.field}
       />
       {submit.error && <PairingProblem error={submit.error} />}
-      {text === '' ? (
-        <Button kind="primary" label="Paste" icon={ClipboardPaste} onPress={paste.run} />
-      ) : (
-        <Button kind="primary" label="Continue" onPress={submit.run} />
-      )}
+      <View style={styles.actions}>
+        <Button
+          kind={isEmpty ? 'primary' : 'secondary'}
+          label="Paste"
+          icon={ClipboardPaste}
+          onPress={paste.run}
+          style={styles.action}
+        />
+        {!isEmpty && (
+          <Button
+            kind="primary"
+            label="Continue"
+            onPress={() => submit.run(text)}
+            style={styles.action}
+          />
+        )}
+      </View>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
   field: { ...textVariants.code, height: 120, verticalAlign: 'top' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
 })

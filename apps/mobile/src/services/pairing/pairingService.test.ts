@@ -90,3 +90,22 @@ test('pairing again keeps the Mac’s record, and so its history and its name', 
 
   expect(app.macStore.getState().macs).toMatchObject([{ id, name: 'Desk' }])
 })
+
+test('a name that a terminal wrapped at its space is saved whole', async () => {
+  const { bridge, pair, saved } = await startAlsoAt()
+
+  await pair(bridge.invite().replace('Studio Mac', 'Studio\n Mac'))
+
+  expect(saved().name).toBe('Studio Mac')
+})
+
+test('a code is still good after the phone failed to save its keys', async () => {
+  const { bridge, pair, phone, state } = await startAlsoAt()
+  const code = bridge.invite()
+  jest.spyOn(phone.device.keychain, 'write').mockRejectedValueOnce(new Error('Locked'))
+  await pair(code).catch(() => undefined)
+
+  await pair(code)
+
+  expect(state().status).toBe('connected')
+})

@@ -1,8 +1,8 @@
 import { expiredCodeError, FarperchError } from '@farperch/protocol'
 
 import type { Device } from '../../device/device'
-import type { FailedDial, RoutedAddress } from '../../stores/connectionStore'
-import { dialInOrder } from '../connection/dial'
+import type { FailedDial } from '../../stores/connectionStore'
+import { dialInOrder, type Reached } from '../connection/dial'
 import type { ActiveMac } from '../macs/activeMac'
 import type { MacKeys } from '../macs/keyRing'
 import type { MacRecords } from '../macs/macRecords'
@@ -32,15 +32,15 @@ function explainFailure(name: string, failures: FailedDial[]): FarperchError {
 
 export function createPairingService({ device, macRecords, activeMac, createId }: Dependencies) {
   async function save(
-    offer: PairingOffer,
-    { route, host, port }: RoutedAddress,
+    { bridgeId, hostInCode }: PairingOffer,
+    { address: { route, host, port }, macName }: Reached,
     keys: MacKeys,
   ): Promise<string> {
-    const { bridgeId, name, hostInCode } = offer
     const id = macRecords.find((mac) => mac.bridgeId === bridgeId)?.id ?? createId()
     const lanHost = route === 'lan' ? host : hostInCode
 
-    await macRecords.savePaired({ id, bridgeId, name, host: lanHost, port }, keys)
+    // The name in the code may have lost a space where a terminal wrapped it.
+    await macRecords.savePaired({ id, bridgeId, name: macName, host: lanHost, port }, keys)
     if (route === 'vpn')
       await macRecords.update(id, { vpnHost: host, isVpnHostChosen: host !== hostInCode })
     return id
@@ -52,11 +52,11 @@ export function createPairingService({ device, macRecords, activeMac, createId }
     const { reached, failures } = await dialInOrder(addresses, { device, identity })
     if (!reached) throw explainFailure(name, failures)
 
-    const { channel, channelKey, address } = reached
+    const { channel, channelKey } = reached
     channel.close()
     if (!channelKey) throw expiredCodeError()
 
-    const macId = await save(offer, address, { sharedKey, channelKey })
+    const macId = await save(offer, reached, { sharedKey, channelKey })
     // The Mac's own connection sends the first encrypted frame, which spends the code.
     await activeMac.switchTo(macId)
   }
