@@ -13,9 +13,10 @@ export interface Roots {
   resolve: (path: string) => Promise<string>
 }
 
-/** For real paths, which are spelled as they are on the disk. */
+/** Git may compose accents that the disk keeps apart, and to macOS both spell the same name. */
 export function isWithin(folder: string, path: string): boolean {
-  return join(path, sep).startsWith(join(folder, sep))
+  const withSeparator = (each: string) => join(each, sep).normalize('NFC')
+  return withSeparator(path).startsWith(withSeparator(folder))
 }
 
 /** Throws the user's sentence for a system error on a file or folder inside the roots. */

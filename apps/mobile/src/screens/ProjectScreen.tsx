@@ -53,7 +53,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
       </ScreenHeader>
       {!isSearching && (
         <SectionSegments
-          changeCount={git?.marks.size ?? 0}
+          changeCount={git?.changeCount ?? 0}
           canBuild={canBuild}
           section={section}
           onSelect={(chosen) => navigation.dispatch(CommonActions.setParams({ section: chosen }))}

@@ -33,7 +33,7 @@ function Branch({ projectPath }: { projectPath: string }) {
         ellipsizeMode="middle"
         style={styles.words}
       >
-        {git.branch} · {git.marks.size > 0 ? `${git.marks.size} changed` : 'no changes'}
+        {git.branch} · {git.changeCount > 0 ? `${git.changeCount} changed` : 'no changes'}
       </Text>
     </View>
   )
