@@ -36,7 +36,8 @@ const USUAL_SCRIPTS = {
   open: 'true',
 }
 
-function createTestXcode(scripts: typeof USUAL_SCRIPTS) {
+export function createTestXcode(changes: Partial<typeof USUAL_SCRIPTS> = {}) {
+  const scripts = { ...USUAL_SCRIPTS, ...changes }
   const folder = makeTempFolder({
     calls: '',
     tool: `printf '%s\\t' "$@" >> "\${0%/*}/calls"; echo >> "\${0%/*}/calls"
@@ -68,7 +69,7 @@ type Setup = Partial<typeof USUAL_SCRIPTS> & { files?: FileTree }
 
 /** The real bridge and a connected phone. The bridge's root is the project. */
 export async function startBridgeWithXcode({ files, ...scripts }: Setup = {}) {
-  const { programs, toolCalls } = createTestXcode({ ...USUAL_SCRIPTS, ...scripts })
+  const { programs, toolCalls } = createTestXcode(scripts)
   const mac = await startTestBridge({ programs, files: files ?? { 'Package.swift': '' } })
   const phone = await mac.connect()
 

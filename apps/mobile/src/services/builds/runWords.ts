@@ -37,7 +37,7 @@ export function describeLatest(run: BuildRun, now: number): { label: string; ton
 }
 
 /** "38 s", "4 min 5 s". */
-export function describeDuration({ startedAt, endedAt }: BuildRun, now: number): string {
+function describeDuration({ startedAt, endedAt }: BuildRun, now: number): string {
   const seconds = Math.max(0, Math.round(((endedAt ?? now) - startedAt) / 1000))
   return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`
 }
