@@ -35,6 +35,33 @@ test('a new chat with only a draft is still there after a visit to another', asy
   expect(draft().text).toBe('half a thought')
 })
 
+test('a draft stays with its project when the user opens another', async () => {
+  const { mac, session, type } = await startComposer()
+  await type('sort the tides')
+
+  mac.projectStore.setState({ projects: [{ ...TIDES, path: OTHER_PROJECT }, TIDES] })
+
+  expect(mac.sessions.projectPathOf(session())).toBe(TIDES.path)
+})
+
+test('asking about a file adds to the draft of a new chat in that project', async () => {
+  const { mac, type, draft } = await startComposer()
+  await type('Why is this slow?')
+
+  await mac.drafts.addToProject(TIDES.path, 'In main.swift: ')
+
+  expect(draft().text).toBe('Why is this slow?\n\nIn main.swift: ')
+})
+
+test('what is typed while a prompt is being saved stays in the draft', async () => {
+  const { mac, session, type, draft } = await startComposer()
+  await type('Run the tests.')
+
+  await mac.drafts.submit(session().id, () => type('Run the tests.Then'))
+
+  expect(draft().text).toBe('Then')
+})
+
 describe('another project, after the first prompt,', () => {
   test('moves the draft to a new session', async () => {
     const { mac, session } = await startWithSecondDraft()

@@ -25,6 +25,15 @@ export function createDraftService(dependencies: Dependencies) {
   const read = (sessionId: string) => draftStore.getState()[sessionId] ?? EMPTY_DRAFT
   const currentId = () => sessionStore.getState().current.id
 
+  /** A new session follows the project last used, but what is written for one must stay with it. */
+  async function settleProject(sessionId: string): Promise<void> {
+    const session = sessions.find(sessionId)
+    if (session?.projectPath !== null) return
+
+    const projectPath = sessions.projectPathOf(session)
+    if (projectPath) await sessions.update(sessionId, { projectPath })
+  }
+
   /** The store changes first, because the text field cannot wait for the database. */
   async function change(sessionId: string, changes: Partial<Prompt>): Promise<void> {
     const before = read(sessionId)
@@ -33,6 +42,7 @@ export function createDraftService(dependencies: Dependencies) {
     draftStore.setState({ [sessionId]: isKept ? draft : undefined })
 
     await (isKept ? draftTable.save(sessionId, draft) : draftTable.remove(sessionId))
+    if (isKept) await settleProject(sessionId)
     if (isKept !== hasContent(before)) await sessions.reload()
   }
 
@@ -64,20 +74,17 @@ export function createDraftService(dependencies: Dependencies) {
     await change(fromId, EMPTY_DRAFT)
   }
 
-  /** Saved ahead of the first prompt, or the session would be without a project for a moment. */
-  async function settleProject(sessionId: string): Promise<void> {
-    const session = sessions.find(sessionId)
-    if (session?.isEmpty)
-      await sessions.update(sessionId, { projectPath: sessions.projectPathOf(session) ?? null })
-  }
-
   /** The draft is emptied only once `send` has it safe. */
   async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
     await settleProject(sessionId)
 
     const draft = read(sessionId)
     await send({ text: draft.text.trim(), images: draft.images, filePaths: listMentioned(draft) })
-    await change(sessionId, EMPTY_DRAFT)
+
+    // The user may have typed on while the prompt was being saved.
+    const { text } = read(sessionId)
+    const typedSince = text.startsWith(draft.text) ? text.slice(draft.text.length) : ''
+    await change(sessionId, { ...EMPTY_DRAFT, text: typedSince })
   }
 
   /** For a session that is about to be deleted. Its row goes with the session. */
