@@ -1,4 +1,9 @@
-import { deniedSource, type Photos, type PickedPhoto } from '@farperch/mobile/src/device/photos'
+import {
+  deniedSource,
+  type Photos,
+  type PickedPhoto,
+  unreadablePhoto,
+} from '@farperch/mobile/src/device/photos'
 
 import samplePhotos from './samplePhotos.json'
 import { JPEG_URI_START, shelfNameOf } from './standInFiles'
@@ -25,8 +30,9 @@ export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos
       return Promise.resolve(samplePhotos.slice(index, index + 1).map(toPickedPhoto))
     },
 
-    saveAsJpeg({ uri, bytes }, path) {
-      if (!uri.startsWith(JPEG_URI_START)) return Promise.reject(new Error('Not an image'))
+    saveAsJpeg(photo, path) {
+      const { uri, bytes } = photo
+      if (!uri.startsWith(JPEG_URI_START)) return Promise.reject(unreadablePhoto(photo))
 
       shelf.set(shelfNameOf(path), uri.slice(JPEG_URI_START.length))
       return Promise.resolve({ ...SAMPLE_SIZE, bytes })

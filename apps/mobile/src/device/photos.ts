@@ -15,7 +15,10 @@ export interface Photos {
    * Fails with `permission_missing` or `unavailable`.
    */
   pick: (source: PhotoSource, limit: number) => Promise<PickedPhoto[]>
-  /** Writes it among the app's files: upright, scaled down to fit, and with no location data. */
+  /**
+   * Writes it among the app's files: upright, scaled down to fit, and with no location data.
+   * Fails with `bad_request` if it is no image.
+   */
   saveAsJpeg: (
     photo: PickedPhoto,
     path: string,
@@ -29,3 +32,6 @@ export function deniedSource(source: PhotoSource): FarperchError {
   const ability = source === 'camera' ? 'the camera' : 'your photos'
   return new FarperchError('permission_missing', `Allow Farperch to use ${ability} in Settings.`)
 }
+
+export const unreadablePhoto = ({ name }: PickedPhoto) =>
+  new FarperchError('bad_request', `${name} couldn’t be read as an image.`)

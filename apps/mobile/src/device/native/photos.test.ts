@@ -64,6 +64,13 @@ test.each([
   expect(await photos.pick('library', 4)).toEqual([{ name, uri: 'file:///a', bytes: 7 }])
 })
 
+test('a photo from the camera does not go by its made-up file name', async () => {
+  VisionCamera.requestCameraPermission.mockResolvedValue(true)
+  launchCamera.mockResolvedValue({ assets: [{ fileName: 'rn_image_picker_lib_temp_1f.jpg' }] })
+
+  expect(await photos.pick('camera', 4)).toMatchObject([{ name: 'Photo 1' }])
+})
+
 test('a cancelled picker gives no photos', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true })
 
@@ -81,6 +88,12 @@ test('a device with no camera says so', async () => {
   launchCamera.mockResolvedValue({ errorCode: 'camera_unavailable' })
 
   await expect(photos.pick('camera', 4)).rejects.toThrow('This device has no camera.')
+})
+
+test('a file that is no image is refused by name', async () => {
+  const photo = { name: 'Notes.jpg', uri: `file://${__filename}`, bytes: 1 }
+
+  await expect(photos.saveAsJpeg(photo, PATH, 2048)).rejects.toThrow('Notes.jpg couldn’t be read')
 })
 
 test('a large PNG becomes a JPEG that fits', async () => {

@@ -1,11 +1,11 @@
 import { stat } from '@dr.pogodin/react-native-fs'
 import { FarperchError } from '@farperch/protocol'
 import { Platform } from 'react-native'
-import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker'
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker'
 import { type Image, Images } from 'react-native-nitro-image'
 import { VisionCamera } from 'react-native-vision-camera'
 
-import { deniedSource, type Photos, type PickedPhoto } from '../photos'
+import { deniedSource, type Photos, type PickedPhoto, unreadablePhoto } from '../photos'
 import { prepareToWrite, unlinkIfThere } from './files'
 import { turnUpright } from './turnUpright'
 
@@ -18,15 +18,16 @@ async function takePhoto() {
   return launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
 }
 
-function toPickedPhoto({ uri = '', fileName, fileSize = 0 }: Asset, index: number): PickedPhoto {
-  // On iOS the picker makes up a UUID, which would tell the user nothing.
-  const realName = Platform.OS === 'android' ? fileName : undefined
-  return { name: realName ?? `Photo ${index + 1}`, uri, bytes: fileSize }
+async function decode(photo: PickedPhoto): Promise<Image> {
+  try {
+    return await Images.loadFromFileAsync(photo.uri)
+  } catch {
+    throw unreadablePhoto(photo)
+  }
 }
 
 /** Redraws even a small image, which is what applies its orientation on iOS. */
-async function loadScaledDown(uri: string, maxEdge: number): Promise<Image> {
-  const original = await Images.loadFromFileAsync(uri)
+async function scaleDown(original: Image, maxEdge: number): Promise<Image> {
   const scale = Math.min(1, maxEdge / Math.max(original.width, original.height))
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale))
   const image = await original.resizeAsync(scaled(original.width), scaled(original.height))
@@ -48,13 +49,19 @@ export const photos: Photos = {
     if (errorCode)
       throw new FarperchError('unavailable', 'That photo couldn’t be opened. Try another.')
 
-    return assets.map(toPickedPhoto)
+    // Elsewhere the picker makes up a UUID, which would tell the user nothing.
+    const hasRealNames = Platform.OS === 'android' && source === 'library'
+    return assets.map(({ uri = '', fileName, fileSize = 0 }, index) => ({
+      name: hasRealNames && fileName ? fileName : `Photo ${index + 1}`,
+      uri,
+      bytes: fileSize,
+    }))
   },
 
   // Only pixels are encoded, so the location and all other metadata stay behind.
-  async saveAsJpeg({ uri }, path, maxEdge) {
-    const scaled = await loadScaledDown(uri, maxEdge)
-    const image = Platform.OS === 'android' ? await turnUpright(scaled, uri) : scaled
+  async saveAsJpeg(photo, path, maxEdge) {
+    const scaled = await scaleDown(await decode(photo), maxEdge)
+    const image = Platform.OS === 'android' ? await turnUpright(scaled, photo.uri) : scaled
     const absolutePath = await prepareToWrite(path)
     await image.saveToFileAsync(absolutePath, 'jpg', JPEG_QUALITY)
 

@@ -1,4 +1,4 @@
-import { MAX_IMAGE_BYTES, MAX_PROMPT_IMAGES } from '@farperch/protocol'
+import { FarperchError, MAX_IMAGE_BYTES, MAX_PROMPT_IMAGES } from '@farperch/protocol'
 
 import type { Attachment } from '../../db/turnShapes'
 import type { Device } from '../../device/device'
@@ -17,24 +17,29 @@ interface Dependencies {
   imageFiles: ImageFiles
 }
 
+function explain(error: unknown, { name }: PickedPhoto): string {
+  if (error instanceof FarperchError) return error.message
+
+  return `${name} couldn’t be saved. Check that this phone has free space.`
+}
+
 export function createDraftImageService({ device, drafts, sessions, imageFiles }: Dependencies) {
   const roomIn = (sessionId: string) => MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
 
-  /** Gives the reason, if the photo is refused. */
-  async function add(sessionId: string, photo: PickedPhoto): Promise<string | undefined> {
-    if (roomIn(sessionId) === 0) return LIMIT_MESSAGE
-    if (photo.bytes > MAX_IMAGE_BYTES)
-      return `${photo.name} is over the limit of ${formatBytes(MAX_IMAGE_BYTES)}.`
+  async function add(sessionId: string, photo: PickedPhoto): Promise<void> {
+    if (roomIn(sessionId) === 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
+    if (photo.bytes > MAX_IMAGE_BYTES) {
+      const limit = formatBytes(MAX_IMAGE_BYTES)
+      throw new FarperchError('too_large', `${photo.name} is over the limit of ${limit}.`)
+    }
 
-    const image = await imageFiles.save(photo, sessionId).catch(() => undefined)
-    if (!image) return `${photo.name} couldn’t be read as an image.`
+    const image = await imageFiles.save(photo, sessionId)
 
     // The session may have been deleted while the photo was being scaled.
     const images = [...drafts.read(sessionId).images, image]
     await (sessions.find(sessionId)
       ? drafts.change(sessionId, { images })
       : device.files.remove(image.path))
-    return undefined
   }
 
   /** Adds what the user picks to the draft, and gives the reasons for whatever was left out. */
@@ -44,8 +49,7 @@ export function createDraftImageService({ device, drafts, sessions, imageFiles }
     const refusals = new Set<string>()
     // One at a time, because a decoded photo can take hundreds of megabytes.
     for (const photo of await device.photos.pick(source, roomIn(sessionId))) {
-      const refusal = await add(sessionId, photo)
-      if (refusal) refusals.add(refusal)
+      await add(sessionId, photo).catch((error: unknown) => refusals.add(explain(error, photo)))
       await device.photos.discard(photo)
     }
     return [...refusals]

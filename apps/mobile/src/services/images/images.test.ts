@@ -55,6 +55,15 @@ describe.each([
   })
 })
 
+test('a full phone is not mistaken for a broken image', async () => {
+  const { phone, attach } = await startComposer()
+  phone.device.photos.saveAsJpeg = () => Promise.reject(new Error('ENOSPC'))
+
+  expect(await attach(makePhoto('chart.jpg'))).toEqual([
+    'chart.jpg couldn’t be saved. Check that this phone has free space.',
+  ])
+})
+
 test('of five images picked at once, four are kept', async () => {
   const { attach, listFiles } = await startComposer()
 
