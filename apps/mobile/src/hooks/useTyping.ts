@@ -1,21 +1,27 @@
 import { useState } from 'react'
 import type { TextInputProps } from 'react-native'
 
-import type { Typing } from '../services/suggestions/typedCue'
+import { followEdit, type Typing } from '../services/suggestions/typedCue'
 import { useApp } from './useApp'
 import { useMac } from './useMac'
+
+interface FieldState extends Typing {
+  /** The app placed the cursor, and the field has yet to follow. */
+  isPlaced?: boolean
+}
 
 /** Ties a text field to a session's draft, and follows its cursor. */
 export function useTyping(sessionId: string, text: string) {
   const { runInBackground } = useApp().toasts
   const { drafts } = useMac()
-  const [seen, setSeen] = useState<Typing>({ text, cursor: text.length })
+  const [seen, setSeen] = useState<FieldState>()
 
   // Text that came from elsewhere, as dictation does, leaves the cursor at its end.
-  const typing = seen.text === text ? seen : { text, cursor: text.length }
+  const { cursor, isPlaced } = seen?.text === text ? seen : { cursor: text.length, isPlaced: true }
+  const typing: Typing = { text, cursor }
 
   function edit(next: Typing, mentionedPath?: string): void {
-    setSeen(next)
+    setSeen({ ...next, isPlaced: true })
     runInBackground(
       mentionedPath
         ? drafts.addMention(sessionId, next.text, mentionedPath)
@@ -25,9 +31,10 @@ export function useTyping(sessionId: string, text: string) {
 
   const fieldProps: TextInputProps = {
     value: text,
-    // The two events come in either order, so neither undoes what the other reported.
+    // Held all the time, it would fight the keyboard for the cursor.
+    selection: isPlaced ? { start: cursor, end: cursor } : undefined,
     onChangeText(typed) {
-      setSeen(({ cursor }) => ({ text: typed, cursor }))
+      setSeen(followEdit(typing, typed))
       runInBackground(drafts.change(sessionId, { text: typed }))
     },
     onSelectionChange({ nativeEvent }) {

@@ -4,6 +4,7 @@ import { afterTest } from '../../../../../test/support/afterTest'
 import { startApp } from '../../../../../test/support/testApp'
 import { startComposer } from '../../../../../test/support/testComposer'
 import { until } from '../../../../../test/support/until'
+import { nameMode } from './choices'
 import { REOPEN_AFTER_MS } from './keepChatReady'
 
 const AUTO = { id: 'auto', label: 'Auto' }
@@ -115,4 +116,13 @@ test('a mode that the agent refuses is not remembered', async () => {
   await expect(mac.chatOptions.choose('mode', AUTO)).rejects.toThrow('Not on this plan.')
 
   expect(mac.chatOptions.currentChat().modeId).toBeUndefined()
+})
+
+test('a mode that the agent entered by itself is the one named', async () => {
+  const { mac, bridge, session } = await startTyping()
+
+  bridge.composer.enterMode(session().id, 'auto')
+  await mac.connection.call('ping', {})
+
+  expect(nameMode(mac.chatOptionStore.getState(), mac.chatOptions.currentChat())).toBe('Auto')
 })

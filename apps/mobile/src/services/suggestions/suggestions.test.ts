@@ -1,7 +1,7 @@
 import { fc } from '../../../../../test/support/properties'
 import { matchCommands } from './matchCommands'
 import { listMentioned, toMention } from './mentions'
-import { completeCue, findCue, startMention } from './typedCue'
+import { completeCue, findCue, followEdit, startMention } from './typedCue'
 
 const anyText = fc.string({
   unit: fc.constantFrom('a', 'é', '🌊', '@', '/', '(', ' ', '\n', '\r\n'),
@@ -28,6 +28,16 @@ test.each(['', '/review ', '/Users/dev', 'and/or', 'see /', 'dev@example', '@Sta
     expect(findCue(typingBetween(text))).toBeUndefined()
   },
 )
+
+test('the cursor follows whatever is typed, pasted or deleted before it', () => {
+  fc.assert(
+    fc.property(anyText, anyText, anyText, (before, edited, after) => {
+      const typing = followEdit(typingBetween(before, after), edited + after)
+
+      expect(typing).toEqual(typingBetween(edited, after))
+    }),
+  )
+})
 
 test('the @ button starts a mention wherever the cursor is', () => {
   fc.assert(

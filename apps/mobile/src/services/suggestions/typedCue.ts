@@ -18,6 +18,11 @@ export interface Cue {
   query: string
 }
 
+/** An edit leaves alone what follows the cursor, so the cursor is known before the field reports it. */
+export function followEdit({ text, cursor }: Typing, edited: string): Typing {
+  return { text: edited, cursor: Math.max(0, cursor + edited.length - text.length) }
+}
+
 export function findCue({ text, cursor }: Typing): Cue | undefined {
   const recent = text.slice(Math.max(0, cursor - MAX_CUE_LENGTH), cursor)
 
