@@ -15,8 +15,8 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { ChatOptionsSheet } from './ChatOptionsSheet'
 
-/** On a narrower phone, or with larger text, the words need the icons' room. */
-const MIN_WIDTH_FOR_ICONS = 360
+/** On a narrower phone, or with larger text, the mode goes under the project. */
+const MIN_WIDTH_FOR_ONE_LINE = 360
 
 const WORDS = {
   variant: 'small',
@@ -38,7 +38,7 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
     nameMode(state, { agentId, projectPath }),
   )
   const { width, fontScale } = useWindowDimensions()
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
+  const isOneLine = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE
   const [isOpen, setIsOpen] = useState(false)
 
   function open(): void {
@@ -51,14 +51,18 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
       <Touchable
         aria-label={mode ? `Chat options: ${project}, ${mode}` : `Chat options: ${project}`}
         onPress={open}
-        style={styles.button}
+        style={isOneLine ? styles.oneLine : styles.twoLines}
       >
-        {hasIcons && <Icon glyph={Folder} size={15} />}
+        {isOneLine && <Icon glyph={Folder} size={15} />}
         <Text {...WORDS} style={styles.project}>
           {project}
         </Text>
-        {mode !== undefined && <Text {...WORDS} style={styles.mode}>{`· ${mode}`}</Text>}
-        {hasIcons && <Icon glyph={ChevronDown} size={15} />}
+        {mode !== undefined && (
+          <Text {...WORDS} style={isOneLine && styles.mode}>
+            {isOneLine ? `· ${mode}` : mode}
+          </Text>
+        )}
+        {isOneLine && <Icon glyph={ChevronDown} size={15} />}
       </Touchable>
       {isOpen && <ChatOptionsSheet agentLabel={agentLabel} onClose={() => setIsOpen(false)} />}
     </>
@@ -66,7 +70,8 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
 })
 
 const styles = StyleSheet.create({
-  button: { ...row, flex: 1, gap: space.xs, paddingLeft: space.xs },
+  twoLines: { flex: 1, justifyContent: 'center', paddingLeft: space.xs },
+  oneLine: { ...row, flex: 1, gap: space.xs, paddingLeft: space.xs },
   project: { flexShrink: 1 },
   mode: { flexShrink: 0, maxWidth: '60%' },
 })

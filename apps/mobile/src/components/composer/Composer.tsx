@@ -62,6 +62,7 @@ export function Composer() {
       )}
       {cue && !attaching.isOpen ? (
         <Suggestions
+          key={`${session.id} ${session.agentId}`}
           cue={cue}
           agentLabel={agentLabel}
           onPick={(word, path) => editAndGoOn(completeCue(typing, cue, word), path)}
@@ -105,14 +106,15 @@ export function Composer() {
 }
 
 const styles = StyleSheet.create({
-  // Above a small phone's keyboard, the tray and the text give way so that the buttons stay in view.
+  // Above a small phone's keyboard, the rest gives way so that the buttons stay in view.
   composer: {
     flexShrink: 1,
     marginHorizontal: space.md,
     marginBottom: 10,
     borderRadius: radius.composer,
   },
-  fieldRoom: { flexShrink: 1, minHeight: TOUCH_TARGET },
+  // The text scrolls, so it gives way well before the thumbnails do.
+  fieldRoom: { flexShrink: 100, minHeight: TOUCH_TARGET },
   field: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,

@@ -1,4 +1,6 @@
 import type { FarperchError } from '@farperch/protocol'
+import { useEffect } from 'react'
+import { Keyboard } from 'react-native'
 
 import { OpenSettingsButton } from '../ui/OpenSettingsButton'
 import { Sentence } from '../ui/Sentence'
@@ -6,6 +8,9 @@ import { Sheet, type SheetProps } from '../ui/Sheet'
 
 /** Why the microphone or the camera can't be used. */
 export function ExplanationSheet({ error, ...sheet }: SheetProps & { error: FarperchError }) {
+  // The composer's keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), [])
+
   return (
     <Sheet {...sheet}>
       <Sentence>{error.message}</Sentence>

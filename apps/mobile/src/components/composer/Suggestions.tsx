@@ -17,12 +17,7 @@ export function Suggestions({ cue, agentLabel, onPick }: Props) {
   if (cue.kind === 'command') {
     return (
       <Tray query={cue.query}>
-        <CommandSuggestions
-          key={agentLabel}
-          query={cue.query}
-          agentLabel={agentLabel}
-          onPick={onPick}
-        />
+        <CommandSuggestions query={cue.query} agentLabel={agentLabel} onPick={onPick} />
       </Tray>
     )
   }

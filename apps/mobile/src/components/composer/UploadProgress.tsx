@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useMac } from '../../hooks/useMac'
+import { colors, row, space, tones } from '../../theme'
+import { Text } from '../ui/Text'
+
+const BAR_WIDTH = 96
+
+/** Shows only while the turn's images go up to the Mac. */
+export function UploadProgress({ turnId }: { turnId: string }) {
+  const share = useStore(useMac().uploadStore, (state) => state[turnId])
+  if (share === undefined) return null
+
+  const percent = Math.round(share * 100)
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Uploading"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.line}
+    >
+      <Text variant="small" tone="faint" maxFontSizeMultiplier={1.5} style={styles.words}>
+        Uploading · {percent}%
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: share * BAR_WIDTH }]} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { ...row, gap: space.sm },
+  words: { fontVariant: ['tabular-nums'] },
+  track: {
+    width: BAR_WIDTH,
+    borderRadius: 2,
+    overflow: 'hidden',
+    backgroundColor: colors.glassRaised,
+  },
+  bar: { height: 4, backgroundColor: tones.accent },
+})
