@@ -24,6 +24,7 @@ export interface DialRequest {
   device: Pick<Device, 'openSocket' | 'byteTools'>
   identity: PhoneIdentity
   signal?: AbortSignal
+  onDial?: (address: RoutedAddress) => void
   onOpen?: (route: Route) => void
 }
 
@@ -72,6 +73,8 @@ export async function dialInOrder(
   const failures: FailedDial[] = []
   for (const address of addresses) {
     if (request.signal?.aborted) break
+
+    request.onDial?.(address)
     try {
       return { reached: await dial(address, request), failures }
     } catch (error) {

@@ -30,6 +30,9 @@ export function createMacDialer({
   updateMac,
 }: Dependencies) {
   let failedLastTime: Address[] = []
+  let lastDialled: Address | undefined
+
+  const onDial = (address: Address) => (lastDialled = address)
 
   async function tryEveryRoute(signal: AbortSignal, onOpen: OnOpen): Promise<DialOutcome> {
     const mac = readMac()
@@ -40,7 +43,7 @@ export function createMacDialer({
         bridgeId: mac.bridgeId,
         phoneName: device.phoneName,
       }
-      return await dialInOrder(addresses, { device, identity, signal, onOpen })
+      return await dialInOrder(addresses, { device, identity, signal, onDial, onOpen })
     } catch (keychainError) {
       const error = toFarperchError(keychainError)
       return { failures: addresses.map((address) => ({ address, error })) }
@@ -80,5 +83,5 @@ export function createMacDialer({
       : { status: 'offline', failures }
   }
 
-  return { dial, describeFailure }
+  return { dial, describeFailure, lastDialled: () => lastDialled }
 }

@@ -65,7 +65,8 @@ export function openConnection(mac: Mac, dependencies: ConnectionDependencies) {
   const stopSearching = searchWhileUnreached({
     ...dependencies,
     connectionStore,
-    readMac,
+    bridgeId: mac.bridgeId,
+    lastDialled: dialer.lastDialled,
     onAdvertised: connection.nudge,
   })
 

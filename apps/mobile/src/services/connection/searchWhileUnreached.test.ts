@@ -1,5 +1,10 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
-import { createTravelBridge, elapse, startConnected } from '../../../../../test/support/testMacs'
+import {
+  createTravelBridge,
+  elapse,
+  startConnected,
+  VPN_ADDRESS,
+} from '../../../../../test/support/testMacs'
 
 const HOME = { host: '198.51.100.20', port: 7420 }
 const ELSEWHERE = { host: '198.51.100.77', port: 7500 }
@@ -51,6 +56,32 @@ test('seeing the Mac advertised restarts the backoff', async () => {
   await elapse(3000)
 
   expect(state().nextTryAt).toBe(Date.now() + 1000)
+})
+
+test('a bridge that has restarted does not wait for the dial over the VPN to time out', async () => {
+  const bridge = createFakeBridge({ host: HOME.host })
+  bridge.discovery.reportVpnHost(VPN_ADDRESS.host)
+  const { advertise, moveMac, state } = await startConnected(bridge)
+  await moveMac()
+  await elapse(4000)
+  bridge.addresses.push(HOME)
+
+  advertise(bridge, HOME)
+  await elapse()
+
+  expect(state().status).toBe('connected')
+})
+
+test('an advertisement of the address that is being dialled does not start the dial again', async () => {
+  const { advertise, bridge, moveMac, dialledHosts } = await startConnected(
+    createFakeBridge({ host: HOME.host }),
+  )
+  await moveMac()
+
+  advertise(bridge, HOME)
+  await elapse()
+
+  expect(dialledHosts()).toEqual([HOME.host])
 })
 
 test('a false advertisement changes nothing that is saved', async () => {

@@ -1,4 +1,4 @@
-import type { Mac } from '../../db/macTable'
+import type { Address } from '../../device/sockets'
 import { type ConnectionStore, isUnreached } from '../../stores/connectionStore'
 import type { NearbyStore } from '../../stores/nearbyStore'
 import { hasAddress } from '../discovery/addresses'
@@ -10,14 +10,15 @@ interface Dependencies {
   lookout: Lookout
   nearbyStore: NearbyStore
   connectionStore: ConnectionStore
-  readMac: () => Mac
+  bridgeId: string
+  lastDialled: () => Address | undefined
   onAdvertised: () => void
 }
 
 /** Looks for the Mac by its id whenever it is not connected. Gives back the function that stops. */
 export function searchWhileUnreached(dependencies: Dependencies): () => void {
-  const { lookout, nearbyStore, connectionStore, readMac, onAdvertised } = dependencies
-  const { bridgeId } = readMac()
+  const { lookout, nearbyStore, connectionStore, bridgeId, lastDialled, onAdvertised } =
+    dependencies
   let known = lookout.addressesOf(bridgeId)
   let stopLooking: (() => void) | undefined
 
@@ -30,14 +31,20 @@ export function searchWhileUnreached(dependencies: Dependencies): () => void {
     }
   }
 
+  /** At launch the advertisement comes in mid-dial, and starting again would only lose time. */
+  function isConnectingTo(addresses: Address[]): boolean {
+    const dialled = lastDialled()
+    if (!dialled || isUnreached(connectionStore.getState())) return false
+
+    return hasAddress(addresses, dialled)
+  }
+
   function noticeNewAddress(): void {
     const advertised = lookout.addressesOf(bridgeId)
     const isNews = advertised.some((address) => !hasAddress(known, address))
-    const isDiallingThere =
-      !isUnreached(connectionStore.getState()) && hasAddress(advertised, readMac())
 
     known = advertised
-    if (isNews && !isDiallingThere) onAdvertised()
+    if (isNews && !isConnectingTo(advertised)) onAdvertised()
   }
 
   // A phone that missed the bridge's goodbye can hold on to the old address or port.
