@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native'
 
-import { happen, passTime, renderPairedApp, renderUnpairedApp } from '../support/renderApp'
+import { scanAndConfirm } from '../support/macSteps'
+import {
+  happen,
+  passTime,
+  renderChatAfterPrompt,
+  renderPairedApp,
+  renderUnpairedApp,
+} from '../support/renderApp'
 
 const EXPIRED = 'This code has expired; refresh it on the Mac.'
 
@@ -146,4 +153,15 @@ test('Paste says when there is nothing to paste', async () => {
   await tap('Paste')
 
   expect(screen.getByText(/Nothing to paste/)).toBeOnTheScreen()
+})
+
+test('"Pair again" leads straight to the Scanner, and keeps the history', async () => {
+  const app = await renderChatAfterPrompt('explain main.swift')
+  app.bridge.resetKeys()
+  await happen(app.bridge.drop)
+
+  await app.user.press(screen.getAllByRole('button', { name: 'Pair again' })[0])
+  await scanAndConfirm(app, app.bridge)
+
+  expect(await screen.findAllByText('explain main.swift')).not.toEqual([])
 })
