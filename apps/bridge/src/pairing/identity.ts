@@ -19,7 +19,7 @@ const pairedPhoneSchema = v.object({
 })
 
 const identitySchema = v.object({
-  version: v.literal(FORMAT_VERSION, 'A format that this bridge does not know'),
+  version: v.literal(FORMAT_VERSION, 'This bridge cannot read the format that is named'),
   bridgeId: requiredTextSchema,
   phones: v.array(pairedPhoneSchema),
 })

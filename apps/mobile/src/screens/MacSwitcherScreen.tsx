@@ -91,6 +91,7 @@ export function MacSwitcherScreen() {
       {sheet && (
         <MacSheet
           {...sheet}
+          shownName={tellApart(sheet.mac, macs)}
           onOpen={(kind) => setSheet({ ...sheet, kind })}
           onClose={() => setSheet(undefined)}
         />

@@ -13,20 +13,22 @@ export type MacSheetKind = 'menu' | 'rename' | 'vpn' | 'unpair'
 
 interface Props {
   mac: Mac
+  /** As its row shows it, which tells it from a Mac of the same name. */
+  shownName: string
   kind: MacSheetKind
   onOpen: (kind: MacSheetKind) => void
   onClose: () => void
 }
 
 /** The menu of one paired Mac, and the sheets that it leads to. */
-export function MacSheet({ mac, kind, onOpen, onClose }: Props) {
+export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
   const { macService } = useApp()
 
   switch (kind) {
     case 'menu':
       return (
         <ActionSheet
-          title={mac.name}
+          title={shownName}
           actions={[
             { label: 'Rename', icon: Pencil, onPress: () => onOpen('rename') },
             { label: 'Set the VPN address', icon: Globe, onPress: () => onOpen('vpn') },
@@ -57,7 +59,7 @@ export function MacSheet({ mac, kind, onOpen, onClose }: Props) {
     case 'unpair':
       return (
         <ConfirmSheet
-          title={`Unpair ${mac.name}?`}
+          title={`Unpair ${shownName}?`}
           message="This phone forgets the Mac’s keys, and deletes its chats, images and builds. Your projects on the Mac stay as they are."
           confirmLabel="Unpair this Mac"
           onConfirm={() => macService.unpair(mac)}

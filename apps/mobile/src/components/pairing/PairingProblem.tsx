@@ -1,11 +1,12 @@
 import { type FarperchError, hasCode } from '@farperch/protocol'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { space } from '../../theme'
 import { Text } from '../ui/Text'
 
 export function PairingProblem({ error }: { error: FarperchError }) {
   return (
-    <View role="alert">
+    <View role="alert" style={styles.sentences}>
       <Text tone="failed">{error.message}</Text>
       {hasCode(error.cause, 'other_version') && <Text tone="warning">{error.cause.message}</Text>}
       {error.code === 'unauthorized' && (
@@ -16,3 +17,7 @@ export function PairingProblem({ error }: { error: FarperchError }) {
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  sentences: { gap: space.xs },
+})
