@@ -68,7 +68,7 @@ test.each([
   await expect(openRoots([join(home, name)])).rejects.toThrow(cause)
 })
 
-test('a folder is the same with its accents composed or not', () => {
+test('to git, a folder is the same with its accents composed or not', () => {
   expect(isWithin('/cafe\u0301', '/café/menu.txt')).toBe(true)
 })
 

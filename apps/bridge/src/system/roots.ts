@@ -13,10 +13,13 @@ export interface Roots {
   resolve: (path: string) => Promise<string>
 }
 
-/** Git may compose accents that the disk keeps apart, and to macOS both spell the same name. */
+function holds(folder: string, path: string): boolean {
+  return join(path, sep).startsWith(join(folder, sep))
+}
+
+/** For paths from git, which may compose accents that the disk keeps apart. */
 export function isWithin(folder: string, path: string): boolean {
-  const withSeparator = (each: string) => join(each, sep).normalize('NFC')
-  return withSeparator(path).startsWith(withSeparator(folder))
+  return holds(folder.normalize('NFC'), path.normalize('NFC'))
 }
 
 /** Throws the user's sentence for a system error on a file or folder inside the roots. */
@@ -54,7 +57,7 @@ export async function openRoots(givenFolders: string[]): Promise<Roots> {
     // With `..` taken out first, a path cannot test a folder outside by passing through it.
     const path = resolvePath(givenPath)
     const realPath = await realpath(path).catch((error: unknown) => refuseUnreachable(path, error))
-    if (folders.some((folder) => isWithin(folder, realPath))) return realPath
+    if (folders.some((folder) => holds(folder, realPath))) return realPath
 
     throw new FarperchError('forbidden', 'That is outside the folders that the bridge shares.')
   }
