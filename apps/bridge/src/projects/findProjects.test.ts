@@ -35,6 +35,11 @@ test.each([
     { app: 'workspace' },
   ],
   [
+    'an ios/ that is a repository hides none beside it',
+    ['app/ios/.git/HEAD', 'app/ios/App.xcworkspace/x', 'app/server/.git/HEAD'],
+    { 'app/ios': 'workspace', 'app/server': 'folder' },
+  ],
+  [
     'an app’s own packages are part of it',
     ['A/A.xcodeproj/x', 'A/Kit/Package.swift'],
     { A: 'project' },
@@ -60,6 +65,12 @@ test.each(['node_modules', 'Pods', 'Carthage', 'DerivedData', 'build', '.build',
     expect(await findIn(makeRoot(`${folder}/Kit/Package.swift`))).toEqual([])
   },
 )
+
+test('a project in a folder named ios goes by its workspace’s name', async () => {
+  const root = makeRoot('ios/.git/HEAD', 'ios/Moorings.xcworkspace/x')
+
+  expect(await findIn(root)).toMatchObject([{ name: 'Moorings' }])
+})
 
 test('a link to a project outside is not followed', async () => {
   const root = makeRoot()

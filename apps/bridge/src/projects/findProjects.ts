@@ -1,12 +1,28 @@
-import { basename, dirname, join } from 'node:path'
+import type { Dirent } from 'node:fs'
+import { basename, join, parse } from 'node:path'
 
 import type { FoundProject } from '@farperch/protocol'
 
 import { estimateLastChange } from './lastChange'
 import { isOwnFolder, readEntriesOrNone } from './ownFolders'
-import { findContainerAmong } from './xcodeContainer'
+import { findContainerAmong, isIosFolder, type XcodeContainer } from './xcodeContainer'
 
 const MAX_DEPTH = 6
+
+const hasGit = (entries: Dirent[]) => entries.some(({ name }) => name === '.git')
+
+/** Many apps have a folder named ios, so such a project goes by its workspace's name. */
+function nameProject(folder: string, container?: XcodeContainer): string {
+  return container && isIosFolder(folder) ? parse(container.path).name : basename(folder)
+}
+
+/** An app in `ios/` belongs to the folder above, unless that only holds repositories side by side. */
+async function findOwnContainer(folder: string, entries: Dirent[]) {
+  const container = await findContainerAmong(folder, entries)
+  if (!container || container.folder === folder || hasGit(entries)) return container
+
+  return hasGit(await readEntriesOrNone(container.folder)) ? undefined : container
+}
 
 async function findUnder(
   folder: string,
@@ -14,21 +30,21 @@ async function findUnder(
   userLibrary: string,
 ): Promise<FoundProject[]> {
   const entries = await readEntriesOrNone(folder)
-  const container = await findContainerAmong(folder, entries)
-  const isRepository = entries.some(({ name }) => name === '.git')
+  const container = await findOwnContainer(folder, entries)
+  const isRepository = hasGit(entries)
   const kind = container?.kind ?? (isRepository ? 'folder' : undefined)
-  const here: FoundProject[] = kind ? [{ path: folder, name: basename(folder), kind }] : []
+  const name = nameProject(folder, container)
+  const here: FoundProject[] = kind ? [{ path: folder, name, kind }] : []
 
   // What lies in an Xcode project is part of it. But one left loose on the Desktop hides nothing.
   const ownsItsContents = container !== undefined && (depth > 0 || isRepository)
   if (ownsItsContents || depth === MAX_DEPTH) return here
 
-  const containerFolder = container && dirname(container.path)
   const below = await Promise.all(
     entries
       .filter(isOwnFolder)
-      .map(({ name }) => join(folder, name))
-      .filter((child) => child !== containerFolder && child !== userLibrary)
+      .map((entry) => join(folder, entry.name))
+      .filter((child) => child !== container?.folder && child !== userLibrary)
       .map((child) => findUnder(child, depth + 1, userLibrary)),
   )
   return [...here, ...below.flat()]

@@ -7,7 +7,11 @@ export interface XcodeContainer {
   kind: 'workspace' | 'project' | 'package'
   /** The .xcworkspace, the .xcodeproj, or the package's folder. */
   path: string
+  /** Where it was found: the project's folder, or its `ios/`. */
+  folder: string
 }
+
+export const isIosFolder = (path: string) => basename(path).toLowerCase() === 'ios'
 
 /** Of several, the one that is named after its folder. */
 function pickBundle(folder: string, entries: Dirent[], extension: string): string | undefined {
@@ -20,14 +24,14 @@ function pickBundle(folder: string, entries: Dirent[], extension: string): strin
 
 function pickWorkspaceOrProject(folder: string, entries: Dirent[]): XcodeContainer | undefined {
   const workspace = pickBundle(folder, entries, '.xcworkspace')
-  if (workspace) return { kind: 'workspace', path: workspace }
+  if (workspace) return { kind: 'workspace', path: workspace, folder }
 
   const project = pickBundle(folder, entries, '.xcodeproj')
-  return project ? { kind: 'project', path: project } : undefined
+  return project ? { kind: 'project', path: project, folder } : undefined
 }
 
 async function findInIosFolder(folder: string, entries: Dirent[]) {
-  const ios = entries.find((entry) => entry.isDirectory() && entry.name.toLowerCase() === 'ios')
+  const ios = entries.find((entry) => entry.isDirectory() && isIosFolder(entry.name))
   if (!ios) return undefined
 
   const iosFolder = join(folder, ios.name)
@@ -43,7 +47,7 @@ export async function findContainerAmong(
   if (bundle) return bundle
 
   const isPackage = entries.some(({ name }) => name === 'Package.swift')
-  return isPackage ? { kind: 'package', path: folder } : undefined
+  return isPackage ? { kind: 'package', path: folder, folder } : undefined
 }
 
 /** What Xcode would open for this project, in its folder or in `ios/`. */
