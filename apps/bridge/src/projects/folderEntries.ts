@@ -3,6 +3,7 @@ import { join } from 'node:path'
 
 import { type FolderEntry, hasCode } from '@farperch/protocol'
 
+import { isOnlyInICloud } from '../system/iCloud'
 import type { Roots } from '../system/roots'
 import { compareKeys, naturalKey } from './naturalOrder'
 
@@ -22,9 +23,9 @@ async function describeTarget(name: string, path: string): Promise<FolderEntry> 
   if (!info) return { name, kind: 'file', size: 0 }
   if (info.isDirectory()) return { name, kind: 'folder', size: 0 }
   if (!info.isFile()) return { name, kind: 'file', size: 0, obstacle: 'special' }
+  if (isOnlyInICloud(info)) return { name, kind: 'file', size: info.size, obstacle: 'in_icloud' }
 
-  const isOnlyInCloud = info.size > 0 && info.blocks === 0
-  return { name, kind: 'file', size: info.size, ...(isOnlyInCloud && { obstacle: 'in_icloud' }) }
+  return { name, kind: 'file', size: info.size }
 }
 
 async function describeLink(roots: Roots, name: string, path: string): Promise<FolderEntry> {

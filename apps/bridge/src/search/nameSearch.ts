@@ -1,25 +1,17 @@
 import { basename, join } from 'node:path'
 
-import { FarperchError, type NameMatch, type Params } from '@farperch/protocol'
+import type { NameMatch, Params } from '@farperch/protocol'
 import fuzzysort from 'fuzzysort'
 
 import type { Roots } from '../system/roots'
-import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
+import { listFiles } from './listFiles'
+import { reuseWhileTyping } from './reuseWhileTyping'
+import type { Ripgrep } from './ripgrep'
 
 const MAX_NAMES = 50
-/** Long enough to type a name, and short enough that a new file soon shows. */
-const LIST_LIFETIME_MS = 10_000
 
-async function listFiles(ripgrep: Ripgrep, folder: string) {
-  const signal = AbortSignal.timeout(SEARCH_TIMEOUT_MS)
-  const relativePaths: string[] = []
-
-  for await (const paths of ripgrep({ folder, args: ['--files'], separator: '\0', signal })) {
-    for (const path of paths) relativePaths.push(path.slice('./'.length))
-  }
-  if (signal.aborted) {
-    throw new FarperchError('unavailable', 'Listing this project’s files took too long.')
-  }
+async function indexNames(ripgrep: Ripgrep, folder: string) {
+  const relativePaths = await listFiles(ripgrep, folder)
 
   // Names are compared with their accents composed, and opened as the disk spells them.
   const snapshot = fuzzysort.snapshot(relativePaths, {
@@ -28,10 +20,10 @@ async function listFiles(ripgrep: Ripgrep, folder: string) {
   return { relativePaths, snapshot }
 }
 
-type FileList = Awaited<ReturnType<typeof listFiles>>
+type NameIndex = Awaited<ReturnType<typeof indexNames>>
 
 /** What to offer before anything is typed: the shortest paths, which are those near the top. */
-function suggest(folder: string, { relativePaths }: FileList): NameMatch[] {
+function suggest(folder: string, { relativePaths }: NameIndex): NameMatch[] {
   return relativePaths
     .filter((relativePath) => !relativePath.startsWith('.'))
     .sort((one, other) => one.length - other.length)
@@ -48,7 +40,7 @@ function findMatchedIndexes(query: string, path: string): number[] {
   return [...(fuzzysort.single(query, path)?.indexes ?? [])]
 }
 
-function rank(folder: string, { snapshot }: FileList, query: string): NameMatch[] {
+function rank(folder: string, { snapshot }: NameIndex, query: string): NameMatch[] {
   return fuzzysort.go(query, snapshot, { limit: MAX_NAMES, threshold: 0 }).map(({ obj: path }) => ({
     path: join(folder, path),
     indexes: findMatchedIndexes(query, path.normalize('NFC')),
@@ -56,22 +48,11 @@ function rank(folder: string, { snapshot }: FileList, query: string): NameMatch[
 }
 
 export function createNameSearch(roots: Roots, ripgrep: Ripgrep) {
-  let latest: { folder: string; list: Promise<FileList>; expiresAt: number } | undefined
+  const readIndex = reuseWhileTyping((folder) => indexNames(ripgrep, folder))
 
-  function listOrReuse(folder: string, relist: boolean): Promise<FileList> {
-    if (!relist && latest?.folder === folder && Date.now() < latest.expiresAt) return latest.list
-
-    const list = listFiles(ripgrep, folder).catch((error: unknown) => {
-      latest = undefined
-      throw error
-    })
-    latest = { folder, list, expiresAt: Date.now() + LIST_LIFETIME_MS }
-    return list
-  }
-
-  return async function findNames({ path, query, relist = false }: Params<'fs.find'>) {
+  return async function findNames({ path, query, relist }: Params<'fs.find'>) {
     const folder = await roots.resolve(path)
-    const list = await listOrReuse(folder, relist)
-    return query === '' ? suggest(folder, list) : rank(folder, list, query.normalize('NFC'))
+    const index = await readIndex(folder, { isStale: relist })
+    return query === '' ? suggest(folder, index) : rank(folder, index, query.normalize('NFC'))
   }
 }

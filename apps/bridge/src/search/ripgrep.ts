@@ -8,7 +8,7 @@ import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/ownFolders'
 import type { Processes } from '../system/processes'
 import { refuseUnopened, type Roots } from '../system/roots'
 
-/** Reading a file that is only in iCloud can wait for ever. */
+/** A drive that has gone to sleep, or off the network, can keep a read waiting for ever. */
 export const SEARCH_TIMEOUT_MS = 10_000
 
 // A user's config could name a preprocessor to run, or follow links out of the roots.
@@ -24,6 +24,8 @@ interface Run {
   /** A real path inside the roots. Paths in the output are within it, and start with `./`. */
   folder: string
   args: string[]
+  /** Files, each starting with `./`. The default is the whole folder. */
+  targets?: string[]
   separator: '\n' | '\0'
   signal: AbortSignal
 }
@@ -39,14 +41,14 @@ export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
     return !roots.folders.includes(folder) && isInRepository(dirname(folder))
   }
 
-  return async function* ripgrep({ folder, args, separator, signal }) {
+  return async function* ripgrep({ folder, args, targets = ['.'], separator, signal }) {
     // ripgrep would take a folder that it cannot open for one with no matches.
     const opened = await opendir(folder).catch(refuseUnopened)
     await opened.close()
 
     const ignoreRules = (await isInRepository(folder)) ? [] : WITHOUT_GIT
     const program = { command: rgPath, args: [...ALWAYS, ...ignoreRules] }
-    const child = processes.start(program, [...args, '--', '.'], { cwd: folder, signal })
+    const child = processes.start(program, [...args, '--', ...targets], { cwd: folder, signal })
     child.stderr.resume()
 
     try {

@@ -2,8 +2,8 @@ import { symlinkSync } from 'node:fs'
 import { basename, join } from 'node:path'
 
 import { afterTest } from '../../../../test/support/afterTest'
-import { makePipe, makeUnreadable } from '../../../../test/support/awkwardFiles'
-import { makeTempFolder } from '../../../../test/support/tempFolder'
+import { makeDataless, makePipe, makeUnreadable } from '../../../../test/support/awkwardFiles'
+import { makeTempFolder, writeFiles } from '../../../../test/support/tempFolder'
 import { createProcesses } from '../system/processes'
 import { openRoots } from '../system/roots'
 import { createRipgrep } from './ripgrep'
@@ -15,6 +15,14 @@ async function openProject(files, processes = createProcesses()) {
   const searchText = createTextSearch(roots, createRipgrep(processes, roots))
   const peer = { signal: new AbortController().signal }
   return { root, search: (query, path = root) => searchText({ path, query }, peer) }
+}
+
+async function searchBesideFileInICloud(files) {
+  const { root, search } = await openProject({})
+  const project = join(root, 'Documents')
+  writeFiles(project, files)
+  makeDataless(join(project, 'away.swift'), 4096)
+  return search('tide', project)
 }
 
 const namesOf = ({ files }) => files.map(({ path }) => basename(path))
@@ -92,6 +100,24 @@ test.each([
   make(join(root, 'odd'))
 
   expect(namesOf(await search('tide'))).toEqual(['plain'])
+})
+
+test('a file that is only in iCloud is passed over, and counted', async () => {
+  const found = await searchBesideFileInICloud({ '-here': 'tide' })
+
+  expect([namesOf(found), found.inICloudCount]).toEqual([['-here'], 1])
+})
+
+test('beside a file in iCloud, ignored, binary and large files are still left out', async () => {
+  const found = await searchBesideFileInICloud({
+    '.gitignore': 'ignored',
+    ignored: 'tide',
+    binary: 'tide\n\0',
+    large: 'tide'.padEnd(512 * 1024 + 1),
+    plain: 'tide',
+  })
+
+  expect(namesOf(found)).toEqual(['plain'])
 })
 
 test('the user’s ripgrep config is not read', async () => {

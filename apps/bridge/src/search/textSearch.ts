@@ -1,21 +1,24 @@
-import { FarperchError, type Params, type Result } from '@farperch/protocol'
+import { FarperchError, MAX_PREVIEW_BYTES, type Params, type Result } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import type { Roots } from '../system/roots'
 import { spellingsOf } from './excerpts'
 import { createMatchCollector, MAX_MATCHES_PER_FILE } from './matchCollector'
+import { reuseWhileTyping } from './reuseWhileTyping'
 import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
+import { findSearchScope } from './searchScope'
 
 const SEARCH_ARGS = [
   '--fixed-strings',
   '--ignore-case',
+  '--with-filename',
   '--line-number',
   '--context=1',
   '--no-context-separator',
   // So that a search which runs out of time has given up all that it found.
   '--line-buffered',
   // A larger file could not be opened at its match.
-  '--max-filesize=512K',
+  `--max-filesize=${MAX_PREVIEW_BYTES}`,
   // One more than is kept, to learn whether there are more.
   `--max-count=${MAX_MATCHES_PER_FILE + 1}`,
 ]
@@ -23,12 +26,33 @@ const SEARCH_ARGS = [
 /** Each phone has one search at a time: a newer one ends the one before. */
 export function createTextSearch(roots: Roots, ripgrep: Ripgrep) {
   const latestByPeer = new WeakMap<Peer, AbortController>()
+  const readScope = reuseWhileTyping((folder) => findSearchScope(ripgrep, folder))
 
   function replaceLatest(peer: Peer): AbortSignal {
     const controller = new AbortController()
     latestByPeer.get(peer)?.abort()
     latestByPeer.set(peer, controller)
     return controller.signal
+  }
+
+  async function collectMatches(
+    folder: string,
+    query: string,
+    runs: string[][],
+    signal: AbortSignal,
+  ) {
+    const args = [...SEARCH_ARGS, ...spellingsOf(query).map((spelling) => `--regexp=${spelling}`)]
+    const matches = createMatchCollector(folder, query)
+
+    for (const targets of runs) {
+      if (signal.aborted) break
+
+      for await (const records of ripgrep({ folder, args, targets, separator: '\n', signal })) {
+        records.forEach(matches.add)
+        if (matches.hasOverflowed()) return matches
+      }
+    }
+    return matches
   }
 
   return async function searchText(
@@ -39,17 +63,15 @@ export function createTextSearch(roots: Roots, ripgrep: Ripgrep) {
     const folder = await roots.resolve(path)
     if (query === '') return { files: [] }
 
+    const { runs, inICloudCount } = await readScope(folder)
     const timedOut = AbortSignal.timeout(SEARCH_TIMEOUT_MS)
     const signal = AbortSignal.any([replaced, timedOut, peer.signal])
-    const args = [...SEARCH_ARGS, ...spellingsOf(query).map((spelling) => `--regexp=${spelling}`)]
-    const matches = createMatchCollector(folder, query)
-
-    for await (const records of ripgrep({ folder, args, separator: '\n', signal })) {
-      records.forEach(matches.add)
-      if (matches.hasOverflowed()) return { files: matches.sortedFiles(), cutShortBy: 'count' }
-    }
+    const matches = await collectMatches(folder, query, runs, signal)
     if (replaced.aborted) throw new FarperchError('busy', 'A newer search took this one’s place.')
 
-    return { files: matches.sortedFiles(), cutShortBy: timedOut.aborted ? 'time' : undefined }
+    const found = { files: matches.sortedFiles(), inICloudCount }
+    if (matches.hasOverflowed()) return { ...found, cutShortBy: 'count' }
+
+    return timedOut.aborted ? { ...found, cutShortBy: 'time' } : found
   }
 }

@@ -72,6 +72,8 @@ export const projectCalls = {
     result: v.object({
       files: v.array(matchedFileSchema),
       cutShortBy: v.optional(v.picklist(['count', 'time'])),
+      /** The files that were passed over, as they are only in iCloud. */
+      inICloudCount: v.optional(countSchema),
     }),
   },
 }
