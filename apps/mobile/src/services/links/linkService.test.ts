@@ -86,12 +86,25 @@ describe('the widget’s build link', () => {
 describe('the widget’s build link with the Mac out of reach', () => {
   const A_MINUTE_MS = 60_000
 
-  async function startAfterOfflineTap() {
+  async function startWithoutWifi() {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
     afterTest(jest.useRealTimers)
     const paired = await startWithProject()
 
     paired.phone.conditions.setState({ isWifiOff: true })
+    return paired
+  }
+
+  async function startWhileDialling() {
+    const paired = await startWithoutWifi()
+    await jest.advanceTimersByTimeAsync(A_MINUTE_MS)
+    paired.mac.connection.tryNow()
+    await jest.advanceTimersByTimeAsync(0)
+    return paired
+  }
+
+  async function startAfterOfflineTap() {
+    const paired = await startWithoutWifi()
     paired.tapBuild()
     await jest.advanceTimersByTimeAsync(A_MINUTE_MS)
     return paired
@@ -111,6 +124,30 @@ describe('the widget’s build link with the Mac out of reach', () => {
     await until(mac.connection.isConnected)
 
     expect(bridge.received('build.start')).toEqual([])
+  })
+
+  test('does not rely on a dial from before the tap', async () => {
+    const { app, phone, bridge, tapBuild } = await startWhileDialling()
+    app.changeSettings({ autoReconnect: false })
+    phone.conditions.setState({ isWifiOff: false })
+
+    tapBuild()
+
+    expect(await untilBuild(bridge)).toMatchObject({ projectPath: TIDES.path })
+  })
+
+  test('does not build when the app was suspended while it waited', async () => {
+    const { app, phone, mac, tapBuild } = await startWhileDialling()
+    tapBuild()
+    await jest.advanceTimersByTimeAsync(0)
+
+    jest.setSystemTime(Date.now() + 60 * A_MINUTE_MS)
+    phone.conditions.setState({ isWifiOff: false })
+    mac.connection.nudge()
+
+    expect(await untilFailure(app)).toBe(
+      'You left before Studio Mac answered, so Tides wasn’t built.',
+    )
   })
 })
 

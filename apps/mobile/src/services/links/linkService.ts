@@ -10,6 +10,9 @@ import type { Toasts } from '../toasts'
 import { readLink, type WidgetUrls } from './appLinks'
 import { reachMac } from './reachMac'
 
+/** Longer than any dial. Only an app that was suspended meanwhile waits so long. */
+const MAX_WAIT_MS = 120_000
+
 interface Dependencies {
   activeMac: ActiveMac
   macStore: MacStore
@@ -28,6 +31,10 @@ function findLastProject({ buildStore, projectStore }: OpenMac): Project {
   return project
 }
 
+function notBuiltError(project: Project, reason: string): FarperchError {
+  return new FarperchError('offline', `${reason}, so ${project.name} wasn’t built.`)
+}
+
 export function createLinkService(dependencies: Dependencies) {
   const { activeMac, macStore, linkStore, toasts, widgetUrls } = dependencies
 
@@ -40,10 +47,12 @@ export function createLinkService(dependencies: Dependencies) {
 
   async function waitForConnection(mac: OpenMac, project: Project): Promise<void> {
     const macName = macStore.getState().macs.find(({ id }) => id === mac.macId)?.name ?? 'Your Mac'
+    const deadline = Date.now() + MAX_WAIT_MS
     toasts.show(`${project.name} builds as soon as ${macName} answers.`)
+
     const { offlineReason } = describeConnection(await reachMac(mac), macName)
-    if (offlineReason)
-      throw new FarperchError('offline', `${offlineReason}, so ${project.name} wasn’t built.`)
+    if (offlineReason) throw notBuiltError(project, offlineReason)
+    if (Date.now() > deadline) throw notBuiltError(project, `You left before ${macName} answered`)
 
     // A build may have ended while the app was away. That news comes ahead of this answer.
     await mac.connection.call('ping', {})

@@ -11,7 +11,8 @@ function tryOnce({ connection, connectionStore }: Link): Promise<ConnectionState
       stopWatching()
       resolve(state)
     })
-    if (!isDialling(connectionStore.getState())) connection.tryNow()
+    // A dial that is under way starts over, because its time may have run out in the background.
+    connection.tryNow()
   })
 }
 
