@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { render, screen, waitFor } from '@testing-library/react-native'
 
 import { createFakeNetwork } from '../../../test/fakeBridge/fakeNetwork'
 import { captureErrors } from '../../../test/support/captureErrors'
@@ -9,6 +9,7 @@ import {
   renderUnpairedApp,
 } from '../../../test/support/renderApp'
 import { createTestPhone } from '../../../test/support/testPhone'
+import { Root } from './Root'
 
 const openWhileRunning = ({ phone }, url) => happen(() => phone.device.links.deliver(url))
 
@@ -114,4 +115,15 @@ test('a database that failed to open can be tried again', async () => {
   await tap('Try again')
 
   expect(screen.getByRole('button', { name: 'Scan QR' })).toBeOnTheScreen()
+})
+
+test('an app that is left while it starts is closed', async () => {
+  const phone = await createTestPhone(createFakeNetwork().openSocket)
+  const stopHearingLinks = jest.fn()
+  jest.spyOn(phone.device.links, 'onReceive').mockReturnValue(stopHearingLinks)
+  render(<Root device={phone.device} />)
+
+  screen.unmount()
+
+  await waitFor(() => expect(stopHearingLinks).toHaveBeenCalled())
 })

@@ -1,5 +1,4 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap'
-import { useCallback, useEffect } from 'react'
 import { StatusBar, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
@@ -10,24 +9,21 @@ import { Button } from './components/ui/Button'
 import { Notice } from './components/ui/Notice'
 import { Screen } from './components/ui/Screen'
 import type { Device } from './device/device'
-import { useLoad } from './hooks/useLoad'
+import { useAppStart } from './hooks/useAppStart'
 import { AppNavigation } from './navigation/AppNavigation'
-import { createApp } from './services/createApp'
 import { colors } from './theme'
 
 export function Root({ device }: { device: Device }) {
-  const start = useLoad(useCallback(() => createApp(device), [device]))
-  const app = start.status === 'ready' ? start.data : undefined
-
-  // Android can remount the root in a process that lives on, so the app must let go of what it holds.
-  useEffect(() => () => void app?.close(), [app])
+  const start = useAppStart(device)
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar barStyle="light-content" />
-          <CrashBoundary>{app && <AppNavigation app={app} />}</CrashBoundary>
+          <CrashBoundary>
+            {start.status === 'ready' && <AppNavigation app={start.data} />}
+          </CrashBoundary>
           {start.status === 'failed' && (
             <Screen>
               <Notice
