@@ -24,7 +24,7 @@ export async function openStorage(openDatabase: () => Promise<Database>): Promis
     console.error(error)
     throw new FarperchError(
       'unavailable',
-      'Farperch couldn’t open your saved chats. They are untouched. Free some space on this phone and try again.',
+      'Farperch couldn’t open your saved chats. They are untouched. Free some space and try again. If that doesn’t help, their file is damaged: reinstalling the app erases it.',
     )
   }
 
