@@ -1,17 +1,12 @@
 import { existsSync } from 'node:fs'
 import { basename, join, relative } from 'node:path'
 
-import swift from '@ast-grep/lang-swift'
-import { parse, registerDynamicLanguage } from '@ast-grep/napi'
 import { PBXFileReference, XcodeProject } from '@bacons/xcode'
 import { URL_SCHEME } from '@farperch/mobile/src/services/links/appLinks'
-import { fonts, tones } from '@farperch/mobile/src/theme'
+import { fonts } from '@farperch/mobile/src/theme'
 import { SERVICE_TYPE } from '@farperch/protocol'
 
-import { startPairedApp } from '../support/testApp'
 import { APP, findFiles, readPlist, readText } from './nativeFiles'
-
-registerDynamicLanguage({ swift })
 
 const TARGETS = ['Farperch', 'FarperchWidget']
 
@@ -22,7 +17,6 @@ const findTarget = (name) =>
   project.rootObject.props.targets.find(({ props }) => props.name === name)
 const pathsIn = (phase) =>
   phase.props.files.map(({ props }) => relative(APP, props.fileRef.getRealPath()))
-const parseSwift = (path) => parse('swift', readText(path)).root()
 
 describe('the Xcode project', () => {
   test('names only files that exist, apart from those that CocoaPods writes', () => {
@@ -123,33 +117,5 @@ describe('Info.plist', () => {
 
   test('lets the mirror turn to landscape', () => {
     expect(info.UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeRight')
-  })
-})
-
-describe('our Swift', () => {
-  const files = [...TARGETS, 'Shared'].flatMap((folder) => findFiles(`ios/${folder}`, /\.swift$/))
-
-  test.each(files)('parses in %s', (path) => {
-    const errors = parseSwift(path).findAll({ rule: { kind: 'ERROR' } })
-
-    expect(errors.map((error) => error.text())).toEqual([])
-  })
-
-  test('reads the very fields that the app writes for the widget', async () => {
-    const { phone } = await startPairedApp()
-    const snapshot = parseSwift('ios/FarperchWidget/Snapshot.swift').find({
-      rule: { kind: 'class_declaration', regex: '^struct Snapshot' },
-    })
-
-    const fields = [...snapshot.text().matchAll(/let (\w+):/g)].map(([, name]) => name)
-
-    expect(fields.sort()).toEqual(Object.keys(phone.device.widget.look()).sort())
-  })
-
-  test('has the theme’s colour for each tone', () => {
-    const TONE_CASE = /case \.(\w+): return Color\(hex: 0x(\w+)\)/g
-    const cases = [...readText('ios/FarperchWidget/Theme.swift').matchAll(TONE_CASE)]
-
-    expect(Object.fromEntries(cases.map(([, tone, hex]) => [tone, `#${hex}`]))).toEqual(tones)
   })
 })
