@@ -1,7 +1,7 @@
 const { nodeProject, phoneProject } = require('./test/support/jestProjects')
 
 const NATIVE_DEVICE = '/apps/mobile/src/device/native/'
-const OTHER_SUITES = ['/node_modules/', '/test/browser/', '/test/system/']
+const OTHER_SUITES = ['/node_modules/', '/test/browser/', '/test/faults/', '/test/system/']
 
 module.exports = {
   testTimeout: 30_000,

@@ -51,4 +51,4 @@ test('a link cut at 200 random points always gives the exact reply, from one pro
       prompts: turnCount,
     })
   }
-}, 120_000)
+})

@@ -1,0 +1,59 @@
+import { connect, type Socket } from 'node:net'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { toByteStream } from '@farperch/bridge/src/server/socketStream'
+import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
+
+import { startApp } from '../support/testApp'
+import { createTestPhone } from '../support/testPhone'
+
+/** Longer than the pause between two saves of a reply. */
+const FAULT_MS = 400
+const TRICKLE_BYTES = 200
+
+/** The app's services on a real socket, with each thing that can go wrong at the phone's end. */
+export async function startFragilePhone(pairingString: string) {
+  let socket: Socket
+  const openSocket: OpenSocket = ({ host, port, onOpen }) =>
+    toByteStream((socket = connect({ host, port }, onOpen)))
+
+  let phone = await createTestPhone(openSocket)
+  let running = await startApp(phone)
+  await running.pair(pairingString)
+
+  async function holdBackLink(bytesAtATime: number): Promise<void> {
+    const held = socket.pause()
+    for (let elapsedMs = 0; elapsedMs < FAULT_MS; elapsedMs += 10) {
+      held.read(Math.min(bytesAtATime, held.readableLength))
+      await sleep(10)
+    }
+    held.resume()
+  }
+
+  async function failWrites(): Promise<void> {
+    phone.sqlite.run('PRAGMA query_only = ON')
+    await sleep(FAULT_MS)
+    phone.sqlite.run('PRAGMA query_only = OFF')
+  }
+
+  /** The next launch has only what was on disk at this instant. */
+  async function killApp(): Promise<void> {
+    const killed = phone
+    const databaseFile = killed.sqlite.export()
+    await running.app.close()
+
+    phone = await createTestPhone(openSocket, databaseFile)
+    for (const [name, value] of killed.shelf) phone.shelf.set(name, value)
+    running = await startApp(phone)
+  }
+
+  return {
+    mac: () => running.mac(),
+    database: () => phone.device.openDatabase(),
+    cutLink: () => socket.destroy(),
+    stallLink: () => holdBackLink(0),
+    slowLink: () => holdBackLink(TRICKLE_BYTES),
+    failWrites,
+    killApp,
+  }
+}

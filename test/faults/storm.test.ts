@@ -1,0 +1,64 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { captureErrors } from '../support/captureErrors'
+import { isRunning } from '../support/isRunning'
+import { fc } from '../support/properties'
+import { until } from '../support/until'
+import { startStorm, WHOLE_TEXT } from './storm'
+
+/** Raise STORMS for a longer hunt. */
+const SEEDS = Array.from({ length: Number(process.env.STORMS ?? 3) }, (_, index) => index + 1)
+
+const AT_THE_PHONE = ['cutLink', 'stallLink', 'slowLink', 'failWrites', 'killApp']
+
+/** Each fault strikes once, in an order and at moments that the seed decides. */
+async function weather(seed, listFaults) {
+  captureErrors()
+  const storm = await startStorm()
+  const faults = listFaults(storm)
+  const [shuffled] = fc.sample(fc.shuffledSubarray(faults, { minLength: faults.length }), {
+    seed,
+    numRuns: 1,
+  })
+  const pausesMs = fc.sample(fc.noBias(fc.nat(120)), { seed, numRuns: faults.length })
+
+  for (const [index, strike] of shuffled.entries()) {
+    await sleep(pausesMs[index])
+    await strike()
+  }
+  return { ...storm, results: await storm.readWhenSettled() }
+}
+
+const phoneFaults = ({ phones }) =>
+  AT_THE_PHONE.map((fault) => () => Promise.all(phones.map((phone) => phone[fault]())))
+const everyFault = (storm) => [...phoneFaults(storm), storm.killAgent, storm.bridge.killAndRestart]
+
+describe.each(SEEDS)('with seed %i', (seed) => {
+  test('faults at the phone and on the link cost no reply or log a single line', async () => {
+    const { results } = await weather(seed, phoneFaults)
+
+    expect(results).toEqual(Array(11).fill({ isWhole: true, text: WHOLE_TEXT }))
+  })
+
+  test('when the agent and the bridge die too, each result is whole or has failed part-way', async () => {
+    const { results } = await weather(seed, everyFault)
+
+    const isTrue = ({ isWhole, text }) =>
+      isWhole ? text === WHOLE_TEXT : WHOLE_TEXT.startsWith(text)
+    expect(results.filter(isTrue)).toHaveLength(11)
+  })
+
+  test('no prompt runs twice', async () => {
+    const { promptsRun } = await weather(seed, everyFault)
+
+    expect(promptsRun()).toEqual([...new Set(promptsRun())])
+  })
+})
+
+test('a bridge killed in full flow leaves no agent or build behind', async () => {
+  const { bridge, childPids } = await startStorm()
+
+  await bridge.kill()
+
+  await expect(until(() => !childPids().some(isRunning))).resolves.toBe(true)
+})

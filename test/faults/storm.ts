@@ -1,0 +1,102 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { createBuildRunTable } from '@farperch/mobile/src/db/buildRunTable'
+import { createTurnTable } from '@farperch/mobile/src/db/turnTable'
+import { isBuildActive } from '@farperch/protocol'
+
+import { chatOn } from '../support/chatApp'
+import { createTestAgent, script } from '../support/createTestAgent'
+import { isRunning } from '../support/isRunning'
+import { createTestXcode } from '../support/testXcode'
+import { until } from '../support/until'
+import { startBridgeProcess } from './bridgeProcess'
+import { startFragilePhone } from './fragilePhone'
+
+const CHATS_ON_EACH_PHONE = 5
+const STEPS = Array.from({ length: 60 }, (_, index) => `step ${index + 1}`)
+const BUILD = {
+  action: 'build',
+  scheme: 'Tides',
+  simulatorId: 'PHONE',
+  simulatorName: 'iPhone 17',
+} as const
+const BUILD_SCRIPT = `echo $$ > build.pid; for n in $(seq ${STEPS.length}); do echo "step $n"; sleep 0.03; done`
+
+export const WHOLE_TEXT = STEPS.map((step) => `${step}\n`).join('')
+
+type Phone = Awaited<ReturnType<typeof startFragilePhone>>
+
+async function startChats(phone: Phone): Promise<void> {
+  const { sessions, sessionStore } = phone.mac()
+  for (let count = 0; count < CHATS_ON_EACH_PHONE; count += 1) {
+    await sessions.startNew()
+    // The first step does nothing but make this prompt unlike the others.
+    const mark = { stdout: `${sessionStore.getState().current.id}\n` }
+    await chatOn(phone.mac()).send(
+      script(mark, ...STEPS.flatMap((step) => [{ say: `${step}\n` }, { pause: 30 }])),
+    )
+  }
+}
+
+/** What the phone has on disk, once none of it is still working. */
+async function readWhenSettled(phone: Phone) {
+  const { macId, connection, connectionStore, sessionStore } = phone.mac()
+  const turnTable = createTurnTable(await phone.database(), macId)
+  const runTable = createBuildRunTable(await phone.database(), macId)
+
+  await until(async () => {
+    if (connectionStore.getState().status === 'offline') connection.tryNow()
+    return (
+      (await turnTable.listUnsettled()).length === 0 && !(await runTable.list()).some(isBuildActive)
+    )
+  })
+
+  const turns = await Promise.all(
+    sessionStore.getState().sessions.map(({ id }) => turnTable.listLatest(id, 9)),
+  )
+  const replies = turns.flat().map(({ reply }) => ({
+    isWhole: reply.status === 'complete',
+    text: reply.parts.map((part) => (part.kind === 'text' ? part.text : '')).join(''),
+  }))
+
+  const builds = (await runTable.list()).map(async ({ id, status }) => ({
+    isWhole: status === 'succeeded',
+    text: (await runTable.readLog(id)).map(({ text }) => `${text}\n`).join(''),
+  }))
+  return [...replies, ...(await Promise.all(builds))]
+}
+
+/** Two phones with ten chats and a build between them, all in full flow through one real bridge. */
+export async function startStorm() {
+  const agent = createTestAgent()
+  const bridge = await startBridgeProcess({
+    'claude-agent-acp': agent.program,
+    ...createTestXcode({ build: BUILD_SCRIPT }).programs,
+  })
+  const builder = await startFragilePhone(await bridge.invite())
+  const phones = [builder, await startFragilePhone(await bridge.invite())]
+  const agentPids = () => agent.received('initialize').map(({ pid }) => pid)
+  const pidFile = join(bridge.root, 'build.pid')
+  const buildPid = () => Number(readFileSync(pidFile, 'utf8'))
+
+  await Promise.all(phones.map(startChats))
+  await until(() => agentPids().length === phones.length * CHATS_ON_EACH_PHONE)
+  await builder.mac().builds.start({ ...BUILD, projectPath: bridge.root })
+  await until(() => existsSync(pidFile) && buildPid())
+
+  function killAgent(): void {
+    const pid = agentPids().find(isRunning)
+    if (pid) process.kill(pid, 'SIGKILL')
+  }
+
+  return {
+    phones,
+    bridge,
+    killAgent,
+    promptsRun: () =>
+      agent.received('session/prompt').map(({ params }) => JSON.stringify(params.prompt)),
+    childPids: () => [...agentPids(), buildPid()],
+    readWhenSettled: async () => (await Promise.all(phones.map(readWhenSettled))).flat(),
+  }
+}
