@@ -1,0 +1,34 @@
+import { KEPT_LOG_LINES, type LogLine } from './schemas/builds'
+
+/** A run's newest lines, and every error before them. */
+export function createLogWindow(savedLines: LogLine[]) {
+  let kept = savedLines
+  let arrived: LogLine[] = []
+  let lastSeq = savedLines.at(-1)?.seq ?? 0
+
+  /** A line that has come before is ignored. */
+  function add(lines: LogLine[]): void {
+    for (const line of lines) {
+      if (line.seq <= lastSeq) continue
+
+      arrived.push(line)
+      lastSeq = line.seq
+    }
+    if (arrived.length > KEPT_LOG_LINES) trim()
+  }
+
+  function trim(): void {
+    const lastDroppedSeq = lastSeq - KEPT_LOG_LINES
+    kept = kept
+      .concat(arrived)
+      .filter(({ seq, level }) => seq > lastDroppedSeq || level === 'error')
+    arrived = []
+  }
+
+  function read(): LogLine[] {
+    if (arrived.length > 0) trim()
+    return kept
+  }
+
+  return { add, read, lastSeq: () => lastSeq }
+}
