@@ -1,9 +1,9 @@
-import { execFileSync } from 'node:child_process'
-import { symlinkSync, truncateSync } from 'node:fs'
+import { chmodSync, symlinkSync, truncateSync } from 'node:fs'
 import { join } from 'node:path'
 
 import sharp from 'sharp'
 
+import { makeDataless, makePipe, makeUnreadable } from '../../../../test/support/awkwardFiles'
 import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { startTestBridge } from '../../../../test/support/testBridge'
 
@@ -89,7 +89,7 @@ describe('refusals', () => {
 
   test('a pipe is refused without waiting for a writer', async () => {
     const { read, at } = await startWith('')
-    execFileSync('mkfifo', [at('pipe')])
+    makePipe(at('pipe'))
 
     await expect(read('pipe')).rejects.toMatchObject({ code: 'not_text' })
   })
@@ -102,9 +102,17 @@ describe('refusals', () => {
 
   test('a file with a size and no blocks is taken to be only in iCloud', async () => {
     const { read, at } = await startWith('')
-    truncateSync(at('file'), 100 * KB)
+    makeDataless(at('file'), 100 * KB)
 
     await expect(read()).rejects.toThrow('only in iCloud')
+  })
+
+  test('a file that the bridge may not read says so', async () => {
+    const { read, at } = await startWith('tide')
+    chmodSync(at('..'), 0o755)
+    makeUnreadable(at('file'))
+
+    await expect(read()).rejects.toThrow('permission denied')
   })
 
   test('a file that has gone is not found', async () => {

@@ -4,18 +4,13 @@ import { buffer } from 'node:stream/consumers'
 
 import { FarperchError, MAX_PREVIEW_BYTES } from '@farperch/protocol'
 
-import { describeSystemError } from '../system/systemError'
+import { refuseUnopened } from '../system/roots'
 
 const KB = 1024
 
 // The file may be swapped for a pipe or a link after it was checked.
 const WITHOUT_WAITING_OR_FOLLOWING =
   constants.O_RDONLY | constants.O_NONBLOCK | constants.O_NOFOLLOW
-
-function refuseUnreadable(error: unknown): never {
-  const cause = describeSystemError(error)
-  throw new FarperchError('unavailable', `This file can’t be read on the Mac: ${cause}.`)
-}
 
 /** Rounded up, so that a file just past the limit never seems to be within it. */
 function describeSize(bytes: number): string {
@@ -34,7 +29,7 @@ function checkSize(bytes: number): void {
 }
 
 export async function inspectFile(realPath: string): Promise<Stats> {
-  const info = await stat(realPath).catch(refuseUnreadable)
+  const info = await stat(realPath).catch(refuseUnopened)
   if (info.isFile()) return info
 
   const kind = info.isDirectory() ? 'a folder' : 'a pipe, a socket or a device'
@@ -54,10 +49,10 @@ export async function readSmallFile(realPath: string): Promise<Buffer> {
     )
   }
 
-  const file = await open(realPath, WITHOUT_WAITING_OR_FOLLOWING).catch(refuseUnreadable)
+  const file = await open(realPath, WITHOUT_WAITING_OR_FOLLOWING).catch(refuseUnopened)
   // `end` is inclusive, so a file that has grown past the limit meanwhile is noticed.
   const bytes = await buffer(file.createReadStream({ end: MAX_PREVIEW_BYTES })).catch(
-    refuseUnreadable,
+    refuseUnopened,
   )
   checkSize(bytes.length)
   return bytes
