@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs'
 
+import { makePipe } from '../../../../test/support/awkwardFiles'
 import { openTestProject } from '../../../../test/support/testRepository'
 
 const SIGNS = { context: ' ', added: '+', removed: '-' }
@@ -103,6 +104,20 @@ test('a small edit shows in a file that is too large to open', async () => {
   const { diff } = await startWithEdit(`${filler}old\n`, `${filler}new\n`)
 
   expect(await diff('file')).toMatchObject({ added: 1, removed: 1, hunks: [{ newStart: 99_998 }] })
+})
+
+test('a 400 KB line is cut short, and the lines after it still show', async () => {
+  const { diff } = await startWithEdit('', `${'x'.repeat(400_000)}\nafter\n`)
+
+  expect(asText(await diff('file'))).toEqual([`+${'x'.repeat(1999)}…`, '+after'])
+})
+
+test('a file that git cannot read gives the cause', async () => {
+  const { diff, at } = await startWithEdit('old\n', '')
+  rmSync(at('file'))
+  makePipe(at('file'))
+
+  await expect(diff('file')).rejects.toThrow('unsupported file type')
 })
 
 test('a diff too long for one answer counts the lines that it leaves out', async () => {

@@ -1,4 +1,10 @@
-import { type DiffLine, type FileDiff, type Hunk, MAX_PIECE_BYTES } from '@farperch/protocol'
+import {
+  type DiffLine,
+  type FileDiff,
+  type Hunk,
+  MAX_PIECE_BYTES,
+  shorten,
+} from '@farperch/protocol'
 
 /** A hunk as a unified diff has it: each line starts with a space, `+` or `-`. */
 export interface UnifiedHunk {
@@ -13,10 +19,14 @@ const LINE_KINDS: Record<string, DiffLine['kind'] | undefined> = {
 }
 const JSON_BYTES_AROUND_A_LINE = 32
 
+/** Whole, one line of minified code could take the room of all the others. */
+const MAX_LINE_LENGTH = 2000
+
 function toDiffLines(unifiedLines: string[]): DiffLine[] {
   return unifiedLines.flatMap((line) => {
     const kind = LINE_KINDS[line.charAt(0)]
-    return kind ? [{ kind, text: line.slice(1).replace(/\r$/, '') }] : []
+    const text = shorten(line.slice(1).replace(/\r$/, ''), MAX_LINE_LENGTH)
+    return kind ? [{ kind, text }] : []
   })
 }
 

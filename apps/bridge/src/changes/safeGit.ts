@@ -8,6 +8,8 @@ const TIMEOUT_MS = 20_000
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024
 const MAX_COMPLAINT_LENGTH = 200
 
+const ERROR_OR_FATAL = /(?<=^error: |^fatal: ).+/gm
+
 const ENVIRONMENT = {
   // An agent's `git add` would fail while we held the index's lock.
   GIT_OPTIONAL_LOCKS: '0',
@@ -54,10 +56,10 @@ async function readOutput(stream: Readable): Promise<Buffer> {
   return Buffer.concat(pieces)
 }
 
-function describeComplaint(stderr: Buffer): string {
-  const lines = stderr.toString().trim().split('\n')
-  const cause = lines.find((line) => line.startsWith('fatal: ')) ?? lines[0] ?? ''
-  return `Git stopped on the Mac: ${shorten(cause.replace('fatal: ', ''), MAX_COMPLAINT_LENGTH)}`
+/** The cause is often in an `error:` line, and the `fatal:` one says only what it stopped. */
+function describeComplaint(stderr: string): string {
+  const causes = stderr.match(ERROR_OR_FATAL)?.join('; ') ?? stderr.trim()
+  return `Git stopped on the Mac: ${shorten(causes, MAX_COMPLAINT_LENGTH)}`
 }
 
 /** A git that only looks: it takes no locks, and runs no program that any config names. */
@@ -80,9 +82,9 @@ export async function openSafeGit(
       child.exited,
     ]).finally(child.end)
     if (exitCode === 0) return stdout
+    if (signal.aborted) throw new FarperchError('unavailable', 'Git took too long on the Mac.')
 
-    const message = signal.aborted ? 'Git took too long on the Mac.' : describeComplaint(stderr)
-    throw new FarperchError('unavailable', message)
+    throw new FarperchError('unavailable', describeComplaint(stderr.toString()))
   }
 
   // No switch turns filters off, so each one is blanked by name.

@@ -40,30 +40,28 @@ async function listUncommitted({ git, prefix }: Repository): Promise<Status> {
   return { branch: status.branch, tracked, untracked }
 }
 
-async function countNewFile(
-  { readText }: Repository,
-  name: string,
-): Promise<ChangedFile['counts']> {
-  try {
-    return { added: splitLines(await readText(name)).length, removed: 0 }
-  } catch (error) {
-    // The file is still listed, and opening it says what is wrong.
-    if (error instanceof FarperchError) return undefined
+/** A file that cannot be counted is still listed, and opening it says what is wrong. */
+function ignoreRefusal(error: unknown): undefined {
+  if (!(error instanceof FarperchError)) throw error
+}
 
-    throw error
-  }
+/** Git counts all or nothing: it stops at a pipe, or at a file that it may not read. */
+async function countTracked(repository: Repository) {
+  const compare = await compareUncommitted(repository)
+  return parseCounts((await compare('--numstat').catch(ignoreRefusal)) ?? '')
 }
 
 export async function readStatus(repository: Repository): Promise<RepositoryStatus> {
-  const compare = await compareUncommitted(repository)
   const [{ branch, tracked, untracked }, counts, commits] = await Promise.all([
     listUncommitted(repository),
-    compare('--numstat').then(parseCounts),
+    countTracked(repository),
     listUnpushed(repository),
   ])
 
-  for (const name of untracked.slice(0, MAX_COUNTED_NEW_FILES))
-    counts.set(name, await countNewFile(repository, name))
+  for (const name of untracked.slice(0, MAX_COUNTED_NEW_FILES)) {
+    const text = await repository.readText(name).catch(ignoreRefusal)
+    if (text !== undefined) counts.set(name, { added: splitLines(text).length, removed: 0 })
+  }
 
   const files = [...tracked, ...untracked.map((path): ChangedFile => ({ mark: 'added', path }))]
   const listed = files.slice(0, MAX_LISTED_FILES)

@@ -4,6 +4,7 @@ import { countSchema } from './common'
 
 const diffLineSchema = v.object({
   kind: v.picklist(['context', 'added', 'removed']),
+  /** A very long line is cut short, and ends in an ellipsis. */
   text: v.string(),
 })
 

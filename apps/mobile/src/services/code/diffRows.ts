@@ -1,11 +1,9 @@
-import { countOf, type DiffLine, type FileDiff, type Hunk, shorten } from '@farperch/protocol'
+import { countOf, type DiffLine, type FileDiff, type Hunk } from '@farperch/protocol'
 
 import { findChangedWords, pairRewrittenLines } from './changedWords'
 import { highlightLazily } from './highlightLazily'
 import { findLanguageOfFile, type Language } from './languages'
 import { layOutLine, type LineLayout } from './lineLayout'
-
-const MAX_SHOWN_LENGTH = 2000
 
 interface LineRow extends DiffLine {
   /** Its number in the new file. A removed line has none. */
@@ -17,16 +15,15 @@ interface LineRow extends DiffLine {
 export type DiffRow = LineRow | { kind: 'note'; text: string; line?: undefined }
 
 function listLineRows({ newStart, lines }: Hunk, language?: Language): LineRow[] {
-  const shown = lines.map(({ kind, text }) => ({ kind, text: shorten(text, MAX_SHOWN_LENGTH) }))
-  const pairs = pairRewrittenLines(shown)
+  const pairs = pairRewrittenLines(lines)
 
   // The old code and the new are highlighted apart, as a comment may open in only one of them.
   const without = (kind: DiffLine['kind']) =>
-    shown.filter((line) => line.kind !== kind).map(({ text }) => text)
+    lines.filter((line) => line.kind !== kind).map(({ text }) => text)
   const oldSide = { spansOf: highlightLazily(without('added'), language), count: 0 }
   const newSide = { spansOf: highlightLazily(without('removed'), language), count: 0 }
 
-  return shown.map(({ kind, text }, index) => {
+  return lines.map(({ kind, text }, index) => {
     if (kind !== 'added') oldSide.count += 1
     if (kind !== 'removed') newSide.count += 1
     const { spansOf, count } = kind === 'removed' ? oldSide : newSide
@@ -55,6 +52,6 @@ export function listDiffRows({ path, hunks, omittedLines }: FileDiff): DiffRow[]
   })
 
   if (omittedLines)
-    rows.push({ kind: 'note', text: `${countOf(omittedLines, 'more line')} too many to show` })
+    rows.push({ kind: 'note', text: `${countOf(omittedLines, 'more line')} not shown` })
   return rows
 }
