@@ -10,13 +10,14 @@ import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
 
 const GIT: Program = { command: 'git', args: [] }
-const IDENTITY = ['-c', 'user.name=Tester', '-c', 'user.email=tester@example.com']
+const SETTINGS = ['user.name=Tester', 'user.email=tester@example.com', 'maintenance.auto=false']
+const OPTIONS = SETTINGS.flatMap((setting) => ['-c', setting])
 
 /** A real repository with no commit yet. The machine's own git settings play no part. */
 export function makeRepository(folder: string) {
-  const env = { ...process.env, GIT_CONFIG_GLOBAL: '/dev/null', GIT_CONFIG_NOSYSTEM: '1' }
+  const env = { PATH: process.env.PATH, GIT_CONFIG_GLOBAL: '/dev/null', GIT_CONFIG_NOSYSTEM: '1' }
   const git = (...args: string[]) =>
-    execFileSync('git', [...IDENTITY, ...args], { cwd: folder, env, stdio: 'pipe' })
+    execFileSync('git', [...OPTIONS, ...args], { cwd: folder, env, stdio: 'pipe' })
       .toString()
       .trim()
   const write = (files: FileTree) => writeFiles(folder, files)
@@ -34,10 +35,13 @@ export function makeRepository(folder: string) {
   return { git, write, commit, at: (name: string) => join(folder, name) }
 }
 
-/** The bridge's own handlers for Changes, with one repository in their root. */
-export async function openTestProject({ root = makeTempFolder(), hasGit = true } = {}) {
-  const projectPath = join(root, 'Tides')
-  const repository = makeRepository(projectPath)
+/** The bridge's own handlers for one repository. Given `onlyFolder`, they share no more of it. */
+export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
+  const repository = makeRepository(join(makeTempFolder(), 'Tides'))
+  const projectPath = repository.at(onlyFolder)
+  const root = repository.at(onlyFolder || '..')
+  mkdirSync(projectPath, { recursive: true })
+
   const processes = createProcesses()
   afterTest(processes.endAll)
 

@@ -20,8 +20,12 @@ const LOG = [
   '--ignore-missing',
 ]
 
-async function readLog(git: Git, ...args: string[]): Promise<{ commit: Commit; body: string }[]> {
-  const entries = (await git(...LOG, ...args)).toString().split('\0').slice(0, -1)
+/** In a repository that holds more than the project, only the commits that touch the project. */
+async function readLog({ git, prefix }: Repository, maxCount: number, revisions: string[]) {
+  // Naming the folder also hides most merges and empty commits, so it is done only where it must be.
+  const scope = prefix === '' ? [] : ['.']
+  const output = await git(...LOG, `--max-count=${maxCount}`, ...revisions, '--', ...scope)
+  const entries = output.toString().split('\0').slice(0, -1)
 
   return entries.map((entry) => {
     const [id = '', seconds, author = '', subject = '', ...body] = entry.split('\n')
@@ -34,18 +38,8 @@ async function readLog(git: Git, ...args: string[]): Promise<{ commit: Commit; b
 }
 
 /** The commits on this branch that no remote is known to have. */
-export async function listUnpushed({ git, prefix }: Repository) {
-  // Naming the folder would also hide merges and empty commits, so it is done only where it must be.
-  const scope = prefix === '' ? [] : ['.']
-  const log = await readLog(
-    git,
-    `--max-count=${MAX_UNPUSHED + 1}`,
-    'HEAD',
-    '--not',
-    '--remotes',
-    '--',
-    ...scope,
-  )
+export async function listUnpushed(repository: Repository) {
+  const log = await readLog(repository, MAX_UNPUSHED + 1, ['HEAD', '--not', '--remotes'])
 
   return {
     unpushed: log.slice(0, MAX_UNPUSHED).map(({ commit }) => commit),
@@ -53,11 +47,12 @@ export async function listUnpushed({ git, prefix }: Repository) {
   }
 }
 
-export async function readCommit({ git, locate }: Repository, id: string): Promise<CommitDetail> {
-  const [entry] = await readLog(git, '--max-count=1', id, '--')
-  if (!entry) throw new FarperchError('not_found', 'That commit is no longer in the repository.')
+export async function readCommit(repository: Repository, id: string): Promise<CommitDetail> {
+  const [entry] = await readLog(repository, 1, [id])
+  if (entry?.commit.id !== id)
+    throw new FarperchError('not_found', 'That commit is not in this project’s history.')
 
-  const compare = compareCommit(git, id)
+  const compare = compareCommit(repository.git, id)
   const [files, counts] = await Promise.all([
     compare('--name-status').then(parseNames),
     compare('--numstat').then(parseCounts),
@@ -67,7 +62,7 @@ export async function readCommit({ git, locate }: Repository, id: string): Promi
   return {
     ...entry.commit,
     body: entry.body,
-    files: listed.map((file) => locate({ ...file, counts: counts.get(file.path) })),
+    files: listed.map((file) => repository.locate({ ...file, counts: counts.get(file.path) })),
     omittedFiles: files.length - listed.length,
   }
 }

@@ -1,20 +1,17 @@
 import type { Repository } from './repository'
 import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
 
+// Only git's plumbing compares here. `git diff` would run the config's diff and text conversion
+// programs, and it rewrites the index even when it is told to take no locks.
+
 /** More changed files than this are counted, and not listed. */
 export const MAX_LISTED_FILES = 1000
 
-const OPTIONS = [
-  '--relative',
-  '--find-renames',
-  '--no-ext-diff',
-  '--no-textconv',
-  SKIP_INSIDE_SUBMODULES,
-]
+const OPTIONS = ['--relative', '--find-renames', SKIP_INSIDE_SUBMODULES]
 const AGAINST_FIRST_PARENT = ['-r', '--root', '--no-commit-id', '--diff-merges=first-parent']
 
 /** Gives the differences in a format such as `--numstat`, for the named files or the whole project. */
-export type Comparison = (format: string, names?: string[]) => Promise<string>
+type Comparison = (format: string, names?: string[]) => Promise<string>
 
 function compareWith(git: Git, command: string[], base: string): Comparison {
   return async (format, names = ['.']) =>
@@ -31,6 +28,5 @@ async function askEmptyTreeId(git: Git): Promise<string> {
 
 /** The folder against the last commit or, before the first one, against nothing. */
 export async function compareUncommitted({ git, headId }: Repository): Promise<Comparison> {
-  // Not `git diff`, which rewrites the index even when it is told to take no locks.
   return compareWith(git, ['diff-index'], headId ?? (await askEmptyTreeId(git)))
 }

@@ -49,7 +49,12 @@ async function askWhereabouts(git: Git): Promise<string | undefined> {
   }
 }
 
-/** Absent for a project with no repository under the roots. */
+/** Whether the commit holds anything in the project's folder. */
+async function hasCommittedFiles(git: Git, commitId?: string): Promise<boolean> {
+  return commitId !== undefined && (await git('ls-tree', commitId)).length > 0
+}
+
+/** Absent for a project that is not under git. */
 export async function findRepository(
   { host, processes, roots }: GitContext,
   projectPath: string,
@@ -67,18 +72,19 @@ export async function findRepository(
     throw new FarperchError('unavailable', 'This repository has a line break in its path.')
 
   const isShared = (path: string) => roots.folders.some((root) => isWithin(root, path))
+  const startsAboveRoots = !isShared(top)
 
-  // Such as a home folder that is kept under git for its dotfiles.
-  const isAboveRoots = isWithin(top, folder) && !isShared(top)
-  if (isAboveRoots) return undefined
-
-  // A `.git` file or `core.worktree` can lead out of the roots, as a link can.
-  if (!isShared(gitFolder) || !isWithin(top, folder)) {
+  // `core.worktree` or a `.git` file can lead out of the roots, as a link can.
+  const leadsOut = !isWithin(top, folder) || (isShared(top) && !isShared(gitFolder))
+  if (leadsOut) {
     throw new FarperchError(
       'forbidden',
-      'This project’s repository is outside the folders that the bridge shares.',
+      'This project’s repository is outside the folders that the bridge shares. Add it with `--root`.',
     )
   }
+
+  // A home folder that is under git for its dotfiles is not the repository of all that lies in it.
+  if (startsAboveRoots && !(await hasCommittedFiles(git, headId))) return undefined
 
   async function nameOf(path: string): Promise<string> {
     await roots.resolve(path).catch((error: unknown) => {
