@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -9,6 +9,7 @@ import type { LineRange } from '../../services/viewer/selection'
 import { space } from '../../theme'
 import { CodeRow } from './CodeRow'
 import { countGutterColumns } from './NumberedLine'
+import { ReflowingList } from './ReflowingList'
 
 /** A line that is brought into view has this much of the code before it on show, in points. */
 const CONTEXT_ABOVE = { viewOffset: -48 }
@@ -28,7 +29,6 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const { document } = shared
   const list = useRef<FlashListRef<Stretch>>(null)
   const sideways = useRef<ScrollView>(null)
-  const topIndex = useRef(0)
   const screenWidth = useWindowDimensions().width
   const columnWidth = useColumnWidth()
 
@@ -59,16 +59,9 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
     if (hasLoaded && currentMatch) show(currentMatch)
   }, [hasLoaded, currentMatch])
 
-  // Wrapping changes the height of every row, and the reader should keep their place.
   useEffect(() => {
-    sideways.current?.scrollTo({ x: 0, animated: false })
-    if (topIndex.current > 0)
-      void list.current?.scrollToIndex({ index: topIndex.current, animated: false })
+    if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
   }, [wrapsLines])
-
-  function noteTopRow(): void {
-    topIndex.current = list.current?.getFirstVisibleIndex() ?? 0
-  }
 
   return (
     <ScrollView
@@ -79,12 +72,12 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
       keyboardShouldPersistTaps="handled"
     >
       <View style={{ width: Math.max(screenWidth, widthUpTo(widestColumns)) }}>
-        <FlashList
+        <ReflowingList
           ref={list}
+          layoutKey={[wrapsLines, screenWidth, columnWidth].join()}
           data={document.rows}
           initialScrollIndex={firstIndex}
           initialScrollIndexParams={CONTEXT_ABOVE}
-          onScroll={noteTopRow}
           onLoad={() => setHasLoaded(true)}
           keyExtractor={({ line, start }) => `${line}:${start}`}
           keyboardDismissMode="on-drag"
