@@ -1,9 +1,8 @@
-import { type Commit, type CommitDetail, FarperchError, shorten } from '@farperch/protocol'
+import { type CommitDetail, FarperchError, shorten } from '@farperch/protocol'
 
 import { compareCommit, MAX_LISTED_FILES } from './comparison'
 import { parseCounts, parseNames } from './gitOutput'
 import type { Repository } from './repository'
-import type { Git } from './safeGit'
 
 const MAX_UNPUSHED = 50
 const MAX_SUBJECT_LENGTH = 300

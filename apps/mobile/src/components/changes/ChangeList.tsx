@@ -16,7 +16,7 @@ const NOT_UNDER_GIT = (
   <Notice
     icon={GitBranch}
     title="No git repository"
-    message="Run `git init` in this project or, if it is part of a larger repository, share that with `--root`."
+    message="Run `git init` in this project on the Mac, and its changes will show here."
   />
 )
 

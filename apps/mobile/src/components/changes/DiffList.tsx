@@ -42,7 +42,7 @@ export function DiffList({ diff, onOpenLine }: Props) {
       <Notice
         icon={Equal}
         title="No lines changed"
-        message="The file is empty, or only its name or its permissions differ."
+        message="The file is empty, only its name or permissions differ, or its change has just been committed or undone."
       />
     )
 
