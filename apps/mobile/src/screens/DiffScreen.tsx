@@ -43,7 +43,7 @@ export function DiffScreen({ route: { params } }: Props) {
 
   const index = files.findIndex((each) => each.path === path)
   const step = (by: 1 | -1) => setFile(files[index + by] ?? file)
-  const openFile = (line?: number) => navigation.navigate('File', { path, line })
+  const openFile = (line?: number) => navigation.navigate('File', { path, line, projectPath })
   const happening = commitId ? `${mark} in ${shortCommitId(commitId)}` : mark
 
   return (

@@ -11,13 +11,13 @@ import { useMac } from '../hooks/useMac'
 import { useProjectLoad } from '../hooks/useProjectLoad'
 import { placeFile } from '../services/viewer/filePlace'
 
-type Props = StaticScreenProps<{ path: string; line?: number }>
+type Props = StaticScreenProps<{ path: string; line?: number; projectPath?: string }>
 
 export function FileScreen({ route }: Props) {
-  const { path, line } = route.params
+  const { path, line, projectPath } = route.params
   const { viewer, projectStore } = useMac()
   const projects = useStore(projectStore, (state) => state.projects)
-  const place = placeFile(projects, path)
+  const place = placeFile(projects, path, projectPath)
   const read = useCallback(() => viewer.read(path), [viewer, path])
   const loaded = useProjectLoad(place.projectPath, read)
 

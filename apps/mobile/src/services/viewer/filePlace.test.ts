@@ -12,3 +12,9 @@ test.each([
 ])('%s is in %s', (path, trail) => {
   expect(describePlace(placeFile(PROJECTS, path))).toBe(trail)
 })
+
+test('a file in two projects belongs to the one that it was opened from', () => {
+  const place = placeFile(PROJECTS, '/Code/Tides/Kit/Package.swift', '/Code/Tides')
+
+  expect(place.projectPath).toBe('/Code/Tides')
+})

@@ -8,11 +8,19 @@ export interface FilePlace {
   projectName: string
 }
 
-/** The innermost project that holds the file. For a file in none, its own folder stands in. */
-export function placeFile(projects: { path: string; name: string }[], path: string): FilePlace {
-  const [project] = projects
+/**
+ * Projects can nest, so the one that the file was opened from comes first, and then the innermost.
+ * For a file in none, its own folder stands in.
+ */
+export function placeFile(
+  projects: { path: string; name: string }[],
+  path: string,
+  openedFrom?: string,
+): FilePlace {
+  const holders = projects
     .filter((each) => path.startsWith(`${each.path}/`))
     .sort((one, other) => other.path.length - one.path.length)
+  const project = holders.find((each) => each.path === openedFrom) ?? holders[0]
   const projectPath = project?.path ?? path.slice(0, path.lastIndexOf('/'))
 
   return { path, projectPath, projectName: project?.name ?? fileNameOf(projectPath) }
