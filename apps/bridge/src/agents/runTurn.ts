@@ -44,6 +44,9 @@ export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeCha
 
   async function prepare() {
     const blocks = await buildBlocks()
+    // The session may have been forgotten meanwhile, and nothing would then end a new process.
+    if (turn.hasEnded()) throw new FarperchError('unavailable', 'The turn was stopped.')
+
     const chat = await openChat()
     if (blocks.some(({ type }) => type === 'image') && !chat.offer().acceptsImages) {
       throw new FarperchError('bad_request', `${chat.label} doesn’t take images.`)
@@ -81,7 +84,9 @@ export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeCha
   }
 
   function stop(): void {
-    if (turn.hasEnded() || isStopped) return
+    // An agent with a command in the background can ask for something after its turn has ended.
+    if (turn.hasEnded()) return turn.requests.withdrawAll()
+    if (isStopped) return
 
     isStopped = true
     if (!promptedChat) return stopByForce()

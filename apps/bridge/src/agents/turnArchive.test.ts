@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { appendFileSync, readdirSync, utimesSync } from 'node:fs'
+import { appendFileSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { script } from '../../../../test/support/createTestAgent'
@@ -7,6 +7,8 @@ import { openWireSession, startWireChat, watchTurn } from '../../../../test/supp
 
 const ONE_TWO = script({ say: 'One' }, { say: 'Two' })
 const NEVER_ENDS = script({ say: 'Working' }, { waitForCancel: true })
+
+const fileOf = ({ mac }, { turnId }) => join(mac.dataFolder, 'turns', `${turnId}.jsonl`)
 
 async function followFromNewConnection({ mac, phone }, { turnId }, afterSeq = 0) {
   const again = await mac.connect(phone.identity)
@@ -19,7 +21,7 @@ async function startUnfinishedTurn() {
   const chat = await startWireChat()
   const turn = await chat.send(NEVER_ENDS)
   await turn.chunk('text')
-  return { chat, turn, file: join(chat.mac.dataFolder, 'turns', `${turn.turnId}.jsonl`) }
+  return { chat, turn, file: fileOf(chat, turn) }
 }
 
 test('following sends only the chunks after the given one', async () => {
@@ -111,6 +113,21 @@ describe('after a restart of the bridge', () => {
     expect((await followFromNewConnection(chat, turn)).chunks()).toMatchObject([
       { seq: 1 },
       { seq: 2, kind: 'end' },
+    ])
+  })
+
+  test('a damaged line becomes a notice, so that the count has no gap', async () => {
+    const chat = await startWireChat()
+    const turn = await chat.ask(ONE_TWO)
+    const file = fileOf(chat, turn)
+    writeFileSync(file, readFileSync(file, 'utf8').replace('"One"', '\0\0\0\0\0'))
+
+    await chat.mac.restart()
+
+    expect((await followFromNewConnection(chat, turn)).chunks()).toMatchObject([
+      { seq: 1, kind: 'notice' },
+      { seq: 2, text: 'Two' },
+      { seq: 3, kind: 'end' },
     ])
   })
 

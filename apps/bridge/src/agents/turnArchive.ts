@@ -6,17 +6,27 @@ import type { SessionFolders } from './sessionFolders'
 import { beginTurn, type Turn, type TurnIds } from './turn'
 import { openTurnJournals } from './turnRecords'
 
+const TOO_LARGE = 'The agent sent something too large to show.'
+const DAMAGED = 'A piece of this reply was damaged on your Mac’s disk.'
+
+/** The phone waits for every number in turn, so something must take a lost chunk's place. */
+function sendNoticeInstead(peer: Peer, { sessionId, turnId, seq }: Chunk, text: string) {
+  return peer.emit('agent.chunk', { sessionId, turnId, seq, kind: 'notice', text })
+}
+
 async function sendChunk(peer: Peer, chunk: Chunk): Promise<void> {
   try {
     await peer.emit('agent.chunk', chunk)
   } catch (error) {
     if (!hasCode(error, 'too_large')) throw error
 
-    // The phone waits for every number in turn, so something must take this one's place.
-    const { sessionId, turnId, seq } = chunk
-    const text = 'The agent sent something too large to show.'
-    await peer.emit('agent.chunk', { sessionId, turnId, seq, kind: 'notice', text })
+    await sendNoticeInstead(peer, chunk, TOO_LARGE)
   }
+}
+
+async function fillGap(peer: Peer, sentSeq: number, next: Chunk): Promise<void> {
+  for (let seq = sentSeq + 1; seq < next.seq; seq += 1)
+    await sendNoticeInstead(peer, { ...next, seq }, DAMAGED)
 }
 
 export type TurnArchive = Awaited<ReturnType<typeof openTurnArchive>>
@@ -42,10 +52,14 @@ export async function openTurnArchive(dataFolder: string, sessionFolders: Sessio
       throw new FarperchError('not_found', 'This prompt didn’t reach your Mac.')
 
     cursors.start(peer, turnId, async (signal) => {
+      let sentSeq = afterSeq
       for await (const entries of journals.follow(turnId, signal)) {
         for (const entry of entries) {
-          if (entry.kind !== 'heading' && entry.seq > afterSeq && !signal.aborted)
-            await sendChunk(peer, entry)
+          if (entry.kind === 'heading' || entry.seq <= sentSeq || signal.aborted) continue
+
+          await fillGap(peer, sentSeq, entry)
+          await sendChunk(peer, entry)
+          sentSeq = entry.seq
         }
       }
     })

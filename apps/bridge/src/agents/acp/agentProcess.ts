@@ -33,7 +33,10 @@ interface Launch {
 
 export type AgentProcess = Awaited<ReturnType<typeof startAgentProcess>>
 
-/** Starts an agent and greets it. Its requests reject with a sentence for the user. */
+/**
+ * Starts an agent and greets it. Its requests reject with a sentence for the user. It never calls
+ * `authenticate`, which can open a browser on a Mac that nobody is sitting at, and wait there.
+ */
 export async function startAgentProcess({
   slot,
   program,

@@ -20,13 +20,11 @@ export function createProse(kind: 'text' | 'thought') {
     let rest = (startsNewMessage ? '\n\n' : halfCharacter) + readContent(content)
 
     const chunks: ChunkBody[] = []
-    for (
-      let text = takeStart(rest, MAX_PIECE_LENGTH);
-      text;
-      text = takeStart(rest, MAX_PIECE_LENGTH)
-    ) {
+    let text = takeStart(rest, MAX_PIECE_LENGTH)
+    while (text) {
       chunks.push({ kind, text })
       rest = rest.slice(text.length)
+      text = takeStart(rest, MAX_PIECE_LENGTH)
     }
 
     halfCharacter = rest

@@ -78,7 +78,8 @@ export function createToolCalls() {
   function describeApproval(request: ToolCallUpdate): ApprovalSubject {
     const known = calls.get(request.toolCallId)
     const { toolId, action, title, command, diffs } = mergeUpdate(request, known?.tool)
-    const speaksForItself = command !== undefined || diffs !== undefined
+    // Any tool can have an input named `command`, and the rest of its input then matters too.
+    const speaksForItself = (action === 'command' && command !== undefined) || diffs !== undefined
     const detail = speaksForItself
       ? undefined
       : describeInput(request, request.rawInput ?? known?.rawInput)
