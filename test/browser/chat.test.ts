@@ -1,5 +1,15 @@
 import { openPairedPreview, openPreview } from './preview'
 
+async function scrollUp({ devtools }) {
+  await devtools.send('Input.synthesizeScrollGesture', {
+    gestureSourceType: 'touch',
+    x: 200,
+    y: 250,
+    yDistance: 300,
+    speed: 3000,
+  })
+}
+
 test('the preview pairs in two taps', async () => {
   const { tap, read } = await openPreview()
 
@@ -26,4 +36,28 @@ test('a reload in mid-reply heals the reply', async () => {
   await page.reload()
 
   expect(await read('I can show.')).toBe(' to see what else I can show.')
+})
+
+test('a reader who scrolls up from a streaming reply can jump back to its end', async () => {
+  const preview = await openPairedPreview()
+  await preview.send('long')
+  await preview.read('Part 12.')
+  await scrollUp(preview)
+
+  await preview.tap('Jump to the end')
+
+  expect(await preview.read('Part 30.')).toBe('Part 30.')
+})
+
+test('a tall card opens downwards from where it was tapped', async () => {
+  const { send, read, control } = await openPairedPreview()
+  await send('flood')
+  await read('marks the cut')
+  const card = control('Used Print 10 MB')
+  const before = await card.boundingBox()
+
+  await card.tap()
+  await control('Jump to the end').waitFor()
+
+  expect((await card.boundingBox()).y).toBeCloseTo(before.y, -1)
 })

@@ -32,6 +32,9 @@ export type ApprovalPart = ChunkBody<'approval'> & Answerable
 export type QuestionPart = ChunkBody<'question'> & Answerable
 export type Part = ProsePart | ToolPart | ApprovalPart | QuestionPart | ChunkBody<'plan' | 'notice'>
 
+/** Long text is kept as several parts. Text that comes straight after this part carries it on. */
+export const isOpenText = (part?: Part) => part?.kind === 'text' && !part.isClosed
+
 export type Failure =
   /** The link dropped, and the agent may well be working on. */
   | { cause: 'link' }

@@ -1,8 +1,17 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { type RefObject, useRef, useState } from 'react'
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import { type RefObject, useCallback, useRef, useState } from 'react'
+import type { ScrollViewProps } from 'react-native'
 
 const NEAR_END_POINTS = 32
+
+interface Viewport {
+  offset: number
+  height: number
+  contentHeight: number
+}
+
+const showsEnd = ({ offset, height, contentHeight }: Viewport) =>
+  contentHeight - height - offset < NEAR_END_POINTS
 
 /** Keeps a growing list at its end, until the user scrolls up. Spread `listProps` on the list. */
 export function useFollowEnd<Item>(
@@ -10,24 +19,13 @@ export function useFollowEnd<Item>(
   startsFollowing = true,
 ) {
   const [isFollowing, setIsFollowing] = useState(startsFollowing)
-  const lastOffset = useRef(0)
+  const [isEndInView, setIsEndInView] = useState(true)
+  const viewport = useRef<Viewport>({ offset: 0, height: 0, contentHeight: 0 })
+  const isDragged = useRef(false)
+  const stopFollowing = useCallback(() => setIsFollowing(false), [])
 
   function scrollToEnd(): void {
     list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
-  }
-
-  function keepUp(): void {
-    if (isFollowing) scrollToEnd()
-  }
-
-  // New rows also take the end out of view. Only a scroll upwards is the user's doing.
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent
-    const isNearEnd =
-      contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_END_POINTS
-
-    if (isNearEnd || contentOffset.y < lastOffset.current) setIsFollowing(isNearEnd)
-    lastOffset.current = contentOffset.y
   }
 
   function jumpToEnd(): void {
@@ -35,10 +33,40 @@ export function useFollowEnd<Item>(
     scrollToEnd()
   }
 
+  function resize(change: Partial<Viewport>): void {
+    viewport.current = { ...viewport.current, ...change }
+
+    if (!isFollowing) setIsEndInView(showsEnd(viewport.current))
+    // A fast stream would otherwise pull the list back from under a slow finger.
+    else if (!isDragged.current) scrollToEnd()
+  }
+
+  function scroll(next: Viewport): void {
+    // New rows also take the end out of view. Only a scroll upwards is the user's doing.
+    if (showsEnd(next) || next.offset < viewport.current.offset) setIsFollowing(showsEnd(next))
+
+    setIsEndInView(showsEnd(next))
+    viewport.current = next
+  }
+
+  const listProps = {
+    onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement, contentSize } }) =>
+      scroll({
+        offset: contentOffset.y,
+        height: layoutMeasurement.height,
+        contentHeight: contentSize.height,
+      }),
+    onScrollBeginDrag: () => (isDragged.current = true),
+    onScrollEndDrag: () => (isDragged.current = false),
+    onContentSizeChange: (_width, contentHeight) => resize({ contentHeight }),
+    onLayout: ({ nativeEvent }) => resize({ height: nativeEvent.layout.height }),
+  } satisfies ScrollViewProps
+
   return {
     isFollowing,
+    isAwayFromEnd: !isFollowing && !isEndInView,
     jumpToEnd,
-    stopFollowing: () => setIsFollowing(false),
-    listProps: { onScroll, onContentSizeChange: keepUp, onLayout: keepUp },
+    stopFollowing,
+    listProps,
   }
 }

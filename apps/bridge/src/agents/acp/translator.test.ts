@@ -166,6 +166,12 @@ describe('an approval', () => {
     ])
   })
 
+  test('shows all the input of a tool that only has a field named command', () => {
+    const rawInput = { command: 'drop', table: 'stations' }
+
+    expect(describeAfter(starts({ kind: 'other', rawInput })).detail).toContain('stations')
+  })
+
   test('for some other tool shows its input', () => {
     expect(
       describeAfter(starts({ kind: 'fetch', rawInput: { url: 'https://example.com' } })).detail,

@@ -8,6 +8,8 @@ import { useAction } from '../../hooks/useAction'
 import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
 import { parseMarkdown } from '../../services/markdown/markdownStream'
+import { readVerdict } from '../../services/transcript/approvals'
+import { summariseTool } from '../../services/transcript/toolSummary'
 import { MarkdownStack } from '../markdown/MarkdownView'
 import { ApprovalButtons } from './ApprovalButtons'
 import { FoldCard } from './FoldCard'
@@ -33,7 +35,7 @@ function titleOf({ command, diffs, title }: ApprovalPart): string {
 export function ApprovalCard({ turnId, approval }: { turnId: string; approval: ApprovalPart }) {
   const { turns } = useMac()
   const { offlineReason } = useConnection()
-  const { requestId, options, outcome, command, diffs, detail } = approval
+  const { requestId, options, command, diffs, detail } = approval
   const answer = useAction((optionId: string) => turns.approve(turnId, requestId, optionId))
 
   const subject = (
@@ -43,11 +45,14 @@ export function ApprovalCard({ turnId, approval }: { turnId: string; approval: A
     </>
   )
 
-  if (outcome) {
-    const picked =
-      outcome === 'withdrawn' ? undefined : options.find(({ id }) => outcome.optionIds.includes(id))
+  const verdict = readVerdict(approval)
+  if (verdict) {
     return (
-      <FoldCard {...VERDICTS[picked?.kind ?? 'withdrawn']} summary={titleOf(approval)}>
+      <FoldCard
+        {...VERDICTS[verdict]}
+        summary={summariseTool(approval)}
+        summaryVariant={command === undefined ? 'small' : 'code'}
+      >
         {subject}
       </FoldCard>
     )

@@ -14,6 +14,9 @@ interface Props {
   onLongPress: (block: Block) => void
 }
 
+/** Only these are safe to recycle. Others hold state: a sideways scroll, an answer half given. */
+const isPlainText = (block: Block) => block.kind === 'prose' && 'runs' in block.markdown
+
 function gapAbove(block: Block) {
   if (block.kind === 'prompt') return styles.newTurn
 
@@ -24,7 +27,11 @@ export const BlockRow = memo(function BlockRow({ block, isOpen, onFold, onLongPr
   return (
     <View style={[styles.row, gapAbove(block)]}>
       <Fold value={{ isOpen, setIsOpen: (next) => onFold(block.key, next) }}>
-        <BlockView block={block} onLongPress={() => onLongPress(block)} />
+        <BlockView
+          key={isPlainText(block) ? undefined : block.key}
+          block={block}
+          onLongPress={() => onLongPress(block)}
+        />
       </Fold>
     </View>
   )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { Pressable } from 'react-native'
 
+import type { MarkdownBlock } from '../../services/markdown/blocks'
 import type { Block } from '../../services/transcript/blocks'
 import { PromptImages } from '../composer/PromptImages'
 import { MarkdownView } from '../markdown/MarkdownView'
@@ -22,9 +23,17 @@ interface Props {
   onLongPress: () => void
 }
 
+function hasControls(markdown: MarkdownBlock): boolean {
+  if ('children' in markdown) return markdown.children.some(hasControls)
+  if ('runs' in markdown) return markdown.runs.some(({ url }) => url)
+  if ('rows' in markdown) return markdown.rows.flat(2).some(({ url }) => url)
+
+  return markdown.type === 'code'
+}
+
 function MenuTarget({ block, onLongPress, children }: Props & { children: ReactNode }) {
-  // As one element for a screen reader, a code card would lose its own Copy button.
-  const isOneElement = block.kind !== 'prose' || block.markdown.type !== 'code'
+  // As one element for a screen reader, a block would lose its own links and Copy buttons.
+  const isOneElement = block.kind !== 'prose' || !hasControls(block.markdown)
 
   return (
     <Pressable
@@ -62,7 +71,7 @@ export function BlockView(props: Props) {
     case 'lookups':
       return <LookupsCard tools={block.tools} />
     case 'tool':
-      return <ToolCard tool={block.tool} isLive={block.isLive} />
+      return <ToolCard tool={block.tool} isLive={block.isLive} allowance={block.allowance} />
     case 'plan':
       return <PlanCard steps={block.steps} />
     case 'approval':

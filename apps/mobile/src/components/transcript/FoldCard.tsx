@@ -17,6 +17,8 @@ interface Props {
   label: string
   summary: string
   summaryVariant?: TextVariant
+  /** A word or two under the summary. */
+  note?: string
   trailing?: ReactNode
   startsOpen?: boolean
   children: ReactNode
@@ -30,6 +32,7 @@ export function FoldCard(props: Props) {
     label,
     summary,
     summaryVariant = 'small',
+    note,
     trailing,
     startsOpen = false,
     children,
@@ -39,7 +42,7 @@ export function FoldCard(props: Props) {
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={`${label} ${summary}`}
+        aria-label={note ? `${label} ${summary}. ${note}` : `${label} ${summary}`}
         aria-expanded={isOpen}
         onPress={() => setIsOpen?.(!isOpen)}
         style={styles.header}
@@ -48,9 +51,16 @@ export function FoldCard(props: Props) {
         <Text variant="label" tone={tone}>
           {label}
         </Text>
-        <Text variant={summaryVariant} tone="faint" numberOfLines={1} style={styles.summary}>
-          {summary}
-        </Text>
+        <View style={styles.summary}>
+          <Text variant={summaryVariant} tone="faint" numberOfLines={1}>
+            {summary}
+          </Text>
+          {note !== undefined && (
+            <Text variant="label" tone="faint" numberOfLines={1}>
+              {note}
+            </Text>
+          )}
+        </View>
         {trailing}
         <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={16} tone="faint" />
       </Touchable>
@@ -62,6 +72,6 @@ export function FoldCard(props: Props) {
 const styles = StyleSheet.create({
   card: { ...glassSurface, borderRadius: radius.control },
   header: { ...row, gap: space.sm, paddingHorizontal: space.md },
-  summary: { flex: 1 },
+  summary: { flex: 1, paddingVertical: 6 },
   detail: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
 })

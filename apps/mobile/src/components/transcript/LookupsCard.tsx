@@ -4,16 +4,13 @@ import Search from 'lucide-react-native/icons/search'
 import { Fragment } from 'react'
 
 import type { ToolPart } from '../../db/turnShapes'
-import { fileNameOf } from '../../services/text/paths'
+import { summariseFiles } from '../../services/transcript/toolSummary'
 import { Text } from '../ui/Text'
 import { FoldCard } from './FoldCard'
 import { ToolDetail } from './ToolDetail'
 
-function summariseReads([first, ...others]: ToolPart[]): string | undefined {
-  if (others.length > 0) return countOf(others.length + 1, 'file')
-
-  const [file] = first?.files ?? []
-  return file ? fileNameOf(file.path) : first?.title
+function summariseReads(reads: ToolPart[]): string | undefined {
+  return summariseFiles(reads.flatMap(({ files }) => files)) ?? reads[0]?.title
 }
 
 function describe(tools: ToolPart[]) {

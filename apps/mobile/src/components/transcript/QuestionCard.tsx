@@ -77,9 +77,7 @@ function OpenQuestion({ turnId, question }: Props) {
 }
 
 export function QuestionCard({ turnId, question }: Props) {
-  // The key keeps a recycled row from carrying one question's answer into another.
-  if (!question.outcome)
-    return <OpenQuestion key={question.requestId} turnId={turnId} question={question} />
+  if (!question.outcome) return <OpenQuestion turnId={turnId} question={question} />
 
   const outcome = describeOutcome(question)
   return (

@@ -1,11 +1,12 @@
-import { countOf, type ToolAction } from '@farperch/protocol'
+import type { ToolAction } from '@farperch/protocol'
 import FilePen from 'lucide-react-native/icons/file-pen'
 import Globe from 'lucide-react-native/icons/globe'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
 import Wrench from 'lucide-react-native/icons/wrench'
 
 import type { ToolPart } from '../../db/turnShapes'
-import { fileNameOf } from '../../services/text/paths'
+import type { Allowance } from '../../services/transcript/approvals'
+import { summariseTool } from '../../services/transcript/toolSummary'
 import type { Tone } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'
 import type { Glyph } from '../ui/Icon'
@@ -30,6 +31,11 @@ const LOOKS: Partial<Record<ToolAction, Look>> = {
   fetch: { icon: Globe, running: 'Fetching', done: 'Fetched' },
 }
 
+const ALLOWANCES: Record<Allowance, string> = {
+  allow_once: 'Allowed',
+  allow_always: 'Always allowed',
+}
+
 function describeState(
   { status, exitCode }: ToolPart,
   look: Look,
@@ -41,15 +47,13 @@ function describeState(
   return isLive ? { label: look.running, tone: 'accent' } : { label: 'Started', tone: 'secondary' }
 }
 
-function summarise({ diffs = [], command, title }: ToolPart): string {
-  const [path, ...otherPaths] = new Set(diffs.map((diff) => diff.path))
-  if (path) return otherPaths.length > 0 ? countOf(otherPaths.length + 1, 'file') : fileNameOf(path)
-
-  // Codex wraps each command in a shell, and titles it with the command alone.
-  return command === undefined || command.includes(title) ? title : command
+interface Props {
+  tool: ToolPart
+  isLive: boolean
+  allowance?: Allowance
 }
 
-export function ToolCard({ tool, isLive }: { tool: ToolPart; isLive: boolean }) {
+export function ToolCard({ tool, isLive, allowance }: Props) {
   const look = LOOKS[tool.action] ?? OTHER_TOOL
   const { diffs = [], command, exitCode } = tool
   const added = diffs.reduce((sum, diff) => sum + diff.added, 0)
@@ -60,8 +64,9 @@ export function ToolCard({ tool, isLive }: { tool: ToolPart; isLive: boolean }) 
     <FoldCard
       {...describeState(tool, look, isLive)}
       icon={look.icon}
-      summary={summarise(tool)}
+      summary={summariseTool(tool)}
       summaryVariant={command === undefined ? 'small' : 'code'}
+      note={allowance && ALLOWANCES[allowance]}
       trailing={hasDiff && <DiffCounts added={added} removed={removed} />}
       startsOpen={hasDiff && tool.status === 'done' && added + removed <= MAX_LINES_SHOWN_OPEN}
     >

@@ -20,12 +20,8 @@ const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type :
 
 /** A landing's turn is the first that is loaded, and its prompt is that turn's first block. */
 function findLandingIndex(blocks: Block[], { role }: Landing): number {
-  return role === 'user'
-    ? 0
-    : Math.max(
-        0,
-        blocks.findIndex(({ kind }) => kind === 'prose'),
-      )
+  const firstProse = blocks.findIndex(({ kind }) => kind === 'prose')
+  return role === 'user' ? 0 : Math.max(firstProse, 0)
 }
 
 export function TranscriptList() {
@@ -38,7 +34,7 @@ export function TranscriptList() {
   )
 
   const list = useRef<FlashListRef<Block>>(null)
-  const { isFollowing, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
+  const { isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
   const [folds, setFolds] = useState<Record<string, boolean>>({})
   const [menuBlock, setMenuBlock] = useState<Block>()
 
@@ -56,8 +52,12 @@ export function TranscriptList() {
   }, [isSending])
 
   const onFold = useCallback(
-    (key: string, isOpen: boolean) => setFolds((all) => ({ ...all, [key]: isOpen })),
-    [],
+    (key: string, isOpen: boolean) => {
+      // Following would push the top of the opened card off the screen.
+      if (isOpen) stopFollowing()
+      setFolds((all) => ({ ...all, [key]: isOpen }))
+    },
+    [stopFollowing],
   )
   const renderItem = useCallback(
     ({ item }: { item: Block }) => (
@@ -83,7 +83,7 @@ export function TranscriptList() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {!isFollowing && (
+      {(isAwayFromEnd || hasLater) && (
         <IconButton
           label="Jump to the end"
           icon={ArrowDown}

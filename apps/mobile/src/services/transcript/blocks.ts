@@ -2,6 +2,7 @@ import type { ChunkBody } from '@farperch/protocol'
 
 import type { ApprovalPart, Prompt, QuestionPart, Reply, ToolPart } from '../../db/turnShapes'
 import type { MarkdownBlock } from '../markdown/blocks'
+import type { Allowance } from './approvals'
 
 export type BlockContent =
   | { kind: 'prompt'; prompt: Prompt }
@@ -9,7 +10,7 @@ export type BlockContent =
   | { kind: 'thought'; text: string }
   /** Reads and searches that came one after another. */
   | { kind: 'lookups'; tools: ToolPart[] }
-  | { kind: 'tool'; tool: ToolPart; isLive: boolean }
+  | { kind: 'tool'; tool: ToolPart; isLive: boolean; allowance?: Allowance }
   | { kind: 'approval'; approval: ApprovalPart }
   | { kind: 'question'; question: QuestionPart }
   | ChunkBody<'plan' | 'notice'>

@@ -2,16 +2,23 @@ import type { MarkdownBlock } from '../markdown/blocks'
 import { appendMarkdown, EMPTY_STREAM, readTail } from '../markdown/markdownStream'
 import type { Block } from './blocks'
 
-export type ProseReader = (text: string, isArriving: boolean) => Block[]
+export type ProseReader = (pieces: string[], isArriving: boolean) => Block[]
 
-/** Reads one text part as it grows, doing work only for what is new. */
-export function createProseReader(turnId: string, partKey: string): ProseReader {
+/** Reads one stretch of prose as it grows, doing work only for what is new. */
+export function createProseReader(turnId: string, passageKey: string): ProseReader {
   const settled: Block[] = []
   let stream = EMPTY_STREAM
-  let last = { length: 0, isArriving: false, blocks: settled }
+  let readUpTo = { piece: 0, length: 0 }
+  let last = { isArriving: false, blocks: settled }
+
+  function takeNewText(pieces: string[]): string {
+    const text = pieces.slice(readUpTo.piece).join('').slice(readUpTo.length)
+    readUpTo = { piece: pieces.length - 1, length: pieces.at(-1)?.length ?? 0 }
+    return text
+  }
 
   function toBlock(markdown: MarkdownBlock, index: number): Block {
-    return { kind: 'prose', key: `${partKey}/${index}`, turnId, markdown }
+    return { kind: 'prose', key: `${passageKey}/${index}`, turnId, markdown }
   }
 
   /** A list item is lexed again until the next one's line is whole, but need not be drawn again. */
@@ -21,10 +28,11 @@ export function createProseReader(turnId: string, partKey: string): ProseReader 
     return shown && JSON.stringify(shown) === JSON.stringify(block) ? shown : block
   }
 
-  return (text, isArriving) => {
-    if (text.length === last.length && isArriving === last.isArriving) return last.blocks
+  return (pieces, isArriving) => {
+    const newText = takeNewText(pieces)
+    if (newText === '' && isArriving === last.isArriving) return last.blocks
 
-    stream = appendMarkdown(stream, text.slice(last.length))
+    stream = appendMarkdown(stream, newText)
     for (const markdown of stream.settled.slice(settled.length))
       settled.push(toBlock(markdown, settled.length))
 
@@ -32,7 +40,7 @@ export function createProseReader(turnId: string, partKey: string): ProseReader 
       const index = settled.length + offset
       return offset < all.length - 1 ? reuseIfSame(markdown, index) : toBlock(markdown, index)
     })
-    last = { length: text.length, isArriving, blocks: settled.concat(tail) }
+    last = { isArriving, blocks: settled.concat(tail) }
     return last.blocks
   }
 }

@@ -40,6 +40,7 @@ export function createTranscriptService(dependencies: Dependencies) {
     const turns = await (landing
       ? turnTable.listFrom({ id: landing.turnId, sessionId }, PAGE_TURNS)
       : turnTable.listLatest(sessionId, PAGE_TURNS))
+    if (sessionId !== sessionStore.getState().current.id) return
 
     const isFullPage = turns.length === PAGE_TURNS
     transcriptStore.setState(({ loadCount }) => ({

@@ -1,4 +1,12 @@
-import { END_CHUNK, replyTo, textChunk, toolChunk } from '../../../../../test/support/replies'
+import {
+  approvalChunk,
+  END_CHUNK,
+  replyTo,
+  textChunk,
+  toolChunk,
+} from '../../../../../test/support/replies'
+import { readProse } from '../../db/turnWrites'
+import { FULL_TEXT_LENGTH } from '../turns/applyChunk'
 import { createTurnReader } from './turnBlocks'
 
 const PROMPT = { text: 'Hello', images: [], filePaths: [] }
@@ -53,4 +61,55 @@ test.each([
   [{ kind: 'question', requestId: 'q', options: [] }, 'Waiting for you'],
 ])('a live turn says what the agent is doing: %#', (body, doing) => {
   expect(blocksOf(body).at(-1)).toMatchObject({ kind: 'progress', doing })
+})
+
+describe('a tool call and its approval', () => {
+  const call = (status) => toolChunk({ command: 'make', status })
+  const asked = (changes = {}) => approvalChunk({ toolId: 'tool', command: 'make', ...changes })
+  const withdrawn = { kind: 'resolved', requestId: 'request' }
+  const answered = (optionId) => ({ ...withdrawn, answer: { optionIds: [optionId] } })
+  const cardsOf = (bodies) => blocksOf(...bodies).slice(1, -1)
+
+  test.each([
+    ['while it waits', [call('running'), asked()]],
+    ['once denied', [call('failed'), asked(), answered('no')]],
+    ['once withdrawn', [call('running'), asked(), withdrawn]],
+  ])('share the approval’s card %s', (_name, bodies) => {
+    expect(cardsOf(bodies)).toMatchObject([{ kind: 'approval' }])
+  })
+
+  test('share the call’s card once allowed', () => {
+    expect(cardsOf([call('done'), asked(), answered('yes')])).toMatchObject([
+      { kind: 'tool', allowance: 'allow_once' },
+    ])
+  })
+
+  test.each([
+    ['the call went ahead although denied', [call('done'), asked(), answered('no')]],
+    ['another command was allowed', [call('done'), asked({ command: 'ls' }), answered('yes')]],
+  ])('both show when %s', (_name, bodies) => {
+    expect(cardsOf(bodies)).toMatchObject([{ kind: 'tool' }, { kind: 'approval' }])
+  })
+})
+
+describe('text that runs past a full part', () => {
+  const start = `${'x'.repeat(FULL_TEXT_LENGTH)}\n\n**High`
+  const bodies = [textChunk(start), textChunk(' tide**')]
+
+  test('goes on in a new part', () => {
+    expect(replyTo(bodies).parts).toHaveLength(2)
+  })
+
+  test('is shown with no seam', () => {
+    const read = createTurnReader('turn')
+    read(turnWith(replyTo(bodies.slice(0, 1))), true)
+
+    const blocks = read(turnWith(replyTo([...bodies, END_CHUNK])), true)
+
+    expect(blocks.at(-1).markdown.runs).toEqual([{ text: 'High tide', isBold: true }])
+  })
+
+  test('is copied with no seam', () => {
+    expect(readProse(replyTo(bodies).parts)).toBe(`${start} tide**`)
+  })
 })

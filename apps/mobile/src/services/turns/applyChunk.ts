@@ -10,13 +10,18 @@ export const NEW_REPLY: Reply = {
   failure: null,
 }
 
+/** A part is copied and saved whole each time that it grows, so long text goes on in a new one. */
+export const FULL_TEXT_LENGTH = 16_384
+
 const isTool =
   (toolId: string) =>
   (part: Part): part is ToolPart =>
     part.kind === 'tool' && part.toolId === toolId
 
-export const isRequest = (part: Part): part is ApprovalPart | QuestionPart =>
+const isRequest = (part: Part): part is ApprovalPart | QuestionPart =>
   part.kind === 'approval' || part.kind === 'question'
+
+export const isWaiting = (part: Part) => isRequest(part) && !part.outcome
 
 /** Puts the part in the place of an older one, or at the end if there is none. */
 function put(parts: Part[], part: Part, older?: Part): Part[] {
@@ -28,7 +33,8 @@ function put(parts: Part[], part: Part, older?: Part): Part[] {
 function addProse(parts: Part[], { kind, text }: ChunkBody<'text' | 'thought'>): Part[] {
   const words = text.replaceAll('\r', '')
   const last = parts.at(-1)
-  const goesOn = last?.kind === kind && !last.isClosed
+  const isFull = last?.kind === 'text' && last.text.length >= FULL_TEXT_LENGTH
+  const goesOn = last?.kind === kind && !last.isClosed && !isFull
 
   return goesOn
     ? put(parts, { kind, text: last.text + words }, last)
@@ -47,14 +53,15 @@ function resolveRequest(parts: Part[], { requestId, answer }: ChunkBody<'resolve
   return request ? put(parts, { ...request, outcome: answer ?? 'withdrawn' }, request) : parts
 }
 
+export function withdrawRequests(parts: Part[]): Part[] {
+  return parts.map((part) => (isWaiting(part) ? { ...part, outcome: 'withdrawn' } : part))
+}
+
 function closeParts(parts: Part[]): Part[] {
   const last = parts.at(-1)
   const isOpenProse = last?.kind === 'text' || last?.kind === 'thought'
-  const closed = isOpenProse ? put(parts, { ...last, isClosed: true }, last) : parts
 
-  return closed.map((part) =>
-    isRequest(part) && !part.outcome ? { ...part, outcome: 'withdrawn' } : part,
-  )
+  return withdrawRequests(isOpenProse ? put(parts, { ...last, isClosed: true }, last) : parts)
 }
 
 function applyToParts(parts: Part[], body: ChunkBody): Part[] {

@@ -2,7 +2,7 @@ import type { FarperchError } from '@farperch/protocol'
 
 import type { Reply } from '../../db/turnShapes'
 import type { Activity } from '../../stores/activityStore'
-import { endReply, isRequest } from './applyChunk'
+import { endReply, isWaiting, withdrawRequests } from './applyChunk'
 
 export const isLive = ({ status }: Reply) => status === 'sending' || status === 'streaming'
 
@@ -11,7 +11,7 @@ const isCutOff = (reply: Reply) => reply.failure?.cause === 'link'
 /** What the agent is doing, as far as the phone knows. It works on while the link is down. */
 export function readActivity(reply: Reply): Activity | undefined {
   if (reply.status === 'stopped') return undefined
-  if (reply.parts.some((part) => isRequest(part) && !part.outcome)) return 'waiting'
+  if (reply.parts.some(isWaiting)) return 'waiting'
 
   return reply.isSettled ? undefined : 'working'
 }
@@ -31,9 +31,12 @@ export function markSending(reply: Reply): Reply {
   return { ...reply, status: 'sending', isSettled: false, failure: null }
 }
 
-/** It stays unsettled, so that what was said before the stop arrived is still fetched. */
 export function markStopped(reply: Reply): Reply {
-  return reply.isSettled ? reply : { ...reply, status: 'stopped', failure: null }
+  // An agent with a command in the background can ask for something after its turn has ended.
+  if (reply.isSettled) return { ...reply, parts: withdrawRequests(reply.parts) }
+
+  // It stays unsettled, so that what was said before the stop arrived is still fetched.
+  return { ...reply, status: 'stopped', failure: null }
 }
 
 /** A send or a follow failed. Unless the link is to blame, the bridge does not have the turn. */

@@ -2,7 +2,7 @@ import { FarperchError } from '@farperch/protocol'
 
 import { captureErrors } from '../../../../../test/support/captureErrors'
 import { chatOn } from '../../../../../test/support/chatApp'
-import { toolChunk } from '../../../../../test/support/replies'
+import { approvalChunk, toolChunk } from '../../../../../test/support/replies'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 
@@ -96,6 +96,29 @@ test('a Stop tapped on a dead link arrives, even after a relaunch', async () => 
   expect(await until(() => bridge.received('agent.stop')[0])).toEqual({
     turnId: agent.turns[0].turnId,
   })
+})
+
+test('Stop frees a session whose agent asked for something after the end', async () => {
+  const { agent, mac, lastTurn, loseLink, stop } = await startStreamingReply()
+  const activity = () => mac.activityStore.getState().bySession[lastTurn().sessionId]
+  agent.finish()
+  agent.send(approvalChunk())
+  await until(() => activity() === 'waiting')
+  await loseLink()
+
+  await stop()
+  await until(() => !activity())
+
+  expect(lastTurn().reply.parts.at(-1)).toMatchObject({ outcome: 'withdrawn' })
+})
+
+test('a session has its project by the time that its first prompt is saved', async () => {
+  const { mac, send } = await startChat()
+  const project = await until(() => mac.projectStore.getState().projects[0])
+
+  await send('Hello')
+
+  expect(mac.sessionStore.getState().current.projectPath).toBe(project.path)
 })
 
 test('a reply that the Mac no longer has stops working', async () => {

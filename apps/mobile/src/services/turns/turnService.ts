@@ -9,7 +9,7 @@ import type { DeliverPrompt } from '../drafts/promptCourier'
 import type { SessionService } from '../sessions/sessionService'
 import { NEW_REPLY } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
-import { markRefused, markSending, markStopped } from './replyStates'
+import { markRefused, markSending, markStopped, readActivity } from './replyStates'
 import type { TurnFollower } from './turnFollower'
 
 interface Dependencies extends MacContext {
@@ -41,6 +41,12 @@ export function createTurnService(dependencies: Dependencies) {
     if (taken) await follower.noteTaken(turn, taken)
   }
 
+  /** Only an empty session goes with the last project used, so that is saved before its first turn. */
+  async function pinProject(session: Session): Promise<void> {
+    const projectPath = sessions.projectPathOf(session) ?? null
+    if (projectPath !== session.projectPath) await sessions.update(session.id, { projectPath })
+  }
+
   /** Resolves once the prompt is saved. What becomes of it after that shows in its reply. */
   async function send(session: Session, prompt: Prompt): Promise<void> {
     if (!connection.isConnected()) throw new FarperchError('offline', 'Your Mac is offline.')
@@ -52,6 +58,7 @@ export function createTurnService(dependencies: Dependencies) {
       prompt,
       reply: NEW_REPLY,
     }
+    await pinProject(session)
     await turnTable.insert([turn])
     liveTurns.track(turn)
     onNewTurn(turn)
@@ -62,8 +69,8 @@ export function createTurnService(dependencies: Dependencies) {
   }
 
   async function stop(sessionId: string): Promise<void> {
-    const unsettled = liveTurns.listIn(sessionId).filter(({ reply }) => !reply.isSettled)
-    for (const { id } of unsettled) {
+    const active = liveTurns.listIn(sessionId).filter(({ reply }) => readActivity(reply))
+    for (const { id } of active) {
       liveTurns.changeReply(id, markStopped)
       await callEventually('agent.stop', { turnId: id })
     }
