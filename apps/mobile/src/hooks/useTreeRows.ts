@@ -1,13 +1,12 @@
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 
-import { toTreeRows, type TreeRow } from '../services/files/treeRows'
-import { useLoad } from './useLoad'
+import { findStartIndex, toTreeRows, type TreeRow } from '../services/files/treeRows'
 import { useMac } from './useMac'
 
 interface Tree {
   rows: TreeRow[]
-  /** The row to open the list at. Absent while the folders that lead to it are loading. */
+  /** The row to open the list at. Absent until the folders that lead to it have loaded. */
   startIndex?: number
 }
 
@@ -21,16 +20,16 @@ export function useTreeRows(projectPath: string): Tree {
     [projectPath, listings, openFolders],
   )
 
-  const firstLoad = useLoad(
-    useCallback(() => fileTree.refresh(projectPath), [fileTree, projectPath]),
-  )
-  useEffect(() => fileTree.keepFresh(projectPath), [fileTree, projectPath])
+  useEffect(() => {
+    void fileTree.refresh(projectPath)
+    return fileTree.keepFresh(projectPath)
+  }, [fileTree, projectPath])
 
   const [startIndex, setStartIndex] = useState<number>()
-  if (startIndex === undefined && rows.length > 0) {
+  if (startIndex === undefined) {
     const topPath = fileTree.readTopPath(projectPath)
-    const topIndex = topPath ? rows.findIndex(({ path }) => path === topPath) : 0
-    if (topIndex >= 0 || firstLoad.status !== 'loading') setStartIndex(Math.max(topIndex, 0))
+    const foundIndex = findStartIndex(rows, listings[projectPath], topPath)
+    if (foundIndex !== undefined) setStartIndex(foundIndex)
   }
 
   return { rows, startIndex }

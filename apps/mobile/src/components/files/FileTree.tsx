@@ -7,7 +7,12 @@ import { useAction } from '../../hooks/useAction'
 import type { GitSummary } from '../../hooks/useGitSummary'
 import { useMac } from '../../hooks/useMac'
 import { useTreeRows } from '../../hooks/useTreeRows'
-import { countByFolder, type EntryRow, type TreeRow } from '../../services/files/treeRows'
+import {
+  countByFolder,
+  type EntryRow,
+  type TreeRow,
+  waitsForLink,
+} from '../../services/files/treeRows'
 import { glassSurface, radius, space, tones } from '../../theme'
 import { OfflineNotice } from '../macs/OfflineNotice'
 import { Loading } from '../ui/Loading'
@@ -27,10 +32,9 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
   const [menuRow, setMenuRow] = useState<EntryRow>()
   const changeCounts = useMemo(() => countByFolder(git?.marks.keys() ?? []), [git])
 
-  const [firstRow] = rows
-  if (startIndex === undefined || !firstRow) return <Loading label="Loading the files" />
-  if (firstRow.kind === 'note' && firstRow.error?.code === 'offline')
+  if (waitsForLink(rows))
     return <OfflineNotice message="Farperch loads the files once it reconnects." />
+  if (startIndex === undefined || rows.length === 0) return <Loading label="Loading the files" />
 
   function open({ path, entry }: EntryRow): void {
     if (entry.kind === 'folder') void fileTree.toggle(projectPath, path)

@@ -19,9 +19,10 @@ export function createFolderLoader(call: Call, treeStore: TreeStore): LoadFolder
     }
 
     // A whole listing stays on screen until its successor is whole, and while the Mac is offline.
-    const hasWholeListing = treeStore.getState().listings[path]?.status === 'ready'
+    const shown = treeStore.getState().listings[path]
+    const hasWholeListing = shown?.status === 'ready'
     const entries: FolderEntry[] = []
-    if (!hasWholeListing) show({ status: 'loading', entries: [] })
+    if (!hasWholeListing) show({ status: 'loading', entries: shown?.entries ?? [] })
 
     try {
       while (isLatest()) {

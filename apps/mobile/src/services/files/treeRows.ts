@@ -1,6 +1,6 @@
 import type { FarperchError, FolderEntry } from '@farperch/protocol'
 
-import type { TreeState } from '../../stores/treeStore'
+import type { FolderListing, TreeState } from '../../stores/treeStore'
 
 export interface EntryRow {
   kind: 'entry'
@@ -50,6 +50,28 @@ export function toTreeRows(
 
   addContents(projectPath, 0)
   return rows
+}
+
+/** Whether the project's own folder could not be listed, for want of a link. */
+export function waitsForLink([firstRow]: TreeRow[]): boolean {
+  return firstRow?.kind === 'note' && firstRow.error?.code === 'offline'
+}
+
+/** Where the row at `topPath` is, or the top if it has gone. Absent while it may yet be listed. */
+export function findStartIndex(
+  rows: TreeRow[],
+  projectListing: FolderListing | undefined,
+  topPath?: string,
+): number | undefined {
+  if (rows.length === 0 || waitsForLink(rows)) return undefined
+  if (topPath === undefined) return 0
+
+  const topIndex = rows.findIndex(({ path }) => path === topPath)
+  if (topIndex >= 0) return topIndex
+
+  const isLoadingAbove = (row: TreeRow) =>
+    row.kind === 'entry' && row.isLoading && topPath.startsWith(`${row.path}/`)
+  return projectListing?.status === 'loading' || rows.some(isLoadingAbove) ? undefined : 0
 }
 
 /** How many of the files lie in each folder, however deep. */
