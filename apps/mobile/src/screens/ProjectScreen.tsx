@@ -1,7 +1,7 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { BuildDock } from '../components/builds/BuildDock'
@@ -21,6 +21,9 @@ import { useMac } from '../hooks/useMac'
 import { abbreviateHome } from '../services/projects/projectWords'
 import { fileNameOf } from '../services/text/paths'
 
+/** With less, as with large text, the dock would crowd out the list, so it keeps to Builds. */
+const MIN_HEIGHT_FOR_DOCK = 460
+
 type Props = StaticScreenProps<{ path: string; section?: Section }>
 
 function Project({ path, section = 'files' }: Props['route']['params']) {
@@ -30,15 +33,18 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const { projects, homeFolder } = useStore(mac.projectStore)
   const git = useGitSummary(path)
   const chat = useChatInProject()
+  const { height, fontScale } = useWindowDimensions()
   const [typed, setTyped] = useState<string>()
 
-  const name = fileNameOf(path)
+  const project = projects.find((each) => each.path === path)
+  const name = project?.name ?? fileNameOf(path)
   const subtitle = [git?.branch, abbreviateHome(path, homeFolder)].filter(Boolean).join(' · ')
-  const canBuild = projects.some((project) => project.path === path && project.kind !== 'folder')
+  const canBuild = project !== undefined && project.kind !== 'folder'
   // A search takes the whole screen, as the keyboard takes half of it.
   const isSearching = section === 'files' && typed !== undefined
   const query = isSearching ? typed.trim() : ''
-  const showsDock = canBuild && !isSearching
+  const hasRoomForDock = height / fontScale >= MIN_HEIGHT_FOR_DOCK && !isSearching
+  const showsDock = canBuild && (hasRoomForDock || section === 'builds')
 
   useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
 
