@@ -1,3 +1,4 @@
+import type { NameMatch, Result } from '@farperch/protocol'
 import { useCallback, useEffect, useState } from 'react'
 
 import type { Loaded } from './useLoad'
@@ -5,6 +6,12 @@ import { useMac } from './useMac'
 import { useProjectLoad } from './useProjectLoad'
 
 const TYPING_PAUSE_MS = 100
+
+/** Each is absent until its first answer. */
+export interface FoundInProject {
+  names?: NameMatch[]
+  text?: Result<'fs.search'>
+}
 
 function usePausedText(text: string): string {
   const [pausedText, setPausedText] = useState(text)
@@ -18,8 +25,8 @@ function usePausedText(text: string): string {
 }
 
 /** The last answer stays until the next comes, so the list does not blink at each key. */
-function useLastAnswer<Data>(loaded: Loaded<Data>, before: Data): Data {
-  const [answer, setAnswer] = useState(before)
+function useLastAnswer<Data>(loaded: Loaded<Data>): Data | undefined {
+  const [answer, setAnswer] = useState<Data>()
   if (loaded.status === 'ready' && loaded.data !== answer) setAnswer(loaded.data)
 
   return answer
@@ -37,11 +44,11 @@ export function useFileSearch(projectPath: string, typed: string) {
     projectPath,
     useCallback(() => findText(projectPath, query), [findText, projectPath, query]),
   )
-  const data = { names: useLastAnswer(names, []), text: useLastAnswer(text, { files: [] }) }
+  const data: FoundInProject = { names: useLastAnswer(names), text: useLastAnswer(text) }
 
   const searches = [names, text]
   const failed = searches.find((search) => search.status === 'failed')
-  const found: Loaded<typeof data> = {
+  const found: Loaded<FoundInProject> = {
     ...(failed ?? { status: 'ready', data }),
     reload: () => searches.forEach(({ reload }) => reload()),
     isReloading: searches.some(({ isReloading }) => isReloading),

@@ -3,25 +3,31 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useColumnWidth } from '../../hooks/useColumnWidth'
 import { colors, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { Marked } from './Marked'
 
-function Line({
-  number,
-  isMatch,
-  children,
-}: {
+const MIN_GUTTER_DIGITS = 3
+
+interface LineProps {
   number: number
+  gutterWidth: number
   isMatch?: boolean
   children: ReactNode
-}) {
+}
+
+function Line({ number, gutterWidth, isMatch, children }: LineProps) {
   if (!children) return null
 
   return (
     <View style={styles.line}>
-      <Text variant="code" tone={isMatch ? 'secondary' : 'faint'} style={styles.number}>
+      <Text
+        variant="code"
+        tone={isMatch ? 'secondary' : 'faint'}
+        style={[styles.number, { minWidth: gutterWidth }]}
+      >
         {number}
       </Text>
       <Text
@@ -39,6 +45,7 @@ function Line({
 export function FoundText({ path, match }: { path: string; match: TextMatch }) {
   const navigation = useNavigation()
   const { line, text, start, end, lineBefore, lineAfter } = match
+  const gutterWidth = useColumnWidth() * Math.max(MIN_GUTTER_DIGITS, String(line + 1).length)
 
   return (
     <Touchable
@@ -46,11 +53,15 @@ export function FoundText({ path, match }: { path: string; match: TextMatch }) {
       onPress={() => navigation.navigate('File', { path, line })}
       style={styles.match}
     >
-      <Line number={line - 1}>{lineBefore}</Line>
-      <Line number={line} isMatch>
+      <Line number={line - 1} gutterWidth={gutterWidth}>
+        {lineBefore}
+      </Line>
+      <Line number={line} gutterWidth={gutterWidth} isMatch>
         <Marked text={text} isMarkedAt={(index) => index >= start && index < end} />
       </Line>
-      <Line number={line + 1}>{lineAfter}</Line>
+      <Line number={line + 1} gutterWidth={gutterWidth}>
+        {lineAfter}
+      </Line>
     </Touchable>
   )
 }
@@ -58,6 +69,6 @@ export function FoundText({ path, match }: { path: string; match: TextMatch }) {
 const styles = StyleSheet.create({
   match: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.codeSurface },
   line: { flexDirection: 'row', gap: 10 },
-  number: { minWidth: space.xl, textAlign: 'right' },
+  number: { textAlign: 'right' },
   code: { flex: 1 },
 })

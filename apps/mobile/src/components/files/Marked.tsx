@@ -3,14 +3,13 @@ import { StyleSheet, Text } from 'react-native'
 import { toMarkedRuns } from '../../services/files/markedRuns'
 import { tones, wash } from '../../theme'
 
-/** Goes inside a Text, whose type it takes, and picks out what a search matched. */
-export function Marked({
-  text,
-  isMarkedAt,
-}: {
+interface Props {
   text: string
   isMarkedAt: (index: number) => boolean
-}) {
+}
+
+/** Goes inside a Text, whose type it takes, and picks out what a search matched. */
+export function Marked({ text, isMarkedAt }: Props) {
   return toMarkedRuns(text, isMarkedAt).map((run, index) => (
     <Text key={index} style={run.isMarked && styles.marked}>
       {run.text}

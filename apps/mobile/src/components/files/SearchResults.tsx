@@ -1,10 +1,9 @@
-import type { NameMatch, Result } from '@farperch/protocol'
 import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import { useFileSearch } from '../../hooks/useFileSearch'
+import { type FoundInProject, useFileSearch } from '../../hooks/useFileSearch'
 import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
 import { type SearchRow, toNameRows, toTextRows } from '../../services/files/searchRows'
 import { space, tones } from '../../theme'
@@ -13,10 +12,12 @@ import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
 import { SearchRowView } from './SearchRowView'
 
-function GapBetweenFiles({
-  leadingItem,
-  trailingItem,
-}: Record<'leadingItem' | 'trailingItem', SearchRow>) {
+interface GapProps {
+  leadingItem: SearchRow
+  trailingItem: SearchRow
+}
+
+function GapBetweenFiles({ leadingItem, trailingItem }: GapProps) {
   return leadingItem.kind === 'text' && trailingItem.kind === 'file' && <View style={styles.gap} />
 }
 
@@ -25,9 +26,10 @@ export function SearchResults({ projectPath, query }: { projectPath: string; que
   const [unfoldedQuery, setUnfoldedQuery] = useState<string>()
   const listRef = useScrollToTopOn<SearchRow>(query)
 
-  function renderFound({ names, text }: { names: NameMatch[]; text: Result<'fs.search'> }) {
-    const showsAllNames = unfoldedQuery === query || text.files.length === 0
-    const rows = [...toNameRows(names, showsAllNames), ...toTextRows(text)]
+  function renderFound({ names = [], text }: FoundInProject) {
+    // Names stay folded until the text has come, or they would fold under the user's finger.
+    const showsAllNames = unfoldedQuery === query || text?.files.length === 0
+    const rows = [...toNameRows(names, showsAllNames), ...(text ? toTextRows(text) : [])]
 
     if (rows.length === 0 && isSearching) return <Loading label="Searching" />
     if (rows.length === 0) {

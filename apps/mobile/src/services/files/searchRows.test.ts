@@ -22,9 +22,13 @@ test('matches that are close together show each line once', () => {
   expect(lines.filter(Boolean)).toEqual(['1', '2', '3', '4', '5', '6'])
 })
 
-test('a search that ran out of time says so even with no match', () => {
-  expect(toTextRows({ files: [], cutShortBy: 'time' })).toEqual([
-    { kind: 'note', text: expect.stringContaining('ran out of time') },
+test.each([
+  ['ran out of time', { cutShortBy: 'time' }],
+  ['skipped 2 files that are only in iCloud', { inICloudCount: 2 }],
+])('a search that %s says so even with no match', (words, gaps) => {
+  expect(toTextRows({ files: [], ...gaps })).toEqual([
+    { kind: 'label', text: 'No text found' },
+    { kind: 'note', text: expect.stringContaining(words) },
   ])
 })
 

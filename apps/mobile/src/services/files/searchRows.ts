@@ -1,14 +1,20 @@
-import { countOf, type NameMatch, type Result, type TextMatch } from '@farperch/protocol'
+import {
+  countOf,
+  type MatchedFile,
+  type NameMatch,
+  type Result,
+  type TextMatch,
+} from '@farperch/protocol'
 
 /** Few enough that the first text match shows without scrolling. */
 const NAMES_AT_FIRST = 3
 
 const CUT_SHORT_NOTES = {
   count: 'There are more matches. Type more to narrow them.',
-  time: 'The search ran out of time, so there may be more. Files that are only in iCloud slow it down.',
+  time: 'The search ran out of time, so there may be more.',
 }
 
-export type SearchCell =
+type SearchCell =
   | { kind: 'name'; match: NameMatch }
   | { kind: 'moreNames'; count: number }
   | { kind: 'file'; path: string; line?: number; countLabel: string }
@@ -49,21 +55,23 @@ function withoutRepeats(match: TextMatch, index: number, matches: TextMatch[]): 
   }
 }
 
-export function toTextRows({ files, cutShortBy }: Result<'fs.search'>): SearchRow[] {
-  const rows = files.flatMap(({ path, matches, hasMore }) =>
-    asCard([
-      {
-        kind: 'file',
-        path,
-        line: matches[0]?.line,
-        countLabel: `${matches.length}${hasMore ? '+' : ''}`,
-      },
-      ...matches.map(withoutRepeats).map((match): SearchCell => ({ kind: 'text', path, match })),
-    ]),
-  )
+function toFileCard({ path, matches, hasMore }: MatchedFile): SearchRow[] {
+  const countLabel = `${matches.length}${hasMore ? '+' : ''}`
+  return asCard([
+    { kind: 'file', path, line: matches[0]?.line, countLabel },
+    ...matches.map(withoutRepeats).map((match): SearchCell => ({ kind: 'text', path, match })),
+  ])
+}
 
-  if (files.length > 0)
-    rows.unshift({ kind: 'label', text: `Text in ${countOf(files.length, 'file')}` })
+export function toTextRows({ files, cutShortBy, inICloudCount }: Result<'fs.search'>): SearchRow[] {
+  const rows = files.flatMap(toFileCard)
   if (cutShortBy) rows.push({ kind: 'note', text: CUT_SHORT_NOTES[cutShortBy] })
-  return rows
+  if (inICloudCount) {
+    const skipped = countOf(inICloudCount, 'file that is', 'files that are')
+    rows.push({ kind: 'note', text: `The search skipped ${skipped} only in iCloud.` })
+  }
+  if (rows.length === 0) return []
+
+  const label = files.length > 0 ? `Text in ${countOf(files.length, 'file')}` : 'No text found'
+  return [{ kind: 'label', text: label }, ...rows]
 }
