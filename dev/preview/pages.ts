@@ -54,8 +54,14 @@ export function createPageServer(macs: DemoMacs, readProgress: () => number) {
     response: ServerResponse,
   ): Promise<void> {
     const control = findControl(name, macs, readProgress)
-    if (control && isFromPreview(request)) response.end(JSON.stringify((await control()) ?? null))
-    else response.writeHead(403).end()
+    if (!control || !isFromPreview(request)) return void response.writeHead(403).end()
+
+    try {
+      response.end(JSON.stringify((await control()) ?? null))
+    } catch (error) {
+      console.error(error)
+      response.writeHead(500).end()
+    }
   }
 
   return (request: IncomingMessage, response: ServerResponse): boolean => {
