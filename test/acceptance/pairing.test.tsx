@@ -126,6 +126,14 @@ test('a Mac that does not answer is named, with what to check', async () => {
   expect(screen.getByText(/Couldn’t reach Studio Mac.*same Wi-Fi/)).toBeOnTheScreen()
 })
 
+test('the Scanner finds out that the local network is denied, before any dial', async () => {
+  const { phone } = await renderScanner()
+
+  await happen(() => phone.conditions.setState({ isLocalNetworkDenied: true }))
+
+  expect(screen.getByText(/Turn on Local Network/)).toBeOnTheScreen()
+})
+
 test('a denied camera offers the way to Settings', async () => {
   const { phone } = await renderScanner()
 

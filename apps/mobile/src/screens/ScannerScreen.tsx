@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
+import { LocalNetworkDenied } from '../components/discovery/LocalNetworkDenied'
 import { CodeConfirmation } from '../components/pairing/CodeConfirmation'
 import { PairingProblem } from '../components/pairing/PairingProblem'
 import { PasteSheet } from '../components/pairing/PasteSheet'
@@ -18,6 +19,7 @@ import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/useAction'
+import { useNearbyMacs } from '../hooks/useNearbyMacs'
 import { usePairingOffer } from '../hooks/usePairingOffer'
 import type { PairingAim } from '../services/pairing/pairingOffer'
 
@@ -26,6 +28,8 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
   const navigation = useNavigation()
   const { offer, takeCode, rejectDigits, scanAgain } = usePairingOffer(aim)
   const [isPasting, setIsPasting] = useState(false)
+  // Searching makes iOS ask for the local network now. The first dial would fail under its prompt.
+  const { isDenied } = useNearbyMacs()
 
   function takeText(text: string): void {
     takeCode(text)
@@ -42,10 +46,11 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {offer ? (
           <>
-            <ScanFrame tone="good" share={0.22}>
+            <ScanFrame tone="good" share={0.22} isHidden={isDenied}>
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
             <Dock>
+              {isDenied && <LocalNetworkDenied />}
               <CodeConfirmation offer={offer} onMismatch={rejectDigits} onScanAgain={scanAgain} />
             </Dock>
           </>
@@ -60,6 +65,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
                 The bridge shows it in the terminal. Press Enter there for a new one.
               </Text>
               {scan.error && <PairingProblem error={scan.error} />}
+              {isDenied && <LocalNetworkDenied />}
               <Button
                 label="Paste the pairing string"
                 icon={ClipboardPaste}
@@ -75,5 +81,5 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
 })
