@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 
 import { isRunning } from '../../../../test/support/isRunning'
@@ -115,6 +116,15 @@ describe('Stop', () => {
     expect(await until(() => !isRunning(Number(childPid)))).toBe(true)
   })
 
+  test('ends a build whose start has yet to be answered', async () => {
+    const { start, phone, untilEnded } = await startBridgeWithXcode({ build: 'sleep 60' })
+    const runId = randomUUID()
+
+    await Promise.all([start({ runId }), phone.call('build.stop', { runId })])
+
+    expect(await untilEnded()).toMatchObject({ status: 'stopped' })
+  })
+
   test('ends a run whose simulator is booting', async () => {
     const { start, phone, untilEnded } = await startBridgeWithXcode({ boot: 'sleep 60' })
     const runId = await start({ action: 'run' })
@@ -174,6 +184,8 @@ describe('advice', () => {
     ['noRuntime', { devices: printJson({ devices: {} }) }],
     ['noRuntime', { build: 'exit 70' }],
     ['packages', { build: 'echo "error: Could not resolve package dependencies:"; exit 74' }],
+    ['schemeGone', { build: 'echo "error: It does not contain a scheme named Old"; exit 65' }],
+    ['wrongSimulator', { build: 'echo "error: Unable to find a device matching it"; exit 70' }],
     ['nothingToRun', { settings: printJson([{ buildSettings: {} }]) }],
   ])('is %s for %j', async (name, scripts) => {
     const { build } = await startBridgeWithXcode(scripts)

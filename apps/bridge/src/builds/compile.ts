@@ -8,7 +8,6 @@ import { createLogReader } from './log/logReader'
 import { readLines } from './log/readLines'
 import { describeExit, findAdvice } from './xcode/advice'
 
-/** The set-up is sound, and the project itself is at fault. */
 const BUILD_FAILED_EXIT_CODE = 65
 const STOP_GRACE_MS = 5000
 const PIPE_GRACE_MS = 2000
@@ -29,7 +28,9 @@ async function readUntilExit(child: Child, onLine: (text: string) => void): Prom
 }
 
 function findCause(exitCode: number | null, firstError: string | undefined, lastLines: string[]) {
-  if (firstError && exitCode === BUILD_FAILED_EXIT_CODE) return firstError
+  // The end of an ordinary failure's log is the project's own text, which could say anything.
+  if (firstError && exitCode === BUILD_FAILED_EXIT_CODE)
+    return findAdvice(firstError, exitCode) ?? firstError
 
   const advice = findAdvice(lastLines.join('\n'), exitCode)
   return advice ?? firstError ?? describeExit('xcodebuild', exitCode)

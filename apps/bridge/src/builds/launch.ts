@@ -28,7 +28,7 @@ export async function launch(job: Job): Promise<void> {
   announce('booting', `Booting ${simulator.name}`)
   await simctl('boot', simulator.id).catch(allowAlreadyBooted)
   await simctl('bootstatus', simulator.id, '-b')
-  await tools.showSimulator()
+  await tools.showSimulator(run.signal)
 
   announce('installing', `Installing ${basename(app.path)}`)
   await simctl('install', simulator.id, app.path)

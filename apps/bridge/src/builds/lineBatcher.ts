@@ -5,6 +5,20 @@ import type { ReadLine } from './log/logReader'
 const BATCH_INTERVAL_MS = 40
 const BATCH_BYTES = 48 * 1024
 
+const bytesOf = (line: ReadLine) => Buffer.byteLength(JSON.stringify(line))
+
+/** As many of the first lines as make one event. */
+export function takeBatch(lines: LogLine[]): LogLine[] {
+  const batch: LogLine[] = []
+  let bytes = 0
+  for (const line of lines) {
+    batch.push(line)
+    bytes += bytesOf(line)
+    if (bytes >= BATCH_BYTES) break
+  }
+  return batch
+}
+
 /** Numbers lines, and hands them on in batches that are small enough for one event. */
 export function createLineBatcher(onBatch: (lines: LogLine[]) => void) {
   let batch: LogLine[] = []
@@ -25,7 +39,7 @@ export function createLineBatcher(onBatch: (lines: LogLine[]) => void) {
   function add(line: ReadLine): void {
     lastSeq += 1
     batch.push({ seq: lastSeq, ...line })
-    bytes += Buffer.byteLength(JSON.stringify(line))
+    bytes += bytesOf(line)
 
     if (bytes >= BATCH_BYTES) flush()
     else timer ??= setTimeout(flush, BATCH_INTERVAL_MS)

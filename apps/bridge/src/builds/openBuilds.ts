@@ -1,4 +1,4 @@
-import type { buildCalls } from '@farperch/protocol'
+import type { buildCalls, Params } from '@farperch/protocol'
 
 import type { Feature, FeatureContext } from '../feature'
 import type { HandlersFor } from '../server/handlers'
@@ -16,6 +16,15 @@ export async function openBuilds(context: FeatureContext): Promise<Feature<typeo
   const listSchemes = createSchemeLister(tools)
   const archive = await openRunArchive(dataFolder)
   const builder = createBuilder(tools, archive, sleepGuard)
+  // Calls run side by side, so a stop or a follow could otherwise overtake its own start.
+  const pendingStarts = new Map<string, Promise<unknown>>()
+
+  async function start(params: Params<'build.start'>): Promise<void> {
+    const buildable = await findBuildable(roots, params.projectPath)
+    await tools.find('xcodebuild')
+
+    if (!archive.has(params.runId)) builder.start({ ...params, buildable })
+  }
 
   const handlers: HandlersFor<typeof buildCalls> = {
     'build.schemes': async ({ projectPath }) =>
@@ -23,20 +32,22 @@ export async function openBuilds(context: FeatureContext): Promise<Feature<typeo
     'build.simulators': () => listSimulators(tools),
 
     async 'build.start'(params, peer) {
-      const buildable = await findBuildable(roots, params.projectPath)
-      await tools.find('xcodebuild')
+      const starting = start(params).finally(() => pendingStarts.delete(params.runId))
+      pendingStarts.set(params.runId, Promise.allSettled([starting]))
+      await starting
 
-      if (!archive.has(params.runId)) builder.start({ ...params, buildable })
       archive.follow(peer, { ...params, afterSeq: 0 })
       return {}
     },
 
-    'build.follow'(params, peer) {
+    async 'build.follow'(params, peer) {
+      await pendingStarts.get(params.runId)
       archive.follow(peer, params)
       return {}
     },
 
-    'build.stop'({ runId }) {
+    async 'build.stop'({ runId }) {
+      await pendingStarts.get(runId)
       builder.stop(runId)
       return {}
     },

@@ -1,5 +1,6 @@
 import {
   type BuildProgress,
+  createLogWindow,
   isBuildActive,
   type LogLine,
   type RunStep,
@@ -7,9 +8,8 @@ import {
 } from '@farperch/protocol'
 
 import type { Journal } from '../storage/journals'
-import { createLineBatcher } from './lineBatcher'
+import { createLineBatcher, takeBatch } from './lineBatcher'
 import type { RunEntry } from './runRecords'
-import { createRunTail } from './runTail'
 
 export type Ending = { status: 'succeeded' | 'stopped' } | { status: 'failed'; reason: string }
 export type Run = ReturnType<typeof beginRun>
@@ -19,7 +19,7 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
   const startedAt = performance.now()
   const stopping = new AbortController()
   const batcher = createLineBatcher(writeLines)
-  const tail = createRunTail()
+  const tail = createLogWindow([])
   let progress: BuildProgress = { status: 'queued', errors: 0, warnings: 0 }
   let statusCount = 0
 
@@ -62,6 +62,11 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
     return statusCount - 1
   }
 
+  /** One event's worth of the lines that a phone keeps, or none if there are no later ones. */
+  function readTailAfter(afterSeq: number): LogLine[] {
+    return takeBatch(tail.read().filter(({ seq }) => seq > afterSeq))
+  }
+
   /** Only the first ending counts. */
   function end(ending: Ending): void {
     report({ ...ending, step: undefined, elapsedMs: Math.round(performance.now() - startedAt) })
@@ -77,7 +82,7 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
     stop: () => stopping.abort(),
     addLine: batcher.add,
     progress: () => progress,
-    readTailAfter: tail.readAfter,
+    readTailAfter,
     markRunning: (step?: RunStep) => report({ status: 'running', step }),
     restate,
     end,

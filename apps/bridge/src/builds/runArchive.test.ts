@@ -29,7 +29,9 @@ async function beginArchivedRun(dataFolder = makeTempFolder()) {
 async function follow(archive, params) {
   const sent = []
   const emit = async (_event, data) => void sent.push(data)
-  archive.follow({ signal: new AbortController().signal, emit }, { afterSeq: 0, ...params })
+  const link = new AbortController()
+  afterTest(() => link.abort())
+  archive.follow({ signal: link.signal, emit }, { afterSeq: 0, ...params })
 
   await until(() => sent.some(({ status }) => status))
   return sent
@@ -98,17 +100,29 @@ describe('a follower that asks for only the tail', () => {
 
     expect(seqs.filter((seq) => seq > KEPT_LOG_LINES)).toHaveLength(KEPT_LOG_LINES)
   })
+
+  test('gets lines that trickled in while it was away in one event', async () => {
+    const { archive, run } = await beginArchivedRun()
+    for (const text of ['one', 'two']) {
+      run.addLine({ text, level: 'info' })
+      run.markRunning()
+    }
+
+    const [first] = await follow(archive, { runId: run.id, tailOnly: true })
+
+    expect(first.lines).toMatchObject([{ text: 'one' }, { text: 'two' }])
+  })
 })
 
-test('no event is larger than 256 KB', async () => {
+test.each([false, true])('no event is larger than 256 KB, with tailOnly %s', async (tailOnly) => {
   const { archive, run } = await beginArchivedRun()
   for (let count = 0; count < 100; count += 1)
     run.addLine({ text: '\u0001'.repeat(2000), level: 'info' })
+  run.end({ status: 'succeeded' })
 
-  const sizes = (await follow(archive, { runId: run.id })).map(
-    (data) => JSON.stringify(data).length,
-  )
+  const sent = await follow(archive, { runId: run.id, tailOnly })
 
+  const sizes = sent.map((data) => JSON.stringify(data).length)
   expect(Math.max(...sizes)).toBeLessThan(256_000)
 })
 

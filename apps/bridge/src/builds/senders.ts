@@ -5,7 +5,6 @@ import { type BuildProgress, isBuildActive } from '@farperch/protocol'
 import type { Peer } from '../server/handlers'
 import type { Run } from './run'
 import type { RunEntry } from './runRecords'
-import { lastSeqOf } from './runTail'
 
 /** A phone's socket takes bytes faster than the app can use them, and Stop would wait behind them. */
 const BETWEEN_EVENTS_MS = 30
@@ -53,19 +52,18 @@ export async function sendTail(
   while (!signal.aborted) {
     const progress = run.progress()
     const lines = run.readTailAfter(sentSeq)
-    if (lines.length === 0 && !isBuildActive(progress))
-      return peer.emit('build.status', { runId, ...progress })
-
-    if (lines.length > 0) {
+    const lastLine = lines.at(-1)
+    if (lastLine) {
       await peer.emit('build.log', { runId, lines })
-      sentSeq = lastSeqOf(lines)
-    }
-    if (progress !== sentProgress && isBuildActive(progress)) {
-      await peer.emit('build.status', { runId, ...progress })
-      sentProgress = progress
+      sentSeq = lastLine.seq
     }
 
-    // Once the build has ended, little is left and no Stop can be held up.
-    if (isBuildActive(progress)) await sleep(BETWEEN_EVENTS_MS)
+    if (isBuildActive(progress)) {
+      if (progress !== sentProgress) await peer.emit('build.status', { runId, ...progress })
+      sentProgress = progress
+      await sleep(BETWEEN_EVENTS_MS)
+    } else if (!lastLine) {
+      return peer.emit('build.status', { runId, ...progress })
+    }
   }
 }

@@ -28,6 +28,18 @@ test('a line of 64 KB is cut short', async () => {
   expect(line).toHaveLength(MAX_LINE_LENGTH)
 })
 
+test('a long line keeps its end, which tells that it is a step', async () => {
+  const [line] = await linesOf(`SwiftCompile ${'/a/Tide.swift '.repeat(500)}(in target 'Tides')`)
+
+  expect(line).toMatch(/^SwiftCompile .*….*\(in target 'Tides'\)$/)
+})
+
+test('a long line is never cut through an emoji', async () => {
+  const [line] = await linesOf(`${'🌊'.repeat(MAX_LINE_LENGTH)}.`)
+
+  expect(line).toMatch(/^🌊+…🌊+\.$/u)
+})
+
 test.each([
   ['by Xcode', '    export TOKEN\\=secret'],
   ['with no escape', '    export TOKEN="se cret"'],
@@ -36,6 +48,8 @@ test.each([
   ['by `set -x`', '+ export TOKEN=secret\n++ TOKEN=secret'],
   ['with quoted line breaks', "    export TOKEN\\=se'\n'cr'\n'et"],
   ['with escaped line breaks', '    export TOKEN\\=se\\\ncret'],
+  ['by `export -p`, over several lines', 'export TOKEN="{\n  secret\n}"'],
+  ['by `set -x`, over several lines', "+ TOKEN='{\n  secret\n}'"],
   ['as a key', '    export KEY\\=-----BEGIN\\ KEY-----\nsecret\n-----END\\ KEY-----'],
   ['with a lone quote', "    export TOKEN=it's"],
 ])('a variable dumped %s is dropped, and nothing else', async (_how, dump) => {

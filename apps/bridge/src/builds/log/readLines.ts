@@ -8,6 +8,16 @@ import { shorten } from '@farperch/protocol'
 import { createDumpDetector } from './environmentDumps'
 
 export const MAX_LINE_LENGTH = 2000
+const KEPT_END_LENGTH = 200
+const STARTS_IN_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
+
+/** A step that lists many files is known for one only by its end, "(in target …)". */
+function cutOutMiddle(text: string): string {
+  if (text.length <= MAX_LINE_LENGTH) return text
+
+  const end = text.slice(-KEPT_END_LENGTH).replace(STARTS_IN_HALF_A_CHARACTER, '')
+  return shorten(text, MAX_LINE_LENGTH - KEPT_END_LENGTH) + end
+}
 
 /** Gives each line of a tool's output that may leave the Mac, with no colour and of a sane length. */
 export async function readLines(output: Readable, onLine: (text: string) => void): Promise<void> {
@@ -15,7 +25,7 @@ export async function readLines(output: Readable, onLine: (text: string) => void
 
   createInterface({ input: output, crlfDelay: Infinity }).on('line', (line) => {
     const text = stripVTControlCharacters(line)
-    if (!isDump(text) && text.trim() !== '') onLine(shorten(text.trimEnd(), MAX_LINE_LENGTH))
+    if (!isDump(text) && text.trim() !== '') onLine(cutOutMiddle(text.trimEnd()))
   })
 
   // Node would read megabytes of a flood in one go, and keep every call waiting meanwhile.

@@ -24,8 +24,8 @@ const SIGNS: [RegExp, string][] = [
   [/(?:not agreed|Agreeing) to the Xcode.{0,30} license/, ADVICE.licence],
   [/xcodebuild -runFirstLaunch/, ADVICE.firstLaunch],
   [/OS [\d.]+ (?:is not|must be) installed|No (?:available )?simulator runtime/, ADVICE.noRuntime],
-  [/Unable to find a device matching|^Invalid device: /m, ADVICE.simulatorGone],
-  [/Unable to find a destination matching/, ADVICE.wrongSimulator],
+  [/^Invalid device: /m, ADVICE.simulatorGone],
+  [/Unable to find a (?:destination|device) matching/, ADVICE.wrongSimulator],
   [/does not contain a scheme named/, ADVICE.schemeGone],
   [/Could not resolve package dependencies/, ADVICE.packages],
 ]

@@ -46,14 +46,15 @@ export function createXcodeTools({ host, processes }: FeatureContext) {
   }
 
   /** Brings the simulator's window up for the Screen tab. A run does not depend on it. */
-  async function showSimulator(): Promise<void> {
+  async function showSimulator(stop: AbortSignal): Promise<void> {
     const open = await host.findProgram('open')
     if (!open) return
 
-    const signal = AbortSignal.timeout(OPEN_TIMEOUT_MS)
+    const timeout = AbortSignal.timeout(OPEN_TIMEOUT_MS)
+    const signal = AbortSignal.any([stop, timeout])
     for (const app of SIMULATOR_APPS) {
       const { exitCode } = await processes.run(open, ['-a', app], { signal })
-      if (exitCode === 0) return
+      if (exitCode === 0 || timeout.aborted) return
     }
   }
 
