@@ -93,13 +93,25 @@ describe('after a lost link', () => {
     const { mac, bridge, runId } = await startBuilding()
     const addresses = bridge.addresses.splice(0)
     bridge.drop()
-    await until(() => mac.connectionStore.getState().status === 'offline')
+    await until(() => !mac.connection.isConnected())
 
     await mac.builds.stop(runId)
     bridge.addresses.push(...addresses)
     mac.connection.tryNow()
 
     expect((await untilEnded(mac)).status).toBe('stopped')
+  })
+
+  test('a new build waits to hear that the last one has ended', async () => {
+    const { mac, bridge, xcode } = await startBuilding()
+    bridge.handlers['build.follow'] = () => ({})
+    bridge.drop()
+    await until(() => bridge.received('build.follow')[0])
+
+    const starting = mac.builds.startRemembered(TIDES.path, 'build')
+    await Promise.all([starting, mac.connection.call('ping', {}).then(xcode.finish)])
+
+    expect(bridge.received('build.start')).toHaveLength(2)
   })
 
   test('a run’s duration is the Mac’s own', async () => {

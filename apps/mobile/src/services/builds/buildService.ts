@@ -13,8 +13,6 @@ interface Dependencies extends RunDependencies {
   buildChoices: ChoiceService
 }
 
-export type BuildService = ReturnType<typeof createBuildService>
-
 export function createBuildService(dependencies: Dependencies) {
   const { connection, callEventually, createId, runInBackground } = dependencies
   const { runTable, buildStore, follower, buildChoices } = dependencies
@@ -48,6 +46,7 @@ export function createBuildService(dependencies: Dependencies) {
 
   /** Gives the run's id. A build that the Mac refuses leaves no run behind. */
   async function start(request: BuildRequest): Promise<string> {
+    await follower.untilCaughtUp()
     checkMacIsFree()
 
     // The store changes first, so that a second start is refused at once.
@@ -58,7 +57,7 @@ export function createBuildService(dependencies: Dependencies) {
       follower.watch(run, [])
       await send(run)
     } catch (error) {
-      await follower.release()
+      if (follower.findActive(run.id)) await follower.release()
       await forget(run.id)
       throw error
     }

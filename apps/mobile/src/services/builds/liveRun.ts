@@ -1,14 +1,17 @@
-import { type BuildProgress, isBuildActive, type LogLine } from '@farperch/protocol'
+import {
+  type BuildProgress,
+  createLogWindow,
+  isBuildActive,
+  type LogLine,
+} from '@farperch/protocol'
 
 import type { BuildRun, BuildRunTable } from '../../db/buildRunTable'
 import type { BuildStore } from '../../stores/buildStore'
 import type { LiveLogStore } from '../../stores/liveLogStore'
+import { createAutosave } from '../autosave'
 import type { MacContext } from '../contexts'
 import { oncePerFrame } from '../oncePerFrame'
-import { createLogWindow } from './logWindow'
 import { applyProgress } from './runStates'
-
-const SAVE_INTERVAL_MS = 500
 
 export interface RunDependencies extends MacContext {
   runTable: BuildRunTable
@@ -18,7 +21,7 @@ export interface RunDependencies extends MacContext {
 
 export type LiveRun = ReturnType<typeof createLiveRun>
 
-/** Shows a run once a frame and saves it twice a second, however fast its lines come. */
+/** Shows a run once a frame and saves it a few times a second, however fast its lines come. */
 export function createLiveRun(
   saved: BuildRun,
   savedLines: LogLine[],
@@ -27,9 +30,9 @@ export function createLiveRun(
   const { runTable, buildStore, liveLogStore, runInBackground, playHaptic } = dependencies
   const log = createLogWindow(savedLines)
   const nextFrame = oncePerFrame(showLog)
+  const autosave = createAutosave(save, runInBackground)
   let run = saved
   let savedSeq = log.lastSeq()
-  let saveTimer: ReturnType<typeof setTimeout> | undefined
 
   function showLog(): void {
     liveLogStore.setState({ runId: run.id, lines: log.read() })
@@ -43,34 +46,27 @@ export function createLiveRun(
   }
 
   /** Lines count as saved once the write has worked, so the next write makes up for a failed one. */
-  async function saveNow(): Promise<void> {
-    clearTimeout(saveTimer)
-    saveTimer = undefined
-
+  async function save(): Promise<void> {
     const lastSeq = log.lastSeq()
     const newLines = log.read().filter(({ seq }) => seq > savedSeq)
     await runTable.saveProgress(run, newLines)
     savedSeq = lastSeq
   }
 
-  function saveSoon(): void {
-    saveTimer ??= setTimeout(() => runInBackground(saveNow()), SAVE_INTERVAL_MS)
-  }
-
   function addLines(lines: LogLine[]): void {
     log.add(lines)
     nextFrame.request()
-    saveSoon()
+    autosave.saveSoon()
   }
 
   function noteProgress(progress: BuildProgress): void {
     if (!isBuildActive(run)) return
 
     setRun(applyProgress(run, progress))
-    if (isBuildActive(run)) return saveSoon()
+    if (isBuildActive(run)) return autosave.saveSoon()
 
     showLog()
-    runInBackground(saveNow())
+    runInBackground(autosave.saveNow())
     if (run.status !== 'stopped') playHaptic(run.status === 'failed' ? 'failure' : 'success')
   }
 
@@ -80,13 +76,12 @@ export function createLiveRun(
 
   async function markStopping(): Promise<void> {
     setRun({ ...run, isStopping: true })
-    await saveNow()
+    await autosave.saveNow()
   }
 
   async function close(): Promise<void> {
     nextFrame.cancel()
-    // What cannot be saved now is fetched again from the bridge the next time.
-    if (saveTimer) await saveNow().catch(() => undefined)
+    await autosave.close()
   }
 
   showLog()

@@ -1,4 +1,4 @@
-import { type LogLine, toFarperchError } from '@farperch/protocol'
+import { type BuildProgress, type LogLine, toFarperchError } from '@farperch/protocol'
 
 import type { BuildRun } from '../../db/buildRunTable'
 import { createLiveRun, type LiveRun, type RunDependencies } from './liveRun'
@@ -11,35 +11,53 @@ export type RunFollower = ReturnType<typeof createRunFollower>
 export function createRunFollower(dependencies: RunDependencies) {
   const { connection, runInBackground, onClose } = dependencies
   let live: LiveRun | undefined
+  let catchingUp = Promise.resolve()
+  let endCatchingUp: (() => void) | undefined
 
   const findActive = (runId: string) => (live?.id === runId && live.isActive() ? live : undefined)
 
   function watch(run: BuildRun, savedLines: LogLine[]): void {
+    if (live) runInBackground(live.close())
     live = createLiveRun(run, savedLines, dependencies)
   }
 
   async function release(): Promise<void> {
     const released = live
     live = undefined
+    endCatchingUp?.()
     await released?.close()
   }
 
   async function catchUp(run: LiveRun): Promise<void> {
+    catchingUp = new Promise((resolve) => (endCatchingUp = resolve))
     try {
       const afterSeq = run.lastSeq()
       await connection.call('build.follow', { runId: run.id, afterSeq, tailOnly: true })
     } catch (error) {
       const { code, message } = toFarperchError(error)
       if (code !== 'offline') run.fail(code === 'not_found' ? NOT_ON_THE_MAC : message)
+      endCatchingUp?.()
     }
   }
 
+  function noteProgress(progress: BuildProgress & { runId: string }): void {
+    findActive(progress.runId)?.noteProgress(progress)
+    endCatchingUp?.()
+  }
+
   connection.on('build.log', ({ runId, lines }) => findActive(runId)?.addLines(lines))
-  connection.on('build.status', (progress) => findActive(progress.runId)?.noteProgress(progress))
+  connection.on('build.status', noteProgress)
   connection.onConnect(() => {
     if (live?.isActive()) runInBackground(catchUp(live))
   })
+  connection.onDisconnect(() => endCatchingUp?.())
   onClose(release)
 
-  return { watch, release, findActive }
+  return {
+    watch,
+    release,
+    findActive,
+    /** Until then, a run that ended while the link was down still looks active. */
+    untilCaughtUp: () => catchingUp,
+  }
 }
