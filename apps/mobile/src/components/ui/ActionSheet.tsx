@@ -1,7 +1,10 @@
+import { useRef } from 'react'
+
+import { useAction } from '../../hooks/useAction'
 import { type Glyph, Icon } from './Icon'
 import { Row } from './Row'
 import { RowGroup } from './RowGroup'
-import { Sheet, type SheetProps } from './Sheet'
+import { Sheet, type SheetControl, type SheetProps } from './Sheet'
 
 export interface SheetAction {
   label: string
@@ -15,13 +18,21 @@ export function ActionSheet({
   actions,
   ...sheet
 }: Omit<SheetProps, 'children'> & { actions: SheetAction[] }) {
-  function choose(action: SheetAction): void {
+  const control = useRef<SheetControl>(null)
+
+  // On iOS, whatever opens over a sheet that is closing goes down with it.
+  const choose = useAction(async (action: SheetAction) => {
+    await control.current?.slideAway()
     sheet.onClose()
     action.onPress()
+  })
+
+  function closeUnlessChosen(): void {
+    if (!choose.isRunning) sheet.onClose()
   }
 
   return (
-    <Sheet {...sheet}>
+    <Sheet ref={control} title={sheet.title} onClose={closeUnlessChosen}>
       <RowGroup>
         {actions.map((action) => {
           const tone = action.isDestructive ? 'failed' : undefined
@@ -33,7 +44,7 @@ export function ActionSheet({
               tone={tone}
               leading={icon}
               trailing={null}
-              onPress={() => choose(action)}
+              onPress={() => choose.run(action)}
             />
           )
         })}

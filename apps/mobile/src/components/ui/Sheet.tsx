@@ -1,6 +1,6 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, useRef } from 'react'
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, radius, row, space } from '../../theme'
@@ -14,12 +14,20 @@ export interface SheetProps {
   children?: ReactNode
 }
 
+export interface SheetControl {
+  /** Resolves once the sheet is off the screen. */
+  slideAway: () => Promise<void>
+}
+
 /** A bottom sheet as tall as its content, which scrolls when it must. Mount it only while it is open. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Ref<SheetControl> }) {
   const scroller = useRef<ScrollView>(null)
+  const sheet = useRef<TrueSheet>(null)
+  useImperativeHandle(ref, () => ({ slideAway: async () => sheet.current?.dismiss() }))
 
   return (
     <TrueSheet
+      ref={sheet}
       detents={['auto']}
       initialDetentIndex={0}
       cornerRadius={radius.sheet}
