@@ -1,5 +1,6 @@
 import { exchange } from '../../../../../test/support/chatHistory'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+import { until } from '../../../../../test/support/until'
 
 async function startEmpty() {
   const paired = await startPairedApp()
@@ -127,6 +128,41 @@ describe('leaving a session', () => {
     await sessions.startNew()
 
     expect(sessions.find(firstId)).toMatchObject({ hasDraft: true })
+  })
+})
+
+test('two sessions started at the same moment leave a current one that is saved', async () => {
+  const { sessions, current, listed } = await startEmpty()
+
+  await Promise.all([sessions.startNew(), sessions.startNew()])
+
+  expect(listed()).toContain(current())
+})
+
+test('a session that has been deleted is not opened', async () => {
+  const { mac, sessions, firstId } = await startAfterPrompt()
+  await mac.removeSessions([firstId])
+
+  await expect(sessions.open(firstId)).rejects.toThrow('That session has been deleted.')
+})
+
+describe('a new default agent', () => {
+  test('takes over an empty chat', async () => {
+    const { app, current } = await startEmpty()
+
+    app.changeSettings({ defaultAgent: 'cliAgent' })
+
+    await until(() => current().agentId !== 'terminalAgent')
+    expect(current().agentId).toBe('cliAgent')
+  })
+
+  test('starts each new chat', async () => {
+    const { app, sessions, current } = await startAfterPrompt()
+    app.changeSettings({ defaultAgent: 'cliAgent' })
+
+    await sessions.startNew()
+
+    expect(current().agentId).toBe('cliAgent')
   })
 })
 

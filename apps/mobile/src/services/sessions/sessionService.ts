@@ -1,4 +1,4 @@
-import type { AgentId } from '@farperch/protocol'
+import { type AgentId, FarperchError } from '@farperch/protocol'
 
 import type { Session, SessionChanges, SessionTable } from '../../db/sessionTable'
 import type { ProjectStore } from '../../stores/projectStore'
@@ -43,14 +43,22 @@ export function createSessionService(dependencies: Dependencies) {
     await reload()
   }
 
+  async function removeIfAbandoned(sessionId: string): Promise<void> {
+    const session = find(sessionId)
+    if (!session || !isBlank(session) || sessionId === sessionStore.getState().current.id) return
+
+    await sessionTable.remove(sessionId)
+    await reload()
+  }
+
   async function open(sessionId: string): Promise<void> {
-    const abandoned = (await sessionTable.list()).filter(
-      (session) => session.id !== sessionId && isBlank(session),
-    )
-    for (const { id } of abandoned) await sessionTable.remove(id)
+    const leftId = sessionStore.getState().current.id
 
     await sessionTable.markOpened(sessionId)
     await reload(sessionId)
+    if (!find(sessionId)) throw new FarperchError('not_found', 'That session has been deleted.')
+
+    await removeIfAbandoned(leftId)
   }
 
   async function startNew(start: SessionStart = {}): Promise<void> {
