@@ -32,7 +32,7 @@ export function HandBackSheet({ session, onClose }: Props) {
               <MacCommand command={resumeCommand} />
             )}
             <Text variant="small" tone="faint">
-              Afterwards, “Catch up with your Mac” brings what was said there to this phone.
+              To see here what is said there, use “Catch up with your Mac” before you write again.
             </Text>
           </>
         )}

@@ -1,5 +1,6 @@
 import { FarperchError } from '@farperch/protocol'
 
+import { captureErrors } from '../../../../../test/support/captureErrors'
 import { exchange } from '../../../../../test/support/chatHistory'
 import { startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
@@ -116,6 +117,20 @@ describe('bringing a desk chat over', () => {
     await bringOver()
 
     expect(listBroughtOver(mac)).toHaveLength(1)
+  })
+
+  test('again, after its history could not be saved, shows that history', async () => {
+    const { mac, phone, bringOver } = await startWithDeskChat()
+    captureErrors()
+    phone.sqlite.run(`CREATE TRIGGER full BEFORE INSERT ON messages
+      BEGIN SELECT RAISE(ABORT, 'The disk is full'); END`)
+    await expect(bringOver()).rejects.toThrow('Free some space')
+    phone.sqlite.run('DROP TRIGGER full')
+
+    await bringOver()
+
+    await until(() => readTranscript(mac).length)
+    expect(readTranscript(mac)).toEqual([WHY, WHERE])
   })
 })
 

@@ -37,10 +37,11 @@ export function createDeskChatService(dependencies: Dependencies) {
     remoteSessionId: session.remoteSessionId,
   })
 
-  function findSession(agentId: AgentId, { remoteSessionId }: DeskChat): Session | undefined {
-    return sessionStore
-      .getState()
-      .sessions.find((each) => each.agentId === agentId && each.remoteSessionId === remoteSessionId)
+  function findSession(agentId: AgentId, { remoteSessionId }: DeskChat): SharedSession | undefined {
+    const shared = sessionStore.getState().sessions.filter(isShared)
+    return shared.find(
+      (each) => each.agentId === agentId && each.remoteSessionId === remoteSessionId,
+    )
   }
 
   /** The agent's chats that are not yet sessions on this phone. */
@@ -85,15 +86,23 @@ export function createDeskChatService(dependencies: Dependencies) {
     return sessionId
   }
 
-  /** Gives the id of the desk chat's session. However often it is asked, it makes only one. */
-  async function bringOver(agentId: AgentId, chat: DeskChat): Promise<string> {
-    const key = `${agentId}/${chat.remoteSessionId}`
-    const known = arriving.get(key) ?? findSession(agentId, chat)?.id
-    if (known) return known
+  /** An earlier try may have saved the session and failed before its history. */
+  async function makeOrFinishSession(agentId: AgentId, chat: DeskChat): Promise<string> {
+    const begun = findSession(agentId, chat)
+    if (!begun) return makeSession(agentId, chat)
 
-    const made = makeSession(agentId, chat).finally(() => arriving.delete(key))
-    arriving.set(key, made)
-    return made
+    await catchUp(begun)
+    return begun.id
+  }
+
+  /** Gives the id of the desk chat's session. However often it is asked, it makes only one. */
+  function bringOver(agentId: AgentId, chat: DeskChat): Promise<string> {
+    const key = `${agentId}/${chat.remoteSessionId}`
+    const arrival =
+      arriving.get(key) ?? makeOrFinishSession(agentId, chat).finally(() => arriving.delete(key))
+
+    arriving.set(key, arrival)
+    return arrival
   }
 
   /** Adds what was said at the desk since, and gives the number of new turns. */
