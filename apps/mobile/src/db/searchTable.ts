@@ -6,8 +6,6 @@ import { sql } from './sql'
 export interface FoundMessage {
   id: string
   sessionId: string
-  sessionTitle: string
-  agentId: AgentId
   turnId: string
   role: 'user' | 'agent'
   createdAt: number
@@ -28,8 +26,7 @@ export function createSearchTable({ query }: Database, macId: string) {
   function findMessages({ words, agentId, limit }: Search): Promise<FoundMessage[]> {
     // `instr` has no wildcards. CROSS JOIN makes it one pass from the newest message, with no sort.
     const clauses = [
-      sql`SELECT messages.id, sessionId, title AS sessionTitle, agentId, turnId, role,
-          messages.createdAt, text
+      sql`SELECT messages.id, sessionId, turnId, role, messages.createdAt, text
         FROM messages CROSS JOIN sessions ON sessions.id = sessionId
         WHERE macId = ${macId} AND agentId = ifnull(${agentId}, agentId)`,
       ...words.map((word) => sql`AND instr(searchText, ${word})`),

@@ -1,27 +1,27 @@
 import type { AgentId } from '@farperch/protocol'
-import { useEffect, useState } from 'react'
-import { useStore } from 'zustand'
+import { useCallback, useEffect } from 'react'
 
 import type { SearchResult } from '../services/history/chatSearch'
-import { useApp } from './useApp'
+import { type Loaded, useLoad } from './useLoad'
 import { useMac } from './useMac'
+import { usePausedText } from './usePausedText'
 
-/** The database runs one query at a time, so a scan for every key would queue up. */
-const TYPING_PAUSE_MS = 120
-
-/** The last result stays until the next has come, so that the list does not flash. */
-export function useChatSearch(query: string, agentId?: AgentId): SearchResult | undefined {
-  const { toasts } = useApp()
+export function useChatSearch(typed: string, agentId?: AgentId): Loaded<SearchResult> {
   const { chatSearch, sessionStore } = useMac()
-  // Deleting a session searches again, so that its messages go too.
-  const sessionCount = useStore(sessionStore, ({ sessions }) => sessions.length)
-  const [result, setResult] = useState<SearchResult>()
+  const query = usePausedText(typed)
+  const loaded = useLoad(
+    useCallback(() => chatSearch.find(query, agentId), [chatSearch, query, agentId]),
+  )
+  const { reload } = loaded
 
-  useEffect(() => {
-    const search = () => toasts.runInBackground(chatSearch.find(query, agentId).then(setResult))
-    const timer = setTimeout(search, TYPING_PAUSE_MS)
-    return () => clearTimeout(timer)
-  }, [toasts, chatSearch, query, agentId, sessionCount])
+  // A session that is deleted makes room for older messages.
+  useEffect(
+    () =>
+      sessionStore.subscribe(({ sessions }, before) => {
+        if (sessions.length < before.sessions.length) reload()
+      }),
+    [sessionStore, reload],
+  )
 
-  return result
+  return loaded
 }

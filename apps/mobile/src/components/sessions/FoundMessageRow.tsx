@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { FoundMessage } from '../../db/searchTable'
+import type { Session } from '../../db/sessionTable'
 import { useAction } from '../../hooks/useAction'
 import { useAgentLabel } from '../../hooks/useAgentLabel'
 import { useMac } from '../../hooks/useMac'
@@ -12,14 +13,15 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
 interface Props {
+  session: Session
   message: FoundMessage
   words: string[]
   day: string
 }
 
-export function FoundMessageRow({ message, words, day }: Props) {
+export function FoundMessageRow({ session, message, words, day }: Props) {
   const { chatSearch } = useMac()
-  const agentLabel = useAgentLabel(message.agentId)
+  const agentLabel = useAgentLabel(session.agentId)
   const snippet = useMemo(() => makeSnippet(message.text, words), [message.text, words])
   const showTab = useShowTab()
 
@@ -32,7 +34,7 @@ export function FoundMessageRow({ message, words, day }: Props) {
     <Touchable onPress={open.run} style={styles.message}>
       <View style={styles.header}>
         <Text variant="strong" numberOfLines={1} style={styles.title}>
-          {message.sessionTitle}
+          {session.title}
         </Text>
         <Text variant="small" tone="faint">
           {day}

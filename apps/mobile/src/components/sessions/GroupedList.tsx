@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
-import type { ReactNode } from 'react'
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import type { ReactNode, Ref } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { space } from '../../theme'
@@ -10,6 +10,7 @@ import { SectionLabel } from '../ui/SectionLabel'
 const LET_ROWS_MOVE = { disabled: true }
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+  ref?: Ref<FlashListRef<Item>>
   data: Item[]
   /** Neighbours with the same heading share a card. */
   headingOf: (item: Item) => string

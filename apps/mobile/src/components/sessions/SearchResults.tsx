@@ -1,13 +1,16 @@
 import type { AgentId } from '@farperch/protocol'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { StyleSheet } from 'react-native'
 
-import type { FoundMessage } from '../../db/searchTable'
 import type { Session } from '../../db/sessionTable'
 import { useChatSearch } from '../../hooks/useChatSearch'
 import { useDayNames } from '../../hooks/useDayNames'
-import { filterByTitle, MAX_FOUND_MESSAGES } from '../../services/history/chatSearch'
+import { useLastAnswer } from '../../hooks/useLastAnswer'
+import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
+import { listMatches, type Match, MAX_FOUND_MESSAGES } from '../../services/history/chatSearch'
 import { space } from '../../theme'
+import { Button } from '../ui/Button'
 import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
@@ -15,8 +18,6 @@ import { FoundMessageRow } from './FoundMessageRow'
 import { GroupedList } from './GroupedList'
 import { SessionRow } from './SessionRow'
 import type { SessionTask } from './SessionSheets'
-
-type Found = Session | FoundMessage
 
 interface Props {
   query: string
@@ -26,26 +27,35 @@ interface Props {
   onTask: (task: SessionTask) => void
 }
 
-const isMessage = (found: Found) => 'turnId' in found
-const headingOf = (found: Found) => (isMessage(found) ? 'Messages' : 'Titles')
+const headingOf = ({ message }: Match) => (message ? 'Messages' : 'Titles')
 
 export function SearchResults({ query, agentId, sessions, onTask }: Props) {
-  const result = useChatSearch(query, agentId)
+  const search = useChatSearch(query, agentId)
+  const result = useLastAnswer(search)
+  const listRef = useScrollToTopOn<Match>(query)
   const nameDay = useDayNames()
+
+  if (search.status === 'failed') {
+    return (
+      <Notice icon={SearchX} tone="failed" title="Couldn’t search" message={search.error.message}>
+        <Button label="Retry" icon={RotateCw} onPress={search.reload} />
+      </Notice>
+    )
+  }
   if (!result) return <Loading label="Searching" />
 
-  const { words, messages, hasMore } = result
-  const allFound = [...filterByTitle(sessions, words), ...messages]
-  if (allFound.length === 0) {
+  const { words, hasMore } = result
+  const matches = listMatches(result, sessions)
+  if (matches.length === 0) {
     return <Notice icon={SearchX} title="Nothing found" message="Try other words, or fewer." />
   }
 
-  function renderRow(found: Found) {
-    return isMessage(found) ? (
-      <FoundMessageRow message={found} words={words} day={nameDay(found.createdAt)} />
-    ) : (
-      <SessionRow session={found} when={nameDay(found.updatedAt)} onTask={onTask} />
-    )
+  function renderRow({ session, message }: Match) {
+    if (!message)
+      return <SessionRow session={session} when={nameDay(session.updatedAt)} onTask={onTask} />
+
+    const day = nameDay(message.createdAt)
+    return <FoundMessageRow session={session} message={message} words={words} day={day} />
   }
 
   const moreNote = (
@@ -54,12 +64,11 @@ export function SearchResults({ query, agentId, sessions, onTask }: Props) {
     </Text>
   )
 
-  // The key starts each new search at the top.
   return (
     <GroupedList
-      key={words.join(' ')}
-      data={allFound}
-      keyExtractor={({ id }) => id}
+      ref={listRef}
+      data={matches}
+      keyExtractor={({ session, message }) => (message ?? session).id}
       getItemType={headingOf}
       headingOf={headingOf}
       renderRow={renderRow}

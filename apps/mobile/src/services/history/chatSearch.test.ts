@@ -3,7 +3,7 @@ import { exchange } from '../../../../../test/support/chatHistory'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { createTurnTable } from '../../db/turnTable'
 import { NEW_REPLY } from '../turns/applyChunk'
-import { MAX_FOUND_MESSAGES } from './chatSearch'
+import { listMatches, MAX_FOUND_MESSAGES } from './chatSearch'
 
 async function startWithPrompts(prompts) {
   const paired = await startPairedApp()
@@ -87,6 +87,39 @@ test.each([
   const { mac } = await startWithPrompts(Array(count).fill('tide'))
 
   expect(await mac.chatSearch.find('tide')).toMatchObject({ hasMore })
+})
+
+describe('the matches', () => {
+  async function startAfterSearch() {
+    const { mac } = await startWithPrompts(['the tide'])
+    const result = await mac.chatSearch.find('tide')
+    const readMatches = () => listMatches(result, mac.sessionStore.getState().sessions)
+    return { mac, sessionId: mac.sessionStore.getState().current.id, readMatches }
+  }
+
+  test('begin with a title that holds the words', async () => {
+    const { mac, sessionId, readMatches } = await startAfterSearch()
+
+    await mac.sessions.rename(sessionId, 'TÍDES')
+
+    expect(readMatches().map(({ message }) => message?.text)).toEqual([undefined, 'the tide'])
+  })
+
+  test('follow a session that is renamed', async () => {
+    const { mac, sessionId, readMatches } = await startAfterSearch()
+
+    await mac.sessions.rename(sessionId, 'Mine')
+
+    expect(readMatches()).toMatchObject([{ session: { title: 'Mine' } }])
+  })
+
+  test('lose a session that is deleted', async () => {
+    const { mac, sessionId, readMatches } = await startAfterSearch()
+
+    await mac.removeSessions([sessionId])
+
+    expect(readMatches()).toEqual([])
+  })
 })
 
 test('a result opens its session at that message', async () => {

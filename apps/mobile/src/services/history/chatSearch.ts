@@ -19,6 +19,12 @@ export interface SearchResult {
   hasMore: boolean
 }
 
+export interface Match {
+  session: Session
+  /** Absent when it is the title that matches. */
+  message?: FoundMessage
+}
+
 interface Dependencies extends Pick<Turns, 'transcript'> {
   searchTable: SearchTable
   sessions: SessionService
@@ -30,11 +36,22 @@ function toWords(query: string): string[] {
   return [...words].sort((one, other) => other.length - one.length).slice(0, MAX_WORDS)
 }
 
-export function filterByTitle(sessions: Session[], words: string[]): Session[] {
-  return sessions.filter((session) => {
-    const title = foldForSearch(session.title)
-    return words.every((word) => title.includes(word))
+function hasWordsInTitle(session: Session, words: string[]): boolean {
+  const title = foldForSearch(session.title)
+  return words.every((word) => title.includes(word))
+}
+
+/** Titles, then messages. The sessions may have been renamed or deleted since the search. */
+export function listMatches({ words, messages }: SearchResult, sessions: Session[]): Match[] {
+  const sessionsById = new Map(sessions.map((session) => [session.id, session]))
+  const inTitles = sessions.flatMap((session) =>
+    hasWordsInTitle(session, words) ? [{ session }] : [],
+  )
+  const inMessages = messages.flatMap((message) => {
+    const session = sessionsById.get(message.sessionId)
+    return session ? [{ session, message }] : []
   })
+  return [...inTitles, ...inMessages]
 }
 
 /** Searches what this phone has saved, so it needs no link to the Mac. */
