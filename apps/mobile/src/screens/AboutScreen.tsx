@@ -12,7 +12,7 @@ import { row, space } from '../theme'
 export function AboutScreen() {
   return (
     <Screen>
-      <ScreenHeader title="About and privacy" />
+      <ScreenHeader title="About" />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.identity}>
           <Logo size={72} />

@@ -24,7 +24,7 @@ export function DeskChatsScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Continue from your Mac" subtitle={macName} />
+      <ScreenHeader title="Desk chats" subtitle={macName} />
       <AgentPicker selectedId={agentId} onPick={setAgentId} />
       <DeskChatList agentId={agentId} onPick={pick} />
       {picked && <TransferSheet {...picked} onClose={() => setPicked(undefined)} />}

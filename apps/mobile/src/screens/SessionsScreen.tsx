@@ -1,12 +1,13 @@
 import type { AgentId } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
+import MonitorDown from 'lucide-react-native/icons/monitor-down'
 import SquarePen from 'lucide-react-native/icons/square-pen'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { AgentFilter } from '../components/sessions/AgentFilter'
-import { DeskChatsLink } from '../components/sessions/DeskChatsLink'
 import { SearchResults } from '../components/sessions/SearchResults'
 import { SessionList } from '../components/sessions/SessionList'
 import { SessionSheets, type SessionTask } from '../components/sessions/SessionSheets'
@@ -24,6 +25,7 @@ import { isBlank } from '../services/sessions/sessionService'
 import { space } from '../theme'
 
 export function SessionsScreen() {
+  const navigation = useNavigation()
   const { sessionStore, sessions } = useMac()
   const { macName } = useConnection()
   const showTab = useShowTab()
@@ -35,6 +37,7 @@ export function SessionsScreen() {
   const shown = agentId ? listed.filter((session) => session.agentId === agentId) : listed
   const isSearching = query.trim() !== ''
 
+  const showDeskChats = () => navigation.navigate('DeskChats')
   const startNew = useAction(async () => {
     await sessions.startNew({ agentId })
     showTab('Chat')
@@ -48,6 +51,7 @@ export function SessionsScreen() {
     return (
       <Notice icon={MessagesSquare} title="No sessions yet — say hi to an agent">
         <Button kind="primary" label="Start a chat" onPress={startNew.run} />
+        <Button label="Continue from your Mac" onPress={showDeskChats} />
       </Notice>
     )
   }
@@ -55,6 +59,7 @@ export function SessionsScreen() {
   return (
     <Screen>
       <ScreenHeader title="Sessions" subtitle={macName}>
+        <IconButton label="Desk chats" icon={MonitorDown} onPress={showDeskChats} />
         <IconButton label="New session" icon={SquarePen} onPress={startNew.run} />
       </ScreenHeader>
       {(listed.length > 0 || isSearching) && (
@@ -69,7 +74,6 @@ export function SessionsScreen() {
         </>
       )}
       {renderContent()}
-      {!isSearching && <DeskChatsLink />}
       {task && <SessionSheets task={task} onTask={setTask} />}
     </Screen>
   )

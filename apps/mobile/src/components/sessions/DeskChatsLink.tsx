@@ -26,5 +26,5 @@ export function DeskChatsLink() {
 }
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  place: { paddingTop: space.md },
 })

@@ -1,6 +1,7 @@
 import type { Session } from '../../db/sessionTable'
 import { useDayNames } from '../../hooks/useDayNames'
 import { formatTimeOfDay } from '../../services/history/days'
+import { DeskChatsLink } from './DeskChatsLink'
 import { GroupedList } from './GroupedList'
 import { SessionRow } from './SessionRow'
 import type { SessionTask } from './SessionSheets'
@@ -21,6 +22,7 @@ export function SessionList({ sessions, onTask }: Props) {
       renderRow={(session) => (
         <SessionRow session={session} when={formatTimeOfDay(session.updatedAt)} onTask={onTask} />
       )}
+      ListFooterComponent={DeskChatsLink}
     />
   )
 }
