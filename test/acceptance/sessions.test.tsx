@@ -1,24 +1,35 @@
 import { FarperchError } from '@farperch/protocol'
 import { screen } from '@testing-library/react-native'
+import { addDays } from 'date-fns/addDays'
 
 import { createFakeBridge } from '../fakeBridge/fakeBridge'
-import { happen, passTime, renderChatAfterPrompt, renderPairedApp } from '../support/renderApp'
+import { captureErrors } from '../support/captureErrors'
+import { exchange, startTurn } from '../support/chatHistory'
+import { happen, renderApp, renderPairedApp } from '../support/renderApp'
+import { renderRoute } from '../support/renderRoute'
+import { startPairedApp } from '../support/testApp'
 
 const NO_SESSIONS = 'No sessions yet — say hi to an agent'
-const DAY_MS = 24 * 60 * 60 * 1000
 
 const queryRow = (name) => screen.queryByRole('button', { name })
 
-async function renderSessionsAtWork() {
-  const app = await renderChatAfterPrompt('Sort the tides')
-  await app.tap('Sessions')
-  return app
+const sortTides = (paired) => exchange(paired, 'Sort the tides', 'They are sorted at the Café.')
+
+async function renderSessions(chat = sortTides) {
+  const paired = await startPairedApp()
+  await chat(paired)
+  return renderRoute(paired, { name: 'Sessions' })
 }
 
-async function renderSessions() {
-  const app = await renderSessionsAtWork()
-  await happen(() => app.agent.say('They are sorted at the Café.'))
-  await happen(app.agent.finish)
+async function renderAppAboutToDelete() {
+  const paired = await startPairedApp()
+  await sortTides(paired)
+  await paired.app.close()
+
+  const app = await renderApp(paired.phone)
+  await app.tap('Sessions')
+  await app.tap('Options for Sort the tides')
+  await app.tap('Delete session')
   return app
 }
 
@@ -31,9 +42,9 @@ async function renderAfterChoosing(option) {
 
 async function renderSearchOffline(query) {
   const app = await renderSessions()
-  app.phone.conditions.setState({ isWifiOff: true })
+  await happen(() => app.phone.conditions.setState({ isWifiOff: true }))
   await app.user.paste(screen.getByLabelText('Search all chats'), query)
-  await passTime(500)
+  await happen()
   return app
 }
 
@@ -46,8 +57,7 @@ async function renderDeskChats() {
     projectPath: '/Code/Tides',
     history: [{ prompt: 'Why is it blank?', reply: 'It has no forecast.' }],
   })
-  const app = await renderPairedApp(bridge)
-  await app.tap('Sessions')
+  const app = await renderRoute(await startPairedApp(bridge), { name: 'Sessions' })
   await app.tap('Continue from your Mac')
   return app
 }
@@ -65,7 +75,7 @@ async function renderSignedOutCursor() {
 
 describe('acceptance 12: a deleted session', () => {
   test('vanishes from the list', async () => {
-    const { tap } = await renderAfterChoosing('Delete session')
+    const { tap } = await renderAppAboutToDelete()
 
     await tap('Delete for good')
 
@@ -73,7 +83,7 @@ describe('acceptance 12: a deleted session', () => {
   })
 
   test('stays gone after a relaunch', async () => {
-    const { tap, relaunch } = await renderAfterChoosing('Delete session')
+    const { tap, relaunch } = await renderAppAboutToDelete()
     await tap('Delete for good')
 
     await relaunch()
@@ -85,30 +95,30 @@ describe('acceptance 12: a deleted session', () => {
 
 describe('Sessions', () => {
   test('shows a session’s agent and state', async () => {
-    await renderSessionsAtWork()
+    await renderSessions((paired) => startTurn(paired, 'Sort the tides'))
 
     expect(queryRow(/^Sort the tides, Claude Code.*, Working$/)).toBeOnTheScreen()
   })
 
   test('puts a session under its day', async () => {
-    const { tap } = await renderChatAfterPrompt()
-    jest.setSystemTime(Date.now() + DAY_MS)
-
-    await tap('Sessions')
+    await renderSessions(async (paired) => {
+      await sortTides(paired)
+      jest.setSystemTime(addDays(Date.now(), 1))
+    })
 
     expect(await screen.findByText('Yesterday')).toBeOnTheScreen()
   })
 
   test('filters by agent', async () => {
-    const { user, tap } = await renderChatAfterPrompt('For Claude Code')
-    await tap('Codex', 'radio')
-    await user.paste(screen.getByLabelText('Message'), 'For Codex')
-    await tap('Send')
-    await tap('Sessions')
+    const { tap } = await renderSessions(async (paired) => {
+      await exchange(paired, 'For Claude Code')
+      await paired.mac.sessions.startNew({ agentId: 'cliAgent' })
+      await exchange(paired, 'For Codex')
+    })
 
     await tap('Codex', 'radio')
 
-    expect(screen.getByText(/^For /)).toHaveTextContent('For Codex')
+    expect(screen.getByRole('button', { name: /^For .*, / })).toHaveAccessibleName(/^For Codex/)
   })
 
   test('renames a session', async () => {
@@ -127,20 +137,22 @@ describe('Sessions', () => {
   })
 })
 
-describe('a search, even offline,', () => {
-  test('shows the snippet', async () => {
-    await renderSearchOffline('CAFE')
+test('a search, even offline, gives a snippet that leads to its message', async () => {
+  const { tap } = await renderSearchOffline('CAFE')
 
-    expect(await screen.findByText('Claude Code: They are sorted at the Café.')).toBeOnTheScreen()
-  })
+  await tap(/Claude Code: They are sorted at the Café/)
 
-  test('leads to the message', async () => {
-    const { tap } = await renderSearchOffline('CAFE')
+  expect(await screen.findByText('They are sorted at the Café.')).toBeOnTheScreen()
+})
 
-    await tap(/Café/)
+test('a search that fails says why', async () => {
+  const { phone, user } = await renderSessions()
+  captureErrors()
+  phone.sqlite.run('ALTER TABLE messages RENAME searchText TO unreadable')
 
-    expect(await screen.findByText('They are sorted at the Café.')).toBeOnTheScreen()
-  })
+  await user.paste(screen.getByLabelText('Search all chats'), 'tides')
+
+  expect(await screen.findByText(/couldn’t use this phone’s storage/)).toBeOnTheScreen()
 })
 
 describe('a chat begun at the desk', () => {

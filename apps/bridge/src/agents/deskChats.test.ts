@@ -4,6 +4,7 @@ import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { createTestAgent, script } from '../../../../test/support/createTestAgent'
+import { isRunning } from '../../../../test/support/isRunning'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { until } from '../../../../test/support/until'
 
@@ -12,14 +13,6 @@ const ODD_FOLDER = `Tide's $(tables)`
 const says = (sessionUpdate, text) => ({ sessionUpdate, content: { type: 'text', text } })
 const userSays = (text) => says('user_message_chunk', text)
 const agentSays = (text) => says('agent_message_chunk', text)
-
-function isRunning(pid) {
-  try {
-    return process.kill(pid, 0)
-  } catch {
-    return false
-  }
-}
 
 async function startDesk(quirks = {}) {
   const agent = createTestAgent({ history: [userSays('Why?'), agentSays('Because.')], ...quirks })

@@ -1,3 +1,5 @@
+import { exchange } from '../../../../../test/support/chatHistory'
+import { startPairedApp } from '../../../../../test/support/testApp'
 import { openSettings } from './openSettings'
 
 const DEFAULTS = {
@@ -35,4 +37,12 @@ test.each([
   openSettings(device).changeSettings(change)
 
   expect(readSettings(device)).toEqual({ ...DEFAULTS, ...change })
+})
+
+test('with Haptics on, a reply that finishes is felt', async () => {
+  const paired = await startPairedApp()
+
+  await exchange(paired, 'Sort the tides')
+
+  expect(paired.phone.effects.haptics).toContain('success')
 })
