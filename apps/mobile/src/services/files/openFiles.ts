@@ -13,7 +13,7 @@ export async function openFiles(context: MacContext & { activityStore: ActivityS
   const treeStore = createTreeStore(await treePlaceTable.readAll())
   const places = createTreePlaces({ treePlaceTable, treeStore, runInBackground })
   const loadFolder = createFolderLoader(connection.call, treeStore)
-  onClose(places.saveNow)
+  onClose(places.close)
 
   return {
     treeStore,

@@ -1,9 +1,7 @@
 import type { TreePlace, TreePlaceTable } from '../../db/treePlaceTable'
 import type { TreeStore } from '../../stores/treeStore'
+import { createAutosave } from '../autosave'
 import type { RunInBackground } from '../toasts'
-
-/** Scrolling moves the place many times a second. */
-const SAVE_DELAY_MS = 300
 
 interface Dependencies {
   treePlaceTable: TreePlaceTable
@@ -14,8 +12,8 @@ interface Dependencies {
 export type TreePlaces = ReturnType<typeof createTreePlaces>
 
 export function createTreePlaces({ treePlaceTable, treeStore, runInBackground }: Dependencies) {
-  const unsavedPaths = new Set<string>()
-  let saveTimer: ReturnType<typeof setTimeout> | undefined
+  const unsaved = new Map<string, TreePlace>()
+  const autosave = createAutosave(saveUnsaved, runInBackground)
 
   const read = (projectPath: string): TreePlace =>
     treeStore.getState().places[projectPath] ?? { openFolders: [] }
@@ -24,17 +22,16 @@ export function createTreePlaces({ treePlaceTable, treeStore, runInBackground }:
     const place = { ...read(projectPath), ...changes }
     treeStore.setState(({ places }) => ({ places: { ...places, [projectPath]: place } }))
 
-    unsavedPaths.add(projectPath)
-    clearTimeout(saveTimer)
-    saveTimer = setTimeout(() => runInBackground(saveNow()), SAVE_DELAY_MS)
+    unsaved.set(projectPath, place)
+    autosave.saveSoon()
   }
 
-  async function saveNow(): Promise<void> {
-    const saves = [...unsavedPaths].map((path) => treePlaceTable.save(path, read(path)))
-    unsavedPaths.clear()
-    clearTimeout(saveTimer)
-    await Promise.all(saves)
+  async function saveUnsaved(): Promise<void> {
+    for (const [projectPath, place] of unsaved) {
+      await treePlaceTable.save(projectPath, place)
+      if (unsaved.get(projectPath) === place) unsaved.delete(projectPath)
+    }
   }
 
-  return { read, change, saveNow }
+  return { read, change, close: autosave.close }
 }
