@@ -38,7 +38,7 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
 
   function open({ path, entry }: EntryRow): void {
     if (entry.kind === 'folder') void fileTree.toggle(projectPath, path)
-    else navigation.navigate('File', { path })
+    else navigation.navigate('File', { path, projectPath })
   }
 
   function renderRow({ item: row }: { item: TreeRow }) {

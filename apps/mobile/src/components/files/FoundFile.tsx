@@ -26,7 +26,7 @@ export function FoundFile({ projectPath, path, line, indexes = [], countLabel }:
   return (
     <Touchable
       aria-label={countLabel ? `${relativePath}, ${countLabel} found` : relativePath}
-      onPress={() => navigation.navigate('File', { path, line })}
+      onPress={() => navigation.navigate('File', { path, line, projectPath })}
       style={styles.file}
     >
       <FileIcon name={name} />

@@ -42,7 +42,13 @@ function Line({ number, gutterWidth, isMatch, children }: LineProps) {
   )
 }
 
-export function FoundText({ path, match }: { path: string; match: TextMatch }) {
+interface Props {
+  projectPath: string
+  path: string
+  match: TextMatch
+}
+
+export function FoundText({ projectPath, path, match }: Props) {
   const navigation = useNavigation()
   const { line, text, start, end, lineBefore, lineAfter } = match
   const gutterWidth = useColumnWidth() * Math.max(MIN_GUTTER_DIGITS, String(line + 1).length)
@@ -50,7 +56,7 @@ export function FoundText({ path, match }: { path: string; match: TextMatch }) {
   return (
     <Touchable
       aria-label={`Line ${line}: ${text}`}
-      onPress={() => navigation.navigate('File', { path, line })}
+      onPress={() => navigation.navigate('File', { path, line, projectPath })}
       style={styles.match}
     >
       <Line number={line - 1} gutterWidth={gutterWidth}>

@@ -37,7 +37,7 @@ export function SearchRowView({ projectPath, row, onShowAllNames }: Props) {
         />
       )}
       {row.kind === 'file' && <FoundFile projectPath={projectPath} {...row} />}
-      {row.kind === 'text' && <FoundText {...row} />}
+      {row.kind === 'text' && <FoundText projectPath={projectPath} {...row} />}
     </GroupCell>
   )
 }
