@@ -1,9 +1,10 @@
 import { FarperchError } from '@farperch/protocol'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
+import { Dimensions, RefreshControl } from 'react-native'
 
 import { createFakeBridge } from '../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../test/fakeBridge/projectScript'
+import { afterTest } from '../../../../test/support/afterTest'
 import { happen, passTime, renderPairedApp } from '../../../../test/support/renderApp'
 
 const SITE = { path: '/Users/dev/Developer/site', name: 'site', kind: 'folder' }
@@ -27,6 +28,12 @@ async function renderSearchFor(query) {
   await app.user.paste(screen.getByLabelText('Find a file or text'), query)
   await passTime(200)
   return app
+}
+
+function makeTextLargeOnSmallPhone() {
+  const window = { width: 320, height: 568, scale: 2, fontScale: 2 }
+  const spy = jest.spyOn(Dimensions, 'get').mockReturnValue(window)
+  afterTest(() => spy.mockRestore())
 }
 
 test('a Mac with no projects says where the bridge looked, and how to add a folder', async () => {
@@ -61,6 +68,23 @@ test('a plain repository has no Builds', async () => {
   await tap(/Folder · /)
 
   expect(screen.getByLabelText('Section')).toHaveTextContent('FilesChanges')
+})
+
+test('with large text on a small phone, the dock gives its room to the files', async () => {
+  makeTextLargeOnSmallPhone()
+
+  await renderTides()
+
+  expect(screen.queryByRole('button', { name: 'Build' })).not.toBeOnTheScreen()
+})
+
+test('with large text on a small phone, the dock is under Builds', async () => {
+  makeTextLargeOnSmallPhone()
+  const { tap } = await renderTides()
+
+  await tap('Builds', 'radio')
+
+  expect(screen.getByRole('button', { name: 'Build' })).toBeOnTheScreen()
 })
 
 test('a closed folder says how many of its files have changed', async () => {
