@@ -1,5 +1,4 @@
 import { FarperchError, type FileImage, imageFormatSchema } from '@farperch/protocol'
-import sharp from 'sharp'
 import * as v from 'valibot'
 
 /** A small file can unpack to more pixels than a phone has memory for. */
@@ -13,6 +12,8 @@ function refuseImage(): never {
 export async function describeImage(bytes: Buffer): Promise<FileImage> {
   if (bytes.length === 0) refuseImage()
 
+  // Its native library is slow to load, and the bridge should start without it.
+  const { default: sharp } = await import('sharp')
   const header = sharp(bytes, { limitInputPixels: false }).metadata()
   const { format, width, height } = await header.catch(refuseImage)
   if (!v.is(imageFormatSchema, format)) refuseImage()
