@@ -1,0 +1,35 @@
+import { AppServices } from '@farperch/mobile/src/hooks/useApp'
+import { MacServices } from '@farperch/mobile/src/hooks/useMac'
+import { rootStack } from '@farperch/mobile/src/navigation/routes'
+import { createStaticNavigation } from '@react-navigation/native'
+import { render, screen, userEvent } from '@testing-library/react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+
+import type { FakeBridge } from '../fakeBridge/fakeBridge'
+import { happen } from './renderApp'
+import { startPairedApp } from './testApp'
+
+const Navigation = createStaticNavigation(rootStack)
+
+/** Opens a connected app straight at one screen, which is far quicker than tapping through to it. */
+export async function renderScreen(name: string, params: object, bridge: FakeBridge) {
+  const { app, mac, phone } = await startPairedApp(bridge)
+  const user = userEvent.setup()
+  render(
+    <GestureHandlerRootView>
+      <AppServices value={app}>
+        <MacServices value={mac}>
+          <Navigation initialState={{ routes: [{ name, params }] }} />
+        </MacServices>
+      </AppServices>
+    </GestureHandlerRootView>,
+  )
+  await happen()
+
+  async function tap(label: string | RegExp, role = 'button'): Promise<void> {
+    await user.press(await screen.findByRole(role, { name: label }))
+    await happen()
+  }
+
+  return { user, tap, mac, phone, bridge }
+}
