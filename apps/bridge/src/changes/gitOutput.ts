@@ -1,8 +1,6 @@
-import type { ChangedFile } from '@farperch/protocol'
+import { type ChangedFile, shortCommitId } from '@farperch/protocol'
 
 // All of this reads git's `-z` output, where a NUL ends each field and no name is quoted.
-
-const SHORT_ID_LENGTH = 7
 
 /** By the first word of a `status --porcelain=v2` entry: changed, renamed, unmerged or untracked. */
 const WORDS_BEFORE_NAME: Record<string, number | undefined> = { 1: 8, 2: 9, u: 10, '?': 1 }
@@ -44,9 +42,9 @@ export function parseStatus(output: string): Status {
     if (kind === '?') untracked.push(path)
   }
 
-  const head = headers.get('branch.head')
-  const branch = head === '(detached)' ? headers.get('branch.oid')?.slice(0, SHORT_ID_LENGTH) : head
-  return { branch: branch ?? '', tracked, untracked }
+  const head = headers.get('branch.head') ?? ''
+  const branch = head === '(detached)' ? shortCommitId(headers.get('branch.oid') ?? '') : head
+  return { branch, tracked, untracked }
 }
 
 /** Reads `--numstat`, by each file's new name. A binary file has no counts. */

@@ -1,6 +1,5 @@
-import type { Commit } from '@farperch/protocol'
+import { type Commit, shortCommitId } from '@farperch/protocol'
 
-import { shortCommitId } from '../services/changes/changeRows'
 import { formatAgo } from '../services/text/format'
 import { useNow } from './useNow'
 

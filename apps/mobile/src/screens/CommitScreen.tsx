@@ -1,3 +1,4 @@
+import { shortCommitId } from '@farperch/protocol'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useCallback } from 'react'
 
@@ -9,7 +10,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { AskBar } from '../components/viewer/AskBar'
 import { useMac } from '../hooks/useMac'
 import { useMacLoad } from '../hooks/useMacLoad'
-import { listFileRows, shortCommitId } from '../services/changes/changeRows'
+import { listFileRows } from '../services/changes/changeRows'
 import { fileNameOf } from '../services/text/paths'
 import { mentionCommit } from '../services/viewer/mentions'
 

@@ -3,9 +3,12 @@ import * as v from 'valibot'
 import { countSchema, pathSchema } from './common'
 import { fileDiffSchema } from './diffs'
 
+const SHORT_ID_LENGTH = 7
 const SHA1_OR_SHA256 = /^([0-9a-f]{40}|[0-9a-f]{64})$/
 
 const commitIdSchema = v.pipe(v.string(), v.regex(SHA1_OR_SHA256, 'A commit needs its full id'))
+
+export const shortCommitId = (commitId: string) => commitId.slice(0, SHORT_ID_LENGTH)
 
 const changedFileSchema = v.object({
   path: pathSchema,

@@ -2,8 +2,6 @@ import { type ChangedFile, type Commit, countOf, type RepositoryStatus } from '@
 
 import { fileNameOf, relativeTo } from '../text/paths'
 
-const SHORT_ID_LENGTH = 7
-
 interface PlaceInCard {
   isFirst: boolean
   isLast: boolean
@@ -58,10 +56,6 @@ export function sumCounts(files: ChangedFile[]): { added: number; removed: numbe
     files.reduce((total, { counts }) => total + (counts?.[side] ?? 0), 0)
 
   return { added: sum('added'), removed: sum('removed') }
-}
-
-export function shortCommitId(commitId: string): string {
-  return commitId.slice(0, SHORT_ID_LENGTH)
 }
 
 /** A file's folder within the project or, for a renamed one, where it was. */

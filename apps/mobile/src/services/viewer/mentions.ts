@@ -1,6 +1,5 @@
-import type { Commit } from '@farperch/protocol'
+import { type Commit, shortCommitId } from '@farperch/protocol'
 
-import { shortCommitId } from '../changes/changeRows'
 import { findLanguageOfFile } from '../code/languages'
 import { describeRange, type LineRange, readRange } from './selection'
 
