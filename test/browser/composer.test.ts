@@ -49,6 +49,7 @@ test('dictation fills the draft', async () => {
   const { tap, control } = await openPairedPreview()
 
   await tap('Dictate')
+  await until(() => control('Message', 'textbox').inputValue())
 
   await control('Dictate').waitFor()
   expect(await control('Message', 'textbox').inputValue()).toBe(SPOKEN_SENTENCE)
@@ -62,5 +63,6 @@ test('a pinch zooms an image that is open full screen', async () => {
 
   await spreadTwoFingers(preview)
 
-  expect((await image.boundingBox()).width).toBeGreaterThan(1.5 * PHONE.width)
+  const isZoomed = async () => (await image.boundingBox()).width > 1.5 * PHONE.width
+  expect(await until(isZoomed)).toBe(true)
 })

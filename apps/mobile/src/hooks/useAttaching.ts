@@ -1,5 +1,6 @@
 import type { FarperchError } from '@farperch/protocol'
 import { useState } from 'react'
+import { Keyboard } from 'react-native'
 
 import type { PhotoSource } from '../device/photos'
 import { useAction } from './useAction'
@@ -29,6 +30,12 @@ export function useAttaching(sessionId: string): Attaching {
     setRefusals([])
   }
 
+  function toggle(): void {
+    // Above a small phone's keyboard there is no room for both the sources and the thumbnails.
+    Keyboard.dismiss()
+    goTo(step === 'choosing' ? 'closed' : 'choosing')
+  }
+
   const pick = useAction(
     async (source: PhotoSource) => {
       goTo('closed')
@@ -48,7 +55,7 @@ export function useAttaching(sessionId: string): Attaching {
     refusals,
     error,
     pickFrom: pick.run,
-    toggle: () => goTo(step === 'choosing' ? 'closed' : 'choosing'),
+    toggle,
     close: () => goTo('closed'),
   }
 }

@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable'
 import { ChatOptionsSheet } from './ChatOptionsSheet'
 
 /** On a narrower phone, or with larger text, the mode goes under the project. */
-const MIN_WIDTH_FOR_ONE_LINE = 360
+const MIN_WIDTH_FOR_ONE_LINE = 380
 
 const WORDS = {
   variant: 'small',

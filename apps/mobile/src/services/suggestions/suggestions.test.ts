@@ -49,6 +49,10 @@ test('the @ button starts a mention wherever the cursor is', () => {
   )
 })
 
+test('a mention started before a word stands apart from it', () => {
+  expect(startMention(typingBetween('is ', 'slow'))).toEqual(typingBetween('is @', ' slow'))
+})
+
 test('completing a cue changes nothing around it', () => {
   fc.assert(
     fc.property(anyText, anyText, (before, after) => {

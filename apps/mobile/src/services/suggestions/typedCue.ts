@@ -42,8 +42,11 @@ export function completeCue({ text, cursor }: Typing, cue: Cue, word: string): T
 
 /** Makes room for another word, unless there is some already. */
 export const endWithSpace = (text: string) => (/\S/.test(text.slice(-1)) ? `${text} ` : text)
+const startWithSpace = (text: string) => (/^\S/.test(text) ? ` ${text}` : text)
 
 export function startMention({ text, cursor }: Typing): Typing {
   const start = `${endWithSpace(text.slice(0, cursor))}@`
-  return { text: start + text.slice(cursor), cursor: start.length }
+  // Joined to the next word, the query would be autocorrected as part of it.
+  const rest = startWithSpace(text.slice(cursor))
+  return { text: start + rest, cursor: start.length }
 }
