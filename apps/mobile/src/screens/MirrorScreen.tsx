@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Maximize from 'lucide-react-native/icons/maximize'
 import { useState } from 'react'
@@ -7,8 +6,6 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { MacHeader } from '../components/macs/MacHeader'
-import { ButtonTray } from '../components/mirror/ButtonTray'
-import { DesktopButtons } from '../components/mirror/DesktopButtons'
 import { FrameRate } from '../components/mirror/FrameRate'
 import { GestureSheet } from '../components/mirror/GestureSheet'
 import { KeyboardBar } from '../components/mirror/KeyboardBar'
@@ -16,46 +13,34 @@ import { MirrorGate } from '../components/mirror/MirrorGate'
 import { PermissionCard } from '../components/mirror/PermissionAdvice'
 import { QualitySegments } from '../components/mirror/QualityControls'
 import { Stage } from '../components/mirror/Stage'
-import { TrackpadCard } from '../components/mirror/TrackpadCard'
-import { ZoomButton } from '../components/mirror/ZoomButton'
+import { TrackpadStage } from '../components/mirror/TrackpadStage'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { useMac } from '../hooks/useMac'
 import { useTypingOnMac } from '../hooks/useTypingOnMac'
-import { readableColumn, row, space, TOUCH_TARGET } from '../theme'
-
-const TRAY_BOTTOM = 20
+import { readableColumn, row, space } from '../theme'
 
 export function MirrorScreen() {
   const navigation = useNavigation()
   const feed = useStore(useMac().mirrorStore, (mirror) => mirror.feed)
   const typing = useTypingOnMac()
   const [showsGestures, setShowsGestures] = useState(false)
-  const showsTray = !typing.isOpen && feed.status !== 'denied'
 
   return (
     <Screen isFullWidth reachesBottom>
       {!typing.isOpen && <MacHeader trailing={<FrameRate />} />}
       <MirrorGate>
         <View style={styles.room}>
-          <Stage fit="width" coveredHeight={showsTray ? TRAY_BOTTOM + TOUCH_TARGET + space.sm : 0}>
-            {feed.status === 'denied' ? (
+          {feed.status === 'denied' ? (
+            <>
+              <Stage fit="whole" />
               <PermissionCard missing={feed.missingPermissions} />
-            ) : (
-              <TrackpadCard hasButtons={showsTray} />
-            )}
-          </Stage>
-          {showsTray && (
-            <ButtonTray style={styles.tray}>
-              <DesktopButtons />
-              <ZoomButton />
-              <IconButton
-                label="Gestures"
-                icon={CircleQuestionMark}
-                kind="quiet"
-                onPress={() => setShowsGestures(true)}
-              />
-            </ButtonTray>
+            </>
+          ) : (
+            <TrackpadStage
+              hasButtons={!typing.isOpen}
+              onShowGestures={() => setShowsGestures(true)}
+            />
           )}
         </View>
         {typing.isOpen ? (
@@ -84,7 +69,6 @@ export function MirrorScreen() {
 
 const styles = StyleSheet.create({
   room: { flex: 1, marginTop: space.xs },
-  tray: { ...row, position: 'absolute', alignSelf: 'center', bottom: TRAY_BOTTOM },
   toolbar: {
     ...row,
     ...readableColumn,

@@ -44,7 +44,7 @@ export function PermissionNotice({ missing }: Props) {
 /** In place of the trackpad, under a picture that can only be watched. */
 export function PermissionCard({ missing }: Props) {
   return (
-    <ScrollView contentContainerStyle={styles.room}>
+    <ScrollView style={styles.scroller} contentContainerStyle={styles.room}>
       <Card attention="warning">
         <Status label="View only" tone="warning" />
         <Text variant="strong">{GRANT_PERMISSIONS_SENTENCE}</Text>
@@ -58,5 +58,6 @@ export function PermissionCard({ missing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  room: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: space.md },
+  scroller: { flexGrow: 0, maxHeight: '70%', marginVertical: space.md },
+  room: { ...readableColumn, paddingHorizontal: space.lg },
 })
