@@ -69,14 +69,6 @@ test('of the frames that arrive during a decode, only the newest is drawn', asyn
   expect(shownFrames()).toEqual(['first', 'newest'])
 })
 
-test('the quality starts from the setting', async () => {
-  const { bridge } = await renderScreenTab(({ app }) =>
-    app.changeSettings({ screenQuality: 'high' }),
-  )
-
-  expect(bridge.received('screen.start')).toEqual([{ quality: 'high' }])
-})
-
 test('choosing a quality tells the Mac', async () => {
   const { tap, bridge } = await renderLiveScreen()
 

@@ -71,6 +71,27 @@ test('the cursor starts where the Mac has it', async () => {
   expect(mac.pointerStore.getState().cursor).toEqual({ x: 0.1, y: 0.9 })
 })
 
+test('the quality starts from the setting', async () => {
+  const { app, mac, bridge } = await startPairedApp()
+  app.changeSettings({ screenQuality: 'high' })
+
+  mac.mirrorFeed.watch()
+
+  expect(await until(() => bridge.received('screen.start')[0])).toEqual({ quality: 'high' })
+})
+
+test('a restart while starting leaves the first frame to the new start', async () => {
+  const { mac, bridge } = await startPairedApp()
+  bridge.handlers['screen.frame'] = () => new Promise(jest.fn())
+  mac.mirrorFeed.watch()
+
+  mac.mirrorFeed.restart()
+
+  await until(() => bridge.received('screen.frame').length)
+  await mac.connection.call('ping', {})
+  expect(bridge.received('screen.frame')).toHaveLength(1)
+})
+
 test('choosing a quality leaves the setting alone', async () => {
   const { app, mac } = await startWatching()
 

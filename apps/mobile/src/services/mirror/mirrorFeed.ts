@@ -25,6 +25,9 @@ export function createMirrorFeed(dependencies: Dependencies) {
 
     try {
       const { missingPermissions } = await askToStart()
+      // Asking now would take the first frame from a run that has started since.
+      if (signal.aborted) return
+
       const denied: Feed = { status: 'denied', missingPermissions }
       if (!isSendingFrames(denied)) return show(denied)
 
