@@ -6,7 +6,7 @@ import { FarperchError, type ScreenQuality } from '@farperch/protocol'
 
 import type { Program } from '../system/processes'
 import type { Machine } from './machine'
-import { createWorker, WORKER_TIMEOUT_MS, workerScript } from './worker'
+import { createWorker, WORKER_TIMEOUT_MS, workerProgram } from './worker'
 import type { CaptureMethods } from './workers/capture'
 
 const WAKE_AND_KEEP_DISPLAY_ON = ['-u', '-d']
@@ -16,8 +16,8 @@ const WAKING_MS = 3000
 /** Captures with the library, or with macOS's own slower tool where the library fails. */
 export function createCamera({ processes, findProgram }: Machine) {
   const failureWords = 'The screen could not be captured'
-  const script = workerScript('capture.ts')
-  const worker = createWorker<CaptureMethods>({ processes, script, failureWords })
+  const program = workerProgram(require.resolve('./workers/capture'))
+  const worker = createWorker<CaptureMethods>({ processes, program, failureWords })
   const lifetime = new AbortController()
   let wokenAt: number | undefined
   let fallback: Program | undefined
@@ -52,7 +52,7 @@ export function createCamera({ processes, findProgram }: Machine) {
     if (fallback) return captureWithTool(fallback, quality)
 
     try {
-      return await worker.ask('captureDisplay', quality)
+      return await worker.ask('captureFrame', quality)
     } catch (error) {
       const screencapture = await findProgram('screencapture')
       if (!screencapture || lifetime.signal.aborted) throw error

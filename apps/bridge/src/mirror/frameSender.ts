@@ -11,7 +11,7 @@ const STILL_AFTER_MS = 2000
 
 const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms))
 
-/** Captures only once the phone has asked, so one frame is in flight at most and none is stale. */
+/** Looks only once the phone has asked, so one frame is in flight at most and none is stale. */
 export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emit'>) {
   let quality: ScreenQuality = 'medium'
   let sentCursor: ScreenPoint | undefined

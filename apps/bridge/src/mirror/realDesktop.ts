@@ -4,7 +4,7 @@ import { createCamera } from './camera'
 import type { Desktop, DesktopSession } from './desktop'
 import type { Machine } from './machine'
 import { typeText } from './typeText'
-import { createWorker, workerScript } from './worker'
+import { createWorker, workerProgram } from './worker'
 import type { InputMethods } from './workers/input'
 
 const isMac = process.platform === 'darwin'
@@ -14,7 +14,7 @@ function openSession(machine: Machine): DesktopSession {
   const camera = createCamera(machine)
   const input = createWorker<InputMethods>({
     processes: machine.processes,
-    script: workerScript('input.ts'),
+    program: workerProgram(require.resolve('./workers/input')),
     failureWords: 'The Mac’s desktop could not be reached',
   })
   const performOne = (event: MacInput) => input.ask('perform', event)

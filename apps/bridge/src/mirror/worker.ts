@@ -1,10 +1,9 @@
-import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { pathToFileURL } from 'node:url'
 
 import { FarperchError } from '@farperch/protocol'
 
-import type { Child, Processes } from '../system/processes'
+import type { Child, Processes, Program } from '../system/processes'
 import type { WorkerAnswer, WorkerMethods } from './workers/answerRequests'
 
 export const WORKER_TIMEOUT_MS = 10_000
@@ -14,12 +13,15 @@ const UNICODE_LINE_ENDS = /[\u2028\u2029]/g
 
 interface Setup {
   processes: Pick<Processes, 'start'>
-  script: string
+  program: Program
   /** Begins the sentence that tells of a failure, such as "The screen could not be captured". */
   failureWords: string
 }
 
-export const workerScript = (name: string) => join(__dirname, 'workers', name)
+export function workerProgram(script: string): Program {
+  const loader = pathToFileURL(require.resolve('tsx')).href
+  return { command: process.execPath, args: ['--import', loader, script] }
+}
 
 function toLine(request: unknown): string {
   const escape = (character: string) => `\\u${character.charCodeAt(0).toString(16)}`
@@ -39,10 +41,9 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
     new FarperchError('unavailable', `${setup.failureWords}: ${cause}.`)
 
   function start() {
-    const loader = pathToFileURL(require.resolve('tsx')).href
-    const node = { command: process.execPath, args: ['--import', loader] }
-    const child = setup.processes.start(node, [setup.script], { isLongLived: true })
-    child.stderr.resume()
+    const child = setup.processes.start(setup.program, [], { isLongLived: true })
+    // Only this says why a library crashed or did not load.
+    createInterface({ input: child.stderr }).on('line', (line) => console.error(line))
     return { child, lines: createInterface({ input: child.stdout })[Symbol.asyncIterator]() }
   }
 
@@ -59,7 +60,7 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
     // A worker that dies in mid-answer leaves half a line.
     if (!line?.endsWith('}')) {
       running = undefined
-      throw fail('the bridge’s helper stopped answering')
+      throw fail('the bridge’s helper stopped. Its terminal may say why')
     }
 
     const answer = JSON.parse(line) as WorkerAnswer

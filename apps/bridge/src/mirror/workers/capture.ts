@@ -2,12 +2,15 @@
 import type { ScreenQuality } from '@farperch/protocol'
 import sharp from 'sharp'
 
+import { createCaptureAhead } from '../captureAhead'
 import { createFrameEncoder } from '../frameEncoder'
 import { answerRequests } from './answerRequests'
 
 const encodeIfChanged = createFrameEncoder()
+const captures = createCaptureAhead(captureMainDisplay)
+let isScreenMoving = false
 
-async function captureDisplay(quality: ScreenQuality) {
+async function captureMainDisplay() {
   // Loaded here, so that `readScreenshot` still works where this library does not.
   const { Monitor } = await import('node-screenshots')
 
@@ -16,9 +19,17 @@ async function captureDisplay(quality: ScreenQuality) {
   const monitor = monitors.find((each) => each.isPrimary()) ?? monitors[0]
   if (!monitor) throw new Error('no display is on')
 
-  const image = monitor.captureImageSync()
+  return monitor.captureImage()
+}
+
+async function captureFrame(quality: ScreenQuality) {
+  const image = await captures.take()
+  if (isScreenMoving) captures.startNext()
+
   const { width, height } = image
-  return encodeIfChanged({ bytes: image.toRawSync(), width, height }, quality)
+  const frame = await encodeIfChanged({ bytes: await image.toRaw(), width, height }, quality)
+  isScreenMoving = frame !== undefined
+  return frame
 }
 
 async function readScreenshot(path: string, quality: ScreenQuality) {
@@ -26,7 +37,7 @@ async function readScreenshot(path: string, quality: ScreenQuality) {
   return encodeIfChanged({ bytes: data, width: info.width, height: info.height }, quality)
 }
 
-const methods = { captureDisplay, readScreenshot }
+const methods = { captureFrame, readScreenshot }
 export type CaptureMethods = typeof methods
 
 // Its cache would hold old frames, and would answer for a screenshot that has since been replaced.
