@@ -58,6 +58,6 @@ export function ApprovalButtons({ options, disabled, onPick }: Props) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  narrow: { flexGrow: 1 },
-  wide: { flexGrow: 4 },
+  narrow: { flexGrow: 1, paddingHorizontal: space.md },
+  wide: { flexGrow: 3, paddingHorizontal: space.md },
 })

@@ -13,14 +13,17 @@ import { Touchable } from '../ui/Touchable'
 
 export function FileLink({ file }: { file: FileMention }) {
   const navigation = useNavigation()
-  const projectPath = useStore(useMac().sessionStore, ({ current }) => current.projectPath ?? '')
-  const path = file.path.startsWith('/') ? file.path : `${projectPath}/${file.path}`
+  const projectPath = useStore(
+    useMac().sessionStore,
+    ({ current }) => current.projectPath ?? undefined,
+  )
+  const path = file.path.startsWith('/') || !projectPath ? file.path : `${projectPath}/${file.path}`
   const name = projectPath ? relativeTo(projectPath, path) : fileNameOf(path)
 
   return (
     <Touchable
       aria-label={`Open ${name}`}
-      onPress={() => navigation.navigate('File', { path, line: file.line })}
+      onPress={() => navigation.navigate('File', { path, line: file.line, projectPath })}
       style={styles.link}
     >
       <Icon glyph={FileCode} size={16} tone="accent" />

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 
 import { colors, radius, space } from '../../theme'
-import { Text } from '../ui/Text'
+import { LongText } from '../ui/LongText'
 
 export function PromptBubble({ text }: { text: string }) {
   if (text === '') return null
 
   return (
     <View style={styles.bubble}>
-      <Text>{text}</Text>
+      <LongText>{text}</LongText>
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import { takeStart } from '@farperch/protocol'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
 
-import { Text } from '../ui/Text'
+import { LongText } from '../ui/LongText'
 import { FoldCard } from './FoldCard'
 
 const SUMMARY_LENGTH = 120
@@ -13,9 +13,9 @@ export function ThoughtCard({ text }: { text: string }) {
 
   return (
     <FoldCard icon={Lightbulb} tone="secondary" label="Thought" summary={summary}>
-      <Text variant="small" tone="secondary" selectable>
+      <LongText variant="small" tone="secondary" selectable>
         {withoutBold(text)}
-      </Text>
+      </LongText>
     </FoldCard>
   )
 }

@@ -4,6 +4,7 @@ import type { ToolPart } from '../../db/turnShapes'
 import { DiffCard } from '../code/DiffCard'
 import { PlainCode } from '../code/PlainCode'
 import { FileLink } from './FileLink'
+import { ToolOutput } from './ToolOutput'
 
 type Props = Partial<Pick<ToolPart, 'command' | 'diffs' | 'files' | 'output'>>
 
@@ -19,7 +20,7 @@ export function ToolDetail({ command, diffs, files = [], output = '' }: Props) {
         </Fragment>
       ))}
       {!diffs && files.map((file, index) => <FileLink key={index} file={file} />)}
-      {output.trim() !== '' && <PlainCode tone="secondary">{output.trimEnd()}</PlainCode>}
+      {output.trim() !== '' && <ToolOutput output={output.trimEnd()} />}
     </>
   )
 }

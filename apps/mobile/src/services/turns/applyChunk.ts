@@ -1,6 +1,7 @@
-import { type Chunk, type ChunkBody, countOf } from '@farperch/protocol'
+import type { Chunk, ChunkBody } from '@farperch/protocol'
 
 import type { ApprovalPart, Part, QuestionPart, Reply, ToolPart } from '../../db/turnShapes'
+import { markCut } from '../transcript/outputCuts'
 
 export const NEW_REPLY: Reply = {
   status: 'sending',
@@ -43,7 +44,7 @@ function addProse(parts: Part[], { kind, text }: ChunkBody<'text' | 'thought'>):
 
 function addOutput(parts: Part[], { toolId, text, omittedBefore }: ChunkBody<'output'>): Part[] {
   const tool = parts.findLast(isTool(toolId))
-  const cutMark = omittedBefore ? `\n⋯ ${countOf(omittedBefore, 'character')} left out ⋯\n` : ''
+  const cutMark = omittedBefore ? markCut(omittedBefore) : ''
 
   return tool ? put(parts, { ...tool, output: tool.output + cutMark + text }, tool) : parts
 }

@@ -68,11 +68,12 @@ export async function openTurns(dependencies: Dependencies) {
   }
 
   function onChunk(chunk: Chunk): void {
-    const isNew = liveTurns.changeReply(chunk.turnId, (reply) => applyChunk(reply, chunk))
-    if (!isNew || adopter.isAdopting(chunk.turnId)) return
+    const grown = liveTurns.changeReply(chunk.turnId, (reply) => applyChunk(reply, chunk))
+    if (!grown || adopter.isAdopting(chunk.turnId)) return
 
     activity.noteChunk(chunk)
-    attention.noteChunk(chunk)
+    // What the agent asked before a Stop reached it no longer needs an answer.
+    if (grown.reply.status !== 'stopped') attention.noteChunk(chunk)
     if (chunk.kind === 'title')
       runInBackground(sessions.takeAgentTitle(chunk.sessionId, chunk.title))
     if (chunk.kind === 'end') runInBackground(saver.saveNow())

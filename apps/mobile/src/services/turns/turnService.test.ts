@@ -98,6 +98,18 @@ test('a Stop tapped on a dead link arrives, even after a relaunch', async () => 
   })
 })
 
+test('an approval that was asked for before a Stop arrived raises no alert', async () => {
+  const { agent, mac, lastTurn, loseLink, regainLink, stop } = await startStreamingReply()
+  await loseLink()
+  await stop()
+  agent.send(approvalChunk())
+
+  regainLink()
+  await until(() => lastTurn().reply.isSettled)
+
+  expect(mac.activityStore.getState().alert).toBeUndefined()
+})
+
 test('Stop frees a session whose agent asked for something after the end', async () => {
   const { agent, mac, lastTurn, loseLink, stop } = await startStreamingReply()
   const activity = () => mac.activityStore.getState().bySession[lastTurn().sessionId]

@@ -1,0 +1,39 @@
+import { act, renderHook } from '@testing-library/react-native'
+
+import { useFollowEnd } from './useFollowEnd'
+
+/** A list 500 points tall, at the end of 2,000 points of rows. */
+async function renderListAtItsEnd() {
+  const scrollToEnd = jest.fn()
+  const list = { current: { getNativeScrollRef: () => ({ scrollToEnd }) } }
+  const { result } = await renderHook(() => useFollowEnd(list))
+  const fire = (name, ...details) => act(() => void result.current.listProps[name](...details))
+
+  function scrollTo(y) {
+    const sizes = { layoutMeasurement: { height: 500 }, contentSize: { height: 2000 } }
+    return fire('onScroll', { nativeEvent: { ...sizes, contentOffset: { y } } })
+  }
+
+  await scrollTo(1500)
+  return { scrollToEnd, fire, scrollTo, grow: () => fire('onContentSizeChange', 390, 2100) }
+}
+
+test('a list at its end follows new rows', async () => {
+  const { grow, scrollToEnd } = await renderListAtItsEnd()
+
+  await grow()
+
+  expect(scrollToEnd).toHaveBeenCalled()
+})
+
+test.each([
+  ['that was scrolled up', ({ scrollTo }) => scrollTo(1400)],
+  ['under a finger', ({ fire }) => fire('onScrollBeginDrag')],
+])('a list %s stays where it is', async (_name, hold) => {
+  const list = await renderListAtItsEnd()
+  await hold(list)
+
+  await list.grow()
+
+  expect(list.scrollToEnd).not.toHaveBeenCalled()
+})
