@@ -36,21 +36,23 @@ export function Row(props: RowProps) {
   return (
     <Touchable style={styles.row} {...touchable}>
       {leading}
-      <View style={styles.words}>
-        <Text variant={subtitle === undefined ? 'body' : 'strong'} tone={tone} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant={subtitleVariant} tone="faint" numberOfLines={2}>
-            {subtitle}
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant={subtitle === undefined ? 'body' : 'strong'} tone={tone} numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant={subtitleVariant} tone="faint" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text tone="faint" numberOfLines={1} style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text tone="faint" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
     </Touchable>
   )
@@ -58,6 +60,8 @@ export function Row(props: RowProps) {
 
 const styles = StyleSheet.create({
   row: { ...row, gap: 10, minHeight: 52, paddingHorizontal: 14, paddingVertical: space.md - 1 },
-  words: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // A value that has no room beside the words, as with large text, goes under them.
+  line: { ...row, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
+  words: { flexShrink: 1 },
+  value: { flexShrink: 1 },
 })
