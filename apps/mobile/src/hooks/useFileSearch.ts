@@ -1,35 +1,16 @@
 import type { NameMatch, Result } from '@farperch/protocol'
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback } from 'react'
 
+import { useLastAnswer } from './useLastAnswer'
 import type { Loaded } from './useLoad'
 import { useMac } from './useMac'
+import { usePausedText } from './usePausedText'
 import { useProjectLoad } from './useProjectLoad'
-
-const TYPING_PAUSE_MS = 100
 
 /** Each is absent until its first answer. */
 export interface FoundInProject {
   names?: NameMatch[]
   text?: Result<'fs.search'>
-}
-
-function usePausedText(text: string): string {
-  const [pausedText, setPausedText] = useState(text)
-
-  useEffect(() => {
-    const timer = setTimeout(() => setPausedText(text), TYPING_PAUSE_MS)
-    return () => clearTimeout(timer)
-  }, [text])
-
-  return pausedText
-}
-
-/** The last answer stays until the next comes, so the list does not blink at each key. */
-function useLastAnswer<Data>(loaded: Loaded<Data>): Data | undefined {
-  const [answer, setAnswer] = useState<Data>()
-  if (loaded.status === 'ready' && loaded.data !== answer) setAnswer(loaded.data)
-
-  return answer
 }
 
 /** Searches names and text side by side, so that the quick one does not wait for the slow one. */
