@@ -1,12 +1,12 @@
 import { FarperchError } from '@farperch/protocol'
 import { screen } from '@testing-library/react-native'
-import { addDays } from 'date-fns/addDays'
+import { startOfTomorrow } from 'date-fns/startOfTomorrow'
 
 import { createFakeBridge } from '../fakeBridge/fakeBridge'
 import { captureErrors } from '../support/captureErrors'
 import { exchange, startTurn } from '../support/chatHistory'
-import { happen, renderApp, renderPairedApp } from '../support/renderApp'
-import { renderRoute } from '../support/renderRoute'
+import { happen, passTime, renderApp, renderPairedApp } from '../support/renderApp'
+import { renderScreen } from '../support/renderScreen'
 import { startPairedApp } from '../support/testApp'
 
 const NO_SESSIONS = 'No sessions yet — say hi to an agent'
@@ -16,9 +16,9 @@ const queryRow = (name) => screen.queryByRole('button', { name })
 const sortTides = (paired) => exchange(paired, 'Sort the tides', 'They are sorted at the Café.')
 
 async function renderSessions(chat = sortTides) {
-  const paired = await startPairedApp()
-  await chat(paired)
-  return renderRoute(paired, { name: 'Sessions' })
+  const app = await renderScreen('Sessions', {}, createFakeBridge())
+  await happen(() => chat(app))
+  return app
 }
 
 async function renderAppAboutToDelete() {
@@ -57,7 +57,7 @@ async function renderDeskChats() {
     projectPath: '/Code/Tides',
     history: [{ prompt: 'Why is it blank?', reply: 'It has no forecast.' }],
   })
-  const app = await renderRoute(await startPairedApp(bridge), { name: 'Sessions' })
+  const app = await renderScreen('Sessions', {}, bridge)
   await app.tap('Continue from your Mac')
   return app
 }
@@ -100,11 +100,11 @@ describe('Sessions', () => {
     expect(queryRow(/^Sort the tides, Claude Code.*, Working$/)).toBeOnTheScreen()
   })
 
-  test('puts a session under its day', async () => {
-    await renderSessions(async (paired) => {
-      await sortTides(paired)
-      jest.setSystemTime(addDays(Date.now(), 1))
-    })
+  test('moves a session under Yesterday when the day has changed', async () => {
+    await renderSessions()
+    jest.setSystemTime(startOfTomorrow())
+
+    await passTime(60_000)
 
     expect(await screen.findByText('Yesterday')).toBeOnTheScreen()
   })

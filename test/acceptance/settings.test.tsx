@@ -1,35 +1,41 @@
 import { version } from '@farperch/mobile/package.json'
+import { openSettings } from '@farperch/mobile/src/services/settings/openSettings'
 import { screen } from '@testing-library/react-native'
 
+import { createFakeBridge } from '../fakeBridge/fakeBridge'
+import { afterTest } from '../support/afterTest'
 import { countRows, startTurn } from '../support/chatHistory'
 import { happen } from '../support/renderApp'
-import { renderRoute } from '../support/renderRoute'
-import { startPairedApp } from '../support/testApp'
+import { renderScreen } from '../support/renderScreen'
+
+const readSaved = (phone) => openSettings(phone.device).settingsStore.getState()
 
 async function renderSettings() {
-  const paired = await startPairedApp()
-  await startTurn(paired, 'Sort the tides')
-  return renderRoute(paired, { name: 'Home', params: { screen: 'Settings' } })
+  const app = await renderScreen('Home', { screen: 'Settings' }, createFakeBridge())
+  // The list of Macs would otherwise redraw as the app closes.
+  afterTest(screen.unmount)
+  await happen(() => startTurn(app, 'Sort the tides'))
+  return app
 }
 
 test.each([
   ['Default agent, Claude Code', 'Codex', { defaultAgent: 'cliAgent' }],
   ['Screen quality, Medium', 'High', { screenQuality: 'high' }],
 ])('%s can be changed to %s', async (row, choice, settings) => {
-  const { app, tap } = await renderSettings()
+  const { phone, tap } = await renderSettings()
   await tap(row)
 
   await tap(choice, 'radio')
 
-  expect(app.settingsStore.getState()).toMatchObject(settings)
+  expect(readSaved(phone)).toMatchObject(settings)
 })
 
 test('Auto-reconnect can be turned off', async () => {
-  const { app, tap } = await renderSettings()
+  const { phone, tap } = await renderSettings()
 
   await tap('Auto-reconnect', 'switch')
 
-  expect(app.settingsStore.getState().autoReconnect).toBe(false)
+  expect(readSaved(phone).autoReconnect).toBe(false)
 })
 
 test('with Haptics off, a reply that finishes is not felt', async () => {
