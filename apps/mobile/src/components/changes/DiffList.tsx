@@ -1,5 +1,4 @@
 import type { FileDiff } from '@farperch/protocol'
-import { FlashList } from '@shopify/flash-list'
 import Equal from 'lucide-react-native/icons/equal'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -10,6 +9,7 @@ import { DiffRowView } from '../code/DiffRowView'
 import { Notice } from '../ui/Notice'
 import { CodePane } from '../viewer/CodePane'
 import { NumberedLine } from '../viewer/NumberedLine'
+import { ReflowingList } from '../viewer/ReflowingList'
 
 interface Props {
   diff: FileDiff
@@ -48,7 +48,7 @@ export function DiffList({ diff, onOpenLine }: Props) {
 
   return (
     <CodePane>
-      <FlashList
+      <ReflowingList
         data={rows}
         getItemType={({ kind }) => kind}
         contentContainerStyle={styles.content}

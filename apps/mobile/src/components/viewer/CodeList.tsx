@@ -74,7 +74,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
       <View style={{ width: Math.max(screenWidth, widthUpTo(widestColumns)) }}>
         <ReflowingList
           ref={list}
-          layoutKey={[wrapsLines, screenWidth, columnWidth].join()}
+          layoutKey={wrapsLines ? 'wrapped' : 'unwrapped'}
           data={document.rows}
           initialScrollIndex={firstIndex}
           initialScrollIndexParams={CONTEXT_ABOVE}

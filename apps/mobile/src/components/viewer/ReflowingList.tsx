@@ -1,31 +1,43 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useRef, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 
-type ListProps<Row> = FlashListProps<Row> & { ref: RefObject<FlashListRef<Row> | null> }
+type ListProps<Row> = FlashListProps<Row> & { ref?: RefObject<FlashListRef<Row> | null> }
 type Place = Pick<FlashListProps<unknown>, 'initialScrollIndex' | 'initialScrollIndexParams'>
 
-function ListAtPlace<Row>({ readPlace, ...list }: ListProps<Row> & { readPlace: () => Place }) {
+function ListAtPlace<Row>({ readPlace, ...props }: ListProps<Row> & { readPlace: () => Place }) {
   const [place] = useState(readPlace)
-  return <FlashList {...list} {...place} />
+  return <FlashList {...props} {...place} />
 }
 
 /**
- * For rows that all change their height when `layoutKey` does. Deep in a long list, FlashList never
- * settles after that and throws, so a new list takes over at the row that was on top.
+ * For rows of text, which all change their height with the window, the text size or `layoutKey`.
+ * Deep in a long list, FlashList can fail to settle after that, and throws. So a new list takes
+ * over, at the row that was on top.
  */
 export function ReflowingList<Row>({
+  ref,
   layoutKey,
   initialScrollIndex,
   initialScrollIndexParams,
-  ...list
-}: ListProps<Row> & { layoutKey: string }) {
+  ...props
+}: ListProps<Row> & { layoutKey?: string }) {
+  const { width, fontScale } = useWindowDimensions()
+  const ownRef = useRef<FlashListRef<Row>>(null)
+  const list = ref ?? ownRef
   const place = useRef<Place>({ initialScrollIndex, initialScrollIndexParams })
 
   function notePlace(): void {
-    place.current = { initialScrollIndex: list.ref.current?.getFirstVisibleIndex() }
+    place.current = { initialScrollIndex: list.current?.getFirstVisibleIndex() }
   }
 
   return (
-    <ListAtPlace key={layoutKey} {...list} readPlace={() => place.current} onScroll={notePlace} />
+    <ListAtPlace
+      key={[width, fontScale, layoutKey].join()}
+      {...props}
+      ref={list}
+      readPlace={() => place.current}
+      onScroll={notePlace}
+    />
   )
 }

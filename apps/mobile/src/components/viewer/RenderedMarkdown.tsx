@@ -1,16 +1,16 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { parseMarkdown } from '../../services/markdown/markdownStream'
 import { readableColumn, space } from '../../theme'
 import { MarkdownView } from '../markdown/MarkdownView'
+import { ReflowingList } from './ReflowingList'
 
 export function RenderedMarkdown({ text }: { text: string }) {
   const blocks = useMemo(() => parseMarkdown(text), [text])
 
   return (
-    <FlashList
+    <ReflowingList
       data={blocks}
       getItemType={({ type }) => type}
       contentContainerStyle={styles.content}
