@@ -5,10 +5,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
 import { useShowTab } from '../../hooks/useShowTab'
+import { useTextScale } from '../../hooks/useTextScale'
 import { Button } from '../ui/Button'
 import { BottomBar } from './BottomBar'
 
-/** On a narrower phone, the label needs the icon's room. */
+/** On a narrower phone, or with larger text, the label needs the icon's room. */
 const MIN_WIDTH_FOR_ICON = 375
 
 interface Props {
@@ -25,7 +26,7 @@ interface Props {
 export function AskBar({ projectPath, subject, writeMention, hint, children }: Props) {
   const { drafts } = useMac()
   const showTab = useShowTab()
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON
+  const hasRoomForIcon = useWindowDimensions().width / useTextScale() >= MIN_WIDTH_FOR_ICON
   const ask = useAction(async () => {
     await drafts.addToProject(projectPath, writeMention())
     showTab('Chat')

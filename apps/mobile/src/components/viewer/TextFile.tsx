@@ -2,7 +2,7 @@ import File from 'lucide-react-native/icons/file'
 import Search from 'lucide-react-native/icons/search'
 import TextWrap from 'lucide-react-native/icons/text-wrap'
 import { useCallback, useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useFindInFile } from '../../hooks/useFindInFile'
@@ -11,7 +11,7 @@ import { useMac } from '../../hooks/useMac'
 import { findLanguageOfFile } from '../../services/code/languages'
 import { openDocument } from '../../services/viewer/codeDocument'
 import type { FilePlace } from '../../services/viewer/filePlace'
-import { space } from '../../theme'
+import { readableColumn, space } from '../../theme'
 import { Notice } from '../ui/Notice'
 import { Segments } from '../ui/Segments'
 import { CodeList } from './CodeList'
@@ -85,13 +85,9 @@ export function TextFile({ place, size, text, line }: Props) {
         )}
       </FileHeader>
       {isMarkdown && shown !== 'nothing' && !find.isOpen && (
-        <Segments
-          label="Show as"
-          segments={FORMS}
-          selectedId={form}
-          onSelect={setForm}
-          style={styles.forms}
-        />
+        <View style={styles.forms}>
+          <Segments label="Show as" segments={FORMS} selectedId={form} onSelect={setForm} />
+        </View>
       )}
 
       {shown === 'nothing' && <Notice icon={File} title="This file is empty" />}
@@ -125,5 +121,5 @@ export function TextFile({ place, size, text, line }: Props) {
 }
 
 const styles = StyleSheet.create({
-  forms: { marginHorizontal: space.lg, marginVertical: 6 },
+  forms: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: 6 },
 })
