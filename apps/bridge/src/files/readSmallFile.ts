@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers'
 
 import { FarperchError, MAX_PREVIEW_BYTES } from '@farperch/protocol'
 
+import { isOnlyInICloud } from '../system/iCloud'
 import { refuseUnopened } from '../system/roots'
 
 const KB = 1024
@@ -38,11 +39,10 @@ export async function inspectFile(realPath: string): Promise<Stats> {
 
 /** Refuses, unread, whatever is too large or could keep a read waiting. */
 export async function readSmallFile(realPath: string): Promise<Buffer> {
-  const { size, blocks } = await inspectFile(realPath)
-  checkSize(size)
+  const info = await inspectFile(realPath)
+  checkSize(info.size)
 
-  const isOnlyInICloud = size > 0 && blocks === 0
-  if (isOnlyInICloud) {
+  if (isOnlyInICloud(info)) {
     throw new FarperchError(
       'unavailable',
       'This file is only in iCloud. Download it on the Mac, then try again.',

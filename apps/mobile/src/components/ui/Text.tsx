@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
+import { MAX_TEXT_SCALE } from '../../hooks/useTextScale'
 import { type TextVariant, textVariants, type Tone, tones } from '../../theme'
 
 export interface TextProps extends NativeTextProps {
@@ -18,7 +19,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
 export function Text({ variant = 'body', tone = 'primary', style, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_TEXT_SCALE}
       style={[textVariants[variant], { color: tones[tone] }, style]}
       {...props}
     />
