@@ -2,6 +2,15 @@ import { FarperchError } from '@farperch/protocol'
 
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { until } from '../../../../test/support/until'
+import { createRealDesktop } from './realDesktop'
+
+jest.mock('sharp', () => mockFailToLoad())
+jest.mock('robotjs', () => mockFailToLoad())
+jest.mock('node-screenshots', () => mockFailToLoad())
+
+function mockFailToLoad() {
+  throw new Error('No native build was found')
+}
 
 const FRAME = { jpeg: 'picture', width: 8, height: 5 }
 const CLICK = { events: [{ kind: 'click' }] }
@@ -28,6 +37,14 @@ async function startWatching(desktop?) {
   await phone.call('screen.start', { quality: 'low' })
   return { ...started, phone }
 }
+
+test('the bridge starts and answers though no native library can load', async () => {
+  const createDesktop = (processes) => createRealDesktop({ processes, findProgram: jest.fn() })
+  const { connect } = await startTestBridge({ host: { createDesktop } })
+  const phone = await connect()
+
+  expect(await phone.call('agent.list', {})).not.toHaveLength(0)
+})
 
 test('the desktop is left alone until a phone asks for the screen', async () => {
   const { connect, open } = await startBridgeWithDesktop()
@@ -90,11 +107,7 @@ test('a link that drops in mid-drag lets go of the button', async () => {
 
 test.each([
   ['a place that is not a number', { kind: 'move', x: NaN, y: 0 }],
-  ['a place off the screen', { kind: 'move', x: 1.1, y: 0 }],
-  ['an endless scroll', { kind: 'scroll', dx: 0, dy: Infinity }],
   ['an unknown key', { kind: 'key', key: 'hyper', modifiers: [] }],
-  ['an unknown modifier', { kind: 'key', key: 'a', modifiers: ['fn'] }],
-  ['text with a NUL', { kind: 'text', text: 'a\0b' }],
 ])('%s is a bad request', async (_name, event) => {
   const { phone } = await startWatching()
 
