@@ -36,6 +36,14 @@ export async function listen(port: number, host?: string): Promise<Listener> {
     throw new FarperchError('unavailable', explainListenFailure(error, port, host))
   }
 
+  // A bridge that fails to start must not be kept alive by its port.
+  server.unref()
+
+  function accept(next: (socket: Socket) => void): void {
+    serve = next
+    server.ref()
+  }
+
   async function close(): Promise<void> {
     for (const socket of sockets) socket.destroy()
     await new Promise((resolve) => server.close(resolve))
@@ -43,7 +51,7 @@ export async function listen(port: number, host?: string): Promise<Listener> {
 
   return {
     port: (server.address() as AddressInfo).port,
-    accept: (next) => (serve = next),
+    accept,
     close,
   }
 }
