@@ -58,6 +58,6 @@ export function ConnectionScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
-  footer: { flexDirection: 'row', gap: space.sm, padding: space.lg },
-  action: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.lg },
+  action: { flexGrow: 1 },
 })
