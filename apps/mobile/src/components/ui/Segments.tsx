@@ -50,6 +50,6 @@ export function Segments<Id extends string>({
 
 const styles = StyleSheet.create({
   track: { ...glassSurface, flexDirection: 'row', borderRadius: radius.control },
-  segment: { ...centered, flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  segment: { ...centered, flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
   thumb: { position: 'absolute', inset: 3, borderRadius: 9, backgroundColor: colors.glassRaised },
 })
