@@ -1,13 +1,13 @@
 import { openPairedPreview, openPreview } from './preview'
 
 async function scrollUp({ devtools }) {
-  await devtools.send('Input.synthesizeScrollGesture', {
-    gestureSourceType: 'touch',
-    x: 200,
-    y: 250,
-    yDistance: 300,
-    speed: 3000,
-  })
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints })
+
+  await touch('touchStart', { x: 200, y: 200 })
+  for (const y of [300, 400, 500, 600]) await touch('touchMove', { x: 200, y })
+  // A lifted finger would fling the list, and the next tap would only stop the fling.
+  await touch('touchCancel')
 }
 
 test('the preview pairs in two taps', async () => {

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { useTextScale } from '../../hooks/useTextScale'
 import type { TableBlock } from '../../services/markdown/blocks'
 import type { Run } from '../../services/markdown/inline'
 import { codeSurface, colors, space } from '../../theme'
@@ -13,7 +14,7 @@ const MAX_COLUMN_CHARACTERS = 28
 const lengthOf = (runs: Run[] = []) => runs.reduce((length, run) => length + run.text.length, 0)
 
 export function Table({ table: { rows, alignments } }: { table: TableBlock }) {
-  const { fontScale } = useWindowDimensions()
+  const textScale = useTextScale()
 
   // Each row is laid out alone, so the columns need their widths beforehand.
   const columns = alignments.map((alignment, column) => {
@@ -22,7 +23,7 @@ export function Table({ table: { rows, alignments } }: { table: TableBlock }) {
       MAX_COLUMN_CHARACTERS,
     )
     return {
-      width: characters * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
+      width: characters * CHARACTER_WIDTH * textScale + 2 * CELL_PADDING,
       textAlign: alignment ?? 'left',
     }
   })
