@@ -18,28 +18,30 @@ export function createMirrorFeed(dependencies: Dependencies) {
   const askToStart = () =>
     connection.call('screen.start', { quality: mirrorStore.getState().quality })
 
-  async function run(signal: AbortSignal): Promise<void> {
-    const show = (feed: Feed) => {
-      if (!signal.aborted) mirrorStore.setState({ feed })
-    }
+  async function askForFrames(feed: Feed, signal: AbortSignal): Promise<void> {
+    // Input waits for the first frame, so that nobody clicks on what the screen showed last time.
+    await connection.call('screen.frame', {})
+    if (!signal.aborted) mirrorStore.setState({ feed })
 
+    while (!signal.aborted) await connection.call('screen.frame', {})
+  }
+
+  async function run(signal: AbortSignal): Promise<void> {
     try {
       const { missingPermissions } = await askToStart()
       // Asking now would take the first frame from a run that has started since.
       if (signal.aborted) return
 
-      const denied: Feed = { status: 'denied', missingPermissions }
-      if (!isSendingFrames(denied)) return show(denied)
-
-      // Input waits for the first frame, so that nobody clicks on what the screen showed last time.
-      await connection.call('screen.frame', {})
-      show(missingPermissions.length > 0 ? denied : { status: 'live' })
-
-      while (!signal.aborted) await connection.call('screen.frame', {})
+      const feed: Feed =
+        missingPermissions.length > 0
+          ? { status: 'denied', missingPermissions }
+          : { status: 'live' }
+      if (isSendingFrames(feed)) await askForFrames(feed, signal)
+      else mirrorStore.setState({ feed })
     } catch (error) {
       if (signal.aborted || hasCode(error, 'offline')) return
 
-      show({ status: 'failed', reason: toFarperchError(error).message })
+      mirrorStore.setState({ feed: { status: 'failed', reason: toFarperchError(error).message } })
       await connection.call('screen.stop', {})
     }
   }
