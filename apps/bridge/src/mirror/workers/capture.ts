@@ -27,7 +27,7 @@ async function captureFrame(quality: ScreenQuality) {
   if (isScreenMoving) captures.startNext()
 
   const { width, height } = image
-  const frame = await encodeIfChanged({ bytes: await image.toRaw(), width, height }, quality)
+  const frame = await encodeIfChanged({ bytes: image.toRawSync(), width, height }, quality)
   isScreenMoving = frame !== undefined
   return frame
 }
