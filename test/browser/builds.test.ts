@@ -1,4 +1,5 @@
-import { openPairedPreview, type Preview } from './preview'
+import { until } from '../support/until'
+import { openPairedPreview, PHONE, type Preview } from './preview'
 
 async function startBuild(project: string, button: string) {
   const preview = await openPairedPreview()
@@ -36,15 +37,33 @@ test('a failed build passes after Fix with agent', async () => {
 test('the log stays put once it is scrolled up, until the jump to its end', async () => {
   const preview = await startBuild('Logbook', 'Build')
   const { page, tap, read, control } = preview
-  await read(/Chart\d{3}\.swift/)
+  const log = page.getByTestId('build-log')
+  const readHeight = () => log.evaluate(({ scrollHeight }) => scrollHeight)
+  await read(/Chart\d{3,}\.swift/)
 
-  await page.getByTestId('build-log').hover()
+  await log.hover()
   await page.mouse.wheel(0, -100_000)
   await control('Jump to the end').waitFor()
-  await read(/^([5-9]|\d\d) s$/)
-  expect(await readChartInView(preview)).toBeLessThan(50)
+  const chart = await readChartInView(preview)
+  const height = await readHeight()
+  await until(async () => (await readHeight()) > height + 10 * PHONE.height)
+  expect(await readChartInView(preview)).toBe(chart)
 
   await tap('Jump to the end')
-  await read(/Chart\d{3,}\.swift/)
-  expect(await readChartInView(preview)).toBeGreaterThan(50)
+  await until(async () => (await readChartInView(preview)) !== chart)
+  expect(await readChartInView(preview)).toBeGreaterThan(chart)
+})
+
+test('the full log opens at the error that was in view', async () => {
+  const { page, tap, control } = await startBuild('Tides', 'Build')
+  await control('Error 1 of 2').waitFor()
+
+  await tap('Show the full log')
+
+  const log = await page.getByTestId('build-log').boundingBox()
+  async function isErrorInView() {
+    const { y } = await control(/^\/.*TideTable\.swift:\d+:\d+: error/).boundingBox()
+    return y > log.y && y < log.y + log.height
+  }
+  expect(await until(isErrorInView)).toBe(true)
 })

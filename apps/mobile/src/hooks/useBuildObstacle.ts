@@ -1,6 +1,7 @@
 import { useCallback } from 'react'
 
 import { describeMissingChoice } from '../services/builds/choiceService'
+import { describeMacObstacle } from '../services/builds/runWords'
 import { useConnection } from './useConnection'
 import { useMac } from './useMac'
 import { useMacLoad } from './useMacLoad'
@@ -14,10 +15,10 @@ export function useBuildObstacle(projectPath: string): string | undefined {
   const suggestion = useMacLoad(
     useCallback(() => buildChoices.suggest(projectPath), [buildChoices, projectPath]),
   )
+  const macObstacle = describeMacObstacle(offlineReason, activeRun)
   const missingChoice = describeMissingChoice(choice)
 
-  if (offlineReason) return `${offlineReason}, so it can’t start a build.`
-  if (activeRun) return `${activeRun.scheme} is building. One build at a time.`
+  if (macObstacle) return macObstacle
   if (!missingChoice) return undefined
   if (suggestion.status === 'loading') return 'Asking Xcode for schemes and simulators…'
 

@@ -4,6 +4,8 @@ import { AccessibilityInfo } from 'react-native'
 
 import { listErrors, wordingOf } from '../services/builds/logTexts'
 
+export type ErrorJumps = ReturnType<typeof useErrorJumps>
+
 /** Steps through a log's errors, and round to the first again. */
 export function useErrorJumps(rows: LogLine[], scrollToRow: (index: number) => void) {
   const [markedSeq, setMarkedSeq] = useState<number>()

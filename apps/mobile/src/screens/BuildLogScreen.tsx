@@ -23,26 +23,26 @@ type Props = StaticScreenProps<{ runId: string }>
 function RunLog({ run }: { run: BuildRun }) {
   const { device } = useApp()
   const log = useBuildLog(run.id)
-  const [isRaw, setIsRaw] = useState(false)
+  const [isFull, setIsFull] = useState(false)
 
   const share = useAction(() => {
     const lines = log.status === 'ready' ? log.data : []
-    return device.share(writeSharedLog(run, isRaw ? lines : withoutDetail(lines)))
+    return device.share(writeSharedLog(run, isFull ? lines : withoutDetail(lines)))
   })
 
   return (
     <Screen>
       <ScreenHeader title="Build log" subtitle={`${run.scheme} · ${run.simulatorName}`}>
         <IconButton
-          label={isRaw ? 'Show the short log' : 'Show the full log'}
+          label={isFull ? 'Show the short log' : 'Show the full log'}
           icon={SquareTerminal}
-          tone={isRaw ? 'accent' : undefined}
-          onPress={() => setIsRaw(!isRaw)}
+          tone={isFull ? 'accent' : undefined}
+          onPress={() => setIsFull(!isFull)}
         />
         <IconButton label="Share the log" icon={Share} onPress={share.run} />
       </ScreenHeader>
       <FromMac loaded={log} subject="the log">
-        {(lines) => <BuildLog run={run} lines={lines} isRaw={isRaw} />}
+        {(lines) => <BuildLog run={run} lines={lines} isFull={isFull} />}
       </FromMac>
     </Screen>
   )

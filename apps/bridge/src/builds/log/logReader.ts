@@ -5,8 +5,8 @@ import { parseStep } from './steps'
 
 export type ReadLine = Omit<LogLine, 'seq'>
 
-/** Indented text, numbered source and notes belong to the line above them. */
-const CONTINUATION = /^\s|^\d+ \||:\d+: note: /
+/** Indented text and its closing brace, numbered source and notes belong to the line above them. */
+const CONTINUATION = /^[\s}]|^\d+ \||:\d+: note: /
 const FOLDER_OF_NOTE = /^\/[^:]*\/(?=[^/:]+:[\d:]+ note: )/
 /** The compiler echoes a line of source, indented or not, after each place that it names. */
 const BEFORE_SOURCE = /:\d+:\d+: (?:error|warning|note): /

@@ -3,43 +3,48 @@ import { useNavigation } from '@react-navigation/native'
 import Hammer from 'lucide-react-native/icons/hammer'
 import Play from 'lucide-react-native/icons/play'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useBuildObstacle } from '../../hooks/useBuildObstacle'
 import { useMac } from '../../hooks/useMac'
 import { useProjectBuilds } from '../../hooks/useProjectBuilds'
-import { space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Dock } from '../ui/Dock'
-import { Sentence } from '../ui/Sentence'
+import { buttonRow } from './buttonRow'
 import { ChoiceField } from './ChoiceField'
+import { Explanation } from './Explanation'
 import { LatestRunLink } from './LatestRunLink'
 import { SchemeSheet } from './SchemeSheet'
 import { SimulatorSheet } from './SimulatorSheet'
 import { StopButton } from './StopButton'
+
+/** With less room than this, icons would push Stop onto a row of its own. */
+const MIN_WIDTH_FOR_ICONS = 240
 
 export function BuildDock({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
   const { builds } = useMac()
   const { runs, activeRun, choice } = useProjectBuilds(projectPath)
   const obstacle = useBuildObstacle(projectPath)
+  const { width, fontScale } = useWindowDimensions()
   const [sheet, setSheet] = useState<'scheme' | 'simulator'>()
 
   const start = useAction(async (action: BuildAction) => {
     navigation.navigate('BuildLog', { runId: await builds.startRemembered(projectPath, action) })
   })
 
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
   const shownRun = activeRun ?? runs[0]
-  const startButton = { disabled: obstacle !== undefined, style: styles.button }
+  const startButton = { disabled: obstacle !== undefined, style: buttonRow.button }
   const sheetProps = { projectPath, onClose: () => setSheet(undefined) }
 
   return (
     <>
       <Dock>
         {shownRun && <LatestRunLink run={shownRun} />}
-        {obstacle !== undefined && <Sentence variant="small">{obstacle}</Sentence>}
-        <View style={styles.row}>
+        {obstacle !== undefined && <Explanation>{obstacle}</Explanation>}
+        <View style={buttonRow.row}>
           <ChoiceField label="Scheme" value={choice.scheme} onPress={() => setSheet('scheme')} />
           <ChoiceField
             label="Simulator"
@@ -47,16 +52,21 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
             onPress={() => setSheet('simulator')}
           />
         </View>
-        <View style={styles.row}>
-          <Button label="Build" icon={Hammer} onPress={() => start.run('build')} {...startButton} />
+        <View style={buttonRow.row}>
+          <Button
+            label="Build"
+            icon={hasIcons ? Hammer : undefined}
+            onPress={() => start.run('build')}
+            {...startButton}
+          />
           <Button
             label="Run"
             kind="primary"
-            icon={Play}
+            icon={hasIcons ? Play : undefined}
             onPress={() => start.run('run')}
             {...startButton}
           />
-          <StopButton activeRun={activeRun} style={styles.button} />
+          <StopButton activeRun={activeRun} hasIcon={hasIcons} />
         </View>
       </Dock>
       {sheet === 'scheme' && <SchemeSheet {...sheetProps} />}
@@ -64,8 +74,3 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
-})

@@ -1,54 +1,32 @@
 import type { LogLine } from '@farperch/protocol'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line'
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useErrorJumps } from '../../hooks/useErrorJumps'
-import { useFollowEnd } from '../../hooks/useFollowEnd'
-import { useHeldLines } from '../../hooks/useHeldLines'
-import { withoutDetail } from '../../services/builds/logTexts'
+import { useLogScroll } from '../../hooks/useLogScroll'
 import type { BuildRun } from '../../stores/buildStore'
 import { codeSurface, colors, space } from '../../theme'
-import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { LogActions } from './LogActions'
 import { LogNote } from './LogNote'
 import { LogRow } from './LogRow'
 import { RunSummary } from './RunSummary'
 
-/** An error lands this far down the list, with its step above and its source below. */
-const ERROR_VIEW_POSITION = 0.3
-
 const keyOf = ({ seq }: LogLine) => String(seq)
 const typeOf = ({ level }: LogLine) => level
-
-function showsEveryRow(list: FlashListRef<LogLine>): boolean {
-  return list.getChildContainerDimensions().height < list.getWindowSize().height
-}
 
 interface Props {
   run: BuildRun
   lines: LogLine[]
-  isRaw: boolean
+  isFull: boolean
 }
 
-export function BuildLog({ run, lines, isRaw }: Props) {
+export function BuildLog({ run, lines, isFull }: Props) {
   const list = useRef<FlashListRef<LogLine>>(null)
   const [isDrawn, setIsDrawn] = useState(false)
-  const { isFollowing, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list)
-  const held = useHeldLines(lines, !isFollowing)
-  const rows = useMemo(() => (isRaw ? held : withoutDetail(held)), [held, isRaw])
-
-  function scrollToRow(index: number): void {
-    if (!list.current || showsEveryRow(list.current)) return
-
-    stopFollowing()
-    void list.current.scrollToIndex({ index, viewPosition: ERROR_VIEW_POSITION })
-  }
-
-  const { firstError, markedSeq, label, jumpToNext } = useErrorJumps(rows, scrollToRow)
+  const { rows, isFollowing, jumpToEnd, errorJumps, listProps } = useLogScroll(list, lines, isFull)
+  const { firstError, markedSeq, jumpToNext } = errorJumps
 
   const showCause = useEffectEvent(() => {
     if (isFollowing && markedSeq === undefined) jumpToNext()
@@ -60,9 +38,9 @@ export function BuildLog({ run, lines, isRaw }: Props) {
 
   const renderItem = useCallback(
     ({ item }: { item: LogLine }) => (
-      <LogRow line={item} isRaw={isRaw} isMarked={item.seq === markedSeq} />
+      <LogRow line={item} isFull={isFull} isMarked={item.seq === markedSeq} />
     ),
-    [isRaw, markedSeq],
+    [isFull, markedSeq],
   )
 
   return (
@@ -92,16 +70,7 @@ export function BuildLog({ run, lines, isRaw }: Props) {
           />
         )}
       </View>
-      <LogActions run={run} lines={lines}>
-        {firstError && (
-          <Button
-            label={label}
-            icon={ArrowDownToLine}
-            onPress={jumpToNext}
-            style={styles.nextError}
-          />
-        )}
-      </LogActions>
+      <LogActions run={run} lines={lines} errorJumps={errorJumps} />
     </View>
   )
 }
@@ -109,7 +78,6 @@ export function BuildLog({ run, lines, isRaw }: Props) {
 const styles = StyleSheet.create({
   log: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
   surface: { ...codeSurface, flex: 1 },
-  nextError: { flexGrow: 1 },
   content: { paddingVertical: space.sm },
   jump: { position: 'absolute', right: space.sm, bottom: space.sm, backgroundColor: colors.sheet },
 })

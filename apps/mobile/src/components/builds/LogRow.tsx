@@ -12,15 +12,15 @@ import { Touchable } from '../ui/Touchable'
 
 interface Props {
   line: LogLine
-  isRaw: boolean
+  isFull: boolean
   /** The error that was last jumped to. */
   isMarked: boolean
 }
 
-export const LogRow = memo(function LogRow({ line, isRaw, isMarked }: Props) {
+export const LogRow = memo(function LogRow({ line, isFull, isMarked }: Props) {
   const navigation = useNavigation()
   const { level, location } = line
-  const wording = isRaw ? line.text : wordingOf(line)
+  const wording = isFull ? line.text : wordingOf(line)
 
   if (level === 'info') {
     return (
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   error: { backgroundColor: wash('failed'), borderLeftColor: tones.failed },
   warning: { backgroundColor: wash('warning'), borderLeftColor: tones.warning },
   marked: { borderTopColor: tones.failed, borderBottomColor: tones.failed },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 })

@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native'
 import Play from 'lucide-react-native/icons/play'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
-import { StyleSheet } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
+import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
 import { useProjectBuilds } from '../../hooks/useProjectBuilds'
 import { describeMissingChoice } from '../../services/builds/choiceService'
 import { Button } from '../ui/Button'
 
-/** Runs the project in one tap. It has no room for a reason, so it stays enabled and says why not. */
+/** Runs the project in one tap, or opens it if there is something to choose first. */
 export function RunButton({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
   const { builds, buildChoices } = useMac()
   const { activeRun } = useProjectBuilds(projectPath)
+  const { offlineReason } = useConnection()
   const isBuilding = activeRun?.projectPath === projectPath
 
   const runOrShow = useAction(async () => {
@@ -30,13 +31,10 @@ export function RunButton({ projectPath }: { projectPath: string }) {
       label={isBuilding ? 'View log' : 'Run'}
       kind="primary"
       icon={isBuilding ? ScrollText : Play}
+      accessibilityHint={offlineReason}
+      disabled={offlineReason !== undefined && !isBuilding}
       isBusy={runOrShow.isRunning}
       onPress={runOrShow.run}
-      style={styles.button}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-})

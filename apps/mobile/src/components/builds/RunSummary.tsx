@@ -1,12 +1,12 @@
 import { isBuildActive, type LogLine } from '@farperch/protocol'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useConnection } from '../../hooks/useConnection'
 import { wordingOf } from '../../services/builds/logTexts'
 import type { BuildRun } from '../../stores/buildStore'
 import { row, space } from '../../theme'
 import { Card } from '../ui/Card'
-import { Sentence } from '../ui/Sentence'
+import { Explanation } from './Explanation'
 import { IssueCounter } from './IssueCounter'
 import { RunStatus } from './RunStatus'
 
@@ -28,13 +28,7 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
         <RunStatus run={run} />
         <IssueCounter run={run} />
       </View>
-      {note !== null && (
-        <ScrollView style={styles.note}>
-          <Sentence role="alert" variant="small">
-            {note}
-          </Sentence>
-        </ScrollView>
-      )}
+      {note !== null && <Explanation role="alert">{note}</Explanation>}
     </Card>
   )
 }
@@ -42,5 +36,4 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
 const styles = StyleSheet.create({
   summary: { gap: space.xs, paddingVertical: 10 },
   outcome: { ...row, gap: space.sm },
-  note: { maxHeight: 120 },
 })

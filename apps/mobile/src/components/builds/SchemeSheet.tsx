@@ -15,13 +15,12 @@ import { Text } from '../ui/Text'
 /** A workspace with CocoaPods has a scheme for every pod. */
 const SEARCHABLE_FROM = 9
 
-export function SchemeSheet({
-  projectPath,
-  onClose,
-}: {
+interface Props {
   projectPath: string
   onClose: () => void
-}) {
+}
+
+export function SchemeSheet({ projectPath, onClose }: Props) {
   const { buildChoices } = useMac()
   const { choice } = useProjectBuilds(projectPath)
   const [query, setQuery] = useState('')

@@ -3,26 +3,28 @@ import Square from 'lucide-react-native/icons/square'
 import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
 import type { BuildRun } from '../../stores/buildStore'
-import { Button, type ButtonProps } from '../ui/Button'
+import { Button } from '../ui/Button'
+import { buttonRow } from './buttonRow'
 
-interface Props extends Pick<ButtonProps, 'style'> {
+interface Props {
   activeRun?: BuildRun
+  hasIcon?: boolean
 }
 
 /** Works offline too: the stop is sent when the Mac is back. */
-export function StopButton({ activeRun, style }: Props) {
+export function StopButton({ activeRun, hasIcon = true }: Props) {
   const stop = useAction(useMac().builds.stop)
 
   return (
     <Button
       label="Stop"
-      icon={Square}
+      icon={hasIcon ? Square : undefined}
       kind={activeRun ? 'destructive' : 'secondary'}
       accessibilityHint={activeRun ? undefined : 'Nothing is building'}
       disabled={!activeRun}
       isBusy={activeRun?.isStopping}
       onPress={() => activeRun && stop.run(activeRun.id)}
-      style={style}
+      style={buttonRow.button}
     />
   )
 }

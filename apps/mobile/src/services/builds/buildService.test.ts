@@ -48,6 +48,16 @@ describe('starting', () => {
     expect(bridge.received('build.start')).toHaveLength(1)
   })
 
+  test('an old run again uses its own scheme, whatever has been chosen since', async () => {
+    const { mac, bridge, xcode } = await startBuilding()
+    xcode.finish()
+    await mac.buildChoices.chooseScheme(TIDES.path, 'Tides Widget')
+
+    const runId = await mac.builds.start(await untilEnded(mac))
+
+    expect(bridge.received('build.start')[1]).toMatchObject({ runId, scheme: 'Tides' })
+  })
+
   test('leaves no run behind when the Mac refuses', async () => {
     const { mac, bridge } = await startPairedApp()
     bridge.handlers['build.start'] = () => Promise.reject(new FarperchError('busy', 'Busy.'))

@@ -58,3 +58,13 @@ export function describeRequest({ action, scheme, simulatorName }: BuildRun): st
     ? `Run ${scheme} on ${simulatorName}`
     : `Build ${scheme} for ${simulatorName}`
 }
+
+/** Why the Mac cannot start any build now, if it cannot. */
+export function describeMacObstacle(
+  offlineReason: string | undefined,
+  activeRun: BuildRun | undefined,
+): string | undefined {
+  if (offlineReason) return `${offlineReason}, so it can’t start a build.`
+
+  return activeRun && `${activeRun.scheme} is building. One build at a time.`
+}

@@ -1,0 +1,17 @@
+import { ScrollView, useWindowDimensions } from 'react-native'
+
+import { Sentence } from '../ui/Sentence'
+import type { TextProps } from '../ui/Text'
+
+const SHARE_OF_WINDOW = 0.15
+
+/** Long advice in large text scrolls, so that it leaves room for the log and the buttons. */
+export function Explanation(props: Pick<TextProps, 'role'> & { children: string }) {
+  const { height } = useWindowDimensions()
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * SHARE_OF_WINDOW }}>
+      <Sentence variant="small" {...props} />
+    </ScrollView>
+  )
+}

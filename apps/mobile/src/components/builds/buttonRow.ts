@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native'
+
+import { space } from '../../theme'
+
+export const buttonRow = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // The buttons share out the spare width, so padding would only make them wrap sooner.
+  button: { flexGrow: 1, paddingHorizontal: space.xs },
+})
