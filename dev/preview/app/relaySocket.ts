@@ -16,6 +16,10 @@ export const openRelaySocket: OpenSocket = ({ port, onOpen }) => {
       if (socket.readyState === WebSocket.OPEN) socket.send(bytes.slice())
       return Promise.resolve()
     },
-    close: () => socket.close(),
+    close() {
+      // Chromium warns of a socket that is closed while it connects.
+      if (socket.readyState === WebSocket.CONNECTING) socket.onopen = () => socket.close()
+      else socket.close()
+    },
   }
 }

@@ -1,0 +1,104 @@
+import { cpSync, readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { chatOn } from './support/chatApp'
+import { openNodeSocket } from './support/nodeSocket'
+import { makeTempFolder } from './support/tempFolder'
+import { startApp } from './support/testApp'
+import { startTestBridge } from './support/testBridge'
+import { createTestPhone } from './support/testPhone'
+import { until } from './support/until'
+
+const RELEASES = join(__dirname, '../dev/releases')
+
+/** Today's app and bridge, on what that release stored. See dev/releases/record.ts. */
+async function openRelease(version) {
+  const read = (name) => readFileSync(join(RELEASES, version, name))
+  const dataFolder = makeTempFolder()
+  cpSync(join(RELEASES, version, 'bridge'), dataFolder, { recursive: true })
+  const bridge = await startTestBridge({ dataFolder })
+
+  const openSocket = (request) => openNodeSocket({ ...request, port: bridge.bridge.port })
+  const phone = await createTestPhone(openSocket, read('farperch.sqlite'))
+  for (const [name, value] of Object.entries(JSON.parse(read('shelf.json'))))
+    phone.shelf.set(name, value)
+
+  const { app, mac } = await startApp(phone)
+  return { app, mac: mac(), turns: mac().transcriptStore.getState().turns, bridge }
+}
+
+describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
+  'from release %s',
+  (version) => {
+    test('a reply has all of its parts', async () => {
+      const { turns } = await openRelease(version)
+
+      const kinds = turns[0].reply.parts.map(({ kind }) => kind)
+      expect(kinds).toEqual([
+        'plan',
+        'tool',
+        'tool',
+        'approval',
+        'tool',
+        'tool',
+        'approval',
+        'text',
+      ])
+    })
+
+    test('a prompt has its text and its image', async () => {
+      const { turns } = await openRelease(version)
+
+      expect(turns[1].prompt).toMatchObject({ text: 'What is this?', images: [{ bytes: 100 }] })
+    })
+
+    test('the stored keys connect, and the bridge’s copy heals the last reply', async () => {
+      const { mac } = await openRelease(version)
+
+      const { parts } = await chatOn(mac).reply('complete')
+
+      expect(parts).toMatchObject([
+        { text: 'I got 1 image, 100 bytes in all. A real agent would look closer.' },
+      ])
+    })
+
+    test('messages can be searched', async () => {
+      const { mac } = await openRelease(version)
+
+      expect((await mac.chatSearch.find('MENDED')).messages).toHaveLength(1)
+    })
+
+    test('the draft is there', async () => {
+      const { mac } = await openRelease(version)
+
+      expect(mac.drafts.read(mac.sessionStore.getState().current.id).text).toBe(
+        'Half a thought, café 🌊',
+      )
+    })
+
+    test('the settings are there', async () => {
+      const { app } = await openRelease(version)
+
+      expect(app.settingsStore.getState().screenQuality).toBe('high')
+    })
+
+    test('the phone has the build’s errors', async () => {
+      const { mac } = await openRelease(version)
+
+      const lines = await mac.builds.readLog(mac.buildStore.getState().runs[0].id)
+
+      expect(lines.filter(({ level }) => level === 'error')).toHaveLength(2)
+    })
+
+    test('the bridge has the build’s ending', async () => {
+      const { mac, bridge } = await openRelease(version)
+      const phone = await bridge.connect()
+
+      await phone.call('build.follow', { runId: mac.buildStore.getState().runs[0].id, afterSeq: 0 })
+
+      expect(
+        await until(() => phone.events('build.status').find(({ status }) => status === 'failed')),
+      ).toMatchObject({ errors: 2 })
+    })
+  },
+)
