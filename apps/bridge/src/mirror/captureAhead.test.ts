@@ -1,43 +1,63 @@
 import { createCaptureAhead, FRESH_FOR_MS } from './captureAhead'
 
 const CAPTURE_MS = 100
+const MOVING = { expectsMore: true }
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
-const slowCapture = () => new Promise((resolve) => setTimeout(resolve, CAPTURE_MS, 'early'))
+const slowCapture = () => new Promise((resolve) => setTimeout(resolve, CAPTURE_MS, 'ahead'))
 
-async function startAndWait(ms, earlyCapture = slowCapture) {
-  const capture = jest.fn(async () => 'new').mockImplementationOnce(earlyCapture)
-  const captures = createCaptureAhead(capture)
-  captures.startNext()
+async function takeOneAndWait(ms, captureAhead = slowCapture) {
+  const capture = jest
+    .fn(async () => 'new')
+    .mockResolvedValueOnce('first')
+    .mockImplementationOnce(captureAhead)
+  const take = createCaptureAhead(capture)
+  await take(MOVING)
   await jest.advanceTimersByTimeAsync(ms)
-  return captures
+  return take
 }
 
-test('a capture that is under way is waited for', async () => {
-  const captures = await startAndWait(CAPTURE_MS - 1)
+test('a still screen is not captured ahead', async () => {
+  const capture = jest.fn(async () => 'first')
 
-  const picture = captures.take()
+  await createCaptureAhead(capture)({ expectsMore: false })
+
+  expect(capture).toHaveBeenCalledTimes(1)
+})
+
+test('two captures do not start at the same moment', () => {
+  const capture = jest.fn(slowCapture)
+
+  createCaptureAhead(capture)(MOVING)
+
+  expect(capture).toHaveBeenCalledTimes(1)
+})
+
+test('a capture that is under way is waited for', async () => {
+  const take = await takeOneAndWait(CAPTURE_MS - 1)
+
+  const picture = take(MOVING)
 
   jest.runAllTimers()
-  expect(await picture).toBe('early')
+  expect(await picture).toBe('ahead')
 })
 
 test('a capture that has just finished is handed over once', async () => {
-  const captures = await startAndWait(CAPTURE_MS)
+  const take = await takeOneAndWait(CAPTURE_MS)
 
-  expect([await captures.take(), await captures.take()]).toEqual(['early', 'new'])
+  expect([await take({ expectsMore: false }), await take(MOVING)]).toEqual(['ahead', 'new'])
 })
 
 test('a capture that has waited for a slow link is thrown away', async () => {
-  const captures = await startAndWait(CAPTURE_MS + FRESH_FOR_MS)
+  const take = await takeOneAndWait(CAPTURE_MS + FRESH_FOR_MS)
 
-  expect(await captures.take()).toBe('new')
+  expect(await take(MOVING)).toBe('new')
 })
 
 test('a failure that nobody asked for is forgotten', async () => {
-  const captures = await startAndWait(FRESH_FOR_MS, () => Promise.reject(new Error('no display')))
+  const take = await takeOneAndWait(FRESH_FOR_MS, () => Promise.reject(new Error('no display')))
 
-  expect(await captures.take()).toBe('new')
+  expect(await take(MOVING)).toBe('new')
 })

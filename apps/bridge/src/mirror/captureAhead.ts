@@ -13,12 +13,18 @@ export function createCaptureAhead<Picture>(capture: () => Promise<Picture>) {
     next = started
   }
 
-  function take(): Promise<Picture> {
+  function takeIfFresh(): Promise<Picture> | undefined {
     const started = next
     next = undefined
 
-    return started && performance.now() < started.staleAt ? started.picture : capture()
+    return started && performance.now() < started.staleAt ? started.picture : undefined
   }
 
-  return { startNext, take }
+  return async ({ expectsMore }: { expectsMore: boolean }): Promise<Picture> => {
+    // A capture that starts only now is waited for, as the next would take the same picture.
+    const picture = takeIfFresh() ?? (await capture())
+    if (expectsMore) startNext()
+
+    return picture
+  }
 }

@@ -7,7 +7,7 @@ import { createFrameEncoder } from '../frameEncoder'
 import { answerRequests } from './answerRequests'
 
 const encodeIfChanged = createFrameEncoder()
-const captures = createCaptureAhead(captureMainDisplay)
+const takeImage = createCaptureAhead(captureMainDisplay)
 let isScreenMoving = false
 
 async function captureMainDisplay() {
@@ -23,10 +23,9 @@ async function captureMainDisplay() {
 }
 
 async function captureFrame(quality: ScreenQuality) {
-  const image = await captures.take()
-  if (isScreenMoving) captures.startNext()
-
+  const image = await takeImage({ expectsMore: isScreenMoving })
   const { width, height } = image
+
   const frame = await encodeIfChanged({ bytes: image.toRawSync(), width, height }, quality)
   isScreenMoving = frame !== undefined
   return frame
