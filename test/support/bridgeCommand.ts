@@ -11,8 +11,11 @@ const NO_AGENT = { command: '/no/such/agent' }
 export async function startBridgeCommand(given: Partial<Record<AgentId, Program>>) {
   const agents = Object.fromEntries(AGENT_IDS.map((id) => [id, given[id] ?? NO_AGENT]))
   const dataFolder = makeTempFolder({ 'config.json': JSON.stringify({ agents }) })
-  const root = makeTempFolder()
+  return startOnFolders(dataFolder, makeTempFolder())
+}
 
+/** Starts it on the folders of an earlier run too, where `config.json` still fills every slot. */
+export async function startOnFolders(dataFolder: string, root: string) {
   const command = startNpmScript('bridge', [
     '--host',
     '127.0.0.1',
@@ -26,5 +29,11 @@ export async function startBridgeCommand(given: Partial<Record<AgentId, Program>
   afterTest(command.interrupt)
 
   const pairingString = await command.printed(/^(\{"v":.*\})$/m)
-  return { ...command, root, pairingString, port: (JSON.parse(pairingString) as PairingCode).port }
+  return {
+    ...command,
+    dataFolder,
+    root,
+    pairingString,
+    port: (JSON.parse(pairingString) as PairingCode).port,
+  }
 }

@@ -1,4 +1,4 @@
-import { startBridgeCommand } from '../../../test/support/bridgeCommand'
+import { startBridgeCommand, startOnFolders } from '../../../test/support/bridgeCommand'
 import { createTestAgent, script } from '../../../test/support/createTestAgent'
 import { isRunning } from '../../../test/support/isRunning'
 import { startNpmScript } from '../../../test/support/npmScript'
@@ -32,11 +32,20 @@ test('a bridge that is killed outright leaves no child running', async () => {
   await expect(until(() => !isRunning(agentPid))).resolves.toBe(true)
 })
 
-test('a bad start prints one line and fails', async () => {
+test('a bridge that is killed outright can start again at once', async () => {
+  const { pid, exited, dataFolder, root } = await startBridgeCommand({})
+  process.kill(-pid, 'SIGKILL')
+  await exited
+
+  const again = await startOnFolders(dataFolder, root)
+
+  expect(again.output()).toContain('is listening')
+})
+
+test('a bad start fails with one line', async () => {
   const bridge = startNpmScript('bridge', ['--host', '127.0.0.1', '--root', '/no/such/folder'])
 
-  expect([await bridge.exited, bridge.output()]).toEqual([
-    1,
-    expect.stringMatching(/^Cannot use .*\n$/),
-  ])
+  const outcome = { exitCode: await bridge.exited, output: bridge.output() }
+
+  expect(outcome).toEqual({ exitCode: 1, output: expect.stringMatching(/^Cannot use .*\n$/) })
 })

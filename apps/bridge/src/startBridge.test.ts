@@ -1,8 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs'
+import { readdirSync, readFileSync, symlinkSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { script } from '../../../test/support/createTestAgent'
 import { makeTempFolder } from '../../../test/support/tempFolder'
 import { startTestBridge } from '../../../test/support/testBridge'
+import { startWireChat } from '../../../test/support/wireChat'
 
 const startWithData = (files) => startTestBridge({ dataFolder: makeTempFolder(files) })
 
@@ -19,6 +21,32 @@ test('a busy port leaves the data folder alone', async () => {
   await Promise.allSettled([startTestBridge({ port, dataFolder })])
 
   expect(readdirSync(dataFolder)).toEqual([])
+})
+
+test('a second bridge on one data folder is refused', async () => {
+  const { dataFolder } = await startTestBridge()
+
+  await expect(startTestBridge({ dataFolder })).rejects.toThrow(
+    `Another bridge is using ${dataFolder}. Stop it, or give this one its own --data-dir.`,
+  )
+})
+
+test('a link to a data folder in use is refused too', async () => {
+  const link = join(makeTempFolder(), 'link')
+  symlinkSync((await startTestBridge()).dataFolder, link)
+
+  await expect(startTestBridge({ dataFolder: link })).rejects.toThrow('Another bridge is using')
+})
+
+test('a second bridge leaves the first one’s turn alone', async () => {
+  const { mac, send } = await startWireChat()
+  const { turnId } = await send(script({ waitForCancel: true }))
+  const readTurn = () => readFileSync(join(mac.dataFolder, 'turns', `${turnId}.jsonl`), 'utf8')
+  const before = readTurn()
+
+  await Promise.allSettled([startTestBridge({ dataFolder: mac.dataFolder })])
+
+  expect(readTurn()).toBe(before)
 })
 
 test('a missing root is named', async () => {

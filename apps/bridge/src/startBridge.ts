@@ -16,6 +16,7 @@ import { findUsualRoots } from './projects/usualRoots'
 import type { Handlers } from './server/handlers'
 import { listen } from './server/listen'
 import { createServer } from './server/server'
+import { claimFolder } from './storage/claimFolder'
 import { makeOwnerOnlyFolder } from './storage/ownerOnly'
 import { readMacName } from './system/macName'
 import { createProcesses } from './system/processes'
@@ -44,6 +45,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const listener = await listen(options.port, listenHost)
 
   makeOwnerOnlyFolder(dataFolder)
+  const claim = await claimFolder(dataFolder)
   const identity = await openIdentity(dataFolder)
   const processes = createProcesses()
   const name = options.name ?? (await readMacName(processes, await host.findProgram('scutil')))
@@ -95,6 +97,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     await listener.close()
     await Promise.all(features.map(async (feature) => feature.close?.()))
     await processes.endAll()
+    await claim.release()
   }
 
   return {

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto'
+import { once } from 'node:events'
+import { realpath, rm } from 'node:fs/promises'
+import { connect, createServer, type Server } from 'node:net'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { FarperchError } from '@farperch/protocol'
+
+import { systemErrorCode } from '../system/systemError'
+import { failedWrite } from './ownerOnly'
+
+const DIGEST_LENGTH = 16
+
+/** A socket's path holds only about 100 bytes, so it cannot lie in the folder itself. */
+async function findSocketPath(folder: string): Promise<string> {
+  const realFolder = await realpath(folder)
+  const digest = createHash('sha256').update(realFolder).digest('hex')
+  return join(tmpdir(), `farperch-${digest.slice(0, DIGEST_LENGTH)}.sock`)
+}
+
+async function listenIfFree(path: string): Promise<Server | undefined> {
+  const server = createServer((socket) => socket.destroy()).unref()
+  try {
+    await once(server.listen(path), 'listening')
+    return server
+  } catch (error) {
+    if (systemErrorCode(error) === 'EADDRINUSE') return undefined
+    throw failedWrite(path, error)
+  }
+}
+
+async function removeIfAbandoned(path: string): Promise<void> {
+  const socket = connect(path)
+  try {
+    await once(socket, 'connect')
+  } catch (error) {
+    if (systemErrorCode(error) === 'ECONNREFUSED') await rm(path, { force: true })
+  } finally {
+    socket.destroy()
+  }
+}
+
+/**
+ * Keeps a second bridge out of the data folder. The claim is a listening Unix socket, which ends
+ * with its process. So, unlike a lock file, it never keeps a killed bridge from starting again.
+ */
+export async function claimFolder(folder: string): Promise<{ release: () => Promise<void> }> {
+  const path = await findSocketPath(folder)
+  await removeIfAbandoned(path)
+
+  const server = await listenIfFree(path)
+  if (!server) {
+    throw new FarperchError(
+      'busy',
+      `Another bridge is using ${folder}. Stop it, or give this one its own --data-dir.`,
+    )
+  }
+  return { release: () => new Promise((resolve) => server.close(() => resolve())) }
+}
