@@ -1,6 +1,7 @@
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
+import { createWorkQueue } from '@farperch/protocol'
 import getPort, { portNumbers } from 'get-port'
 
 import { startDemoMac } from './demoMac'
@@ -22,6 +23,8 @@ export async function startDemoMacs(folder: string) {
 
   const startAll = () =>
     Promise.all(places.map(({ name, port }) => startDemoMac(join(folder, name), name, port)))
+  // Two of these at once would fight over the same folders and ports.
+  const startsAndStops = createWorkQueue()
   let macs = await startAll()
 
   async function close(): Promise<void> {
@@ -35,5 +38,9 @@ export async function startDemoMacs(folder: string) {
     macs = await startAll()
   }
 
-  return { list: () => macs, startOver, close }
+  return {
+    list: () => macs,
+    startOver: () => startsAndStops.add(startOver),
+    close: () => startsAndStops.add(close),
+  }
 }

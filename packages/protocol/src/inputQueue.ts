@@ -1,4 +1,5 @@
 import { type MacInput, MAX_INPUT_EVENTS } from './schemas/mirror'
+import { createWorkQueue } from './workQueue'
 
 interface Batch {
   events: MacInput[]
@@ -18,17 +19,16 @@ function merge(last: MacInput | undefined, next: MacInput): MacInput | undefined
  * one, so a slow link or a busy Mac builds no backlog.
  */
 export function createInputQueue(deliver: (events: MacInput[]) => Promise<unknown>) {
+  const deliveries = createWorkQueue()
   let waiting: Batch | undefined
-  let settled: Promise<unknown> = Promise.resolve()
 
   function startBatch(): Batch {
     const events: MacInput[] = []
-    const delivered = settled.then(() => {
+    const delivered = deliveries.add(() => {
       if (waiting?.events === events) waiting = undefined
       return deliver(events)
     })
 
-    settled = Promise.allSettled([delivered])
     return { events, delivered }
   }
 
@@ -42,5 +42,5 @@ export function createInputQueue(deliver: (events: MacInput[]) => Promise<unknow
     return waiting.delivered
   }
 
-  return { add, whenSettled: () => settled }
+  return { add, whenSettled: deliveries.whenSettled }
 }

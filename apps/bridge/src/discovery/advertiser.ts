@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 
+import { createWorkQueue } from '@farperch/protocol'
+
 import type { Service } from './describeService'
 import type { Advertised, Network, OwnAddress } from './network'
 
@@ -23,11 +25,11 @@ interface Dependencies {
 
 /** Keeps the service advertised at the Mac's current addresses, until it is stopped. */
 export function startAdvertiser({ service, advertise, listAddresses, say }: Dependencies) {
+  const moves = createWorkQueue()
   let advertised: Advertised | undefined
   let knownAddresses = listAddresses()
   let checkedAt = Date.now()
   let repeatAt = Infinity
-  let lastChange = Promise.resolve()
 
   function sayFailure(error: unknown): void {
     repeatAt = Date.now() + RETRY_DELAY_MS
@@ -45,8 +47,7 @@ export function startAdvertiser({ service, advertise, listAddresses, say }: Depe
   }
 
   function moveTo(addresses: OwnAddress[]): Promise<void> {
-    lastChange = lastChange.then(() => advertiseAt(addresses)).catch(sayFailure)
-    return lastChange
+    return moves.add(() => advertiseAt(addresses)).catch(sayFailure)
   }
 
   function check(): void {

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline'
 import { pathToFileURL } from 'node:url'
 
-import { FarperchError } from '@farperch/protocol'
+import { createWorkQueue, FarperchError } from '@farperch/protocol'
 
 import type { Child, Processes, Program } from '../system/processes'
 import type { WorkerAnswer, WorkerMethods } from './workers/answerRequests'
@@ -33,8 +33,8 @@ function toLine(request: unknown): string {
  * The child starts on the first request, and again on the first after it has died.
  */
 export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
+  const exchanges = createWorkQueue()
   let running: { child: Child; lines: AsyncIterator<string, undefined> } | undefined
-  let settled: Promise<unknown> = Promise.resolve()
   let isClosed = false
 
   const fail = (cause: string) =>
@@ -69,8 +69,7 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
   }
 
   function ask<Name extends keyof Methods>(method: Name, ...inputs: Parameters<Methods[Name]>) {
-    const answer = settled.then(() => exchange({ method, inputs }))
-    settled = Promise.allSettled([answer])
+    const answer = exchanges.add(() => exchange({ method, inputs }))
     return answer as Promise<Awaited<ReturnType<Methods[Name]>>>
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 
-import { base64KeySchema, requiredTextSchema } from '@farperch/protocol'
+import { base64KeySchema, createWorkQueue, requiredTextSchema } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import { readJsonFile, writeJsonFile } from '../storage/jsonFile'
@@ -32,20 +32,16 @@ export async function openIdentity(dataFolder: string) {
   const path = join(dataFolder, 'identity.json')
   const saved = await readJsonFile(path, identitySchema)
   const bridgeId = saved?.bridgeId ?? randomUUID()
+  const changes = createWorkQueue()
   let phones = saved?.phones ?? []
-  let lastChange: Promise<unknown> = Promise.resolve()
 
+  /** One at a time, so that each change builds on the one before. */
   function changePhones(change: (current: PairedPhone[]) => PairedPhone[]): Promise<void> {
-    async function write(): Promise<void> {
+    return changes.add(async () => {
       const changed = change(phones)
       await writeJsonFile(path, { version: FORMAT_VERSION, bridgeId, phones: changed })
       phones = changed
-    }
-
-    // One at a time, so that each change builds on the one before, whatever became of it.
-    const written = lastChange.then(write, write)
-    lastChange = written
-    return written
+    })
   }
 
   const without = (all: PairedPhone[], phoneId: string) => all.filter(({ id }) => id !== phoneId)

@@ -1,0 +1,12 @@
+/** Runs work one piece at a time, in order. A piece that fails does not hold up the next. */
+export function createWorkQueue() {
+  let settled: Promise<unknown> = Promise.resolve()
+
+  function add<Outcome>(work: () => Promise<Outcome>): Promise<Outcome> {
+    const outcome = settled.then(work)
+    settled = Promise.allSettled([outcome])
+    return outcome
+  }
+
+  return { add, whenSettled: () => settled }
+}
