@@ -38,7 +38,14 @@ function bundle(platform: string): void {
     '--entry-file',
     'index.js',
   ]
-  const outputs = ['--bundle-output', script, '--sourcemap-output', sourceMap]
+  const outputs = [
+    '--bundle-output',
+    script,
+    '--sourcemap-output',
+    sourceMap,
+    '--assets-dest',
+    OUTPUT,
+  ]
   run(
     process.execPath,
     join(packageFolder('react-native'), 'cli.js'),
