@@ -89,20 +89,8 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     return row?.id
   }
 
-  /** The prompts that reached the bridge, oldest first. */
-  async function listSentPrompts(id: string): Promise<string[]> {
-    const rows = await query<{ text: string }>(sql`
-      SELECT prompt.text FROM messages AS prompt
-      JOIN messages AS reply ON reply.turnId = prompt.turnId AND reply.role = 'agent'
-      WHERE prompt.sessionId = ${id} AND prompt.role = 'user'
-        AND (reply.lastSeq > 0 OR NOT reply.isSettled)
-      ORDER BY prompt.position`)
-    return rows.map(({ text }) => text)
-  }
-
   return {
     list,
-    listSentPrompts,
     insert,
     titleFromPrompt,
     titleFromAgent,

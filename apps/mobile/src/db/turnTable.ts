@@ -17,6 +17,11 @@ interface TurnRow {
   parts: string
 }
 
+export interface SentPrompt {
+  turnId: string
+  text: string
+}
+
 const SELECT_TURNS = `
   SELECT reply.turnId AS id, reply.sessionId, reply.createdAt, prompt.text, prompt.filePaths,
     reply.status, reply.lastSeq, reply.isSettled, ifnull(reply.failure, 'null') AS failure,
@@ -38,6 +43,9 @@ function toTurn(row: TurnRow): Turn {
   const reply = { status, parts, lastSeq, isSettled: row.isSettled === 1, failure }
   return { id, sessionId, createdAt, prompt: { text, images, filePaths }, reply }
 }
+
+const moveToEnd = ({ id }: { id: string }) =>
+  sql`UPDATE messages SET position = (SELECT max(position) + 1 FROM messages) WHERE id = ${id}`
 
 export type TurnTable = ReturnType<typeof createTurnTable>
 
@@ -78,11 +86,34 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
       WHERE isSettled = 0 AND sessionId IN (SELECT id FROM sessions WHERE macId = ${macId}))`)
   }
 
+  /** The prompts that reached the bridge. */
+  function listSentPrompts(sessionId: string): Promise<SentPrompt[]> {
+    return query<SentPrompt>(sql`
+      SELECT prompt.turnId, prompt.text FROM messages AS prompt
+      JOIN messages AS reply ON reply.turnId = prompt.turnId AND reply.role = 'agent'
+      WHERE prompt.sessionId = ${sessionId} AND prompt.role = 'user'
+        AND (reply.lastSeq > 0 OR NOT reply.isSettled)
+      ORDER BY prompt.position`)
+  }
+
+  /** New rows go at the end, so the rest of the session then moves behind them. */
+  async function insertBefore(nextTurnId: string, turns: Turn[]): Promise<void> {
+    const rest = await query<{ id: string }>(sql`
+      SELECT later.id FROM messages AS next
+      JOIN messages AS later ON later.sessionId = next.sessionId AND later.position >= next.position
+      WHERE next.turnId = ${nextTurnId} AND next.role = 'user'
+      ORDER BY later.position`)
+
+    await transact([...turns.flatMap(insertTurn), ...rest.map(moveToEnd)])
+  }
+
   return {
     listLatest,
     listBefore,
     listFrom,
     listUnsettled,
+    listSentPrompts,
+    insertBefore,
     insert: (turns: Turn[]) => transact(turns.flatMap(insertTurn)),
     saveReply: (turn: Turn, savedParts: Part[]) => transact(saveReply(turn, savedParts)),
   }

@@ -32,7 +32,7 @@ export function HandBackSheet({ session, onClose }: Props) {
               <MacCommand command={resumeCommand} />
             )}
             <Text variant="small" tone="faint">
-              To see here what is said there, use “Catch up with your Mac” before you write again.
+              To see here what is said there, use “Catch up with your Mac”.
             </Text>
           </>
         )}

@@ -25,15 +25,6 @@ export function createDraftService(dependencies: Dependencies) {
   const read = (sessionId: string) => draftStore.getState()[sessionId] ?? EMPTY_DRAFT
   const currentId = () => sessionStore.getState().current.id
 
-  /** A new session follows the project last used, but what is written for one must stay with it. */
-  async function settleProject(sessionId: string): Promise<void> {
-    const session = sessions.find(sessionId)
-    if (session?.projectPath !== null) return
-
-    const projectPath = sessions.projectPathOf(session)
-    if (projectPath) await sessions.update(sessionId, { projectPath })
-  }
-
   /** The store changes first, because the text field cannot wait for the database. */
   async function change(sessionId: string, changes: Partial<Prompt>): Promise<void> {
     const before = read(sessionId)
@@ -42,7 +33,7 @@ export function createDraftService(dependencies: Dependencies) {
     draftStore.setState({ [sessionId]: isKept ? draft : undefined })
 
     await (isKept ? draftTable.save(sessionId, draft) : draftTable.remove(sessionId))
-    if (isKept) await settleProject(sessionId)
+    if (isKept) await sessions.pinProject(sessionId)
     if (isKept !== hasContent(before)) await sessions.reload()
   }
 
@@ -76,8 +67,6 @@ export function createDraftService(dependencies: Dependencies) {
 
   /** The draft is emptied only once `send` has it safe. */
   async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
-    await settleProject(sessionId)
-
     const draft = read(sessionId)
     await send({ text: draft.text.trim(), images: draft.images, filePaths: listMentioned(draft) })
 

@@ -8,6 +8,7 @@ import { readProse } from '../../db/turnWrites'
 
 const WHY = { prompt: 'Why is it blank?', reply: 'It has no forecast.' }
 const WHERE = { prompt: 'Where should one go?', reply: 'In an app group.' }
+const DO_THAT = { prompt: 'Do that', reply: 'Done.' }
 
 async function startWithDeskChat(changes = {}) {
   const paired = await startPairedApp()
@@ -25,6 +26,19 @@ async function startWithDeskChat(changes = {}) {
   const bringOver = () => deskChats.bringOver(chat.agentId, chat).then(sessions.open)
   return { ...paired, chat, bringOver }
 }
+
+/** The user spoke at the desk, and then on the phone without catching up. */
+async function startWithMissedTurn() {
+  const started = await startWithDeskChat({ history: [WHY] })
+  await started.bringOver()
+  started.chat.history.push(WHERE, DO_THAT)
+
+  const { remoteSessionId } = await exchange(started, DO_THAT.prompt, DO_THAT.reply)
+  started.chat.remoteSessionId = remoteSessionId
+  return started
+}
+
+const catchUp = (mac) => mac.deskChats.catchUp(mac.sessionStore.getState().current)
 
 const readTranscript = (mac) =>
   mac.transcriptStore
@@ -119,6 +133,17 @@ describe('bringing a desk chat over', () => {
     expect(listBroughtOver(mac)).toHaveLength(1)
   })
 
+  test('says so when its session is deleted half way', async () => {
+    const { mac, bridge, bringOver } = await startWithDeskChat()
+    bridge.handlers['agent.follow'] = () => ({})
+    const outcome = bringOver().catch((error) => error.message)
+    await until(() => bridge.received('agent.follow').length)
+
+    await mac.removeSessions([listBroughtOver(mac)[0].id])
+
+    expect(await outcome).toBe('That session has been deleted.')
+  })
+
   test('again, after its history could not be saved, shows that history', async () => {
     const { mac, phone, bringOver } = await startWithDeskChat()
     captureErrors()
@@ -140,16 +165,39 @@ describe('catching up', () => {
     await bringOver()
     chat.history.push(WHERE)
 
-    await mac.deskChats.catchUp(mac.sessionStore.getState().current)
+    await catchUp(mac)
 
     expect(readTranscript(mac)).toEqual([WHY, WHERE])
+  })
+
+  test('puts what was said at the desk ahead of what the phone has sent since', async () => {
+    const { mac } = await startWithMissedTurn()
+
+    await catchUp(mac)
+
+    expect(readTranscript(mac)).toEqual([WHY, WHERE, DO_THAT])
+  })
+
+  test('again repeats nothing of what it put there', async () => {
+    const { mac } = await startWithMissedTurn()
+    await catchUp(mac)
+
+    expect(await catchUp(mac)).toBe(0)
+  })
+
+  test('twice at once adds each turn once', async () => {
+    const { mac } = await startWithMissedTurn()
+
+    await Promise.all([catchUp(mac), catchUp(mac)])
+
+    expect(readTranscript(mac)).toEqual([WHY, WHERE, DO_THAT])
   })
 
   test('repeats nothing when nothing was said', async () => {
     const { mac, bringOver } = await startWithDeskChat()
     await bringOver()
 
-    await mac.deskChats.catchUp(mac.sessionStore.getState().current)
+    await catchUp(mac)
 
     expect(readTranscript(mac)).toEqual([WHY, WHERE])
   })

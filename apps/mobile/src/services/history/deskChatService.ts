@@ -1,13 +1,15 @@
 import type { AgentId, DeskChat, Params, Result } from '@farperch/protocol'
 
 import type { Session, SessionTable } from '../../db/sessionTable'
+import type { TurnTable } from '../../db/turnTable'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { ChatOptionService } from '../chatOptions/chatOptionService'
 import type { MacContext } from '../contexts'
 import type { SessionService } from '../sessions/sessionService'
 import { toTitle } from '../sessions/titles'
 import type { Turns } from '../turns/openTurns'
-import { findNewTurns } from './newTurns'
+import { findGaps } from './gaps'
+import { createSharedWork } from './sharedWork'
 
 export const UNTITLED_CHAT = 'Untitled chat'
 
@@ -18,6 +20,7 @@ type History = Result<'agent.import'>['turns']
 
 interface Dependencies extends MacContext, Pick<Turns, 'adoptTurns' | 'transcript'> {
   sessionTable: SessionTable
+  turnTable: TurnTable
   sessionStore: SessionStore
   sessions: SessionService
   chatOptions: ChatOptionService
@@ -26,11 +29,22 @@ interface Dependencies extends MacContext, Pick<Turns, 'adoptTurns' | 'transcrip
 export const isShared = (session: Session): session is SharedSession =>
   session.remoteSessionId !== null
 
+function toTurns(sessionId: string, history: History, createdAt = Date.now()) {
+  return history.map(({ turnId, prompt }) => ({
+    id: turnId,
+    sessionId,
+    createdAt,
+    prompt: { text: prompt, images: [], filePaths: [] },
+  }))
+}
+
 /** Hands chats between the desk and the phone. */
 export function createDeskChatService(dependencies: Dependencies) {
   const { connection, callEventually, createId, runInBackground } = dependencies
-  const { sessionTable, sessionStore, sessions, chatOptions, transcript, adoptTurns } = dependencies
-  const arriving = new Map<string, Promise<string>>()
+  const { sessionTable, turnTable, sessionStore, sessions, chatOptions, transcript, adoptTurns } =
+    dependencies
+  const shareArrival = createSharedWork<string>()
+  const shareCatchUp = createSharedWork<number>()
 
   const describeChat = (session: SharedSession) => ({
     ...chatOptions.describeChat(session),
@@ -59,17 +73,6 @@ export function createDeskChatService(dependencies: Dependencies) {
     return turns
   }
 
-  function adopt(sessionId: string, history: History, createdAt = Date.now()): Promise<void> {
-    return adoptTurns(
-      history.map(({ turnId, prompt }) => ({
-        id: turnId,
-        sessionId,
-        createdAt,
-        prompt: { text: prompt, images: [], filePaths: [] },
-      })),
-    )
-  }
-
   async function makeSession(agentId: AgentId, chat: DeskChat): Promise<string> {
     const sessionId = createId()
     const origin = { agentId, projectPath: chat.projectPath, remoteSessionId: chat.remoteSessionId }
@@ -82,7 +85,7 @@ export function createDeskChatService(dependencies: Dependencies) {
     const title = toTitle(chat.title ?? history[0]?.prompt ?? '') || UNTITLED_CHAT
     await sessionTable.insert({ ...origin, id: sessionId, title, titleSource: 'agent' })
     await sessions.reload()
-    await adopt(sessionId, history, chat.updatedAt)
+    await adoptTurns(toTurns(sessionId, history, chat.updatedAt))
     return sessionId
   }
 
@@ -97,29 +100,31 @@ export function createDeskChatService(dependencies: Dependencies) {
 
   /** Gives the id of the desk chat's session. However often it is asked, it makes only one. */
   function bringOver(agentId: AgentId, chat: DeskChat): Promise<string> {
-    const key = `${agentId}/${chat.remoteSessionId}`
-    const arrival =
-      arriving.get(key) ?? makeOrFinishSession(agentId, chat).finally(() => arriving.delete(key))
-
-    arriving.set(key, arrival)
-    return arrival
+    return shareArrival(`${agentId}/${chat.remoteSessionId}`, () =>
+      makeOrFinishSession(agentId, chat),
+    )
   }
 
-  /** Adds what was said at the desk since, and gives the number of new turns. */
-  async function catchUp(session: SharedSession): Promise<number> {
+  async function fillGaps(session: SharedSession): Promise<number> {
     const history = await fetchHistory(describeChat(session))
-    const newTurns = findNewTurns(history, await sessionTable.listSentPrompts(session.id))
-    if (newTurns.length === 0) return 0
+    const gaps = findGaps(history, await turnTable.listSentPrompts(session.id))
+    if (gaps.length === 0) return 0
 
     try {
-      await adopt(session.id, newTurns)
+      for (const { turns, nextTurnId } of gaps)
+        await adoptTurns(toTurns(session.id, turns), nextTurnId)
     } finally {
       // Even if the link drops, the turns are saved, and their replies heal by themselves.
       await sessionTable.markUpdated(session.id)
       await sessions.reload()
       if (sessionStore.getState().current.id === session.id) await transcript.load()
     }
-    return newTurns.length
+    return gaps.flatMap(({ turns }) => turns).length
+  }
+
+  /** Adds what was said at the desk, each turn in its place, and gives the number of new turns. */
+  function catchUp(session: SharedSession): Promise<number> {
+    return shareCatchUp(session.id, () => fillGaps(session))
   }
 
   /** The bridge lets go of the chat, and gives the command that resumes it, if there is one. */

@@ -1,5 +1,6 @@
 import { createSearchTable } from '../../db/searchTable'
 import { createSessionTable } from '../../db/sessionTable'
+import { createTurnTable } from '../../db/turnTable'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { ChatOptionService } from '../chatOptions/chatOptionService'
 import type { MacContext } from '../contexts'
@@ -21,10 +22,11 @@ export function openHistory(dependencies: Dependencies) {
   const { database, macId } = dependencies
   const searchTable = createSearchTable(database, macId)
   const sessionTable = createSessionTable(database, macId)
+  const turnTable = createTurnTable(database, macId)
 
   return {
     chatSearch: createChatSearch({ ...dependencies, searchTable }),
-    deskChats: createDeskChatService({ ...dependencies, sessionTable }),
+    deskChats: createDeskChatService({ ...dependencies, sessionTable, turnTable }),
     removeSessions: createSessionRemover(dependencies),
   }
 }

@@ -86,13 +86,20 @@ export function createSessionService(dependencies: Dependencies) {
     return projectPath ?? (isEmpty ? projectStore.getState().projects[0]?.path : undefined)
   }
 
-  /** Takes the session as it was before the prompt was saved. */
-  async function notePrompt(session: Session, text: string): Promise<void> {
-    const projectPath = projectPathOf(session) ?? null
+  /** What is written for a project must stay with it, whichever project is used next. */
+  async function pinProject(sessionId: string): Promise<void> {
+    const session = find(sessionId)
+    if (session?.projectPath !== null) return
 
-    await sessionTable.titleFromPrompt(session.id, toTitle(text) || 'Image')
-    await sessionTable.markUpdated(session.id)
-    await update(session.id, { projectPath })
+    const projectPath = projectPathOf(session)
+    if (projectPath) await update(sessionId, { projectPath })
+  }
+
+  async function notePrompt({ id, projectPath }: Session, text: string): Promise<void> {
+    await sessionTable.titleFromPrompt(id, toTitle(text) || 'Image')
+    await sessionTable.markUpdated(id)
+    await reload()
+
     if (projectPath) await markProjectUsed(projectPath)
   }
 
@@ -117,6 +124,7 @@ export function createSessionService(dependencies: Dependencies) {
     switchTo,
     openLatestIn,
     projectPathOf,
+    pinProject,
     notePrompt,
     takeAgentTitle,
     rename,

@@ -84,6 +84,7 @@ export async function openTurns(dependencies: Dependencies) {
     for (const { id } of liveTurns.listIn(sessionId)) {
       liveTurns.forget(id)
       saver.forget(id)
+      adopter.forget(id)
     }
     activity.refresh()
   }

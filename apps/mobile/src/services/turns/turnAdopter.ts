@@ -24,10 +24,13 @@ export function createTurnAdopter({ turnTable, liveTurns, follower }: Dependenci
     return rested.finally(() => awaited.delete(turn.id))
   }
 
-  /** If the link drops it rejects, and the replies heal like any other. */
-  async function adopt(given: Omit<Turn, 'reply'>[]): Promise<void> {
+  /**
+   * The turns go ahead of `nextTurnId` or, with none, at the end of their session.
+   * If the link drops it rejects, and the replies heal like any other.
+   */
+  async function adopt(given: Omit<Turn, 'reply'>[], nextTurnId?: string): Promise<void> {
     const turns = given.map((turn) => ({ ...turn, reply: markTaken(NEW_REPLY) }))
-    await turnTable.insert(turns)
+    await (nextTurnId ? turnTable.insertBefore(nextTurnId, turns) : turnTable.insert(turns))
 
     const settled = await Promise.all(turns.map(fetchReply))
     if (settled.includes(false))
@@ -38,5 +41,10 @@ export function createTurnAdopter({ turnTable, liveTurns, follower }: Dependenci
     if (!isLive(reply)) awaited.get(id)?.(reply.isSettled)
   }
 
-  return { adopt, noteChange, isAdopting: (turnId: string) => awaited.has(turnId) }
+  /** A deleted turn's reply never comes, so nothing is left to wait for. */
+  function forget(turnId: string): void {
+    awaited.get(turnId)?.(true)
+  }
+
+  return { adopt, noteChange, forget, isAdopting: (turnId: string) => awaited.has(turnId) }
 }

@@ -41,12 +41,6 @@ export function createTurnService(dependencies: Dependencies) {
     if (taken) await follower.noteTaken(turn, taken)
   }
 
-  /** Only an empty session goes with the last project used, so that is saved before its first turn. */
-  async function pinProject(session: Session): Promise<void> {
-    const projectPath = sessions.projectPathOf(session) ?? null
-    if (projectPath !== session.projectPath) await sessions.update(session.id, { projectPath })
-  }
-
   /** Resolves once the prompt is saved. What becomes of it after that shows in its reply. */
   async function send(session: Session, prompt: Prompt): Promise<void> {
     if (!connection.isConnected()) throw new FarperchError('offline', 'Your Mac is offline.')
@@ -58,14 +52,16 @@ export function createTurnService(dependencies: Dependencies) {
       prompt,
       reply: NEW_REPLY,
     }
-    await pinProject(session)
+    await sessions.pinProject(session.id)
+    const pinned = sessions.find(session.id) ?? session
+
     await turnTable.insert([turn])
     liveTurns.track(turn)
     onNewTurn(turn)
     playHaptic('tap')
 
-    runInBackground(sessions.notePrompt(session, prompt.text))
-    runInBackground(deliver(session, turn))
+    runInBackground(sessions.notePrompt(pinned, prompt.text))
+    runInBackground(deliver(pinned, turn))
   }
 
   async function stop(sessionId: string): Promise<void> {
