@@ -1,10 +1,10 @@
 import { join } from 'node:path'
 
 import { startBridge } from '@farperch/bridge/src/startBridge'
+import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
 
 import { createDemoDesktop } from './desktop/demoDesktop'
 import { layOutScratchProjects } from './scratchProjects'
-import { scriptProgram } from './scriptProgram'
 import { createStandInHost } from './standInHost'
 import { createDemoXcode } from './xcode/demoXcode'
 

@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { join } from 'node:path'
 
-import { scriptProgram } from '../../dev/mac/scriptProgram'
+import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
+
 import { afterTest } from '../support/afterTest'
 import { makeTempFolder } from '../support/tempFolder'
 import { connectWireClient, readIdentity } from '../support/wireClient'

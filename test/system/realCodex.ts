@@ -3,8 +3,8 @@ import { once } from 'node:events'
 import { join } from 'node:path'
 
 import type { Program } from '@farperch/bridge/src/system/processes'
+import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
 
-import { scriptProgram } from '../../dev/mac/scriptProgram'
 import { afterTest } from '../support/afterTest'
 import { makeTempFolder } from '../support/tempFolder'
 import { createNamespace } from './namespace'

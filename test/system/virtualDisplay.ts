@@ -27,8 +27,6 @@ export function findMissingForDisplay(): string | undefined {
   return ['Xvfb', 'xterm', 'xwininfo'].find((name) => !which.sync(name, { nothrow: true }))
 }
 
-export type VirtualDisplay = Awaited<ReturnType<typeof startVirtualDisplay>>
-
 /** An Xvfb of the caller's own. */
 export async function startVirtualDisplay(
   { width, height }: { width: number; height: number },

@@ -66,16 +66,22 @@ export function createPointer(scene: Scene) {
     scene.window.y = Math.max(scene.window.y + place().y - from.y, MENU_BAR_HEIGHT)
   }
 
+  function openMenu(): void {
+    scene.menuAt = place()
+  }
+
+  function press(): void {
+    isDraggingWindow = isInside(place(), scene.window)
+  }
+
+  function release(): void {
+    isDraggingWindow = false
+  }
+
   return {
     cursor: () => cursor,
     moveTo,
     scroll: (dy: number) => scrollBy(-dy * SCREEN.height),
-    buttons: {
-      click,
-      secondClick: selectLine,
-      rightClick: () => void (scene.menuAt = place()),
-      press: () => void (isDraggingWindow = isInside(place(), scene.window)),
-      release: () => void (isDraggingWindow = false),
-    },
+    buttons: { click, secondClick: selectLine, rightClick: openMenu, press, release },
   }
 }

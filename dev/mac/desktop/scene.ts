@@ -3,7 +3,7 @@ import { join } from 'node:path'
 
 export const SCREEN = { width: 1280, height: 800 }
 export const MENU_BAR_HEIGHT = 28
-export const TITLE_HEIGHT = 40
+const TITLE_HEIGHT = 40
 export const SIDEBAR_WIDTH = 190
 export const LINE_HEIGHT = 26
 export const ROW_HEIGHT = 30
@@ -21,7 +21,7 @@ export interface Box extends Point {
   height: number
 }
 
-export interface OpenFile {
+interface OpenFile {
   name: string
   text: string
 }
@@ -63,7 +63,6 @@ export const ALERT_BUTTONS: Box = { x: PHONE.x + 30, y: PHONE.y + 330, width: 22
 export function layOut({ window: { x, y, width, height }, files, menuAt }: Scene) {
   const top = y + TITLE_HEIGHT
   return {
-    title: { x, y, width, height: TITLE_HEIGHT },
     fileList: { x, y: top + 38, width: SIDEBAR_WIDTH, height: files.length * ROW_HEIGHT },
     code: {
       x: x + SIDEBAR_WIDTH,

@@ -1,8 +1,7 @@
 import { join } from 'node:path'
 
 import type { Program } from '@farperch/bridge/src/system/processes'
-
-import { scriptProgram } from '../scriptProgram'
+import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
 
 /** Scripts that print what Xcode's tools would. They compile and launch nothing. */
 export function createDemoXcode(homeFolder: string): Record<string, Program> {

@@ -10,7 +10,7 @@ import { helloSchema, proofSchema } from './schemas/handshake'
 import { createSecureChannel, type SecureChannel } from './secureChannel'
 import { PROTOCOL_VERSION } from './version'
 
-export interface ProvenPhone {
+interface ProvenPhone {
   phoneName: string
   accept: (macName: string, channelKey?: Uint8Array) => Promise<SecureChannel>
 }

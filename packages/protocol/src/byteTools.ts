@@ -1,5 +1,5 @@
 /** ChaCha20-Poly1305. The 16-byte tag follows the ciphertext. */
-export type Seal = (
+type Seal = (
   key: Uint8Array,
   nonce: Uint8Array,
   associatedData: Uint8Array,

@@ -1,8 +1,15 @@
 const ENDS_IN_HALF_A_CHARACTER = /[\uD800-\uDBFF]$/
+const STARTS_IN_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
 
 /** The start of the text, never cut through an emoji. */
 export function takeStart(text: string, maxLength: number): string {
   return text.slice(0, maxLength).replace(ENDS_IN_HALF_A_CHARACTER, '')
+}
+
+/** The end of the text, never cut through an emoji. */
+export function takeEnd(text: string, maxLength: number): string {
+  const start = Math.max(text.length - maxLength, 0)
+  return text.slice(start).replace(STARTS_IN_HALF_A_CHARACTER, '')
 }
 
 export function shorten(text: string, maxLength: number): string {

@@ -14,7 +14,7 @@ import { createTranslator } from './acp/translator'
 import type { Ask } from './requests'
 import type { Launch, Roster } from './roster'
 
-export interface Choices {
+interface Choices {
   modelId?: string
   modeId?: string
 }

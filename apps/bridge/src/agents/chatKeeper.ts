@@ -1,9 +1,8 @@
-import { stat } from 'node:fs/promises'
-
 import { FarperchError, type Params } from '@farperch/protocol'
 
 import type { Roots } from '../system/roots'
 import { type Chat, type ChatRequest, openChat } from './chat'
+import { findChatFolder } from './chatFolder'
 import type { Roster } from './roster'
 
 export type ChatParams = Params<'agent.open'>
@@ -19,29 +18,10 @@ interface KeptChat {
   lifetime: AbortController
 }
 
-export async function findChatFolder(
-  roots: Roots,
-  projectPath = roots.folders[0],
-): Promise<string> {
-  if (!projectPath) {
-    throw new FarperchError(
-      'unavailable',
-      'The bridge has no folder to work in. Start it with --root.',
-    )
-  }
-
-  const folder = await roots.resolve(projectPath)
-  if (!(await stat(folder)).isDirectory())
-    throw new FarperchError('bad_request', 'A project must be a folder.')
-
-  return folder
-}
-
-function serves(
-  { params: kept, lifetime }: KeptChat,
-  { agentId, projectPath = kept.projectPath }: ChatParams,
-) {
-  return !lifetime.signal.aborted && agentId === kept.agentId && projectPath === kept.projectPath
+/** Params that name no project are served by the chat in any. */
+function canServe(kept: KeptChat, { agentId, projectPath }: ChatParams): boolean {
+  const isSameProject = projectPath === undefined || projectPath === kept.params.projectPath
+  return !kept.lifetime.signal.aborted && agentId === kept.params.agentId && isSameProject
 }
 
 /** Keeps one session's agent warm, and starts it afresh once it has died or been closed. */
@@ -74,7 +54,7 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
   }
 
   async function open(params: ChatParams): Promise<Chat> {
-    const chat = await (kept && serves(kept, params) ? kept.chat : reopen(params))
+    const chat = await (kept && canServe(kept, params) ? kept.chat : reopen(params))
     await chat.chooseIfChanged(params)
     return chat
   }

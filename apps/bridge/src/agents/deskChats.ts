@@ -6,7 +6,7 @@ import {
   type Result,
 } from '@farperch/protocol'
 
-import { findChatFolder } from './chatKeeper'
+import { findChatFolder } from './chatFolder'
 import { createHistoryRecorder, type ImportedTurn } from './historyRecorder'
 import { listDeskChats } from './listDeskChats'
 import type { LiveSession, SessionDependencies } from './liveSession'
@@ -17,12 +17,16 @@ const PLAIN_WORD = /^[\w./-]+$/
 const quoteForShell = (word: string) =>
   PLAIN_WORD.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`
 
+/** As many of the first turns as fit in one answer. */
 function takePiece(turns: ImportedTurn[]): ImportedTurn[] {
+  const piece: ImportedTurn[] = []
   let bytes = 0
-  const firstTooMany = turns.findIndex(
-    (turn) => (bytes += Buffer.byteLength(JSON.stringify(turn))) > MAX_PIECE_BYTES,
-  )
-  return firstTooMany === -1 ? turns : turns.slice(0, firstTooMany)
+  for (const turn of turns) {
+    bytes += Buffer.byteLength(JSON.stringify(turn))
+    if (bytes > MAX_PIECE_BYTES) break
+    piece.push(turn)
+  }
+  return piece
 }
 
 /** Hands chats between the desk and the phone. */

@@ -26,11 +26,10 @@ export function createAgentHandlers(
     afterSeq: number,
   ): Promise<Result<'agent.follow'>> {
     archive.follow(peer, turnId, afterSeq)
-    return (
-      sessions.findByTurn(turnId)?.taken() ?? {
-        remoteSessionId: await archive.findRemoteSessionId(turnId),
-      }
-    )
+
+    const session = sessions.findByTurn(turnId)
+    if (session) return session.sendAnswer()
+    return { remoteSessionId: await archive.findRemoteSessionId(turnId) }
   }
 
   return {

@@ -25,7 +25,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   const { roster, roots, sleepGuard, archive, sessionFolders } = dependencies
   let watchers: Peer[] = []
   let latest: RunningTurn | undefined
-  let taken: Promise<Result<'agent.send'>> = Promise.resolve({})
+  let sendAnswer: Promise<Result<'agent.send'>> = Promise.resolve({})
   let knownRemoteSessionId: string | undefined
   let lastActiveAt = Date.now()
 
@@ -89,7 +89,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
       openChat: () => openChat(params),
       closeChat: keeper.close,
     })
-    taken = awaitAcceptance(latest)
+    sendAnswer = awaitAcceptance(latest)
     void sleepGuard.during(latest.finished)
   }
 
@@ -102,7 +102,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   return {
     latest: () => latest,
     /** The answer to the latest `agent.send`. */
-    taken: () => taken,
+    sendAnswer: () => sendAnswer,
     lastActiveAt: () => lastActiveAt,
     isWorking,
     refuseIfWorking,

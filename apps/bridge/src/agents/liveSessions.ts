@@ -1,6 +1,6 @@
 import { createLiveSession, type LiveSession, type SessionDependencies } from './liveSession'
 
-export const IDLE_TIMEOUT_MS = 15 * 60_000
+const IDLE_TIMEOUT_MS = 15 * 60_000
 /** Each open chat costs the Mac well over 100 MB. */
 export const MAX_IDLE_SESSIONS = 6
 

@@ -26,6 +26,7 @@ export async function openAgents(context: FeatureContext): Promise<Feature<typeo
   function close(): void {
     sessions.closeAll()
     archive.close()
+    sessionFolders.close()
   }
 
   return { handlers: createAgentHandlers(sessions, dependencies), report, close }

@@ -6,7 +6,7 @@ import type { Ask } from './requests'
 import type { Ending, Turn } from './turn'
 
 /** An agent that has not stopped by then is killed. */
-export const STOP_GRACE_MS = 1200
+const STOP_GRACE_MS = 1200
 
 const STOPPED: Ending = { status: 'stopped' }
 

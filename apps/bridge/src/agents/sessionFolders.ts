@@ -1,10 +1,10 @@
 import { constants } from 'node:fs'
-import { open, readdir, readFile, rm, stat } from 'node:fs/promises'
+import { open, readdir, readFile, rm } from 'node:fs/promises'
 import { basename, join } from 'node:path'
 
 import { FarperchError, MAX_IMAGE_BYTES, type Params } from '@farperch/protocol'
 
-import { JOURNAL_LIFE_MS } from '../storage/journals'
+import { hasExpired, sweepDaily } from '../storage/expiry'
 import {
   failedWrite,
   makeOwnerOnlyFolder,
@@ -62,11 +62,14 @@ export async function openSessionFolders(dataFolder: string) {
     })
   }
 
-  makeOwnerOnlyFolder(parent)
-  for (const sessionId of await readdir(parent)) {
-    const { mtimeMs } = await stat(join(parent, sessionId))
-    if (Date.now() - mtimeMs > JOURNAL_LIFE_MS) await remove(sessionId)
+  async function removeExpired(): Promise<void> {
+    for (const sessionId of await readdir(parent)) {
+      if (await hasExpired(join(parent, sessionId))) await remove(sessionId)
+    }
   }
 
-  return { noteTurn, listTurnIds, saveImagePiece, readImageAsBase64, remove }
+  makeOwnerOnlyFolder(parent)
+  const stopSweeping = await sweepDaily(removeExpired)
+
+  return { noteTurn, listTurnIds, saveImagePiece, readImageAsBase64, remove, close: stopSweeping }
 }

@@ -13,6 +13,8 @@ import type { XcodeTools } from './xcode/tools'
 
 type Request = Params<'build.start'> & { buildable: Buildable }
 
+export type Builder = ReturnType<typeof createBuilder>
+
 /** Takes one build at a time from its start to its ending. */
 export function createBuilder(tools: XcodeTools, archive: RunArchive, sleepGuard: SleepGuard) {
   let active: Run | undefined

@@ -2,7 +2,7 @@ import { addAbortListener } from 'node:events'
 
 import { FarperchError } from '@farperch/protocol'
 
-import type { Child } from '../system/processes'
+import type { Child } from '../system/child'
 import { type Job, xcodebuildArgs } from './job'
 import { createLogReader } from './log/logReader'
 import { readLines } from './log/readLines'

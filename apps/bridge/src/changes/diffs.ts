@@ -4,6 +4,7 @@ import { parsePatch, structuredPatch } from 'diff'
 import { decodeText } from '../files/decodeText'
 import { compareCommit, compareUncommitted } from './comparison'
 import { fitDiff, type UnifiedHunk } from './fitDiff'
+import { markLines } from './lines'
 import type { Repository } from './repository'
 
 /** A diff made here, and not by git, holds up every other call while it runs. */
@@ -16,12 +17,8 @@ interface Change {
   commitId?: string
 }
 
-export function splitLines(text: string): string[] {
-  return text === '' ? [] : text.replace(/\n$/, '').split('\n')
-}
-
 function markWhole(sign: '+' | '-', text: string): UnifiedHunk[] {
-  return [{ newStart: 1, lines: splitLines(text).map((line) => sign + line) }]
+  return [{ newStart: 1, lines: markLines(sign, text) }]
 }
 
 /** Git takes UTF-16 for binary, and Xcode saves `.strings` in it. What is truly binary is refused. */

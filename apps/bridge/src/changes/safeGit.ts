@@ -1,11 +1,8 @@
-import type { Readable } from 'node:stream'
-
 import { FarperchError, shorten } from '@farperch/protocol'
 
 import type { Processes, Program } from '../system/processes'
 
 const TIMEOUT_MS = 20_000
-const MAX_OUTPUT_BYTES = 16 * 1024 * 1024
 const MAX_COMPLAINT_LENGTH = 200
 
 const ERROR_OR_FATAL = /(?<=^error: |^fatal: ).+/gm
@@ -42,20 +39,6 @@ const FIXED_OPTIONS = [
   blankSetting('diff.suppressBlankEmpty'),
 ]
 
-async function readOutput(stream: Readable): Promise<Buffer> {
-  const pieces: Buffer[] = []
-  let length = 0
-
-  for await (const piece of stream as AsyncIterable<Buffer>) {
-    length += piece.length
-    if (length > MAX_OUTPUT_BYTES)
-      throw new FarperchError('too_large', 'These changes are too large to show on a phone.')
-
-    pieces.push(piece)
-  }
-  return Buffer.concat(pieces)
-}
-
 /** The cause is often in an `error:` line, and the `fatal:` one says only what it stopped. */
 function describeComplaint(stderr: string): string {
   const causes = stderr.match(ERROR_OR_FATAL)?.join('; ') ?? stderr.trim()
@@ -69,20 +52,17 @@ export async function openSafeGit(
   folder: string,
 ): Promise<Git> {
   async function run(...args: string[]): Promise<Buffer> {
-    const signal = AbortSignal.timeout(TIMEOUT_MS)
-    const child = processes.start(program, ['-C', folder, ...FIXED_OPTIONS, ...args], {
-      env: ENVIRONMENT,
-      signal,
-    })
-    child.stdin.end()
-
-    const [stdout, stderr, exitCode] = await Promise.all([
-      readOutput(child.stdout),
-      readOutput(child.stderr),
-      child.exited,
-    ]).finally(child.end)
+    const { stdout, stderr, exitCode, cutShortBy } = await processes.run(
+      program,
+      ['-C', folder, ...FIXED_OPTIONS, ...args],
+      { env: ENVIRONMENT, timeoutMs: TIMEOUT_MS },
+    )
     if (exitCode === 0) return stdout
-    if (signal.aborted) throw new FarperchError('unavailable', 'Git took too long on the Mac.')
+
+    if (cutShortBy === 'time')
+      throw new FarperchError('unavailable', 'Git took too long on the Mac.')
+    if (cutShortBy === 'size')
+      throw new FarperchError('too_large', 'These changes are too large to show on a phone.')
 
     throw new FarperchError('unavailable', describeComplaint(stderr.toString()))
   }

@@ -4,8 +4,8 @@ import { type ChangedFile, FarperchError, type RepositoryStatus } from '@farperc
 
 import { listUnpushed } from './commits'
 import { compareUncommitted, MAX_LISTED_FILES } from './comparison'
-import { splitLines } from './diffs'
 import { parseCounts, parseStatus, type Status } from './gitOutput'
+import { splitLines } from './lines'
 import type { Repository } from './repository'
 import { SKIP_INSIDE_SUBMODULES } from './safeGit'
 

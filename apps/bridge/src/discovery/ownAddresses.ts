@@ -1,5 +1,6 @@
 import { MESH_IPV4 } from '@farperch/protocol'
 
+import { compareNaturally } from '../system/naturalOrder'
 import type { Network, OwnAddress } from './network'
 
 const TUNNEL = /^(utun|tun|tap|ppp|ipsec|gpd|wg|wt|nordlynx)/
@@ -44,7 +45,7 @@ function isPhysical({ interfaceName }: OwnAddress): boolean {
 /** By name alone, a Thunderbolt cable (`bridge0`) would come before the Wi-Fi (`en0`). */
 function likeliestFirst({ interfaceName: one }: OwnAddress, { interfaceName: other }: OwnAddress) {
   const byKind = Number(WIFI_OR_ETHERNET.test(other)) - Number(WIFI_OR_ETHERNET.test(one))
-  return byKind || one.localeCompare(other, 'en', { numeric: true })
+  return byKind || compareNaturally(one, other)
 }
 
 function chooseLan(outward: OwnAddress[]): OwnAddress[] {

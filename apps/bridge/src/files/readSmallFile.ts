@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers'
 import { FarperchError, MAX_PREVIEW_BYTES } from '@farperch/protocol'
 
 import { isOnlyInICloud } from '../system/iCloud'
-import { refuseUnopened } from '../system/roots'
+import { refuseUnopened } from '../system/systemError'
 
 const KB = 1024
 

@@ -5,8 +5,9 @@ import { join } from 'node:path'
 import { FarperchError, type ScreenQuality } from '@farperch/protocol'
 
 import type { Program } from '../system/processes'
+import { scriptProgram } from '../system/scriptProgram'
 import type { Machine } from './machine'
-import { createWorker, WORKER_TIMEOUT_MS, workerProgram } from './worker'
+import { createWorker } from './worker'
 import type { CaptureMethods } from './workers/capture'
 
 const WAKE_AND_KEEP_DISPLAY_ON = ['-u', '-d']
@@ -16,7 +17,7 @@ const WAKING_MS = 3000
 /** Captures with the library, or with macOS's own slower tool where the library fails. */
 export function createCamera({ processes, findProgram }: Machine) {
   const failureWords = 'The screen could not be captured'
-  const program = workerProgram(require.resolve('./workers/capture'))
+  const program = scriptProgram(require.resolve('./workers/capture'))
   const worker = createWorker<CaptureMethods>({ processes, program, failureWords })
   const lifetime = new AbortController()
   let wokenAt: number | undefined
@@ -33,11 +34,9 @@ export function createCamera({ processes, findProgram }: Machine) {
   async function captureWithTool(screencapture: Program, quality: ScreenQuality) {
     const folder = await mkdtemp(join(tmpdir(), 'farperch-screen-'))
     const path = join(folder, 'screen.jpg')
-    const signal = AbortSignal.timeout(WORKER_TIMEOUT_MS)
-
     try {
       const args = [...SILENT_JPEG_OF_MAIN_DISPLAY, path]
-      const { exitCode } = await processes.run(screencapture, args, { signal })
+      const { exitCode } = await processes.run(screencapture, args)
       if (exitCode !== 0) {
         throw new FarperchError('unavailable', `${failureWords}. Is the Mac’s display on?`)
       }

@@ -1,10 +1,11 @@
 import type { MacInput } from '@farperch/protocol'
 
+import { scriptProgram } from '../system/scriptProgram'
 import { createCamera } from './camera'
 import type { Desktop, DesktopSession } from './desktop'
 import type { Machine } from './machine'
 import { typeText } from './typeText'
-import { createWorker, workerProgram } from './worker'
+import { createWorker } from './worker'
 import type { InputMethods } from './workers/input'
 
 const isMac = process.platform === 'darwin'
@@ -14,7 +15,7 @@ function openSession(machine: Machine): DesktopSession {
   const camera = createCamera(machine)
   const input = createWorker<InputMethods>({
     processes: machine.processes,
-    program: workerProgram(require.resolve('./workers/input')),
+    program: scriptProgram(require.resolve('./workers/input')),
     failureWords: 'The Mac’s desktop could not be reached',
   })
   const performOne = (event: MacInput) => input.ask('perform', event)

@@ -18,17 +18,25 @@ interface Dependencies extends Machine {
   perform: (event: MacInput) => Promise<void>
 }
 
+function refuseClipboard(): never {
+  throw new FarperchError('unavailable', 'The Mac’s clipboard could not be used to type that.')
+}
+
+async function readClipboard(pbpaste: Program, { processes }: Machine): Promise<string> {
+  const { stdout, cutShortBy } = await processes.run(pbpaste, [], IN_UTF8)
+  // Only a part of it could be put back afterwards.
+  if (cutShortBy) refuseClipboard()
+  return stdout.toString()
+}
+
 async function copy(text: string, pbcopy: Program, { processes }: Machine): Promise<void> {
-  const child = processes.start(pbcopy, [], IN_UTF8)
-  child.stdin.end(text)
-  if ((await child.exited) !== 0) {
-    throw new FarperchError('unavailable', 'The Mac’s clipboard could not be used to type that.')
-  }
+  const { exitCode } = await processes.run(pbcopy, [], { ...IN_UTF8, input: text })
+  if (exitCode !== 0) refuseClipboard()
 }
 
 /** Types the text, or pastes it if it cannot be typed and then puts the clipboard's text back. */
 export async function typeText(text: string, dependencies: Dependencies): Promise<void> {
-  const { processes, findProgram, isMac, perform } = dependencies
+  const { findProgram, isMac, perform } = dependencies
   const untypable = isMac ? BEYOND_16_BITS : BEYOND_ASCII
   if (!untypable.test(text)) return perform({ kind: 'text', text })
 
@@ -37,7 +45,7 @@ export async function typeText(text: string, dependencies: Dependencies): Promis
     throw new FarperchError('unavailable', 'Only a bridge on macOS can type those characters.')
   }
 
-  const { stdout: textBefore } = await processes.run(pbpaste, [], IN_UTF8)
+  const textBefore = await readClipboard(pbpaste, dependencies)
   await copy(text, pbcopy, dependencies)
   try {
     await perform({ kind: 'key', key: 'v', modifiers: ['command'] })

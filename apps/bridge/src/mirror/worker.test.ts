@@ -5,7 +5,8 @@ import { captureErrors } from '../../../../test/support/captureErrors'
 import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { until } from '../../../../test/support/until'
 import { createProcesses } from '../system/processes'
-import { createWorker, WORKER_TIMEOUT_MS, workerProgram } from './worker'
+import { scriptProgram } from '../system/scriptProgram'
+import { createWorker, WORKER_TIMEOUT_MS } from './worker'
 
 const STOPPED = 'It failed: the bridge’s helper stopped. Its terminal may say why.'
 const SCRIPT = `require(${JSON.stringify(require.resolve('./workers/answerRequests'))}).answerRequests({
@@ -20,7 +21,7 @@ function startWorker(program) {
 }
 
 const startNodeWorker = () =>
-  startWorker(workerProgram(join(makeTempFolder({ 'worker.js': SCRIPT }), 'worker.js')))
+  startWorker(scriptProgram(join(makeTempFolder({ 'worker.js': SCRIPT }), 'worker.js')))
 
 const startShellWorker = (script) => startWorker({ command: 'sh', args: ['-c', script] })
 

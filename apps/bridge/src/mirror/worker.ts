@@ -1,9 +1,9 @@
 import { createInterface } from 'node:readline'
-import { pathToFileURL } from 'node:url'
 
 import { createWorkQueue, FarperchError } from '@farperch/protocol'
 
-import type { Child, Processes, Program } from '../system/processes'
+import type { Child } from '../system/child'
+import type { Processes, Program } from '../system/processes'
 import type { WorkerAnswer, WorkerMethods } from './workers/answerRequests'
 
 export const WORKER_TIMEOUT_MS = 10_000
@@ -16,11 +16,6 @@ interface Setup {
   program: Program
   /** Begins the sentence that tells of a failure, such as "The screen could not be captured". */
   failureWords: string
-}
-
-export function workerProgram(script: string): Program {
-  const loader = pathToFileURL(require.resolve('tsx')).href
-  return { command: process.execPath, args: ['--import', loader, script] }
 }
 
 function toLine(request: unknown): string {

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises'
 
 import { type SharedRoot, toFarperchError } from '@farperch/protocol'
 
-import { refuseUnopened } from '../system/roots'
+import { refuseUnopened } from '../system/systemError'
 
 async function checkRoot(path: string): Promise<SharedRoot> {
   try {

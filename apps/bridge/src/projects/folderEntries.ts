@@ -4,8 +4,8 @@ import { join } from 'node:path'
 import { type FolderEntry, hasCode } from '@farperch/protocol'
 
 import { isOnlyInICloud } from '../system/iCloud'
+import { compareKeys, naturalKey } from '../system/naturalOrder'
 import type { Roots } from '../system/roots'
-import { compareKeys, naturalKey } from './naturalOrder'
 
 const ENTRIES_PER_READ = 512
 

@@ -1,20 +1,21 @@
 import { FOLDER_PAGE_SIZE, type FolderEntry, type Params } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
-import { refuseUnopened, type Roots } from '../system/roots'
+import { keepPerPeer } from '../server/perPeer'
+import type { Roots } from '../system/roots'
+import { refuseUnopened } from '../system/systemError'
 import { describeEntry, type NamedEntry, readOrderedEntries } from './folderEntries'
 
 /** Later pages come from the first page's reading, so none repeats or skips an entry. */
 export function createFolderPager(roots: Roots) {
-  const unfinishedByPeer = new WeakMap<Peer, Map<string, NamedEntry[]>>()
+  const unfinishedOf = keepPerPeer(() => new Map<string, NamedEntry[]>())
 
   return async function listPage(
     { path, offset = 0 }: Params<'fs.list'>,
     peer: Peer,
   ): Promise<FolderEntry[]> {
     const folder = await roots.resolve(path)
-    const unfinished = unfinishedByPeer.get(peer) ?? new Map<string, NamedEntry[]>()
-    unfinishedByPeer.set(peer, unfinished)
+    const unfinished = unfinishedOf(peer)
 
     const kept = offset > 0 ? unfinished.get(folder) : undefined
     const entries = kept ?? (await readOrderedEntries(roots, folder).catch(refuseUnopened))

@@ -1,11 +1,10 @@
-import { shorten, type TextMatch } from '@farperch/protocol'
+import { shorten, type TextMatch, takeEnd } from '@farperch/protocol'
 
 const EXCERPT_LENGTH = 120
 /** Little enough that the match shows on a narrow phone. */
 const MAX_LEAD_LENGTH = 24
 
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g
-const STARTS_WITH_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
 
 /** Accents may be composed or not, and a phone's keyboard curls quotes and joins two hyphens. */
 export function spellingsOf(query: string): string[] {
@@ -31,7 +30,7 @@ export function excerptContext(line: string): string {
 function shortenLead(lead: string): string {
   if (lead.length <= MAX_LEAD_LENGTH) return lead
 
-  return `…${lead.slice(1 - MAX_LEAD_LENGTH).replace(STARTS_WITH_HALF_A_CHARACTER, '')}`
+  return `…${takeEnd(lead, MAX_LEAD_LENGTH - 1)}`
 }
 
 export function excerptMatch(

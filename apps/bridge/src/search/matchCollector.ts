@@ -2,10 +2,10 @@ import { join } from 'node:path'
 
 import type { MatchedFile } from '@farperch/protocol'
 
-import { compareKeys, naturalKey } from '../projects/naturalOrder'
+import { compareKeys, naturalKey } from '../system/naturalOrder'
 import { excerptContext, excerptMatch, patternFor } from './excerpts'
 
-export const MAX_MATCHES = 200
+const MAX_MATCHES = 200
 export const MAX_MATCHES_PER_FILE = 20
 
 /** The path, a NUL, the line's number, then `:` before a match or `-` before its context. */

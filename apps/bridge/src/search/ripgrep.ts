@@ -6,7 +6,8 @@ import { rgPath } from '@vscode/ripgrep'
 
 import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/ownFolders'
 import type { Processes } from '../system/processes'
-import { refuseUnopened, type Roots } from '../system/roots'
+import type { Roots } from '../system/roots'
+import { refuseUnopened } from '../system/systemError'
 
 /** A drive that has gone to sleep, or off the network, can keep a read waiting for ever. */
 export const SEARCH_TIMEOUT_MS = 10_000

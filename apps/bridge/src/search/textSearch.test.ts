@@ -102,10 +102,12 @@ test.each([
   expect(namesOf(await search('tide'))).toEqual(['plain'])
 })
 
-test('a file that is only in iCloud is passed over, and counted', async () => {
-  const found = await searchBesideFileInICloud({ '-here': 'tide' })
+test('a file that is only in iCloud is passed over', async () => {
+  expect(namesOf(await searchBesideFileInICloud({ '-here': 'tide' }))).toEqual(['-here'])
+})
 
-  expect([namesOf(found), found.inICloudCount]).toEqual([['-here'], 1])
+test('a file that is only in iCloud is counted', async () => {
+  expect(await searchBesideFileInICloud({ here: 'tide' })).toMatchObject({ inICloudCount: 1 })
 })
 
 test('beside a file in iCloud, ignored, binary and large files are still left out', async () => {

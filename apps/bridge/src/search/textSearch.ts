@@ -1,6 +1,7 @@
 import { FarperchError, MAX_PREVIEW_BYTES, type Params, type Result } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
+import { keepPerPeer } from '../server/perPeer'
 import type { Roots } from '../system/roots'
 import { spellingsOf } from './excerpts'
 import { createMatchCollector, MAX_MATCHES_PER_FILE } from './matchCollector'
@@ -25,14 +26,14 @@ const SEARCH_ARGS = [
 
 /** Each phone has one search at a time: a newer one ends the one before. */
 export function createTextSearch(roots: Roots, ripgrep: Ripgrep) {
-  const latestByPeer = new WeakMap<Peer, AbortController>()
+  const searchesOf = keepPerPeer(() => ({ latest: new AbortController() }))
   const readScope = reuseWhileTyping((folder) => findSearchScope(ripgrep, folder))
 
   function replaceLatest(peer: Peer): AbortSignal {
-    const controller = new AbortController()
-    latestByPeer.get(peer)?.abort()
-    latestByPeer.set(peer, controller)
-    return controller.signal
+    const searches = searchesOf(peer)
+    searches.latest.abort()
+    searches.latest = new AbortController()
+    return searches.latest.signal
   }
 
   async function collectMatches(

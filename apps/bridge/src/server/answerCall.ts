@@ -6,6 +6,7 @@ import {
   FarperchError,
   isCallName,
   type SecureChannel,
+  shorten,
   toFarperchError,
 } from '@farperch/protocol'
 import * as v from 'valibot'
@@ -19,10 +20,8 @@ function parseRequest<Output>(schema: v.GenericSchema<unknown, Output>, input: u
   if (parsed.success) return parsed.output
 
   const [issue] = parsed.issues
-  const problem = `${v.getDotPath(issue) ?? 'params'}: ${issue.message}`.slice(
-    0,
-    MAX_PROBLEM_LENGTH,
-  )
+  const place = v.getDotPath(issue) ?? 'params'
+  const problem = shorten(`${place}: ${issue.message}`, MAX_PROBLEM_LENGTH)
   throw new FarperchError('bad_request', `The bridge could not use that request (${problem}).`)
 }
 

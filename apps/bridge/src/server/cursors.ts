@@ -1,20 +1,15 @@
 import type { Peer } from './handlers'
+import { keepPerPeer } from './perPeer'
 
 /** Gives each connection one cursor for each thing that it follows. A newer one replaces it. */
 export function createCursors() {
-  const cursorsByPeer = new WeakMap<Peer, Map<string, AbortController>>()
-
-  function cursorsOf(peer: Peer): Map<string, AbortController> {
-    const known = cursorsByPeer.get(peer)
-    if (known) return known
-
+  const cursorsOf = keepPerPeer((peer) => {
     const cursors = new Map<string, AbortController>()
     peer.signal.addEventListener('abort', () => {
       for (const cursor of cursors.values()) cursor.abort()
     })
-    cursorsByPeer.set(peer, cursors)
     return cursors
-  }
+  })
 
   /** `send` runs in the background, and must return soon after its signal aborts. */
   function start(peer: Peer, id: string, send: (signal: AbortSignal) => Promise<void>): void {

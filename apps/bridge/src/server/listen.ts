@@ -5,7 +5,7 @@ import { FarperchError } from '@farperch/protocol'
 
 import { describeSystemError, systemErrorCode } from '../system/systemError'
 
-export interface Listener {
+interface Listener {
   port: number
   /** Until this is called, connections are turned away. */
   accept: (serve: (socket: Socket) => void) => void

@@ -1,15 +1,13 @@
 import { existsSync } from 'node:fs'
-import { readdir, rm, stat } from 'node:fs/promises'
+import { readdir, rm } from 'node:fs/promises'
 import { basename, join } from 'node:path'
 
 import type * as v from 'valibot'
 
+import { hasExpired, sweepDaily } from './expiry'
 import { readJournalBatch } from './journalReader'
 import { type JournalWriter, openJournalWriter } from './journalWriter'
 import { makeOwnerOnlyFolder, writeMarker } from './ownerOnly'
-
-const DAY_MS = 24 * 60 * 60 * 1000
-export const JOURNAL_LIFE_MS = 30 * DAY_MS
 
 const UNFINISHED = '.unfinished'
 
@@ -30,8 +28,6 @@ interface JournalFormat<Entry> {
   /** What to append to a journal that the last run of the bridge left unfinished. */
   finishInterrupted: (entries: Entry[]) => Entry[]
 }
-
-export type Journals<Entry> = Awaited<ReturnType<typeof openJournals<Entry>>>
 
 /** A folder of append-only files, one for each id, kept for 30 days. */
 export async function openJournals<Entry>(folder: string, format: JournalFormat<Entry>) {
@@ -120,18 +116,16 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
 
   async function removeExpired(): Promise<void> {
     for (const id of await listIds('.jsonl')) {
-      const { mtimeMs } = await stat(pathOf(id))
-      if (Date.now() - mtimeMs > JOURNAL_LIFE_MS && !writers.has(id)) await remove(id)
+      if ((await hasExpired(pathOf(id))) && !writers.has(id)) await remove(id)
     }
   }
 
   makeOwnerOnlyFolder(folder)
-  await removeExpired()
+  const stopSweeping = await sweepDaily(removeExpired)
   for (const id of await listIds(UNFINISHED)) await finishInterrupted(id)
-  const dailySweep = setInterval(() => void removeExpired().catch(console.error), DAY_MS).unref()
 
   function closeAll(): void {
-    clearInterval(dailySweep)
+    stopSweeping()
     for (const id of writers.keys()) close(id)
   }
 

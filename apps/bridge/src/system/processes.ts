@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process'
-import type { Readable, Writable } from 'node:stream'
-import { text } from 'node:stream/consumers'
+
+import type { Child } from './child'
+import { type RunOptions, runToEnd } from './runToEnd'
 
 /** An executable, with the arguments that always come first. */
 export interface Program {
@@ -16,16 +17,6 @@ export interface StartOptions {
   signal?: AbortSignal
   /** For a process that could run on for long if the bridge were killed outright. */
   isLongLived?: boolean
-}
-
-export interface Child {
-  stdin: Writable
-  stdout: Readable
-  stderr: Readable
-  /** The exit code, or null if it was killed or could not start. It never rejects. */
-  exited: Promise<number | null>
-  /** Sends SIGTERM to the whole process group, and SIGKILL once the grace has passed. */
-  end: (graceMs?: number) => Promise<void>
 }
 
 export type Processes = ReturnType<typeof createProcesses>
@@ -89,17 +80,8 @@ export function createProcesses() {
     return child
   }
 
-  /** Runs a program to its end. Only for output that is known to be small. */
-  async function run(program: Program, args: string[], options?: StartOptions) {
-    const child = start(program, args, options)
-    child.stdin.end()
-
-    const [stdout, stderr, exitCode] = await Promise.all([
-      text(child.stdout),
-      text(child.stderr),
-      child.exited,
-    ])
-    return { stdout, stderr, exitCode }
+  function run(program: Program, args: string[], options: StartOptions & RunOptions = {}) {
+    return runToEnd(start(program, args, options), options)
   }
 
   async function endAll(): Promise<void> {

@@ -2,7 +2,7 @@ import { rmSync, symlinkSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { makeTempFolder } from '../../../../test/support/tempFolder'
-import { isWithin, openRoots, refuseUnopened } from './roots'
+import { isWithin, openRoots } from './roots'
 
 async function openCodeAsRoot() {
   const home = makeTempFolder({ 'Code/App/main.swift': '', 'Code-private/secret.txt': '' })
@@ -70,8 +70,4 @@ test.each([
 
 test('to git, a folder is the same with its accents composed or not', () => {
   expect(isWithin('/cafe\u0301', '/café/menu.txt')).toBe(true)
-})
-
-test('a refusal by macOS says where to allow the folder', () => {
-  expect(() => refuseUnopened({ code: 'EPERM' })).toThrow('Files & Folders')
 })

@@ -3,7 +3,7 @@ import { dirname, join, resolve as resolvePath, sep } from 'node:path'
 
 import { FarperchError } from '@farperch/protocol'
 
-import { describeSystemError, systemErrorCode } from './systemError'
+import { describeSystemError, refuseUnopened } from './systemError'
 
 /** The folders that a phone may see. */
 export interface Roots {
@@ -20,22 +20,6 @@ function holds(folder: string, path: string): boolean {
 /** For paths from git, which may compose accents that the disk keeps apart. */
 export function isWithin(folder: string, path: string): boolean {
   return holds(folder.normalize('NFC'), path.normalize('NFC'))
-}
-
-/** Throws the user's sentence for a system error on a file or folder inside the roots. */
-export function refuseUnopened(error: unknown): never {
-  const code = systemErrorCode(error)
-  if (code === 'EPERM') {
-    throw new FarperchError(
-      'permission_missing',
-      'macOS keeps the bridge out of this folder. Allow its terminal under Files & Folders in Privacy & Security.',
-    )
-  }
-
-  throw new FarperchError(
-    code === 'EACCES' ? 'permission_missing' : 'not_found',
-    `That can’t be opened on the Mac: ${describeSystemError(error)}.`,
-  )
 }
 
 async function openRoot(folder: string): Promise<string> {

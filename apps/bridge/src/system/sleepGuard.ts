@@ -1,4 +1,5 @@
-import type { Child, Processes, Program } from './processes'
+import type { Child } from './child'
+import type { Processes, Program } from './processes'
 
 export interface SleepGuard {
   /** Keeps the Mac awake, on battery too, until the work has settled. */

@@ -1,5 +1,6 @@
 import { getSystemErrorMap } from 'node:util'
 
+import { FarperchError } from '@farperch/protocol'
 import * as v from 'valibot'
 
 const systemErrorSchema = v.object({ code: v.string(), errno: v.optional(v.number()) })
@@ -14,4 +15,20 @@ export function describeSystemError(error: unknown): string {
   if (!v.is(systemErrorSchema, error)) throw error
 
   return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.code
+}
+
+/** Throws the user's sentence for a system error on a file or folder inside the roots. */
+export function refuseUnopened(error: unknown): never {
+  const code = systemErrorCode(error)
+  if (code === 'EPERM') {
+    throw new FarperchError(
+      'permission_missing',
+      'macOS keeps the bridge out of this folder. Allow its terminal under Files & Folders in Privacy & Security.',
+    )
+  }
+
+  throw new FarperchError(
+    code === 'EACCES' ? 'permission_missing' : 'not_found',
+    `That can’t be opened on the Mac: ${describeSystemError(error)}.`,
+  )
 }

@@ -27,7 +27,7 @@ export const MAX_IMAGE_BYTES = 10 * 1024 * 1024
 
 export const agentIdSchema = v.picklist(AGENT_IDS)
 
-export const agentSchema = v.object({
+const agentSchema = v.object({
   id: agentIdSchema,
   label: v.string(),
   available: v.boolean(),
@@ -50,7 +50,7 @@ const slashCommandSchema = v.object({
 })
 
 /** What an agent offers in one open chat. */
-export const offerSchema = v.object({
+const offerSchema = v.object({
   acceptsImages: v.boolean(),
   commands: v.array(slashCommandSchema),
   models: v.optional(choiceListSchema),

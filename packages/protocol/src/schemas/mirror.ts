@@ -21,7 +21,7 @@ export const MODIFIERS = ['command', 'option', 'control', 'shift'] as const
 export type Modifier = (typeof MODIFIERS)[number]
 
 export const ARROW_KEYS = ['left', 'up', 'down', 'right'] as const
-export const NAMED_KEYS = ['escape', 'tab', 'return', 'delete', 'space', ...ARROW_KEYS] as const
+const NAMED_KEYS = ['escape', 'tab', 'return', 'delete', 'space', ...ARROW_KEYS] as const
 export type NamedKey = (typeof NAMED_KEYS)[number]
 
 /** Every other key is named by what it types without Shift. */

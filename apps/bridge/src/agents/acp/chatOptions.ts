@@ -7,7 +7,7 @@ import type {
 import type { Choice, ChoiceList, SlashCommand } from '@farperch/protocol'
 
 /** Codex's and Claude Code's. Left alone, both edit without asking. The others ask by default. */
-export const ASK_FIRST_MODE_IDS = ['read-only', 'default']
+const ASK_FIRST_MODE_IDS = ['read-only', 'default']
 
 /** `configId` is absent for an agent that has modes only in ACP's older form. */
 export type Setting = ChoiceList & { configId?: string }

@@ -3,7 +3,7 @@ import { FarperchError, hasCode } from '@farperch/protocol'
 
 import type { AgentProcess } from './agentProcess'
 
-export interface SessionRequest {
+interface SessionRequest {
   cwd: string
   remoteSessionId?: string
   /** Has the agent replay the chat, and fails if it cannot. */

@@ -5,8 +5,10 @@ import { structuredPatch } from 'diff'
 import * as v from 'valibot'
 
 import { fitDiff, type UnifiedHunk } from '../../changes/fitDiff'
+import { markLines } from '../../changes/lines'
 
 const DIFF_TIMEOUT_MS = 50
+const DIFF_OPTIONS = { context: 3, timeout: DIFF_TIMEOUT_MS }
 const WHOLE_CODE_FENCE = /^(`{3,})\w*\n([\s\S]*)\n\1$/
 const COPILOT_EXIT_NOTE = /<shellId: \w+ completed with exit code \d+>$/
 
@@ -58,29 +60,19 @@ export function readWholeOutput(update: ToolCallUpdate): string {
   return readText(update).replace(WHOLE_CODE_FENCE, '$2').replace(COPILOT_EXIT_NOTE, '')
 }
 
+/** A fragment ends in mid-file, so a missing last newline is no change. */
+function endLastLine(text: string): string {
+  return text === '' || text.endsWith('\n') ? text : `${text}\n`
+}
+
 function compare(oldText: string, newText: string): UnifiedHunk[] {
-  // A fragment ends in mid-file, so a missing last newline is no change.
-  const endLine = (text: string) => (text === '' || text.endsWith('\n') ? text : `${text}\n`)
-  const markAll = (sign: string, text: string) =>
-    endLine(text)
-      .split('\n')
-      .slice(0, -1)
-      .map((line) => sign + line)
+  const before = endLastLine(oldText)
+  const after = endLastLine(newText)
+  const patch = structuredPatch('', '', before, after, '', '', DIFF_OPTIONS)
+  if (!patch) return [{ lines: [...markLines('-', before), ...markLines('+', after)] }]
 
-  const options = { context: 3, timeout: DIFF_TIMEOUT_MS }
-  const patch = structuredPatch(
-    '',
-    '',
-    endLine(oldText),
-    endLine(newText),
-    undefined,
-    undefined,
-    options,
-  )
   // A fragment's line numbers are not the file's, so they are left out.
-  if (patch) return patch.hunks.map(({ lines }) => ({ lines }))
-
-  return [{ lines: [...markAll('-', oldText), ...markAll('+', newText)] }]
+  return patch.hunks.map(({ lines }) => ({ lines }))
 }
 
 export function readDiffs({ content }: ToolCallUpdate): FileDiff[] | undefined {

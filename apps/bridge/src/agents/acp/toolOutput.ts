@@ -1,10 +1,8 @@
 import { stripVTControlCharacters } from 'node:util'
 
-import { type ChunkBody, takeStart } from '@farperch/protocol'
+import { type ChunkBody, takeStart, takeEnd } from '@farperch/protocol'
 
 export const KEPT_OUTPUT_LENGTH = 8000
-
-const STARTS_WITH_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
 
 export type ToolOutput = ReturnType<typeof createToolOutput>
 
@@ -26,7 +24,7 @@ export function createToolOutput(toolId: string) {
     const rest = text.slice(start.length)
 
     room = rest ? 0 : room - start.length
-    tail = (tail + rest.slice(-KEPT_OUTPUT_LENGTH)).slice(-KEPT_OUTPUT_LENGTH)
+    tail = takeEnd(tail + rest, KEPT_OUTPUT_LENGTH)
     heldLength += rest.length
     return toChunks(start)
   }
@@ -41,12 +39,10 @@ export function createToolOutput(toolId: string) {
   }
 
   function flush(): ChunkBody<'output'>[] {
-    const text = tail.replace(STARTS_WITH_HALF_A_CHARACTER, '')
-    const omitted = heldLength - text.length
-
+    const chunks = toChunks(tail, heldLength - tail.length || undefined)
     tail = ''
     heldLength = 0
-    return toChunks(text, omitted || undefined)
+    return chunks
   }
 
   return { append, replace, flush }

@@ -3,20 +3,18 @@ import { createInterface } from 'node:readline'
 import type { Readable } from 'node:stream'
 import { stripVTControlCharacters } from 'node:util'
 
-import { shorten } from '@farperch/protocol'
+import { shorten, takeEnd } from '@farperch/protocol'
 
 import { createDumpDetector } from './environmentDumps'
 
 export const MAX_LINE_LENGTH = 2000
 const KEPT_END_LENGTH = 200
-const STARTS_IN_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
 
 /** A step that lists many files is known for one only by its end, "(in target …)". */
 function cutOutMiddle(text: string): string {
   if (text.length <= MAX_LINE_LENGTH) return text
 
-  const end = text.slice(-KEPT_END_LENGTH).replace(STARTS_IN_HALF_A_CHARACTER, '')
-  return shorten(text, MAX_LINE_LENGTH - KEPT_END_LENGTH) + end
+  return shorten(text, MAX_LINE_LENGTH - KEPT_END_LENGTH) + takeEnd(text, KEPT_END_LENGTH)
 }
 
 /** Gives each line of a tool's output that may leave the Mac, with no colour and of a sane length. */

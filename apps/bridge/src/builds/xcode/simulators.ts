@@ -1,6 +1,7 @@
 import { FarperchError, type Simulator } from '@farperch/protocol'
 import * as v from 'valibot'
 
+import { compareNaturally } from '../../system/naturalOrder'
 import { ADVICE } from './advice'
 import { parseToolJson } from './toolJson'
 import type { XcodeTools } from './tools'
@@ -13,8 +14,6 @@ const deviceSchema = v.object({
 })
 const deviceListSchema = v.object({ devices: v.record(v.string(), v.array(deviceSchema)) })
 
-const inNaturalOrder = new Intl.Collator('en', { numeric: true }).compare
-
 /** "com.apple.CoreSimulator.SimRuntime.iOS-26-1" is "iOS 26.1". */
 function nameRuntime(identifier: string): string {
   const [system = '', ...version] = identifier.slice(identifier.lastIndexOf('.') + 1).split('-')
@@ -26,8 +25,8 @@ const systemOf = ({ runtime }: Simulator) => runtime.slice(0, runtime.indexOf(' 
 function compareSimulators(one: Simulator, other: Simulator): number {
   return (
     Number(other.isBooted) - Number(one.isBooted) ||
-    inNaturalOrder(systemOf(one), systemOf(other)) ||
-    inNaturalOrder(other.runtime, one.runtime)
+    compareNaturally(systemOf(one), systemOf(other)) ||
+    compareNaturally(other.runtime, one.runtime)
   )
 }
 

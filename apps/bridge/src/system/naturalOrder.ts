@@ -16,3 +16,8 @@ export function compareKeys(one: string, other: string): number {
 
   return one < other ? -1 : 1
 }
+
+/** For a short list, where making each key more than once costs nothing. */
+export function compareNaturally(one: string, other: string): number {
+  return compareKeys(naturalKey(one), naturalKey(other))
+}

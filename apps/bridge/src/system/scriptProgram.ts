@@ -1,6 +1,6 @@
 import { pathToFileURL } from 'node:url'
 
-import type { Program } from '@farperch/bridge/src/system/processes'
+import type { Program } from './processes'
 
 /** A TypeScript file, as a program that the bridge can start from any folder. */
 export function scriptProgram(path: string, ...args: string[]): Program {
