@@ -1,6 +1,8 @@
-export type CleanUp = () => Promise<void> | void
+type CleanUp = () => Promise<void> | void
 
-export function createCleanUps() {
+export type OnClose = (cleanUp: CleanUp) => void
+
+function createCleanUps() {
   const cleanUps: CleanUp[] = []
 
   function add(cleanUp: CleanUp): void {
@@ -19,4 +21,17 @@ export function createCleanUps() {
   }
 
   return { add, runAll }
+}
+
+/** Adds `close` to what `open` gives. If `open` fails half way, what it had opened is closed. */
+export async function openWithCleanUps<Opened extends object>(
+  open: (onClose: OnClose) => Promise<Opened>,
+) {
+  const cleanUps = createCleanUps()
+  try {
+    return { ...(await open(cleanUps.add)), close: cleanUps.runAll }
+  } catch (error) {
+    await cleanUps.runAll()
+    throw error
+  }
 }

@@ -3,7 +3,7 @@ import type { Device } from '../device/device'
 import type { PlayHaptic } from '../device/haptics'
 import type { ConnectionStore } from '../stores/connectionStore'
 import type { SettingsStore } from '../stores/settingsStore'
-import type { CleanUp } from './cleanUps'
+import type { OnClose } from './cleanUps'
 import type { Connection } from './connection/connection'
 import type { CallEventually } from './connection/owedCalls'
 import type { RunInBackground } from './toasts'
@@ -19,7 +19,7 @@ export interface AppContext {
   /** A new UUID. */
   createId: () => string
   /** Registers work for when the app closes or, in a Mac's context, that Mac does. */
-  onClose: (cleanUp: CleanUp) => void
+  onClose: OnClose
 }
 
 /** The same, for the features of the Mac that is open. */

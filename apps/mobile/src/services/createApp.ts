@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid'
 import { openStorage } from '../db/openStorage'
 import type { Device } from '../device/device'
 import { createToastStore } from '../stores/toastStore'
-import { createCleanUps } from './cleanUps'
+import { type OnClose, openWithCleanUps } from './cleanUps'
 import type { AppContext } from './contexts'
 import { createHistoryEraser } from './history/historyEraser'
 import { openMacs } from './macs/openMacs'
@@ -15,10 +15,9 @@ const UUID_BYTES = 16
 
 export type App = Awaited<ReturnType<typeof createApp>>
 
-export async function createApp(device: Device) {
+async function openFeatures(device: Device, onClose: OnClose) {
   const database = await openStorage(device.openDatabase)
-  const cleanUps = createCleanUps()
-  cleanUps.add(database.close)
+  onClose(database.close)
 
   const settings = openSettings(device)
   const toastStore = createToastStore()
@@ -28,7 +27,7 @@ export async function createApp(device: Device) {
     ...settings,
     device,
     database,
-    onClose: cleanUps.add,
+    onClose,
     runInBackground: toasts.runInBackground,
     createId: () => createUuid({ random: device.byteTools.randomBytes(UUID_BYTES) }),
   }
@@ -37,7 +36,6 @@ export async function createApp(device: Device) {
   const widget = openWidget({ ...context, ...macs, toasts })
 
   return {
-    close: cleanUps.runAll,
     device,
     toastStore,
     toasts,
@@ -46,4 +44,8 @@ export async function createApp(device: Device) {
     ...macs,
     ...widget,
   }
+}
+
+export function createApp(device: Device) {
+  return openWithCleanUps((onClose) => openFeatures(device, onClose))
 }

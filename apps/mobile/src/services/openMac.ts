@@ -2,7 +2,7 @@ import type { Mac } from '../db/macTable'
 import { createActivityStore } from '../stores/activityStore'
 import { openBuilds } from './builds/openBuilds'
 import { openChanges } from './changes/openChanges'
-import { createCleanUps } from './cleanUps'
+import { openWithCleanUps } from './cleanUps'
 import { type ConnectionDependencies, openConnection } from './connection/openConnection'
 import type { MacContext } from './contexts'
 import { openComposer } from './drafts/openComposer'
@@ -16,11 +16,9 @@ import { openViewer } from './viewer/openViewer'
 
 export type OpenMac = Awaited<ReturnType<typeof openMac>>
 
-/** Builds one Mac's connection, services and stores. Nothing in them is shared with another Mac. */
-export async function openMac(mac: Mac, dependencies: ConnectionDependencies) {
-  const { add: onClose, runAll: close } = createCleanUps()
-  const link = openConnection(mac, { ...dependencies, onClose })
-  const context: MacContext = { ...dependencies, ...link, macId: mac.id, onClose }
+async function openFeatures(mac: Mac, dependencies: ConnectionDependencies) {
+  const link = openConnection(mac, dependencies)
+  const context: MacContext = { ...dependencies, ...link, macId: mac.id }
   const activityStore = createActivityStore()
 
   const projects = await openProjects(context)
@@ -28,10 +26,10 @@ export async function openMac(mac: Mac, dependencies: ConnectionDependencies) {
   const composer = await openComposer({ ...context, ...projects, ...sessions })
   const turns = await openTurns({ ...context, ...sessions, ...composer, activityStore })
   const history = openHistory({ ...context, ...sessions, ...composer, ...turns })
-  const files = await openFiles({ ...context, ...projects, activityStore })
-  const viewer = openViewer({ ...context, ...projects, ...composer })
+  const files = await openFiles({ ...context, activityStore })
+  const viewer = openViewer(context)
   const changes = openChanges({ ...context, activityStore })
-  const builds = await openBuilds({ ...context, ...projects, ...composer })
+  const builds = await openBuilds(context)
   const mirror = openMirror(context)
 
   link.connection.tryNow()
@@ -49,6 +47,10 @@ export async function openMac(mac: Mac, dependencies: ConnectionDependencies) {
     ...changes,
     ...builds,
     ...mirror,
-    close,
   }
+}
+
+/** Builds one Mac's connection, services and stores. Nothing in them is shared with another Mac. */
+export function openMac(mac: Mac, dependencies: ConnectionDependencies) {
+  return openWithCleanUps((onClose) => openFeatures(mac, { ...dependencies, onClose }))
 }

@@ -76,7 +76,7 @@ export function createDraftService(dependencies: Dependencies) {
     await change(sessionId, { ...EMPTY_DRAFT, text: typedSince })
   }
 
-  /** For a session that is about to be deleted. Its row goes with the session. */
+  /** For a session that has been deleted. Its row went with the session. */
   function forget(sessionId: string): void {
     draftStore.setState({ [sessionId]: undefined })
   }

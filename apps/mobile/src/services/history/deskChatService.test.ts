@@ -1,7 +1,7 @@
 import { FarperchError } from '@farperch/protocol'
 
-import { captureErrors } from '../../../../../test/support/captureErrors'
 import { exchange } from '../../../../../test/support/chatHistory'
+import { refuseWrites } from '../../../../../test/support/fullDisk'
 import { startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 import { readProse } from '../../db/turnWrites'
@@ -146,11 +146,9 @@ describe('bringing a desk chat over', () => {
 
   test('again, after its history could not be saved, shows that history', async () => {
     const { mac, phone, bringOver } = await startWithDeskChat()
-    captureErrors()
-    phone.sqlite.run(`CREATE TRIGGER full BEFORE INSERT ON messages
-      BEGIN SELECT RAISE(ABORT, 'The disk is full'); END`)
+    const allowWrites = refuseWrites(phone, 'INSERT ON messages')
     await expect(bringOver()).rejects.toThrow('Free some space')
-    phone.sqlite.run('DROP TRIGGER full')
+    allowWrites()
 
     await bringOver()
 

@@ -1,6 +1,8 @@
-import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
+import { chatOn } from '../../../../../test/support/chatApp'
 import { countRows, exchange, startTurn } from '../../../../../test/support/chatHistory'
+import { refuseWrites } from '../../../../../test/support/fullDisk'
 import { startPairedApp } from '../../../../../test/support/testApp'
+import { createTravelBridge } from '../../../../../test/support/testMacs'
 import { until } from '../../../../../test/support/until'
 
 async function startWithSession(begin = exchange) {
@@ -11,7 +13,7 @@ async function startWithSession(begin = exchange) {
 
 async function startWithSessionOnOtherMac() {
   const started = await startWithSession()
-  const travelMac = createFakeBridge({ bridgeId: 'travel', host: 'travel.test' })
+  const travelMac = createTravelBridge()
   started.network.bridges.push(travelMac)
 
   const { pairing } = started.app
@@ -84,6 +86,34 @@ describe('deleting a session', () => {
     await started.mac.removeSessions([started.sessionId])
 
     expect(started.mac.sessionStore.getState().sessions).toMatchObject([{ title: 'Keep me' }])
+  })
+})
+
+describe('a deletion that fails', () => {
+  async function failToDelete({ mac, phone, sessionId }) {
+    const allowWrites = refuseWrites(phone, 'DELETE ON sessions')
+    await expect(mac.removeSessions([sessionId])).rejects.toThrow('Free some space')
+    allowWrites()
+  }
+
+  test('keeps the draft', async () => {
+    const started = await startWithSession()
+    const { mac, sessionId } = started
+    await mac.drafts.change(sessionId, { text: 'and then' })
+
+    await failToDelete(started)
+
+    expect(mac.drafts.read(sessionId).text).toBe('and then')
+  })
+
+  test('in mid-reply still lets that reply end', async () => {
+    const started = await startWithSession(startTurn)
+    await failToDelete(started)
+    started.bridge.agent.finish()
+
+    await started.mac.sessions.open(started.sessionId)
+
+    expect(await chatOn(started.mac).reply('complete')).toMatchObject({ isSettled: true })
   })
 })
 

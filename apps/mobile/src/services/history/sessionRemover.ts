@@ -2,6 +2,7 @@ import { createSessionTable } from '../../db/sessionTable'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { MacContext } from '../contexts'
 import type { DraftService } from '../drafts/draftService'
+import { imageFolderOf } from '../images/imageFiles'
 import type { SessionService } from '../sessions/sessionService'
 import type { Turns } from '../turns/openTurns'
 
@@ -18,7 +19,7 @@ export async function deleteStoredSession(storage: MacStorage, sessionId: string
   const { device, database, macId, callEventually } = storage
 
   await callEventually('agent.forget', { sessionId })
-  await device.files.remove(`${macId}/${sessionId}`)
+  await device.files.remove(imageFolderOf(macId, sessionId))
   await createSessionTable(database, macId).remove(sessionId)
 }
 
@@ -32,8 +33,8 @@ export function createSessionRemover(dependencies: Dependencies) {
     try {
       for (const sessionId of sessionIds) {
         forgetTurnsOf(sessionId)
-        drafts.forget(sessionId)
         await deleteStoredSession(dependencies, sessionId)
+        drafts.forget(sessionId)
       }
     } finally {
       await sessions.reload()

@@ -7,8 +7,11 @@ const MAX_EDGE_PX = 2048
 export type ImageFiles = ReturnType<typeof createImageFiles>
 
 /** An image lies in its session's folder, inside its Mac's, so that deleting either deletes it. */
+export const imageFolderOf = (macId: string, sessionId: string) => `${macId}/${sessionId}`
+
 export function createImageFiles({ device, macId, createId }: MacContext) {
-  const pathOf = (sessionId: string, imageId: string) => `${macId}/${sessionId}/${imageId}.jpg`
+  const pathOf = (sessionId: string, imageId: string) =>
+    `${imageFolderOf(macId, sessionId)}/${imageId}.jpg`
 
   async function save(photo: PickedPhoto, sessionId: string): Promise<Attachment> {
     const id = createId()

@@ -32,11 +32,20 @@ export function createActiveMac({ macRecords, openMac }: Dependencies) {
     await store.getState().open?.close()
   }
 
-  /** Opens the Mac that is marked active, or the first if none is. */
-  async function openActiveMac(): Promise<void> {
-    const mac = macRecords.find(({ isActive }) => isActive) ?? macRecords.find(() => true)
+  async function show(mac: Mac | undefined): Promise<void> {
     const open = mac && (await openMac(mac))
     store.setState(({ openCount }) => ({ open, openCount: openCount + 1 }))
+  }
+
+  /** Opens the Mac that is marked active, or the first if none is. */
+  async function openActiveMac(): Promise<void> {
+    try {
+      await show(macRecords.find(({ isActive }) => isActive) ?? macRecords.find(() => true))
+    } catch (error) {
+      // The screens still hold the Mac that was closed, which would look connected and be dead.
+      await show(macRecords.find(({ id }) => id === store.getState().open?.macId))
+      throw error
+    }
   }
 
   /** Does the work while no Mac is open, then opens the active one, even if the work failed. */

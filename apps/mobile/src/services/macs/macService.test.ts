@@ -1,4 +1,5 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
+import { refuseWrites } from '../../../../../test/support/fullDisk'
 import {
   createBridgeOnVpn,
   createTravelBridge,
@@ -62,6 +63,35 @@ describe('switching', () => {
     await app.activeMac.switchTo(macs[0].id)
 
     expect(saved(1).lastSeenAt).toBe(Date.now())
+  })
+})
+
+describe('a Mac that cannot be opened', () => {
+  async function failToOpenTravelMac() {
+    const started = await startConnected()
+    const travel = createTravelBridge()
+    started.network.bridges.push(travel)
+    refuseWrites(started.phone, 'INSERT ON sessions')
+
+    await expect(started.pair(travel.invite())).rejects.toThrow('Free some space')
+    await elapse()
+    return { ...started, travel }
+  }
+
+  test('leaves the one before it connected', async () => {
+    const { mac } = await failToOpenTravelMac()
+
+    expect(mac().connection.isConnected()).toBe(true)
+  })
+
+  test('does not connect when the app comes back to the foreground', async () => {
+    const { phone, travel } = await failToOpenTravelMac()
+    phone.conditions.setState({ isInBackground: true })
+
+    phone.conditions.setState({ isInBackground: false })
+    await elapse()
+
+    expect(travel.received('ping')).toEqual([])
   })
 })
 

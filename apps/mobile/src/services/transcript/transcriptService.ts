@@ -5,6 +5,7 @@ import type { SessionStore } from '../../stores/sessionStore'
 import type { Landing, TranscriptStore } from '../../stores/transcriptStore'
 import type { RunInBackground } from '../toasts'
 import type { LiveTurns } from '../turns/liveTurns'
+import { markCutOff } from '../turns/replyStates'
 import type { TurnFollower } from '../turns/turnFollower'
 
 export const PAGE_TURNS = 12
@@ -28,9 +29,13 @@ export function createTranscriptService(dependencies: Dependencies) {
   function followLastTurn(): void {
     const { turns, hasLater } = transcriptStore.getState()
     const last = turns.at(-1)
-    if (!last?.reply.isSettled || hasLater) return
+    if (!last || hasLater) return
+
+    // An unsettled turn is followed already, unless a deletion that failed has let go of it.
+    if (!last.reply.isSettled && liveTurns.find(last.id)) return
 
     liveTurns.track(last)
+    liveTurns.changeReply(last.id, markCutOff)
     runInBackground(follower.follow(last.id))
   }
 
