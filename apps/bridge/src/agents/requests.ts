@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
-import { type ChunkBody, FarperchError } from '@farperch/protocol'
+import { type ChunkBody, FarperchError, MAX_FRAME_BYTES } from '@farperch/protocol'
+
+const BYTES_AROUND_A_REQUEST = 1024
+const TOO_LARGE = 'The agent asked something too large to show, so it was turned down.'
 
 export type Answer = NonNullable<ChunkBody<'resolved'>['answer']>
 
@@ -8,6 +11,10 @@ type Request = Omit<ChunkBody<'approval'>, 'requestId'> | Omit<ChunkBody<'questi
 
 /** Resolves with the user's answer, or with nothing if the request was withdrawn. */
 export type Ask = (request: Request, signal: AbortSignal) => Promise<Answer | undefined>
+
+function fitsInFrame(request: Request): boolean {
+  return Buffer.byteLength(JSON.stringify(request)) + BYTES_AROUND_A_REQUEST <= MAX_FRAME_BYTES
+}
 
 /** The approvals and questions of one turn that still wait for the user. */
 export function createRequests(append: (chunk: ChunkBody) => void) {
@@ -22,15 +29,22 @@ export function createRequests(append: (chunk: ChunkBody) => void) {
     entry.resolve(answer)
   }
 
-  const ask: Ask = (request, signal) =>
-    new Promise((resolve) => {
-      if (signal.aborted) return resolve(undefined)
+  const ask: Ask = async (request, signal) => {
+    if (signal.aborted) return undefined
 
+    // Whole, it would never arrive. Cut short, the user would agree to what they had not seen.
+    if (!fitsInFrame(request)) {
+      append({ kind: 'notice', text: TOO_LARGE })
+      return undefined
+    }
+
+    return new Promise((resolve) => {
       const requestId = randomUUID()
       waiting.set(requestId, { request, resolve })
       signal.addEventListener('abort', () => settle(requestId))
       append({ ...request, requestId })
     })
+  }
 
   /** A second answer changes nothing, so a double tap or a second phone is harmless. */
   function answer(requestId: string, given: Answer): void {

@@ -36,6 +36,8 @@ export async function listen(port: number, host?: string): Promise<Listener> {
     throw new FarperchError('unavailable', explainListenFailure(error, port, host))
   }
 
+  // Unheard, one connection that could not be accepted would end the bridge.
+  server.on('error', console.error)
   // A bridge that fails to start must not be kept alive by its port.
   server.unref()
 

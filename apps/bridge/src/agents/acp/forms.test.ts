@@ -50,3 +50,15 @@ test.each([
 ])('a question that is %s gives no content', async (_name, answer, action) => {
   expect((await fill({ config: ONE_OF }, answer)).response).toEqual({ action })
 })
+
+test.each([
+  ['number', 'three', 'Type a number'],
+  ['integer', '2.5', 'Type a whole number'],
+])('a field of type %s that is given %j asks again', async (type, note, complaint) => {
+  const ask = jest.fn().mockResolvedValueOnce({ optionIds: [], note })
+  const form = { message: 'How many?', requestedSchema: { properties: { count: { type } } } }
+
+  await fillForm(form, ask, new AbortController().signal)
+
+  expect(ask.mock.calls[1][0].text).toContain(complaint)
+})
