@@ -10,7 +10,7 @@ interface Exchange {
   reply: string
 }
 
-export interface FakeDeskChat extends DeskChat {
+interface FakeDeskChat extends DeskChat {
   agentId: AgentId
   history: Exchange[]
 }

@@ -1,16 +1,15 @@
 import type { Session } from '@farperch/mobile/src/db/sessionTable'
 
-import type { startPairedApp } from './testApp'
+import { chatOn } from './chatApp'
+import type { PairedApp } from './testApp'
 import { until } from './until'
-
-type PairedApp = Awaited<ReturnType<typeof startPairedApp>>
 
 /** Sends a prompt in the current session, and gives that session once the agent is at work. */
 export async function startTurn({ mac, bridge }: PairedApp, text: string): Promise<Session> {
   const readCurrent = () => mac.sessionStore.getState().current
   const turnCount = bridge.agent.turns.length
 
-  await mac.turns.send(readCurrent(), { text, images: [], filePaths: [] })
+  await chatOn(mac).send(text)
   await until(() => bridge.agent.turns.length > turnCount && readCurrent().remoteSessionId)
   return readCurrent()
 }

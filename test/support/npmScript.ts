@@ -8,8 +8,6 @@ interface Launch {
   under?: string[]
 }
 
-export type NpmScript = ReturnType<typeof startNpmScript>
-
 /** Runs one of the repository's commands as a user would, in a process group of its own. */
 export function startNpmScript(
   name: string,

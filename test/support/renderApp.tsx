@@ -22,12 +22,8 @@ export async function happen(event?: () => unknown): Promise<void> {
 
 export const passTime = (ms: number) => happen(() => jest.advanceTimersByTimeAsync(ms))
 
-/** Renders the whole app. Doing so again on the same phone is a relaunch. */
-export async function renderApp(phone: TestPhone) {
+export function createUser() {
   const user = userEvent.setup()
-  render(<Root device={phone.device} />)
-  afterTest(() => happen())
-  await happen()
 
   /** Presses a button, or a control of another role, and lets what follows happen. */
   async function tap(name: string | RegExp, role = 'button'): Promise<void> {
@@ -35,13 +31,22 @@ export async function renderApp(phone: TestPhone) {
     await happen()
   }
 
+  return { user, tap }
+}
+
+/** Renders the whole app. Doing so again on the same phone is a relaunch. */
+export async function renderApp(phone: TestPhone) {
+  render(<Root device={phone.device} />)
+  afterTest(() => happen())
+  await happen()
+
   async function relaunch(): Promise<void> {
     screen.unmount()
     await happen()
     await renderApp(phone)
   }
 
-  return { user, tap, relaunch }
+  return { ...createUser(), relaunch }
 }
 
 export async function renderUnpairedApp(bridge: FakeBridge = createFakeBridge()) {

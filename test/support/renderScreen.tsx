@@ -2,11 +2,11 @@ import { AppServices } from '@farperch/mobile/src/hooks/useApp'
 import { MacServices } from '@farperch/mobile/src/hooks/useMac'
 import { rootStack } from '@farperch/mobile/src/navigation/routes'
 import { createStaticNavigation } from '@react-navigation/native'
-import { render, screen, userEvent } from '@testing-library/react-native'
+import { render } from '@testing-library/react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import type { FakeBridge } from '../fakeBridge/fakeBridge'
-import { happen } from './renderApp'
+import { createUser, happen } from './renderApp'
 import { startPairedApp } from './testApp'
 
 const Navigation = createStaticNavigation(rootStack)
@@ -14,7 +14,6 @@ const Navigation = createStaticNavigation(rootStack)
 /** Opens a connected app straight at one screen, which is far quicker than tapping through to it. */
 export async function renderScreen(name: string, params: object, bridge: FakeBridge) {
   const { app, mac, phone } = await startPairedApp(bridge)
-  const user = userEvent.setup()
   render(
     <GestureHandlerRootView>
       <AppServices value={app}>
@@ -26,10 +25,5 @@ export async function renderScreen(name: string, params: object, bridge: FakeBri
   )
   await happen()
 
-  async function tap(label: string | RegExp, role = 'button'): Promise<void> {
-    await user.press(await screen.findByRole(role, { name: label }))
-    await happen()
-  }
-
-  return { user, tap, mac, phone, bridge }
+  return { ...createUser(), mac, phone, bridge }
 }

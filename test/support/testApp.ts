@@ -29,6 +29,8 @@ export async function startApp(phone: TestPhone) {
   return { app, mac, pair, untilConnected }
 }
 
+export type PairedApp = Awaited<ReturnType<typeof startPairedApp>>
+
 export async function startPairedApp(bridge: FakeBridge = createFakeBridge()) {
   const network = createFakeNetwork(bridge)
   const phone = await createTestPhone(network.openSocket)

@@ -18,8 +18,6 @@ interface Setup extends Partial<BridgeOptions> {
   host?: Partial<Host>
 }
 
-export type TestBridge = Awaited<ReturnType<typeof startTestBridge>>
-
 /** The real bridge, in this process, on loopback and on temporary folders. */
 export async function startTestBridge({
   files,

@@ -6,6 +6,8 @@ import { sql } from './sql'
 /** What a Mac last said of its projects, and of where it looked. */
 export type ProjectList = Result<'project.roots'> & { projects: FoundProject[] }
 
+export type ProjectTable = ReturnType<typeof createProjectTable>
+
 export function createProjectTable({ query }: Database, macId: string) {
   async function readList(): Promise<ProjectList | undefined> {
     const [row] = await query<{ json: string }>(

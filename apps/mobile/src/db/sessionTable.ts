@@ -18,7 +18,7 @@ export interface Session {
   updatedAt: number
 }
 
-export type NewSession = Pick<Session, 'id' | 'agentId' | 'title' | 'projectPath'> &
+type NewSession = Pick<Session, 'id' | 'agentId' | 'title' | 'projectPath'> &
   Partial<Pick<Session, 'titleSource' | 'remoteSessionId'>>
 export type SessionChanges = Partial<
   Pick<

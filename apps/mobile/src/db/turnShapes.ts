@@ -23,7 +23,7 @@ interface Answerable {
   outcome?: Answer | 'withdrawn'
 }
 
-export type ProsePart = ChunkBody<'text' | 'thought'> & {
+type ProsePart = ChunkBody<'text' | 'thought'> & {
   /** The turn ended here, so later words start a part of their own. */
   isClosed?: boolean
 }

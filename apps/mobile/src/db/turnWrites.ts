@@ -1,21 +1,11 @@
 import type { Statement } from '../device/database'
 import { foldForSearch } from './foldForSearch'
+import { readProse } from './readProse'
 import { sql } from './sql'
-import { isOpenText, type Part, type Turn } from './turnShapes'
+import type { Part, Turn } from './turnShapes'
 
 const promptIdOf = (turn: Turn) => `${turn.id}/prompt`
 const replyIdOf = (turn: Turn) => `${turn.id}/reply`
-
-export function readProse(parts: Part[]): string {
-  const passages: string[] = []
-  for (const [index, part] of parts.entries()) {
-    if (part.kind !== 'text') continue
-
-    const start = isOpenText(parts[index - 1]) ? passages.pop() : undefined
-    passages.push((start ?? '') + part.text)
-  }
-  return passages.map((passage) => passage.trim()).join('\n\n')
-}
 
 /** Writes only the parts that are not among `savedParts`, and the `seq` that they go up to. */
 export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {

@@ -5,7 +5,7 @@ export interface Address {
   port: number
 }
 
-export interface SocketRequest extends Address {
+interface SocketRequest extends Address {
   timeoutMs: number
   onOpen: () => void
 }

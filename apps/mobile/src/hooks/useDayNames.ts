@@ -1,4 +1,4 @@
-import { nameDay } from '../services/history/days'
+import { nameDay } from '../services/text/days'
 import { useNow } from './useNow'
 
 const MINUTE_MS = 60_000

@@ -9,18 +9,18 @@ import { useMac } from './useMac'
 
 /** Asks again when its screen comes into view, when the link returns and when an agent edits. */
 export function useGitStatus(projectPath: string): Loaded<Result<'git.status'>> {
-  const { gitStatusStore, refreshGitStatus, activityStore } = useMac()
+  const { gitStatusStore, gitStatuses, activityStore } = useMac()
   const entry = useStore(gitStatusStore, (state) => state[projectPath])
   const editCount = useStore(activityStore, ({ editCounts }) => editCounts[projectPath])
   const isOnline = !useConnection().offlineReason
   const isFocused = useIsFocused()
 
   useEffect(() => {
-    if (isFocused) void refreshGitStatus(projectPath)
-  }, [refreshGitStatus, projectPath, isFocused, isOnline, editCount])
+    if (isFocused) void gitStatuses.refresh(projectPath)
+  }, [gitStatuses, projectPath, isFocused, isOnline, editCount])
 
   const reloading = {
-    reload: () => void refreshGitStatus(projectPath),
+    reload: () => void gitStatuses.refresh(projectPath),
     isReloading: entry?.isRefreshing ?? false,
   }
   if (entry?.answer) return { status: 'ready', data: entry.answer, ...reloading }

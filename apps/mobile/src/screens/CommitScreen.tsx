@@ -12,7 +12,7 @@ import { useMac } from '../hooks/useMac'
 import { useMacLoad } from '../hooks/useMacLoad'
 import { listFileRows } from '../services/changes/changeRows'
 import { fileNameOf } from '../services/text/paths'
-import { mentionCommit } from '../services/viewer/mentions'
+import { mentionCommit } from '../services/viewer/askAbout'
 
 type Props = StaticScreenProps<{ projectPath: string; commitId: string }>
 

@@ -16,7 +16,7 @@ import { useMac } from '../hooks/useMac'
 import { useProjectLoad } from '../hooks/useProjectLoad'
 import { describeWhere } from '../services/changes/changeRows'
 import { fileNameOf, relativeTo } from '../services/text/paths'
-import { mentionChange } from '../services/viewer/mentions'
+import { mentionChange } from '../services/viewer/askAbout'
 
 type Props = StaticScreenProps<{
   projectPath: string

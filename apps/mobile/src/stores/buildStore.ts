@@ -13,5 +13,5 @@ interface BuildState {
 
 export type BuildStore = StoreApi<BuildState>
 
-export const createBuildStore = (): BuildStore =>
-  createStore<BuildState>(() => ({ runs: [], choices: {} }))
+export const createBuildStore = (runs: BuildRun[], choices: ChoicesByProject): BuildStore =>
+  createStore<BuildState>(() => ({ runs, choices }))

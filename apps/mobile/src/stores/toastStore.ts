@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export interface Toast {
+interface Toast {
   text: string
   isFailure: boolean
 }

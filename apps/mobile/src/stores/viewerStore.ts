@@ -4,5 +4,7 @@ interface ViewerState {
   wrapsLines: boolean
 }
 
-export const createViewerStore = (saved: ViewerState): StoreApi<ViewerState> =>
-  createStore<ViewerState>(() => saved)
+export type ViewerStore = StoreApi<ViewerState>
+
+export const createViewerStore = (wrapsLines: boolean): ViewerStore =>
+  createStore<ViewerState>(() => ({ wrapsLines }))

@@ -30,9 +30,9 @@ const NO_CHANGES = (
 )
 
 export function ChangeList({ projectPath }: { projectPath: string }) {
-  const { refreshGitStatus } = useMac()
+  const { gitStatuses } = useMac()
   const loaded = useGitStatus(projectPath)
-  const pull = useAction(() => refreshGitStatus(projectPath))
+  const pull = useAction(() => gitStatuses.refresh(projectPath))
 
   return (
     <FromMac loaded={loaded} subject="the changes">

@@ -24,10 +24,10 @@ const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
 
 export function FileTree({ projectPath, git }: { projectPath: string; git?: GitSummary }) {
   const navigation = useNavigation()
-  const { fileTree, refreshGitStatus } = useMac()
+  const { fileTree, gitStatuses } = useMac()
   const { rows, startIndex } = useTreeRows(projectPath)
   const refresh = useAction(() =>
-    Promise.all([fileTree.refresh(projectPath), refreshGitStatus(projectPath)]),
+    Promise.all([fileTree.refresh(projectPath), gitStatuses.refresh(projectPath)]),
   )
   const [menuRow, setMenuRow] = useState<EntryRow>()
   const changeCounts = useMemo(() => countByFolder(git?.marks.keys() ?? []), [git])

@@ -22,7 +22,7 @@ export function ProjectList({ query }: { query: string }) {
   const { projects, homeFolder } = useStore(mac.projectStore)
   const [recent, ...others] = projects
   const refresh = useAction(() =>
-    Promise.all([mac.projects.refresh(), recent && mac.refreshGitStatus(recent.path)]),
+    Promise.all([mac.projects.refresh(), recent && mac.gitStatuses.refresh(recent.path)]),
   )
   const listRef = useScrollToTopOn<Project>(query)
 

@@ -1,8 +1,8 @@
 import type { DeskChat } from '@farperch/protocol'
 
 import { useProjectName } from '../../hooks/useProjectName'
-import { formatTimeOfDay } from '../../services/history/days'
 import { UNTITLED_CHAT } from '../../services/history/deskChatService'
+import { formatTimeOfDay } from '../../services/text/days'
 import { Row } from '../ui/Row'
 
 export function DeskChatRow({ chat, onPress }: { chat: DeskChat; onPress: () => void }) {

@@ -1,6 +1,6 @@
 import type { Session } from '../../db/sessionTable'
 import { useDayNames } from '../../hooks/useDayNames'
-import { formatTimeOfDay } from '../../services/history/days'
+import { formatTimeOfDay } from '../../services/text/days'
 import { DeskChatsLink } from './DeskChatsLink'
 import { GroupedList } from './GroupedList'
 import { SessionRow } from './SessionRow'

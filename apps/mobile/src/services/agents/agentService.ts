@@ -2,17 +2,21 @@ import type { AgentId } from '@farperch/protocol'
 
 import type { AgentTable } from '../../db/agentTable'
 import type { AgentStore } from '../../stores/agentStore'
+import type { SettingsStore } from '../../stores/settingsStore'
 import type { Connection } from '../connection/connection'
 
 interface Dependencies {
   connection: Connection
   agentTable: AgentTable
   agentStore: AgentStore
+  settingsStore: SettingsStore
 }
 
 export type AgentService = ReturnType<typeof createAgentService>
 
-export function createAgentService({ connection, agentTable, agentStore }: Dependencies) {
+export function createAgentService(dependencies: Dependencies) {
+  const { connection, agentTable, agentStore, settingsStore } = dependencies
+
   async function refresh(): Promise<void> {
     const agents = await connection.call('agent.list', {})
     agentStore.setState({ agents })
@@ -27,5 +31,7 @@ export function createAgentService({ connection, agentTable, agentStore }: Depen
     return availableIds.includes(preferred) ? preferred : (availableIds[0] ?? preferred)
   }
 
-  return { refresh, pickAvailable }
+  const pickDefault = () => pickAvailable(settingsStore.getState().defaultAgent)
+
+  return { refresh, pickAvailable, pickDefault }
 }

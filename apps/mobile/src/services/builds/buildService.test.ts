@@ -89,13 +89,22 @@ describe('after a lost link', () => {
     expect(textsOf(liveLines(mac))).toEqual(['one'])
   })
 
-  test('a run that the Mac does not know fails, and is not started again', async () => {
+  async function loseRun() {
     const { mac, bridge, xcode } = await startBuilding()
-
     xcode.runs.pop()
     bridge.drop()
+    return { bridge, run: await untilEnded(mac) }
+  }
 
-    expect((await untilEnded(mac)).status).toBe('failed')
+  test('a run that the Mac does not know fails', async () => {
+    const { run } = await loseRun()
+
+    expect(run.status).toBe('failed')
+  })
+
+  test('a run that the Mac does not know is not started again', async () => {
+    const { bridge } = await loseRun()
+
     expect(bridge.received('build.start')).toHaveLength(1)
   })
 

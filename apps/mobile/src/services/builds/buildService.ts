@@ -1,6 +1,7 @@
 import { type BuildAction, FarperchError, hasCode, isBuildActive } from '@farperch/protocol'
 
 import type { BuildRequest, BuildRun } from '../../db/buildRunTable'
+import { offlineError } from '../connection/connection'
 import type { ChoiceService } from './choiceService'
 import type { RunDependencies } from './liveRun'
 import type { RunFollower } from './runFollower'
@@ -18,7 +19,7 @@ export function createBuildService(dependencies: Dependencies) {
   const { runTable, buildStore, follower, buildChoices } = dependencies
 
   function checkMacIsFree(): void {
-    if (!connection.isConnected()) throw new FarperchError('offline', 'Your Mac is offline.')
+    if (!connection.isConnected()) throw offlineError()
 
     const active = buildStore.getState().runs.find(isBuildActive)
     if (active) throw new FarperchError('busy', `${active.scheme} is still building.`)

@@ -5,6 +5,7 @@ import { foldForSearch } from '../../db/foldForSearch'
 import type { BuildStore } from '../../stores/buildStore'
 import type { Connection } from '../connection/connection'
 import { fileNameOf } from '../text/paths'
+import { hasEveryWord, toSearchWords } from '../text/searchWords'
 
 export const NO_CHOICE: BuildChoice = { scheme: null, simulatorId: null, simulatorName: null }
 
@@ -21,8 +22,8 @@ export function describeMissingChoice({ scheme, simulatorId }: BuildChoice): str
 }
 
 export function matchSchemes(schemes: string[], query: string): string[] {
-  const wanted = foldForSearch(query.trim())
-  return schemes.filter((scheme) => foldForSearch(scheme).includes(wanted))
+  const words = toSearchWords(query)
+  return schemes.filter((scheme) => hasEveryWord(scheme, words))
 }
 
 /** The only scheme, or the one that has the project's name. */

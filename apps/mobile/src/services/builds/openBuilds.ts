@@ -12,14 +12,13 @@ import { createRunFollower } from './runFollower'
 export async function openBuilds(context: MacContext) {
   const runTable = createBuildRunTable(context.database, context.macId)
   const choiceTable = createBuildChoiceTable(context.database, context.macId)
-  const buildStore = createBuildStore()
+  const buildStore = createBuildStore(await runTable.list(), await choiceTable.readAll())
   const liveLogStore = createLiveLogStore()
-  buildStore.setState({ runs: await runTable.list(), choices: await choiceTable.readAll() })
 
-  const dependencies = { ...context, runTable, choiceTable, buildStore, liveLogStore }
-  const follower = createRunFollower(dependencies)
-  const buildChoices = createChoiceService(dependencies)
-  const builds = createBuildService({ ...dependencies, follower, buildChoices })
+  const shared = { ...context, runTable, choiceTable, buildStore, liveLogStore }
+  const follower = createRunFollower(shared)
+  const buildChoices = createChoiceService(shared)
+  const builds = createBuildService({ ...shared, follower, buildChoices })
 
   const unfinished = buildStore.getState().runs.find(isBuildActive)
   if (unfinished) follower.watch(unfinished, await runTable.readLog(unfinished.id))

@@ -10,7 +10,7 @@ export interface CodeSlice {
 }
 
 /** What the slice after this one starts in. It is far cheaper than highlighting. */
-export function findNextOpener({ lines, opener }: CodeSlice, syntax?: Syntax): string {
+function findNextOpener({ lines, opener }: CodeSlice, syntax?: Syntax): string {
   if (!syntax) return ''
 
   const text = `${opener}\n${lines.join('\n')}`

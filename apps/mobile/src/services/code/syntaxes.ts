@@ -6,7 +6,7 @@ export interface Syntax {
   constructs: Record<string, Construct | undefined>
 }
 
-export interface Construct {
+interface Construct {
   /** Matches the closer, any escape that could hide it and, where it nests, the opener. */
   inside: RegExp
   closer: string

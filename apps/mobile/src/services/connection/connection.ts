@@ -26,6 +26,8 @@ interface Dependencies {
   mayReconnect: () => boolean
 }
 
+export const offlineError = () => new FarperchError('offline', 'Your Mac is offline.')
+
 export type Connection = ReturnType<typeof createConnection>
 
 /** Orders the dial, the heartbeat and the backoff, and keeps the store true to them. */
@@ -115,7 +117,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
   }
 
   const call: Call = async (name, params) => {
-    if (!link) throw new FarperchError('offline', 'Your Mac is offline.')
+    if (!link) throw offlineError()
     return link.client.call(name, params)
   }
 

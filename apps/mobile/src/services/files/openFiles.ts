@@ -7,8 +7,12 @@ import { createFileTree } from './fileTree'
 import { createFolderLoader } from './folderLoader'
 import { createTreePlaces } from './treePlaces'
 
-export async function openFiles(context: MacContext & { activityStore: ActivityStore }) {
-  const { database, macId, connection, activityStore, runInBackground, onClose } = context
+interface Dependencies extends MacContext {
+  activityStore: ActivityStore
+}
+
+export async function openFiles(dependencies: Dependencies) {
+  const { database, macId, connection, activityStore, runInBackground, onClose } = dependencies
   const treePlaceTable = createTreePlaceTable(database, macId)
   const treeStore = createTreeStore(await treePlaceTable.readAll())
   const places = createTreePlaces({ treePlaceTable, treeStore, runInBackground })
@@ -17,7 +21,7 @@ export async function openFiles(context: MacContext & { activityStore: ActivityS
 
   return {
     treeStore,
-    fileTree: createFileTree({ ...context, treeStore, places, loadFolder }),
+    fileTree: createFileTree({ ...dependencies, treeStore, places, loadFolder }),
     fileSearch: createFileSearch(connection.call, activityStore),
   }
 }

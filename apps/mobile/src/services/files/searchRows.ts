@@ -45,7 +45,7 @@ export function toNameRows(names: NameMatch[], showsAll: boolean): SearchRow[] {
 }
 
 /** A line that a neighbouring match shows already is not shown again as context. */
-function withoutRepeats(match: TextMatch, index: number, matches: TextMatch[]): TextMatch {
+function dropShownContext(match: TextMatch, index: number, matches: TextMatch[]): TextMatch {
   const linesFromPrevious = match.line - (matches[index - 1]?.line ?? -Infinity)
   const linesToNext = (matches[index + 1]?.line ?? Infinity) - match.line
   return {
@@ -59,7 +59,7 @@ function toFileCard({ path, matches, hasMore }: MatchedFile): SearchRow[] {
   const countLabel = `${matches.length}${hasMore ? '+' : ''}`
   return asCard([
     { kind: 'file', path, line: matches[0]?.line, countLabel },
-    ...matches.map(withoutRepeats).map((match): SearchCell => ({ kind: 'text', path, match })),
+    ...matches.map(dropShownContext).map((match): SearchCell => ({ kind: 'text', path, match })),
   ])
 }
 

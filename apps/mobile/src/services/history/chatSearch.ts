@@ -1,9 +1,9 @@
 import type { AgentId } from '@farperch/protocol'
 
-import { foldForSearch } from '../../db/foldForSearch'
 import type { FoundMessage, SearchTable } from '../../db/searchTable'
 import type { Session } from '../../db/sessionTable'
 import type { SessionService } from '../sessions/sessionService'
+import { hasEveryWord, toSearchWords } from '../text/searchWords'
 import type { Turns } from '../turns/openTurns'
 
 export const MAX_FOUND_MESSAGES = 100
@@ -31,21 +31,17 @@ interface Dependencies extends Pick<Turns, 'transcript'> {
 }
 
 /** The longest first, since they rule out the most. */
-function toWords(query: string): string[] {
-  const words = new Set(foldForSearch(query).match(/\S+/g))
-  return [...words].sort((one, other) => other.length - one.length).slice(0, MAX_WORDS)
-}
-
-function hasWordsInTitle(session: Session, words: string[]): boolean {
-  const title = foldForSearch(session.title)
-  return words.every((word) => title.includes(word))
+function pickWords(query: string): string[] {
+  return toSearchWords(query)
+    .sort((one, other) => other.length - one.length)
+    .slice(0, MAX_WORDS)
 }
 
 /** Titles, then messages. The sessions may have been renamed or deleted since the search. */
 export function listMatches({ words, messages }: SearchResult, sessions: Session[]): Match[] {
   const sessionsById = new Map(sessions.map((session) => [session.id, session]))
   const inTitles = sessions.flatMap((session) =>
-    hasWordsInTitle(session, words) ? [{ session }] : [],
+    hasEveryWord(session.title, words) ? [{ session }] : [],
   )
   const inMessages = messages.flatMap((message) => {
     const session = sessionsById.get(message.sessionId)
@@ -58,7 +54,7 @@ export function listMatches({ words, messages }: SearchResult, sessions: Session
 export function createChatSearch({ searchTable, sessions, transcript }: Dependencies) {
   /** The messages that hold every word of the query, in any order. */
   async function find(query: string, agentId?: AgentId): Promise<SearchResult> {
-    const words = toWords(query)
+    const words = pickWords(query)
     if (words.length === 0) return { words, messages: [], hasMore: false }
 
     const found = await searchTable.findMessages({ words, agentId, limit: MAX_FOUND_MESSAGES + 1 })

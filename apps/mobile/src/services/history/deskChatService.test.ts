@@ -4,7 +4,7 @@ import { exchange } from '../../../../../test/support/chatHistory'
 import { refuseWrites } from '../../../../../test/support/fullDisk'
 import { startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
-import { readProse } from '../../db/turnWrites'
+import { readProse } from '../../db/readProse'
 
 const WHY = { prompt: 'Why is it blank?', reply: 'It has no forecast.' }
 const WHERE = { prompt: 'Where should one go?', reply: 'In an app group.' }

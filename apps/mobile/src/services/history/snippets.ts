@@ -1,7 +1,7 @@
 import { shorten } from '@farperch/protocol'
 
 import { foldForSearch } from '../../db/foldForSearch'
-import { toOneLine } from '../sessions/titles'
+import { toOneLine } from '../text/toOneLine'
 
 const LEAD_LENGTH = 32
 const SNIPPET_LENGTH = 200
@@ -9,7 +9,7 @@ const BEYOND_ASCII = /[\u{80}-\u{10ffff}]/gu
 const FIRST_WORD = /^\S*/
 const EMPHASIS_AND_CODE_MARKS = /\*\*|```\w*|`/g
 
-export interface SnippetPiece {
+interface SnippetPiece {
   text: string
   isMatch: boolean
 }

@@ -1,3 +1,4 @@
+import { createWorkQueue } from '@farperch/protocol'
 import { createStore } from 'zustand/vanilla'
 
 import type { Mac } from '../../db/macTable'
@@ -20,13 +21,8 @@ export type ActiveMac = ReturnType<typeof createActiveMac>
 /** Holds the one Mac that is open. */
 export function createActiveMac({ macRecords, openMac }: Dependencies) {
   const store = createStore<ActiveMacState>(() => ({ openCount: 0 }))
-  let lastStep = Promise.resolve()
-
-  /** One at a time, or two quick switches would each leave a Mac connected. */
-  function inTurn(step: () => Promise<void>): Promise<void> {
-    lastStep = lastStep.then(step, step)
-    return lastStep
-  }
+  // One at a time, or two quick switches would each leave a Mac connected.
+  const steps = createWorkQueue()
 
   async function closeOpenMac(): Promise<void> {
     await store.getState().open?.close()
@@ -60,14 +56,14 @@ export function createActiveMac({ macRecords, openMac }: Dependencies) {
 
   /** For work that one Mac's services must not see half done. Another Mac stays connected. */
   function whileClosed(macId: string, work: () => Promise<void>): Promise<void> {
-    return inTurn(() => (store.getState().open?.macId === macId ? reopenAround(work) : work()))
+    return steps.add(() => (store.getState().open?.macId === macId ? reopenAround(work) : work()))
   }
 
   return {
     store,
     whileClosed,
-    reopen: () => inTurn(() => reopenAround()),
-    switchTo: (macId: string) => inTurn(() => reopenAround(() => macRecords.markActive(macId))),
-    close: () => inTurn(closeOpenMac),
+    reopen: () => steps.add(() => reopenAround()),
+    switchTo: (macId: string) => steps.add(() => reopenAround(() => macRecords.markActive(macId))),
+    close: () => steps.add(closeOpenMac),
   }
 }

@@ -5,6 +5,7 @@ import { planDials } from '../connection/routes'
 import type { AppContext } from '../contexts'
 import type { Lookout } from '../discovery/lookout'
 import { parseTypedAddress } from '../discovery/typedAddress'
+import { toOneLine } from '../text/toOneLine'
 import type { ActiveMac } from './activeMac'
 import { giveUpKeys } from './giveUpKeys'
 import type { MacKeys } from './keyRing'
@@ -19,7 +20,7 @@ interface Dependencies extends AppContext {
 }
 
 function parseName(text: string): string {
-  const name = text.replace(/\s+/g, ' ').trim()
+  const name = toOneLine(text)
   if (name === '') throw new FarperchError('bad_request', 'Enter a name.')
   if (name.length > MAX_NAME_LENGTH)
     throw new FarperchError('bad_request', `A name has at most ${MAX_NAME_LENGTH} characters.`)

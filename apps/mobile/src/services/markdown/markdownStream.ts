@@ -19,7 +19,7 @@ interface OpenFence {
 }
 
 /** Markdown that is still arriving. Only its unfinished end is ever lexed again. */
-export interface MarkdownStream {
+interface MarkdownStream {
   /** Blocks that no later text can change. */
   settled: MarkdownBlock[]
   /** The text after them. Inside a fence, that is only the unfinished line. */

@@ -2,7 +2,7 @@ import type { Modifier, NamedKey } from '@farperch/protocol'
 
 import type { Direction } from './strokeKinds'
 
-export interface DesktopAction {
+interface DesktopAction {
   label: string
   key: NamedKey
   modifiers: Modifier[]

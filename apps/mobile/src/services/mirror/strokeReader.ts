@@ -7,7 +7,7 @@ const VELOCITY_WINDOW_MS = 80
 const LEAST_ELAPSED_MS = 16
 
 /** Distances are in points, and velocities in points a millisecond. */
-export interface StrokeListener {
+interface StrokeListener {
   onTap: (fingerCount: number) => void
   onMove: (step: Point, velocity: Point) => void
   onHold: (isHeld: boolean) => void

@@ -1,48 +1,14 @@
-import { toFarperchError } from '@farperch/protocol'
-
 import { createProjectTable } from '../../db/projectTable'
-import { createProjectStore, type Project } from '../../stores/projectStore'
+import { createProjectStore } from '../../stores/projectStore'
 import type { MacContext } from '../contexts'
-
-function putUsedFirst(projects: Project[], usedPaths: string[]): Project[] {
-  const byPath = new Map(projects.map((project) => [project.path, project]))
-  const used = usedPaths.flatMap((path) => byPath.get(path) ?? [])
-  return [...new Set([...used, ...projects])]
-}
+import { createProjectService } from './projectService'
 
 export async function openProjects({ database, macId, connection, runInBackground }: MacContext) {
   const projectTable = createProjectTable(database, macId)
   const projectStore = createProjectStore()
+  const projects = createProjectService({ connection, projectTable, projectStore })
 
-  async function showSaved(): Promise<void> {
-    const [list, usedPaths] = await Promise.all([
-      projectTable.readList(),
-      projectTable.listUsedPaths(),
-    ])
-    if (list) projectStore.setState({ ...list, projects: putUsedFirst(list.projects, usedPaths) })
-  }
-
-  async function refresh(): Promise<void> {
-    projectStore.setState({ error: undefined })
-    try {
-      const [projects, whereItLooked] = await Promise.all([
-        connection.call('project.list', {}),
-        connection.call('project.roots', {}),
-      ])
-      // Queued together, so that closing the app cannot come between the write and the read.
-      await Promise.all([projectTable.saveList({ projects, ...whereItLooked }), showSaved()])
-    } catch (thrown) {
-      const error = toFarperchError(thrown)
-      projectStore.setState({ error })
-      throw error
-    }
-  }
-
-  async function markUsed(path: string): Promise<void> {
-    await Promise.all([projectTable.markUsed(path), showSaved()])
-  }
-
-  await showSaved()
-  connection.onConnect(() => runInBackground(refresh()))
-  return { projectStore, projects: { refresh, markUsed } }
+  await projects.showSaved()
+  connection.onConnect(() => runInBackground(projects.refresh()))
+  return { projectStore, projects }
 }

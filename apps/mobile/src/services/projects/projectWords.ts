@@ -1,5 +1,5 @@
-import { foldForSearch } from '../../db/foldForSearch'
 import type { Project } from '../../stores/projectStore'
+import { hasEveryWord, toSearchWords } from '../text/searchWords'
 
 const KIND_NAMES: Record<Project['kind'], string> = {
   workspace: 'Workspace',
@@ -21,10 +21,10 @@ export function describeProject({ kind, path }: Project, homeFolder?: string): s
 
 /** Those whose name has every word, then those whose path does. */
 export function searchProjects(projects: Project[], query: string, homeFolder?: string): Project[] {
-  const words = foldForSearch(query).split(/\s+/)
-  const hasEveryWord = (text: string) => words.every((word) => foldForSearch(text).includes(word))
-
-  const byName = projects.filter(({ name }) => hasEveryWord(name))
-  const byPath = projects.filter(({ path }) => hasEveryWord(abbreviateHome(path, homeFolder)))
+  const words = toSearchWords(query)
+  const byName = projects.filter(({ name }) => hasEveryWord(name, words))
+  const byPath = projects.filter(({ path }) =>
+    hasEveryWord(abbreviateHome(path, homeFolder), words),
+  )
   return [...new Set([...byName, ...byPath])]
 }

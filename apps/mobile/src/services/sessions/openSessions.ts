@@ -1,31 +1,28 @@
-import type { AgentId } from '@farperch/protocol'
-
 import { createAgentTable } from '../../db/agentTable'
 import { createSessionTable, type Session } from '../../db/sessionTable'
 import { createAgentStore } from '../../stores/agentStore'
 import type { ProjectStore } from '../../stores/projectStore'
 import { createSessionStore } from '../../stores/sessionStore'
-import type { SettingsState } from '../../stores/settingsStore'
 import { createAgentService } from '../agents/agentService'
 import type { MacContext } from '../contexts'
-import { createSessionService, isBlank, type SessionStart } from './sessionService'
+import type { ProjectService } from '../projects/projectService'
+import { keepAgentCurrent } from './keepAgentCurrent'
+import { createSessionService, type SessionStart } from './sessionService'
 
 interface Dependencies extends MacContext {
   projectStore: ProjectStore
-  projects: { markUsed: (path: string) => Promise<void> }
+  projects: ProjectService
 }
 
 export async function openSessions(dependencies: Dependencies) {
-  const { device, database, macId, connection, createId, runInBackground, onClose } = dependencies
-  const { settingsStore, projectStore, projects } = dependencies
+  const { database, macId, createId } = dependencies
   const sessionTable = createSessionTable(database, macId)
   const agentTable = createAgentTable(database, macId)
   const agentStore = createAgentStore(await agentTable.read())
-  const agents = createAgentService({ connection, agentTable, agentStore })
-  const pickAgent = (): AgentId => agents.pickAvailable(settingsStore.getState().defaultAgent)
+  const agents = createAgentService({ ...dependencies, agentTable, agentStore })
 
   async function insertSession({
-    agentId = pickAgent(),
+    agentId = agents.pickDefault(),
     projectPath = null,
   }: SessionStart): Promise<string> {
     const id = createId()
@@ -43,36 +40,13 @@ export async function openSessions(dependencies: Dependencies) {
   }
 
   const sessionStore = createSessionStore(await loadSessions())
-  const markProjectUsed = projects.markUsed
   const sessions = createSessionService({
+    ...dependencies,
     sessionTable,
     sessionStore,
-    projectStore,
     insertSession,
-    markProjectUsed,
   })
 
-  /** Spares the user an empty chat with an agent that this Mac does not have. */
-  async function meetAgents(): Promise<void> {
-    await agents.refresh()
-
-    const { isEmpty, agentId } = sessionStore.getState().current
-    if (isEmpty) await sessions.switchTo({ agentId: agents.pickAvailable(agentId) })
-  }
-
-  function followDefaultAgent(settings: SettingsState, before: SettingsState): void {
-    if (settings.defaultAgent !== before.defaultAgent && isBlank(sessionStore.getState().current))
-      runInBackground(sessions.switchTo({ agentId: pickAgent() }))
-  }
-
-  /** The user may have been at the Mac, installing an agent or signing in. */
-  function recheckAgents(isInForeground: boolean): void {
-    const isAnyUnavailable = agentStore.getState().agents.some(({ available }) => !available)
-    if (isInForeground && isAnyUnavailable) runInBackground(agents.refresh())
-  }
-
-  connection.onConnect(() => runInBackground(meetAgents()))
-  onClose(settingsStore.subscribe(followDefaultAgent))
-  onClose(device.lifecycle.onChange(recheckAgents))
+  keepAgentCurrent({ ...dependencies, agentStore, agents, sessionStore, sessions })
   return { sessionStore, sessions, agentStore, agents }
 }

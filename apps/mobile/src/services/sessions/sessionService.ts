@@ -3,6 +3,7 @@ import { type AgentId, FarperchError } from '@farperch/protocol'
 import type { Session, SessionChanges, SessionTable } from '../../db/sessionTable'
 import type { ProjectStore } from '../../stores/projectStore'
 import type { SessionStore } from '../../stores/sessionStore'
+import type { ProjectService } from '../projects/projectService'
 import { readOwnTitle, toTitle } from './titles'
 
 export interface SessionStart {
@@ -14,9 +15,9 @@ interface Dependencies {
   sessionTable: SessionTable
   sessionStore: SessionStore
   projectStore: ProjectStore
+  projects: ProjectService
   /** Saves an empty session and gives its id. */
   insertSession: (start: SessionStart) => Promise<string>
-  markProjectUsed: (path: string) => Promise<void>
 }
 
 export type SessionService = ReturnType<typeof createSessionService>
@@ -26,7 +27,7 @@ export const isBlank = (session: Session) =>
   session.isEmpty && !session.hasDraft && session.titleSource === 'none'
 
 export function createSessionService(dependencies: Dependencies) {
-  const { sessionTable, sessionStore, projectStore, insertSession, markProjectUsed } = dependencies
+  const { sessionTable, sessionStore, projectStore, projects, insertSession } = dependencies
   const find = (sessionId: string) =>
     sessionStore.getState().sessions.find(({ id }) => id === sessionId)
 
@@ -100,7 +101,7 @@ export function createSessionService(dependencies: Dependencies) {
     await sessionTable.markUpdated(id)
     await reload()
 
-    if (projectPath) await markProjectUsed(projectPath)
+    if (projectPath) await projects.markUsed(projectPath)
   }
 
   async function takeAgentTitle(sessionId: string, text: string): Promise<void> {

@@ -1,8 +1,8 @@
 import { FarperchError, shorten } from '@farperch/protocol'
 
-const MAX_TITLE_LENGTH = 80
+import { toOneLine } from '../text/toOneLine'
 
-export const toOneLine = (text: string) => text.trim().replace(/\s+/g, ' ')
+const MAX_TITLE_LENGTH = 80
 
 /** A title made from a prompt, or from an agent's words. */
 export const toTitle = (text: string) => shorten(toOneLine(text), MAX_TITLE_LENGTH)

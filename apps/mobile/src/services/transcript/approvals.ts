@@ -2,7 +2,7 @@ import type { ApprovalOption } from '@farperch/protocol'
 
 import type { ApprovalPart, Part, ToolPart } from '../../db/turnShapes'
 
-export type Verdict = ApprovalOption['kind'] | 'withdrawn'
+type Verdict = ApprovalOption['kind'] | 'withdrawn'
 export type Allowance = 'allow_once' | 'allow_always'
 
 export const isLookup = ({ action }: ToolPart) => action === 'read' || action === 'search'

@@ -1,6 +1,6 @@
+import { readProse } from '../../db/readProse'
 import type { Turn } from '../../db/turnShapes'
 import type { TurnTable } from '../../db/turnTable'
-import { readProse } from '../../db/turnWrites'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { Landing, TranscriptStore } from '../../stores/transcriptStore'
 import type { RunInBackground } from '../toasts'

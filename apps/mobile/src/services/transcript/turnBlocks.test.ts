@@ -5,7 +5,7 @@ import {
   textChunk,
   toolChunk,
 } from '../../../../../test/support/replies'
-import { readProse } from '../../db/turnWrites'
+import { readProse } from '../../db/readProse'
 import { FULL_TEXT_LENGTH } from '../turns/applyChunk'
 import { createTurnReader } from './turnBlocks'
 

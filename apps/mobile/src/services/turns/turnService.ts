@@ -4,6 +4,7 @@ import type { Session } from '../../db/sessionTable'
 import type { Answer, Prompt, Turn } from '../../db/turnShapes'
 import type { TurnTable } from '../../db/turnTable'
 import type { AgentService } from '../agents/agentService'
+import { offlineError } from '../connection/connection'
 import type { MacContext } from '../contexts'
 import type { DeliverPrompt } from '../drafts/promptCourier'
 import type { SessionService } from '../sessions/sessionService'
@@ -43,7 +44,7 @@ export function createTurnService(dependencies: Dependencies) {
 
   /** Resolves once the prompt is saved. What becomes of it after that shows in its reply. */
   async function send(session: Session, prompt: Prompt): Promise<void> {
-    if (!connection.isConnected()) throw new FarperchError('offline', 'Your Mac is offline.')
+    if (!connection.isConnected()) throw offlineError()
 
     const turn: Turn = {
       id: createId(),

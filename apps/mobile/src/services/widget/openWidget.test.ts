@@ -3,9 +3,7 @@ import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 
-test('the widget shows the Mac that was paired, and when that was true', async () => {
-  const startedAt = Date.now()
-
+test('the widget shows the Mac that was paired', async () => {
   const { phone } = await startPairedApp()
 
   expect(phone.device.widget.look()).toMatchObject({
@@ -14,6 +12,13 @@ test('the widget shows the Mac that was paired, and when that was true', async (
     lastBuild: { text: 'No builds yet' },
     reply: { text: 'No reply pending' },
   })
+})
+
+test('the widget says when its words were true', async () => {
+  const startedAt = Date.now()
+
+  const { phone } = await startPairedApp()
+
   expect(phone.device.widget.look().updatedAt).toBeGreaterThanOrEqual(startedAt)
 })
 

@@ -25,13 +25,13 @@ function readOrCreateKey({ device: { preferences }, createId }: AppContext): str
 }
 
 /** The Home Screen widget, and the links that lead from it into the app. */
-export function openWidget(context: Dependencies) {
-  const { device, onClose } = context
-  const widgetUrls = createWidgetUrls(readOrCreateKey(context))
+export function openWidget(dependencies: Dependencies) {
+  const { device, onClose } = dependencies
+  const widgetUrls = createWidgetUrls(readOrCreateKey(dependencies))
   const linkStore = createLinkStore()
-  const appLinks = createLinkService({ ...context, linkStore, widgetUrls })
+  const appLinks = createLinkService({ ...dependencies, linkStore, widgetUrls })
 
-  onClose(keepWidgetCurrent({ ...context, widget: device.widget, widgetUrls }))
+  onClose(keepWidgetCurrent({ ...dependencies, widget: device.widget, widgetUrls }))
   onClose(device.links.onReceive(appLinks.follow))
   return { linkStore, appLinks }
 }

@@ -6,14 +6,14 @@ const TIDES = '/Code/Tides'
 test('all who ask at once share one call', async () => {
   const { mac, bridge } = await startPairedApp()
 
-  await Promise.all([mac.refreshGitStatus(TIDES), mac.refreshGitStatus(TIDES)])
+  await Promise.all([mac.gitStatuses.refresh(TIDES), mac.gitStatuses.refresh(TIDES)])
 
   expect(bridge.received('git.status')).toHaveLength(1)
 })
 
 test('an edit during the call leads to one more', async () => {
   const { mac, bridge } = await startPairedApp()
-  const refreshing = mac.refreshGitStatus(TIDES)
+  const refreshing = mac.gitStatuses.refresh(TIDES)
 
   mac.activityStore.setState({ editCounts: { [TIDES]: 3 } })
   await refreshing
@@ -24,12 +24,12 @@ test('an edit during the call leads to one more', async () => {
 test('the last answer outlasts a lost connection', async () => {
   const { mac, bridge } = await startPairedApp()
   bridge.changes.setStatus(TIDES, { branch: 'spring' })
-  await mac.refreshGitStatus(TIDES)
+  await mac.gitStatuses.refresh(TIDES)
   bridge.addresses.length = 0
   bridge.drop()
   await until(() => !mac.connection.isConnected())
 
-  await mac.refreshGitStatus(TIDES)
+  await mac.gitStatuses.refresh(TIDES)
 
   expect(mac.gitStatusStore.getState()[TIDES].answer.repository.branch).toBe('spring')
 })

@@ -1,4 +1,4 @@
-import { mentionLines } from './mentions'
+import { mentionLines } from './askAbout'
 
 test('code that holds a fence is quoted in a longer one', () => {
   expect(mentionLines('README.md', ['```sh'], { first: 1, last: 1 })).toBe(

@@ -1,0 +1,1 @@
+export const toOneLine = (text: string) => text.trim().replace(/\s+/g, ' ')
