@@ -38,13 +38,20 @@ async function goOffline({ phone }) {
   await passTime(20_000)
 }
 
-test('acceptance 7: lines appear live, and Stop ends the run as stopped', async () => {
-  const { tap } = await renderLiveLog()
-  expect(screen.getByText('Resolve Package Graph')).toBeOnTheScreen()
+describe('acceptance 7: a running build', () => {
+  test('shows its lines live', async () => {
+    await renderLiveLog()
 
-  await tap('Stop')
+    expect(screen.getByText('Resolve Package Graph')).toBeOnTheScreen()
+  })
 
-  expect(screen.getByText('Stopped')).toBeOnTheScreen()
+  test('ends stopped after Stop', async () => {
+    const { tap } = await renderLiveLog()
+
+    await tap('Stop')
+
+    expect(screen.getByText('Stopped')).toBeOnTheScreen()
+  })
 })
 
 describe('acceptance 8: a build with 2 errors', () => {

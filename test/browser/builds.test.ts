@@ -19,6 +19,24 @@ async function readChartInView({ page }: Preview): Promise<number> {
   return Number(await number.jsonValue())
 }
 
+/** Gives the chart that was in view, before the log grew by ten more screens. */
+async function scrollUpWhileLogGrows() {
+  const preview = await startBuild('Logbook', 'Build')
+  const { page, read, control } = preview
+  const log = page.getByTestId('build-log')
+  const readHeight = () => log.evaluate(({ scrollHeight }) => scrollHeight)
+  await read(/Chart\d{3,}\.swift/)
+
+  await log.hover()
+  await page.mouse.wheel(0, -100_000)
+  await control('Jump to the end').waitFor()
+  const chart = await readChartInView(preview)
+  const height = await readHeight()
+
+  await until(async () => (await readHeight()) > height + 10 * PHONE.height)
+  return { preview, chart }
+}
+
 test('a failed build passes after Fix with agent', async () => {
   const { tap, read } = await startBuild('Tides', 'Build')
 
@@ -34,22 +52,17 @@ test('a failed build passes after Fix with agent', async () => {
   expect(await read('is running on')).toBe('Tides.app is running on iPhone 17')
 })
 
-test('the log stays put once it is scrolled up, until the jump to its end', async () => {
-  const preview = await startBuild('Logbook', 'Build')
-  const { page, tap, read, control } = preview
-  const log = page.getByTestId('build-log')
-  const readHeight = () => log.evaluate(({ scrollHeight }) => scrollHeight)
-  await read(/Chart\d{3,}\.swift/)
+test('the log stays put once it is scrolled up', async () => {
+  const { preview, chart } = await scrollUpWhileLogGrows()
 
-  await log.hover()
-  await page.mouse.wheel(0, -100_000)
-  await control('Jump to the end').waitFor()
-  const chart = await readChartInView(preview)
-  const height = await readHeight()
-  await until(async () => (await readHeight()) > height + 10 * PHONE.height)
   expect(await readChartInView(preview)).toBe(chart)
+})
 
-  await tap('Jump to the end')
+test('a log that is scrolled up can jump to its end', async () => {
+  const { preview, chart } = await scrollUpWhileLogGrows()
+
+  await preview.tap('Jump to the end')
+
   await until(async () => (await readChartInView(preview)) !== chart)
   expect(await readChartInView(preview)).toBeGreaterThan(chart)
 })
@@ -58,7 +71,7 @@ test('the full log opens at the error that was in view', async () => {
   const { page, tap, control } = await startBuild('Tides', 'Build')
   await control('Error 1 of 2').waitFor()
 
-  await tap('Show the full log')
+  await tap('Full log', 'switch')
 
   const log = await page.getByTestId('build-log').boundingBox()
   async function isErrorInView() {

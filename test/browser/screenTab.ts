@@ -8,7 +8,7 @@ import { askDemo, openPairedPreview, PHONE } from './preview'
 
 type DemoDesktop = Scene & { cursor: ScreenPoint }
 
-export const readDesktop = () => askDemo('0/desktop') as Promise<DemoDesktop>
+const readDesktop = () => askDemo('0/desktop') as Promise<DemoDesktop>
 
 /** Gives what `read` finds on the demo Mac once the act has changed it. */
 export async function changeOnMac<Found>(

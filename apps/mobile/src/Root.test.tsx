@@ -91,7 +91,7 @@ describe('a screen that throws', () => {
     const { tap, camera } = await renderCrashedScanner()
     camera.mockRestore()
 
-    await tap('Try again')
+    await tap('Retry')
 
     expect(screen.queryByText('This screen stopped working')).not.toBeOnTheScreen()
   })
@@ -112,7 +112,7 @@ test('a database that failed to open can be tried again', async () => {
   jest.spyOn(phone.device, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'))
   const { tap } = await renderApp(phone)
 
-  await tap('Try again')
+  await tap('Retry')
 
   expect(screen.getByRole('button', { name: 'Scan QR' })).toBeOnTheScreen()
 })

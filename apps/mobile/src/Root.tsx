@@ -1,12 +1,10 @@
-import DatabaseZap from 'lucide-react-native/icons/database-zap'
 import { StatusBar, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { CrashBoundary } from './components/app/CrashBoundary'
-import { Button } from './components/ui/Button'
-import { Notice } from './components/ui/Notice'
+import { FailureNotice } from './components/ui/FailureNotice'
 import { Screen } from './components/ui/Screen'
 import type { Device } from './device/device'
 import { useAppStart } from './hooks/useAppStart'
@@ -26,19 +24,12 @@ export function Root({ device }: { device: Device }) {
           </CrashBoundary>
           {start.status === 'failed' && (
             <Screen>
-              <Notice
-                icon={DatabaseZap}
-                tone="failed"
+              <FailureNotice
                 title="Farperch can’t start"
                 message={start.error.message}
-              >
-                <Button
-                  kind="primary"
-                  label="Try again"
-                  isBusy={start.isReloading}
-                  onPress={start.reload}
-                />
-              </Notice>
+                isRetrying={start.isReloading}
+                onRetry={start.reload}
+              />
             </Screen>
           )}
         </KeyboardProvider>

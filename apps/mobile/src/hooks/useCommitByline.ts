@@ -3,10 +3,8 @@ import { type Commit, shortCommitId } from '@farperch/protocol'
 import { formatAgo } from '../services/text/format'
 import { useNow } from './useNow'
 
-const REFRESH_MS = 60_000
-
 /** Its short id, its author and how long ago it was made. */
 export function useCommitByline({ id, author, committedAt }: Commit): string {
-  const now = useNow(REFRESH_MS)
+  const now = useNow()
   return [shortCommitId(id), author, formatAgo(committedAt, now)].join(' · ')
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand'
 import { BuildLog } from '../components/builds/BuildLog'
 import { FromMac } from '../components/macs/FromMac'
 import { IconButton } from '../components/ui/IconButton'
+import { IconSwitch } from '../components/ui/IconSwitch'
 import { Notice } from '../components/ui/Notice'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
@@ -33,10 +34,10 @@ function RunLog({ run }: { run: BuildRun }) {
   return (
     <Screen>
       <ScreenHeader title="Build log" subtitle={`${run.scheme} · ${run.simulatorName}`}>
-        <IconButton
-          label={isFull ? 'Show the short log' : 'Show the full log'}
+        <IconSwitch
+          label="Full log"
           icon={SquareTerminal}
-          tone={isFull ? 'accent' : undefined}
+          isOn={isFull}
           onPress={() => setIsFull(!isFull)}
         />
         <IconButton label="Share the log" icon={Share} onPress={share.run} />

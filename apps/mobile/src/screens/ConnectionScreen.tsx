@@ -8,6 +8,7 @@ import { PairAgainButton, TryNowButton } from '../components/macs/ReconnectButto
 import { RemoteAccess } from '../components/macs/RemoteAccess'
 import { TriedAddresses } from '../components/macs/TriedAddresses'
 import { VpnAddressSheet } from '../components/macs/VpnAddressSheet'
+import { buttonRow } from '../components/ui/buttonRow'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { useApp } from '../hooks/useApp'
@@ -43,12 +44,12 @@ export function ConnectionScreen() {
           <RemoteAccess mac={mac} onEdit={() => setIsEditingVpn(true)} />
         </View>
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[buttonRow.row, styles.footer]}>
         <TryNowButton
           kind={offersPairing || isDenied ? 'secondary' : 'primary'}
-          style={styles.action}
+          style={buttonRow.button}
         />
-        {offersPairing && <PairAgainButton kind="primary" style={styles.action} />}
+        {offersPairing && <PairAgainButton kind="primary" style={buttonRow.button} />}
       </View>
       {/* Inside the ScrollView, the first tap on Save would only put the keyboard away. */}
       {isEditingVpn && <VpnAddressSheet mac={mac} onClose={() => setIsEditingVpn(false)} />}
@@ -58,6 +59,5 @@ export function ConnectionScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.lg },
-  action: { flexGrow: 1 },
+  footer: { padding: space.lg },
 })

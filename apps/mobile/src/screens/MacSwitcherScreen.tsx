@@ -26,8 +26,6 @@ import { describePresence } from '../services/macs/describePresence'
 import { tellApart } from '../services/macs/tellApart'
 import { space } from '../theme'
 
-const CLOCK_TICK_MS = 30_000
-
 export function MacSwitcherScreen() {
   const navigation = useNavigation()
   const { macs } = useStore(useApp().macStore)
@@ -35,7 +33,7 @@ export function MacSwitcherScreen() {
   const otherMacs = macs.filter((mac) => mac !== openMac)
   const nearby = useNearbyMacs()
   const connection = useConnection()
-  const now = useNow(CLOCK_TICK_MS)
+  const now = useNow()
   const goToMac = useGoToMac()
   const [sheet, setSheet] = useState<{ mac: Mac; kind: MacSheetKind }>()
 

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native'
 import Radar from 'lucide-react-native/icons/radar'
 import ScanLine from 'lucide-react-native/icons/scan-line'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Button } from '../components/ui/Button'
 import { Card } from '../components/ui/Card'
 import { Logo } from '../components/ui/Logo'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
+import { useRoomForText } from '../hooks/useRoomForText'
 import { space } from '../theme'
 
 const SHORT_SCREEN_HEIGHT = 700
 
 export function OnboardingScreen() {
   const navigation = useNavigation()
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT
+  const isShort = useRoomForText().height < SHORT_SCREEN_HEIGHT
 
   return (
     <Screen isVivid>

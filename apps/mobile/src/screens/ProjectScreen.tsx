@@ -1,15 +1,15 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { useEffect, useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { BuildDock } from '../components/builds/BuildDock'
 import { BuildHistory } from '../components/builds/BuildHistory'
 import { ChangeList } from '../components/changes/ChangeList'
 import { FileSearchBar } from '../components/files/FileSearchBar'
+import { FileSearchResults } from '../components/files/FileSearchResults'
 import { FileTree } from '../components/files/FileTree'
-import { SearchResults } from '../components/files/SearchResults'
 import { type Section, SectionSegments } from '../components/projects/SectionSegments'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
@@ -18,6 +18,7 @@ import { useApp } from '../hooks/useApp'
 import { useChatInProject } from '../hooks/useChatInProject'
 import { useGitSummary } from '../hooks/useGitSummary'
 import { useMac } from '../hooks/useMac'
+import { useRoomForText } from '../hooks/useRoomForText'
 import { abbreviateHome } from '../services/projects/projectWords'
 import { fileNameOf } from '../services/text/paths'
 
@@ -33,7 +34,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const { projects, homeFolder } = useStore(mac.projectStore)
   const git = useGitSummary(path)
   const chat = useChatInProject()
-  const { height, fontScale } = useWindowDimensions()
+  const room = useRoomForText()
   const [typed, setTyped] = useState<string>()
 
   const project = projects.find((each) => each.path === path)
@@ -43,7 +44,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   // A search takes the whole screen, as the keyboard takes half of it.
   const isSearching = section === 'files' && typed !== undefined
   const query = isSearching ? typed.trim() : ''
-  const hasRoomForDock = height / fontScale >= MIN_HEIGHT_FOR_DOCK && !isSearching
+  const hasRoomForDock = room.height >= MIN_HEIGHT_FOR_DOCK && !isSearching
   const showsDock = canBuild && (hasRoomForDock || section === 'builds')
 
   useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
@@ -68,7 +69,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
       {section === 'files' && <FileSearchBar query={typed} onChange={setTyped} />}
       <View style={styles.section}>
         {section === 'files' && query === '' && <FileTree projectPath={path} git={git} />}
-        {query !== '' && <SearchResults projectPath={path} query={query} />}
+        {query !== '' && <FileSearchResults projectPath={path} query={query} />}
         {section === 'changes' && <ChangeList projectPath={path} />}
         {section === 'builds' && <BuildHistory projectPath={path} />}
       </View>

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { AgentFilter } from '../components/sessions/AgentFilter'
-import { SearchResults } from '../components/sessions/SearchResults'
+import { ChatSearchResults } from '../components/sessions/ChatSearchResults'
 import { SessionList } from '../components/sessions/SessionList'
 import { SessionSheets, type SessionTask } from '../components/sessions/SessionSheets'
 import { Button } from '../components/ui/Button'
@@ -45,7 +45,7 @@ export function SessionsScreen() {
 
   function renderContent() {
     if (isSearching)
-      return <SearchResults query={query} agentId={agentId} sessions={shown} onTask={setTask} />
+      return <ChatSearchResults query={query} agentId={agentId} sessions={shown} onTask={setTask} />
     if (shown.length > 0) return <SessionList key={agentId} sessions={shown} onTask={setTask} />
 
     return (

@@ -34,12 +34,13 @@ export function wash(tone: Tone): string {
   return `${tones[tone]}24`
 }
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const
+/** `inset` is from the edge of a card, row or field to its content. */
+export const space = { xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24, xxl: 32 } as const
 
 export const radius = { chip: 10, control: 12, card: 16, composer: 20, sheet: 28 } as const
 
 export const TOUCH_TARGET = 44
-export const READABLE_WIDTH = 720
+const READABLE_WIDTH = 720
 export const MOTION_MS = 180
 
 export const fonts = {
@@ -92,6 +93,7 @@ export const codeSurface = {
 
 export const row = { flexDirection: 'row', alignItems: 'center' } as const
 
+export const rowPadding = { paddingHorizontal: space.inset, paddingVertical: space.md } as const
 export const centered = { alignItems: 'center', justifyContent: 'center' } as const
 
 export const readableColumn = {

@@ -1,9 +1,10 @@
 import Share from 'lucide-react-native/icons/share'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useApp } from '../../hooks/useApp'
-import { codeSurface, colors, row, space } from '../../theme'
+import { space } from '../../theme'
+import { CodeFrame } from '../code/CodeFrame'
 import { CopyButton } from '../ui/CopyButton'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
@@ -12,29 +13,27 @@ import { Text } from '../ui/Text'
 export function MacCommand({ command }: { command: string }) {
   const share = useAction(useApp().device.share)
 
+  const buttons = (
+    <>
+      <IconButton
+        label="Share command"
+        icon={Share}
+        kind="quiet"
+        onPress={() => share.run(command)}
+      />
+      <CopyButton label="Copy command" readText={() => command} />
+    </>
+  )
+
   return (
-    <View style={codeSurface}>
-      <View style={styles.header}>
-        <Text variant="label" tone="faint" style={styles.label}>
-          Run on your Mac
-        </Text>
-        <IconButton
-          label="Share command"
-          icon={Share}
-          kind="quiet"
-          onPress={() => share.run(command)}
-        />
-        <CopyButton label="Copy command" readText={() => command} />
-      </View>
+    <CodeFrame label="Run on your Mac" buttons={buttons}>
       <Text variant="code" selectable style={styles.command}>
         {command}
       </Text>
-    </View>
+    </CodeFrame>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { ...row, paddingLeft: space.md, borderBottomWidth: 1, borderColor: colors.border },
-  label: { flex: 1 },
   command: { padding: space.md },
 })

@@ -1,8 +1,7 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { Component, type ReactNode } from 'react'
 
 import { Button } from '../ui/Button'
-import { Notice } from '../ui/Notice'
+import { FailureNotice } from '../ui/FailureNotice'
 import { Screen } from '../ui/Screen'
 
 interface Props {
@@ -24,21 +23,15 @@ export class CrashBoundary extends Component<Props> {
 
     return (
       <Screen>
-        <Notice
-          icon={TriangleAlert}
-          tone="failed"
+        <FailureNotice
           title="This screen stopped working"
           message="Your chats are saved, and your Mac carries on with its work."
+          onRetry={() => this.setState({ hasCrashed: false })}
         >
-          <Button
-            kind="primary"
-            label="Try again"
-            onPress={() => this.setState({ hasCrashed: false })}
-          />
           {navigation?.canGoBack() && (
-            <Button label="Go back" onPress={() => navigation.goBack()} />
+            <Button kind="quiet" label="Go back" onPress={() => navigation.goBack()} />
           )}
-        </Notice>
+        </FailureNotice>
       </Screen>
     )
   }

@@ -3,15 +3,16 @@ import { useNavigation } from '@react-navigation/native'
 import Hammer from 'lucide-react-native/icons/hammer'
 import Play from 'lucide-react-native/icons/play'
 import { useState } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useBuildObstacle } from '../../hooks/useBuildObstacle'
 import { useMac } from '../../hooks/useMac'
 import { useProjectBuilds } from '../../hooks/useProjectBuilds'
+import { useRoomForText } from '../../hooks/useRoomForText'
 import { Button } from '../ui/Button'
+import { buttonRow } from '../ui/buttonRow'
 import { Dock } from '../ui/Dock'
-import { buttonRow } from './buttonRow'
 import { ChoiceField } from './ChoiceField'
 import { Explanation } from './Explanation'
 import { LatestRunLink } from './LatestRunLink'
@@ -27,14 +28,14 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
   const { builds } = useMac()
   const { runs, activeRun, choice } = useProjectBuilds(projectPath)
   const obstacle = useBuildObstacle(projectPath)
-  const { width, fontScale } = useWindowDimensions()
+  const room = useRoomForText()
   const [sheet, setSheet] = useState<'scheme' | 'simulator'>()
 
   const start = useAction(async (action: BuildAction) => {
     navigation.navigate('BuildLog', { runId: await builds.startRemembered(projectPath, action) })
   })
 
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
+  const hasIcons = room.width >= MIN_WIDTH_FOR_ICONS
   const shownRun = activeRun ?? runs[0]
   const startButton = { disabled: obstacle !== undefined, style: buttonRow.button }
   const sheetProps = { projectPath, onClose: () => setSheet(undefined) }

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useProjectBuilds } from '../../hooks/useProjectBuilds'
 import { describeCounts, describeRequest, describeStatus } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
-import { row, space } from '../../theme'
+import { row, rowPadding, space } from '../../theme'
 import { Notice } from '../ui/Notice'
 import { RowGroup } from '../ui/RowGroup'
 import { Sentence } from '../ui/Sentence'
@@ -58,6 +58,6 @@ export function BuildHistory({ projectPath }: { projectPath: string }) {
 
 const styles = StyleSheet.create({
   history: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  run: { gap: 2, paddingHorizontal: 14, paddingVertical: space.md },
+  run: { gap: 2, ...rowPadding },
   outcome: { ...row, gap: space.sm },
 })

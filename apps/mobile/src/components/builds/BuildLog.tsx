@@ -1,13 +1,12 @@
 import type { LogLine } from '@farperch/protocol'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useLogScroll } from '../../hooks/useLogScroll'
 import type { BuildRun } from '../../stores/buildStore'
-import { codeSurface, colors, space } from '../../theme'
-import { IconButton } from '../ui/IconButton'
+import { codeSurface, space } from '../../theme'
+import { JumpToEndButton } from '../ui/JumpToEndButton'
 import { LogActions } from './LogActions'
 import { LogNote } from './LogNote'
 import { LogRow } from './LogRow'
@@ -61,14 +60,7 @@ export function BuildLog({ run, lines, isFull }: Props) {
           ListHeaderComponent={<LogNote run={run} lastSeq={lines.at(-1)?.seq} />}
           contentContainerStyle={styles.content}
         />
-        {!isFollowing && (
-          <IconButton
-            label="Jump to the end"
-            icon={ArrowDown}
-            onPress={jumpToEnd}
-            style={styles.jump}
-          />
-        )}
+        {!isFollowing && <JumpToEndButton onPress={jumpToEnd} />}
       </View>
       <LogActions run={run} lines={lines} errorJumps={errorJumps} />
     </View>
@@ -79,5 +71,4 @@ const styles = StyleSheet.create({
   log: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
   surface: { ...codeSurface, flex: 1 },
   content: { paddingVertical: space.sm },
-  jump: { position: 'absolute', right: space.sm, bottom: space.sm, backgroundColor: colors.sheet },
 })

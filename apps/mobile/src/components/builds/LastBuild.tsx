@@ -5,7 +5,7 @@ import { Status } from '../ui/Status'
 
 export function LastBuild({ projectPath }: { projectPath: string }) {
   const [latest] = useProjectBuilds(projectPath).runs
-  const now = useNow(30_000)
+  const now = useNow()
   if (!latest) return <Status label="No builds yet" tone="faint" />
 
   return <Status {...describeLatest(latest, now)} />

@@ -3,14 +3,12 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { View } from 'react-native'
 
-import { useAction } from '../../hooks/useAction'
+import { useAskInProject } from '../../hooks/useAskInProject'
 import type { ErrorJumps } from '../../hooks/useErrorJumps'
-import { useMac } from '../../hooks/useMac'
-import { useShowTab } from '../../hooks/useShowTab'
 import { writeFixPrompt } from '../../services/builds/logTexts'
 import type { BuildRun } from '../../stores/buildStore'
 import { Button } from '../ui/Button'
-import { buttonRow } from './buttonRow'
+import { buttonRow } from '../ui/buttonRow'
 import { RepeatActions } from './RepeatActions'
 import { StopButton } from './StopButton'
 
@@ -22,13 +20,7 @@ interface Props {
 
 /** The next step for a run, whichever way it has gone. */
 export function LogActions({ run, lines, errorJumps }: Props) {
-  const showTab = useShowTab()
-  const { drafts } = useMac()
-
-  const fix = useAction(async () => {
-    await drafts.addToProject(run.projectPath, writeFixPrompt(run, lines))
-    showTab('Chat')
-  })
+  const fix = useAskInProject(run.projectPath)
 
   if (!isBuildActive(run) && run.errors === 0) return <RepeatActions run={run} />
 
@@ -50,7 +42,7 @@ export function LogActions({ run, lines, errorJumps }: Props) {
           label="Fix with agent"
           kind="primary"
           icon={WandSparkles}
-          onPress={fix.run}
+          onPress={() => fix.run(writeFixPrompt(run, lines))}
           style={buttonRow.button}
         />
       )}

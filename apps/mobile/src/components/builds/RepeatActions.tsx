@@ -11,8 +11,8 @@ import { useShowTab } from '../../hooks/useShowTab'
 import { describeMacObstacle } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
 import { Button } from '../ui/Button'
+import { buttonRow } from '../ui/buttonRow'
 import { Sentence } from '../ui/Sentence'
-import { buttonRow } from './buttonRow'
 
 /** For a run that has ended with nothing to fix. */
 export function RepeatActions({ run }: { run: BuildRun }) {

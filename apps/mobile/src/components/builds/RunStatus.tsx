@@ -7,9 +7,11 @@ import { row, space } from '../../theme'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 
+const RUNNING_TICK_MS = 1000
+
 /** A run's state, with how long it took and how long ago. */
 export function RunStatus({ run }: { run: BuildRun }) {
-  const now = useNow(run.endedAt === null ? 1000 : 30_000)
+  const now = useNow(run.endedAt === null ? RUNNING_TICK_MS : undefined)
 
   return (
     <View style={styles.status}>

@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
 import type { BuildRun } from '../../stores/buildStore'
 import { Button } from '../ui/Button'
-import { buttonRow } from './buttonRow'
+import { buttonRow } from '../ui/buttonRow'
 
 interface Props {
   activeRun?: BuildRun

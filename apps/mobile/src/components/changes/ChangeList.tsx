@@ -1,14 +1,13 @@
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import GitBranch from 'lucide-react-native/icons/git-branch'
-import { RefreshControl } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useGitStatus } from '../../hooks/useGitStatus'
 import { useMac } from '../../hooks/useMac'
 import { listCommitRows, listFileRows } from '../../services/changes/changeRows'
-import { tones } from '../../theme'
 import { FromMac } from '../macs/FromMac'
 import { Notice } from '../ui/Notice'
+import { PullToRefresh } from '../ui/PullToRefresh'
 import { BranchCard } from './BranchCard'
 import { ChangeRows } from './ChangeRows'
 
@@ -43,13 +42,7 @@ export function ChangeList({ projectPath }: { projectPath: string }) {
             rows={[...listFileRows(repository), ...listCommitRows(repository)]}
             ListHeaderComponent={<BranchCard repository={repository} />}
             ListEmptyComponent={NO_CHANGES}
-            refreshControl={
-              <RefreshControl
-                refreshing={pull.isRunning}
-                onRefresh={pull.run}
-                tintColor={tones.faint}
-              />
-            }
+            refreshControl={<PullToRefresh refreshing={pull.isRunning} onRefresh={pull.run} />}
           />
         ) : (
           NOT_UNDER_GIT

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native'
 
 import type { ChangeRow } from '../../services/changes/changeRows'
 import { space } from '../../theme'
+import { Footnote } from '../ui/Footnote'
 import { GroupCell } from '../ui/GroupCell'
 import { SectionLabel } from '../ui/SectionLabel'
-import { Text } from '../ui/Text'
 import { ChangedFileRow } from './ChangedFileRow'
 import { CommitRow } from './CommitRow'
 
@@ -34,11 +34,7 @@ export function ChangeRows({ projectPath, commitId, rows, ...list }: Props) {
       case 'label':
         return <SectionLabel>{item.text}</SectionLabel>
       case 'note':
-        return (
-          <Text variant="small" tone="faint" style={styles.note}>
-            {item.text}
-          </Text>
-        )
+        return <Footnote>{item.text}</Footnote>
       case 'file':
         return (
           <GroupCell {...item.place}>
@@ -74,5 +70,4 @@ export function ChangeRows({ projectPath, commitId, rows, ...list }: Props) {
 
 const styles = StyleSheet.create({
   content: { padding: space.lg, paddingTop: space.md },
-  note: { paddingTop: space.md, textAlign: 'center' },
 })

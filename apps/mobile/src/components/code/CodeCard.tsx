@@ -5,9 +5,10 @@ import { highlightSlice } from '../../services/code/highlight'
 import { findLanguage, type Language } from '../../services/code/languages'
 import type { CodeSlice } from '../../services/code/slices'
 import type { CodeBlock } from '../../services/markdown/blocks'
-import { codeSurface, colors, row, space } from '../../theme'
+import { space } from '../../theme'
 import { CopyButton } from '../ui/CopyButton'
 import { Text } from '../ui/Text'
+import { CodeFrame } from './CodeFrame'
 import { Spans } from './Spans'
 
 /** About a screenful. The slices in between are coloured when the phone has time to spare. */
@@ -40,18 +41,13 @@ export function CodeCard({ code: { label, slices } }: { code: CodeBlock }) {
   const language = findLanguage(label)
   const isUrgent = (index: number) =>
     Math.min(index, slices.length - 1 - index) < URGENT_SLICES_AT_EACH_END
+  const readCode = () => slices.flatMap(({ lines }) => lines).join('\n')
 
   return (
-    <View style={codeSurface}>
-      <View style={styles.header}>
-        <Text variant="label" tone="faint" numberOfLines={1} style={styles.label}>
-          {label || 'Code'}
-        </Text>
-        <CopyButton
-          label="Copy code"
-          readText={() => slices.flatMap(({ lines }) => lines).join('\n')}
-        />
-      </View>
+    <CodeFrame
+      label={label || 'Code'}
+      buttons={<CopyButton label="Copy code" readText={readCode} />}
+    >
       <ScrollView horizontal>
         <View style={styles.lines}>
           {slices.map((slice, index) => (
@@ -59,12 +55,10 @@ export function CodeCard({ code: { label, slices } }: { code: CodeBlock }) {
           ))}
         </View>
       </ScrollView>
-    </View>
+    </CodeFrame>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { ...row, paddingLeft: space.md, borderBottomWidth: 1, borderColor: colors.border },
-  label: { flex: 1 },
   lines: { paddingHorizontal: space.md, paddingVertical: 10 },
 })

@@ -1,14 +1,12 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
-
 import type { ChatSetting } from '../../db/chatChoiceTable'
 import { useAction } from '../../hooks/useAction'
 import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
 import { useOffer } from '../../hooks/useOffer'
-import { Button } from '../ui/Button'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
 import { Loading } from '../ui/Loading'
+import { RetryButton } from '../ui/RetryButton'
 import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
 
@@ -37,8 +35,10 @@ export function AgentChoices({
   if (error) {
     return (
       <>
-        <Sentence role="alert">{error.message}</Sentence>
-        <Button label="Retry" icon={RotateCw} onPress={reload} />
+        <Sentence role="alert" tone="failed">
+          {error.message}
+        </Sentence>
+        <RetryButton onPress={reload} />
       </>
     )
   }

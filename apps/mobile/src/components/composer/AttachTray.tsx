@@ -51,6 +51,6 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Prop
 }
 
 const styles = StyleSheet.create({
-  refusals: { ...row, paddingLeft: 14, paddingRight: 6 },
+  refusals: { ...row, paddingLeft: space.inset, paddingRight: 6 },
   words: { flex: 1, paddingVertical: space.sm },
 })

@@ -2,12 +2,13 @@ import type { AgentId } from '@farperch/protocol'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Folder from 'lucide-react-native/icons/folder'
 import { memo, useState } from 'react'
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useChatProjectPath } from '../../hooks/useChatProjectPath'
 import { useMac } from '../../hooks/useMac'
 import { useProjectName } from '../../hooks/useProjectName'
+import { useRoomForText } from '../../hooks/useRoomForText'
 import { nameMode } from '../../services/chatOptions/choices'
 import { row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
@@ -37,8 +38,8 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
   const mode = useStore(useMac().chatOptionStore, (state) =>
     nameMode(state, { agentId, projectPath }),
   )
-  const { width, fontScale } = useWindowDimensions()
-  const isOneLine = width / fontScale >= MIN_WIDTH_FOR_ONE_LINE
+  const room = useRoomForText()
+  const isOneLine = room.width >= MIN_WIDTH_FOR_ONE_LINE
   const [isOpen, setIsOpen] = useState(false)
 
   function open(): void {

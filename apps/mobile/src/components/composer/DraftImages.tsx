@@ -59,7 +59,7 @@ export function DraftImages({ sessionId, images, isAdding }: Props) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  images: { paddingLeft: 14, paddingBottom: space.xs },
+  images: { paddingLeft: space.inset, paddingBottom: space.xs },
   // Room for Remove's target to hang over the corner, clear of the thumbnail's middle.
   place: { paddingTop: space.lg, paddingRight: space.lg },
   remove: { ...centered, position: 'absolute', top: 0, right: 0 },

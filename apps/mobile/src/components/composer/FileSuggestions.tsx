@@ -1,7 +1,7 @@
-import type { NameMatch } from '@farperch/protocol'
 import FileCode from 'lucide-react-native/icons/file-code'
-import { useCallback, useState } from 'react'
+import { useCallback } from 'react'
 
+import { useLastAnswer } from '../../hooks/useLastAnswer'
 import { useMac } from '../../hooks/useMac'
 import { useMacLoad } from '../../hooks/useMacLoad'
 import { toMention } from '../../services/suggestions/mentions'
@@ -22,9 +22,7 @@ export function FileSuggestions({ query, projectPath, onPick }: Props) {
     useCallback(() => fileSearch.findNames(projectPath, query), [fileSearch, projectPath, query]),
   )
 
-  // The last answer stays until the next one comes, or the tray would jump at each keystroke.
-  const [matches, setMatches] = useState<NameMatch[]>()
-  if (found.status === 'ready' && found.data !== matches) setMatches(found.data)
+  const matches = useLastAnswer(found)
 
   if (found.status === 'failed') return <TrayNote>{found.error.message}</TrayNote>
   if (!matches) return <TrayNote isBusy>Finding files</TrayNote>

@@ -1,7 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass'
 import GitCompare from 'lucide-react-native/icons/git-compare'
 import Wrench from 'lucide-react-native/icons/wrench'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/useAction'
@@ -10,6 +10,7 @@ import { useChatProjectPath } from '../../hooks/useChatProjectPath'
 import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
 import { useProjectName } from '../../hooks/useProjectName'
+import { useRoomForText } from '../../hooks/useRoomForText'
 import { space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
@@ -31,7 +32,7 @@ export function FirstPrompts() {
   const agentLabel = useAgentLabel(session.agentId)
   const project = useProjectName(useChatProjectPath() ?? null)
   const { macName } = useConnection()
-  const hasRoom = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_TITLE
+  const hasRoom = useRoomForText().height >= MIN_HEIGHT_FOR_LARGE_TITLE
   const write = useAction((text: string) => drafts.change(session.id, { text }))
 
   return (

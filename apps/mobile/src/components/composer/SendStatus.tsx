@@ -4,7 +4,7 @@ import { row, space } from '../../theme'
 import { Text } from '../ui/Text'
 
 /** Any larger, it would take the room of the draft that it is about. */
-const MAX_TEXT_SCALE = 1.3
+const MAX_STATUS_SCALE = 1.3
 
 /** Why Send is off, and how near the draft is to its limit. Mostly there is neither to say. */
 export function SendStatus({ obstacle, length }: { obstacle?: string; length?: string }) {
@@ -16,7 +16,7 @@ export function SendStatus({ obstacle, length }: { obstacle?: string; length?: s
         <Text
           variant="small"
           tone="warning"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_STATUS_SCALE}
           aria-live="polite"
         >
           {`Can’t send: ${obstacle}`}
@@ -26,7 +26,7 @@ export function SendStatus({ obstacle, length }: { obstacle?: string; length?: s
         <Text
           variant="small"
           tone="faint"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_STATUS_SCALE}
           style={styles.length}
         >
           {length}
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     ...row,
     flexWrap: 'wrap',
     columnGap: space.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.inset,
     paddingVertical: space.xs,
   },
   length: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     ...row,
     gap: 10,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.inset,
     paddingVertical: space.sm,
   },
   label: { flexShrink: 1 },

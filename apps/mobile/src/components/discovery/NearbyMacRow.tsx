@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Mac } from '../../db/macTable'
 import type { NearbyMac } from '../../stores/nearbyStore'
-import { row, space } from '../../theme'
+import { row, rowPadding } from '../../theme'
 import { macGlyph } from '../macs/macGlyph'
 import { Icon } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
@@ -50,7 +50,7 @@ export function NearbyMacRow({ nearby, name, paired, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...row, gap: 10, paddingHorizontal: 14, paddingVertical: space.md },
+  row: { ...row, gap: 10, ...rowPadding },
   words: { flex: 1 },
   nameLine: { ...row, flexWrap: 'wrap', columnGap: 10 },
 })

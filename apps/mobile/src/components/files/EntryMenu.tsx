@@ -1,12 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 
-import { useAction } from '../../hooks/useAction'
 import { useApp } from '../../hooks/useApp'
-import { useMac } from '../../hooks/useMac'
-import { useShowTab } from '../../hooks/useShowTab'
+import { useAskInProject } from '../../hooks/useAskInProject'
 import type { EntryRow } from '../../services/files/treeRows'
 import { relativeTo } from '../../services/text/paths'
+import { mentionFile } from '../../services/viewer/mentions'
 import { ActionSheet } from '../ui/ActionSheet'
 
 interface Props {
@@ -17,13 +16,7 @@ interface Props {
 
 export function EntryMenu({ projectPath, row: { path, entry }, onClose }: Props) {
   const { device, toasts } = useApp()
-  const { drafts } = useMac()
-  const showTab = useShowTab()
-
-  const ask = useAction(async () => {
-    await drafts.addToProject(projectPath, `About \`${relativeTo(projectPath, path)}\`: `)
-    showTab('Chat')
-  })
+  const ask = useAskInProject(projectPath)
 
   function copyPath(): void {
     device.clipboard.write(path)
@@ -35,7 +28,11 @@ export function EntryMenu({ projectPath, row: { path, entry }, onClose }: Props)
       title={entry.name}
       onClose={onClose}
       actions={[
-        { label: `Ask about this ${entry.kind}`, icon: MessageSquarePlus, onPress: ask.run },
+        {
+          label: `Ask about this ${entry.kind}`,
+          icon: MessageSquarePlus,
+          onPress: () => ask.run(mentionFile(relativeTo(projectPath, path))),
+        },
         { label: 'Copy path', icon: Copy, onPress: copyPath },
       ]}
     />

@@ -1,10 +1,9 @@
 import { MAX_QUERY_LENGTH } from '@farperch/protocol'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
-import { centered, row, space } from '../../theme'
+import { row, space } from '../../theme'
 import { SearchField } from '../ui/SearchField'
-import { Text } from '../ui/Text'
-import { Touchable } from '../ui/Touchable'
+import { TextButton } from '../ui/TextButton'
 
 interface Props {
   /** Absent until the field is touched, and again after Cancel. */
@@ -33,13 +32,7 @@ export function FileSearchBar({ query, onChange }: Props) {
         onBlur={cancelIfEmpty}
         style={styles.field}
       />
-      {query !== undefined && (
-        <Touchable onPress={cancel} style={centered}>
-          <Text tone="accent" maxFontSizeMultiplier={1.3}>
-            Cancel
-          </Text>
-        </Touchable>
-      )}
+      {query !== undefined && <TextButton label="Cancel" onPress={cancel} />}
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
-import { RefreshControl, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import type { GitSummary } from '../../hooks/useGitSummary'
@@ -13,9 +13,10 @@ import {
   type TreeRow,
   waitsForLink,
 } from '../../services/files/treeRows'
-import { glassSurface, radius, space, tones } from '../../theme'
+import { glassSurface, radius, space } from '../../theme'
 import { OfflineNotice } from '../macs/OfflineNotice'
 import { Loading } from '../ui/Loading'
+import { PullToRefresh } from '../ui/PullToRefresh'
 import { EntryMenu } from './EntryMenu'
 import { TreeEntry } from './TreeEntry'
 import { TreeNote } from './TreeNote'
@@ -71,13 +72,7 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
           if (top)
             fileTree.rememberTopPath(projectPath, top.index === 0 ? undefined : top.item.path)
         }}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isRunning}
-            onRefresh={refresh.run}
-            tintColor={tones.accent}
-          />
-        }
+        refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.card}

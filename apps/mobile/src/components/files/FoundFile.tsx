@@ -51,6 +51,6 @@ export function FoundFile({ projectPath, path, line, indexes = [], countLabel }:
 }
 
 const styles = StyleSheet.create({
-  file: { ...row, gap: 10, paddingHorizontal: 14, paddingVertical: space.sm },
+  file: { ...row, gap: 10, paddingHorizontal: space.inset, paddingVertical: space.sm },
   words: { flex: 1 },
 })

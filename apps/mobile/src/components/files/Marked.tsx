@@ -1,7 +1,5 @@
-import { StyleSheet, Text } from 'react-native'
-
 import { toMarkedRuns } from '../../services/files/markedRuns'
-import { tones, wash } from '../../theme'
+import { Highlight } from '../ui/Highlight'
 
 interface Props {
   text: string
@@ -10,13 +8,7 @@ interface Props {
 
 /** Goes inside a Text, whose type it takes, and picks out what a search matched. */
 export function Marked({ text, isMarkedAt }: Props) {
-  return toMarkedRuns(text, isMarkedAt).map((run, index) => (
-    <Text key={index} style={run.isMarked && styles.marked}>
-      {run.text}
-    </Text>
-  ))
+  return toMarkedRuns(text, isMarkedAt).map((run, index) =>
+    run.isMarked ? <Highlight key={index}>{run.text}</Highlight> : run.text,
+  )
 }
-
-const styles = StyleSheet.create({
-  marked: { color: tones.warning, backgroundColor: wash('warning') },
-})

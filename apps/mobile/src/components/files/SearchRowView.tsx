@@ -1,11 +1,8 @@
-import { StyleSheet } from 'react-native'
-
 import type { SearchRow } from '../../services/files/searchRows'
-import { space } from '../../theme'
+import { Footnote } from '../ui/Footnote'
 import { GroupCell } from '../ui/GroupCell'
 import { Row } from '../ui/Row'
 import { SectionLabel } from '../ui/SectionLabel'
-import { Text } from '../ui/Text'
 import { FoundFile } from './FoundFile'
 import { FoundText } from './FoundText'
 
@@ -17,13 +14,7 @@ interface Props {
 
 export function SearchRowView({ projectPath, row, onShowAllNames }: Props) {
   if (row.kind === 'label') return <SectionLabel>{row.text}</SectionLabel>
-  if (row.kind === 'note') {
-    return (
-      <Text variant="small" tone="faint" style={styles.note}>
-        {row.text}
-      </Text>
-    )
-  }
+  if (row.kind === 'note') return <Footnote>{row.text}</Footnote>
 
   return (
     <GroupCell isFirst={row.isFirst} isLast={row.isLast}>
@@ -41,7 +32,3 @@ export function SearchRowView({ projectPath, row, onShowAllNames }: Props) {
     </GroupCell>
   )
 }
-
-const styles = StyleSheet.create({
-  note: { paddingTop: space.lg, textAlign: 'center' },
-})

@@ -84,7 +84,7 @@ export function TreeEntry({ row: entryRow, mark, changeCount, onPress, onLongPre
 }
 
 const styles = StyleSheet.create({
-  entry: { ...row, gap: 7, paddingRight: 14 },
+  entry: { ...row, gap: 7, paddingRight: space.inset },
   disclosure: { ...centered, width: space.lg },
   spinner: { transform: [{ scale: 0.7 }] },
   name: { flex: 1 },

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
 import type { NoteRow } from '../../services/files/treeRows'
-import { centered, row, space, TOUCH_TARGET } from '../../theme'
+import { row, space, TOUCH_TARGET } from '../../theme'
 import { ErrorText } from '../ui/ErrorText'
 import { Text } from '../ui/Text'
-import { Touchable } from '../ui/Touchable'
+import { TextButton } from '../ui/TextButton'
 import { treeIndent } from './treeIndent'
 
 export function TreeNote({ depth, error, onRetry }: NoteRow & { onRetry: () => void }) {
@@ -19,19 +19,12 @@ export function TreeNote({ depth, error, onRetry }: NoteRow & { onRetry: () => v
           </Text>
         )}
       </View>
-      {error && (
-        <Touchable onPress={onRetry} style={styles.retry}>
-          <Text variant="smallStrong" tone="accent">
-            Retry
-          </Text>
-        </Touchable>
-      )}
+      {error && <TextButton label="Retry" onPress={onRetry} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  note: { ...row, minHeight: TOUCH_TARGET },
+  note: { ...row, minHeight: TOUCH_TARGET, paddingRight: space.inset },
   words: { flex: 1, paddingVertical: space.xs },
-  retry: { ...centered, paddingHorizontal: 14 },
 })

@@ -1,11 +1,8 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 
 import type { Loaded } from '../../hooks/useLoad'
-import { Button } from '../ui/Button'
+import { FailureNotice } from '../ui/FailureNotice'
 import { Loading } from '../ui/Loading'
-import { Notice } from '../ui/Notice'
 import { OfflineNotice } from './OfflineNotice'
 
 interface Props<Data> {
@@ -24,13 +21,10 @@ export function FromMac<Data>({ loaded, subject, children }: Props<Data>) {
     return <OfflineNotice message={`Farperch loads ${subject} once it reconnects.`} />
 
   return (
-    <Notice
-      icon={TriangleAlert}
-      tone="failed"
+    <FailureNotice
       title={`Couldn’t load ${subject}`}
       message={loaded.error.message}
-    >
-      <Button label="Retry" icon={RotateCw} onPress={loaded.reload} />
-    </Notice>
+      onRetry={loaded.reload}
+    />
   )
 }

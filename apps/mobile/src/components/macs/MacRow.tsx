@@ -55,6 +55,6 @@ export function MacRow({
 
 const styles = StyleSheet.create({
   row: { ...row, paddingRight: 2 },
-  mac: { ...row, flex: 1, gap: 10, paddingLeft: 14, paddingVertical: space.md },
+  mac: { ...row, flex: 1, gap: 10, paddingLeft: space.inset, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
 })

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { ROUTE_NAMES } from '../../services/connection/describeConnection'
 import type { Try } from '../../services/connection/describeDetails'
-import { row, space } from '../../theme'
+import { row, rowPadding, space } from '../../theme'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
 import { Status } from '../ui/Status'
@@ -35,7 +35,7 @@ export function TriedAddresses({ tries }: { tries: Try[] }) {
 }
 
 const styles = StyleSheet.create({
-  try: { gap: space.xs, paddingHorizontal: 14, paddingVertical: space.md },
+  try: { gap: space.xs, ...rowPadding },
   where: { ...row, gap: 10 },
   address: { flex: 1 },
 })

@@ -6,23 +6,22 @@ import SquareMenu from 'lucide-react-native/icons/square-menu'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 
 import { DESKTOP_ACTIONS } from '../../services/mirror/desktopActions'
-import { Icon } from '../ui/Icon'
-import { Row } from '../ui/Row'
+import { InfoRow } from '../ui/InfoRow'
 import { RowGroup } from '../ui/RowGroup'
 import { Sheet } from '../ui/Sheet'
 import { SWIPE_BUTTONS } from './DesktopButtons'
 
 const GESTURES = [
-  { icon: MousePointer2, action: 'Move the cursor', how: 'Drag one finger' },
-  { icon: MousePointerClick, action: 'Click, or double click', how: 'Tap once, or twice' },
-  { icon: SquareMenu, action: 'Right click', how: 'Tap with two fingers' },
-  { icon: Move, action: 'Drag', how: 'Hold one finger still, then move it' },
-  { icon: ChevronsUpDown, action: 'Scroll', how: 'Drag two fingers' },
-  { icon: ZoomIn, action: 'Zoom', how: 'Pinch' },
+  { icon: MousePointer2, title: 'Move the cursor', text: 'Drag one finger' },
+  { icon: MousePointerClick, title: 'Click, or double click', text: 'Tap once, or twice' },
+  { icon: SquareMenu, title: 'Right click', text: 'Tap with two fingers' },
+  { icon: Move, title: 'Drag', text: 'Hold one finger still, then move it' },
+  { icon: ChevronsUpDown, title: 'Scroll', text: 'Drag two fingers' },
+  { icon: ZoomIn, title: 'Zoom', text: 'Pinch' },
   ...SWIPE_BUTTONS.map(({ swipe, icon }) => ({
     icon,
-    action: DESKTOP_ACTIONS[swipe].label,
-    how: `Swipe three fingers ${swipe}`,
+    title: DESKTOP_ACTIONS[swipe].label,
+    text: `Swipe three fingers ${swipe}`,
   })),
 ]
 
@@ -30,14 +29,8 @@ export function GestureSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title="Gestures" onClose={onClose}>
       <RowGroup>
-        {GESTURES.map(({ icon, action, how }) => (
-          <Row
-            key={action}
-            title={action}
-            subtitle={how}
-            leading={<Icon glyph={icon} />}
-            trailing={null}
-          />
+        {GESTURES.map((gesture) => (
+          <InfoRow key={gesture.title} {...gesture} />
         ))}
       </RowGroup>
     </Sheet>

@@ -1,6 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native'
-import MonitorX from 'lucide-react-native/icons/monitor-x'
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
@@ -8,8 +6,7 @@ import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
 import { isSendingFrames } from '../../stores/mirrorStore'
 import { OfflineNotice } from '../macs/OfflineNotice'
-import { Button } from '../ui/Button'
-import { Notice } from '../ui/Notice'
+import { FailureNotice } from '../ui/FailureNotice'
 import { PermissionNotice } from './PermissionAdvice'
 
 /** Keeps frames coming while its screen is in front. When none can come, it says why instead. */
@@ -27,9 +24,11 @@ export function MirrorGate({ children }: { children: ReactNode }) {
 
   if (feed.status === 'failed') {
     return (
-      <Notice icon={MonitorX} tone="failed" title="Couldn’t show the screen" message={feed.reason}>
-        <Button label="Retry" icon={RotateCw} onPress={mirrorFeed.restart} />
-      </Notice>
+      <FailureNotice
+        title="Couldn’t show the screen"
+        message={feed.reason}
+        onRetry={mirrorFeed.restart}
+      />
     )
   }
 

@@ -1,7 +1,8 @@
 import Pointer from 'lucide-react-native/icons/pointer'
 import { useState } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
+import { useTextScale } from '../../hooks/useTextScale'
 import { centered, space, TOUCH_TARGET } from '../../theme'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
@@ -12,10 +13,10 @@ const ROOM_FOR_ICON = 120
 
 /** Shows where to touch. It says less as a small phone or the keyboard leaves it less room. */
 export function TrackpadCard({ hasButtons }: { hasButtons: boolean }) {
-  const { fontScale } = useWindowDimensions()
+  const textScale = useTextScale()
   const [height, setHeight] = useState(0)
   const paddingBottom = hasButtons ? TOUCH_TARGET : 0
-  const room = (height - paddingBottom) / fontScale
+  const room = (height - paddingBottom) / textScale
 
   return (
     <Card

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/useAction'
 import { useApp } from '../../hooks/useApp'
-import { space, textVariants } from '../../theme'
+import { textVariants } from '../../theme'
 import { Button } from '../ui/Button'
+import { buttonRow } from '../ui/buttonRow'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
@@ -48,20 +49,20 @@ export function PasteSheet({ onSubmit, onClose }: Props) {
         style={styles.field}
       />
       {submit.error && <PairingProblem error={submit.error} />}
-      <View style={styles.actions}>
+      <View style={buttonRow.row}>
         <Button
           kind={isEmpty ? 'primary' : 'secondary'}
           label="Paste"
           icon={ClipboardPaste}
           onPress={paste.run}
-          style={styles.action}
+          style={buttonRow.button}
         />
         {!isEmpty && (
           <Button
             kind="primary"
             label="Continue"
             onPress={() => submit.run(text)}
-            style={styles.action}
+            style={buttonRow.button}
           />
         )}
       </View>
@@ -71,6 +72,4 @@ export function PasteSheet({ onSubmit, onClose }: Props) {
 
 const styles = StyleSheet.create({
   field: { ...textVariants.code, height: 120, verticalAlign: 'top' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
 })

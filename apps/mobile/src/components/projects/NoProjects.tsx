@@ -1,7 +1,6 @@
 import type { SharedRoot } from '@farperch/protocol'
 import FolderSearch from 'lucide-react-native/icons/folder-search'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/useAction'
@@ -10,6 +9,7 @@ import { useMac } from '../../hooks/useMac'
 import { abbreviateHome } from '../../services/projects/projectWords'
 import { OfflineNotice } from '../macs/OfflineNotice'
 import { Button } from '../ui/Button'
+import { FailureNotice } from '../ui/FailureNotice'
 import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
 import { RootProblems } from './RootProblems'
@@ -35,14 +35,12 @@ export function NoProjects() {
     return <OfflineNotice message="Farperch lists your projects once it reconnects." />
   if (error) {
     return (
-      <Notice
-        icon={TriangleAlert}
-        tone="failed"
+      <FailureNotice
         title="Couldn’t load the projects"
         message={error.message}
-      >
-        <Button label="Retry" icon={RotateCw} onPress={refresh.run} />
-      </Notice>
+        isRetrying={refresh.isRunning}
+        onRetry={refresh.run}
+      />
     )
   }
   if (!roots) return <Loading label="Looking for projects" />

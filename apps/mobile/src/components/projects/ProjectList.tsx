@@ -1,7 +1,7 @@
 import { countOf } from '@farperch/protocol'
 import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { RefreshControl, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/useAction'
@@ -9,9 +9,10 @@ import { useMac } from '../../hooks/useMac'
 import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
 import { searchProjects } from '../../services/projects/projectWords'
 import type { Project } from '../../stores/projectStore'
-import { space, tones } from '../../theme'
+import { space } from '../../theme'
 import { GroupCell } from '../ui/GroupCell'
 import { Notice } from '../ui/Notice'
+import { PullToRefresh } from '../ui/PullToRefresh'
 import { SectionLabel } from '../ui/SectionLabel'
 import { ProjectRow } from './ProjectRow'
 import { RecentProject } from './RecentProject'
@@ -57,13 +58,7 @@ export function ProjectList({ query }: { query: string }) {
       ListHeaderComponent={header}
       ListFooterComponent={RootProblems}
       ListFooterComponentStyle={styles.footer}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isRunning}
-          onRefresh={refresh.run}
-          tintColor={tones.accent}
-        />
-      }
+      refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -2,16 +2,15 @@ import type { AgentId, DeskChat } from '@farperch/protocol'
 import MonitorDown from 'lucide-react-native/icons/monitor-down'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useCallback } from 'react'
-import { RefreshControl } from 'react-native'
 
 import { useAgentLabel } from '../../hooks/useAgentLabel'
 import { useDayNames } from '../../hooks/useDayNames'
 import { useMac } from '../../hooks/useMac'
 import { useMacLoad } from '../../hooks/useMacLoad'
-import { tones } from '../../theme'
 import { FromMac } from '../macs/FromMac'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
+import { PullToRefresh } from '../ui/PullToRefresh'
 import { DeskChatRow } from './DeskChatRow'
 import { GroupedList } from './GroupedList'
 
@@ -47,9 +46,7 @@ export function DeskChatList({ agentId, onPick }: Props) {
           keyExtractor={({ remoteSessionId }) => remoteSessionId}
           headingOf={({ updatedAt }) => (updatedAt ? nameDay(updatedAt) : 'Earlier')}
           renderRow={(chat) => <DeskChatRow chat={chat} onPress={() => onPick(chat)} />}
-          refreshControl={
-            <RefreshControl refreshing={isReloading} onRefresh={reload} tintColor={tones.accent} />
-          }
+          refreshControl={<PullToRefresh refreshing={isReloading} onRefresh={reload} />}
         />
       )}
     </FromMac>

@@ -8,7 +8,8 @@ import { useAgentLabel } from '../../hooks/useAgentLabel'
 import { useMac } from '../../hooks/useMac'
 import { useShowTab } from '../../hooks/useShowTab'
 import { makeSnippet } from '../../services/history/snippets'
-import { row, space, wash } from '../../theme'
+import { row, rowPadding, space } from '../../theme'
+import { Highlight } from '../ui/Highlight'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
@@ -45,13 +46,7 @@ export function FoundMessageRow({ session, message, words, day }: Props) {
           {message.role === 'user' ? 'You' : agentLabel}:{' '}
         </Text>
         {snippet.map(({ text, isMatch }, index) =>
-          isMatch ? (
-            <Text key={index} variant="smallStrong" tone="warning" style={styles.match}>
-              {text}
-            </Text>
-          ) : (
-            text
-          ),
+          isMatch ? <Highlight key={index}>{text}</Highlight> : text,
         )}
       </Text>
     </Touchable>
@@ -59,8 +54,7 @@ export function FoundMessageRow({ session, message, words, day }: Props) {
 }
 
 const styles = StyleSheet.create({
-  message: { gap: 2, paddingHorizontal: 14, paddingVertical: space.md - 1 },
+  message: { gap: 2, ...rowPadding },
   header: { ...row, gap: space.sm },
   title: { flex: 1 },
-  match: { backgroundColor: wash('warning') },
 })

@@ -77,7 +77,7 @@ export function SessionRow({ session, when, onTask }: Props) {
 }
 
 const styles = StyleSheet.create({
-  session: { flex: 1, paddingLeft: 14, paddingVertical: space.md - 1 },
+  session: { flex: 1, paddingLeft: space.inset, paddingVertical: space.md - 1 },
   details: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   place: { flexShrink: 1 },
   options: { alignSelf: 'stretch' },

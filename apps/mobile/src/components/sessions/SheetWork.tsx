@@ -1,9 +1,8 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import type { ReactNode } from 'react'
 
 import type { Loaded } from '../../hooks/useLoad'
-import { Button } from '../ui/Button'
 import { Loading } from '../ui/Loading'
+import { RetryButton } from '../ui/RetryButton'
 import { Sentence } from '../ui/Sentence'
 
 interface Props<Data> {
@@ -23,7 +22,7 @@ export function SheetWork<Data>({ loaded, label, children }: Props<Data>) {
       <Sentence role="alert" tone="failed">
         {loaded.error.message}
       </Sentence>
-      <Button kind="primary" label="Try again" icon={RotateCw} onPress={loaded.reload} />
+      <RetryButton onPress={loaded.reload} />
     </>
   )
 }

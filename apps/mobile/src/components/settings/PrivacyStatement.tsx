@@ -3,12 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off'
 import HardDrive from 'lucide-react-native/icons/hard-drive'
 import Lock from 'lucide-react-native/icons/lock'
 import Mic from 'lucide-react-native/icons/mic'
-import { StyleSheet, View } from 'react-native'
 
-import { space } from '../../theme'
-import { IconTile } from '../ui/IconTile'
+import { InfoRow } from '../ui/InfoRow'
 import { RowGroup } from '../ui/RowGroup'
-import { Text } from '../ui/Text'
 
 const POINTS = [
   {
@@ -41,22 +38,9 @@ const POINTS = [
 export function PrivacyStatement() {
   return (
     <RowGroup>
-      {POINTS.map(({ icon, title, text }) => (
-        <View key={title} style={styles.point}>
-          <IconTile glyph={icon} />
-          <View style={styles.words}>
-            <Text variant="strong">{title}</Text>
-            <Text variant="small" tone="secondary">
-              {text}
-            </Text>
-          </View>
-        </View>
+      {POINTS.map((point) => (
+        <InfoRow key={point.title} {...point} />
       ))}
     </RowGroup>
   )
 }
-
-const styles = StyleSheet.create({
-  point: { flexDirection: 'row', gap: space.md, padding: 14 },
-  words: { flex: 1, gap: 2 },
-})

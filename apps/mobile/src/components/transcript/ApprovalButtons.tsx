@@ -1,8 +1,8 @@
 import type { ApprovalOption } from '@farperch/protocol'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { space } from '../../theme'
 import { Button } from '../ui/Button'
+import { buttonRow } from '../ui/buttonRow'
 import { Sentence } from '../ui/Sentence'
 
 const SHORT_LABELS: Record<ApprovalOption['kind'], string> = {
@@ -34,7 +34,7 @@ export function ApprovalButtons({ options, disabled, onPick }: Props) {
         accessibilityHint={option.label}
         disabled={disabled}
         onPress={() => onPick(option.id)}
-        style={option === usual ? styles.wide : styles.narrow}
+        style={option === usual ? buttonRow.wideButton : buttonRow.button}
       />
     )
   }
@@ -44,7 +44,7 @@ export function ApprovalButtons({ options, disabled, onPick }: Props) {
   const always = options.find(({ kind }) => kind === 'allow_always')
   return (
     <>
-      <View style={styles.buttons}>
+      <View style={buttonRow.row}>
         {LEFT_TO_RIGHT.flatMap((kind) => options.filter((option) => option.kind === kind)).map(
           renderButton,
         )}
@@ -55,9 +55,3 @@ export function ApprovalButtons({ options, disabled, onPick }: Props) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  narrow: { flexGrow: 1, paddingHorizontal: space.md },
-  wide: { flexGrow: 3, paddingHorizontal: space.md },
-})

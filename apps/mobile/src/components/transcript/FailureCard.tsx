@@ -1,10 +1,8 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
-
 import type { Failure } from '../../db/turnShapes'
 import { useAction } from '../../hooks/useAction'
 import { useMac } from '../../hooks/useMac'
-import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
+import { RetryButton } from '../ui/RetryButton'
 import { Sentence } from '../ui/Sentence'
 import { Status } from '../ui/Status'
 
@@ -30,7 +28,7 @@ export function FailureCard({ turnId, failure, canRetry }: Props) {
     <Card attention={canRetry ? 'failed' : undefined}>
       <Status label={HEADLINES[failure.cause]} tone="failed" />
       <Sentence>{failure.cause === 'link' ? LINK_LOST : failure.reason}</Sentence>
-      {canRetry && <Button label="Retry" icon={RotateCw} onPress={retry.run} />}
+      {canRetry && <RetryButton onPress={retry.run} />}
     </Card>
   )
 }

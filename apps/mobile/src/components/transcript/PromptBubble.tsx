@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   bubble: {
     alignSelf: 'flex-end',
     maxWidth: '88%',
-    paddingHorizontal: 14,
+    paddingHorizontal: space.inset,
     paddingVertical: 9,
     borderWidth: 1,
     borderColor: colors.accentFill,

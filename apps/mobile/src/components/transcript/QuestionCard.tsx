@@ -1,13 +1,13 @@
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import type { Answer, QuestionPart } from '../../db/turnShapes'
 import { useAction } from '../../hooks/useAction'
 import { useConnection } from '../../hooks/useConnection'
 import { useMac } from '../../hooks/useMac'
-import { space } from '../../theme'
 import { Button } from '../ui/Button'
+import { buttonRow } from '../ui/buttonRow'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
@@ -57,19 +57,19 @@ function OpenQuestion({ turnId, question }: Props) {
         onPick={toggle}
       />
       {allowsNote && <TextField label="In your own words" value={note} onChangeText={setNote} />}
-      <View style={styles.buttons}>
+      <View style={buttonRow.row}>
         <Button
           label="Skip"
           disabled={cannotSend}
           onPress={() => send.run({ optionIds: [] })}
-          style={styles.skip}
+          style={buttonRow.button}
         />
         <Button
           kind="primary"
           label="Answer"
           disabled={cannotSend || isUnanswered}
           onPress={() => send.run({ optionIds, note: note.trim() || undefined })}
-          style={styles.answer}
+          style={buttonRow.wideButton}
         />
       </View>
     </WaitingCard>
@@ -87,9 +87,3 @@ export function QuestionCard({ turnId, question }: Props) {
     </FoldCard>
   )
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm },
-  skip: { flexGrow: 1 },
-  answer: { flexGrow: 3 },
-})

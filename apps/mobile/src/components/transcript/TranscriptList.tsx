@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -10,8 +9,8 @@ import { useMac } from '../../hooks/useMac'
 import type { Block } from '../../services/transcript/blocks'
 import { createTranscriptReader } from '../../services/transcript/transcriptBlocks'
 import type { Landing } from '../../stores/transcriptStore'
-import { colors, space } from '../../theme'
-import { IconButton } from '../ui/IconButton'
+import { space } from '../../theme'
+import { JumpToEndButton } from '../ui/JumpToEndButton'
 import { BlockRow } from './BlockRow'
 import { MessageMenu } from './MessageMenu'
 
@@ -84,12 +83,7 @@ export function TranscriptList() {
         contentContainerStyle={styles.content}
       />
       {(isAwayFromEnd || hasLater) && (
-        <IconButton
-          label="Jump to the end"
-          icon={ArrowDown}
-          onPress={hasLater ? loadEnd.run : jumpToEnd}
-          style={styles.jump}
-        />
+        <JumpToEndButton onPress={hasLater ? loadEnd.run : jumpToEnd} />
       )}
       {menuBlock && <MessageMenu block={menuBlock} onClose={() => setMenuBlock(undefined)} />}
     </View>
@@ -99,5 +93,4 @@ export function TranscriptList() {
 const styles = StyleSheet.create({
   transcript: { flex: 1 },
   content: { paddingBottom: space.lg },
-  jump: { position: 'absolute', right: space.lg, bottom: space.md, backgroundColor: colors.sheet },
 })

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     ...readableColumn,
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.inset,
     paddingVertical: 10,
     borderRadius: radius.card,
     backgroundColor: colors.sheet,

@@ -18,5 +18,5 @@ export function Card({ attention, style, children, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...glassSurface, gap: space.sm, padding: 14, borderRadius: radius.card },
+  card: { ...glassSurface, gap: space.sm, padding: space.inset, borderRadius: radius.card },
 })

@@ -1,6 +1,7 @@
 import type { Ref } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 
+import { MAX_TEXT_SCALE } from '../../hooks/useTextScale'
 import { textVariants, tones } from '../../theme'
 
 export interface InputProps extends TextInputProps {
@@ -14,7 +15,7 @@ export function Input({ style, ...props }: InputProps) {
       keyboardAppearance="dark"
       placeholderTextColor={tones.faint}
       selectionColor={tones.accent}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[styles.input, style]}
       {...props}
     />

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { row, space, type TextVariant, type Tone } from '../../theme'
+import { row, rowPadding, type TextVariant, type Tone } from '../../theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
@@ -59,7 +59,7 @@ export function Row(props: RowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...row, gap: 10, minHeight: 52, paddingHorizontal: 14, paddingVertical: space.md - 1 },
+  row: { ...row, gap: 10, minHeight: 52, ...rowPadding },
   // A value that has no room beside the words, as with large text, goes under them.
   line: { ...row, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
   words: { flexShrink: 1 },

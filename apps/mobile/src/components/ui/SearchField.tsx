@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
-import { glassSurface, radius, row, TOUCH_TARGET } from '../../theme'
+import { glassSurface, radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { Input, type InputProps } from './Input'
@@ -40,6 +40,12 @@ export function SearchField({ style, ...input }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { ...glassSurface, ...row, gap: 10, paddingLeft: 14, borderRadius: radius.control },
+  field: {
+    ...glassSurface,
+    ...row,
+    gap: 10,
+    paddingLeft: space.inset,
+    borderRadius: radius.control,
+  },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET },
 })

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { codeSurface, space, tones } from '../../theme'
+import { codeSurface, rowPadding, space, tones } from '../../theme'
 import { ErrorText } from './ErrorText'
 import { Input, type InputProps } from './Input'
 import { Text } from './Text'
@@ -24,6 +24,6 @@ export function TextField({ label, error, style, ...props }: TextFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
-  input: { ...codeSurface, minHeight: 48, paddingHorizontal: 14, paddingVertical: space.md },
+  input: { ...codeSurface, minHeight: 48, ...rowPadding },
   invalid: { borderColor: tones.failed },
 })

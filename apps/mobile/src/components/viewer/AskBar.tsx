@@ -1,11 +1,9 @@
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
-import { useShowTab } from '../../hooks/useShowTab'
-import { useTextScale } from '../../hooks/useTextScale'
+import { useAskInProject } from '../../hooks/useAskInProject'
+import { useRoomForText } from '../../hooks/useRoomForText'
 import { Button } from '../ui/Button'
 import { BottomBar } from './BottomBar'
 
@@ -24,13 +22,8 @@ interface Props {
 }
 
 export function AskBar({ projectPath, subject, writeMention, hint, children }: Props) {
-  const { drafts } = useMac()
-  const showTab = useShowTab()
-  const hasRoomForIcon = useWindowDimensions().width / useTextScale() >= MIN_WIDTH_FOR_ICON
-  const ask = useAction(async () => {
-    await drafts.addToProject(projectPath, writeMention())
-    showTab('Chat')
-  })
+  const hasRoomForIcon = useRoomForText().width >= MIN_WIDTH_FOR_ICON
+  const ask = useAskInProject(projectPath)
 
   return (
     <BottomBar hint={hint}>
@@ -39,7 +32,7 @@ export function AskBar({ projectPath, subject, writeMention, hint, children }: P
         kind="primary"
         icon={hasRoomForIcon ? MessageSquarePlus : undefined}
         label={`Ask about ${subject}`}
-        onPress={ask.run}
+        onPress={() => ask.run(writeMention())}
         style={styles.ask}
       />
     </BottomBar>

@@ -6,4 +6,5 @@ export const buttonRow = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   // The buttons share out the spare width, so padding would only make them wrap sooner.
   button: { flexGrow: 1, paddingHorizontal: space.xs },
+  wideButton: { flexGrow: 2, paddingHorizontal: space.xs },
 })

@@ -21,7 +21,7 @@ function GapBetweenFiles({ leadingItem, trailingItem }: GapProps) {
   return leadingItem.kind === 'text' && trailingItem.kind === 'file' && <View style={styles.gap} />
 }
 
-export function SearchResults({ projectPath, query }: { projectPath: string; query: string }) {
+export function FileSearchResults({ projectPath, query }: { projectPath: string; query: string }) {
   const { found, isSearching } = useFileSearch(projectPath, query)
   const [unfoldedQuery, setUnfoldedQuery] = useState<string>()
   const listRef = useScrollToTopOn<SearchRow>(query)

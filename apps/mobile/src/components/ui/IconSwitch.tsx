@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native'
 
 import { colors } from '../../theme'
-import type { Glyph } from '../ui/Icon'
-import { IconButton } from '../ui/IconButton'
+import type { Glyph } from './Icon'
+import { IconButton } from './IconButton'
 
 interface Props {
   label: string

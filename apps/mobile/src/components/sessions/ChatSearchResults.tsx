@@ -1,7 +1,5 @@
 import type { AgentId } from '@farperch/protocol'
-import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { StyleSheet } from 'react-native'
 
 import type { Session } from '../../db/sessionTable'
 import { useChatSearch } from '../../hooks/useChatSearch'
@@ -9,11 +7,10 @@ import { useDayNames } from '../../hooks/useDayNames'
 import { useLastAnswer } from '../../hooks/useLastAnswer'
 import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
 import { listMatches, type Match, MAX_FOUND_MESSAGES } from '../../services/history/chatSearch'
-import { space } from '../../theme'
-import { Button } from '../ui/Button'
+import { FailureNotice } from '../ui/FailureNotice'
+import { Footnote } from '../ui/Footnote'
 import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
-import { Text } from '../ui/Text'
 import { FoundMessageRow } from './FoundMessageRow'
 import { GroupedList } from './GroupedList'
 import { SessionRow } from './SessionRow'
@@ -29,7 +26,7 @@ interface Props {
 
 const headingOf = ({ message }: Match) => (message ? 'Messages' : 'Titles')
 
-export function SearchResults({ query, agentId, sessions, onTask }: Props) {
+export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
   const search = useChatSearch(query, agentId)
   const result = useLastAnswer(search)
   const listRef = useScrollToTopOn<Match>(query)
@@ -37,9 +34,11 @@ export function SearchResults({ query, agentId, sessions, onTask }: Props) {
 
   if (search.status === 'failed') {
     return (
-      <Notice icon={SearchX} tone="failed" title="Couldn’t search" message={search.error.message}>
-        <Button label="Retry" icon={RotateCw} onPress={search.reload} />
-      </Notice>
+      <FailureNotice
+        title="Couldn’t search"
+        message={search.error.message}
+        onRetry={search.reload}
+      />
     )
   }
   if (!result) return <Loading label="Searching" />
@@ -47,7 +46,7 @@ export function SearchResults({ query, agentId, sessions, onTask }: Props) {
   const { words, hasMore } = result
   const matches = listMatches(result, sessions)
   if (matches.length === 0) {
-    return <Notice icon={SearchX} title="Nothing found" message="Try other words, or fewer." />
+    return <Notice icon={SearchX} title="No matches" message="Try other words, or fewer." />
   }
 
   function renderRow({ session, message }: Match) {
@@ -59,9 +58,7 @@ export function SearchResults({ query, agentId, sessions, onTask }: Props) {
   }
 
   const moreNote = (
-    <Text variant="small" tone="faint" style={styles.more}>
-      These are the newest {MAX_FOUND_MESSAGES}. Add a word to find older ones.
-    </Text>
+    <Footnote>These are the newest {MAX_FOUND_MESSAGES}. Add a word to find older ones.</Footnote>
   )
 
   return (
@@ -76,7 +73,3 @@ export function SearchResults({ query, agentId, sessions, onTask }: Props) {
     />
   )
 }
-
-const styles = StyleSheet.create({
-  more: { paddingTop: space.md, textAlign: 'center' },
-})

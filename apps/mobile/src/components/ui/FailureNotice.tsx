@@ -1,0 +1,23 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactNode } from 'react'
+
+import { Notice } from './Notice'
+import { RetryButton } from './RetryButton'
+
+interface Props {
+  title: string
+  message: string
+  isRetrying?: boolean
+  onRetry: () => void
+  /** Buttons to go under Retry. */
+  children?: ReactNode
+}
+
+export function FailureNotice({ title, message, isRetrying, onRetry, children }: Props) {
+  return (
+    <Notice icon={TriangleAlert} tone="failed" title={title} message={message}>
+      <RetryButton isBusy={isRetrying} onPress={onRetry} />
+      {children}
+    </Notice>
+  )
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+
+import { rowPadding, space } from '../../theme'
+import type { Glyph } from './Icon'
+import { IconTile } from './IconTile'
+import { Text } from './Text'
+
+interface Props {
+  icon: Glyph
+  title: string
+  text: string
+}
+
+/** A row that is only read, and so is not a button. */
+export function InfoRow({ icon, title, text }: Props) {
+  return (
+    <View accessible style={styles.row}>
+      <IconTile glyph={icon} />
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" tone="secondary">
+          {text}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { ...rowPadding, flexDirection: 'row', gap: space.md },
+  words: { flex: 1, gap: 2 },
+})

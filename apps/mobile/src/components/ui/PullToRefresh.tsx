@@ -1,0 +1,15 @@
+import { RefreshControl, type RefreshControlProps } from 'react-native'
+
+import { colors, tones } from '../../theme'
+
+/** A list's `refreshControl`. Android hands it the list as its children, so every prop goes on. */
+export function PullToRefresh(props: RefreshControlProps) {
+  return (
+    <RefreshControl
+      tintColor={tones.accent}
+      colors={[tones.accent]}
+      progressBackgroundColor={colors.sheet}
+      {...props}
+    />
+  )
+}

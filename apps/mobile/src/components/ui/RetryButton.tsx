@@ -1,0 +1,7 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+
+import { Button, type ButtonProps } from './Button'
+
+export function RetryButton(props: Pick<ButtonProps, 'onPress' | 'isBusy'>) {
+  return <Button label="Retry" icon={RotateCw} {...props} />
+}
