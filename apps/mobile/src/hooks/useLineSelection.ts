@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react'
 
 import type { Stretch } from '../services/viewer/codeDocument'
-import { rangeOf, selectLine, tapLine } from '../services/viewer/selection'
+import { rangeOf, type Selection, selectLine, tapLine } from '../services/viewer/selection'
 
 const startOf = (line: number): Stretch => ({ line, start: 0, end: 0 })
 
@@ -13,9 +13,9 @@ export function useLineSelection(lineCount: number, firstLine?: number) {
   const [destination, setDestination] = useState(firstLine ? startOf(firstLine) : undefined)
   const tap = useCallback((line: number) => setSelection((before) => tapLine(before, line)), [])
 
-  function goTo(line: number): void {
-    setSelection(selectLine(line))
-    setDestination(startOf(line))
+  function goTo(lines: Selection): void {
+    setSelection(lines)
+    setDestination(startOf(lines.anchor))
   }
 
   return {

@@ -32,6 +32,7 @@ export function ConnectionScreen() {
   if (!mac) return null
 
   const offersPairing = mayNeedPairing(state, mac)
+  const isConnected = state.status === 'connected'
 
   return (
     <Screen>
@@ -46,7 +47,8 @@ export function ConnectionScreen() {
       </ScrollView>
       <View style={[buttonRow.row, styles.footer]}>
         <TryNowButton
-          kind={offersPairing || isDenied ? 'secondary' : 'primary'}
+          label={isConnected ? 'Measure again' : undefined}
+          kind={isConnected || offersPairing || isDenied ? 'secondary' : 'primary'}
           style={buttonRow.button}
         />
         {offersPairing && <PairAgainButton kind="primary" style={buttonRow.button} />}

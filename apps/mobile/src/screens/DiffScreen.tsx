@@ -1,4 +1,4 @@
-import { type ChangedFile, shortCommitId } from '@farperch/protocol'
+import { type ChangedFile, type FileDiff, shortCommitId } from '@farperch/protocol'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
@@ -27,6 +27,12 @@ type Props = StaticScreenProps<{
   files: ChangedFile[]
 }>
 
+function findFirstChangedLine({ hunks: [first] }: FileDiff): number | undefined {
+  if (first?.newStart === undefined) return undefined
+
+  return first.newStart + first.lines.findIndex(({ kind }) => kind !== 'context')
+}
+
 export function DiffScreen({ route: { params } }: Props) {
   const { projectPath, commitId, files } = params
   const navigation = useNavigation()
@@ -44,12 +50,19 @@ export function DiffScreen({ route: { params } }: Props) {
   const index = files.findIndex((each) => each.path === path)
   const step = (by: 1 | -1) => setFile(files[index + by] ?? file)
   const openFile = (line?: number) => navigation.navigate('File', { path, line, projectPath })
+  const firstChangedLine = loaded.status === 'ready' ? findFirstChangedLine(loaded.data) : undefined
   const happening = commitId ? `${mark} in ${shortCommitId(commitId)}` : mark
 
   return (
     <Screen reachesBottom isFullWidth>
       <ScreenHeader title={fileNameOf(path)} subtitle={describeWhere(projectPath, file)}>
-        {mark !== 'deleted' && <IconButton label="Open file" icon={FileCode} onPress={openFile} />}
+        {mark !== 'deleted' && (
+          <IconButton
+            label="Open file"
+            icon={FileCode}
+            onPress={() => openFile(firstChangedLine)}
+          />
+        )}
       </ScreenHeader>
       <FileFromMac loaded={loaded} subject="the diff">
         {(diff) => <DiffList diff={diff} onOpenLine={openFile} />}

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import { useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { AddressSheet } from '../components/discovery/AddressSheet'
 import { LocalNetworkDenied } from '../components/discovery/LocalNetworkDenied'
@@ -16,6 +16,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { Status } from '../components/ui/Status'
 import { Text } from '../components/ui/Text'
 import { useNearbyMacs } from '../hooks/useNearbyMacs'
+import { useRoomForText } from '../hooks/useRoomForText'
 import { space } from '../theme'
 
 const RADAR_SHARE_OF_HEIGHT = 0.21
@@ -23,7 +24,7 @@ const RADAR_SHARE_OF_HEIGHT = 0.21
 export function DiscoveryScreen() {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
-  const { height } = useWindowDimensions()
+  const { height } = useRoomForText()
   const { macs, isDenied } = useNearbyMacs()
   const [isTyping, setIsTyping] = useState(false)
 

@@ -37,6 +37,31 @@ test('"Ask about lines" puts them in the draft', async () => {
   )
 })
 
+describe('Go to line', () => {
+  async function goToLines(from, to) {
+    const { tap, user } = await renderFile()
+    await tap('Go to line')
+    await user.paste(screen.getByLabelText('Line number'), from)
+    await user.paste(screen.getByLabelText('Select up to'), to)
+    await tap('Go')
+  }
+
+  test.each([
+    ['2', '', 'line 2'],
+    ['1', '3', 'lines 1–3'],
+  ])('from "%s" up to "%s" selects %s', async (from, to, lines) => {
+    await goToLines(from, to)
+
+    expect(screen.getByRole('button', { name: `Ask about ${lines}` })).toBeOnTheScreen()
+  })
+
+  test('refuses a line past the end', async () => {
+    await goToLines('1', '99')
+
+    expect(screen.getByText('Enter a number from 1 to 3.')).toBeOnTheScreen()
+  })
+})
+
 test('Copy takes only the selected lines', async () => {
   const { tap, phone } = await renderFile()
   await tap(line(2))
@@ -139,6 +164,15 @@ describe('from Changes', () => {
     await tap('Tide.swift, modified, 1 added, 1 removed')
 
     await tap('added: let low = tide(2)')
+
+    expect(screen.getByRole('button', { name: line(3) })).toBeSelected()
+  })
+
+  test('Open file goes to the diff’s first change', async () => {
+    const { tap } = await renderChanges({ files: [EDITED] })
+    await tap(/^Tide.swift, modified/)
+
+    await tap('Open file')
 
     expect(screen.getByRole('button', { name: line(3) })).toBeSelected()
   })

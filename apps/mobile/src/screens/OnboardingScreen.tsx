@@ -39,6 +39,9 @@ export function OnboardingScreen() {
           </Text>
           <Text>Start the free Farperch bridge. It shows a pairing code.</Text>
         </Card>
+      </ScrollView>
+
+      <View style={styles.footer}>
         <Button
           kind="primary"
           label="Scan QR"
@@ -50,13 +53,14 @@ export function OnboardingScreen() {
           icon={Radar}
           onPress={() => navigation.navigate('Discovery')}
         />
-      </ScrollView>
+      </View>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  content: { flexGrow: 1, gap: space.md, padding: space.lg, paddingBottom: space.xs },
+  footer: { gap: space.md, padding: space.lg, paddingTop: space.sm },
   welcome: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingHorizontal: space.sm },
   tight: { gap: space.sm },
 })

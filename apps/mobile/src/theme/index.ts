@@ -76,6 +76,9 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants
 
+/** How far text may grow with the system's size. Bars stop early, to leave room for what is read. */
+export const maxTextScales = { content: 2, bar: 1.5, tight: 1.3 } as const
+
 export const outline = { borderWidth: 1, borderColor: colors.border } as const
 
 export const glassSurface = {

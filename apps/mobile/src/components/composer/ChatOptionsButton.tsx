@@ -2,7 +2,7 @@ import type { AgentId } from '@farperch/protocol'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Folder from 'lucide-react-native/icons/folder'
 import { memo, useState } from 'react'
-import { Keyboard, StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useChatProjectPath } from '../../hooks/useChatProjectPath'
@@ -10,7 +10,7 @@ import { useMac } from '../../hooks/useMac'
 import { useProjectName } from '../../hooks/useProjectName'
 import { useRoomForText } from '../../hooks/useRoomForText'
 import { nameMode } from '../../services/chatOptions/choices'
-import { row, space } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
@@ -23,7 +23,7 @@ const WORDS = {
   variant: 'small',
   tone: 'secondary',
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: maxTextScales.tight,
 } as const
 
 interface Props {
@@ -52,18 +52,20 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
       <Touchable
         aria-label={mode ? `Chat options: ${project}, ${mode}` : `Chat options: ${project}`}
         onPress={open}
-        style={isOneLine ? styles.oneLine : styles.twoLines}
+        style={styles.button}
       >
         {isOneLine && <Icon glyph={Folder} size={15} />}
-        <Text {...WORDS} style={styles.project}>
-          {project}
-        </Text>
-        {mode !== undefined && (
-          <Text {...WORDS} style={isOneLine && styles.mode}>
-            {isOneLine ? `· ${mode}` : mode}
+        <View style={[styles.words, isOneLine && styles.oneLine]}>
+          <Text {...WORDS} style={styles.project}>
+            {project}
           </Text>
-        )}
-        {isOneLine && <Icon glyph={ChevronDown} size={15} />}
+          {mode !== undefined && (
+            <Text {...WORDS} style={isOneLine && styles.mode}>
+              {isOneLine ? `· ${mode}` : mode}
+            </Text>
+          )}
+        </View>
+        <Icon glyph={ChevronDown} size={15} />
       </Touchable>
       {isOpen && <ChatOptionsSheet agentLabel={agentLabel} onClose={() => setIsOpen(false)} />}
     </>
@@ -71,8 +73,9 @@ export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agen
 })
 
 const styles = StyleSheet.create({
-  twoLines: { flex: 1, justifyContent: 'center', paddingLeft: space.xs },
-  oneLine: { ...row, flex: 1, gap: space.xs, paddingLeft: space.xs },
+  button: { ...row, flex: 1, gap: space.xs, paddingLeft: space.xs },
+  words: { flexShrink: 1 },
+  oneLine: { ...row, gap: space.xs },
   project: { flexShrink: 1 },
   mode: { flexShrink: 0, maxWidth: '60%' },
 })

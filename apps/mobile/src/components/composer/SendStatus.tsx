@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { row, space } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Text } from '../ui/Text'
-
-/** Any larger, it would take the room of the draft that it is about. */
-const MAX_STATUS_SCALE = 1.3
 
 /** Why Send is off, and how near the draft is to its limit. Mostly there is neither to say. */
 export function SendStatus({ obstacle, length }: { obstacle?: string; length?: string }) {
@@ -16,7 +13,7 @@ export function SendStatus({ obstacle, length }: { obstacle?: string; length?: s
         <Text
           variant="small"
           tone="warning"
-          maxFontSizeMultiplier={MAX_STATUS_SCALE}
+          maxFontSizeMultiplier={maxTextScales.tight}
           aria-live="polite"
         >
           {`Can’t send: ${obstacle}`}
@@ -26,7 +23,7 @@ export function SendStatus({ obstacle, length }: { obstacle?: string; length?: s
         <Text
           variant="small"
           tone="faint"
-          maxFontSizeMultiplier={MAX_STATUS_SCALE}
+          maxFontSizeMultiplier={maxTextScales.tight}
           style={styles.length}
         >
           {length}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/useMac'
-import { colors, row, space, tones } from '../../theme'
+import { colors, maxTextScales, row, space, tones } from '../../theme'
 import { Text } from '../ui/Text'
 
 const BAR_WIDTH = 96
@@ -23,7 +23,12 @@ export function UploadProgress({ turnId }: { turnId: string }) {
       aria-valuenow={percent}
       style={styles.line}
     >
-      <Text variant="small" tone="faint" maxFontSizeMultiplier={1.5} style={styles.words}>
+      <Text
+        variant="small"
+        tone="faint"
+        maxFontSizeMultiplier={maxTextScales.bar}
+        style={styles.words}
+      >
         Uploading · {percent}%
       </Text>
       <View style={styles.track}>

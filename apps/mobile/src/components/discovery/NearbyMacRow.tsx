@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Mac } from '../../db/macTable'
 import type { NearbyMac } from '../../stores/nearbyStore'
-import { row, rowPadding } from '../../theme'
+import { maxTextScales, row, rowPadding } from '../../theme'
 import { macGlyph } from '../macs/macGlyph'
 import { Icon } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
@@ -35,7 +35,7 @@ export function NearbyMacRow({ nearby, name, paired, onPress }: Props) {
           </Text>
           {paired && <Status label="Paired" tone="good" />}
         </View>
-        <Text variant="code" tone="faint">
+        <Text variant="code" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
           {address}
         </Text>
         {problem !== undefined && (

@@ -8,7 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import type { GitMark } from '../../hooks/useGitSummary'
 import type { EntryRow } from '../../services/files/treeRows'
 import { formatBytes } from '../../services/text/format'
-import { centered, row, space, tones } from '../../theme'
+import { centered, maxTextScales, row, space, tones } from '../../theme'
 import { GitLetter } from '../changes/GitLetter'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -76,7 +76,11 @@ export function TreeEntry({ row: entryRow, mark, changeCount, onPress, onLongPre
         {entry.name}
       </Text>
       {mark && <GitLetter mark={mark} />}
-      <Text variant="small" tone={isFolder ? 'warning' : 'faint'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="small"
+        tone={isFolder ? 'warning' : 'faint'}
+        maxFontSizeMultiplier={maxTextScales.tight}
+      >
         {detail}
       </Text>
     </Touchable>

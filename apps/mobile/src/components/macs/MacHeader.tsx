@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useConnection } from '../../hooks/useConnection'
-import { row, space } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
 import { HeaderBar } from '../ui/HeaderBar'
 import { Icon } from '../ui/Icon'
@@ -39,7 +39,7 @@ export function MacHeader({ leading, trailing }: { leading?: ReactNode; trailing
               variant="small"
               tone="secondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={maxTextScales.bar}
               style={styles.words}
             >
               {summary}

@@ -26,18 +26,12 @@ export function PairAgainButton(props: Props) {
   )
 }
 
-export function TryNowButton(props: Props) {
+export function TryNowButton({ label = 'Try now', ...props }: Props & { label?: string }) {
   const { connection, connectionStore } = useMac()
   const isBusy = useStore(connectionStore, isDialling)
 
   return (
-    <Button
-      label="Try now"
-      icon={RotateCw}
-      isBusy={isBusy}
-      onPress={connection.tryNow}
-      {...props}
-    />
+    <Button label={label} icon={RotateCw} isBusy={isBusy} onPress={connection.tryNow} {...props} />
   )
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { centered, colors, glassSurface, radius, tones } from '../../theme'
+import { centered, colors, glassSurface, maxTextScales, radius, tones } from '../../theme'
 import { type Glyph, Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable, type TouchableProps } from '../ui/Touchable'
@@ -23,7 +23,7 @@ export function KeyCap({ label, icon, isOn, isLocked, ...props }: Props) {
         {icon ? (
           <Icon glyph={icon} size={18} tone={isOn ? 'onFill' : 'primary'} />
         ) : (
-          <Text variant="smallStrong" maxFontSizeMultiplier={1.3}>
+          <Text variant="smallStrong" maxFontSizeMultiplier={maxTextScales.tight}>
             {label}
           </Text>
         )}

@@ -37,6 +37,7 @@ function MenuTarget({ block, onLongPress, children }: Props & { children: ReactN
 
   return (
     <Pressable
+      testID="message"
       accessible={isOneElement}
       accessibilityActions={MENU_ACTIONS}
       onAccessibilityAction={onLongPress}

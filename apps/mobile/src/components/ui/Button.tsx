@@ -1,6 +1,16 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
-import { centered, colors, glassSurface, radius, row, space, type Tone, tones } from '../../theme'
+import {
+  centered,
+  colors,
+  glassSurface,
+  maxTextScales,
+  radius,
+  row,
+  space,
+  type Tone,
+  tones,
+} from '../../theme'
 import { type Glyph, Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
@@ -41,7 +51,12 @@ export function Button({ label, kind = 'secondary', icon, isBusy, style, ...prop
     >
       {isBusy && <ActivityIndicator color={tones[tone]} />}
       {icon && !isBusy && <Icon glyph={icon} tone={tone} size={18} />}
-      <Text variant="strong" tone={tone} style={styles.label}>
+      <Text
+        variant="strong"
+        tone={tone}
+        maxFontSizeMultiplier={maxTextScales.bar}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

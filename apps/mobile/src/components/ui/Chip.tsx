@@ -1,7 +1,7 @@
 import { use, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { colors, glassSurface, radius, row, space, type Tone } from '../../theme'
+import { colors, glassSurface, maxTextScales, radius, row, space, type Tone } from '../../theme'
 import { ReportSelectedChip } from './ChipRow'
 import { Dot } from './Dot'
 import { Text } from './Text'
@@ -33,7 +33,11 @@ export function Chip({ label, isSelected, isGreyed, dot, ...props }: Props) {
     >
       <View style={[styles.chip, isSelected && styles.selected, isGreyed && styles.greyed]}>
         {dot && <Dot tone={isSelected ? 'onFill' : dot} />}
-        <Text variant="smallStrong" tone={isSelected ? 'onFill' : 'secondary'}>
+        <Text
+          variant="smallStrong"
+          maxFontSizeMultiplier={maxTextScales.bar}
+          tone={isSelected ? 'onFill' : 'secondary'}
+        >
           {label}
         </Text>
       </View>

@@ -1,8 +1,7 @@
 import type { Ref } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 
-import { MAX_TEXT_SCALE } from '../../hooks/useTextScale'
-import { textVariants, tones } from '../../theme'
+import { maxTextScales, textVariants, tones } from '../../theme'
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>
@@ -15,7 +14,7 @@ export function Input({ style, ...props }: InputProps) {
       keyboardAppearance="dark"
       placeholderTextColor={tones.faint}
       selectionColor={tones.accent}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={maxTextScales.content}
       style={[styles.input, style]}
       {...props}
     />

@@ -7,7 +7,7 @@ export function Loading({ label }: { label: string }) {
   return (
     <View style={styles.loading}>
       <ActivityIndicator aria-label={label} color={tones.accent} />
-      <Text variant="small" tone="faint">
+      <Text variant="small" tone="faint" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -16,4 +16,5 @@ export function Loading({ label }: { label: string }) {
 
 const styles = StyleSheet.create({
   loading: { ...centered, flexGrow: 1, gap: space.md, padding: space.xl },
+  label: { textAlign: 'center' },
 })

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { maxTextScales } from '../../theme'
 import { HeaderBar } from './HeaderBar'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -27,7 +28,13 @@ export function ScreenHeader({ title, subtitle, children }: Props) {
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="small" tone="faint" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="small"
+            tone="faint"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={maxTextScales.bar}
+          >
             {subtitle}
           </Text>
         )}

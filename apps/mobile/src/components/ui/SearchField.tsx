@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
-import { glassSurface, radius, row, space, TOUCH_TARGET } from '../../theme'
+import { glassSurface, maxTextScales, radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { Input, type InputProps } from './Input'
@@ -24,6 +24,7 @@ export function SearchField({ style, ...input }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={maxTextScales.bar}
         style={styles.input}
         {...input}
       />

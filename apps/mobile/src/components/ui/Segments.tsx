@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
-import { centered, colors, glassSurface, radius, space } from '../../theme'
+import { centered, colors, glassSurface, maxTextScales, radius, space } from '../../theme'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -37,7 +37,7 @@ export function Segments<Id extends string>({
               variant="smallStrong"
               tone={isSelected ? 'primary' : 'faint'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxTextScales.tight}
             >
               {segment.label}
             </Text>

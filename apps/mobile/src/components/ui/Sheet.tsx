@@ -55,6 +55,6 @@ export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Re
 
 const styles = StyleSheet.create({
   content: { gap: space.md, padding: space.lg, paddingBottom: space.xl },
-  header: { ...row, gap: space.sm },
+  header: { ...row, gap: space.sm, marginRight: -space.sm },
   title: { flex: 1 },
 })

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
 
-import { centered, colors, space } from '../../theme'
+import { centered, colors, maxTextScales, space } from '../../theme'
 import { type Glyph, Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -31,7 +31,7 @@ function SlidingAction({
     <Animated.View style={position}>
       <Touchable aria-label={label} onPress={onPress} style={styles.action}>
         <Icon glyph={icon} tone="onFill" />
-        <Text variant="smallStrong" tone="onFill" maxFontSizeMultiplier={1.3}>
+        <Text variant="smallStrong" tone="onFill" maxFontSizeMultiplier={maxTextScales.tight}>
           {label}
         </Text>
       </Touchable>

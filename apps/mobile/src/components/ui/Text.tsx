@@ -1,7 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
-import { MAX_TEXT_SCALE } from '../../hooks/useTextScale'
-import { type TextVariant, textVariants, type Tone, tones } from '../../theme'
+import { maxTextScales, type TextVariant, textVariants, type Tone, tones } from '../../theme'
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -19,7 +18,7 @@ const MAX_SCALES: Partial<Record<TextVariant, number>> = {
 export function Text({ variant = 'body', tone = 'primary', style, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? maxTextScales.content}
       style={[textVariants[variant], { color: tones[tone] }, style]}
       {...props}
     />

@@ -1,4 +1,4 @@
-import { centered } from '../../theme'
+import { centered, maxTextScales } from '../../theme'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
@@ -6,7 +6,7 @@ import { Touchable } from './Touchable'
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={centered}>
-      <Text tone="accent" maxFontSizeMultiplier={1.3}>
+      <Text tone="accent" maxFontSizeMultiplier={maxTextScales.tight}>
         {label}
       </Text>
     </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { colors, readableColumn, row, space } from '../../theme'
+import { colors, maxTextScales, readableColumn, row, space } from '../../theme'
 import { Text } from '../ui/Text'
 
 /** The controls under a file. It clears the home bar, so give its Screen `reachesBottom`. */
@@ -15,7 +15,13 @@ export function BottomBar({ hint, children }: { hint?: ReactNode; children: Reac
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {hint !== undefined && (
-        <Text aria-live="polite" variant="small" tone="faint" style={styles.hint}>
+        <Text
+          aria-live="polite"
+          variant="small"
+          tone="faint"
+          maxFontSizeMultiplier={maxTextScales.tight}
+          style={styles.hint}
+        >
           {hint}
         </Text>
       )}

@@ -1,30 +1,22 @@
 import Hash from 'lucide-react-native/icons/hash'
 import { useState } from 'react'
 
-import { parseLineNumber } from '../../services/viewer/selection'
-import { EntrySheet } from '../ui/EntrySheet'
+import { type Selection } from '../../services/viewer/selection'
 import { IconButton } from '../ui/IconButton'
+import { GoToLineSheet } from './GoToLineSheet'
 
 interface Props {
   lineCount: number
-  onGo: (line: number) => void
+  onGo: (lines: Selection) => void
 }
 
-export function GoToLineButton({ lineCount, onGo }: Props) {
+export function GoToLineButton(props: Props) {
   const [isAsking, setIsAsking] = useState(false)
 
   return (
     <>
       <IconButton label="Go to line" icon={Hash} onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <EntrySheet
-          title="Go to line"
-          field={{ label: 'Line number', placeholder: `1 to ${lineCount}`, inputMode: 'numeric' }}
-          submitLabel="Go"
-          onSubmit={(text) => onGo(parseLineNumber(text, lineCount))}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {isAsking && <GoToLineSheet {...props} onClose={() => setIsAsking(false)} />}
     </>
   )
 }

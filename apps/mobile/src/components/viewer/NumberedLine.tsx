@@ -36,6 +36,7 @@ export function NumberedLine({
 
   return (
     <Pressable
+      testID="code-line"
       role={canPress ? 'button' : undefined}
       aria-selected={isSelected}
       style={({ pressed }) => [
