@@ -26,7 +26,7 @@ export async function findPlantedErrors(projectPath: string) {
     const index = lines.findIndex((line) => line.includes(planted.broken))
 
     const source = lines[index]
-    if (source)
+    if (source) {
       found.push({
         ...planted,
         path,
@@ -34,6 +34,7 @@ export async function findPlantedErrors(projectPath: string) {
         line: index + 1,
         column: source.indexOf(planted.broken) + 1,
       })
+    }
   }
   return found
 }

@@ -73,7 +73,7 @@ test('a disk that fills in mid-turn fails the turn, with the cause', async () =>
   const { ask } = await startChat(SMALL_DISK_BLOCKS)
 
   expect((await ask(SIX_MEGABYTES)).end.reason).toMatch(
-    /^The bridge cannot write to .*: file too large\.$/,
+    /^The bridge can’t write to .*: file too large\.$/,
   )
 })
 
@@ -89,5 +89,5 @@ test('a prompt that cannot be written down is refused', async () => {
   rmSync(join(bridge.dataFolder, 'turns'), { recursive: true })
   writeFileSync(join(bridge.dataFolder, 'turns'), '')
 
-  await expect(send('Hello')).rejects.toThrow('The bridge cannot write to')
+  await expect(send('Hello')).rejects.toThrow('The bridge can’t write to')
 })

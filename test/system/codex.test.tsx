@@ -23,8 +23,15 @@ async function sendToCodex(prompt) {
   phone.effects.clipboard = bridge.pairingString
   render(<Root device={phone.device} />)
 
-  for (const button of ['Scan QR', 'Paste the pairing string', 'Paste', 'Continue', 'Codes match'])
+  for (const button of [
+    'Scan QR',
+    'Paste the pairing string',
+    'Paste',
+    'Continue',
+    'Codes match',
+  ]) {
     await tap(button)
+  }
   await screen.findByRole('radio', { name: 'Codex', checked: true })
 
   fireEvent.changeText(screen.getByLabelText('Message'), prompt)

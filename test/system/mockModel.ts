@@ -45,8 +45,9 @@ function stream(request: ModelRequest, response: ServerResponse): void {
   send('response.created', { response: { id } })
   if ('content' in item) {
     send('response.output_item.added', { item: { ...item, content: [] } })
-    for (const delta of item.content[0]?.text.split(/(?<= )/) ?? [])
+    for (const delta of item.content[0]?.text.split(/(?<= )/) ?? []) {
       send('response.output_text.delta', { item_id: id, delta })
+    }
   }
   send('response.output_item.done', { item })
   send('response.completed', { response: { id } })

@@ -28,10 +28,11 @@ stream_max_retries = 0
 /** The copy of Codex that `.ci/run` installs, shut in with a mock model and an empty environment. */
 export async function prepareRealCodex(): Promise<Program> {
   const folder = process.env.FARPERCH_CODEX_FOLDER
-  if (!folder)
+  if (!folder) {
     throw new Error(
       'Set FARPERCH_CODEX_FOLDER to where the Codex adapter is installed. See .ci/run.',
     )
+  }
 
   const inNamespace = ['netns', 'exec', createNamespace().name]
   const { command, args } = scriptProgram(join(__dirname, 'mockModel.ts'))

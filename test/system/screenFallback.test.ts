@@ -44,7 +44,7 @@ test('screencapture takes over when the library fails', async () => {
 test('with nothing to take over, the failure is a sentence', async () => {
   const session = await openDesktopWhereLibraryFails({})
 
-  await expect(session.capture('low')).rejects.toThrow('The screen could not be captured')
+  await expect(session.capture('low')).rejects.toThrow('The screen couldn’t be captured')
 })
 
 test('the first capture wakes the display', async () => {

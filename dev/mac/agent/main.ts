@@ -30,8 +30,9 @@ async function open(client: AgentContext, opened: SavedChat, replay: SessionUpda
     sessionUpdate: 'available_commands_update',
     availableCommands: COMMANDS,
   }
-  for (const update of [...replay, commands])
+  for (const update of [...replay, commands]) {
     await client.notify('session/update', { sessionId: chat.sessionId, update })
+  }
 
   return { sessionId: chat.sessionId, configOptions: describeOptions(chosen) }
 }

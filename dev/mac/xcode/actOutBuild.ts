@@ -63,8 +63,9 @@ export async function actOutBuild(projectPath: string, scheme: string, productsF
   }
 
   const generatedFiles = project === LONG_BUILD.project ? LONG_BUILD.files : 0
-  for (let number = 1; number <= generatedFiles; number += 1)
+  for (let number = 1; number <= generatedFiles; number += 1) {
     await compile(join(productsFolder, `Chart${number}.swift`), LONG_BUILD.stepMs)
+  }
 
   for (const path of await listSources(projectPath)) {
     await compile(path)

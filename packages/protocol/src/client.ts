@@ -47,7 +47,7 @@ export function createClient(channel: SecureChannel, listeners: EventListeners):
     if (!result.success) {
       throw new FarperchError(
         'internal',
-        'The Mac’s answer could not be read. Update the app and the bridge.',
+        'The Mac’s answer couldn’t be read. Update the app and the bridge.',
       )
     }
     return result.output

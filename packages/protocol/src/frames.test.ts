@@ -22,8 +22,9 @@ test('frames come out whole however their bytes are split', async () => {
     fc.asyncProperty(bodies, fc.integer({ min: 1, max: 50 }), async (sent, pieceLength) => {
       const { frames, onData } = openFrames()
       const bytes = Buffer.concat(sent.map(encodeFrame))
-      for (let start = 0; start < bytes.length; start += pieceLength)
+      for (let start = 0; start < bytes.length; start += pieceLength) {
         onData(bytes.subarray(start, start + pieceLength))
+      }
 
       for (const body of sent) expect(await frames.read(40)).toEqual(body)
     }),

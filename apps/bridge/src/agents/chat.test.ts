@@ -46,8 +46,9 @@ test('a chat opened ahead serves every prompt from one process', async () => {
 test('the chat that has been idle longest is closed to make room', async () => {
   const { agent, phone } = await startWireChat()
 
-  for (let count = 0; count < MAX_IDLE_SESSIONS + 2; count += 1)
+  for (let count = 0; count < MAX_IDLE_SESSIONS + 2; count += 1) {
     await phone.call('agent.open', openWireSession(phone).chat)
+  }
 
   await expect(until(() => !isRunning(agent.received('initialize')[0].pid))).resolves.toBe(true)
 })

@@ -54,11 +54,12 @@ export function createDeskChats(
     if (!params.offset) histories.set(session, await readHistory(session, params))
 
     const history = histories.get(session)
-    if (!history)
+    if (!history) {
       throw new FarperchError(
         'not_found',
         'The chat was closed while it was being brought over. Try again.',
       )
+    }
 
     return { total: history.length, turns: takePiece(history.slice(params.offset)) }
   }

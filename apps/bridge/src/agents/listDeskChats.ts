@@ -29,19 +29,21 @@ async function keepReachable(infos: SessionInfo[], roots: Roots): Promise<DeskCh
 /** The chats that an agent keeps on the Mac, newest first. */
 export async function listDeskChats(agent: AgentProcess, roots: Roots): Promise<DeskChat[]> {
   const { sessionCapabilities, loadSession } = agent.capabilities
-  if (!sessionCapabilities?.list || !loadSession)
+  if (!sessionCapabilities?.list || !loadSession) {
     throw new FarperchError(
       'unavailable',
       `${agent.label} doesn’t share its chats with other apps.`,
     )
+  }
 
   // By id, because a chat that is in use can move from one page to the next.
   const chats = new Map<string, DeskChat>()
   let cursor: string | undefined
   for (let count = 0; count < MAX_PAGES && chats.size < MAX_LISTED_CHATS; count += 1) {
     const page = await agent.request('session/list', { cursor })
-    for (const chat of await keepReachable(page.sessions, roots))
+    for (const chat of await keepReachable(page.sessions, roots)) {
       chats.set(chat.remoteSessionId, chat)
+    }
 
     if (!page.nextCursor) break
     cursor = page.nextCursor

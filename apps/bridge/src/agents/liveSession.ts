@@ -43,8 +43,9 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   const isWorking = () => latest !== undefined && !latest.turn.hasEnded()
 
   function refuseIfWorking(): void {
-    if (isWorking())
+    if (isWorking()) {
       throw new FarperchError('busy', 'The agent is still working in this chat. Wait, or stop it.')
+    }
   }
 
   function announceOffer(offer: Offer): void {

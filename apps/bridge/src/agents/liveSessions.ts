@@ -24,8 +24,9 @@ export function createLiveSessions(dependencies: SessionDependencies) {
       .sort(([, one], [, other]) => other.lastActiveAt() - one.lastActiveAt())
 
     newestFirst.forEach(([sessionId, session], rank) => {
-      if (rank >= MAX_IDLE_SESSIONS || Date.now() - session.lastActiveAt() > IDLE_TIMEOUT_MS)
+      if (rank >= MAX_IDLE_SESSIONS || Date.now() - session.lastActiveAt() > IDLE_TIMEOUT_MS) {
         close(sessionId)
+      }
     })
   }
 

@@ -13,8 +13,9 @@ export async function buildPromptBlocks(
   sessionFolders: SessionFolders,
 ): Promise<ContentBlock[]> {
   const words: ContentBlock[] = text.trim() ? [{ type: 'text', text }] : []
-  if (words.length + imageIds.length === 0)
+  if (words.length + imageIds.length === 0) {
     throw new FarperchError('bad_request', 'The prompt is blank.')
+  }
 
   async function toImage(imageId: string): Promise<ContentBlock> {
     return {

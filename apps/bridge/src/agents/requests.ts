@@ -50,7 +50,7 @@ export function createRequests(append: (chunk: ChunkBody) => void) {
   function answer(requestId: string, given: Answer): void {
     const offeredIds = waiting.get(requestId)?.request.options.map((option) => option.id)
     if (offeredIds && !given.optionIds.every((id) => offeredIds.includes(id))) {
-      throw new FarperchError('bad_request', 'The agent did not offer that answer.')
+      throw new FarperchError('bad_request', 'The agent didn’t offer that answer.')
     }
     settle(requestId, given)
   }

@@ -43,9 +43,9 @@ test.each([
   [
     'claude',
     'terminalAgent',
-    /adapter is not.*Node 22.*npm install -g @agentclientprotocol\/claude-agent-acp/,
+    /adapter isn’t.*Node 22.*npm install -g @agentclientprotocol\/claude-agent-acp/,
   ],
-  ['codex', 'cliAgent', /adapter is not.*Node 20.*npm install -g @agentclientprotocol\/codex-acp/],
+  ['codex', 'cliAgent', /adapter isn’t.*Node 20.*npm install -g @agentclientprotocol\/codex-acp/],
 ])(
   '%s without its adapter gets the install command and its Node version',
   async (command, agentId, reason) => {

@@ -38,9 +38,7 @@ export function createRoster({ host, config, processes, dataFolder }: FeatureCon
     if (program) return program
 
     const lacksOnlyAdapter = adaptedCommand && (await host.findProgram(adaptedCommand))
-    const problem = lacksOnlyAdapter
-      ? 'is installed, but its ACP adapter is not'
-      : 'is not installed'
+    const problem = lacksOnlyAdapter ? 'is installed, but its ACP adapter isn’t' : 'isn’t installed'
     throw new FarperchError('unavailable', `${label} ${problem}. ${howToInstall} on your Mac.`)
   }
 
@@ -67,8 +65,9 @@ export function createRoster({ host, config, processes, dataFolder }: FeatureCon
     try {
       // An agent with no `auth/status` shows that it is signed out only when asked for a chat.
       await consult(agentId, async (agent) => {
-        if (!agent.capabilities.auth?.status)
+        if (!agent.capabilities.auth?.status) {
           await agent.request('session/new', { cwd: dataFolder, mcpServers: [] })
+        }
       })
       signedOut.delete(agentId)
     } finally {

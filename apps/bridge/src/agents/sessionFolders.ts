@@ -43,8 +43,9 @@ export async function openSessionFolders(dataFolder: string) {
     data,
   }: Params<'agent.upload'>): Promise<void> {
     const bytes = Buffer.from(data, 'base64')
-    if (offset + bytes.length > MAX_IMAGE_BYTES)
+    if (offset + bytes.length > MAX_IMAGE_BYTES) {
       throw new FarperchError('too_large', 'An image can be at most 10 MB.')
+    }
 
     const path = imagePath(sessionId, imageId)
     makeOwnerOnlyFolder(join(parent, sessionId))
@@ -58,7 +59,7 @@ export async function openSessionFolders(dataFolder: string) {
 
   function readImageAsBase64(sessionId: string, imageId: string): Promise<string> {
     return readFile(imagePath(sessionId, imageId), 'base64').catch(() => {
-      throw new FarperchError('not_found', 'An image did not reach the Mac. Try again.')
+      throw new FarperchError('not_found', 'An image didn’t reach the Mac. Try again.')
     })
   }
 

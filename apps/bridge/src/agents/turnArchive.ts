@@ -25,8 +25,9 @@ async function sendChunk(peer: Peer, chunk: Chunk): Promise<void> {
 }
 
 async function fillGap(peer: Peer, sentSeq: number, next: Chunk): Promise<void> {
-  for (let seq = sentSeq + 1; seq < next.seq; seq += 1)
+  for (let seq = sentSeq + 1; seq < next.seq; seq += 1) {
     await sendNoticeInstead(peer, { ...next, seq }, DAMAGED)
+  }
 }
 
 export type TurnArchive = Awaited<ReturnType<typeof openTurnArchive>>
@@ -48,8 +49,9 @@ export async function openTurnArchive(dataFolder: string, sessionFolders: Sessio
   }
 
   function follow(peer: Peer, turnId: string, afterSeq: number): void {
-    if (!journals.has(turnId))
+    if (!journals.has(turnId)) {
       throw new FarperchError('not_found', 'This prompt didn’t reach your Mac.')
+    }
 
     cursors.start(peer, turnId, async (signal) => {
       let sentSeq = afterSeq

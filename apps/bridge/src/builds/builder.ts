@@ -45,8 +45,9 @@ export function createBuilder(tools: XcodeTools, archive: RunArchive, sleepGuard
   }
 
   function start(request: Request): void {
-    if (active)
+    if (active) {
       throw new FarperchError('busy', 'This Mac is already building. Wait for that build to end.')
+    }
 
     void seeThrough(archive.begin(request.runId), request)
   }

@@ -29,8 +29,9 @@ async function readUntilExit(child: Child, onLine: (text: string) => void): Prom
 
 function findCause(exitCode: number | null, firstError: string | undefined, lastLines: string[]) {
   // The end of an ordinary failure's log is the project's own text, which could say anything.
-  if (firstError && exitCode === BUILD_FAILED_EXIT_CODE)
+  if (firstError && exitCode === BUILD_FAILED_EXIT_CODE) {
     return findAdvice(firstError, exitCode) ?? firstError
+  }
 
   const advice = findAdvice(lastLines.join('\n'), exitCode)
   return advice ?? firstError ?? describeExit('xcodebuild', exitCode)
@@ -60,6 +61,7 @@ export async function compile(job: Job): Promise<void> {
   if (unexplainedFailure) run.addLine(unexplainedFailure)
 
   const firstError = reader.firstError()
-  if (exitCode !== 0 || firstError)
+  if (exitCode !== 0 || firstError) {
     throw new FarperchError('unavailable', findCause(exitCode, firstError, lastLines))
+  }
 }

@@ -47,8 +47,9 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
 
     const errors = lines.filter(({ level }) => level === 'error').length
     const warnings = lines.filter(({ level }) => level === 'warning').length
-    if (errors + warnings > 0)
+    if (errors + warnings > 0) {
       writeStatus({ errors: progress.errors + errors, warnings: progress.warnings + warnings })
+    }
   }
 
   function report(changes: Partial<BuildProgress>): void {

@@ -83,8 +83,9 @@ describe('a follower that asks for only the tail', () => {
   async function followLongLog() {
     const { archive, run } = await beginArchivedRun()
     run.addLine({ text: 'error: early', level: 'error' })
-    for (let seq = 2; seq <= 2 * KEPT_LOG_LINES; seq += 1)
+    for (let seq = 2; seq <= 2 * KEPT_LOG_LINES; seq += 1) {
       run.addLine({ text: 'ok', level: 'info' })
+    }
     run.end({ status: 'stopped' })
 
     const sent = await follow(archive, { runId: run.id, tailOnly: true })
@@ -116,8 +117,9 @@ describe('a follower that asks for only the tail', () => {
 
 test.each([false, true])('no event is larger than 256 KB, with tailOnly %s', async (tailOnly) => {
   const { archive, run } = await beginArchivedRun()
-  for (let count = 0; count < 100; count += 1)
+  for (let count = 0; count < 100; count += 1) {
     run.addLine({ text: '\u0001'.repeat(2000), level: 'info' })
+  }
   run.end({ status: 'succeeded' })
 
   const sent = await follow(archive, { runId: run.id, tailOnly })

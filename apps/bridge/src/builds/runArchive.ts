@@ -20,8 +20,9 @@ export async function openRunArchive(dataFolder: string) {
   }
 
   function follow(peer: Peer, { runId, afterSeq, tailOnly }: Params<'build.follow'>): void {
-    if (!journals.has(runId))
+    if (!journals.has(runId)) {
       throw new FarperchError('not_found', 'The Mac has no record of this build.')
+    }
 
     const run = latest?.id === runId ? latest : undefined
     cursors.start(peer, runId, (signal) => {

@@ -32,8 +32,9 @@ export async function sendJournal(
     }
 
     statusCount += 1
-    if (statusCount > outdatedStatuses || !isBuildActive(entry.progress))
+    if (statusCount > outdatedStatuses || !isBuildActive(entry.progress)) {
       await peer.emit('build.status', { runId, ...entry.progress })
+    }
   }
 
   for await (const entries of batches) {

@@ -48,8 +48,9 @@ export async function listUnpushed(repository: Repository) {
 
 export async function readCommit(repository: Repository, id: string): Promise<CommitDetail> {
   const [entry] = await readLog(repository, 1, [id])
-  if (entry?.commit.id !== id)
-    throw new FarperchError('not_found', 'That commit is not in this project’s history.')
+  if (entry?.commit.id !== id) {
+    throw new FarperchError('not_found', 'That commit isn’t in this project’s history.')
+  }
 
   const compare = compareCommit(repository.git, id)
   const [files, counts] = await Promise.all([

@@ -9,7 +9,7 @@ import { readStatus } from './status'
 export function openChanges(context: GitContext): Feature<typeof changeCalls> {
   async function requireRepository(projectPath: string): Promise<Repository> {
     const repository = await findRepository(context, projectPath)
-    if (!repository) throw new FarperchError('not_found', 'This project is not under git.')
+    if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
 
     return repository
   }

@@ -42,8 +42,9 @@ async function askWhereabouts(git: Git): Promise<string | undefined> {
   try {
     return (await git(...WHEREABOUTS)).toString()
   } catch (error) {
-    if (hasCode(error, 'unavailable') && error.message.includes('not a git repository'))
+    if (hasCode(error, 'unavailable') && error.message.includes('not a git repository')) {
       return undefined
+    }
 
     throw error
   }
@@ -61,15 +62,16 @@ export async function findRepository(
 ): Promise<Repository | undefined> {
   const folder = await roots.resolve(projectPath)
   const program = await host.findProgram('git')
-  if (!program) throw new FarperchError('unavailable', 'Git is not installed on the Mac.')
+  if (!program) throw new FarperchError('unavailable', 'Git isn’t installed on the Mac.')
 
   const git = await openSafeGit(processes, program, folder)
   const whereabouts = await askWhereabouts(git)
   if (whereabouts === undefined) return undefined
 
   const [, top, gitFolder, headId] = TWO_FOLDERS_AND_ANY_ID.exec(whereabouts) ?? []
-  if (!top || !gitFolder)
+  if (!top || !gitFolder) {
     throw new FarperchError('unavailable', 'This repository has a line break in its path.')
+  }
 
   const isShared = (path: string) => roots.folders.some((root) => isWithin(root, path))
   const startsAboveRoots = !isShared(top)
@@ -91,8 +93,9 @@ export async function findRepository(
       if (!hasCode(error, 'not_found')) throw error
     })
     const name = relative(projectPath, path)
-    if (name === '' || !isWithin(projectPath, path))
-      throw new FarperchError('forbidden', 'That file is not in this project.')
+    if (name === '' || !isWithin(projectPath, path)) {
+      throw new FarperchError('forbidden', 'That file isn’t in this project.')
+    }
 
     return name
   }

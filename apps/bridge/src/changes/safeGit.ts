@@ -59,10 +59,12 @@ export async function openSafeGit(
     )
     if (exitCode === 0) return stdout
 
-    if (cutShortBy === 'time')
+    if (cutShortBy === 'time') {
       throw new FarperchError('unavailable', 'Git took too long on the Mac.')
-    if (cutShortBy === 'size')
+    }
+    if (cutShortBy === 'size') {
       throw new FarperchError('too_large', 'These changes are too large to show on a phone.')
+    }
 
     throw new FarperchError('unavailable', describeComplaint(stderr.toString()))
   }

@@ -137,7 +137,7 @@ describe('the repository', () => {
   test('a Mac with no git says so', async () => {
     const { status } = await openTestProject({ hasGit: false })
 
-    await expect(status()).rejects.toThrow('Git is not installed')
+    await expect(status()).rejects.toThrow('Git isn’t installed')
   })
 
   test('a damaged repository gives git’s own reason', async () => {

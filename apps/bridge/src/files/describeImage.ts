@@ -5,7 +5,7 @@ import * as v from 'valibot'
 const MAX_MEGAPIXELS = 25
 
 function refuseImage(): never {
-  throw new FarperchError('not_text', 'This file is not a PNG, JPEG, GIF or WebP image.')
+  throw new FarperchError('not_text', 'This file isn’t a PNG, JPEG, GIF or WebP image.')
 }
 
 /** Reads only the image's header. The phone does the decoding. */

@@ -166,7 +166,7 @@ describe('images', () => {
     async (content) => {
       const { call, at } = await startWith(content)
 
-      await expect(call('fs.image', { path: at('file') })).rejects.toThrow('not a PNG')
+      await expect(call('fs.image', { path: at('file') })).rejects.toThrow('isn’t a PNG')
     },
   )
 })

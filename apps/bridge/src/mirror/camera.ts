@@ -16,7 +16,7 @@ const WAKING_MS = 3000
 
 /** Captures with the library, or with macOS's own slower tool where the library fails. */
 export function createCamera({ processes, findProgram }: Machine) {
-  const failureWords = 'The screen could not be captured'
+  const failureWords = 'The screen couldn’t be captured'
   const program = scriptProgram(require.resolve('./workers/capture'))
   const worker = createWorker<CaptureMethods>({ processes, program, failureWords })
   const lifetime = new AbortController()

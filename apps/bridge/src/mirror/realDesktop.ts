@@ -16,7 +16,7 @@ function openSession(machine: Machine): DesktopSession {
   const input = createWorker<InputMethods>({
     processes: machine.processes,
     program: scriptProgram(require.resolve('./workers/input')),
-    failureWords: 'The Mac’s desktop could not be reached',
+    failureWords: 'The Mac’s desktop couldn’t be reached',
   })
   const performOne = (event: MacInput) => input.ask('perform', event)
 

@@ -19,7 +19,7 @@ interface Dependencies extends Machine {
 }
 
 function refuseClipboard(): never {
-  throw new FarperchError('unavailable', 'The Mac’s clipboard could not be used to type that.')
+  throw new FarperchError('unavailable', 'The Mac’s clipboard couldn’t be used to type that.')
 }
 
 async function readClipboard(pbpaste: Program, { processes }: Machine): Promise<string> {

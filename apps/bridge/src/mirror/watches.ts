@@ -22,7 +22,7 @@ export function createWatches(desktop: Desktop) {
 
   function of(peer: Peer): Watch {
     const found = watches.get(peer)
-    if (!found) throw new FarperchError('bad_request', 'The screen is not being mirrored.')
+    if (!found) throw new FarperchError('bad_request', 'The screen isn’t being mirrored.')
 
     return found.watch
   }

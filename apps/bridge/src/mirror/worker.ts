@@ -14,7 +14,7 @@ const UNICODE_LINE_ENDS = /[\u2028\u2029]/g
 interface Setup {
   processes: Pick<Processes, 'start'>
   program: Program
-  /** Begins the sentence that tells of a failure, such as "The screen could not be captured". */
+  /** Begins the sentence that tells of a failure, such as "The screen couldn’t be captured". */
   failureWords: string
 }
 

@@ -64,7 +64,7 @@ export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
       if (hasCrashed) {
         throw new FarperchError(
           'unavailable',
-          'Search could not run on the Mac. Run `npm ci` there, and start the bridge again.',
+          'Search couldn’t run on the Mac. Run `npm ci` there, and start the bridge again.',
         )
       }
     } finally {

@@ -22,7 +22,7 @@ function parseRequest<Output>(schema: v.GenericSchema<unknown, Output>, input: u
   const [issue] = parsed.issues
   const place = v.getDotPath(issue) ?? 'params'
   const problem = shorten(`${place}: ${issue.message}`, MAX_PROBLEM_LENGTH)
-  throw new FarperchError('bad_request', `The bridge could not use that request (${problem}).`)
+  throw new FarperchError('bad_request', `The bridge couldn’t use that request (${problem}).`)
 }
 
 // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- ties a call's params to its handler

@@ -10,7 +10,7 @@ const OWNER_ONLY_FOLDER = 0o700
 export function failedWrite(path: string, error: unknown): FarperchError {
   return new FarperchError(
     'unavailable',
-    `The bridge cannot write to ${path}: ${describeSystemError(error)}.`,
+    `The bridge can’t write to ${path}: ${describeSystemError(error)}.`,
   )
 }
 

@@ -47,8 +47,9 @@ export async function explain(stage: Stage): Promise<void> {
 
 export async function fixBuild(stage: Stage): Promise<void> {
   const errors = await findPlantedErrors(stage.cwd)
-  if (errors.length === 0)
+  if (errors.length === 0) {
     return say(stage, 'I found nothing here that my script can mend. Build it again to check.')
+  }
 
   const steps = errors.map(({ path }) => `Mend ${basename(path)}`)
   for (const [index, { path, broken, mended }] of errors.entries()) {

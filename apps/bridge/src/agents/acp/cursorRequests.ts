@@ -36,8 +36,9 @@ export async function askCursorQuestions(
     const answer = await ask({ kind: 'question', ...question }, signal)
 
     if (!answer) return { outcome: { outcome: 'cancelled' } }
-    if (answer.optionIds.length > 0)
+    if (answer.optionIds.length > 0) {
       answers.push({ questionId: id, selectedOptionIds: answer.optionIds })
+    }
   }
   return { outcome: answers.length > 0 ? { outcome: 'answered', answers } : { outcome: 'skipped' } }
 }

@@ -14,8 +14,9 @@ function toValue({ type }: Field, given: string[]): ElicitationContentValue {
 
 function toContent({ choiceField, noteField }: FormStep, { optionIds, note }: Answer) {
   const content: Record<string, ElicitationContentValue> = {}
-  if (choiceField && optionIds.length > 0)
+  if (choiceField && optionIds.length > 0) {
     content[choiceField.name] = toValue(choiceField, optionIds)
+  }
   if (noteField && note) content[noteField.name] = toValue(noteField, [note])
   return content
 }

@@ -17,8 +17,9 @@ async function restore(
 ): Promise<NewSessionResponse> {
   const { loadSession, sessionCapabilities } = agent.capabilities
   const canSkipReplay = sessionCapabilities?.resume && !wantsHistory
-  if (!canSkipReplay && !loadSession)
-    throw new FarperchError('internal', `${agent.label} cannot reopen a chat.`)
+  if (!canSkipReplay && !loadSession) {
+    throw new FarperchError('internal', `${agent.label} can’t reopen a chat.`)
+  }
 
   const method = canSkipReplay ? 'session/resume' : 'session/load'
   return { ...(await agent.request(method, { sessionId, cwd, mcpServers: [] })), sessionId }

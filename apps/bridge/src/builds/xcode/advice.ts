@@ -43,6 +43,6 @@ export function findAdvice(output: string, exitCode: number | null): string | un
 
 export function describeExit(tool: string, exitCode: number | null): string {
   return exitCode === null
-    ? `\`${tool}\` was ended on the Mac, or could not start.`
+    ? `\`${tool}\` was ended on the Mac, or couldn’t start.`
     : `\`${tool}\` exited with code ${exitCode}.`
 }

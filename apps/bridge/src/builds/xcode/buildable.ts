@@ -13,8 +13,9 @@ export interface Buildable {
 export async function findBuildable(roots: Roots, projectPath: string): Promise<Buildable> {
   const folder = await roots.resolve(projectPath)
   const container = await findXcodeContainer(folder)
-  if (!container)
+  if (!container) {
     throw new FarperchError('not_found', 'This folder has no Xcode workspace, project or package.')
+  }
 
   const { kind, path } = container
   return { folder, args: kind === 'package' ? [] : [`-${kind}`, path] }

@@ -30,7 +30,7 @@ test('any schemes are read through the noise around them', () => {
 })
 
 test('output that is not JSON gets a sentence', () => {
-  expect(() => parseSchemes('{\n  "project"')).toThrow('Xcode’s answer could not be read')
+  expect(() => parseSchemes('{\n  "project"')).toThrow('Xcode’s answer couldn’t be read')
 })
 
 test('simulators come booted first, then by system and newest runtime', () => {

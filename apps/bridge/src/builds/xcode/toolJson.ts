@@ -19,6 +19,6 @@ export function parseToolJson<Output>(
 
   throw new FarperchError(
     'unavailable',
-    'Xcode’s answer could not be read. Open Xcode on the Mac to check that it works.',
+    'Xcode’s answer couldn’t be read. Open Xcode on the Mac to check that it works.',
   )
 }
