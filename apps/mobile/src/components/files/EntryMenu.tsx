@@ -5,7 +5,7 @@ import { useApp } from '../../hooks/useApp'
 import { useAskInProject } from '../../hooks/useAskInProject'
 import type { EntryRow } from '../../services/files/treeRows'
 import { relativeTo } from '../../services/text/paths'
-import { mentionFile } from '../../services/viewer/mentions'
+import { mentionFile } from '../../services/viewer/askAbout'
 import { ActionSheet } from '../ui/ActionSheet'
 
 interface Props {
