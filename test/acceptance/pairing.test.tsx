@@ -168,8 +168,21 @@ test('"Pair again" leads straight to the Scanner, and keeps the history', async 
   app.bridge.resetKeys()
   await happen(app.bridge.drop)
 
-  await app.user.press(screen.getAllByRole('button', { name: 'Pair again' })[0])
+  await app.tap('Pair again')
   await scanAndConfirm(app, app.bridge)
 
   expect(await screen.findAllByText('explain main.swift')).not.toEqual([])
 })
+
+test.each(['Chat', 'Projects', 'Screen', 'Settings'])(
+  '%s offers "Pair again" once',
+  async (tab) => {
+    const { bridge, tap } = await renderPairedApp()
+    bridge.resetKeys()
+    await happen(bridge.drop)
+
+    await tap(tab, 'tab')
+
+    expect(screen.getAllByRole('button', { name: 'Pair again' })).toHaveLength(1)
+  },
+)

@@ -31,6 +31,7 @@
         flex: none;
         position: sticky;
         top: 24px;
+        max-height: calc(100vh - 48px);
         border: 0;
         border-radius: 24px;
         background: #13110e;

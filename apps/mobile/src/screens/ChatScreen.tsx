@@ -6,6 +6,7 @@ import { AgentChips } from '../components/agents/AgentChips'
 import { Composer } from '../components/composer/Composer'
 import { FirstPrompts } from '../components/composer/FirstPrompts'
 import { MacHeader } from '../components/macs/MacHeader'
+import { PairAgainBar } from '../components/macs/PairAgainBar'
 import { Transcript } from '../components/transcript/Transcript'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
@@ -28,6 +29,7 @@ export function ChatScreen() {
         }
         trailing={<IconButton label="New chat" icon={SquarePen} onPress={startNew.run} />}
       />
+      <PairAgainBar />
       <AgentChips />
       <Transcript whenEmpty={<FirstPrompts />} />
       <Composer />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { MacHeader } from '../components/macs/MacHeader'
+import { PairAgainBar } from '../components/macs/PairAgainBar'
 import { NoProjects } from '../components/projects/NoProjects'
 import { ProjectList } from '../components/projects/ProjectList'
 import { Screen } from '../components/ui/Screen'
@@ -19,6 +20,7 @@ export function ProjectsScreen() {
   return (
     <Screen reachesBottom>
       <MacHeader />
+      {projectCount > 0 && <PairAgainBar />}
       <View style={styles.top}>
         <Text role="heading" variant="title">
           Projects

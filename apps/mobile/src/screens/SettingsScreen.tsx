@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { MacHeader } from '../components/macs/MacHeader'
+import { PairAgainBar } from '../components/macs/PairAgainBar'
 import { ChatSettings } from '../components/settings/ChatSettings'
 import { ConnectionSettings } from '../components/settings/ConnectionSettings'
 import { DataSettings } from '../components/settings/DataSettings'
@@ -13,6 +14,7 @@ export function SettingsScreen() {
   return (
     <Screen reachesBottom>
       <MacHeader />
+      <PairAgainBar />
       <ScrollView contentContainerStyle={styles.content}>
         <Text role="heading" variant="title">
           Settings

@@ -1,7 +1,7 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import { StyleSheet, View } from 'react-native'
 
-import { codeSurface, row, space } from '../../theme'
+import { codeSurface, maxTextScales, row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
@@ -20,10 +20,19 @@ export function ChoiceField({ label, value, onPress }: Props) {
       style={styles.field}
     >
       <View style={styles.words}>
-        <Text variant="label" tone="faint" numberOfLines={1}>
+        <Text
+          variant="label"
+          tone="faint"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScales.tight}
+        >
           {label}
         </Text>
-        <Text tone={value === null ? 'accent' : 'primary'} numberOfLines={1}>
+        <Text
+          tone={value === null ? 'accent' : 'primary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScales.tight}
+        >
           {value ?? 'Choose'}
         </Text>
       </View>

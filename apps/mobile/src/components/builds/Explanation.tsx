@@ -1,5 +1,6 @@
 import { ScrollView, useWindowDimensions } from 'react-native'
 
+import { maxTextScales } from '../../theme'
 import { Sentence } from '../ui/Sentence'
 import type { TextProps } from '../ui/Text'
 
@@ -11,7 +12,7 @@ export function Explanation(props: Pick<TextProps, 'role'> & { children: string 
 
   return (
     <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * SHARE_OF_WINDOW }}>
-      <Sentence variant="small" {...props} />
+      <Sentence variant="small" maxFontSizeMultiplier={maxTextScales.bar} {...props} />
     </ScrollView>
   )
 }

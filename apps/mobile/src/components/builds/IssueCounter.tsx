@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { describeCounts } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
-import { row, space } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 
@@ -19,7 +19,11 @@ export function IssueCounter({ run }: { run: BuildRun }) {
       {KINDS.map(({ name, glyph, tone }) => (
         <View key={name} style={styles.count}>
           <Icon glyph={glyph} size={16} tone={run[name] > 0 ? tone : 'faint'} />
-          <Text variant="strong" tone={run[name] > 0 ? 'primary' : 'faint'}>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={maxTextScales.tight}
+            tone={run[name] > 0 ? 'primary' : 'faint'}
+          >
             {run[name]}
           </Text>
         </View>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 
 import { describeStatus } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
-import { row, space } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { RunStatus } from './RunStatus'
@@ -18,7 +18,7 @@ export function LatestRunLink({ run }: { run: BuildRun }) {
       style={styles.link}
     >
       <RunStatus run={run} />
-      <Text variant="small" tone="accent">
+      <Text variant="small" tone="accent" maxFontSizeMultiplier={maxTextScales.tight}>
         View log
       </Text>
     </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useNow } from '../../hooks/useNow'
 import { describeStatus, describeTimes } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
-import { row, space } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 
@@ -18,7 +18,7 @@ export function RunStatus({ run }: { run: BuildRun }) {
       <View aria-live="polite">
         <Status {...describeStatus(run)} />
       </View>
-      <Text variant="small" tone="faint">
+      <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
         {describeTimes(run, now)}
       </Text>
     </View>

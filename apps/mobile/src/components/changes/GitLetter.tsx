@@ -1,5 +1,6 @@
 import type { GitMark } from '../../hooks/useGitSummary'
 import type { Tone } from '../../theme'
+import { maxTextScales } from '../../theme'
 import { Text } from '../ui/Text'
 
 const TONES: Record<GitMark, Tone> = {
@@ -12,7 +13,12 @@ const TONES: Record<GitMark, Tone> = {
 
 export function GitLetter({ mark }: { mark: GitMark }) {
   return (
-    <Text variant="smallStrong" tone={TONES[mark]} aria-label={mark}>
+    <Text
+      variant="smallStrong"
+      tone={TONES[mark]}
+      aria-label={mark}
+      maxFontSizeMultiplier={maxTextScales.tight}
+    >
       {mark.charAt(0).toUpperCase()}
     </Text>
   )

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Attaching } from '../../hooks/useAttaching'
 import { row, space } from '../../theme'
 import { ErrorText } from '../ui/ErrorText'
+import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
 import { ExplanationSheet } from './ExplanationSheet'
 import { Tray, TrayNote, TrayRow } from './Tray'
@@ -40,8 +41,16 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Prop
     <Tray>
       {acceptsImages ? (
         <>
-          <TrayRow icon={Images} label="Photo library" onPress={() => pickFrom('library')} />
-          <TrayRow icon={Camera} label="Take a photo" onPress={() => pickFrom('camera')} />
+          <TrayRow
+            leading={<Icon glyph={Images} size={18} tone="accent" />}
+            label="Photo library"
+            onPress={() => pickFrom('library')}
+          />
+          <TrayRow
+            leading={<Icon glyph={Camera} size={18} tone="accent" />}
+            label="Take a photo"
+            onPress={() => pickFrom('camera')}
+          />
         </>
       ) : (
         <TrayNote>{`${agentLabel} doesn’t take images. Switch agent to send one.`}</TrayNote>

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   oneLine: { ...row, gap: space.xs },
   project: { flexShrink: 1 },
-  mode: { flexShrink: 0, maxWidth: '60%' },
+  mode: { flexShrink: 0, maxWidth: 104 },
 })

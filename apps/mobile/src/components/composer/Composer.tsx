@@ -17,7 +17,7 @@ import {
   startMention,
   type Typing,
 } from '../../services/suggestions/typedCue'
-import { radius, row, space, TOUCH_TARGET } from '../../theme'
+import { maxTextScales, radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Glass } from '../ui/Glass'
 import { IconButton } from '../ui/IconButton'
 import { Input } from '../ui/Input'
@@ -78,6 +78,7 @@ export function Composer() {
           aria-label="Message"
           placeholder={`Message ${agentLabel}`}
           onChange={attaching.close}
+          maxFontSizeMultiplier={maxTextScales.bar}
           style={styles.field}
         />
       </View>

@@ -1,4 +1,3 @@
-import FileCode from 'lucide-react-native/icons/file-code'
 import { useCallback } from 'react'
 
 import { useLastAnswer } from '../../hooks/useLastAnswer'
@@ -6,6 +5,7 @@ import { useMac } from '../../hooks/useMac'
 import { useMacLoad } from '../../hooks/useMacLoad'
 import { toMention } from '../../services/suggestions/mentions'
 import { fileNameOf, relativeTo } from '../../services/text/paths'
+import { FileIcon } from '../files/FileIcon'
 import { TrayNote, TrayRow } from './Tray'
 
 const MAX_SUGGESTIONS = 20
@@ -36,7 +36,7 @@ export function FileSuggestions({ query, projectPath, onPick }: Props) {
     return (
       <TrayRow
         key={path}
-        icon={FileCode}
+        leading={<FileIcon name={fileNameOf(path)} />}
         label={fileNameOf(path)}
         detail={pathInProject.split('/').slice(0, -1).join('/')}
         onPress={() => onPick(toMention(pathInProject), path)}

@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useRef } from 'react'
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, row, space, tones, TOUCH_TARGET } from '../../theme'
-import { type Glyph, Icon } from '../ui/Icon'
 import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
@@ -27,16 +26,16 @@ export function Tray({ query, children }: { query?: string; children: ReactNode 
 }
 
 interface RowProps {
-  icon?: Glyph
+  leading?: ReactNode
   label: string
   detail?: string
   onPress: () => void
 }
 
-export function TrayRow({ icon, label, detail, onPress }: RowProps) {
+export function TrayRow({ leading, label, detail, onPress }: RowProps) {
   return (
     <Touchable aria-label={label} accessibilityHint={detail} onPress={onPress} style={styles.line}>
-      {icon && <Icon glyph={icon} size={18} tone="accent" />}
+      {leading}
       <Text variant="strong" numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
         {label}
       </Text>

@@ -47,7 +47,13 @@ export function MacRow({
             </Text>
           </View>
         </Touchable>
-        <IconButton label={`Options for ${name}`} icon={Ellipsis} kind="quiet" onPress={onMenu} />
+        <IconButton
+          label={`Options for ${name}`}
+          icon={Ellipsis}
+          kind="quiet"
+          tone="faint"
+          onPress={onMenu}
+        />
       </View>
     </SwipeRow>
   )

@@ -1,6 +1,7 @@
 import type { ApprovalOption } from '@farperch/protocol'
 import { View } from 'react-native'
 
+import { maxTextScales } from '../../theme'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
 import { Sentence } from '../ui/Sentence'
@@ -50,7 +51,11 @@ export function ApprovalButtons({ options, disabled, onPick }: Props) {
         )}
       </View>
       {always && (
-        <Sentence variant="small" tone="faint">{`Always answers “${always.label}”.`}</Sentence>
+        <Sentence
+          variant="small"
+          tone="faint"
+          maxFontSizeMultiplier={maxTextScales.tight}
+        >{`Always answers “${always.label}”.`}</Sentence>
       )}
     </>
   )

@@ -18,5 +18,5 @@ export function Card({ attention, style, children, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...glassSurface, gap: space.sm, padding: space.inset, borderRadius: radius.card },
+  card: { ...glassSurface, gap: 10, padding: space.inset, borderRadius: radius.card },
 })

@@ -46,7 +46,7 @@ export function Chip({ label, isSelected, isGreyed, dot, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: space.xs },
   chip: {
     ...glassSurface,
     ...row,

@@ -15,7 +15,7 @@ export function Dock({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   dock: {
-    gap: space.sm,
+    gap: 10,
     padding: space.lg,
     borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,

@@ -8,7 +8,12 @@ export function Sentence({ children, ...props }: TextProps & { children: string 
         index % 2 === 0 ? (
           piece
         ) : (
-          <Text key={index} variant="code" tone="warning">
+          <Text
+            key={index}
+            variant="code"
+            tone="warning"
+            maxFontSizeMultiplier={props.maxFontSizeMultiplier}
+          >
             {piece}
           </Text>
         ),
