@@ -3,9 +3,13 @@ import { FarperchError, shorten } from '@farperch/protocol'
 import { toOneLine } from '../text/toOneLine'
 
 const MAX_TITLE_LENGTH = 80
+const CODE_FENCE = /^```\w*$/m
 
-/** A title made from a prompt, or from an agent's words. */
-export const toTitle = (text: string) => shorten(toOneLine(text), MAX_TITLE_LENGTH)
+/** A title made from a prompt, or from an agent's words. Code that follows them is left out. */
+export function toTitle(text: string): string {
+  const firstPassage = text.split(CODE_FENCE).map(toOneLine).find(Boolean)
+  return shorten(firstPassage ?? '', MAX_TITLE_LENGTH)
+}
 
 /** A title that the user typed. It is refused, and never cut. */
 export function readOwnTitle(text: string): string {

@@ -1,0 +1,9 @@
+import { toTitle } from './titles'
+
+test('a title stops where the prompt’s code starts', () => {
+  expect(toTitle('Fix these errors:\r\n\r\n```\r\nmain.swift:3\r\n```')).toBe('Fix these errors:')
+})
+
+test('a prompt that starts with code is titled by that code', () => {
+  expect(toTitle('```swift\nlet tide = 1\n```')).toBe('let tide = 1')
+})
