@@ -16,6 +16,7 @@ test.each([
   ['found past a prompt with an image', ['look [image]', 'b'], ['look'], ['b']],
   ['found past a prompt with other line ends', ['a\nb', 'c'], ['a\r\nb '], ['c']],
   ['found ahead of a prompt from the phone', ['a', 'desk', 'b'], ['a', 'b'], ['desk']],
+  ['found ahead of a prompt that was only an image', ['desk', '[image]'], [''], ['desk']],
 ])('what is new is %s', (_name, history, sent, expected) => {
   const turns = compare(history, sent).flatMap((gap) => gap.turns)
 

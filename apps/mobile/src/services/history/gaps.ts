@@ -3,6 +3,7 @@ import { toOneLine } from '../text/toOneLine'
 
 /** Such as "[Request interrupted by user]", which an agent keeps as if it were a prompt. */
 const AGENT_NOTE = /^\[[^\]]*\]$/
+const ONLY_ATTACHMENTS = /^(\[|$)/
 
 /** Turns in a row that the phone lacks. */
 interface Gap<Turn> {
@@ -11,9 +12,14 @@ interface Gap<Turn> {
   nextTurnId?: string
 }
 
+function isReplayOf(sent: string, prompt = ''): boolean {
+  // Every prompt starts with the empty text of one that was only images.
+  return sent === '' ? ONLY_ATTACHMENTS.test(prompt) : prompt.startsWith(sent)
+}
+
 function findFrom(prompts: string[], start: number, sent: string): number | undefined {
   for (let index = start; index < prompts.length; index += 1) {
-    if (prompts[index]?.startsWith(sent)) return index
+    if (isReplayOf(sent, prompts[index])) return index
   }
   return undefined
 }
