@@ -1,4 +1,5 @@
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { refuseWrites } from '../../../../../test/support/fullDisk'
 import { startApp } from '../../../../../test/support/testApp'
 import { makePhoto, startComposer } from '../../../../../test/support/testComposer'
 import { until } from '../../../../../test/support/until'
@@ -80,6 +81,16 @@ describe('another project, after the first prompt,', () => {
     await mac.drafts.switchTo({ projectPath: OTHER_PROJECT })
 
     expect(listFiles()).toEqual([`files/${mac.macId}/${session().id}/${draft().images[0].id}.jpg`])
+  })
+
+  test('leaves the draft its image when the move cannot be saved', async () => {
+    const { mac, phone, listFiles } = await startWithSecondDraft()
+    const filesBefore = listFiles()
+    refuseWrites(phone, 'INSERT ON drafts')
+
+    await expect(mac.drafts.switchTo({ projectPath: OTHER_PROJECT })).rejects.toThrow('storage')
+
+    expect(listFiles()).toEqual(filesBefore)
   })
 })
 

@@ -59,7 +59,10 @@ export function createDraftService(dependencies: Dependencies) {
     const toId = currentId()
     if (toId === fromId) return
 
+    // The words go first, so that a write that fails leaves the old draft with its images.
     const draft = read(fromId)
+    await change(toId, { ...draft, images: [] })
+
     const images = await Promise.all(draft.images.map((image) => imageFiles.move(image, toId)))
     await change(toId, { ...draft, images })
     await change(fromId, EMPTY_DRAFT)
