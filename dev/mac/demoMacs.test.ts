@@ -10,3 +10,10 @@ test('starting over twice at once works both times', async () => {
 
   expect(outcomes).toEqual([{ status: 'fulfilled' }, { status: 'fulfilled' }])
 })
+
+test('a second demo in one folder is told of the first', async () => {
+  const folder = makeTempFolder()
+  afterTest((await startDemoMacs(folder)).close)
+
+  await expect(startDemoMacs(folder)).rejects.toThrow('is already running here')
+})

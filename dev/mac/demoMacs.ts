@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { createWorkQueue } from '@farperch/protocol'
+import { createWorkQueue, FarperchError, hasCode } from '@farperch/protocol'
 import getPort, { portNumbers } from 'get-port'
 
 import { startDemoMac } from './demoMac'
@@ -9,6 +9,15 @@ import { startDemoMac } from './demoMac'
 const MAC_NAMES = ['Studio Mac', 'Travel MacBook']
 /** Clear of the real bridge's port, so that both can run at once. */
 const FIRST_PORT = 7431
+
+/** The bridge's own advice is about --data-dir, which the demo does not take. */
+function explainFailedStart(error: unknown): never {
+  if (!hasCode(error, 'busy')) throw error
+  throw new FarperchError(
+    'busy',
+    '`npm run dev` is already running here. Use that one, or stop it.',
+  )
+}
 
 export type DemoMacs = Awaited<ReturnType<typeof startDemoMacs>>
 
@@ -25,7 +34,7 @@ export async function startDemoMacs(folder: string) {
     Promise.all(places.map(({ name, port }) => startDemoMac(join(folder, name), name, port)))
   // Two of these at once would fight over the same folders and ports.
   const startsAndStops = createWorkQueue()
-  let macs = await startAll()
+  let macs = await startAll().catch(explainFailedStart)
 
   async function close(): Promise<void> {
     await Promise.all(macs.map(({ bridge }) => bridge.close()))
