@@ -1,7 +1,7 @@
 import { FarperchError } from '@farperch/protocol'
 
 /** Lines count from 1. The anchor was tapped first, and may lie on either side of the reach. */
-interface Selection {
+export interface Selection {
   anchor: number
   reach: number
 }
