@@ -2,7 +2,7 @@ import { GRANT_PERMISSIONS_SENTENCE } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Minimize from 'lucide-react-native/icons/minimize'
-import { StatusBar, StyleSheet, View } from 'react-native'
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { ButtonTray } from '../components/mirror/ButtonTray'
@@ -18,19 +18,24 @@ import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useMac } from '../hooks/useMac'
 import { useTypingOnMac } from '../hooks/useTypingOnMac'
-import { space } from '../theme'
+import { row, space } from '../theme'
 
 export function MirrorFullScreen() {
   const navigation = useNavigation()
   const isDenied = useStore(useMac().mirrorStore, ({ feed }) => feed.status === 'denied')
   const typing = useTypingOnMac()
 
+  // A tablet may stay upright. Trays at its sides would then narrow the picture.
+  const { width, height } = useWindowDimensions()
+  const isUpright = height > width
+  const trayStyle = isUpright ? styles.flatTray : styles.sideTray
+
   return (
     <Screen isFullWidth>
       <StatusBar hidden />
-      <View style={styles.room}>
+      <View style={isUpright ? styles.uprightRoom : styles.wideRoom}>
         {!typing.isOpen && (
-          <ButtonTray style={styles.tray}>
+          <ButtonTray style={trayStyle}>
             <DesktopButtons />
             <ZoomButton />
           </ButtonTray>
@@ -47,7 +52,7 @@ export function MirrorFullScreen() {
           </MirrorGate>
         </View>
         {!typing.isOpen && (
-          <ButtonTray style={styles.tray}>
+          <ButtonTray style={trayStyle}>
             <IconButton
               label="Leave full screen"
               icon={Minimize}
@@ -62,7 +67,9 @@ export function MirrorFullScreen() {
               onPress={typing.open}
             />
             <QualityButton />
-            <FrameRate isStacked />
+            <View style={styles.frameRate}>
+              <FrameRate isStacked />
+            </View>
           </ButtonTray>
         )}
       </View>
@@ -72,8 +79,11 @@ export function MirrorFullScreen() {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, flexDirection: 'row' },
+  uprightRoom: { flex: 1, paddingVertical: space.sm },
+  wideRoom: { flex: 1, flexDirection: 'row' },
   middle: { flex: 1 },
   reason: { padding: space.xs, textAlign: 'center' },
-  tray: { alignSelf: 'center', width: 58, marginHorizontal: space.sm },
+  frameRate: { minWidth: 56 },
+  flatTray: { ...row, alignSelf: 'center', gap: space.xs },
+  sideTray: { alignSelf: 'center', width: 58, marginHorizontal: space.sm },
 })

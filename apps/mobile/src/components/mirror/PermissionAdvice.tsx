@@ -3,6 +3,7 @@ import {
   SCREEN_PERMISSION_NAMES,
   type ScreenPermission,
 } from '@farperch/protocol'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import { ScrollView, StyleSheet } from 'react-native'
 
@@ -24,7 +25,7 @@ function advise(missing: ScreenPermission[]): string {
 }
 
 function CheckAgainButton() {
-  return <Button label="Check again" onPress={useMac().mirrorFeed.restart} />
+  return <Button label="Check again" icon={RotateCw} onPress={useMac().mirrorFeed.restart} />
 }
 
 /** In place of the picture. */

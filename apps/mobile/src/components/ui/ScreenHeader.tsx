@@ -23,7 +23,7 @@ export function ScreenHeader({ title, subtitle, children }: Props) {
       <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle">
             {title}
           </Text>
         )}
