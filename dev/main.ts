@@ -2,6 +2,7 @@ import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 
 import { closeOnSignals } from '@farperch/bridge/src/system/closeOnSignals'
+import { toFarperchError } from '@farperch/protocol'
 
 import { type DemoMacs, startDemoMacs } from './mac/demoMacs'
 import { startPreview } from './preview/startPreview'
@@ -36,6 +37,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: unknown) => {
-  console.error(error)
+  console.error(toFarperchError(error).message)
   process.exit(1)
 })
