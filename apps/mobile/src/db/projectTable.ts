@@ -4,7 +4,7 @@ import type { Database } from '../device/database'
 import { sql } from './sql'
 
 /** What a Mac last said of its projects, and of where it looked. */
-export type ProjectList = Result<'project.roots'> & { projects: FoundProject[] }
+type ProjectList = Result<'project.roots'> & { projects: FoundProject[] }
 
 export type ProjectTable = ReturnType<typeof createProjectTable>
 

@@ -1,6 +1,6 @@
 import type { Stretch } from './codeDocument'
 
-export const MAX_MATCHES = 1000
+const MAX_MATCHES = 1000
 
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g
 
