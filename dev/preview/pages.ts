@@ -60,7 +60,7 @@ export function createPageServer(macs: DemoMacs, readProgress: () => number) {
       response.end(JSON.stringify((await control()) ?? null))
     } catch (error) {
       console.error(error)
-      response.writeHead(500).end()
+      response.writeHead(500).end(String(error))
     }
   }
 

@@ -14,6 +14,8 @@ type Role = Parameters<Page['getByRole']>[0]
 export async function askDemo(control: string): Promise<unknown> {
   const origin = process.env.PREVIEW_ADDRESS ?? ''
   const response = await fetch(`${origin}/demo/${control}`, { method: 'POST', headers: { origin } })
+  if (!response.ok) throw new Error(`The demo failed at ${control}: ${await response.text()}`)
+
   return response.json()
 }
 
