@@ -38,4 +38,4 @@ async function toBitmap(source: Sharp): Promise<object> {
 }
 
 /** What we use of nitro-image, as it is on Android: bare pixels, with the orientation ignored. */
-const fakeImages = { loadFromFileAsync: (uri: string) => toBitmap(sharp(toPath(uri))) }
+export const fakeImages = { loadFromFileAsync: (uri: string) => toBitmap(sharp(toPath(uri))) }

@@ -7,7 +7,7 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
-export interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
+interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string
   tone?: Tone
   subtitle?: string
