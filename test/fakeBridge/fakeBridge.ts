@@ -30,6 +30,7 @@ function createMemoryIdentity(bridgeId: string, phones: Map<string, PairedPhone>
     savePhone: (phone) => Promise.resolve(void phones.set(phone.id, phone)),
     removePhone: (phoneId) => Promise.resolve(void phones.delete(phoneId)),
     markSeen: () => Promise.resolve(),
+    whenSaved: () => Promise.resolve(),
   }
 }
 

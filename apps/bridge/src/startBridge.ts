@@ -97,6 +97,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     await listener.close()
     await Promise.all(features.map(async (feature) => feature.close?.()))
     await processes.endAll()
+    await identity.whenSaved()
     await claim.release()
   }
 

@@ -61,5 +61,6 @@ export async function openIdentity(dataFolder: string) {
     savePhone: (phone: PairedPhone) => changePhones((all) => [...without(all, phone.id), phone]),
     removePhone: (phoneId: string) => changePhones((all) => without(all, phoneId)),
     markSeen,
+    whenSaved: changes.whenSettled,
   }
 }
