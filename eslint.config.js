@@ -40,6 +40,7 @@ module.exports = defineConfig(
   },
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'max-depth': ['error', 3],
       'max-lines': ['error', 250],

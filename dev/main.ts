@@ -32,8 +32,9 @@ async function main(): Promise<void> {
   console.log(`The preview is ready at ${preview.address}`)
 
   printPairingString(macs)
-  if (process.stdin.isTTY)
+  if (process.stdin.isTTY) {
     createInterface({ input: process.stdin }).on('line', () => printPairingString(macs))
+  }
 }
 
 main().catch((error: unknown) => {

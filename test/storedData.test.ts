@@ -20,8 +20,9 @@ async function openRelease(version) {
 
   const openSocket = (request) => openNodeSocket({ ...request, port: bridge.bridge.port })
   const phone = await createTestPhone(openSocket, read('farperch.sqlite'))
-  for (const [name, value] of Object.entries(JSON.parse(read('shelf.json'))))
+  for (const [name, value] of Object.entries(JSON.parse(read('shelf.json')))) {
     phone.shelf.set(name, value)
+  }
 
   const { app, mac } = await startApp(phone)
   return { app, mac: mac(), turns: mac().transcriptStore.getState().turns, bridge }

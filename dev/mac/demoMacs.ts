@@ -43,7 +43,9 @@ export async function startDemoMacs(folder: string) {
   /** Forgets every phone, chat and edit. */
   async function startOver(): Promise<void> {
     await close()
-    for (const name of MAC_NAMES) await rm(join(folder, name), { recursive: true, force: true, maxRetries: 3 })
+    for (const name of MAC_NAMES) {
+      await rm(join(folder, name), { recursive: true, force: true, maxRetries: 3 })
+    }
     macs = await startAll()
   }
 

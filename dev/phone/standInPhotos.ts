@@ -22,8 +22,9 @@ export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos
   return {
     pick(source) {
       const { isCameraDenied, isPhotoLibraryDenied } = conditions.getState()
-      if (source === 'camera' ? isCameraDenied : isPhotoLibraryDenied)
+      if (source === 'camera' ? isCameraDenied : isPhotoLibraryDenied) {
         return Promise.reject(deniedSource(source))
+      }
 
       const index = pickCount % samplePhotos.length
       pickCount += 1

@@ -42,8 +42,9 @@ export function createStandInServiceBrowser({ conditions }: Surroundings): Stand
   }
 
   conditions.subscribe(({ isWifiOff, isLocalNetworkDenied }, before) => {
-    if (isWifiOff !== before.isWifiOff || isLocalNetworkDenied !== before.isLocalNetworkDenied)
+    if (isWifiOff !== before.isWifiOff || isLocalNetworkDenied !== before.isLocalNetworkDenied) {
       listeners.forEach(tellEverything)
+    }
   })
 
   return {

@@ -190,8 +190,9 @@ describe('the Mac Switcher', () => {
 
   test('unpairing the last Mac leads to Onboarding, even in mid-reply', async () => {
     const { agent, tap } = await renderChatAfterPrompt()
-    for (const name of [/^Studio Mac, connected/, 'Options for Studio Mac', 'Unpair…'])
+    for (const name of [/^Studio Mac, connected/, 'Options for Studio Mac', 'Unpair…']) {
       await tap(name)
+    }
     await happen(() => agent.say('Half a reply'))
 
     await tap('Unpair this Mac')

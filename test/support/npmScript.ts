@@ -22,8 +22,9 @@ export function startNpmScript(
   })
   const exited = once(child, 'close').then(([code]) => code as number | null)
   let output = ''
-  for (const stream of [child.stdout, child.stderr])
+  for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (text: string) => (output += text))
+  }
 
   /** Waits for the pattern to be printed, and gives its first group. */
   async function printed(pattern: RegExp): Promise<string> {
@@ -39,8 +40,9 @@ export function startNpmScript(
 
   /** As Ctrl-C does. */
   async function interrupt(): Promise<void> {
-    if (child.pid && child.exitCode === null && !child.signalCode)
+    if (child.pid && child.exitCode === null && !child.signalCode) {
       process.kill(-child.pid, 'SIGINT')
+    }
     await exited
   }
 

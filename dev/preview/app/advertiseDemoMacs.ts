@@ -5,7 +5,8 @@ import type { previewDevice } from './previewDevice'
 /** A browser hears no multicast, so the preview's server says which Macs are running. */
 export function advertiseDemoMacs({ serviceBrowser }: typeof previewDevice): void {
   void listDemoMacs().then((macs) => {
-    for (const mac of macs)
+    for (const mac of macs) {
       serviceBrowser.advertise(recordFor(mac, { host: '127.0.0.1', port: mac.port }))
+    }
   })
 }

@@ -44,8 +44,9 @@ export function SessionsScreen() {
   })
 
   function renderContent() {
-    if (isSearching)
+    if (isSearching) {
       return <ChatSearchResults query={query} agentId={agentId} sessions={shown} onTask={setTask} />
+    }
     if (shown.length > 0) return <SessionList key={agentId} sessions={shown} onTask={setTask} />
 
     return (

@@ -42,8 +42,9 @@ function RunRow({ run }: { run: BuildRun }) {
 
 export function BuildHistory({ projectPath }: { projectPath: string }) {
   const { runs } = useProjectBuilds(projectPath)
-  if (runs.length === 0)
+  if (runs.length === 0) {
     return <Notice icon={Hammer} title="No builds yet" message="Tap Build or Run to start one." />
+  }
 
   return (
     <ScrollView contentContainerStyle={styles.history}>

@@ -12,8 +12,9 @@ interface Props {
 }
 
 function explainMissingLines({ run, lastSeq }: Props): string | undefined {
-  if (lastSeq === undefined)
+  if (lastSeq === undefined) {
     return isBuildActive(run) ? 'Waiting for Xcode…' : 'This build printed nothing.'
+  }
 
   return lastSeq > KEPT_LOG_LINES
     ? `Only errors and the newest ${countOf(KEPT_LOG_LINES, 'line')} are kept.`

@@ -21,8 +21,9 @@ export function RunButton({ projectPath }: { projectPath: string }) {
     if (isBuilding) return navigation.navigate('BuildLog', { runId: activeRun.id })
 
     const choice = await buildChoices.suggest(projectPath)
-    if (describeMissingChoice(choice))
+    if (describeMissingChoice(choice)) {
       return navigation.navigate('Project', { path: projectPath, section: 'builds' })
+    }
 
     navigation.navigate('BuildLog', { runId: await builds.startRemembered(projectPath, 'run') })
   })

@@ -37,7 +37,7 @@ export function DiffList({ diff, onOpenLine }: Props) {
     )
   }
 
-  if (rows.length === 0)
+  if (rows.length === 0) {
     return (
       <Notice
         icon={Equal}
@@ -45,6 +45,7 @@ export function DiffList({ diff, onOpenLine }: Props) {
         message="The file is empty, only its name or permissions differ, or its change has just been committed or undone."
       />
     )
+  }
 
   return (
     <CodePane>

@@ -20,8 +20,9 @@ interface Props {
 
 export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Props) {
   const { error, refusals, pickFrom, close } = attaching
-  if (error?.code === 'permission_missing')
+  if (error?.code === 'permission_missing') {
     return <ExplanationSheet title="Can’t add an image" error={error} onClose={close} />
+  }
 
   const message = error?.message ?? refusals.join('\n')
   if (message) {

@@ -26,10 +26,11 @@ export function FileSuggestions({ query, projectPath, onPick }: Props) {
 
   if (found.status === 'failed') return <TrayNote>{found.error.message}</TrayNote>
   if (!matches) return <TrayNote isBusy>Finding files</TrayNote>
-  if (matches.length === 0)
+  if (matches.length === 0) {
     return (
       <TrayNote>{query ? `No file matches “${query}”.` : 'This project has no files.'}</TrayNote>
     )
+  }
 
   return matches.slice(0, MAX_SUGGESTIONS).map(({ path }) => {
     const pathInProject = relativeTo(projectPath, path)

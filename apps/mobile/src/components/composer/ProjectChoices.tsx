@@ -29,12 +29,13 @@ export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
     { showsOwnError: true },
   )
 
-  if (projects.length === 0)
+  if (projects.length === 0) {
     return (
       <Sentence>
         No projects found on this Mac. The agent works in the bridge’s first folder.
       </Sentence>
     )
+  }
 
   const matches = searchProjects(projects, query, homeFolder)
   const choices = matches.slice(0, MAX_ROWS).map(({ path, name }) => ({

@@ -33,8 +33,9 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
   const [menuRow, setMenuRow] = useState<EntryRow>()
   const changeCounts = useMemo(() => countByFolder(git?.marks.keys() ?? []), [git])
 
-  if (waitsForLink(rows))
+  if (waitsForLink(rows)) {
     return <OfflineNotice message="Farperch loads the files once it reconnects." />
+  }
   if (startIndex === undefined || rows.length === 0) return <Loading label="Loading the files" />
 
   function open({ path, entry }: EntryRow): void {
@@ -43,8 +44,9 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
   }
 
   function renderRow({ item: row }: { item: TreeRow }) {
-    if (row.kind === 'note')
+    if (row.kind === 'note') {
       return <TreeNote {...row} onRetry={() => void fileTree.refresh(projectPath, row.path)} />
+    }
 
     const composedPath = row.path.normalize('NFC')
     return (
@@ -69,8 +71,9 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: space.xs }}
         viewabilityConfig={MOSTLY_IN_VIEW}
         onViewableItemsChanged={({ viewableItems: [top] }) => {
-          if (top)
+          if (top) {
             fileTree.rememberTopPath(projectPath, top.index === 0 ? undefined : top.item.path)
+          }
         }}
         refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
         keyboardShouldPersistTaps="handled"

@@ -15,10 +15,12 @@ interface Props<Data> {
 /** The loading, offline and failed states of anything that `useMacLoad` fetches. */
 export function FromMac<Data>({ loaded, subject, children }: Props<Data>) {
   if (loaded.status === 'ready') return children(loaded.data)
-  if (loaded.status === 'loading' || loaded.isReloading)
+  if (loaded.status === 'loading' || loaded.isReloading) {
     return <Loading label={`Loading ${subject}`} />
-  if (loaded.error.code === 'offline')
+  }
+  if (loaded.error.code === 'offline') {
     return <OfflineNotice message={`Farperch loads ${subject} once it reconnects.`} />
+  }
 
   return (
     <FailureNotice

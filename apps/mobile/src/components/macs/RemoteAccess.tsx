@@ -8,10 +8,11 @@ import { SectionLabel } from '../ui/SectionLabel'
 import { Text } from '../ui/Text'
 
 function explain({ vpnHost, isVpnHostChosen }: Mac): string {
-  if (vpnHost)
+  if (vpnHost) {
     return isVpnHostChosen
       ? 'You set this address.'
       : 'The Mac reported this address, and keeps it up to date.'
+  }
 
   return isVpnHostChosen
     ? 'You cleared its VPN address. Set one to reach the Mac from elsewhere.'

@@ -26,8 +26,9 @@ export function PasteSheet({ onSubmit, onClose }: Props) {
 
   async function readClipboard(): Promise<void> {
     const copied = await clipboard.read()
-    if (copied.trim() === '')
+    if (copied.trim() === '') {
       throw new FarperchError('bad_request', 'Nothing to paste. Copy the pairing string first.')
+    }
 
     setText(copied)
   }

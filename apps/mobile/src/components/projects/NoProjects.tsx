@@ -31,8 +31,9 @@ export function NoProjects() {
   const { offlineReason } = useConnection()
   const refresh = useAction(projects.refresh, { showsOwnError: true })
 
-  if (offlineReason)
+  if (offlineReason) {
     return <OfflineNotice message="Farperch lists your projects once it reconnects." />
+  }
   if (error) {
     return (
       <FailureNotice

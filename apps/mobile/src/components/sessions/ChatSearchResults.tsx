@@ -50,8 +50,9 @@ export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
   }
 
   function renderRow({ session, message }: Match) {
-    if (!message)
+    if (!message) {
       return <SessionRow session={session} when={nameDay(session.updatedAt)} onTask={onTask} />
+    }
 
     const day = nameDay(message.createdAt)
     return <FoundMessageRow session={session} message={message} words={words} day={day} />

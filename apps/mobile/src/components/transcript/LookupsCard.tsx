@@ -16,12 +16,13 @@ function summariseReads(reads: ToolPart[]): string | undefined {
 function describe(tools: ToolPart[]) {
   const reads = summariseReads(tools.filter(({ action }) => action === 'read'))
   const searchCount = tools.filter(({ action }) => action === 'search').length
-  if (!reads)
+  if (!reads) {
     return {
       icon: Search,
       label: 'Searched',
       summary: searchCount === 1 ? 'once' : `${searchCount} times`,
     }
+  }
 
   const searches = searchCount > 0 ? ` · ${countOf(searchCount, 'search', 'searches')}` : ''
   return { icon: FileSearch, label: 'Read', summary: reads + searches }

@@ -31,8 +31,9 @@ export function CopyButton({ label, readText, kind = 'quiet' }: Props) {
     setHasCopied(true)
   }
 
-  if (hasCopied)
+  if (hasCopied) {
     return <IconButton label="Copied" icon={Check} tone="good" kind={kind} onPress={copy} />
+  }
 
   return <IconButton label={label} icon={Copy} kind={kind} onPress={copy} />
 }

@@ -44,10 +44,12 @@ export const photos: Photos = {
       : launchImageLibrary({ mediaType: 'photo', selectionLimit }))
 
     if (errorCode === 'permission') throw deniedSource(source)
-    if (errorCode === 'camera_unavailable')
+    if (errorCode === 'camera_unavailable') {
       throw new FarperchError('unavailable', 'This device has no camera.')
-    if (errorCode)
+    }
+    if (errorCode) {
       throw new FarperchError('unavailable', 'That photo couldn’t be opened. Try another.')
+    }
 
     // Elsewhere the picker makes up a UUID, which would tell the user nothing.
     const hasRealNames = Platform.OS === 'android' && source === 'library'

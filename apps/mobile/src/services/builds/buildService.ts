@@ -70,8 +70,9 @@ export function createBuildService(dependencies: Dependencies) {
   /** Starts with the project's last scheme and simulator, or the obvious ones. */
   async function startRemembered(projectPath: string, action: BuildAction): Promise<string> {
     const { scheme, simulatorId, simulatorName } = await buildChoices.suggest(projectPath)
-    if (scheme === null || simulatorId === null || simulatorName === null)
+    if (scheme === null || simulatorId === null || simulatorName === null) {
       throw new FarperchError('bad_request', 'Choose a scheme and a simulator for this project.')
+    }
 
     return start({ projectPath, scheme, simulatorId, simulatorName, action })
   }

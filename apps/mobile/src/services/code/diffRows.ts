@@ -45,13 +45,15 @@ export function listDiffRows({ path, hunks, omittedLines }: FileDiff): DiffRow[]
 
   const rows = hunks.flatMap((hunk, index): DiffRow[] => {
     const lines = listLineRows(hunk, language)
-    if (hunk.newStart !== undefined && hunk.newStart > 1)
+    if (hunk.newStart !== undefined && hunk.newStart > 1) {
       return [{ kind: 'note', text: `Line ${hunk.newStart}` }, ...lines]
+    }
 
     return index > 0 ? [{ kind: 'note', text: '⋯' }, ...lines] : lines
   })
 
-  if (omittedLines)
+  if (omittedLines) {
     rows.push({ kind: 'note', text: `${countOf(omittedLines, 'more line')} not shown` })
+  }
   return rows
 }

@@ -51,8 +51,9 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
 
     // A Mac that refuses opens its socket on every retry, which must not make the header flicker.
     const onOpen = (route: Route) => {
-      if (!signal.aborted && !link && before.status !== 'error')
+      if (!signal.aborted && !link && before.status !== 'error') {
         setState({ status: 'authenticating', route })
+      }
     }
     const { reached, failures } = await dialer.dial(signal, onOpen)
 

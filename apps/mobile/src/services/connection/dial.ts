@@ -39,8 +39,9 @@ export interface DialOutcome {
 
 function explain(error: unknown): FarperchError {
   if (hasCode(error, 'unauthorized', 'other_mac', 'other_version')) return error
-  if (hasCode(error, 'offline'))
+  if (hasCode(error, 'offline')) {
     return new FarperchError('offline', 'Nothing answered at that address.')
+  }
 
   return new FarperchError('bad_frame', 'What answered at that address is not this Mac’s bridge.')
 }

@@ -75,8 +75,9 @@ export function createMacDialer({
   }
 
   function describeFailure(failures: FailedDial[]): UnreachedState {
-    if (savedAddressSaid('other_version', failures))
+    if (savedAddressSaid('other_version', failures)) {
       return { status: 'error', errorCode: 'other_version', failures }
+    }
 
     return readMac().needsPairing || savedAddressSaid('unauthorized', failures)
       ? { status: 'error', errorCode: 'unauthorized', failures }

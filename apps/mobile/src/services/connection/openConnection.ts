@@ -53,8 +53,9 @@ export function openConnection(mac: Mac, dependencies: ConnectionDependencies) {
     const wasConnected = connection.isConnected()
     connection.close()
     // A full disk must not stand in the way of a switch, or of the unpairing that would free it.
-    if (wasConnected)
+    if (wasConnected) {
       await macRecords.update(mac.id, { lastSeenAt: Date.now() }).catch(() => undefined)
+    }
   }
 
   connection.onConnect(() => runInBackground(learnVpnHost()))

@@ -72,8 +72,9 @@ test('a record with anything in any field is skipped, or gives an address', () =
 test('a flood of records stops at a hundred', () => {
   const { search, nearby } = startWatching()
 
-  for (let index = 0; index < 120; index += 1)
+  for (let index = 0; index < 120; index += 1) {
     search.onFound({ ...STUDIO, name: `Mac ${index}`, txt: { ...STUDIO.txt, id: `${index}` } })
+  }
 
   expect(nearby().macs).toHaveLength(100)
 })

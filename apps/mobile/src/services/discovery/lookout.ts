@@ -54,8 +54,9 @@ export function createLookout({
 
   function startOver(): void {
     stop()
-    if (watcherCount > 0 && lifecycle.isInForeground())
+    if (watcherCount > 0 && lifecycle.isInForeground()) {
       stopBrowsing = serviceBrowser.browse({ onFound, onLost, onDenied, onFailed })
+    }
   }
 
   /** Gives back the function that lets go. */

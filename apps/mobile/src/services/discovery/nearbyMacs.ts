@@ -43,8 +43,9 @@ function merge(newer: NearbyMac, older?: NearbyMac): NearbyMac {
 /** From records in the order they were heard, one entry for each Mac, in an order that holds still. */
 export function listOnePerMac(sightings: Iterable<NearbyMac>): NearbyMac[] {
   const macs = new Map<string, NearbyMac>()
-  for (const sighting of sightings)
+  for (const sighting of sightings) {
     macs.set(sighting.bridgeId, merge(sighting, macs.get(sighting.bridgeId)))
+  }
 
   return [...macs.values()].sort(
     (one, other) =>

@@ -33,12 +33,15 @@ function checkHost(host: string): string {
 
   if (host === '') refuse('Enter the Mac’s IP address or host name.')
   if (host.length > MAX_HOST_LENGTH) refuse('That is too long to be an address.')
-  if (MEANT_AS_IPV4.test(host))
+  if (MEANT_AS_IPV4.test(host)) {
     refuse('An IP address is four numbers from 0 to 255, with dots between.')
-  if (host.includes(':'))
+  }
+  if (host.includes(':')) {
     refuse('That isn’t an IPv6 address. With a port, write it as [address]:port.')
-  if (!host.split('.').every((label) => HOST_NAME_LABEL.test(label)))
+  }
+  if (!host.split('.').every((label) => HOST_NAME_LABEL.test(label))) {
     refuse('A host name has only the letters a to z, digits and hyphens, as in studio-mac.local.')
+  }
 
   return host
 }

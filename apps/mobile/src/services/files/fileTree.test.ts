@@ -50,8 +50,9 @@ test('closing a folder hides what is in it', async () => {
 
 test('a folder of several pages is listed whole', async () => {
   const { mac, bridge } = await openTree()
-  for (let index = 0; index < 2500; index += 1)
+  for (let index = 0; index < 2500; index += 1) {
     bridge.projects.files.set(`${TIDES.path}/${index}`, '')
+  }
 
   await mac.fileTree.refresh(TIDES.path)
 

@@ -14,8 +14,9 @@ export function createFolderLoader(call: Call, treeStore: TreeStore): LoadFolder
     const isLatest = () => latestLoads.get(path) === thisLoad
 
     function show(listing: FolderListing): void {
-      if (isLatest())
+      if (isLatest()) {
         treeStore.setState(({ listings }) => ({ listings: { ...listings, [path]: listing } }))
+      }
     }
 
     // A whole listing stays on screen until its successor is whole, and while the Mac is offline.

@@ -111,8 +111,9 @@ export function createDeskChatService(dependencies: Dependencies) {
     if (gaps.length === 0) return 0
 
     try {
-      for (const { turns, nextTurnId } of gaps)
+      for (const { turns, nextTurnId } of gaps) {
         await adoptTurns(toTurns(session.id, turns), nextTurnId)
+      }
     } finally {
       // Even if the link drops, the turns are saved, and their replies heal by themselves.
       await sessionTable.markUpdated(session.id)

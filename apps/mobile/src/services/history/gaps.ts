@@ -41,8 +41,9 @@ export function findGaps<Turn extends { prompt: string }>(
     if (paired === undefined) continue
 
     const turns = history.slice(start, paired)
-    if (turns.some(({ prompt }) => !AGENT_NOTE.test(prompt)))
+    if (turns.some(({ prompt }) => !AGENT_NOTE.test(prompt))) {
       gaps.push({ turns, nextTurnId: turnId })
+    }
     start = paired + 1
   }
 

@@ -18,8 +18,9 @@ export function createHistoryEraser({ device, database, macStore, activeMac }: D
     const owedCallTable = createOwedCallTable(database, macId)
     const callEventually: CallEventually = (name, params) => owedCallTable.add({ name, params })
 
-    for (const sessionId of sessionIds)
+    for (const sessionId of sessionIds) {
       await deleteStoredSession({ device, database, macId, callEventually }, sessionId)
+    }
   }
 
   async function eraseOn(macId: string): Promise<void> {

@@ -17,8 +17,9 @@ export function createKeyRing({ keychain, byteTools }: Pick<Device, 'keychain' |
 
   async function read(macId: string): Promise<MacKeys> {
     const entry = await keychain.read(entryName(macId))
-    if (!entry)
+    if (!entry) {
       throw new FarperchError('unauthorized', 'This phone no longer has the keys for this Mac.')
+    }
 
     const { sharedKey, channelKey } = JSON.parse(entry) as Record<keyof MacKeys, string>
     return { sharedKey: decodeBase64(sharedKey), channelKey: decodeBase64(channelKey) }

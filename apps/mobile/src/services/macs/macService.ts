@@ -22,8 +22,9 @@ interface Dependencies extends AppContext {
 function parseName(text: string): string {
   const name = toOneLine(text)
   if (name === '') throw new FarperchError('bad_request', 'Enter a name.')
-  if (name.length > MAX_NAME_LENGTH)
+  if (name.length > MAX_NAME_LENGTH) {
     throw new FarperchError('bad_request', `A name has at most ${MAX_NAME_LENGTH} characters.`)
+  }
 
   return name
 }

@@ -39,8 +39,9 @@ function settleFence({ settled, pending }: MarkdownStream, fence: OpenFence): Ma
   const codeLines = lines.slice(0, closingIndex).map((line) => line.replace(fence.indent, ''))
   const code = extendCode(fence.code, codeLines)
 
-  if (closingIndex === -1)
+  if (closingIndex === -1) {
     return { settled, pending: lines.at(-1) ?? '', fence: { ...fence, code } }
+  }
 
   return settleProse({
     settled: [...settled, code],
@@ -78,8 +79,9 @@ function settleProse(stream: MarkdownStream): MarkdownStream {
   const pending = stream.pending.slice(lastStart)
 
   const opening = last?.type === 'code' && OPENING_FENCE.exec(pending)
-  if (opening)
+  if (opening) {
     return settleFence({ settled, pending: pending.slice(opening[0].length) }, openFence(opening))
+  }
 
   // Lexed alone, a list's last item would lose count where every item is written "1.".
   const number = unsettled?.type === 'item' ? unsettled.number : undefined
@@ -91,8 +93,9 @@ function settleProse(stream: MarkdownStream): MarkdownStream {
 
 function appendBite(before: MarkdownStream, bite: string): MarkdownStream {
   const stream = { ...before, pending: before.pending + bite }
-  if (stream.pending.length > MAX_BLOCK_LENGTH && !stream.fence)
+  if (stream.pending.length > MAX_BLOCK_LENGTH && !stream.fence) {
     return { settled: finish(stream), pending: '' }
+  }
   if (!bite.includes('\n')) return stream
 
   return stream.fence ? settleFence(stream, stream.fence) : settleProse(stream)

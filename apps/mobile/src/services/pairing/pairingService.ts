@@ -41,8 +41,9 @@ export function createPairingService({ device, macRecords, activeMac, createId }
 
     // The name in the code may have lost a space where a terminal wrapped it.
     await macRecords.savePaired({ id, bridgeId, name: macName, host: lanHost, port }, keys)
-    if (route === 'vpn')
+    if (route === 'vpn') {
       await macRecords.update(id, { vpnHost: host, isVpnHostChosen: host !== hostInCode })
+    }
     return id
   }
 

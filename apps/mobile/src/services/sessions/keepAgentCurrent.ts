@@ -26,8 +26,9 @@ export function keepAgentCurrent(dependencies: Dependencies): void {
   }
 
   function followDefaultAgent(settings: SettingsState, before: SettingsState): void {
-    if (settings.defaultAgent !== before.defaultAgent && isBlank(sessionStore.getState().current))
+    if (settings.defaultAgent !== before.defaultAgent && isBlank(sessionStore.getState().current)) {
       runInBackground(sessions.switchTo({ agentId: agents.pickDefault() }))
+    }
   }
 
   /** The user may have been at the Mac, installing an agent or signing in. */

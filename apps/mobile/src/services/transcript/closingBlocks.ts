@@ -41,8 +41,9 @@ export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolea
 
   if (reply.failure) blocks.push({ kind: 'failure', failure: reply.failure, canRetry: isLastTurn })
   else if (reply.status === 'stopped') blocks.push({ kind: 'outcome', text: 'Stopped' })
-  else if (reply.parts.length === 0)
+  else if (reply.parts.length === 0) {
     blocks.push({ kind: 'outcome', text: 'Finished with nothing to say' })
+  }
 
   return blocks
 }

@@ -33,8 +33,9 @@ export function createProseReader(turnId: string, passageKey: string): ProseRead
     if (newText === '' && isArriving === last.isArriving) return last.blocks
 
     stream = appendMarkdown(stream, newText)
-    for (const markdown of stream.settled.slice(settled.length))
+    for (const markdown of stream.settled.slice(settled.length)) {
       settled.push(toBlock(markdown, settled.length))
+    }
 
     const tail = readTail(stream, isArriving).map((markdown, offset, all) => {
       const index = settled.length + offset

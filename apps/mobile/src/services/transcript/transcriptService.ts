@@ -99,8 +99,9 @@ export function createTranscriptService(dependencies: Dependencies) {
   function showChanges(): void {
     const { turns } = transcriptStore.getState()
     const fresh = freshen(turns)
-    if (fresh.some((turn, index) => turn !== turns[index]))
+    if (fresh.some((turn, index) => turn !== turns[index])) {
       transcriptStore.setState({ turns: fresh })
+    }
   }
 
   function readReplyText(turnId: string): string {

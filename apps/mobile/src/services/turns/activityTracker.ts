@@ -25,8 +25,9 @@ export function createActivityTracker({ activityStore, liveTurns, sessions }: De
       const activity = readActivity(reply)
       if (activity) bySession[sessionId] = activity
     }
-    if (!shallow(bySession, activityStore.getState().bySession))
+    if (!shallow(bySession, activityStore.getState().bySession)) {
       activityStore.setState({ bySession })
+    }
   }
 
   function noteChunk(chunk: Chunk): void {

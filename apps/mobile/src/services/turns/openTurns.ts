@@ -74,8 +74,9 @@ export async function openTurns(dependencies: Dependencies) {
     activity.noteChunk(chunk)
     // What the agent asked before a Stop reached it no longer needs an answer.
     if (grown.reply.status !== 'stopped') attention.noteChunk(chunk)
-    if (chunk.kind === 'title')
+    if (chunk.kind === 'title') {
       runInBackground(sessions.takeAgentTitle(chunk.sessionId, chunk.title))
+    }
     if (chunk.kind === 'end') runInBackground(saver.saveNow())
   }
 

@@ -33,8 +33,9 @@ export function createTurnAdopter({ turnTable, liveTurns, follower }: Dependenci
     await (nextTurnId ? turnTable.insertBefore(nextTurnId, turns) : turnTable.insert(turns))
 
     const settled = await Promise.all(turns.map(fetchReply))
-    if (settled.includes(false))
+    if (settled.includes(false)) {
       throw new FarperchError('offline', 'The connection to the Mac was lost.')
+    }
   }
 
   function noteChange({ id, reply }: Turn): void {

@@ -39,8 +39,9 @@ export function createTurnFollower({ connection, liveTurns, sessions }: Dependen
 
   function noteRefusal(turnId: string, error: unknown): undefined {
     const isBeingRetried = liveTurns.find(turnId)?.reply.status === 'sending'
-    if (!isBeingRetried)
+    if (!isBeingRetried) {
       liveTurns.changeReply(turnId, (reply) => markRefused(reply, toFarperchError(error)))
+    }
   }
 
   async function followUnsettled(): Promise<void> {
