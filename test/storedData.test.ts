@@ -25,7 +25,7 @@ async function openRelease(version) {
   }
 
   const { app, mac } = await startApp(phone)
-  return { app, mac: mac(), turns: mac().transcriptStore.getState().turns, bridge }
+  return { app, mac: mac(), turns: mac().chat.transcriptStore.getState().turns, bridge }
 }
 
 describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
@@ -66,13 +66,13 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
     test('messages can be searched', async () => {
       const { mac } = await openRelease(version)
 
-      expect((await mac.chatSearch.find('MENDED')).messages).toHaveLength(1)
+      expect((await mac.history.search.find('MENDED')).messages).toHaveLength(1)
     })
 
     test('the draft is there', async () => {
       const { mac } = await openRelease(version)
 
-      expect(mac.drafts.read(mac.sessionStore.getState().current.id).text).toBe(
+      expect(mac.composer.drafts.read(mac.sessions.store.getState().current.id).text).toBe(
         'Half a thought, café 🌊',
       )
     })
@@ -80,13 +80,13 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
     test('the settings are there', async () => {
       const { app } = await openRelease(version)
 
-      expect(app.settingsStore.getState().screenQuality).toBe('high')
+      expect(app.settings.store.getState().screenQuality).toBe('high')
     })
 
     test('the phone has the build’s errors', async () => {
       const { mac } = await openRelease(version)
 
-      const lines = await mac.builds.readLog(mac.buildStore.getState().runs[0].id)
+      const lines = await mac.builds.readLog(mac.builds.store.getState().runs[0].id)
 
       expect(lines.filter(({ level }) => level === 'error')).toHaveLength(2)
     })
@@ -95,7 +95,10 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
       const { mac, bridge } = await openRelease(version)
       const phone = await bridge.connect()
 
-      await phone.call('build.follow', { runId: mac.buildStore.getState().runs[0].id, afterSeq: 0 })
+      await phone.call('build.follow', {
+        runId: mac.builds.store.getState().runs[0].id,
+        afterSeq: 0,
+      })
 
       expect(
         await until(() => phone.events('build.status').find(({ status }) => status === 'failed')),

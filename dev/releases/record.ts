@@ -17,19 +17,21 @@ import { startDemoMac } from '../mac/demoMac'
 const HOME_FOLDER = '/tmp/demo-mac'
 const OUTPUT = join(__dirname, version)
 
-async function failABuild({ projectStore, builds, buildStore }: OpenMac): Promise<void> {
+async function failABuild({ projects, builds }: OpenMac): Promise<void> {
   const tides = await until(() =>
-    projectStore.getState().projects.find(({ name }) => name === 'Tides'),
+    projects.store.getState().projects.find(({ name }) => name === 'Tides'),
   )
   await builds.startRemembered(tides.path, 'build')
-  await until(() => buildStore.getState().runs[0]?.status === 'failed')
+  await until(() => builds.store.getState().runs[0]?.status === 'failed')
 }
 
 async function allowUntilComplete(mac: OpenMac): Promise<void> {
   await until(async () => {
     const turn = chatOn(mac).lastTurn()
     const last = turn?.reply.parts.at(-1)
-    if (turn && last?.kind === 'approval') await mac.turns.approve(turn.id, last.requestId, 'yes')
+    if (turn && last?.kind === 'approval') {
+      await mac.chat.turns.approve(turn.id, last.requestId, 'yes')
+    }
 
     return turn?.reply.status === 'complete'
   })
@@ -44,7 +46,7 @@ async function record(): Promise<void> {
   await pair(bridge.invite().pairingString)
 
   const composer = driveComposer(mac(), phone)
-  app.changeSettings({ screenQuality: 'high' })
+  app.settings.change({ screenQuality: 'high' })
   await failABuild(mac())
   await chatOn(mac()).send('Fix the build')
   await allowUntilComplete(mac())

@@ -8,8 +8,29 @@ const LAYERS = [
   'stores',
   'db',
   'device',
+  'types',
 ]
 const FIRST_LAYER_WITHOUT_REACT = LAYERS.indexOf('services')
+
+/** From the top down, too. In every layer, a feature's folder may import only those after it. */
+const FEATURES = [
+  'settings',
+  'widget',
+  'history',
+  'chat',
+  'mirror',
+  'builds',
+  'git',
+  'changes',
+  'composer',
+  'sessions',
+  'projects',
+  'macs',
+  'connection',
+  'code',
+  '{common,ui}',
+]
+const LAYERS_WITH_FEATURES = 'apps/mobile/src/{components,hooks,services}'
 
 const notShipped = {
   regex: String.raw`^(\.\./)+(dev|test|bench)/|^@farperch/dev|^react-native-web$|^react-dom`,
@@ -73,7 +94,25 @@ function restrictLayer(layer, index) {
   return restrict([`apps/mobile/src/${layer}/**/*.{ts,tsx}`], patterns)
 }
 
+const featureOrder = {
+  files: [`${LAYERS_WITH_FEATURES}/**/*.{ts,tsx}`],
+  ignores: ['**/*.test.*'],
+  rules: {
+    'import-x/no-restricted-paths': [
+      'error',
+      {
+        zones: FEATURES.slice(1).map((feature, index) => ({
+          target: `${LAYERS_WITH_FEATURES}/${feature}/**`,
+          from: FEATURES.slice(0, index + 1).map((above) => `${LAYERS_WITH_FEATURES}/${above}/**`),
+          message: `Features import one way: ${FEATURES.join(' → ')}.`,
+        })),
+      },
+    ],
+  },
+}
+
 const importRules = [
+  featureOrder,
   restrict(
     ['packages/protocol/**/*.ts'],
     [{ regex: '^(node:|@farperch/)', message: 'The protocol does no I/O.' }],

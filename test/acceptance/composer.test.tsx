@@ -1,4 +1,4 @@
-import * as blockViews from '@farperch/mobile/src/components/transcript/BlockView'
+import * as blockViews from '@farperch/mobile/src/components/chat/BlockView'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { WORD_MS } from '../../dev/phone/standInDictation'

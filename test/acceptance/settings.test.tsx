@@ -1,5 +1,5 @@
 import { version } from '@farperch/mobile/package.json'
-import { openSettings } from '@farperch/mobile/src/services/settings/openSettings'
+import { createSettings } from '@farperch/mobile/src/services/settings/settingsService'
 import { screen } from '@testing-library/react-native'
 
 import { createFakeBridge } from '../fakeBridge/fakeBridge'
@@ -8,7 +8,7 @@ import { countRows, startTurn } from '../support/chatHistory'
 import { happen } from '../support/renderApp'
 import { renderScreen } from '../support/renderScreen'
 
-const readSaved = (phone) => openSettings(phone.device).settingsStore.getState()
+const readSaved = (phone) => createSettings(phone.device).store.getState()
 
 async function renderSettings() {
   const app = await renderScreen('Home', { screen: 'Settings' }, createFakeBridge())

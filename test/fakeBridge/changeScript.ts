@@ -4,6 +4,7 @@ import {
   type changeCalls,
   type CommitDetail,
   FarperchError,
+  gitCalls,
   type RepositoryStatus,
 } from '@farperch/protocol'
 
@@ -26,7 +27,7 @@ export function createChangeScript() {
     repositories.set(projectPath, { ...CLEAN, ...status })
   }
 
-  const handlers: HandlersFor<typeof changeCalls> = {
+  const handlers: HandlersFor<typeof changeCalls & typeof gitCalls> = {
     'git.status': ({ projectPath }) => ({ repository: repositories.get(projectPath) }),
     'git.diff': ({ path }) => fitDiff(path, hunks.get(path) ?? []),
     'git.show'({ commitId }) {

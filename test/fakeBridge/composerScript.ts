@@ -1,5 +1,5 @@
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
-import type { Offer, Params } from '@farperch/protocol'
+import type { ChatCapabilities, Params } from '@farperch/protocol'
 
 import type { Emit } from './script'
 
@@ -23,7 +23,7 @@ export function createComposerScript(emit: Emit) {
   /** A test may change this before the chat opens. */
   const abilities = { acceptsImages: true }
 
-  function makeOffer({ modelId = 'large', modeId = 'default' }: Picks): Offer {
+  function makeOffer({ modelId = 'large', modeId = 'default' }: Picks): ChatCapabilities {
     return {
       ...abilities,
       commands: COMMANDS,

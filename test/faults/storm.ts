@@ -28,11 +28,11 @@ export const WHOLE_TEXT = STEPS.map((step) => `${step}\n`).join('')
 type Phone = Awaited<ReturnType<typeof startFragilePhone>>
 
 async function startChats(phone: Phone): Promise<void> {
-  const { sessions, sessionStore } = phone.mac()
+  const { sessions } = phone.mac()
   for (let count = 0; count < CHATS_ON_EACH_PHONE; count += 1) {
     await sessions.startNew()
     // The first step does nothing but make this prompt unlike the others.
-    const mark = { stdout: `${sessionStore.getState().current.id}\n` }
+    const mark = { stdout: `${sessions.store.getState().current.id}\n` }
     await chatOn(phone.mac()).send(
       script(mark, ...STEPS.flatMap((step) => [{ say: `${step}\n` }, { pause: 30 }])),
     )
@@ -41,7 +41,7 @@ async function startChats(phone: Phone): Promise<void> {
 
 /** What the phone has on disk, once none of it is still working. */
 async function readWhenSettled(phone: Phone) {
-  const { macId, connection, connectionStore, sessionStore } = phone.mac()
+  const { macId, connection, connectionStore, sessions } = phone.mac()
   const turnTable = createTurnTable(await phone.database(), macId)
   const runTable = createBuildRunTable(await phone.database(), macId)
 
@@ -53,7 +53,7 @@ async function readWhenSettled(phone: Phone) {
   })
 
   const turns = await Promise.all(
-    sessionStore.getState().sessions.map(({ id }) => turnTable.listLatest(id, 9)),
+    sessions.store.getState().sessions.map(({ id }) => turnTable.listLatest(id, 9)),
   )
   const replies = turns.flat().map(({ reply }) => ({
     isWhole: reply.status === 'complete',

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 
-import { URL_SCHEME } from '@farperch/mobile/src/services/links/appLinks'
+import { URL_SCHEME } from '@farperch/mobile/src/services/widget/deepLinks'
 import { colors } from '@farperch/mobile/src/theme'
 import { XMLValidator } from 'fast-xml-parser'
 

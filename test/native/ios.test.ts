@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs'
 import { basename, join, relative } from 'node:path'
 
 import { PBXFileReference, XcodeProject } from '@bacons/xcode'
-import { URL_SCHEME } from '@farperch/mobile/src/services/links/appLinks'
+import { URL_SCHEME } from '@farperch/mobile/src/services/widget/deepLinks'
 import { fonts } from '@farperch/mobile/src/theme'
 import { SERVICE_TYPE } from '@farperch/protocol'
 

@@ -1,10 +1,10 @@
-const cleanUps: (() => unknown)[] = []
+const cleanups: (() => unknown)[] = []
 
 /** Lets a helper undo its own work, so that no test has to. */
-export function afterTest(cleanUp: () => unknown): void {
-  cleanUps.push(cleanUp)
+export function afterTest(cleanup: () => unknown): void {
+  cleanups.push(cleanup)
 }
 
 export async function cleanUpTest(): Promise<void> {
-  for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp()
+  for (const cleanup of cleanups.splice(0).reverse()) await cleanup()
 }

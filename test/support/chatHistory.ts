@@ -6,7 +6,7 @@ import { until } from './until'
 
 /** Sends a prompt in the current session, and gives that session once the agent is at work. */
 export async function startTurn({ mac, bridge }: PairedApp, text: string): Promise<Session> {
-  const readCurrent = () => mac.sessionStore.getState().current
+  const readCurrent = () => mac.sessions.store.getState().current
   const turnCount = bridge.agent.turns.length
 
   await chatOn(mac).send(text)

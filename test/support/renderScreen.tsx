@@ -1,5 +1,5 @@
-import { AppServices } from '@farperch/mobile/src/hooks/useApp'
-import { MacServices } from '@farperch/mobile/src/hooks/useMac'
+import { MacProvider } from '@farperch/mobile/src/components/connection/MacProvider'
+import { AppServices } from '@farperch/mobile/src/hooks/common/useApp'
 import { rootStack } from '@farperch/mobile/src/navigation/routes'
 import { createStaticNavigation } from '@react-navigation/native'
 import { render } from '@testing-library/react-native'
@@ -17,9 +17,9 @@ export async function renderScreen(name: string, params: object, bridge: FakeBri
   render(
     <GestureHandlerRootView>
       <AppServices value={app}>
-        <MacServices value={mac}>
+        <MacProvider mac={mac}>
           <Navigation initialState={{ routes: [{ name, params }] }} />
-        </MacServices>
+        </MacProvider>
       </AppServices>
     </GestureHandlerRootView>,
   )

@@ -1,5 +1,5 @@
-import type { Reply } from '@farperch/mobile/src/db/turnShapes'
-import { applyChunk, NEW_REPLY } from '@farperch/mobile/src/services/turns/applyChunk'
+import { applyChunk, NEW_REPLY } from '@farperch/mobile/src/services/chat/applyChunk'
+import type { Reply } from '@farperch/mobile/src/types/chat'
 import type { ChunkBody } from '@farperch/protocol'
 
 export function replyTo(bodies: ChunkBody[], start = NEW_REPLY): Reply {

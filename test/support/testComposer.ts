@@ -13,22 +13,24 @@ export const makePhoto = (name: string, content = randomBytes(100)) =>
 
 /** What a user does in the current session's composer, with no screens. */
 export function driveComposer(mac: OpenMac, phone: TestPhone) {
-  const session = () => mac.sessionStore.getState().current
+  const session = () => mac.sessions.store.getState().current
 
   function attach(...photos: PickedPhoto[]): Promise<string[]> {
     phone.device.photos.pick = () => Promise.resolve(photos)
-    return mac.draftImages.attach(session().id, 'library')
+    return mac.composer.draftImages.attach(session().id, 'library')
   }
 
   async function send(): Promise<void> {
-    await mac.drafts.submit(session().id, (prompt) => mac.turns.send(session(), prompt))
+    await mac.composer.drafts.submit(session().id, (prompt) =>
+      mac.chat.turns.send(session(), prompt),
+    )
     await until(() => session().titleSource !== 'none')
   }
 
   return {
     session,
-    draft: () => mac.drafts.read(session().id),
-    type: (text: string) => mac.drafts.change(session().id, { text }),
+    draft: () => mac.composer.drafts.read(session().id),
+    type: (text: string) => mac.composer.drafts.change(session().id, { text }),
     attach,
     send,
     listFiles: () => [...phone.shelf.keys()].filter((name) => name.startsWith('files/')),
@@ -38,6 +40,6 @@ export function driveComposer(mac: OpenMac, phone: TestPhone) {
 /** Paired with the fake bridge, whose projects have arrived. */
 export async function startComposer() {
   const started = await startPairedApp()
-  await until(() => started.mac.projectStore.getState().projects.length > 0)
+  await until(() => started.mac.projects.store.getState().projects.length > 0)
   return { ...started, ...driveComposer(started.mac, started.phone) }
 }

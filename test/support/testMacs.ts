@@ -53,7 +53,7 @@ export async function startBeside(...bridges: FakeBridge[]) {
     phone,
     network,
     state: () => mac().connectionStore.getState(),
-    saved: (index = 0): Mac | undefined => app.macStore.getState().macs[index],
+    saved: (index = 0): Mac | undefined => app.macs.store.getState().macs[index],
     dialledHosts: () => network.dials.map(({ host }) => host),
     advertise: (bridge: FakeBridge, address: Address) =>
       phone.device.serviceBrowser.advertise(recordFor(bridge, address)),

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { openChanges } from '@farperch/bridge/src/changes/openChanges'
+import { createChangeFeature } from '@farperch/bridge/src/changes/changeFeature'
 import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
 import { openRoots } from '@farperch/bridge/src/system/roots'
 
@@ -46,7 +46,7 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
   afterTest(processes.endAll)
 
   const host = { findProgram: () => Promise.resolve(hasGit ? GIT : undefined) }
-  const { handlers } = openChanges({ host, processes, roots: await openRoots([root]) })
+  const { handlers } = createChangeFeature({ host, processes, roots: await openRoots([root]) })
   const peer = {
     phoneId: 'phone',
     signal: new AbortController().signal,

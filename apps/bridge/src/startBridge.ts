@@ -1,17 +1,17 @@
-import { openAgents } from './agents/openAgents'
-import { openBuilds } from './builds/openBuilds'
-import { openChanges } from './changes/openChanges'
+import { createAgentFeature } from './agents/agentFeature'
+import { createBuildFeature } from './builds/buildFeature'
+import { createChangeFeature } from './changes/changeFeature'
 import { readConfig } from './config'
-import { openDiscovery } from './discovery/openDiscovery'
+import { createDiscoveryFeature } from './discovery/discoveryFeature'
 import type { FeatureContext } from './feature'
-import { openFiles } from './files/openFiles'
+import { createFileFeature } from './files/fileFeature'
 import type { Host } from './host'
-import { openMirror } from './mirror/openMirror'
+import { createMirrorFeature } from './mirror/mirrorFeature'
 import { createAdmission } from './pairing/admission'
 import { createPairingHandlers } from './pairing/handlers'
 import { openIdentity } from './pairing/identity'
 import { createInvitations } from './pairing/invitations'
-import { openProjects } from './projects/openProjects'
+import { createProjectFeature } from './projects/projectFeature'
 import { findUsualRoots } from './projects/usualRoots'
 import type { Handlers } from './server/handlers'
 import { listen } from './server/listen'
@@ -53,13 +53,13 @@ export async function startBridge(host: Host, options: BridgeOptions) {
 
   const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
   const context: FeatureContext = { host, config, dataFolder, roots, processes, sleepGuard, say }
-  const agents = await openAgents(context)
-  const projects = openProjects(context)
-  const files = openFiles(context)
-  const changes = openChanges(context)
-  const builds = await openBuilds(context)
-  const mirror = openMirror(context)
-  const discovery = openDiscovery(context, { ...mac, listenHost })
+  const agents = await createAgentFeature(context)
+  const projects = createProjectFeature(context)
+  const files = createFileFeature(context)
+  const changes = createChangeFeature(context)
+  const builds = await createBuildFeature(context)
+  const mirror = createMirrorFeature(context)
+  const discovery = createDiscoveryFeature(context, { ...mac, listenHost })
   const features = [discovery, agents, projects, files, changes, builds, mirror]
 
   const handlers: Handlers = {

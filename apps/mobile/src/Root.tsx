@@ -3,11 +3,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
-import { CrashBoundary } from './components/app/CrashBoundary'
+import { ErrorBoundary } from './components/ui/ErrorBoundary'
 import { FailureNotice } from './components/ui/FailureNotice'
 import { Screen } from './components/ui/Screen'
 import type { Device } from './device/device'
-import { useAppStart } from './hooks/useAppStart'
+import { useAppStart } from './hooks/common/useAppStart'
 import { AppNavigation } from './navigation/AppNavigation'
 import { colors } from './theme'
 
@@ -19,16 +19,14 @@ export function Root({ device }: { device: Device }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar barStyle="light-content" />
-          <CrashBoundary>
-            {start.status === 'ready' && <AppNavigation app={start.data} />}
-          </CrashBoundary>
-          {start.status === 'failed' && (
+          <ErrorBoundary>{start.app && <AppNavigation app={start.app} />}</ErrorBoundary>
+          {start.error && (
             <Screen>
               <FailureNotice
                 title="Farperch can’t start"
                 message={start.error.message}
-                isRetrying={start.isReloading}
-                onRetry={start.reload}
+                isRetrying={start.isRetrying}
+                onRetry={start.retry}
               />
             </Screen>
           )}

@@ -1,27 +1,33 @@
 import type * as v from 'valibot'
 
 import { agentCalls, agentEvents } from './schemas/agents'
-import { linkCalls, pairingCalls } from './schemas/bridge'
+import { connectionCalls, pairingCalls } from './schemas/bridge'
 import { buildCalls, buildEvents } from './schemas/builds'
 import { changeCalls } from './schemas/changes'
+import { deskChatCalls } from './schemas/deskChats'
 import { discoveryCalls } from './schemas/discovery'
 import { fileCalls } from './schemas/files'
+import { gitCalls } from './schemas/git'
 import { mirrorCalls, mirrorEvents } from './schemas/mirror'
 import { projectCalls } from './schemas/projects'
+import { turnCalls, turnEvents } from './schemas/turns'
 
 const calls = {
-  ...linkCalls,
+  ...connectionCalls,
   ...pairingCalls,
   ...discoveryCalls,
   ...agentCalls,
+  ...turnCalls,
+  ...deskChatCalls,
   ...projectCalls,
   ...fileCalls,
   ...changeCalls,
+  ...gitCalls,
   ...buildCalls,
   ...mirrorCalls,
 }
 
-const events = { ...agentEvents, ...buildEvents, ...mirrorEvents }
+const events = { ...agentEvents, ...turnEvents, ...buildEvents, ...mirrorEvents }
 
 export type CallName = keyof typeof calls
 export type Params<Name extends CallName> = v.InferOutput<(typeof calls)[Name]['params']>

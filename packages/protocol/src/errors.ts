@@ -14,9 +14,9 @@ export const WIRE_ERROR_CODES = [
 type WireErrorCode = (typeof WIRE_ERROR_CODES)[number]
 
 /** Failures of the link itself, which never travel in an answer. */
-type LinkErrorCode = 'offline' | 'bad_frame' | 'unauthorized' | 'other_mac' | 'other_version'
+type ConnectionErrorCode = 'offline' | 'bad_frame' | 'unauthorized' | 'other_mac' | 'other_version'
 
-export type ErrorCode = WireErrorCode | LinkErrorCode
+export type ErrorCode = WireErrorCode | ConnectionErrorCode
 
 /** An expected failure. Its message is a sentence fit to show the user. */
 export class FarperchError extends Error {

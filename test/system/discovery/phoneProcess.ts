@@ -2,10 +2,11 @@
 import { createApp } from '@farperch/mobile/src/services/createApp'
 import { formatAddress } from '@farperch/protocol'
 
-import '../../support/animationFrames'
 import { openNodeSocket } from '../../support/nodeSocket'
 import { createTestPhone } from '../../support/testPhone'
 import { bonjourBrowser } from './bonjourBrowser'
+
+import '../../support/animationFrames'
 
 export type PhoneRequest =
   { ask: 'look' | 'stopLooking' | 'comeToForeground' | 'report' } | { ask: 'pair'; code: string }
@@ -32,18 +33,18 @@ const started = start()
 let stopLooking: (() => void) | undefined
 
 async function answer(request: PhoneRequest): Promise<PhoneReport> {
-  const { lookout, pairing, nearbyStore, macStore, activeMac, comeToForeground } = await started
-  if (request.ask === 'look') stopLooking = lookout.watch()
+  const { macDiscovery, pairing, macs, activeMac, comeToForeground } = await started
+  if (request.ask === 'look') stopLooking = macDiscovery.watch()
   if (request.ask === 'stopLooking') stopLooking?.()
   if (request.ask === 'comeToForeground') comeToForeground()
   if (request.ask === 'pair') await pairing.pair(pairing.readCode(request.code))
 
   return {
-    nearby: nearbyStore
+    nearby: macDiscovery.store
       .getState()
       .macs.map(({ name, addresses }) => `${name} at ${addresses.map(formatAddress).join()}`),
     status: activeMac.store.getState().open?.connectionStore.getState().status,
-    savedAddress: macStore.getState().macs.map(formatAddress)[0],
+    savedAddress: macs.store.getState().macs.map(formatAddress)[0],
   }
 }
 

@@ -1,5 +1,5 @@
 import type { ContentBlock, SessionUpdate, StopReason } from '@agentclientprotocol/sdk'
-import type { ChunkBody, Offer } from '@farperch/protocol'
+import type { ChatCapabilities, ChunkBody } from '@farperch/protocol'
 
 import {
   applyReport,
@@ -22,7 +22,7 @@ interface Choices {
 export interface ChatRequest extends Omit<Launch, 'listener'>, Choices {
   remoteSessionId?: string
   onChunk: (chunk: ChunkBody) => void
-  onOffer: (offer: Offer) => void
+  onOffer: (offer: ChatCapabilities) => void
   /** Gets the chat's history, as the agent replays it. */
   onReplay?: (update: SessionUpdate) => void
   ask: Ask
@@ -60,7 +60,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   })
   const { sessionId } = session
 
-  function offer(): Offer {
+  function offer(): ChatCapabilities {
     return { ...options, acceptsImages: agent.capabilities.promptCapabilities?.image ?? false }
   }
 

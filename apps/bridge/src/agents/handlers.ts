@@ -1,4 +1,4 @@
-import type { agentCalls, Result } from '@farperch/protocol'
+import { type agentCalls, deskChatCalls, type Result, turnCalls } from '@farperch/protocol'
 
 import type { HandlersFor, Peer } from '../server/handlers'
 import type { ChatParams } from './chatKeeper'
@@ -9,7 +9,7 @@ import type { LiveSessions } from './liveSessions'
 export function createAgentHandlers(
   sessions: LiveSessions,
   dependencies: SessionDependencies,
-): HandlersFor<typeof agentCalls> {
+): HandlersFor<typeof agentCalls & typeof turnCalls & typeof deskChatCalls> {
   const { roster, archive, sessionFolders } = dependencies
   const deskChats = createDeskChats(sessions, dependencies)
   const findRunning = (turnId: string) => sessions.findByTurn(turnId)?.latest()

@@ -1,4 +1,4 @@
-import { FarperchError, type Offer, type Params, type Result } from '@farperch/protocol'
+import { type ChatCapabilities, FarperchError, type Params, type Result } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import type { Roots } from '../system/roots'
@@ -48,7 +48,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     }
   }
 
-  function announceOffer(offer: Offer): void {
+  function announceOffer(offer: ChatCapabilities): void {
     for (const peer of watchers) peer.emit('agent.offer', { sessionId, offer }).catch(console.error)
   }
 

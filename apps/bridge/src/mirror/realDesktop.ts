@@ -1,9 +1,9 @@
 import type { MacInput } from '@farperch/protocol'
 
 import { scriptProgram } from '../system/scriptProgram'
-import { createCamera } from './camera'
 import type { Desktop, DesktopSession } from './desktop'
 import type { Machine } from './machine'
+import { createCamera } from './screenCapture'
 import { typeText } from './typeText'
 import { createWorker } from './worker'
 import type { InputMethods } from './workers/input'

@@ -1,6 +1,6 @@
 import type { Database } from '../device/database'
+import type { Prompt } from '../types/chat'
 import { sql } from './sql'
-import type { Prompt } from './turnShapes'
 
 export type DraftTable = ReturnType<typeof createDraftTable>
 

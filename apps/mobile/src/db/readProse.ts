@@ -1,4 +1,4 @@
-import { isOpenText, type Part } from './turnShapes'
+import { isOpenText, type Part } from '../types/chat'
 
 /** What a reply says, without its thoughts and cards. */
 export function readProse(parts: Part[]): string {

@@ -1,6 +1,6 @@
 import type { Database, Statement } from '../device/database'
+import type { Attachment, Failure, Part, Reply, Turn } from '../types/chat'
 import { type Flag, sql } from './sql'
-import type { Attachment, Failure, Part, Reply, Turn } from './turnShapes'
 import { insertTurn, saveReply } from './turnWrites'
 
 interface TurnRow {

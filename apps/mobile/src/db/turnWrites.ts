@@ -1,8 +1,8 @@
 import type { Statement } from '../device/database'
+import type { Part, Turn } from '../types/chat'
 import { foldForSearch } from './foldForSearch'
 import { readProse } from './readProse'
 import { sql } from './sql'
-import type { Part, Turn } from './turnShapes'
 
 const promptIdOf = (turn: Turn) => `${turn.id}/prompt`
 const replyIdOf = (turn: Turn) => `${turn.id}/reply`

@@ -1,8 +1,8 @@
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native'
 import { useStore } from 'zustand'
 
-import { AppServices } from '../hooks/useApp'
-import { MacServices } from '../hooks/useMac'
+import { MacProvider } from '../components/connection/MacProvider'
+import { AppServices } from '../hooks/common/useApp'
 import type { App } from '../services/createApp'
 import { colors } from '../theme'
 import { rootStack } from './routes'
@@ -17,9 +17,9 @@ export function AppNavigation({ app }: { app: App }) {
   // The key remounts every screen with each Mac, so nothing of one can show under another.
   return (
     <AppServices value={app}>
-      <MacServices key={openCount} value={open}>
+      <MacProvider key={openCount} mac={open}>
         <Navigation theme={THEME} />
-      </MacServices>
+      </MacProvider>
     </AppServices>
   )
 }

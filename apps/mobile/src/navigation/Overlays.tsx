@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { LinkOpener } from '../components/app/LinkOpener'
-import { ToastBanner } from '../components/app/ToastBanner'
-import { SessionAlert } from '../components/transcript/SessionAlert'
-import { useHasMac } from '../hooks/useMac'
+import { SessionAlert } from '../components/chat/SessionAlert'
+import { Toast } from '../components/ui/Toast'
+import { DeepLinkHandler } from '../components/widget/DeepLinkHandler'
+import { useHasMac } from '../hooks/common/useMac'
 
 /** What lies over every screen. */
 export function Overlays({ children }: { children: ReactNode }) {
@@ -13,8 +13,8 @@ export function Overlays({ children }: { children: ReactNode }) {
     <>
       {children}
       {hasMac && <SessionAlert />}
-      <ToastBanner />
-      <LinkOpener />
+      <Toast />
+      <DeepLinkHandler />
     </>
   )
 }

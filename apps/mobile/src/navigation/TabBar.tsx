@@ -10,8 +10,8 @@ import { Glass } from '../components/ui/Glass'
 import { type Glyph, Icon } from '../components/ui/Icon'
 import { Text } from '../components/ui/Text'
 import { Touchable } from '../components/ui/Touchable'
-import { useMac } from '../hooks/useMac'
-import type { TabName } from '../hooks/useShowTab'
+import { useMac } from '../hooks/common/useMac'
+import type { TabName } from '../hooks/common/useShowTab'
 import { centered, colors, readableColumn, space, tones } from '../theme'
 
 const ICONS: Record<TabName, Glyph> = {
@@ -57,7 +57,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const unreadCount = useStore(
-    useMac().sessionStore,
+    useMac().sessions.store,
     ({ sessions }) => sessions.filter(({ isUnread }) => isUnread).length,
   )
 

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
-import { guardScreen } from '../components/app/CrashBoundary'
-import { useHasMac } from '../hooks/useMac'
+import { guardScreen } from '../components/ui/ErrorBoundary'
+import { useHasMac } from '../hooks/common/useMac'
 import { AboutScreen } from '../screens/AboutScreen'
 import { BuildLogScreen } from '../screens/BuildLogScreen'
 import { ChatScreen } from '../screens/ChatScreen'

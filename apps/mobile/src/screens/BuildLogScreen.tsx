@@ -6,16 +6,16 @@ import { useState } from 'react'
 import { useStore } from 'zustand'
 
 import { BuildLog } from '../components/builds/BuildLog'
-import { FromMac } from '../components/macs/FromMac'
+import { QueryView } from '../components/connection/QueryView'
 import { IconButton } from '../components/ui/IconButton'
 import { IconSwitch } from '../components/ui/IconSwitch'
 import { Notice } from '../components/ui/Notice'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
-import { useAction } from '../hooks/useAction'
-import { useApp } from '../hooks/useApp'
-import { useBuildLog } from '../hooks/useBuildLog'
-import { useMac } from '../hooks/useMac'
+import { useBuildLog } from '../hooks/builds/useBuildLog'
+import { useAction } from '../hooks/common/useAction'
+import { useApp } from '../hooks/common/useApp'
+import { useMac } from '../hooks/common/useMac'
 import { withoutDetail, writeSharedLog } from '../services/builds/logTexts'
 import type { BuildRun } from '../stores/buildStore'
 
@@ -27,7 +27,7 @@ function RunLog({ run }: { run: BuildRun }) {
   const [isFull, setIsFull] = useState(false)
 
   const share = useAction(() => {
-    const lines = log.status === 'ready' ? log.data : []
+    const lines = log.data ?? []
     return device.share(writeSharedLog(run, isFull ? lines : withoutDetail(lines)))
   })
 
@@ -42,16 +42,16 @@ function RunLog({ run }: { run: BuildRun }) {
         />
         <IconButton label="Share the log" icon={Share} onPress={share.run} />
       </ScreenHeader>
-      <FromMac loaded={log} subject="the log">
+      <QueryView query={log} subject="the log">
         {(lines) => <BuildLog run={run} lines={lines} isFull={isFull} />}
-      </FromMac>
+      </QueryView>
     </Screen>
   )
 }
 
 export function BuildLogScreen({ route: { params } }: Props) {
-  const { buildStore } = useMac()
-  const run = useStore(buildStore, ({ runs }) => runs.find(({ id }) => id === params.runId))
+  const { builds } = useMac()
+  const run = useStore(builds.store, ({ runs }) => runs.find(({ id }) => id === params.runId))
   if (run) return <RunLog key={run.id} run={run} />
 
   return (

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native'
 import PanelLeft from 'lucide-react-native/icons/panel-left'
 import SquarePen from 'lucide-react-native/icons/square-pen'
 
-import { AgentChips } from '../components/agents/AgentChips'
+import { Transcript } from '../components/chat/Transcript'
 import { Composer } from '../components/composer/Composer'
 import { FirstPrompts } from '../components/composer/FirstPrompts'
 import { MacHeader } from '../components/macs/MacHeader'
 import { PairAgainBar } from '../components/macs/PairAgainBar'
-import { Transcript } from '../components/transcript/Transcript'
+import { AgentChips } from '../components/sessions/AgentChips'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
-import { useAction } from '../hooks/useAction'
-import { useMac } from '../hooks/useMac'
+import { useAction } from '../hooks/common/useAction'
+import { useMac } from '../hooks/common/useMac'
 
 export function ChatScreen() {
   const navigation = useNavigation()

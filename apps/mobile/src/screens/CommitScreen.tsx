@@ -1,30 +1,27 @@
 import { shortCommitId } from '@farperch/protocol'
 import type { StaticScreenProps } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useQuery } from '@tanstack/react-query'
 
 import { ChangeRows } from '../components/changes/ChangeRows'
 import { CommitCard } from '../components/changes/CommitCard'
-import { FromMac } from '../components/macs/FromMac'
+import { QueryView } from '../components/connection/QueryView'
+import { AskBar } from '../components/projects/viewer/AskBar'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
-import { AskBar } from '../components/viewer/AskBar'
-import { useMac } from '../hooks/useMac'
-import { useMacLoad } from '../hooks/useMacLoad'
+import { useMac } from '../hooks/common/useMac'
 import { listFileRows } from '../services/changes/changeRows'
-import { fileNameOf } from '../services/text/paths'
-import { mentionCommit } from '../services/viewer/askAbout'
+import { fileNameOf } from '../services/common/paths'
+import { mentionCommit } from '../services/projects/viewer/askAbout'
 
 type Props = StaticScreenProps<{ projectPath: string; commitId: string }>
 
 export function CommitScreen({ route: { params } }: Props) {
   const { projectPath, commitId } = params
-  const { connection } = useMac()
-  const loaded = useMacLoad(
-    useCallback(
-      () => connection.call('git.show', { projectPath, commitId }),
-      [connection, projectPath, commitId],
-    ),
-  )
+  const { git } = useMac()
+  const query = useQuery({
+    queryKey: ['commit', projectPath, commitId],
+    queryFn: () => git.fetchCommit(projectPath, commitId),
+  })
 
   return (
     <Screen reachesBottom>
@@ -32,7 +29,7 @@ export function CommitScreen({ route: { params } }: Props) {
         title="Commit"
         subtitle={`${fileNameOf(projectPath)} · ${shortCommitId(commitId)}`}
       />
-      <FromMac loaded={loaded} subject="the commit">
+      <QueryView query={query} subject="the commit">
         {(commit) => (
           <>
             <ChangeRows
@@ -47,7 +44,7 @@ export function CommitScreen({ route: { params } }: Props) {
             />
           </>
         )}
-      </FromMac>
+      </QueryView>
     </Screen>
   )
 }

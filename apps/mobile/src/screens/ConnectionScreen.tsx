@@ -2,18 +2,18 @@ import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { LocalNetworkDenied } from '../components/discovery/LocalNetworkDenied'
+import { PairAgainButton, TryNowButton } from '../components/connection/ReconnectButton'
 import { ConnectionSummary } from '../components/macs/ConnectionSummary'
-import { PairAgainButton, TryNowButton } from '../components/macs/ReconnectButton'
+import { LocalNetworkDenied } from '../components/macs/LocalNetworkDenied'
 import { RemoteAccess } from '../components/macs/RemoteAccess'
 import { TriedAddresses } from '../components/macs/TriedAddresses'
 import { VpnAddressSheet } from '../components/macs/VpnAddressSheet'
 import { buttonRow } from '../components/ui/buttonRow'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
-import { useApp } from '../hooks/useApp'
-import { useMac } from '../hooks/useMac'
-import { useMacRecord } from '../hooks/useMacRecord'
+import { useApp } from '../hooks/common/useApp'
+import { useMac } from '../hooks/common/useMac'
+import { useMacRecord } from '../hooks/connection/useMacRecord'
 import { listTries, mayNeedPairing } from '../services/connection/describeDetails'
 import { space } from '../theme'
 
@@ -21,7 +21,7 @@ export function ConnectionScreen() {
   const mac = useMacRecord()
   const { connection, connectionStore } = useMac()
   const state = useStore(connectionStore)
-  const isDenied = useStore(useApp().nearbyStore, (nearby) => nearby.isDenied)
+  const isDenied = useStore(useApp().macDiscovery.store, (nearby) => nearby.isDenied)
   const [isEditingVpn, setIsEditingVpn] = useState(false)
 
   // A connection's first ping queues behind all that loads with it, so measure afresh.

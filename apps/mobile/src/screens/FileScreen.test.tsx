@@ -12,7 +12,7 @@ const LONGER_THAN_A_RETRY_MS = 5000
 
 const at = (name) => `${TIDES.path}/${name}`
 const line = (number) => new RegExp(`^Line ${number}:`)
-const noteEdit = (mac) => mac.activityStore.setState({ editCounts: { [TIDES.path]: 1 } })
+const noteEdit = (mac) => void mac.queries.invalidateProject(TIDES.path)
 
 function renderFile(name = 'Tide.swift', text = CODE, bridge = createFakeBridge()) {
   bridge.viewer.texts.set(at(name), text)

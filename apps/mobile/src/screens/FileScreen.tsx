@@ -1,30 +1,32 @@
 import type { StaticScreenProps } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
+import { FileHeader } from '../components/projects/viewer/FileHeader'
+import { FileQueryView } from '../components/projects/viewer/FileQueryView'
+import { ImageFile } from '../components/projects/viewer/ImageFile'
+import { TextFile } from '../components/projects/viewer/TextFile'
 import { Screen } from '../components/ui/Screen'
-import { FileFromMac } from '../components/viewer/FileFromMac'
-import { FileHeader } from '../components/viewer/FileHeader'
-import { ImageFile } from '../components/viewer/ImageFile'
-import { TextFile } from '../components/viewer/TextFile'
-import { useMac } from '../hooks/useMac'
-import { useProjectLoad } from '../hooks/useProjectLoad'
-import { placeFile } from '../services/viewer/filePlace'
+import { useMac } from '../hooks/common/useMac'
+import { projectKey, shownData } from '../services/connection/queries'
+import { placeFile } from '../services/projects/viewer/filePlace'
 
 type Props = StaticScreenProps<{ path: string; line?: number; projectPath?: string }>
 
 export function FileScreen({ route }: Props) {
   const { path, line, projectPath } = route.params
-  const { viewer, projectStore } = useMac()
-  const projects = useStore(projectStore, (state) => state.projects)
+  const mac = useMac()
+  const projects = useStore(mac.projects.store, (state) => state.projects)
   const place = placeFile(projects, path, projectPath)
-  const read = useCallback(() => viewer.read(path), [viewer, path])
-  const loaded = useProjectLoad(place.projectPath, read)
+  const query = useQuery({
+    queryKey: projectKey(place.projectPath, 'file', path),
+    queryFn: () => mac.files.read(path),
+  })
 
   return (
     <Screen reachesBottom isFullWidth>
-      {loaded.status !== 'ready' && <FileHeader place={place} />}
-      <FileFromMac loaded={loaded} subject="the file">
+      {!shownData(query) && <FileHeader place={place} />}
+      <FileQueryView query={query} subject="the file">
         {(content) =>
           'image' in content ? (
             <ImageFile place={place} {...content} />
@@ -32,7 +34,7 @@ export function FileScreen({ route }: Props) {
             <TextFile key={line} place={place} line={line} {...content} />
           )
         }
-      </FileFromMac>
+      </FileQueryView>
     </Screen>
   )
 }

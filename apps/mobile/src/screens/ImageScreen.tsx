@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 
-import { ZoomableImage } from '../components/composer/ZoomableImage'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
-import type { Attachment } from '../db/turnShapes'
-import { useApp } from '../hooks/useApp'
-import { formatBytes } from '../services/text/format'
+import { ZoomableImage } from '../components/ui/ZoomableImage'
+import { useApp } from '../hooks/common/useApp'
+import { formatBytes } from '../services/common/format'
+import type { Attachment } from '../types/chat'
 
 export function ImageScreen({ route }: StaticScreenProps<{ image: Attachment }>) {
   const { path, width, height, bytes } = route.params.image

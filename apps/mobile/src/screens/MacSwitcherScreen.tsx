@@ -16,19 +16,19 @@ import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { SectionLabel } from '../components/ui/SectionLabel'
 import { Text } from '../components/ui/Text'
 import type { Mac } from '../db/macTable'
-import { useApp } from '../hooks/useApp'
-import { useConnection } from '../hooks/useConnection'
-import { useGoToMac } from '../hooks/useGoToMac'
-import { useMacRecord } from '../hooks/useMacRecord'
-import { useNearbyMacs } from '../hooks/useNearbyMacs'
-import { useNow } from '../hooks/useNow'
+import { useApp } from '../hooks/common/useApp'
+import { useNow } from '../hooks/common/useNow'
+import { useConnection } from '../hooks/connection/useConnection'
+import { useMacRecord } from '../hooks/connection/useMacRecord'
+import { useGoToMac } from '../hooks/macs/useGoToMac'
+import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import { describePresence } from '../services/macs/describePresence'
-import { tellApart } from '../services/macs/tellApart'
+import { disambiguateName } from '../services/macs/disambiguateName'
 import { space } from '../theme'
 
 export function MacSwitcherScreen() {
   const navigation = useNavigation()
-  const { macs } = useStore(useApp().macStore)
+  const { macs } = useStore(useApp().macs.store)
   const openMac = useMacRecord()
   const otherMacs = macs.filter((mac) => mac !== openMac)
   const nearby = useNearbyMacs()
@@ -47,7 +47,7 @@ export function MacSwitcherScreen() {
     return (
       <MacRow
         key={mac.id}
-        name={tellApart(mac, macs)}
+        name={disambiguateName(mac, macs)}
         presence={presence}
         onPress={() => goToMac(mac)}
         onMenu={() => setSheet({ mac, kind: 'menu' })}
@@ -89,7 +89,7 @@ export function MacSwitcherScreen() {
       {sheet && (
         <MacSheet
           {...sheet}
-          shownName={tellApart(sheet.mac, macs)}
+          shownName={disambiguateName(sheet.mac, macs)}
           onOpen={(kind) => setSheet({ ...sheet, kind })}
           onClose={() => setSheet(undefined)}
         />

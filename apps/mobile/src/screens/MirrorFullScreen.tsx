@@ -16,13 +16,13 @@ import { ZoomButton } from '../components/mirror/ZoomButton'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
-import { useMac } from '../hooks/useMac'
-import { useTypingOnMac } from '../hooks/useTypingOnMac'
+import { useMac } from '../hooks/common/useMac'
+import { useTypingOnMac } from '../hooks/mirror/useTypingOnMac'
 import { row, space } from '../theme'
 
 export function MirrorFullScreen() {
   const navigation = useNavigation()
-  const isDenied = useStore(useMac().mirrorStore, ({ feed }) => feed.status === 'denied')
+  const isDenied = useStore(useMac().mirror.store, ({ feed }) => feed.status === 'denied')
   const typing = useTypingOnMac()
 
   // A tablet may stay upright. Trays at its sides would then narrow the picture.

@@ -16,13 +16,13 @@ import { Stage } from '../components/mirror/Stage'
 import { TrackpadStage } from '../components/mirror/TrackpadStage'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
-import { useMac } from '../hooks/useMac'
-import { useTypingOnMac } from '../hooks/useTypingOnMac'
+import { useMac } from '../hooks/common/useMac'
+import { useTypingOnMac } from '../hooks/mirror/useTypingOnMac'
 import { readableColumn, row, space } from '../theme'
 
 export function MirrorScreen() {
   const navigation = useNavigation()
-  const feed = useStore(useMac().mirrorStore, (mirror) => mirror.feed)
+  const feed = useStore(useMac().mirror.store, (mirror) => mirror.feed)
   const typing = useTypingOnMac()
   const [showsGestures, setShowsGestures] = useState(false)
 

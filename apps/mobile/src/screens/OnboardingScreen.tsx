@@ -8,7 +8,7 @@ import { Card } from '../components/ui/Card'
 import { Logo } from '../components/ui/Logo'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
-import { useRoomForText } from '../hooks/useRoomForText'
+import { useRoomForText } from '../hooks/common/useRoomForText'
 import { space } from '../theme'
 
 const SHORT_SCREEN_HEIGHT = 700

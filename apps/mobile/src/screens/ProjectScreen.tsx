@@ -7,20 +7,20 @@ import { useStore } from 'zustand'
 import { BuildDock } from '../components/builds/BuildDock'
 import { BuildHistory } from '../components/builds/BuildHistory'
 import { ChangeList } from '../components/changes/ChangeList'
-import { FileSearchBar } from '../components/files/FileSearchBar'
-import { FileSearchResults } from '../components/files/FileSearchResults'
-import { FileTree } from '../components/files/FileTree'
+import { FileSearchBar } from '../components/projects/FileSearchBar'
+import { FileSearchResults } from '../components/projects/FileSearchResults'
+import { FileTree } from '../components/projects/FileTree'
 import { type Section, SectionSegments } from '../components/projects/SectionSegments'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
-import { useApp } from '../hooks/useApp'
-import { useChatInProject } from '../hooks/useChatInProject'
-import { useGitSummary } from '../hooks/useGitSummary'
-import { useMac } from '../hooks/useMac'
-import { useRoomForText } from '../hooks/useRoomForText'
+import { useGitSummary } from '../hooks/changes/useGitStatus'
+import { useApp } from '../hooks/common/useApp'
+import { useMac } from '../hooks/common/useMac'
+import { useRoomForText } from '../hooks/common/useRoomForText'
+import { useChatInProject } from '../hooks/projects/useChatInProject'
+import { fileNameOf } from '../services/common/paths'
 import { abbreviateHome } from '../services/projects/projectWords'
-import { fileNameOf } from '../services/text/paths'
 
 /** With less, as with large text, the dock would crowd out the list, so it keeps to Builds. */
 const MIN_HEIGHT_FOR_DOCK = 460
@@ -31,7 +31,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const navigation = useNavigation()
   const { toasts } = useApp()
   const mac = useMac()
-  const { projects, homeFolder } = useStore(mac.projectStore)
+  const { projects, homeFolder } = useStore(mac.projects.store)
   const git = useGitSummary(path)
   const chat = useChatInProject()
   const room = useRoomForText()

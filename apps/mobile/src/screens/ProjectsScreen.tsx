@@ -3,18 +3,36 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { LastBuild } from '../components/builds/LastBuild'
+import { RunButton } from '../components/builds/RunButton'
+import { BranchSummary } from '../components/changes/BranchSummary'
 import { MacHeader } from '../components/macs/MacHeader'
 import { PairAgainBar } from '../components/macs/PairAgainBar'
 import { NoProjects } from '../components/projects/NoProjects'
 import { ProjectList } from '../components/projects/ProjectList'
+import { RecentProject } from '../components/projects/RecentProject'
 import { Screen } from '../components/ui/Screen'
 import { SearchField } from '../components/ui/SearchField'
 import { Text } from '../components/ui/Text'
-import { useMac } from '../hooks/useMac'
+import { useMac } from '../hooks/common/useMac'
+import type { Project } from '../stores/projectStore'
 import { space } from '../theme'
 
+function renderRecent(project: Project) {
+  const { path } = project
+  return (
+    <RecentProject
+      key={path}
+      project={project}
+      branch={<BranchSummary projectPath={path} />}
+      lastBuild={<LastBuild projectPath={path} />}
+      runButton={<RunButton projectPath={path} />}
+    />
+  )
+}
+
 export function ProjectsScreen() {
-  const projectCount = useStore(useMac().projectStore, ({ projects }) => projects.length)
+  const projectCount = useStore(useMac().projects.store, ({ projects }) => projects.length)
   const [query, setQuery] = useState('')
 
   return (
@@ -33,7 +51,11 @@ export function ProjectsScreen() {
           />
         )}
       </View>
-      {projectCount > 0 ? <ProjectList query={query.trim()} /> : <NoProjects />}
+      {projectCount > 0 ? (
+        <ProjectList query={query.trim()} renderRecent={renderRecent} />
+      ) : (
+        <NoProjects />
+      )}
     </Screen>
   )
 }

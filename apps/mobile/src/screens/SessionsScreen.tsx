@@ -7,33 +7,35 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
+import { ChatSearchResults } from '../components/history/ChatSearchResults'
+import { DeskChatsLink } from '../components/history/DeskChatsLink'
+import { SessionSheets } from '../components/history/SessionSheets'
 import { AgentFilter } from '../components/sessions/AgentFilter'
-import { ChatSearchResults } from '../components/sessions/ChatSearchResults'
 import { SessionList } from '../components/sessions/SessionList'
-import { SessionSheets, type SessionTask } from '../components/sessions/SessionSheets'
+import type { SessionTask } from '../components/sessions/SessionRow'
 import { Button } from '../components/ui/Button'
 import { IconButton } from '../components/ui/IconButton'
 import { Notice } from '../components/ui/Notice'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { SearchField } from '../components/ui/SearchField'
-import { useAction } from '../hooks/useAction'
-import { useConnection } from '../hooks/useConnection'
-import { useMac } from '../hooks/useMac'
-import { useShowTab } from '../hooks/useShowTab'
+import { useAction } from '../hooks/common/useAction'
+import { useMac } from '../hooks/common/useMac'
+import { useShowTab } from '../hooks/common/useShowTab'
+import { useConnection } from '../hooks/connection/useConnection'
 import { isBlank } from '../services/sessions/sessionService'
 import { space } from '../theme'
 
 export function SessionsScreen() {
   const navigation = useNavigation()
-  const { sessionStore, sessions } = useMac()
+  const { sessions } = useMac()
   const { macName } = useConnection()
   const showTab = useShowTab()
   const [query, setQuery] = useState('')
   const [agentId, setAgentId] = useState<AgentId>()
   const [task, setTask] = useState<SessionTask>()
 
-  const listed = useStore(sessionStore).sessions.filter((session) => !isBlank(session))
+  const listed = useStore(sessions.store).sessions.filter((session) => !isBlank(session))
   const shown = agentId ? listed.filter((session) => session.agentId === agentId) : listed
   const isSearching = query.trim() !== ''
 
@@ -47,7 +49,11 @@ export function SessionsScreen() {
     if (isSearching) {
       return <ChatSearchResults query={query} agentId={agentId} sessions={shown} onTask={setTask} />
     }
-    if (shown.length > 0) return <SessionList key={agentId} sessions={shown} onTask={setTask} />
+    if (shown.length > 0) {
+      return (
+        <SessionList key={agentId} sessions={shown} footer={<DeskChatsLink />} onTask={setTask} />
+      )
+    }
 
     return (
       <Notice icon={MessagesSquare} title="No sessions yet — say hi to an agent">
@@ -75,7 +81,7 @@ export function SessionsScreen() {
         </>
       )}
       {renderContent()}
-      {task && <SessionSheets task={task} onTask={setTask} />}
+      <SessionSheets task={task} onTask={setTask} />
     </Screen>
   )
 }

@@ -1,56 +1,158 @@
 import type { Mac } from '../db/macTable'
-import { createActivityStore } from '../stores/activityStore'
-import { openBuilds } from './builds/openBuilds'
-import { openChanges } from './changes/openChanges'
-import { openWithCleanUps } from './cleanUps'
-import { type ConnectionDependencies, openConnection } from './connection/openConnection'
-import type { MacContext } from './contexts'
-import { openComposer } from './drafts/openComposer'
-import { openFiles } from './files/openFiles'
-import { openHistory } from './history/openHistory'
-import { openMirror } from './mirror/openMirror'
-import { openProjects } from './projects/openProjects'
-import { openSessions } from './sessions/openSessions'
-import { openTurns } from './turns/openTurns'
-import { openViewer } from './viewer/openViewer'
+import type { Database } from '../device/database'
+import type { Device } from '../device/device'
+import { createBuilds } from './builds/createBuilds'
+import { createChangeService } from './changes/changeService'
+import { createChat } from './chat/createChat'
+import { openWithCleanups } from './common/cleanups'
+import type { RunInBackground } from './common/toasts'
+import { createComposer } from './composer/createComposer'
+import { createQueries } from './connection/queries'
+import { createGitService } from './git/gitService'
+import { createHistory } from './history/createHistory'
+import { createMacConnection } from './macs/macConnection'
+import type { MacDiscovery } from './macs/macDiscovery'
+import type { MacRecords } from './macs/macRecords'
+import { createMirror } from './mirror/createMirror'
+import { createFileService } from './projects/fileService'
+import { createFileTree } from './projects/fileTree'
+import { createProjectService } from './projects/projectService'
+import { createAgentService } from './sessions/agentService'
+import { keepAgentCurrent } from './sessions/keepAgentCurrent'
+import { createSessionService } from './sessions/sessionService'
+import type { Settings } from './settings/settingsService'
+
+interface Dependencies {
+  device: Device
+  database: Database
+  settings: Settings
+  macRecords: MacRecords
+  macDiscovery: MacDiscovery
+  createId: () => string
+  runInBackground: RunInBackground
+}
 
 export type OpenMac = Awaited<ReturnType<typeof openMac>>
 
-async function openFeatures(mac: Mac, dependencies: ConnectionDependencies) {
-  const link = openConnection(mac, dependencies)
-  const context: MacContext = { ...dependencies, ...link, macId: mac.id }
-  const activityStore = createActivityStore()
+/** Builds one Mac's connection and features. Nothing in them is shared with another Mac. */
+export function openMac(mac: Mac, dependencies: Dependencies) {
+  const { device, database, settings, macRecords, macDiscovery, createId, runInBackground } =
+    dependencies
+  const { store: settingsStore, playHaptic } = settings
+  const macId = mac.id
 
-  const projects = await openProjects(context)
-  const sessions = await openSessions({ ...context, ...projects })
-  const composer = await openComposer({ ...context, ...projects, ...sessions })
-  const turns = await openTurns({ ...context, ...sessions, ...composer, activityStore })
-  const history = openHistory({ ...context, ...sessions, ...composer, ...turns })
-  const files = await openFiles({ ...context, activityStore })
-  const viewer = openViewer(context)
-  const changes = openChanges({ ...context, activityStore })
-  const builds = await openBuilds(context)
-  const mirror = openMirror(context)
+  return openWithCleanups(async (onClose) => {
+    const { connection, connectionStore, outbox } = createMacConnection(mac, {
+      device,
+      database,
+      settingsStore,
+      macRecords,
+      macDiscovery,
+      runInBackground,
+      onClose,
+    })
+    const queries = createQueries({ connection, lifecycle: device.lifecycle, onClose })
 
-  link.connection.tryNow()
-  return {
-    macId: mac.id,
-    activityStore,
-    ...link,
-    ...projects,
-    ...sessions,
-    ...composer,
-    ...turns,
-    ...history,
-    ...files,
-    ...viewer,
-    ...changes,
-    ...builds,
-    ...mirror,
-  }
-}
+    const projects = await createProjectService({ database, macId, connection, queries, onClose })
+    const files = createFileService({ connection, queries })
+    const fileTree = await createFileTree({ database, macId, runInBackground, onClose })
 
-/** Builds one Mac's connection, services and stores. Nothing in them is shared with another Mac. */
-export function openMac(mac: Mac, dependencies: ConnectionDependencies) {
-  return openWithCleanUps((onClose) => openFeatures(mac, { ...dependencies, onClose }))
+    const agents = await createAgentService({ database, macId, connection, settingsStore })
+    const sessions = await createSessionService({ database, macId, agents, projects, createId })
+    keepAgentCurrent({
+      device,
+      connection,
+      settingsStore,
+      agents,
+      sessions,
+      runInBackground,
+      onClose,
+    })
+    const composer = await createComposer({
+      device,
+      database,
+      macId,
+      connection,
+      projects,
+      sessions,
+      createId,
+      playHaptic,
+      runInBackground,
+      onClose,
+    })
+
+    const changes = createChangeService({ connection })
+
+    const git = createGitService({ connection })
+
+    const builds = await createBuilds({
+      database,
+      macId,
+      connection,
+      outbox,
+      createId,
+      playHaptic,
+      runInBackground,
+      onClose,
+    })
+
+    const mirror = createMirror({
+      device,
+      connection,
+      settingsStore,
+      playHaptic,
+      runInBackground,
+      onClose,
+    })
+
+    const chat = await createChat({
+      device,
+      database,
+      macId,
+      connection,
+      outbox,
+      queries,
+      agents,
+      sessions,
+      sendPrompt: composer.sendPrompt,
+      createId,
+      playHaptic,
+      runInBackground,
+      onClose,
+    })
+
+    const history = createHistory({
+      device,
+      database,
+      macId,
+      connection,
+      outbox,
+      sessions,
+      composer,
+      chat,
+      createId,
+      runInBackground,
+    })
+
+    connection.tryNow()
+    return {
+      macId,
+      connection,
+      connectionStore,
+      outbox,
+      queries,
+      projects,
+      files,
+      fileTree,
+      agents,
+      sessions,
+      composer,
+      changes,
+      git,
+      builds,
+      mirror,
+      chat,
+      history,
+    }
+  })
 }

@@ -11,12 +11,11 @@ export interface Alert {
 interface ActivityState {
   /** Only the sessions whose agent is at work, or waits for the user. */
   bySession: Record<string, Activity | undefined>
-  /** By project path. It goes up each time that an agent may have changed files there. */
-  editCounts: Record<string, number | undefined>
+
   alert?: Alert
 }
 
 export type ActivityStore = StoreApi<ActivityState>
 
 export const createActivityStore = (): ActivityStore =>
-  createStore<ActivityState>(() => ({ bySession: {}, editCounts: {} }))
+  createStore<ActivityState>(() => ({ bySession: {} }))

@@ -1,4 +1,4 @@
-import type { Offer } from '@farperch/protocol'
+import type { ChatCapabilities } from '@farperch/protocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { ChatChoice } from '../db/chatChoiceTable'
@@ -6,7 +6,7 @@ import type { ChatChoice } from '../db/chatChoiceTable'
 export interface ChatOptionState {
   choices: ChatChoice[]
   /** What the current session's agent offers. Absent until its chat has been opened on the Mac. */
-  offer?: Offer
+  offer?: ChatCapabilities
 }
 
 export type ChatOptionStore = StoreApi<ChatOptionState>

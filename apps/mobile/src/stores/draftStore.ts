@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { Prompt } from '../db/turnShapes'
+import type { Prompt } from '../types/chat'
 
 /** By session id. Only a draft with something in it is here. */
 type DraftState = Record<string, Prompt | undefined>

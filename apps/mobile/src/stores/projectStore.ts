@@ -1,4 +1,4 @@
-import type { FarperchError, FoundProject, SharedRoot } from '@farperch/protocol'
+import type { FoundProject, SharedRoot } from '@farperch/protocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 export type Project = FoundProject
@@ -9,8 +9,6 @@ interface ProjectState {
   /** Where the bridge looked. Absent until this Mac has answered once. */
   roots?: SharedRoot[]
   homeFolder?: string
-  /** Why the last refresh failed. */
-  error?: FarperchError
 }
 
 export type ProjectStore = StoreApi<ProjectState>

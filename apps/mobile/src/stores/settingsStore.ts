@@ -6,6 +6,7 @@ export interface SettingsState {
   haptics: boolean
   screenQuality: ScreenQuality
   autoReconnect: boolean
+  wrapsLines: boolean
 }
 
 export type SettingsStore = StoreApi<SettingsState>

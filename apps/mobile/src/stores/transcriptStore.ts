@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { Turn } from '../db/turnShapes'
+import type { Turn } from '../types/chat'
 
 /** A message to open at, such as a search result. */
 export interface Landing {

@@ -1,6 +1,6 @@
 import { emptySchema } from './common'
 
-export const linkCalls = {
+export const connectionCalls = {
   ping: { params: emptySchema, result: emptySchema },
 }
 

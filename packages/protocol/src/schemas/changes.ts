@@ -6,7 +6,10 @@ import { fileDiffSchema } from './diffs'
 const SHORT_ID_LENGTH = 7
 const SHA1_OR_SHA256 = /^([0-9a-f]{40}|[0-9a-f]{64})$/
 
-const commitIdSchema = v.pipe(v.string(), v.regex(SHA1_OR_SHA256, 'A commit needs its full id'))
+export const commitIdSchema = v.pipe(
+  v.string(),
+  v.regex(SHA1_OR_SHA256, 'A commit needs its full id'),
+)
 
 export const shortCommitId = (commitId: string) => commitId.slice(0, SHORT_ID_LENGTH)
 
@@ -19,13 +22,13 @@ const changedFileSchema = v.object({
   counts: v.optional(v.object({ added: countSchema, removed: countSchema })),
 })
 
-const changedFilesEntries = {
+export const changedFilesEntries = {
   files: v.array(changedFileSchema),
   /** How many more there are than one answer holds. */
   omittedFiles: countSchema,
 }
 
-const commitSchema = v.object({
+export const commitSchema = v.object({
   id: commitIdSchema,
   subject: v.string(),
   author: v.string(),
@@ -41,21 +44,11 @@ const repositoryStatusSchema = v.object({
   hasMoreUnpushed: v.boolean(),
 })
 
-const commitDetailSchema = v.object({
-  ...commitSchema.entries,
-  body: v.string(),
-  ...changedFilesEntries,
-})
-
 export const changeCalls = {
   'git.status': {
     params: v.object({ projectPath: pathSchema }),
     // A project that is not under git has no repository.
     result: v.object({ repository: v.optional(repositoryStatusSchema) }),
-  },
-  'git.show': {
-    params: v.object({ projectPath: pathSchema, commitId: commitIdSchema }),
-    result: commitDetailSchema,
   },
   // What one commit did to a file or, with no commit, what has not been committed yet.
   'git.diff': {
@@ -71,5 +64,4 @@ export const changeCalls = {
 
 export type ChangedFile = v.InferOutput<typeof changedFileSchema>
 export type Commit = v.InferOutput<typeof commitSchema>
-export type CommitDetail = v.InferOutput<typeof commitDetailSchema>
 export type RepositoryStatus = v.InferOutput<typeof repositoryStatusSchema>

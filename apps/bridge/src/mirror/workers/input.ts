@@ -2,7 +2,7 @@
 import { SCREEN_PERMISSIONS, type ScreenPermission } from '@farperch/protocol'
 import robot from 'robotjs'
 
-import { createHands } from '../hands'
+import { createHands } from '../inputInjector'
 import { answerRequests } from './answerRequests'
 
 /** Each answers null where the system has no such permission. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Hammer from 'lucide-react-native/icons/hammer'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { useProjectBuilds } from '../../hooks/useProjectBuilds'
+import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
 import { describeCounts, describeRequest, describeStatus } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
 import { row, rowPadding, space } from '../../theme'

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useLogScroll } from '../../hooks/useLogScroll'
+import { useLogScroll } from '../../hooks/builds/useLogScroll'
 import type { BuildRun } from '../../stores/buildStore'
 import { codeSurface, space } from '../../theme'
 import { JumpToEndButton } from '../ui/JumpToEndButton'

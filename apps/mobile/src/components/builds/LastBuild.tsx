@@ -1,5 +1,5 @@
-import { useNow } from '../../hooks/useNow'
-import { useProjectBuilds } from '../../hooks/useProjectBuilds'
+import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
+import { useNow } from '../../hooks/common/useNow'
 import { describeLatest } from '../../services/builds/runWords'
 import { Status } from '../ui/Status'
 

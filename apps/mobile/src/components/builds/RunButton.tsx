@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native'
 import Play from 'lucide-react-native/icons/play'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 
-import { useAction } from '../../hooks/useAction'
-import { useConnection } from '../../hooks/useConnection'
-import { useMac } from '../../hooks/useMac'
-import { useProjectBuilds } from '../../hooks/useProjectBuilds'
+import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { describeMissingChoice } from '../../services/builds/choiceService'
 import { Button } from '../ui/Button'
 
 /** Runs the project in one tap, or opens it if there is something to choose first. */
 export function RunButton({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
-  const { builds, buildChoices } = useMac()
+  const { builds } = useMac()
   const { activeRun } = useProjectBuilds(projectPath)
   const { offlineReason } = useConnection()
   const isBuilding = activeRun?.projectPath === projectPath
@@ -20,7 +20,7 @@ export function RunButton({ projectPath }: { projectPath: string }) {
   const runOrShow = useAction(async () => {
     if (isBuilding) return navigation.navigate('BuildLog', { runId: activeRun.id })
 
-    const choice = await buildChoices.suggest(projectPath)
+    const choice = await builds.choices.suggest(projectPath)
     if (describeMissingChoice(choice)) {
       return navigation.navigate('Project', { path: projectPath, section: 'builds' })
     }

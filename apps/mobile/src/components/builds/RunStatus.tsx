@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { useNow } from '../../hooks/useNow'
+import { useNow } from '../../hooks/common/useNow'
 import { describeStatus, describeTimes } from '../../services/builds/runWords'
 import type { BuildRun } from '../../stores/buildStore'
 import { maxTextScales, row, space } from '../../theme'

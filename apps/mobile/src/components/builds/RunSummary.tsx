@@ -1,7 +1,7 @@
 import { isBuildActive, type LogLine } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
-import { useConnection } from '../../hooks/useConnection'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { wordingOf } from '../../services/builds/logTexts'
 import type { BuildRun } from '../../stores/buildStore'
 import { row, space } from '../../theme'
@@ -10,7 +10,7 @@ import { Explanation } from './Explanation'
 import { IssueCounter } from './IssueCounter'
 import { RunStatus } from './RunStatus'
 
-function describeLostLink(run: BuildRun, offlineReason: string): string {
+function describeLostConnection(run: BuildRun, offlineReason: string): string {
   return run.isStopping
     ? `${offlineReason}. The build stops once Farperch reconnects.`
     : `${offlineReason}. The build goes on, and this log will catch up.`
@@ -20,7 +20,8 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
   const { offlineReason } = useConnection()
   // The log opens at its first error, so that need not be said twice.
   const reason = firstError && run.reason === wordingOf(firstError) ? null : run.reason
-  const note = offlineReason && isBuildActive(run) ? describeLostLink(run, offlineReason) : reason
+  const note =
+    offlineReason && isBuildActive(run) ? describeLostConnection(run, offlineReason) : reason
 
   return (
     <Card style={styles.summary}>

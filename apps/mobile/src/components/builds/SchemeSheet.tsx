@@ -1,11 +1,11 @@
-import { useCallback, useState } from 'react'
+import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
-import { useMacLoad } from '../../hooks/useMacLoad'
-import { useProjectBuilds } from '../../hooks/useProjectBuilds'
+import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
 import { matchSchemes } from '../../services/builds/choiceService'
-import { FromMac } from '../macs/FromMac'
+import { QueryView } from '../connection/QueryView'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
 import { SearchField } from '../ui/SearchField'
@@ -21,15 +21,16 @@ interface Props {
 }
 
 export function SchemeSheet({ projectPath, onClose }: Props) {
-  const { buildChoices } = useMac()
+  const { builds } = useMac()
   const { choice } = useProjectBuilds(projectPath)
   const [query, setQuery] = useState('')
-  const loaded = useMacLoad(
-    useCallback(() => buildChoices.listSchemes(projectPath), [buildChoices, projectPath]),
-  )
+  const schemeList = useQuery({
+    queryKey: ['schemes', projectPath],
+    queryFn: () => builds.choices.listSchemes(projectPath),
+  })
 
   async function chooseAndClose(scheme: string): Promise<void> {
-    await buildChoices.chooseScheme(projectPath, scheme)
+    await builds.choices.chooseScheme(projectPath, scheme)
     onClose()
   }
   const choose = useAction(chooseAndClose, { showsOwnError: true })
@@ -55,9 +56,9 @@ export function SchemeSheet({ projectPath, onClose }: Props) {
   return (
     <Sheet title="Scheme" onClose={onClose}>
       <ErrorText error={choose.error} />
-      <FromMac loaded={loaded} subject="the schemes">
+      <QueryView query={schemeList} subject="the schemes">
         {renderSchemes}
-      </FromMac>
+      </QueryView>
     </Sheet>
   )
 }

@@ -1,11 +1,11 @@
 import type { Simulator } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
 import { Fragment } from 'react'
 
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
-import { useMacLoad } from '../../hooks/useMacLoad'
-import { useProjectBuilds } from '../../hooks/useProjectBuilds'
-import { FromMac } from '../macs/FromMac'
+import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { QueryView } from '../connection/QueryView'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
 import { Sheet } from '../ui/Sheet'
@@ -21,12 +21,15 @@ function toChoice({ id, name, isBooted }: Simulator) {
 }
 
 export function SimulatorSheet({ projectPath, onClose }: Props) {
-  const { buildChoices } = useMac()
+  const { builds } = useMac()
   const { choice } = useProjectBuilds(projectPath)
-  const loaded = useMacLoad(buildChoices.listSimulators)
+  const simulatorList = useQuery({
+    queryKey: ['simulators'],
+    queryFn: builds.choices.listSimulators,
+  })
 
   async function chooseAndClose(simulator?: Simulator): Promise<void> {
-    if (simulator) await buildChoices.chooseSimulator(projectPath, simulator)
+    if (simulator) await builds.choices.chooseSimulator(projectPath, simulator)
     onClose()
   }
   const choose = useAction(chooseAndClose, { showsOwnError: true })
@@ -52,9 +55,9 @@ export function SimulatorSheet({ projectPath, onClose }: Props) {
   return (
     <Sheet title="Simulator" onClose={onClose}>
       <ErrorText error={choose.error} />
-      <FromMac loaded={loaded} subject="the simulators">
+      <QueryView query={simulatorList} subject="the simulators">
         {renderRuntimes}
-      </FromMac>
+      </QueryView>
     </Sheet>
   )
 }

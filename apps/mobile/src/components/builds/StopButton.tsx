@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square'
 
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
 import type { BuildRun } from '../../stores/buildStore'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'

@@ -2,7 +2,7 @@ import type { RepositoryStatus } from '@farperch/protocol'
 import GitBranch from 'lucide-react-native/icons/git-branch'
 import { StyleSheet, View } from 'react-native'
 
-import { useConnection } from '../../hooks/useConnection'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { sumCounts } from '../../services/changes/changeRows'
 import { row } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'

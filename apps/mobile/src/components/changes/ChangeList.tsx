@@ -1,11 +1,10 @@
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import GitBranch from 'lucide-react-native/icons/git-branch'
 
-import { useAction } from '../../hooks/useAction'
-import { useGitStatus } from '../../hooks/useGitStatus'
-import { useMac } from '../../hooks/useMac'
+import { useGitStatus } from '../../hooks/changes/useGitStatus'
+import { useAction } from '../../hooks/common/useAction'
 import { listCommitRows, listFileRows } from '../../services/changes/changeRows'
-import { FromMac } from '../macs/FromMac'
+import { QueryView } from '../connection/QueryView'
 import { Notice } from '../ui/Notice'
 import { PullToRefresh } from '../ui/PullToRefresh'
 import { BranchCard } from './BranchCard'
@@ -29,12 +28,11 @@ const NO_CHANGES = (
 )
 
 export function ChangeList({ projectPath }: { projectPath: string }) {
-  const { gitStatuses } = useMac()
-  const loaded = useGitStatus(projectPath)
-  const pull = useAction(() => gitStatuses.refresh(projectPath))
+  const status = useGitStatus(projectPath)
+  const pull = useAction(() => status.refetch())
 
   return (
-    <FromMac loaded={loaded} subject="the changes">
+    <QueryView query={status} subject="the changes">
       {({ repository }) =>
         repository ? (
           <ChangeRows
@@ -48,6 +46,6 @@ export function ChangeList({ projectPath }: { projectPath: string }) {
           NOT_UNDER_GIT
         )
       }
-    </FromMac>
+    </QueryView>
   )
 }

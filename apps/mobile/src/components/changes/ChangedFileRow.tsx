@@ -2,10 +2,10 @@ import type { ChangedFile } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
 import { describeWhere } from '../../services/changes/changeRows'
-import { fileNameOf } from '../../services/text/paths'
+import { fileNameOf } from '../../services/common/paths'
 import { DiffCounts } from '../code/DiffCounts'
+import { GitLetter } from '../code/GitLetter'
 import { Row } from '../ui/Row'
-import { GitLetter } from './GitLetter'
 
 interface Props {
   projectPath: string

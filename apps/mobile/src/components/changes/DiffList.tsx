@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native'
 import { type DiffRow, listDiffRows } from '../../services/code/diffRows'
 import { space } from '../../theme'
 import { DiffRowView } from '../code/DiffRowView'
+import { CodePane } from '../projects/viewer/CodePane'
+import { NumberedLine } from '../projects/viewer/NumberedLine'
+import { ReflowingList } from '../projects/viewer/ReflowingList'
 import { Notice } from '../ui/Notice'
-import { CodePane } from '../viewer/CodePane'
-import { NumberedLine } from '../viewer/NumberedLine'
-import { ReflowingList } from '../viewer/ReflowingList'
 
 interface Props {
   diff: FileDiff

@@ -1,6 +1,6 @@
-import { Text as NativeText, StyleSheet, type TextStyle, View } from 'react-native'
+import { StyleSheet, Text as NativeText, type TextStyle, View } from 'react-native'
 
-import { useColumnWidth } from '../../hooks/useColumnWidth'
+import { useColumnWidth } from '../../hooks/code/useColumnWidth'
 import type { Extent, LineLayout } from '../../services/code/lineLayout'
 import { Text } from '../ui/Text'
 import { Spans } from './Spans'

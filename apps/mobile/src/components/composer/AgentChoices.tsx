@@ -1,8 +1,8 @@
 import type { ChatSetting } from '../../db/chatChoiceTable'
-import { useAction } from '../../hooks/useAction'
-import { useConnection } from '../../hooks/useConnection'
-import { useMac } from '../../hooks/useMac'
-import { useOffer } from '../../hooks/useOffer'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useChatCapabilities } from '../../hooks/composer/useChatCapabilities'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
 import { Loading } from '../ui/Loading'
@@ -18,9 +18,9 @@ export function AgentChoices({
   setting: ChatSetting
   agentLabel: string
 }) {
-  const { chatOptions } = useMac()
+  const { chatOptions } = useMac().composer
   const { offlineReason } = useConnection()
-  const { offer, error, reload } = useOffer()
+  const { offer, error, reload } = useChatCapabilities()
   const list = setting === 'model' ? offer?.models : offer?.modes
 
   const choose = useAction(

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images'
 import X from 'lucide-react-native/icons/x'
 import { StyleSheet, View } from 'react-native'
 
-import type { Attaching } from '../../hooks/useAttaching'
+import type { Attaching } from '../../hooks/composer/useAttaching'
 import { row, space } from '../../theme'
 import { ErrorText } from '../ui/ErrorText'
 import { Icon } from '../ui/Icon'

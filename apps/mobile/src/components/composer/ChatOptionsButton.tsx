@@ -5,11 +5,11 @@ import { memo, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useChatProjectPath } from '../../hooks/useChatProjectPath'
-import { useMac } from '../../hooks/useMac'
-import { useProjectName } from '../../hooks/useProjectName'
-import { useRoomForText } from '../../hooks/useRoomForText'
-import { nameMode } from '../../services/chatOptions/choices'
+import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useProjectName } from '../../hooks/projects/useProjectName'
+import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
+import { nameMode } from '../../services/composer/choices'
 import { maxTextScales, row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -35,7 +35,7 @@ interface Props {
 export const ChatOptionsButton = memo(function ChatOptionsButton({ agentId, agentLabel }: Props) {
   const projectPath = useChatProjectPath()
   const project = useProjectName(projectPath ?? null) ?? 'No project'
-  const mode = useStore(useMac().chatOptionStore, (state) =>
+  const mode = useStore(useMac().composer.chatOptionStore, (state) =>
     nameMode(state, { agentId, projectPath }),
   )
   const room = useRoomForText()

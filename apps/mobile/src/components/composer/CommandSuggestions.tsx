@@ -1,5 +1,5 @@
-import { useOffer } from '../../hooks/useOffer'
-import { matchCommands } from '../../services/suggestions/matchCommands'
+import { useChatCapabilities } from '../../hooks/composer/useChatCapabilities'
+import { matchCommands } from '../../services/composer/matchCommands'
 import { TrayNote, TrayRow } from './Tray'
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function CommandSuggestions({ query, agentLabel, onPick }: Props) {
-  const { offer, error } = useOffer()
+  const { offer, error } = useChatCapabilities()
   if (!offer && error) return <TrayNote>{error.message}</TrayNote>
   if (!offer) return <TrayNote isBusy>{`Asking ${agentLabel} for its commands`}</TrayNote>
   if (offer.commands.length === 0) return <TrayNote>{`${agentLabel} has no commands.`}</TrayNote>

@@ -4,19 +4,14 @@ import { useRef } from 'react'
 import { StyleSheet, type TextInput, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useAgentLabel } from '../../hooks/useAgentLabel'
-import { useAttaching } from '../../hooks/useAttaching'
-import { useConnection } from '../../hooks/useConnection'
-import { useMac } from '../../hooks/useMac'
-import { useTyping } from '../../hooks/useTyping'
-import { EMPTY_DRAFT } from '../../services/drafts/draftService'
-import { describeLength, findObstacle, isBlankDraft } from '../../services/drafts/sendRules'
-import {
-  completeCue,
-  findCue,
-  startMention,
-  type Typing,
-} from '../../services/suggestions/typedCue'
+import { useMac } from '../../hooks/common/useMac'
+import { useAttaching } from '../../hooks/composer/useAttaching'
+import { useTyping } from '../../hooks/composer/useTyping'
+import { useConnection } from '../../hooks/connection/useConnection'
+import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
+import { EMPTY_DRAFT } from '../../services/composer/draftService'
+import { describeLength, findObstacle, isBlankDraft } from '../../services/composer/sendRules'
+import { completeCue, findCue, startMention, type Typing } from '../../services/composer/typedCue'
 import { maxTextScales, radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Glass } from '../ui/Glass'
 import { IconButton } from '../ui/IconButton'
@@ -30,10 +25,10 @@ import { SendStatus } from './SendStatus'
 import { Suggestions } from './Suggestions'
 
 export function Composer() {
-  const { sessionStore, draftStore, chatOptionStore } = useMac()
-  const session = useStore(sessionStore, (state) => state.current)
-  const draft = useStore(draftStore, (state) => state[session.id] ?? EMPTY_DRAFT)
-  const acceptsImages = useStore(chatOptionStore, ({ offer }) => offer?.acceptsImages)
+  const { sessions, composer } = useMac()
+  const session = useStore(sessions.store, (state) => state.current)
+  const draft = useStore(composer.draftStore, (state) => state[session.id] ?? EMPTY_DRAFT)
+  const acceptsImages = useStore(composer.chatOptionStore, ({ offer }) => offer?.acceptsImages)
   const agentLabel = useAgentLabel(session.agentId)
   const { offlineReason } = useConnection()
 

@@ -4,14 +4,14 @@ import Mic from 'lucide-react-native/icons/mic'
 import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
 import { space, tones, wash } from '../../theme'
 import { IconButton } from '../ui/IconButton'
 import { ExplanationSheet } from './ExplanationSheet'
 
 export function DictateButton({ sessionId }: { sessionId: string }) {
-  const { dictation } = useMac()
+  const { dictation } = useMac().composer
   const { run, isRunning, error } = useAction(() => dictation.listen(sessionId), {
     showsOwnError: true,
   })

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x'
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
-import type { Attachment } from '../../db/turnShapes'
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
 import { centered, codeSurface, colors, outline, space, tones } from '../../theme'
+import type { Attachment } from '../../types/chat'
 import { Icon } from '../ui/Icon'
 import { Touchable } from '../ui/Touchable'
 import { Thumbnail } from './Thumbnail'
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function DraftImages({ sessionId, images, isAdding }: Props) {
-  const remove = useAction(useMac().draftImages.remove)
+  const remove = useAction(useMac().composer.draftImages.remove)
   if (images.length === 0 && !isAdding) return null
 
   return (

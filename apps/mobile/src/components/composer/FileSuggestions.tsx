@@ -1,11 +1,9 @@
-import { useCallback } from 'react'
+import { toFarperchError } from '@farperch/protocol'
 
-import { useLastAnswer } from '../../hooks/useLastAnswer'
-import { useMac } from '../../hooks/useMac'
-import { useMacLoad } from '../../hooks/useMacLoad'
-import { toMention } from '../../services/suggestions/mentions'
-import { fileNameOf, relativeTo } from '../../services/text/paths'
-import { FileIcon } from '../files/FileIcon'
+import { useNameSearch } from '../../hooks/projects/useFileSearch'
+import { fileNameOf, relativeTo } from '../../services/common/paths'
+import { toMention } from '../../services/composer/mentions'
+import { FileIcon } from '../projects/FileIcon'
 import { TrayNote, TrayRow } from './Tray'
 
 const MAX_SUGGESTIONS = 20
@@ -17,14 +15,9 @@ interface Props {
 }
 
 export function FileSuggestions({ query, projectPath, onPick }: Props) {
-  const { fileSearch } = useMac()
-  const found = useMacLoad(
-    useCallback(() => fileSearch.findNames(projectPath, query), [fileSearch, projectPath, query]),
-  )
+  const { data: matches, error } = useNameSearch(projectPath, query)
 
-  const matches = useLastAnswer(found)
-
-  if (found.status === 'failed') return <TrayNote>{found.error.message}</TrayNote>
+  if (error) return <TrayNote>{toFarperchError(error).message}</TrayNote>
   if (!matches) return <TrayNote isBusy>Finding files</TrayNote>
   if (matches.length === 0) {
     return (

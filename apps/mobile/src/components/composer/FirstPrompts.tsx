@@ -4,13 +4,13 @@ import Wrench from 'lucide-react-native/icons/wrench'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
-import { useAgentLabel } from '../../hooks/useAgentLabel'
-import { useChatProjectPath } from '../../hooks/useChatProjectPath'
-import { useConnection } from '../../hooks/useConnection'
-import { useMac } from '../../hooks/useMac'
-import { useProjectName } from '../../hooks/useProjectName'
-import { useRoomForText } from '../../hooks/useRoomForText'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useConnection } from '../../hooks/connection/useConnection'
+import { useProjectName } from '../../hooks/projects/useProjectName'
+import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
+import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
 import { space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
@@ -27,13 +27,13 @@ const PROMPTS = [
 
 /** Fills an empty chat. A prompt goes into the draft, where it can be edited before it is sent. */
 export function FirstPrompts() {
-  const { sessionStore, drafts } = useMac()
-  const session = useStore(sessionStore, (state) => state.current)
+  const { sessions, composer } = useMac()
+  const session = useStore(sessions.store, (state) => state.current)
   const agentLabel = useAgentLabel(session.agentId)
   const project = useProjectName(useChatProjectPath() ?? null)
   const { macName } = useConnection()
   const hasRoom = useRoomForText().height >= MIN_HEIGHT_FOR_LARGE_TITLE
-  const write = useAction((text: string) => drafts.change(session.id, { text }))
+  const write = useAction((text: string) => composer.drafts.change(session.id, { text }))
 
   return (
     <ScrollView

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
-import { useChatProjectPath } from '../../hooks/useChatProjectPath'
-import { useMac } from '../../hooks/useMac'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
 import { abbreviateHome, searchProjects } from '../../services/projects/projectWords'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
@@ -15,15 +15,15 @@ import { Text } from '../ui/Text'
 const MAX_ROWS = 8
 
 export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
-  const { projectStore, sessionStore, drafts } = useMac()
-  const { projects, homeFolder } = useStore(projectStore)
-  const hasPrompts = useStore(sessionStore, ({ current }) => !current.isEmpty)
+  const { sessions, composer } = useMac()
+  const { projects, homeFolder } = useStore(useMac().projects.store)
+  const hasPrompts = useStore(sessions.store, ({ current }) => !current.isEmpty)
   const currentPath = useChatProjectPath()
   const [query, setQuery] = useState('')
 
   const pick = useAction(
     async (projectPath: string) => {
-      await drafts.switchTo({ projectPath })
+      await composer.drafts.switchTo({ projectPath })
       onPicked()
     },
     { showsOwnError: true },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import type { Attachment } from '../../db/turnShapes'
 import { row, space } from '../../theme'
+import type { Attachment } from '../../types/chat'
 import { Thumbnail } from './Thumbnail'
 import { UploadProgress } from './UploadProgress'
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { Session } from '../../db/sessionTable'
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
 import { centered, colors, radius, tones } from '../../theme'
 import { IconButton } from '../ui/IconButton'
 import { Touchable } from '../ui/Touchable'
@@ -18,14 +18,14 @@ interface Props {
 
 /** Send, or Stop while the agent works. Stop needs no link, since it is delivered once there is one. */
 export function SendButton({ session, canSend, obstacle, onSend }: Props) {
-  const { activityStore, drafts, dictation, turns } = useMac()
-  const isWorking = useStore(activityStore, ({ bySession }) => session.id in bySession)
+  const { chat, composer } = useMac()
+  const isWorking = useStore(chat.activityStore, ({ bySession }) => session.id in bySession)
 
-  const stop = useAction(() => turns.stop(session.id))
+  const stop = useAction(() => chat.turns.stop(session.id))
   const send = useAction(() => {
-    dictation.stop()
+    composer.dictation.stop()
     onSend()
-    return drafts.submit(session.id, (prompt) => turns.send(session, prompt))
+    return composer.drafts.submit(session.id, (prompt) => chat.turns.send(session, prompt))
   })
 
   if (isWorking) {

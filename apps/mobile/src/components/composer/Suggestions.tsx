@@ -1,5 +1,5 @@
-import { useChatProjectPath } from '../../hooks/useChatProjectPath'
-import type { Cue } from '../../services/suggestions/typedCue'
+import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
+import type { Cue } from '../../services/composer/typedCue'
 import { CommandSuggestions } from './CommandSuggestions'
 import { FileSuggestions } from './FileSuggestions'
 import { Tray, TrayNote } from './Tray'

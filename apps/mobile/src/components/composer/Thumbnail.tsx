@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import { Image, StyleSheet } from 'react-native'
 
-import type { Attachment } from '../../db/turnShapes'
-import { useApp } from '../../hooks/useApp'
+import { useApp } from '../../hooks/common/useApp'
 import { codeSurface } from '../../theme'
+import type { Attachment } from '../../types/chat'
 import { Touchable } from '../ui/Touchable'
 
 interface Props {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { colors, maxTextScales, row, space, tones } from '../../theme'
 import { Text } from '../ui/Text'
 
@@ -9,7 +9,7 @@ const BAR_WIDTH = 96
 
 /** Shows only while the turn's images go up to the Mac. */
 export function UploadProgress({ turnId }: { turnId: string }) {
-  const share = useStore(useMac().uploadStore, (state) => state[turnId])
+  const share = useStore(useMac().composer.uploadStore, (state) => state[turnId])
   if (share === undefined) return null
 
   const percent = Math.round(share * 100)

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import type { Mac } from '../../db/macTable'
-import { useNow } from '../../hooks/useNow'
+import { useNow } from '../../hooks/common/useNow'
 import { describeConnection } from '../../services/connection/describeConnection'
 import { adviseOn, listFacts } from '../../services/connection/describeDetails'
 import type { ConnectionState } from '../../stores/connectionStore'

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useConnection } from '../../hooks/useConnection'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { maxTextScales, row } from '../../theme'
 import { Dot } from '../ui/Dot'
 import { HeaderBar } from '../ui/HeaderBar'

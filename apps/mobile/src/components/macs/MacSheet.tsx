@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Unlink from 'lucide-react-native/icons/unlink'
 
 import type { Mac } from '../../db/macTable'
-import { useApp } from '../../hooks/useApp'
+import { useApp } from '../../hooks/common/useApp'
 import { ActionSheet } from '../ui/ActionSheet'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
 import { EntrySheet } from '../ui/EntrySheet'
@@ -22,7 +22,7 @@ interface Props {
 
 /** The menu of one paired Mac, and the sheets that it leads to. */
 export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
-  const { macService } = useApp()
+  const { macs } = useApp()
 
   switch (kind) {
     case 'menu':
@@ -50,7 +50,7 @@ export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
           field={{ label: 'Name', autoCapitalize: 'words', selectTextOnFocus: true }}
           initialText={mac.name}
           submitLabel="Save"
-          onSubmit={(text) => macService.rename(mac, text)}
+          onSubmit={(text) => macs.rename(mac, text)}
           onClose={onClose}
         />
       )
@@ -62,7 +62,7 @@ export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
           title={`Unpair ${shownName}?`}
           message="This phone forgets the Mac’s keys, and deletes its chats, images and builds. Your projects on the Mac stay as they are."
           confirmLabel="Unpair this Mac"
-          onConfirm={() => macService.unpair(mac)}
+          onConfirm={() => macs.unpair(mac)}
           onClose={onClose}
         />
       )

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native'
 
-import { useConnection } from '../../hooks/useConnection'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { space } from '../../theme'
-import { PairAgainButton } from './ReconnectButton'
+import { PairAgainButton } from '../connection/ReconnectButton'
 
 /** Goes under the header of a tab that stays readable offline, and so shows no OfflineNotice. */
 export function PairAgainBar() {

@@ -1,10 +1,10 @@
 import type { Mac } from '../../db/macTable'
-import { useApp } from '../../hooks/useApp'
-import { ADDRESS_INPUT } from '../discovery/addressInput'
+import { useApp } from '../../hooks/common/useApp'
 import { EntrySheet } from '../ui/EntrySheet'
+import { ADDRESS_INPUT } from './addressInput'
 
 export function VpnAddressSheet({ mac, onClose }: { mac: Mac; onClose: () => void }) {
-  const { macService } = useApp()
+  const { macs } = useApp()
 
   return (
     <EntrySheet
@@ -13,7 +13,7 @@ export function VpnAddressSheet({ mac, onClose }: { mac: Mac; onClose: () => voi
       field={{ ...ADDRESS_INPUT, label: 'VPN address', placeholder: 'IP address or host name' }}
       initialText={mac.vpnHost ?? ''}
       submitLabel="Save"
-      onSubmit={(text) => macService.setVpnHost(mac, text)}
+      onSubmit={(text) => macs.setVpnHost(mac, text)}
       onClose={onClose}
     />
   )

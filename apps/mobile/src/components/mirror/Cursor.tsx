@@ -1,14 +1,14 @@
 import Svg, { Path } from 'react-native-svg'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { colors, tones } from '../../theme'
 
 /** How far the arrow's tip is from the corner of its box, which leaves room for the outline. */
 export const CURSOR_TIP = 2
 
 export function Cursor() {
-  const isDragging = useStore(useMac().pointerStore, (pointer) => pointer.isDragging)
+  const isDragging = useStore(useMac().mirror.pointerStore, (pointer) => pointer.isDragging)
 
   return (
     <Svg width={16} height={22}>

@@ -3,8 +3,8 @@ import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
 
-import { useCanControlMac } from '../../hooks/useCanControlMac'
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
+import { useCanControlMac } from '../../hooks/mirror/useCanControlMac'
 import { DESKTOP_ACTIONS } from '../../services/mirror/desktopActions'
 import { IconButton } from '../ui/IconButton'
 
@@ -17,7 +17,7 @@ export const SWIPE_BUTTONS = [
 
 /** One button for each three-finger swipe. */
 export function DesktopButtons() {
-  const { trackpad } = useMac()
+  const { trackpad } = useMac().mirror
   const canControl = useCanControlMac()
 
   return SWIPE_BUTTONS.map(({ swipe, icon }) => (

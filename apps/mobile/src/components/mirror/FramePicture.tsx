@@ -2,7 +2,7 @@ import { memo, useState } from 'react'
 import { Image, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import type { NumberedFrame } from '../../stores/mirrorStore'
 
 interface LayerProps {
@@ -28,7 +28,7 @@ const Layer = memo(function Layer({ frame, onDrawn }: LayerProps) {
  * that arrive meanwhile, only the newest is drawn.
  */
 export function FramePicture() {
-  const newest = useStore(useMac().mirrorStore, ({ frame }) => frame)
+  const newest = useStore(useMac().mirror.store, ({ frame }) => frame)
   const [layers, setLayers] = useState<NumberedFrame[]>([])
   const [drawnNumber, setDrawnNumber] = useState<number>()
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { isSendingFrames } from '../../stores/mirrorStore'
 import { centered, glassSurface, radius, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
@@ -9,7 +9,7 @@ import { Text } from '../ui/Text'
 
 /** A still screen sends no frames, so it says "Still" and keeps its green dot. */
 export function FrameRate({ isStacked = false }: { isStacked?: boolean }) {
-  const rate = useStore(useMac().mirrorStore, ({ feed, frame, framesPerSecond }) =>
+  const rate = useStore(useMac().mirror.store, ({ feed, frame, framesPerSecond }) =>
     frame && isSendingFrames(feed) ? framesPerSecond : undefined,
   )
   if (rate === undefined) return null

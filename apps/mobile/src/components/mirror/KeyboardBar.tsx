@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { row, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { KeyCap } from './KeyCap'
@@ -12,9 +12,9 @@ import { TypingField } from './TypingField'
 
 /** Sits on the phone's keyboard: three rows upright, and one on its side. */
 export function KeyboardBar({ onClose }: { onClose: () => void }) {
-  const { macKeyboard, macKeyboardStore } = useMac()
-  const problem = useStore(macKeyboardStore, (keyboard) => keyboard.problem)
-  useEffect(() => macKeyboard.reset, [macKeyboard])
+  const { mirror } = useMac()
+  const problem = useStore(mirror.keyboardStore, (keyboard) => keyboard.problem)
+  useEffect(() => mirror.keyboard.reset, [mirror.keyboard])
 
   return (
     <View style={styles.bar}>

@@ -1,4 +1,4 @@
-import { type Modifier, type NamedKey } from '@farperch/protocol'
+import type { Modifier, NamedKey } from '@farperch/protocol'
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
@@ -12,22 +12,24 @@ import Option from 'lucide-react-native/icons/option'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
-import { useRepeatWhileHeld } from '../../hooks/useRepeatWhileHeld'
-import { type KeyFace, KeyCap } from './KeyCap'
+import { useMac } from '../../hooks/common/useMac'
+import { useRepeatWhileHeld } from '../../hooks/mirror/useRepeatWhileHeld'
+import { KeyCap, type KeyFace } from './KeyCap'
 
 function PlainKey({ name, ...face }: KeyFace & { name: NamedKey }) {
-  const { macKeyboard } = useMac()
-  const press = () => macKeyboard.pressKey(name)
+  const { mirror } = useMac()
+  const press = () => mirror.keyboard.pressKey(name)
   const repeat = useRepeatWhileHeld(press)
 
   return <KeyCap {...face} onPress={press} onLongPress={repeat.start} onPressOut={repeat.stop} />
 }
 
 function ModifierKey({ name, ...face }: KeyFace & { name: Modifier }) {
-  const { macKeyboard, macKeyboardStore: store } = useMac()
-  const isOn = useStore(store, ({ modifiers }) => modifiers.includes(name))
-  const isLocked = useStore(store, ({ lockedModifiers }) => lockedModifiers.includes(name))
+  const { mirror } = useMac()
+  const isOn = useStore(mirror.keyboardStore, ({ modifiers }) => modifiers.includes(name))
+  const isLocked = useStore(mirror.keyboardStore, ({ lockedModifiers }) =>
+    lockedModifiers.includes(name),
+  )
 
   return (
     <KeyCap
@@ -37,8 +39,8 @@ function ModifierKey({ name, ...face }: KeyFace & { name: Modifier }) {
       accessibilityHint="Applies to the next key. Hold to lock it."
       isOn={isOn}
       isLocked={isLocked}
-      onPress={() => macKeyboard.toggleModifier(name)}
-      onLongPress={() => macKeyboard.lockModifier(name)}
+      onPress={() => mirror.keyboard.toggleModifier(name)}
+      onLongPress={() => mirror.keyboard.lockModifier(name)}
     />
   )
 }

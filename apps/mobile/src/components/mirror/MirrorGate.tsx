@@ -2,19 +2,19 @@ import { useFocusEffect } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
-import { useConnection } from '../../hooks/useConnection'
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { isSendingFrames } from '../../stores/mirrorStore'
-import { OfflineNotice } from '../macs/OfflineNotice'
+import { OfflineNotice } from '../connection/OfflineNotice'
 import { FailureNotice } from '../ui/FailureNotice'
 import { PermissionNotice } from './PermissionAdvice'
 
 /** Keeps frames coming while its screen is in front. When none can come, it says why instead. */
 export function MirrorGate({ children }: { children: ReactNode }) {
-  const { mirrorStore, mirrorFeed } = useMac()
+  const { mirror } = useMac()
   const { offlineReason } = useConnection()
-  const feed = useStore(mirrorStore, (mirror) => mirror.feed)
-  useFocusEffect(mirrorFeed.watch)
+  const feed = useStore(mirror.store, (mirror) => mirror.feed)
+  useFocusEffect(mirror.feed.watch)
 
   if (offlineReason) return <OfflineNotice message="The screen comes back once it reconnects." />
 
@@ -27,7 +27,7 @@ export function MirrorGate({ children }: { children: ReactNode }) {
       <FailureNotice
         title="Couldn’t show the screen"
         message={feed.reason}
-        onRetry={mirrorFeed.restart}
+        onRetry={mirror.feed.restart}
       />
     )
   }

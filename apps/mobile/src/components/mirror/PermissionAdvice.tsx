@@ -7,7 +7,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import { ScrollView, StyleSheet } from 'react-native'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { readableColumn, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -25,7 +25,7 @@ function advise(missing: ScreenPermission[]): string {
 }
 
 function CheckAgainButton() {
-  return <Button label="Check again" icon={RotateCw} onPress={useMac().mirrorFeed.restart} />
+  return <Button label="Check again" icon={RotateCw} onPress={useMac().mirror.feed.restart} />
 }
 
 /** In place of the picture. */

@@ -2,7 +2,7 @@ import { SCREEN_QUALITIES, type ScreenQuality } from '@farperch/protocol'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { centered } from '../../theme'
 import { Segments } from '../ui/Segments'
 import { Text } from '../ui/Text'
@@ -11,10 +11,10 @@ import { Touchable } from '../ui/Touchable'
 const LABELS: Record<ScreenQuality, string> = { low: 'Low', medium: 'Medium', high: 'High' }
 const NEXT: Record<ScreenQuality, ScreenQuality> = { low: 'medium', medium: 'high', high: 'low' }
 
-const useQuality = () => useStore(useMac().mirrorStore, ({ quality }) => quality)
+const useQuality = () => useStore(useMac().mirror.store, ({ quality }) => quality)
 
 export function QualitySegments() {
-  const { mirrorFeed } = useMac()
+  const { mirror } = useMac()
   const quality = useQuality()
 
   return (
@@ -22,7 +22,7 @@ export function QualitySegments() {
       label="Quality"
       segments={SCREEN_QUALITIES.map((id) => ({ id, label: LABELS[id] }))}
       selectedId={quality}
-      onSelect={mirrorFeed.setQuality}
+      onSelect={mirror.feed.setQuality}
       style={styles.segments}
     />
   )
@@ -30,14 +30,14 @@ export function QualitySegments() {
 
 /** Steps through the three, where there is no room to show them all. */
 export function QualityButton() {
-  const { mirrorFeed } = useMac()
+  const { mirror } = useMac()
   const quality = useQuality()
 
   return (
     <Touchable
       aria-label={`Quality: ${LABELS[quality]}`}
       accessibilityHint={`Changes it to ${NEXT[quality]}`}
-      onPress={() => mirrorFeed.setQuality(NEXT[quality])}
+      onPress={() => mirror.feed.setQuality(NEXT[quality])}
       style={centered}
     >
       <Text variant="smallStrong" tone="secondary" maxFontSizeMultiplier={1} style={styles.name}>

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import type { Size } from '../../services/mirror/geometry'
 import { type Fit, fitPicture } from '../../services/mirror/viewport'
 import { colors } from '../../theme'
@@ -23,9 +23,9 @@ interface Props {
 
 /** The mirrored screen. The whole stage is a trackpad, on the picture and off it. */
 export function Stage({ fit, coveredHeight = 0, children }: Props) {
-  const { mirrorStore } = useMac()
-  const status = useStore(mirrorStore, ({ feed }) => feed.status)
-  const aspectRatio = useStore(mirrorStore, ({ frame }) => frame && frame.width / frame.height)
+  const { mirror } = useMac()
+  const status = useStore(mirror.store, ({ feed }) => feed.status)
+  const aspectRatio = useStore(mirror.store, ({ frame }) => frame && frame.width / frame.height)
   const [stage, setStage] = useState<Size>({ width: 0, height: 0 })
   const clearStage = useMemo(
     () => ({ width: stage.width, height: stage.height - coveredHeight }),

@@ -6,7 +6,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import type { Size } from '../../services/mirror/geometry'
 import type { MacPointer } from '../../services/mirror/macPointer'
 
@@ -30,21 +30,21 @@ const fingersOf = ({ allTouches }: GestureTouchEvent) =>
 
 /** Covers its parent, and hands every touch to the trackpad. */
 export function TouchSurface({ pictureSize }: { pictureSize: Size }) {
-  const { trackpad, macPointer } = useMac()
+  const { mirror } = useMac()
 
   // A pan with no limits sees every finger, and ends by itself when the last one lifts.
   const gesture = usePanGesture({
     testID: 'trackpad',
     disableReanimated: true,
-    onTouchesDown: (event) => trackpad.land(fingersOf(event), pictureSize),
-    onTouchesMove: (event) => trackpad.move(fingersOf(event)),
-    onTouchesUp: (event) => trackpad.lift(event.numberOfTouches),
-    onTouchesCancel: () => trackpad.cancel(),
+    onTouchesDown: (event) => mirror.trackpad.land(fingersOf(event), pictureSize),
+    onTouchesMove: (event) => mirror.trackpad.move(fingersOf(event)),
+    onTouchesUp: (event) => mirror.trackpad.lift(event.numberOfTouches),
+    onTouchesCancel: () => mirror.trackpad.cancel(),
   })
-  useEffect(() => trackpad.cancel, [trackpad])
+  useEffect(() => mirror.trackpad.cancel, [mirror.trackpad])
 
   function runAction({ nativeEvent }: AccessibilityActionEvent): void {
-    ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.run(macPointer)
+    ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.run(mirror.pointer)
   }
 
   return (

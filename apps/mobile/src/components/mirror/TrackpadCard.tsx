@@ -2,7 +2,7 @@ import Pointer from 'lucide-react-native/icons/pointer'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { useTextScale } from '../../hooks/useTextScale'
+import { useTextScale } from '../../hooks/common/useTextScale'
 import { centered, space, TOUCH_TARGET } from '../../theme'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, type TextInput, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { codeSurface, radius, space, TOUCH_TARGET } from '../../theme'
 import { Input } from '../ui/Input'
 import { Text } from '../ui/Text'
@@ -13,9 +13,9 @@ const AFTER_ANCHOR = { start: ANCHOR.length, end: ANCHOR.length }
 
 /** Opens the phone's keyboard, and sends each change to the Mac as it is made. */
 export function TypingField() {
-  const { macKeyboard, macKeyboardStore } = useMac()
-  const typed = useStore(macKeyboardStore, (keyboard) => keyboard.typed)
-  const modifierCount = useStore(macKeyboardStore, ({ modifiers }) => modifiers.length)
+  const { mirror } = useMac()
+  const typed = useStore(mirror.keyboardStore, (keyboard) => keyboard.typed)
+  const modifierCount = useStore(mirror.keyboardStore, ({ modifiers }) => modifiers.length)
   const input = useRef<TextInput>(null)
   const [hasBeenFocused, setHasBeenFocused] = useState(false)
 
@@ -25,8 +25,8 @@ export function TypingField() {
   }, [modifierCount])
 
   function change(text: string): void {
-    if (text === '' && typed === '') macKeyboard.pressKey('delete')
-    else macKeyboard.changeTyped(text.replace(ANCHOR, ''))
+    if (text === '' && typed === '') mirror.keyboard.pressKey('delete')
+    else mirror.keyboard.changeTyped(text.replace(ANCHOR, ''))
   }
 
   return (

@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import type { Size } from '../../services/mirror/geometry'
 import { type Fit, placePicture } from '../../services/mirror/viewport'
 import { colors } from '../../theme'
@@ -20,7 +20,7 @@ interface Props {
 
 /** The picture and the cursor. Moving and zooming render nothing anew. */
 export function Viewport({ stage, aspectRatio, fit }: Props) {
-  const { pointerStore } = useMac()
+  const { pointerStore } = useMac().mirror
   const place = useSharedValue(placePicture({ stage, aspectRatio, fit }, pointerStore.getState()))
 
   useEffect(() => {

@@ -1,13 +1,14 @@
-import type { SharedRoot } from '@farperch/protocol'
+import { type SharedRoot, toFarperchError } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
 import FolderSearch from 'lucide-react-native/icons/folder-search'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
-import { useConnection } from '../../hooks/useConnection'
-import { useMac } from '../../hooks/useMac'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { abbreviateHome } from '../../services/projects/projectWords'
-import { OfflineNotice } from '../macs/OfflineNotice'
+import { OfflineNotice } from '../connection/OfflineNotice'
 import { Button } from '../ui/Button'
 import { FailureNotice } from '../ui/FailureNotice'
 import { Loading } from '../ui/Loading'
@@ -26,8 +27,9 @@ function describeWhereItLooked(roots: SharedRoot[], homeFolder?: string): string
 
 /** Why the list is empty: not loaded yet, offline, failed, or nothing found. */
 export function NoProjects() {
-  const { projectStore, projects } = useMac()
-  const { roots, homeFolder, error } = useStore(projectStore)
+  const { projects } = useMac()
+  const { roots, homeFolder } = useStore(projects.store)
+  const { error } = useQuery({ ...projects.listQuery, refetchOnMount: false, retryOnMount: false })
   const { offlineReason } = useConnection()
   const refresh = useAction(projects.refresh, { showsOwnError: true })
 
@@ -38,7 +40,7 @@ export function NoProjects() {
     return (
       <FailureNotice
         title="Couldn’t load the projects"
-        message={error.message}
+        message={toFarperchError(error).message}
         isRetrying={refresh.isRunning}
         onRetry={refresh.run}
       />

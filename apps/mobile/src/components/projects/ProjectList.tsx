@@ -1,12 +1,13 @@
 import { countOf } from '@farperch/protocol'
 import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
-import { useMac } from '../../hooks/useMac'
-import { useScrollToTopOn } from '../../hooks/useScrollToTopOn'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useScrollToTopOn } from '../../hooks/common/useScrollToTopOn'
 import { searchProjects } from '../../services/projects/projectWords'
 import type { Project } from '../../stores/projectStore'
 import { space } from '../../theme'
@@ -15,15 +16,19 @@ import { Notice } from '../ui/Notice'
 import { PullToRefresh } from '../ui/PullToRefresh'
 import { SectionLabel } from '../ui/SectionLabel'
 import { ProjectRow } from './ProjectRow'
-import { RecentProject } from './RecentProject'
 import { RootProblems } from './RootProblems'
 
-export function ProjectList({ query }: { query: string }) {
+interface Props {
+  query: string
+  renderRecent: (project: Project) => ReactNode
+}
+
+export function ProjectList({ query, renderRecent }: Props) {
   const mac = useMac()
-  const { projects, homeFolder } = useStore(mac.projectStore)
+  const { projects, homeFolder } = useStore(mac.projects.store)
   const [recent, ...others] = projects
   const refresh = useAction(() =>
-    Promise.all([mac.projects.refresh(), recent && mac.gitStatuses.refresh(recent.path)]),
+    Promise.all([mac.projects.refresh(), recent && mac.queries.invalidateProject(recent.path)]),
   )
   const listRef = useScrollToTopOn<Project>(query)
 
@@ -40,7 +45,7 @@ export function ProjectList({ query }: { query: string }) {
   ) : (
     <View>
       <SectionLabel>Recent</SectionLabel>
-      {recent && <RecentProject key={recent.path} project={recent} />}
+      {recent && renderRecent(recent)}
       {others.length > 0 && <SectionLabel>All projects</SectionLabel>}
     </View>
   )

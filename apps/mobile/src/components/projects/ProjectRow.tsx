@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import { StyleSheet, View } from 'react-native'
 
-import { useChatInProject } from '../../hooks/useChatInProject'
+import { useChatInProject } from '../../hooks/projects/useChatInProject'
 import { describeProject } from '../../services/projects/projectWords'
 import type { Project } from '../../stores/projectStore'
 import { row, space } from '../../theme'

@@ -1,48 +1,32 @@
 import { useNavigation } from '@react-navigation/native'
-import GitBranch from 'lucide-react-native/icons/git-branch'
 import MessageSquare from 'lucide-react-native/icons/message-square'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useChatInProject } from '../../hooks/useChatInProject'
-import { useGitSummary } from '../../hooks/useGitSummary'
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
+import { useChatInProject } from '../../hooks/projects/useChatInProject'
 import { describeProject } from '../../services/projects/projectWords'
 import type { Project } from '../../stores/projectStore'
 import { row, space } from '../../theme'
-import { LastBuild } from '../builds/LastBuild'
-import { RunButton } from '../builds/RunButton'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
-import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { ProjectTile } from './ProjectTile'
 
-function Branch({ projectPath }: { projectPath: string }) {
-  const git = useGitSummary(projectPath)
-  if (!git) return null
-
-  return (
-    <View style={styles.branch}>
-      <Icon glyph={GitBranch} size={16} tone="faint" />
-      <Text
-        variant="small"
-        tone="faint"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={styles.words}
-      >
-        {git.branch} · {git.changeCount > 0 ? `${git.changeCount} changed` : 'no changes'}
-      </Text>
-    </View>
-  )
+interface Props {
+  project: Project
+  branch: ReactNode
+  /** These two show only for a project that Xcode can build. */
+  lastBuild: ReactNode
+  runButton: ReactNode
 }
 
-export function RecentProject({ project }: { project: Project }) {
+export function RecentProject({ project, branch, lastBuild, runButton }: Props) {
   const { path, name, kind } = project
   const navigation = useNavigation()
-  const homeFolder = useStore(useMac().projectStore, (state) => state.homeFolder)
+  const homeFolder = useStore(useMac().projects.store, (state) => state.homeFolder)
   const chat = useChatInProject()
   const canBuild = kind !== 'folder'
 
@@ -61,8 +45,8 @@ export function RecentProject({ project }: { project: Project }) {
           </View>
         </View>
         <View style={styles.states}>
-          <Branch projectPath={path} />
-          {canBuild && <LastBuild projectPath={path} />}
+          {branch}
+          {canBuild && lastBuild}
         </View>
       </Touchable>
       <View style={styles.actions}>
@@ -75,11 +59,7 @@ export function RecentProject({ project }: { project: Project }) {
             onPress={() => chat.run(path)}
           />
         </View>
-        {canBuild && (
-          <View style={styles.action}>
-            <RunButton projectPath={path} />
-          </View>
-        )}
+        {canBuild && <View style={styles.action}>{runButton}</View>}
       </View>
     </Card>
   )
@@ -90,7 +70,7 @@ const styles = StyleSheet.create({
   title: { ...row, gap: 10 },
   words: { flexShrink: 1 },
   states: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  branch: { ...row, flexShrink: 1, gap: space.sm },
+
   actions: { flexDirection: 'row', gap: space.sm, paddingTop: 2 },
   action: { flex: 1 },
 })

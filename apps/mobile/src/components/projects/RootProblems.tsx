@@ -1,13 +1,13 @@
 import { useStore } from 'zustand'
 
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { abbreviateHome } from '../../services/projects/projectWords'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 
 /** A card for each shared folder that the bridge could not read, as projects may be missing. */
 export function RootProblems() {
-  const { roots = [], homeFolder } = useStore(useMac().projectStore)
+  const { roots = [], homeFolder } = useStore(useMac().projects.store)
 
   return roots
     .filter(({ problem }) => problem !== undefined)

@@ -2,7 +2,7 @@ import type { AgentId } from '@farperch/protocol'
 import { useStore } from 'zustand'
 
 import type { Session } from '../../db/sessionTable'
-import { useMac } from '../../hooks/useMac'
+import { useMac } from '../../hooks/common/useMac'
 import { Chip } from '../ui/Chip'
 import { ChipRow } from '../ui/ChipRow'
 
@@ -15,7 +15,7 @@ interface Props {
 
 /** Offers only the agents that have a session. */
 export function AgentFilter({ sessions, selectedId, onSelect }: Props) {
-  const { agents } = useStore(useMac().agentStore)
+  const { agents } = useStore(useMac().agents.store)
   const usedIds = new Set(sessions.map(({ agentId }) => agentId))
   const offered = agents.filter(({ id }) => usedIds.has(id) || id === selectedId)
 

@@ -1,17 +1,18 @@
+import type { ReactElement } from 'react'
+
 import type { Session } from '../../db/sessionTable'
-import { useDayNames } from '../../hooks/useDayNames'
-import { formatTimeOfDay } from '../../services/text/days'
-import { DeskChatsLink } from './DeskChatsLink'
+import { useDayNames } from '../../hooks/common/useDayNames'
+import { formatTimeOfDay } from '../../services/common/days'
 import { GroupedList } from './GroupedList'
-import { SessionRow } from './SessionRow'
-import type { SessionTask } from './SessionSheets'
+import { SessionRow, type SessionTask } from './SessionRow'
 
 interface Props {
   sessions: Session[]
+  footer: ReactElement
   onTask: (task: SessionTask) => void
 }
 
-export function SessionList({ sessions, onTask }: Props) {
+export function SessionList({ sessions, footer, onTask }: Props) {
   const nameDay = useDayNames()
 
   return (
@@ -22,7 +23,7 @@ export function SessionList({ sessions, onTask }: Props) {
       renderRow={(session) => (
         <SessionRow session={session} when={formatTimeOfDay(session.updatedAt)} onTask={onTask} />
       )}
-      ListFooterComponent={DeskChatsLink}
+      ListFooterComponent={footer}
     />
   )
 }

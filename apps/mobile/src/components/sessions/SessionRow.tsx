@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { Session } from '../../db/sessionTable'
-import { useAgentLabel } from '../../hooks/useAgentLabel'
-import { useMac } from '../../hooks/useMac'
-import { useOpenSession } from '../../hooks/useOpenSession'
-import { useProjectName } from '../../hooks/useProjectName'
+import { useMac } from '../../hooks/common/useMac'
+import { useProjectName } from '../../hooks/projects/useProjectName'
+import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
+import { useOpenSession } from '../../hooks/sessions/useOpenSession'
 import { describeSessionState } from '../../services/sessions/describeSessionState'
 import { row, space } from '../../theme'
 import { IconButton } from '../ui/IconButton'
@@ -15,7 +15,11 @@ import { Status } from '../ui/Status'
 import { SwipeRow } from '../ui/SwipeRow'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
-import type { SessionTask } from './SessionSheets'
+
+export interface SessionTask {
+  name: 'menu' | 'rename' | 'delete'
+  session: Session
+}
 
 interface Props {
   session: Session
@@ -25,7 +29,7 @@ interface Props {
 }
 
 export function SessionRow({ session, when, onTask }: Props) {
-  const { activityStore } = useMac()
+  const { activityStore } = useMac().chat
   const activity = useStore(activityStore, ({ bySession }) => bySession[session.id])
   const agentLabel = useAgentLabel(session.agentId)
   const projectName = useProjectName(session.projectPath)

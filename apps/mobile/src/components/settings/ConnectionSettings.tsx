@@ -5,8 +5,8 @@ import Monitor from 'lucide-react-native/icons/monitor'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useStore } from 'zustand'
 
-import { useAction } from '../../hooks/useAction'
-import { useApp } from '../../hooks/useApp'
+import { useAction } from '../../hooks/common/useAction'
+import { useApp } from '../../hooks/common/useApp'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
@@ -21,17 +21,17 @@ const QUALITY_CHOICES: { id: ScreenQuality; label: string; description: string }
 
 export function ConnectionSettings() {
   const navigation = useNavigation()
-  const { settingsStore, changeSettings, macStore } = useApp()
-  const settings = useStore(settingsStore)
-  const macCount = useStore(macStore, ({ macs }) => macs.length)
-  const change = useAction(changeSettings)
+  const { settings, macs } = useApp()
+  const values = useStore(settings.store)
+  const macCount = useStore(macs.store, ({ macs }) => macs.length)
+  const change = useAction(settings.change)
 
   return (
     <RowGroup>
       <SwitchRow
         title="Auto-reconnect"
         icon={RefreshCw}
-        isOn={settings.autoReconnect}
+        isOn={values.autoReconnect}
         onChange={(autoReconnect) => change.run({ autoReconnect })}
       />
       <PickerRow
@@ -39,7 +39,7 @@ export function ConnectionSettings() {
         icon={Monitor}
         explanation="The Screen tab starts at this quality."
         choices={QUALITY_CHOICES}
-        selectedId={settings.screenQuality}
+        selectedId={values.screenQuality}
         onPick={(screenQuality) => change.run({ screenQuality })}
       />
       <Row

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
-import { useApp } from '../../hooks/useApp'
+import { useApp } from '../../hooks/common/useApp'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'

@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/common/useAction'
 import { type Glyph, Icon } from './Icon'
 import { Row } from './Row'
 import { RowGroup } from './RowGroup'

@@ -1,4 +1,4 @@
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/common/useAction'
 import { Button } from './Button'
 import { ErrorText } from './ErrorText'
 import { Sheet, type SheetProps } from './Sheet'

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check'
 import Copy from 'lucide-react-native/icons/copy'
 import { useEffect, useState } from 'react'
 
-import { useApp } from '../../hooks/useApp'
+import { useApp } from '../../hooks/common/useApp'
 import type { ButtonKind } from './Button'
 import { IconButton } from './IconButton'
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function CopyButton({ label, readText, kind = 'quiet' }: Props) {
-  const { device, playHaptic } = useApp()
+  const { device, settings } = useApp()
   const [hasCopied, setHasCopied] = useState(false)
 
   useEffect(() => {
@@ -27,7 +27,7 @@ export function CopyButton({ label, readText, kind = 'quiet' }: Props) {
 
   function copy(): void {
     device.clipboard.write(readText())
-    playHaptic('tap')
+    settings.playHaptic('tap')
     setHasCopied(true)
   }
 

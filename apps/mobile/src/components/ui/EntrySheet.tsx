@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useAction } from '../../hooks/useAction'
+import { useAction } from '../../hooks/common/useAction'
 import { Button } from './Button'
 import { Sheet, type SheetProps } from './Sheet'
 import { Text } from './Text'

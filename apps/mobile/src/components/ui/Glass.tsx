@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native'
 
-import { useApp } from '../../hooks/useApp'
+import { useApp } from '../../hooks/common/useApp'
 import { colors, outline } from '../../theme'
 
 /** Real blur, for bars and docks. Cards and rows use the tint alone, since blur costs frames. */

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { splitLongText } from '../../services/text/splitLongText'
+import { splitLongText } from '../../services/common/splitLongText'
 import { Text, type TextProps } from './Text'
 
 /** iOS draws each Text into one bitmap, and leaves it blank when that is too tall. */

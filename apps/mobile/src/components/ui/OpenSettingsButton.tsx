@@ -1,7 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings'
 
-import { useAction } from '../../hooks/useAction'
-import { useApp } from '../../hooks/useApp'
+import { useAction } from '../../hooks/common/useAction'
+import { useApp } from '../../hooks/common/useApp'
 import { Button } from './Button'
 
 /** Goes to the system's page for this app, where a denied permission can be granted. */

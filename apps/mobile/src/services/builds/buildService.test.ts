@@ -5,8 +5,8 @@ import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 import { KEPT_RUNS_PER_PROJECT } from './buildService'
 
-const latestRun = (mac) => mac.buildStore.getState().runs[0]
-const liveLines = (mac) => mac.liveLogStore.getState().lines
+const latestRun = (mac) => mac.builds.store.getState().runs[0]
+const liveLines = (mac) => mac.builds.liveLogStore.getState().lines
 const untilEnded = (mac) => until(() => latestRun(mac).endedAt !== null && latestRun(mac))
 const textsOf = (lines) => lines.map(({ text }) => text)
 
@@ -51,7 +51,7 @@ describe('starting', () => {
   test('an old run again uses its own scheme, whatever has been chosen since', async () => {
     const { mac, bridge, xcode } = await startBuilding()
     xcode.finish()
-    await mac.buildChoices.chooseScheme(TIDES.path, 'Tides Widget')
+    await mac.builds.choices.chooseScheme(TIDES.path, 'Tides Widget')
 
     const runId = await mac.builds.start(await untilEnded(mac))
 
@@ -154,9 +154,9 @@ describe('after a relaunch', () => {
 
   test('each project has its own choices', async () => {
     const { mac, relaunch } = await startBuilding()
-    await mac.buildChoices.chooseScheme('/Logbook', 'Logbook Beta')
+    await mac.builds.choices.chooseScheme('/Logbook', 'Logbook Beta')
 
-    const { choices } = (await relaunch()).buildStore.getState()
+    const { choices } = (await relaunch()).builds.store.getState()
 
     expect(choices).toMatchObject({
       [TIDES.path]: { scheme: 'Tides', simulatorName: 'iPhone 17' },
@@ -196,5 +196,5 @@ test('a project keeps only its newest runs', async () => {
     await mac.builds.startRemembered(TIDES.path, 'build')
   }
 
-  expect((await relaunch()).buildStore.getState().runs).toHaveLength(KEPT_RUNS_PER_PROJECT)
+  expect((await relaunch()).builds.store.getState().runs).toHaveLength(KEPT_RUNS_PER_PROJECT)
 })

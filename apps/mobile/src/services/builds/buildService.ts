@@ -1,21 +1,29 @@
 import { type BuildAction, FarperchError, hasCode, isBuildActive } from '@farperch/protocol'
 
-import type { BuildRequest, BuildRun } from '../../db/buildRunTable'
-import { offlineError } from '../connection/connection'
+import type { BuildRequest, BuildRun, BuildRunTable } from '../../db/buildRunTable'
+import type { BuildStore } from '../../stores/buildStore'
+import type { RunInBackground } from '../common/toasts'
+import { type Connection, offlineError } from '../connection/connection'
+import type { Outbox } from '../connection/outbox'
 import type { ChoiceService } from './choiceService'
-import type { RunDependencies } from './liveRun'
 import type { RunFollower } from './runFollower'
 import { queueRun } from './runStates'
 
 export const KEPT_RUNS_PER_PROJECT = 30
 
-interface Dependencies extends RunDependencies {
+interface Dependencies {
+  connection: Connection
+  outbox: Outbox
+  runTable: BuildRunTable
+  buildStore: BuildStore
   follower: RunFollower
   buildChoices: ChoiceService
+  createId: () => string
+  runInBackground: RunInBackground
 }
 
 export function createBuildService(dependencies: Dependencies) {
-  const { connection, callEventually, createId, runInBackground } = dependencies
+  const { connection, outbox, createId, runInBackground } = dependencies
   const { runTable, buildStore, follower, buildChoices } = dependencies
 
   function checkMacIsFree(): void {
@@ -79,7 +87,7 @@ export function createBuildService(dependencies: Dependencies) {
 
   async function stop(runId: string): Promise<void> {
     await Promise.all([
-      callEventually('build.stop', { runId }),
+      outbox.send('build.stop', { runId }),
       follower.findActive(runId)?.markStopping(),
     ])
   }

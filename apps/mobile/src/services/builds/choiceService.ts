@@ -3,9 +3,9 @@ import type { Simulator } from '@farperch/protocol'
 import type { BuildChoice, BuildChoiceTable } from '../../db/buildChoiceTable'
 import { foldForSearch } from '../../db/foldForSearch'
 import type { BuildStore } from '../../stores/buildStore'
+import { fileNameOf } from '../common/paths'
+import { hasEveryWord, toSearchWords } from '../common/searchWords'
 import type { Connection } from '../connection/connection'
-import { fileNameOf } from '../text/paths'
-import { hasEveryWord, toSearchWords } from '../text/searchWords'
 
 export const NO_CHOICE: BuildChoice = { scheme: null, simulatorId: null, simulatorName: null }
 

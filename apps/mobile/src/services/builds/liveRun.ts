@@ -6,27 +6,26 @@ import {
 } from '@farperch/protocol'
 
 import type { BuildRun, BuildRunTable } from '../../db/buildRunTable'
+import type { PlayHaptic } from '../../device/haptics'
 import type { BuildStore } from '../../stores/buildStore'
 import type { LiveLogStore } from '../../stores/liveLogStore'
-import { createAutosave } from '../autosave'
-import type { MacContext } from '../contexts'
-import { oncePerFrame } from '../oncePerFrame'
+import { createAutosave } from '../common/autosave'
+import { oncePerFrame } from '../common/oncePerFrame'
+import type { RunInBackground } from '../common/toasts'
 import { applyProgress } from './runStates'
 
-export interface RunDependencies extends MacContext {
+interface Dependencies {
   runTable: BuildRunTable
   buildStore: BuildStore
   liveLogStore: LiveLogStore
+  playHaptic: PlayHaptic
+  runInBackground: RunInBackground
 }
 
 export type LiveRun = ReturnType<typeof createLiveRun>
 
 /** Shows a run once a frame and saves it a few times a second, however fast its lines come. */
-export function createLiveRun(
-  saved: BuildRun,
-  savedLines: LogLine[],
-  dependencies: RunDependencies,
-) {
+export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependencies: Dependencies) {
   const { runTable, buildStore, liveLogStore, runInBackground, playHaptic } = dependencies
   const log = createLogWindow(savedLines)
   const nextFrame = oncePerFrame(showLog)

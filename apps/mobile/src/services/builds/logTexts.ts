@@ -1,7 +1,7 @@
 import { countOf, type LogLine, shorten } from '@farperch/protocol'
 
 import type { BuildRun } from '../../db/buildRunTable'
-import { relativeTo } from '../text/paths'
+import { relativeTo } from '../common/paths'
 import { describeCounts, describeRequest, describeStatus } from './runWords'
 
 // Together these keep the errors to about half of the longest prompt.

@@ -1,15 +1,29 @@
 import { type BuildProgress, type LogLine, toFarperchError } from '@farperch/protocol'
 
 import type { BuildRun } from '../../db/buildRunTable'
-import { createLiveRun, type LiveRun, type RunDependencies } from './liveRun'
+import type { OnClose } from '../common/cleanups'
+import type { RunInBackground } from '../common/toasts'
+import type { Connection } from '../connection/connection'
+import type { LiveRun } from './liveRun'
 
 const NOT_ON_THE_MAC = 'Your Mac has no record of this build. Start it again.'
+
+interface Dependencies {
+  connection: Connection
+  openLiveRun: (run: BuildRun, savedLines: LogLine[]) => LiveRun
+  runInBackground: RunInBackground
+  onClose: OnClose
+}
 
 export type RunFollower = ReturnType<typeof createRunFollower>
 
 /** Hands the bridge's events to the one live run, and catches it up after each lost link. */
-export function createRunFollower(dependencies: RunDependencies) {
-  const { connection, runInBackground, onClose } = dependencies
+export function createRunFollower({
+  connection,
+  openLiveRun,
+  runInBackground,
+  onClose,
+}: Dependencies) {
   let live: LiveRun | undefined
   let catchingUp = Promise.resolve()
   let endCatchingUp: (() => void) | undefined
@@ -18,7 +32,7 @@ export function createRunFollower(dependencies: RunDependencies) {
 
   function watch(run: BuildRun, savedLines: LogLine[]): void {
     if (live) runInBackground(live.close())
-    live = createLiveRun(run, savedLines, dependencies)
+    live = openLiveRun(run, savedLines)
   }
 
   async function release(): Promise<void> {

@@ -2,7 +2,7 @@ import { type BuildStatus, countOf, type RunStep } from '@farperch/protocol'
 
 import type { BuildRun } from '../../db/buildRunTable'
 import type { Tone } from '../../theme'
-import { formatAgo } from '../text/format'
+import { formatAgo } from '../common/format'
 
 const STATUS_WORDS: Record<BuildStatus, { label: string; tone: Tone }> = {
   queued: { label: 'Queued', tone: 'warning' },

@@ -1,6 +1,6 @@
 import { type ChangedFile, type Commit, countOf, type RepositoryStatus } from '@farperch/protocol'
 
-import { fileNameOf, relativeTo } from '../text/paths'
+import { fileNameOf, relativeTo } from '../common/paths'
 
 interface PlaceInCard {
   isFirst: boolean

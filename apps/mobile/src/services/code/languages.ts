@@ -19,7 +19,7 @@ import typescript from 'highlight.js/lib/languages/typescript'
 import xml from 'highlight.js/lib/languages/xml'
 import yaml from 'highlight.js/lib/languages/yaml'
 
-import { fileNameOf } from '../text/paths'
+import { fileNameOf } from '../common/paths'
 import {
   cLike,
   markdownLike,

@@ -6,7 +6,7 @@ const MAX_BRIEF_LINKS_IN_A_ROW = 3
 /** Says how long to wait before the next dial. */
 export function createBackoff() {
   let retries = 0
-  let briefLinks = 0
+  let briefConnections = 0
 
   /** 1, 2, 4, 8 and 16 seconds, and then 30 for good. */
   function nextDelayMs(): number {
@@ -19,12 +19,12 @@ export function createBackoff() {
     retries = 0
   }
 
-  function noteLinkEnded(lastedMs: number): void {
-    briefLinks = lastedMs < BRIEF_LINK_MS ? briefLinks + 1 : 0
+  function handleDisconnect(lastedMs: number): void {
+    briefConnections = lastedMs < BRIEF_LINK_MS ? briefConnections + 1 : 0
   }
 
   /** Links that keep dropping as soon as they are made must wait too, or the two sides would spin. */
-  const isFlapping = () => briefLinks > MAX_BRIEF_LINKS_IN_A_ROW
+  const isFlapping = () => briefConnections > MAX_BRIEF_LINKS_IN_A_ROW
 
-  return { nextDelayMs, restart, noteLinkEnded, isFlapping }
+  return { nextDelayMs, restart, handleDisconnect, isFlapping }
 }

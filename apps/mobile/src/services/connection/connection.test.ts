@@ -146,7 +146,7 @@ describe('retries', () => {
 
   test('with auto-reconnect off, a lost link is not dialled again', async () => {
     const { app, moveMac, phone, network } = await startConnected()
-    app.changeSettings({ autoReconnect: false })
+    app.settings.change({ autoReconnect: false })
 
     await moveMac(HOME)
     leaveAndReturn(phone)
@@ -157,10 +157,10 @@ describe('retries', () => {
 
   test.each([
     ['Try now', ({ mac }) => mac().connection.tryNow()],
-    ['turning it on', ({ app }) => app.changeSettings({ autoReconnect: true })],
+    ['turning it on', ({ app }) => app.settings.change({ autoReconnect: true })],
   ])('with auto-reconnect off, %s connects', async (_name, event) => {
     const started = await startConnected()
-    started.app.changeSettings({ autoReconnect: false })
+    started.app.settings.change({ autoReconnect: false })
     await started.moveMac(HOME)
 
     event(started)

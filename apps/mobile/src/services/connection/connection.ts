@@ -80,7 +80,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     link = undefined
     if (isClosed) return
 
-    backoff.noteLinkEnded(Date.now() - connectedAt)
+    backoff.handleDisconnect(Date.now() - connectedAt)
     if (backoff.isFlapping() || !mayReconnect()) return waitToRetry([])
 
     setState({ status: 'connecting' })
@@ -122,7 +122,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     return link.client.call(name, params)
   }
 
-  function onLinkChange(isWanted: boolean, listener: () => void): void {
+  function onConnectionChange(isWanted: boolean, listener: () => void): void {
     connectionStore.subscribe((state, before) => {
       const isConnected = state.status === 'connected'
       if (isConnected === isWanted && isConnected !== (before.status === 'connected')) listener()
@@ -139,8 +139,8 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     call,
     on: listeners.on,
     isConnected: () => link !== undefined,
-    onConnect: (listener: () => void) => onLinkChange(true, listener),
-    onDisconnect: (listener: () => void) => onLinkChange(false, listener),
+    onConnect: (listener: () => void) => onConnectionChange(true, listener),
+    onDisconnect: (listener: () => void) => onConnectionChange(false, listener),
     tryNow,
     nudge,
     close,

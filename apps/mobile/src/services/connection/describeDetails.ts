@@ -1,6 +1,6 @@
 import type { Mac } from '../../db/macTable'
 import { type ConnectionState, isUnreached, type RoutedAddress } from '../../stores/connectionStore'
-import { formatAgo } from '../text/format'
+import { formatAgo } from '../common/format'
 import { ROUTE_NAMES } from './describeConnection'
 
 interface Fact {

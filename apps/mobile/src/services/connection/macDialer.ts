@@ -4,9 +4,9 @@ import type { Mac, MacChanges, Route } from '../../db/macTable'
 import type { Device } from '../../device/device'
 import type { Address } from '../../device/sockets'
 import type { FailedDial, RoutedAddress, UnreachedState } from '../../stores/connectionStore'
-import { hasAddress } from '../discovery/addresses'
-import type { MacKeys } from '../macs/keyRing'
+import { hasAddress } from './addresses'
 import { dialInOrder, type DialOutcome } from './dial'
+import type { MacKeys } from './keyRing'
 import { listSavedAddresses, planDials } from './routes'
 
 interface Dependencies {

@@ -1,7 +1,7 @@
 import type { Mac } from '../../db/macTable'
 import type { Address } from '../../device/sockets'
 import type { RoutedAddress } from '../../stores/connectionStore'
-import { hasAddress, withoutRepeats } from '../discovery/addresses'
+import { hasAddress, withoutRepeats } from './addresses'
 
 type SavedMac = Pick<Mac, 'host' | 'port' | 'vpnHost'>
 

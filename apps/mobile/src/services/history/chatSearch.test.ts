@@ -2,15 +2,15 @@ import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
 import { exchange } from '../../../../../test/support/chatHistory'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { createTurnTable } from '../../db/turnTable'
-import { NEW_REPLY } from '../turns/applyChunk'
+import { NEW_REPLY } from '../chat/applyChunk'
 import { listMatches, MAX_FOUND_MESSAGES } from './chatSearch'
 
 async function startWithPrompts(prompts) {
   const paired = await startPairedApp()
-  const { macId, sessionStore } = paired.mac
+  const { macId, sessions } = paired.mac
   const turns = prompts.map((text, index) => ({
     id: `turn-${index}`,
-    sessionId: sessionStore.getState().current.id,
+    sessionId: sessions.store.getState().current.id,
     createdAt: index,
     prompt: { text, images: [], filePaths: [] },
     reply: { ...NEW_REPLY, status: 'complete', isSettled: true },
@@ -20,7 +20,7 @@ async function startWithPrompts(prompts) {
 }
 
 async function findTexts(mac, query, agentId) {
-  const { messages } = await mac.chatSearch.find(query, agentId)
+  const { messages } = await mac.history.search.find(query, agentId)
   return messages.map(({ text }) => text)
 }
 
@@ -86,15 +86,15 @@ test.each([
 ])('with %i matches, whether there are more is %s', async (count, hasMore) => {
   const { mac } = await startWithPrompts(Array(count).fill('tide'))
 
-  expect(await mac.chatSearch.find('tide')).toMatchObject({ hasMore })
+  expect(await mac.history.search.find('tide')).toMatchObject({ hasMore })
 })
 
 describe('the matches', () => {
   async function startAfterSearch() {
     const { mac } = await startWithPrompts(['the tide'])
-    const result = await mac.chatSearch.find('tide')
-    const readMatches = () => listMatches(result, mac.sessionStore.getState().sessions)
-    return { mac, sessionId: mac.sessionStore.getState().current.id, readMatches }
+    const result = await mac.history.search.find('tide')
+    const readMatches = () => listMatches(result, mac.sessions.store.getState().sessions)
+    return { mac, sessionId: mac.sessions.store.getState().current.id, readMatches }
   }
 
   test('begin with a title that holds the words', async () => {
@@ -116,7 +116,7 @@ describe('the matches', () => {
   test('lose a session that is deleted', async () => {
     const { mac, sessionId, readMatches } = await startAfterSearch()
 
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
     expect(readMatches()).toEqual([])
   })
@@ -125,9 +125,9 @@ describe('the matches', () => {
 test('a result opens its session at that message', async () => {
   const { mac } = await startWithPrompts(['first', 'the tide', ...Array(30).fill('later')])
   await mac.sessions.startNew()
-  const { messages } = await mac.chatSearch.find('tide')
+  const { messages } = await mac.history.search.find('tide')
 
-  await mac.chatSearch.openAt(messages[0])
+  await mac.history.search.openAt(messages[0])
 
-  expect(mac.transcriptStore.getState().turns[0].prompt.text).toBe('the tide')
+  expect(mac.chat.transcriptStore.getState().turns[0].prompt.text).toBe('the tide')
 })

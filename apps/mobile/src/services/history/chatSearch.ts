@@ -2,9 +2,9 @@ import type { AgentId } from '@farperch/protocol'
 
 import type { FoundMessage, SearchTable } from '../../db/searchTable'
 import type { Session } from '../../db/sessionTable'
+import type { TranscriptService } from '../chat/transcript/transcriptService'
+import { hasEveryWord, toSearchWords } from '../common/searchWords'
 import type { SessionService } from '../sessions/sessionService'
-import { hasEveryWord, toSearchWords } from '../text/searchWords'
-import type { Turns } from '../turns/openTurns'
 
 export const MAX_FOUND_MESSAGES = 100
 
@@ -25,9 +25,10 @@ export interface Match {
   message?: FoundMessage
 }
 
-interface Dependencies extends Pick<Turns, 'transcript'> {
+interface Dependencies {
   searchTable: SearchTable
   sessions: SessionService
+  transcript: TranscriptService
 }
 
 /** The longest first, since they rule out the most. */

@@ -22,8 +22,8 @@ async function startWithDeskChat(changes = {}) {
   }
   paired.bridge.history.deskChats.push(chat)
 
-  const { deskChats, sessions } = paired.mac
-  const bringOver = () => deskChats.bringOver(chat.agentId, chat).then(sessions.open)
+  const { history, sessions } = paired.mac
+  const bringOver = () => history.deskChats.bringOver(chat.agentId, chat).then(sessions.open)
   return { ...paired, chat, bringOver }
 }
 
@@ -38,15 +38,15 @@ async function startWithMissedTurn() {
   return started
 }
 
-const catchUp = (mac) => mac.deskChats.catchUp(mac.sessionStore.getState().current)
+const catchUp = (mac) => mac.history.deskChats.catchUp(mac.sessions.store.getState().current)
 
 const readTranscript = (mac) =>
-  mac.transcriptStore
+  mac.chat.transcriptStore
     .getState()
     .turns.map(({ prompt, reply }) => ({ prompt: prompt.text, reply: readProse(reply.parts) }))
 
 const listBroughtOver = (mac) =>
-  mac.sessionStore.getState().sessions.filter((each) => each.remoteSessionId === 'desk-1')
+  mac.sessions.store.getState().sessions.filter((each) => each.remoteSessionId === 'desk-1')
 
 describe('bringing a desk chat over', () => {
   test('shows its history', async () => {
@@ -77,7 +77,7 @@ describe('bringing a desk chat over', () => {
 
     await bringOver()
 
-    expect(mac.sessionStore.getState().current.title).toBe(expected)
+    expect(mac.sessions.store.getState().current.title).toBe(expected)
   })
 
   test('takes it off the list', async () => {
@@ -85,7 +85,7 @@ describe('bringing a desk chat over', () => {
 
     await bringOver()
 
-    expect(await mac.deskChats.list('cliAgent')).toEqual([])
+    expect(await mac.history.deskChats.list('cliAgent')).toEqual([])
   })
 
   test('asks on until every piece of the history has come', async () => {
@@ -139,7 +139,7 @@ describe('bringing a desk chat over', () => {
     const outcome = bringOver().catch((error) => error.message)
     await until(() => bridge.received('agent.follow').length)
 
-    await mac.removeSessions([listBroughtOver(mac)[0].id])
+    await mac.history.removeSessions([listBroughtOver(mac)[0].id])
 
     expect(await outcome).toBe('That session has been deleted.')
   })

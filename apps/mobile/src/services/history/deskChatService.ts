@@ -3,11 +3,14 @@ import type { AgentId, DeskChat, Params, Result } from '@farperch/protocol'
 import type { Session, SessionTable } from '../../db/sessionTable'
 import type { TurnTable } from '../../db/turnTable'
 import type { SessionStore } from '../../stores/sessionStore'
-import type { ChatOptionService } from '../chatOptions/chatOptionService'
-import type { MacContext } from '../contexts'
+import type { TranscriptService } from '../chat/transcript/transcriptService'
+import type { TurnService } from '../chat/turnService'
+import type { RunInBackground } from '../common/toasts'
+import type { ChatOptionService } from '../composer/chatOptionService'
+import type { Connection } from '../connection/connection'
+import type { Outbox } from '../connection/outbox'
 import type { SessionService } from '../sessions/sessionService'
 import { toTitle } from '../sessions/titles'
-import type { Turns } from '../turns/openTurns'
 import { findGaps } from './gaps'
 import { createSharedWork } from './sharedWork'
 
@@ -18,12 +21,18 @@ export type SharedSession = Session & { remoteSessionId: string }
 
 type History = Result<'agent.import'>['turns']
 
-interface Dependencies extends MacContext, Pick<Turns, 'adoptTurns' | 'transcript'> {
+interface Dependencies {
+  connection: Connection
+  outbox: Outbox
   sessionTable: SessionTable
   turnTable: TurnTable
   sessionStore: SessionStore
   sessions: SessionService
   chatOptions: ChatOptionService
+  transcript: TranscriptService
+  importTurns: TurnService['importTurns']
+  createId: () => string
+  runInBackground: RunInBackground
 }
 
 export const isShared = (session: Session): session is SharedSession =>
@@ -40,8 +49,8 @@ function toTurns(sessionId: string, history: History, createdAt = Date.now()) {
 
 /** Hands chats between the desk and the phone. */
 export function createDeskChatService(dependencies: Dependencies) {
-  const { connection, callEventually, createId, runInBackground } = dependencies
-  const { sessionTable, turnTable, sessionStore, sessions, chatOptions, transcript, adoptTurns } =
+  const { connection, outbox, createId, runInBackground } = dependencies
+  const { sessionTable, turnTable, sessionStore, sessions, chatOptions, transcript, importTurns } =
     dependencies
   const shareArrival = createSharedWork<string>()
   const shareCatchUp = createSharedWork<number>()
@@ -78,14 +87,14 @@ export function createDeskChatService(dependencies: Dependencies) {
     const origin = { agentId, projectPath: chat.projectPath, remoteSessionId: chat.remoteSessionId }
     const history = await fetchHistory({ ...origin, sessionId }).catch((error: unknown) => {
       // The bridge may have opened the chat, and would keep the desk from having it.
-      runInBackground(callEventually('agent.forget', { sessionId }))
+      runInBackground(outbox.send('agent.forget', { sessionId }))
       throw error
     })
 
     const title = toTitle(chat.title ?? history[0]?.prompt ?? '') || UNTITLED_CHAT
     await sessionTable.insert({ ...origin, id: sessionId, title, titleSource: 'agent' })
     await sessions.reload()
-    await adoptTurns(toTurns(sessionId, history, chat.updatedAt))
+    await importTurns(toTurns(sessionId, history, chat.updatedAt))
     return sessionId
   }
 
@@ -112,7 +121,7 @@ export function createDeskChatService(dependencies: Dependencies) {
 
     try {
       for (const { turns, nextTurnId } of gaps) {
-        await adoptTurns(toTurns(session.id, turns), nextTurnId)
+        await importTurns(toTurns(session.id, turns), nextTurnId)
       }
     } finally {
       // Even if the link drops, the turns are saved, and their replies heal by themselves.

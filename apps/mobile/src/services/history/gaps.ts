@@ -1,5 +1,5 @@
 import type { SentPrompt } from '../../db/turnTable'
-import { toOneLine } from '../text/toOneLine'
+import { toOneLine } from '../common/toOneLine'
 
 /** Such as "[Request interrupted by user]", which an agent keeps as if it were a prompt. */
 const AGENT_NOTE = /^\[[^\]]*\]$/

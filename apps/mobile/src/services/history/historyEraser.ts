@@ -1,12 +1,15 @@
-import { createOwedCallTable } from '../../db/owedCallTable'
+import { createOutboxTable } from '../../db/outboxTable'
 import { createSessionTable } from '../../db/sessionTable'
+import type { Database } from '../../device/database'
+import type { Device } from '../../device/device'
 import type { MacStore } from '../../stores/macStore'
-import type { CallEventually } from '../connection/owedCalls'
-import type { AppContext } from '../contexts'
+import type { Outbox } from '../connection/outbox'
 import type { ActiveMac } from '../macs/activeMac'
 import { deleteStoredSession } from './sessionRemover'
 
-interface Dependencies extends AppContext {
+interface Dependencies {
+  device: Device
+  database: Database
   macStore: MacStore
   activeMac: ActiveMac
 }
@@ -15,11 +18,11 @@ interface Dependencies extends AppContext {
 export function createHistoryEraser({ device, database, macStore, activeMac }: Dependencies) {
   /** Its bridge is told when that Mac is next connected. */
   async function eraseOnClosedMac(macId: string, sessionIds: string[]): Promise<void> {
-    const owedCallTable = createOwedCallTable(database, macId)
-    const callEventually: CallEventually = (name, params) => owedCallTable.add({ name, params })
+    const outboxTable = createOutboxTable(database, macId)
+    const outbox: Outbox = { send: (name, params) => outboxTable.add({ name, params }) }
 
     for (const sessionId of sessionIds) {
-      await deleteStoredSession({ device, database, macId, callEventually }, sessionId)
+      await deleteStoredSession({ device, database, macId, outbox }, sessionId)
     }
   }
 
@@ -27,7 +30,7 @@ export function createHistoryEraser({ device, database, macStore, activeMac }: D
     const sessionIds = (await createSessionTable(database, macId).list()).map(({ id }) => id)
     const { open } = activeMac.store.getState()
 
-    if (open?.macId === macId) await open.removeSessions(sessionIds)
+    if (open?.macId === macId) await open.history.removeSessions(sessionIds)
     else await eraseOnClosedMac(macId, sessionIds)
   }
 

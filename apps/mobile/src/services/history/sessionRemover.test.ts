@@ -26,9 +26,9 @@ const untilForgotten = (bridge) => until(() => bridge.received('agent.forget')[0
 describe('deleting a session', () => {
   test.each(['messages', 'parts', 'drafts'])('removes its %s', async (table) => {
     const { mac, phone, sessionId } = await startWithSession()
-    await mac.drafts.change(sessionId, { text: 'and then' })
+    await mac.composer.drafts.change(sessionId, { text: 'and then' })
 
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
     expect(countRows({ phone }, table)).toBe(0)
   })
@@ -37,7 +37,7 @@ describe('deleting a session', () => {
     const { mac, phone, sessionId } = await startWithSession()
     const remove = jest.spyOn(phone.device.files, 'remove')
 
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
     expect(remove).toHaveBeenCalledWith(`${mac.macId}/${sessionId}`)
   })
@@ -45,17 +45,17 @@ describe('deleting a session', () => {
   test('has the bridge forget it', async () => {
     const { mac, bridge, sessionId } = await startWithSession()
 
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
     expect(await untilForgotten(bridge)).toEqual({ sessionId })
   })
 
   test('offline tells the bridge at the next connection', async () => {
     const { app, mac, bridge, sessionId } = await startWithSession()
-    app.changeSettings({ autoReconnect: false })
+    app.settings.change({ autoReconnect: false })
     bridge.drop()
     await until(() => !mac.connection.isConnected())
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
     mac.connection.tryNow()
 
@@ -65,17 +65,20 @@ describe('deleting a session', () => {
   test('in mid-reply leaves nothing at work', async () => {
     const { mac, sessionId } = await startWithSession(startTurn)
 
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
-    expect(mac.activityStore.getState().bySession).toEqual({})
+    expect(mac.chat.activityStore.getState().bySession).toEqual({})
   })
 
   test('that is current puts an empty chat in its place', async () => {
     const { mac, sessionId } = await startWithSession()
 
-    await mac.removeSessions([sessionId])
+    await mac.history.removeSessions([sessionId])
 
-    expect(mac.sessionStore.getState().current).toMatchObject({ title: 'New chat', isEmpty: true })
+    expect(mac.sessions.store.getState().current).toMatchObject({
+      title: 'New chat',
+      isEmpty: true,
+    })
   })
 
   test('leaves the others', async () => {
@@ -83,27 +86,27 @@ describe('deleting a session', () => {
     await started.mac.sessions.startNew()
     await exchange(started, 'Keep me')
 
-    await started.mac.removeSessions([started.sessionId])
+    await started.mac.history.removeSessions([started.sessionId])
 
-    expect(started.mac.sessionStore.getState().sessions).toMatchObject([{ title: 'Keep me' }])
+    expect(started.mac.sessions.store.getState().sessions).toMatchObject([{ title: 'Keep me' }])
   })
 })
 
 describe('a deletion that fails', () => {
   async function failToDelete({ mac, phone, sessionId }) {
     const allowWrites = refuseWrites(phone, 'DELETE ON sessions')
-    await expect(mac.removeSessions([sessionId])).rejects.toThrow('Free some space')
+    await expect(mac.history.removeSessions([sessionId])).rejects.toThrow('Free some space')
     allowWrites()
   }
 
   test('keeps the draft', async () => {
     const started = await startWithSession()
     const { mac, sessionId } = started
-    await mac.drafts.change(sessionId, { text: 'and then' })
+    await mac.composer.drafts.change(sessionId, { text: 'and then' })
 
     await failToDelete(started)
 
-    expect(mac.drafts.read(sessionId).text).toBe('and then')
+    expect(mac.composer.drafts.read(sessionId).text).toBe('and then')
   })
 
   test('in mid-reply still lets that reply end', async () => {

@@ -1,39 +1,44 @@
 import { createSessionTable } from '../../db/sessionTable'
-import type { SessionStore } from '../../stores/sessionStore'
-import type { MacContext } from '../contexts'
-import type { DraftService } from '../drafts/draftService'
-import { imageFolderOf } from '../images/imageFiles'
+import type { Database } from '../../device/database'
+import type { Device } from '../../device/device'
+import type { TurnService } from '../chat/turnService'
+import type { DraftService } from '../composer/draftService'
+import { imageFolderOf } from '../composer/imageFiles'
+import type { Outbox } from '../connection/outbox'
 import type { SessionService } from '../sessions/sessionService'
-import type { Turns } from '../turns/openTurns'
 
-type MacStorage = Pick<MacContext, 'device' | 'database' | 'macId' | 'callEventually'>
+interface MacStorage {
+  device: Device
+  database: Database
+  macId: string
+  outbox: Outbox
+}
 
-interface Dependencies extends MacStorage, Pick<Turns, 'forgetTurnsOf'> {
-  sessionStore: SessionStore
+interface Dependencies {
+  storage: MacStorage
   sessions: SessionService
   drafts: DraftService
+  turns: TurnService
 }
 
 /** The row goes last, so that a deletion that is cut short can be asked for again. */
 export async function deleteStoredSession(storage: MacStorage, sessionId: string): Promise<void> {
-  const { device, database, macId, callEventually } = storage
+  const { device, database, macId, outbox } = storage
 
-  await callEventually('agent.forget', { sessionId })
+  await outbox.send('agent.forget', { sessionId })
   await device.files.remove(imageFolderOf(macId, sessionId))
   await createSessionTable(database, macId).remove(sessionId)
 }
 
 /** Deletes sessions of the Mac that is open. A new chat takes the place of the current one. */
-export function createSessionRemover(dependencies: Dependencies) {
-  const { sessionStore, sessions, drafts, forgetTurnsOf } = dependencies
-
+export function createSessionRemover({ storage, sessions, drafts, turns }: Dependencies) {
   return async function removeSessions(sessionIds: string[]): Promise<void> {
-    if (sessionIds.includes(sessionStore.getState().current.id)) await sessions.startNew()
+    if (sessionIds.includes(sessions.store.getState().current.id)) await sessions.startNew()
 
     try {
       for (const sessionId of sessionIds) {
-        forgetTurnsOf(sessionId)
-        await deleteStoredSession(dependencies, sessionId)
+        turns.discardSession(sessionId)
+        await deleteStoredSession(storage, sessionId)
         drafts.forget(sessionId)
       }
     } finally {

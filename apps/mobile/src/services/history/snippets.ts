@@ -1,7 +1,7 @@
 import { shorten } from '@farperch/protocol'
 
 import { foldForSearch } from '../../db/foldForSearch'
-import { toOneLine } from '../text/toOneLine'
+import { toOneLine } from '../common/toOneLine'
 
 const LEAD_LENGTH = 32
 const SNIPPET_LENGTH = 200

@@ -1,7 +1,7 @@
 import type { Mac } from '../../db/macTable'
 import type { Tone } from '../../theme'
+import { formatAgo } from '../common/format'
 import type { ConnectionWords } from '../connection/describeConnection'
-import { formatAgo } from '../text/format'
 
 export interface MacPresence {
   status: string

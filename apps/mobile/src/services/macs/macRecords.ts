@@ -1,16 +1,19 @@
-import type { Mac, MacChanges, MacTable, NewMac } from '../../db/macTable'
-import type { MacStore } from '../../stores/macStore'
-import type { KeyRing, MacKeys } from './keyRing'
+import { createMacTable, type Mac, type MacChanges, type NewMac } from '../../db/macTable'
+import type { Database } from '../../device/database'
+import { createMacStore } from '../../stores/macStore'
+import type { KeyRing, MacKeys } from '../connection/keyRing'
 
 interface Dependencies {
-  macTable: MacTable
-  macStore: MacStore
+  database: Database
   keyRing: KeyRing
 }
 
-export type MacRecords = ReturnType<typeof createMacRecords>
+export type MacRecords = Awaited<ReturnType<typeof createMacRecords>>
 
-export function createMacRecords({ macTable, macStore, keyRing }: Dependencies) {
+export async function createMacRecords({ database, keyRing }: Dependencies) {
+  const macTable = createMacTable(database)
+  const macStore = createMacStore()
+
   async function reload(): Promise<void> {
     macStore.setState({ macs: await macTable.list() })
   }
@@ -48,7 +51,9 @@ export function createMacRecords({ macTable, macStore, keyRing }: Dependencies) 
     await reload()
   }
 
+  await reload()
   return {
+    store: macStore,
     reload,
     find,
     savePaired,

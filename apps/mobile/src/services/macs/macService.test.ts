@@ -99,7 +99,7 @@ describe('renaming', () => {
   test('stray spaces are dropped', async () => {
     const { app, saved } = await startConnected()
 
-    await app.macService.rename(saved(), '  Zoë’s   Mac\r\n')
+    await app.macs.rename(saved(), '  Zoë’s   Mac\r\n')
 
     expect(saved().name).toBe('Zoë’s Mac')
   })
@@ -110,7 +110,7 @@ describe('renaming', () => {
   ])('%s name is refused', async (_kind, name, message) => {
     const { app, saved } = await startConnected()
 
-    await expect(app.macService.rename(saved(), name)).rejects.toThrow(message)
+    await expect(app.macs.rename(saved(), name)).rejects.toThrow(message)
   })
 })
 
@@ -121,7 +121,7 @@ describe('the VPN address', () => {
     ['that the user cleared stays clear', '', null],
   ])('%s', async (_name, typed, expected) => {
     const { app, bridge, saved } = await startConnected(createBridgeOnVpn())
-    await app.macService.setVpnHost(saved(), typed)
+    await app.macs.setVpnHost(saved(), typed)
 
     bridge.discovery.reportVpnHost('100.64.0.8')
     bridge.drop()
@@ -143,9 +143,7 @@ describe('the VPN address', () => {
   test('with another port is explained', async () => {
     const { app, saved } = await startConnected()
 
-    await expect(app.macService.setVpnHost(saved(), 'studio.test:22')).rejects.toThrow(
-      'is on port 7420',
-    )
+    await expect(app.macs.setVpnHost(saved(), 'studio.test:22')).rejects.toThrow('is on port 7420')
   })
 })
 
@@ -154,9 +152,9 @@ describe('unpairing', () => {
     const { app, mac, phone, saved, moveMac } = await startConnected()
     const { id } = saved()
     await moveMac()
-    await mac().callEventually('ping', {})
+    await mac().outbox.send('ping', {})
 
-    await app.macService.unpair(saved())
+    await app.macs.unpair(saved())
 
     const [tables] = phone.sqlite.exec(`SELECT name FROM sqlite_master WHERE type = 'table'`)
     const rows = tables.values.map(([table]) => phone.sqlite.exec(`SELECT * FROM ${table}`))
@@ -167,7 +165,7 @@ describe('unpairing', () => {
     const { app, phone, macs } = await startWithTwo()
     const remove = jest.spyOn(phone.device.files, 'remove')
 
-    await app.macService.unpair(macs[0])
+    await app.macs.unpair(macs[0])
 
     expect(remove.mock.calls).toEqual([[macs[0].id]])
   })
@@ -178,7 +176,7 @@ describe('unpairing', () => {
   ])('tells the bridge of a Mac %s', async (_name, index) => {
     const { app, macs, bridges } = await startWithTwo()
 
-    await app.macService.unpair(macs[index])
+    await app.macs.unpair(macs[index])
     await elapse()
 
     expect(bridges[index].received('bridge.unpair')).toHaveLength(1)
@@ -187,7 +185,7 @@ describe('unpairing', () => {
   test('the open Mac opens the next', async () => {
     const { app, mac, macs } = await startWithTwo()
 
-    await app.macService.unpair(macs[1])
+    await app.macs.unpair(macs[1])
 
     expect(mac().macId).toBe(macs[0].id)
   })
@@ -196,7 +194,7 @@ describe('unpairing', () => {
     const { app, mac, macs } = await startWithTwo()
     const before = mac()
 
-    await app.macService.unpair(macs[0])
+    await app.macs.unpair(macs[0])
 
     expect(mac()).toBe(before)
   })
@@ -205,7 +203,7 @@ describe('unpairing', () => {
     const { app, phone, saved } = await startConnected()
     phone.shelf.clear()
 
-    await app.macService.unpair(saved())
+    await app.macs.unpair(saved())
 
     expect(saved()).toBeUndefined()
   })

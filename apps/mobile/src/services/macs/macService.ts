@@ -1,22 +1,27 @@
 import { FarperchError } from '@farperch/protocol'
 
 import type { Mac } from '../../db/macTable'
+import type { Device } from '../../device/device'
+import type { OnClose } from '../common/cleanups'
+import type { RunInBackground } from '../common/toasts'
+import { toOneLine } from '../common/toOneLine'
+import type { MacKeys } from '../connection/keyRing'
 import { planDials } from '../connection/routes'
-import type { AppContext } from '../contexts'
-import type { Lookout } from '../discovery/lookout'
-import { parseTypedAddress } from '../discovery/typedAddress'
-import { toOneLine } from '../text/toOneLine'
 import type { ActiveMac } from './activeMac'
-import { giveUpKeys } from './giveUpKeys'
-import type { MacKeys } from './keyRing'
+import type { MacDiscovery } from './macDiscovery'
 import type { MacRecords } from './macRecords'
+import { requestUnpair } from './requestUnpair'
+import { parseTypedAddress } from './typedAddress'
 
 const MAX_NAME_LENGTH = 60
 
-interface Dependencies extends AppContext {
+interface Dependencies {
+  device: Device
   macRecords: MacRecords
   activeMac: ActiveMac
-  lookout: Lookout
+  macDiscovery: MacDiscovery
+  runInBackground: RunInBackground
+  onClose: OnClose
 }
 
 function parseName(text: string): string {
@@ -43,7 +48,7 @@ function parseVpnHost(text: string, mac: Mac): string | null {
 
 /** What the user can do to a paired Mac, whether or not it is the open one. */
 export function createMacService(dependencies: Dependencies) {
-  const { device, macRecords, activeMac, lookout, runInBackground, onClose } = dependencies
+  const { device, macRecords, activeMac, macDiscovery, runInBackground, onClose } = dependencies
   const appLifetime = new AbortController()
   onClose(() => appLifetime.abort())
 
@@ -67,8 +72,8 @@ export function createMacService(dependencies: Dependencies) {
 
   function tellBridge(mac: Mac, keys: MacKeys): Promise<void> {
     const identity = { ...keys, bridgeId: mac.bridgeId, phoneName: device.phoneName }
-    const addresses = planDials(mac, lookout.addressesOf(mac.bridgeId))
-    return giveUpKeys(addresses, { device, identity, signal: appLifetime.signal })
+    const addresses = planDials(mac, macDiscovery.addressesOf(mac.bridgeId))
+    return requestUnpair(addresses, { device, identity, signal: appLifetime.signal })
   }
 
   async function erase(mac: Mac): Promise<void> {
@@ -85,5 +90,5 @@ export function createMacService(dependencies: Dependencies) {
     return activeMac.whileClosed(mac.id, () => erase(mac))
   }
 
-  return { rename, setVpnHost, unpair }
+  return { store: macRecords.store, rename, setVpnHost, unpair }
 }

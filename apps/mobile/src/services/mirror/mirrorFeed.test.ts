@@ -6,8 +6,8 @@ async function startWatching(missingPermissions = []) {
   const { mac, bridge } = started
   bridge.mirror.missingPermissions.push(...missingPermissions)
 
-  const shownFrame = () => mac.mirrorStore.getState().frame
-  const stopWatching = mac.mirrorFeed.watch()
+  const shownFrame = () => mac.mirror.store.getState().frame
+  const stopWatching = mac.mirror.feed.watch()
   await until(() => bridge.received('screen.frame').length === 2)
 
   /** Whatever the phone has sent reaches the bridge before this is answered. */
@@ -68,14 +68,14 @@ test('the cursor starts where the Mac has it', async () => {
   bridge.mirror.moveCursor({ x: 0.1, y: 0.9 })
 
   await catchUp()
-  expect(mac.pointerStore.getState().cursor).toEqual({ x: 0.1, y: 0.9 })
+  expect(mac.mirror.pointerStore.getState().cursor).toEqual({ x: 0.1, y: 0.9 })
 })
 
 test('the quality starts from the setting', async () => {
   const { app, mac, bridge } = await startPairedApp()
-  app.changeSettings({ screenQuality: 'high' })
+  app.settings.change({ screenQuality: 'high' })
 
-  mac.mirrorFeed.watch()
+  mac.mirror.feed.watch()
 
   expect(await until(() => bridge.received('screen.start')[0])).toEqual({ quality: 'high' })
 })
@@ -83,9 +83,9 @@ test('the quality starts from the setting', async () => {
 test('a restart while starting leaves the first frame to the new start', async () => {
   const { mac, bridge } = await startPairedApp()
   bridge.handlers['screen.frame'] = () => new Promise(jest.fn())
-  mac.mirrorFeed.watch()
+  mac.mirror.feed.watch()
 
-  mac.mirrorFeed.restart()
+  mac.mirror.feed.restart()
 
   await until(() => bridge.received('screen.frame').length)
   await mac.connection.call('ping', {})
@@ -95,9 +95,9 @@ test('a restart while starting leaves the first frame to the new start', async (
 test('choosing a quality leaves the setting alone', async () => {
   const { app, mac } = await startWatching()
 
-  mac.mirrorFeed.setQuality('low')
+  mac.mirror.feed.setQuality('low')
 
-  expect(app.settingsStore.getState().screenQuality).toBe('medium')
+  expect(app.settings.store.getState().screenQuality).toBe('medium')
 })
 
 test('without Accessibility the screen can still be watched', async () => {
@@ -109,10 +109,10 @@ test('without Accessibility the screen can still be watched', async () => {
 test('a click before the first frame is dropped', async () => {
   const { mac, bridge } = await startPairedApp()
   bridge.handlers['screen.frame'] = () => new Promise(jest.fn())
-  mac.mirrorFeed.watch()
+  mac.mirror.feed.watch()
   await until(() => bridge.received('screen.frame').length)
 
-  mac.macPointer.click()
+  mac.mirror.pointer.click()
 
   await mac.connection.call('ping', {})
   expect(bridge.received('input.event')).toEqual([])

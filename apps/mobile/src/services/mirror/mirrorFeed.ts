@@ -1,12 +1,17 @@
 import { hasCode, type ScreenFrame, type ScreenQuality, toFarperchError } from '@farperch/protocol'
 
+import type { Device } from '../../device/device'
 import { type Feed, isSendingFrames, type MirrorStore } from '../../stores/mirrorStore'
-import type { MacContext } from '../contexts'
-import { oncePerFrame } from '../oncePerFrame'
+import { oncePerFrame } from '../common/oncePerFrame'
+import type { RunInBackground } from '../common/toasts'
+import type { Connection } from '../connection/connection'
 import { measureFrameRate } from './frameRate'
 
-interface Dependencies extends Pick<MacContext, 'connection' | 'device' | 'runInBackground'> {
+interface Dependencies {
+  connection: Connection
+  device: Device
   mirrorStore: MirrorStore
+  runInBackground: RunInBackground
 }
 
 /** Asks for frames one at a time, and only while someone can see them. */

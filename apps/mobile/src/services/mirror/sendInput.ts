@@ -1,12 +1,15 @@
 import { createInputQueue, type MacInput } from '@farperch/protocol'
 
 import type { MirrorStore } from '../../stores/mirrorStore'
-import type { MacContext } from '../contexts'
+import type { RunInBackground } from '../common/toasts'
+import type { Connection } from '../connection/connection'
 
 export type SendInput = (event: MacInput) => void
 
-interface Dependencies extends Pick<MacContext, 'connection' | 'runInBackground'> {
+interface Dependencies {
+  connection: Connection
   mirrorStore: MirrorStore
+  runInBackground: RunInBackground
 }
 
 /** Input is dropped unless the mirror is live. Played later, it would land on some other screen. */

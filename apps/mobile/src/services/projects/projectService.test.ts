@@ -5,7 +5,7 @@ import { until } from '../../../../../test/support/until'
 
 const KIT = { path: '/Users/dev/Developer/Kit', name: 'Kit', kind: 'package' }
 
-const listedIn = (mac) => mac.projectStore.getState().projects
+const listedIn = (mac) => mac.projects.store.getState().projects
 
 async function startWithTwoProjects() {
   const bridge = createFakeBridge()

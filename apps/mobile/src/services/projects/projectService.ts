@@ -1,16 +1,21 @@
-import { toFarperchError } from '@farperch/protocol'
+import { QueryObserver } from '@tanstack/react-query'
 
-import type { ProjectTable } from '../../db/projectTable'
-import type { Project, ProjectStore } from '../../stores/projectStore'
+import { createProjectTable } from '../../db/projectTable'
+import type { Database } from '../../device/database'
+import { createProjectStore, type Project } from '../../stores/projectStore'
+import type { OnClose } from '../common/cleanups'
 import type { Connection } from '../connection/connection'
+import type { Queries } from '../connection/queries'
 
 interface Dependencies {
+  database: Database
+  macId: string
   connection: Connection
-  projectTable: ProjectTable
-  projectStore: ProjectStore
+  queries: Queries
+  onClose: OnClose
 }
 
-export type ProjectService = ReturnType<typeof createProjectService>
+export type ProjectService = Awaited<ReturnType<typeof createProjectService>>
 
 function putUsedFirst(projects: Project[], usedPaths: string[]): Project[] {
   const byPath = new Map(projects.map((project) => [project.path, project]))
@@ -18,7 +23,14 @@ function putUsedFirst(projects: Project[], usedPaths: string[]): Project[] {
   return [...new Set([...used, ...projects])]
 }
 
-export function createProjectService({ connection, projectTable, projectStore }: Dependencies) {
+/** The list is saved on the phone, so that it can be browsed offline. */
+export async function createProjectService(dependencies: Dependencies) {
+  const { database, macId, connection, queries, onClose } = dependencies
+  const projectTable = createProjectTable(database, macId)
+  const projectStore = createProjectStore()
+  const listQuery = { queryKey: ['projects'], queryFn: fetchList }
+  const observer = new QueryObserver(queries.client, listQuery)
+
   async function showSaved(): Promise<void> {
     const [list, usedPaths] = await Promise.all([
       projectTable.readList(),
@@ -27,25 +39,26 @@ export function createProjectService({ connection, projectTable, projectStore }:
     if (list) projectStore.setState({ ...list, projects: putUsedFirst(list.projects, usedPaths) })
   }
 
+  async function fetchList(): Promise<Project[]> {
+    const [projects, whereItLooked] = await Promise.all([
+      connection.call('project.list', {}),
+      connection.call('project.roots', {}),
+    ])
+    // Queued together, so that closing the app cannot come between the write and the read.
+    await Promise.all([projectTable.saveList({ projects, ...whereItLooked }), showSaved()])
+    return projects
+  }
+
   async function refresh(): Promise<void> {
-    projectStore.setState({ error: undefined })
-    try {
-      const [projects, whereItLooked] = await Promise.all([
-        connection.call('project.list', {}),
-        connection.call('project.roots', {}),
-      ])
-      // Queued together, so that closing the app cannot come between the write and the read.
-      await Promise.all([projectTable.saveList({ projects, ...whereItLooked }), showSaved()])
-    } catch (thrown) {
-      const error = toFarperchError(thrown)
-      projectStore.setState({ error })
-      throw error
-    }
+    await observer.refetch({ throwOnError: true })
   }
 
   async function markUsed(path: string): Promise<void> {
     await Promise.all([projectTable.markUsed(path), showSaved()])
   }
 
-  return { showSaved, refresh, markUsed }
+  await showSaved()
+  // Chats and the widget use the list too, so it is kept fresh with no screen showing it.
+  onClose(observer.subscribe(() => undefined))
+  return { store: projectStore, listQuery, refresh, markUsed }
 }

@@ -1,5 +1,5 @@
 import type { Project } from '../../stores/projectStore'
-import { hasEveryWord, toSearchWords } from '../text/searchWords'
+import { hasEveryWord, toSearchWords } from '../common/searchWords'
 
 const KIND_NAMES: Record<Project['kind'], string> = {
   workspace: 'Workspace',

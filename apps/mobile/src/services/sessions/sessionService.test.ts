@@ -4,13 +4,13 @@ import { until } from '../../../../../test/support/until'
 
 async function startEmpty() {
   const paired = await startPairedApp()
-  const { sessions, sessionStore } = paired.mac
+  const { sessions } = paired.mac
   return {
     ...paired,
     sessions,
-    firstId: sessionStore.getState().current.id,
-    current: () => sessionStore.getState().current,
-    listed: () => sessionStore.getState().sessions,
+    firstId: sessions.store.getState().current.id,
+    current: () => sessions.store.getState().current,
+    listed: () => sessions.store.getState().sessions,
   }
 }
 
@@ -123,7 +123,7 @@ describe('leaving a session', () => {
 
   test('that has only a draft keeps it', async () => {
     const { mac, sessions, firstId } = await startEmpty()
-    await mac.drafts.change(firstId, { text: 'Sort the' })
+    await mac.composer.drafts.change(firstId, { text: 'Sort the' })
 
     await sessions.startNew()
 
@@ -141,7 +141,7 @@ test('two sessions started at the same moment leave a current one that is saved'
 
 test('a session that has been deleted is not opened', async () => {
   const { mac, sessions, firstId } = await startAfterPrompt()
-  await mac.removeSessions([firstId])
+  await mac.history.removeSessions([firstId])
 
   await expect(sessions.open(firstId)).rejects.toThrow('That session has been deleted.')
 })
@@ -150,7 +150,7 @@ describe('a new default agent', () => {
   test('takes over an empty chat', async () => {
     const { app, current } = await startEmpty()
 
-    app.changeSettings({ defaultAgent: 'cliAgent' })
+    app.settings.change({ defaultAgent: 'cliAgent' })
 
     await until(() => current().agentId !== 'terminalAgent')
     expect(current().agentId).toBe('cliAgent')
@@ -158,7 +158,7 @@ describe('a new default agent', () => {
 
   test('starts each new chat', async () => {
     const { app, sessions, current } = await startAfterPrompt()
-    app.changeSettings({ defaultAgent: 'cliAgent' })
+    app.settings.change({ defaultAgent: 'cliAgent' })
 
     await sessions.startNew()
 
@@ -186,7 +186,7 @@ test('a relaunch opens the session that was open', async () => {
 
   const { mac } = await startApp(started.phone)
 
-  expect(mac().sessionStore.getState().current.title).toBe('Older')
+  expect(mac().sessions.store.getState().current.title).toBe('Older')
 })
 
 describe('opening a project’s chat', () => {

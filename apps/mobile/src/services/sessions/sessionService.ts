@@ -1,9 +1,10 @@
 import { type AgentId, FarperchError } from '@farperch/protocol'
 
-import type { Session, SessionChanges, SessionTable } from '../../db/sessionTable'
-import type { ProjectStore } from '../../stores/projectStore'
-import type { SessionStore } from '../../stores/sessionStore'
+import { createSessionTable, type Session, type SessionChanges } from '../../db/sessionTable'
+import type { Database } from '../../device/database'
+import { createSessionStore } from '../../stores/sessionStore'
 import type { ProjectService } from '../projects/projectService'
+import type { AgentService } from './agentService'
 import { readOwnTitle, toTitle } from './titles'
 
 export interface SessionStart {
@@ -12,24 +13,48 @@ export interface SessionStart {
 }
 
 interface Dependencies {
-  sessionTable: SessionTable
-  sessionStore: SessionStore
-  projectStore: ProjectStore
+  database: Database
+  macId: string
+  agents: AgentService
   projects: ProjectService
-  /** Saves an empty session and gives its id. */
-  insertSession: (start: SessionStart) => Promise<string>
+  createId: () => string
 }
 
-export type SessionService = ReturnType<typeof createSessionService>
+export type SessionService = Awaited<ReturnType<typeof createSessionService>>
 
 /** Nothing of the user's is in it, so it is not worth keeping or listing. */
 export const isBlank = (session: Session) =>
   session.isEmpty && !session.hasDraft && session.titleSource === 'none'
 
-export function createSessionService(dependencies: Dependencies) {
-  const { sessionTable, sessionStore, projectStore, projects, insertSession } = dependencies
+export async function createSessionService({
+  database,
+  macId,
+  agents,
+  projects,
+  createId,
+}: Dependencies) {
+  const sessionTable = createSessionTable(database, macId)
+  const sessionStore = createSessionStore(await loadSessions())
   const find = (sessionId: string) =>
     sessionStore.getState().sessions.find(({ id }) => id === sessionId)
+
+  async function insertSession({
+    agentId = agents.pickDefault(),
+    projectPath = null,
+  }: SessionStart): Promise<string> {
+    const id = createId()
+    await sessionTable.insert({ id, agentId, projectPath, title: 'New chat' })
+    return id
+  }
+
+  async function loadSessions(): Promise<{ sessions: Session[]; current: Session }> {
+    const currentId = (await sessionTable.findLastOpenedId()) ?? (await insertSession({}))
+    const sessions = await sessionTable.list()
+    const current = sessions.find(({ id }) => id === currentId)
+    if (!current) throw new Error('The current session is missing')
+
+    return { sessions, current }
+  }
 
   async function reload(openedId?: string): Promise<void> {
     const sessions = await sessionTable.list()
@@ -84,7 +109,7 @@ export function createSessionService(dependencies: Dependencies) {
 
   /** Until its first prompt, a session that was given no project goes with the last one used. */
   function projectPathOf({ projectPath, isEmpty }: Session): string | undefined {
-    return projectPath ?? (isEmpty ? projectStore.getState().projects[0]?.path : undefined)
+    return projectPath ?? (isEmpty ? projects.store.getState().projects[0]?.path : undefined)
   }
 
   /** What is written for a project must stay with it, whichever project is used next. */
@@ -117,6 +142,7 @@ export function createSessionService(dependencies: Dependencies) {
   }
 
   return {
+    store: sessionStore,
     find,
     reload,
     update,

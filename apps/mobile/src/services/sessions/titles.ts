@@ -1,6 +1,6 @@
 import { FarperchError, shorten } from '@farperch/protocol'
 
-import { toOneLine } from '../text/toOneLine'
+import { toOneLine } from '../common/toOneLine'
 
 const MAX_TITLE_LENGTH = 80
 const CODE_FENCE = /^```\w*$/m

@@ -29,7 +29,7 @@ export function describeMac(mac: OpenMac, macName: string) {
   return {
     macName,
     connection: { text: capitalise(summary), tone },
-    lastBuild: describeLastBuild(mac.buildStore.getState().runs[0]),
-    reply: describeReply(Object.values(mac.activityStore.getState().bySession)),
+    lastBuild: describeLastBuild(mac.builds.store.getState().runs[0]),
+    reply: describeReply(Object.values(mac.chat.activityStore.getState().bySession)),
   }
 }

@@ -1,7 +1,7 @@
 import type { Widget } from '../../device/widget'
 import type { MacStore } from '../../stores/macStore'
-import type { WidgetUrls } from '../links/appLinks'
 import type { ActiveMac } from '../macs/activeMac'
+import type { WidgetUrls } from './deepLinks'
 import { describeMac } from './describeMac'
 
 interface Dependencies {
@@ -41,7 +41,9 @@ export function keepWidgetCurrent({ widget, activeMac, macStore, widgetUrls }: D
     stopWatchingMac()
 
     const { open } = activeMac.store.getState()
-    const stores = open ? [macStore, open.connectionStore, open.buildStore, open.activityStore] : []
+    const stores = open
+      ? [macStore, open.connectionStore, open.builds.store, open.chat.activityStore]
+      : []
     subscriptions = stores.map((store) => store.subscribe(showIfChanged))
     showIfChanged()
   }

@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/common/useAction'
+import { useFollowEnd } from '../../hooks/common/useFollowEnd'
+import { useMac } from '../../hooks/common/useMac'
+import type { Block } from '../../services/chat/transcript/blocks'
+import { createTranscriptReader } from '../../services/chat/transcript/transcriptBlocks'
+import type { Landing } from '../../stores/transcriptStore'
+import { space } from '../../theme'
+import { JumpToEndButton } from '../ui/JumpToEndButton'
+import { BlockRow } from './BlockRow'
+import { MessageMenu } from './MessageMenu'
+
+const keyOf = (block: Block) => block.key
+const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
+
+/** A landing's turn is the first that is loaded, and its prompt is that turn's first block. */
+function findLandingIndex(blocks: Block[], { role }: Landing): number {
+  const firstProse = blocks.findIndex(({ kind }) => kind === 'prose')
+  return role === 'user' ? 0 : Math.max(firstProse, 0)
+}
+
+export function TranscriptList() {
+  const { transcriptStore, transcript } = useMac().chat
+  const { turns, hasLater, landing } = useStore(transcriptStore)
+  const [readBlocks] = useState(createTranscriptReader)
+  const blocks = useMemo(() => readBlocks({ turns, hasLater }), [readBlocks, turns, hasLater])
+  const [firstIndex] = useState(() =>
+    landing ? findLandingIndex(blocks, landing) : blocks.length - 1,
+  )
+
+  const list = useRef<FlashListRef<Block>>(null)
+  const { isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
+  const [folds, setFolds] = useState<Record<string, boolean>>({})
+  const [menuBlock, setMenuBlock] = useState<Block>()
+
+  const loadEarlier = useAction(transcript.loadEarlier)
+  const loadEnd = useAction(() => transcript.load())
+  const loadLater = useAction(() => {
+    stopFollowing()
+    return transcript.loadLater()
+  })
+
+  const showNewPrompt = useEffectEvent(jumpToEnd)
+  const isSending = turns.at(-1)?.reply.status === 'sending'
+  useEffect(() => {
+    if (isSending) showNewPrompt()
+  }, [isSending])
+
+  const onFold = useCallback(
+    (key: string, isOpen: boolean) => {
+      // Following would push the top of the opened card off the screen.
+      if (isOpen) stopFollowing()
+      setFolds((all) => ({ ...all, [key]: isOpen }))
+    },
+    [stopFollowing],
+  )
+  const renderItem = useCallback(
+    ({ item }: { item: Block }) => (
+      <BlockRow block={item} isOpen={folds[item.key]} onFold={onFold} onLongPress={setMenuBlock} />
+    ),
+    [folds, onFold],
+  )
+
+  return (
+    <View style={styles.transcript}>
+      <FlashList
+        {...listProps}
+        ref={list}
+        testID="transcript"
+        data={blocks}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        initialScrollIndex={firstIndex}
+        onStartReached={loadEarlier.run}
+        onEndReached={hasLater ? loadLater.run : undefined}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {(isAwayFromEnd || hasLater) && (
+        <JumpToEndButton onPress={hasLater ? loadEnd.run : jumpToEnd} />
+      )}
+      {menuBlock && <MessageMenu block={menuBlock} onClose={() => setMenuBlock(undefined)} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  transcript: { flex: 1 },
+  content: { paddingBottom: space.lg },
+})

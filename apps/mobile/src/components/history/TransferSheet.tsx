@@ -1,0 +1,39 @@
+import { toFarperchError } from '@farperch/protocol'
+import type { UseMutationResult } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+
+import { Loading } from '../ui/Loading'
+import { RetryButton } from '../ui/RetryButton'
+import { Sentence } from '../ui/Sentence'
+import { Sheet } from '../ui/Sheet'
+
+interface Props<Data, Input> {
+  title: string
+  /** What is being done. */
+  label: string
+  transfer: UseMutationResult<Data, Error, Input>
+  children?: (data: Data) => ReactNode
+}
+
+/** Shows how a chat's move to or from the Mac is going, from the tap that starts it until it is closed. */
+export function TransferSheet<Data, Input>({
+  title,
+  label,
+  transfer,
+  children,
+}: Props<Data, Input>) {
+  return (
+    <Sheet title={title} onClose={transfer.reset}>
+      {transfer.isPending && <Loading label={label} />}
+      {transfer.isSuccess && children?.(transfer.data)}
+      {transfer.isError && (
+        <>
+          <Sentence role="alert" tone="failed">
+            {toFarperchError(transfer.error).message}
+          </Sentence>
+          <RetryButton onPress={() => transfer.mutate(transfer.variables)} />
+        </>
+      )}
+    </Sheet>
+  )
+}

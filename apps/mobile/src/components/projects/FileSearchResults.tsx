@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useState } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+
+import { useScrollToTopOn } from '../../hooks/common/useScrollToTopOn'
+import { type FoundInProject, useFileSearch } from '../../hooks/projects/useFileSearch'
+import { type SearchRow, toNameRows, toTextRows } from '../../services/projects/searchRows'
+import { space, tones } from '../../theme'
+import { QueryView } from '../connection/QueryView'
+import { Loading } from '../ui/Loading'
+import { Notice } from '../ui/Notice'
+import { SearchRowView } from './SearchRowView'
+
+interface GapProps {
+  leadingItem: SearchRow
+  trailingItem: SearchRow
+}
+
+function GapBetweenFiles({ leadingItem, trailingItem }: GapProps) {
+  return leadingItem.kind === 'text' && trailingItem.kind === 'file' && <View style={styles.gap} />
+}
+
+export function FileSearchResults({ projectPath, query }: { projectPath: string; query: string }) {
+  const found = useFileSearch(projectPath, query)
+  const isSearching = found.isFetching
+  const [unfoldedQuery, setUnfoldedQuery] = useState<string>()
+  const listRef = useScrollToTopOn<SearchRow>(query)
+
+  function renderFound({ names = [], text }: FoundInProject) {
+    // Names stay folded until the text has come, or they would fold under the user's finger.
+    const showsAllNames = unfoldedQuery === query || text?.files.length === 0
+    const rows = [...toNameRows(names, showsAllNames), ...(text ? toTextRows(text) : [])]
+
+    if (rows.length === 0 && isSearching) return <Loading label="Searching" />
+    if (rows.length === 0) {
+      const message =
+        'Try fewer letters. Ignored files, and the text of files over 512 KB, are left out.'
+      return <Notice icon={SearchX} title="No matches" message={message} />
+    }
+
+    return (
+      <View style={styles.results}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          renderItem={({ item }) => (
+            <SearchRowView
+              projectPath={projectPath}
+              row={item}
+              onShowAllNames={() => setUnfoldedQuery(query)}
+            />
+          )}
+          getItemType={({ kind }) => kind}
+          ItemSeparatorComponent={GapBetweenFiles}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.content}
+        />
+        {isSearching && (
+          <ActivityIndicator aria-label="Searching" color={tones.faint} style={styles.spinner} />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <QueryView query={found} subject="the matches">
+      {renderFound}
+    </QueryView>
+  )
+}
+
+const styles = StyleSheet.create({
+  results: { flex: 1 },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  gap: { height: space.md },
+  spinner: { position: 'absolute', top: 14, right: space.lg },
+})

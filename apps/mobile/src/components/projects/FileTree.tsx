@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useTreeRows } from '../../hooks/projects/useTreeRows'
+import {
+  countByFolder,
+  type EntryRow,
+  isOffline,
+  type TreeRow,
+} from '../../services/projects/treeRows'
+import { glassSurface, radius, space } from '../../theme'
+import type { GitSummary } from '../../types/changes'
+import { OfflineNotice } from '../connection/OfflineNotice'
+import { Loading } from '../ui/Loading'
+import { PullToRefresh } from '../ui/PullToRefresh'
+import { EntryMenu } from './EntryMenu'
+import { TreeEntry } from './TreeEntry'
+import { TreeNote } from './TreeNote'
+
+const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
+
+export function FileTree({ projectPath, git }: { projectPath: string; git?: GitSummary }) {
+  const navigation = useNavigation()
+  const { fileTree, queries } = useMac()
+  const { rows, startIndex } = useTreeRows(projectPath)
+  const refresh = useAction(() => queries.invalidateProject(projectPath))
+  const [menuRow, setMenuRow] = useState<EntryRow>()
+  const changeCounts = useMemo(() => countByFolder(git?.marks.keys() ?? []), [git])
+
+  if (isOffline(rows)) {
+    return <OfflineNotice message="Farperch loads the files once it reconnects." />
+  }
+  if (startIndex === undefined || rows.length === 0) return <Loading label="Loading the files" />
+
+  function open({ path, entry }: EntryRow): void {
+    if (entry.kind === 'folder') fileTree.toggle(projectPath, path)
+    else navigation.navigate('File', { path, projectPath })
+  }
+
+  function renderRow({ item: row }: { item: TreeRow }) {
+    if (row.kind === 'note') {
+      return <TreeNote {...row} onRetry={() => void queries.invalidateProject(projectPath)} />
+    }
+
+    const composedPath = row.path.normalize('NFC')
+    return (
+      <TreeEntry
+        row={row}
+        mark={git?.marks.get(composedPath)}
+        changeCount={changeCounts.get(composedPath)}
+        onPress={() => open(row)}
+        onLongPress={() => setMenuRow(row)}
+      />
+    )
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ kind, path }) => kind + path}
+        getItemType={({ kind }) => kind}
+        initialScrollIndex={Math.min(startIndex, rows.length - 1) || undefined}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: space.xs }}
+        viewabilityConfig={MOSTLY_IN_VIEW}
+        onViewableItemsChanged={({ viewableItems: [top] }) => {
+          if (top) {
+            fileTree.rememberTopPath(projectPath, top.index === 0 ? undefined : top.item.path)
+          }
+        }}
+        refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.card}
+      />
+      {menuRow && (
+        <EntryMenu projectPath={projectPath} row={menuRow} onClose={() => setMenuRow(undefined)} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    marginHorizontal: space.lg,
+    marginVertical: space.md,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  card: { ...glassSurface, paddingVertical: space.xs, borderRadius: radius.card },
+})

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+
+import { fileNameOf, relativeTo } from '../../services/common/paths'
+import { row, space } from '../../theme'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { FileIcon } from './FileIcon'
+import { Marked } from './Marked'
+
+interface Props {
+  projectPath: string
+  path: string
+  line?: number
+  /** The characters that matched, in the path within the project. */
+  indexes?: number[]
+  countLabel?: string
+}
+
+export function FoundFile({ projectPath, path, line, indexes = [], countLabel }: Props) {
+  const navigation = useNavigation()
+  const relativePath = relativeTo(projectPath, path).normalize('NFC')
+  const name = fileNameOf(relativePath)
+  const nameStart = relativePath.length - name.length
+
+  return (
+    <Touchable
+      aria-label={countLabel ? `${relativePath}, ${countLabel} found` : relativePath}
+      onPress={() => navigation.navigate('File', { path, line, projectPath })}
+      style={styles.file}
+    >
+      <FileIcon name={name} />
+      <View style={styles.words}>
+        <Text numberOfLines={1} ellipsizeMode="middle">
+          <Marked text={name} isMarkedAt={(index) => indexes.includes(nameStart + index)} />
+        </Text>
+        {nameStart > 0 && (
+          <Text variant="small" tone="faint" numberOfLines={1} ellipsizeMode="head">
+            <Marked
+              text={relativePath.slice(0, nameStart - 1)}
+              isMarkedAt={(index) => indexes.includes(index)}
+            />
+          </Text>
+        )}
+      </View>
+      <Text variant="small" tone="faint">
+        {countLabel}
+      </Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  file: { ...row, gap: 10, paddingHorizontal: space.inset, paddingVertical: space.sm },
+  words: { flex: 1 },
+})

@@ -1,0 +1,44 @@
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { useRoomForText } from '../../../hooks/common/useRoomForText'
+import { useAskInProject } from '../../../hooks/projects/useAskInProject'
+import { Button } from '../../ui/Button'
+import { BottomBar } from './BottomBar'
+
+/** On a narrower phone, or with larger text, the label needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 375
+
+interface Props {
+  projectPath: string
+  /** Ends the button's label: "Ask about lines 8–10". */
+  subject: string
+  /** Gives the text that joins the draft. */
+  writeMention: () => string
+  hint?: ReactNode
+  /** Icon buttons, to go before the main one. */
+  children?: ReactNode
+}
+
+export function AskBar({ projectPath, subject, writeMention, hint, children }: Props) {
+  const hasRoomForIcon = useRoomForText().width >= MIN_WIDTH_FOR_ICON
+  const ask = useAskInProject(projectPath)
+
+  return (
+    <BottomBar hint={hint}>
+      {children}
+      <Button
+        kind="primary"
+        icon={hasRoomForIcon ? MessageSquarePlus : undefined}
+        label={`Ask about ${subject}`}
+        onPress={() => ask.run(writeMention())}
+        style={styles.ask}
+      />
+    </BottomBar>
+  )
+}
+
+const styles = StyleSheet.create({
+  ask: { flex: 1 },
+})

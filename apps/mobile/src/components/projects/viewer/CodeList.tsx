@@ -1,0 +1,109 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { useColumnWidth } from '../../../hooks/code/useColumnWidth'
+import {
+  type CodeDocument,
+  findRowIndex,
+  type Stretch,
+} from '../../../services/projects/viewer/codeDocument'
+import { countColumns, countWidestColumns } from '../../../services/projects/viewer/rowLayout'
+import type { LineRange } from '../../../services/projects/viewer/selection'
+import { space } from '../../../theme'
+import { CodeRow } from './CodeRow'
+import { countGutterColumns } from './NumberedLine'
+import { ReflowingList } from './ReflowingList'
+
+/** A line that is brought into view has this much of the code before it on show, in points. */
+const CONTEXT_ABOVE = { viewOffset: -48 }
+
+interface Props {
+  document: CodeDocument
+  wrapsLines: boolean
+  selected?: LineRange
+  matches: Stretch[]
+  currentMatch?: Stretch
+  /** Brought into view whenever it is another object, as the current match is. */
+  destination?: Stretch
+  onTapLine: (line: number) => void
+}
+
+export function CodeList({ wrapsLines, selected, currentMatch, destination, ...shared }: Props) {
+  const { document } = shared
+  const list = useRef<FlashListRef<Stretch>>(null)
+  const sideways = useRef<ScrollView>(null)
+  const screenWidth = useWindowDimensions().width
+  const columnWidth = useColumnWidth()
+
+  const widestColumns = useMemo(
+    () => (wrapsLines ? 0 : countWidestColumns(document)),
+    [document, wrapsLines],
+  )
+  const widthUpTo = (columns: number) =>
+    (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
+
+  const [firstIndex] = useState(() => destination && findRowIndex(document, destination.line))
+  const [hasLoaded, setHasLoaded] = useState(false)
+
+  const show = useEffectEvent((place: Stretch) => {
+    const index = findRowIndex(document, place.line, place.start)
+    const start = document.rows[index]?.start ?? 0
+    const overhang = widthUpTo(countColumns(document, { ...place, start })) - screenWidth
+
+    if (!wrapsLines) sideways.current?.scrollTo({ x: Math.max(overhang, 0), animated: false })
+    void list.current?.scrollToIndex({ index, animated: false, ...CONTEXT_ABOVE })
+  })
+
+  useEffect(() => {
+    if (hasLoaded && destination) show(destination)
+  }, [hasLoaded, destination])
+
+  useEffect(() => {
+    if (hasLoaded && currentMatch) show(currentMatch)
+  }, [hasLoaded, currentMatch])
+
+  useEffect(() => {
+    if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
+  }, [wrapsLines])
+
+  return (
+    <ScrollView
+      ref={sideways}
+      horizontal
+      bounces={false}
+      scrollEnabled={!wrapsLines}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={{ width: Math.max(screenWidth, widthUpTo(widestColumns)) }}>
+        <ReflowingList
+          ref={list}
+          layoutKey={wrapsLines ? 'wrapped' : 'unwrapped'}
+          data={document.rows}
+          initialScrollIndex={firstIndex}
+          initialScrollIndexParams={CONTEXT_ABOVE}
+          onLoad={() => setHasLoaded(true)}
+          keyExtractor={({ line, start }) => `${line}:${start}`}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          contentContainerStyle={styles.content}
+          renderItem={({ item: row }) => (
+            <CodeRow
+              {...shared}
+              row={row}
+              currentMatch={currentMatch?.line === row.line ? currentMatch : undefined}
+              isSelected={
+                selected !== undefined && row.line >= selected.first && row.line <= selected.last
+              }
+            />
+          )}
+        />
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: space.sm },
+})

@@ -1,0 +1,48 @@
+import type { FileImage } from '@farperch/protocol'
+import { Image, StyleSheet, View } from 'react-native'
+
+import { relativeTo } from '../../../services/common/paths'
+import { mentionFile } from '../../../services/projects/viewer/askAbout'
+import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import { centered, colors, space } from '../../../theme'
+import { AskBar } from './AskBar'
+import { CodePane } from './CodePane'
+import { FileHeader } from './FileHeader'
+
+interface Props {
+  place: FilePlace
+  size: number
+  image: FileImage
+}
+
+export function ImageFile({ place, size, image: { format, width, height, base64 } }: Props) {
+  const name = relativeTo(place.projectPath, place.path)
+
+  return (
+    <>
+      <FileHeader place={place} size={size} />
+      <CodePane>
+        <View style={styles.mat}>
+          <Image
+            alt={name}
+            source={{ uri: `data:image/${format};base64,${base64}` }}
+            resizeMode="contain"
+            style={[styles.image, { maxWidth: width, maxHeight: height }]}
+          />
+        </View>
+      </CodePane>
+      <AskBar
+        projectPath={place.projectPath}
+        subject="this image"
+        hint={`${format.toUpperCase()} · ${width} × ${height}`}
+        writeMention={() => mentionFile(name)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Lighter than the pane, so that a black icon on a clear ground still shows.
+  mat: { ...centered, flex: 1, padding: space.lg, backgroundColor: colors.borderTop },
+  image: { width: '100%', height: '100%' },
+})

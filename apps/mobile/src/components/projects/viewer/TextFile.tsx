@@ -1,0 +1,125 @@
+import File from 'lucide-react-native/icons/file'
+import Search from 'lucide-react-native/icons/search'
+import TextWrap from 'lucide-react-native/icons/text-wrap'
+import { useCallback, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useApp } from '../../../hooks/common/useApp'
+import { useFindInFile } from '../../../hooks/projects/useFindInFile'
+import { useLineSelection } from '../../../hooks/projects/useLineSelection'
+import { findLanguageOfFile } from '../../../services/code/languages'
+import { openDocument } from '../../../services/projects/viewer/codeDocument'
+import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import { readableColumn, space } from '../../../theme'
+import { IconSwitch } from '../../ui/IconSwitch'
+import { Notice } from '../../ui/Notice'
+import { Segments } from '../../ui/Segments'
+import { CodeList } from './CodeList'
+import { CodePane } from './CodePane'
+import { FileHeader } from './FileHeader'
+import { FindBar } from './FindBar'
+import { RenderedMarkdown } from './RenderedMarkdown'
+import { TextFileBar } from './TextFileBar'
+
+/** Rendering reads the whole file first, so longer Markdown opens as source. */
+const MAX_LENGTH_TO_OPEN_RENDERED = 100_000
+
+type Form = 'rendered' | 'source'
+
+const FORMS: { id: Form; label: string }[] = [
+  { id: 'rendered', label: 'Rendered' },
+  { id: 'source', label: 'Source' },
+]
+
+interface Props {
+  place: FilePlace
+  size: number
+  text: string
+  /** The line to open at. */
+  line?: number
+}
+
+export function TextFile({ place, size, text, line }: Props) {
+  const { settings } = useApp()
+  const { wrapsLines } = useStore(settings.store)
+  const language = findLanguageOfFile(place.path)
+  const document = useMemo(() => openDocument(text, language), [text, language])
+  const selection = useLineSelection(document.lines.length, line)
+  const find = useFindInFile(document.lines)
+
+  const isMarkdown = language?.id === 'markdown'
+  const opensRendered = isMarkdown && !line && text.length <= MAX_LENGTH_TO_OPEN_RENDERED
+  const [form, setForm] = useState<Form>(opensRendered ? 'rendered' : 'source')
+  const shown = text === '' ? 'nothing' : form
+
+  function toggleFind(): void {
+    setForm('source')
+    find.setIsOpen(!find.isOpen)
+  }
+
+  // The find bar makes way for what can be done with the line.
+  const { tap } = selection
+  const { setIsOpen: setIsFinding } = find
+  const tapLine = useCallback(
+    (tapped: number) => {
+      setIsFinding(false)
+      tap(tapped)
+    },
+    [setIsFinding, tap],
+  )
+
+  return (
+    <>
+      <FileHeader place={place} size={size}>
+        {shown !== 'nothing' && (
+          <IconSwitch label="Find" icon={Search} isOn={find.isOpen} onPress={toggleFind} />
+        )}
+        {shown === 'source' && (
+          <IconSwitch
+            label="Wrap lines"
+            icon={TextWrap}
+            isOn={wrapsLines}
+            onPress={() => settings.change({ wrapsLines: !wrapsLines })}
+          />
+        )}
+      </FileHeader>
+      {isMarkdown && shown !== 'nothing' && !find.isOpen && (
+        <View style={styles.forms}>
+          <Segments label="Show as" segments={FORMS} selectedId={form} onSelect={setForm} />
+        </View>
+      )}
+
+      {shown === 'nothing' && <Notice icon={File} title="This file is empty" />}
+      {shown === 'rendered' && <RenderedMarkdown text={text} />}
+      {shown === 'source' && (
+        <CodePane>
+          <CodeList
+            document={document}
+            wrapsLines={wrapsLines}
+            selected={selection.range}
+            destination={selection.destination}
+            matches={find.matches}
+            currentMatch={find.currentMatch}
+            onTapLine={tapLine}
+          />
+        </CodePane>
+      )}
+
+      {find.isOpen ? (
+        <FindBar find={find} />
+      ) : (
+        <TextFileBar
+          place={place}
+          text={text}
+          lines={document.lines}
+          selection={shown === 'source' ? selection : undefined}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  forms: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: 6 },
+})

@@ -1,0 +1,55 @@
+import X from 'lucide-react-native/icons/x'
+
+import type { LineSelection } from '../../../hooks/projects/useLineSelection'
+import { relativeTo } from '../../../services/common/paths'
+import { mentionFile, mentionLines } from '../../../services/projects/viewer/askAbout'
+import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import { describeRange, readRange } from '../../../services/projects/viewer/selection'
+import { CopyButton } from '../../ui/CopyButton'
+import { IconButton } from '../../ui/IconButton'
+import { AskBar } from './AskBar'
+import { GoToLineButton } from './GoToLineButton'
+
+interface Props {
+  place: FilePlace
+  text: string
+  lines: string[]
+  /** Absent while no lines are on show. */
+  selection?: LineSelection
+}
+
+/** Copies, or asks about, the selected lines or else the whole file. */
+export function TextFileBar({ place: { projectPath, path }, text, lines, selection }: Props) {
+  const name = relativeTo(projectPath, path)
+
+  if (!selection?.range) {
+    return (
+      <AskBar
+        projectPath={projectPath}
+        subject="this file"
+        hint={selection && 'Tap a line to select it'}
+        writeMention={() => mentionFile(name)}
+      >
+        <CopyButton label="Copy file" kind="secondary" readText={() => text} />
+        {selection && <GoToLineButton lineCount={lines.length} onGo={selection.goTo} />}
+      </AskBar>
+    )
+  }
+
+  const { range } = selection
+  return (
+    <AskBar
+      projectPath={projectPath}
+      subject={describeRange(range)}
+      hint="Tap another line to select up to it"
+      writeMention={() => mentionLines(name, lines, range)}
+    >
+      <CopyButton
+        label={`Copy ${describeRange(range)}`}
+        kind="secondary"
+        readText={() => readRange(lines, range)}
+      />
+      <IconButton label="Clear selection" icon={X} onPress={selection.clear} />
+    </AskBar>
+  )
+}

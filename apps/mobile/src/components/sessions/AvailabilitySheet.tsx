@@ -1,0 +1,59 @@
+import { type Agent, toFarperchError } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
+import RotateCw from 'lucide-react-native/icons/rotate-cw'
+
+import { useMac } from '../../hooks/common/useMac'
+import { Button } from '../ui/Button'
+import { ErrorText } from '../ui/ErrorText'
+import { Sentence } from '../ui/Sentence'
+import { Sheet } from '../ui/Sheet'
+import { Status } from '../ui/Status'
+import { MacCommand } from './MacCommand'
+
+const COMMAND_TO_RUN = /\brun `([^`]+)`/i
+
+interface Props {
+  agent: Agent
+  onPick: () => void
+  onClose: () => void
+}
+
+/** Why an agent is unavailable, and the fix. Opening it checks the Mac again. */
+export function AvailabilitySheet({ agent, onPick, onClose }: Props) {
+  const { label, available, reason = '' } = agent
+  const check = useQuery({ queryKey: ['agents'], queryFn: useMac().agents.refresh })
+  const isChecking = check.isFetching
+  const command = COMMAND_TO_RUN.exec(reason)?.[1]
+
+  function pick(): void {
+    onClose()
+    onPick()
+  }
+
+  if (available) {
+    return (
+      <Sheet title={`${label} is ready`} onClose={onClose}>
+        <Button kind="primary" label={`Switch to ${label}`} onPress={pick} />
+      </Sheet>
+    )
+  }
+
+  return (
+    <Sheet title={`${label} is unavailable`} onClose={onClose}>
+      <Sentence>{reason}</Sentence>
+      {command !== undefined && <MacCommand command={command} />}
+      {check.error && !isChecking ? (
+        <ErrorText error={toFarperchError(check.error)} />
+      ) : (
+        <Status label={isChecking ? 'Checking your Mac' : 'Not ready yet'} tone="faint" />
+      )}
+      <Button
+        kind="primary"
+        label="Check again"
+        icon={RotateCw}
+        isBusy={isChecking}
+        onPress={() => void check.refetch()}
+      />
+    </Sheet>
+  )
+}

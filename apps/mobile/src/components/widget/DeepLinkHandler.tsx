@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
+import { useStore } from 'zustand'
+
+import { useApp } from '../../hooks/common/useApp'
+import { useIsNavigationReady } from '../../hooks/common/useIsNavigationReady'
+import { useShowTab } from '../../hooks/common/useShowTab'
+import type { Destination } from '../../stores/deepLinkStore'
+import { Button } from '../ui/Button'
+import { Sheet } from '../ui/Sheet'
+import { Text } from '../ui/Text'
+
+/** Goes where a link leads, and asks before a stranger's link starts a build. */
+export function DeepLinkHandler() {
+  const { deepLinkStore, deepLinks } = useApp().widget
+  const { destination, projectToConfirm } = useStore(deepLinkStore)
+  const navigation = useNavigation()
+  const isReady = useIsNavigationReady()
+  const showTab = useShowTab()
+
+  const goTo = useEffectEvent((place: Destination) => {
+    deepLinks.markArrived()
+    switch (place.screen) {
+      case 'Chat':
+        return showTab('Chat')
+      case 'Project':
+        showTab('Projects')
+        return navigation.navigate('Project', { path: place.path })
+      case 'BuildLog':
+        return navigation.navigate('BuildLog', { runId: place.runId })
+    }
+  })
+
+  useEffect(() => {
+    if (isReady && destination) goTo(destination)
+  }, [isReady, destination])
+
+  if (!projectToConfirm) return null
+
+  return (
+    <Sheet title={`Build ${projectToConfirm.name}?`} onClose={deepLinks.stopAsking}>
+      <Text tone="secondary">
+        A link from outside Farperch asks for this. A build runs the project’s scripts on your Mac.
+      </Text>
+      <Button
+        kind="primary"
+        label="Build"
+        onPress={() => deepLinks.confirmBuild(projectToConfirm)}
+      />
+      <Button kind="quiet" label="Cancel" onPress={deepLinks.stopAsking} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,19 @@
+import { useQuery } from '@tanstack/react-query'
+import { useStore } from 'zustand'
+
+import { useMac } from '../common/useMac'
+
+/** The live log while the run is the one being followed, and the saved one otherwise. */
+export function useBuildLog(runId: string) {
+  const { builds } = useMac()
+  const liveLines = useStore(builds.liveLogStore, (log) =>
+    log.runId === runId ? log.lines : undefined,
+  )
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['savedLog', runId],
+    queryFn: () => builds.readLog(runId),
+    enabled: liveLines === undefined,
+  })
+
+  return { data: liveLines ?? data, error, isFetching, refetch }
+}

@@ -1,0 +1,10 @@
+import { textVariants } from '../../theme'
+import { useTextScale } from '../common/useTextScale'
+
+/** Every glyph of Geist Mono is this share of the font's size wide. */
+const GLYPH_WIDTH_EM = 0.6
+
+/** The width of one character of code, at the system's text size. */
+export function useColumnWidth(): number {
+  return textVariants.code.fontSize * GLYPH_WIDTH_EM * useTextScale()
+}

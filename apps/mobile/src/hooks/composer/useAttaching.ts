@@ -1,0 +1,61 @@
+import type { FarperchError } from '@farperch/protocol'
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+
+import type { PhotoSource } from '../../device/photos'
+import { useAction } from '../common/useAction'
+import { useMac } from '../common/useMac'
+
+export interface Attaching {
+  /** True while there is a source to choose, or bad news of the last pick to read. */
+  isOpen: boolean
+  isRunning: boolean
+  refusals: string[]
+  error?: FarperchError
+  pickFrom: (source: PhotoSource) => void
+  toggle: () => void
+  close: () => void
+}
+
+type Step = 'closed' | 'choosing' | 'picked'
+
+/** Adding images to a draft, from the choice of source to what was refused. */
+export function useAttaching(sessionId: string): Attaching {
+  const { draftImages } = useMac().composer
+  const [step, setStep] = useState<Step>('closed')
+  const [refusals, setRefusals] = useState<string[]>([])
+
+  function goTo(next: Step): void {
+    setStep(next)
+    setRefusals([])
+  }
+
+  function toggle(): void {
+    // Above a small phone's keyboard there is no room for both the sources and the thumbnails.
+    Keyboard.dismiss()
+    goTo(step === 'choosing' ? 'closed' : 'choosing')
+  }
+
+  const pick = useAction(
+    async (source: PhotoSource) => {
+      goTo('closed')
+      try {
+        setRefusals(await draftImages.attach(sessionId, source))
+      } finally {
+        setStep('picked')
+      }
+    },
+    { showsOwnError: true },
+  )
+  const error = step === 'picked' ? pick.error : undefined
+
+  return {
+    isOpen: step === 'choosing' || refusals.length > 0 || error !== undefined,
+    isRunning: pick.isRunning,
+    refusals,
+    error,
+    pickFrom: pick.run,
+    toggle,
+    close: () => goTo('closed'),
+  }
+}

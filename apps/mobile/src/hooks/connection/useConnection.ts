@@ -1,0 +1,24 @@
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+
+import {
+  type ConnectionWords,
+  describeConnection,
+} from '../../services/connection/describeConnection'
+import { useApp } from '../common/useApp'
+import { useMac } from '../common/useMac'
+
+export function useConnection(): ConnectionWords & { macName: string } {
+  const { macs } = useApp()
+  const { macId, connectionStore } = useMac()
+  const macName = useStore(
+    macs.store,
+    ({ macs }) => macs.find(({ id }) => id === macId)?.name ?? 'Your Mac',
+  )
+  const words = useStore(
+    connectionStore,
+    useShallow((state) => describeConnection(state, macName)),
+  )
+
+  return { ...words, macName }
+}

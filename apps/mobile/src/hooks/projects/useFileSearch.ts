@@ -1,0 +1,44 @@
+import type { NameMatch, Result } from '@farperch/protocol'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+
+import { projectKey } from '../../services/connection/queries'
+import { useDebouncedValue } from '../common/useDebouncedValue'
+import { useMac } from '../common/useMac'
+
+/** Each is absent until its first answer. */
+export interface FoundInProject {
+  names?: NameMatch[]
+  text?: Result<'fs.search'>
+}
+
+/** The last matches stay until the next come, so that the list does not blink at each key. */
+export function useNameSearch(projectPath: string, query: string) {
+  const { files } = useMac()
+  return useQuery({
+    queryKey: projectKey(projectPath, 'nameSearch', query),
+    queryFn: () => files.findNames(projectPath, query),
+    placeholderData: keepPreviousData,
+  })
+}
+
+/** Searches names and text side by side, so that the quick one does not wait for the slow one. */
+export function useFileSearch(projectPath: string, typed: string) {
+  const { files } = useMac()
+  const query = useDebouncedValue(typed)
+  const names = useNameSearch(projectPath, query)
+  const text = useQuery({
+    queryKey: projectKey(projectPath, 'textSearch', query),
+    queryFn: () => files.findText(projectPath, query),
+    placeholderData: keepPreviousData,
+  })
+  const data: FoundInProject = { names: names.data, text: text.data }
+  const error = names.error ?? text.error
+
+  return {
+    // Half an answer would read as "no more matches".
+    data: error ? undefined : data,
+    error,
+    isFetching: names.isFetching || text.isFetching,
+    refetch: () => Promise.all([names.refetch(), text.refetch()]),
+  }
+}

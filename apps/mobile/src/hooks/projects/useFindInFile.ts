@@ -1,0 +1,36 @@
+import { useDeferredValue, useMemo, useState } from 'react'
+
+import { findInFile } from '../../services/projects/viewer/findInFile'
+
+export type FindInFile = ReturnType<typeof useFindInFile>
+
+export function useFindInFile(lines: string[]) {
+  const [isOpen, setIsOpen] = useState(false)
+  const [query, setQuery] = useState('')
+  const [wantedIndex, setWantedIndex] = useState(0)
+
+  // The field shows each key at once, even where a large file takes a moment to search.
+  const searched = useDeferredValue(isOpen ? query : '')
+  const matches = useMemo(() => findInFile(lines, searched), [lines, searched])
+  const index = Math.min(wantedIndex, matches.length - 1)
+
+  function changeQuery(text: string): void {
+    setQuery(text)
+    setWantedIndex(0)
+  }
+
+  function step(by: 1 | -1): void {
+    if (matches.length > 0) setWantedIndex((index + by + matches.length) % matches.length)
+  }
+
+  return {
+    isOpen,
+    setIsOpen,
+    query,
+    changeQuery,
+    matches,
+    index,
+    currentMatch: matches[index],
+    step,
+  }
+}

@@ -1,0 +1,33 @@
+import { useCallback, useState } from 'react'
+
+import type { Stretch } from '../../services/projects/viewer/codeDocument'
+import {
+  rangeOf,
+  type Selection,
+  selectLine,
+  tapLine,
+} from '../../services/projects/viewer/selection'
+
+const startOf = (line: number): Stretch => ({ line, start: 0, end: 0 })
+
+export type LineSelection = ReturnType<typeof useLineSelection>
+
+/** The selected lines, and the line last gone to. Going to a line selects it. */
+export function useLineSelection(lineCount: number, firstLine?: number) {
+  const [selection, setSelection] = useState(firstLine ? selectLine(firstLine) : undefined)
+  const [destination, setDestination] = useState(firstLine ? startOf(firstLine) : undefined)
+  const tap = useCallback((line: number) => setSelection((before) => tapLine(before, line)), [])
+
+  function goTo(lines: Selection): void {
+    setSelection(lines)
+    setDestination(startOf(lines.anchor))
+  }
+
+  return {
+    range: selection && rangeOf(selection, lineCount),
+    destination,
+    tap,
+    goTo,
+    clear: () => setSelection(undefined),
+  }
+}

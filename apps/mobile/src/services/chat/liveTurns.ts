@@ -1,0 +1,97 @@
+import type { TurnTable } from '../../db/turnTable'
+import type { Part, Reply, Turn } from '../../types/chat'
+import { createAutosave } from '../common/autosave'
+import type { OnClose } from '../common/cleanups'
+import { createEmitter } from '../common/emitter'
+import { oncePerFrame } from '../common/oncePerFrame'
+import type { RunInBackground } from '../common/toasts'
+
+interface Dependencies {
+  turnTable: TurnTable
+  runInBackground: RunInBackground
+  onClose: OnClose
+}
+
+interface Unsaved {
+  turn: Turn
+  savedParts: Part[]
+}
+
+export type LiveTurns = ReturnType<typeof createLiveTurns>
+
+/**
+ * The turns that chunks may still arrive for. They are newer than the database, and are saved a few
+ * times a second. Whatever a killed app loses is fetched again from the bridge.
+ */
+export function createLiveTurns({ turnTable, runInBackground, onClose }: Dependencies) {
+  const turns = new Map<string, Turn>()
+  const unsaved = new Map<string, Unsaved>()
+  const autosave = createAutosave(
+    () => Promise.all([...unsaved.values()].map(save)),
+    runInBackground,
+  )
+  const changes = createEmitter<[turnId: string]>()
+  const frames = createEmitter<[]>()
+  const nextFrame = oncePerFrame(frames.emit)
+
+  /** A turn stays listed until its write has worked, so the next save makes up for a failed one. */
+  async function save({ turn, savedParts }: Unsaved): Promise<void> {
+    await turnTable.saveReply(turn, savedParts)
+
+    const latest = unsaved.get(turn.id)
+    if (latest?.turn === turn) unsaved.delete(turn.id)
+    else if (latest) latest.savedParts = turn.reply.parts
+  }
+
+  function track(turn: Turn): void {
+    if (!turns.has(turn.id)) turns.set(turn.id, turn)
+  }
+
+  /** Gives the turn only if it has changed. */
+  function changeReply(turnId: string, change: (reply: Reply) => Reply): Turn | undefined {
+    const before = turns.get(turnId)
+    if (!before) return undefined
+
+    const reply = change(before.reply)
+    if (reply === before.reply) return undefined
+
+    const turn = { ...before, reply }
+    turns.set(turnId, turn)
+    unsaved.set(turnId, { turn, savedParts: unsaved.get(turnId)?.savedParts ?? before.reply.parts })
+    autosave.saveSoon()
+    changes.emit(turnId)
+    nextFrame.request()
+    return turn
+  }
+
+  /** Drops a turn with its unsaved changes, because its rows are about to be deleted. */
+  function discard(turnId: string): void {
+    turns.delete(turnId)
+    unsaved.delete(turnId)
+    changes.emit(turnId)
+    frames.emit()
+  }
+
+  onClose(async () => {
+    // With no live turns, whatever the connection still delivers changes nothing.
+    turns.clear()
+    nextFrame.cancel()
+    await autosave.close()
+  })
+
+  return {
+    track,
+    changeReply,
+    discard,
+    /** Stops taking chunks for a turn. Its last changes are still saved. */
+    untrack: (turnId: string) => turns.delete(turnId),
+    find: (turnId: string) => turns.get(turnId),
+    list: () => [...turns.values()],
+    listIn: (sessionId: string) =>
+      [...turns.values()].filter((turn) => turn.sessionId === sessionId),
+    saveNow: autosave.saveNow,
+    onChange: changes.on,
+    /** Gathers a frame's changes, so that a fast stream redraws no more often than the screen. */
+    onFrame: frames.on,
+  }
+}

@@ -1,0 +1,49 @@
+import type { ToolAction } from '@farperch/protocol'
+
+import type { Part, Reply, Turn } from '../../../types/chat'
+import { isLive, readActivity } from '../replyStates'
+import type { BlockContent } from './blocks'
+
+const TOOL_ACTIVITIES: Record<ToolAction, string> = {
+  read: 'Reading',
+  search: 'Searching',
+  edit: 'Editing',
+  command: 'Running a command',
+  fetch: 'Fetching',
+  other: 'Working',
+}
+
+function describeProgress(reply: Reply): string {
+  if (reply.status === 'sending') return 'Sending'
+  if (readActivity(reply) === 'waiting') return 'Waiting for you'
+
+  const lastKind = reply.parts.at(-1)?.kind
+  if (lastKind === 'text') return 'Writing'
+  if (lastKind === 'thought') return 'Thinking'
+
+  const tool = reply.parts.findLast((part) => part.kind === 'tool')
+  return tool?.status === 'running' ? TOOL_ACTIVITIES[tool.action] : 'Working'
+}
+
+function listEditedPaths(part: Part): string[] {
+  if (part.kind !== 'tool' || part.action !== 'edit' || part.status !== 'done') return []
+
+  return (part.diffs ?? part.files).map(({ path }) => path)
+}
+
+/** What stands under a reply: how it is going, or how it went. */
+export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolean): BlockContent[] {
+  if (isLive(reply)) return [{ kind: 'progress', doing: describeProgress(reply), since: createdAt }]
+
+  const blocks: BlockContent[] = []
+  const fileCount = new Set(reply.parts.flatMap(listEditedPaths)).size
+  if (fileCount > 0) blocks.push({ kind: 'edits', fileCount })
+
+  if (reply.failure) blocks.push({ kind: 'failure', failure: reply.failure, canRetry: isLastTurn })
+  else if (reply.status === 'stopped') blocks.push({ kind: 'outcome', text: 'Stopped' })
+  else if (reply.parts.length === 0) {
+    blocks.push({ kind: 'outcome', text: 'Finished with nothing to say' })
+  }
+
+  return blocks
+}

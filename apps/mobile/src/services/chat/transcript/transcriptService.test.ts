@@ -1,0 +1,56 @@
+import { END_CHUNK, replyTo } from '../../../../../../test/support/replies'
+import { startPairedApp } from '../../../../../../test/support/testApp'
+import { createTurnTable } from '../../../db/turnTable'
+import { PAGE_TURNS } from './transcriptService'
+
+const TURN_COUNT = 3 * PAGE_TURNS
+
+const range = (start, end) => Array.from({ length: end - start }, (_, index) => start + index)
+const idOf = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`
+
+async function startLongSession() {
+  const { mac, phone } = await startPairedApp()
+  const sessionId = mac.sessions.store.getState().current.id
+  // The clock runs backwards, to show that it plays no part in the order.
+  const toTurn = (number) => ({
+    id: idOf(number),
+    sessionId,
+    createdAt: -number,
+    prompt: { text: String(number), images: [], filePaths: [] },
+    reply: replyTo([END_CHUNK]),
+  })
+  await createTurnTable(await phone.device.openDatabase(), mac.macId).insert(
+    range(0, TURN_COUNT).map(toTurn),
+  )
+
+  return {
+    ...mac.chat.transcript,
+    shown: () => mac.chat.transcriptStore.getState().turns.map(({ prompt }) => Number(prompt.text)),
+  }
+}
+
+test('a session opens with only its last page', async () => {
+  const { load, shown } = await startLongSession()
+
+  await load()
+
+  expect(shown()).toEqual(range(TURN_COUNT - PAGE_TURNS, TURN_COUNT))
+})
+
+test('an earlier page that is asked for twice is added once', async () => {
+  const { load, loadEarlier, shown } = await startLongSession()
+  await load()
+
+  await Promise.all([loadEarlier(), loadEarlier()])
+
+  expect(shown()).toEqual(range(PAGE_TURNS, TURN_COUNT))
+})
+
+test('from a landing, later pages follow on', async () => {
+  const { load, loadLater, shown } = await startLongSession()
+  await load({ turnId: idOf(3), role: 'user' })
+
+  await loadLater()
+
+  expect(shown()).toEqual(range(3, 3 + 2 * PAGE_TURNS))
+})

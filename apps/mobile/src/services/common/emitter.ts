@@ -1,0 +1,15 @@
+/** One kind of event. `on` gives the function that stops listening. */
+export function createEmitter<Details extends unknown[]>() {
+  const listeners = new Set<(...details: Details) => void>()
+
+  function on(listener: (...details: Details) => void): () => void {
+    listeners.add(listener)
+    return () => void listeners.delete(listener)
+  }
+
+  function emit(...details: Details): void {
+    for (const listener of listeners) listener(...details)
+  }
+
+  return { on, emit }
+}

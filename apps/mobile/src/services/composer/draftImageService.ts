@@ -1,0 +1,65 @@
+import { FarperchError, MAX_IMAGE_BYTES, MAX_PROMPT_IMAGES } from '@farperch/protocol'
+
+import type { Device } from '../../device/device'
+import type { PhotoSource, PickedPhoto } from '../../device/photos'
+import type { Attachment } from '../../types/chat'
+import { formatBytes } from '../common/format'
+import type { SessionService } from '../sessions/sessionService'
+import type { DraftService } from './draftService'
+import type { ImageFiles } from './imageFiles'
+
+const LIMIT_MESSAGE = `A message can have at most ${MAX_PROMPT_IMAGES} images.`
+
+interface Dependencies {
+  device: Device
+  drafts: DraftService
+  sessions: SessionService
+  imageFiles: ImageFiles
+}
+
+function explain(error: unknown, { name }: PickedPhoto): string {
+  if (error instanceof FarperchError) return error.message
+
+  return `${name} couldn’t be saved. Check that this phone has free space.`
+}
+
+export function createDraftImageService({ device, drafts, sessions, imageFiles }: Dependencies) {
+  const roomIn = (sessionId: string) => MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
+
+  async function add(sessionId: string, photo: PickedPhoto): Promise<void> {
+    if (roomIn(sessionId) === 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
+    if (photo.bytes > MAX_IMAGE_BYTES) {
+      const limit = formatBytes(MAX_IMAGE_BYTES)
+      throw new FarperchError('too_large', `${photo.name} is over the limit of ${limit}.`)
+    }
+
+    const image = await imageFiles.save(photo, sessionId)
+
+    // The session may have been deleted while the photo was being scaled.
+    const images = [...drafts.read(sessionId).images, image]
+    await (sessions.find(sessionId)
+      ? drafts.change(sessionId, { images })
+      : device.files.remove(image.path))
+  }
+
+  /** Adds what the user picks to the draft, and gives the reasons for whatever was left out. */
+  async function attach(sessionId: string, source: PhotoSource): Promise<string[]> {
+    if (roomIn(sessionId) === 0) return [LIMIT_MESSAGE]
+
+    const refusals = new Set<string>()
+    // One at a time, because a decoded photo can take hundreds of megabytes.
+    for (const photo of await device.photos.pick(source, roomIn(sessionId))) {
+      await add(sessionId, photo).catch((error: unknown) => refusals.add(explain(error, photo)))
+      await device.photos.discard(photo)
+    }
+    return [...refusals]
+  }
+
+  async function remove(sessionId: string, image: Attachment): Promise<void> {
+    const images = drafts.read(sessionId).images.filter(({ id }) => id !== image.id)
+    await drafts.change(sessionId, { images })
+    await device.files.remove(image.path)
+  }
+
+  return { attach, remove }
+}

@@ -1,0 +1,88 @@
+import type { DraftTable } from '../../db/draftTable'
+import type { DraftStore } from '../../stores/draftStore'
+import type { SessionStore } from '../../stores/sessionStore'
+import type { Prompt } from '../../types/chat'
+import type { SessionService, SessionStart } from '../sessions/sessionService'
+import type { ImageFiles } from './imageFiles'
+import { listMentioned } from './mentions'
+
+export const EMPTY_DRAFT: Prompt = { text: '', images: [], filePaths: [] }
+
+interface Dependencies {
+  draftTable: DraftTable
+  draftStore: DraftStore
+  sessionStore: SessionStore
+  sessions: SessionService
+  imageFiles: ImageFiles
+}
+
+export type DraftService = ReturnType<typeof createDraftService>
+
+const hasContent = ({ text, images }: Prompt) => text !== '' || images.length > 0
+
+export function createDraftService(dependencies: Dependencies) {
+  const { draftTable, draftStore, sessionStore, sessions, imageFiles } = dependencies
+  const read = (sessionId: string) => draftStore.getState()[sessionId] ?? EMPTY_DRAFT
+  const currentId = () => sessionStore.getState().current.id
+
+  /** The store changes first, because the text field cannot wait for the database. */
+  async function change(sessionId: string, changes: Partial<Prompt>): Promise<void> {
+    const before = read(sessionId)
+    const draft = { ...before, ...changes }
+    const isKept = hasContent(draft)
+    draftStore.setState({ [sessionId]: isKept ? draft : undefined })
+
+    await (isKept ? draftTable.save(sessionId, draft) : draftTable.remove(sessionId))
+    if (isKept) await sessions.pinProject(sessionId)
+    if (isKept !== hasContent(before)) await sessions.reload()
+  }
+
+  /** Opens the project's latest session, or a new one, and adds the text to its draft. */
+  async function addToProject(projectPath: string, text: string): Promise<void> {
+    await sessions.openLatestIn(projectPath)
+
+    const written = read(currentId()).text.trimEnd()
+    await change(currentId(), { text: written ? `${written}\n\n${text}` : text })
+  }
+
+  /** Takes text that has just gained a mention of the file. */
+  function addMention(sessionId: string, text: string, filePath: string): Promise<void> {
+    const filePaths = new Set([...listMentioned(read(sessionId)), filePath])
+    return change(sessionId, { text, filePaths: [...filePaths] })
+  }
+
+  /** `sessions.switchTo`, with the draft going along if that starts a new session. */
+  async function switchTo(start: SessionStart): Promise<void> {
+    const fromId = currentId()
+    await sessions.switchTo(start)
+
+    const toId = currentId()
+    if (toId === fromId) return
+
+    // The words go first, so that a write that fails leaves the old draft with its images.
+    const draft = read(fromId)
+    await change(toId, { ...draft, images: [] })
+
+    const images = await Promise.all(draft.images.map((image) => imageFiles.move(image, toId)))
+    await change(toId, { ...draft, images })
+    await change(fromId, EMPTY_DRAFT)
+  }
+
+  /** The draft is emptied only once `send` has it safe. */
+  async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
+    const draft = read(sessionId)
+    await send({ text: draft.text.trim(), images: draft.images, filePaths: listMentioned(draft) })
+
+    // The user may have typed on while the prompt was being saved.
+    const { text } = read(sessionId)
+    const typedSince = text.startsWith(draft.text) ? text.slice(draft.text.length) : ''
+    await change(sessionId, { ...EMPTY_DRAFT, text: typedSince })
+  }
+
+  /** For a session that has been deleted. Its row went with the session. */
+  function forget(sessionId: string): void {
+    draftStore.setState({ [sessionId]: undefined })
+  }
+
+  return { read, change, addToProject, addMention, switchTo, submit, forget }
+}

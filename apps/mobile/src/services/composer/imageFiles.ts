@@ -1,0 +1,35 @@
+import type { Device } from '../../device/device'
+import type { PickedPhoto } from '../../device/photos'
+import type { Attachment } from '../../types/chat'
+
+const MAX_EDGE_PX = 2048
+
+interface Dependencies {
+  device: Device
+  macId: string
+  createId: () => string
+}
+
+export type ImageFiles = ReturnType<typeof createImageFiles>
+
+/** An image lies in its session's folder, inside its Mac's, so that deleting either deletes it. */
+export const imageFolderOf = (macId: string, sessionId: string) => `${macId}/${sessionId}`
+
+export function createImageFiles({ device, macId, createId }: Dependencies) {
+  const pathOf = (sessionId: string, imageId: string) =>
+    `${imageFolderOf(macId, sessionId)}/${imageId}.jpg`
+
+  async function save(photo: PickedPhoto, sessionId: string): Promise<Attachment> {
+    const id = createId()
+    const path = pathOf(sessionId, id)
+    return { id, path, ...(await device.photos.saveAsJpeg(photo, path, MAX_EDGE_PX)) }
+  }
+
+  async function move(image: Attachment, sessionId: string): Promise<Attachment> {
+    const path = pathOf(sessionId, image.id)
+    await device.files.move(image.path, path)
+    return { ...image, path }
+  }
+
+  return { save, move }
+}

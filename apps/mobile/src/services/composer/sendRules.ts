@@ -1,0 +1,39 @@
+import { countOf, MAX_PROMPT_LENGTH } from '@farperch/protocol'
+
+import type { Prompt } from '../../types/chat'
+
+const COUNTER_FROM_LENGTH = 18_000
+
+interface Circumstances {
+  agentLabel: string
+  /** Absent until the agent has said. */
+  acceptsImages?: boolean
+  offlineReason?: string
+}
+
+/** Space around a prompt is not sent, so it does not count. */
+const lengthOf = ({ text }: Prompt) => text.trim().length
+
+export const isBlankDraft = (draft: Prompt) => lengthOf(draft) === 0 && draft.images.length === 0
+
+/** "19,250 / 20,000", and nothing while the limit is far off. */
+export function describeLength(draft: Prompt): string | undefined {
+  const length = lengthOf(draft)
+  if (length < COUNTER_FROM_LENGTH) return undefined
+
+  return `${length.toLocaleString('en-US')} / ${MAX_PROMPT_LENGTH.toLocaleString('en-US')}`
+}
+
+/** Why the draft can't be sent, with no full stop. */
+export function findObstacle(
+  draft: Prompt,
+  { agentLabel, acceptsImages = true, offlineReason }: Circumstances,
+): string | undefined {
+  if (offlineReason) return offlineReason
+
+  const excess = lengthOf(draft) - MAX_PROMPT_LENGTH
+  if (excess > 0) return `${countOf(excess, 'character')} too long`
+  if (draft.images.length > 0 && !acceptsImages) return `${agentLabel} doesn’t take images`
+
+  return undefined
+}

@@ -1,0 +1,52 @@
+import { takeStart } from '@farperch/protocol'
+
+import type { Span } from '../../code/highlight'
+import { highlightLazily } from '../../code/highlightLazily'
+import type { Language } from '../../code/languages'
+
+/** A longer line goes on in further rows, so that no row is slow to lay out. */
+export const MAX_ROW_LENGTH = 500
+
+const LINE_END = /\r\n?/g
+
+/** A line, or a stretch of a very long one. Lines count from 1. */
+export interface Stretch {
+  line: number
+  start: number
+  end: number
+}
+
+export interface CodeDocument {
+  lines: string[]
+  rows: Stretch[]
+  spansOf: (line: number) => Span[]
+}
+
+function listRows(lines: string[]): Stretch[] {
+  const rows: Stretch[] = []
+
+  lines.forEach((text, index) => {
+    let start = 0
+    while (text.length - start > MAX_ROW_LENGTH) {
+      const end =
+        start + takeStart(text.slice(start, start + MAX_ROW_LENGTH), MAX_ROW_LENGTH).length
+      rows.push({ line: index + 1, start, end })
+      start = end
+    }
+    rows.push({ line: index + 1, start, end: text.length })
+  })
+  return rows
+}
+
+export function openDocument(text: string, language?: Language): CodeDocument {
+  const lines = text.replace(LINE_END, '\n').split('\n')
+  if (lines.length > 1 && lines.at(-1) === '') lines.pop()
+
+  return { lines, rows: listRows(lines), spansOf: highlightLazily(lines, language) }
+}
+
+/** The row that holds this place or, past the end of the file, the last one. */
+export function findRowIndex({ rows }: CodeDocument, line: number, column = 0): number {
+  const next = rows.findIndex((row) => row.line > line || (row.line === line && row.start > column))
+  return next === -1 ? rows.length - 1 : Math.max(next - 1, 0)
+}

@@ -1,0 +1,45 @@
+import type { Agent, AgentId } from '@farperch/protocol'
+
+import { createAgentTable } from '../../db/agentTable'
+import type { Database } from '../../device/database'
+import { createAgentStore } from '../../stores/agentStore'
+import type { SettingsStore } from '../../stores/settingsStore'
+import type { Connection } from '../connection/connection'
+
+interface Dependencies {
+  database: Database
+  macId: string
+  connection: Connection
+  settingsStore: SettingsStore
+}
+
+export type AgentService = Awaited<ReturnType<typeof createAgentService>>
+
+export async function createAgentService({
+  database,
+  macId,
+  connection,
+  settingsStore,
+}: Dependencies) {
+  const agentTable = createAgentTable(database, macId)
+  const agentStore = createAgentStore(await agentTable.read())
+
+  async function refresh(): Promise<Agent[]> {
+    const agents = await connection.call('agent.list', {})
+    await agentTable.save(agents)
+    agentStore.setState({ agents })
+    return agents
+  }
+
+  /** The preferred agent, unless it is unavailable and another is not. */
+  function pickAvailable(preferred: AgentId): AgentId {
+    const availableIds = agentStore
+      .getState()
+      .agents.flatMap(({ id, available }) => (available ? [id] : []))
+    return availableIds.includes(preferred) ? preferred : (availableIds[0] ?? preferred)
+  }
+
+  const pickDefault = () => pickAvailable(settingsStore.getState().defaultAgent)
+
+  return { store: agentStore, refresh, pickAvailable, pickDefault }
+}
