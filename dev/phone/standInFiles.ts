@@ -20,9 +20,9 @@ export function createStandInFiles({ shelf }: Surroundings): Files {
     uriOf: (path) => JPEG_URI_START + read(path),
     readAsBase64: (path, offset, length) =>
       Promise.resolve(btoa(atob(read(path)).slice(offset, offset + length))),
-    move(from, to) {
+    copy(from, to) {
       shelf.set(shelfNameOf(to), read(from))
-      return remove(from)
+      return Promise.resolve()
     },
     remove,
   }

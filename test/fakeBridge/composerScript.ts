@@ -23,7 +23,7 @@ export function createComposerScript(emit: Emit) {
   /** A test may change this before the chat opens. */
   const abilities = { acceptsImages: true }
 
-  function makeOffer({ modelId = 'large', modeId = 'default' }: Picks): ChatCapabilities {
+  function makeCapabilities({ modelId = 'large', modeId = 'default' }: Picks): ChatCapabilities {
     return {
       ...abilities,
       commands: COMMANDS,
@@ -33,8 +33,8 @@ export function createComposerScript(emit: Emit) {
   }
 
   const handlers: Partial<Handlers> = {
-    'agent.open': makeOffer,
-    'agent.configure': makeOffer,
+    'agent.open': makeCapabilities,
+    'agent.configure': makeCapabilities,
     'agent.upload': () => ({}),
   }
 
@@ -43,6 +43,6 @@ export function createComposerScript(emit: Emit) {
     abilities,
     /** The agent changes its mode by itself. */
     enterMode: (sessionId: string, modeId: string) =>
-      emit('agent.offer', { sessionId, offer: makeOffer({ modeId }) }),
+      emit('agent.offer', { sessionId, offer: makeCapabilities({ modeId }) }),
   }
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { mkdir, readFile, rename, rm, stat } from 'node:fs/promises'
+import { copyFile, mkdir, readFile, rm, stat } from 'node:fs/promises'
 
 import sharp, { type Sharp } from 'sharp'
 
@@ -10,7 +10,7 @@ export const fakeFs = {
   DocumentDirectoryPath: '',
   exists: (uri: string) => Promise.resolve(existsSync(toPath(uri))),
   mkdir: (path: string) => mkdir(path, { recursive: true }),
-  moveFile: rename,
+  copyFile,
   stat,
   unlink: (uri: string) => rm(toPath(uri), { recursive: true }),
   async read(uri: string, length: number, position: number, encoding: BufferEncoding) {

@@ -86,9 +86,9 @@ test('the user can set back a mode that the agent changed itself', async () => {
   const { phone, chat, ask } = await startWireChat()
   await ask(LEAVES_ASK_FIRST)
 
-  const offer = await phone.call('agent.configure', { ...chat, modeId: 'default' })
+  const capabilities = await phone.call('agent.configure', { ...chat, modeId: 'default' })
 
-  expect(offer.modes.currentId).toBe('default')
+  expect(capabilities.modes.currentId).toBe('default')
 })
 
 test('commands that come late reach the phone that opened the chat', async () => {

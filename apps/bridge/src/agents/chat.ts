@@ -6,7 +6,7 @@ import {
   applyUpdate,
   type ChatOptions,
   findAskFirstId,
-  offers,
+  hasChoice,
   type Setting,
 } from './acp/chatOptions'
 import { openSession } from './acp/openSession'
@@ -22,7 +22,7 @@ interface Choices {
 export interface ChatRequest extends Omit<Launch, 'listener'>, Choices {
   remoteSessionId?: string
   onChunk: (chunk: ChunkBody) => void
-  onOffer: (offer: ChatCapabilities) => void
+  onCapabilities: (capabilities: ChatCapabilities) => void
   /** Gets the chat's history, as the agent replays it. */
   onReplay?: (update: SessionUpdate) => void
   ask: Ask
@@ -32,7 +32,7 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 
 /** One agent process, holding one chat. It lasts until the request's signal aborts. */
 export async function openChat(roster: Roster, request: ChatRequest) {
-  const { agentId, cwd, signal, remoteSessionId, onChunk, onOffer, onReplay, ask } = request
+  const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, onReplay, ask } = request
   const { translate, describeApproval, finishTurn } = createTranslator()
   let options: ChatOptions = { commands: [] }
   let chosen: Choices = {}
@@ -43,7 +43,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     options = applyUpdate(options, update)
 
     if (!isOpen) onReplay?.(update)
-    else if (options !== before) onOffer(offer())
+    else if (options !== before) onCapabilities(capabilities())
     else translate(update).forEach(onChunk)
   }
 
@@ -60,12 +60,12 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   })
   const { sessionId } = session
 
-  function offer(): ChatCapabilities {
+  function capabilities(): ChatCapabilities {
     return { ...options, acceptsImages: agent.capabilities.promptCapabilities?.image ?? false }
   }
 
   async function pick(setting: Setting | undefined, value: string | undefined): Promise<void> {
-    if (!setting || !value || !offers(setting, value) || setting.currentId === value) return
+    if (!setting || !value || !hasChoice(setting, value) || setting.currentId === value) return
 
     if (setting.configId) {
       const report = await agent.request('session/set_config_option', {
@@ -104,7 +104,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   }
 
   options = applyReport(options, session)
-  const modeId = offers(options.modes, request.modeId)
+  const modeId = hasChoice(options.modes, request.modeId)
     ? request.modeId
     : findAskFirstId(options.modes)
   await choose({ modelId: request.modelId, modeId })
@@ -114,7 +114,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     label: agent.label,
     remoteSessionId: sessionId,
     ended: agent.ended,
-    offer,
+    capabilities,
     choose,
     chooseIfChanged,
     prompt,

@@ -7,7 +7,7 @@ import type { Roster } from './roster'
 
 export type ChatParams = Params<'agent.open'>
 
-interface Dependencies extends Pick<ChatRequest, 'onChunk' | 'onOffer' | 'ask'> {
+interface Dependencies extends Pick<ChatRequest, 'onChunk' | 'onCapabilities' | 'ask'> {
   roster: Roster
   roots: Roots
 }

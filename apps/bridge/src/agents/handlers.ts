@@ -37,13 +37,13 @@ export function createAgentHandlers(
 
     async 'agent.open'(params, peer) {
       const chat = await openChat(params, peer)
-      return chat.offer()
+      return chat.capabilities()
     },
 
     async 'agent.configure'(params, peer) {
       const chat = await openChat(params, peer)
       await chat.choose(params)
-      return chat.offer()
+      return chat.capabilities()
     },
 
     async 'agent.upload'(params) {

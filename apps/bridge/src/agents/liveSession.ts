@@ -32,7 +32,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   const keeper = createChatKeeper({
     roster,
     roots,
-    onOffer: announceOffer,
+    onCapabilities: announceCapabilities,
     ask: async (request, signal) => latest?.ask(request, signal),
     onChunk(chunk) {
       lastActiveAt = Date.now()
@@ -48,8 +48,9 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     }
   }
 
-  function announceOffer(offer: ChatCapabilities): void {
-    for (const peer of watchers) peer.emit('agent.offer', { sessionId, offer }).catch(console.error)
+  function announceCapabilities(capabilities: ChatCapabilities): void {
+    for (const peer of watchers)
+      peer.emit('agent.offer', { sessionId, offer: capabilities }).catch(console.error)
   }
 
   function openChat(params: ChatParams) {

@@ -48,7 +48,7 @@ export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeCha
     if (turn.hasEnded()) throw new FarperchError('unavailable', 'The turn was stopped.')
 
     const chat = await openChat()
-    if (blocks.some(({ type }) => type === 'image') && !chat.offer().acceptsImages) {
+    if (blocks.some(({ type }) => type === 'image') && !chat.capabilities().acceptsImages) {
       throw new FarperchError('bad_request', `${chat.label} doesn’t take images.`)
     }
 

@@ -4,7 +4,7 @@ export interface Files {
   uriOf: (path: string) => string
   readAsBase64: (path: string, offset: number, length: number) => Promise<string>
   /** Makes the new folder if it must. */
-  move: (from: string, to: string) => Promise<void>
+  copy: (from: string, to: string) => Promise<void>
   /** Deletes a file, or a folder and all that is in it. One that is not there is no error. */
   remove: (path: string) => Promise<void>
 }

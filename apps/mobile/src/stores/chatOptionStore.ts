@@ -6,7 +6,7 @@ import type { ChatChoice } from '../db/chatChoiceTable'
 export interface ChatOptionState {
   choices: ChatChoice[]
   /** What the current session's agent offers. Absent until its chat has been opened on the Mac. */
-  offer?: ChatCapabilities
+  capabilities?: ChatCapabilities
 }
 
 export type ChatOptionStore = StoreApi<ChatOptionState>

@@ -58,12 +58,12 @@ function nameAskFirst(modes: Setting): Setting {
   return { ...modes, choices: modes.choices.map(rename) }
 }
 
-export function offers(setting: Setting | undefined, choiceId: string | undefined): boolean {
+export function hasChoice(setting: Setting | undefined, choiceId: string | undefined): boolean {
   return setting?.choices.some((choice) => choice.id === choiceId) ?? false
 }
 
 export function findAskFirstId(modes: Setting | undefined): string | undefined {
-  return ASK_FIRST_MODE_IDS.find((id) => offers(modes, id))
+  return ASK_FIRST_MODE_IDS.find((id) => hasChoice(modes, id))
 }
 
 export function applyReport(options: ChatOptions, report: Report): ChatOptions {

@@ -20,8 +20,8 @@ export function AgentChoices({
 }) {
   const { chatOptions } = useMac().composer
   const { offlineReason } = useConnection()
-  const { offer, error, reload } = useChatCapabilities()
-  const list = setting === 'model' ? offer?.models : offer?.modes
+  const { capabilities, error, reload } = useChatCapabilities()
+  const list = setting === 'model' ? capabilities?.models : capabilities?.modes
 
   const choose = useAction(
     async (choiceId: string) => {
@@ -42,7 +42,7 @@ export function AgentChoices({
       </>
     )
   }
-  if (!offer) return <Loading label={`Starting ${agentLabel}`} />
+  if (!capabilities) return <Loading label={`Starting ${agentLabel}`} />
   if (!list) return <Sentence>{`${agentLabel} offers no choice of ${setting}.`}</Sentence>
 
   return (

@@ -19,16 +19,16 @@ interface Props {
 }
 
 export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Props) {
-  const { error, refusals, pickFrom, close } = attaching
+  const { error, rejections, pickFrom, close } = attaching
   if (error?.code === 'permission_missing') {
     return <ExplanationSheet title="Can’t add an image" error={error} onClose={close} />
   }
 
-  const message = error?.message ?? refusals.join('\n')
+  const message = error?.message ?? rejections.join('\n')
   if (message) {
     return (
       <Tray>
-        <View style={styles.refusals}>
+        <View style={styles.rejections}>
           <View style={styles.words}>
             <ErrorText error={{ message }} />
           </View>
@@ -61,6 +61,6 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Prop
 }
 
 const styles = StyleSheet.create({
-  refusals: { ...row, paddingLeft: space.inset, paddingRight: 6 },
+  rejections: { ...row, paddingLeft: space.inset, paddingRight: 6 },
   words: { flex: 1, paddingVertical: space.sm },
 })

@@ -1,5 +1,5 @@
 import { useChatCapabilities } from '../../hooks/composer/useChatCapabilities'
-import { matchCommands } from '../../services/composer/matchCommands'
+import { matchCommands } from '../../services/composer/autocomplete'
 import { TrayNote, TrayRow } from './Tray'
 
 interface Props {
@@ -9,12 +9,13 @@ interface Props {
 }
 
 export function CommandSuggestions({ query, agentLabel, onPick }: Props) {
-  const { offer, error } = useChatCapabilities()
-  if (!offer && error) return <TrayNote>{error.message}</TrayNote>
-  if (!offer) return <TrayNote isBusy>{`Asking ${agentLabel} for its commands`}</TrayNote>
-  if (offer.commands.length === 0) return <TrayNote>{`${agentLabel} has no commands.`}</TrayNote>
+  const { capabilities, error } = useChatCapabilities()
+  if (!capabilities && error) return <TrayNote>{error.message}</TrayNote>
+  if (!capabilities) return <TrayNote isBusy>{`Asking ${agentLabel} for its commands`}</TrayNote>
+  if (capabilities.commands.length === 0)
+    return <TrayNote>{`${agentLabel} has no commands.`}</TrayNote>
 
-  const commands = matchCommands(offer.commands, query)
+  const commands = matchCommands(capabilities.commands, query)
   if (commands.length === 0) return <TrayNote>{`No command matches “${query}”.`}</TrayNote>
 
   // An agent may have two commands of one name, from the user and from the project.

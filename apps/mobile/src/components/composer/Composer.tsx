@@ -10,8 +10,13 @@ import { useTyping } from '../../hooks/composer/useTyping'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { EMPTY_DRAFT } from '../../services/composer/draftService'
-import { describeLength, findObstacle, isBlankDraft } from '../../services/composer/sendRules'
-import { completeCue, findCue, startMention, type Typing } from '../../services/composer/typedCue'
+import { describeLength, findSendBlocker, isBlankDraft } from '../../services/composer/sendRules'
+import {
+  completeTrigger,
+  findTrigger,
+  startMention,
+  type Typing,
+} from '../../services/composer/autocomplete'
 import { maxTextScales, radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Glass } from '../ui/Glass'
 import { IconButton } from '../ui/IconButton'
@@ -20,34 +25,38 @@ import { AttachTray } from './AttachTray'
 import { ChatOptionsButton } from './ChatOptionsButton'
 import { DictateButton } from './DictateButton'
 import { DraftImages } from './DraftImages'
-import { SendButton } from './SendButton'
+import { SendButton, StopButton } from './SendButton'
 import { SendStatus } from './SendStatus'
 import { Suggestions } from './Suggestions'
 
 export function Composer() {
-  const { sessions, composer } = useMac()
+  const { sessions, composer, chat } = useMac()
   const session = useStore(sessions.store, (state) => state.current)
   const draft = useStore(composer.draftStore, (state) => state[session.id] ?? EMPTY_DRAFT)
-  const acceptsImages = useStore(composer.chatOptionStore, ({ offer }) => offer?.acceptsImages)
+  const acceptsImages = useStore(
+    composer.chatOptionStore,
+    ({ capabilities }) => capabilities?.acceptsImages,
+  )
+  const isWorking = useStore(chat.activityStore, ({ bySession }) => session.id in bySession)
   const agentLabel = useAgentLabel(session.agentId)
   const { offlineReason } = useConnection()
 
   const field = useRef<TextInput>(null)
   const { typing, edit, fieldProps } = useTyping(session.id, draft.text)
-  const cue = findCue(typing)
+  const trigger = findTrigger(typing)
   const attaching = useAttaching(session.id)
 
-  const obstacle = findObstacle(draft, { agentLabel, acceptsImages, offlineReason })
-  const canSend = !obstacle && !isBlankDraft(draft) && !attaching.isRunning
+  const blocker = findSendBlocker(draft, { agentLabel, acceptsImages, offlineReason })
+  const canSend = !blocker && !isBlankDraft(draft) && !attaching.isRunning
 
-  function editAndGoOn(next: Typing, mentionedPath?: string): void {
+  function editAndFocus(next: Typing, mentionedPath?: string): void {
     attaching.close()
     edit(next, mentionedPath)
     field.current?.focus()
   }
 
   function mention(): void {
-    editAndGoOn(cue?.kind === 'file' ? typing : startMention(typing))
+    editAndFocus(trigger?.kind === 'file' ? typing : startMention(typing))
   }
 
   return (
@@ -55,12 +64,12 @@ export function Composer() {
       {attaching.isOpen && (
         <AttachTray attaching={attaching} agentLabel={agentLabel} acceptsImages={acceptsImages} />
       )}
-      {cue && !attaching.isOpen ? (
+      {trigger && !attaching.isOpen ? (
         <Suggestions
           key={`${session.id} ${session.agentId}`}
-          cue={cue}
+          trigger={trigger}
           agentLabel={agentLabel}
-          onPick={(word, path) => editAndGoOn(completeCue(typing, cue, word), path)}
+          onPick={(word, path) => editAndFocus(completeTrigger(typing, trigger, word), path)}
         />
       ) : (
         <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
@@ -77,7 +86,7 @@ export function Composer() {
           style={styles.field}
         />
       </View>
-      <SendStatus obstacle={obstacle} length={describeLength(draft)} />
+      <SendStatus blocker={blocker} length={describeLength(draft)} />
       <View style={styles.tools}>
         <IconButton
           kind="quiet"
@@ -89,11 +98,12 @@ export function Composer() {
         />
         <IconButton kind="quiet" label="Mention a file" icon={AtSign} onPress={mention} />
         <ChatOptionsButton agentId={session.agentId} agentLabel={agentLabel} />
+        {isWorking && <StopButton sessionId={session.id} />}
         <DictateButton sessionId={session.id} />
         <SendButton
           session={session}
           canSend={canSend}
-          obstacle={obstacle}
+          blocker={blocker}
           onSend={attaching.close}
         />
       </View>

@@ -1,6 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 
 import type { Session } from '../../db/sessionTable'
 import { useAction } from '../../hooks/common/useAction'
@@ -12,39 +11,39 @@ import { Touchable } from '../ui/Touchable'
 interface Props {
   session: Session
   canSend: boolean
-  obstacle?: string
+  blocker?: string
   onSend: () => void
 }
 
-/** Send, or Stop while the agent works. Stop needs no link, since it is delivered once there is one. */
-export function SendButton({ session, canSend, obstacle, onSend }: Props) {
+export function SendButton({ session, canSend, blocker, onSend }: Props) {
   const { chat, composer } = useMac()
-  const isWorking = useStore(chat.activityStore, ({ bySession }) => session.id in bySession)
-
-  const stop = useAction(() => chat.turns.stop(session.id))
   const send = useAction(() => {
     composer.dictation.stop()
     onSend()
     return composer.drafts.submit(session.id, (prompt) => chat.turns.send(session, prompt))
   })
 
-  if (isWorking) {
-    return (
-      <Touchable aria-label="Stop" onPress={stop.run} style={styles.stop}>
-        <View style={styles.square} />
-      </Touchable>
-    )
-  }
-
   return (
     <IconButton
       kind={canSend ? 'primary' : 'secondary'}
       label="Send"
-      accessibilityHint={obstacle}
+      accessibilityHint={blocker}
       icon={ArrowUp}
       disabled={!canSend}
       onPress={send.run}
     />
+  )
+}
+
+/** Works offline too, because the stop is delivered once there is a connection. */
+export function StopButton({ sessionId }: { sessionId: string }) {
+  const { turns } = useMac().chat
+  const stop = useAction(() => turns.stop(sessionId))
+
+  return (
+    <Touchable aria-label="Stop" onPress={stop.run} style={styles.stop}>
+      <View style={styles.square} />
+    </Touchable>
   )
 }
 

@@ -4,19 +4,19 @@ import { maxTextScales, row, space } from '../../theme'
 import { Text } from '../ui/Text'
 
 /** Why Send is off, and how near the draft is to its limit. Mostly there is neither to say. */
-export function SendStatus({ obstacle, length }: { obstacle?: string; length?: string }) {
-  if (!obstacle && !length) return null
+export function SendStatus({ blocker, length }: { blocker?: string; length?: string }) {
+  if (!blocker && !length) return null
 
   return (
     <View style={styles.status}>
-      {obstacle !== undefined && (
+      {blocker !== undefined && (
         <Text
           variant="small"
           tone="warning"
           maxFontSizeMultiplier={maxTextScales.tight}
           aria-live="polite"
         >
-          {`Can’t send: ${obstacle}`}
+          {`Can’t send: ${blocker}`}
         </Text>
       )}
       {length !== undefined && (

@@ -1,33 +1,33 @@
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
-import type { Cue } from '../../services/composer/typedCue'
+import type { Trigger } from '../../services/composer/autocomplete'
 import { CommandSuggestions } from './CommandSuggestions'
 import { FileSuggestions } from './FileSuggestions'
 import { Tray, TrayNote } from './Tray'
 
 interface Props {
-  cue: Cue
+  trigger: Trigger
   agentLabel: string
   onPick: (word: string, mentionedPath?: string) => void
 }
 
 /** Ways to finish the `/command` or `@file` at the cursor. */
-export function Suggestions({ cue, agentLabel, onPick }: Props) {
+export function Suggestions({ trigger, agentLabel, onPick }: Props) {
   const projectPath = useChatProjectPath()
 
-  if (cue.kind === 'command') {
+  if (trigger.kind === 'command') {
     return (
-      <Tray query={cue.query}>
-        <CommandSuggestions query={cue.query} agentLabel={agentLabel} onPick={onPick} />
+      <Tray query={trigger.query}>
+        <CommandSuggestions query={trigger.query} agentLabel={agentLabel} onPick={onPick} />
       </Tray>
     )
   }
 
   return (
-    <Tray query={cue.query}>
+    <Tray query={trigger.query}>
       {projectPath ? (
         <FileSuggestions
           key={projectPath}
-          query={cue.query}
+          query={trigger.query}
           projectPath={projectPath}
           onPick={onPick}
         />

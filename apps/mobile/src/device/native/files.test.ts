@@ -21,8 +21,8 @@ test('a piece is read from its offset', async () => {
   expect(await files.readAsBase64(PATH, 2, 5)).toBe(btoa('23456'))
 })
 
-test('a file moves into a folder that was not there', async () => {
-  await files.move(PATH, 'mac/other/image.jpg')
+test('a file is copied into a folder that was not there', async () => {
+  await files.copy(PATH, 'mac/other/image.jpg')
 
   expect(readFileSync(onDisk('mac/other/image.jpg'), 'utf8')).toBe('0123456789')
 })

@@ -1,8 +1,8 @@
 import {
+  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
-  moveFile,
   read,
   unlink,
 } from '@dr.pogodin/react-native-fs'
@@ -25,6 +25,6 @@ export async function unlinkIfThere(absolutePath: string): Promise<void> {
 export const files: Files = {
   uriOf: (path) => `file://${toAbsolute(path)}`,
   readAsBase64: (path, offset, length) => read(toAbsolute(path), length, offset, 'base64'),
-  move: async (from, to) => moveFile(toAbsolute(from), await prepareToWrite(to)),
+  copy: async (from, to) => copyFile(toAbsolute(from), await prepareToWrite(to)),
   remove: (path) => unlinkIfThere(toAbsolute(path)),
 }

@@ -10,7 +10,7 @@ export interface Attaching {
   /** True while there is a source to choose, or bad news of the last pick to read. */
   isOpen: boolean
   isRunning: boolean
-  refusals: string[]
+  rejections: string[]
   error?: FarperchError
   pickFrom: (source: PhotoSource) => void
   toggle: () => void
@@ -23,11 +23,11 @@ type Step = 'closed' | 'choosing' | 'picked'
 export function useAttaching(sessionId: string): Attaching {
   const { draftImages } = useMac().composer
   const [step, setStep] = useState<Step>('closed')
-  const [refusals, setRefusals] = useState<string[]>([])
+  const [rejections, setRejections] = useState<string[]>([])
 
   function goTo(next: Step): void {
     setStep(next)
-    setRefusals([])
+    setRejections([])
   }
 
   function toggle(): void {
@@ -40,7 +40,7 @@ export function useAttaching(sessionId: string): Attaching {
     async (source: PhotoSource) => {
       goTo('closed')
       try {
-        setRefusals(await draftImages.attach(sessionId, source))
+        setRejections(await draftImages.attach(sessionId, source))
       } finally {
         setStep('picked')
       }
@@ -50,9 +50,9 @@ export function useAttaching(sessionId: string): Attaching {
   const error = step === 'picked' ? pick.error : undefined
 
   return {
-    isOpen: step === 'choosing' || refusals.length > 0 || error !== undefined,
+    isOpen: step === 'choosing' || rejections.length > 0 || error !== undefined,
     isRunning: pick.isRunning,
-    refusals,
+    rejections,
     error,
     pickFrom: pick.run,
     toggle,

@@ -12,8 +12,8 @@ export function useChatCapabilities() {
     queryKey: ['chatCapabilities', sessionId, agentId, projectPath],
     queryFn: chatOptions.open,
   })
-  const offer = useStore(chatOptionStore, (state) => state.offer)
+  const capabilities = useStore(chatOptionStore, (state) => state.capabilities)
   const error = opened.error && !opened.isFetching ? toFarperchError(opened.error) : undefined
 
-  return { offer, error, reload: () => void opened.refetch() }
+  return { capabilities, error, reload: () => void opened.refetch() }
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import type { TextInputProps } from 'react-native'
 
-import { followEdit, type Typing } from '../../services/composer/typedCue'
+import { followEdit, type Typing } from '../../services/composer/autocomplete'
 import { useApp } from '../common/useApp'
 import { useMac } from '../common/useMac'
 

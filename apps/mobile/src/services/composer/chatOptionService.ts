@@ -44,27 +44,27 @@ export function createChatOptionService(dependencies: Dependencies) {
 
   const currentChat = () => describeChat(sessionStore.getState().current)
 
-  function showOfferIfCurrent(chat: Chat, offer: ChatCapabilities): void {
-    if (isSameChat(chat, currentChat())) chatOptionStore.setState({ offer })
+  function showCapabilitiesIfCurrent(chat: Chat, capabilities: ChatCapabilities): void {
+    if (isSameChat(chat, currentChat())) chatOptionStore.setState({ capabilities })
   }
 
   /** Opens the current chat on the Mac, and learns what its agent offers. */
   async function open(): Promise<ChatCapabilities> {
     const chat = currentChat()
-    const offer = await connection.call('agent.open', chat)
-    showOfferIfCurrent(chat, offer)
-    return offer
+    const capabilities = await connection.call('agent.open', chat)
+    showCapabilitiesIfCurrent(chat, capabilities)
+    return capabilities
   }
 
   /** A choice is remembered only once the agent has taken it. */
   async function choose(setting: ChatSetting, { id, label }: Choice): Promise<void> {
     const chat = { ...currentChat(), ...(setting === 'model' ? { modelId: id } : { modeId: id }) }
-    const offer = await connection.call('agent.configure', chat)
+    const capabilities = await connection.call('agent.configure', chat)
 
     const { agentId, projectPath = '' } = chat
     await chatChoiceTable.save({ agentId, projectPath, setting, id, label })
     chatOptionStore.setState({ choices: await chatChoiceTable.list() })
-    showOfferIfCurrent(chat, offer)
+    showCapabilitiesIfCurrent(chat, capabilities)
   }
 
   return { describeChat, currentChat, open, choose }

@@ -26,7 +26,7 @@ async function startTyping() {
   }
 
   await composer.type('e')
-  await until(() => mac.composer.chatOptionStore.getState().offer)
+  await until(() => mac.composer.chatOptionStore.getState().capabilities)
   return { ...composer, countOpens, reconnect }
 }
 

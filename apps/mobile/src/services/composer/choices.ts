@@ -26,11 +26,11 @@ export function findChoice(
 
 /** The mode that the chat is in, or else the one it will open in. Some agents have none. */
 export function nameMode(
-  { offer, choices }: ChatOptionState,
+  { capabilities, choices }: ChatOptionState,
   chat: AgentInProject,
 ): string | undefined {
-  if (!offer) return findChoice(choices, chat, 'mode')?.label ?? DEFAULT_MODE_LABEL
+  if (!capabilities) return findChoice(choices, chat, 'mode')?.label ?? DEFAULT_MODE_LABEL
 
-  const { modes } = offer
+  const { modes } = capabilities
   return modes?.choices.find(({ id }) => id === modes.currentId)?.label
 }

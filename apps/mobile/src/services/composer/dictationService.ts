@@ -4,7 +4,7 @@ import type { DraftStore } from '../../stores/draftStore'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { RunInBackground } from '../common/toasts'
 import type { DraftService } from './draftService'
-import { endWithSpace } from './typedCue'
+import { endWithSpace } from './autocomplete'
 
 interface Dependencies {
   device: Device

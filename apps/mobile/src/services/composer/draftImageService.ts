@@ -27,7 +27,7 @@ export function createDraftImageService({ device, drafts, sessions, imageFiles }
   const roomIn = (sessionId: string) => MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
 
   async function add(sessionId: string, photo: PickedPhoto): Promise<void> {
-    if (roomIn(sessionId) === 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
+    if (roomIn(sessionId) <= 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
     if (photo.bytes > MAX_IMAGE_BYTES) {
       const limit = formatBytes(MAX_IMAGE_BYTES)
       throw new FarperchError('too_large', `${photo.name} is over the limit of ${limit}.`)
@@ -44,15 +44,15 @@ export function createDraftImageService({ device, drafts, sessions, imageFiles }
 
   /** Adds what the user picks to the draft, and gives the reasons for whatever was left out. */
   async function attach(sessionId: string, source: PhotoSource): Promise<string[]> {
-    if (roomIn(sessionId) === 0) return [LIMIT_MESSAGE]
+    if (roomIn(sessionId) <= 0) return [LIMIT_MESSAGE]
 
-    const refusals = new Set<string>()
+    const rejections = new Set<string>()
     // One at a time, because a decoded photo can take hundreds of megabytes.
     for (const photo of await device.photos.pick(source, roomIn(sessionId))) {
-      await add(sessionId, photo).catch((error: unknown) => refusals.add(explain(error, photo)))
+      await add(sessionId, photo).catch((error: unknown) => rejections.add(explain(error, photo)))
       await device.photos.discard(photo)
     }
-    return [...refusals]
+    return [...rejections]
   }
 
   async function remove(sessionId: string, image: Attachment): Promise<void> {

@@ -51,6 +51,23 @@ export function createDraftService(dependencies: Dependencies) {
     return change(sessionId, { text, filePaths: [...filePaths] })
   }
 
+  /**
+   * Puts a prompt into the session's draft, ahead of what is typed there. The draft gets copies of
+   * the images, so removing one never takes it from the prompt.
+   */
+  async function restore(sessionId: string, prompt: Prompt): Promise<void> {
+    const images = await Promise.all(
+      prompt.images.map((image) => imageFiles.copy(image, sessionId)),
+    )
+
+    const draft = read(sessionId)
+    await change(sessionId, {
+      text: [prompt.text, draft.text].filter((text) => text.trim() !== '').join('\n\n'),
+      images: [...images, ...draft.images],
+      filePaths: [...new Set([...prompt.filePaths, ...draft.filePaths])],
+    })
+  }
+
   /** `sessions.switchTo`, with the draft going along if that starts a new session. */
   async function switchTo(start: SessionStart): Promise<void> {
     const fromId = currentId()
@@ -59,13 +76,10 @@ export function createDraftService(dependencies: Dependencies) {
     const toId = currentId()
     if (toId === fromId) return
 
-    // The words go first, so that a write that fails leaves the old draft with its images.
     const draft = read(fromId)
-    await change(toId, { ...draft, images: [] })
-
-    const images = await Promise.all(draft.images.map((image) => imageFiles.move(image, toId)))
-    await change(toId, { ...draft, images })
+    await restore(toId, draft)
     await change(fromId, EMPTY_DRAFT)
+    await Promise.all(draft.images.map(imageFiles.remove))
   }
 
   /** The draft is emptied only once `send` has it safe. */
@@ -84,5 +98,5 @@ export function createDraftService(dependencies: Dependencies) {
     draftStore.setState({ [sessionId]: undefined })
   }
 
-  return { read, change, addToProject, addMention, switchTo, submit, forget }
+  return { read, change, addToProject, addMention, restore, switchTo, submit, forget }
 }

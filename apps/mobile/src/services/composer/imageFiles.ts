@@ -25,11 +25,12 @@ export function createImageFiles({ device, macId, createId }: Dependencies) {
     return { id, path, ...(await device.photos.saveAsJpeg(photo, path, MAX_EDGE_PX)) }
   }
 
-  async function move(image: Attachment, sessionId: string): Promise<Attachment> {
-    const path = pathOf(sessionId, image.id)
-    await device.files.move(image.path, path)
-    return { ...image, path }
+  async function copy(image: Attachment, sessionId: string): Promise<Attachment> {
+    const id = createId()
+    const path = pathOf(sessionId, id)
+    await device.files.copy(image.path, path)
+    return { ...image, id, path }
   }
 
-  return { save, move }
+  return { save, copy, remove: (image: Attachment) => device.files.remove(image.path) }
 }

@@ -19,7 +19,7 @@ interface Dependencies {
   sessionStore: SessionStore
 }
 
-/** Starts the agent while the user types, and keeps the store's offer true to the current chat. */
+/** Starts the agent while the user types, and keeps the store's capabilities true to the current chat. */
 export function keepChatReady(dependencies: Dependencies): void {
   const { connection, chatOptions, chatOptionStore, draftStore, projectStore, sessionStore } =
     dependencies
@@ -46,7 +46,7 @@ export function keepChatReady(dependencies: Dependencies): void {
     if (isSameChat(chat, current)) return
 
     chat = current
-    chatOptionStore.setState({ offer: undefined })
+    chatOptionStore.setState({ capabilities: undefined })
     openAfresh()
   }
 
@@ -56,9 +56,9 @@ export function keepChatReady(dependencies: Dependencies): void {
   sessionStore.subscribe(followCurrentChat)
   projectStore.subscribe(followCurrentChat)
   connection.onConnect(openAfresh)
-  connection.on('agent.offer', ({ sessionId, offer }) => {
+  connection.on('agent.offer', ({ sessionId, offer: capabilities }) => {
     // Until this chat is open, news of its session is about the agent or project that it had before.
-    const isOpen = chatOptionStore.getState().offer !== undefined
-    if (isOpen && sessionId === chat.sessionId) chatOptionStore.setState({ offer })
+    const isOpen = chatOptionStore.getState().capabilities !== undefined
+    if (isOpen && sessionId === chat.sessionId) chatOptionStore.setState({ capabilities })
   })
 }

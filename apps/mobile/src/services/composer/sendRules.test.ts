@@ -1,4 +1,4 @@
-import { describeLength, findObstacle, isBlankDraft } from './sendRules'
+import { describeLength, findSendBlocker, isBlankDraft } from './sendRules'
 
 const draftOf = (text, images = []) => ({ text, images, filePaths: [] })
 const IMAGE = { id: 'one', path: 'one.jpg', width: 1, height: 1, bytes: 1 }
@@ -15,12 +15,14 @@ test.each([
   ['at the limit', 'x'.repeat(20_000), undefined],
   ['at the limit but for a line break', `${'x'.repeat(20_000)}\r\n`, undefined],
   ['one over the limit', 'x'.repeat(20_001), '1 character too long'],
-])('the obstacle to a draft %s', (_name, text, obstacle) => {
-  expect(findObstacle(draftOf(text), { agentLabel: 'Codex' })).toBe(obstacle)
+])('the blocker to a draft %s', (_name, text, blocker) => {
+  expect(findSendBlocker(draftOf(text), { agentLabel: 'Codex' })).toBe(blocker)
 })
 
 test('an agent that takes no images still takes text', () => {
-  expect(findObstacle(draftOf('hi'), { agentLabel: 'Codex', acceptsImages: false })).toBeUndefined()
+  expect(
+    findSendBlocker(draftOf('hi'), { agentLabel: 'Codex', acceptsImages: false }),
+  ).toBeUndefined()
 })
 
 test('spaces, line breaks and a BOM are blank', () => {

@@ -1,10 +1,10 @@
-import { countOf, MAX_PROMPT_LENGTH } from '@farperch/protocol'
+import { countOf, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from '@farperch/protocol'
 
 import type { Prompt } from '../../types/chat'
 
 const COUNTER_FROM_LENGTH = 18_000
 
-interface Circumstances {
+interface SendContext {
   agentLabel: string
   /** Absent until the agent has said. */
   acceptsImages?: boolean
@@ -25,14 +25,17 @@ export function describeLength(draft: Prompt): string | undefined {
 }
 
 /** Why the draft can't be sent, with no full stop. */
-export function findObstacle(
+export function findSendBlocker(
   draft: Prompt,
-  { agentLabel, acceptsImages = true, offlineReason }: Circumstances,
+  { agentLabel, acceptsImages = true, offlineReason }: SendContext,
 ): string | undefined {
   if (offlineReason) return offlineReason
 
   const excess = lengthOf(draft) - MAX_PROMPT_LENGTH
   if (excess > 0) return `${countOf(excess, 'character')} too long`
+
+  const excessImages = draft.images.length - MAX_PROMPT_IMAGES
+  if (excessImages > 0) return `${countOf(excessImages, 'image')} too many`
   if (draft.images.length > 0 && !acceptsImages) return `${agentLabel} doesn’t take images`
 
   return undefined

@@ -1,5 +1,9 @@
+import type { SlashCommand } from '@farperch/protocol'
+
+import { foldForSearch } from '../../db/foldForSearch'
+
 /** Only this much before the cursor is read, so a keystroke costs the same in a draft of any size. */
-const MAX_CUE_LENGTH = 200
+const MAX_TRIGGER_LENGTH = 200
 
 /** A second slash makes it a path. */
 const COMMAND_SO_FAR = /^\s*\/([^\s/]*)$/
@@ -12,7 +16,7 @@ export interface Typing {
 }
 
 /** A `/command` or an `@file` that is being typed at the cursor. */
-export interface Cue {
+export interface Trigger {
   kind: 'command' | 'file'
   /** What follows the sign. */
   query: string
@@ -23,19 +27,19 @@ export function followEdit({ text, cursor }: Typing, edited: string): Typing {
   return { text: edited, cursor: Math.max(0, cursor + edited.length - text.length) }
 }
 
-export function findCue({ text, cursor }: Typing): Cue | undefined {
-  const recent = text.slice(Math.max(0, cursor - MAX_CUE_LENGTH), cursor)
+export function findTrigger({ text, cursor }: Typing): Trigger | undefined {
+  const recent = text.slice(Math.max(0, cursor - MAX_TRIGGER_LENGTH), cursor)
 
-  const command = cursor <= MAX_CUE_LENGTH ? COMMAND_SO_FAR.exec(recent)?.[1] : undefined
+  const command = cursor <= MAX_TRIGGER_LENGTH ? COMMAND_SO_FAR.exec(recent)?.[1] : undefined
   if (command !== undefined) return { kind: 'command', query: command }
 
   const file = MENTION_SO_FAR.exec(recent)?.[1]
   return file === undefined ? undefined : { kind: 'file', query: file }
 }
 
-/** Puts the finished word and a space in the cue's place. */
-export function completeCue({ text, cursor }: Typing, cue: Cue, word: string): Typing {
-  const signAt = cursor - cue.query.length - 1
+/** Puts the finished word and a space in the trigger's place. */
+export function completeTrigger({ text, cursor }: Typing, trigger: Trigger, word: string): Typing {
+  const signAt = cursor - trigger.query.length - 1
   const start = `${text.slice(0, signAt)}${word} `
   return { text: start + text.slice(cursor).replace(/^ /, ''), cursor: start.length }
 }
@@ -49,4 +53,14 @@ export function startMention({ text, cursor }: Typing): Typing {
   // Joined to the next word, the query would be autocorrected as part of it.
   const rest = startWithSpace(text.slice(cursor))
   return { text: start + rest, cursor: start.length }
+}
+
+/** The earlier the query stands in a name, the higher that command comes. */
+export function matchCommands(commands: SlashCommand[], query: string): SlashCommand[] {
+  const wanted = foldForSearch(query)
+  const placeIn = ({ name }: SlashCommand) => foldForSearch(name).indexOf(wanted)
+
+  return commands
+    .filter((command) => placeIn(command) >= 0)
+    .sort((one, other) => placeIn(one) - placeIn(other))
 }

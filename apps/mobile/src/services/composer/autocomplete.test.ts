@@ -1,7 +1,12 @@
 import { fc } from '../../../../../test/support/properties'
-import { matchCommands } from './matchCommands'
+import {
+  completeTrigger,
+  findTrigger,
+  followEdit,
+  matchCommands,
+  startMention,
+} from './autocomplete'
 import { listMentioned, toMention } from './mentions'
-import { completeCue, findCue, followEdit, startMention } from './typedCue'
 
 const anyText = fc.string({
   unit: fc.constantFrom('a', 'é', '🌊', '@', '/', '(', ' ', '\n', '\r\n'),
@@ -18,14 +23,14 @@ test.each([
   ['@', { kind: 'file', query: '' }],
   ['see\r\n@Sources/Marée', { kind: 'file', query: 'Sources/Marée' }],
   ['/review (@main', { kind: 'file', query: 'main' }],
-])('%j is a cue', (text, cue) => {
-  expect(findCue(typingBetween(text))).toEqual(cue)
+])('%j is a trigger', (text, trigger) => {
+  expect(findTrigger(typingBetween(text))).toEqual(trigger)
 })
 
 test.each(['', '/review ', '/Users/dev', 'and/or', 'see /', 'dev@example', '@State '])(
-  '%j is no cue',
+  '%j is no trigger',
   (text) => {
-    expect(findCue(typingBetween(text))).toBeUndefined()
+    expect(findTrigger(typingBetween(text))).toBeUndefined()
   },
 )
 
@@ -44,7 +49,7 @@ test('the @ button starts a mention wherever the cursor is', () => {
     fc.property(anyText, anyText, (before, after) => {
       const typing = startMention(typingBetween(before, after))
 
-      expect(findCue(typing)).toEqual({ kind: 'file', query: '' })
+      expect(findTrigger(typing)).toEqual({ kind: 'file', query: '' })
     }),
   )
 })
@@ -53,12 +58,12 @@ test('a mention started before a word stands apart from it', () => {
   expect(startMention(typingBetween('is ', 'slow'))).toEqual(typingBetween('is @', ' slow'))
 })
 
-test('completing a cue changes nothing around it', () => {
+test('completing a trigger changes nothing around it', () => {
   fc.assert(
     fc.property(anyText, anyText, (before, after) => {
       const typing = typingBetween(`${before} @ma`, ` ${after}`)
 
-      const completed = completeCue(typing, findCue(typing), '@main.swift')
+      const completed = completeTrigger(typing, findTrigger(typing), '@main.swift')
 
       expect(completed).toEqual(typingBetween(`${before} @main.swift `, after))
     }),
