@@ -54,8 +54,8 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
   const context: FeatureContext = { host, config, dataFolder, roots, processes, sleepGuard, say }
   const agents = await createAgentFeature(context)
-  const projects = createProjectFeature(context)
-  const files = createFileFeature(context)
+  const projects = createProjectFeature({ homeFolder: host.homeFolder, roots, processes })
+  const files = createFileFeature({ roots })
   const changes = createChangeFeature(context)
   const builds = await createBuildFeature(context)
   const mirror = createMirrorFeature(context)

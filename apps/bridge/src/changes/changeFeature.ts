@@ -1,7 +1,7 @@
 import { type changeCalls, FarperchError, gitCalls } from '@farperch/protocol'
 
 import type { Feature } from '../feature'
-import { readCommit } from './commits'
+import { readCommit } from '../git/history'
 import { readDiff } from './diffs'
 import { findRepository, type GitContext, type Repository } from './repository'
 import { readStatus } from './status'

@@ -2,7 +2,7 @@ import { relative } from 'node:path'
 
 import { type ChangedFile, FarperchError, type RepositoryStatus } from '@farperch/protocol'
 
-import { listUnpushed } from './commits'
+import { listUnpushed } from '../git/history'
 import { compareUncommitted, MAX_LISTED_FILES } from './comparison'
 import { parseCounts, parseStatus, type Status } from './gitOutput'
 import { splitLines } from './lines'

@@ -1,11 +1,12 @@
 import type { fileCalls } from '@farperch/protocol'
 
-import type { Feature, FeatureContext } from '../feature'
+import type { Feature } from '../feature'
+import type { Roots } from '../system/roots'
 import { decodeText } from './decodeText'
 import { describeImage } from './describeImage'
 import { inspectFile, readSmallFile } from './readSmallFile'
 
-export function createFileFeature({ roots }: FeatureContext): Feature<typeof fileCalls> {
+export function createFileFeature({ roots }: { roots: Roots }): Feature<typeof fileCalls> {
   const read = async (path: string) => readSmallFile(await roots.resolve(path))
 
   return {

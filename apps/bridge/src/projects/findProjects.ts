@@ -1,13 +1,14 @@
 import type { Dirent } from 'node:fs'
+import { lstat } from 'node:fs/promises'
 import { basename, join, parse } from 'node:path'
 
 import type { FoundProject } from '@farperch/protocol'
 
-import { estimateLastChange } from './lastChange'
-import { isOwnFolder, readEntriesOrNone } from './ownFolders'
+import { isSourceFolder, readEntriesOrNone } from './sourceFolders'
 import { findContainerAmong, isIosFolder, type XcodeContainer } from './xcodeContainer'
 
 const MAX_DEPTH = 6
+const SAMPLE_SIZE = 100
 
 const hasGit = (entries: Dirent[]) => entries.some(({ name }) => name === '.git')
 
@@ -16,7 +17,7 @@ function nameProject(folder: string, container?: XcodeContainer): string {
   return container && isIosFolder(folder) ? parse(container.path).name : basename(folder)
 }
 
-/** An app in `ios/` belongs to the folder above, unless that only holds repositories side by side. */
+/** An app in `ios/` belongs to the folder above, unless only `ios/` is a repository. */
 async function findOwnContainer(folder: string, entries: Dirent[]) {
   const container = await findContainerAmong(folder, entries)
   if (!container || container.folder === folder || hasGit(entries)) return container
@@ -36,18 +37,42 @@ async function findUnder(
   const name = nameProject(folder, container)
   const here: FoundProject[] = kind ? [{ path: folder, name, kind }] : []
 
-  // What lies in an Xcode project is part of it. But one left loose on the Desktop hides nothing.
+  // An Xcode project's subfolders are part of it, unless the project lies loose in a root such as
+  // the Desktop, whose subfolders are other projects.
   const ownsItsContents = container !== undefined && (depth > 0 || isRepository)
   if (ownsItsContents || depth === MAX_DEPTH) return here
 
   const below = await Promise.all(
     entries
-      .filter(isOwnFolder)
+      .filter(isSourceFolder)
       .map((entry) => join(folder, entry.name))
       .filter((child) => child !== container?.folder && child !== userLibrary)
       .map((child) => findUnder(child, depth + 1, userLibrary)),
   )
   return [...here, ...below.flat()]
+}
+
+/** The files and folders nearest the top. Dotfiles are left out, as the Finder writes its own. */
+async function sampleEntries(projectPath: string): Promise<string[]> {
+  const folders = [projectPath]
+  const sample: string[] = []
+
+  for (const folder of folders) {
+    for (const entry of await readEntriesOrNone(folder)) {
+      const path = join(folder, entry.name)
+      if (isSourceFolder(entry)) folders.push(path)
+      if (!entry.name.startsWith('.')) sample.push(path)
+      if (sample.length === SAMPLE_SIZE) return sample
+    }
+  }
+  return sample
+}
+
+/** Reads only git's index and a sample of files, so a large project costs no more than a small one. */
+async function estimateLastChange(projectPath: string): Promise<number> {
+  const paths = [join(projectPath, '.git/index'), ...(await sampleEntries(projectPath))]
+  const infos = await Promise.all(paths.map((path) => lstat(path).catch(() => undefined)))
+  return Math.max(...infos.map((info) => info?.mtimeMs ?? 0))
 }
 
 /** Every project under the roots, once each, the most recently changed first. */

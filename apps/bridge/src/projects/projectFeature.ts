@@ -2,23 +2,34 @@ import { realpath } from 'node:fs/promises'
 
 import type { projectCalls } from '@farperch/protocol'
 
-import type { Feature, FeatureContext } from '../feature'
+import type { Feature } from '../feature'
 import { createNameSearch } from '../search/nameSearch'
 import { createRipgrep } from '../search/ripgrep'
 import { createTextSearch } from '../search/textSearch'
+import type { Processes } from '../system/processes'
+import type { Roots } from '../system/roots'
 import { checkRoots, reportRoots } from './checkRoots'
 import { findProjects } from './findProjects'
 import { createFolderPager } from './folderPages'
 
-export function createProjectFeature(context: FeatureContext): Feature<typeof projectCalls> {
-  const { host, roots, processes } = context
+interface Dependencies {
+  homeFolder: string
+  roots: Roots
+  processes: Processes
+}
+
+export function createProjectFeature({
+  homeFolder,
+  roots,
+  processes,
+}: Dependencies): Feature<typeof projectCalls> {
   const ripgrep = createRipgrep(processes, roots)
 
   return {
     handlers: {
-      'project.list': () => findProjects(roots.folders, host.homeFolder),
+      'project.list': () => findProjects(roots.folders, homeFolder),
       'project.roots': async () => ({
-        homeFolder: await realpath(host.homeFolder),
+        homeFolder: await realpath(homeFolder),
         roots: await checkRoots(roots.folders),
       }),
       'fs.list': createFolderPager(roots),

@@ -1,7 +1,7 @@
 import type { Dirent } from 'node:fs'
 import { basename, extname, join } from 'node:path'
 
-import { readEntriesOrNone } from './ownFolders'
+import { readEntriesOrNone } from './sourceFolders'
 
 export interface XcodeContainer {
   kind: 'workspace' | 'project' | 'package'
@@ -13,7 +13,7 @@ export interface XcodeContainer {
 
 export const isIosFolder = (path: string) => basename(path).toLowerCase() === 'ios'
 
-/** Of several, the one that is named after its folder. */
+/** Prefers the bundle that is named after its folder. */
 function pickBundle(folder: string, entries: Dirent[], extension: string): string | undefined {
   const bundles = entries.filter(
     (entry) => entry.isDirectory() && extname(entry.name) === extension,

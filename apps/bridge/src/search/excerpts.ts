@@ -17,7 +17,7 @@ export function spellingsOf(query: string): string[] {
   return [...new Set(spellings)]
 }
 
-/** Finds again what ripgrep found. Its own offsets run to megabytes for one long line. */
+/** Locates the match in a line. Asking ripgrep for offsets can print megabytes for one long line. */
 export function patternFor(query: string): RegExp {
   const escaped = spellingsOf(query).map((spelling) => spelling.replace(REGEXP_SYNTAX, '\\$&'))
   return new RegExp(escaped.join('|'), 'iu')

@@ -4,8 +4,8 @@ import type { NameMatch, Params } from '@farperch/protocol'
 import fuzzysort from 'fuzzysort'
 
 import type { Roots } from '../system/roots'
+import { cacheLatestFolder } from './folderCache'
 import { listFiles } from './listFiles'
-import { reuseWhileTyping } from './reuseWhileTyping'
 import type { Ripgrep } from './ripgrep'
 
 const MAX_NAMES = 50
@@ -48,7 +48,7 @@ function rank(folder: string, { snapshot }: NameIndex, query: string): NameMatch
 }
 
 export function createNameSearch(roots: Roots, ripgrep: Ripgrep) {
-  const readIndex = reuseWhileTyping((folder) => indexNames(ripgrep, folder))
+  const readIndex = cacheLatestFolder((folder) => indexNames(ripgrep, folder))
 
   return async function findNames({ path, query, relist }: Params<'fs.find'>) {
     const folder = await roots.resolve(path)

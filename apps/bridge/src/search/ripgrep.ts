@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path'
 import { FarperchError } from '@farperch/protocol'
 import { rgPath } from '@vscode/ripgrep'
 
-import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/ownFolders'
+import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/sourceFolders'
 import type { Processes } from '../system/processes'
 import type { Roots } from '../system/roots'
 import { refuseUnopened } from '../system/systemError'

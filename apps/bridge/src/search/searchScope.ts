@@ -7,21 +7,21 @@ import { isOnlyInICloud } from '../system/iCloud'
 import { listFiles } from './listFiles'
 import type { Ripgrep } from './ripgrep'
 
-/** Where macOS may keep a file in the cloud alone. Elsewhere, checking each is wasted time. */
+/** Where macOS may keep a file in the cloud alone. Elsewhere, files are not checked. */
 const MAY_BE_SYNCED = /\/(Documents|Desktop|Mobile Documents|CloudStorage)(\/|$)/
 
 /** This many of macOS's longest paths fit on one command line. */
 const FILES_PER_RUN = 500
 
 interface SearchScope {
-  /** What to name to ripgrep, for each of its runs. */
+  /** The paths to pass to ripgrep, one list for each run. */
   runs: string[][]
   inICloudCount: number
 }
 
 const WHOLE_FOLDER: SearchScope = { runs: [['.']], inICloudCount: 0 }
 
-/** ripgrep cannot pass over a file that is only in iCloud, so beside one it is named the others. */
+/** ripgrep would wait on a file that is only in iCloud. If there is one, it gets the rest by name. */
 export async function findSearchScope(ripgrep: Ripgrep, folder: string): Promise<SearchScope> {
   if (!MAY_BE_SYNCED.test(folder)) return WHOLE_FOLDER
 
@@ -37,7 +37,7 @@ export async function findSearchScope(ripgrep: Ripgrep, folder: string): Promise
     const targets: string[] = []
 
     for (const { path, info } of files) {
-      // ripgrep's own limit on size does not hold for a file that it is named.
+      // ripgrep's size limit does not apply to files on its command line.
       if (!info || info.size > MAX_PREVIEW_BYTES) continue
 
       if (isOnlyInICloud(info)) scope.inICloudCount += 1

@@ -4,8 +4,8 @@ import type { Peer } from '../server/handlers'
 import { keepPerPeer } from '../server/perPeer'
 import type { Roots } from '../system/roots'
 import { spellingsOf } from './excerpts'
+import { cacheLatestFolder } from './folderCache'
 import { createMatchCollector, MAX_MATCHES_PER_FILE } from './matchCollector'
-import { reuseWhileTyping } from './reuseWhileTyping'
 import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
 import { findSearchScope } from './searchScope'
 
@@ -16,7 +16,7 @@ const SEARCH_ARGS = [
   '--line-number',
   '--context=1',
   '--no-context-separator',
-  // So that a search which runs out of time has given up all that it found.
+  // A search that times out has then already printed all that it found.
   '--line-buffered',
   // A larger file could not be opened at its match.
   `--max-filesize=${MAX_PREVIEW_BYTES}`,
@@ -27,7 +27,7 @@ const SEARCH_ARGS = [
 /** Each phone has one search at a time: a newer one ends the one before. */
 export function createTextSearch(roots: Roots, ripgrep: Ripgrep) {
   const searchesOf = keepPerPeer(() => ({ latest: new AbortController() }))
-  const readScope = reuseWhileTyping((folder) => findSearchScope(ripgrep, folder))
+  const readScope = cacheLatestFolder((folder) => findSearchScope(ripgrep, folder))
 
   function replaceLatest(peer: Peer): AbortSignal {
     const searches = searchesOf(peer)

@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 
 import { ChangeRows } from '../components/changes/ChangeRows'
-import { CommitCard } from '../components/changes/CommitCard'
+import { CommitCard } from '../components/git/CommitCard'
 import { QueryView } from '../components/connection/QueryView'
 import { AskBar } from '../components/projects/viewer/AskBar'
 import { Screen } from '../components/ui/Screen'

@@ -7,7 +7,7 @@ import { listCommitRows, listFileRows } from '../../services/changes/changeRows'
 import { QueryView } from '../connection/QueryView'
 import { Notice } from '../ui/Notice'
 import { PullToRefresh } from '../ui/PullToRefresh'
-import { BranchCard } from './BranchCard'
+import { BranchCard } from '../git/BranchCard'
 import { ChangeRows } from './ChangeRows'
 
 const NOT_UNDER_GIT = (

@@ -9,7 +9,7 @@ import { Footnote } from '../ui/Footnote'
 import { GroupCell } from '../ui/GroupCell'
 import { SectionLabel } from '../ui/SectionLabel'
 import { ChangedFileRow } from './ChangedFileRow'
-import { CommitRow } from './CommitRow'
+import { CommitRow } from '../git/CommitRow'
 
 interface Props extends Pick<
   FlashListProps<ChangeRow>,

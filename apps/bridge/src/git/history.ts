@@ -1,8 +1,8 @@
 import { type CommitDetail, FarperchError, shorten } from '@farperch/protocol'
 
-import { compareCommit, MAX_LISTED_FILES } from './comparison'
-import { parseCounts, parseNames } from './gitOutput'
-import type { Repository } from './repository'
+import { compareCommit, MAX_LISTED_FILES } from '../changes/comparison'
+import { parseCounts, parseNames } from '../changes/gitOutput'
+import type { Repository } from '../changes/repository'
 
 const MAX_UNPUSHED = 50
 const MAX_SUBJECT_LENGTH = 300

@@ -20,8 +20,8 @@ export const DEPENDENCY_AND_BUILD_FOLDERS = [
 const BUNDLE_NAME =
   /\.(xcodeproj|xcworkspace|xcassets|xcarchive|xcframework|framework|playground|photoslibrary)$/
 
-/** Whether it may hold the user's own work. A link is not followed, so a walk cannot loop. */
-export function isOwnFolder(entry: Dirent): boolean {
+/** Whether a folder may hold the user's own work. A symlink never counts, so a walk cannot loop. */
+export function isSourceFolder(entry: Dirent): boolean {
   return (
     entry.isDirectory() &&
     !entry.name.startsWith('.') &&
@@ -30,7 +30,7 @@ export function isOwnFolder(entry: Dirent): boolean {
   )
 }
 
-/** For a walk, which an unreadable folder must not spoil. */
+/** An unreadable folder counts as empty, so that it does not fail a walk of many. */
 export function readEntriesOrNone(folder: string): Promise<Dirent[]> {
   return readdir(folder, { withFileTypes: true }).catch(() => [])
 }

@@ -2,7 +2,7 @@ import type { Commit } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal'
 
-import { useCommitByline } from '../../hooks/changes/useCommitByline'
+import { useCommitByline } from '../../hooks/git/useCommitByline'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 

@@ -1,7 +1,7 @@
 import type { CommitDetail } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
-import { useCommitByline } from '../../hooks/changes/useCommitByline'
+import { useCommitByline } from '../../hooks/git/useCommitByline'
 import { sumCounts } from '../../services/changes/changeRows'
 import { row, space } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'
