@@ -1,4 +1,4 @@
-import { openPairedPreview } from './preview'
+import { openPairedPreview, withHumanTap } from './preview'
 
 /** Ends at the Mac Switcher, with Travel MacBook in use. */
 async function pairBothMacs() {
@@ -34,7 +34,9 @@ test('a swipe unpairs the Mac in use, and the other takes its place', async () =
   const preview = await pairBothMacs()
   await swipeLeft(preview, /^Travel MacBook, connected · LAN, /)
 
-  await preview.page.getByRole('button', { name: 'Unpair', exact: true }).first().tap()
+  await withHumanTap(
+    preview.page.getByRole('button', { name: 'Unpair', exact: true }).first(),
+  ).tap()
   await preview.tap('Unpair this Mac')
 
   expect(await preview.control('Studio Mac, connected · LAN').isEnabled()).toBe(true)

@@ -1,4 +1,5 @@
-import { chromium, type Page } from 'playwright-core'
+import { REACTION_MS } from '@farperch/mobile/src/theme'
+import { chromium, type Locator, type Page } from 'playwright-core'
 import which from 'which'
 
 import type { FAIR_CONDITIONS } from '../../dev/phone/conditions'
@@ -17,6 +18,18 @@ export async function askDemo(control: string): Promise<unknown> {
   if (!response.ok) throw new Error(`The demo failed at ${control}: ${await response.text()}`)
 
   return response.json()
+}
+
+/** A control ignores a touch that comes too soon, so this one's `tap` looks at it first. */
+export function withHumanTap(locator: Locator): Locator {
+  const tapAtOnce = locator.tap.bind(locator)
+
+  locator.tap = async (options) => {
+    await locator.waitFor()
+    await locator.page().waitForTimeout(REACTION_MS)
+    await tapAtOnce(options)
+  }
+  return locator
 }
 
 export type Preview = Awaited<ReturnType<typeof openPreview>>
@@ -45,8 +58,9 @@ export async function openPreview({ width, height, top, bottom } = PHONE) {
   await page.goto(`${process.env.PREVIEW_ADDRESS}/app`)
 
   const control = (name: string | RegExp, role: Role = 'button') =>
-    page.getByRole(role, { name, exact: true }).last()
-  const text = (words: string | RegExp) => page.getByText(words).filter({ visible: true }).last()
+    withHumanTap(page.getByRole(role, { name, exact: true }).last())
+  const text = (words: string | RegExp) =>
+    withHumanTap(page.getByText(words).filter({ visible: true }).last())
 
   async function setConditions(changes: Partial<typeof FAIR_CONDITIONS>): Promise<void> {
     const saved = JSON.stringify(changes)

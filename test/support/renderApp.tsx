@@ -1,6 +1,7 @@
 import { setImmediate as nextTurnOfLoop } from 'node:timers/promises'
 
 import { Root } from '@farperch/mobile/src/Root'
+import { REACTION_MS } from '@farperch/mobile/src/theme'
 import { act, render, screen, userEvent } from '@testing-library/react-native'
 
 import { createFakeBridge, type FakeBridge } from '../fakeBridge/fakeBridge'
@@ -23,7 +24,14 @@ export async function happen(event?: () => unknown): Promise<void> {
 export const passTime = (ms: number) => happen(() => jest.advanceTimersByTimeAsync(ms))
 
 export function createUser() {
-  const user = userEvent.setup()
+  const instant = userEvent.setup()
+
+  /** A control ignores a touch that comes too soon. Only the clock moves on, so no timer fires. */
+  const press: typeof instant.press = (element) => {
+    jest.setSystemTime(Date.now() + REACTION_MS)
+    return instant.press(element)
+  }
+  const user = { ...instant, press }
 
   /** Presses a button, or a control of another role, and lets what follows happen. */
   async function tap(name: string | RegExp, role = 'button'): Promise<void> {

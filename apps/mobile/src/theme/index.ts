@@ -42,6 +42,8 @@ export const radius = { chip: 10, control: 12, card: 16, composer: 20, sheet: 28
 export const TOUCH_TARGET = 44
 const READABLE_WIDTH = 720
 export const MOTION_MS = 180
+/** Nobody sees a new control and aims at it sooner than this. */
+export const REACTION_MS = 400
 
 export const fonts = {
   title: 'SourceSerif4-Bold',

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 
+import { useTouchGuard } from '../../hooks/common/useTouchGuard'
 import { TOUCH_TARGET } from '../../theme'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -15,13 +16,25 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode
 }
 
-/** Whatever can be tapped: large enough for a thumb, and dimmed while it is pressed or disabled. */
-export function Touchable({ onPress, style, disabled, ...props }: TouchableProps) {
+/**
+ * Whatever can be tapped: large enough for a thumb, and dimmed while it is pressed or disabled.
+ * It ignores a touch that was meant for what stood there before, so give it a new `key` whenever
+ * what it acts on is replaced.
+ */
+export function Touchable({ onPress, onPressIn, style, disabled, ...props }: TouchableProps) {
+  const { beginTouch, acceptPress } = useTouchGuard(props['aria-label'])
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPressIn={(event) => {
+        beginTouch(event)
+        onPressIn?.(event)
+      }}
+      onPress={() => {
+        if (acceptPress()) onPress?.()
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
