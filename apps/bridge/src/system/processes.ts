@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process'
 
 import type { Child } from './child'
 import { type RunOptions, runToEnd } from './runToEnd'
+import { readTerminalEnvironment } from './terminalEnvironment'
 
 /** An executable, with the arguments that always come first. */
 export interface Program {
@@ -11,7 +12,7 @@ export interface Program {
 
 export interface StartOptions {
   cwd?: string
-  /** Added to the bridge's own environment. */
+  /** Added to the environment of the terminal that started the bridge. */
   env?: NodeJS.ProcessEnv
   /** Ends the process at once when it aborts. */
   signal?: AbortSignal
@@ -40,12 +41,13 @@ function startWatchdog(pid: number) {
 
 /** Starts and ends every child process. Each leads its own group, so its children end with it. */
 export function createProcesses() {
+  const terminalEnvironment = readTerminalEnvironment()
   const running = new Set<Child>()
 
   function start(program: Program, args: string[], options: StartOptions = {}): Child {
     const spawned = spawn(program.command, [...program.args, ...args], {
       cwd: options.cwd,
-      env: { ...process.env, ...options.env },
+      env: { ...terminalEnvironment, ...options.env },
       detached: true,
     })
     const { pid, stdin, stdout, stderr } = spawned

@@ -11,11 +11,12 @@ export interface Alert {
 interface ActivityState {
   /** Only the sessions whose agent is at work, or waits for the user. */
   bySession: Record<string, Activity | undefined>
-
+  /** What each waiting session asks, in a short sentence such as "Run swift test?". */
+  asks: Record<string, string | undefined>
   alert?: Alert
 }
 
 export type ActivityStore = StoreApi<ActivityState>
 
 export const createActivityStore = (): ActivityStore =>
-  createStore<ActivityState>(() => ({ bySession: {} }))
+  createStore<ActivityState>(() => ({ bySession: {}, asks: {} }))

@@ -4,6 +4,7 @@ import { chatEntries, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from './agents'
 import { chunkSchema } from './chunks'
 import { countSchema, emptySchema, idSchema, pathSchema } from './common'
 
+const promptTextSchema = v.pipe(v.string(), v.maxLength(MAX_PROMPT_LENGTH))
 const request = { turnId: idSchema, requestId: v.string() }
 
 /** `remoteSessionId` is absent when the turn ended before the agent had opened a chat. */
@@ -14,7 +15,7 @@ export const turnCalls = {
     params: v.object({
       ...chatEntries,
       turnId: idSchema,
-      text: v.pipe(v.string(), v.maxLength(MAX_PROMPT_LENGTH)),
+      text: promptTextSchema,
       imageIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(MAX_PROMPT_IMAGES))),
       filePaths: v.optional(v.array(pathSchema)),
     }),
@@ -24,7 +25,11 @@ export const turnCalls = {
     params: v.object({ turnId: idSchema, afterSeq: countSchema }),
     result: turnAcceptedSchema,
   },
-  'agent.answer': { params: v.object({ ...request, optionId: v.string() }), result: emptySchema },
+  // A `reason` follows the answer to the agent, as a message that is sent now.
+  'agent.answer': {
+    params: v.object({ ...request, optionId: v.string(), reason: v.optional(promptTextSchema) }),
+    result: emptySchema,
+  },
   // Answers a question. No options and no note skips it.
   'agent.choose': {
     params: v.object({ ...request, optionIds: v.array(v.string()), note: v.optional(v.string()) }),

@@ -23,9 +23,10 @@ function readDetail({ message, data }: RequestError): string {
 /** Anything but a JSON-RPC error means that the connection, and so the process, has gone. */
 export function explainFailure(
   error: unknown,
-  { label, command, args, howToSignIn }: Slot,
+  { label, command, howToSignIn }: Slot,
 ): FarperchError {
-  const advice = `Try again. If it keeps happening, run \`${[command, ...args].join(' ')}\` on your Mac to see why.`
+  // The command's arguments stay on the Mac, because those in config.json can hold keys.
+  const advice = `Try again. If it keeps happening, run \`${command}\` on your Mac to see why.`
 
   if (!(error instanceof RequestError)) {
     return new FarperchError('unavailable', `${label} stopped unexpectedly. ${advice}`)

@@ -4,10 +4,11 @@ import { shallow } from 'zustand/vanilla/shallow'
 import type { Device } from '../../device/device'
 import type { Haptic, PlayHaptic } from '../../device/haptics'
 import type { Activity, ActivityStore, Alert } from '../../stores/activityStore'
-import type { Turn } from '../../types/chat'
+import type { Part, Turn } from '../../types/chat'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
 import type { SessionService } from '../sessions/sessionService'
+import { isWaiting } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
 import { readActivity } from './replyStates'
 import type { TurnService } from './turnService'
@@ -35,6 +36,13 @@ function readNews(chunk: Chunk): Alert['news'] | undefined {
   return chunk.kind === 'end' && chunk.status !== 'stopped' ? chunk.status : undefined
 }
 
+function describeRequest(request: Part): string {
+  if (request.kind === 'question') return request.text
+  if (request.kind !== 'approval') return ''
+
+  return `${request.command ? `Run ${request.command}` : (request.title ?? 'Go ahead')}?`
+}
+
 /** Says what each session's agent is doing, announces its news, and keeps its unread mark. */
 export function createAttention(dependencies: Dependencies) {
   const { device, activityStore, sessions, liveTurns, turns } = dependencies
@@ -57,12 +65,17 @@ export function createAttention(dependencies: Dependencies) {
 
   function showActivity(): void {
     const bySession: Record<string, Activity> = {}
+    const asks: Record<string, string> = {}
     for (const { sessionId, reply } of liveTurns.list()) {
       const activity = readActivity(reply)
+      const request = reply.parts.find(isWaiting)
       if (activity) bySession[sessionId] = activity
+      if (activity === 'waiting' && request) asks[sessionId] = describeRequest(request)
     }
-    if (!shallow(bySession, activityStore.getState().bySession)) {
-      activityStore.setState({ bySession })
+
+    const shown = activityStore.getState()
+    if (!shallow(bySession, shown.bySession) || !shallow(asks, shown.asks)) {
+      activityStore.setState({ bySession, asks })
     }
   }
 

@@ -179,9 +179,14 @@ export async function createTurnService(dependencies: Dependencies) {
     runInBackground(deliver(session, turn))
   }
 
-  async function approve(turnId: string, requestId: string, optionId: string): Promise<void> {
+  async function approve(
+    turnId: string,
+    requestId: string,
+    optionId: string,
+    reason?: string,
+  ): Promise<void> {
     playHaptic('tap')
-    await connection.call('agent.answer', { turnId, requestId, optionId })
+    await connection.call('agent.answer', { turnId, requestId, optionId, reason })
   }
 
   async function choose(turnId: string, requestId: string, answer: Answer): Promise<void> {
