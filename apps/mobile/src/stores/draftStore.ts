@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { Prompt } from '../types/chat'
+import type { Draft } from '../types/draft'
 
 /** By session id. Only a draft with something in it is here. */
-type DraftState = Record<string, Prompt | undefined>
+type DraftState = Record<string, Draft | undefined>
 
 export type DraftStore = StoreApi<DraftState>
 

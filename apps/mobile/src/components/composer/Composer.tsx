@@ -9,14 +9,14 @@ import { useAttaching } from '../../hooks/composer/useAttaching'
 import { useTyping } from '../../hooks/composer/useTyping'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
-import { EMPTY_DRAFT } from '../../services/composer/draftService'
-import { describeLength, findSendBlocker, isBlankDraft } from '../../services/composer/sendRules'
 import {
   completeTrigger,
   findTrigger,
   startMention,
   type Typing,
 } from '../../services/composer/autocomplete'
+import { EMPTY_DRAFT } from '../../services/composer/draftService'
+import { describeLength, findSendBlocker, isBlankDraft } from '../../services/composer/sendRules'
 import { maxTextScales, radius, row, space, TOUCH_TARGET } from '../../theme'
 import { Glass } from '../ui/Glass'
 import { IconButton } from '../ui/IconButton'
@@ -25,6 +25,7 @@ import { AttachTray } from './AttachTray'
 import { ChatOptionsButton } from './ChatOptionsButton'
 import { DictateButton } from './DictateButton'
 import { DraftImages } from './DraftImages'
+import { DraftQuotes } from './DraftQuotes'
 import { SendButton, StopButton } from './SendButton'
 import { SendStatus } from './SendStatus'
 import { Suggestions } from './Suggestions'
@@ -74,6 +75,7 @@ export function Composer() {
       ) : (
         <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
       )}
+      <DraftQuotes sessionId={session.id} />
       <View style={styles.fieldRoom}>
         <Input
           {...fieldProps}

@@ -2,11 +2,13 @@ import type { DraftTable } from '../../db/draftTable'
 import type { DraftStore } from '../../stores/draftStore'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { Prompt } from '../../types/chat'
+import type { Draft, Quote } from '../../types/draft'
+import { isSameQuote, joinQuotes } from '../code/quotes'
 import type { SessionService, SessionStart } from '../sessions/sessionService'
 import type { ImageFiles } from './imageFiles'
 import { listMentioned } from './mentions'
 
-export const EMPTY_DRAFT: Prompt = { text: '', images: [], filePaths: [] }
+export const EMPTY_DRAFT: Draft = { text: '', images: [], filePaths: [], quotes: [] }
 
 interface Dependencies {
   draftTable: DraftTable
@@ -18,7 +20,22 @@ interface Dependencies {
 
 export type DraftService = ReturnType<typeof createDraftService>
 
-const hasContent = ({ text, images }: Prompt) => text !== '' || images.length > 0
+const hasContent = ({ text, images, quotes = [] }: Draft) =>
+  text !== '' || images.length > 0 || quotes.length > 0
+
+function addOnce(draft: Draft, addition: string | Quote): Draft {
+  if (typeof addition === 'string') {
+    const written = draft.text.trimEnd()
+    if (written.includes(addition.trim())) return draft
+
+    return { ...draft, text: written ? `${written}\n\n${addition}` : addition }
+  }
+
+  const { quotes = [] } = draft
+  if (quotes.some((quote) => isSameQuote(quote, addition))) return draft
+
+  return { ...draft, quotes: [...quotes, addition] }
+}
 
 export function createDraftService(dependencies: Dependencies) {
   const { draftTable, draftStore, sessionStore, sessions, imageFiles } = dependencies
@@ -26,7 +43,7 @@ export function createDraftService(dependencies: Dependencies) {
   const currentId = () => sessionStore.getState().current.id
 
   /** The store changes first, because the text field cannot wait for the database. */
-  async function change(sessionId: string, changes: Partial<Prompt>): Promise<void> {
+  async function change(sessionId: string, changes: Partial<Draft>): Promise<void> {
     const before = read(sessionId)
     const draft = { ...before, ...changes }
     const isKept = hasContent(draft)
@@ -37,12 +54,22 @@ export function createDraftService(dependencies: Dependencies) {
     if (isKept !== hasContent(before)) await sessions.reload()
   }
 
-  /** Opens the project's latest session, or a new one, and adds the text to its draft. */
-  async function addToProject(projectPath: string, text: string): Promise<void> {
-    await sessions.openLatestIn(projectPath)
+  /** Adds words and quotes to a session's draft, but for those that it already holds. */
+  function add(sessionId: string, ...additions: (string | Quote)[]): Promise<void> {
+    return change(sessionId, additions.reduce(addOnce, read(sessionId)))
+  }
 
-    const written = read(currentId()).text.trimEnd()
-    await change(currentId(), { text: written ? `${written}\n\n${text}` : text })
+  /** Opens the project's latest session, or a new one, and adds to its draft. */
+  async function addToProject(
+    projectPath: string,
+    ...additions: (string | Quote)[]
+  ): Promise<void> {
+    await sessions.openLatestIn(projectPath)
+    await add(currentId(), ...additions)
+  }
+
+  function removeQuote(sessionId: string, quote: Quote): Promise<void> {
+    return change(sessionId, { quotes: read(sessionId).quotes?.filter((held) => held !== quote) })
   }
 
   /** Takes text that has just gained a mention of the file. */
@@ -60,9 +87,11 @@ export function createDraftService(dependencies: Dependencies) {
       prompt.images.map((image) => imageFiles.copy(image, sessionId)),
     )
 
-    const draft = read(sessionId)
+    const { text: words, quotes } = splitQuotes(prompt.text)
+    const draft = quotes.reduce(addOnce, read(sessionId))
     await change(sessionId, {
-      text: [prompt.text, draft.text].filter((text) => text.trim() !== '').join('\n\n'),
+      ...draft,
+      text: [words, draft.text].filter((text) => text.trim() !== '').join('\n\n'),
       images: [...images, ...draft.images],
       filePaths: [...new Set([...prompt.filePaths, ...draft.filePaths])],
     })
@@ -85,7 +114,7 @@ export function createDraftService(dependencies: Dependencies) {
   /** The draft is emptied only once `send` has it safe. */
   async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
     const draft = read(sessionId)
-    await send({ text: draft.text.trim(), images: draft.images, filePaths: listMentioned(draft) })
+    await send({ text: joinQuotes(draft), images: draft.images, filePaths: listMentioned(draft) })
 
     // The user may have typed on while the prompt was being saved.
     const { text } = read(sessionId)
@@ -98,5 +127,16 @@ export function createDraftService(dependencies: Dependencies) {
     draftStore.setState({ [sessionId]: undefined })
   }
 
-  return { read, change, addToProject, addMention, restore, switchTo, submit, forget }
+  return {
+    read,
+    change,
+    add,
+    addToProject,
+    removeQuote,
+    addMention,
+    restore,
+    switchTo,
+    submit,
+    forget,
+  }
 }

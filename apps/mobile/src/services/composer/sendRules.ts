@@ -1,6 +1,7 @@
 import { countOf, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from '@farperch/protocol'
 
-import type { Prompt } from '../../types/chat'
+import type { Draft } from '../../types/draft'
+import { joinQuotes } from '../code/quotes'
 
 const COUNTER_FROM_LENGTH = 18_000
 
@@ -12,12 +13,12 @@ interface SendContext {
 }
 
 /** Space around a prompt is not sent, so it does not count. */
-const lengthOf = ({ text }: Prompt) => text.trim().length
+const lengthOf = (draft: Draft) => joinQuotes(draft).length
 
-export const isBlankDraft = (draft: Prompt) => lengthOf(draft) === 0 && draft.images.length === 0
+export const isBlankDraft = (draft: Draft) => lengthOf(draft) === 0 && draft.images.length === 0
 
 /** "19,250 / 20,000", and nothing while the limit is far off. */
-export function describeLength(draft: Prompt): string | undefined {
+export function describeLength(draft: Draft): string | undefined {
   const length = lengthOf(draft)
   if (length < COUNTER_FROM_LENGTH) return undefined
 
@@ -26,7 +27,7 @@ export function describeLength(draft: Prompt): string | undefined {
 
 /** Why the draft can't be sent, with no full stop. */
 export function findSendBlocker(
-  draft: Prompt,
+  draft: Draft,
   { agentLabel, acceptsImages = true, offlineReason }: SendContext,
 ): string | undefined {
   if (offlineReason) return offlineReason

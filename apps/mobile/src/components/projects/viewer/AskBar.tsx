@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { useRoomForText } from '../../../hooks/common/useRoomForText'
 import { useAskInProject } from '../../../hooks/projects/useAskInProject'
+import type { Quote } from '../../../types/draft'
 import { Button } from '../../ui/Button'
 import { BottomBar } from './BottomBar'
 
@@ -14,8 +15,8 @@ interface Props {
   projectPath: string
   /** Ends the button's label: "Ask about lines 8–10". */
   subject: string
-  /** Gives the text that joins the draft. */
-  writeMention: () => string
+  /** Gives the words or the quote that join the draft. */
+  writeMention: () => string | Quote
   hint?: ReactNode
   /** Icon buttons, to go before the main one. */
   children?: ReactNode

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x'
 
 import type { LineSelection } from '../../../hooks/projects/useLineSelection'
+import { quoteLines } from '../../../services/code/quotes'
 import { relativeTo } from '../../../services/common/paths'
-import { mentionFile, mentionLines } from '../../../services/projects/viewer/askAbout'
+import { mentionFile } from '../../../services/projects/viewer/askAbout'
 import type { FilePlace } from '../../../services/projects/viewer/filePlace'
 import { describeRange, readRange } from '../../../services/projects/viewer/selection'
 import { CopyButton } from '../../ui/CopyButton'
@@ -42,7 +43,7 @@ export function TextFileBar({ place: { projectPath, path }, text, lines, selecti
       projectPath={projectPath}
       subject={describeRange(range)}
       hint="Tap another line to select up to it"
-      writeMention={() => mentionLines(name, lines, range)}
+      writeMention={() => quoteLines(name, range.first, range.last, readRange(lines, range))}
     >
       <CopyButton
         label={`Copy ${describeRange(range)}`}

@@ -1,0 +1,17 @@
+import type { Prompt } from './chat'
+
+/** Lines of a file, of a diff or of some output, which the user shows to the agent. */
+export interface Quote {
+  /** Where the text is from, on one line: "Sources/Tide.swift:8–10", "3 build errors". */
+  source: string
+  text: string
+  /** The language of a code fence, such as "swift" or "diff". */
+  language?: string
+  /** What the user says about these lines. */
+  comment?: string
+}
+
+export interface Draft extends Prompt {
+  /** Sending writes these into the prompt's text. */
+  quotes?: Quote[]
+}
