@@ -3,7 +3,7 @@ import type { DraftStore } from '../../stores/draftStore'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { Prompt } from '../../types/chat'
 import type { Draft, Quote } from '../../types/draft'
-import { isSameQuote, joinQuotes } from '../code/quotes'
+import { isSameQuote, joinQuotes, splitQuotes } from '../code/quotes'
 import type { SessionService, SessionStart } from '../sessions/sessionService'
 import type { ImageFiles } from './imageFiles'
 import { listMentioned } from './mentions'
@@ -82,13 +82,13 @@ export function createDraftService(dependencies: Dependencies) {
    * Puts a prompt into the session's draft, ahead of what is typed there. The draft gets copies of
    * the images, so removing one never takes it from the prompt.
    */
-  async function restore(sessionId: string, prompt: Prompt): Promise<void> {
+  async function restore(sessionId: string, prompt: Draft): Promise<void> {
     const images = await Promise.all(
       prompt.images.map((image) => imageFiles.copy(image, sessionId)),
     )
 
     const { text: words, quotes } = splitQuotes(prompt.text)
-    const draft = quotes.reduce(addOnce, read(sessionId))
+    const draft = [...quotes, ...(prompt.quotes ?? [])].reduce(addOnce, read(sessionId))
     await change(sessionId, {
       ...draft,
       text: [words, draft.text].filter((text) => text.trim() !== '').join('\n\n'),
