@@ -8,7 +8,9 @@ const { setTimeout: sleep } = require('node:timers/promises')
 
 const folder = process.argv[2]
 const quirks = JSON.parse(readFileSync(join(folder, 'quirks.json'), 'utf8'))
-const chosen = { mode: 'auto', model: 'large' }
+// Each option starts at its first value.
+const choices = { mode: ['auto', 'default', 'plan'], model: ['large', 'small'], ...quirks.options }
+const chosen = {}
 const waitingRequests = new Map()
 let sessionId
 let onCancel
@@ -27,10 +29,16 @@ function request(method, params) {
 }
 
 function describeOptions() {
-  const choices = { mode: ['default', 'auto', 'plan'], model: ['large', 'small'] }
   const configOptions = Object.entries(choices).map(([id, values]) => {
     const options = values.map((value) => ({ value, name: value }))
-    return { type: 'select', id, name: id, category: id, currentValue: chosen[id], options }
+    return {
+      type: 'select',
+      id,
+      name: id,
+      category: id,
+      currentValue: chosen[id] ?? values[0],
+      options,
+    }
   })
   return { configOptions }
 }

@@ -112,6 +112,50 @@ test('a mentioned file reaches the agent as a resource link', async () => {
   expect(agent.received('session/prompt')[0].params.prompt).toContainEqual(link)
 })
 
+test('a mentioned file that has gone is named', async () => {
+  const { mac, send } = await startWireChat()
+
+  const sent = send('Explain', { filePaths: [join(mac.root, 'Gone.swift')] })
+
+  await expect(sent).rejects.toThrow(/^Couldn’t attach Gone\.swift\./)
+})
+
+test('effort is set under the agent’s own id, after the model', async () => {
+  const { agent, send } = await startWireChat({ options: { thought_level: ['low', 'high'] } })
+
+  await send('Hello', { options: { effort: 'high' }, modelId: 'small' })
+
+  expect(settingsSentTo(agent)).toEqual(['small', 'default', 'high'])
+})
+
+test('an agent with no mode that asks first is made read-only before its prompt', async () => {
+  const { agent, send } = await startWireChat({ options: { mode: ['agent', 'plan', 'ask'] } })
+
+  await send('Hello')
+
+  expect(settingsSentTo(agent)).toEqual(['ask'])
+})
+
+test('the context and cost that an agent reports are part of its turn', async () => {
+  const { ask } = await startWireChat()
+  const cost = { amount: 0.42, currency: 'USD' }
+
+  const turn = await ask(
+    script({ update: { sessionUpdate: 'usage_update', used: 5, size: 20, cost } }),
+  )
+
+  expect(await turn.chunk('usage')).toMatchObject({ context: { used: 5, size: 20 }, cost })
+})
+
+test('a prompt past a usage limit says when the limit resets', async () => {
+  const error = { code: -32003, message: 'Quota', data: { resetsAt: '2027-03-15T12:00:00Z' } }
+  const { ask } = await startWireChat({ answers: { 'session/prompt': { error } } })
+
+  const { end } = await ask('Hello')
+
+  expect(end.reason).toMatch(/^Claude Code has reached a usage limit\. It resets on Mar 1[56]/)
+})
+
 test('an agent that takes no images refuses one', async () => {
   const { phone, sessionId, send } = await startWireChat({
     capabilities: { promptCapabilities: {} },

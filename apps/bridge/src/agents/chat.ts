@@ -1,23 +1,21 @@
 import type { ContentBlock, SessionUpdate, StopReason } from '@agentclientprotocol/sdk'
-import type { ChatCapabilities, ChunkBody } from '@farperch/protocol'
+import type { ChatCapabilities, ChunkBody, Params } from '@farperch/protocol'
 
 import {
   applyReport,
   applyUpdate,
-  type ChatOptions,
-  findAskFirstId,
+  type ChatConfig,
+  describeConfig,
+  findOption,
+  findStartModeId,
   hasChoice,
-  type Setting,
 } from './acp/chatOptions'
 import { openSession } from './acp/openSession'
 import { createTranslator } from './acp/translator'
 import type { Ask } from './requests'
 import type { Launch, Roster } from './roster'
 
-interface Choices {
-  modelId?: string
-  modeId?: string
-}
+type Choices = Pick<Params<'agent.open'>, 'modelId' | 'modeId' | 'options'>
 
 export interface ChatRequest extends Omit<Launch, 'listener'>, Choices {
   remoteSessionId?: string
@@ -34,16 +32,18 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 export async function openChat(roster: Roster, request: ChatRequest) {
   const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, onReplay, ask } = request
   const { translate, describeApproval, finishTurn } = createTranslator()
-  let options: ChatOptions = { commands: [] }
-  let chosen: Choices = {}
+  const { askFirstModeId } = roster.slot(agentId)
+  /** What the phone last asked for, by option id. */
+  const chosen = new Map<string, string>()
+  let config: ChatConfig = { commands: [], options: [] }
   let isOpen = false
 
   function onUpdate(update: SessionUpdate): void {
-    const before = options
-    options = applyUpdate(options, update)
+    const before = config
+    config = applyUpdate(config, update)
 
     if (!isOpen) onReplay?.(update)
-    else if (options !== before) onCapabilities(capabilities())
+    else if (config !== before) onCapabilities(capabilities())
     else translate(update).forEach(onChunk)
   }
 
@@ -51,7 +51,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     agentId,
     cwd,
     signal,
-    listener: { onUpdate, describeApproval, ask },
+    listener: { onUpdate, onChunk, describeApproval, ask },
   })
   const session = await openSession(agent, {
     cwd,
@@ -61,37 +61,42 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   const { sessionId } = session
 
   function capabilities(): ChatCapabilities {
-    return { ...options, acceptsImages: agent.capabilities.promptCapabilities?.image ?? false }
+    const acceptsImages = agent.capabilities.promptCapabilities?.image ?? false
+    return { ...describeConfig(config, askFirstModeId), acceptsImages }
   }
 
-  async function pick(setting: Setting | undefined, value: string | undefined): Promise<void> {
-    if (!setting || !value || !hasChoice(setting, value) || setting.currentId === value) return
+  async function setOption(optionId: string, value: string): Promise<void> {
+    const option = findOption(config.options, optionId)
+    if (!option || !hasChoice(option, value) || option.currentId === value) return
 
-    if (setting.configId) {
+    const { configId } = option
+    if (configId) {
       const report = await agent.request('session/set_config_option', {
         sessionId,
-        configId: setting.configId,
+        configId,
         value,
       })
-      options = applyReport(options, report)
+      config = applyReport(config, report)
     } else {
       await agent.request('session/set_mode', { sessionId, modeId: value })
-      options = applyUpdate(options, { sessionUpdate: 'current_mode_update', currentModeId: value })
+      config = applyUpdate(config, { sessionUpdate: 'current_mode_update', currentModeId: value })
     }
   }
 
-  async function choose({ modelId, modeId }: Choices): Promise<void> {
-    await pick(options.models, modelId)
-    await pick(options.modes, modeId)
-    chosen = { modelId: modelId ?? chosen.modelId, modeId: modeId ?? chosen.modeId }
+  /** Leaves alone what the agent changed by itself, as when it leaves its planning mode. */
+  async function chooseIfChanged({ modelId, modeId, options }: Choices): Promise<void> {
+    // The model goes first, because it decides which choices the other options have.
+    for (const [optionId, value] of Object.entries({ model: modelId, mode: modeId, ...options })) {
+      if (value === undefined || value === chosen.get(optionId)) continue
+
+      await setOption(optionId, value)
+      chosen.set(optionId, value)
+    }
   }
 
-  /** Leaves alone what the agent changed by itself, as when it leaves its planning mode. */
-  function chooseIfChanged({ modelId, modeId }: Choices): Promise<void> {
-    return choose({
-      modelId: modelId === chosen.modelId ? undefined : modelId,
-      modeId: modeId === chosen.modeId ? undefined : modeId,
-    })
+  function choose(choices: Choices): Promise<void> {
+    chosen.clear()
+    return chooseIfChanged(choices)
   }
 
   async function prompt(blocks: ContentBlock[]): Promise<StopReason> {
@@ -103,11 +108,8 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     }
   }
 
-  options = applyReport(options, session)
-  const modeId = hasChoice(options.modes, request.modeId)
-    ? request.modeId
-    : findAskFirstId(options.modes)
-  await choose({ modelId: request.modelId, modeId })
+  config = applyReport(config, session)
+  await choose({ ...request, modeId: findStartModeId(config, [request.modeId, askFirstModeId]) })
   isOpen = true
 
   return {

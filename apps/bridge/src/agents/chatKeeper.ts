@@ -18,8 +18,8 @@ interface KeptChat {
   lifetime: AbortController
 }
 
-/** Params that name no project are served by the chat in any. */
-function canServe(kept: KeptChat, { agentId, projectPath }: ChatParams): boolean {
+/** A call with no `projectPath` means the open chat, whichever project that is in. */
+function isSameChat(kept: KeptChat, { agentId, projectPath }: ChatParams): boolean {
   const isSameProject = projectPath === undefined || projectPath === kept.params.projectPath
   return !kept.lifetime.signal.aborted && agentId === kept.params.agentId && isSameProject
 }
@@ -54,7 +54,7 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
   }
 
   async function open(params: ChatParams): Promise<Chat> {
-    const chat = await (kept && canServe(kept, params) ? kept.chat : reopen(params))
+    const chat = await (kept && isSameChat(kept, params) ? kept.chat : reopen(params))
     await chat.chooseIfChanged(params)
     return chat
   }

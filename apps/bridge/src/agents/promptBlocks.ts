@@ -2,7 +2,7 @@ import { basename } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
 import type { ContentBlock } from '@agentclientprotocol/sdk'
-import { FarperchError, type Params } from '@farperch/protocol'
+import { FarperchError, type Params, toFarperchError } from '@farperch/protocol'
 
 import type { Roots } from '../system/roots'
 import type { SessionFolders } from './sessionFolders'
@@ -26,10 +26,12 @@ export async function buildPromptBlocks(
   }
 
   async function toLink(path: string): Promise<ContentBlock> {
-    return {
-      type: 'resource_link',
-      name: basename(path),
-      uri: pathToFileURL(await roots.resolve(path)).href,
+    const name = basename(path)
+    try {
+      return { type: 'resource_link', name, uri: pathToFileURL(await roots.resolve(path)).href }
+    } catch (error) {
+      const { code, message } = toFarperchError(error)
+      throw new FarperchError(code, `Couldn’t attach ${name}. ${message}`)
     }
   }
 

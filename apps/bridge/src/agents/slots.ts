@@ -14,6 +14,8 @@ export interface Slot {
   adaptedCommand?: string
   /** Followed by a chat's id, this resumes the chat in a terminal. */
   resumeCommand?: string
+  /** The mode in which this agent is known to ask before it edits. Cursor has none. */
+  askFirstModeId?: string
 }
 
 const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
@@ -25,6 +27,7 @@ const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
     howToSignIn: 'Run `claude-agent-acp --cli auth login`',
     adaptedCommand: 'claude',
     resumeCommand: 'claude --resume',
+    askFirstModeId: 'default',
   },
   aiEditor: {
     command: 'cursor-agent',
@@ -38,6 +41,7 @@ const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
     howToInstall: 'Run `npm install -g @github/copilot`',
     howToSignIn: 'Run `copilot login`',
     resumeCommand: 'copilot --resume',
+    askFirstModeId: 'https://agentclientprotocol.com/protocol/session-modes#agent',
   },
   cliAgent: {
     command: 'codex-acp',
@@ -46,6 +50,7 @@ const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
     howToSignIn: 'Run `codex login`',
     adaptedCommand: 'codex',
     resumeCommand: 'codex resume',
+    askFirstModeId: 'read-only',
   },
 }
 
@@ -64,5 +69,6 @@ export function slotFor(id: AgentId, config: Config): Slot {
     howToInstall: `Check \`${custom.command}\` in the bridge’s config.json`,
     howToSignIn: isOtherAgent ? 'Sign in to it' : builtIn.howToSignIn,
     resumeCommand: isOtherAgent ? undefined : builtIn.resumeCommand,
+    askFirstModeId: isOtherAgent ? undefined : builtIn.askFirstModeId,
   }
 }

@@ -42,18 +42,24 @@ const choiceSchema = v.object({
 
 const choiceListSchema = v.object({ currentId: v.string(), choices: v.array(choiceSchema) })
 
+/** Something besides the model and the mode that can be set in a chat. Effort has the id `effort`. */
+const chatOptionSchema = v.object({ ...choiceSchema.entries, ...choiceListSchema.entries })
+
 const slashCommandSchema = v.object({
   name: v.string(),
   description: v.string(),
   hint: v.optional(v.string()),
 })
 
-/** What an agent offers in one open chat. */
+/** What an agent can do in one open chat. */
 const chatCapabilitiesSchema = v.object({
   acceptsImages: v.boolean(),
   commands: v.array(slashCommandSchema),
   models: v.optional(choiceListSchema),
   modes: v.optional(choiceListSchema),
+  options: v.optional(v.array(chatOptionSchema)),
+  /** The mode that allows edits, while an agent that cannot ask first is read-only. */
+  editMode: v.optional(choiceSchema),
 })
 
 /** Says which chat a call means, and how to open it. */
@@ -63,15 +69,17 @@ export const chatEntries = {
   projectPath: v.optional(pathSchema),
   remoteSessionId: v.optional(requiredTextSchema),
   modelId: v.optional(v.string()),
-  /** Without one, the chat is in the agent's mode that asks first. */
+  /** Without one, the chat is in the agent's mode that asks first, or else its read-only one. */
   modeId: v.optional(v.string()),
+  /** Choice ids by option id. */
+  options: v.optional(v.record(v.string(), v.string())),
 }
 
 export const agentCalls = {
   'agent.list': { params: emptySchema, result: v.array(agentSchema) },
   // Opens the chat ahead of its prompt.
   'agent.open': { params: v.object(chatEntries), result: chatCapabilitiesSchema },
-  // Opens the chat, and sets its model and mode even if the agent has since changed them itself.
+  // Opens the chat, and sets its options even if the agent has since changed them itself.
   'agent.configure': { params: v.object(chatEntries), result: chatCapabilitiesSchema },
   // One piece of a JPEG.
   'agent.upload': {
@@ -86,12 +94,13 @@ export const agentCalls = {
 }
 
 export const agentEvents = {
-  // Goes to the connections that opened the chat, when its commands, model or mode change.
+  // Goes to the connections that opened the chat, when its commands or options change.
   'agent.offer': v.object({ sessionId: idSchema, offer: chatCapabilitiesSchema }),
 }
 
 export type Agent = v.InferOutput<typeof agentSchema>
 export type Choice = v.InferOutput<typeof choiceSchema>
 export type ChoiceList = v.InferOutput<typeof choiceListSchema>
+export type ChatOption = v.InferOutput<typeof chatOptionSchema>
 export type SlashCommand = v.InferOutput<typeof slashCommandSchema>
 export type ChatCapabilities = v.InferOutput<typeof chatCapabilitiesSchema>

@@ -2,6 +2,7 @@ import * as v from 'valibot'
 
 import { countSchema, idSchema } from './common'
 import { fileDiffSchema } from './diffs'
+import { usageSchema } from './usage'
 
 const toolActionSchema = v.picklist(['read', 'search', 'edit', 'command', 'fetch', 'other'])
 
@@ -80,6 +81,7 @@ const knownChunkSchemas = [
   }),
   // A sentence from the bridge, not from the agent.
   chunkOf('notice', { text: v.string() }),
+  chunkOf('usage', usageSchema.entries),
   chunkOf('title', { title: v.string() }),
   chunkOf('end', {
     status: v.picklist(['complete', 'stopped', 'failed']),

@@ -4,24 +4,37 @@ import type {
   SessionModeState,
   SessionUpdate,
 } from '@agentclientprotocol/sdk'
-import type { Choice, ChoiceList, SlashCommand } from '@farperch/protocol'
+import type { ChatCapabilities, ChatOption, Choice, SlashCommand } from '@farperch/protocol'
 
-/** Codex's and Claude Code's. Left alone, both edit without asking. The others ask by default. */
-const ASK_FIRST_MODE_IDS = ['read-only', 'default']
+/** Each agent has its own ids for these options, so the phone is given one for each ACP category. */
+const COMMON_IDS: Record<string, string> = { model: 'model', mode: 'mode', thought_level: 'effort' }
 
-/** `configId` is absent for an agent that has modes only in ACP's older form. */
-export type Setting = ChoiceList & { configId?: string }
+const READ_ONLY_MODE_IDS = ['read-only', 'ask', 'plan']
+/** Where an agent starts if it has no mode that is known to ask first. The first match counts. */
+const CAUTIOUS_MODE_IDS = ['read-only', 'default', 'ask', 'plan']
+
+export interface AgentOption extends ChatOption {
+  /** The agent's own id. It is absent for modes that come only in ACP's older form. */
+  configId?: string
+  category?: string | null
+}
 
 /** What can be picked in a chat, as the agent last reported it. */
-export interface ChatOptions {
+export interface ChatConfig {
   commands: SlashCommand[]
-  models?: Setting
-  modes?: Setting
+  options: AgentOption[]
 }
 
 interface Report {
   configOptions?: SessionConfigOption[] | null
   modes?: SessionModeState | null
+}
+
+export const findOption = (options: AgentOption[], optionId: string) =>
+  options.find(({ id }) => id === optionId)
+
+export function hasChoice(option: AgentOption | undefined, choiceId: string | undefined): boolean {
+  return option?.choices.some(({ id }) => id === choiceId) ?? false
 }
 
 function toChoice(id: string, named: { name: string; description?: string | null }): Choice {
@@ -32,62 +45,95 @@ function toCommand({ name, description, input }: AvailableCommand): SlashCommand
   return { name, description, hint: input?.hint }
 }
 
-function findSetting({ configOptions }: Report, category: 'model' | 'mode'): Setting | undefined {
-  const option = configOptions?.find((each) => (each.category ?? each.id) === category)
-  if (option?.type !== 'select') return undefined
+function readOptions(reported: SessionConfigOption[]): AgentOption[] {
+  const takenIds = new Set(reported.map(({ id }) => id))
 
-  const ungrouped = option.options.flatMap((each) => ('options' in each ? each.options : [each]))
-  const choices = ungrouped.map((each) => toChoice(each.value, each))
-  return { configId: option.id, currentId: option.currentValue, choices }
+  return reported.flatMap((option) => {
+    if (option.type !== 'select') return []
+
+    const { id: configId, category, currentValue: currentId } = option
+    const commonId = COMMON_IDS[category ?? '']
+    const id = commonId && !takenIds.has(commonId) ? commonId : configId
+    takenIds.add(id)
+
+    const ungrouped = option.options.flatMap((each) => ('options' in each ? each.options : [each]))
+    const choices = ungrouped.map((each) => toChoice(each.value, each))
+    return [{ ...toChoice(id, option), configId, category, currentId, choices }]
+  })
 }
 
-function findOlderModes({ modes }: Report): Setting | undefined {
-  if (!modes) return undefined
-
-  return {
-    currentId: modes.currentModeId,
-    choices: modes.availableModes.map((mode) => toChoice(mode.id, mode)),
-  }
+function readOlderModes({ currentModeId, availableModes }: SessionModeState): AgentOption {
+  const choices = availableModes.map((mode) => toChoice(mode.id, mode))
+  return { id: 'mode', label: 'Mode', currentId: currentModeId, choices }
 }
 
-/** Each agent has its own name for this mode, so the phone is given one. */
-function nameAskFirst(modes: Setting): Setting {
-  const askFirstId = findAskFirstId(modes)
-  const rename = (choice: Choice) =>
-    choice.id === askFirstId ? { ...choice, label: 'Ask first' } : choice
-  return { ...modes, choices: modes.choices.map(rename) }
-}
+/** A report lists every option, since one such as effort can come and go with the model. */
+export function applyReport(config: ChatConfig, { configOptions, modes }: Report): ChatConfig {
+  const options = configOptions ? readOptions(configOptions) : config.options
+  const olderMode = modes ? readOlderModes(modes) : findOption(config.options, 'mode')
 
-export function hasChoice(setting: Setting | undefined, choiceId: string | undefined): boolean {
-  return setting?.choices.some((choice) => choice.id === choiceId) ?? false
-}
-
-export function findAskFirstId(modes: Setting | undefined): string | undefined {
-  return ASK_FIRST_MODE_IDS.find((id) => hasChoice(modes, id))
-}
-
-export function applyReport(options: ChatOptions, report: Report): ChatOptions {
-  const modes = findSetting(report, 'mode') ?? findOlderModes(report) ?? options.modes
-  return {
-    ...options,
-    models: findSetting(report, 'model') ?? options.models,
-    modes: modes && nameAskFirst(modes),
-  }
+  const lacksMode = olderMode && !findOption(options, 'mode')
+  return { ...config, options: lacksMode ? [...options, olderMode] : options }
 }
 
 /** Gives back the same object when the update is about something else. */
-export function applyUpdate(options: ChatOptions, update: SessionUpdate): ChatOptions {
+export function applyUpdate(config: ChatConfig, update: SessionUpdate): ChatConfig {
   switch (update.sessionUpdate) {
     case 'available_commands_update':
-      return { ...options, commands: update.availableCommands.map(toCommand) }
+      return { ...config, commands: update.availableCommands.map(toCommand) }
     case 'config_option_update':
-      return applyReport(options, update)
+      return applyReport(config, update)
     case 'current_mode_update':
       return {
-        ...options,
-        modes: options.modes && { ...options.modes, currentId: update.currentModeId },
+        ...config,
+        options: config.options.map((option) =>
+          option.id === 'mode' ? { ...option, currentId: update.currentModeId } : option,
+        ),
       }
     default:
-      return options
+      return config
+  }
+}
+
+/** Left in the mode that they start in, Claude Code, Codex and Cursor edit without asking. */
+export function findStartModeId(
+  { options }: ChatConfig,
+  preferredIds: (string | undefined)[],
+): string | undefined {
+  const mode = findOption(options, 'mode')
+  return [...preferredIds, ...CAUTIOUS_MODE_IDS].find((id) => hasChoice(mode, id))
+}
+
+function nameAskFirst(mode: AgentOption, askFirstModeId?: string): AgentOption {
+  const rename = (choice: Choice) =>
+    choice.id === askFirstModeId ? { ...choice, label: 'Ask first' } : choice
+  return { ...mode, choices: mode.choices.map(rename) }
+}
+
+function findEditMode(mode: AgentOption, askFirstModeId?: string): Choice | undefined {
+  if (hasChoice(mode, askFirstModeId) || !READ_ONLY_MODE_IDS.includes(mode.currentId)) {
+    return undefined
+  }
+
+  return mode.choices.find(({ id }) => !READ_ONLY_MODE_IDS.includes(id))
+}
+
+export function describeConfig(
+  { commands, options }: ChatConfig,
+  askFirstModeId?: string,
+): Omit<ChatCapabilities, 'acceptsImages'> {
+  const model = findOption(options, 'model')
+  const mode = findOption(options, 'mode')
+  // Copilot's "Allow all" stops its questions in every mode.
+  const allowsAll = options.some(
+    ({ category, currentId }) => category === 'permissions' && currentId === 'on',
+  )
+
+  return {
+    commands,
+    models: model,
+    modes: mode && !allowsAll ? nameAskFirst(mode, askFirstModeId) : mode,
+    options: options.filter((option) => option !== model && option !== mode),
+    editMode: mode && findEditMode(mode, askFirstModeId),
   }
 }

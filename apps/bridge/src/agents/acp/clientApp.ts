@@ -10,11 +10,14 @@ import {
   cursorQuestionsSchema,
 } from './cursorRequests'
 import { fillForm } from './forms'
+import { quotaSchema, translateQuota } from './usage'
 
 export type ApprovalSubject = Omit<ChunkBody<'approval'>, 'kind' | 'requestId' | 'options'>
 
 export interface AgentListener {
   onUpdate: (update: SessionUpdate) => void
+  /** For what the agent reports outside the chat's own updates. */
+  onChunk: (chunk: ChunkBody) => void
   /** A permission request is partial, so this fills it out from the tool call of the same id. */
   describeApproval: (toolCall: ToolCallUpdate) => ApprovalSubject
   ask: Ask
@@ -25,9 +28,12 @@ export function createClientApp(listener?: AgentListener) {
   const app = client({ name: 'farperch' })
   if (!listener) return app
 
-  const { onUpdate, describeApproval, ask } = listener
+  const { onUpdate, onChunk, describeApproval, ask } = listener
   return app
     .onNotification('session/update', ({ params }) => onUpdate(params.update))
+    .onNotification('quota/status_update', v.parser(quotaSchema), ({ params }) =>
+      onChunk(translateQuota(params)),
+    )
     .onRequest('session/request_permission', async ({ params, signal }) => {
       const options = params.options.map(({ optionId, name, kind }) => ({
         id: optionId,

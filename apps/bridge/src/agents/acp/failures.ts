@@ -3,12 +3,15 @@ import { FarperchError, shorten } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import type { Slot } from '../slots'
+import { timeSchema } from './usage'
 
 const AUTHENTICATION_REQUIRED = -32000
+const QUOTA_EXCEEDED = -32003
 const MAX_DETAIL_LENGTH = 400
 const GENERIC_PREFIX = /^Internal error:? ?/
 
 const openElsewhereSchema = v.object({ reason: v.literal('thread_active_writer') })
+const resetSchema = v.object({ resetsAt: timeSchema })
 const detailSchema = v.object({ message: v.optional(v.string()), details: v.optional(v.string()) })
 
 export function isSignedOut(error: unknown): boolean {
@@ -18,6 +21,21 @@ export function isSignedOut(error: unknown): boolean {
 function readDetail({ message, data }: RequestError): string {
   const nested = v.is(detailSchema, data) ? (data.details ?? data.message) : undefined
   return shorten(message.replace(GENERIC_PREFIX, '') || (nested ?? ''), MAX_DETAIL_LENGTH)
+}
+
+/** The time names its zone, because the phone may be in another. */
+function describeReset(error: RequestError): string {
+  const reset = v.safeParse(resetSchema, error.data)
+  if (!reset.success) return readDetail(error)
+
+  const time = new Date(reset.output.resetsAt).toLocaleString('en-US', {
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  })
+  return `It resets on ${time}.`
 }
 
 /** Anything but a JSON-RPC error means that the connection, and so the process, has gone. */
@@ -35,6 +53,12 @@ export function explainFailure(
     return new FarperchError(
       'unavailable',
       `${label} needs you to sign in. ${howToSignIn} on your Mac.`,
+    )
+  }
+  if (error.code === QUOTA_EXCEEDED) {
+    return new FarperchError(
+      'internal',
+      `${label} has reached a usage limit. ${describeReset(error)}`,
     )
   }
   if (v.is(openElsewhereSchema, error.data)) {

@@ -3,6 +3,7 @@ import type { ChunkBody, PlanStep } from '@farperch/protocol'
 
 import { createProse } from './prose'
 import { createToolCalls } from './toolCalls'
+import { translateUsage } from './usage'
 
 const STEP_STATUSES = { pending: 'pending', in_progress: 'running', completed: 'done' } as const
 
@@ -37,6 +38,8 @@ export function createTranslator() {
         return [{ kind: 'plan', steps: update.entries.map(toPlanStep) }]
       case 'session_info_update':
         return update.title ? [{ kind: 'title', title: update.title }] : []
+      case 'usage_update':
+        return [translateUsage(update)]
       default:
         return []
     }
