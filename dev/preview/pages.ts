@@ -54,7 +54,8 @@ export function createPageServer(macs: DemoMacs, readProgress: () => number) {
     response: ServerResponse,
   ): Promise<void> {
     const control = findControl(name, macs, readProgress)
-    if (!control || !isFromPreview(request)) return void response.writeHead(403).end()
+    // Another site's image or link sends no Origin either, but it cannot POST.
+    if (!control || request.method !== 'POST') return void response.writeHead(404).end()
 
     try {
       response.end(JSON.stringify((await control()) ?? null))
@@ -65,6 +66,13 @@ export function createPageServer(macs: DemoMacs, readProgress: () => number) {
   }
 
   return (request: IncomingMessage, response: ServerResponse): boolean => {
+    if (!isFromPreview(request)) {
+      response
+        .writeHead(403)
+        .end('The preview answers only its own page, at localhost or 127.0.0.1.')
+      return true
+    }
+
     const { pathname } = new URL(request.url ?? '', 'http://localhost')
     const file = FILES.get(pathname)
     if (file) {

@@ -12,8 +12,6 @@ import { createRelay } from './relay'
 const FIRST_PORT = 8090
 
 export async function startPreview(macs: DemoMacs, onProgress: (fraction: number) => void) {
-  const port = await getPort({ host: '127.0.0.1', port: portNumbers(FIRST_PORT, FIRST_PORT + 99) })
-  const config = await loadConfig({ config: join(__dirname, 'metro.config.js'), port })
   let progress = 0
 
   function update(event: ReportableEvent): void {
@@ -26,18 +24,35 @@ export async function startPreview(macs: DemoMacs, onProgress: (fraction: number
   }
 
   const servePage = createPageServer(macs, () => progress)
-  await runServer(
-    { ...config, reporter: { update } },
-    {
+
+  async function serve(): Promise<number> {
+    const port = await getPort({
       host: '127.0.0.1',
-      websocketEndpoints: { '/relay': createRelay() },
-      unstable_extraMiddleware: [
-        (request: IncomingMessage, response: ServerResponse, next: () => void) => {
-          if (!servePage(request, response)) next()
+      port: portNumbers(FIRST_PORT, FIRST_PORT + 99),
+    })
+    const config = await loadConfig({ config: join(__dirname, 'metro.config.js'), port })
+    try {
+      await runServer(
+        { ...config, reporter: { update } },
+        {
+          host: '127.0.0.1',
+          websocketEndpoints: { '/relay': createRelay() },
+          unstable_extraMiddleware: [
+            (request: IncomingMessage, response: ServerResponse, next: () => void) => {
+              if (!servePage(request, response)) next()
+            },
+          ],
         },
-      ],
-    },
-  )
+      )
+      return port
+    } catch (error) {
+      // Another program can take the port while Metro starts.
+      if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return serve()
+      throw error
+    }
+  }
+
+  const port = await serve()
 
   async function build(): Promise<void> {
     const response = await fetch(

@@ -21,7 +21,6 @@ import { createHistoryScript } from './historyScript'
 import { createMirrorScript } from './mirrorScript'
 import { createProjectScript } from './projectScript'
 import type { Emit } from './script'
-import { createViewerScript } from './viewerScript'
 
 function createMemoryIdentity(bridgeId: string, phones: Map<string, PairedPhone>): Identity {
   return {
@@ -57,7 +56,7 @@ export function createFakeBridge({
     composer: createComposerScript(emit),
     history: createHistoryScript(agent),
     projects: createProjectScript(),
-    viewer: createViewerScript(),
+
     changes: createChangeScript(),
     builds: createBuildScript(emit),
     mirror: createMirrorScript(emit),

@@ -1,70 +1,52 @@
-import type { HandlersFor } from '@farperch/bridge/src/server/handlers'
-import {
-  FOLDER_PAGE_SIZE,
-  type FolderEntry,
-  type FoundProject,
-  type projectCalls,
-  type SharedRoot,
-  type TextMatch,
-} from '@farperch/protocol'
+import { randomUUID } from 'node:crypto'
+import { realpathSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 
-export const TIDES: FoundProject = {
-  path: '/Users/dev/Developer/Tides',
-  name: 'Tides',
-  kind: 'workspace',
+import { createFileFeature } from '@farperch/bridge/src/files/fileFeature'
+import { createProjectFeature } from '@farperch/bridge/src/projects/projectFeature'
+import { createProcesses } from '@farperch/bridge/src/system/processes'
+import { createRoots } from '@farperch/bridge/src/system/roots'
+import type { FoundProject, SharedRoot } from '@farperch/protocol'
+
+import { afterTest } from '../support/afterTest'
+import { type FileTree, writeFiles } from '../support/tempFolder'
+import { trackCalls } from './realHandlers'
+
+const HOME = join(realpathSync(tmpdir()), `farperch-mac-${randomUUID()}`)
+const ROOT = join(HOME, 'Developer')
+
+export const TIDES: FoundProject = { path: join(ROOT, 'Tides'), name: 'Tides', kind: 'workspace' }
+
+const TIDES_FILES = {
+  'Sources/main.swift': 'import Foundation\n\nprint(table.title)\n',
+  'Sources/TideTable.swift': 'struct TideTable {\n  let station: Station\n}\n',
+  'README.md': '# Tides\n',
 }
 
-const indexIn = (text: string, query: string) => text.toLowerCase().indexOf(query.toLowerCase())
-
-function findMatches(content: string, query: string): TextMatch[] {
-  return content.split('\n').flatMap((text, index) => {
-    const start = indexIn(text, query)
-    return start < 0 ? [] : [{ line: index + 1, text, start, end: start + query.length }]
-  })
-}
-
-/** A test may change `found`, `roots` and `files` in place. */
+/**
+ * Scripts the project list, which a test may change in place. Files and search are the bridge's own
+ * handlers, on a temporary folder.
+ */
 export function createProjectScript() {
   const found = [TIDES]
-  const roots: SharedRoot[] = [{ path: '/Users/dev/Developer' }]
-  const files = new Map([
-    [`${TIDES.path}/Sources/main.swift`, 'import Foundation\n\nprint(table.title)\n'],
-    [`${TIDES.path}/Sources/TideTable.swift`, 'struct TideTable {\n  let station: Station\n}\n'],
-    [`${TIDES.path}/README.md`, '# Tides\n'],
-  ])
+  const sharedRoots: SharedRoot[] = [{ path: ROOT }]
+  writeFiles(TIDES.path, TIDES_FILES)
+  afterTest(() => rmSync(HOME, { recursive: true, force: true }))
 
-  const filesUnder = (folder: string) =>
-    [...files]
-      .filter(([path]) => path.startsWith(`${folder}/`))
-      .map(([path, content]) => ({ path, content, relativePath: path.slice(folder.length + 1) }))
-
-  function listFolder(folder: string): FolderEntry[] {
-    const entries = new Map<string, FolderEntry>()
-    for (const { relativePath, content } of filesUnder(folder)) {
-      const [name = '', child] = relativePath.split('/')
-      entries.set(name, { name, kind: child ? 'folder' : 'file', size: child ? 0 : content.length })
-    }
-    return [...entries.values()]
-  }
-
-  const handlers: HandlersFor<typeof projectCalls> = {
+  const roots = createRoots([ROOT])
+  const host = { homeFolder: HOME }
+  const handlers = {
+    ...trackCalls(createFileFeature({ roots }).handlers),
+    ...trackCalls(createProjectFeature({ host, roots, processes: createProcesses() }).handlers),
     'project.list': () => found,
-    'project.roots': () => ({ homeFolder: '/Users/dev', roots }),
-    'fs.list': ({ path, offset = 0 }) => listFolder(path).slice(offset, offset + FOLDER_PAGE_SIZE),
-    'fs.find': ({ path: folder, query }) =>
-      filesUnder(folder)
-        .filter(({ relativePath }) => indexIn(relativePath, query) >= 0)
-        .map(({ path }) => ({ path, indexes: [] })),
-    'fs.search': ({ path: folder, query }) => ({
-      files: filesUnder(folder)
-        .map(({ path, content }) => ({
-          path,
-          matches: findMatches(content, query),
-          hasMore: false,
-        }))
-        .filter(({ matches }) => matches.length > 0),
-    }),
+    'project.roots': () => ({ homeFolder: HOME, roots: sharedRoots }),
   }
 
-  return { handlers, found, roots, files }
+  return {
+    handlers,
+    found,
+    roots: sharedRoots,
+    writeFiles: (files: FileTree) => writeFiles(TIDES.path, files),
+  }
 }

@@ -22,6 +22,14 @@ const REACT_NATIVE = [
 
 const compileOnly = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`]
 
+const compileForNode = [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+  },
+]
+
 const shared = {
   rootDir: path.resolve(__dirname, '../..'),
   roots: ['apps', 'packages', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`),
@@ -31,18 +39,7 @@ const shared = {
 /** For the protocol, the bridge and the phone's services, none of which import React Native. */
 const nodeProject = {
   ...shared,
-  transform: {
-    '\\.(m?js|tsx?)$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
+  transform: { '\\.(m?js|tsx?)$': compileForNode },
   transformIgnorePatterns: compileOnly(ESM_ONLY),
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpEveryTest.ts'],
 }
@@ -52,7 +49,7 @@ const phoneProject = {
   ...shared,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transform: { '/apps/bridge/src/': compileForNode, '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: compileOnly([...ESM_ONLY, ...REACT_NATIVE]),
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: [

@@ -6,6 +6,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native'
 
 import { createFakeBridge, type FakeBridge } from '../fakeBridge/fakeBridge'
 import { createFakeNetwork } from '../fakeBridge/fakeNetwork'
+import { hasRealCalls, settleRealCalls } from '../fakeBridge/realHandlers'
 import { afterTest } from './afterTest'
 import { startPairedApp } from './testApp'
 import { createTestPhone, type TestPhone } from './testPhone'
@@ -14,11 +15,17 @@ const A_FEW_FRAMES_MS = 50
 
 /** Does something from outside the app, such as the bridge speaking, and lets the screens catch up. */
 export async function happen(event?: () => unknown): Promise<void> {
-  await act(async () => {
-    await event?.()
+  async function runFrames(): Promise<void> {
     await nextTurnOfLoop()
     await jest.advanceTimersByTimeAsync(A_FEW_FRAMES_MS)
+  }
+
+  await act(async () => {
+    await event?.()
+    await runFrames()
   })
+  // An answer can lead to another call, as a folder does to the open folders in it.
+  while (hasRealCalls()) await act(() => settleRealCalls().then(runFrames))
 }
 
 export const passTime = (ms: number) => happen(() => jest.advanceTimersByTimeAsync(ms))

@@ -4,9 +4,13 @@ import type { previewDevice } from './previewDevice'
 
 /** A browser hears no multicast, so the preview's server says which Macs are running. */
 export function advertiseDemoMacs({ serviceBrowser }: typeof previewDevice): void {
-  void listDemoMacs().then((macs) => {
-    for (const mac of macs) {
-      serviceBrowser.advertise(recordFor(mac, { host: '127.0.0.1', port: mac.port }))
-    }
-  })
+  listDemoMacs()
+    .then((macs) => {
+      for (const mac of macs) {
+        serviceBrowser.advertise(recordFor(mac, { host: '127.0.0.1', port: mac.port }))
+      }
+    })
+    .catch((error: unknown) => {
+      alert(`The preview could not list its demo Macs. ${String(error)}`)
+    })
 }

@@ -39,6 +39,10 @@
         background: #13110e;
         color-scheme: dark;
       }
+      input,
+      textarea {
+        outline: none;
+      }
       textarea {
         field-sizing: content;
       }

@@ -35,8 +35,11 @@ async function openRoot(folder: string): Promise<string> {
 }
 
 export async function openRoots(givenFolders: string[]): Promise<Roots> {
-  const folders = [...new Set(await Promise.all(givenFolders.map(openRoot)))]
+  return createRoots([...new Set(await Promise.all(givenFolders.map(openRoot)))])
+}
 
+/** `folders` must be real paths. */
+export function createRoots(folders: string[]): Roots {
   async function resolve(givenPath: string): Promise<string> {
     // With `..` taken out first, a path cannot test a folder outside by passing through it.
     const path = resolvePath(givenPath)

@@ -1,5 +1,8 @@
+import { writeFileSync } from 'node:fs'
+
 import { FarperchError } from '@farperch/protocol'
 import { screen } from '@testing-library/react-native'
+import sharp from 'sharp'
 
 import { createFakeBridge } from '../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../test/fakeBridge/projectScript'
@@ -15,7 +18,7 @@ const line = (number) => new RegExp(`^Line ${number}:`)
 const noteEdit = (mac) => void mac.queries.invalidateProject(TIDES.path)
 
 function renderFile(name = 'Tide.swift', text = CODE, bridge = createFakeBridge()) {
-  bridge.viewer.texts.set(at(name), text)
+  bridge.projects.writeFiles({ [name]: text })
   return renderScreen('File', { path: at(name) }, bridge)
 }
 
@@ -94,12 +97,14 @@ test('an empty file says so', async () => {
 
 test('an image is shown', async () => {
   const bridge = createFakeBridge()
-  bridge.viewer.images.set(at('Icon.PNG'), { format: 'png', width: 3, height: 2, base64: 'AAAA' })
+  const image = sharp({ create: { width: 3, height: 2, channels: 3, background: 'red' } })
+  const png = await image.png().toBuffer()
+  bridge.projects.writeFiles({ 'Icon.PNG': png })
 
   await renderScreen('File', { path: at('Icon.PNG') }, bridge)
 
   expect(screen.getByLabelText('Icon.PNG')).toHaveProp('source', {
-    uri: 'data:image/png;base64,AAAA',
+    uri: `data:image/png;base64,${png.toString('base64')}`,
   })
 })
 
@@ -115,7 +120,7 @@ test('a refused file gives the Mac’s reason', async () => {
 
 test('the open file shows what an agent has just written', async () => {
   const { bridge, mac } = await renderFile()
-  bridge.viewer.texts.set(at('Tide.swift'), 'ebb')
+  bridge.projects.writeFiles({ 'Tide.swift': 'ebb' })
 
   await happen(() => noteEdit(mac))
 
@@ -124,7 +129,7 @@ test('the open file shows what an agent has just written', async () => {
 
 test('a file that could not load offline loads when the link returns', async () => {
   const { bridge, mac } = await renderFile()
-  bridge.viewer.texts.set(at('Tide.swift'), 'ebb')
+  bridge.projects.writeFiles({ 'Tide.swift': 'ebb' })
   const addresses = bridge.addresses.splice(0)
   await happen(bridge.drop)
   await happen(() => noteEdit(mac))
@@ -141,8 +146,8 @@ describe('from Changes', () => {
 
   function renderChanges(status) {
     const bridge = createFakeBridge()
-    const { changes, viewer } = bridge
-    viewer.texts.set(EDITED.path, CODE)
+    const { changes } = bridge
+    writeFileSync(EDITED.path, CODE)
     changes.setStatus(TIDES.path, status)
     changes.hunks.set(EDITED.path, [{ newStart: 3, lines: ['-let low = 0', '+let low = tide(2)'] }])
     changes.commits.set(COMMIT.id, { ...COMMIT, body: '', files: [EDITED], omittedFiles: 0 })

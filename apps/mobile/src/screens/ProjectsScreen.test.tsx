@@ -1,3 +1,5 @@
+import { join } from 'node:path'
+
 import { FarperchError } from '@farperch/protocol'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Dimensions, RefreshControl } from 'react-native'
@@ -7,7 +9,7 @@ import { TIDES } from '../../../../test/fakeBridge/projectScript'
 import { afterTest } from '../../../../test/support/afterTest'
 import { happen, passTime, renderPairedApp } from '../../../../test/support/renderApp'
 
-const SITE = { path: '/Users/dev/Developer/site', name: 'site', kind: 'folder' }
+const SITE = { path: join(TIDES.path, '../site'), name: 'site', kind: 'folder' }
 
 async function renderProjects(found = [TIDES, SITE]) {
   const bridge = createFakeBridge()

@@ -1,13 +1,10 @@
-import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+import { Switch, View } from 'react-native'
 
-import { colors, MOTION_MS, tones } from '../../theme'
+import { colors, tones } from '../../theme'
 import { type Glyph, Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 
-const KNOB_SIZE = 24
-const KNOB_MARGIN = 2
-const KNOB_TRAVEL = 20
+const TRACK_COLORS = { false: colors.borderTop, true: colors.accentFill }
 
 interface Props {
   title: string
@@ -18,10 +15,6 @@ interface Props {
 
 /** The whole row is the switch, for a thumb and for a screen reader. */
 export function SwitchRow({ title, icon, isOn, onChange }: Props) {
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? KNOB_TRAVEL : 0, { duration: MOTION_MS }) }],
-  }))
-
   return (
     <Row
       role="switch"
@@ -30,27 +23,16 @@ export function SwitchRow({ title, icon, isOn, onChange }: Props) {
       title={title}
       leading={<Icon glyph={icon} />}
       trailing={
-        <View style={[styles.track, isOn && styles.on]}>
-          <Animated.View style={[styles.knob, position]} />
+        <View aria-hidden>
+          <Switch
+            value={isOn}
+            onValueChange={onChange}
+            trackColor={TRACK_COLORS}
+            thumbColor={tones.onFill}
+          />
         </View>
       }
       onPress={() => onChange(!isOn)}
     />
   )
 }
-
-const styles = StyleSheet.create({
-  track: {
-    width: KNOB_SIZE + KNOB_TRAVEL + 2 * KNOB_MARGIN,
-    padding: KNOB_MARGIN,
-    borderRadius: KNOB_SIZE,
-    backgroundColor: colors.borderTop,
-  },
-  on: { backgroundColor: colors.accentFill },
-  knob: {
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
-    borderRadius: KNOB_SIZE,
-    backgroundColor: tones.onFill,
-  },
-})

@@ -29,7 +29,5 @@ const styles = StyleSheet.create({
     fontSize,
     color: tones.primary,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 })

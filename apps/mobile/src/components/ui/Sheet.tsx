@@ -19,7 +19,10 @@ export interface SheetControl {
   slideAway: () => Promise<void>
 }
 
-/** A bottom sheet as tall as its content, which scrolls when it must. Mount it only while it is open. */
+/**
+ * A bottom sheet as tall as its content, which scrolls when it must. Mount it only while it is open.
+ * Unmounting dismisses it, whatever the cause. On iOS that takes our patch to the library.
+ */
 export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Ref<SheetControl> }) {
   const scroller = useRef<ScrollView>(null)
   const sheet = useRef<TrueSheet>(null)

@@ -1,3 +1,5 @@
+import { rmSync } from 'node:fs'
+
 import { screen } from '@testing-library/react-native'
 
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
@@ -53,7 +55,7 @@ test('closing a folder hides what is in it', async () => {
 test('a folder of several pages is listed whole', async () => {
   const { bridge, shownNames, noteEdit } = await openTree()
   for (let index = 0; index < 2500; index += 1) {
-    bridge.projects.files.set(`${TIDES.path}/${index}`, '')
+    bridge.projects.writeFiles({ [index]: '' })
   }
 
   await noteEdit()
@@ -63,7 +65,7 @@ test('a folder of several pages is listed whole', async () => {
 
 test('an agent’s edit refreshes the open folders', async () => {
   const { bridge, shownNames, noteEdit } = await openTreeAtSources()
-  bridge.projects.files.delete(`${SOURCES}/main.swift`)
+  rmSync(`${SOURCES}/main.swift`)
 
   await noteEdit()
 
