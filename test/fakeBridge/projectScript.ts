@@ -35,10 +35,11 @@ export function createProjectScript() {
   afterTest(() => rmSync(HOME, { recursive: true, force: true }))
 
   const roots = createRoots([ROOT])
-  const host = { homeFolder: HOME }
   const handlers = {
     ...trackCalls(createFileFeature({ roots }).handlers),
-    ...trackCalls(createProjectFeature({ host, roots, processes: createProcesses() }).handlers),
+    ...trackCalls(
+      createProjectFeature({ homeFolder: HOME, roots, processes: createProcesses() }).handlers,
+    ),
     'project.list': () => found,
     'project.roots': () => ({ homeFolder: HOME, roots: sharedRoots }),
   }

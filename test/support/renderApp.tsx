@@ -24,8 +24,13 @@ export async function happen(event?: () => unknown): Promise<void> {
     await event?.()
     await runFrames()
   })
-  // An answer can lead to another call, as a folder does to the open folders in it.
-  while (hasRealCalls()) await act(() => settleRealCalls().then(runFrames))
+  // A render can start a real call, and its answer another, as a folder's does for those open in it.
+  for (;;) {
+    await act(() => nextTurnOfLoop())
+    if (!hasRealCalls()) return
+
+    await act(() => settleRealCalls().then(runFrames))
+  }
 }
 
 export const passTime = (ms: number) => happen(() => jest.advanceTimersByTimeAsync(ms))
