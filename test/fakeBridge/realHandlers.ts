@@ -1,6 +1,7 @@
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
 
-const callsInFlight = new Set<Promise<unknown>>()
+/** The calls made since a test last waited for them. */
+const newCalls: Promise<unknown>[] = []
 
 /** Wraps the bridge's own handlers, so that a test on fake timers can wait for their real I/O. */
 export function trackCalls<Real extends Partial<Handlers>>(handlers: Real): Real {
@@ -11,13 +12,13 @@ export function trackCalls<Real extends Partial<Handlers>>(handlers: Real): Real
       name,
       (...inputs: unknown[]) => {
         const call = Promise.resolve(handler(...inputs))
-        callsInFlight.add(call)
-        return call.finally(() => callsInFlight.delete(call))
+        newCalls.push(call)
+        return call
       },
     ]),
   ) as unknown as Real
 }
 
-export const hasRealCalls = () => callsInFlight.size > 0
+export const hasRealCalls = () => newCalls.length > 0
 
-export const settleRealCalls = () => Promise.allSettled(callsInFlight)
+export const settleRealCalls = () => Promise.allSettled(newCalls.splice(0))
