@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { APP, MANIFEST, readManifest, readText, REPOSITORY } from './nativeFiles'
 
 const NODE_MODULES = join(REPOSITORY, 'node_modules')
+const BLUR = '@react-native-community/blur'
 const REPORTS_TO_ITS_MAKER = /google\.?mlkit|firebase|play-services|sentry/i
 
 const nativeLibraries = Object.keys(JSON.parse(readText('package.json')).dependencies).filter(
@@ -26,10 +27,10 @@ function androidFiles(name, ...paths) {
 const permissionsIn = (path) => readManifest(path)['uses-permission']?.map(({ name }) => name) ?? []
 
 describe.each(nativeLibraries)('%s', (name) => {
-  test('autolinks on both systems', () => {
+  test('autolinks on each system that uses it', () => {
     expect(linked[name].platforms).toMatchObject({
       ios: { podspecPath: expect.any(String) },
-      android: { sourceDir: expect.any(String) },
+      android: name === BLUR ? null : { sourceDir: expect.any(String) },
     })
   })
 

@@ -68,12 +68,7 @@ export const textVariants = {
     letterSpacing: 1.2,
     textTransform: 'uppercase',
   },
-  code: {
-    fontFamily: fonts.code,
-    fontSize: 12.5,
-    lineHeight: 19,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
-  },
+  code: { fontFamily: fonts.code, fontSize: 12.5, lineHeight: 19 },
 } satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof textVariants

@@ -15,6 +15,18 @@ jest.mock('react-native-vision-camera', () => ({
   isScannedCode: (object) => 'value' in object,
 }))
 
+jest.mock('react-native-quick-base64', () =>
+  jest.requireActual('../../../../../test/support/quickBase64'),
+)
+
+// jsQR stands in for ZXing, so that the test shows whether the pixels we hand over hold the code.
+jest.mock('./NativeQrDecoder', () => ({
+  async decode(pixels, side) {
+    const rgba = new Uint8ClampedArray(Buffer.from(pixels, 'base64'))
+    return jest.requireActual('jsqr')(rgba, side, side)?.data
+  },
+}))
+
 const GRANTED = { hasPermission: true }
 
 /** The parts of a nitro-image Image that the scanner uses. */

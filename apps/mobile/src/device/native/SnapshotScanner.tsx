@@ -1,29 +1,29 @@
-import jsQR from 'jsqr'
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { StyleSheet } from 'react-native'
+import { fromByteArray } from 'react-native-quick-base64'
 import { Camera, type CameraRef } from 'react-native-vision-camera'
 
+import QrDecoder from './NativeQrDecoder'
 import type { ScannerProps } from './SystemScanner'
 
-const PAUSE_BETWEEN_LOOKS_MS = 250
-/** Enough for the bridge's code, and few enough pixels to decode in JavaScript. */
-const LOOK_PIXELS = 480
+const SCAN_INTERVAL_MS = 250
+/** About six pixels for each square of the bridge's code, when that fills half the view. */
+const SCAN_SIDE_PIXELS = 720
 
-async function lookForCode(camera: CameraRef): Promise<string | undefined> {
+async function scanOnce(camera: CameraRef): Promise<string | undefined> {
   const snapshot = await camera.takeSnapshot()
   const side = Math.min(snapshot.width, snapshot.height)
   const left = Math.floor((snapshot.width - side) / 2)
   const top = Math.floor((snapshot.height - side) / 2)
 
   const middle = await snapshot.cropAsync(left, top, left + side, top + side)
-  const small = await middle.resizeAsync(LOOK_PIXELS, LOOK_PIXELS)
-  const { buffer, width, height } = await small.toRawPixelDataAsync()
+  const small = await middle.resizeAsync(SCAN_SIDE_PIXELS, SCAN_SIDE_PIXELS)
+  const { buffer } = await small.toRawPixelDataAsync()
   for (const image of [snapshot, middle, small]) image.dispose()
 
-  const code = jsQR(new Uint8ClampedArray(buffer), width, height, {
-    inversionAttempts: 'dontInvert',
-  })
-  return code?.data
+  return (
+    (await QrDecoder?.decode(fromByteArray(new Uint8Array(buffer)), SCAN_SIDE_PIXELS)) ?? undefined
+  )
 }
 
 /** Android's own scanner reports usage to Google, so we decode snapshots of the preview. */
@@ -32,15 +32,15 @@ export function SnapshotScanner({ camera, onScan, onError }: ScannerProps) {
   const report = useEffectEvent(onScan)
 
   useEffect(() => {
-    async function lookUntilUnmounted(): Promise<void> {
+    async function scanUntilUnmounted(): Promise<void> {
       while (view.current) {
         // A snapshot fails until the preview has its first frame.
-        const text = await lookForCode(view.current).catch(() => undefined)
+        const text = await scanOnce(view.current).catch(() => undefined)
         if (text) report(text)
-        await new Promise<void>((resolve) => setTimeout(resolve, PAUSE_BETWEEN_LOOKS_MS))
+        await new Promise<void>((resolve) => setTimeout(resolve, SCAN_INTERVAL_MS))
       }
     }
-    void lookUntilUnmounted()
+    void scanUntilUnmounted()
   }, [])
 
   return (

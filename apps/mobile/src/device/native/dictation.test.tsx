@@ -7,6 +7,7 @@ import { dictation } from './dictation'
 // The library's own JavaScript runs. Only its native side is replaced.
 jest.mock('react-native-voicekit', () => {
   Object.assign(jest.requireActual('react-native').NativeModules, {
+    SettingsManager: { getConstants: () => ({ settings: { AppleLanguages: ['de-CH', 'en-CH'] } }) },
     VoiceKit: { startListening: jest.fn(), stopListening: jest.fn() },
     VoiceKitEventEmitter: { addListener: jest.fn(), removeListeners: jest.fn() },
   })
@@ -32,6 +33,12 @@ test('it asks for the on-device recogniser', async () => {
   await startListening()
 
   expect(recogniser.startListening.mock.lastCall).toMatchObject([{ useOnDeviceRecognizer: true }])
+})
+
+test('iOS listens for the phone’s language, not the app’s', async () => {
+  await startListening()
+
+  expect(recogniser.startListening.mock.lastCall).toMatchObject([{ locale: 'de-CH' }])
 })
 
 test('a revision replaces the words before it', async () => {

@@ -1,5 +1,5 @@
 import { FarperchError } from '@farperch/protocol'
-import { PermissionsAndroid, Platform } from 'react-native'
+import { PermissionsAndroid, Platform, Settings } from 'react-native'
 import { VoiceError, VoiceErrorCode, VoiceEvent, VoiceKit, VoiceMode } from 'react-native-voicekit'
 
 import { deniedMicrophone, type Dictation } from '../dictation'
@@ -33,6 +33,13 @@ async function askForMicrophone(): Promise<void> {
 
   const answer = await PermissionsAndroid.request('android.permission.RECORD_AUDIO')
   if (answer !== 'granted') throw deniedMicrophone()
+}
+
+/** On iOS, `Intl` gives the language that the app is shown in, which is always English. */
+function readPhoneLanguage(): string {
+  const preferred =
+    Platform.OS === 'ios' ? (Settings.get('AppleLanguages') as string[] | undefined) : undefined
+  return preferred?.[0] ?? Intl.DateTimeFormat().resolvedOptions().locale
 }
 
 /** `ended` gives the library's error, if that is what ended the listening. */
@@ -78,7 +85,7 @@ export const dictation: Dictation = {
     const { ended, unwatch } = watchRecogniser(onWords, signal)
     try {
       await VoiceKit.startListening({
-        locale: Intl.DateTimeFormat().resolvedOptions().locale,
+        locale: readPhoneLanguage(),
         mode: VoiceMode.ContinuousAndStop,
         silenceTimeoutMs: SILENCE_TIMEOUT_MS,
         useOnDeviceRecognizer: true,
