@@ -30,6 +30,8 @@ export function createChangeScript() {
   const handlers: HandlersFor<typeof changeCalls & typeof gitCalls> = {
     'git.status': ({ projectPath }) => ({ repository: repositories.get(projectPath) }),
     'git.diff': ({ path }) => fitDiff(path, hunks.get(path) ?? []),
+    'git.branchChanges': () => ({ files: [], omittedFiles: 0 }),
+    'git.image': () => Promise.reject(new FarperchError('not_found', 'No image is scripted.')),
     'git.show'({ commitId }) {
       const commit = commits.get(commitId)
       if (!commit) throw new FarperchError('not_found', 'That commit is not in the repository.')

@@ -5,6 +5,7 @@ import { join } from 'node:path'
 import { createChangeFeature } from '@farperch/bridge/src/changes/changeFeature'
 import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
 import { openRoots } from '@farperch/bridge/src/system/roots'
+import type { Params } from '@farperch/protocol'
 
 import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
@@ -59,7 +60,8 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
     status: async (path = projectPath) =>
       (await handlers['git.status']({ projectPath: path }, peer)).repository,
     show: (commitId: string) => handlers['git.show']({ projectPath, commitId }, peer),
-    diff: (name: string, more: { oldPath?: string; commitId?: string } = {}) =>
+    branchChanges: () => handlers['git.branchChanges']({ projectPath }, peer),
+    diff: (name: string, more: Partial<Params<'git.diff'>> = {}) =>
       handlers['git.diff']({ projectPath, path: repository.at(name), ...more }, peer),
   }
 }

@@ -1,30 +1,62 @@
-import { type changeCalls, FarperchError, gitCalls } from '@farperch/protocol'
+import { type changeCalls, FarperchError, gitCalls, type Params } from '@farperch/protocol'
 
 import type { Feature } from '../feature'
-import { readCommit } from '../git/history'
-import { readDiff } from './diffs'
-import { findRepository, type GitContext, type Repository } from './repository'
-import { readStatus } from './status'
+import { describeImage } from '../files/describeImage'
+import { listUnpushed, readCommit } from '../git/history'
+import { describeDiff } from './diffs'
+import { type FileChange, findCommitChange, findWorkingChange } from './fileChange'
+import { findRepository, type GitContext, requireRepository } from './repository'
+import { readBranchChanges, readChanges } from './status'
+
+/** As base64, such an image still fits in one frame. */
+const MAX_IMAGE_BYTES = 2 * 1024 * 1024
 
 export function createChangeFeature(
   context: GitContext,
 ): Feature<typeof changeCalls & typeof gitCalls> {
-  async function requireRepository(projectPath: string): Promise<Repository> {
-    const repository = await findRepository(context, projectPath)
-    if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
+  async function findChange(params: Params<'git.diff'>): Promise<FileChange> {
+    const { projectPath, path, oldPath = path, commitId, baseId } = params
+    const repository = await requireRepository(context, projectPath)
+    const names = { name: await repository.nameOf(path), oldName: await repository.nameOf(oldPath) }
 
-    return repository
+    if (commitId) return findCommitChange(repository, names, commitId)
+    return findWorkingChange(repository, names, baseId)
   }
 
   return {
     handlers: {
       async 'git.status'({ projectPath }) {
         const repository = await findRepository(context, projectPath)
-        return { repository: repository && (await readStatus(repository)) }
+        if (!repository) return {}
+
+        const [changes, commits] = await Promise.all([
+          readChanges(repository),
+          listUnpushed(repository),
+        ])
+        return { repository: { ...changes, ...commits } }
       },
+
+      'git.branchChanges': async ({ projectPath }) =>
+        readBranchChanges(await requireRepository(context, projectPath)),
+
       'git.show': async ({ projectPath, commitId }) =>
-        readCommit(await requireRepository(projectPath), commitId),
-      'git.diff': async (params) => readDiff(await requireRepository(params.projectPath), params),
+        readCommit(await requireRepository(context, projectPath), commitId),
+
+      'git.diff': async (params) =>
+        describeDiff(params.path, await findChange(params), params.withText),
+
+      async 'git.image'(params) {
+        const bytes = await (await findChange(params))[params.side]?.()
+        if (!bytes) throw new FarperchError('not_found', 'There is no such version of this image.')
+        if (bytes.length > MAX_IMAGE_BYTES) {
+          throw new FarperchError(
+            'too_large',
+            'This image is over 2 MB, which is too large to show.',
+          )
+        }
+
+        return describeImage(bytes)
+      },
     },
   }
 }

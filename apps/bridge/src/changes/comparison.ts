@@ -1,3 +1,4 @@
+import { parseList } from './gitOutput'
 import type { Repository } from './repository'
 import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
 
@@ -22,11 +23,23 @@ export function compareCommit(git: Git, commitId: string): Comparison {
   return compareWith(git, ['diff-tree', ...AGAINST_FIRST_PARENT], commitId)
 }
 
-async function askEmptyTreeId(git: Git): Promise<string> {
-  return (await git('hash-object', '-t', 'tree', '--stdin')).toString().trim()
+/** The commit or, before the first one, the empty tree. */
+export async function findBase(git: Git, commitId?: string): Promise<string> {
+  return commitId ?? (await git('hash-object', '-t', 'tree', '--stdin')).toString().trim()
 }
 
-/** The folder against the last commit or, before the first one, against nothing. */
-export async function compareUncommitted({ git, headId }: Repository): Promise<Comparison> {
-  return compareWith(git, ['diff-index'], headId ?? (await askEmptyTreeId(git)))
+/** The tracked files in the folder against a commit: by default, the last. */
+export async function compareFolder(
+  { git, headId }: Repository,
+  baseId = headId,
+): Promise<Comparison> {
+  return compareWith(git, ['diff-index'], await findBase(git, baseId))
+}
+
+/** The names that differ between two commits. */
+export async function listNamesBetween(git: Git, fromId?: string, toId?: string) {
+  if (fromId === toId) return []
+
+  const ends = await Promise.all([findBase(git, fromId), findBase(git, toId)])
+  return parseList(await git('diff-tree', '-r', '--relative', '--name-only', '-z', ...ends))
 }

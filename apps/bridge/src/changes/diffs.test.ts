@@ -93,6 +93,40 @@ test.each([
   expect(asText(await diff('file', { commitId }))).toEqual(['-old', '+new'])
 })
 
+test('a new file at a moved file’s old name is all added', async () => {
+  const { git, write, diff } = await startWithEdit('old\n', 'old\n')
+  git('mv', 'file', 'moved')
+  write({ file: 'new\n' })
+
+  expect(asText(await diff('file'))).toEqual(['+new'])
+})
+
+test('a file that a folder replaced shows none of that folder’s lines', async () => {
+  const { git, write, diff, at } = await startWithEdit('old\n', '')
+  rmSync(at('file'))
+  write({ 'file/inner': 'new\n' })
+  git('add', '--all')
+
+  expect(asText(await diff('file'))).toEqual(['-old'])
+})
+
+test.each([
+  ['Line endings changed from LF to CRLF.', 'one\n', 'one\r\n'],
+  ['Line endings changed from CRLF to LF.', 'one\r\n', 'one\n'],
+  ['The file now ends with a line break.', 'one', 'one\n'],
+  ['The file now starts with a byte order mark.', 'one\n', '\uFEFFone\n'],
+])('lines that look the same are explained: %s', async (note, before, after) => {
+  const { diff } = await startWithEdit(before, after)
+
+  expect((await diff('file')).notes).toEqual([note])
+})
+
+test('the new file’s text comes with the diff when it is asked for', async () => {
+  const { diff } = await startWithEdit('old\n', 'new\n')
+
+  expect((await diff('file', { withText: true })).newText).toBe('new\n')
+})
+
 test('a binary file says that it is one', async () => {
   const { diff } = await startWithEdit(Buffer.from([0, 1]), Buffer.from([0, 2]))
 

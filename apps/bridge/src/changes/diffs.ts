@@ -1,64 +1,82 @@
-import { FarperchError, type FileDiff, type Params } from '@farperch/protocol'
-import { parsePatch, structuredPatch } from 'diff'
+import { type ExplainedDiff, FarperchError, MAX_PREVIEW_BYTES } from '@farperch/protocol'
+import { structuredPatch } from 'diff'
 
 import { decodeText } from '../files/decodeText'
-import { compareCommit, compareUncommitted } from './comparison'
+import { type FileChange, MODES } from './fileChange'
 import { fitDiff, type UnifiedHunk } from './fitDiff'
 import { markLines } from './lines'
-import type { Repository } from './repository'
+import { ignoreRefusal } from './workingFiles'
 
 /** A diff made here, and not by git, holds up every other call while it runs. */
 const OWN_DIFF_OPTIONS = { context: 3, maxEditLength: 1000 }
 
-/** A file on each side of a change. */
-interface Change {
-  name: string
-  oldName: string
-  commitId?: string
-}
-
-function markWhole(sign: '+' | '-', text: string): UnifiedHunk[] {
-  return [{ newStart: 1, lines: markLines(sign, text) }]
-}
-
 /** Git takes UTF-16 for binary, and Xcode saves `.strings` in it. What is truly binary is refused. */
-async function diffAsText(
-  { git, readText }: Repository,
-  { name, oldName, commitId }: Change,
-  patch: string,
-): Promise<UnifiedHunk[]> {
-  const readAt = async (revision: string, file: string) =>
-    decodeText(await git('cat-file', 'blob', `${revision}:./${file}`))
-  const readBefore = () => readAt(commitId ? `${commitId}^` : 'HEAD', oldName)
-  const readAfter = () => (commitId ? readAt(commitId, name) : readText(name))
+async function diffAsText({ before, after }: FileChange): Promise<UnifiedHunk[]> {
+  const oldText = before ? decodeText(await before()) : ''
+  const newText = after ? decodeText(await after()) : ''
+  if (!before || !after) {
+    return [{ newStart: 1, lines: [...markLines('-', oldText), ...markLines('+', newText)] }]
+  }
 
-  if (patch.includes('\nnew file mode ')) return markWhole('+', await readAfter())
-  if (patch.includes('\ndeleted file mode ')) return markWhole('-', await readBefore())
-
-  const [before, after] = await Promise.all([readBefore(), readAfter()])
-  const diff = structuredPatch(oldName, name, before, after, '', '', OWN_DIFF_OPTIONS)
+  const diff = structuredPatch('', '', oldText, newText, '', '', OWN_DIFF_OPTIONS)
   if (!diff) throw new FarperchError('too_large', 'Too much of this file has changed to show.')
 
   return diff.hunks
 }
 
-async function readHunks(repository: Repository, change: Change): Promise<UnifiedHunk[]> {
-  const { git, readText } = repository
-  const { name, oldName, commitId } = change
+function explainModes({ oldMode, newMode }: FileChange): string[] {
+  if (oldMode === newMode) return []
+  if (newMode === MODES.symlink) return ['This is a symbolic link. Its line is where it points.']
+  if (oldMode === MODES.symlink) return ['This was a symbolic link.']
+  if (!oldMode || !newMode) return []
 
-  const compare = commitId ? compareCommit(git, commitId) : await compareUncommitted(repository)
-  const patch = await compare('--patch', [name, oldName])
-  if (patch.includes('\nBinary files ')) return diffAsText(repository, change, patch)
-  if (patch !== '' || commitId) return parsePatch(patch).flatMap(({ hunks }) => hunks)
-
-  const untracked = await git('ls-files', '--others', '--', name)
-  return untracked.length > 0 ? markWhole('+', await readText(name)) : []
+  return [`The file is ${newMode === MODES.executable ? 'now' : 'no longer'} executable.`]
 }
 
-export async function readDiff(
-  repository: Repository,
-  { path, oldPath = path, commitId }: Params<'git.diff'>,
-): Promise<FileDiff> {
-  const [name, oldName] = await Promise.all([repository.nameOf(path), repository.nameOf(oldPath)])
-  return fitDiff(path, await readHunks(repository, { name, oldName, commitId }))
+/** Says why a removed line and an added one can look the same. */
+function explainInvisibleChanges(hunks: UnifiedHunk[]): string[] {
+  const lines = hunks.flatMap((hunk) => hunk.lines)
+  const listSide = (sign: string) =>
+    new Set(lines.filter((line) => line.startsWith(sign)).map((line) => line.slice(1)))
+  const [removed, added] = [listSide('-'), listSide('+')]
+
+  const gains = (from: Set<string>, to: Set<string>, edit: (line: string) => string) =>
+    [...from].some((line) => to.has(edit(line)))
+  const addReturn = (line: string) => `${line}\r`
+  const addBom = (line: string) => `\uFEFF${line}`
+
+  // Git follows a last line that has no line end with a line that starts with a backslash.
+  const unended = lines.filter((_line, index) => lines[index + 1]?.startsWith('\\'))
+  const isEdit = removed.size > 0 && added.size > 0
+  const unendedSigns = isEdit ? unended.map((line) => line.charAt(0)).join('') : ''
+
+  const findings: [boolean, string][] = [
+    [gains(removed, added, addReturn), 'Line endings changed from LF to CRLF.'],
+    [gains(added, removed, addReturn), 'Line endings changed from CRLF to LF.'],
+    [gains(removed, added, addBom), 'The file now starts with a byte order mark.'],
+    [gains(added, removed, addBom), 'The file no longer starts with a byte order mark.'],
+    [unendedSigns === '-', 'The file now ends with a line break.'],
+    [unendedSigns === '+', 'The file no longer ends with a line break.'],
+  ]
+  return findings.filter(([isTrue]) => isTrue).map(([, sentence]) => sentence)
+}
+
+async function readNewText({ after }: FileChange): Promise<string | undefined> {
+  const bytes = await after?.()
+  return bytes && bytes.length <= MAX_PREVIEW_BYTES ? decodeText(bytes) : undefined
+}
+
+export async function describeDiff(
+  path: string,
+  change: FileChange,
+  withText = false,
+): Promise<ExplainedDiff> {
+  const hunks = change.hunks ?? (await diffAsText(change))
+  const notes = [...explainModes(change), ...explainInvisibleChanges(hunks)]
+
+  // A new file's diff already holds all of its text.
+  const needsText = withText && change.before !== undefined && hunks.length > 0
+  const newText = needsText ? await readNewText(change).catch(ignoreRefusal) : undefined
+
+  return { ...fitDiff(path, hunks), notes, newText }
 }

@@ -2,64 +2,73 @@ import { type ChangedFile, shortCommitId } from '@farperch/protocol'
 
 // All of this reads git's `-z` output, where a NUL ends each field and no name is quoted.
 
-/** By the first word of a `status --porcelain=v2` entry: changed, renamed, unmerged or untracked. */
-const WORDS_BEFORE_NAME: Record<string, number | undefined> = { 1: 8, 2: 9, u: 10, '?': 1 }
+const MARKS: Record<string, ChangedFile['mark'] | undefined> = {
+  A: 'added',
+  D: 'deleted',
+  R: 'renamed',
+}
 
-const NUMSTAT_ENTRY = /(\d+|-)\t(\d+|-)\t(?:\0[^\0]+\0)?([^\0]+)\0/gy
+const NUMSTAT_ENTRY = /(\d+|-)\t(\d+|-)\t(?:\0([^\0]+)\0)?([^\0]+)\0/gy
 const NAME_STATUS_ENTRY = /(?:R\d+\0([^\0]+)|([A-Z]))\0([^\0]+)\0/gy
 
+/** An untracked or ignored name that ends in `/` is a folder that git did not look into. */
 export interface Status {
+  /** A detached HEAD goes by its short id. */
   branch: string
-  tracked: ChangedFile[]
+  headId?: string
+  changed: string[]
+  conflicted: string[]
   untracked: string[]
+  ignored: string[]
 }
 
-/** `letters` say what happened in the index and in the folder. Only their sum matters here. */
-function sumUp(letters: string, path: string, oldPath?: string): ChangedFile[] {
-  if (letters === 'AD') return []
-  if (letters.includes('D')) return [{ mark: 'deleted', path: oldPath ?? path }]
-  if (oldPath) return [{ mark: 'renamed', path, oldPath }]
+/** Reads `status --porcelain=v2 --branch --no-renames`, and drops the first `depth` folders of each name. */
+export function parseStatus(output: string, depth = 0): Status {
+  const entries = output.split('\0')
+  const listKind = (kind: string, wordsBeforeName: number) =>
+    entries
+      .filter((entry) => entry.startsWith(kind))
+      .map((entry) => entry.split(' ').slice(wordsBeforeName).join(' '))
+  const listNames = (kind: string, wordsBeforeName: number) =>
+    listKind(kind, wordsBeforeName).map((name) => name.split('/').slice(depth).join('/'))
 
-  return [{ mark: letters.includes('A') ? 'added' : 'modified', path }]
-}
+  const [head = ''] = listKind('# branch.head ', 2)
+  const [id = ''] = listKind('# branch.oid ', 2)
 
-/** Reads `status --porcelain=v2 --branch`. */
-export function parseStatus(output: string): Status {
-  const fields = output.split('\0').values()
-  const headers = new Map<string, string | undefined>()
-  const tracked: ChangedFile[] = []
-  const untracked: string[] = []
-
-  for (const field of fields) {
-    const words = field.split(' ')
-    const [kind = '', detail = ''] = words
-    const path = words.slice(WORDS_BEFORE_NAME[kind]).join(' ')
-
-    if (kind === '#') headers.set(detail, words[2])
-    if (kind === '1') tracked.push(...sumUp(detail, path))
-    if (kind === '2') tracked.push(...sumUp(detail, path, fields.next().value))
-    if (kind === 'u') tracked.push({ mark: 'conflicted', path })
-    if (kind === '?') untracked.push(path)
+  return {
+    branch: head === '(detached)' ? shortCommitId(id) : head,
+    headId: id === '(initial)' ? undefined : id,
+    changed: listNames('1 ', 8),
+    conflicted: listNames('u ', 10),
+    untracked: listNames('? ', 1),
+    ignored: listNames('! ', 1),
   }
-
-  const head = headers.get('branch.head') ?? ''
-  const branch = head === '(detached)' ? shortCommitId(headers.get('branch.oid') ?? '') : head
-  return { branch, tracked, untracked }
 }
 
-/** Reads `--numstat`, by each file's new name. A binary file has no counts. */
+/** Reads a plain list, such as `--name-only` gives. */
+export function parseList(output: Buffer | string): string[] {
+  return output.toString().split('\0').slice(0, -1)
+}
+
+/** Reads `--numstat`. A binary file has no counts. */
+export function parseNumstat(output: string): Omit<ChangedFile, 'mark'>[] {
+  return Array.from(output.matchAll(NUMSTAT_ENTRY), ([, added, removed, oldPath, path = '']) => ({
+    path,
+    oldPath,
+    counts: added === '-' ? undefined : { added: Number(added), removed: Number(removed) },
+  }))
+}
+
+/** Reads `--numstat`, by each file's new name. */
 export function parseCounts(output: string): Map<string, ChangedFile['counts']> {
-  return new Map(
-    Array.from(output.matchAll(NUMSTAT_ENTRY), ([, added, removed, name = '']) => [
-      name,
-      added === '-' ? undefined : { added: Number(added), removed: Number(removed) },
-    ]),
-  )
+  return new Map(parseNumstat(output).map(({ path, counts }) => [path, counts]))
 }
 
 /** Reads `--name-status`. */
 export function parseNames(output: string): ChangedFile[] {
-  return [...output.matchAll(NAME_STATUS_ENTRY)].flatMap(([, oldName, letter = 'R', name = '']) =>
-    sumUp(letter, name, oldName),
-  )
+  return Array.from(output.matchAll(NAME_STATUS_ENTRY), ([, oldPath, letter = 'R', path = '']) => ({
+    mark: MARKS[letter] ?? 'modified',
+    path,
+    oldPath,
+  }))
 }

@@ -1,13 +1,11 @@
-import { join, relative } from 'node:path'
+import { dirname, join, relative } from 'node:path'
 
 import { type ChangedFile, FarperchError, hasCode } from '@farperch/protocol'
 
 import type { FeatureContext } from '../feature'
-import { decodeText } from '../files/decodeText'
-import { readSmallFile } from '../files/readSmallFile'
 import type { Host } from '../host'
 import { isWithin } from '../system/roots'
-import { type Git, openSafeGit } from './safeGit'
+import { createGitRunner, type Git, type RunGit, turnFiltersOff } from './safeGit'
 
 export interface GitContext extends Pick<FeatureContext, 'processes' | 'roots'> {
   host: Pick<Host, 'findProgram'>
@@ -15,8 +13,14 @@ export interface GitContext extends Pick<FeatureContext, 'processes' | 'roots'> 
 
 /** A project's view of the repository that it is in. A name is a path from the project's folder. */
 export interface Repository {
-  /** Runs in the project's folder. */
+  /** Only looks, and runs in the project's folder. */
   git: Git
+  /** The same git, for a command that needs input or an environment. */
+  run: RunGit
+  /** The real paths of the project, of the working tree's top, and of the `.git` that all worktrees share. */
+  folder: string
+  top: string
+  gitFolder: string
   /** Absent before the first commit. */
   headId?: string
   /** The way from the repository's top to the project. Usually they are one, and it is empty. */
@@ -25,10 +29,11 @@ export interface Repository {
   nameOf: (path: string) => Promise<string>
   /** Turns a file's names into paths under the project's, as the phone gave it. */
   locate: (file: ChangedFile) => ChangedFile
-  readText: (name: string) => Promise<string>
+  /** Opens a repository inside this one, such as a submodule. */
+  openInner: (name: string) => Promise<Repository | undefined>
 }
 
-const WHEREABOUTS = [
+const LOCATION = [
   'rev-parse',
   '--path-format=absolute',
   '--show-toplevel',
@@ -38,9 +43,9 @@ const WHEREABOUTS = [
 ]
 const TWO_FOLDERS_AND_ANY_ID = /^(.+)\n(.+)\n(?:([0-9a-f]+)\n)?$/
 
-async function askWhereabouts(git: Git): Promise<string | undefined> {
+async function readLocation(run: RunGit): Promise<string | undefined> {
   try {
-    return (await git(...WHEREABOUTS)).toString()
+    return (await run(LOCATION)).stdout.toString()
   } catch (error) {
     if (hasCode(error, 'unavailable') && error.message.includes('not a git repository')) {
       return undefined
@@ -64,11 +69,15 @@ export async function findRepository(
   const program = await host.findProgram('git')
   if (!program) throw new FarperchError('unavailable', 'Git isn’t installed on the Mac.')
 
-  const git = await openSafeGit(processes, program, folder)
-  const whereabouts = await askWhereabouts(git)
-  if (whereabouts === undefined) return undefined
+  const runWithFilters = createGitRunner(processes, program, folder)
+  const [run, location] = await Promise.all([
+    turnFiltersOff(runWithFilters),
+    readLocation(runWithFilters),
+  ])
+  if (location === undefined) return undefined
 
-  const [, top, gitFolder, headId] = TWO_FOLDERS_AND_ANY_ID.exec(whereabouts) ?? []
+  const git: Git = async (...args) => (await run(args)).stdout
+  const [, top, gitFolder, headId] = TWO_FOLDERS_AND_ANY_ID.exec(location) ?? []
   if (!top || !gitFolder) {
     throw new FarperchError('unavailable', 'This repository has a line break in its path.')
   }
@@ -89,7 +98,8 @@ export async function findRepository(
   if (startsAboveRoots && !(await hasCommittedFiles(git, headId))) return undefined
 
   async function nameOf(path: string): Promise<string> {
-    await roots.resolve(path).catch((error: unknown) => {
+    // Only the folder is resolved: git never follows a link that is the file itself.
+    await roots.resolve(dirname(path)).catch((error: unknown) => {
       if (!hasCode(error, 'not_found')) throw error
     })
     const name = relative(projectPath, path)
@@ -102,6 +112,10 @@ export async function findRepository(
 
   return {
     git,
+    run,
+    folder,
+    top,
+    gitFolder,
     headId,
     prefix: relative(top, folder),
     nameOf,
@@ -110,7 +124,16 @@ export async function findRepository(
       path: join(projectPath, path),
       oldPath: oldPath && join(projectPath, oldPath),
     }),
-    readText: async (name) =>
-      decodeText(await readSmallFile(await roots.resolve(join(folder, name)))),
+    openInner: (name) => findRepository({ host, processes, roots }, join(folder, name)),
   }
+}
+
+export async function requireRepository(
+  context: GitContext,
+  projectPath: string,
+): Promise<Repository> {
+  const repository = await findRepository(context, projectPath)
+  if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
+
+  return repository
 }

@@ -112,7 +112,8 @@ describe('looking at a repository does not run', () => {
   })
 
   test('a submodule’s filter', async () => {
-    const { git, at, look, tripwire } = await startWithEdits()
+    const { git, at, write, look, tripwire } = await startWithEdits()
+    write({ '.gitmodules': '[submodule "Kit"]\npath = Kit\n' })
     const submodule = makeRepository(at('Kit'))
     submodule.commit({ file: 'old\n', '.gitattributes': '* filter=inner' })
     git('add', 'Kit')

@@ -3,7 +3,7 @@ import { FarperchError, shorten } from '@farperch/protocol'
 import type { Processes, Program } from '../system/processes'
 
 const TIMEOUT_MS = 20_000
-const MAX_COMPLAINT_LENGTH = 200
+const MAX_ERROR_LENGTH = 200
 
 const ERROR_OR_FATAL = /(?<=^error: |^fatal: ).+/gm
 
@@ -29,6 +29,18 @@ export const SKIP_INSIDE_SUBMODULES = '--ignore-submodules=dirty'
 /** Runs one git command, and gives its output. */
 export type Git = (...args: string[]) => Promise<Buffer>
 
+interface GitOptions {
+  input?: string
+  env?: NodeJS.ProcessEnv
+  /** Some commands report what they found, such as a difference, with a small exit code. */
+  maxExitCode?: number
+}
+
+export type RunGit = (
+  args: string[],
+  options?: GitOptions,
+) => Promise<{ stdout: Buffer; exitCode: number }>
+
 /** Unlike `-c`, this takes a key with `=` in it. */
 const blankSetting = (key: string) => `--config-env=${key}=FARPERCH_BLANK`
 
@@ -40,24 +52,20 @@ const FIXED_OPTIONS = [
 ]
 
 /** The cause is often in an `error:` line, and the `fatal:` one says only what it stopped. */
-function describeComplaint(stderr: string): string {
+function describeGitError(stderr: string): string {
   const causes = stderr.match(ERROR_OR_FATAL)?.join('; ') ?? stderr.trim()
-  return `Git stopped on the Mac: ${shorten(causes, MAX_COMPLAINT_LENGTH)}`
+  return `Git stopped on the Mac: ${shorten(causes, MAX_ERROR_LENGTH)}`
 }
 
-/** A git that only looks: it takes no locks, and runs no program that any config names. */
-export async function openSafeGit(
-  processes: Processes,
-  program: Program,
-  folder: string,
-): Promise<Git> {
-  async function run(...args: string[]): Promise<Buffer> {
+/** A git that takes no locks and runs no hooks. It still runs filters if it reads a working file. */
+export function createGitRunner(processes: Processes, program: Program, folder: string): RunGit {
+  return async (args, { input, env, maxExitCode = 0 } = {}) => {
     const { stdout, stderr, exitCode, cutShortBy } = await processes.run(
       program,
       ['-C', folder, ...FIXED_OPTIONS, ...args],
-      { env: ENVIRONMENT, timeoutMs: TIMEOUT_MS },
+      { input, env: { ...ENVIRONMENT, ...env }, timeoutMs: TIMEOUT_MS },
     )
-    if (exitCode === 0) return stdout
+    if (exitCode !== null && exitCode <= maxExitCode) return { stdout, exitCode }
 
     if (cutShortBy === 'time') {
       throw new FarperchError('unavailable', 'Git took too long on the Mac.')
@@ -66,12 +74,17 @@ export async function openSafeGit(
       throw new FarperchError('too_large', 'These changes are too large to show on a phone.')
     }
 
-    throw new FarperchError('unavailable', describeComplaint(stderr.toString()))
+    throw new FarperchError('unavailable', describeGitError(stderr.toString()))
   }
+}
 
-  // No switch turns filters off, so each one is blanked by name.
-  const keys = (await run('config', '--list', '--name-only', '-z')).toString().split('\0')
-  const filterKeys = keys.filter((key) => key.startsWith('filter.'))
+/** A git that runs no program that any config names. No switch turns filters off, so each is blanked. */
+export async function turnFiltersOff(run: RunGit): Promise<RunGit> {
+  const { stdout } = await run(['config', '--list', '--name-only', '-z'])
+  const filterKeys = stdout
+    .toString()
+    .split('\0')
+    .filter((key) => key.startsWith('filter.'))
   if (filterKeys.some((key) => key.includes('\uFFFD'))) {
     throw new FarperchError(
       'unavailable',
@@ -79,5 +92,5 @@ export async function openSafeGit(
     )
   }
 
-  return (...args) => run(...filterKeys.map(blankSetting), ...args)
+  return (args, options) => run([...filterKeys.map(blankSetting), ...args], options)
 }

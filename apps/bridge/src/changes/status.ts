@@ -1,75 +1,97 @@
-import { relative } from 'node:path'
+import { type ChangedFile, type ChangeList, hasCode, type Result } from '@farperch/protocol'
 
-import { type ChangedFile, FarperchError, type RepositoryStatus } from '@farperch/protocol'
-
-import { listUnpushed } from '../git/history'
-import { compareUncommitted, MAX_LISTED_FILES } from './comparison'
-import { parseCounts, parseStatus, type Status } from './gitOutput'
+import { decodeText } from '../files/decodeText'
+import { MAX_LISTED_FILES } from './comparison'
 import { splitLines } from './lines'
 import type { Repository } from './repository'
-import { SKIP_INSIDE_SUBMODULES } from './safeGit'
+import { listUncommitted } from './uncommitted'
+import { ignoreRefusal, readWorkingFile } from './workingFiles'
 
 /** Git does not count an untracked file's lines, so each count costs a read. */
-const MAX_COUNTED_NEW_FILES = 200
+const MAX_COUNTED_BYTES = 16 * 1024 * 1024
 
-const STATUS = [
-  'status',
-  '--porcelain=v2',
-  '-z',
-  '--branch',
-  '--no-ahead-behind',
-  '--find-renames',
-  '--untracked-files=all',
-  SKIP_INSIDE_SUBMODULES,
+const USUAL_BASES = ['main', 'master', 'develop', 'trunk']
+const LIST_BASES = [
+  'for-each-ref',
+  '--format=%(HEAD)%(if)%(symref)%(then)%(symref)%(else)%(refname)%(end)',
+  ...USUAL_BASES.flatMap((name) => [`refs/heads/${name}`, `refs/remotes/*/${name}`]),
+  'refs/remotes/*/HEAD',
 ]
 
-async function listUncommitted({ git, prefix }: Repository): Promise<Status> {
-  const status = parseStatus((await git(...STATUS, '--', '.')).toString())
-
-  // Unlike a comparison, a status names files from the repository's top.
-  const toName = (path: string) => relative(`/${prefix}`, `/${path}`)
-  const tracked = status.tracked.map(({ mark, path, oldPath }) => ({
-    mark,
-    path: toName(path),
-    oldPath: oldPath && toName(oldPath),
-  }))
-
-  // After `git rm --cached`, git lists a file as both deleted and untracked.
-  const trackedNames = new Set(tracked.map(({ path }) => path))
-  const untracked = status.untracked.map(toName).filter((name) => !trackedNames.has(name))
-  return { branch: status.branch, tracked, untracked }
-}
-
-/** A file that cannot be counted is still listed, and opening it says what is wrong. */
-function ignoreRefusal(error: unknown): undefined {
-  if (!(error instanceof FarperchError)) throw error
-}
-
-/** Git counts all or nothing: it stops at a pipe, or at a file that it may not read. */
-async function countTracked(repository: Repository) {
-  const compare = await compareUncommitted(repository)
-  return parseCounts((await compare('--numstat').catch(ignoreRefusal)) ?? '')
-}
-
-export async function readStatus(repository: Repository): Promise<RepositoryStatus> {
-  const [{ branch, tracked, untracked }, counts, commits] = await Promise.all([
-    listUncommitted(repository),
-    countTracked(repository),
-    listUnpushed(repository),
-  ])
-
-  for (const name of untracked.slice(0, MAX_COUNTED_NEW_FILES)) {
-    const text = await repository.readText(name).catch(ignoreRefusal)
-    if (text !== undefined) counts.set(name, { added: splitLines(text).length, removed: 0 })
-  }
-
-  const files = [...tracked, ...untracked.map((path): ChangedFile => ({ mark: 'added', path }))]
-  const listed = files.slice(0, MAX_LISTED_FILES)
+/** Lists the first files, and adds up the lines of all. */
+export function toChangeList(files: ChangedFile[], isPartial: boolean): ChangeList {
+  const sum = (side: 'added' | 'removed') =>
+    files.reduce((total, { counts }) => total + (counts?.[side] ?? 0), 0)
 
   return {
-    branch,
-    files: listed.map((file) => repository.locate({ ...file, counts: counts.get(file.path) })),
-    omittedFiles: files.length - listed.length,
-    ...commits,
+    files: files.slice(0, MAX_LISTED_FILES),
+    omittedFiles: Math.max(files.length - MAX_LISTED_FILES, 0),
+    total: { added: sum('added'), removed: sum('removed'), isPartial },
   }
+}
+
+/** The counts of the files that could be read. A binary file is among them, with no counts. */
+function countNewLines(folder: string, newFiles: ChangedFile[]) {
+  const counts = new Map<string, ChangedFile['counts']>()
+  let bytesLeft = MAX_COUNTED_BYTES
+
+  for (const { path } of newFiles.slice(0, MAX_LISTED_FILES)) {
+    if (bytesLeft < 0) break
+
+    try {
+      const bytes = readWorkingFile(folder, path)
+      bytesLeft -= bytes.length
+      counts.set(path, { added: splitLines(decodeText(bytes)).length, removed: 0 })
+    } catch (error) {
+      ignoreRefusal(error)
+      if (hasCode(error, 'not_text')) counts.set(path, undefined)
+    }
+  }
+  return counts
+}
+
+/** The working folder against a commit: by default, the last. */
+export async function readChanges(repository: Repository, baseId?: string) {
+  const { branch, files, untrackedNames, hasCounts } = await listUncommitted(repository, baseId)
+
+  const newFiles = files.filter(({ mark, path }) => mark === 'added' && untrackedNames.has(path))
+  const newCounts = countNewLines(repository.folder, newFiles)
+  const counted = files.map((file) => ({
+    ...file,
+    counts: file.counts ?? newCounts.get(file.path),
+  }))
+
+  const list = toChangeList(counted, !hasCounts || newCounts.size < newFiles.length)
+  return { ...list, branch, files: list.files.map(repository.locate) }
+}
+
+/** Git does not record where a branch began, so this takes the nearest of the usual bases. */
+async function findBranchBase({ git, run, headId }: Repository) {
+  if (!headId) return undefined
+
+  const lines = (await git(...LIST_BASES)).toString().split('\n')
+  const otherRefs = lines.filter((line) => line.startsWith(' ')).map((line) => line.trim())
+
+  async function measure(ref: string) {
+    const [shared, ahead] = await Promise.all([
+      run(['merge-base', 'HEAD', ref], { maxExitCode: 1 }),
+      git('rev-list', '--count', `${ref}..HEAD`, '--'),
+    ])
+    const name = ref.replace(/^refs\/(heads|remotes)\//, '')
+    return { base: { name, id: shared.stdout.toString().trim() }, distance: Number(ahead) }
+  }
+
+  const candidates = await Promise.all([...new Set(otherRefs)].map(measure))
+  const related = candidates.filter(({ base }) => base.id !== '')
+  return related.sort((one, other) => one.distance - other.distance)[0]?.base
+}
+
+export async function readBranchChanges(
+  repository: Repository,
+): Promise<Result<'git.branchChanges'>> {
+  const base = await findBranchBase(repository)
+  if (!base) return toChangeList([], false)
+
+  const { files, omittedFiles, total } = await readChanges(repository, base.id)
+  return { files, omittedFiles, total, base }
 }

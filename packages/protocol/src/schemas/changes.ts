@@ -1,7 +1,8 @@
 import * as v from 'valibot'
 
-import { countSchema, pathSchema } from './common'
+import { countSchema, idSchema, pathSchema } from './common'
 import { fileDiffSchema } from './diffs'
+import { fileImageSchema } from './files'
 
 const SHORT_ID_LENGTH = 7
 const SHA1_OR_SHA256 = /^([0-9a-f]{40}|[0-9a-f]{64})$/
@@ -13,19 +14,29 @@ export const commitIdSchema = v.pipe(
 
 export const shortCommitId = (commitId: string) => commitId.slice(0, SHORT_ID_LENGTH)
 
+const countsEntries = { added: countSchema, removed: countSchema }
+
 const changedFileSchema = v.object({
   path: pathSchema,
   mark: v.picklist(['modified', 'added', 'renamed', 'deleted', 'conflicted']),
   /** Where a renamed file was. */
   oldPath: v.optional(pathSchema),
   /** Absent where lines were not counted, as in a binary file. */
-  counts: v.optional(v.object({ added: countSchema, removed: countSchema })),
+  counts: v.optional(v.object(countsEntries)),
+  /** `untracked` is removed from git but still on disk, and `skipped` is missing from a snapshot. */
+  note: v.optional(v.picklist(['untracked', 'symlink', 'submodule', 'repository', 'skipped'])),
+  /** For a file in the working folder: it changes whenever the file does. */
+  version: v.optional(v.string()),
+  /** For a new file in the working folder: a turn made it. */
+  isFromTurn: v.optional(v.boolean()),
 })
 
 export const changedFilesEntries = {
   files: v.array(changedFileSchema),
   /** How many more there are than one answer holds. */
   omittedFiles: countSchema,
+  /** The lines of all the files, listed or not. It is partial if some could not be counted. */
+  total: v.optional(v.object({ ...countsEntries, isPartial: v.boolean() })),
 }
 
 export const commitSchema = v.object({
@@ -44,24 +55,88 @@ const repositoryStatusSchema = v.object({
   hasMoreUnpushed: v.boolean(),
 })
 
+const changeListSchema = v.object(changedFilesEntries)
+
+/** With none of the three ids, the change is the one that is not committed yet. */
+const fileChangeEntries = {
+  projectPath: pathSchema,
+  path: pathSchema,
+  oldPath: v.optional(pathSchema),
+  /** What this commit did. */
+  commitId: v.optional(commitIdSchema),
+  /** What this turn did. */
+  turnId: v.optional(idSchema),
+  /** The working file against this commit. */
+  baseId: v.optional(commitIdSchema),
+}
+
+const explainedDiffSchema = v.object({
+  ...fileDiffSchema.entries,
+  /** Sentences about what the lines cannot show, such as a change of line endings. */
+  notes: v.optional(v.array(v.string())),
+  /** The whole of the new file, if it was asked for and is small enough to open. */
+  newText: v.optional(v.string()),
+})
+
 export const changeCalls = {
   'git.status': {
     params: v.object({ projectPath: pathSchema }),
     // A project that is not under git has no repository.
     result: v.object({ repository: v.optional(repositoryStatusSchema) }),
   },
-  // What one commit did to a file or, with no commit, what has not been committed yet.
-  'git.diff': {
-    params: v.object({
-      projectPath: pathSchema,
-      path: pathSchema,
-      oldPath: v.optional(pathSchema),
-      commitId: v.optional(commitIdSchema),
+  'git.branchChanges': {
+    params: v.object({ projectPath: pathSchema }),
+    result: v.object({
+      ...changedFilesEntries,
+      /** The branch that this one grew from, and the last commit that they share. */
+      base: v.optional(v.object({ name: v.string(), id: commitIdSchema })),
     }),
-    result: fileDiffSchema,
+  },
+  'git.diff': {
+    params: v.object({ ...fileChangeEntries, withText: v.optional(v.boolean()) }),
+    result: explainedDiffSchema,
+  },
+  'git.image': {
+    params: v.object({ ...fileChangeEntries, side: v.picklist(['before', 'after']) }),
+    result: fileImageSchema,
   },
 }
 
+const undoPreviewSchema = v.object({
+  files: v.array(
+    v.object({
+      path: pathSchema,
+      /** `merge` keeps edits made since, `clash` cannot, and `skip` has no copy to restore. */
+      action: v.picklist(['clash', 'skip', 'merge', 'delete', 'restore']),
+    }),
+  ),
+  omittedFiles: countSchema,
+  /** Another chat worked in this folder during the turn, so some changes may be its own. */
+  wasShared: v.boolean(),
+})
+
+const turnParamsSchema = v.object({ turnId: idSchema })
+
+export const undoCalls = {
+  // With no `turnId`, the latest turn that changed the project. The result has none if no turn did.
+  'agent.changes': {
+    params: v.object({ projectPath: pathSchema, turnId: v.optional(idSchema) }),
+    result: v.object({
+      ...changedFilesEntries,
+      turn: v.optional(
+        v.object({ id: idSchema, sessionId: idSchema, endedAt: v.number(), isUndone: v.boolean() }),
+      ),
+    }),
+  },
+  'agent.previewUndo': { params: turnParamsSchema, result: undoPreviewSchema },
+  'agent.previewRedo': { params: turnParamsSchema, result: undoPreviewSchema },
+  'agent.undo': { params: turnParamsSchema, result: undoPreviewSchema },
+  'agent.redo': { params: turnParamsSchema, result: undoPreviewSchema },
+}
+
+export type ChangeList = v.InferOutput<typeof changeListSchema>
+export type ExplainedDiff = v.InferOutput<typeof explainedDiffSchema>
+export type UndoPreview = v.InferOutput<typeof undoPreviewSchema>
 export type ChangedFile = v.InferOutput<typeof changedFileSchema>
 export type Commit = v.InferOutput<typeof commitSchema>
 export type RepositoryStatus = v.InferOutput<typeof repositoryStatusSchema>

@@ -8,7 +8,7 @@ const fileParamsSchema = v.object({ path: pathSchema })
 
 export const imageFormatSchema = v.picklist(['png', 'jpeg', 'gif', 'webp'])
 
-const fileImageSchema = v.object({
+export const fileImageSchema = v.object({
   format: imageFormatSchema,
   width: countSchema,
   height: countSchema,

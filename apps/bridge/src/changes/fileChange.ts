@@ -1,0 +1,98 @@
+import { parsePatch, type StructuredPatch } from 'diff'
+
+import { compareCommit, compareFolder } from './comparison'
+import { parseList } from './gitOutput'
+import type { Repository } from './repository'
+import { listUncommitted } from './uncommitted'
+import { inspect, readWorkingFile } from './workingFiles'
+
+type ReadBytes = () => Buffer | Promise<Buffer>
+
+/** What happened to one file. A side is absent where the file is. */
+export interface FileChange {
+  /** Absent where git compared no lines: the file is untracked, or git takes it for binary. */
+  hunks?: StructuredPatch['hunks']
+  before?: ReadBytes
+  after?: ReadBytes
+  /** Git's modes, such as 100755. They are known only where they differ. */
+  oldMode?: string
+  newMode?: string
+}
+
+export interface Names {
+  name: string
+  oldName: string
+}
+
+export const MODES = { file: '100644', executable: '100755', symlink: '120000' }
+
+/** Git prints two sections for a file that became a link, and none for one that has not changed. */
+export function joinSections(
+  sections: StructuredPatch[],
+  sides: Pick<FileChange, 'before' | 'after'>,
+): FileChange {
+  const [first, last] = [sections.at(0), sections.at(-1)]
+  const isBinary = sections.some((section) => section.isBinary)
+
+  return {
+    hunks: isBinary ? undefined : sections.flatMap(({ hunks }) => hunks),
+    before: first?.isCreate ? undefined : sides.before,
+    after: last?.isDelete ? undefined : sides.after,
+    oldMode: first?.oldMode,
+    newMode: last?.newMode,
+  }
+}
+
+/** A name also matches all that is in a folder of that name, so a patch can hold other files. */
+function pickSections(patch: string, name: string): StructuredPatch[] {
+  return parsePatch(patch).filter(({ isDelete, oldFileName, newFileName }) => {
+    const prefixedName = isDelete ? oldFileName : newFileName
+    return prefixedName?.slice('a/'.length).normalize() === name.normalize()
+  })
+}
+
+function readCommitted({ git }: Repository, revision: string, name: string): ReadBytes {
+  return () => git('cat-file', 'blob', `${revision}:./${name}`)
+}
+
+export async function findCommitChange(
+  repository: Repository,
+  { name, oldName }: Names,
+  commitId: string,
+): Promise<FileChange> {
+  const patch = await compareCommit(repository.git, commitId)('--patch', [name, oldName])
+
+  return joinSections(pickSections(patch, name), {
+    before: readCommitted(repository, `${commitId}^`, oldName),
+    after: readCommitted(repository, commitId, name),
+  })
+}
+
+/** The working file against a commit: by default, the last. */
+export async function findWorkingChange(
+  repository: Repository,
+  { name, oldName }: Names,
+  baseId?: string,
+): Promise<FileChange> {
+  const { git, folder } = repository
+  const compare = await compareFolder(repository, baseId)
+  const [patch, untracked] = await Promise.all([
+    compare('--patch', [name, oldName]),
+    git('ls-files', '--others', '--exclude-standard', '-z', '--', name).then(parseList),
+  ])
+  const sections = pickSections(patch, name)
+  const before = readCommitted(repository, baseId ?? 'HEAD', oldName)
+  const after = () => readWorkingFile(folder, name)
+
+  /** An untracked file at a committed name is new if the old one was moved, and else was let go. */
+  async function isListedAsNew(): Promise<boolean> {
+    const { files } = await listUncommitted(repository, baseId)
+    return files.some(({ path, mark }) => path === name && mark === 'added')
+  }
+
+  const isUntracked = untracked.some((each) => each.normalize() === name.normalize())
+  const isNew = isUntracked && (sections.length === 0 || (await isListedAsNew()))
+  if (!isNew) return joinSections(sections, { before, after })
+
+  return { after, newMode: inspect(folder, name)?.isSymbolicLink() ? MODES.symlink : MODES.file }
+}

@@ -1,0 +1,104 @@
+import { createHash } from 'node:crypto'
+import { join } from 'node:path'
+
+import type { ChangedFile } from '@farperch/protocol'
+
+import { compareFolder, listNamesBetween, MAX_LISTED_FILES } from './comparison'
+import { parseCounts, parseList, parseNames, parseStatus, type Status } from './gitOutput'
+import type { Repository } from './repository'
+import { SKIP_INSIDE_SUBMODULES } from './safeGit'
+import { ignoreRefusal, inspect, versionOf } from './workingFiles'
+
+const STATUS = [
+  'status',
+  '--porcelain=v2',
+  '-z',
+  '--branch',
+  '--no-ahead-behind',
+  '--no-renames',
+  '--untracked-files=all',
+  '--ignored=matching',
+  SKIP_INSIDE_SUBMODULES,
+]
+const SUBMODULE_SETTINGS = ['config', '--file', '.gitmodules', '--list', '-z']
+const SUBMODULE_PATH = /^submodule\..+\.path\n(.+)$/
+
+export async function runStatus({ git, prefix }: Repository): Promise<Status> {
+  // Unlike a comparison, a status names files from the repository's top.
+  const depth = prefix === '' ? 0 : prefix.split('/').length
+  return parseStatus((await git(...STATUS, '--', '.')).toString(), depth)
+}
+
+/** Each submodule with edits inside. It is opened by itself, so that its own filters are off too. */
+export async function listEditedSubmodules(repository: Repository): Promise<ChangedFile[]> {
+  const { git, folder, openInner } = repository
+  if (!inspect(folder, '.gitmodules')?.isFile()) return []
+
+  async function describe(name: string): Promise<ChangedFile[]> {
+    const inner = await openInner(name)
+    const isCheckedOut = inner?.prefix === '' && inner.top.startsWith(`${folder}/`)
+    const files = isCheckedOut ? (await listUncommitted(inner)).files : []
+    if (files.length === 0) return []
+
+    const version = createHash('sha256').update(JSON.stringify(files)).digest('base64url')
+    return [{ path: name, mark: 'modified', note: 'submodule', version }]
+  }
+
+  const settings = parseList((await git(...SUBMODULE_SETTINGS).catch(ignoreRefusal)) ?? '')
+  const names = settings.flatMap((setting) => SUBMODULE_PATH.exec(setting)?.[1] ?? [])
+  const found = await Promise.all(names.map((name) => describe(name).catch(ignoreRefusal)))
+  return found.flatMap((files) => files ?? [])
+}
+
+/** Git names a repository inside this one as `folder/`. A worktree is no change at all. */
+function describeUntracked(folder: string, name: string): ChangedFile[] {
+  if (!name.endsWith('/')) return [{ path: name, mark: 'added' }]
+
+  const isWorktree = inspect(folder, join(name, '.git'))?.isFile()
+  return isWorktree ? [] : [{ path: name.slice(0, -1), mark: 'added', note: 'repository' }]
+}
+
+function addVersion(folder: string, file: ChangedFile): ChangedFile {
+  const info = inspect(folder, file.path)
+  return { version: versionOf(info), note: info?.isSymbolicLink() ? 'symlink' : undefined, ...file }
+}
+
+/**
+ * Every file that differs from a commit, by default the last, with conflicts first. Marks and counts
+ * come from the same comparison as each file's diff. Files past those that are listed have no version.
+ */
+export async function listUncommitted(repository: Repository, baseId = repository.headId) {
+  const { git, folder, headId } = repository
+  const compare = await compareFolder(repository, baseId)
+  const [status, compared, counts, committedNames, submodules] = await Promise.all([
+    runStatus(repository),
+    compare('--name-status').then(parseNames),
+    // Git counts all or nothing: it stops at a pipe, or at a file that it may not read.
+    compare('--numstat').then(parseCounts, ignoreRefusal),
+    listNamesBetween(git, baseId, headId),
+    listEditedSubmodules(repository),
+  ])
+
+  const byName = new Map<string, ChangedFile>()
+  const add = (file: ChangedFile) => byName.set(file.path, { ...file, ...byName.get(file.path) })
+
+  // With no lock on the index, the comparison also names files that were only touched.
+  const changedNames = new Set([...status.changed, ...status.conflicted, ...committedNames])
+  const differs = ({ path }: ChangedFile) => changedNames.has(path) && (counts?.has(path) ?? true)
+
+  for (const path of status.conflicted) add({ path, mark: 'conflicted' })
+  for (const file of compared.filter(differs)) add({ ...file, counts: counts?.get(file.path) })
+  for (const file of submodules) add(file)
+
+  const untracked = status.untracked.flatMap((name) => describeUntracked(folder, name))
+  for (const file of untracked) add(byName.has(file.path) ? { ...file, note: 'untracked' } : file)
+
+  return {
+    branch: status.branch,
+    files: [...byName.values()].map((file, index) =>
+      index < MAX_LISTED_FILES ? addVersion(folder, file) : file,
+    ),
+    untrackedNames: new Set(status.untracked),
+    hasCounts: counts !== undefined,
+  }
+}

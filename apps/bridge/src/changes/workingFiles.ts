@@ -1,0 +1,87 @@
+import {
+  closeSync,
+  constants,
+  lstatSync,
+  openSync,
+  readFileSync,
+  readlinkSync,
+  type Stats,
+} from 'node:fs'
+import { dirname, join } from 'node:path'
+
+import { FarperchError } from '@farperch/protocol'
+
+import { isOnlyInICloud } from '../system/iCloud'
+import { refuseUnopened } from '../system/systemError'
+
+// These calls are synchronous because a list can hold a thousand small files, and for those the
+// thread pool costs several times the work itself.
+
+export const MAX_FILE_BYTES = 5 * 1024 * 1024
+
+// The file may be swapped for a pipe or a link after it was checked.
+const WITHOUT_WAITING_OR_FOLLOWING =
+  constants.O_RDONLY | constants.O_NONBLOCK | constants.O_NOFOLLOW
+
+/** The folders above a name, outermost first. */
+export function listParents(name: string): string[] {
+  const parent = dirname(name)
+  return parent === '.' ? [] : [...listParents(parent), parent]
+}
+
+/** What is at this name, as git sees it: nothing lies beyond a link. */
+export function inspect(folder: string, name: string): Stats | undefined {
+  const lstat = (each: string) => lstatSync(join(folder, each), { throwIfNoEntry: false })
+
+  try {
+    return listParents(name).every((parent) => lstat(parent)?.isDirectory())
+      ? lstat(name)
+      : undefined
+  } catch (error) {
+    return refuseUnopened(error)
+  }
+}
+
+/** It changes with every write, even one that keeps the size and puts the modification time back. */
+export function versionOf(info?: Stats): string {
+  if (!info) return 'absent'
+
+  return info.isDirectory() ? 'folder' : [info.ino, info.size, info.mtimeMs, info.ctimeMs].join('-')
+}
+
+/** A file's bytes or, for a link, where it points. */
+export function readWorkingFile(
+  folder: string,
+  name: string,
+  info = inspect(folder, name),
+): Buffer {
+  const path = join(folder, name)
+  if (!info) throw new FarperchError('not_found', 'This file is no longer there.')
+  if (!info.isFile() && !info.isSymbolicLink()) {
+    throw new FarperchError('not_text', 'This isn’t a file, so it has no text to show.')
+  }
+  if (info.size > MAX_FILE_BYTES) {
+    throw new FarperchError('too_large', 'This file is over 5 MB, which is too large to show.')
+  }
+  if (info.isFile() && isOnlyInICloud(info)) {
+    throw new FarperchError('unavailable', 'This file is only in iCloud. Download it on the Mac.')
+  }
+
+  try {
+    if (info.isSymbolicLink()) return readlinkSync(path, 'buffer')
+
+    const file = openSync(path, WITHOUT_WAITING_OR_FOLLOWING)
+    try {
+      return readFileSync(file)
+    } finally {
+      closeSync(file)
+    }
+  } catch (error) {
+    return refuseUnopened(error)
+  }
+}
+
+/** For work that goes on without a file that cannot be read. A bug is still thrown. */
+export function ignoreRefusal(error: unknown): undefined {
+  if (!(error instanceof FarperchError)) throw error
+}
