@@ -1,5 +1,5 @@
 import * as blockViews from '@farperch/mobile/src/components/chat/BlockView'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 
 import { WORD_MS } from '../../dev/phone/standInDictation'
 import { TIDES } from '../fakeBridge/projectScript'
@@ -19,13 +19,19 @@ async function attachImage({ tap }) {
   await tap('Photo library')
 }
 
+/** Leaves the options sheet open. */
+async function startAgent({ tap }) {
+  await tap('Chat options: Tides')
+  await tap('Model, mode and more')
+}
+
 async function renderChatWithImages(count) {
   const app = await renderPairedApp()
   for (let added = 0; added < count; added += 1) await attachImage(app)
   return app
 }
 
-test('acceptance 6: the fifth image is refused with a limit message', async () => {
+test('the fifth image is refused with a limit message', async () => {
   const app = await renderChatWithImages(4)
 
   await attachImage(app)
@@ -46,8 +52,9 @@ test('a sent image opens full screen', async () => {
 test('an agent that takes no images says so before sending', async () => {
   const app = await renderPairedApp()
   app.bridge.composer.abilities.acceptsImages = false
-
   await attachImage(app)
+
+  await startAgent(app)
 
   expect(screen.getByText('Can’t send: Claude Code doesn’t take images')).toBeOnTheScreen()
   expect(sendButton()).toBeDisabled()
@@ -115,6 +122,7 @@ test('a first prompt goes into the draft', async () => {
 test('/ completes one of the agent’s commands', async () => {
   const { tap } = await renderPairedApp()
   await write('/rev')
+  await tap('Show commands')
 
   await tap('/review')
 
@@ -143,12 +151,62 @@ test('the cursor lands after a file picked in mid-sentence', async () => {
   expect(field().props.selection.end).toBe('@Sources/main.swift '.length)
 })
 
-test('the composer names the mode picked in the sheet', async () => {
-  const { tap } = await renderPairedApp()
-  await tap('Chat options: Tides, Ask first')
-  await tap('Mode', 'radio')
+test('a draft that ends in an @word still shows its images', async () => {
+  await renderChatWithImages(1)
 
-  await tap('Plan', 'radio')
+  await write('Add @MainActor')
+
+  expect(screen.getByLabelText('Attached image 1')).toBeOnTheScreen()
+})
+
+test('neither / nor the options sheet starts the agent in a project that the app picked', async () => {
+  const { bridge, tap } = await renderPairedApp()
+
+  await write('/rev')
+  await tap('Chat options: Tides')
+
+  expect(bridge.received('agent.open')).toEqual([])
+})
+
+test('the composer names the mode picked in the sheet', async () => {
+  const app = await renderPairedApp()
+  await startAgent(app)
+  await app.tap('Mode: Ask first')
+
+  await app.tap('Plan', 'radio')
 
   expect(screen.getByLabelText('Chat options: Tides, Plan')).toBeOnTheScreen()
+})
+
+test('one tap lets a read-only agent edit', async () => {
+  const { bridge, tap } = await renderChatAfterPrompt()
+  bridge.composer.abilities.editMode = { id: 'auto', label: 'Auto' }
+  await write('Now fix it')
+
+  await tap('Allow edits')
+
+  expect(bridge.received('agent.configure')).toMatchObject([{ modeId: 'auto' }])
+})
+
+test('the context meter opens to the cost and the limits, reported at different times', async () => {
+  const { agent, tap } = await renderChatAfterPrompt()
+  await happen(() => {
+    agent.send({ kind: 'usage', cost: { amount: 1.5, currency: 'USD' } })
+    agent.send({ kind: 'usage', limits: [{ label: 'Weekly limit', usedPercent: 61 }] })
+    agent.send({ kind: 'usage', context: { used: 50_000, size: 200_000 } })
+  })
+
+  await tap('Context: 25% used')
+
+  expect(screen.getByText('$1.50')).toBeOnTheScreen()
+  expect(screen.getByText('61% used')).toBeOnTheScreen()
+})
+
+test('Send stays Send while the agent works, with Stop beside it', async () => {
+  await renderChatAfterPrompt()
+
+  await write('and then the tests')
+
+  expect(sendButton()).toBeEnabled()
+  expect(screen.getByLabelText('Stop')).toBeOnTheScreen()
 })

@@ -16,19 +16,30 @@ const MODES = [
   { id: 'auto', label: 'Auto' },
   { id: 'plan', label: 'Plan' },
 ]
+const EFFORTS = [
+  { id: 'low', label: 'Low' },
+  { id: 'high', label: 'High' },
+]
 
-type Picks = Pick<Params<'agent.open'>, 'modelId' | 'modeId'>
+type Picks = Pick<Params<'agent.open'>, 'modelId' | 'modeId' | 'options'>
 
 export function createComposerScript(emit: Emit) {
   /** A test may change this before the chat opens. */
-  const abilities = { acceptsImages: true }
+  const abilities: Pick<ChatCapabilities, 'acceptsImages' | 'editMode'> = { acceptsImages: true }
 
-  function makeCapabilities({ modelId = 'large', modeId = 'default' }: Picks): ChatCapabilities {
+  function makeCapabilities({
+    modelId = 'large',
+    modeId = 'default',
+    options,
+  }: Picks): ChatCapabilities {
     return {
       ...abilities,
       commands: COMMANDS,
       models: { currentId: modelId, choices: MODELS },
       modes: { currentId: modeId, choices: MODES },
+      options: [
+        { id: 'effort', label: 'Effort', currentId: options?.effort ?? 'low', choices: EFFORTS },
+      ],
     }
   }
 

@@ -3,14 +3,12 @@ import type { AgentId } from '@farperch/protocol'
 import type { Database } from '../device/database'
 import { sql } from './sql'
 
-export type ChatSetting = 'model' | 'mode'
-
-/** The model or mode that the user picked for an agent in a project. */
+/** The model or effort that the user last picked for an agent in a project. It seeds new chats. */
 export interface ChatChoice {
   agentId: AgentId
   /** Empty for chats with no project. */
   projectPath: string
-  setting: ChatSetting
+  optionId: string
   id: string
   label: string
 }
@@ -19,12 +17,14 @@ export type ChatChoiceTable = ReturnType<typeof createChatChoiceTable>
 
 export function createChatChoiceTable({ query }: Database, macId: string) {
   return {
+    /** The oldest first. */
     list: () =>
       query<ChatChoice>(sql`
-        SELECT agentId, projectPath, setting, id, label FROM chatChoices WHERE macId = ${macId}`),
-    save: ({ agentId, projectPath, setting, id, label }: ChatChoice) =>
+        SELECT agentId, projectPath, setting AS optionId, id, label FROM chatChoices
+        WHERE macId = ${macId} ORDER BY rowid`),
+    save: ({ agentId, projectPath, optionId, id, label }: ChatChoice) =>
       query(sql`
         REPLACE INTO chatChoices
-        VALUES (${macId}, ${agentId}, ${projectPath}, ${setting}, ${id}, ${label})`),
+        VALUES (${macId}, ${agentId}, ${projectPath}, ${optionId}, ${id}, ${label})`),
   }
 }

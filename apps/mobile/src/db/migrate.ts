@@ -6,6 +6,7 @@ import { createChatTables } from './migrations/002-chats'
 import { createComposerTables } from './migrations/003-composer'
 import { createProjectTables } from './migrations/004-projects'
 import { createBuildTables } from './migrations/005-builds'
+import { addChatOptions } from './migrations/006-chatOptions'
 import { sql } from './sql'
 
 /** Add to the end, and never change one that has been released. */
@@ -15,6 +16,7 @@ const MIGRATIONS = [
   createComposerTables,
   createProjectTables,
   createBuildTables,
+  addChatOptions,
 ]
 
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

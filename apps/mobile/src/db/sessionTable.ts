@@ -1,7 +1,10 @@
-import type { AgentId } from '@farperch/protocol'
+import type { AgentId, Choice, Usage } from '@farperch/protocol'
 
-import type { Database } from '../device/database'
+import type { Database, Statement } from '../device/database'
 import { type Row, sql, updateById } from './sql'
+
+/** By option id, such as `model`, `mode` or `effort`. */
+export type ChatChoices = Record<string, Pick<Choice, 'id' | 'label'>>
 
 export interface Session {
   id: string
@@ -10,7 +13,12 @@ export interface Session {
   /** Each source may replace the title of those before it. */
   titleSource: 'none' | 'prompt' | 'agent' | 'user'
   projectPath: string | null
+  /** False where the app gave the chat its project, and the user did not. */
+  isProjectPicked: boolean
   remoteSessionId: string | null
+  /** The chat's options, as its agent last reported them. */
+  choices: ChatChoices
+  usage: Usage
   isUnread: boolean
   isEmpty: boolean
   hasDraft: boolean
@@ -23,14 +31,38 @@ type NewSession = Pick<Session, 'id' | 'agentId' | 'title' | 'projectPath'> &
 export type SessionChanges = Partial<
   Pick<
     Session,
-    'agentId' | 'title' | 'titleSource' | 'projectPath' | 'remoteSessionId' | 'isUnread'
+    | 'agentId'
+    | 'title'
+    | 'titleSource'
+    | 'projectPath'
+    | 'isProjectPicked'
+    | 'remoteSessionId'
+    | 'choices'
+    | 'isUnread'
   >
 >
 export type SessionTable = ReturnType<typeof createSessionTable>
 
-function toSession(row: Row<Session>): Session {
+type SessionRow = Omit<Row<Session>, 'choices' | 'usage'> & { choices: string; usage: string }
+
+export interface LastMessage {
+  role: 'user' | 'agent'
+  text: string
+}
+
+const SELECT_SESSIONS = `
+  SELECT id, agentId, title, titleSource, projectPath, isProjectPicked, remoteSessionId, isUnread,
+    choices, usage, createdAt, updatedAt,
+    NOT EXISTS (SELECT 1 FROM messages WHERE sessionId = sessions.id) AS isEmpty,
+    EXISTS (SELECT 1 FROM drafts WHERE sessionId = sessions.id) AS hasDraft
+  FROM sessions WHERE `
+
+function toSession(row: SessionRow): Session {
   return {
     ...row,
+    choices: JSON.parse(row.choices) as ChatChoices,
+    usage: JSON.parse(row.usage) as Usage,
+    isProjectPicked: row.isProjectPicked === 1,
     isUnread: row.isUnread === 1,
     isEmpty: row.isEmpty === 1,
     hasDraft: row.hasDraft === 1,
@@ -43,15 +75,35 @@ const moveToTop = (id: string) => sql`
   WHERE id = ${id}`
 
 export function createSessionTable({ query, transact }: Database, macId: string) {
-  /** The most recently updated first. */
-  async function list(): Promise<Session[]> {
-    const rows = await query<Row<Session>>(sql`
-      SELECT id, agentId, title, titleSource, projectPath, remoteSessionId, isUnread,
-        createdAt, updatedAt,
-        NOT EXISTS (SELECT 1 FROM messages WHERE sessionId = sessions.id) AS isEmpty,
-        EXISTS (SELECT 1 FROM drafts WHERE sessionId = sessions.id) AS hasDraft
-      FROM sessions WHERE macId = ${macId} ORDER BY updatedRank DESC`)
+  async function select(condition: Statement): Promise<Session[]> {
+    const rows = await query<SessionRow>({ ...condition, sql: SELECT_SESSIONS + condition.sql })
     return rows.map(toSession)
+  }
+
+  async function read(id: string): Promise<Session | undefined> {
+    const [session] = await select(sql`id = ${id} AND macId = ${macId}`)
+    return session
+  }
+
+  /** The last reply, or the last prompt while its reply has no words. */
+  async function readLastMessage(id: string): Promise<LastMessage | undefined> {
+    const [message] = await query<LastMessage>(sql`
+      SELECT role, text FROM messages WHERE position IN (
+        (SELECT max(position) FROM messages WHERE sessionId = ${id} AND role = 'user'),
+        (SELECT max(position) FROM messages WHERE sessionId = ${id} AND role = 'agent'))
+      AND (role = 'user' OR text != '') ORDER BY position DESC LIMIT 1`)
+    return message
+  }
+
+  async function update(id: string, { choices, ...columns }: SessionChanges): Promise<void> {
+    const changes = choices ? { ...columns, choices: JSON.stringify(choices) } : columns
+    await query(updateById('sessions', id, changes))
+  }
+
+  async function mergeUsage(id: string, usage: Usage): Promise<void> {
+    await query(
+      sql`UPDATE sessions SET usage = json_patch(usage, ${JSON.stringify(usage)}) WHERE id = ${id}`,
+    )
   }
 
   async function insert(session: NewSession): Promise<void> {
@@ -59,9 +111,9 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     const now = Date.now()
     await transact([
       sql`INSERT INTO sessions (id, macId, agentId, title, titleSource, projectPath,
-          remoteSessionId, createdAt, updatedAt)
+          isProjectPicked, remoteSessionId, createdAt, updatedAt)
         VALUES (${id}, ${macId}, ${agentId}, ${title}, ${titleSource}, ${projectPath},
-          ${remoteSessionId}, ${now}, ${now})`,
+          ${projectPath !== null}, ${remoteSessionId}, ${now}, ${now})`,
       moveToTop(id),
     ])
   }
@@ -90,13 +142,17 @@ export function createSessionTable({ query, transact }: Database, macId: string)
   }
 
   return {
-    list,
+    /** The most recently updated first. */
+    list: () => select(sql`macId = ${macId} ORDER BY updatedRank DESC`),
+    read,
+    readLastMessage,
     insert,
     titleFromPrompt,
     titleFromAgent,
     markOpened,
     findLastOpenedId,
-    update: (id: string, changes: SessionChanges) => query(updateById('sessions', id, changes)),
+    update,
+    mergeUsage,
     markUpdated: (id: string) => query(moveToTop(id)),
     remove: (id: string) => query(sql`DELETE FROM sessions WHERE id = ${id}`),
   }

@@ -4,12 +4,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { ChatChoice } from '../db/chatChoiceTable'
 
 export interface ChatOptionState {
-  choices: ChatChoice[]
-  /** What the current session's agent offers. Absent until its chat has been opened on the Mac. */
+  /** What new chats start with. */
+  seeds: ChatChoice[]
+  /** What the current session's agent can do. Absent until its chat has been opened on the Mac. */
   capabilities?: ChatCapabilities
 }
 
 export type ChatOptionStore = StoreApi<ChatOptionState>
 
-export const createChatOptionStore = (choices: ChatChoice[]): ChatOptionStore =>
-  createStore<ChatOptionState>(() => ({ choices }))
+export const createChatOptionStore = (seeds: ChatChoice[]): ChatOptionStore =>
+  createStore<ChatOptionState>(() => ({ seeds }))

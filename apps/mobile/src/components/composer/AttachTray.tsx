@@ -1,3 +1,4 @@
+import AtSign from 'lucide-react-native/icons/at-sign'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import X from 'lucide-react-native/icons/x'
@@ -16,9 +17,10 @@ interface Props {
   agentLabel: string
   /** Absent until the agent has said. */
   acceptsImages?: boolean
+  onMention: () => void
 }
 
-export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Props) {
+export function AttachTray({ attaching, agentLabel, acceptsImages = true, onMention }: Props) {
   const { error, rejections, pickFrom, close } = attaching
   if (error?.code === 'permission_missing') {
     return <ExplanationSheet title="Can’t add an image" error={error} onClose={close} />
@@ -56,6 +58,11 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true }: Prop
       ) : (
         <TrayNote>{`${agentLabel} doesn’t take images. Switch agent to send one.`}</TrayNote>
       )}
+      <TrayRow
+        leading={<Icon glyph={AtSign} size={18} tone="accent" />}
+        label="Mention a file"
+        onPress={onMention}
+      />
     </Tray>
   )
 }

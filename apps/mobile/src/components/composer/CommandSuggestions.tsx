@@ -9,11 +9,17 @@ interface Props {
 }
 
 export function CommandSuggestions({ query, agentLabel, onPick }: Props) {
-  const { capabilities, error } = useChatCapabilities()
-  if (!capabilities && error) return <TrayNote>{error.message}</TrayNote>
-  if (!capabilities) return <TrayNote isBusy>{`Asking ${agentLabel} for its commands`}</TrayNote>
-  if (capabilities.commands.length === 0)
+  const { capabilities, isStarting, error, start } = useChatCapabilities()
+
+  if (!capabilities) {
+    if (error) return <TrayNote>{error.message}</TrayNote>
+    if (isStarting) return <TrayNote isBusy>{`Asking ${agentLabel} for its commands`}</TrayNote>
+
+    return <TrayRow label="Show commands" detail={`Starts ${agentLabel} here`} onPress={start} />
+  }
+  if (capabilities.commands.length === 0) {
     return <TrayNote>{`${agentLabel} has no commands.`}</TrayNote>
+  }
 
   const commands = matchCommands(capabilities.commands, query)
   if (commands.length === 0) return <TrayNote>{`No command matches “${query}”.`}</TrayNote>

@@ -1,11 +1,12 @@
-import AtSign from 'lucide-react-native/icons/at-sign'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
-import { useRef } from 'react'
-import { StyleSheet, type TextInput, View } from 'react-native'
+import { useRef, useState } from 'react'
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
 import { useAttaching } from '../../hooks/composer/useAttaching'
+import { useFieldFocus } from '../../hooks/composer/useFieldFocus'
 import { useTyping } from '../../hooks/composer/useTyping'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
@@ -23,32 +24,45 @@ import { IconButton } from '../ui/IconButton'
 import { Input } from '../ui/Input'
 import { AttachTray } from './AttachTray'
 import { ChatOptionsButton } from './ChatOptionsButton'
+import { ChatOptionsSheet } from './ChatOptionsSheet'
+import { ContextMeter } from './ContextMeter'
 import { DictateButton } from './DictateButton'
 import { DraftImages } from './DraftImages'
 import { DraftQuotes } from './DraftQuotes'
+import { ReadOnlyBar } from './ReadOnlyBar'
 import { SendButton, StopButton } from './SendButton'
 import { SendStatus } from './SendStatus'
 import { Suggestions } from './Suggestions'
+import { UsageSheet } from './UsageSheet'
 
+type SheetName = 'options' | 'usage'
+
+/**
+ * One line while the chat is idle. The tools get a line of their own while the user writes or the
+ * agent works, unless the phone is on its side.
+ */
 export function Composer() {
   const { sessions, composer, chat } = useMac()
   const session = useStore(sessions.store, (state) => state.current)
   const draft = useStore(composer.draftStore, (state) => state[session.id] ?? EMPTY_DRAFT)
-  const acceptsImages = useStore(
-    composer.chatOptionStore,
-    ({ capabilities }) => capabilities?.acceptsImages,
-  )
+  const capabilities = useStore(composer.chatOptionStore, (state) => state.capabilities)
   const isWorking = useStore(chat.activityStore, ({ bySession }) => session.id in bySession)
   const agentLabel = useAgentLabel(session.agentId)
   const { offlineReason } = useConnection()
+  const isShortWindow = useIsShortWindow()
 
   const field = useRef<TextInput>(null)
+  const { isFocused, focusProps } = useFieldFocus()
   const { typing, edit, fieldProps } = useTyping(session.id, draft.text)
-  const trigger = findTrigger(typing)
   const attaching = useAttaching(session.id)
+  const [sheet, setSheet] = useState<SheetName>()
 
+  const trigger = findTrigger(typing)
+  const acceptsImages = capabilities?.acceptsImages
   const blocker = findSendBlocker(draft, { agentLabel, acceptsImages, offlineReason })
   const canSend = !blocker && !isBlankDraft(draft) && !attaching.isRunning
+  const isActive = isFocused || isWorking || session.isEmpty || draft !== EMPTY_DRAFT
+  const isOneLine = !isActive || isShortWindow
 
   function editAndFocus(next: Typing, mentionedPath?: string): void {
     attaching.close()
@@ -56,59 +70,90 @@ export function Composer() {
     field.current?.focus()
   }
 
-  function mention(): void {
-    editAndFocus(trigger?.kind === 'file' ? typing : startMention(typing))
+  function showSheet(name: SheetName): void {
+    Keyboard.dismiss()
+    setSheet(name)
   }
 
+  const attachButton = (
+    <IconButton
+      kind="quiet"
+      label="Attach image"
+      icon={ImagePlus}
+      tone={attaching.isOpen ? 'accent' : undefined}
+      aria-expanded={attaching.isOpen}
+      onPress={attaching.toggle}
+    />
+  )
+
   return (
-    <Glass style={styles.composer}>
+    <Glass style={[styles.composer, isShortWindow && styles.shortComposer]}>
+      {isActive && <ReadOnlyBar key={session.id} agentLabel={agentLabel} />}
       {attaching.isOpen && (
-        <AttachTray attaching={attaching} agentLabel={agentLabel} acceptsImages={acceptsImages} />
+        <AttachTray
+          attaching={attaching}
+          agentLabel={agentLabel}
+          acceptsImages={acceptsImages}
+          onMention={() => editAndFocus(trigger?.kind === 'file' ? typing : startMention(typing))}
+        />
       )}
-      {trigger && !attaching.isOpen ? (
+      {trigger && !attaching.isOpen && (
         <Suggestions
           key={`${session.id} ${session.agentId}`}
           trigger={trigger}
           agentLabel={agentLabel}
           onPick={(word, path) => editAndFocus(completeTrigger(typing, trigger, word), path)}
         />
-      ) : (
-        <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
       )}
+      <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
       <DraftQuotes sessionId={session.id} />
-      <View style={styles.fieldRoom}>
+      <SendStatus blocker={blocker} length={describeLength(draft)} />
+      <View style={isOneLine ? styles.oneLine : styles.twoLines}>
+        {isOneLine && attachButton}
         <Input
           {...fieldProps}
+          {...focusProps}
           ref={field}
           multiline
           aria-label="Message"
           placeholder={`Message ${agentLabel}`}
           onChange={attaching.close}
           maxFontSizeMultiplier={maxTextScales.bar}
-          style={styles.field}
+          style={[
+            styles.field,
+            isOneLine ? styles.fieldBesideTools : styles.fieldAboveTools,
+            !isActive && styles.idleField,
+          ]}
         />
+        <View style={[row, isOneLine && styles.toolsBesideField]}>
+          {!isOneLine && attachButton}
+          {isActive && <ChatOptionsButton session={session} onPress={() => showSheet('options')} />}
+          {/* The meter takes Stop's place when a turn ends, and the new key keeps Stop's tap off it. */}
+          <ContextMeter
+            key={String(isWorking)}
+            usage={session.usage}
+            onPress={() => showSheet('usage')}
+          />
+          {isWorking && <StopButton key={session.id} sessionId={session.id} />}
+          <DictateButton sessionId={session.id} />
+          <SendButton
+            session={session}
+            canSend={canSend}
+            blocker={blocker}
+            onSend={attaching.close}
+          />
+        </View>
       </View>
-      <SendStatus blocker={blocker} length={describeLength(draft)} />
-      <View style={styles.tools}>
-        <IconButton
-          kind="quiet"
-          label="Attach image"
-          icon={ImagePlus}
-          tone={attaching.isOpen ? 'accent' : undefined}
-          aria-expanded={attaching.isOpen}
-          onPress={attaching.toggle}
+      {sheet === 'options' && (
+        <ChatOptionsSheet agentLabel={agentLabel} onClose={() => setSheet(undefined)} />
+      )}
+      {sheet === 'usage' && (
+        <UsageSheet
+          usage={session.usage}
+          agentLabel={agentLabel}
+          onClose={() => setSheet(undefined)}
         />
-        <IconButton kind="quiet" label="Mention a file" icon={AtSign} onPress={mention} />
-        <ChatOptionsButton agentId={session.agentId} agentLabel={agentLabel} />
-        {isWorking && <StopButton sessionId={session.id} />}
-        <DictateButton sessionId={session.id} />
-        <SendButton
-          session={session}
-          canSend={canSend}
-          blocker={blocker}
-          onSend={attaching.close}
-        />
-      </View>
+      )}
     </Glass>
   )
 }
@@ -118,19 +163,31 @@ const styles = StyleSheet.create({
   composer: {
     flexShrink: 1,
     marginHorizontal: space.md,
-    marginBottom: 10,
+    marginBottom: space.sm,
     borderRadius: radius.composer,
   },
+  shortComposer: { marginBottom: space.xs },
+  oneLine: { flexDirection: 'row', alignItems: 'flex-end', padding: space.xs },
   // The text scrolls, so it gives way well before the thumbnails do.
-  fieldRoom: { flexShrink: 100, minHeight: TOUCH_TARGET },
-  field: {
-    flexShrink: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight: 176,
-    paddingHorizontal: space.inset,
-    paddingTop: space.inset,
-    paddingBottom: space.xs,
-    textAlignVertical: 'top',
+  twoLines: {
+    flexShrink: 100,
+    minHeight: 2 * TOUCH_TARGET + space.xs,
+    padding: space.xs,
+    paddingTop: 0,
   },
-  tools: { ...row, paddingLeft: 2, paddingRight: 6, paddingBottom: 6 },
+  field: { minHeight: TOUCH_TARGET, paddingTop: space.md, textAlignVertical: 'top' },
+  fieldAboveTools: {
+    flexShrink: 1,
+    maxHeight: 176,
+    paddingHorizontal: 10,
+    paddingBottom: space.xs,
+  },
+  fieldBesideTools: {
+    flex: 1,
+    maxHeight: 76,
+    paddingHorizontal: space.xs,
+    paddingBottom: space.md,
+  },
+  idleField: { height: TOUCH_TARGET },
+  toolsBesideField: { maxWidth: '55%' },
 })

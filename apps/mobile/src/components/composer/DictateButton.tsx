@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { space, tones, wash } from '../../theme'
+import { tones, wash } from '../../theme'
 import { IconButton } from '../ui/IconButton'
 import { ExplanationSheet } from './ExplanationSheet'
 
@@ -28,14 +28,14 @@ export function DictateButton({ sessionId }: { sessionId: string }) {
         icon={AudioLines}
         tone="failed"
         onPress={dictation.stop}
-        style={[styles.button, styles.listening]}
+        style={styles.listening}
       />
     )
   }
 
   return (
     <>
-      <IconButton kind="quiet" label="Dictate" icon={Mic} onPress={run} style={styles.button} />
+      <IconButton kind="quiet" label="Dictate" icon={Mic} onPress={run} />
       {error && error !== dismissedError && (
         <ExplanationSheet
           title="Can’t dictate"
@@ -48,6 +48,5 @@ export function DictateButton({ sessionId }: { sessionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  button: { marginRight: space.xs },
   listening: { borderWidth: 1, borderColor: tones.failed, backgroundColor: wash('failed') },
 })

@@ -31,6 +31,7 @@ export function SendButton({ session, canSend, blocker, onSend }: Props) {
       icon={ArrowUp}
       disabled={!canSend}
       onPress={send.run}
+      style={styles.send}
     />
   )
 }
@@ -48,6 +49,7 @@ export function StopButton({ sessionId }: { sessionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  stop: { ...centered, borderRadius: radius.control, backgroundColor: colors.destructiveFill },
+  send: { borderRadius: radius.card },
+  stop: { ...centered, borderRadius: radius.card, backgroundColor: colors.destructiveFill },
   square: { width: 14, height: 14, borderRadius: 3, backgroundColor: tones.onFill },
 })

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.sm,
     paddingHorizontal: space.inset,
-    paddingVertical: space.xs,
+    paddingTop: space.sm,
   },
   length: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 })

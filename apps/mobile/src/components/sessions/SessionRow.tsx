@@ -8,8 +8,9 @@ import { useMac } from '../../hooks/common/useMac'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { useOpenSession } from '../../hooks/sessions/useOpenSession'
+import { useSessionPreview } from '../../hooks/sessions/useSessionPreview'
 import { describeSessionState } from '../../services/sessions/describeSessionState'
-import { row, space } from '../../theme'
+import { row, space, textVariants } from '../../theme'
 import { IconButton } from '../ui/IconButton'
 import { Status } from '../ui/Status'
 import { SwipeRow } from '../ui/SwipeRow'
@@ -33,6 +34,7 @@ export function SessionRow({ session, when, onTask }: Props) {
   const activity = useStore(activityStore, ({ bySession }) => bySession[session.id])
   const agentLabel = useAgentLabel(session.agentId)
   const projectName = useProjectName(session.projectPath)
+  const preview = useSessionPreview(session)
   const openSession = useOpenSession()
 
   const showMenu = () => onTask({ name: 'menu', session })
@@ -47,12 +49,21 @@ export function SessionRow({ session, when, onTask }: Props) {
       <View style={row}>
         <Touchable
           aria-label={`${session.title}, ${place}, ${state?.label ?? when}`}
+          accessibilityHint={preview}
           onPress={() => openSession(session.id)}
           onLongPress={showMenu}
           style={styles.session}
         >
           <Text variant="strong" numberOfLines={2}>
             {session.title}
+          </Text>
+          <Text
+            variant="small"
+            tone={activity === 'waiting' ? 'warning' : 'secondary'}
+            numberOfLines={1}
+            style={styles.preview}
+          >
+            {preview}
           </Text>
           <View style={styles.details}>
             <Text variant="small" tone="faint" numberOfLines={1} style={styles.place}>
@@ -82,6 +93,8 @@ export function SessionRow({ session, when, onTask }: Props) {
 
 const styles = StyleSheet.create({
   session: { flex: 1, paddingLeft: space.inset, paddingVertical: space.md - 1 },
+  // The row keeps its height while its last message is being read.
+  preview: { minHeight: textVariants.small.lineHeight, marginBottom: 2 },
   details: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   place: { flexShrink: 1 },
   options: { alignSelf: 'stretch' },

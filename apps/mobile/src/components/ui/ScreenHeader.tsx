@@ -11,16 +11,19 @@ import { Text } from './Text'
 interface Props {
   title?: string
   subtitle?: string
+  hasBackButton?: boolean
   /** Buttons for the right-hand end. */
   children?: ReactNode
 }
 
-export function ScreenHeader({ title, subtitle, children }: Props) {
+export function ScreenHeader({ title, subtitle, hasBackButton = true, children }: Props) {
   const navigation = useNavigation()
 
   return (
     <HeaderBar>
-      <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
+      {hasBackButton && (
+        <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
+      )}
       <View style={styles.titles}>
         {title !== undefined && (
           <Text role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle">

@@ -4,16 +4,25 @@ import { useStore } from 'zustand'
 
 import { useMac } from '../common/useMac'
 
-/** Opens the current chat on the Mac, and follows what its agent can do. */
+/**
+ * Opens the current chat on the Mac, and follows what its agent can do. In a project that the user
+ * has neither picked nor used, the agent starts only at `start`.
+ */
 export function useChatCapabilities() {
-  const { chatOptions, chatOptionStore } = useMac().composer
-  const { sessionId, agentId, projectPath } = chatOptions.currentChat()
-  const opened = useQuery({
-    queryKey: ['chatCapabilities', sessionId, agentId, projectPath],
-    queryFn: chatOptions.open,
-  })
-  const capabilities = useStore(chatOptionStore, (state) => state.capabilities)
-  const error = opened.error && !opened.isFetching ? toFarperchError(opened.error) : undefined
+  const { sessions, composer } = useMac()
+  const session = useStore(sessions.store, ({ current }) => current)
+  const capabilities = useStore(composer.chatOptionStore, (state) => state.capabilities)
 
-  return { capabilities, error, reload: () => void opened.refetch() }
+  const opened = useQuery({
+    queryKey: ['chatCapabilities', session.id, session.agentId, sessions.projectPathOf(session)],
+    queryFn: composer.chatOptions.open,
+    enabled: sessions.isProjectTrusted(session),
+  })
+
+  return {
+    capabilities,
+    isStarting: opened.isFetching,
+    error: opened.error && !opened.isFetching ? toFarperchError(opened.error) : undefined,
+    start: () => void opened.refetch(),
+  }
 }

@@ -128,6 +128,7 @@ export async function createTurnService(dependencies: Dependencies) {
     if (chunk.kind === 'title') {
       runInBackground(sessions.takeAgentTitle(turn.sessionId, chunk.title))
     }
+    if (chunk.kind === 'usage') runInBackground(sessions.noteUsage(turn.sessionId, chunk))
     if (chunk.kind === 'end') runInBackground(liveTurns.saveNow())
     chunks.emit(chunk, turn)
   }

@@ -70,11 +70,27 @@ test('completing a trigger changes nothing around it', () => {
   )
 })
 
+test.each([
+  ['rces/Old.swift is slow', '@main.swift is slow'],
+  ['rces/Old.swift, please', '@main.swift, please'],
+])('a file picked inside a mention replaces all of it: %s', (after, text) => {
+  const typing = typingBetween('@Sou', after)
+
+  expect(completeTrigger(typing, findTrigger(typing), '@main.swift').text).toBe(text)
+})
+
+test.each([
+  ['see @Notes.md.', 1],
+  ['see @Notes.md.bak', 0],
+])('%j mentions Notes.md %d times', (text, count) => {
+  expect(listMentioned({ text, filePaths: ['/Tides/Notes.md'] })).toHaveLength(count)
+})
+
 test('a mention of any file name is found again', () => {
   fc.assert(
     fc.property(anyText, anyName, anyName, (words, folder, name) => {
       const filePaths = [`/Tides/${folder}/${name}`]
-      const text = words + toMention(`${folder}/${name}`) + words
+      const text = `${words}${toMention(`${folder}/${name}`)} ${words}`
 
       expect(listMentioned({ text, filePaths, images: [] })).toEqual(filePaths)
     }),

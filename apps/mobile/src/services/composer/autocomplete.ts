@@ -9,6 +9,8 @@ const MAX_TRIGGER_LENGTH = 200
 const COMMAND_SO_FAR = /^\s*\/([^\s/]*)$/
 /** An @ inside a word belongs to an address. */
 const MENTION_SO_FAR = /(?:^|[\s(])@([^\s@]*)$/
+/** From the cursor to the word's end, without the punctuation that closes it. */
+const REST_OF_WORD = /^\S*[^\s.,;:!?)]/
 
 export interface Typing {
   text: string
@@ -37,11 +39,14 @@ export function findTrigger({ text, cursor }: Typing): Trigger | undefined {
   return file === undefined ? undefined : { kind: 'file', query: file }
 }
 
-/** Puts the finished word and a space in the trigger's place. */
+/** Puts the finished word in the place of the whole word at the cursor. */
 export function completeTrigger({ text, cursor }: Typing, trigger: Trigger, word: string): Typing {
   const signAt = cursor - trigger.query.length - 1
-  const start = `${text.slice(0, signAt)}${word} `
-  return { text: start + text.slice(cursor).replace(/^ /, ''), cursor: start.length }
+  const rest = text.slice(cursor).replace(REST_OF_WORD, '')
+  const isBeforePunctuation = /^\S/.test(rest)
+
+  const start = text.slice(0, signAt) + word + (isBeforePunctuation ? '' : ' ')
+  return { text: start + rest.replace(/^ /, ''), cursor: start.length }
 }
 
 /** Makes room for another word, unless there is some already. */

@@ -1,12 +1,12 @@
 import type { ChatCapabilities, Choice, Params } from '@farperch/protocol'
 
-import type { ChatChoiceTable, ChatSetting } from '../../db/chatChoiceTable'
-import type { Session } from '../../db/sessionTable'
+import type { ChatChoiceTable } from '../../db/chatChoiceTable'
+import type { ChatChoices, Session } from '../../db/sessionTable'
 import type { ChatOptionStore } from '../../stores/chatOptionStore'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { Connection } from '../connection/connection'
 import type { SessionService } from '../sessions/sessionService'
-import { findChoice } from './choices'
+import { findSeeds, readChoices, SEEDING_OPTION_IDS } from './choices'
 
 type Chat = Params<'agent.open'>
 
@@ -28,44 +28,73 @@ export const isSameChat = (one: Chat, other: Chat) =>
 
 export function createChatOptionService(dependencies: Dependencies) {
   const { connection, chatChoiceTable, chatOptionStore, sessionStore, sessions } = dependencies
+  const currentSession = () => sessionStore.getState().current
 
-  /** How the bridge is to open this session's chat. */
-  function describeChat(session: Session): Chat {
-    const { choices } = chatOptionStore.getState()
-    const place = { agentId: session.agentId, projectPath: sessions.projectPathOf(session) }
+  /** A chat follows the seeds until its agent has taken a prompt. */
+  function choicesOf(session: Session): ChatChoices {
+    if (session.remoteSessionId) return session.choices
+
+    const { seeds } = chatOptionStore.getState()
     return {
-      ...place,
-      sessionId: session.id,
-      remoteSessionId: session.remoteSessionId ?? undefined,
-      modelId: findChoice(choices, place, 'model')?.id,
-      modeId: findChoice(choices, place, 'mode')?.id,
+      ...findSeeds(seeds, session.agentId, sessions.projectPathOf(session)),
+      ...session.choices,
     }
   }
 
-  const currentChat = () => describeChat(sessionStore.getState().current)
+  /** How the bridge is to open this session's chat. */
+  function describeChat(session: Session): Chat {
+    const { model, mode, ...others } = choicesOf(session)
 
-  function showCapabilitiesIfCurrent(chat: Chat, capabilities: ChatCapabilities): void {
+    return {
+      sessionId: session.id,
+      agentId: session.agentId,
+      projectPath: sessions.projectPathOf(session),
+      remoteSessionId: session.remoteSessionId ?? undefined,
+      modelId: model?.id,
+      modeId: mode?.id,
+      options: Object.fromEntries(Object.entries(others).map(([key, { id }]) => [key, id])),
+    }
+  }
+
+  const currentChat = () => describeChat(currentSession())
+
+  async function saveChoices(session: Session, choices: ChatChoices): Promise<void> {
+    const isChanged = JSON.stringify(choices) !== JSON.stringify(session.choices)
+    if (isChanged) await sessions.update(session.id, { choices })
+  }
+
+  /** Makes the seeds the chat's own, so that a choice in another chat no longer changes it. */
+  const pinChoices = (session: Session) => saveChoices(session, choicesOf(session))
+
+  /** The session keeps what its agent reports, so the chat reopens as it was last seen. */
+  async function applyCapabilities(chat: Chat, capabilities: ChatCapabilities): Promise<void> {
+    const session = sessions.find(chat.sessionId)
+    if (!session || !isSameChat(chat, describeChat(session))) return
+
+    await saveChoices(session, readChoices(capabilities))
     if (isSameChat(chat, currentChat())) chatOptionStore.setState({ capabilities })
   }
 
-  /** Opens the current chat on the Mac, and learns what its agent offers. */
+  /** Opens the current chat on the Mac, and learns what its agent can do. */
   async function open(): Promise<ChatCapabilities> {
     const chat = currentChat()
     const capabilities = await connection.call('agent.open', chat)
-    showCapabilitiesIfCurrent(chat, capabilities)
+    await applyCapabilities(chat, capabilities)
     return capabilities
   }
 
   /** A choice is remembered only once the agent has taken it. */
-  async function choose(setting: ChatSetting, { id, label }: Choice): Promise<void> {
-    const chat = { ...currentChat(), ...(setting === 'model' ? { modelId: id } : { modeId: id }) }
-    const capabilities = await connection.call('agent.configure', chat)
+  async function choose(optionId: string, { id, label }: Choice): Promise<void> {
+    const session = currentSession()
+    const choices = { ...session.choices, [optionId]: { id, label } }
+    const chat = describeChat({ ...session, choices })
+    await applyCapabilities(chat, await connection.call('agent.configure', chat))
+    if (!SEEDING_OPTION_IDS.includes(optionId)) return
 
     const { agentId, projectPath = '' } = chat
-    await chatChoiceTable.save({ agentId, projectPath, setting, id, label })
-    chatOptionStore.setState({ choices: await chatChoiceTable.list() })
-    showCapabilitiesIfCurrent(chat, capabilities)
+    await chatChoiceTable.save({ agentId, projectPath, optionId, id, label })
+    chatOptionStore.setState({ seeds: await chatChoiceTable.list() })
   }
 
-  return { describeChat, currentChat, open, choose }
+  return { describeChat, currentChat, pinChoices, applyCapabilities, open, choose }
 }

@@ -1,36 +1,41 @@
-import type { AgentId } from '@farperch/protocol'
+import type { AgentId, ChatCapabilities, ChatOption, Choice } from '@farperch/protocol'
 
-import type { ChatChoice, ChatSetting } from '../../db/chatChoiceTable'
-import type { ChatOptionState } from '../../stores/chatOptionStore'
+import type { ChatChoice } from '../../db/chatChoiceTable'
+import type { ChatChoices } from '../../db/sessionTable'
 
-/** The bridge opens a chat in this mode unless it is told another. */
-const DEFAULT_MODE_LABEL = 'Ask first'
+/** Only these carry over to the next chat. Any other option may be a permission. */
+export const SEEDING_OPTION_IDS = ['model', 'effort']
 
-interface AgentInProject {
-  agentId: AgentId
-  projectPath?: string
+export function listOptions({ models, modes, options = [] }: ChatCapabilities): ChatOption[] {
+  return [
+    ...(modes ? [{ ...modes, id: 'mode', label: 'Mode' }] : []),
+    ...(models ? [{ ...models, id: 'model', label: 'Model' }] : []),
+    ...options,
+  ]
 }
 
-export function findChoice(
-  choices: ChatChoice[],
-  { agentId, projectPath = '' }: AgentInProject,
-  setting: ChatSetting,
-): ChatChoice | undefined {
-  return choices.find(
-    (choice) =>
-      choice.agentId === agentId &&
-      choice.projectPath === projectPath &&
-      choice.setting === setting,
+/** An agent can be set to a choice that it does not list, such as a model from its own config. */
+export function currentChoiceOf({ choices, currentId }: ChatOption): Choice {
+  return { id: currentId, label: choices.find(({ id }) => id === currentId)?.label ?? currentId }
+}
+
+export function readChoices(capabilities: ChatCapabilities): ChatChoices {
+  return Object.fromEntries(
+    listOptions(capabilities).map((option) => [option.id, currentChoiceOf(option)]),
   )
 }
 
-/** The mode that the chat is in, or else the one it will open in. Some agents have none. */
-export function nameMode(
-  { capabilities, choices }: ChatOptionState,
-  chat: AgentInProject,
-): string | undefined {
-  if (!capabilities) return findChoice(choices, chat, 'mode')?.label ?? DEFAULT_MODE_LABEL
+/** What was last picked for the agent in this project, or else in any. */
+export function findSeeds(seeds: ChatChoice[], agentId: AgentId, projectPath = ''): ChatChoices {
+  const anywhere = seeds.filter((seed) => seed.agentId === agentId)
+  const inProject = anywhere.filter((seed) => seed.projectPath === projectPath)
 
-  const { modes } = capabilities
-  return modes?.choices.find(({ id }) => id === modes.currentId)?.label
+  return Object.fromEntries(
+    [...anywhere, ...inProject].map(({ optionId, id, label }) => [optionId, { id, label }]),
+  )
+}
+
+/** Codex has its planning as an option apart from its mode. While it is on, it says the most. */
+export function nameMode(choices: ChatChoices): string | undefined {
+  return (Object.values(choices).find(({ id }) => id === 'plan') ?? choices.mode)?.label
 }

@@ -72,7 +72,8 @@ export async function createComposer(dependencies: Dependencies) {
     chatOptionStore,
     draftStore,
     projectStore: projects.store,
-    sessionStore,
+    sessions,
+    runInBackground,
   })
   onClose(dictation.stop)
 

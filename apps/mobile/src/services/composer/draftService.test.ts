@@ -147,3 +147,15 @@ test('a file whose mention was deleted is not sent', async () => {
 
   expect(await until(() => bridge.received('agent.send')[0])).toMatchObject({ filePaths: [] })
 })
+
+test('a mention means the new project’s file after a project change', async () => {
+  const { mac, bridge, session, send } = await startComposer()
+  await mac.composer.drafts.addMention(session().id, 'read @README.md ', README)
+  await mac.composer.drafts.switchTo({ projectPath: OTHER_PROJECT })
+
+  await send()
+
+  expect(await until(() => bridge.received('agent.send')[0])).toMatchObject({
+    filePaths: [`${OTHER_PROJECT}/README.md`],
+  })
+})

@@ -51,7 +51,7 @@ export function createDraftService(dependencies: Dependencies) {
 
     await (isKept ? draftTable.save(sessionId, draft) : draftTable.remove(sessionId))
     if (isKept) await sessions.pinProject(sessionId)
-    if (isKept !== hasContent(before)) await sessions.reload()
+    if (isKept !== hasContent(before)) await sessions.refresh(sessionId)
   }
 
   /** Adds words and quotes to a session's draft, but for those that it already holds. */
@@ -114,7 +114,9 @@ export function createDraftService(dependencies: Dependencies) {
   /** The draft is emptied only once `send` has it safe. */
   async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
     const draft = read(sessionId)
-    await send({ text: joinQuotes(draft), images: draft.images, filePaths: listMentioned(draft) })
+    const session = sessions.find(sessionId)
+    const filePaths = listMentioned(draft, session && sessions.projectPathOf(session))
+    await send({ text: joinQuotes(draft), images: draft.images, filePaths })
 
     // The user may have typed on while the prompt was being saved.
     const { text } = read(sessionId)

@@ -1,10 +1,11 @@
-import { toFarperchError } from '@farperch/protocol'
+import { type ChatCapabilities, toFarperchError } from '@farperch/protocol'
 
 import type { ChatOptionStore } from '../../stores/chatOptionStore'
 import type { DraftStore } from '../../stores/draftStore'
 import type { ProjectStore } from '../../stores/projectStore'
-import type { SessionStore } from '../../stores/sessionStore'
+import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
+import type { SessionService } from '../sessions/sessionService'
 import { type ChatOptionService, isSameChat } from './chatOptionService'
 
 /** The bridge closes idle chats without a word, and asking for one that is still open is cheap. */
@@ -16,29 +17,33 @@ interface Dependencies {
   chatOptionStore: ChatOptionStore
   draftStore: DraftStore
   projectStore: ProjectStore
-  sessionStore: SessionStore
+  sessions: SessionService
+  runInBackground: RunInBackground
 }
 
 /** Starts the agent while the user types, and keeps the store's capabilities true to the current chat. */
 export function keepChatReady(dependencies: Dependencies): void {
-  const { connection, chatOptions, chatOptionStore, draftStore, projectStore, sessionStore } =
-    dependencies
+  const { connection, chatOptions, chatOptionStore, draftStore, projectStore } = dependencies
+  const { sessions, runInBackground } = dependencies
+  const currentSession = () => sessions.store.getState().current
   let chat = chatOptions.currentChat()
   let nextOpenAt = 0
 
   function openIfWriting(): void {
     const hasDraft = draftStore.getState()[chat.sessionId] !== undefined
     if (!hasDraft || Date.now() < nextOpenAt) return
+    // An agent can run a project's own code as it starts, as Claude Code does with its hooks.
+    if (!sessions.isProjectTrusted(currentSession())) return
 
     nextOpenAt = Date.now() + REOPEN_AFTER_MS
     // A failure must not interrupt the typing. Send meets it again, and shows it.
     chatOptions.open().catch(toFarperchError)
   }
 
-  function openAfresh(): void {
+  function reopen(): void {
     nextOpenAt = 0
     // A chat with a past may have been handed to a terminal, so it waits for a keystroke.
-    if (sessionStore.getState().current.remoteSessionId === null) openIfWriting()
+    if (currentSession().remoteSessionId === null) openIfWriting()
   }
 
   function followCurrentChat(): void {
@@ -47,18 +52,23 @@ export function keepChatReady(dependencies: Dependencies): void {
 
     chat = current
     chatOptionStore.setState({ capabilities: undefined })
-    openAfresh()
+    reopen()
+  }
+
+  function handleCapabilities(sessionId: string, capabilities: ChatCapabilities): void {
+    const session = sessions.find(sessionId)
+    const isOpen = sessionId === chat.sessionId && chatOptionStore.getState().capabilities
+    // Until an empty chat is open, an event for it is about the agent or project that it had before.
+    if (!session || (session.isEmpty && !isOpen)) return
+
+    runInBackground(chatOptions.applyCapabilities(chatOptions.describeChat(session), capabilities))
   }
 
   draftStore.subscribe((drafts, before) => {
     if (drafts[chat.sessionId] !== before[chat.sessionId]) openIfWriting()
   })
-  sessionStore.subscribe(followCurrentChat)
+  sessions.store.subscribe(followCurrentChat)
   projectStore.subscribe(followCurrentChat)
-  connection.onConnect(openAfresh)
-  connection.on('agent.offer', ({ sessionId, offer: capabilities }) => {
-    // Until this chat is open, news of its session is about the agent or project that it had before.
-    const isOpen = chatOptionStore.getState().capabilities !== undefined
-    if (isOpen && sessionId === chat.sessionId) chatOptionStore.setState({ capabilities })
-  })
+  connection.onConnect(reopen)
+  connection.on('agent.offer', ({ sessionId, offer }) => handleCapabilities(sessionId, offer))
 }

@@ -29,6 +29,7 @@ export function createPromptSender({
     const chat = chatOptions.describeChat(session)
     const { text, images, filePaths } = turn.prompt
 
+    await chatOptions.pinChoices(session)
     if (images.length > 0) await uploadImages(turn, isWanted)
     if (!isWanted()) return undefined
 

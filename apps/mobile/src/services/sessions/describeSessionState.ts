@@ -2,14 +2,13 @@ import type { Session } from '../../db/sessionTable'
 import type { Activity } from '../../stores/activityStore'
 import type { Tone } from '../../theme'
 
-/** The one thing about a session that most wants the user's eye, if anything does. */
+/** The session's most urgent state, if it has any. */
 export function describeSessionState(
-  { isUnread, hasDraft }: Session,
+  { isUnread }: Session,
   activity?: Activity,
 ): { label: string; tone: Tone } | undefined {
-  if (activity === 'waiting') return { label: 'Needs approval', tone: 'warning' }
+  if (activity === 'waiting') return { label: 'Needs you', tone: 'warning' }
   if (activity === 'working') return { label: 'Working', tone: 'accent' }
-  if (isUnread) return { label: 'Unread', tone: 'good' }
 
-  return hasDraft ? { label: 'Draft', tone: 'faint' } : undefined
+  return isUnread ? { label: 'Unread', tone: 'good' } : undefined
 }

@@ -1,4 +1,4 @@
-import { type AgentId, FarperchError } from '@farperch/protocol'
+import { type AgentId, FarperchError, type Usage } from '@farperch/protocol'
 
 import { createSessionTable, type Session, type SessionChanges } from '../../db/sessionTable'
 import type { Database } from '../../device/database'
@@ -56,17 +56,33 @@ export async function createSessionService({
     return { sessions, current }
   }
 
-  async function reload(openedId?: string): Promise<void> {
+  /** Reads the whole list again, after sessions were added or deleted in the database. */
+  async function reload(): Promise<void> {
     const sessions = await sessionTable.list()
     sessionStore.setState(({ current }) => ({
       sessions,
-      current: sessions.find(({ id }) => id === (openedId ?? current.id)) ?? current,
+      current: sessions.find(({ id }) => id === current.id) ?? current,
     }))
+  }
+
+  /** Reads one session again, so that a change to it costs the same in a list of any length. */
+  async function refresh(sessionId: string, { movesToTop = false } = {}): Promise<void> {
+    const session = await sessionTable.read(sessionId)
+
+    sessionStore.setState(({ sessions: before, current }) => {
+      const sessions = before.slice()
+      const index = sessions.findIndex(({ id }) => id === sessionId)
+      const isNew = index === -1
+
+      if (!isNew) sessions.splice(index, 1)
+      if (session) sessions.splice(isNew || movesToTop ? 0 : index, 0, session)
+      return { sessions, current: session?.id === current.id ? session : current }
+    })
   }
 
   async function update(sessionId: string, changes: SessionChanges): Promise<void> {
     await sessionTable.update(sessionId, changes)
-    await reload()
+    await refresh(sessionId)
   }
 
   async function removeIfAbandoned(sessionId: string): Promise<void> {
@@ -74,16 +90,18 @@ export async function createSessionService({
     if (!session || !isBlank(session) || sessionId === sessionStore.getState().current.id) return
 
     await sessionTable.remove(sessionId)
-    await reload()
+    await refresh(sessionId)
   }
 
   async function open(sessionId: string): Promise<void> {
-    const leftId = sessionStore.getState().current.id
-
     await sessionTable.markOpened(sessionId)
-    await reload(sessionId)
-    if (!find(sessionId)) throw new FarperchError('not_found', 'That session has been deleted.')
+    await refresh(sessionId)
 
+    const opened = find(sessionId)
+    if (!opened) throw new FarperchError('not_found', 'That session has been deleted.')
+
+    const leftId = sessionStore.getState().current.id
+    sessionStore.setState({ current: opened })
     await removeIfAbandoned(leftId)
   }
 
@@ -95,9 +113,11 @@ export async function createSessionService({
   async function switchTo(change: SessionStart): Promise<void> {
     const { id, isEmpty, agentId, projectPath } = sessionStore.getState().current
     const wanted = { agentId, projectPath, ...change }
-    if (wanted.agentId === agentId && wanted.projectPath === projectPath) return
+    const isSame = wanted.agentId === agentId && wanted.projectPath === projectPath
+    if (!isSame && !isEmpty) return startNew(wanted)
 
-    await (isEmpty ? update(id, { ...change, remoteSessionId: null }) : startNew(wanted))
+    if (!isSame) await update(id, { ...change, remoteSessionId: null, choices: {} })
+    if (change.projectPath) await update(id, { isProjectPicked: true })
   }
 
   async function openLatestIn(projectPath: string): Promise<void> {
@@ -105,11 +125,20 @@ export async function createSessionService({
       .getState()
       .sessions.find((session) => session.projectPath === projectPath)
     await (latest ? open(latest.id) : startNew({ projectPath }))
+    await switchTo({ projectPath })
   }
 
   /** Until its first prompt, a session that was given no project goes with the last one used. */
   function projectPathOf({ projectPath, isEmpty }: Session): string | undefined {
     return projectPath ?? (isEmpty ? projects.store.getState().projects[0]?.path : undefined)
+  }
+
+  /** True once the user has picked the session's project, or has sent a prompt in it. */
+  function isProjectTrusted(session: Session): boolean {
+    const projectPath = projectPathOf(session) ?? null
+    const hasPromptThere = (other: Session) => !other.isEmpty && other.projectPath === projectPath
+
+    return session.isProjectPicked || sessionStore.getState().sessions.some(hasPromptThere)
   }
 
   /** What is written for a project must stay with it, whichever project is used next. */
@@ -124,7 +153,7 @@ export async function createSessionService({
   async function notePrompt({ id, projectPath }: Session, text: string): Promise<void> {
     await sessionTable.titleFromPrompt(id, toTitle(text) || 'Image')
     await sessionTable.markUpdated(id)
-    await reload()
+    await refresh(id, { movesToTop: true })
 
     if (projectPath) await projects.markUsed(projectPath)
   }
@@ -134,7 +163,12 @@ export async function createSessionService({
     if (!title) return
 
     await sessionTable.titleFromAgent(sessionId, title)
-    await reload()
+    await refresh(sessionId)
+  }
+
+  async function noteUsage(sessionId: string, { context, cost, limits }: Usage): Promise<void> {
+    await sessionTable.mergeUsage(sessionId, { context, cost, limits })
+    await refresh(sessionId)
   }
 
   async function rename(sessionId: string, text: string): Promise<void> {
@@ -144,16 +178,20 @@ export async function createSessionService({
   return {
     store: sessionStore,
     find,
+    readLastMessage: sessionTable.readLastMessage,
     reload,
+    refresh,
     update,
     open,
     startNew,
     switchTo,
     openLatestIn,
     projectPathOf,
+    isProjectTrusted,
     pinProject,
     notePrompt,
     takeAgentTitle,
+    noteUsage,
     rename,
   }
 }

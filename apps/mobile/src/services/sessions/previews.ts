@@ -1,0 +1,35 @@
+import { countOf, shorten } from '@farperch/protocol'
+
+import type { LastMessage } from '../../db/sessionTable'
+import type { Draft } from '../../types/draft'
+import { splitQuotes } from '../code/quotes'
+import { toOneLine } from '../common/toOneLine'
+
+/** More than a tablet's row can show. */
+const MAX_PREVIEW_LENGTH = 200
+
+const FENCED_CODE = /```[^]*?(?:```|$)/g
+const LINK = /!?\[([^\]]*)\]\([^)]*\)/g
+const MARKDOWN_MARKS = /^(?:#+|>|[-*]) |\*\*|`/gm
+
+const toLine = (text: string) => toOneLine(shorten(text, MAX_PREVIEW_LENGTH))
+
+export function previewDraft({ text, quotes = [], images }: Draft): string {
+  const attached = images.length > 0 ? countOf(images.length, 'image') : ''
+  return toLine(text) || (quotes[0]?.source ?? attached)
+}
+
+/** A reply opens with what the agent set out to do, and closes with what came of it. */
+function previewReply(markdown: string): string {
+  const paragraphs = markdown.replace(FENCED_CODE, '\n\n').split('\n\n')
+  const isProse = (paragraph: string) => /^\s*[^\s|]/.test(paragraph)
+  const last = shorten(paragraphs.findLast(isProse) ?? markdown, MAX_PREVIEW_LENGTH * 2)
+
+  return toLine(last.replace(LINK, '$1').replace(MARKDOWN_MARKS, ''))
+}
+
+export function previewMessage({ role, text }: LastMessage): string {
+  if (role === 'agent') return previewReply(text)
+
+  return `You: ${previewDraft({ ...splitQuotes(text), images: [], filePaths: [] }) || 'Image'}`
+}
