@@ -1,12 +1,17 @@
 import { join } from 'node:path'
 
+import { BUILT_IN_SLOTS } from '@farperch/bridge/src/agents/slots'
 import { startBridge } from '@farperch/bridge/src/startBridge'
 import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
+import type { AgentId } from '@farperch/protocol'
 
 import { createDemoDesktop } from './desktop/demoDesktop'
 import { layOutScratchProjects } from './scratchProjects'
 import { createStandInHost } from './standInHost'
 import { createDemoXcode } from './xcode/demoXcode'
+
+/** The other Mac lacks it, to show an agent that is unavailable. */
+const MAC_WITH_CURSOR = 'Travel MacBook'
 
 export type DemoMac = Awaited<ReturnType<typeof startDemoMac>>
 
@@ -15,13 +20,18 @@ export async function startDemoMac(homeFolder: string, name: string, port: numbe
   const projectsFolder = join(homeFolder, 'Developer')
   await layOutScratchProjects(projectsFolder)
 
-  const agent = (memory: string) =>
-    scriptProgram(join(__dirname, 'agent/main.ts'), join(homeFolder, memory), projectsFolder)
-  // Cursor is left out, to show an agent that is unavailable.
+  const agent = (memory: string, agentId: AgentId) =>
+    scriptProgram(
+      join(__dirname, 'agent/main.ts'),
+      join(homeFolder, memory),
+      projectsFolder,
+      BUILT_IN_SLOTS[agentId].askFirstModeId ?? '',
+    )
   const programs = {
-    'claude-agent-acp': agent('.terminal-agent'),
-    'codex-acp': agent('.cli-agent'),
-    copilot: agent('.editor-assistant'),
+    'claude-agent-acp': agent('.terminal-agent', 'terminalAgent'),
+    'codex-acp': agent('.cli-agent', 'cliAgent'),
+    copilot: agent('.editor-assistant', 'editorAssistant'),
+    ...(name === MAC_WITH_CURSOR && { 'cursor-agent': agent('.ai-editor', 'aiEditor') }),
     ...createDemoXcode(homeFolder),
   }
   const { desktop, controls: desktopControls } = createDemoDesktop()

@@ -13,14 +13,14 @@ import {
 } from '@agentclientprotocol/sdk'
 
 import { openMemory, type SavedChat, userSays } from './memory'
-import { describeOptions } from './options'
+import { describeOptions, FIRST_CHOICES } from './options'
+import { answerReadOnly, reportUsage } from './scenes/usageScenes'
 import { COMMANDS, playScript } from './script'
 
-const [memoryFolder = '', projectsFolder = ''] = process.argv.slice(2)
+const [memoryFolder = '', projectsFolder = '', askFirstModeId = ''] = process.argv.slice(2)
 const memory = openMemory(memoryFolder, projectsFolder)
 
-// Like the real agents, it starts in a mode that does not ask.
-const chosen: Record<string, string | boolean> = { model: 'careful', mode: 'auto' }
+const chosen = { ...FIRST_CHOICES }
 let chat: SavedChat
 let turn = new AbortController()
 
@@ -34,7 +34,7 @@ async function open(client: AgentContext, opened: SavedChat, replay: SessionUpda
     await client.notify('session/update', { sessionId: chat.sessionId, update })
   }
 
-  return { sessionId: chat.sessionId, configOptions: describeOptions(chosen) }
+  return { sessionId: chat.sessionId, configOptions: describeOptions(chosen, askFirstModeId) }
 }
 
 async function answer(
@@ -53,16 +53,18 @@ async function answer(
   chat.title ??= text
   memory.save(chat)
   try {
-    await playScript({
+    const stage = {
       client,
       sessionId,
       cwd: chat.cwd,
       prompt,
       text,
-      asksFirst: chosen.mode === 'default',
+      asksFirst: chosen.mode === askFirstModeId,
       signal,
       send,
-    })
+    }
+    await reportUsage(stage, chosen)
+    await (chosen.mode === 'plan' ? answerReadOnly(stage) : playScript(stage))
     return { stopReason: 'end_turn' }
   } catch (error) {
     if (signal.aborted) return { stopReason: 'cancelled' }
@@ -94,7 +96,7 @@ agent({ name: 'farperch-demo' })
   }))
   .onRequest('session/set_config_option', ({ params }) => {
     chosen[params.configId] = params.value
-    return { configOptions: describeOptions(chosen) }
+    return { configOptions: describeOptions(chosen, askFirstModeId) }
   })
   .onRequest('session/prompt', ({ client, params }) => answer(client, params))
   .onNotification('session/cancel', () => turn.abort())

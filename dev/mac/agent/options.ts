@@ -1,23 +1,44 @@
-import type { SessionConfigOption } from '@agentclientprotocol/sdk'
+import type { SessionConfigOption, SessionConfigSelectOption } from '@agentclientprotocol/sdk'
 
-const CHOICES = {
-  model: [
-    { value: 'careful', name: 'Careful', description: 'The same script, by another name' },
-    { value: 'quick', name: 'Quick', description: 'The same script again' },
-  ],
-  mode: [
-    { value: 'default', name: 'Manual', description: 'Asks before each edit or command' },
-    { value: 'auto', name: 'Auto', description: 'Edits and runs without asking' },
-  ],
+const AUTO = { value: 'auto', name: 'Auto', description: 'Edits and runs without asking' }
+const PLAN = { value: 'plan', name: 'Plan', description: 'Only reads, and says what it would do' }
+const MANUAL = { name: 'Manual', description: 'Asks before each edit or command' }
+
+const MODELS = [
+  { value: 'careful', name: 'Careful', description: 'Has a choice of effort' },
+  { value: 'quick', name: 'Quick', description: 'Has no effort to choose' },
+]
+const EFFORTS = [
+  { value: 'low', name: 'Low', description: 'Uses less of the context' },
+  { value: 'high', name: 'High', description: 'Uses more of the context' },
+]
+const SPEEDS = [
+  { value: 'standard', name: 'Standard' },
+  { value: 'fast', name: 'Fast', description: 'Costs twice as much' },
+]
+
+export type Chosen = Record<string, string | boolean>
+
+/** Like the real agents, it starts in a mode that does not ask. */
+export const FIRST_CHOICES: Chosen = {
+  model: 'careful',
+  mode: 'auto',
+  thought_level: 'low',
+  speed: 'standard',
 }
 
-export function describeOptions(chosen: Record<string, string | boolean>): SessionConfigOption[] {
-  return Object.entries(CHOICES).map(([id, options]) => ({
-    type: 'select',
-    id,
-    name: id,
-    category: id,
-    currentValue: String(chosen[id]),
-    options,
-  }))
+/** With no `askFirstModeId` it stands in for Cursor, which has no mode that asks first. */
+export function describeOptions(chosen: Chosen, askFirstModeId: string): SessionConfigOption[] {
+  function select(id: string, name: string, options: SessionConfigSelectOption[]) {
+    const currentValue = String(chosen[id])
+    return { type: 'select' as const, id, name, category: id, currentValue, options }
+  }
+
+  const askingModes = askFirstModeId ? [{ ...MANUAL, value: askFirstModeId }] : []
+  return [
+    select('model', 'Model', MODELS),
+    select('mode', 'Mode', [...askingModes, AUTO, PLAN]),
+    ...(chosen.model === 'careful' ? [select('thought_level', 'Effort', EFFORTS)] : []),
+    select('speed', 'Speed', SPEEDS),
+  ]
 }

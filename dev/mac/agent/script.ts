@@ -10,6 +10,7 @@ import {
   speakLater,
   talkAtLength,
 } from './scenes/showcaseScenes'
+import { reachLimit } from './scenes/usageScenes'
 import { say, type Stage } from './stage'
 
 interface Scene extends AvailableCommand {
@@ -64,6 +65,7 @@ const SCENES: Scene[] = [
     cue: /\blater\b/i,
     play: speakLater,
   },
+  { name: 'limit', description: 'Reach a usage limit', cue: /\blimit\b/i, play: reachLimit },
   { name: 'crash', description: 'Crash in mid-reply', cue: /\bcrash\b/i, play: crash },
 ]
 

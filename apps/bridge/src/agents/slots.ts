@@ -18,7 +18,7 @@ export interface Slot {
   askFirstModeId?: string
 }
 
-const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
+export const BUILT_IN_SLOTS: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
   terminalAgent: {
     command: 'claude-agent-acp',
     args: [],
@@ -55,7 +55,7 @@ const BUILT_IN: Record<AgentId, Omit<Slot, 'id' | 'label'>> = {
 }
 
 export function slotFor(id: AgentId, config: Config): Slot {
-  const builtIn = { id, label: DEFAULT_AGENT_LABELS[id], ...BUILT_IN[id] }
+  const builtIn = { id, label: DEFAULT_AGENT_LABELS[id], ...BUILT_IN_SLOTS[id] }
   const custom = config.agents[id]
   if (!custom) return builtIn
 

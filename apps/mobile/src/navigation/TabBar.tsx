@@ -10,6 +10,7 @@ import { Glass } from '../components/ui/Glass'
 import { type Glyph, Icon } from '../components/ui/Icon'
 import { Text } from '../components/ui/Text'
 import { Touchable } from '../components/ui/Touchable'
+import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useMac } from '../hooks/common/useMac'
 import type { TabName } from '../hooks/common/useShowTab'
 import { centered, colors, readableColumn, space, tones } from '../theme'
@@ -29,6 +30,7 @@ interface TabProps {
 }
 
 function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
+  const isShortWindow = useIsShortWindow()
   const tone = isSelected ? 'accent' : 'faint'
   const label = badgeCount > 0 ? `${name}, ${badgeCount} unread` : name
 
@@ -38,14 +40,14 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, isShortWindow && styles.shortTab]}
     >
       <Icon glyph={ICONS[name]} size={22} tone={tone} />
       <Text variant="label" tone={tone} maxFontSizeMultiplier={1.1} style={styles.name}>
         {name}
       </Text>
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isShortWindow && styles.badgeAfterName]}>
           <Text variant="label" maxFontSizeMultiplier={1} style={styles.count}>
             {badgeCount}
           </Text>
@@ -62,7 +64,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   )
 
   return (
-    <Glass style={[styles.bar, { paddingBottom: Math.max(insets.bottom - space.sm, 0) }]}>
+    <Glass
+      style={[
+        styles.bar,
+        {
+          paddingBottom: Math.max(insets.bottom - space.sm, 0),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
@@ -82,6 +93,7 @@ const styles = StyleSheet.create({
   bar: { borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
   tabs: { ...readableColumn, flexDirection: 'row' },
   tab: { ...centered, flex: 1, gap: 3, paddingVertical: space.sm },
+  shortTab: { flexDirection: 'row', gap: 6, paddingVertical: 0 },
   name: { fontSize: 10 },
   badge: {
     ...centered,
@@ -93,5 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: space.xs,
     backgroundColor: tones.warning,
   },
+  badgeAfterName: { position: 'relative', top: 0, left: 0 },
   count: { color: colors.background, letterSpacing: 0 },
 })

@@ -5,7 +5,13 @@ import { useStore } from 'zustand'
 import { useMac } from '../../hooks/common/useMac'
 import { TranscriptList } from './TranscriptList'
 
-export function Transcript({ whenEmpty }: { whenEmpty: ReactNode }) {
+interface Props {
+  /** Stands above the conversation, and slides off while the user reads. */
+  header?: ReactNode
+  whenEmpty: ReactNode
+}
+
+export function Transcript({ header, whenEmpty }: Props) {
   const { transcriptStore, attention } = useMac().chat
   const loadCount = useStore(transcriptStore, (state) => state.loadCount)
   const isEmpty = useStore(transcriptStore, ({ turns }) => turns.length === 0)
@@ -17,5 +23,12 @@ export function Transcript({ whenEmpty }: { whenEmpty: ReactNode }) {
     }, [attention]),
   )
 
-  return isEmpty ? whenEmpty : <TranscriptList key={loadCount} />
+  if (!isEmpty) return <TranscriptList key={loadCount} header={header} />
+
+  return (
+    <>
+      {header}
+      {whenEmpty}
+    </>
+  )
 }

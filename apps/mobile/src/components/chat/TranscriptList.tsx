@@ -1,16 +1,26 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useFollowEnd } from '../../hooks/common/useFollowEnd'
 import { useMac } from '../../hooks/common/useMac'
+import { useSlidingHeader } from '../../hooks/common/useSlidingHeader'
 import type { Block } from '../../services/chat/transcript/blocks'
 import { createTranscriptReader } from '../../services/chat/transcript/transcriptBlocks'
 import type { Landing } from '../../stores/transcriptStore'
 import { space } from '../../theme'
 import { JumpToEndButton } from '../ui/JumpToEndButton'
+import { SLIDING_HEADER_HEIGHT, SlidingHeader } from '../ui/SlidingHeader'
 import { BlockRow } from './BlockRow'
 import { MessageMenu } from './MessageMenu'
 
@@ -23,7 +33,7 @@ function findLandingIndex(blocks: Block[], { role }: Landing): number {
   return role === 'user' ? 0 : Math.max(firstProse, 0)
 }
 
-export function TranscriptList() {
+export function TranscriptList({ header }: { header?: ReactNode }) {
   const { transcriptStore, transcript } = useMac().chat
   const { turns, hasLater, landing } = useStore(transcriptStore)
   const [readBlocks] = useState(createTranscriptReader)
@@ -34,6 +44,7 @@ export function TranscriptList() {
 
   const list = useRef<FlashListRef<Block>>(null)
   const { isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
+  const slidingHeader = useSlidingHeader()
   const [folds, setFolds] = useState<Record<string, boolean>>({})
   const [menuBlock, setMenuBlock] = useState<Block>()
 
@@ -70,6 +81,10 @@ export function TranscriptList() {
       <FlashList
         {...listProps}
         ref={list}
+        onScroll={(event) => {
+          listProps.onScroll(event)
+          slidingHeader.onScroll(event)
+        }}
         testID="transcript"
         data={blocks}
         renderItem={renderItem}
@@ -82,6 +97,7 @@ export function TranscriptList() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      <SlidingHeader place={slidingHeader.place}>{header}</SlidingHeader>
       {(isAwayFromEnd || hasLater) && (
         <JumpToEndButton onPress={hasLater ? loadEnd.run : jumpToEnd} />
       )}
@@ -92,5 +108,5 @@ export function TranscriptList() {
 
 const styles = StyleSheet.create({
   transcript: { flex: 1 },
-  content: { paddingBottom: space.lg },
+  content: { paddingTop: SLIDING_HEADER_HEIGHT, paddingBottom: space.lg },
 })

@@ -1,5 +1,6 @@
 import Compass from 'lucide-react-native/icons/compass'
 import GitCompare from 'lucide-react-native/icons/git-compare'
+import MessageSquare from 'lucide-react-native/icons/message-square'
 import Wrench from 'lucide-react-native/icons/wrench'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -11,10 +12,11 @@ import { useConnection } from '../../hooks/connection/useConnection'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
-import { space } from '../../theme'
+import { centered, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
+import { Shapes } from '../ui/Shapes'
 import { Text } from '../ui/Text'
 
 const MIN_HEIGHT_FOR_LARGE_TITLE = 640
@@ -43,10 +45,11 @@ export function FirstPrompts() {
       contentContainerStyle={styles.content}
     >
       <View style={styles.words}>
-        <Text role="heading" variant={hasRoom ? 'title' : 'heading'}>
+        {hasRoom && <Shapes glyph={MessageSquare} />}
+        <Text role="heading" variant={hasRoom ? 'title' : 'heading'} style={styles.centeredText}>
           What shall we work on?
         </Text>
-        <Text tone="secondary">
+        <Text tone="secondary" style={styles.centeredText}>
           {project
             ? `${agentLabel} works in ${project}, on ${macName}.`
             : `${agentLabel} works on ${macName}.`}
@@ -72,5 +75,6 @@ export function FirstPrompts() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
-  words: { flexGrow: 1, justifyContent: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  words: { ...centered, flexGrow: 1, gap: space.sm },
+  centeredText: { textAlign: 'center' },
 })

@@ -3,45 +3,65 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useConnection } from '../../hooks/connection/useConnection'
-import { maxTextScales, row } from '../../theme'
+import { maxTextScales, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
 import { HeaderBar } from '../ui/HeaderBar'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
+const STATE_TEXT = {
+  variant: 'small',
+  tone: 'secondary',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: maxTextScales.bar,
+} as const
+
+interface Props {
+  /** Takes the heading from the Mac's name, which then joins its state. */
+  title?: string
+  leading?: ReactNode
+  trailing?: ReactNode
+}
+
 /** The header of each tab: the active Mac, its state and its route. */
-export function MacHeader({ leading, trailing }: { leading?: ReactNode; trailing?: ReactNode }) {
+export function MacHeader({ title, leading, trailing }: Props) {
   const navigation = useNavigation()
   const { macName, summary, tone } = useConnection()
+  const isShortWindow = useIsShortWindow()
+  const chevron = (
+    <View>
+      <Icon glyph={ChevronDown} size={16} tone="faint" />
+    </View>
+  )
 
   return (
     <HeaderBar>
       {leading}
       <Touchable
         aria-label={`${macName}, ${summary}`}
+        aria-valuetext={title}
         accessibilityHint="Shows your Macs"
         onPress={() => navigation.navigate('MacSwitcher')}
-        style={styles.mac}
+        style={isShortWindow ? styles.sideBySide : styles.stacked}
       >
-        <View style={styles.line}>
-          <Text variant="heading" numberOfLines={1} style={styles.words}>
-            {macName}
+        <View style={[styles.line, styles.shrinks]}>
+          <Text variant="heading" numberOfLines={1} style={styles.shrinks}>
+            {title ?? macName}
           </Text>
-          <Icon glyph={ChevronDown} size={16} tone="faint" />
+          {title === undefined && chevron}
         </View>
         <View style={styles.line}>
           <Dot tone={tone} />
-          <Text
-            variant="small"
-            tone="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxTextScales.bar}
-            style={styles.words}
-          >
+          {title !== undefined && (
+            <Text {...STATE_TEXT} style={styles.macName}>{`${macName} ·`}</Text>
+          )}
+          <Text {...STATE_TEXT} style={styles.summary}>
             {summary}
           </Text>
+          {title !== undefined && chevron}
         </View>
       </Touchable>
       {trailing}
@@ -50,7 +70,11 @@ export function MacHeader({ leading, trailing }: { leading?: ReactNode; trailing
 }
 
 const styles = StyleSheet.create({
-  mac: { flex: 1, justifyContent: 'center' },
-  line: { ...row, gap: 6 },
-  words: { flexShrink: 1 },
+  stacked: { flex: 1, justifyContent: 'center' },
+  sideBySide: { ...row, flex: 1, gap: space.md },
+  line: { ...row, gap: 5 },
+  shrinks: { flexShrink: 1 },
+  // The Mac's name gives way first, so that its state and route stay whole.
+  macName: { flexShrink: 1, maxWidth: 160 },
+  summary: { flexShrink: 0, maxWidth: '80%' },
 })

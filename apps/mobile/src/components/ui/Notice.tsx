@@ -5,10 +5,12 @@ import { centered, space, type Tone } from '../../theme'
 import type { Glyph } from './Icon'
 import { IconTile } from './IconTile'
 import { Sentence } from './Sentence'
+import { Shapes } from './Shapes'
 import { Text } from './Text'
 
 interface Props {
   icon: Glyph
+  /** For a warning or a failure. An empty state has none. */
   tone?: Tone
   title: string
   /** What happened, and what to do. */
@@ -21,7 +23,7 @@ interface Props {
 export function Notice({ icon, tone, title, message, children }: Props) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>
-      <IconTile glyph={icon} tone={tone} />
+      {tone ? <IconTile glyph={icon} tone={tone} /> : <Shapes glyph={icon} />}
       <Text role="heading" variant="heading" style={styles.words}>
         {title}
       </Text>

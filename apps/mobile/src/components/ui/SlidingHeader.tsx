@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+
+import type { HeaderPlace } from '../../hooks/common/useSlidingHeader'
+import { colors, MOTION_MS, space, TOUCH_TARGET } from '../../theme'
+
+/** The list leaves this much room above its first row. */
+export const SLIDING_HEADER_HEIGHT = TOUCH_TARGET + space.sm
+
+/** Lies over the top of a list, so the rows keep their place as it comes and goes. */
+export function SlidingHeader({ place, children }: { place: HeaderPlace; children: ReactNode }) {
+  const isHidden = place === 'hidden'
+  const slide = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: withTiming(isHidden ? -SLIDING_HEADER_HEIGHT : 0, { duration: MOTION_MS }) },
+    ],
+  }))
+
+  return (
+    <View aria-hidden={isHidden} style={[styles.frame, isHidden && styles.untouchable]}>
+      <Animated.View style={[styles.header, place === 'floating' && styles.floating, slide]}>
+        {children}
+      </Animated.View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
+  untouchable: { pointerEvents: 'none' },
+  header: { height: SLIDING_HEADER_HEIGHT, justifyContent: 'center' },
+  floating: { backgroundColor: colors.sheet },
+})
