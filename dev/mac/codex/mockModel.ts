@@ -1,15 +1,26 @@
-// A model for the real Codex, speaking OpenAI's Responses API. "run COMMAND" has it ask to run that.
+// A model for the real Codex, speaking OpenAI's Responses API. "run COMMAND" has it ask to run that,
+// "which effort" names the effort that it was sent, and "exceed the limit" is refused until RESETS_AT.
 import { randomUUID } from 'node:crypto'
 import { createServer, type ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { json } from 'node:stream/consumers'
 
+/** Noon on 15 March 2099, in seconds. */
+const RESETS_AT = Date.UTC(2099, 2, 15, 12) / 1000
+const USAGE = { input_tokens: 64_000, output_tokens: 600, total_tokens: 64_600 }
+const LIMIT_HEADERS = {
+  'x-codex-primary-used-percent': 42,
+  'x-codex-primary-window-minutes': 300,
+  'x-codex-primary-reset-at': RESETS_AT,
+}
+
 interface ModelRequest {
   input: { role?: string; type?: string; content?: { text?: string }[] }[]
+  reasoning?: { effort?: string }
   text?: { format?: unknown }
 }
 
-function chooseItem({ input, text }: ModelRequest) {
+function chooseItem({ input, text, reasoning }: ModelRequest) {
   const last = input.at(-1)
   const prompt = last?.content?.[0]?.text ?? ''
   const say = (words: string) => ({
@@ -20,6 +31,7 @@ function chooseItem({ input, text }: ModelRequest) {
 
   if (text?.format) return say('{"title":"Mock title"}')
   if (last?.type === 'function_call_output') return say('The command has run.')
+  if (prompt === 'which effort') return say(`My effort is ${reasoning?.effort ?? 'unset'}.`)
   if (!prompt.startsWith('run ')) return say(`The mock model heard: ${prompt}`)
 
   const call = {
@@ -41,7 +53,7 @@ function stream(request: ModelRequest, response: ServerResponse): void {
   const send = (type: string, data: object) =>
     response.write(`event: ${type}\ndata: ${JSON.stringify({ type, ...data })}\n\n`)
 
-  response.writeHead(200, { 'content-type': 'text/event-stream' })
+  response.writeHead(200, { 'content-type': 'text/event-stream', ...LIMIT_HEADERS })
   send('response.created', { response: { id } })
   if ('content' in item) {
     send('response.output_item.added', { item: { ...item, content: [] } })
@@ -50,13 +62,21 @@ function stream(request: ModelRequest, response: ServerResponse): void {
     }
   }
   send('response.output_item.done', { item })
-  send('response.completed', { response: { id } })
+  send('response.completed', { response: { id, usage: USAGE } })
   response.end()
+}
+
+function answer(request: ModelRequest, response: ServerResponse): void {
+  if (request.input.at(-1)?.content?.[0]?.text !== 'exceed the limit')
+    return stream(request, response)
+
+  response.writeHead(429, { ...LIMIT_HEADERS, 'x-codex-primary-used-percent': 100 })
+  response.end(JSON.stringify({ error: { type: 'usage_limit_reached', resets_at: RESETS_AT } }))
 }
 
 const server = createServer((request, response) => {
   json(request).then(
-    (body) => stream(body as ModelRequest, response),
+    (body) => answer(body as ModelRequest, response),
     () => response.writeHead(404).end(),
   )
 })

@@ -1,5 +1,10 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme'
+
 const ENDS_IN_HALF_A_CHARACTER = /[\uD800-\uDBFF]$/
 const STARTS_IN_HALF_A_CHARACTER = /^[\uDC00-\uDFFF]/
+
+/** Counts as a reader would: an emoji, a flag or an accented letter is one. */
+export const countCharacters = (text: string): number => countGraphemes(text)
 
 /** The start of the text, never cut through an emoji. */
 export function takeStart(text: string, maxLength: number): string {

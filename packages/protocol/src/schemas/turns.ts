@@ -1,10 +1,17 @@
 import * as v from 'valibot'
 
+import { countCharacters, countOf } from '../text'
 import { chatEntries, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from './agents'
 import { chunkSchema } from './chunks'
 import { countSchema, emptySchema, idSchema, pathSchema } from './common'
 
-const promptTextSchema = v.pipe(v.string(), v.maxLength(MAX_PROMPT_LENGTH))
+const promptTextSchema = v.pipe(
+  v.string(),
+  v.check(
+    (text) => text.length <= MAX_PROMPT_LENGTH || countCharacters(text) <= MAX_PROMPT_LENGTH,
+    `A prompt has at most ${countOf(MAX_PROMPT_LENGTH, 'character')}`,
+  ),
+)
 const request = { turnId: idSchema, requestId: v.string() }
 
 /** `remoteSessionId` is absent when the turn ended before the agent had opened a chat. */

@@ -159,3 +159,13 @@ test('a mention means the new project’s file after a project change', async ()
     filePaths: [`${OTHER_PROJECT}/README.md`],
   })
 })
+
+test('a prompt of 20,000 emoji reaches the bridge', async () => {
+  const { bridge, type, send } = await startComposer()
+  const text = '🌊'.repeat(20_000)
+  await type(text)
+
+  await send()
+
+  expect(await until(() => bridge.received('agent.send')[0])).toMatchObject({ text })
+})

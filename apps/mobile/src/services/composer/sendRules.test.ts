@@ -32,3 +32,7 @@ test('spaces, line breaks and a BOM are blank', () => {
 test('an image with no words is not blank', () => {
   expect(isBlankDraft(draftOf('', [IMAGE]))).toBe(false)
 })
+
+test('an emoji counts as one character', () => {
+  expect(describeLength({ text: '🌊'.repeat(19_000), images: [] })).toBe('19,000 / 20,000')
+})

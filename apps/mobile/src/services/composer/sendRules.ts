@@ -1,4 +1,4 @@
-import { countOf, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from '@farperch/protocol'
+import { countCharacters, countOf, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from '@farperch/protocol'
 
 import type { Draft } from '../../types/draft'
 import { joinQuotes } from '../code/quotes'
@@ -13,9 +13,13 @@ interface SendContext {
 }
 
 /** Space around a prompt is not sent, so it does not count. */
-const lengthOf = (draft: Draft) => joinQuotes(draft).length
+function lengthOf(draft: Draft): number {
+  const text = joinQuotes(draft)
+  // Counting takes time at each keystroke, and far from the limit an upper bound will do.
+  return text.length < COUNTER_FROM_LENGTH ? text.length : countCharacters(text)
+}
 
-export const isBlankDraft = (draft: Draft) => lengthOf(draft) === 0 && draft.images.length === 0
+export const isBlankDraft = (draft: Draft) => joinQuotes(draft) === '' && draft.images.length === 0
 
 /** "19,250 / 20,000", and nothing while the limit is far off. */
 export function describeLength(draft: Draft): string | undefined {

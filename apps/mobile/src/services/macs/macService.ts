@@ -1,4 +1,4 @@
-import { FarperchError } from '@farperch/protocol'
+import { countCharacters, FarperchError } from '@farperch/protocol'
 
 import type { Mac } from '../../db/macTable'
 import type { Device } from '../../device/device'
@@ -27,7 +27,7 @@ interface Dependencies {
 function parseName(text: string): string {
   const name = toOneLine(text)
   if (name === '') throw new FarperchError('bad_request', 'Enter a name.')
-  if (name.length > MAX_NAME_LENGTH) {
+  if (countCharacters(name) > MAX_NAME_LENGTH) {
     throw new FarperchError('bad_request', `A name has at most ${MAX_NAME_LENGTH} characters.`)
   }
 

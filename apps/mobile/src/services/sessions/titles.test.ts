@@ -1,4 +1,4 @@
-import { toTitle } from './titles'
+import { readOwnTitle, toTitle } from './titles'
 
 test('a title stops where the prompt’s code starts', () => {
   expect(toTitle('Fix these errors:\r\n\r\n```\r\nmain.swift:3\r\n```')).toBe('Fix these errors:')
@@ -6,4 +6,8 @@ test('a title stops where the prompt’s code starts', () => {
 
 test('a prompt that starts with code is titled by that code', () => {
   expect(toTitle('```swift\nlet tide = 1\n```')).toBe('let tide = 1')
+})
+
+test.each(['🌊', '👩‍👩‍👧', '🇮🇸', 'e\u0301'])('%s counts as one character of a title', (character) => {
+  expect(() => readOwnTitle(character.repeat(81))).toThrow('This one has 81.')
 })

@@ -1,4 +1,4 @@
-import { FarperchError, shorten } from '@farperch/protocol'
+import { countCharacters, FarperchError, shorten } from '@farperch/protocol'
 
 import { toOneLine } from '../common/toOneLine'
 
@@ -11,14 +11,16 @@ export function toTitle(text: string): string {
   return shorten(firstPassage ?? '', MAX_TITLE_LENGTH)
 }
 
-/** A title that the user typed. It is refused, and never cut. */
+/** A title that the user typed. It is rejected, and never cut. */
 export function readOwnTitle(text: string): string {
   const title = toOneLine(text)
   if (title === '') throw new FarperchError('bad_request', 'A title can’t be blank.')
-  if (title.length > MAX_TITLE_LENGTH) {
+
+  const length = countCharacters(title)
+  if (length > MAX_TITLE_LENGTH) {
     throw new FarperchError(
       'too_large',
-      `A title can be at most ${MAX_TITLE_LENGTH} characters. This one has ${title.length}.`,
+      `A title can be at most ${MAX_TITLE_LENGTH} characters. This one has ${length}.`,
     )
   }
 
