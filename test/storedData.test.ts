@@ -12,7 +12,7 @@ import { until } from './support/until'
 const RELEASES = join(__dirname, '../dev/releases')
 
 /** Today's app and bridge, on what that release stored. See dev/releases/record.ts. */
-async function openRelease(version) {
+async function openRelease(version, extraRowsSql = '') {
   const read = (name) => readFileSync(join(RELEASES, version, name))
   const dataFolder = makeTempFolder()
   cpSync(join(RELEASES, version, 'bridge'), dataFolder, { recursive: true })
@@ -20,6 +20,7 @@ async function openRelease(version) {
 
   const openSocket = (request) => openNodeSocket({ ...request, port: bridge.bridge.port })
   const phone = await createTestPhone(openSocket, read('farperch.sqlite'))
+  phone.sqlite.run(extraRowsSql)
   for (const [name, value] of Object.entries(JSON.parse(read('shelf.json')))) {
     phone.shelf.set(name, value)
   }
@@ -106,3 +107,27 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
     })
   },
 )
+
+describe('a mode that release 1.0 kept for a whole project', () => {
+  function openWithAutoMode() {
+    return openRelease(
+      '1.0.0',
+      `INSERT INTO chatChoices SELECT macId, agentId, projectPath, 'mode', 'auto', 'Auto' FROM sessions`,
+    )
+  }
+
+  test('stays with the chats that had it', async () => {
+    const { mac } = await openWithAutoMode()
+
+    expect(mac.composer.chatOptions.currentChat().modeId).toBe('auto')
+  })
+
+  test('does not reach a new chat', async () => {
+    const { mac } = await openWithAutoMode()
+    const { agentId, projectPath } = mac.sessions.store.getState().current
+
+    await mac.sessions.startNew({ agentId, projectPath })
+
+    expect(mac.composer.chatOptions.currentChat().modeId).toBeUndefined()
+  })
+})

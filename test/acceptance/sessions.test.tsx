@@ -73,7 +73,7 @@ async function renderSignedOutCursor() {
   return { ...app, cursor }
 }
 
-describe('acceptance 12: a deleted session', () => {
+describe('a deleted session', () => {
   test('vanishes from the list', async () => {
     const { tap } = await renderAppAboutToDelete()
 
@@ -119,6 +119,41 @@ describe('Sessions', () => {
     await tap('Codex', 'radio')
 
     expect(screen.getByRole('button', { name: /^For .*, / })).toHaveAccessibleName(/^For Codex/)
+  })
+
+  test('says so when a filter has no sessions left', async () => {
+    const { tap } = await renderSessions(async (paired) => {
+      await exchange(paired, 'For Claude Code')
+      await paired.mac.sessions.startNew({ agentId: 'cliAgent' })
+      await exchange(paired, 'For Codex')
+    })
+    await tap('Codex', 'radio')
+
+    for (const name of ['Options for For Codex', 'Delete session', 'Delete for good'])
+      await tap(name)
+
+    expect(screen.getByText('No sessions with Codex')).toBeOnTheScreen()
+  })
+
+  test('shows a line of the reply as soon as it has ended', async () => {
+    const { bridge } = await renderSessions((paired) => startTurn(paired, 'Sort the tides'))
+    await happen(() => bridge.agent.say('They are **sorted**.'))
+
+    await happen(bridge.agent.finish)
+
+    expect(await screen.findByText('They are sorted.')).toBeOnTheScreen()
+  })
+
+  test('puts a waiting session first, with what it asks', async () => {
+    const question = { requestId: '1', options: [], allowsSeveral: false, allowsNote: true }
+    await renderSessions(async (paired) => {
+      await startTurn(paired, 'For older')
+      paired.bridge.agent.send({ kind: 'question', text: 'Which table?', ...question })
+      await paired.mac.sessions.startNew()
+      await exchange(paired, 'For newer')
+    })
+
+    expect(screen.getAllByRole('button', { name: /^For / })[0]).toHaveTextContent(/Which table\?/)
   })
 
   test('renames a session', async () => {

@@ -209,3 +209,14 @@ describe('opening a project’s chat', () => {
     expect(current()).toMatchObject({ projectPath: '/Code/Logbook', isEmpty: true })
   })
 })
+
+test('sending in one session reads no other session again', async () => {
+  const paired = await startPairedApp()
+  const { id } = await exchange(paired, 'Older')
+  await paired.mac.sessions.startNew()
+  const older = paired.mac.sessions.find(id)
+
+  await exchange(paired, 'Newer')
+
+  expect(paired.mac.sessions.store.getState().sessions[1]).toBe(older)
+})
