@@ -150,7 +150,7 @@ describe('Sessions', () => {
       await startTurn(paired, 'For older')
       paired.bridge.agent.send({ kind: 'question', text: 'Which table?', ...question })
       await paired.mac.sessions.startNew()
-      await exchange(paired, 'For newer')
+      await startTurn(paired, 'For newer')
     })
 
     expect(screen.getAllByRole('button', { name: /^For / })[0]).toHaveTextContent(/Which table\?/)
