@@ -1,7 +1,7 @@
 // An ACP agent for tests, in plain JavaScript so that it starts at once. A prompt that is a JSON
 // list of steps is acted out, and any other is echoed. Its folder holds its log and its quirks.
 const { randomUUID } = require('node:crypto')
-const { appendFileSync, readFileSync } = require('node:fs')
+const { appendFileSync, existsSync, readFileSync } = require('node:fs')
 const { join } = require('node:path')
 const { createInterface } = require('node:readline')
 const { setTimeout: sleep } = require('node:timers/promises')
@@ -14,6 +14,7 @@ const chosen = {}
 const waitingRequests = new Map()
 let sessionId
 let onCancel
+let onSteer
 
 const send = (message) =>
   process.stdout.write(`${JSON.stringify({ jsonrpc: '2.0', ...message })}\n`)
@@ -56,6 +57,13 @@ const STEPS = {
   stdout: (text) => process.stdout.write(text),
   stderr: (bytes) => new Promise((resolve) => process.stderr.write(Buffer.alloc(bytes), resolve)),
   waitForCancel: () => new Promise((resolve) => (onCancel = resolve)),
+  // Says the message that is steered into the turn.
+  waitForSteer: async () => say(await new Promise((resolve) => (onSteer = resolve))),
+  // Lets the test decide when the agent goes on.
+  async waitForFile(path) {
+    while (!existsSync(path)) await sleep(5)
+  },
+  endAsCancelled: () => (onCancel = () => undefined),
   hang() {
     process.on('SIGTERM', () => undefined)
     return never()
@@ -75,6 +83,7 @@ function open(params) {
 const METHODS = {
   initialize: () => ({
     protocolVersion: 1,
+    _meta: { steering: { supported: quirks.canSteer } },
     agentCapabilities: {
       loadSession: true,
       promptCapabilities: { image: true },
@@ -92,6 +101,13 @@ const METHODS = {
   'session/set_config_option'({ configId, value }) {
     chosen[configId] = value
     return describeOptions()
+  },
+  '_session/steering'({ prompt: [{ text }] }) {
+    if (!onSteer) return { outcome: 'promptRequired' }
+
+    setTimeout(onSteer, 50, `Steered: ${text}`)
+    onSteer = undefined
+    return { outcome: 'injected' }
   },
   async 'session/prompt'({ prompt: [{ text = '' }] }) {
     onCancel = undefined

@@ -5,14 +5,18 @@ import * as v from 'valibot'
 
 import { readJsonFile } from './storage/jsonFile'
 
+const commandEntries = { command: requiredTextSchema, args: v.optional(v.array(v.string()), []) }
+
 const customAgentSchema = v.strictObject({
-  command: requiredTextSchema,
-  args: v.optional(v.array(v.string()), []),
+  ...commandEntries,
   label: v.optional(requiredTextSchema),
 })
 
 const configSchema = v.strictObject({
   agents: v.optional(v.record(agentIdSchema, customAgentSchema), {}),
+  alertCommand: v.optional(
+    v.strictObject(commandEntries, 'Expected {"command": "…", "args": […]}'),
+  ),
 })
 
 export type Config = v.InferOutput<typeof configSchema>

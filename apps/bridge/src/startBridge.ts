@@ -53,7 +53,15 @@ export async function startBridge(host: Host, options: BridgeOptions) {
 
   const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
   const context: FeatureContext = { host, config, dataFolder, roots, processes, sleepGuard, say }
-  const agents = await createAgentFeature(context)
+  const agents = await createAgentFeature({
+    host,
+    config,
+    dataFolder,
+    roots,
+    processes,
+    sleepGuard,
+    say,
+  })
   const projects = createProjectFeature({ homeFolder: host.homeFolder, roots, processes })
   const files = createFileFeature({ roots })
   const changes = createChangeFeature(context)
@@ -81,6 +89,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   listener.accept((socket) => void server.serve(socket))
 
   async function revoke(phoneId: string): Promise<void> {
+    agents.stopPhone(phoneId)
     await identity.removePhone(phoneId)
     // A phone that asked for this gets its answer first.
     setImmediate(server.disconnect, phoneId)

@@ -11,6 +11,7 @@ import {
   hasChoice,
 } from './acp/chatOptions'
 import { openSession } from './acp/openSession'
+import { readIsBusy, steer } from './acp/steering'
 import { createTranslator } from './acp/translator'
 import type { Ask } from './requests'
 import type { Launch, Roster } from './roster'
@@ -20,6 +21,7 @@ type Choices = Pick<Params<'agent.open'>, 'modelId' | 'modeId' | 'options'>
 export interface ChatRequest extends Omit<Launch, 'listener'>, Choices {
   remoteSessionId?: string
   onChunk: (chunk: ChunkBody) => void
+  onBusy: (isBusy: boolean) => void
   onCapabilities: (capabilities: ChatCapabilities) => void
   /** Gets the chat's history, as the agent replays it. */
   onReplay?: (update: SessionUpdate) => void
@@ -39,6 +41,9 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   let isOpen = false
 
   function onUpdate(update: SessionUpdate): void {
+    const isBusy = readIsBusy(update)
+    if (isBusy !== undefined) request.onBusy(isBusy)
+
     const before = config
     config = applyUpdate(config, update)
 
@@ -115,11 +120,13 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   return {
     label: agent.label,
     remoteSessionId: sessionId,
+    folder: cwd,
     ended: agent.ended,
     capabilities,
     choose,
     chooseIfChanged,
     prompt,
+    steer: (blocks: ContentBlock[]) => steer(agent, sessionId, blocks),
     cancel: () => agent.cancel(sessionId),
   }
 }

@@ -7,7 +7,7 @@ import type { Roster } from './roster'
 
 export type ChatParams = Params<'agent.open'>
 
-interface Dependencies extends Pick<ChatRequest, 'onChunk' | 'onCapabilities' | 'ask'> {
+interface Dependencies extends Pick<ChatRequest, 'onChunk' | 'onBusy' | 'onCapabilities' | 'ask'> {
   roster: Roster
   roots: Roots
 }

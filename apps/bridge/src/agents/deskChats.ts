@@ -32,7 +32,7 @@ function takePiece(turns: ImportedTurn[]): ImportedTurn[] {
 /** Hands chats between the desk and the phone. */
 export function createDeskChats(
   sessions: LiveSessions,
-  { roster, roots, archive }: SessionDependencies,
+  { roster, roots, archive }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive'>,
 ) {
   const histories = new WeakMap<LiveSession, ImportedTurn[]>()
 

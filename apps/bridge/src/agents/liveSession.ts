@@ -1,117 +1,57 @@
-import { type ChatCapabilities, FarperchError, type Params, type Result } from '@farperch/protocol'
+import type { ChatCapabilities } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
-import type { Roots } from '../system/roots'
-import type { SleepGuard } from '../system/sleepGuard'
 import { type ChatParams, createChatKeeper } from './chatKeeper'
-import { buildPromptBlocks } from './promptBlocks'
 import type { Roster } from './roster'
-import { type RunningTurn, runTurn } from './runTurn'
-import type { SessionFolders } from './sessionFolders'
-import type { TurnArchive } from './turnArchive'
+import { createSessionTurns, type TurnDependencies } from './sessionTurns'
 
-export interface SessionDependencies {
+export interface SessionDependencies extends TurnDependencies {
   roster: Roster
-  roots: Roots
-  sleepGuard: SleepGuard
-  archive: TurnArchive
-  sessionFolders: SessionFolders
 }
 
 export type LiveSession = ReturnType<typeof createLiveSession>
 
-/** What the bridge holds in memory for a session: its chat, and its latest turn. */
+/** What the bridge holds in memory for a session: its chat, the phones that watch it, and its turns. */
 export function createLiveSession(sessionId: string, dependencies: SessionDependencies) {
-  const { roster, roots, sleepGuard, archive, sessionFolders } = dependencies
+  const { roster, roots } = dependencies
   let watchers: Peer[] = []
-  let latest: RunningTurn | undefined
-  let sendAnswer: Promise<Result<'agent.send'>> = Promise.resolve({})
-  let knownRemoteSessionId: string | undefined
-  let lastActiveAt = Date.now()
 
+  const turns = createSessionTurns(sessionId, dependencies, {
+    open: (params) => keeper.open(params),
+    close: () => keeper.close(),
+  })
   const keeper = createChatKeeper({
     roster,
     roots,
     onCapabilities: announceCapabilities,
-    ask: async (request, signal) => latest?.ask(request, signal),
-    onChunk(chunk) {
-      lastActiveAt = Date.now()
-      latest?.onChunk(chunk)
-    },
+    onBusy: turns.onBusy,
+    onChunk: turns.onChunk,
+    ask: turns.ask,
   })
 
-  const isWorking = () => latest !== undefined && !latest.turn.hasEnded()
-
-  function refuseIfWorking(): void {
-    if (isWorking()) {
-      throw new FarperchError('busy', 'The agent is still working in this chat. Wait, or stop it.')
-    }
+  function announceTo(peer: Peer, offer: ChatCapabilities): void {
+    peer.emit('agent.offer', { sessionId, offer }).catch(console.error)
   }
 
   function announceCapabilities(capabilities: ChatCapabilities): void {
-    for (const peer of watchers)
-      peer.emit('agent.offer', { sessionId, offer: capabilities }).catch(console.error)
+    for (const peer of watchers) announceTo(peer, capabilities)
   }
 
-  function openChat(params: ChatParams) {
-    lastActiveAt = Date.now()
-    return keeper.open({
-      ...params,
-      remoteSessionId: knownRemoteSessionId ?? params.remoteSessionId,
-    })
-  }
-
+  /** A phone that was away may have missed a change of mode, so it is told how the chat stands. */
   function watch(peer: Peer): void {
-    watchers = [...watchers.filter((other) => other !== peer && !other.signal.aborted), peer]
-  }
+    if (watchers.includes(peer)) return
 
-  async function awaitAcceptance({ turn, accepted }: RunningTurn): Promise<Result<'agent.send'>> {
-    try {
-      knownRemoteSessionId = await accepted
-      return { remoteSessionId: knownRemoteSessionId }
-    } catch (error) {
-      if (turn.hasEnded()) return {}
-
-      // The agent never saw the prompt, so the same turn may be sent again.
-      await archive.removeTurn(turn.id).finally(() => (latest = undefined))
-      throw error
-    }
-  }
-
-  function send(params: Params<'agent.send'>): void {
-    latest?.finishStopping()
-    refuseIfWorking()
-
-    const turn = archive.begin({ sessionId, turnId: params.turnId }, keeper.close)
-    latest?.turn.close()
-    latest = runTurn({
-      turn,
-      remoteSessionId: knownRemoteSessionId ?? params.remoteSessionId,
-      buildBlocks: () => buildPromptBlocks(params, roots, sessionFolders),
-      openChat: () => openChat(params),
-      closeChat: keeper.close,
-    })
-    sendAnswer = awaitAcceptance(latest)
-    void sleepGuard.during(latest.finished)
-  }
-
-  /** A turn that is still working stays unfinished, and the next start ends it as failed. */
-  function close(): void {
-    latest?.turn.close()
-    keeper.close()
+    watchers = [...watchers.filter((other) => !other.signal.aborted), peer]
+    const capabilities = turns.findChat()?.capabilities()
+    if (capabilities) announceTo(peer, capabilities)
   }
 
   return {
-    latest: () => latest,
-    /** The answer to the latest `agent.send`. */
-    sendAnswer: () => sendAnswer,
-    lastActiveAt: () => lastActiveAt,
-    isWorking,
-    refuseIfWorking,
+    id: sessionId,
+    turns,
+    refuseIfWorking: turns.refuseIfWorking,
     watch,
-    openChat,
+    openChat: (params: ChatParams) => keeper.open(turns.noteChat(params)),
     reopenChat: keeper.reopen,
-    send,
-    close,
   }
 }

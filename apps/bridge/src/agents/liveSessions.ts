@@ -12,19 +12,23 @@ export type LiveSessions = ReturnType<typeof createLiveSessions>
 export function createLiveSessions(dependencies: SessionDependencies) {
   const sessions = new Map<string, LiveSession>()
   const sweep = setInterval(closeIdle, SWEEP_INTERVAL_MS).unref()
+  const list = () => [...sessions.values()]
 
   function close(sessionId: string): void {
-    sessions.get(sessionId)?.close()
+    sessions.get(sessionId)?.turns.close()
     sessions.delete(sessionId)
   }
 
   function closeIdle(): void {
     const newestFirst = [...sessions]
-      .filter(([, session]) => !session.isWorking())
-      .sort(([, one], [, other]) => other.lastActiveAt() - one.lastActiveAt())
+      .filter(([, session]) => !session.turns.isWorking())
+      .sort(([, one], [, other]) => other.turns.lastActiveAt() - one.turns.lastActiveAt())
 
     newestFirst.forEach(([sessionId, session], rank) => {
-      if (rank >= MAX_IDLE_SESSIONS || Date.now() - session.lastActiveAt() > IDLE_TIMEOUT_MS) {
+      if (
+        rank >= MAX_IDLE_SESSIONS ||
+        Date.now() - session.turns.lastActiveAt() > IDLE_TIMEOUT_MS
+      ) {
         close(sessionId)
       }
     })
@@ -41,7 +45,7 @@ export function createLiveSessions(dependencies: SessionDependencies) {
   }
 
   function findByTurn(turnId: string): LiveSession | undefined {
-    return [...sessions.values()].find((session) => session.latest()?.turn.id === turnId)
+    return list().find(({ turns }) => turns.listOpen().some(({ id }) => id === turnId))
   }
 
   function closeAll(): void {
@@ -49,5 +53,12 @@ export function createLiveSessions(dependencies: SessionDependencies) {
     for (const sessionId of sessions.keys()) close(sessionId)
   }
 
-  return { open, find: (sessionId: string) => sessions.get(sessionId), findByTurn, close, closeAll }
+  return {
+    open,
+    list,
+    find: (sessionId: string) => sessions.get(sessionId),
+    findByTurn,
+    close,
+    closeAll,
+  }
 }

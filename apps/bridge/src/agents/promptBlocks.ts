@@ -2,20 +2,23 @@ import { basename } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
 import type { ContentBlock } from '@agentclientprotocol/sdk'
-import { FarperchError, type Params, toFarperchError } from '@farperch/protocol'
+import { FarperchError, toFarperchError, type WirePrompt } from '@farperch/protocol'
 
 import type { Roots } from '../system/roots'
 import type { SessionFolders } from './sessionFolders'
 
+export function refuseIfBlank({ text, imageIds = [] }: WirePrompt): void {
+  if (!text.trim() && imageIds.length === 0) {
+    throw new FarperchError('bad_request', 'The prompt is blank.')
+  }
+}
+
 export async function buildPromptBlocks(
-  { sessionId, text, imageIds = [], filePaths = [] }: Params<'agent.send'>,
+  { sessionId, text, imageIds = [], filePaths = [] }: WirePrompt & { sessionId: string },
   roots: Roots,
   sessionFolders: SessionFolders,
 ): Promise<ContentBlock[]> {
   const words: ContentBlock[] = text.trim() ? [{ type: 'text', text }] : []
-  if (words.length + imageIds.length === 0) {
-    throw new FarperchError('bad_request', 'The prompt is blank.')
-  }
 
   async function toImage(imageId: string): Promise<ContentBlock> {
     return {

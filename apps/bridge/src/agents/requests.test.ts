@@ -16,7 +16,7 @@ describe('an approval too large to reach the phone', () => {
 
   test('leaves a notice in the chat', () => {
     expect(askTooMuch().chunks).toEqual([
-      { kind: 'notice', text: expect.stringContaining('turned down') },
+      { kind: 'notice', text: expect.stringContaining('rejected') },
     ])
   })
 })

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { type ChunkBody, FarperchError, MAX_FRAME_BYTES } from '@farperch/protocol'
 
 const BYTES_AROUND_A_REQUEST = 1024
-const TOO_LARGE = 'The agent asked something too large to show, so it was turned down.'
+const TOO_LARGE = 'The agent asked something too large to show, so it was rejected.'
 
 export type Answer = NonNullable<ChunkBody<'resolved'>['answer']>
 
@@ -47,11 +47,14 @@ export function createRequests(append: (chunk: ChunkBody) => void) {
   }
 
   /** A second answer changes nothing, so a double tap or a second phone is harmless. */
-  function answer(requestId: string, given: Answer): void {
+  function answer(requestId: string, given: Answer, beforeAnswering?: () => void): void {
     const offeredIds = waiting.get(requestId)?.request.options.map((option) => option.id)
-    if (offeredIds && !given.optionIds.every((id) => offeredIds.includes(id))) {
+    if (!offeredIds) return
+    if (!given.optionIds.every((id) => offeredIds.includes(id))) {
       throw new FarperchError('bad_request', 'The agent didn’t offer that answer.')
     }
+
+    beforeAnswering?.()
     settle(requestId, given)
   }
 

@@ -6,8 +6,9 @@ import {
   toFarperchError,
 } from '@farperch/protocol'
 
-import type { FeatureContext } from '../feature'
-import type { Program } from '../system/processes'
+import type { Config } from '../config'
+import type { Host } from '../host'
+import type { Processes, Program } from '../system/processes'
 import { type AgentProcess, startAgentProcess } from './acp/agentProcess'
 import type { AgentListener } from './acp/clientApp'
 import { type Slot, slotFor } from './slots'
@@ -20,10 +21,17 @@ export interface Launch {
   listener?: AgentListener
 }
 
+interface Dependencies {
+  host: Host
+  config: Config
+  processes: Processes
+  dataFolder: string
+}
+
 export type Roster = ReturnType<typeof createRoster>
 
 /** Knows which agents are installed and signed in, and starts them. */
-export function createRoster({ host, config, processes, dataFolder }: FeatureContext) {
+export function createRoster({ host, config, processes, dataFolder }: Dependencies) {
   const signedOut = new Set<AgentId>()
   const signInChecks = new Map<AgentId, Promise<void>>()
   const slot = (agentId: AgentId) => slotFor(agentId, config)
@@ -48,16 +56,16 @@ export function createRoster({ host, config, processes, dataFolder }: FeatureCon
     return startAgentProcess({ ...launch, slot: slot(agentId), program, processes, onSignedOut })
   }
 
-  /** Starts the agent for one short errand. */
+  /** Starts the agent for one short request. */
   async function consult<Answer>(
     agentId: AgentId,
     ask: (agent: AgentProcess) => Promise<Answer>,
   ): Promise<Answer> {
-    const errand = new AbortController()
+    const lifetime = new AbortController()
     try {
-      return await ask(await start({ agentId, cwd: dataFolder, signal: errand.signal }))
+      return await ask(await start({ agentId, cwd: dataFolder, signal: lifetime.signal }))
     } finally {
-      errand.abort()
+      lifetime.abort()
     }
   }
 

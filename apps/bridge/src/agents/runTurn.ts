@@ -1,9 +1,18 @@
+import { EventEmitter, once } from 'node:events'
+
 import type { ContentBlock, StopReason } from '@agentclientprotocol/sdk'
-import { type ChunkBody, FarperchError, hasCode, toFarperchError } from '@farperch/protocol'
+import {
+  type ChunkBody,
+  FarperchError,
+  hasCode,
+  toFarperchError,
+  type WirePrompt,
+} from '@farperch/protocol'
 
 import type { Chat } from './chat'
+import { isAgentStep } from './lateWork'
 import type { Ask } from './requests'
-import type { Ending, Turn } from './turn'
+import type { Ending, Turn, TurnIds } from './turn'
 
 /** An agent that has not stopped by then is killed. */
 const STOP_GRACE_MS = 1200
@@ -26,38 +35,83 @@ const EARLY_ENDINGS: Partial<Record<StopReason, Ending>> = {
   },
 }
 
+/** Lets another feature act just before a prompt goes out, and just before its turn ends. */
+export type WatchTurn = (turn: TurnIds & { folder: string }) => Promise<TurnWatch>
+
+export interface TurnWatch {
+  /** Goes to the agent after the user's own words. */
+  note?: string
+  /** Called once, however the turn ends. Its chunks come before `end`. It must not reject. */
+  finish: () => Promise<ChunkBody[]>
+}
+
 interface Work {
   turn: Turn
+  prompt: WirePrompt
+  /** Nobody waits for a queued prompt to be accepted, so a failure to start ends its turn. */
+  isFromQueue: boolean
   /** The chat that the user believes they are continuing. */
   remoteSessionId?: string
-  buildBlocks: () => Promise<ContentBlock[]>
+  /** Resolves once the turn before this one has written its end. */
+  earlierTurn?: Promise<unknown>
+  buildBlocks: (prompt: WirePrompt) => Promise<ContentBlock[]>
   openChat: () => Promise<Chat>
   closeChat: () => void
+  watch: (folder: string) => Promise<TurnWatch> | undefined
+  /** From here on, what the agent says belongs to this turn. */
+  onPrompt: (chat: Chat) => void
+  beforeEnd: () => void
 }
 
 export type RunningTurn = ReturnType<typeof runTurn>
 
+const toFailure = (error: unknown): Ending => ({
+  status: 'failed',
+  reason: toFarperchError(error).message,
+})
+
+function refuseImagesIfUnsupported(chat: Chat, blocks: ContentBlock[]): void {
+  if (blocks.some(({ type }) => type === 'image') && !chat.capabilities().acceptsImages) {
+    throw new FarperchError('bad_request', `${chat.label} doesn’t take images.`)
+  }
+}
+
 /** Takes one prompt from the phone to the agent's last word. */
-export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeChat }: Work) {
+export function runTurn(work: Work) {
+  const { turn, remoteSessionId, buildBlocks, closeChat } = work
+  /** `step` for each sign that the agent goes on, and `kill` when it gets no more time to stop. */
+  const events = new EventEmitter()
+  const killed = once(events, 'kill').then(() => STOPPED)
+  let watching: Promise<TurnWatch> | undefined
+  /** Set from when the prompt goes out until the agent has answered it. */
   let promptedChat: Chat | undefined
   let isStopped = false
+  let isEnding = false
+
+  function throwIfStopped(): void {
+    if (isStopped || turn.hasEnded())
+      throw new FarperchError('unavailable', 'The turn was stopped.')
+  }
 
   async function prepare() {
-    const blocks = await buildBlocks()
+    const blocks = await buildBlocks(work.prompt)
+    await work.earlierTurn
     // The session may have been forgotten meanwhile, and nothing would then end a new process.
-    if (turn.hasEnded()) throw new FarperchError('unavailable', 'The turn was stopped.')
+    throwIfStopped()
 
-    const chat = await openChat()
-    if (blocks.some(({ type }) => type === 'image') && !chat.capabilities().acceptsImages) {
-      throw new FarperchError('bad_request', `${chat.label} doesn’t take images.`)
-    }
-
+    const chat = await work.openChat()
+    refuseImagesIfUnsupported(chat, blocks)
     turn.noteChat(chat.remoteSessionId)
+    throwIfStopped()
+
+    watching = work.watch(chat.folder)
+    const note = (await watching)?.note
+    if (note) blocks.push({ type: 'text', text: note })
     return { chat, blocks }
   }
 
-  async function prompt({ chat, blocks }: { chat: Chat; blocks: ContentBlock[] }): Promise<void> {
-    if (turn.hasEnded()) return
+  async function prompt({ chat, blocks }: { chat: Chat; blocks: ContentBlock[] }): Promise<Ending> {
+    if (isStopped || turn.hasEnded()) return STOPPED
     if (remoteSessionId && remoteSessionId !== chat.remoteSessionId) {
       turn.append({
         kind: 'notice',
@@ -66,59 +120,93 @@ export function runTurn({ turn, remoteSessionId, buildBlocks, openChat, closeCha
     }
 
     promptedChat = chat
+    work.onPrompt(chat)
     try {
-      const ending = EARLY_ENDINGS[await chat.prompt(blocks)] ?? { status: 'complete' }
-      turn.end(isStopped ? STOPPED : ending)
+      return EARLY_ENDINGS[await chat.prompt(blocks)] ?? { status: 'complete' }
     } catch (error) {
       // A crashed or signed-out agent needs a new process before it can do better.
-      if (hasCode(error, 'unavailable') && !turn.hasEnded()) closeChat()
-      turn.end(isStopped ? STOPPED : { status: 'failed', reason: toFarperchError(error).message })
+      if (hasCode(error, 'unavailable') && !isEnding) closeChat()
+      return toFailure(error)
+    } finally {
+      promptedChat = undefined
     }
   }
 
-  function stopByForce(): void {
-    if (turn.hasEnded()) return
+  function handleFailedStart(error: unknown): Ending | undefined {
+    return isStopped || work.isFromQueue ? toFailure(error) : undefined
+  }
 
-    turn.end(STOPPED)
+  /** Gives nothing for a prompt that was rejected, whose turn never began. */
+  async function run(): Promise<Ending | undefined> {
+    const outcome = await Promise.race([prepared.then(prompt, handleFailedStart), killed])
+    if (!outcome) return undefined
+
+    const ending = isStopped ? STOPPED : outcome
+    isEnding = true
+    const lastChunks = (await (await watching)?.finish()) ?? []
+    lastChunks.forEach(turn.append)
+
+    work.beforeEnd()
+    turn.end(ending)
+    return ending
+  }
+
+  function kill(): void {
+    if (isEnding) return
+
+    events.emit('kill')
     closeChat()
   }
 
   function stop(): void {
-    // An agent with a command in the background can ask for something after its turn has ended.
-    if (turn.hasEnded()) return turn.requests.withdrawAll()
     if (isStopped) return
 
     isStopped = true
-    if (!promptedChat) return stopByForce()
-
-    promptedChat.cancel()
+    promptedChat?.cancel()
     // Copilot does not withdraw its own requests.
     turn.requests.withdrawAll()
-    setTimeout(stopByForce, STOP_GRACE_MS).unref()
+    if (promptedChat) setTimeout(kill, STOP_GRACE_MS).unref()
+    else kill()
   }
 
-  /** The user has moved on to the next prompt, so the agent's grace is over. */
-  function finishStopping(): void {
-    if (isStopped) stopByForce()
+  /** Adds the message to this turn. Resolves false if the agent could not take it. */
+  async function steer(message: WirePrompt): Promise<boolean> {
+    const blocks = await buildBlocks(message)
+    await Promise.allSettled([prepared])
+    if (!promptedChat || isStopped) return false
+
+    refuseImagesIfUnsupported(promptedChat, blocks)
+    const hasJoined = await promptedChat.steer(blocks)
+    if (hasJoined) turn.append({ kind: 'steer', messageId: message.turnId, text: message.text })
+    return hasJoined
   }
 
   function onChunk(chunk: ChunkBody): void {
     const isUnwantedProse = isStopped && (chunk.kind === 'text' || chunk.kind === 'thought')
-    if (promptedChat && !isUnwantedProse) turn.append(chunk)
+    if (!isUnwantedProse) turn.append(chunk)
+    if (isAgentStep(chunk)) events.emit('step')
   }
 
-  const ask: Ask = async (request, signal) =>
-    isStopped ? undefined : turn.requests.ask(request, signal)
+  const ask: Ask = async (request, signal) => {
+    events.emit('step')
+    return isStopped ? undefined : turn.requests.ask(request, signal)
+  }
+
   const prepared = prepare()
+  const finished = run()
 
   return {
     turn,
     /** The chat's id, once the agent has the prompt. Rejects if it could not be given. */
     accepted: prepared.then(({ chat }) => chat.remoteSessionId),
-    finished: prepared.then(prompt, () => undefined),
+    finished,
+    /** Resolves when the agent next speaks, acts or asks, or when the turn ends. */
+    nextStep: () => Promise.race([once(events, 'step'), finished]),
+    isStopped: () => isStopped,
     onChunk,
     ask,
+    steer,
     stop,
-    finishStopping,
+    kill,
   }
 }

@@ -1,11 +1,13 @@
-import { constants } from 'node:fs'
+import { constants, existsSync, readFileSync, writeFileSync } from 'node:fs'
 import { open, readdir, readFile, rm } from 'node:fs/promises'
 import { basename, join } from 'node:path'
+import { pipeline } from 'node:stream/promises'
 
 import { FarperchError, MAX_IMAGE_BYTES, type Params } from '@farperch/protocol'
 
 import { hasExpired, sweepDaily } from '../storage/expiry'
 import {
+  attemptWrite,
   failedWrite,
   makeOwnerOnlyFolder,
   OWNER_ONLY_FILE,
@@ -16,13 +18,30 @@ const TURN_MARKER = '.turn'
 
 export type SessionFolders = Awaited<ReturnType<typeof openSessionFolders>>
 
-/** A folder for each session: its images, and a marker for each turn so that all can be deleted. */
+/** A folder for each session: its phone, its queue, its images, and a marker for each turn. */
 export async function openSessionFolders(dataFolder: string) {
   const parent = join(dataFolder, 'sessions')
   const imagePath = (sessionId: string, imageId: string) =>
     join(parent, sessionId, `${imageId}.jpg`)
+  const queuePath = (sessionId: string) => join(parent, sessionId, 'queue.json')
+  const phonePath = (sessionId: string) => join(parent, sessionId, 'phone')
+  const listIds = () => readdir(parent)
   const remove = (sessionId: string) =>
     rm(join(parent, sessionId), { recursive: true, force: true })
+
+  /** Undefined for a session that has not been used since release 1.0, which recorded none. */
+  function findPhoneId(sessionId: string): string | undefined {
+    const path = phonePath(sessionId)
+    return existsSync(path) ? readFileSync(path, 'utf8') : undefined
+  }
+
+  function notePhone(sessionId: string, phoneId: string): void {
+    if (findPhoneId(sessionId) === phoneId) return
+
+    const path = phonePath(sessionId)
+    makeOwnerOnlyFolder(join(parent, sessionId))
+    attemptWrite(path, () => writeFileSync(path, phoneId, { mode: OWNER_ONLY_FILE }))
+  }
 
   function noteTurn(sessionId: string, turnId: string): void {
     makeOwnerOnlyFolder(join(parent, sessionId))
@@ -51,7 +70,8 @@ export async function openSessionFolders(dataFolder: string) {
     makeOwnerOnlyFolder(join(parent, sessionId))
     try {
       const file = await open(path, constants.O_CREAT | constants.O_WRONLY, OWNER_ONLY_FILE)
-      await file.write(bytes, 0, bytes.length, offset).finally(() => file.close())
+      // On a full disk one write can take only some of the bytes. A stream goes on, and so fails.
+      await pipeline([bytes], file.createWriteStream({ start: offset }))
     } catch (error) {
       throw failedWrite(path, error)
     }
@@ -64,7 +84,7 @@ export async function openSessionFolders(dataFolder: string) {
   }
 
   async function removeExpired(): Promise<void> {
-    for (const sessionId of await readdir(parent)) {
+    for (const sessionId of await listIds()) {
       if (await hasExpired(join(parent, sessionId))) await remove(sessionId)
     }
   }
@@ -72,5 +92,16 @@ export async function openSessionFolders(dataFolder: string) {
   makeOwnerOnlyFolder(parent)
   const stopSweeping = await sweepDaily(removeExpired)
 
-  return { noteTurn, listTurnIds, saveImagePiece, readImageAsBase64, remove, close: stopSweeping }
+  return {
+    listIds,
+    queuePath,
+    findPhoneId,
+    notePhone,
+    noteTurn,
+    listTurnIds,
+    saveImagePiece,
+    readImageAsBase64,
+    remove,
+    close: stopSweeping,
+  }
 }

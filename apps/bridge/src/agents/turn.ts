@@ -1,4 +1,4 @@
-import { type ChunkBody, toFarperchError } from '@farperch/protocol'
+import { type Chunk, type ChunkBody, toFarperchError } from '@farperch/protocol'
 
 import type { Journal } from '../storage/journals'
 import { createRequests } from './requests'
@@ -12,8 +12,13 @@ export interface TurnIds {
   turnId: string
 }
 
+interface Listeners {
+  onWriteFailure: () => void
+  onChunk?: (chunk: Chunk) => void
+}
+
 /** Numbers one turn's chunks and writes them down. If a write fails, the turn fails with it. */
-export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, onWriteFailure: () => void) {
+export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, listeners: Listeners) {
   const requests = createRequests(append)
   let lastSeq = 0
   let hasEnded = false
@@ -26,13 +31,17 @@ export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, onWriteFail
       const reason = toFarperchError(error).message
       journal.abandon({ ...ids, seq: lastSeq + 1, kind: 'end', status: 'failed', reason })
       hasEnded = true
-      onWriteFailure()
+      listeners.onWriteFailure()
       return false
     }
   }
 
   function append(body: ChunkBody): void {
-    if (write({ ...ids, seq: lastSeq + 1, ...body })) lastSeq += 1
+    const chunk = { ...ids, seq: lastSeq + 1, ...body }
+    if (!write(chunk)) return
+
+    lastSeq += 1
+    listeners.onChunk?.(chunk)
   }
 
   /** Only the first ending counts. What the agent says later can still be appended. */
@@ -40,14 +49,21 @@ export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, onWriteFail
     if (hasEnded) return
 
     hasEnded = true
-    requests.withdrawAll()
+    // A request can outlive a turn that went well, as Codex's async questions do.
+    if (ending.status !== 'complete') requests.withdrawAll()
     append({ kind: 'end', ...ending })
-    journal.markFinished()
   }
 
+  /** Nothing more will be appended. Until then, a restart checks the turn for work that it cut off. */
   function close(): void {
-    hasEnded = true
     requests.withdrawAll()
+    journal.markFinished()
+    journal.close()
+  }
+
+  /** Closes the journal as it stands, so that the next start ends whatever was still working. */
+  function abandon(): void {
+    hasEnded = true
     journal.close()
   }
 
@@ -60,5 +76,6 @@ export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, onWriteFail
     append,
     end,
     close,
+    abandon,
   }
 }

@@ -37,10 +37,10 @@ export async function openTurnArchive(dataFolder: string, sessionFolders: Sessio
   const journals = await openTurnJournals(dataFolder)
   const cursors = createCursors()
 
-  function begin(ids: TurnIds, onWriteFailure: () => void): Turn {
+  function begin(ids: TurnIds, onWriteFailure: () => void, onChunk?: (chunk: Chunk) => void): Turn {
     sessionFolders.noteTurn(ids.sessionId, ids.turnId)
     try {
-      return beginTurn(journals.create(ids.turnId), ids, onWriteFailure)
+      return beginTurn(journals.create(ids.turnId), ids, { onWriteFailure, onChunk })
     } catch (error) {
       // The first error is the one to report, and a disk that refuses this too has nothing to undo.
       journals.remove(ids.turnId).catch(() => undefined)

@@ -22,9 +22,23 @@ const CUT_BY_RESTART: ChunkBody = {
   reason: 'The bridge stopped while the agent was working. Retry to send the prompt again.',
 }
 
+const LATE_WORK_CUT_BY_RESTART: ChunkBody = {
+  kind: 'lateWork',
+  status: 'failed',
+  reason: 'The bridge stopped while the agent was working in the background.',
+}
+
+function listMissingEndings(entries: TurnEntry[]): ChunkBody[] {
+  const endings: ChunkBody[] = []
+  const lateWork = entries.findLast((entry) => entry.kind === 'lateWork')
+  if (!entries.some((entry) => entry.kind === 'end')) endings.push(CUT_BY_RESTART)
+  if (lateWork?.status === 'working') endings.push(LATE_WORK_CUT_BY_RESTART)
+  return endings
+}
+
 function finishInterrupted(entries: TurnEntry[]): Chunk[] {
   const last = entries.at(-1)
-  if (!last || entries.some((entry) => entry.kind === 'end')) return []
+  if (!last) return []
 
   const waitingIds = new Set<string>()
   for (const entry of entries) {
@@ -38,7 +52,7 @@ function finishInterrupted(entries: TurnEntry[]): Chunk[] {
   }))
   const { sessionId, turnId } = last
   const lastSeq = last.kind === 'heading' ? 0 : last.seq
-  return [...withdrawals, CUT_BY_RESTART].map((body, index) => ({
+  return [...withdrawals, ...listMissingEndings(entries)].map((body, index) => ({
     sessionId,
     turnId,
     seq: lastSeq + index + 1,

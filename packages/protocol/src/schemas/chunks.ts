@@ -83,6 +83,13 @@ const knownChunkSchemas = [
   chunkOf('notice', { text: v.string() }),
   chunkOf('usage', usageSchema.entries),
   chunkOf('title', { title: v.string() }),
+  // A message of the user's that joined the running turn at this point.
+  chunkOf('steer', { messageId: idSchema, text: v.string() }),
+  // Work that outlasts `end`. It is `continued` when a newer turn takes it over.
+  chunkOf('lateWork', {
+    status: v.picklist(['working', 'complete', 'stopped', 'failed', 'continued']),
+    reason: v.optional(v.string()),
+  }),
   chunkOf('end', {
     status: v.picklist(['complete', 'stopped', 'failed']),
     reason: v.optional(v.string()),

@@ -5,6 +5,8 @@ import { chatEntries, MAX_PROMPT_IMAGES, MAX_PROMPT_LENGTH } from './agents'
 import { chunkSchema } from './chunks'
 import { countSchema, emptySchema, idSchema, pathSchema } from './common'
 
+export const MAX_QUEUED_MESSAGES = 10
+
 const promptTextSchema = v.pipe(
   v.string(),
   v.check(
@@ -13,24 +15,50 @@ const promptTextSchema = v.pipe(
   ),
 )
 const request = { turnId: idSchema, requestId: v.string() }
+const messageIds = { sessionId: idSchema, turnId: idSchema }
 
-/** `remoteSessionId` is absent when the turn ended before the agent had opened a chat. */
-const turnAcceptedSchema = v.object({ remoteSessionId: v.optional(v.string()) })
+const promptEntries = {
+  turnId: idSchema,
+  text: promptTextSchema,
+  imageIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(MAX_PROMPT_IMAGES))),
+  filePaths: v.optional(v.array(pathSchema)),
+}
+
+/** A prompt in a session's queue. Its `turnId` is the id of the turn that it will start. */
+export const queuedMessageSchema = v.object({
+  ...promptEntries,
+  /** `started` a turn of its own, or `joined` the running one. */
+  status: v.picklist(['waiting', 'started', 'joined']),
+  startedAt: v.optional(countSchema),
+  /** Why a waiting message will not start until the user sends it. */
+  pauseReason: v.optional(v.string()),
+})
+
+/** Absent when the turn ended before the agent had opened a chat. */
+const remoteSessionId = v.optional(v.string())
+
+/** `isTooLate` when the agent already has the message. */
+const queueChangeSchema = v.object({ isTooLate: v.boolean() })
 
 export const turnCalls = {
   'agent.send': {
     params: v.object({
       ...chatEntries,
-      turnId: idSchema,
-      text: promptTextSchema,
-      imageIds: v.optional(v.pipe(v.array(idSchema), v.maxLength(MAX_PROMPT_IMAGES))),
-      filePaths: v.optional(v.array(pathSchema)),
+      ...promptEntries,
+      whenBusy: v.optional(v.literal('queue')),
     }),
-    result: turnAcceptedSchema,
+    result: v.object({ remoteSessionId, isQueued: v.optional(v.boolean()) }),
   },
   'agent.follow': {
     params: v.object({ turnId: idSchema, afterSeq: countSchema }),
-    result: turnAcceptedSchema,
+    result: v.object({ remoteSessionId }),
+  },
+  // This phone's turns that can still grow, whether or not they have ended.
+  'agent.openTurns': { params: emptySchema, result: v.object({ turnIds: v.array(idSchema) }) },
+  // The user has been told of the turn's chunks up to `seq`, so they need no `alertCommand`.
+  'agent.acknowledge': {
+    params: v.object({ turnId: idSchema, seq: countSchema }),
+    result: emptySchema,
   },
   // A `reason` follows the answer to the agent, as a message that is sent now.
   'agent.answer': {
@@ -44,8 +72,24 @@ export const turnCalls = {
   },
   'agent.stop': { params: v.object({ turnId: idSchema }), result: emptySchema },
   'agent.forget': { params: v.object({ sessionId: idSchema }), result: emptySchema },
+
+  // Sends `queue.changed` for these sessions and every other with a queue, and then on each change.
+  'queue.watch': { params: v.object({ sessionIds: v.array(idSchema) }), result: emptySchema },
+  'queue.edit': {
+    params: v.object({ ...messageIds, ...promptEntries }),
+    result: queueChangeSchema,
+  },
+  'queue.remove': { params: v.object(messageIds), result: queueChangeSchema },
+  // Steers the running turn with the message, or stops that turn and starts the message.
+  'queue.sendNow': { params: v.object({ ...chatEntries, turnId: idSchema }), result: emptySchema },
+  // The phone has stored what became of a started or joined message, so it leaves the list.
+  'queue.acknowledge': { params: v.object(messageIds), result: emptySchema },
 }
 
 export const turnEvents = {
   'agent.chunk': chunkSchema,
+  'queue.changed': v.object({ sessionId: idSchema, messages: v.array(queuedMessageSchema) }),
 }
+
+export type QueueEntry = v.InferOutput<typeof queuedMessageSchema>
+export type WirePrompt = Pick<QueueEntry, keyof typeof promptEntries>

@@ -69,13 +69,10 @@ export async function startAgentProcess({
     throw explainFailure(error, slot)
   }
 
-  async function request<Method extends AgentRequestMethod>(
-    method: Method,
-    params: AgentRequestParamsByMethod[Method],
-  ): Promise<AgentRequestResponsesByMethod[Method]> {
+  async function send<Response = unknown>(method: string, params: unknown): Promise<Response> {
     const deadline = method === 'session/prompt' ? undefined : setTimeout(close, ANSWER_TIMEOUT_MS)
     try {
-      return await connection.agent.request<AgentRequestResponsesByMethod[Method]>(method, params)
+      return await connection.agent.request<Response>(method, params)
     } catch (error) {
       return refuse(error)
     } finally {
@@ -84,6 +81,11 @@ export async function startAgentProcess({
       await nextTurnOfLoop()
     }
   }
+
+  const request = <Method extends AgentRequestMethod>(
+    method: Method,
+    params: AgentRequestParamsByMethod[Method],
+  ) => send<AgentRequestResponsesByMethod[Method]>(method, params)
 
   function cancel(sessionId: string): void {
     connection.agent.notify('session/cancel', { sessionId }).catch(close)
@@ -105,5 +107,13 @@ export async function startAgentProcess({
     capabilities.auth?.status && (await request('auth/status', {}).catch(() => undefined))
   if (auth?.state === 'unauthenticated') refuse(RequestError.authRequired())
 
-  return { label: slot.label, capabilities, request, cancel, ended }
+  return {
+    label: slot.label,
+    capabilities,
+    extensions: greeting._meta,
+    request,
+    requestExtension: send,
+    cancel,
+    ended,
+  }
 }

@@ -1,0 +1,102 @@
+import type { Chunk } from '@farperch/protocol'
+
+import type { Config } from '../config'
+import type { Host } from '../host'
+import type { Processes } from '../system/processes'
+
+/** A locked phone can look connected, so only an acknowledgement shows that the user was told. */
+export const ACKNOWLEDGE_WITHIN_MS = 10_000
+export const ALERT_TIME_LIMIT_MS = 10_000
+
+const NEEDS_ANSWER = 'An agent needs your answer in Farperch.'
+const FINISHED = 'An agent has finished in Farperch.'
+const FAILED = 'An agent has failed in Farperch.'
+
+interface Dependencies {
+  alertCommand: Config['alertCommand']
+  findProgram: Host['findProgram']
+  processes: Pick<Processes, 'run'>
+  say: (line: string) => void
+}
+
+interface PendingAlert {
+  chunk: Chunk
+  sentence: string
+  timer: NodeJS.Timeout
+}
+
+export type Alerts = ReturnType<typeof createAlerts>
+
+function chooseSentence(chunk: Chunk): string | undefined {
+  if (chunk.kind === 'approval' || chunk.kind === 'question') return NEEDS_ANSWER
+  if (chunk.kind !== 'end' && chunk.kind !== 'lateWork') return undefined
+  if (chunk.status === 'complete') return FINISHED
+
+  return chunk.status === 'failed' ? FAILED : undefined
+}
+
+/** Runs the user's `alertCommand` for news that no phone has acknowledged. */
+export function createAlerts({ alertCommand, findProgram, processes, say }: Dependencies) {
+  const pending = new Set<PendingAlert>()
+
+  function take(matches: (chunk: Chunk) => boolean): PendingAlert[] {
+    const taken = [...pending].filter(({ chunk }) => matches(chunk))
+    for (const alert of taken) {
+      clearTimeout(alert.timer)
+      pending.delete(alert)
+    }
+    return taken
+  }
+
+  /** Gives what went wrong, if anything did. */
+  async function run(sentence: string): Promise<string | undefined> {
+    const program = alertCommand && (await findProgram(alertCommand.command))
+    if (!program) return 'isn’t installed'
+
+    const { exitCode, cutShortBy } = await processes.run(
+      program,
+      [...alertCommand.args, sentence],
+      {
+        timeoutMs: ALERT_TIME_LIMIT_MS,
+      },
+    )
+    if (cutShortBy === 'time') return `was ended after ${ALERT_TIME_LIMIT_MS / 1000} seconds`
+
+    return exitCode === 0 ? undefined : 'failed'
+  }
+
+  /** One alert covers all that its turn has pending, and a request matters most. */
+  async function raise({ turnId }: Chunk, sentence: string): Promise<void> {
+    const covered = take((chunk) => chunk.turnId === turnId)
+    const needsAnswer = covered.some((alert) => alert.sentence === NEEDS_ANSWER)
+
+    const problem = await run(needsAnswer ? NEEDS_ANSWER : sentence)
+    if (problem) say(`The alertCommand in config.json ${problem}.`)
+  }
+
+  function observe(chunk: Chunk): void {
+    if (chunk.kind === 'resolved') {
+      take((asked) => 'requestId' in asked && asked.requestId === chunk.requestId)
+    }
+
+    const sentence = alertCommand && chooseSentence(chunk)
+    if (!sentence) return
+
+    const onTimeout = () => void raise(chunk, sentence).catch(console.error)
+    pending.add({ chunk, sentence, timer: setTimeout(onTimeout, ACKNOWLEDGE_WITHIN_MS).unref() })
+  }
+
+  async function report(): Promise<string[]> {
+    if (!alertCommand || (await findProgram(alertCommand.command))) return []
+
+    return [`  ✗ The alertCommand in config.json, \`${alertCommand.command}\`, isn’t installed.`]
+  }
+
+  return {
+    observe,
+    acknowledge: (turnId: string, seq: number) =>
+      void take((chunk) => chunk.turnId === turnId && chunk.seq <= seq),
+    report,
+    close: () => void take(() => true),
+  }
+}

@@ -1,0 +1,128 @@
+import type { ChunkBody } from '@farperch/protocol'
+
+import type { SleepGuard } from '../system/sleepGuard'
+
+/** Nothing marks the end of what an agent says with no prompt open, so a silence this long does. */
+export const QUIET_MS = 5000
+
+export type LateWorkState = Omit<ChunkBody<'lateWork'>, 'kind'>
+
+interface Dependencies {
+  sleepGuard: SleepGuard
+  report: (state: LateWorkState) => void
+  /** The agent is ready for a prompt, though its commands may still run. */
+  onAgentIdle: () => void
+}
+
+/**
+ * Tracks what a session's agent does between turns: commands in the background, requests that wait
+ * for the user, and whatever it says with no prompt open.
+ */
+export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies) {
+  const commandIds = new Set<string>()
+  const requestIds = new Set<string>()
+  let isBetweenTurns = false
+  let saysItIsBusy = false
+  let quietTimer: NodeJS.Timeout | undefined
+  /** Set for as long as there is late work. */
+  let letMacSleep: (() => void) | undefined
+
+  const isWorking = () => letMacSleep !== undefined
+  const isAgentBusy = () => requestIds.size > 0 || saysItIsBusy || quietTimer !== undefined
+
+  function begin(): void {
+    if (isWorking()) return
+
+    void sleepGuard.during(new Promise<void>((resolve) => (letMacSleep = resolve)))
+    report({ status: 'working' })
+  }
+
+  function finish(state: LateWorkState): void {
+    if (!letMacSleep) return
+
+    letMacSleep()
+    letMacSleep = undefined
+    report(state)
+  }
+
+  function update(): void {
+    if (!isBetweenTurns) return
+
+    if (isAgentBusy() || commandIds.size > 0) begin()
+    else finish({ status: 'complete' })
+    if (!isAgentBusy()) onAgentIdle()
+  }
+
+  function markAgentIdle(): void {
+    clearTimeout(quietTimer)
+    quietTimer = undefined
+    saysItIsBusy = false
+  }
+
+  function waitForQuiet(): void {
+    clearTimeout(quietTimer)
+    quietTimer = setTimeout(() => {
+      quietTimer = undefined
+      update()
+    }, QUIET_MS).unref()
+  }
+
+  function observe(chunk: ChunkBody): void {
+    if (chunk.kind === 'lateWork') return
+
+    if (chunk.kind === 'approval' || chunk.kind === 'question') requestIds.add(chunk.requestId)
+    if (chunk.kind === 'resolved') requestIds.delete(chunk.requestId)
+    if (chunk.kind === 'tool') {
+      if (chunk.action === 'command' && chunk.status === 'running') commandIds.add(chunk.toolId)
+      else commandIds.delete(chunk.toolId)
+    }
+    if (isBetweenTurns && isAgentStep(chunk)) waitForQuiet()
+    update()
+  }
+
+  /** Codex says when it works with no prompt open, which also covers a long silent think. */
+  function setBusy(isBusy: boolean): void {
+    if (isBusy) saysItIsBusy = true
+    else markAgentIdle()
+    update()
+  }
+
+  /** Running commands go on, and report in the new turn. */
+  function handleTurnStart(): void {
+    isBetweenTurns = false
+    markAgentIdle()
+    finish({ status: 'continued' })
+  }
+
+  function handleTurnEnd(): void {
+    isBetweenTurns = true
+    markAgentIdle()
+    update()
+  }
+
+  /** The agent's process has ended, and its work with it. */
+  function clear(state: LateWorkState): void {
+    commandIds.clear()
+    requestIds.clear()
+    markAgentIdle()
+    finish(state)
+  }
+
+  return {
+    isWorking,
+    isAgentBusy,
+    hasCommands: () => commandIds.size > 0,
+    observe,
+    setBusy,
+    handleTurnStart,
+    handleTurnEnd,
+    clear,
+  }
+}
+
+/** True for a chunk that shows the agent itself at work, unlike a title or a command's output. */
+export function isAgentStep(chunk: ChunkBody): boolean {
+  if (chunk.kind === 'tool') return chunk.status === 'running'
+
+  return chunk.kind === 'text' || chunk.kind === 'thought'
+}
