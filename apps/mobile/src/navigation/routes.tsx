@@ -22,6 +22,8 @@ import { ProjectsScreen } from '../screens/ProjectsScreen'
 import { ScannerScreen } from '../screens/ScannerScreen'
 import { SessionsScreen } from '../screens/SessionsScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
+import { StepScreen } from '../screens/StepScreen'
+import { ToolOutputScreen } from '../screens/ToolOutputScreen'
 import { lockPhoneTo } from './orientation'
 import { Overlays } from './Overlays'
 import { TabBar } from './TabBar'
@@ -55,6 +57,8 @@ export const rootStack = createNativeStackNavigator({
         Sessions: SessionsScreen,
         DeskChats: DeskChatsScreen,
         Image: { screen: ImageScreen, options: { animation: 'fade' } },
+        Step: StepScreen,
+        ToolOutput: ToolOutputScreen,
         Project: ProjectScreen,
         File: FileScreen,
         Diff: DiffScreen,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import PanelLeft from 'lucide-react-native/icons/panel-left'
 import SquarePen from 'lucide-react-native/icons/square-pen'
 
+import { PinnedRequest } from '../components/chat/PinnedRequest'
 import { Transcript } from '../components/chat/Transcript'
 import { Composer } from '../components/composer/Composer'
 import { FirstPrompts } from '../components/composer/FirstPrompts'
@@ -32,6 +33,7 @@ export function ChatScreen() {
       <PairAgainBar />
       <AgentChips />
       <Transcript whenEmpty={<FirstPrompts />} />
+      <PinnedRequest />
       <Composer />
     </Screen>
   )

@@ -30,6 +30,7 @@ type ProsePart = ChunkBody<'text' | 'thought'> & {
 export type ToolPart = ChunkBody<'tool'> & { output: string }
 export type ApprovalPart = ChunkBody<'approval'> & Answerable
 export type QuestionPart = ChunkBody<'question'> & Answerable
+export type RequestPart = ApprovalPart | QuestionPart
 export type Part = ProsePart | ToolPart | ApprovalPart | QuestionPart | ChunkBody<'plan' | 'notice'>
 
 /** Long text is kept as several parts. Text that comes straight after this part carries it on. */

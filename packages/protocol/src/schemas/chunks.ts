@@ -6,6 +6,12 @@ import { usageSchema } from './usage'
 
 const toolActionSchema = v.picklist(['read', 'search', 'edit', 'command', 'fetch', 'other'])
 
+/** Narrows the action `edit`. It is a field of its own, as a client rejects an action it doesn't know. */
+const editKindSchema = v.picklist(['delete', 'move'])
+
+/** Something that an approval allows beyond its command and diffs, such as a network host. */
+const grantSchema = v.object({ label: v.string(), value: v.string() })
+
 const approvalOptionSchema = v.object({
   id: v.string(),
   label: v.string(),
@@ -41,12 +47,17 @@ const knownChunkSchemas = [
   chunkOf('tool', {
     toolId: v.string(),
     action: toolActionSchema,
+    editKind: v.optional(editKindSchema),
     title: v.string(),
     status: v.picklist(['running', 'done', 'failed']),
     files: v.array(fileMentionSchema),
     command: v.optional(v.string()),
     exitCode: v.optional(v.number()),
     diffs: v.optional(v.array(fileDiffSchema)),
+    /** The call that started the sub-agent which made this one. */
+    parentToolId: v.optional(v.string()),
+    /** Given while the call runs, in milliseconds since 1970. */
+    startedAt: v.optional(countSchema),
   }),
   // Appended to a tool call's output. `omittedBefore` counts characters cut just before it.
   chunkOf('output', {
@@ -61,9 +72,13 @@ const knownChunkSchemas = [
     options: v.array(approvalOptionSchema),
     toolId: v.optional(v.string()),
     action: v.optional(toolActionSchema),
+    editKind: v.optional(editKindSchema),
     title: v.optional(v.string()),
     command: v.optional(v.string()),
     diffs: v.optional(v.array(fileDiffSchema)),
+    grants: v.optional(v.array(grantSchema)),
+    /** Why the agent asks, in its own words. */
+    reason: v.optional(v.string()),
     /** Markdown, such as a plan to agree to, when there is no command or diff to show. */
     detail: v.optional(v.string()),
   }),
@@ -79,8 +94,13 @@ const knownChunkSchemas = [
     requestId: v.string(),
     answer: v.optional(v.object({ optionIds: v.array(v.string()), note: v.optional(v.string()) })),
   }),
-  // A sentence from the bridge, not from the agent.
-  chunkOf('notice', { text: v.string() }),
+  // A sentence that is no part of the reply. A later one with the same `noticeId` replaces it.
+  chunkOf('notice', {
+    text: v.string(),
+    severity: v.optional(v.picklist(['info', 'warning', 'error'])),
+    detail: v.optional(v.string()),
+    noticeId: v.optional(v.string()),
+  }),
   chunkOf('usage', usageSchema.entries),
   chunkOf('title', { title: v.string() }),
   // A message of the user's that joined the running turn at this point.
@@ -120,6 +140,8 @@ export type ChunkBody<Kind extends Chunk['kind'] = Chunk['kind']> = WithoutPosit
 >
 
 export type ToolAction = v.InferOutput<typeof toolActionSchema>
+export type EditKind = v.InferOutput<typeof editKindSchema>
+export type Grant = v.InferOutput<typeof grantSchema>
 export type ApprovalOption = v.InferOutput<typeof approvalOptionSchema>
 export type QuestionOption = v.InferOutput<typeof questionOptionSchema>
 export type PlanStep = v.InferOutput<typeof planStepSchema>

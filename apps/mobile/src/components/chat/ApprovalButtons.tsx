@@ -1,62 +1,125 @@
 import type { ApprovalOption } from '@farperch/protocol'
-import { View } from 'react-native'
+import MessageSquareX from 'lucide-react-native/icons/message-square-x'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-import { maxTextScales } from '../../theme'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useConnection } from '../../hooks/connection/useConnection'
+import { maxTextScales, space, TOUCH_TARGET } from '../../theme'
+import type { ApprovalPart } from '../../types/chat'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
+import { EntrySheet } from '../ui/EntrySheet'
+import { IconButton } from '../ui/IconButton'
 import { Sentence } from '../ui/Sentence'
+import { Sheet } from '../ui/Sheet'
 
-const SHORT_LABELS: Record<ApprovalOption['kind'], string> = {
-  reject_always: 'Never',
-  reject_once: 'Deny',
-  allow_always: 'Always',
-  allow_once: 'Allow once',
+/** Only one row of buttons has room, so any answers past three go into a sheet. */
+function sortOptions(options: ApprovalOption[]) {
+  const allow = options.find(({ kind }) => kind === 'allow_once')
+  const deny = options.find(({ kind }) => kind === 'reject_once')
+  const others = options.filter((option) => option !== allow && option !== deny)
+  const always =
+    others.length === 1 ? others.find(({ kind }) => kind === 'allow_always') : undefined
+
+  return { allow, deny, always, hasMore: others.length > 0 && !always }
 }
 
-const LEFT_TO_RIGHT = Object.keys(SHORT_LABELS)
+/** Says why a request cannot be answered, or else what its Always button means. */
+export function AnswerNote({ options = [] }: { options?: ApprovalOption[] }) {
+  const { offlineReason } = useConnection()
+  const { always } = sortOptions(options)
+  const note = offlineReason
+    ? `Can’t answer: ${offlineReason}`
+    : always && `Always: ${always.label}`
+  if (!note) return null
 
-interface Props {
-  options: ApprovalOption[]
-  disabled: boolean
-  onPick: (optionId: string) => void
+  return (
+    <Sentence
+      variant="small"
+      tone="faint"
+      maxFontSizeMultiplier={maxTextScales.tight}
+      style={styles.note}
+    >
+      {note}
+    </Sentence>
+  )
 }
 
-export function ApprovalButtons({ options, disabled, onPick }: Props) {
-  const usual = options.find(({ kind }) => kind === 'allow_once')
-  // Where two options are of one kind, only the agent's own words tell them apart.
-  const needsOwnWords = new Set(options.map(({ kind }) => kind)).size < options.length
+export function ApprovalButtons({ turnId, approval }: { turnId: string; approval: ApprovalPart }) {
+  const { requestId, options } = approval
+  const { turns } = useMac().chat
+  const { offlineReason } = useConnection()
+  const [sheet, setSheet] = useState<'reason' | 'more'>()
+  const answer = useAction((optionId: string) => turns.approve(turnId, requestId, optionId))
 
-  function renderButton(option: ApprovalOption) {
+  const { allow, deny, always, hasMore } = sortOptions(options)
+  const disabled = answer.isRunning || offlineReason !== undefined
+  const closeSheet = () => setSheet(undefined)
+
+  function renderButton(option: ApprovalOption, label = option.label) {
     return (
       <Button
         key={option.id}
-        kind={option === usual ? 'primary' : 'secondary'}
-        label={needsOwnWords ? option.label : SHORT_LABELS[option.kind]}
+        kind={option === allow ? 'primary' : 'secondary'}
+        label={label}
         accessibilityHint={option.label}
         disabled={disabled}
-        onPress={() => onPick(option.id)}
-        style={option === usual ? buttonRow.wideButton : buttonRow.button}
+        onPress={() => {
+          closeSheet()
+          answer.run(option.id)
+        }}
+        style={[option === allow ? buttonRow.wideButton : buttonRow.button, styles.button]}
       />
     )
   }
 
-  if (needsOwnWords) return options.map(renderButton)
-
-  const always = options.find(({ kind }) => kind === 'allow_always')
   return (
     <>
-      <View style={buttonRow.row}>
-        {LEFT_TO_RIGHT.flatMap((kind) => options.filter((option) => option.kind === kind)).map(
-          renderButton,
+      <View style={[buttonRow.row, styles.row]}>
+        {deny && (
+          <IconButton
+            label="Deny with a reason"
+            icon={MessageSquareX}
+            disabled={disabled}
+            onPress={() => setSheet('reason')}
+          />
         )}
+        {deny && renderButton(deny, 'Deny')}
+        {always && renderButton(always, 'Always')}
+        {hasMore && (
+          <Button
+            label="More"
+            disabled={disabled}
+            onPress={() => setSheet('more')}
+            style={[buttonRow.button, styles.button]}
+          />
+        )}
+        {allow && renderButton(allow, 'Allow once')}
       </View>
-      {always && (
-        <Sentence
-          variant="small"
-          tone="faint"
-          maxFontSizeMultiplier={maxTextScales.tight}
-        >{`Always answers “${always.label}”.`}</Sentence>
+      {sheet === 'more' && (
+        <Sheet title="All answers" onClose={closeSheet}>
+          {options.map((option) => renderButton(option))}
+        </Sheet>
+      )}
+      {sheet === 'reason' && deny && (
+        <EntrySheet
+          title="Deny with a reason"
+          field={{ label: 'What should the agent do instead?', multiline: true }}
+          submitLabel="Deny and send"
+          onSubmit={(reason) =>
+            turns.approve(turnId, requestId, deny.id, reason.trim() || undefined)
+          }
+          onClose={closeSheet}
+        />
       )}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+  button: { minHeight: TOUCH_TARGET },
+  note: { paddingHorizontal: space.inset, paddingTop: space.sm },
+})

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Block } from '../../services/chat/transcript/blocks'
 import { space } from '../../theme'
 import { BlockView } from './BlockView'
-import { Fold } from './FoldCard'
+import { Fold } from './Fold'
 
 interface Props {
   block: Block

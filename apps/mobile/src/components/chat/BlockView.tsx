@@ -5,16 +5,14 @@ import type { Block } from '../../services/chat/transcript/blocks'
 import type { MarkdownBlock } from '../../services/code/markdown/blocks'
 import { MarkdownView } from '../code/markdown/MarkdownView'
 import { PromptImages } from '../composer/PromptImages'
-import { ApprovalCard } from './ApprovalCard'
+import { AnsweredQuestion } from './AnsweredQuestion'
 import { EditsRow } from './EditsRow'
 import { FailureCard } from './FailureCard'
-import { LookupsCard } from './LookupsCard'
+import { NoticeLine } from './NoticeLine'
 import { PlanCard } from './PlanCard'
 import { PromptBubble } from './PromptBubble'
-import { QuestionCard } from './QuestionCard'
 import { ProgressLine, StatusLine } from './StatusLine'
-import { ThoughtCard } from './ThoughtCard'
-import { ToolCard } from './ToolCard'
+import { Steps } from './Steps'
 
 const MENU_ACTIONS = [{ name: 'longpress', label: 'Copy or share' }]
 
@@ -67,20 +65,14 @@ export function BlockView(props: Props) {
           <MarkdownView block={block.markdown} />
         </MenuTarget>
       )
-    case 'thought':
-      return <ThoughtCard text={block.text} />
-    case 'lookups':
-      return <LookupsCard tools={block.tools} />
-    case 'tool':
-      return <ToolCard tool={block.tool} isLive={block.isLive} allowance={block.allowance} />
+    case 'steps':
+      return <Steps turnId={block.turnId} steps={block.steps} />
     case 'plan':
       return <PlanCard steps={block.steps} />
-    case 'approval':
-      return <ApprovalCard turnId={block.turnId} approval={block.approval} />
     case 'question':
-      return <QuestionCard turnId={block.turnId} question={block.question} />
+      return <AnsweredQuestion question={block.question} />
     case 'notice':
-      return <StatusLine tone="warning" text={block.text} />
+      return <NoticeLine notice={block} />
     case 'progress':
       return <ProgressLine doing={block.doing} since={block.since} />
     case 'edits':

@@ -3,12 +3,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import Square from 'lucide-react-native/icons/square'
 import SquareArrowRight from 'lucide-react-native/icons/square-arrow-right'
 import SquareCheck from 'lucide-react-native/icons/square-check'
+import { use } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { row, space, type Tone } from '../../theme'
 import { type Glyph, Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
-import { FoldCard } from './FoldCard'
+import { Fold } from './Fold'
+import { StepLine } from './StepLine'
 
 const LOOKS: Record<PlanStep['status'], { icon: Glyph; tone: Tone; word: string }> = {
   pending: { icon: Square, tone: 'faint', word: 'To do' },
@@ -18,14 +20,15 @@ const LOOKS: Record<PlanStep['status'], { icon: Glyph; tone: Tone; word: string 
 
 export function PlanCard({ steps }: { steps: PlanStep[] }) {
   const doneCount = steps.filter(({ status }) => status === 'done').length
+  const { isOpen = doneCount < steps.length, setIsOpen } = use(Fold)
 
   return (
-    <FoldCard
+    <StepLine
       icon={ListChecks}
-      tone="secondary"
-      label="Plan"
-      summary={`${doneCount} of ${steps.length} done`}
-      startsOpen={doneCount < steps.length}
+      verb="Plan:"
+      subject={`${doneCount} of ${steps.length} done`}
+      isOpen={isOpen}
+      setIsOpen={setIsOpen}
     >
       {steps.map(({ text, status }, index) => (
         <View
@@ -44,7 +47,7 @@ export function PlanCard({ steps }: { steps: PlanStep[] }) {
           </Text>
         </View>
       ))}
-    </FoldCard>
+    </StepLine>
   )
 }
 

@@ -1,89 +1,113 @@
-import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark'
+import Check from 'lucide-react-native/icons/check'
+import PenLine from 'lucide-react-native/icons/pen-line'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
+import { colors, rowPadding, TOUCH_TARGET } from '../../theme'
 import type { Answer, QuestionPart } from '../../types/chat'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
-import { ChoiceRows } from '../ui/ChoiceRows'
-import { Text } from '../ui/Text'
-import { TextField } from '../ui/TextField'
-import { FoldCard } from './FoldCard'
+import { EntrySheet } from '../ui/EntrySheet'
+import { Icon } from '../ui/Icon'
+import { LongText } from '../ui/LongText'
+import { Row } from '../ui/Row'
+import { AnswerNote } from './ApprovalButtons'
 import { WaitingCard } from './WaitingCard'
 
 interface Props {
   turnId: string
   question: QuestionPart
+  /** How many requests wait, with this one. */
+  count: number
 }
 
-function describeOutcome({ outcome, options, text }: QuestionPart): {
-  label: string
-  summary: string
-} {
-  if (!outcome || outcome === 'withdrawn') return { label: 'Withdrawn', summary: text }
-
-  const picked = options
-    .filter(({ id }) => outcome.optionIds.includes(id))
-    .map(({ label }) => label)
-  const summary = [...picked, outcome.note].filter(Boolean).join(', ')
-  return summary ? { label: 'Answered', summary } : { label: 'Skipped', summary: text }
-}
-
-function OpenQuestion({ turnId, question }: Props) {
+export function QuestionCard({ turnId, question, count }: Props) {
   const { requestId, text, options, allowsSeveral, allowsNote } = question
   const { turns } = useMac().chat
   const { offlineReason } = useConnection()
   const [optionIds, setOptionIds] = useState<string[]>([])
-  const [note, setNote] = useState('')
-  const send = useAction((answer: Answer) => turns.choose(turnId, requestId, answer))
-
+  const [isWriting, setIsWriting] = useState(false)
+  const choose = (answer: Answer) => turns.choose(turnId, requestId, answer)
+  const send = useAction(choose)
   const cannotSend = send.isRunning || offlineReason !== undefined
-  const isUnanswered = optionIds.length === 0 && note.trim() === ''
 
   function toggle(id: string): void {
     const kept = allowsSeveral ? optionIds.filter((other) => other !== id) : []
     setOptionIds(optionIds.includes(id) ? kept : [...kept, id])
   }
 
-  return (
-    <WaitingCard status="Needs your answer" title={text}>
-      <ChoiceRows
-        choices={options}
-        selectedIds={optionIds}
-        allowsSeveral={allowsSeveral}
-        onPick={toggle}
+  const buttons = (
+    <View style={buttonRow.row}>
+      <Button
+        label="Skip"
+        disabled={cannotSend}
+        onPress={() => send.run({ optionIds: [] })}
+        style={[buttonRow.button, styles.button]}
       />
-      {allowsNote && <TextField label="In your own words" value={note} onChangeText={setNote} />}
-      <View style={buttonRow.row}>
+      {allowsNote && (
         <Button
-          label="Skip"
+          kind={options.length > 0 ? 'secondary' : 'primary'}
+          label="Write"
+          icon={PenLine}
           disabled={cannotSend}
-          onPress={() => send.run({ optionIds: [] })}
-          style={buttonRow.button}
+          onPress={() => setIsWriting(true)}
+          style={[buttonRow.button, styles.button]}
         />
+      )}
+      {options.length > 0 && (
         <Button
           kind="primary"
           label="Answer"
-          disabled={cannotSend || isUnanswered}
-          onPress={() => send.run({ optionIds, note: note.trim() || undefined })}
-          style={buttonRow.wideButton}
+          disabled={cannotSend || optionIds.length === 0}
+          onPress={() => send.run({ optionIds })}
+          style={[buttonRow.wideButton, styles.button]}
         />
-      </View>
-    </WaitingCard>
+      )}
+    </View>
   )
-}
 
-export function QuestionCard({ turnId, question }: Props) {
-  if (!question.outcome) return <OpenQuestion turnId={turnId} question={question} />
-
-  const outcome = describeOutcome(question)
   return (
-    <FoldCard {...outcome} icon={MessageCircleQuestionMark} tone="secondary">
-      <Text variant="smallStrong">{question.text}</Text>
-      {outcome.summary !== question.text && <Text variant="small">{outcome.summary}</Text>}
-    </FoldCard>
+    <>
+      <WaitingCard status="Needs your answer" count={count} note={<AnswerNote />} buttons={buttons}>
+        <View style={rowPadding}>
+          <LongText role="heading" variant="strong" selectable>
+            {text}
+          </LongText>
+        </View>
+        {options.map(({ id, label, description }) => (
+          <View key={id} style={[styles.option, optionIds.includes(id) && styles.picked]}>
+            <Row
+              role={allowsSeveral ? 'checkbox' : 'radio'}
+              aria-label={label}
+              aria-checked={optionIds.includes(id)}
+              accessibilityHint={description}
+              title={label}
+              subtitle={description}
+              trailing={optionIds.includes(id) ? <Icon glyph={Check} tone="accent" /> : null}
+              onPress={() => toggle(id)}
+            />
+          </View>
+        ))}
+      </WaitingCard>
+      {isWriting && (
+        <EntrySheet
+          title="Your answer"
+          explanation={text}
+          field={{ label: 'In your own words' }}
+          submitLabel="Send answer"
+          onSubmit={(note) => choose({ optionIds, note: note.trim() || undefined })}
+          onClose={() => setIsWriting(false)}
+        />
+      )}
+    </>
   )
 }
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH_TARGET },
+  option: { borderTopWidth: 1, borderColor: colors.border },
+  picked: { backgroundColor: colors.accentWash },
+})

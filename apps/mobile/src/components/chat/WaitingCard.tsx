@@ -1,32 +1,83 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { useConnection } from '../../hooks/connection/useConnection'
-import { Card } from '../ui/Card'
+import { colors, glassSurface, maxTextScales, radius, row, space } from '../../theme'
+import { Brackets } from '../ui/Brackets'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 
+/** Of the window's height, so that the conversation above stays readable. */
+const MAX_BODY_SHARE = 0.3
+
 interface Props {
   status: string
-  title: string
+  /** How many requests wait, with this one. */
+  count: number
+  title?: string
+  trailing?: ReactNode
+  /** Small print about the buttons. */
+  note: ReactNode
+  buttons: ReactNode
   children: ReactNode
 }
 
-/** The frame of an approval or a question that the agent is waiting on. */
-export function WaitingCard({ status, title, children }: Props) {
-  const { offlineReason } = useConnection()
+/** The frame of a request. Where room is short its body gives way, then its heading, never its buttons. */
+export function WaitingCard({ status, count, title, trailing, note, buttons, children }: Props) {
+  const maxHeight = useWindowDimensions().height * MAX_BODY_SHARE
+  const [buttonsHeight, setButtonsHeight] = useState(0)
 
   return (
-    <Card attention="warning">
-      <Status label={status} tone="warning" />
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {children}
-      {offlineReason !== undefined && (
-        <Text variant="small" tone="faint">
-          Can’t answer: {offlineReason}
-        </Text>
-      )}
-    </Card>
+    <View testID="pinned-request" style={[styles.card, { minHeight: buttonsHeight }]}>
+      <View style={styles.request}>
+        <View style={styles.heading}>
+          <View aria-live="polite" style={styles.words}>
+            <Status label={count > 1 ? `${status} · 1 of ${count}` : status} tone="warning" />
+            {title !== undefined && (
+              <Text
+                role="heading"
+                variant="strong"
+                numberOfLines={2}
+                maxFontSizeMultiplier={maxTextScales.tight}
+              >
+                {title}
+              </Text>
+            )}
+          </View>
+          {trailing}
+        </View>
+        <ScrollView
+          persistentScrollbar
+          indicatorStyle="white"
+          keyboardShouldPersistTaps="handled"
+          style={[styles.body, { maxHeight }]}
+        >
+          {children}
+        </ScrollView>
+        {note}
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setButtonsHeight(nativeEvent.layout.height)}
+        style={styles.buttons}
+      >
+        {buttons}
+      </View>
+      <Brackets tone="warning" />
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  card: {
+    ...glassSurface,
+    // It gives way well before the composer does.
+    flexShrink: 1000,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+  },
+  request: { flexShrink: 1, overflow: 'hidden' },
+  heading: { ...row, paddingLeft: space.inset },
+  words: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
+  body: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  buttons: { padding: space.sm },
+})

@@ -1,7 +1,16 @@
 import type { Chunk, ChunkBody } from '@farperch/protocol'
 
-import type { ApprovalPart, Part, QuestionPart, Reply, ToolPart } from '../../types/chat'
-import { markCut } from './transcript/outputCuts'
+import type { Part, Reply, ToolPart } from '../../types/chat'
+import {
+  findPart,
+  isRequest,
+  listRequests,
+  putPart,
+  replaceLastPart,
+  requestKey,
+  toolKey,
+} from './partList'
+import { markCut } from './transcript/toolOutput'
 
 export const NEW_REPLY: Reply = {
   status: 'sending',
@@ -14,21 +23,14 @@ export const NEW_REPLY: Reply = {
 /** A part is copied and saved whole each time that it grows, so long text goes on in a new one. */
 export const FULL_TEXT_LENGTH = 16_384
 
-const isTool =
-  (toolId: string) =>
-  (part: Part): part is ToolPart =>
-    part.kind === 'tool' && part.toolId === toolId
-
-const isRequest = (part: Part): part is ApprovalPart | QuestionPart =>
-  part.kind === 'approval' || part.kind === 'question'
-
 export const isWaiting = (part: Part) => isRequest(part) && !part.outcome
 
-/** Puts the part in the place of an older one, or at the end if there is none. */
-function put(parts: Part[], part: Part, older?: Part): Part[] {
-  const changed = [...parts]
-  changed[older ? parts.lastIndexOf(older) : parts.length] = part
-  return changed
+/** The requests that still wait for an answer, oldest first. */
+export const listWaiting = (parts: Part[]) => listRequests(parts).filter(isWaiting)
+
+function findTool(parts: Part[], toolId: string): ToolPart | undefined {
+  const part = findPart(parts, toolKey(toolId))
+  return part?.kind === 'tool' ? part : undefined
 }
 
 function addProse(parts: Part[], { kind, text }: ChunkBody<'text' | 'thought'>): Part[] {
@@ -38,31 +40,34 @@ function addProse(parts: Part[], { kind, text }: ChunkBody<'text' | 'thought'>):
   const goesOn = last?.kind === kind && !last.isClosed && !isFull
 
   return goesOn
-    ? put(parts, { kind, text: last.text + words }, last)
-    : put(parts, { kind, text: words })
+    ? replaceLastPart(parts, { kind, text: last.text + words })
+    : putPart(parts, { kind, text: words })
 }
 
 function addOutput(parts: Part[], { toolId, text, omittedBefore }: ChunkBody<'output'>): Part[] {
-  const tool = parts.findLast(isTool(toolId))
+  const tool = findTool(parts, toolId)
   const cutMark = omittedBefore ? markCut(omittedBefore) : ''
 
-  return tool ? put(parts, { ...tool, output: tool.output + cutMark + text }, tool) : parts
+  return tool ? putPart(parts, { ...tool, output: tool.output + cutMark + text }) : parts
 }
 
 function resolveRequest(parts: Part[], { requestId, answer }: ChunkBody<'resolved'>): Part[] {
-  const request = parts.filter(isRequest).find((part) => part.requestId === requestId)
-  return request ? put(parts, { ...request, outcome: answer ?? 'withdrawn' }, request) : parts
+  const request = findPart(parts, requestKey(requestId))
+  return isRequest(request) ? putPart(parts, { ...request, outcome: answer ?? 'withdrawn' }) : parts
 }
 
 export function withdrawRequests(parts: Part[]): Part[] {
-  return parts.map((part) => (isWaiting(part) ? { ...part, outcome: 'withdrawn' } : part))
+  return listWaiting(parts).reduce(
+    (all, request) => putPart(all, { ...request, outcome: 'withdrawn' }),
+    parts,
+  )
 }
 
 function closeParts(parts: Part[]): Part[] {
   const last = parts.at(-1)
   const isOpenProse = last?.kind === 'text' || last?.kind === 'thought'
 
-  return withdrawRequests(isOpenProse ? put(parts, { ...last, isClosed: true }, last) : parts)
+  return withdrawRequests(isOpenProse ? replaceLastPart(parts, { ...last, isClosed: true }) : parts)
 }
 
 function applyToParts(parts: Part[], body: ChunkBody): Part[] {
@@ -70,22 +75,15 @@ function applyToParts(parts: Part[], body: ChunkBody): Part[] {
     case 'text':
     case 'thought':
       return addProse(parts, body)
-    case 'tool': {
-      const older = parts.findLast(isTool(body.toolId))
-      return put(parts, { ...body, output: older?.output ?? '' }, older)
-    }
+    case 'tool':
+      return putPart(parts, { ...body, output: findTool(parts, body.toolId)?.output ?? '' })
     case 'output':
       return addOutput(parts, body)
     case 'plan':
-      return put(
-        parts,
-        body,
-        parts.findLast((part) => part.kind === 'plan'),
-      )
     case 'approval':
     case 'question':
     case 'notice':
-      return put(parts, body)
+      return putPart(parts, body)
     case 'resolved':
       return resolveRequest(parts, body)
     default:

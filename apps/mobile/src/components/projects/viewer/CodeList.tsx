@@ -26,7 +26,7 @@ interface Props {
   currentMatch?: Stretch
   /** Brought into view whenever it is another object, as the current match is. */
   destination?: Stretch
-  onTapLine: (line: number) => void
+  onTapLine?: (line: number) => void
 }
 
 export function CodeList({ wrapsLines, selected, currentMatch, destination, ...shared }: Props) {

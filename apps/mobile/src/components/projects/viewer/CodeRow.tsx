@@ -13,7 +13,7 @@ interface Props {
   matches: Stretch[]
   currentMatch?: Stretch
   isSelected: boolean
-  onTapLine: (line: number) => void
+  onTapLine?: (line: number) => void
 }
 
 export const CodeRow = memo(function CodeRow(props: Props) {
@@ -25,7 +25,7 @@ export const CodeRow = memo(function CodeRow(props: Props) {
       number={row.start === 0 ? row.line : undefined}
       lastNumber={document.lines.length}
       isSelected={isSelected}
-      onPress={() => onTapLine(row.line)}
+      onPress={onTapLine && (() => onTapLine(row.line))}
       style={styles.line}
     >
       <LineText

@@ -11,7 +11,13 @@ import { BottomBar } from './BottomBar'
 const MAX_QUERY_LENGTH = 200
 
 /** Sits on the keyboard, where a thumb can step through the matches. */
-export function FindBar({ find }: { find: FindInFile }) {
+export function FindBar({
+  find,
+  placeholder = 'Find in file',
+}: {
+  find: FindInFile
+  placeholder?: string
+}) {
   const { query, changeQuery, matches, index, step } = find
   const hasNone = matches.length === 0
 
@@ -20,7 +26,7 @@ export function FindBar({ find }: { find: FindInFile }) {
       <SearchField
         autoFocus
         selectTextOnFocus
-        placeholder="Find in file"
+        placeholder={placeholder}
         maxLength={MAX_QUERY_LENGTH}
         value={query}
         onChangeText={changeQuery}

@@ -1,17 +1,14 @@
 import type { ChunkBody } from '@farperch/protocol'
 
-import type { ApprovalPart, Prompt, QuestionPart, Reply, ToolPart } from '../../../types/chat'
+import type { Prompt, QuestionPart, Reply } from '../../../types/chat'
 import type { MarkdownBlock } from '../../code/markdown/blocks'
-import type { Allowance } from './approvals'
+import type { Step } from './steps'
 
 export type BlockContent =
   | { kind: 'prompt'; prompt: Prompt }
   | { kind: 'prose'; markdown: MarkdownBlock }
-  | { kind: 'thought'; text: string }
-  /** Reads and searches that came one after another. */
-  | { kind: 'lookups'; tools: ToolPart[] }
-  | { kind: 'tool'; tool: ToolPart; isLive: boolean; allowance?: Allowance }
-  | { kind: 'approval'; approval: ApprovalPart }
+  /** One step, or several finished ones that fold into one row. */
+  | { kind: 'steps'; steps: Step[] }
   | { kind: 'question'; question: QuestionPart }
   | ChunkBody<'plan' | 'notice'>
   | { kind: 'progress'; doing: string; since: number }

@@ -1,53 +1,64 @@
-import { isOpenText, type Part, type Reply } from '../../../types/chat'
-import { type Allowance, isLookup, pairApprovals } from './approvals'
-import type { BlockContent } from './blocks'
+import { isOpenText, type Part } from '../../../types/chat'
+import { listChangedPositions } from '../partList'
+import type { Block } from './blocks'
+import { isStepPart } from './steps'
 
-type Content = BlockContent | { kind: 'text'; pieces: string[] }
+/** Keeps a chunk's cost, and the height of an opened row, the same however many steps there are. */
+export const MAX_PASSAGE_STEPS = 50
 
-/** A card, or a stretch of prose. `position` is that of its first part, so it never changes. */
-export interface Passage {
-  position: number
-  content: Content
+/** Parts that are read together: a stretch of prose, a run of steps, or any other one part. */
+interface Passage {
+  start: number
+  end: number
+  blocks: Block[]
 }
 
-function describePart(part: Part, reply: Reply, allowance?: Allowance): Content {
-  switch (part.kind) {
-    case 'text':
-      return { kind: 'text', pieces: [part.text] }
-    case 'thought':
-      return { kind: 'thought', text: part.text }
-    case 'tool': {
-      if (isLookup(part)) return { kind: 'lookups', tools: [part] }
-
-      const isLive = part.status === 'running' && !reply.isSettled
-      return { kind: 'tool', tool: part, isLive, allowance }
-    }
-    case 'approval':
-      return { kind: 'approval', approval: part }
-    case 'question':
-      return { kind: 'question', question: part }
-    case 'plan':
-    case 'notice':
-      return part
+function findEnd(parts: Part[], start: number): number {
+  let end = start + 1
+  if (isStepPart(parts[start])) {
+    while (isStepPart(parts[end]) && end - start < MAX_PASSAGE_STEPS) end += 1
+    // An approval stays with the call that it is about.
+    while (parts[end]?.kind === 'approval') end += 1
   }
+  while (isOpenText(parts[end - 1]) && parts[end]?.kind === 'text') end += 1
+  return end
 }
 
-/** Gathers the parts that are shown as one. */
-export function listPassages(reply: Reply): Passage[] {
-  const { hidden, allowances } = pairApprovals(reply.parts)
-  const passages: Passage[] = []
+/** Turns each version of a reply's parts into blocks, reading only the passages that changed. */
+export function createPassageReader(
+  readPassage: (parts: Part[], start: number, end: number) => Block[],
+) {
+  const passages: (Passage & { firstBlock: number })[] = []
+  let last: { parts: Part[]; blocks: Block[] } = { parts: [], blocks: [] }
 
-  reply.parts.forEach((part, position, parts) => {
-    if (hidden.has(part)) return
+  function read(parts: Part[], start: number): Passage {
+    const end = findEnd(parts, start)
+    return { start, end, blocks: readPassage(parts, start, end) }
+  }
 
-    const last = passages.at(-1)?.content
-    if (last?.kind === 'text' && part.kind === 'text' && isOpenText(parts[position - 1])) {
-      last.pieces.push(part.text)
-    } else if (last?.kind === 'lookups' && part.kind === 'tool' && isLookup(part)) {
-      last.tools.push(part)
-    } else {
-      passages.push({ position, content: describePart(part, reply, allowances.get(part)) })
+  return (parts: Part[]): Block[] => {
+    if (parts === last.parts) return last.blocks
+
+    // The part after a passage's end counts too, as it may join that passage.
+    const changed = [...listChangedPositions(last.parts, parts), parts.length]
+    const [firstChanged = 0] = changed
+    const isIntact = ({ start, end }: Passage) => !changed.some((at) => at >= start && at <= end)
+
+    const later = passages.splice(passages.findLastIndex(({ end }) => end < firstChanged) + 1)
+    const intact = new Map(later.filter(isIntact).map((passage) => [passage.start, passage]))
+    const kept = last.blocks.slice(0, later[0]?.firstBlock)
+
+    const added: Block[][] = []
+    let firstBlock = kept.length
+    for (let start = later[0]?.start ?? 0; start < parts.length;) {
+      const passage = intact.get(start) ?? read(parts, start)
+      passages.push({ ...passage, firstBlock })
+      added.push(passage.blocks)
+      firstBlock += passage.blocks.length
+      start = passage.end
     }
-  })
-  return passages
+
+    last = { parts, blocks: kept.concat(...added) }
+    return last.blocks
+  }
 }

@@ -1,17 +1,33 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
-import type { Turn } from '../../../types/chat'
+import type { Part, Turn } from '../../../types/chat'
 import { isLive } from '../replyStates'
 import type { Block, BlockContent } from './blocks'
 import { listClosingBlocks } from './closingBlocks'
-import { listPassages, type Passage } from './passages'
+import { createPassageReader } from './passages'
 import { createProseReader, type ProseReader } from './proseBlocks'
+import { groupSteps, isStepPart, type Step } from './steps'
+
+/** What a reply's blocks depend on, besides its parts. */
+interface Phase {
+  isArriving: boolean
+  canRun: boolean
+}
+
+const isSameStep = (one: Step, other?: Step) =>
+  one.part === other?.part && one.state === other.state && one.approval === other.approval
 
 function isSameBlock(one: Block, other: Block): boolean {
-  return one.kind === 'lookups' && other.kind === 'lookups'
-    ? shallow(one.tools, other.tools)
-    : shallow(one, other)
+  if (one.kind !== 'steps' || other.kind !== 'steps') return shallow(one, other)
+
+  return (
+    one.steps.length === other.steps.length &&
+    one.steps.every((step, index) => isSameStep(step, other.steps[index]))
+  )
 }
+
+const isRunningStep = (block?: Block) =>
+  block?.kind === 'steps' && block.steps[0]?.state === 'running'
 
 export type TurnReader = (turn: Turn, isLastTurn: boolean) => Block[]
 
@@ -19,6 +35,7 @@ export type TurnReader = (turn: Turn, isLastTurn: boolean) => Block[]
 export function createTurnReader(turnId: string): TurnReader {
   const proseReaders = new Map<number, ProseReader>()
   const knownBlocks = new Map<string | number, Block>()
+  let passages: { phase: Phase; read: (parts: Part[]) => Block[] } | undefined
   let last: { turn: Turn; isLastTurn: boolean; blocks: Block[] } | undefined
 
   function place(name: string | number, content: BlockContent): Block {
@@ -30,24 +47,48 @@ export function createTurnReader(turnId: string): TurnReader {
     return block
   }
 
-  function readPassage({ position, content }: Passage, isArriving: boolean): Block[] {
-    if (content.kind !== 'text') return [place(position, content)]
+  function readPassage(all: Part[], start: number, end: number, phase: Phase): Block[] {
+    const parts = all.slice(start, end)
+    const [first] = parts
+    if (!first) return []
 
-    const readProse =
-      proseReaders.get(position) ?? createProseReader(turnId, `${turnId}/${position}`)
-    proseReaders.set(position, readProse)
-    return readProse(content.pieces, isArriving)
+    if (isStepPart(first)) {
+      return groupSteps(parts.filter(isStepPart), start, phase.canRun).map(({ name, steps }) =>
+        place(name, { kind: 'steps', steps }),
+      )
+    }
+    if (first.kind === 'text') {
+      const readProse = proseReaders.get(start) ?? createProseReader(turnId, `${turnId}/${start}`)
+      const pieces = parts.filter((part) => part.kind === 'text').map(({ text }) => text)
+      proseReaders.set(start, readProse)
+      return readProse(pieces, phase.isArriving && end === all.length)
+    }
+    if (first.kind === 'question') {
+      // One that waits is pinned above the composer instead.
+      return first.outcome ? [place(start, { kind: 'question', question: first })] : []
+    }
+    return [place(start, first)]
+  }
+
+  function readParts({ reply }: Turn): Block[] {
+    const phase = { isArriving: isLive(reply), canRun: !reply.isSettled }
+    if (!passages || !shallow(phase, passages.phase)) {
+      const read = createPassageReader((parts, start, end) => readPassage(parts, start, end, phase))
+      passages = { phase, read }
+    }
+    return passages.read(reply.parts)
   }
 
   return (turn, isLastTurn) => {
     if (last?.turn === turn && last.isLastTurn === isLastTurn) return last.blocks
 
-    const passages = listPassages(turn.reply)
-    const arriving = isLive(turn.reply) ? passages.at(-1) : undefined
-    const blocks = [place('prompt', { kind: 'prompt', prompt: turn.prompt })].concat(
-      ...passages.map((passage) => readPassage(passage, passage === arriving)),
-      listClosingBlocks(turn, isLastTurn).map((content) => place(content.kind, content)),
-    )
+    const body = readParts(turn)
+    // A running step already says what the agent is doing.
+    const closing = listClosingBlocks(turn, isLastTurn)
+      .filter(({ kind }) => kind !== 'progress' || !isRunningStep(body.at(-1)))
+      .map((content) => place(content.kind, content))
+
+    const blocks = [place('prompt', { kind: 'prompt', prompt: turn.prompt })].concat(body, closing)
     last = { turn, isLastTurn, blocks }
     return blocks
   }

@@ -1,0 +1,74 @@
+import type { Grant } from '@farperch/protocol'
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { parseMarkdown } from '../../services/code/markdown/markdownStream'
+import { colors, space } from '../../theme'
+import type { ApprovalPart } from '../../types/chat'
+import { MarkdownStack } from '../code/markdown/MarkdownView'
+import { LongText } from '../ui/LongText'
+import { Text } from '../ui/Text'
+import { DiffCard } from './DiffCard'
+
+export function Grants({ grants = [] }: { grants?: Grant[] }) {
+  return grants.map(({ label, value }, index) => (
+    <View key={index}>
+      <Text variant="label" tone="warning">
+        {label}
+      </Text>
+      <LongText variant="code" selectable>
+        {value}
+      </LongText>
+    </View>
+  ))
+}
+
+/** All that an approval asks for, but its diffs. What it grants comes first, where it is always seen. */
+export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
+  const { grants = [], command, detail, reason } = approval
+  const markdown = useMemo(() => parseMarkdown(detail ?? ''), [detail])
+
+  return (
+    <>
+      {grants.length > 0 && (
+        <View style={styles.section}>
+          <Grants grants={grants} />
+        </View>
+      )}
+      {command !== undefined && (
+        <View style={[styles.section, styles.command]}>
+          <LongText variant="code" selectable>
+            {command}
+          </LongText>
+        </View>
+      )}
+      {reason !== undefined && (
+        <View style={styles.section}>
+          <LongText variant="small" tone="secondary" selectable>
+            {reason}
+          </LongText>
+        </View>
+      )}
+      {detail !== undefined && (
+        <View style={styles.section}>
+          <MarkdownStack blocks={markdown} />
+        </View>
+      )}
+    </>
+  )
+}
+
+/** An approval from edge to edge of whatever holds it. */
+export function ApprovalBody({ turnId, approval }: { turnId: string; approval: ApprovalPart }) {
+  return (
+    <>
+      <ApprovalTerms approval={approval} />
+      {approval.diffs && <DiffCard turnId={turnId} part={approval} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm, paddingHorizontal: space.inset, paddingVertical: 10 },
+  command: { backgroundColor: colors.codeSurface },
+})

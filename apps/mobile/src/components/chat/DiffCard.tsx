@@ -1,0 +1,79 @@
+import { countOf, type FileDiff } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import Maximize2 from 'lucide-react-native/icons/maximize-2'
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { requestKey, toolKey } from '../../services/chat/partList'
+import { type DiffRow, listDiffRows } from '../../services/code/diffRows'
+import { centered, colors, row, space } from '../../theme'
+import type { ApprovalPart, ToolPart } from '../../types/chat'
+import { DiffCounts } from '../code/DiffCounts'
+import { DiffRowView } from '../code/DiffRowView'
+import { Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { FileLink } from './FileLink'
+
+const PREVIEW_ROWS = 40
+
+type EditRow = DiffRow | { kind: 'file'; diff: FileDiff }
+
+/** The diffs of several files as one flat list. */
+export function listEditRows(diffs: FileDiff[] = []): EditRow[] {
+  return diffs.flatMap((diff): EditRow[] => [{ kind: 'file', diff }, ...listDiffRows(diff)])
+}
+
+export function EditRowView({ row }: { row: EditRow }) {
+  if (row.kind !== 'file') return <DiffRowView row={row} />
+
+  const { path, hunks, added, removed } = row.diff
+  return (
+    <View style={styles.file}>
+      <FileLink file={{ path, line: hunks[0]?.newStart }}>
+        <DiffCounts added={added} removed={removed} />
+      </FileLink>
+    </View>
+  )
+}
+
+/** The foot of a preview, which opens the whole on a screen of its own. */
+export function OpenAllButton({ label, onPress }: { label: string; onPress: () => void }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.openAll}>
+      <Icon glyph={Maximize2} size={14} tone="accent" />
+      <Text variant="smallStrong" tone="accent" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+/** The start of an edit, inside something else that scrolls. A long one opens full screen. */
+export function DiffCard({ turnId, part }: { turnId: string; part: ToolPart | ApprovalPart }) {
+  const navigation = useNavigation()
+  const rows = useMemo(() => listEditRows(part.diffs), [part.diffs])
+  const partKey = part.kind === 'tool' ? toolKey(part.toolId) : requestKey(part.requestId)
+  const hiddenCount = rows.length - PREVIEW_ROWS
+
+  return (
+    <View style={styles.card}>
+      {rows.slice(0, PREVIEW_ROWS).map((each, index) => (
+        <EditRowView key={index} row={each} />
+      ))}
+      {hiddenCount > 0 && (
+        <OpenAllButton
+          label={`Show ${countOf(hiddenCount, 'more line')}`}
+          onPress={() => navigation.navigate('Step', { turnId, partKey, row: PREVIEW_ROWS })}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs, backgroundColor: colors.codeSurface },
+  file: { paddingHorizontal: space.inset, paddingVertical: 6 },
+  openAll: { ...row, ...centered, gap: space.sm, borderTopWidth: 1, borderColor: colors.border },
+  label: { flexShrink: 1 },
+})

@@ -1,0 +1,109 @@
+import { countOf } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+
+import { readDiffs, type Step } from '../../services/chat/transcript/steps'
+import { describeVerdict, withoutBold } from '../../services/chat/transcript/stepWords'
+import { previewOutput, readOutput } from '../../services/chat/transcript/toolOutput'
+import { codeSurface, space } from '../../theme'
+import type { ToolPart } from '../../types/chat'
+import { LongText } from '../ui/LongText'
+import { Text } from '../ui/Text'
+import { ApprovalBody, Grants } from './ApprovalBody'
+import { DiffCard, OpenAllButton } from './DiffCard'
+import { FileLink } from './FileLink'
+
+interface Props {
+  turnId: string
+  step: Step
+}
+
+/** The command and the end of its output, as a terminal shows them. */
+function Terminal({ turnId, tool }: { turnId: string; tool: ToolPart }) {
+  const navigation = useNavigation()
+  const { toolId, command } = tool
+  const output = readOutput(tool.output)
+  const preview = previewOutput(output)
+  if (command === undefined && output === '') return null
+
+  return (
+    <View style={codeSurface}>
+      <View style={styles.terminal}>
+        {command !== undefined && (
+          <LongText variant="code" selectable>
+            {command}
+          </LongText>
+        )}
+        {output !== '' && (
+          <Text variant="code" tone="faint" selectable>
+            {preview === output ? output : `⋯\n${preview}`}
+          </Text>
+        )}
+      </View>
+      {preview !== output && (
+        <OpenAllButton
+          label={`Open the output, ${countOf(output.split('\n').length, 'line')}`}
+          onPress={() => navigation.navigate('ToolOutput', { turnId, toolId })}
+        />
+      )}
+    </View>
+  )
+}
+
+function ToolDetail({ turnId, step, tool }: Props & { tool: ToolPart }) {
+  const { approval } = step
+  const { action, editKind, title, command, files, exitCode, parentToolId } = tool
+  const diffs = readDiffs(step)
+  // A search names the folder that it looked in, and a deleted file is gone. Neither opens.
+  const hasLinks = diffs.length === 0 && action !== 'search' && editKind !== 'delete'
+  const links = hasLinks ? files : []
+  const notes = [
+    parentToolId !== undefined && 'By a sub-agent',
+    approval && describeVerdict(approval),
+    exitCode !== undefined && `Exit code ${exitCode}`,
+  ].filter(Boolean)
+
+  return (
+    <>
+      {command === undefined && diffs.length + links.length === 0 && (
+        <Text variant="small" tone="secondary" selectable>
+          {title}
+        </Text>
+      )}
+      {diffs.length > 0 && (
+        <View style={codeSurface}>
+          <DiffCard turnId={turnId} part={approval?.diffs ? approval : tool} />
+        </View>
+      )}
+      {links.map((file, index) => (
+        <FileLink key={index} file={file} />
+      ))}
+      <Terminal turnId={turnId} tool={tool} />
+      <Grants grants={approval?.grants} />
+      {notes.length > 0 && (
+        <Text variant="small" tone="faint">
+          {notes.join(' · ')}
+        </Text>
+      )}
+    </>
+  )
+}
+
+export function StepDetail({ turnId, step }: Props) {
+  const { part } = step
+  if (part.kind === 'tool') return <ToolDetail turnId={turnId} step={step} tool={part} />
+
+  return part.kind === 'approval' ? (
+    <View style={codeSurface}>
+      <ApprovalBody turnId={turnId} approval={part} />
+    </View>
+  ) : (
+    <LongText variant="small" tone="secondary" selectable>
+      {withoutBold(part.text)}
+    </LongText>
+  )
+}
+
+const styles = StyleSheet.create({
+  terminal: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10 },
+})

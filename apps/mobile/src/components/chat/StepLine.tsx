@@ -1,0 +1,71 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import type { ReactNode } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+
+import { centered, row, space, type Tone, tones } from '../../theme'
+import { type Glyph, Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+export const STEP_ICON_SIZE = 16
+
+interface Props {
+  /** With none, a spinner shows. */
+  icon?: Glyph
+  tone?: Tone
+  verb: string
+  subject?: string
+  isCode?: boolean
+  trailing?: ReactNode
+  isOpen?: boolean
+  setIsOpen?: (isOpen: boolean) => void
+  /** What the line opens to. */
+  children: ReactNode
+}
+
+/** One quiet line of the agent's activity, which opens to show more. */
+export function StepLine(props: Props) {
+  const { icon, tone = 'faint', verb, subject = '', isCode, trailing, children } = props
+  const { isOpen = false, setIsOpen } = props
+  const lead = verb && subject ? `${verb} ` : verb
+
+  return (
+    <View>
+      <Touchable
+        aria-label={lead + subject}
+        aria-expanded={isOpen}
+        aria-busy={!icon}
+        onPress={() => setIsOpen?.(!isOpen)}
+        style={styles.line}
+      >
+        <View style={styles.icon}>
+          {icon ? (
+            <Icon glyph={icon} size={STEP_ICON_SIZE} tone={tone} />
+          ) : (
+            <ActivityIndicator aria-hidden color={tones[tone]} style={styles.spinner} />
+          )}
+        </View>
+        <Text variant="small" tone={tone} numberOfLines={subject ? 1 : 2} style={styles.words}>
+          {lead}
+          <Text variant={isCode ? 'code' : 'small'} tone={tone}>
+            {subject}
+          </Text>
+        </Text>
+        {trailing}
+        <Icon glyph={isOpen ? ChevronDown : ChevronRight} size={14} tone="faint" />
+      </Touchable>
+      {isOpen && <View style={styles.detail}>{children}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The target stays 44 pt tall while its spare height overlaps the gaps around it.
+  line: { ...row, gap: space.sm, marginVertical: -9 },
+  icon: { ...centered, width: STEP_ICON_SIZE },
+  // iOS has no spinner smaller than 20 pt.
+  spinner: { transform: [{ scale: 0.75 }] },
+  words: { flexShrink: 1 },
+  detail: { gap: 10, paddingTop: 10, paddingBottom: space.xs },
+})

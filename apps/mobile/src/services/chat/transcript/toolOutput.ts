@@ -1,0 +1,21 @@
+import { countOf, takeEnd } from '@farperch/protocol'
+
+const PREVIEW_LINES = 8
+const PREVIEW_LENGTH = 600
+
+/** Stands in a tool's output where the bridge left some out. */
+export const markCut = (length: number) => `\n⋯ ${countOf(length, 'character')} left out ⋯\n`
+
+/** A progress bar redraws its line after a carriage return, so only the last drawing is kept. */
+export function readOutput(output: string): string {
+  return output
+    .split('\n')
+    .map((line) => line.split('\r').findLast((drawing) => drawing !== '') ?? '')
+    .join('\n')
+    .trimEnd()
+}
+
+/** The end of an output, which is where a command says how it went. */
+export function previewOutput(output: string): string {
+  return takeEnd(output, PREVIEW_LENGTH).split('\n').slice(-PREVIEW_LINES).join('\n')
+}
