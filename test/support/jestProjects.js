@@ -15,6 +15,7 @@ const REACT_NATIVE = [
   '@react-navigation',
   '@shopify',
   '@lodev09',
+  '@sayem314',
   '@dr.pogodin',
   'lucide-react-native',
   'standard-navigation',

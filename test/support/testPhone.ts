@@ -26,6 +26,7 @@ export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uin
     shared: [] as string[],
     openedUrls: [] as string[],
     clipboard: '',
+    keepAwakeCount: 0,
   }
   const camera: Partial<Pick<QrCameraProps, 'onScan'>> = {}
 
@@ -43,6 +44,10 @@ export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uin
     openSocket: overWifi(openSocket, conditions),
     openDatabase: () => Promise.resolve(adaptSqlJs(sqlite)),
     playHaptic: (haptic) => effects.haptics.push(haptic),
+    keepAwake() {
+      effects.keepAwakeCount += 1
+      return () => void (effects.keepAwakeCount -= 1)
+    },
     clipboard: {
       read: () => Promise.resolve(effects.clipboard),
       write: (text) => (effects.clipboard = text),

@@ -26,6 +26,10 @@ export const previewDevice = {
   openSocket: overWifi(openRelaySocket, conditions),
   openDatabase: openSavedDatabase,
   playHaptic: (haptic) => console.debug(`Haptic: ${haptic}`),
+  keepAwake() {
+    console.debug('The screen stays on')
+    return () => console.debug('The screen may lock')
+  },
   clipboard: {
     read: () => navigator.clipboard.readText(),
     write: (text) => void navigator.clipboard.writeText(text),

@@ -76,7 +76,9 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
       if (chunk.action === 'command' && chunk.status === 'running') commandIds.add(chunk.toolId)
       else commandIds.delete(chunk.toolId)
     }
-    if (isBetweenTurns && isAgentStep(chunk)) waitForQuiet()
+
+    const agentGoesOn = chunk.kind === 'resolved' ? chunk.answer !== undefined : isAgentStep(chunk)
+    if (isBetweenTurns && agentGoesOn) waitForQuiet()
     update()
   }
 

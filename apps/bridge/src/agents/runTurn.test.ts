@@ -1,22 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import { ASK_TO_RUN } from '../../../../test/support/agentSteps'
 import { captureErrors } from '../../../../test/support/captureErrors'
 import { script } from '../../../../test/support/createTestAgent'
 import { until } from '../../../../test/support/until'
 import { openWireSession, startWireChat, watchTurn } from '../../../../test/support/wireChat'
-
-const ASK_TO_RUN = {
-  request: {
-    method: 'session/request_permission',
-    params: {
-      toolCall: { toolCallId: 'tool', rawInput: { command: 'make' } },
-      options: [
-        { optionId: 'yes', name: 'Yes', kind: 'allow_once' },
-        { optionId: 'no', name: 'No', kind: 'reject_once' },
-      ],
-    },
-  },
-}
 
 async function startWorkingTurn(lastStep = { waitForCancel: true }) {
   const chat = await startWireChat()

@@ -30,6 +30,8 @@ export interface Device {
   files: Files
   dictation: Dictation
   playHaptic: PlayHaptic
+  /** Keeps the screen on until the function that it returns is called. */
+  keepAwake: () => () => void
   clipboard: Clipboard
   share: (text: string) => Promise<void>
   links: Links

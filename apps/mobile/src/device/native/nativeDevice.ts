@@ -8,6 +8,7 @@ import { createDatabaseOpener } from './database'
 import { dictation } from './dictation'
 import { files } from './files'
 import { playHaptic } from './haptics'
+import { keepAwake } from './keepAwake'
 import { keychain } from './keychain'
 import { lifecycle } from './lifecycle'
 import { links } from './links'
@@ -37,6 +38,7 @@ export const nativeDevice: Device = {
   files,
   dictation,
   playHaptic,
+  keepAwake,
   clipboard,
   share,
   links,

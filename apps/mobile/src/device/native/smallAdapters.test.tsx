@@ -6,6 +6,7 @@ import { AppState, Linking, Platform, Share, TurboModuleRegistry } from 'react-n
 import { Blur } from './Blur'
 import { clipboard } from './clipboard'
 import { playHaptic } from './haptics'
+import { keepAwake } from './keepAwake'
 import { keychain } from './keychain'
 import { lifecycle } from './lifecycle'
 import { links } from './links'
@@ -17,6 +18,7 @@ import { widget } from './widget'
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry')
   const modules = {
+    ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     RNHapticFeedback: { trigger: jest.fn() },
     RNKeychainManager: {
       getConstants: () => ({}),
@@ -124,6 +126,17 @@ test('a system prompt does not count as leaving the foreground', () => {
   for (const state of ['inactive', 'background', 'active']) onChange(state)
 
   expect(heard).toEqual([false, true])
+})
+
+test('the screen stays on until its last holder lets go', () => {
+  const { deactivate } = TurboModuleRegistry.get('ReactNativeKCKeepAwake')
+  const [releaseChat, releaseBuild] = [keepAwake(), keepAwake()]
+
+  releaseChat()
+  expect(deactivate).not.toHaveBeenCalled()
+
+  releaseBuild()
+  expect(deactivate).toHaveBeenCalled()
 })
 
 test('a haptic respects the system’s own setting', () => {

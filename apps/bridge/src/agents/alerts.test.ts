@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { afterTest } from '../../../../test/support/afterTest'
+import { makeTempFolder } from '../../../../test/support/tempFolder'
+import { until } from '../../../../test/support/until'
+import { readConfig } from '../config'
+import { createProcesses } from '../system/processes'
+import { ACKNOWLEDGE_WITHIN_MS, ALERT_TIME_LIMIT_MS, createAlerts } from './alerts'
+
+const APPROVAL = {
+  turnId: 'turn',
+  seq: 1,
+  kind: 'approval',
+  requestId: 'request',
+  command: 'rm secret',
+}
+const END = { turnId: 'turn', seq: 2, kind: 'end', status: 'complete' }
+
+/** The command logs each argument that it is given on a line, and then runs `rest`. */
+function startAlerts(rest = '') {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
+  afterTest(jest.useRealTimers)
+  const log = join(makeTempFolder({ log: '' }), 'log')
+  const said = []
+  const alerts = createAlerts({
+    alertCommand: { command: '/bin/sh', args: ['-c', `printf '%s\\n' "$@" >> "$0"; ${rest}`, log] },
+    findProgram: (command) => Promise.resolve({ command, args: [] }),
+    processes: createProcesses(),
+    say: (line) => said.push(line),
+  })
+
+  function untilRaised() {
+    jest.advanceTimersByTime(ACKNOWLEDGE_WITHIN_MS)
+    return until(() => readFileSync(log, 'utf8'))
+  }
+  return { alerts, said, untilRaised }
+}
+
+test.each([
+  ['An agent needs your answer in Farperch.', [APPROVAL]],
+  ['An agent has finished in Farperch.', [END]],
+  ['An agent has failed in Farperch.', [{ ...END, status: 'failed' }]],
+  ['An agent needs your answer in Farperch.', [END, APPROVAL]],
+])('news that nobody acknowledges runs the command with only “%s”', async (sentence, chunks) => {
+  const { alerts, untilRaised } = startAlerts()
+
+  chunks.forEach(alerts.observe)
+
+  expect(await untilRaised()).toBe(`${sentence}\n`)
+})
+
+test.each([
+  ['acknowledged', (alerts) => alerts.acknowledge('turn', 1)],
+  ['answered', (alerts) => alerts.observe({ kind: 'resolved', requestId: 'request' })],
+])('a request that was %s raises no alert, though later news does', async (_name, settle) => {
+  const { alerts, untilRaised } = startAlerts()
+  alerts.observe(APPROVAL)
+  alerts.observe(END)
+
+  settle(alerts)
+
+  expect(await untilRaised()).toBe('An agent has finished in Farperch.\n')
+})
+
+test('a command that hangs is ended, and the terminal says so', async () => {
+  const { alerts, said, untilRaised } = startAlerts('sleep 60')
+  alerts.observe(END)
+  await untilRaised()
+
+  jest.advanceTimersByTime(ALERT_TIME_LIMIT_MS)
+
+  expect(await until(() => said[0])).toMatch(/ended after 10 seconds/)
+})
+
+test('an alertCommand written as a shell line is rejected with the right form', async () => {
+  const folder = makeTempFolder({ 'config.json': '{"alertCommand": "say hello"}' })
+
+  await expect(readConfig(folder)).rejects.toThrow('{"command": "…", "args": […]} at alertCommand')
+})
