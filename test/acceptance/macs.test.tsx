@@ -48,7 +48,7 @@ async function renderDetailsOfLostMac() {
 }
 
 describe('Discovery', () => {
-  test('acceptance 1: a Mac on the same Wi-Fi is listed with no wait', async () => {
+  test('a Mac on the same Wi-Fi is listed with no wait', async () => {
     const app = await renderUnpairedApp()
     await advertise(app, app.bridge)
 

@@ -105,7 +105,7 @@ export function createFakeBridge({
     addresses: [{ host, port: DEFAULT_PORT }],
     accept: (stream: ByteStream) => void serve(stream).catch(stream.close),
     invite: () => invitations.create({ bridgeId, name, host, port: DEFAULT_PORT }).pairingString,
-    confirmationCode: () => invitations.honoured()?.confirmationCode,
+    confirmationCode: () => invitations.current()?.confirmationCode,
     resetKeys: () => phones.clear(),
     /** Closes every connection. */
     drop: () => channels.forEach((channel) => channel.close()),

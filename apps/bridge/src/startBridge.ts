@@ -8,7 +8,6 @@ import { createFileFeature } from './files/fileFeature'
 import type { Host } from './host'
 import { createMirrorFeature } from './mirror/mirrorFeature'
 import { createAdmission } from './pairing/admission'
-import { createPairingHandlers } from './pairing/handlers'
 import { openIdentity } from './pairing/identity'
 import { createInvitations } from './pairing/invitations'
 import { createProjectFeature } from './projects/projectFeature'
@@ -67,12 +66,12 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const changes = createChangeFeature(context)
   const builds = await createBuildFeature(context)
   const mirror = createMirrorFeature(context)
-  const discovery = createDiscoveryFeature(context, { ...mac, listenHost })
+  const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
   const features = [discovery, agents, projects, files, changes, builds, mirror]
 
   const handlers: Handlers = {
     ping: () => ({}),
-    ...createPairingHandlers(revoke),
+    'bridge.unpair': (_params, { phoneId }) => unpair(phoneId),
     ...discovery.handlers,
     ...agents.handlers,
     ...projects.handlers,
@@ -90,9 +89,14 @@ export async function startBridge(host: Host, options: BridgeOptions) {
 
   async function revoke(phoneId: string): Promise<void> {
     agents.stopPhone(phoneId)
-    await identity.removePhone(phoneId)
     // A phone that asked for this gets its answer first.
-    setImmediate(server.disconnect, phoneId)
+    await identity.removePhone(phoneId).finally(() => setImmediate(server.disconnectUntrusted))
+  }
+
+  async function unpair(phoneId: string) {
+    await agents.forgetPhone(phoneId)
+    await revoke(phoneId)
+    return {}
   }
 
   async function report(): Promise<string[]> {
@@ -114,7 +118,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     ...mac,
     lanHost: discovery.lanHost,
     invite: () => invitations.create({ ...mac, host: discovery.lanHost() }),
-    invitation: invitations.honoured,
+    invitation: invitations.current,
     phones: identity.phones,
     isConnected: server.isConnected,
     revoke,

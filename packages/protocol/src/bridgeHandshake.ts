@@ -12,6 +12,8 @@ import { PROTOCOL_VERSION } from './version'
 
 interface ProvenPhone {
   phoneName: string
+  /** Whether the phone has also proved that it held this channel key before. */
+  hadKey: (channelKey: Uint8Array) => boolean
   accept: (macName: string, channelKey?: Uint8Array) => Promise<SecureChannel>
 }
 
@@ -35,6 +37,9 @@ export async function challengePhone(
   await send({ type: 'challenge', v: PROTOCOL_VERSION, bridgeId, nonce: tools.encodeBase64(nonce) })
   const proof = decodeJson(tools, proofSchema, await frames.read(MAX_HANDSHAKE_FRAME_BYTES))
 
+  const isSignature = (signature: string, key: Uint8Array) =>
+    equalBytes(signNonce(key, nonce), tools.decodeBase64(signature))
+
   function openHello(preSharedKey: Uint8Array): ProvenPhone {
     const noise = respondToNoise(
       { tools, preSharedKey, prologue: nonce },
@@ -49,7 +54,8 @@ export async function challengePhone(
       return createSecureChannel(frames, transport, tools)
     }
 
-    return { phoneName: decodeJson(tools, helloSchema, noise.payload).phoneName, accept }
+    const { phoneName, previousKeyProof = '' } = decodeJson(tools, helloSchema, noise.payload)
+    return { phoneName, hadKey: (key) => isSignature(previousKeyProof, key), accept }
   }
 
   function verify(preSharedKey: Uint8Array): ProvenPhone | undefined {
@@ -62,7 +68,7 @@ export async function challengePhone(
   }
 
   return {
-    isSignedWith: (key) => equalBytes(signNonce(key, nonce), tools.decodeBase64(proof.hmac)),
+    isSignedWith: (key) => isSignature(proof.hmac, key),
     verify,
     refuse: () => send({ type: 'refused', code: 'unauthorized' }),
   }

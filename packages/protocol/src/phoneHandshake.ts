@@ -19,6 +19,8 @@ export interface PhoneIdentity {
   sharedKey: Uint8Array
   /** Absent on the connection that pairs. */
   channelKey?: Uint8Array
+  /** When pairing again: the old channel key, whose record the bridge is to replace. */
+  previousKey?: Uint8Array
 }
 
 export interface Greeting {
@@ -49,12 +51,13 @@ async function readNonce(
 export async function greetBridge(
   frames: FrameStream,
   tools: ByteTools,
-  { bridgeId, phoneName, sharedKey, channelKey }: PhoneIdentity,
+  { bridgeId, phoneName, sharedKey, channelKey, previousKey }: PhoneIdentity,
 ): Promise<Greeting> {
   const nonce = await readNonce(frames, tools, bridgeId)
+  const previousKeyProof = previousKey && tools.encodeBase64(signNonce(previousKey, nonce))
   const noise = initiateNoise(
     { tools, preSharedKey: channelKey ?? sharedKey, prologue: nonce },
-    encodeJson(tools, { phoneName }),
+    encodeJson(tools, { phoneName, previousKeyProof }),
   )
 
   await frames.write(

@@ -16,20 +16,32 @@ const RETRY_DELAY_MS = 30_000
  */
 const REPEAT_AFTER_MOVE_MS = 1500
 
+const BLOCKED =
+  'macOS is keeping the bridge off the local network, so phones won’t find this Mac by themselves. Allow your terminal app in System Settings › Privacy & Security › Local Network.'
+const UNBLOCKED = 'The local network is allowed now, so phones find this Mac by themselves.'
+
 interface Dependencies {
   service: Service
   advertise: Network['advertise']
+  isBlocked: Network['isBlocked']
   listAddresses: () => OwnAddress[]
   say: (line: string) => void
 }
 
 /** Keeps the service advertised at the Mac's current addresses, until it is stopped. */
-export function startAdvertiser({ service, advertise, listAddresses, say }: Dependencies) {
+export function startAdvertiser({
+  service,
+  advertise,
+  isBlocked,
+  listAddresses,
+  say,
+}: Dependencies) {
   const moves = createWorkQueue()
   let advertised: Advertised | undefined
   let knownAddresses = listAddresses()
   let checkedAt = Date.now()
   let repeatAt = Infinity
+  let wasBlocked = false
 
   function sayFailure(error: unknown): void {
     repeatAt = Date.now() + RETRY_DELAY_MS
@@ -40,10 +52,18 @@ export function startAdvertiser({ service, advertise, listAddresses, say }: Depe
     // A goodbye that fails must not hold up the new address.
     await advertised?.withdraw().catch(() => undefined)
     advertised = undefined
-    if (addresses.length === 0) return
+    if (!addresses[0]) return
 
     advertised = advertise({ ...service, addresses })
     advertised.announced.catch(sayFailure)
+    await checkPermission(addresses[0])
+  }
+
+  async function checkPermission(address: OwnAddress): Promise<void> {
+    const isBlockedNow = await isBlocked(address)
+    if (isBlockedNow !== wasBlocked) say(isBlockedNow ? BLOCKED : UNBLOCKED)
+    if (isBlockedNow) repeatAt = Date.now() + RETRY_DELAY_MS
+    wasBlocked = isBlockedNow
   }
 
   function moveTo(addresses: OwnAddress[]): Promise<void> {
@@ -72,5 +92,5 @@ export function startAdvertiser({ service, advertise, listAddresses, say }: Depe
   }
 
   void moveTo(knownAddresses)
-  return { stop }
+  return { stop, isBlocked: () => moves.whenSettled().then(() => wasBlocked) }
 }

@@ -9,25 +9,30 @@ const BRIDGE_ID = '5f2c9a10-0000-4000-8000-000000000000'
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
-const describeInterface = ([name, address]) => [
+const describeInterface = ([name, addresses]) => [
   name,
-  [{ address, family: 'IPv4', internal: name === 'lo0' }],
+  [addresses].flat().map((address) => ({
+    address,
+    family: address.includes(':') ? 'IPv6' : 'IPv4',
+    internal: name === 'lo0',
+  })),
 ]
 
 /** A Mac with these addresses, by interface. Nothing real is opened. */
-async function start(addresses, changes = {}) {
+async function start(addresses, { isBlocked = () => false, ...changes } = {}) {
   const onAir = new Set()
   const said = []
   const network = {
     interfaces: () =>
       Object.fromEntries(Object.entries({ lo0: '127.0.0.1', ...addresses }).map(describeInterface)),
+    isBlocked: async () => isBlocked(),
     advertise: jest.fn((advertisement) => {
       onAir.add(advertisement)
       return { announced: Promise.resolve(), withdraw: async () => onAir.delete(advertisement) }
     }),
   }
   const discovery = createDiscoveryFeature(
-    { host: { network }, say: (line) => said.push(line) },
+    { network, say: (line) => said.push(line) },
     { bridgeId: BRIDGE_ID, name: 'Studio Mac', port: 7420, ...changes },
   )
   afterTest(discovery.close)
@@ -71,6 +76,12 @@ describe('the pairing code', () => {
 
 test.each([
   ['Tailscale is reported', { en0: WIFI, utun4: MESH }, undefined, MESH],
+  [
+    'Tailscale wins over an office VPN in its range',
+    { en0: WIFI, utun3: '100.64.0.1', utun4: [MESH, 'fd7a:115c:a1e0::7'] },
+    undefined,
+    MESH,
+  ],
   ['ZeroTier is reported', { en0: WIFI, feth12: OTHER }, undefined, OTHER],
   ['an office VPN is not', { en0: WIFI, utun4: OTHER }, undefined, undefined],
   ['a Wi-Fi that uses the mesh range is not', { en0: MESH }, undefined, undefined],
@@ -161,5 +172,25 @@ describe('an advertisement that fails', () => {
     await jest.advanceTimersByTimeAsync(30_000)
 
     expect(advertisedHosts()).toEqual([WIFI])
+  })
+})
+
+describe('with the local network denied', () => {
+  test('the bridge says so, and not that phones will find it', async () => {
+    const { discovery, said } = await start({ en0: WIFI }, { isBlocked: () => true })
+
+    expect([...said, ...(await discovery.report())]).toEqual([
+      expect.stringContaining('won’t find'),
+    ])
+  })
+
+  test('it advertises again once that is allowed', async () => {
+    const isBlocked = jest.fn().mockReturnValueOnce(true).mockReturnValue(false)
+    const { network, said } = await start({ en0: WIFI }, { isBlocked })
+
+    await jest.advanceTimersByTimeAsync(31_000)
+
+    expect(network.advertise).toHaveBeenCalledTimes(2)
+    expect(said.at(-1)).toContain('allowed now')
   })
 })

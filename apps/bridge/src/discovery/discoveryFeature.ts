@@ -1,8 +1,9 @@
 import type { discoveryCalls } from '@farperch/protocol'
 
-import type { Feature, FeatureContext } from '../feature'
+import type { Feature } from '../feature'
 import { startAdvertiser } from './advertiser'
 import { type AdvertisedMac, describeService } from './describeService'
+import type { Network } from './network'
 import { findOwnAddresses, type OwnAddresses } from './ownAddresses'
 
 interface Discovery extends Feature<typeof discoveryCalls> {
@@ -22,13 +23,14 @@ function describeReach({ lan, vpnHost }: OwnAddresses): string {
 }
 
 export function createDiscoveryFeature(
-  { host: { network }, say }: FeatureContext,
+  { network, say }: { network: Network; say: (line: string) => void },
   { listenHost, ...mac }: AdvertisedMac & { listenHost?: string },
 ): Discovery {
   const ownAddresses = () => findOwnAddresses(network.interfaces(), listenHost)
   const advertiser = startAdvertiser({
     service: describeService(mac),
     advertise: network.advertise,
+    isBlocked: network.isBlocked,
     listAddresses: () => ownAddresses().lan,
     say,
   })
@@ -36,7 +38,8 @@ export function createDiscoveryFeature(
   return {
     handlers: { 'bridge.vpn': () => ({ host: ownAddresses().vpnHost }) },
     lanHost: () => ownAddresses().pairingHost,
-    report: () => Promise.resolve([describeReach(ownAddresses())]),
+    // A blocked advertiser has said so itself.
+    report: async () => ((await advertiser.isBlocked()) ? [] : [describeReach(ownAddresses())]),
     close: advertiser.stop,
   }
 }

@@ -24,5 +24,7 @@ export interface Advertised {
 
 export interface Network {
   interfaces: typeof networkInterfaces
+  /** Whether the system stops this process from sending on that address's network. */
+  isBlocked: (address: OwnAddress) => Promise<boolean>
   advertise: (advertisement: Advertisement) => Advertised
 }

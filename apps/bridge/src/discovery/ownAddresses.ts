@@ -1,4 +1,4 @@
-import { MESH_IPV4 } from '@farperch/protocol'
+import { MESH_IPV4, TAILSCALE_IPV6 } from '@farperch/protocol'
 
 import { compareNaturally } from '../system/naturalOrder'
 import type { Network, OwnAddress } from './network'
@@ -34,6 +34,15 @@ function isMesh({ interfaceName, address }: OwnAddress): boolean {
   return (
     MESH_INTERFACE.test(interfaceName) || (TUNNEL.test(interfaceName) && MESH_IPV4.test(address))
   )
+}
+
+/** An office VPN can number from 100.64.0.0/10 too. Only Tailscale's tunnel has its IPv6 prefix. */
+function chooseVpn(outward: OwnAddress[], interfaces: ReturnType<Network['interfaces']>) {
+  const isSurelyMesh = ({ interfaceName }: OwnAddress) =>
+    MESH_INTERFACE.test(interfaceName) ||
+    interfaces[interfaceName]?.some(({ address }) => TAILSCALE_IPV6.test(address))
+
+  return outward.find(isSurelyMesh) ?? outward.find(isMesh)
 }
 
 function isPhysical({ interfaceName }: OwnAddress): boolean {
@@ -72,6 +81,6 @@ export function findOwnAddresses(
   }
 
   const lan = chooseLan(outward)
-  const vpnHost = outward.find(isMesh)?.address
+  const vpnHost = chooseVpn(outward, interfaces)?.address
   return { lan, vpnHost, pairingHost: lan[0]?.address ?? vpnHost ?? '127.0.0.1' }
 }

@@ -1,9 +1,31 @@
+import { createSocket } from 'node:dgram'
+import { once } from 'node:events'
 import { networkInterfaces } from 'node:os'
 
 import { SERVICE_TYPE } from '@farperch/protocol'
 import { getResponder } from '@homebridge/ciao'
 
-import type { Advertised, Advertisement, Network } from './network'
+import { systemErrorCode } from '../system/systemError'
+import type { Advertised, Advertisement, Network, OwnAddress } from './network'
+
+const MDNS = { group: '224.0.0.251', port: 5353 }
+/** A DNS header with no questions, which every responder ignores. */
+const EMPTY_QUERY = new Uint8Array(12)
+
+/** macOS fails the sends of an app that it denies the local network, and ciao hides that error. */
+async function isBlocked({ address }: OwnAddress): Promise<boolean> {
+  const socket = createSocket('udp4')
+  try {
+    await once(socket.bind(0, address), 'listening')
+    socket.setMulticastInterface(address)
+    const error = await new Promise((resolve) =>
+      socket.send(EMPTY_QUERY, MDNS.port, MDNS.group, resolve),
+    )
+    return systemErrorCode(error) === 'EHOSTUNREACH'
+  } finally {
+    socket.close()
+  }
+}
 
 function advertise({ instanceName, addresses, ...records }: Advertisement): Advertised {
   // Left to choose its own interfaces, ciao can report success and be invisible.
@@ -21,4 +43,4 @@ function advertise({ instanceName, addresses, ...records }: Advertisement): Adve
   }
 }
 
-export const realNetwork: Network = { interfaces: networkInterfaces, advertise }
+export const realNetwork: Network = { interfaces: networkInterfaces, isBlocked, advertise }

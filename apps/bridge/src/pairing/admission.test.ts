@@ -158,3 +158,44 @@ test.each(['.', 'identity.json'])('only the owner can read %s in the data folder
 
   expect(statSync(join(mac.dataFolder, name)).mode & 0o077).toBe(0)
 })
+
+describe('a phone that pairs again', () => {
+  const readNewCode = (mac, previousKey) => ({
+    ...readIdentity(mac.bridge.invite().pairingString),
+    previousKey,
+  })
+
+  test('loses its old key, and the connection made with it', async () => {
+    const { mac, phone } = await startBridgeWithPhone()
+
+    await mac.connect(readNewCode(mac, phone.identity.channelKey))
+
+    await phone.closed
+    await expect(mac.connect(phone.identity)).rejects.toMatchObject(REFUSED)
+  })
+
+  test('keeps its id, and so its chats', async () => {
+    const { mac, phone } = await startBridgeWithPhone()
+    const [{ id }] = mac.bridge.phones()
+
+    await mac.connect(readNewCode(mac, phone.identity.channelKey))
+
+    expect(mac.bridge.phones()).toMatchObject([{ id }])
+  })
+
+  test('keeps its old key until it has used the new one', async () => {
+    const { mac, phone } = await startBridgeWithPhone()
+
+    await shakeHands(mac.bridge.port, readNewCode(mac, phone.identity.channelKey))
+
+    await expect(mac.connect(phone.identity)).resolves.toBeDefined()
+  })
+
+  test('replaces no record by its name alone', async () => {
+    const { mac } = await startBridgeWithPhone()
+
+    await mac.connect(readNewCode(mac, new Uint8Array(32)))
+
+    expect(mac.bridge.phones().map(({ name }) => name)).toEqual(['Test phone', 'Test phone'])
+  })
+})

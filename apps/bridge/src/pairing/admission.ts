@@ -10,7 +10,7 @@ import {
 
 import { nodeByteTools as tools } from '../server/byteTools'
 import type { AdmittedPhone } from '../server/server'
-import type { Identity, PairedPhone } from './identity'
+import { type Identity, type PairedPhone, phoneIdOf } from './identity'
 import type { Invitations } from './invitations'
 
 const MAX_PHONE_NAME_LENGTH = 60
@@ -33,8 +33,11 @@ function printable(phoneName: string): string {
 export function createAdmission({ macName, identity, invitations, say }: Dependencies) {
   const sayFailure = (error: unknown) => say(toFarperchError(error).message)
 
-  function requireRecord({ channelKey }: PairedPhone): PairedPhone {
-    const record = identity.phones().find((phone) => phone.channelKey === channelKey)
+  const findRecord = ({ channelKey }: PairedPhone) =>
+    identity.phones().find((phone) => phone.channelKey === channelKey)
+
+  function requireRecord(phone: PairedPhone): PairedPhone {
+    const record = findRecord(phone)
     if (!record) throw new FarperchError('unauthorized', 'The phone was replaced or revoked.')
 
     return record
@@ -61,19 +64,24 @@ export function createAdmission({ macName, identity, invitations, say }: Depende
     if (!proven) return undefined
 
     return {
-      phoneId: phone.id,
+      phoneId: phoneIdOf(phone),
+      isTrusted: () => findRecord(phone) !== undefined,
       channel: await proven.accept(macName),
       confirm: () => confirm(phone),
     }
   }
 
   async function admitInvited(proof: Proof): Promise<AdmittedPhone | undefined> {
-    const invitation = invitations.honoured()
+    const invitation = invitations.current()
     if (!invitation || !proof.isSignedWith(invitation.sharedKey)) return undefined
 
     const proven = proof.verify(invitation.sharedKey)
     if (!proven) return undefined
 
+    // Anyone can claim a name, so only its old key shows that this phone was paired before.
+    const previous = identity
+      .phones()
+      .find((phone) => proven.hadKey(tools.decodeBase64(phone.channelKey)))
     const channelKey = tools.randomBytes(KEY_BYTES)
     const phone: PairedPhone = {
       id: invitation.phoneId,
@@ -81,6 +89,7 @@ export function createAdmission({ macName, identity, invitations, say }: Depende
       sharedKey: tools.encodeBase64(invitation.sharedKey),
       channelKey: tools.encodeBase64(channelKey),
       pairedAt: Date.now(),
+      replaces: previous && phoneIdOf(previous),
     }
     await identity.savePhone(phone).catch((error: unknown) => {
       sayFailure(error)
@@ -88,7 +97,12 @@ export function createAdmission({ macName, identity, invitations, say }: Depende
     })
 
     const channel = await proven.accept(macName, channelKey)
-    return { phoneId: phone.id, channel, confirm: () => confirm(phone) }
+    return {
+      phoneId: phoneIdOf(phone),
+      isTrusted: () => findRecord(phone) !== undefined,
+      channel,
+      confirm: () => confirm(phone),
+    }
   }
 
   return async function admit(frames: FrameStream): Promise<AdmittedPhone> {

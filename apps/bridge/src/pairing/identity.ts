@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto'
+import { stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { base64KeySchema, createWorkQueue, requiredTextSchema } from '@farperch/protocol'
+import {
+  base64KeySchema,
+  createWorkQueue,
+  FarperchError,
+  requiredTextSchema,
+} from '@farperch/protocol'
 import * as v from 'valibot'
 
 import { readJsonFile, writeJsonFile } from '../storage/jsonFile'
+import { failedWrite } from '../storage/ownerOnly'
 
 const FORMAT_VERSION = 1
 
@@ -16,6 +23,8 @@ const pairedPhoneSchema = v.object({
   pairedAt: v.number(),
   /** Absent until the phone's first encrypted frame shows that it has saved its keys. */
   lastSeenAt: v.optional(v.number()),
+  /** For a phone that is pairing again: the id of its old record, which this one takes when confirmed. */
+  replaces: v.optional(v.string()),
 })
 
 const identitySchema = v.object({
@@ -27,7 +36,18 @@ const identitySchema = v.object({
 export type PairedPhone = v.InferOutput<typeof pairedPhoneSchema>
 export type Identity = Awaited<ReturnType<typeof openIdentity>>
 
-/** The bridge's id and the phones that it trusts. A change takes effect once it is on disk. */
+/** The id that a phone's chats and builds are filed under. It outlasts pairing again. */
+export const phoneIdOf = (phone: PairedPhone) => phone.replaces ?? phone.id
+
+/** Shorter JSON, padded to the file's length, needs no new space on the disk. */
+async function overwriteInPlace(path: string, value: unknown): Promise<void> {
+  const json = Buffer.from(JSON.stringify(value))
+  const padded = Buffer.alloc(Math.max((await stat(path)).size, json.length), ' ')
+  json.copy(padded)
+  await writeFile(path, padded, { flag: 'r+', flush: true })
+}
+
+/** The bridge's id and the phones that it trusts. */
 export async function openIdentity(dataFolder: string) {
   const path = join(dataFolder, 'identity.json')
   const saved = await readJsonFile(path, identitySchema)
@@ -35,31 +55,62 @@ export async function openIdentity(dataFolder: string) {
   const changes = createWorkQueue()
   let phones = saved?.phones ?? []
 
-  /** One at a time, so that each change builds on the one before. */
-  function changePhones(change: (current: PairedPhone[]) => PairedPhone[]): Promise<void> {
+  const toFile = (all: PairedPhone[]) => ({ version: FORMAT_VERSION, bridgeId, phones: all })
+
+  /** A key works only once it is on disk. */
+  function addOrUpdate(change: (current: PairedPhone[]) => PairedPhone[]): Promise<void> {
     return changes.add(async () => {
       const changed = change(phones)
-      await writeJsonFile(path, { version: FORMAT_VERSION, bridgeId, phones: changed })
+      await writeJsonFile(path, toFile(changed))
       phones = changed
     })
   }
 
-  const without = (all: PairedPhone[], phoneId: string) => all.filter(({ id }) => id !== phoneId)
+  /** A key stops working whether or not the disk takes the change. */
+  function dropKeys(change: (current: PairedPhone[]) => PairedPhone[]): Promise<void> {
+    return changes.add(async () => {
+      phones = change(phones)
+      try {
+        await writeJsonFile(path, toFile(phones)).catch(() =>
+          overwriteInPlace(path, toFile(phones)),
+        )
+      } catch (error) {
+        throw new FarperchError(
+          'unavailable',
+          `${failedWrite(path, error).message} The phone’s old key is refused for now, but a restart of the bridge may bring it back.`,
+        )
+      }
+    })
+  }
 
-  function markSeen({ channelKey }: PairedPhone): Promise<void> {
-    const lastSeenAt = Date.now()
-    return changePhones((all) =>
-      all.map((phone) => (phone.channelKey === channelKey ? { ...phone, lastSeenAt } : phone)),
+  function savePhone(phone: PairedPhone): Promise<void> {
+    return addOrUpdate((all) => [...all.filter(({ id }) => id !== phone.id), phone])
+  }
+
+  function markSeen(seen: PairedPhone): Promise<void> {
+    const confirmed = { ...seen, id: phoneIdOf(seen), replaces: undefined, lastSeenAt: Date.now() }
+    const confirm = (all: PairedPhone[]) =>
+      all.map((phone) => (phone.channelKey === seen.channelKey ? confirmed : phone))
+    if (!seen.replaces) return addOrUpdate(confirm)
+
+    return dropKeys((all) =>
+      confirm(all).filter((phone) => phone === confirmed || phoneIdOf(phone) !== confirmed.id),
     )
   }
 
-  if (!saved) await changePhones(() => [])
+  function removePhone(phoneId: string): Promise<void> {
+    return dropKeys((all) =>
+      all.filter(({ id, replaces }) => id !== phoneId && replaces !== phoneId),
+    )
+  }
+
+  if (!saved) await addOrUpdate(() => [])
 
   return {
     bridgeId,
     phones: () => phones,
-    savePhone: (phone: PairedPhone) => changePhones((all) => [...without(all, phone.id), phone]),
-    removePhone: (phoneId: string) => changePhones((all) => without(all, phoneId)),
+    savePhone,
+    removePhone,
     markSeen,
     whenSaved: changes.whenSettled,
   }

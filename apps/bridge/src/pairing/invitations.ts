@@ -49,7 +49,7 @@ export function createInvitations() {
     return latest
   }
 
-  function honoured(): Invitation | undefined {
+  function current(): Invitation | undefined {
     return latest && Date.now() <= latest.expires + PAIRING_GRACE_MS ? latest : undefined
   }
 
@@ -57,5 +57,5 @@ export function createInvitations() {
     if (latest?.phoneId === phoneId) latest = undefined
   }
 
-  return { create, honoured, spend }
+  return { create, current, spend }
 }

@@ -5,8 +5,8 @@ import { encodeFrame, MAX_FRAME_BYTES, MAX_HANDSHAKE_FRAME_BYTES } from '@farper
 import { afterTest } from '../../../../test/support/afterTest'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { openFrames, shakeHands } from '../../../../test/support/wireClient'
+import { MAX_WAITING } from './handshakeLimiter'
 import { SILENCE_TIMEOUT_MS } from './server'
-import { MAX_WAITING } from './waitingRoom'
 
 const lengthOnly = (length) => encodeFrame(new Uint8Array(length)).subarray(0, 4)
 

@@ -10,14 +10,16 @@ import {
 
 import { answerCall } from './answerCall'
 import type { Handlers, Peer } from './handlers'
+import { createHandshakeLimiter } from './handshakeLimiter'
 import { toByteStream } from './socketStream'
-import { createWaitingRoom } from './waitingRoom'
 
 export const SILENCE_TIMEOUT_MS = 30_000
 
 export interface AdmittedPhone {
   phoneId: string
   channel: SecureChannel
+  /** False once its key has been revoked or replaced. */
+  isTrusted: () => boolean
   /** Called on the first encrypted frame. Rejects if the phone may not go on. */
   confirm: () => Promise<void>
 }
@@ -34,7 +36,7 @@ function closeWhenSilent(socket: Socket): void {
 }
 
 export function createServer({ admit, handlers }: Dependencies) {
-  const waitingRoom = createWaitingRoom()
+  const handshakeLimiter = createHandshakeLimiter()
   const connectedPhones = new Set<AdmittedPhone>()
 
   async function answerUntilClosed(phone: AdmittedPhone): Promise<void> {
@@ -52,6 +54,7 @@ export function createServer({ admit, handlers }: Dependencies) {
     try {
       const firstMessage = await channel.receive()
       await phone.confirm()
+      disconnectUntrusted()
 
       for (let message = firstMessage; ; message = await channel.receive()) {
         void answerCall(message, channel, handlers, peer)
@@ -65,10 +68,10 @@ export function createServer({ admit, handlers }: Dependencies) {
   async function serve(socket: Socket): Promise<void> {
     const frames = createFrameStream(toByteStream(socket))
     closeWhenSilent(socket)
-    waitingRoom.enter(socket)
+    handshakeLimiter.enter(socket)
 
     try {
-      const phone = await admit(frames).finally(() => waitingRoom.leave(socket))
+      const phone = await admit(frames).finally(() => handshakeLimiter.leave(socket))
       await answerUntilClosed(phone)
     } catch (error) {
       if (!(error instanceof FarperchError)) console.error(error)
@@ -76,9 +79,9 @@ export function createServer({ admit, handlers }: Dependencies) {
     }
   }
 
-  function disconnect(phoneId: string): void {
+  function disconnectUntrusted(): void {
     for (const phone of connectedPhones) {
-      if (phone.phoneId === phoneId) phone.channel.close()
+      if (!phone.isTrusted()) phone.channel.close()
     }
   }
 
@@ -86,5 +89,5 @@ export function createServer({ admit, handlers }: Dependencies) {
     return [...connectedPhones].some((phone) => phone.phoneId === phoneId)
   }
 
-  return { serve, disconnect, isConnected }
+  return { serve, disconnectUntrusted, isConnected }
 }

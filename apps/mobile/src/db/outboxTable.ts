@@ -28,5 +28,12 @@ export function createOutboxTable({ query }: Database, macId: string) {
     )
   }
 
-  return { list, add, remove }
+  /** The sessions whose deletion the bridge has yet to confirm. */
+  async function listDeletedSessionIds(): Promise<string[]> {
+    const isDeletion = (call: OutboxCall): call is OutboxCall<'agent.forget'> =>
+      call.name === 'agent.forget'
+    return (await list()).filter(isDeletion).map(({ params }) => params.sessionId)
+  }
+
+  return { list, listDeletedSessionIds, add, remove }
 }

@@ -17,17 +17,20 @@ import { SectionLabel } from '../components/ui/SectionLabel'
 import { Text } from '../components/ui/Text'
 import type { Mac } from '../db/macTable'
 import { useApp } from '../hooks/common/useApp'
+import { useMac } from '../hooks/common/useMac'
 import { useNow } from '../hooks/common/useNow'
 import { useConnection } from '../hooks/connection/useConnection'
 import { useMacRecord } from '../hooks/connection/useMacRecord'
 import { useGoToMac } from '../hooks/macs/useGoToMac'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
+import { describeRemoteAccess } from '../services/connection/describeDetails'
 import { describePresence } from '../services/macs/describePresence'
 import { disambiguateName } from '../services/macs/disambiguateName'
 import { space } from '../theme'
 
 export function MacSwitcherScreen() {
   const navigation = useNavigation()
+  const connectionState = useStore(useMac().connectionStore)
   const { macs } = useStore(useApp().macs.store)
   const openMac = useMacRecord()
   const otherMacs = macs.filter((mac) => mac !== openMac)
@@ -69,9 +72,7 @@ export function MacSwitcherScreen() {
           <Row
             aria-label="Connection details"
             title="Connection details"
-            subtitle={
-              openMac?.vpnHost ? 'Works on Wi-Fi and over your VPN' : 'Works on this Wi-Fi only'
-            }
+            subtitle={openMac && describeRemoteAccess(connectionState, openMac)}
             leading={<IconTile glyph={Activity} tone="secondary" />}
             onPress={() => navigation.navigate('Connection')}
           />

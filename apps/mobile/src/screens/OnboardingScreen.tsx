@@ -3,6 +3,7 @@ import Radar from 'lucide-react-native/icons/radar'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { MacCommand } from '../components/code/MacCommand'
 import { Button } from '../components/ui/Button'
 import { Card } from '../components/ui/Card'
 import { Logo } from '../components/ui/Logo'
@@ -37,7 +38,11 @@ export function OnboardingScreen() {
           <Text variant="label" tone="faint">
             First, on your Mac
           </Text>
-          <Text>Start the free Farperch bridge. It shows a pairing code.</Text>
+          <Text>
+            Start the free Farperch bridge, in the folder that you built this app from. It shows a
+            pairing code.
+          </Text>
+          <MacCommand command="npm run bridge" />
         </Card>
       </ScrollView>
 

@@ -20,13 +20,13 @@ import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/common/useAction'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
-import { usePairingOffer } from '../hooks/macs/usePairingOffer'
-import type { PairingAim } from '../services/macs/pairingOffer'
+import { useScannedCode } from '../hooks/macs/useScannedCode'
+import type { PairingTarget } from '../services/macs/scannedCode'
 
-export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> | undefined>) {
-  const aim = route.params
+export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarget> | undefined>) {
+  const target = route.params
   const navigation = useNavigation()
-  const { offer, takeCode, rejectDigits, scanAgain } = usePairingOffer(aim)
+  const { code, takeCode, rejectDigits, scanAgain } = useScannedCode(target)
   const [isPasting, setIsPasting] = useState(false)
   // Searching makes iOS ask for the local network now. The first dial would fail under its prompt.
   const { isDenied } = useNearbyMacs()
@@ -44,14 +44,14 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
         <IconButton label="Close scanner" icon={X} onPress={() => navigation.goBack()} />
       </HeaderBar>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        {offer ? (
+        {code ? (
           <>
             <ScanFrame tone="good" share={0.22} isHidden={isDenied}>
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
             <Dock>
               {isDenied && <LocalNetworkDenied />}
-              <CodeConfirmation offer={offer} onMismatch={rejectDigits} onScanAgain={scanAgain} />
+              <CodeConfirmation code={code} onMismatch={rejectDigits} onScanAgain={scanAgain} />
             </Dock>
           </>
         ) : (
@@ -59,7 +59,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingAim> 
             <Viewfinder onScan={scan.run} />
             <Dock>
               <Text role="heading" variant="heading">
-                Scan the code on {aim?.mac?.name ?? 'your Mac'}
+                Scan the code on {target?.mac?.name ?? 'your Mac'}
               </Text>
               <Text tone="secondary">
                 The bridge shows it in the terminal. Press Enter there for a new one.

@@ -50,10 +50,11 @@ export function createApp(device: Device) {
     const pairing = createPairingService({ device, macRecords, activeMac, createId })
     const macs = createMacService({
       device,
+      database,
       macRecords,
       activeMac,
       macDiscovery,
-      runInBackground,
+      toasts,
       onClose,
     })
     onClose(activeMac.close)

@@ -8,6 +8,8 @@ export const SERVICE_TYPE = 'macbridge'
 /** 100.64.0.0/10, from which Tailscale, Headscale and NetBird number their machines. */
 export const MESH_IPV4 = /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/
 
+export const TAILSCALE_IPV6 = /^fd7a:115c:a1e0:/
+
 export const ipAddressSchema = v.pipe(v.string(), v.ip())
 
 const txtValueSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(255))

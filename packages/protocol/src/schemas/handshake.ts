@@ -23,7 +23,11 @@ export const verdictSchema = v.variant('type', [
 ])
 
 /** The payload of Noise message 1. */
-export const helloSchema = v.object({ phoneName: v.string() })
+export const helloSchema = v.object({
+  phoneName: v.string(),
+  /** From a phone that pairs again: the nonce, signed with the channel key that it had. */
+  previousKeyProof: v.optional(base64Schema),
+})
 
 /** The payload of Noise message 2. */
 export const welcomeSchema = v.object({ name: v.string(), channelKey: v.optional(base64KeySchema) })

@@ -8,6 +8,7 @@ import { useConnection } from '../../hooks/connection/useConnection'
 import { useMacRecord } from '../../hooks/connection/useMacRecord'
 import { isDialling } from '../../stores/connectionStore'
 import { Button, type ButtonProps } from '../ui/Button'
+import { OpenSettingsButton } from '../ui/OpenSettingsButton'
 
 type Props = Pick<ButtonProps, 'kind' | 'style'>
 
@@ -37,5 +38,8 @@ export function TryNowButton({ label = 'Try now', ...props }: Props & { label?: 
 
 /** The next step for a Mac that is not connected. */
 export function ReconnectButton(props: Props) {
-  return useConnection().needsPairing ? <PairAgainButton {...props} /> : <TryNowButton {...props} />
+  const { needsPairing, needsLocalNetwork } = useConnection()
+  if (needsLocalNetwork) return <OpenSettingsButton {...props} />
+
+  return needsPairing ? <PairAgainButton {...props} /> : <TryNowButton {...props} />
 }

@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query'
 
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import type { SharedSession } from '../../services/history/deskChatService'
-import { MacCommand } from '../sessions/MacCommand'
+import { MacCommand } from '../code/MacCommand'
 import { Text } from '../ui/Text'
 import { TransferSheet } from './TransferSheet'
 

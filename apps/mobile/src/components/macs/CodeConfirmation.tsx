@@ -1,9 +1,11 @@
+import { useFocusEffect } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
+import { useCallback, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
-import type { PairingOffer } from '../../services/macs/pairingOffer'
+import type { ScannedCode } from '../../services/macs/scannedCode'
 import { centered, codeSurface, fonts, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Text } from '../ui/Text'
@@ -28,16 +30,25 @@ function Digits({ code }: { code: string }) {
 }
 
 interface Props {
-  offer: PairingOffer
+  code: ScannedCode
   onMismatch: () => void
   onScanAgain: () => void
 }
 
-export function CodeConfirmation({ offer, onMismatch, onScanAgain }: Props) {
+export function CodeConfirmation({ code, onMismatch, onScanAgain }: Props) {
   const { pairing } = useApp()
-  const pair = useAction(() => pairing.pair(offer), { showsOwnError: true })
+  const attempt = useRef<AbortController>(undefined)
+  // A slow pairing must not switch Mac after the user has left the scanner.
+  useFocusEffect(useCallback(() => () => attempt.current?.abort(), []))
+
+  function startPairing(): Promise<void> {
+    attempt.current = new AbortController()
+    return pairing.pair(code, attempt.current.signal)
+  }
+
+  const pair = useAction(startPairing, { showsOwnError: true })
   const wayBack =
-    pair.error || offer.insteadOf
+    pair.error || code.insteadOf
       ? { label: 'Scan again', onPress: onScanAgain }
       : { label: 'They don’t match', onPress: onMismatch }
 
@@ -47,15 +58,15 @@ export function CodeConfirmation({ offer, onMismatch, onScanAgain }: Props) {
         Confirm pairing
       </Text>
       <Text role="heading" variant="title" numberOfLines={2}>
-        {offer.name}
+        {code.name}
       </Text>
-      {offer.insteadOf !== undefined && (
+      {code.insteadOf !== undefined && (
         <Text role="alert" tone="warning">
-          You chose {offer.insteadOf}, but this code is from a different Mac.
+          You chose {code.insteadOf}, but this code is from a different Mac.
         </Text>
       )}
       <Text tone="secondary">Does your Mac show the same code?</Text>
-      <Digits code={offer.confirmationCode} />
+      <Digits code={code.confirmationCode} />
       {pair.error && <PairingProblem error={pair.error} />}
       <Button
         kind="primary"

@@ -1,7 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 
 import type { Mac } from '../../db/macTable'
+import { useMac } from '../../hooks/common/useMac'
+import { describeRemoteAccess } from '../../services/connection/describeDetails'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { SectionLabel } from '../ui/SectionLabel'
@@ -21,13 +24,13 @@ function explain({ vpnHost, isVpnHostChosen }: Mac): string {
 
 /** Whether the Mac can be reached away from its Wi-Fi, and how to make it so. */
 export function RemoteAccess({ mac, onEdit }: { mac: Mac; onEdit: () => void }) {
+  const state = useStore(useMac().connectionStore)
+
   return (
     <View>
       <SectionLabel>From elsewhere</SectionLabel>
       <Card>
-        <Text variant="strong">
-          {mac.vpnHost ? 'Works over your VPN' : 'Works on this Wi-Fi only'}
-        </Text>
+        <Text variant="strong">{describeRemoteAccess(state, mac)}</Text>
         {mac.vpnHost !== null && (
           <Text variant="code" selectable>
             {mac.vpnHost}

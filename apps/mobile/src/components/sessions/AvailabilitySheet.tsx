@@ -3,12 +3,12 @@ import { useQuery } from '@tanstack/react-query'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 
 import { useMac } from '../../hooks/common/useMac'
+import { MacCommand } from '../code/MacCommand'
 import { Button } from '../ui/Button'
 import { ErrorText } from '../ui/ErrorText'
 import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
 import { Status } from '../ui/Status'
-import { MacCommand } from './MacCommand'
 
 const COMMAND_TO_RUN = /\brun `([^`]+)`/i
 

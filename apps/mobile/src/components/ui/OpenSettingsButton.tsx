@@ -2,10 +2,12 @@ import Settings from 'lucide-react-native/icons/settings'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
-import { Button } from './Button'
+import { Button, type ButtonProps } from './Button'
 
 /** Goes to the system's page for this app, where a denied permission can be granted. */
-export function OpenSettingsButton() {
+export function OpenSettingsButton(props: Pick<ButtonProps, 'kind' | 'style'>) {
   const open = useAction(useApp().device.links.openSettings)
-  return <Button kind="primary" label="Open Settings" icon={Settings} onPress={open.run} />
+  return (
+    <Button kind="primary" label="Open Settings" icon={Settings} onPress={open.run} {...props} />
+  )
 }

@@ -9,15 +9,16 @@ import { useApp } from '../common/useApp'
 import { useMac } from '../common/useMac'
 
 export function useConnection(): ConnectionWords & { macName: string } {
-  const { macs } = useApp()
+  const { macs, macDiscovery } = useApp()
   const { macId, connectionStore } = useMac()
   const macName = useStore(
     macs.store,
-    ({ macs }) => macs.find(({ id }) => id === macId)?.name ?? 'Your Mac',
+    (state) => state.macs.find(({ id }) => id === macId)?.name ?? 'Your Mac',
   )
+  const isDenied = useStore(macDiscovery.store, (nearby) => nearby.isDenied)
   const words = useStore(
     connectionStore,
-    useShallow((state) => describeConnection(state, macName)),
+    useShallow((state) => describeConnection(state, macName, isDenied)),
   )
 
   return { ...words, macName }

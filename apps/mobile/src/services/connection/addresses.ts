@@ -1,8 +1,7 @@
-import { MESH_IPV4 } from '@farperch/protocol'
+import { MESH_IPV4, TAILSCALE_IPV6 } from '@farperch/protocol'
 
 import type { Address } from '../../device/sockets'
 
-const TAILSCALE_IPV6 = /^fd7a:115c:a1e0:/
 const MESH_HOST_NAME = /\.(ts\.net|netbird\.cloud)$/
 
 export function hasAddress(addresses: Address[], { host, port }: Address): boolean {

@@ -34,7 +34,7 @@ export type Connection = ReturnType<typeof createConnection>
 export function createConnection({ dialer, connectionStore, mayReconnect }: Dependencies) {
   const listeners = createEventListeners()
   const backoff = createBackoff()
-  let link: { client: Client; heartbeat: Heartbeat } | undefined
+  let active: { client: Client; heartbeat: Heartbeat } | undefined
   let attempt: AbortController | undefined
   let retryTimer: ReturnType<typeof setTimeout> | undefined
   let isClosed = false
@@ -51,7 +51,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
 
     // A Mac that refuses opens its socket on every retry, which must not make the header flicker.
     const onOpen = (route: Route) => {
-      if (!signal.aborted && !link && before.status !== 'error') {
+      if (!signal.aborted && !active && before.status !== 'error') {
         setState({ status: 'authenticating', route })
       }
     }
@@ -69,15 +69,15 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     const connected: ConnectedState = { status: 'connected', ...address, failures }
     const client = createClient(channel, listeners)
     const heartbeat = startHeartbeat(client, address.route, (latencyMs) => {
-      if (link?.client === client) setState({ ...connected, latencyMs })
+      if (active?.client === client) setState({ ...connected, latencyMs })
     })
     const connectedAt = Date.now()
-    link = { client, heartbeat }
+    active = { client, heartbeat }
     setState(connected)
 
     await client.closed
     heartbeat.stop()
-    link = undefined
+    active = undefined
     if (isClosed) return
 
     backoff.handleDisconnect(Date.now() - connectedAt)
@@ -103,23 +103,23 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     attempt?.abort()
   }
 
-  /** Checks a live link at once. Without one, it dials and restarts the backoff. */
+  /** Checks a live connection at once. Without one, it dials and restarts the backoff. */
   function tryNow(): void {
     if (isClosed) return
-    if (link) return link.heartbeat.pingNow()
+    if (active) return active.heartbeat.pingNow()
 
     backoff.restart()
     void connect()
   }
 
   /** The same for a sign that the Mac may be back, unless auto-reconnect is off. */
-  function nudge(): void {
-    if (link || mayReconnect()) tryNow()
+  function tryIfAllowed(): void {
+    if (active || mayReconnect()) tryNow()
   }
 
   const call: Call = async (name, params) => {
-    if (!link) throw offlineError()
-    return link.client.call(name, params)
+    if (!active) throw offlineError()
+    return active.client.call(name, params)
   }
 
   function onConnectionChange(isWanted: boolean, listener: () => void): void {
@@ -132,17 +132,17 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
   function close(): void {
     isClosed = true
     stopTrying()
-    link?.client.close()
+    active?.client.close()
   }
 
   return {
     call,
     on: listeners.on,
-    isConnected: () => link !== undefined,
+    isConnected: () => active !== undefined,
     onConnect: (listener: () => void) => onConnectionChange(true, listener),
     onDisconnect: (listener: () => void) => onConnectionChange(false, listener),
     tryNow,
-    nudge,
+    tryIfAllowed,
     close,
   }
 }

@@ -12,9 +12,24 @@ export interface ConnectionWords {
   offlineReason?: string
   /** Trying again will not help: the user must scan a new code. */
   needsPairing?: boolean
+  /** Nor will it here: the system keeps Farperch off the local network. */
+  needsLocalNetwork?: boolean
 }
 
-export function describeConnection(state: ConnectionState, macName: string): ConnectionWords {
+export function describeConnection(
+  state: ConnectionState,
+  macName: string,
+  isLocalNetworkDenied = false,
+): ConnectionWords {
+  if (isLocalNetworkDenied && state.status === 'offline') {
+    return {
+      summary: 'no local network',
+      tone: 'failed',
+      offlineReason: 'Local network access is off',
+      needsLocalNetwork: true,
+    }
+  }
+
   switch (state.status) {
     case 'connected':
       return { summary: `connected · ${ROUTE_NAMES[state.route]}`, tone: 'good' }

@@ -76,3 +76,13 @@ export function mayNeedPairing(state: ConnectionState, mac: Mac): boolean {
     isUnreached(state) && state.failures.some(({ error }) => error.code === 'unauthorized')
   return mac.needsPairing || wasRefused
 }
+
+/** Says only what the last round of dials showed of the VPN. */
+export function describeRemoteAccess(state: ConnectionState, { vpnHost }: Mac): string {
+  if (!vpnHost) return 'Has no VPN address'
+
+  const tried = listTries(state).find(({ address }) => address.host === vpnHost)
+  if (!tried) return 'Has a VPN address'
+
+  return tried.hasWorked ? 'Connected over your VPN' : 'Its VPN address didn’t work'
+}

@@ -38,5 +38,15 @@ export function createHistoryEraser({ device, database, macStore, activeMac }: D
     for (const { id } of macStore.getState().macs) await eraseOn(id)
   }
 
-  return { eraseAll }
+  /** The names of the Macs whose bridges still hold chats that were deleted here. */
+  async function listPendingMacs(): Promise<string[]> {
+    const names: string[] = []
+    for (const { id, name } of macStore.getState().macs) {
+      const sessionIds = await createOutboxTable(database, id).listDeletedSessionIds()
+      if (sessionIds.length > 0) names.push(name)
+    }
+    return names
+  }
+
+  return { eraseAll, listPendingMacs }
 }

@@ -11,7 +11,7 @@ import { createMacDialer } from '../connection/macDialer'
 import { createOutbox } from '../connection/outbox'
 import type { MacDiscovery } from './macDiscovery'
 import type { MacRecords } from './macRecords'
-import { searchWhileUnreached } from './rediscovery'
+import { startRediscovery } from './rediscovery'
 
 interface Dependencies {
   device: Device
@@ -51,7 +51,7 @@ export function createMacConnection(mac: Mac, dependencies: Dependencies) {
   }
 
   function onLifecycleChange(isInForeground: boolean): void {
-    if (isInForeground) connection.nudge()
+    if (isInForeground) connection.tryIfAllowed()
     // In the background, the system may end the app with no warning.
     else if (connection.isConnected()) updateMac({ lastSeenAt: Date.now() })
   }
@@ -68,15 +68,15 @@ export function createMacConnection(mac: Mac, dependencies: Dependencies) {
   connection.onConnect(() => runInBackground(learnVpnHost()))
   connection.onDisconnect(() => updateMac({ lastSeenAt: Date.now() }))
   const stopWatchingSettings = settingsStore.subscribe((settings, before) => {
-    if (settings.autoReconnect && !before.autoReconnect) connection.nudge()
+    if (settings.autoReconnect && !before.autoReconnect) connection.tryIfAllowed()
   })
-  const stopSearching = searchWhileUnreached({
+  const stopSearching = startRediscovery({
     macDiscovery,
     nearbyStore: macDiscovery.store,
     connectionStore,
     bridgeId: mac.bridgeId,
     lastDialled: dialer.lastDialled,
-    onAdvertised: connection.nudge,
+    onAdvertised: connection.tryIfAllowed,
   })
 
   onClose(close)

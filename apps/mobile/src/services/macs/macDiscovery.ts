@@ -19,20 +19,20 @@ export function createMacDiscovery({
   device: { serviceBrowser, lifecycle },
   nearbyStore,
 }: Dependencies) {
-  const sightings = new Map<string, NearbyMac>()
+  const records = new Map<string, NearbyMac>()
   let watcherCount = 0
   let stopBrowsing: (() => void) | undefined
   let restartTimer: ReturnType<typeof setTimeout> | undefined
 
   function onFound(record: ServiceRecord): void {
     const mac = readRecord(record)
-    sightings.delete(record.name)
-    if (mac && sightings.size < MAX_RECORDS) sightings.set(record.name, mac)
-    nearbyStore.setState({ macs: listOnePerMac(sightings.values()), isDenied: false })
+    records.delete(record.name)
+    if (mac && records.size < MAX_RECORDS) records.set(record.name, mac)
+    nearbyStore.setState({ macs: listOnePerMac(records.values()), isDenied: false })
   }
 
   function onLost(name: string): void {
-    if (sightings.delete(name)) nearbyStore.setState({ macs: listOnePerMac(sightings.values()) })
+    if (records.delete(name)) nearbyStore.setState({ macs: listOnePerMac(records.values()) })
   }
 
   function onDenied(): void {
@@ -48,7 +48,7 @@ export function createMacDiscovery({
     stopBrowsing = undefined
     clearTimeout(restartTimer)
     restartTimer = undefined
-    sightings.clear()
+    records.clear()
     nearbyStore.setState(nearbyStore.getInitialState())
   }
 

@@ -148,6 +148,28 @@ describe('the VPN address', () => {
 })
 
 describe('unpairing', () => {
+  test('delivers the deletions that an idle Mac was still owed', async () => {
+    const { app, bridge, saved } = await startConnected(createFakeBridge(), createTravelBridge())
+    await app.historyEraser.eraseAll()
+    await elapse()
+    expect(await app.historyEraser.listPendingMacs()).toEqual(['Studio Mac'])
+
+    await app.macs.unpair(saved())
+    await elapse()
+
+    expect(bridge.received('agent.forget')).toHaveLength(1)
+  })
+
+  test('says so when the bridge could not be told', async () => {
+    const { app, saved, moveMac } = await startConnected()
+    await moveMac()
+
+    await app.macs.unpair(saved())
+    await elapse(3000)
+
+    expect(app.toasts.store.getState().toast.text).toContain('its bridge wasn’t told')
+  })
+
   test('leaves no row and no key of that Mac', async () => {
     const { app, mac, phone, saved, moveMac } = await startConnected()
     const { id } = saved()

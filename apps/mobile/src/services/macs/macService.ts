@@ -1,9 +1,12 @@
 import { countCharacters, FarperchError } from '@farperch/protocol'
 
 import type { Mac } from '../../db/macTable'
+import { createOutboxTable } from '../../db/outboxTable'
+import { createSessionTable } from '../../db/sessionTable'
+import type { Database } from '../../device/database'
 import type { Device } from '../../device/device'
 import type { OnClose } from '../common/cleanups'
-import type { RunInBackground } from '../common/toasts'
+import type { Toasts } from '../common/toasts'
 import { toOneLine } from '../common/toOneLine'
 import type { MacKeys } from '../connection/keyRing'
 import { planDials } from '../connection/routes'
@@ -17,10 +20,11 @@ const MAX_NAME_LENGTH = 60
 
 interface Dependencies {
   device: Device
+  database: Database
   macRecords: MacRecords
   activeMac: ActiveMac
   macDiscovery: MacDiscovery
-  runInBackground: RunInBackground
+  toasts: Toasts
   onClose: OnClose
 }
 
@@ -48,7 +52,7 @@ function parseVpnHost(text: string, mac: Mac): string | null {
 
 /** What the user can do to a paired Mac, whether or not it is the open one. */
 export function createMacService(dependencies: Dependencies) {
-  const { device, macRecords, activeMac, macDiscovery, runInBackground, onClose } = dependencies
+  const { device, database, macRecords, activeMac, macDiscovery, toasts, onClose } = dependencies
   const appLifetime = new AbortController()
   onClose(() => appLifetime.abort())
 
@@ -70,20 +74,36 @@ export function createMacService(dependencies: Dependencies) {
     findConnection(mac)?.tryNow()
   }
 
-  function tellBridge(mac: Mac, keys: MacKeys): Promise<void> {
+  /** Those on this phone, and those that were deleted while the Mac was away. */
+  async function listSessionsOnBridge(macId: string): Promise<string[]> {
+    const sessions = await createSessionTable(database, macId).list()
+    const deletedIds = await createOutboxTable(database, macId).listDeletedSessionIds()
+    return [...sessions.map(({ id }) => id), ...deletedIds]
+  }
+
+  function sayBridgeNotTold(mac: Mac): void {
+    toasts.show(
+      `${mac.name} is unpaired here, but its bridge wasn’t told. It keeps its copies of the chats for 30 days. If it still lists this phone, revoke it there.`,
+    )
+  }
+
+  function tellBridge(mac: Mac, keys: MacKeys, sessionIds: string[]): Promise<void> {
     const identity = { ...keys, bridgeId: mac.bridgeId, phoneName: device.phoneName }
     const addresses = planDials(mac, macDiscovery.addressesOf(mac.bridgeId))
-    return requestUnpair(addresses, { device, identity, signal: appLifetime.signal })
+    return requestUnpair(addresses, { device, identity, signal: appLifetime.signal }, sessionIds)
   }
 
   async function erase(mac: Mac): Promise<void> {
     // A Mac whose keys are lost can still be unpaired. Its bridge just cannot be told.
     const keys = await macRecords.readKeys(mac.id).catch(() => undefined)
 
+    const sessionIds = await listSessionsOnBridge(mac.id)
+
     // The row goes last, so that after a failure the Mac is still listed and can be unpaired again.
     await device.files.remove(mac.id)
     await macRecords.remove(mac.id)
-    if (keys) runInBackground(tellBridge(mac, keys))
+    if (keys) tellBridge(mac, keys, sessionIds).catch(() => sayBridgeNotTold(mac))
+    else sayBridgeNotTold(mac)
   }
 
   function unpair(mac: Mac): Promise<void> {

@@ -41,10 +41,10 @@ function merge(newer: NearbyMac, older?: NearbyMac): NearbyMac {
 }
 
 /** From records in the order they were heard, one entry for each Mac, in an order that holds still. */
-export function listOnePerMac(sightings: Iterable<NearbyMac>): NearbyMac[] {
+export function listOnePerMac(records: Iterable<NearbyMac>): NearbyMac[] {
   const macs = new Map<string, NearbyMac>()
-  for (const sighting of sightings) {
-    macs.set(sighting.bridgeId, merge(sighting, macs.get(sighting.bridgeId)))
+  for (const record of records) {
+    macs.set(record.bridgeId, merge(record, macs.get(record.bridgeId)))
   }
 
   return [...macs.values()].sort(

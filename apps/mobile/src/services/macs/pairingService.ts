@@ -6,7 +6,7 @@ import { dialInOrder, type Reached } from '../connection/dial'
 import type { MacKeys } from '../connection/keyRing'
 import type { ActiveMac } from './activeMac'
 import type { MacRecords } from './macRecords'
-import { type PairingAim, type PairingOffer, readOffer } from './pairingOffer'
+import { type PairingTarget, readScannedCode, type ScannedCode } from './scannedCode'
 
 interface Dependencies {
   device: Device
@@ -15,24 +15,34 @@ interface Dependencies {
   createId: () => string
 }
 
-function explainFailure(name: string, failures: FailedDial[]): FarperchError {
-  const errors = failures.map(({ error }) => error)
-  if (errors.some(({ code }) => code === 'unauthorized')) return expiredCodeError()
+/** The Mac does not say why it refuses a code. One that is still in time was used or cancelled. */
+function explainRefusal({ expires }: ScannedCode): FarperchError {
+  if (Date.now() > expires) return expiredCodeError()
 
-  const wrongAnswer = errors.find(({ code }) => code !== 'offline')
+  return new FarperchError(
+    'forbidden',
+    'This code has been used, or a newer one has replaced it. Press Enter in the bridge’s terminal for a new one.',
+  )
+}
+
+function explainFailure(code: ScannedCode, failures: FailedDial[]): FarperchError {
+  const errors = failures.map(({ error }) => error)
+  if (errors.some((error) => error.code === 'unauthorized')) return explainRefusal(code)
+
+  const wrongAnswer = errors.find((error) => error.code !== 'offline')
   if (wrongAnswer) return wrongAnswer
 
   const hosts = new Set(failures.map(({ address }) => address.host))
   const network = failures[0]?.address.route === 'vpn' ? 'VPN' : 'Wi-Fi'
   return new FarperchError(
     'offline',
-    `Couldn’t reach ${name} at ${[...hosts].join(' or ')}. Check that the bridge is running, that both are on the same ${network}, and that Farperch may use the local network.`,
+    `Couldn’t reach ${code.name} at ${[...hosts].join(' or ')}. Check that the bridge is running, that both are on the same ${network}, and that Farperch may use the local network.`,
   )
 }
 
 export function createPairingService({ device, macRecords, activeMac, createId }: Dependencies) {
   async function save(
-    { bridgeId, hostInCode }: PairingOffer,
+    { bridgeId, hostInCode }: ScannedCode,
     { address: { route, host, port }, macName }: Reached,
     keys: MacKeys,
   ): Promise<string> {
@@ -47,23 +57,34 @@ export function createPairingService({ device, macRecords, activeMac, createId }
     return id
   }
 
-  async function pair(offer: PairingOffer): Promise<void> {
-    const { bridgeId, name, addresses, sharedKey } = offer
-    const identity = { bridgeId, sharedKey, phoneName: device.phoneName }
-    const { reached, failures } = await dialInOrder(addresses, { device, identity })
-    if (!reached) throw explainFailure(name, failures)
+  /** Lost keys are no obstacle to pairing. The bridge then keeps their record until it is revoked. */
+  async function readPreviousKey(bridgeId: string): Promise<Uint8Array | undefined> {
+    const paired = macRecords.find((mac) => mac.bridgeId === bridgeId)
+    const keys = paired && (await macRecords.readKeys(paired.id).catch(() => undefined))
+    return keys?.channelKey
+  }
 
-    const { channel, channelKey } = reached
-    channel.close()
-    if (!channelKey) throw expiredCodeError()
+  /** Once `signal` aborts, nothing is saved and the open Mac stays. */
+  async function pair(code: ScannedCode, signal?: AbortSignal): Promise<void> {
+    const { bridgeId, addresses, sharedKey } = code
+    const previousKey = await readPreviousKey(bridgeId)
+    const identity = { bridgeId, sharedKey, previousKey, phoneName: device.phoneName }
+    const { reached, failures } = await dialInOrder(addresses, { device, identity, signal })
+    reached?.channel.close()
+    if (signal?.aborted) return
+    if (!reached) throw explainFailure(code, failures)
 
-    const macId = await save(offer, reached, { sharedKey, channelKey })
+    const { channelKey } = reached
+    if (!channelKey) throw explainRefusal(code)
+
+    const macId = await save(code, reached, { sharedKey, channelKey })
     // The Mac's own connection sends the first encrypted frame, which spends the code.
     await activeMac.switchTo(macId)
   }
 
   return {
-    readCode: (text: string, aim: PairingAim = {}) => readOffer(text, aim, device.byteTools),
+    readCode: (text: string, target: PairingTarget = {}) =>
+      readScannedCode(text, target, device.byteTools),
     pair,
   }
 }

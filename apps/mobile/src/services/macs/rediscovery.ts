@@ -16,7 +16,7 @@ interface Dependencies {
 }
 
 /** Looks for the Mac by its id whenever it is not connected. Gives back the function that stops. */
-export function searchWhileUnreached(dependencies: Dependencies): () => void {
+export function startRediscovery(dependencies: Dependencies): () => void {
   const { macDiscovery, nearbyStore, connectionStore, bridgeId, lastDialled, onAdvertised } =
     dependencies
   let known = macDiscovery.addressesOf(bridgeId)

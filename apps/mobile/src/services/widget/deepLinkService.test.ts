@@ -143,7 +143,7 @@ describe('the widget’s build link with the Mac out of reach', () => {
 
     jest.setSystemTime(Date.now() + 60 * A_MINUTE_MS)
     phone.conditions.setState({ isWifiOff: false })
-    mac.connection.nudge()
+    mac.connection.tryIfAllowed()
 
     expect(await untilFailure(app)).toBe(
       'You left before Studio Mac answered, so Tides wasn’t built.',

@@ -1,18 +1,18 @@
 import { FarperchError } from '@farperch/protocol'
 import { useState } from 'react'
 
-import type { PairingAim, PairingOffer } from '../../services/macs/pairingOffer'
+import type { PairingTarget, ScannedCode } from '../../services/macs/scannedCode'
 import { useApp } from '../common/useApp'
 
 /** The code that the Scanner has read, until the user accepts it or turns it down. */
-export function usePairingOffer(aim?: PairingAim) {
+export function useScannedCode(target?: PairingTarget) {
   const { pairing, settings } = useApp()
-  const [offer, setOffer] = useState<PairingOffer>()
+  const [code, setOffer] = useState<ScannedCode>()
   const [mismatchedDigits, setMismatchedDigits] = useState<string>()
 
   /** Throws if the text is not a usable code. */
   function takeCode(text: string): void {
-    const read = pairing.readCode(text, aim)
+    const read = pairing.readCode(text, target)
     if (read.confirmationCode === mismatchedDigits) {
       throw new FarperchError(
         'bad_request',
@@ -26,9 +26,9 @@ export function usePairingOffer(aim?: PairingAim) {
 
   /** The camera is still aimed at that code, and would offer it again at once. */
   function rejectDigits(): void {
-    setMismatchedDigits(offer?.confirmationCode)
+    setMismatchedDigits(code?.confirmationCode)
     setOffer(undefined)
   }
 
-  return { offer, takeCode, rejectDigits, scanAgain: () => setOffer(undefined) }
+  return { code, takeCode, rejectDigits, scanAgain: () => setOffer(undefined) }
 }

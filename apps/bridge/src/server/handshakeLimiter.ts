@@ -6,7 +6,7 @@ export const MAX_WAITING = 64
 type Visitor = Pick<Socket, 'remoteAddress' | 'destroy'>
 
 /** Holds the connections that have not finished the handshake, for a short time and up to a cap. */
-export function createWaitingRoom() {
+export function createHandshakeLimiter() {
   const deadlines = new Map<Visitor, NodeJS.Timeout>()
 
   function leave(visitor: Visitor): void {

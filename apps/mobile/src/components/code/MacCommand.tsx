@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native'
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
 import { space } from '../../theme'
-import { CodeFrame } from '../code/CodeFrame'
 import { CopyButton } from '../ui/CopyButton'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
+import { CodeFrame } from './CodeFrame'
 
 /** A command for the Mac's terminal, with two ways to get it there. */
 export function MacCommand({ command }: { command: string }) {

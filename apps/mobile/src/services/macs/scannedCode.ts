@@ -5,19 +5,22 @@ import {
   parsePairingCode,
 } from '@farperch/protocol'
 
+import type { Route } from '../../db/macTable'
 import type { Address } from '../../device/sockets'
 import { isMeshHost, withoutRepeats } from '../connection/addresses'
 import { DIAL_TIMEOUT_MS, type DialTarget } from '../connection/dial'
 
+const LAST_IPV4_NUMBER = /\.\d+$/
+
 /** What the user chose on the way to the Scanner. */
-export interface PairingAim {
+export interface PairingTarget {
   /** Tapped in Discovery, or being paired again. */
   mac?: { bridgeId: string; name: string; addresses?: Address[] }
   typedAddress?: Address
 }
 
 /** A code that has been read, and waits for the user to compare its digits. */
-export interface PairingOffer {
+export interface ScannedCode {
   bridgeId: string
   name: string
   hostInCode: string
@@ -25,6 +28,7 @@ export interface PairingOffer {
   addresses: DialTarget[]
   sharedKey: Uint8Array
   confirmationCode: string
+  expires: number
   /** The name of the Mac that the user chose, if the code is from a different one. */
   insteadOf?: string
 }
@@ -33,18 +37,32 @@ function toTarget(address: Address): DialTarget {
   return { ...address, route: isMeshHost(address.host) ? 'vpn' : 'lan' }
 }
 
-function listChosen({ mac, typedAddress }: PairingAim): DialTarget[] {
-  // Not every VPN's addresses can be told from a LAN's, so any typed one gets the VPN's patience.
-  if (typedAddress) return [{ ...toTarget(typedAddress), timeoutMs: DIAL_TIMEOUT_MS.vpn }]
+const subnetOf = (host: string) => host.replace(LAST_IPV4_NUMBER, '')
+
+/** Plain WireGuard's addresses look like any LAN's, so the code's own address is the guide. */
+function guessRoute(typedHost: string, hostInCode: string): Route {
+  const isOnLan = typedHost.endsWith('.local') || subnetOf(typedHost) === subnetOf(hostInCode)
+  return isOnLan && !isMeshHost(typedHost) ? 'lan' : 'vpn'
+}
+
+function listChosen({ mac, typedAddress }: PairingTarget, hostInCode: string): DialTarget[] {
+  if (typedAddress) {
+    const route = guessRoute(typedAddress.host, hostInCode)
+    return [{ ...typedAddress, route, timeoutMs: DIAL_TIMEOUT_MS.vpn }]
+  }
 
   return (mac?.addresses ?? []).map((address) => ({ ...address, route: 'lan' }))
 }
 
-export function readOffer(text: string, aim: PairingAim, byteTools: ByteTools): PairingOffer {
-  const { bridgeId, name, host, port, pairingSecret } = parsePairingCode(text, Date.now())
+export function readScannedCode(
+  text: string,
+  target: PairingTarget,
+  byteTools: ByteTools,
+): ScannedCode {
+  const { bridgeId, name, host, port, pairingSecret, expires } = parsePairingCode(text, Date.now())
   const sharedKey = deriveSharedKey(byteTools.decodeBase64(pairingSecret), bridgeId)
-  const insteadOf = aim.mac?.bridgeId === bridgeId ? undefined : aim.mac?.name
-  const chosen = insteadOf === undefined ? listChosen(aim) : []
+  const insteadOf = target.mac?.bridgeId === bridgeId ? undefined : target.mac?.name
+  const chosen = insteadOf === undefined ? listChosen(target, host) : []
 
   return {
     bridgeId,
@@ -53,6 +71,7 @@ export function readOffer(text: string, aim: PairingAim, byteTools: ByteTools): 
     addresses: withoutRepeats([...chosen, toTarget({ host, port })]),
     sharedKey,
     confirmationCode: deriveConfirmationCode(sharedKey),
+    expires,
     insteadOf,
   }
 }

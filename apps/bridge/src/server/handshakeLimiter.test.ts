@@ -1,4 +1,4 @@
-import { createWaitingRoom, HANDSHAKE_TIMEOUT_MS, MAX_WAITING } from './waitingRoom'
+import { createHandshakeLimiter, HANDSHAKE_TIMEOUT_MS, MAX_WAITING } from './handshakeLimiter'
 
 jest.useFakeTimers()
 
@@ -9,7 +9,7 @@ function admit(room, remoteAddress) {
 }
 
 test('a handshake that takes 5 s is closed', () => {
-  const visitor = admit(createWaitingRoom(), 'phone')
+  const visitor = admit(createHandshakeLimiter(), 'phone')
 
   jest.advanceTimersByTime(HANDSHAKE_TIMEOUT_MS)
 
@@ -17,7 +17,7 @@ test('a handshake that takes 5 s is closed', () => {
 })
 
 test('a finished handshake has no deadline', () => {
-  const room = createWaitingRoom()
+  const room = createHandshakeLimiter()
   const visitor = admit(room, 'phone')
   room.leave(visitor)
 
@@ -27,7 +27,7 @@ test('a finished handshake has no deadline', () => {
 })
 
 test('a flood from one address does not push out a phone in mid-handshake', () => {
-  const room = createWaitingRoom()
+  const room = createHandshakeLimiter()
   const phone = admit(room, 'phone')
 
   for (let count = 0; count < 2 * MAX_WAITING; count += 1) admit(room, 'stranger')
