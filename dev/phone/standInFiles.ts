@@ -20,6 +20,10 @@ export function createStandInFiles({ shelf }: Surroundings): Files {
     uriOf: (path) => JPEG_URI_START + read(path),
     readAsBase64: (path, offset, length) =>
       Promise.resolve(btoa(atob(read(path)).slice(offset, offset + length))),
+    writeBase64(path, base64) {
+      shelf.set(shelfNameOf(path), base64)
+      return Promise.resolve(atob(base64).length)
+    },
     copy(from, to) {
       shelf.set(shelfNameOf(to), read(from))
       return Promise.resolve()

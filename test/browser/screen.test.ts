@@ -11,7 +11,7 @@ test('one finger moves the cursor', async () => {
     () => touch(dragScript(1, 120, 0)),
   )
 
-  expect(cursor.x).toBeGreaterThan(0.5)
+  expect(cursor.x).toBeGreaterThan(640)
 })
 
 test('a tap clicks, which moves the editor’s caret', async () => {
@@ -80,7 +80,7 @@ test('a pinch zooms the picture', async () => {
 
   await touch(pinchScript(60, 240))
 
-  expect((await boxOf('screen-picture')).width).toBeGreaterThan(2 * PHONE.width)
+  expect((await boxOf('screen-picture')).width).toBeGreaterThan(3 * PHONE.width)
 })
 
 test('three fingers to the left go to the next desktop', async () => {
@@ -111,8 +111,41 @@ test('the keyboard types, deletes and returns on the Mac', async () => {
   expect(enteredLines).toEqual(['echo "潮"'])
 })
 
+test('upright, the picture fills the room', async () => {
+  const { boxOf } = await openScreenTab()
+
+  expect((await boxOf('screen-picture')).height).toBeCloseTo(
+    (await boxOf('screen-stage')).height,
+    0,
+  )
+})
+
+test('in the simulator’s window, a tap presses the button under the finger', async () => {
+  const { pickWindow, touch } = await openScreenTab()
+  await pickWindow('iPhone 17')
+
+  const isAsking = await changeOnMac(
+    (mac) => mac.isAskingForLocation,
+    () => touch([[{ x: 60, y: 60 }]]),
+  )
+
+  expect(isAsking).toBe(false)
+})
+
+test('in the simulator’s window, a drag moves the list', async () => {
+  const { pickWindow, touch } = await openScreenTab()
+  await pickWindow('iPhone 17')
+
+  const scrolled = await changeOnMac(
+    (mac) => mac.tidesScrolled,
+    () => touch(dragScript(1, 0, -120)),
+  )
+
+  expect(scrolled).toBeGreaterThan(0)
+})
+
 test('on a tablet the picture takes the whole width', async () => {
   const { boxOf } = await openScreenTab(TABLET)
 
-  expect((await boxOf('screen-picture')).width).toBeCloseTo(TABLET.width)
+  expect((await boxOf('screen-picture')).width).toBeCloseTo(TABLET.width, 0)
 })

@@ -26,12 +26,22 @@ export async function changeOnMac<Found>(
 export async function openScreenTab(size = PHONE) {
   const preview = await openPairedPreview(size)
   const { page, devtools } = preview
-  const trackpad = page.getByLabel('Trackpad')
+  const trackpad = page.getByTestId('screen-surface')
   await preview.tap('Screen', 'tab')
   await trackpad.waitFor()
 
-  const box = await until(() => trackpad.boundingBox())
-  const middle = { x: box.x + box.width / 2, y: box.y + box.height / 2 }
+  async function findMiddle() {
+    const box = await until(() => trackpad.boundingBox())
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
+  }
+  let middle = await findMiddle()
+
+  async function pickWindow(title: string): Promise<void> {
+    await preview.tap('Windows and quality')
+    await preview.tap(title, 'radio')
+    await page.getByLabel('Touchscreen').waitFor()
+    middle = await findMiddle()
+  }
 
   function dispatch(
     type: 'touchStart' | 'touchMove' | 'touchEnd',
@@ -52,12 +62,13 @@ export async function openScreenTab(size = PHONE) {
 
   return {
     ...preview,
+    pickWindow,
     touch,
     doubleTap: () => Promise.all([touch(tapScript(1)), touch(tapScript(1))]),
     /** The cursor turns blue once the button is down. */
     untilHeld: () =>
       page.getByTestId('screen-cursor').locator(`[fill="${colors.accentFill}"]`).waitFor(),
     readFrame: () => page.getByTestId('screen-frame').last().locator('img').getAttribute('src'),
-    boxOf: (testId: string) => until(() => page.getByTestId(testId).boundingBox()),
+    boxOf: (testId: string) => until(() => page.getByTestId(testId).first().boundingBox()),
   }
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs'
-import { copyFile, mkdir, readFile, rm, stat } from 'node:fs/promises'
+import { copyFile, mkdir, readFile, rm, stat, writeFile } from 'node:fs/promises'
 
 import sharp, { type Sharp } from 'sharp'
 
@@ -12,6 +12,7 @@ export const fakeFs = {
   mkdir: (path: string) => mkdir(path, { recursive: true }),
   copyFile,
   stat,
+  writeFile,
   unlink: (uri: string) => rm(toPath(uri), { recursive: true }),
   async read(uri: string, length: number, position: number, encoding: BufferEncoding) {
     return (await readFile(toPath(uri))).toString(encoding, position, position + length)

@@ -40,6 +40,7 @@ async function mirrorEventWindow() {
 
   return {
     ...mirror,
+    read,
     buttons: (count) => read(/Button(Press|Release).*?root:(\(.*?\)).*?(button \d)/gs, count),
     keys: (count) => read(/Key(Press|Release).*?keysym \w+, (\w+)/gs, count),
   }
@@ -80,7 +81,7 @@ test('a drag presses in one place and lets go in another', async () => {
   expect(await buttons(2)).toEqual(['Press (100,120) button 1', 'Release (400,300) button 1'])
 })
 
-test('a link that drops in mid-drag lets go of the button', async () => {
+test('a connection that drops in mid-drag lets go of the button', async () => {
   const { phone, send, buttons } = await mirrorEventWindow()
   await send({ kind: 'press' })
 
@@ -106,6 +107,26 @@ test('a modifier goes down and up around its key', async () => {
   await send(key('c', 'control'))
 
   expect(await keys(4)).toEqual(['Press Control_L', 'Press c', 'Release c', 'Release Control_L'])
+})
+
+test.each([
+  ['f5', 'F5'],
+  ['home', 'Home'],
+  ['pageDown', 'Next'],
+])('the %s key arrives', async (name, keysym) => {
+  const { send, keys } = await mirrorEventWindow()
+
+  await send(key(name))
+
+  expect(await keys(2)).toEqual([`Press ${keysym}`, `Release ${keysym}`])
+})
+
+test('a modifier is down for its click, and not for the next', async () => {
+  const { send, read } = await mirrorEventWindow()
+
+  await send({ kind: 'click', modifiers: ['shift'] }, { kind: 'click' })
+
+  expect(await read(/ButtonPress.*?state (\w+)/gs, 2)).toEqual(['0x1', '0x0'])
 })
 
 test('text, Delete and Return reach a terminal', async () => {

@@ -18,13 +18,18 @@ async function openDesktop(programs, xvfbOptions?) {
   return session
 }
 
+async function capture(session) {
+  const [display] = (await session.readLayout()).displays
+  return session.capture({ display, area: display.bounds, quality: 'low', form: 'whole' })
+}
+
 /** The library lists displays through RandR. */
 const openDesktopWhereLibraryFails = (programs) => openDesktop(programs, ['-extension', 'RANDR'])
 
 async function captureWithCaffeinate() {
   const log = join(makeTempFolder({ log: '' }), 'log')
   const session = await openDesktop({ caffeinate: shell('echo $$ "$@" > "$0"; exec cat', log) })
-  await session.capture('low')
+  await capture(session)
 
   const [pid, ...options] = (await until(() => readFileSync(log, 'utf8'))).split(' ')
   return { session, pid, options }
@@ -38,13 +43,13 @@ test('screencapture takes over when the library fails', async () => {
   const screencapture = shell('cp "$0" "$5"', picture)
   const session = await openDesktopWhereLibraryFails({ screencapture })
 
-  expect(await session.capture('low')).toMatchObject({ width: 64, height: 40 })
+  expect(await capture(session)).toMatchObject({ width: 64, height: 40 })
 })
 
 test('with nothing to take over, the failure is a sentence', async () => {
   const session = await openDesktopWhereLibraryFails({})
 
-  await expect(session.capture('low')).rejects.toThrow('The screen couldn’t be captured')
+  await expect(capture(session)).rejects.toThrow('The screen couldn’t be captured')
 })
 
 test('the first capture wakes the display', async () => {

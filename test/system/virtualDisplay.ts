@@ -69,9 +69,33 @@ export async function startVirtualDisplay(
   const run = (command: string, ...args: string[]) =>
     ownProcesses.run({ command, args }, [], { env })
 
-  async function untilShown(title: string): Promise<void> {
-    await until(async () => (await run('xwininfo', '-name', title)).stdout.includes('IsViewable'))
+  async function untilShown(title: string) {
+    const info = await until(async () => {
+      const printed = (await run('xwininfo', '-name', title)).stdout.toString()
+      return printed.includes('IsViewable') ? printed : undefined
+    })
+
+    const read = (name: string) => Number(new RegExp(`${name}: +(\\S+)`).exec(info)?.[1])
+    const place = { x: read('Absolute upper-left X'), y: read('Absolute upper-left Y') }
+    return {
+      id: read('Window id'),
+      bounds: { ...place, width: read('Width'), height: read('Height') },
+    }
   }
 
-  return { env, launch, run, untilShown, desktopWith }
+  const setOnRoot = (name: string, format: string, value: string) =>
+    run('xprop', '-root', '-f', name, format, '-set', name, value)
+
+  /** node-screenshots then reports two pixels a point, as it does for a Retina display. */
+  const makeRetina = () => setOnRoot('RESOURCE_MANAGER', '8s', 'Xft.dpi:\t192\n')
+
+  /** Does what a window manager would for node-screenshots to list them. Give them back to front. */
+  async function listAsWindows(...ids: number[]): Promise<void> {
+    for (const id of ids) {
+      await run('xprop', '-id', String(id), '-f', '_NET_WM_PID', '32c', '-set', '_NET_WM_PID', '0')
+    }
+    await setOnRoot('_NET_CLIENT_LIST_STACKING', '32c', ids.join())
+  }
+
+  return { env, launch, run, untilShown, listAsWindows, makeRetina, desktopWith }
 }

@@ -1,18 +1,35 @@
-import type { Desktop, DesktopSession } from '@farperch/bridge/src/mirror/desktop'
+import type { Desktop, DesktopSession, Layout } from '@farperch/bridge/src/mirror/desktop'
+import { isSimulator, toDesktopPoint } from '@farperch/bridge/src/mirror/sources'
 import { type MacInput, SCREEN_PERMISSIONS, type ScreenPermission } from '@farperch/protocol'
 
 import { edit, pressKey } from './keys'
 import type { createPainter } from './painter'
 import { createPointer } from './pointer'
-import { createScene } from './scene'
+import { type Box, createScene, PHONE, type Scene, SCREEN, TERMINAL } from './scene'
+
+function readLayout(scene: Scene): Layout {
+  const file = scene.files[scene.fileIndex]?.name
+  const editor = { id: 1, app: 'Editor', title: `Tides — ${file}`, bounds: { ...scene.window } }
+  const simulator = { id: 2, app: 'Simulator', title: scene.simulatorName, bounds: PHONE }
+  const terminal = { id: 3, app: 'Terminal', title: 'Tides — zsh', bounds: TERMINAL }
+  const windows = scene.space === 'editor' ? [editor, simulator] : [terminal]
+  if (scene.isSimulatorInFront) windows.reverse()
+
+  return {
+    displays: [
+      { id: 1, name: 'Built-in Retina Display', isMain: true, bounds: { x: 0, y: 0, ...SCREEN } },
+    ],
+    windows: windows.map((window) => ({ ...window, pid: window.id })),
+  }
+}
 
 function switchOn() {
   const scene = createScene()
   const pointer = createPointer(scene)
 
-  function react(event: MacInput): void {
-    if (event.kind === 'move') pointer.moveTo(event)
-    else if (event.kind === 'scroll') pointer.scroll(event.dy)
+  function react(event: MacInput, bounds: Box): void {
+    if (event.kind === 'move') pointer.moveTo(toDesktopPoint(event, bounds))
+    else if (event.kind === 'scroll') pointer.scroll(event.dy * bounds.height)
     else if (event.kind === 'key') pressKey(scene, event.key, event.modifiers)
     else if (event.kind === 'text') edit(scene, 0, event.text)
     else pointer.buttons[event.kind]()
@@ -28,16 +45,22 @@ export function createDemoDesktop() {
   const mac = () => (running ??= switchOn())
 
   function open(): DesktopSession {
-    let paint: ReturnType<typeof createPainter> | undefined
+    let painter: ReturnType<typeof createPainter> | undefined
+    const loadPainter = async () =>
+      (painter ??= (await import('./painter')).createPainter(mac().scene))
 
     return {
-      async capture(quality) {
-        paint ??= (await import('./painter')).createPainter()
-        return paint(mac().scene, quality)
-      },
       findMissingPermissions: () => Promise.resolve([...denied]),
+      requestPermissions: () => Promise.resolve(),
+      readLayout: () => Promise.resolve(readLayout(mac().scene)),
+      raise(window) {
+        mac().scene.isSimulatorInFront = isSimulator(window)
+        return Promise.resolve()
+      },
+      capture: async (request) => (await loadPainter()).capture(request),
+      snapshot: async (area) => (await loadPainter()).snapshot(area),
       findCursor: () => Promise.resolve(mac().pointer.cursor()),
-      perform: (events) => Promise.resolve(events.forEach(mac().react)),
+      perform: (event, bounds) => Promise.resolve(mac().react(event, bounds)),
       close: () => Promise.resolve(),
     }
   }

@@ -1,6 +1,6 @@
 import { drawEditor } from './drawEditor'
 import { drawSimulator } from './drawSimulator'
-import { LINE_HEIGHT, MENU_BAR_HEIGHT, type Scene, SCREEN } from './scene'
+import { type Box, LINE_HEIGHT, MENU_BAR_HEIGHT, type Scene, SCREEN, TERMINAL } from './scene'
 import { escapeText, label, MONO, rect, windowFrame } from './svg'
 
 const WHOLE_SCREEN = { x: 0, y: 0, ...SCREEN }
@@ -14,7 +14,6 @@ const DOCK_APPS = [
   ['#f0b429', '≡'],
   ['#e5533d', '@'],
 ] as const
-const TERMINAL = { x: 220, y: 130, width: 840, height: 480 }
 const TERMINAL_ROWS = 16
 
 function drawTerminal({ terminalLines }: Scene): string {
@@ -28,8 +27,10 @@ function drawTerminal({ terminalLines }: Scene): string {
 
 function drawSpace(scene: Scene, space: Scene['space']): string {
   const windows =
-    space === 'editor' ? drawSimulator(scene) + drawEditor(scene) : drawTerminal(scene)
-  return rect(WHOLE_SCREEN, 'url(#wallpaper)') + windows
+    space === 'editor' ? [drawSimulator(scene), drawEditor(scene)] : [drawTerminal(scene)]
+  if (scene.isSimulatorInFront) windows.reverse()
+
+  return rect(WHOLE_SCREEN, 'url(#wallpaper)') + windows.join('')
 }
 
 function drawOverview(scene: Scene): string {
@@ -65,10 +66,10 @@ function drawDock(): string {
   return rect({ x, y: 720, width, height: 72 }, '#ffffff30', 20) + icons.join('')
 }
 
-/** An SVG of the whole screen. As on a real Mac, the cursor is not in it. */
-export function drawScene(scene: Scene): string {
+/** An SVG of part of the screen. As on a real Mac, the cursor is not in it. */
+export function drawScene(scene: Scene, { x, y, width, height }: Box): string {
   return [
-    `<svg xmlns="http://www.w3.org/2000/svg" xml:space="preserve" width="${SCREEN.width}" height="${SCREEN.height}">`,
+    `<svg xmlns="http://www.w3.org/2000/svg" xml:space="preserve" width="${width}" height="${height}" viewBox="${x} ${y} ${width} ${height}">`,
     WALLPAPER,
     scene.showsOverview ? drawOverview(scene) : drawSpace(scene, scene.space),
     drawMenuBar(scene),

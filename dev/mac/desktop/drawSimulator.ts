@@ -1,24 +1,22 @@
-import { ALERT_BUTTONS, PHONE, type Scene } from './scene'
+import { ALERT_BUTTONS, PHONE, type Scene, TIDE_LIST, TIDE_ROW_HEIGHT, TIDES } from './scene'
 import { label, rect } from './svg'
 
 const INK = '#14213d'
 const BLUE = '#0a6cff'
-const TIDES = [
-  ['High', '4:12 AM'],
-  ['Low', '10:31 AM'],
-  ['High', '4:48 PM'],
-  ['Low', '11:02 PM'],
-] as const
 
 const { x, y, width, height } = PHONE
 
-function drawTide([kind, time]: (typeof TIDES)[number], index: number): string {
-  const top = y + 310 + index * 56
-  return [
-    rect({ x: x + 24, y: top, width: width - 48, height: 48 }, '#ffffff', 12),
-    label(kind, x + 40, top + 30, { size: 16, fill: INK, weight: 'bold' }),
-    label(time, x + width - 40, top + 30, { size: 16, fill: INK, anchor: 'end' }),
-  ].join('')
+function drawTides({ tidesScrolled, chosenTide }: Scene): string {
+  const rows = TIDES.map((time, index) => {
+    const top = index * TIDE_ROW_HEIGHT - tidesScrolled
+    const [ground, fill] = index === chosenTide ? [BLUE, '#ffffff'] : ['#ffffff', INK]
+    return [
+      rect({ x: 0, y: top, width: TIDE_LIST.width, height: 48 }, ground, 12),
+      label(index % 2 === 0 ? 'High' : 'Low', 16, top + 30, { size: 16, fill, weight: 'bold' }),
+      label(time, TIDE_LIST.width - 16, top + 30, { size: 16, fill, anchor: 'end' }),
+    ].join('')
+  })
+  return `<svg x="${TIDE_LIST.x}" y="${TIDE_LIST.y}" width="${TIDE_LIST.width}" height="${TIDE_LIST.height}">${rows.join('')}</svg>`
 }
 
 function drawAlert(): string {
@@ -37,7 +35,9 @@ function drawAlert(): string {
   ].join('')
 }
 
-export function drawSimulator({ isAskingForLocation }: Scene): string {
+export function drawSimulator(scene: Scene): string {
+  const { isAskingForLocation, fingerAt } = scene
+
   return [
     rect(PHONE, '#0b0b0d', 46),
     rect({ x: x + 8, y: y + 8, width: width - 16, height: height - 16 }, '#e9eef8', 38),
@@ -45,7 +45,8 @@ export function drawSimulator({ isAskingForLocation }: Scene): string {
     label('Tides', x + 26, y + 96, { size: 30, fill: INK, weight: 'bold' }),
     rect({ x: x + 24, y: y + 120, width: width - 48, height: 170 }, '#ffffff', 16),
     `<path d="M${x + 40} ${y + 205} q25 -110 51 0 t51 0 t51 0 t51 0" fill="none" stroke="${BLUE}" stroke-width="4"/>`,
-    ...TIDES.map(drawTide),
+    drawTides(scene),
     isAskingForLocation ? drawAlert() : '',
+    fingerAt ? `<circle cx="${fingerAt.x}" cy="${fingerAt.y}" r="18" fill="#00000040"/>` : '',
   ].join('')
 }

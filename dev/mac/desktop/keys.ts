@@ -26,6 +26,8 @@ function moveCaret(scene: Scene, key: string): void {
   const text = textOf(scene)
   const endOfLine = (from: number) => `${text}\n\n`.indexOf('\n', from)
   const places: Partial<Record<string, number>> = {
+    home: 0,
+    end: text.length,
     left: scene.caret - 1,
     right: scene.caret + 1,
     up: text.lastIndexOf('\n', scene.caret - 1),
@@ -49,8 +51,9 @@ function runShortcut(scene: Scene, shortcut: string): void {
 /** What the drawn Mac does with a key. */
 export function pressKey(scene: Scene, key: string, modifiers: Modifier[]): void {
   const typed = TYPED_BY_KEY[key]
+  const isShortcut = modifiers.length > 0 || /^(f\d|page)/.test(key)
 
-  if (modifiers.length > 0) runShortcut(scene, [...modifiers, key].join('+'))
+  if (isShortcut) runShortcut(scene, [...modifiers, key].join('+'))
   else if (typed) edit(scene, 0, typed)
   else if (key === 'delete') edit(scene, 1, '')
   else if (key === 'escape') Object.assign(scene, { menuAt: undefined, showsOverview: false })

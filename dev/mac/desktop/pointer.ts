@@ -1,27 +1,31 @@
-import type { ScreenPoint } from '@farperch/protocol'
-
 import {
   ALERT_BUTTONS,
   isInside,
   layOut,
   LINE_HEIGHT,
   MENU_BAR_HEIGHT,
+  PHONE,
   type Point,
   ROW_HEIGHT,
   type Scene,
   SCREEN,
   textOf,
+  TIDE_LIST,
+  TIDE_ROW_HEIGHT,
+  TIDES,
 } from './scene'
 
 const LINES_LEFT_AT_END = 4
 
 /** What the drawn Mac does with the pointer. */
 export function createPointer(scene: Scene) {
-  let cursor: ScreenPoint = { x: 0.5, y: 0.5 }
+  let cursor: Point = { x: SCREEN.width / 2, y: SCREEN.height / 2 }
+  let pressedAt: Point | undefined
   let isDraggingWindow = false
 
-  const place = (): Point => ({ x: cursor.x * SCREEN.width, y: cursor.y * SCREEN.height })
-  const rowIn = (list: Point) => Math.floor((place().y - list.y) / ROW_HEIGHT)
+  const isOnSimulator = () =>
+    isInside(cursor, PHONE) && (scene.isSimulatorInFront || !isInside(cursor, scene.window))
+  const rowIn = (list: Point) => Math.floor((cursor.y - list.y) / ROW_HEIGHT)
 
   function scrollBy(distance: number): void {
     const most = (textOf(scene).split('\n').length - LINES_LEFT_AT_END) * LINE_HEIGHT
@@ -30,7 +34,7 @@ export function createPointer(scene: Scene) {
 
   function findLine() {
     const lines = textOf(scene).split('\n')
-    const row = Math.floor((place().y - layOut(scene).code.y + scene.scrolled) / LINE_HEIGHT)
+    const row = Math.floor((cursor.y - layOut(scene).code.y + scene.scrolled) / LINE_HEIGHT)
     const upToLine = lines.slice(0, row + 1)
     return { end: upToLine.join('\n').length, length: upToLine.at(-1)?.length ?? 0 }
   }
@@ -39,49 +43,71 @@ export function createPointer(scene: Scene) {
     const { menu, fileList, code } = layOut(scene)
     Object.assign(scene, { menuAt: undefined, selectedLength: 0 })
 
-    if (menu && isInside(place(), menu)) scrollBy(rowIn(menu) === 0 ? -Infinity : Infinity)
-    else if (isInside(place(), code)) scene.caret = findLine().end
-    else if (isInside(place(), fileList)) {
+    if (menu && isInside(cursor, menu)) scrollBy(rowIn(menu) === 0 ? -Infinity : Infinity)
+    else if (isInside(cursor, code)) scene.caret = findLine().end
+    else if (isInside(cursor, fileList)) {
       Object.assign(scene, { fileIndex: rowIn(fileList), caret: 0, scrolled: 0 })
-    } else if (isInside(place(), ALERT_BUTTONS)) scene.isAskingForLocation = false
+    }
+  }
+
+  function tapSimulator(): void {
+    if (scene.isAskingForLocation) scene.isAskingForLocation = !isInside(cursor, ALERT_BUTTONS)
+    else if (isInside(cursor, TIDE_LIST)) {
+      scene.chosenTide = Math.floor(
+        (cursor.y - TIDE_LIST.y + scene.tidesScrolled) / TIDE_ROW_HEIGHT,
+      )
+    }
   }
 
   function click(): void {
     if (scene.showsOverview) {
-      scene.space = cursor.x < 0.5 ? 'editor' : 'terminal'
+      scene.space = cursor.x < SCREEN.width / 2 ? 'editor' : 'terminal'
       scene.showsOverview = false
-    } else if (scene.space === 'editor') clickEditor()
+    } else if (scene.space === 'editor') {
+      scene.isSimulatorInFront = isOnSimulator()
+      if (scene.isSimulatorInFront) tapSimulator()
+      else clickEditor()
+    }
   }
 
   function selectLine(): void {
-    if (isInside(place(), layOut(scene).code)) scene.selectedLength = findLine().length
+    if (isInside(cursor, layOut(scene).code)) scene.selectedLength = findLine().length
   }
 
-  function moveTo({ x, y }: ScreenPoint): void {
-    const from = place()
-    cursor = { x, y }
-    if (!isDraggingWindow) return
+  function moveTo(point: Point): void {
+    const step = { x: point.x - cursor.x, y: point.y - cursor.y }
+    cursor = point
 
-    scene.window.x += place().x - from.x
-    scene.window.y = Math.max(scene.window.y + place().y - from.y, MENU_BAR_HEIGHT)
+    if (scene.fingerAt) {
+      const most = TIDES.length * TIDE_ROW_HEIGHT - TIDE_LIST.height
+      scene.tidesScrolled = Math.max(Math.min(scene.tidesScrolled - step.y, most), 0)
+      scene.fingerAt = point
+    } else if (isDraggingWindow) {
+      scene.window.x += step.x
+      scene.window.y = Math.max(scene.window.y + step.y, MENU_BAR_HEIGHT)
+    }
   }
 
   function openMenu(): void {
-    scene.menuAt = place()
+    scene.menuAt = cursor
   }
 
   function press(): void {
-    isDraggingWindow = isInside(place(), scene.window)
+    if (isOnSimulator()) scene.fingerAt = cursor
+    else isDraggingWindow = isInside(cursor, scene.window)
+    pressedAt = cursor
   }
 
   function release(): void {
+    if (cursor === pressedAt) click()
     isDraggingWindow = false
+    scene.fingerAt = undefined
   }
 
   return {
     cursor: () => cursor,
     moveTo,
-    scroll: (dy: number) => scrollBy(-dy * SCREEN.height),
+    scroll: (points: number) => scrollBy(-points),
     buttons: { click, secondClick: selectLine, rightClick: openMenu, press, release },
   }
 }

@@ -44,7 +44,14 @@ export function createScene() {
     selectedLength: 0,
     scrolled: 0,
     menuAt: undefined as Point | undefined,
+    simulatorName: 'iPhone 17',
+    isSimulatorInFront: false,
     isAskingForLocation: true,
+    /** How far a drag has moved the app's list up. */
+    tidesScrolled: 0,
+    chosenTide: undefined as number | undefined,
+    /** Where the button is down in the simulator, which draws a finger there. */
+    fingerAt: undefined as Point | undefined,
     terminalLines: [''],
     lastShortcut: '',
   }
@@ -56,8 +63,13 @@ export function isInside({ x, y }: Point, box: Box): boolean {
   return x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.height
 }
 
+export const TERMINAL: Box = { x: 220, y: 130, width: 840, height: 480 }
 export const PHONE: Box = { x: 950, y: 74, width: 284, height: 600 }
 export const ALERT_BUTTONS: Box = { x: PHONE.x + 30, y: PHONE.y + 330, width: 224, height: 44 }
+
+export const TIDE_ROW_HEIGHT = 56
+export const TIDE_LIST: Box = { x: PHONE.x + 24, y: PHONE.y + 304, width: 236, height: 262 }
+export const TIDES = ['04:12', '10:31', '16:48', '23:02', '05:01', '11:19', '17:36', '23:50']
 
 /** Where the editor's parts are, for drawing them and for telling what a click has hit. */
 export function layOut({ window: { x, y, width, height }, files, menuAt }: Scene) {

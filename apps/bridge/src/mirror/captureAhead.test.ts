@@ -1,6 +1,7 @@
 import { createCaptureAhead, FRESH_FOR_MS } from './captureAhead'
 
 const CAPTURE_MS = 100
+const DISPLAY = 1
 const MOVING = { expectsMore: true }
 
 beforeEach(() => jest.useFakeTimers())
@@ -14,7 +15,7 @@ async function takeOneAndWait(ms, captureAhead = slowCapture) {
     .mockResolvedValueOnce('first')
     .mockImplementationOnce(captureAhead)
   const take = createCaptureAhead(capture)
-  await take(MOVING)
+  await take(DISPLAY, MOVING)
   await jest.advanceTimersByTimeAsync(ms)
   return take
 }
@@ -22,7 +23,7 @@ async function takeOneAndWait(ms, captureAhead = slowCapture) {
 test('a still screen is not captured ahead', async () => {
   const capture = jest.fn(async () => 'first')
 
-  await createCaptureAhead(capture)({ expectsMore: false })
+  await createCaptureAhead(capture)(DISPLAY, { expectsMore: false })
 
   expect(capture).toHaveBeenCalledTimes(1)
 })
@@ -30,7 +31,7 @@ test('a still screen is not captured ahead', async () => {
 test('two captures do not start at the same moment', () => {
   const capture = jest.fn(slowCapture)
 
-  createCaptureAhead(capture)(MOVING)
+  createCaptureAhead(capture)(DISPLAY, MOVING)
 
   expect(capture).toHaveBeenCalledTimes(1)
 })
@@ -38,7 +39,7 @@ test('two captures do not start at the same moment', () => {
 test('a capture that is under way is waited for', async () => {
   const take = await takeOneAndWait(CAPTURE_MS - 1)
 
-  const picture = take(MOVING)
+  const picture = take(DISPLAY, MOVING)
 
   jest.runAllTimers()
   expect(await picture).toBe('ahead')
@@ -47,17 +48,26 @@ test('a capture that is under way is waited for', async () => {
 test('a capture that has just finished is handed over once', async () => {
   const take = await takeOneAndWait(CAPTURE_MS)
 
-  expect([await take({ expectsMore: false }), await take(MOVING)]).toEqual(['ahead', 'new'])
+  expect([await take(DISPLAY, { expectsMore: false }), await take(DISPLAY, MOVING)]).toEqual([
+    'ahead',
+    'new',
+  ])
 })
 
-test('a capture that has waited for a slow link is thrown away', async () => {
+test('a capture that has waited for a slow connection is thrown away', async () => {
   const take = await takeOneAndWait(CAPTURE_MS + FRESH_FOR_MS)
 
-  expect(await take(MOVING)).toBe('new')
+  expect(await take(DISPLAY, MOVING)).toBe('new')
 })
 
 test('a failure that nobody asked for is forgotten', async () => {
   const take = await takeOneAndWait(FRESH_FOR_MS, () => Promise.reject(new Error('no display')))
 
-  expect(await take(MOVING)).toBe('new')
+  expect(await take(DISPLAY, MOVING)).toBe('new')
+})
+
+test('a capture of another display is thrown away', async () => {
+  const take = await takeOneAndWait(CAPTURE_MS)
+
+  expect(await take(DISPLAY + 1, MOVING)).toBe('new')
 })

@@ -1,18 +1,76 @@
 import type {
   MacInput,
-  ScreenFrame,
+  Rect,
+  ScreenImage,
+  ScreenPatch,
   ScreenPermission,
-  ScreenPoint,
   ScreenQuality,
 } from '@farperch/protocol'
 
-/** The main display, the pointer and the keys, for as long as one phone watches. */
+import type { Host } from '../host'
+import type { Processes } from '../system/processes'
+
+/** Places and bounds on the desktop are in points, from the main display's top left corner. */
+export interface Point {
+  x: number
+  y: number
+}
+
+export interface Display {
+  id: number
+  name: string
+  isMain: boolean
+  bounds: Rect
+  /** 2 on a Retina display. Absent when it could not be read. */
+  pixelsPerPoint?: number
+}
+
+export interface DesktopWindow {
+  id: number
+  pid: number
+  app: string
+  title: string
+  bounds: Rect
+}
+
+export interface Layout {
+  displays: Display[]
+  /** Front to back. */
+  windows: DesktopWindow[]
+}
+
+export interface CaptureArea {
+  display: Display
+  /** Lies inside the display. */
+  area: Rect
+}
+
+export interface EncodeRequest {
+  quality: ScreenQuality
+  /** `patches` gives a whole frame too, where that is the better way to send the change. */
+  form: 'patches' | 'wholeIfChanged' | 'whole'
+}
+
+export interface CaptureRequest extends CaptureArea, EncodeRequest {
+  /** `recent` may leave out all but where the picture last changed. */
+  scope: 'all' | 'recent'
+}
+
+export type EncodedFrame = ScreenImage | { patches: ScreenPatch[] }
+
+/** The displays, the windows, the pointer and the keys, for as long as one phone uses them. */
 export interface DesktopSession {
   findMissingPermissions: () => Promise<ScreenPermission[]>
-  /** Gives nothing while the screen and the quality are as they were at the last capture. */
-  capture: (quality: ScreenQuality) => Promise<ScreenFrame | undefined>
-  findCursor: () => Promise<ScreenPoint>
-  perform: (events: MacInput[]) => Promise<void>
+  /** Makes macOS ask the user at the desk. */
+  requestPermissions: () => Promise<void>
+  readLayout: () => Promise<Layout>
+  raise: (window: DesktopWindow) => Promise<void>
+  /** Gives nothing while the picture is as it was at the last capture. */
+  capture: (request: CaptureRequest) => Promise<EncodedFrame | undefined>
+  snapshot: (area: CaptureArea) => Promise<ScreenImage>
+  findCursor: () => Promise<Point>
+  /** The event's places and distances are fractions of `bounds`. */
+  perform: (event: MacInput, bounds: Rect) => Promise<void>
   close: () => Promise<void>
 }
 
@@ -20,4 +78,10 @@ export interface Desktop {
   /** Only macOS has the two permissions. */
   needsPermissions: boolean
   open: () => DesktopSession
+}
+
+/** What the real desktop needs of the computer that it runs on. */
+export interface Machine {
+  processes: Processes
+  findProgram: Host['findProgram']
 }

@@ -1,40 +1,132 @@
-import type { ScreenFrame, ScreenQuality } from '@farperch/protocol'
+import {
+  areaOf,
+  intersectRects,
+  padRect,
+  type Rect,
+  type ScreenImage,
+  type ScreenPatch,
+  type ScreenQuality,
+  stackPatches,
+  uniteRects,
+} from '@farperch/protocol'
 import sharp from 'sharp'
 
-import { dropAlpha, halveToRgb, type Pixels } from './pixels'
+import type { EncodedFrame, EncodeRequest, Point } from './desktop'
+import { planPatches } from './patchPlanner'
+import { boundsOf, CELL_PX, copyToRgb, overwrite, type Pixels, toRgb } from './pixels'
 
-export const FRAME_SETTINGS: Record<ScreenQuality, { maxSide: number; jpegQuality: number }> = {
+interface Settings {
+  maxSide: number
+  jpegQuality: number
+}
+
+export const FRAME_SETTINGS: Record<ScreenQuality, Settings> = {
   low: { maxSide: 900, jpegQuality: 50 },
   medium: { maxSide: 1280, jpegQuality: 70 },
   high: { maxSide: 2304, jpegQuality: 75 },
 }
 
-async function encode(rgba: Pixels, quality: ScreenQuality): Promise<ScreenFrame> {
-  const { maxSide, jpegQuality } = FRAME_SETTINGS[quality]
+/** The largest image that a prompt may have. */
+const SNAPSHOT_SETTINGS: Settings = { maxSide: 2048, jpegQuality: 90 }
 
-  // sharp spends most of its time on the alpha channel and on a Retina display's extra pixels.
-  const { bytes, ...size } = rgba.width >= 2 * maxSide ? halveToRgb(rgba) : dropAlpha(rgba)
-  const { data, info } = await sharp(bytes, { raw: { ...size, channels: 3 } })
-    .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: jpegQuality })
-    .toBuffer({ resolveWithObject: true })
+/** Past this share of the frame, a whole one costs little more and empties the phone's stack. */
+const MAX_PATCHED_SHARE = 0.6
+const RECENT_MS = 1000
+const RECENT_MARGIN_PX = 12 * CELL_PX
 
-  return { jpeg: data.toString('base64'), width: info.width, height: info.height }
+/** One whole frame, and the changes that follow it. It keeps `captured`, and writes into it. */
+function createPicture(captured: Pixels, settings: Settings) {
+  const rgb = toRgb(captured, settings.maxSide)
+  const scale = Math.min(settings.maxSide / Math.max(rgb.width, rgb.height), 1)
+  const toFrameLength = (length: number) => Math.max(Math.round(length * scale), 1)
+  const frame = { width: toFrameLength(rgb.width), height: toFrameLength(rgb.height) }
+  let stack: Rect[] = []
+
+  async function encodeRect({ x, y, width, height }: Rect): Promise<ScreenPatch> {
+    // Extracting before the resize would leave seams at an uneven scale.
+    const jpeg = await sharp(rgb.bytes, {
+      raw: { width: rgb.width, height: rgb.height, channels: 3 },
+    })
+      .resize(frame.width, frame.height, { fit: 'fill' })
+      .extract({ left: x, top: y, width, height })
+      .jpeg({ quality: settings.jpegQuality })
+      .toBuffer()
+
+    return { x, y, width, height, jpeg: jpeg.toString('base64') }
+  }
+
+  async function encodeWhole(): Promise<ScreenImage> {
+    stack = []
+    const { jpeg } = await encodeRect(boundsOf(frame))
+    return { jpeg, ...frame }
+  }
+
+  async function encodePatches(changes: Rect[]): Promise<EncodedFrame> {
+    const rects = planPatches({ changes, captured, frame, stack })
+    const patchedArea = rects.reduce((sum, rect) => sum + areaOf(rect), 0)
+    if (patchedArea > MAX_PATCHED_SHARE * areaOf(frame)) return encodeWhole()
+
+    stack = stackPatches(stack, rects)
+    return { patches: await Promise.all(rects.map(encodeRect)) }
+  }
+
+  function update(part: Pixels, at: Point): Rect[] {
+    const changes = overwrite(captured, part, at)
+    copyToRgb(captured, rgb, changes)
+    return changes
+  }
+
+  const canBecome = ({ width, height, order }: Pixels, next: Settings) =>
+    next === settings &&
+    width === captured.width &&
+    height === captured.height &&
+    order === captured.order
+
+  return { bounds: boundsOf(captured), canBecome, update, encodeWhole, encodePatches }
 }
 
-/** The encoder gives nothing when it is handed the same pixels and quality as the last time. */
+export const encodeSnapshot = (pixels: Pixels) =>
+  createPicture(pixels, SNAPSHOT_SETTINGS).encodeWhole()
+
+/** Turns each capture into what has changed since the one before. It gives nothing for no change. */
 export function createFrameEncoder() {
-  let last: { rgba: Pixels; quality: ScreenQuality } | undefined
+  let picture: ReturnType<typeof createPicture> | undefined
+  let recentChanges: { rect: Rect; at: number }[] = []
 
-  return async (rgba: Pixels, quality: ScreenQuality): Promise<ScreenFrame | undefined> => {
-    const isUnchanged =
-      last?.quality === quality &&
-      last.rgba.width === rgba.width &&
-      last.rgba.bytes.equals(rgba.bytes)
-    if (isUnchanged) return undefined
-
-    const frame = await encode(rgba, quality)
-    last = { rgba, quality }
-    return frame
+  function noteChange(rect: Rect): void {
+    const now = performance.now()
+    recentChanges = [...recentChanges.filter(({ at }) => now - at < RECENT_MS), { rect, at: now }]
   }
+
+  /** The surroundings of the last second in which anything changed, in captured pixels. */
+  function findRecentArea(): Rect | undefined {
+    if (!picture || recentChanges.length === 0) return undefined
+
+    const changed = recentChanges.map(({ rect }) => rect).reduce(uniteRects)
+    return intersectRects(padRect(changed, RECENT_MARGIN_PX), picture.bounds)
+  }
+
+  async function encodePart(part: Pixels, at: Point, form: EncodeRequest['form']) {
+    const changes = picture?.update(part, at) ?? []
+    if (!picture || changes.length === 0) return undefined
+
+    noteChange(changes.reduce(uniteRects))
+    return form === 'patches' ? picture.encodePatches(changes) : picture.encodeWhole()
+  }
+
+  function encode(
+    pixels: Pixels,
+    { quality, form }: EncodeRequest,
+  ): Promise<EncodedFrame | undefined> {
+    const settings = FRAME_SETTINGS[quality]
+    if (form !== 'whole' && picture?.canBecome(pixels, settings)) {
+      return encodePart(pixels, picture.bounds, form)
+    }
+
+    picture = createPicture(pixels, settings)
+    recentChanges = []
+    return picture.encodeWhole()
+  }
+
+  return { encode, encodePart, findRecentArea }
 }

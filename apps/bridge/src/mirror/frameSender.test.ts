@@ -1,58 +1,96 @@
+import { MAIN_DISPLAY, WHOLE_REGION } from '@farperch/protocol'
+
+import { createScriptedDesktop } from '../../../../test/support/scriptedDesktop'
 import { createFrameSender } from './frameSender'
 
-const FRAME = { jpeg: 'picture', width: 8, height: 5 }
+const VIEW = { source: MAIN_DISPLAY, region: WHOLE_REGION, quality: 'medium' }
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
-async function waitOnStillScreen() {
-  const session = { capture: jest.fn(), findCursor: async () => ({ x: 0, y: 0 }) }
+async function waitOnStillScreen(view = VIEW) {
+  const desktop = createScriptedDesktop()
+  const capture = jest.spyOn(desktop.session, 'capture')
   const emit = jest.fn()
-  const sender = createFrameSender(session, { emit })
-  sender.sendNext()
+  const sender = createFrameSender(desktop.session, { emit })
+  sender.show(view)
+  await sender.sendNext(0)
+  const waiting = sender.sendNext(1)
   await jest.advanceTimersByTimeAsync(5000)
 
-  session.capture.mockClear()
-  return { sender, capture: session.capture, sent: () => emit.mock.calls.map(([name]) => name) }
+  capture.mockClear()
+  const sent = (event) => emit.mock.calls.filter(([name]) => name === event).map(([, data]) => data)
+  const scopes = () => capture.mock.calls.map(([{ scope }]) => scope)
+  return { ...desktop, sender, waiting, capture, sent, scopes }
 }
 
-test('a still screen sends the cursor once and no picture', async () => {
+test('a still screen sends its picture and its cursor once', async () => {
   const { sent } = await waitOnStillScreen()
 
-  expect(sent()).toEqual(['screen.cursor'])
+  expect([sent('screen.frame').length, sent('screen.cursor').length]).toEqual([1, 1])
 })
 
 test('a screen that keeps changing sends one frame, however often it was asked for', async () => {
   const { sender, capture, sent } = await waitOnStillScreen()
-  sender.sendNext()
+  sender.sendNext(1)
 
-  capture.mockResolvedValue(FRAME)
+  capture.mockResolvedValue({ patches: [] })
   await jest.advanceTimersByTimeAsync(5000)
 
-  expect(sent()).toEqual(['screen.cursor', 'screen.frame'])
+  expect(sent('screen.frame')).toHaveLength(2)
 })
 
 test('a still screen is captured four times a second', async () => {
+  const { scopes } = await waitOnStillScreen()
+
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(scopes()).toEqual(['all', 'all', 'all', 'all'])
+})
+
+test('a still screen that is slow to capture is captured less often', async () => {
   const { capture } = await waitOnStillScreen()
+  capture.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 70)))
 
-  await jest.advanceTimersByTimeAsync(1000)
+  await jest.advanceTimersByTimeAsync(3000)
 
-  expect(capture).toHaveBeenCalledTimes(4)
+  expect(capture).toHaveBeenCalledTimes(3)
 })
 
-test('input brings back the full pace', async () => {
-  const { sender, capture } = await waitOnStillScreen()
+test('input is followed at once by a capture of the recent area, and soon by one of all', async () => {
+  const { sender, scopes } = await waitOnStillScreen()
 
-  sender.expectChange()
-  await jest.advanceTimersByTimeAsync(1000)
+  sender.noteInput()
+  await jest.advanceTimersByTimeAsync(30)
 
-  expect(capture.mock.calls.length).toBeGreaterThanOrEqual(29)
+  expect(scopes()[0]).toBe('recent')
+  expect(scopes()).toContain('all')
 })
 
-test('nothing is captured after a stop', async () => {
+test('a zoom answers the waiting ask with a whole frame of its region', async () => {
+  const { sender, waiting, sent } = await waitOnStillScreen()
+  const region = { x: 0.5, y: 0, width: 0.5, height: 0.25 }
+
+  sender.show({ ...VIEW, region })
+  await waiting
+
+  expect(sent('screen.frame').at(-1)).toMatchObject({ region, width: 640, height: 200 })
+})
+
+test('a window that moves is followed', async () => {
+  const source = { kind: 'window', app: 'Simulator' }
+  const { simulator, capture } = await waitOnStillScreen({ ...VIEW, source })
+
+  simulator.bounds.x = 20
+  await jest.advanceTimersByTimeAsync(500)
+
+  expect(capture.mock.lastCall[0].area).toEqual(simulator.bounds)
+})
+
+test('nothing is captured after a pause', async () => {
   const { sender, capture } = await waitOnStillScreen()
 
-  sender.stop()
+  await sender.pause()
   await jest.advanceTimersByTimeAsync(1000)
 
   expect(capture).not.toHaveBeenCalled()

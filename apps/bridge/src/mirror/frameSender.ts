@@ -1,82 +1,172 @@
 import { isDeepStrictEqual } from 'node:util'
 
-import type { ScreenPoint, ScreenQuality } from '@farperch/protocol'
+import {
+  type Rect,
+  type ScreenPoint,
+  type ScreenQuality,
+  type ScreenSource,
+  WHOLE_REGION,
+} from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
-import type { DesktopSession } from './desktop'
+import { createCapturePace } from './capturePace'
+import type { CaptureRequest, DesktopSession, Layout } from './desktop'
+import { type PlacedView, placeView, toFractions } from './sources'
 
-const LIVELY_INTERVAL_MS = 33
-const STILL_INTERVAL_MS = 250
-const STILL_AFTER_MS = 2000
+/** Listing windows is slow on macOS, so captures share a list for this long. */
+const LAYOUT_LIFE_MS = 250
+/** Enough for a touch that spends seconds on a slow connection. */
+const REMEMBERED_FRAMES = 128
 
-const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms))
+interface View {
+  source: ScreenSource
+  region: Rect
+  quality: ScreenQuality
+}
 
-/** Looks only once the phone has asked, so one frame is in flight at most and none is stale. */
+/** The desktop as a frame shows it. */
+interface Scene {
+  layout: Layout
+  place: PlacedView
+}
+
+const describe = ({ region, bounds: { width, height } }: PlacedView) => ({
+  region,
+  sourceSize: { width, height },
+})
+
+/** Captures only once the phone has asked, so one frame is in flight at most and none is stale. */
 export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emit'>) {
-  let quality: ScreenQuality = 'medium'
+  const pace = createCapturePace()
+  const scenes = new Map<number, Scene>()
+  let view: View | undefined
+  let newestId = 0
+  let isWholeFrameOwed = true
+  let takesPatches = false
+  let listed: { layout: Layout; at: number } | undefined
   let sentCursor: ScreenPoint | undefined
   let sending: Promise<void> | undefined
-  let isStopped = false
-  let lastLookAt = -Infinity
-  let lastChangeAt = performance.now()
+  let wake: (() => void) | undefined
 
-  /** A still screen is looked at less often, to spare the Mac. This picks up the pace again. */
-  function expectChange(): void {
-    lastChangeAt = performance.now()
+  function sleepUnlessWoken(ms: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, Math.ceil(ms))
+      wake = () => {
+        clearTimeout(timer)
+        resolve()
+      }
+    })
   }
 
-  function msToNextLook(): number {
-    const isStill = performance.now() - lastChangeAt > STILL_AFTER_MS
-    return lastLookAt + (isStill ? STILL_INTERVAL_MS : LIVELY_INTERVAL_MS) - performance.now()
+  async function readLayout(maxAgeMs = 0): Promise<Layout> {
+    if (!listed || performance.now() - listed.at >= maxAgeMs) {
+      listed = { layout: await session.readLayout(), at: performance.now() }
+    }
+    return listed.layout
   }
 
-  async function sendCursorIfMoved(): Promise<void> {
-    const cursor = await session.findCursor()
-    if (isStopped || isDeepStrictEqual(cursor, sentCursor)) return
+  async function sendCursorIfMoved(bounds: Rect): Promise<void> {
+    const cursor = toFractions(await session.findCursor(), bounds)
+    if (!view || isDeepStrictEqual(cursor, sentCursor)) return
 
     sentCursor = cursor
-    expectChange()
     await peer.emit('screen.cursor', cursor)
   }
 
-  async function sendFrameIfChanged(): Promise<boolean> {
-    lastLookAt = performance.now()
-    const [frame] = await Promise.all([session.capture(quality), sendCursorIfMoved()])
-    if (isStopped || !frame) return false
+  /** Only a whole frame can bring a new region or size. */
+  function chooseForm(place: PlacedView, shown?: PlacedView): CaptureRequest['form'] {
+    const isSameShape = shown && isDeepStrictEqual(describe(shown), describe(place))
+    if (isWholeFrameOwed || !isSameShape) return 'whole'
 
-    expectChange()
-    await peer.emit('screen.frame', frame)
+    return takesPatches ? 'patches' : 'wholeIfChanged'
+  }
+
+  /** True after a capture if the view changed during it, or the phone lost the frame under it. */
+  const isOutdated = () => isWholeFrameOwed
+
+  async function sendIfChanged(wanted: View, plannedScope: CaptureRequest['scope']) {
+    const startedAt = performance.now()
+    const layout = await readLayout(plannedScope === 'all' ? LAYOUT_LIFE_MS : Infinity)
+    const place = placeView(layout, wanted.source, wanted.region)
+    const shown = scenes.get(newestId)
+    const form = chooseForm(place, shown?.place)
+    const scope = form !== 'whole' && layout === shown?.layout ? plannedScope : 'all'
+    if (wanted !== view) return false
+
+    isWholeFrameOwed = false
+    const { display, area } = place
+    const [frame] = await Promise.all([
+      session.capture({ display, area, quality: wanted.quality, form, scope }),
+      sendCursorIfMoved(place.bounds),
+    ])
+    if (isOutdated()) return false
+
+    pace.noteCapture(scope, startedAt, frame !== undefined)
+    if (frame) newestId += 1
+    // With no change, the newest frame is as true of this layout as of its own.
+    scenes.set(newestId, { layout, place })
+    scenes.delete(newestId - REMEMBERED_FRAMES)
+    if (!frame) return false
+
+    const content = 'patches' in frame ? frame : { ...frame, ...describe(place) }
+    await peer.emit('screen.frame', { id: newestId, ...content })
     return true
   }
 
   async function sendOnceChanged(): Promise<void> {
     let isSent = false
     try {
-      while (!isSent && !isStopped) {
-        const waitMs = msToNextLook()
-        if (waitMs > 0) await sleep(Math.ceil(Math.min(waitMs, LIVELY_INTERVAL_MS)))
-        else isSent = await sendFrameIfChanged()
+      while (!isSent && view) {
+        const { waitMs, scope } = pace.planNext()
+        if (waitMs > 0) await sleepUnlessWoken(waitMs)
+        else isSent = await sendIfChanged(view, scope)
       }
     } catch (error) {
+      // The failure may have swallowed a change.
+      oweWholeFrame()
       // Closing the session fails the capture that was under way.
-      if (!isStopped) throw error
+      if (view) throw error
     }
   }
 
-  /** Asking again before the frame has gone asks for the same frame. */
-  function sendNext(): Promise<void> {
+  function oweWholeFrame(): void {
+    isWholeFrameOwed = true
+    pace.captureAllNext()
+    wake?.()
+  }
+
+  /** `after` is the frame that the phone shows. Asking again before the next has gone adds none. */
+  function sendNext(after?: number): Promise<void> {
+    takesPatches = after !== undefined
+    if (takesPatches && after !== newestId) oweWholeFrame()
+
     sending ??= sendOnceChanged().finally(() => (sending = undefined))
     return sending
   }
 
-  function setQuality(next: ScreenQuality): void {
-    quality = next
-    expectChange()
+  function show(next: View): void {
+    if (isDeepStrictEqual(next, view)) return
+
+    view = next
+    oweWholeFrame()
   }
 
-  function stop(): void {
-    isStopped = true
+  /** Answers the waiting ask with no frame. Nothing is captured until the next `show`. */
+  async function pause(): Promise<void> {
+    view = undefined
+    oweWholeFrame()
+    await sending
+    listed = sentCursor = undefined
   }
 
-  return { sendNext, setQuality, expectChange, stop }
+  function noteInput(): void {
+    pace.noteInput()
+    wake?.()
+  }
+
+  async function findBounds(source: ScreenSource): Promise<Rect> {
+    return placeView(await readLayout(Infinity), source, WHOLE_REGION).bounds
+  }
+
+  return { sendNext, show, pause, noteInput, findBounds, sceneOf: (id: number) => scenes.get(id) }
 }

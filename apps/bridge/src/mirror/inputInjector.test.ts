@@ -1,4 +1,6 @@
-import { createHands } from './inputInjector'
+import { createInputInjector } from './inputInjector'
+
+const BOUNDS = { x: 0, y: 0, width: 1001, height: 501 }
 
 /** robotjs as its macOS source behaves: a move is posted, and takes effect a moment later. */
 async function performOnMac(...events) {
@@ -9,7 +11,6 @@ async function performOnMac(...events) {
     (...inputs) =>
       calls.push([name, ...inputs])
   const robot = {
-    getScreenSize: () => ({ width: 1001, height: 501 }),
     getMousePos: () => pointer,
     moveMouse: (x, y) => setImmediate(() => (pointer = { x, y })),
     mouseClick: (button, isSecond = false) =>
@@ -21,8 +22,8 @@ async function performOnMac(...events) {
     keyToggle: record('keyToggle'),
   }
 
-  const hands = createHands(robot, 'darwin')
-  for (const event of events) await hands.perform(event)
+  const injector = createInputInjector(robot, 'darwin')
+  for (const event of events) await injector.perform(event, BOUNDS)
   return calls
 }
 
@@ -45,6 +46,28 @@ test('a move with the button down is a drag', async () => {
     ['mouseToggle', 'down'],
     ['dragMouse', 100, 50],
   ])
+})
+
+test('a click’s modifiers go down before it and up after it', async () => {
+  const calls = await performOnMac({ kind: 'click', modifiers: ['command', 'option'] })
+
+  expect(calls).toMatchObject([
+    ['keyToggle', 'command', 'down', ['command', 'alt']],
+    ['click', {}],
+    ['keyToggle', 'command', 'up', ['command', 'alt']],
+  ])
+})
+
+test('a drag’s modifier is held until the release', async () => {
+  const move = { kind: 'move', x: 0, y: 0 }
+
+  const calls = await performOnMac({ kind: 'press', modifiers: ['option'] }, move, {
+    kind: 'release',
+  })
+
+  expect(calls.map(([name]) => name).join()).toBe(
+    'keyToggle,mouseToggle,dragMouse,mouseToggle,keyToggle',
+  )
 })
 
 test('scrolls of less than a pixel add up', async () => {

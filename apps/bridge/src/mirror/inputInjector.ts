@@ -1,41 +1,46 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { isDeepStrictEqual } from 'node:util'
 
-import { ARROW_KEYS, type MacInput, type Modifier, type ScreenPoint } from '@farperch/protocol'
+import {
+  ARROW_KEYS,
+  type ButtonInput,
+  type MacInput,
+  type Modifier,
+  type Rect,
+} from '@farperch/protocol'
 import type Robot from 'robotjs'
+
+import type { Point } from './desktop'
+import { toDesktopPoint } from './sources'
 
 const ROBOT_NAMES: Partial<Record<string, string>> = {
   return: 'enter',
   delete: 'backspace',
   option: 'alt',
+  pageUp: 'pageup',
+  pageDown: 'pagedown',
 }
 
 const PIXELS_PER_WHEEL_CLICK = 40
 const ARRIVAL_POLLS = 25
 const ARRIVAL_POLL_MS = 2
+/** A click takes its modifiers from the keyboard's state, which macOS updates a moment late. */
+const MODIFIER_SETTLE_MS = 20
 
 const toRobotName = (name: string) => ROBOT_NAMES[name] ?? name
-const toFraction = (place: number, length: number) => Math.min(Math.max(place / (length - 1), 0), 1)
 
 /** Turns input events into robotjs calls, which mean different things on macOS and on X11. */
-export function createHands(robot: typeof Robot, platform: NodeJS.Platform) {
+export function createInputInjector(robot: typeof Robot, platform: NodeJS.Platform) {
   const isMac = platform === 'darwin'
   const unscrolled = { x: 0, y: 0 }
   let isButtonDown = false
-  let destination: { x: number; y: number } | undefined
+  let heldModifiers: string[] = []
+  let destination: Point | undefined
 
-  function findCursor(): ScreenPoint {
-    const { width, height } = robot.getScreenSize()
-    const { x, y } = robot.getMousePos()
-    return { x: toFraction(x, width), y: toFraction(y, height) }
-  }
-
-  function move(point: ScreenPoint): void {
-    const { width, height } = robot.getScreenSize()
-    destination = { x: Math.round(point.x * (width - 1)), y: Math.round(point.y * (height - 1)) }
-
-    if (isButtonDown) robot.dragMouse(destination.x, destination.y)
-    else robot.moveMouse(destination.x, destination.y)
+  function move(point: Point): void {
+    destination = point
+    if (isButtonDown) robot.dragMouse(point.x, point.y)
+    else robot.moveMouse(point.x, point.y)
   }
 
   /** robotjs clicks wherever the pointer is, and macOS moves it a moment after being asked to. */
@@ -45,21 +50,43 @@ export function createHands(robot: typeof Robot, platform: NodeJS.Platform) {
     destination = undefined
   }
 
-  /** macOS scrolls by pixels and X11 by wheel clicks. What is less than one waits for the next. */
-  function scroll(dx: number, dy: number): void {
-    const { width, height } = robot.getScreenSize()
+  /** macOS scrolls by pixels and X11 by wheel clicks. A remainder is added to the next scroll. */
+  function scroll(x: number, y: number): void {
     const pixelsPerStep = isMac ? 1 : PIXELS_PER_WHEEL_CLICK
-    unscrolled.x += (dx * width) / pixelsPerStep
-    unscrolled.y += (dy * height) / pixelsPerStep
+    unscrolled.x += x / pixelsPerStep
+    unscrolled.y += y / pixelsPerStep
 
     robot.scrollMouse(Math.trunc(unscrolled.x), Math.trunc(unscrolled.y))
     unscrolled.x %= 1
     unscrolled.y %= 1
   }
 
-  function setButton(isDown: boolean): void {
-    isButtonDown = isDown
-    robot.mouseToggle(isDown ? 'down' : 'up')
+  function toggleModifiers(direction: 'down' | 'up'): void {
+    const [first] = heldModifiers
+    // robotjs sets macOS's flags only for the keys in its list, so the first is named in both.
+    if (first) robot.keyToggle(first, direction, heldModifiers)
+  }
+
+  function release(): void {
+    if (isButtonDown) robot.mouseToggle('up')
+    toggleModifiers('up')
+    isButtonDown = false
+    heldModifiers = []
+  }
+
+  async function pressButton({ kind, modifiers = [] }: ButtonInput): Promise<void> {
+    release()
+    heldModifiers = modifiers.map(toRobotName)
+    toggleModifiers('down')
+    if (modifiers.length > 0) await sleep(MODIFIER_SETTLE_MS)
+
+    if (kind === 'press') {
+      isButtonDown = true
+      return robot.mouseToggle('down')
+    }
+    // On macOS, robotjs's double click is one click that is marked as the second.
+    robot.mouseClick(kind === 'rightClick' ? 'right' : 'left', isMac && kind === 'secondClick')
+    release()
   }
 
   function tapKey(key: string, modifiers: Modifier[]): void {
@@ -70,23 +97,20 @@ export function createHands(robot: typeof Robot, platform: NodeJS.Platform) {
     if (isMac && ARROW_KEYS.some((arrow) => arrow === key)) robot.keyToggle('shift', 'up')
   }
 
-  async function perform(event: MacInput): Promise<void> {
-    if (event.kind === 'move') return move(event)
+  async function perform(event: MacInput, bounds: Rect): Promise<void> {
+    if (event.kind === 'move') return move(toDesktopPoint(event, bounds))
 
     await waitForPointer()
     switch (event.kind) {
       case 'scroll':
-        return scroll(event.dx, event.dy)
+        return scroll(event.dx * bounds.width, event.dy * bounds.height)
       case 'click':
-        return robot.mouseClick('left')
       case 'secondClick':
-        // On macOS, robotjs's double click is one click that is marked as the second.
-        return robot.mouseClick('left', isMac)
       case 'rightClick':
-        return robot.mouseClick('right')
       case 'press':
+        return pressButton(event)
       case 'release':
-        return setButton(event.kind === 'press')
+        return release()
       case 'key':
         return tapKey(event.key, event.modifiers)
       case 'text':
@@ -94,5 +118,5 @@ export function createHands(robot: typeof Robot, platform: NodeJS.Platform) {
     }
   }
 
-  return { findCursor, perform }
+  return { perform }
 }

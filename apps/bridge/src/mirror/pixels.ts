@@ -1,51 +1,124 @@
-/** Rows of pixels, with no padding between them. */
+import { bottomOf, type Rect, rightOf } from '@farperch/protocol'
+
+import type { Point } from './desktop'
+
+/** Rows of four-byte pixels, with no padding between them. */
 export interface Pixels {
   bytes: Buffer
   width: number
   height: number
+  order: 'rgba' | 'bgra'
 }
 
+/** The same with three-byte pixels, as sharp spends most of its time on an alpha channel. */
+export type RgbPixels = Omit<Pixels, 'order'>
+
+/** Changes are found in squares of this many pixels. */
+export const CELL_PX = 8
+
 const ALL_BUT_EACH_LOWEST_BIT = 0xfefefe
+
+const asWords = ({ bytes, width, height }: Pixels) =>
+  new Int32Array(bytes.buffer, bytes.byteOffset, width * height)
+
+export const boundsOf = ({ width, height }: Pick<Rect, 'width' | 'height'>): Rect => ({
+  x: 0,
+  y: 0,
+  width,
+  height,
+})
 
 /** Averages red, green and blue at once. The mask keeps one channel from spilling into the next. */
 function blend(one = 0, other = 0): number {
   return (one & other) + (((one ^ other) & ALL_BUT_EACH_LOWEST_BIT) >> 1)
 }
 
-/** From RGBA to RGB at half the size. Each pixel is the average of four, which keeps text smooth. */
-export function halveToRgb({ bytes, width, height }: Pixels): Pixels {
-  const source = new Int32Array(bytes.buffer, bytes.byteOffset, width * height)
-  const half = { width: Math.floor(width / 2), height: Math.floor(height / 2) }
-  const rgb = Buffer.allocUnsafe(half.width * half.height * 3)
-  let written = 0
+/** `rgb` has the source's size, or half of it. Halving averages four pixels, to keep text smooth. */
+export function copyToRgb(source: Pixels, rgb: RgbPixels, rects: Rect[]): void {
+  const words = asWords(source)
+  const { bytes } = rgb
+  const halvings = rgb.width < source.width ? 1 : 0
+  const red = source.order === 'rgba' ? 0 : 2
+  const blue = 2 - red
 
-  for (let row = 0; row < half.height; row += 1) {
-    for (let column = 0; column < half.width; column += 1) {
-      const upper = 2 * (row * width + column)
-      const lower = upper + width
-      const pixel = blend(
-        blend(source[upper], source[upper + 1]),
-        blend(source[lower], source[lower + 1]),
-      )
-      rgb[written] = pixel
-      rgb[written + 1] = pixel >> 8
-      rgb[written + 2] = pixel >> 16
-      written += 3
+  for (const rect of rects) {
+    const left = rect.x >> halvings
+    const right = rightOf(rect) >> halvings
+
+    for (let row = rect.y >> halvings; row < bottomOf(rect) >> halvings; row += 1) {
+      let written = (row * rgb.width + left) * 3
+      for (let column = left; column < right; column += 1) {
+        const upper = (row * source.width + column) << halvings
+        const lower = upper + source.width
+        const pixel = halvings
+          ? blend(blend(words[upper], words[upper + 1]), blend(words[lower], words[lower + 1]))
+          : (words[upper] ?? 0)
+        bytes[written + red] = pixel
+        bytes[written + 1] = pixel >> 8
+        bytes[written + blue] = pixel >> 16
+        written += 3
+      }
     }
   }
-  return { bytes: rgb, ...half }
 }
 
-/** From RGBA to RGB. */
-export function dropAlpha({ bytes, width, height }: Pixels): Pixels {
-  const source = new Int32Array(bytes.buffer, bytes.byteOffset, width * height)
-  const rgb = Buffer.allocUnsafe(source.length * 3)
+/** It is halved if that leaves `leastSide`, since sharp is slow on a Retina display's many pixels. */
+export function toRgb(source: Pixels, leastSide: number): RgbPixels {
+  const divisor = Math.max(source.width, source.height) >= 2 * leastSide ? 2 : 1
+  const width = Math.floor(source.width / divisor)
+  const height = Math.floor(source.height / divisor)
+  const rgb = { bytes: Buffer.allocUnsafe(width * height * 3), width, height }
 
-  for (let index = 0; index < source.length; index += 1) {
-    const pixel = source[index] ?? 0
-    rgb[3 * index] = pixel
-    rgb[3 * index + 1] = pixel >> 8
-    rgb[3 * index + 2] = pixel >> 16
+  copyToRgb(source, rgb, [boundsOf(source)])
+  return rgb
+}
+
+function markChangedCells(before: Int32Array, after: Int32Array, cells: Uint8Array): void {
+  for (let cell = 0; cell < cells.length; cell += 1) {
+    const end = Math.min((cell + 1) * CELL_PX, after.length)
+    for (let column = cell * CELL_PX; column < end && !cells[cell]; column += 1) {
+      if (before[column] !== after[column]) cells[cell] = 1
+    }
   }
-  return { bytes: rgb, width, height }
+}
+
+/** Gives each run of marked cells, as its first cell and the one after its last. */
+function* runsOf(cells: Uint8Array): Generator<[number, number]> {
+  let start = cells.indexOf(1)
+  while (start !== -1) {
+    const gap = cells.indexOf(0, start)
+    const end = gap === -1 ? cells.length : gap
+    yield [start, end]
+    start = cells.indexOf(1, end)
+  }
+}
+
+/** Writes `part` into `canvas` at a cell's corner, and gives the places where that changed it. */
+export function overwrite(canvas: Pixels, part: Pixels, at: Point): Rect[] {
+  const canvasWords = asWords(canvas)
+  const partWords = asWords(part)
+  const changes: Rect[] = []
+
+  function overwriteRow(row: number, changedCells: Uint8Array): void {
+    const from = row * part.width
+    const to = (at.y + row) * canvas.width + at.x
+    const [fromEnd, toEnd] = [from + part.width, to + part.width]
+    if (part.bytes.compare(canvas.bytes, 4 * to, 4 * toEnd, 4 * from, 4 * fromEnd) === 0) return
+
+    const after = partWords.subarray(from, fromEnd)
+    markChangedCells(canvasWords.subarray(to, toEnd), after, changedCells)
+    canvasWords.set(after, to)
+  }
+
+  for (let top = 0; top < part.height; top += CELL_PX) {
+    const height = Math.min(CELL_PX, part.height - top)
+    const changedCells = new Uint8Array(Math.ceil(part.width / CELL_PX))
+    for (let row = top; row < top + height; row += 1) overwriteRow(row, changedCells)
+
+    for (const [start, end] of runsOf(changedCells)) {
+      const width = Math.min(end * CELL_PX, part.width) - start * CELL_PX
+      changes.push({ x: at.x + start * CELL_PX, y: at.y + top, width, height })
+    }
+  }
+  return changes
 }

@@ -1,40 +1,66 @@
-import type { MacInput } from '@farperch/protocol'
+import type { MacInput, Rect } from '@farperch/protocol'
 
 import { scriptProgram } from '../system/scriptProgram'
-import type { Desktop, DesktopSession } from './desktop'
-import type { Machine } from './machine'
-import { createCamera } from './screenCapture'
-import { typeText } from './typeText'
+import type { Desktop, DesktopSession, DesktopWindow, Layout, Machine } from './desktop'
+import { createScreenCapture } from './screenCapture'
+import { isSimulator } from './sources'
+import { createTextTyper } from './textTyper'
 import { createWorker } from './worker'
 import type { InputMethods } from './workers/input'
 
 const isMac = process.platform === 'darwin'
+const APP_OF_EXECUTABLE = /^\/.*\.app(?=\/Contents\/MacOS\/)/
 
-/** Input has a worker of its own, so that a click never waits behind a capture. */
-function openSession(machine: Machine): DesktopSession {
-  const camera = createCamera(machine)
+/** By its path, since `open -a NAME` could launch an installed copy of an app that was just built. */
+async function raiseApp({ pid }: DesktopWindow, { processes, findProgram }: Machine) {
+  const [ps, open] = await Promise.all([findProgram('ps'), findProgram('open')])
+  if (!ps || !open) return
+
+  const { stdout } = await processes.run(ps, ['-p', String(pid), '-o', 'comm='])
+  const [app] = APP_OF_EXECUTABLE.exec(stdout.toString()) ?? []
+  if (app) await processes.run(open, ['-a', app])
+}
+
+/** Input has a worker of its own, so that a key never waits behind a capture. */
+function openSession({ processes, findProgram }: Machine): DesktopSession {
+  const screenCapture = createScreenCapture({ processes, findProgram })
   const input = createWorker<InputMethods>({
-    processes: machine.processes,
+    processes,
     program: scriptProgram(require.resolve('./workers/input')),
     failureWords: 'The Mac’s desktop couldn’t be reached',
   })
-  const performOne = (event: MacInput) => input.ask('perform', event)
+  const textTyper = createTextTyper({
+    processes,
+    findProgram,
+    isMac,
+    isSimulatorInFront: async () => (await readLayout()).windows.slice(0, 1).some(isSimulator),
+    onLayoutChange: input.restart,
+  })
 
-  async function perform(events: MacInput[]): Promise<void> {
-    for (const event of events) {
-      if (event.kind !== 'text') await performOne(event)
-      else await typeText(event.text, { ...machine, isMac, perform: performOne })
-    }
+  /** Where node-screenshots fails, `screencapture` can still mirror the main display. */
+  const readLayout = (): Promise<Layout> =>
+    screenCapture.readLayout().catch(() => input.ask('readMainDisplay'))
+
+  async function perform(event: MacInput, bounds: Rect): Promise<void> {
+    const inject = (each: MacInput) => input.ask('perform', each, bounds)
+    if (event.kind === 'text') return textTyper.type(event.text, inject)
+
+    textTyper.expireLayout()
+    await inject(event)
   }
 
   async function close(): Promise<void> {
-    await Promise.all([camera.close(), input.close()])
+    await Promise.all([screenCapture.close(), input.close()])
   }
 
   return {
     findMissingPermissions: () => input.ask('findMissingPermissions'),
+    requestPermissions: () => input.ask('requestPermissions'),
+    readLayout,
+    raise: (window) => raiseApp(window, { processes, findProgram }),
+    capture: screenCapture.capture,
+    snapshot: screenCapture.snapshot,
     findCursor: () => input.ask('findCursor'),
-    capture: camera.capture,
     perform,
     close,
   }

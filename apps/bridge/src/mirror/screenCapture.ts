@@ -2,64 +2,85 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { FarperchError, type ScreenQuality } from '@farperch/protocol'
+import { FarperchError, type Rect } from '@farperch/protocol'
 
 import type { Program } from '../system/processes'
 import { scriptProgram } from '../system/scriptProgram'
-import type { Machine } from './machine'
+import type { CaptureArea, CaptureRequest, Machine } from './desktop'
 import { createWorker } from './worker'
 import type { CaptureMethods } from './workers/capture'
 
 const WAKE_AND_KEEP_DISPLAY_ON = ['-u', '-d']
-const SILENT_JPEG_OF_MAIN_DISPLAY = ['-x', '-m', '-t', 'jpg']
+const SILENT_JPEG = ['-x', '-t', 'jpg']
 const WAKING_MS = 3000
+const FAILURE_WORDS = 'The screen couldn’t be captured'
 
-/** Captures with the library, or with macOS's own slower tool where the library fails. */
-export function createCamera({ processes, findProgram }: Machine) {
-  const failureWords = 'The screen couldn’t be captured'
-  const program = scriptProgram(require.resolve('./workers/capture'))
-  const worker = createWorker<CaptureMethods>({ processes, program, failureWords })
+/** Captures with the libraries, or with macOS's own slower tool where they fail. */
+export function createScreenCapture({ processes, findProgram }: Machine) {
+  const { command, args } = scriptProgram(require.resolve('./workers/capture'))
+  const worker = createWorker<CaptureMethods>({
+    processes,
+    program: { command, args: ['--expose-gc', ...args] },
+    failureWords: FAILURE_WORDS,
+  })
   const lifetime = new AbortController()
-  let wokenAt: number | undefined
+  let waking: Promise<number> | undefined
   let fallback: Program | undefined
 
   async function wakeDisplay(): Promise<number> {
     const caffeinate = await findProgram('caffeinate')
-    const args = [...WAKE_AND_KEEP_DISPLAY_ON, '-w', String(process.pid)]
-    if (caffeinate) processes.start(caffeinate, args, { signal: lifetime.signal })
+    const options = [...WAKE_AND_KEEP_DISPLAY_ON, '-w', String(process.pid)]
+    if (caffeinate) processes.start(caffeinate, options, { signal: lifetime.signal })
 
     return performance.now()
   }
 
-  async function captureWithTool(screencapture: Program, quality: ScreenQuality) {
+  async function captureWithTool<Result>(
+    screencapture: Program,
+    { x, y, width, height }: Rect,
+    encode: (path: string) => Promise<Result>,
+  ): Promise<Result> {
     const folder = await mkdtemp(join(tmpdir(), 'farperch-screen-'))
     const path = join(folder, 'screen.jpg')
     try {
-      const args = [...SILENT_JPEG_OF_MAIN_DISPLAY, path]
-      const { exitCode } = await processes.run(screencapture, args)
+      const options = [...SILENT_JPEG, `-R${x},${y},${width},${height}`]
+      const { exitCode } = await processes.run(screencapture, [...options, path])
       if (exitCode !== 0) {
-        throw new FarperchError('unavailable', `${failureWords}. Is the Mac’s display on?`)
+        throw new FarperchError('unavailable', `${FAILURE_WORDS}. Is the Mac’s display on?`)
       }
-      return await worker.ask('readScreenshot', path, quality)
+      return await encode(path)
     } finally {
       await rm(folder, { recursive: true, force: true })
     }
   }
 
-  async function capture(quality: ScreenQuality) {
-    wokenAt ??= await wakeDisplay()
-    if (fallback) return captureWithTool(fallback, quality)
+  /** `encode` captures for itself, unless it is given a screenshot's path. */
+  async function withFallback<Result>(area: Rect, encode: (path?: string) => Promise<Result>) {
+    const wokenAt = await (waking ??= wakeDisplay())
+    if (fallback) return captureWithTool(fallback, area, encode)
 
     try {
-      return await worker.ask('captureFrame', quality)
+      return await encode()
     } catch (error) {
       const screencapture = await findProgram('screencapture')
       if (!screencapture || lifetime.signal.aborted) throw error
 
       // A display that is still waking is no reason to give up on the library.
       if (performance.now() - wokenAt > WAKING_MS) fallback = screencapture
-      return captureWithTool(screencapture, quality)
+      return captureWithTool(screencapture, area, encode)
     }
+  }
+
+  const capture = (request: CaptureRequest) =>
+    withFallback(request.area, (path) => worker.ask('captureFrame', { ...request, path }))
+
+  const snapshot = (request: CaptureArea) =>
+    withFallback(request.area, (path) => worker.ask('snapshot', { ...request, path }))
+
+  async function readLayout() {
+    // A sleeping display is not listed.
+    await (waking ??= wakeDisplay())
+    return worker.ask('readLayout')
   }
 
   function close(): Promise<void> {
@@ -67,5 +88,5 @@ export function createCamera({ processes, findProgram }: Machine) {
     return worker.close()
   }
 
-  return { capture, close }
+  return { capture, snapshot, readLayout, close }
 }

@@ -1,58 +1,130 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import {
   createInputQueue,
   FarperchError,
-  GRANT_PERMISSIONS_SENTENCE,
   type MacInput,
+  MAIN_DISPLAY,
+  type Params,
+  type Rect,
   SCREEN_PERMISSIONS,
-  type ScreenPermission,
+  type ScreenSource,
+  type ScreenTouch,
+  WHOLE_REGION,
 } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import type { DesktopSession } from './desktop'
 import { createFrameSender } from './frameSender'
+import { requirePermissions } from './permissions'
+import { findWindowsAt, openSource, toDesktopPoint } from './sources'
+
+const STALE_TOUCH = 'The Mac’s windows had just changed, so that touch was ignored.'
 
 export type Watch = ReturnType<typeof startWatch>
 
-/** One phone's view of the screen, and its hands on the pointer and keys. */
+/** One phone's view of the screen, and its control of the pointer and keys. */
 export function startWatch(session: DesktopSession, peer: Peer) {
   const missingPermissions = session.findMissingPermissions()
   const frames = createFrameSender(session, peer)
   const input = createInputQueue(deliver)
-  let mayHoldButton = false
+  let chosen = choose(MAIN_DISPLAY)
+  let viewChange: Promise<unknown> = Promise.resolve()
+  /** Set while the button is down. Were they to follow a window that it drags, it would run away. */
+  let dragBounds: Rect | undefined
 
-  async function insistOn(needed: readonly ScreenPermission[]): Promise<void> {
-    const missing = await missingPermissions
-    if (missing.some((permission) => needed.includes(permission))) {
-      throw new FarperchError('permission_missing', GRANT_PERMISSIONS_SENTENCE)
+  function choose(source: ScreenSource) {
+    const choice = new AbortController()
+    const opened = frames.pause().then(() => openSource(session, source, choice.signal))
+    return { source, opened, choice }
+  }
+
+  async function changeView(params: Params<'screen.start'>) {
+    const { quality, source = MAIN_DISPLAY, region = WHOLE_REGION } = params
+    const result = { missingPermissions: await missingPermissions }
+    if (result.missingPermissions.includes('screenRecording')) return result
+
+    if (chosen.choice.signal.aborted || !isDeepStrictEqual(source, chosen.source)) {
+      chosen.choice.abort()
+      chosen = choose(source)
     }
+
+    const { opened, choice } = chosen
+    // After a failure, asking again looks for the window again.
+    opened.catch(() => choice.abort())
+    const view = { source: await opened, region, quality }
+    if (!choice.signal.aborted) frames.show(view)
+    return result
+  }
+
+  function show(params: Params<'screen.start'>) {
+    const result = changeView(params)
+    viewChange = result
+    return result
+  }
+
+  /** Gives the bounds that the touched frame showed, if the same windows still lie under the touch. */
+  async function checkTouch(touch: ScreenTouch): Promise<Rect> {
+    const scene = frames.sceneOf(touch.frameId)
+    if (!scene) throw new FarperchError('busy', STALE_TOUCH)
+
+    const point = toDesktopPoint(touch, scene.place.bounds)
+    const windowsNow = findWindowsAt(await session.readLayout(), point)
+    if (!isDeepStrictEqual(windowsNow, findWindowsAt(scene.layout, point))) {
+      throw new FarperchError('busy', STALE_TOUCH)
+    }
+    return scene.place.bounds
+  }
+
+  async function release(): Promise<void> {
+    if (dragBounds) await session.perform({ kind: 'release' }, dragBounds)
+    dragBounds = undefined
+  }
+
+  async function perform(event: MacInput): Promise<void> {
+    if (event.kind === 'release') return release()
+
+    const touch = 'touch' in event ? event.touch : undefined
+    const bounds = touch
+      ? await checkTouch(touch)
+      : (dragBounds ?? (await frames.findBounds(await chosen.opened)))
+
+    if (touch) await session.perform({ kind: 'move', x: touch.x, y: touch.y }, bounds)
+    if (event.kind === 'press') dragBounds = bounds
+    await session.perform(event, bounds)
   }
 
   async function deliver(events: MacInput[]): Promise<void> {
-    await insistOn(SCREEN_PERMISSIONS)
+    requirePermissions(await missingPermissions, SCREEN_PERMISSIONS)
 
-    const lastOfButton = events.findLast(({ kind }) => kind === 'press' || kind === 'release')
-    if (lastOfButton) mayHoldButton = true
-    frames.expectChange()
-    await session.perform(events)
-    if (lastOfButton?.kind === 'release') mayHoldButton = false
+    try {
+      for (const event of events) await perform(event)
+    } catch (error) {
+      // The rest of the batch is dropped, and may have held the end of a drag.
+      await release()
+      throw error
+    } finally {
+      frames.noteInput()
+    }
   }
 
-  async function sendNextFrame(): Promise<void> {
-    // Without this one, macOS gives a picture of the wallpaper and no error.
-    await insistOn(['screenRecording'])
-    await frames.sendNext()
+  async function sendNextFrame(after?: number): Promise<void> {
+    requirePermissions(await missingPermissions, ['screenRecording'])
+    await viewChange
+    await frames.sendNext(after)
   }
 
   async function stop(): Promise<void> {
-    frames.stop()
+    chosen.choice.abort()
+    const paused = frames.pause()
     await input.whenSettled()
-    if (mayHoldButton) await Promise.allSettled([session.perform([{ kind: 'release' }])])
-    await session.close()
+    await Promise.allSettled([release()])
+    await Promise.all([session.close(), paused])
   }
 
   return {
-    missingPermissions,
-    setQuality: frames.setQuality,
+    session,
+    show,
     sendNextFrame,
     perform: (events: MacInput[]) => Promise.all(events.map(input.add)),
     stop,

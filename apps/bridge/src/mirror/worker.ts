@@ -68,10 +68,18 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
     return answer as Promise<Awaited<ReturnType<Methods[Name]>>>
   }
 
+  /** Ends the child between two requests, so that the next starts a new one. */
+  function restart(): Promise<void> {
+    return exchanges.add(async () => {
+      await running?.child.end()
+      running = undefined
+    })
+  }
+
   async function close(): Promise<void> {
     isClosed = true
     await running?.child.end()
   }
 
-  return { ask, close }
+  return { ask, restart, close }
 }

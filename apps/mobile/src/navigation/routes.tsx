@@ -16,6 +16,7 @@ import { ImageScreen } from '../screens/ImageScreen'
 import { MacSwitcherScreen } from '../screens/MacSwitcherScreen'
 import { MirrorFullScreen } from '../screens/MirrorFullScreen'
 import { MirrorScreen } from '../screens/MirrorScreen'
+import { MirrorWindowScreen } from '../screens/MirrorWindowScreen'
 import { OnboardingScreen } from '../screens/OnboardingScreen'
 import { ProjectScreen } from '../screens/ProjectScreen'
 import { ProjectsScreen } from '../screens/ProjectsScreen'
@@ -64,6 +65,8 @@ export const rootStack = createNativeStackNavigator({
         Diff: DiffScreen,
         Commit: CommitScreen,
         BuildLog: BuildLogScreen,
+        // A drag across the picture belongs to the Mac, so only the screen's edge swipes back.
+        MirrorWindow: { screen: MirrorWindowScreen, options: { fullScreenGestureEnabled: false } },
         MirrorFull: {
           screen: MirrorFullScreen,
           options: {

@@ -1,5 +1,6 @@
-import { GRANT_PERMISSIONS_SENTENCE } from '@farperch/protocol'
-import { useNavigation } from '@react-navigation/native'
+import { GRANT_PERMISSIONS_SENTENCE, type ScreenSource } from '@farperch/protocol'
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import Camera from 'lucide-react-native/icons/camera'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Minimize from 'lucide-react-native/icons/minimize'
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -10,20 +11,27 @@ import { DesktopButtons } from '../components/mirror/DesktopButtons'
 import { FrameRate } from '../components/mirror/FrameRate'
 import { KeyboardBar } from '../components/mirror/KeyboardBar'
 import { MirrorGate } from '../components/mirror/MirrorGate'
+import { ModeButton } from '../components/mirror/ModeButton'
 import { QualityButton } from '../components/mirror/QualityControls'
 import { Stage } from '../components/mirror/Stage'
+import { UnconfirmedText } from '../components/mirror/UnconfirmedText'
 import { ZoomButton } from '../components/mirror/ZoomButton'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useMac } from '../hooks/common/useMac'
+import { useShowAgent } from '../hooks/mirror/useShowAgent'
 import { useTypingOnMac } from '../hooks/mirror/useTypingOnMac'
 import { row, space } from '../theme'
 
-export function MirrorFullScreen() {
+type Props = StaticScreenProps<{ source: ScreenSource; projectPath?: string }>
+
+export function MirrorFullScreen({ route }: Props) {
+  const { source, projectPath } = route.params
   const navigation = useNavigation()
   const isDenied = useStore(useMac().mirror.store, ({ feed }) => feed.status === 'denied')
   const typing = useTypingOnMac()
+  const showAgent = useShowAgent(projectPath)
 
   // A tablet may stay upright. Trays at its sides would then narrow the picture.
   const { width, height } = useWindowDimensions()
@@ -36,14 +44,15 @@ export function MirrorFullScreen() {
       <View style={isUpright ? styles.uprightRoom : styles.wideRoom}>
         {!typing.isOpen && (
           <ButtonTray style={trayStyle}>
-            <DesktopButtons />
+            {source.kind === 'display' && <DesktopButtons />}
             <ZoomButton />
           </ButtonTray>
         )}
         <View style={styles.middle}>
-          <MirrorGate>
+          <UnconfirmedText />
+          <MirrorGate source={source}>
             {/* Above the keyboard, the whole picture would be too small to read. */}
-            <Stage fit={typing.isOpen ? 'width' : 'whole'} />
+            <Stage fit={typing.isOpen ? 'fill' : 'whole'} />
             {isDenied && (
               <Text variant="small" tone="warning" style={styles.reason}>
                 {GRANT_PERMISSIONS_SENTENCE}
@@ -65,6 +74,14 @@ export function MirrorFullScreen() {
               kind="quiet"
               disabled={!typing.canType}
               onPress={typing.open}
+            />
+            <ModeButton kind="quiet" />
+            <IconButton
+              label="Show the agent"
+              icon={Camera}
+              kind="quiet"
+              disabled={!showAgent.isReady}
+              onPress={showAgent.run}
             />
             <QualityButton />
             <View style={styles.frameRate}>

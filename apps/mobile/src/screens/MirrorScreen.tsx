@@ -1,79 +1,58 @@
+import { MAIN_DISPLAY, type ScreenSource } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
-import Keyboard from 'lucide-react-native/icons/keyboard'
-import Maximize from 'lucide-react-native/icons/maximize'
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
+import { StyleSheet } from 'react-native'
 
 import { MacHeader } from '../components/macs/MacHeader'
+import { ButtonTray } from '../components/mirror/ButtonTray'
+import { DesktopButtons } from '../components/mirror/DesktopButtons'
 import { FrameRate } from '../components/mirror/FrameRate'
 import { GestureSheet } from '../components/mirror/GestureSheet'
-import { KeyboardBar } from '../components/mirror/KeyboardBar'
-import { MirrorGate } from '../components/mirror/MirrorGate'
-import { PermissionCard } from '../components/mirror/PermissionAdvice'
-import { QualitySegments } from '../components/mirror/QualityControls'
-import { Stage } from '../components/mirror/Stage'
-import { TrackpadStage } from '../components/mirror/TrackpadStage'
+import { MirrorView } from '../components/mirror/MirrorView'
+import { SourcePicker } from '../components/mirror/SourcePicker'
+import { ZoomButton } from '../components/mirror/ZoomButton'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
-import { useMac } from '../hooks/common/useMac'
-import { useTypingOnMac } from '../hooks/mirror/useTypingOnMac'
-import { readableColumn, row, space } from '../theme'
+import { row, space } from '../theme'
 
 export function MirrorScreen() {
   const navigation = useNavigation()
-  const feed = useStore(useMac().mirror.store, (mirror) => mirror.feed)
-  const typing = useTypingOnMac()
+  const [display, setDisplay] = useState(MAIN_DISPLAY)
   const [showsGestures, setShowsGestures] = useState(false)
+
+  function show(source: ScreenSource): void {
+    if (source.kind === 'display') setDisplay(source)
+    else navigation.navigate('MirrorWindow', { source })
+  }
+
+  const headerButtons = (
+    <>
+      <FrameRate />
+      <SourcePicker source={display} onPick={show} />
+    </>
+  )
+  const tray = (
+    <ButtonTray style={styles.tray}>
+      <DesktopButtons />
+      <ZoomButton />
+      <IconButton
+        label="Gestures"
+        icon={CircleQuestionMark}
+        kind="quiet"
+        onPress={() => setShowsGestures(true)}
+      />
+    </ButtonTray>
+  )
 
   return (
     <Screen isFullWidth reachesBottom>
-      {!typing.isOpen && <MacHeader trailing={<FrameRate />} />}
-      <MirrorGate>
-        <View style={styles.room}>
-          {feed.status === 'denied' ? (
-            <>
-              <Stage fit="whole" />
-              <PermissionCard missing={feed.missingPermissions} />
-            </>
-          ) : (
-            <TrackpadStage
-              hasButtons={!typing.isOpen}
-              onShowGestures={() => setShowsGestures(true)}
-            />
-          )}
-        </View>
-        {typing.isOpen ? (
-          <KeyboardBar onClose={typing.close} />
-        ) : (
-          <View style={styles.toolbar}>
-            <QualitySegments />
-            <IconButton
-              label="Keyboard"
-              icon={Keyboard}
-              disabled={!typing.canType}
-              onPress={typing.open}
-            />
-            <IconButton
-              label="Full screen"
-              icon={Maximize}
-              onPress={() => navigation.navigate('MirrorFull')}
-            />
-          </View>
-        )}
-      </MirrorGate>
+      <MirrorView source={display} header={<MacHeader trailing={headerButtons} />} tray={tray} />
       {showsGestures && <GestureSheet onClose={() => setShowsGestures(false)} />}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, marginTop: space.xs },
-  toolbar: {
-    ...row,
-    ...readableColumn,
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingBottom: space.md,
-  },
+  tray: { ...row, alignSelf: 'center', marginTop: space.sm },
 })

@@ -97,9 +97,9 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
     })
 
     const mirror = createMirror({
-      device,
       connection,
-      settingsStore,
+      lifecycle: device.lifecycle,
+      quality: settingsStore.getState().screenQuality,
       playHaptic,
       runInBackground,
       onClose,

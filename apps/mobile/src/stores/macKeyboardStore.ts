@@ -4,9 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 interface MacKeyboardState {
   /** What has been typed since the Mac's caret last moved in some other way. */
   typed: string
-  /** Those that the next key will have. */
+  /** The modifiers that the next key or click will have. */
   modifiers: Modifier[]
-  /** Those of them that stay on after it. */
+  /** The modifiers that stay on after it. */
   lockedModifiers: Modifier[]
   /** Why the last thing typed was not sent. */
   problem?: string

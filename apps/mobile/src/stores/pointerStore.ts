@@ -1,13 +1,19 @@
 import type { ScreenPoint } from '@farperch/protocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export interface PointerState {
+export type InputMode = 'trackpad' | 'touch'
+
+interface PointerState {
+  mode: InputMode
   cursor: ScreenPoint
-  zoom: number
   isDragging: boolean
 }
 
 export type PointerStore = StoreApi<PointerState>
 
 export const createPointerStore = (): PointerStore =>
-  createStore<PointerState>(() => ({ cursor: { x: 0.5, y: 0.5 }, zoom: 1, isDragging: false }))
+  createStore<PointerState>(() => ({
+    mode: 'trackpad',
+    cursor: { x: 0.5, y: 0.5 },
+    isDragging: false,
+  }))

@@ -21,7 +21,12 @@ export const MODIFIERS = ['command', 'option', 'control', 'shift'] as const
 export type Modifier = (typeof MODIFIERS)[number]
 
 export const ARROW_KEYS = ['left', 'up', 'down', 'right'] as const
-const NAMED_KEYS = ['escape', 'tab', 'return', 'delete', 'space', ...ARROW_KEYS] as const
+export const FUNCTION_KEYS = ([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const).map(
+  (number) => `f${number}` as const,
+)
+const EDITING_KEYS = ['escape', 'tab', 'return', 'delete', 'space'] as const
+const PAGING_KEYS = ['home', 'end', 'pageUp', 'pageDown'] as const
+const NAMED_KEYS = [...EDITING_KEYS, ...ARROW_KEYS, ...PAGING_KEYS, ...FUNCTION_KEYS]
 export type NamedKey = (typeof NAMED_KEYS)[number]
 
 /** Every other key is named by what it types without Shift. */
@@ -39,8 +44,17 @@ export const screenQualitySchema = v.picklist(SCREEN_QUALITIES)
 const between = (least: number, most: number) =>
   v.pipe(v.number(), v.minValue(least), v.maxValue(most))
 
-/** Fractions of the screen's width and height, so that they hold at any resolution. */
+const wholeNumberSchema = v.pipe(v.number(), v.integer(), v.minValue(0))
+const lengthSchema = v.pipe(wholeNumberSchema, v.minValue(1))
+const sizeEntries = { width: lengthSchema, height: lengthSchema }
+
+/** Fractions of the source's width and height, so that they hold at any resolution. */
 const screenPointSchema = v.object({ x: between(0, 1), y: between(0, 1) })
+const regionSchema = v.object({
+  ...screenPointSchema.entries,
+  width: between(0, 1),
+  height: between(0, 1),
+})
 const scrollDistanceSchema = between(-MAX_SCROLL_SCREENS, MAX_SCROLL_SCREENS)
 
 const keySchema = v.union(
@@ -48,14 +62,26 @@ const keySchema = v.union(
   'Unknown key',
 )
 
+const modifiersSchema = v.array(v.picklist(MODIFIERS))
+
+/** Where a finger touched, and on which picture. */
+const touchSchema = v.object({ ...screenPointSchema.entries, frameId: wholeNumberSchema })
+
+const buttonInputSchema = v.object({
+  // `secondClick` makes a double click of the `click` before it.
+  kind: v.picklist(['click', 'secondClick', 'rightClick', 'press']),
+  modifiers: v.optional(modifiersSchema),
+  touch: v.optional(touchSchema),
+})
+
 const macInputSchema = v.variant('kind', [
   v.object({ kind: v.literal('move'), ...screenPointSchema.entries }),
   // How far the content moves, in screens. A positive `dy` moves it down.
   v.object({ kind: v.literal('scroll'), dx: scrollDistanceSchema, dy: scrollDistanceSchema }),
-  // `secondClick` makes a double click of the `click` before it.
-  v.object({ kind: v.picklist(['click', 'secondClick', 'rightClick', 'press', 'release']) }),
+  buttonInputSchema,
+  v.object({ kind: v.literal('release') }),
   // The modifiers go down and up with the key, so none can be left held.
-  v.object({ kind: v.literal('key'), key: keySchema, modifiers: v.array(v.picklist(MODIFIERS)) }),
+  v.object({ kind: v.literal('key'), key: keySchema, modifiers: modifiersSchema }),
   v.object({
     kind: v.literal('text'),
     text: v.pipe(
@@ -66,23 +92,69 @@ const macInputSchema = v.variant('kind', [
   }),
 ])
 
-const pixelCountSchema = v.pipe(v.number(), v.integer(), v.minValue(1))
+const screenSourceSchema = v.variant('kind', [
+  // The main display, without an `id`.
+  v.object({ kind: v.literal('display'), id: v.optional(wholeNumberSchema) }),
+  // The names find a window whose `id` is unknown, or has changed with a new launch of its app.
+  v.object({
+    kind: v.literal('window'),
+    app: v.string(),
+    title: v.optional(v.string()),
+    id: v.optional(wholeNumberSchema),
+  }),
+])
 
-const screenFrameSchema = v.object({
+/** All of the main display, unless it says otherwise. */
+const screenViewSchema = v.object({
+  source: v.optional(screenSourceSchema),
+  region: v.optional(regionSchema),
+})
+
+const screenImageSchema = v.object({
   /** Base64. Left to the image decoder to check, as a pattern over every frame would slow the phone. */
   jpeg: v.string(),
-  width: pixelCountSchema,
-  height: pixelCountSchema,
+  ...sizeEntries,
+})
+
+/** Placed in the pixels of the whole frame under it. */
+const screenPatchSchema = v.object({
+  ...screenImageSchema.entries,
+  x: wholeNumberSchema,
+  y: wholeNumberSchema,
+})
+
+const wholeFrameSchema = v.object({
+  id: wholeNumberSchema,
+  ...screenImageSchema.entries,
+  region: regionSchema,
+  /** In the Mac's points. */
+  sourceSize: v.object(sizeEntries),
+})
+
+const screenFrameSchema = v.union([
+  v.object({ id: wholeNumberSchema, patches: v.array(screenPatchSchema) }),
+  wholeFrameSchema,
+])
+
+const screenSourcesSchema = v.object({
+  displays: v.array(v.object({ id: wholeNumberSchema, name: v.string(), isMain: v.boolean() })),
+  /** Front to back. */
+  windows: v.array(v.object({ id: wholeNumberSchema, app: v.string(), title: v.string() })),
 })
 
 export const mirrorCalls = {
-  // Again while watching, it changes the quality.
+  // Again while watching, it changes the quality and the view.
   'screen.start': {
-    params: v.object({ quality: screenQualitySchema }),
+    params: v.object({ quality: screenQualitySchema, ...screenViewSchema.entries }),
     result: v.object({ missingPermissions: v.array(v.picklist(SCREEN_PERMISSIONS)) }),
   },
   // Asks for one frame event. It is answered after that event, or when the watching stops.
-  'screen.frame': { params: emptySchema, result: emptySchema },
+  'screen.frame': {
+    params: v.object({ after: v.optional(wholeNumberSchema) }),
+    result: emptySchema,
+  },
+  'screen.sources': { params: emptySchema, result: screenSourcesSchema },
+  'screen.snapshot': { params: screenViewSchema, result: screenImageSchema },
   'screen.stop': { params: emptySchema, result: emptySchema },
   'input.event': {
     params: v.object({ events: v.pipe(v.array(macInputSchema), v.maxLength(MAX_INPUT_EVENTS)) }),
@@ -99,3 +171,13 @@ export const mirrorEvents = {
 export type ScreenPoint = v.InferOutput<typeof screenPointSchema>
 export type MacInput = v.InferOutput<typeof macInputSchema>
 export type ScreenFrame = v.InferOutput<typeof screenFrameSchema>
+export type WholeFrame = v.InferOutput<typeof wholeFrameSchema>
+export type ScreenImage = v.InferOutput<typeof screenImageSchema>
+export type ScreenPatch = v.InferOutput<typeof screenPatchSchema>
+export type ScreenSource = v.InferOutput<typeof screenSourceSchema>
+export type ScreenSources = v.InferOutput<typeof screenSourcesSchema>
+export type ScreenView = v.InferOutput<typeof screenViewSchema>
+export type ScreenTouch = v.InferOutput<typeof touchSchema>
+export type ButtonInput = v.InferOutput<typeof buttonInputSchema>
+
+export const MAIN_DISPLAY: ScreenSource = { kind: 'display' }

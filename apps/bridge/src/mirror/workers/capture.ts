@@ -1,44 +1,102 @@
-// A worker process. The bridge imports only its types.
-import type { ScreenQuality } from '@farperch/protocol'
+// A worker process. The bridge imports only its types. The capture libraries are loaded where they
+// are used, so that a screenshot's file can still be read where they do not load.
+import type { Rect } from '@farperch/protocol'
 import sharp from 'sharp'
 
 import { createCaptureAhead } from '../captureAhead'
-import { createFrameEncoder } from '../frameEncoder'
+import type { CaptureArea, CaptureRequest, Display } from '../desktop'
+import { createFrameEncoder, encodeSnapshot } from '../frameEncoder'
+import type { Pixels } from '../pixels'
 import { answerRequests } from './answerRequests'
+import { readLayout } from './readLayout'
 
-const encodeIfChanged = createFrameEncoder()
-const takeImage = createCaptureAhead(captureMainDisplay)
+/** V8 does not see the libraries' native images, and would let gigabytes of them pile up. */
+const COLLECT_AFTER_PIXELS = 4_000_000
+
+/** With a `path`, the area has been captured already, into that file. */
+type Captured<Request> = Request & { path?: string }
+
+const encoder = createFrameEncoder()
+const takeDisplayImage = createCaptureAhead(captureDisplay)
 let isScreenMoving = false
+let uncollectedPixels = 0
 
-async function captureMainDisplay() {
-  // Loaded here, so that `readScreenshot` still works where this library does not.
+function collectIfDue(): void {
+  if (uncollectedPixels < COLLECT_AFTER_PIXELS) return
+
+  uncollectedPixels = 0
+  // After the answer has gone, so that no frame waits for it.
+  setImmediate(() => globalThis.gc?.())
+}
+
+/** robotjs captures just a region, but on a Retina display it drops three pixels in four. */
+const canCaptureRegion = (display: Display) => display.pixelsPerPoint === 1
+
+async function captureRegion({ x, y, width, height }: Rect): Promise<Pixels> {
+  const { default: robot } = await import('robotjs')
+  uncollectedPixels += width * height
+  return { bytes: robot.screen.capture(x, y, width, height).image, width, height, order: 'bgra' }
+}
+
+async function captureDisplay(displayId: number) {
   const { Monitor } = await import('node-screenshots')
-
-  // Listed anew each time, so that a change of display or resolution is followed.
-  const monitors = Monitor.all()
-  const monitor = monitors.find((each) => each.isPrimary()) ?? monitors[0]
+  const monitor = Monitor.all().find((each) => each.id() === displayId)
   if (!monitor) throw new Error('no display is on')
 
   return monitor.captureImage()
 }
 
-async function captureFrame(quality: ScreenQuality) {
-  const image = await takeImage({ expectsMore: isScreenMoving })
-  const { width, height } = image
+async function captureAndCrop({ display: { id, bounds }, area }: CaptureArea): Promise<Pixels> {
+  const whole = await takeDisplayImage(id, { expectsMore: isScreenMoving })
+  uncollectedPixels += whole.width * whole.height
 
-  const frame = await encodeIfChanged({ bytes: image.toRawSync(), width, height }, quality)
+  const toPixels = (points: number) => Math.round((points * whole.width) / bounds.width)
+  const isWholeDisplay = area.width === bounds.width && area.height === bounds.height
+  const image = isWholeDisplay
+    ? whole
+    : whole.cropSync(
+        toPixels(area.x - bounds.x),
+        toPixels(area.y - bounds.y),
+        toPixels(area.width),
+        toPixels(area.height),
+      )
+  return { bytes: image.toRawSync(), width: image.width, height: image.height, order: 'rgba' }
+}
+
+async function readScreenshot(path: string): Promise<Pixels> {
+  const { data, info } = await sharp(path).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
+  uncollectedPixels += info.width * info.height
+  return { bytes: data, width: info.width, height: info.height, order: 'rgba' }
+}
+
+function capturePixels({ display, area, path }: Captured<CaptureArea>): Promise<Pixels> {
+  if (path) return readScreenshot(path)
+
+  return canCaptureRegion(display) ? captureRegion(area) : captureAndCrop({ display, area })
+}
+
+async function captureChanges(request: Captured<CaptureRequest>) {
+  const { display, area, path, scope, form } = request
+  const mayCapturePart = scope === 'recent' && canCaptureRegion(display) && !path
+  const recent = mayCapturePart ? encoder.findRecentArea() : undefined
+  if (!recent) return encoder.encode(await capturePixels(request), request)
+
+  const part = await captureRegion({ ...recent, x: area.x + recent.x, y: area.y + recent.y })
+  return encoder.encodePart(part, recent, form)
+}
+
+async function captureFrame(request: Captured<CaptureRequest>) {
+  const frame = await captureChanges(request).finally(collectIfDue)
   isScreenMoving = frame !== undefined
   return frame
 }
 
-async function readScreenshot(path: string, quality: ScreenQuality) {
-  const { data, info } = await sharp(path).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
-  return encodeIfChanged({ bytes: data, width: info.width, height: info.height }, quality)
-}
+const snapshot = (request: Captured<CaptureArea>) =>
+  capturePixels(request).then(encodeSnapshot).finally(collectIfDue)
 
-const methods = { captureFrame, readScreenshot }
+const methods = { captureFrame, snapshot, readLayout }
 export type CaptureMethods = typeof methods
 
-// Its cache would hold old frames, and would answer for a screenshot that has since been replaced.
+// sharp's cache would hold old frames, and would answer for pixels that have since been replaced.
 sharp.cache(false)
 void answerRequests(methods)

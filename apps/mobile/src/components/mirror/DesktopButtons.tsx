@@ -1,17 +1,17 @@
-import AppWindow from 'lucide-react-native/icons/app-window'
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line'
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line'
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
 
 import { useMac } from '../../hooks/common/useMac'
 import { useCanControlMac } from '../../hooks/mirror/useCanControlMac'
-import { DESKTOP_ACTIONS } from '../../services/mirror/desktopActions'
+import { DESKTOP_ACTIONS } from '../../services/mirror/trackpad'
 import { IconButton } from '../ui/IconButton'
 
 export const SWIPE_BUTTONS = [
   { swipe: 'right', icon: ArrowLeftToLine },
   { swipe: 'up', icon: LayoutDashboard },
-  { swipe: 'down', icon: AppWindow },
+  { swipe: 'down', icon: ArrowLeftRight },
   { swipe: 'left', icon: ArrowRightToLine },
 ] as const
 

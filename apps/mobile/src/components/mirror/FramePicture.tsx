@@ -1,40 +1,79 @@
-import { memo, useState } from 'react'
-import { Image, StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
+import type { Rect, ScreenImage } from '@farperch/protocol'
+import { memo } from 'react'
+import { Image, PixelRatio, StyleSheet } from 'react-native'
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
 
 import { useMac } from '../../hooks/common/useMac'
-import type { NumberedFrame } from '../../stores/mirrorStore'
+import type { Picture } from '../../stores/mirrorStore'
 
-interface LayerProps {
-  frame: NumberedFrame
-  onDrawn: (frameNumber: number) => void
+/**
+ * A JPEG's pixel is laid out as one of the phone's. Layout then rounds no patch out of place, and
+ * iOS, which decodes an image no larger than its view, keeps all its detail.
+ */
+const toPoints = (pixels: number) => pixels / PixelRatio.get()
+
+interface LayerProps extends ScreenImage {
+  layerKey: string
+  x?: number
+  y?: number
 }
 
-const Layer = memo(function Layer({ frame, onDrawn }: LayerProps) {
+const Layer = memo(function Layer({ layerKey, jpeg, x = 0, y = 0, width, height }: LayerProps) {
+  const { pictures } = useMac().mirror
+  const box = {
+    left: toPoints(x),
+    top: toPoints(y),
+    width: toPoints(width),
+    height: toPoints(height),
+  }
+
   return (
     <Image
       testID="screen-frame"
-      source={{ uri: `data:image/jpeg;base64,${frame.jpeg}` }}
+      source={{ uri: `data:image/jpeg;base64,${jpeg}` }}
       fadeDuration={0}
       resizeMode="stretch"
-      onLoadEnd={() => onDrawn(frame.number)}
-      style={StyleSheet.absoluteFill}
+      onLoad={() => pictures.markDrawn(layerKey)}
+      onError={pictures.giveUpFrame}
+      style={[styles.layer, box]}
     />
   )
 })
 
-/**
- * Each frame is decoded on top of the one before, so the picture is never blank. Of the frames
- * that arrive meanwhile, only the newest is drawn.
- */
-export function FramePicture() {
-  const newest = useStore(useMac().mirror.store, ({ frame }) => frame)
-  const [layers, setLayers] = useState<NumberedFrame[]>([])
-  const [drawnNumber, setDrawnNumber] = useState<number>()
-
-  const top = layers.at(-1)
-  const isDecoding = top !== undefined && top.number !== drawnNumber
-  if (newest && newest !== top && !isDecoding) setLayers([...layers.slice(-1), newest])
-
-  return layers.map((frame) => <Layer key={frame.number} frame={frame} onDrawn={setDrawnNumber} />)
+interface Props {
+  picture: Picture
+  /** Where the whole source lies on the stage. */
+  place: SharedValue<Rect>
 }
+
+/** A frame and its patches. They are scaled as one view, or their edges would show. */
+export function FramePicture({ picture, place }: Props) {
+  const { key, jpeg, width, height, region, patches } = picture
+  const size = { width: toPoints(width), height: toPoints(height) }
+
+  const position = useAnimatedStyle(() => {
+    const source = place.get()
+    return {
+      transform: [
+        { translateX: source.x + region.x * source.width },
+        { translateY: source.y + region.y * source.height },
+        { scaleX: (region.width * source.width) / size.width },
+        { scaleY: (region.height * source.height) / size.height },
+      ],
+    }
+  })
+
+  return (
+    <Animated.View testID="screen-picture" style={[styles.picture, size, position]}>
+      <Layer layerKey={key} jpeg={jpeg} width={width} height={height} />
+      {patches.map(({ key: patchKey, ...patch }) => (
+        <Layer key={patchKey} layerKey={patchKey} {...patch} />
+      ))}
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  picture: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
+  layer: { position: 'absolute' },
+})

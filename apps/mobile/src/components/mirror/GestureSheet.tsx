@@ -4,32 +4,56 @@ import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click'
 import Move from 'lucide-react-native/icons/move'
 import SquareMenu from 'lucide-react-native/icons/square-menu'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
+import { useStore } from 'zustand'
 
-import { DESKTOP_ACTIONS } from '../../services/mirror/desktopActions'
+import { useMac } from '../../hooks/common/useMac'
+import { DESKTOP_ACTIONS } from '../../services/mirror/trackpad'
 import { InfoRow } from '../ui/InfoRow'
 import { RowGroup } from '../ui/RowGroup'
 import { Sheet } from '../ui/Sheet'
 import { SWIPE_BUTTONS } from './DesktopButtons'
 
-const GESTURES = [
-  { icon: MousePointer2, title: 'Move the cursor', text: 'Drag one finger' },
+const TAPS = [
   { icon: MousePointerClick, title: 'Click, or double click', text: 'Tap once, or twice' },
   { icon: SquareMenu, title: 'Right click', text: 'Tap with two fingers' },
-  { icon: Move, title: 'Drag', text: 'Hold one finger still, then move it' },
+]
+const TWO_FINGER_MOVES = [
   { icon: ChevronsUpDown, title: 'Scroll', text: 'Drag two fingers' },
   { icon: ZoomIn, title: 'Zoom', text: 'Pinch' },
-  ...SWIPE_BUTTONS.map(({ swipe, icon }) => ({
-    icon,
-    title: DESKTOP_ACTIONS[swipe].label,
-    text: `Swipe three fingers ${swipe}`,
-  })),
 ]
 
+const GUIDES = {
+  trackpad: {
+    title: 'Trackpad gestures',
+    gestures: [
+      { icon: MousePointer2, title: 'Move the cursor', text: 'Drag one finger' },
+      ...TAPS,
+      { icon: Move, title: 'Drag', text: 'Hold one finger still, then move it' },
+      ...TWO_FINGER_MOVES,
+      ...SWIPE_BUTTONS.map(({ swipe, icon }) => ({
+        icon,
+        title: DESKTOP_ACTIONS[swipe].label,
+        text: `Swipe three fingers ${swipe}`,
+      })),
+    ],
+  },
+  touch: {
+    title: 'Touch gestures',
+    gestures: [
+      ...TAPS,
+      { icon: Move, title: 'Drag, or hold', text: 'Drag one finger, or hold it still' },
+      ...TWO_FINGER_MOVES,
+    ],
+  },
+}
+
 export function GestureSheet({ onClose }: { onClose: () => void }) {
+  const { title, gestures } = useStore(useMac().mirror.pointer.store, ({ mode }) => GUIDES[mode])
+
   return (
-    <Sheet title="Gestures" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <RowGroup>
-        {GESTURES.map((gesture) => (
+        {gestures.map((gesture) => (
           <InfoRow key={gesture.title} {...gesture} />
         ))}
       </RowGroup>

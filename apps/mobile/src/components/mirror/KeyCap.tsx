@@ -7,8 +7,10 @@ import { Touchable, type TouchableProps } from '../ui/Touchable'
 
 export interface KeyFace {
   label: string
-  /** Shown in place of the label. */
+  /** Either is shown in place of the label. */
   icon?: Glyph
+  legend?: string
+  isWide?: boolean
 }
 
 interface Props extends KeyFace, Omit<TouchableProps, 'children'> {
@@ -16,15 +18,15 @@ interface Props extends KeyFace, Omit<TouchableProps, 'children'> {
   isLocked?: boolean
 }
 
-export function KeyCap({ label, icon, isOn, isLocked, ...props }: Props) {
+export function KeyCap({ label, icon, legend = label, isWide, isOn, isLocked, ...props }: Props) {
   return (
-    <Touchable aria-label={label} style={styles.target} {...props}>
+    <Touchable aria-label={label} style={[styles.target, isWide && styles.wide]} {...props}>
       <View style={[styles.cap, isOn && styles.on]}>
         {icon ? (
           <Icon glyph={icon} size={18} tone={isOn ? 'onFill' : 'primary'} />
         ) : (
           <Text variant="smallStrong" maxFontSizeMultiplier={maxTextScales.tight}>
-            {label}
+            {legend}
           </Text>
         )}
         {isLocked && <View style={styles.lock} />}
@@ -35,6 +37,7 @@ export function KeyCap({ label, icon, isOn, isLocked, ...props }: Props) {
 
 const styles = StyleSheet.create({
   target: { flexGrow: 1 },
+  wide: { minWidth: 62 },
   cap: { ...glassSurface, ...centered, position: 'absolute', inset: 3, borderRadius: radius.chip },
   on: { backgroundColor: colors.accentFill },
   lock: { position: 'absolute', bottom: 3, width: 16, height: 2, backgroundColor: tones.onFill },

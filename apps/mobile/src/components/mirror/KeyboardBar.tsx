@@ -1,5 +1,5 @@
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -13,23 +13,40 @@ import { TypingField } from './TypingField'
 /** Sits on the phone's keyboard: three rows upright, and one on its side. */
 export function KeyboardBar({ onClose }: { onClose: () => void }) {
   const { mirror } = useMac()
-  const problem = useStore(mirror.keyboardStore, (keyboard) => keyboard.problem)
+  const problem = useStore(mirror.keyboard.store, (keyboard) => keyboard.problem)
+  const isLate = useStore(mirror.store, ({ isInputLate }) => isInputLate)
+  const [showsFunctionKeys, setShowsFunctionKeys] = useState(false)
   useEffect(() => mirror.keyboard.reset, [mirror.keyboard])
 
   return (
     <View style={styles.bar}>
-      {problem !== undefined && (
-        <Text role="alert" variant="small" tone="failed" style={styles.problem}>
-          {problem}
+      {(problem !== undefined || isLate) && (
+        <Text
+          role="alert"
+          variant="small"
+          tone={problem ? 'failed' : 'warning'}
+          style={styles.problem}
+        >
+          {problem ?? 'The Mac hasn’t confirmed this yet…'}
         </Text>
       )}
       <View style={styles.entry}>
-        <TypingField />
+        <TypingField isLate={isLate} />
+        <View>
+          <KeyCap
+            role="switch"
+            label="Function keys"
+            legend="fn"
+            aria-checked={showsFunctionKeys}
+            isOn={showsFunctionKeys}
+            onPress={() => setShowsFunctionKeys(!showsFunctionKeys)}
+          />
+        </View>
         <View>
           <KeyCap label="Hide keyboard" icon={KeyboardOff} onPress={onClose} />
         </View>
       </View>
-      <MacKeys />
+      <MacKeys showsFunctionKeys={showsFunctionKeys} />
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import type { Modifier, NamedKey } from '@farperch/protocol'
+import { FUNCTION_KEYS, type Modifier, type NamedKey } from '@farperch/protocol'
 import ArrowBigUp from 'lucide-react-native/icons/arrow-big-up'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
@@ -9,11 +9,12 @@ import Command from 'lucide-react-native/icons/command'
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left'
 import Delete from 'lucide-react-native/icons/delete'
 import Option from 'lucide-react-native/icons/option'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
 import { useRepeatWhileHeld } from '../../hooks/mirror/useRepeatWhileHeld'
+import { TOUCH_TARGET } from '../../theme'
 import { KeyCap, type KeyFace } from './KeyCap'
 
 function PlainKey({ name, ...face }: KeyFace & { name: NamedKey }) {
@@ -26,8 +27,8 @@ function PlainKey({ name, ...face }: KeyFace & { name: NamedKey }) {
 
 function ModifierKey({ name, ...face }: KeyFace & { name: Modifier }) {
   const { mirror } = useMac()
-  const isOn = useStore(mirror.keyboardStore, ({ modifiers }) => modifiers.includes(name))
-  const isLocked = useStore(mirror.keyboardStore, ({ lockedModifiers }) =>
+  const isOn = useStore(mirror.keyboard.store, ({ modifiers }) => modifiers.includes(name))
+  const isLocked = useStore(mirror.keyboard.store, ({ lockedModifiers }) =>
     lockedModifiers.includes(name),
   )
 
@@ -36,7 +37,7 @@ function ModifierKey({ name, ...face }: KeyFace & { name: Modifier }) {
       {...face}
       role="switch"
       aria-checked={isOn}
-      accessibilityHint="Applies to the next key. Hold to lock it."
+      accessibilityHint="Applies to the next key or click. Hold to lock it."
       isOn={isOn}
       isLocked={isLocked}
       onPress={() => mirror.keyboard.toggleModifier(name)}
@@ -45,8 +46,35 @@ function ModifierKey({ name, ...face }: KeyFace & { name: Modifier }) {
   )
 }
 
+function EditingKeys() {
+  return (
+    <View style={styles.group}>
+      <PlainKey name="left" label="Left arrow" icon={ArrowLeft} />
+      <PlainKey name="up" label="Up arrow" icon={ArrowUp} />
+      <PlainKey name="down" label="Down arrow" icon={ArrowDown} />
+      <PlainKey name="right" label="Right arrow" icon={ArrowRight} />
+      <PlainKey name="delete" label="Delete" icon={Delete} />
+      <PlainKey name="return" label="Return" icon={CornerDownLeft} />
+    </View>
+  )
+}
+
+function FunctionKeys() {
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="always" style={styles.scrollingGroup}>
+      <PlainKey name="home" label="Home" isWide />
+      <PlainKey name="end" label="End" isWide />
+      <PlainKey name="pageUp" label="Page up" legend="PgUp" isWide />
+      <PlainKey name="pageDown" label="Page down" legend="PgDn" isWide />
+      {FUNCTION_KEYS.map((name) => (
+        <PlainKey key={name} name={name} label={name.toUpperCase()} />
+      ))}
+    </ScrollView>
+  )
+}
+
 /** The keys that a phone's keyboard lacks, in two groups that wrap as wholes. */
-export function MacKeys() {
+export function MacKeys({ showsFunctionKeys }: { showsFunctionKeys: boolean }) {
   return (
     <>
       <View style={styles.group}>
@@ -57,18 +85,12 @@ export function MacKeys() {
         <ModifierKey name="control" label="Control" icon={ChevronUp} />
         <ModifierKey name="shift" label="Shift" icon={ArrowBigUp} />
       </View>
-      <View style={styles.group}>
-        <PlainKey name="left" label="Left arrow" icon={ArrowLeft} />
-        <PlainKey name="up" label="Up arrow" icon={ArrowUp} />
-        <PlainKey name="down" label="Down arrow" icon={ArrowDown} />
-        <PlainKey name="right" label="Right arrow" icon={ArrowRight} />
-        <PlainKey name="delete" label="Delete" icon={Delete} />
-        <PlainKey name="return" label="Return" icon={CornerDownLeft} />
-      </View>
+      {showsFunctionKeys ? <FunctionKeys /> : <EditingKeys />}
     </>
   )
 }
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexGrow: 1 },
+  scrollingGroup: { flexGrow: 1, flexBasis: 6 * TOUCH_TARGET },
 })

@@ -1,5 +1,6 @@
+import type { ScreenSource } from '@farperch/protocol'
 import { useFocusEffect } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { type ReactNode, useCallback } from 'react'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
@@ -10,11 +11,11 @@ import { FailureNotice } from '../ui/FailureNotice'
 import { PermissionNotice } from './PermissionAdvice'
 
 /** Keeps frames coming while its screen is in front. When none can come, it says why instead. */
-export function MirrorGate({ children }: { children: ReactNode }) {
+export function MirrorGate({ source, children }: { source: ScreenSource; children: ReactNode }) {
   const { mirror } = useMac()
   const { offlineReason } = useConnection()
   const feed = useStore(mirror.store, (mirror) => mirror.feed)
-  useFocusEffect(mirror.feed.watch)
+  useFocusEffect(useCallback(() => mirror.feed.watch(source), [mirror.feed, source]))
 
   if (offlineReason) return <OfflineNotice message="The screen comes back once it reconnects." />
 
@@ -25,7 +26,7 @@ export function MirrorGate({ children }: { children: ReactNode }) {
   if (feed.status === 'failed') {
     return (
       <FailureNotice
-        title="Couldn’t show the screen"
+        title={`Couldn’t show the ${source.kind === 'window' ? 'window' : 'screen'}`}
         message={feed.reason}
         onRetry={mirror.feed.restart}
       />

@@ -42,7 +42,7 @@ export function PermissionNotice({ missing }: Props) {
   )
 }
 
-/** In place of the trackpad, under a picture that can only be watched. */
+/** Under a picture that can only be watched. */
 export function PermissionCard({ missing }: Props) {
   return (
     <ScrollView style={styles.scroller} contentContainerStyle={styles.room}>

@@ -23,7 +23,6 @@ export function QualitySegments() {
       segments={SCREEN_QUALITIES.map((id) => ({ id, label: LABELS[id] }))}
       selectedId={quality}
       onSelect={mirror.feed.setQuality}
-      style={styles.segments}
     />
   )
 }
@@ -48,6 +47,5 @@ export function QualityButton() {
 }
 
 const styles = StyleSheet.create({
-  segments: { flex: 1 },
   name: { fontSize: 12 },
 })

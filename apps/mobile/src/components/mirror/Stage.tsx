@@ -1,56 +1,46 @@
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactNode, useMemo, useState } from 'react'
+import { useLayoutEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
 import type { Size } from '../../services/mirror/geometry'
-import { type Fit, fitPicture } from '../../services/mirror/viewport'
+import type { Fit } from '../../stores/viewportStore'
 import { colors } from '../../theme'
 import { Loading } from '../ui/Loading'
 import { TouchSurface } from './TouchSurface'
 import { Viewport } from './Viewport'
 
-const USUAL_ASPECT_RATIO = 16 / 10
+/** A stage this large both ways shows all of a display at a size that can be read. */
+const ROOMY_SIDE = 600
 
-interface Props {
-  fit: Fit
-  /** How much of the bottom lies under buttons. A zoomed picture can move clear of it. */
-  coveredHeight?: number
-  /** Fills the room below the picture, until a zoom covers it. */
-  children?: ReactNode
-}
+/** The mirrored screen. All of the stage takes touches, on the picture and off it. */
+export function Stage({ fit }: { fit: Fit }) {
+  const { store, viewport } = useMac().mirror
+  const status = useStore(store, ({ feed }) => feed.status)
+  const hasPicture = useStore(store, ({ pictures }) => pictures.length > 0)
+  const isOfWindow = useStore(store, ({ source }) => source.kind === 'window')
+  const [size, setSize] = useState<Size>()
+  // A screen stays mounted under the next, where it must not decode each frame a second time.
+  const isFocused = useIsFocused()
 
-/** The mirrored screen. The whole stage is a trackpad, on the picture and off it. */
-export function Stage({ fit, coveredHeight = 0, children }: Props) {
-  const { mirror } = useMac()
-  const status = useStore(mirror.store, ({ feed }) => feed.status)
-  const aspectRatio = useStore(mirror.store, ({ frame }) => frame && frame.width / frame.height)
-  const [stage, setStage] = useState<Size>({ width: 0, height: 0 })
-  const clearStage = useMemo(
-    () => ({ width: stage.width, height: stage.height - coveredHeight }),
-    [stage, coveredHeight],
-  )
+  useLayoutEffect(() => {
+    if (!isFocused || !size?.width || !size.height) return
 
-  // The tab stays mounted under full screen, where it must not decode each frame a second time.
-  const showsPicture = useIsFocused() && aspectRatio !== undefined
-  const pictureSize = fitPicture(stage, aspectRatio ?? USUAL_ASPECT_RATIO, fit)
-  const pictureRoom = {
-    height: fit === 'whole' ? stage.height : Math.min(pictureSize.height, stage.height),
-  }
+    viewport.setStage(size, Math.min(size.width, size.height) >= ROOMY_SIDE ? 'whole' : fit)
+  }, [viewport, isFocused, size, fit])
 
   return (
     <View
       testID="screen-stage"
-      onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={styles.stage}
     >
-      <View style={[styles.below, { top: pictureRoom.height }]}>{children}</View>
-      {showsPicture && <Viewport stage={clearStage} aspectRatio={aspectRatio} fit={fit} />}
-      {showsPicture && status === 'live' && <TouchSurface pictureSize={pictureSize} />}
-      {(status === 'starting' || aspectRatio === undefined) && (
-        <View style={[styles.waiting, pictureRoom]}>
-          <Loading label="Waking the screen" />
+      {isFocused && hasPicture && <Viewport />}
+      {isFocused && status === 'live' && <TouchSurface />}
+      {status === 'starting' && (
+        <View style={styles.waiting}>
+          <Loading label={isOfWindow ? 'Finding the window' : 'Waking the screen'} />
         </View>
       )}
     </View>
@@ -59,6 +49,5 @@ export function Stage({ fit, coveredHeight = 0, children }: Props) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  below: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  waiting: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.codeSurface },
+  waiting: { position: 'absolute', inset: 0, backgroundColor: colors.codeSurface },
 })

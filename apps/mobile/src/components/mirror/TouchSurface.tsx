@@ -5,9 +5,9 @@ import {
   type GestureTouchEvent,
   usePanGesture,
 } from 'react-native-gesture-handler'
+import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
-import type { Size } from '../../services/mirror/geometry'
 import type { MacPointer } from '../../services/mirror/macPointer'
 
 const NUDGE = 0.04
@@ -26,22 +26,24 @@ const ACTIONS: { name: string; label: string; run: (pointer: MacPointer) => void
 ]
 
 const fingersOf = ({ allTouches }: GestureTouchEvent) =>
-  allTouches.map(({ id, absoluteX, absoluteY }) => ({ id, x: absoluteX, y: absoluteY }))
+  allTouches.map(({ id, x, y }) => ({ id, x, y }))
 
-/** Covers its parent, and hands every touch to the trackpad. */
-export function TouchSurface({ pictureSize }: { pictureSize: Size }) {
+/** Covers its parent, and hands every touch to the trackpad or the touchscreen. */
+export function TouchSurface() {
   const { mirror } = useMac()
+  const isTouchMode = useStore(mirror.pointer.store, ({ mode }) => mode === 'touch')
+  const strokes = isTouchMode ? mirror.touchscreen : mirror.trackpad
 
   // A pan with no limits sees every finger, and ends by itself when the last one lifts.
   const gesture = usePanGesture({
-    testID: 'trackpad',
+    testID: 'screen-touches',
     disableReanimated: true,
-    onTouchesDown: (event) => mirror.trackpad.land(fingersOf(event), pictureSize),
-    onTouchesMove: (event) => mirror.trackpad.move(fingersOf(event)),
-    onTouchesUp: (event) => mirror.trackpad.lift(event.numberOfTouches),
-    onTouchesCancel: () => mirror.trackpad.cancel(),
+    onTouchesDown: (event) => strokes.land(fingersOf(event)),
+    onTouchesMove: (event) => strokes.move(fingersOf(event)),
+    onTouchesUp: (event) => strokes.lift(event.numberOfTouches),
+    onTouchesCancel: () => strokes.cancel(),
   })
-  useEffect(() => mirror.trackpad.cancel, [mirror.trackpad])
+  useEffect(() => strokes.cancel, [strokes])
 
   function runAction({ nativeEvent }: AccessibilityActionEvent): void {
     ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.run(mirror.pointer)
@@ -51,7 +53,8 @@ export function TouchSurface({ pictureSize }: { pictureSize: Size }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        aria-label="Trackpad"
+        testID="screen-surface"
+        aria-label={isTouchMode ? 'Touchscreen' : 'Trackpad'}
         accessibilityActions={ACTIONS.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={runAction}
         style={StyleSheet.absoluteFill}

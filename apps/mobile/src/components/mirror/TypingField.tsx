@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
-import { codeSurface, radius, space, TOUCH_TARGET } from '../../theme'
+import { codeSurface, radius, space, tones, TOUCH_TARGET } from '../../theme'
 import { Input } from '../ui/Input'
 import { Text } from '../ui/Text'
 
@@ -12,10 +12,10 @@ const ANCHOR = '\u200b'
 const AFTER_ANCHOR = { start: ANCHOR.length, end: ANCHOR.length }
 
 /** Opens the phone's keyboard, and sends each change to the Mac as it is made. */
-export function TypingField() {
+export function TypingField({ isLate }: { isLate: boolean }) {
   const { mirror } = useMac()
-  const typed = useStore(mirror.keyboardStore, (keyboard) => keyboard.typed)
-  const modifierCount = useStore(mirror.keyboardStore, ({ modifiers }) => modifiers.length)
+  const typed = useStore(mirror.keyboard.store, (keyboard) => keyboard.typed)
+  const modifierCount = useStore(mirror.keyboard.store, ({ modifiers }) => modifiers.length)
   const input = useRef<TextInput>(null)
   const [hasBeenFocused, setHasBeenFocused] = useState(false)
 
@@ -54,7 +54,7 @@ export function TypingField() {
         smartInsertDelete={false}
         disableFullscreenUI
         maxFontSizeMultiplier={1.2}
-        style={styles.input}
+        style={[styles.input, isLate && styles.late]}
       />
     </View>
   )
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.chip,
   },
+  late: { color: tones.faint },
   input: {
     position: 'relative',
     height: TOUCH_TARGET,

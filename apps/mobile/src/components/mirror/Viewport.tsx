@@ -1,65 +1,76 @@
+import type { Rect } from '@farperch/protocol'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated'
+import Svg, { Path } from 'react-native-svg'
+import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
-import type { Size } from '../../services/mirror/geometry'
-import { type Fit, placePicture } from '../../services/mirror/viewport'
-import { colors } from '../../theme'
-import { Cursor, CURSOR_TIP } from './Cursor'
+import { colors, tones } from '../../theme'
 import { FramePicture } from './FramePicture'
 
-/** iOS decodes an image no larger than its view. Laid out wide and scaled down, it zooms sharply. */
-const CANVAS_WIDTH = 1200
+/** How far the arrow's tip is from the corner of its box, which leaves room for the outline. */
+const CURSOR_TIP = 2
 
-interface Props {
-  stage: Size
-  aspectRatio: number
-  fit: Fit
-}
+function Cursor({ place }: { place: SharedValue<Rect> }) {
+  const { store } = useMac().mirror.pointer
+  const isDragging = useStore(store, (pointer) => pointer.isDragging)
+  const cursor = useSharedValue(store.getState().cursor)
+  useEffect(() => store.subscribe((pointer) => cursor.set(pointer.cursor)), [cursor, store])
 
-/** The picture and the cursor. Moving and zooming render nothing anew. */
-export function Viewport({ stage, aspectRatio, fit }: Props) {
-  const { pointerStore } = useMac().mirror
-  const place = useSharedValue(placePicture({ stage, aspectRatio, fit }, pointerStore.getState()))
-
-  useEffect(() => {
-    const follow = () =>
-      place.set(placePicture({ stage, aspectRatio, fit }, pointerStore.getState()))
-    follow()
-    return pointerStore.subscribe(follow)
-  }, [place, pointerStore, stage, aspectRatio, fit])
-
-  const canvasPlace = useAnimatedStyle(() => {
-    const { x, y, width } = place.get()
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: width / CANVAS_WIDTH }] }
-  })
-  const cursorPlace = useAnimatedStyle(() => {
-    const { x, y } = place.get().cursor
-    return { transform: [{ translateX: x }, { translateY: y }] }
+  const position = useAnimatedStyle(() => {
+    const { x, y, width, height } = place.get()
+    return {
+      transform: [
+        { translateX: x + cursor.get().x * width },
+        { translateY: y + cursor.get().y * height },
+      ],
+    }
   })
 
   return (
+    <Animated.View testID="screen-cursor" style={[styles.cursor, position]}>
+      <Svg width={16} height={22}>
+        <Path
+          d={`M${CURSOR_TIP} ${CURSOR_TIP}v15l3.6-3.4 2.5 5.9 2.6-1.1-2.5-5.8h5z`}
+          fill={isDragging ? colors.accentFill : colors.background}
+          stroke={tones.onFill}
+          strokeWidth={1.4}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </Animated.View>
+  )
+}
+
+/** The pictures and the cursor. Moving and zooming render nothing anew. */
+export function Viewport() {
+  const { store, viewport, pointer } = useMac().mirror
+  const pictures = useStore(store, (mirror) => mirror.pictures)
+  const showsCursor = useStore(pointer.store, ({ mode }) => mode === 'trackpad')
+  const place = useSharedValue(viewport.locatePicture())
+
+  useEffect(() => {
+    const follow = () => place.set(viewport.locatePicture())
+    follow()
+    return viewport.store.subscribe(follow)
+  }, [place, viewport])
+
+  return (
     <View style={styles.viewport}>
-      <Animated.View testID="screen-picture" style={[styles.canvas, { aspectRatio }, canvasPlace]}>
-        <FramePicture />
-      </Animated.View>
-      <Animated.View testID="screen-cursor" style={[styles.cursor, cursorPlace]}>
-        <Cursor />
-      </Animated.View>
+      {pictures.map((picture) => (
+        <FramePicture key={picture.key} picture={picture} place={place} />
+      ))}
+      {showsCursor && <Cursor place={place} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   viewport: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  canvas: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: CANVAS_WIDTH,
-    transformOrigin: 'top left',
-    backgroundColor: colors.codeSurface,
-  },
   cursor: { position: 'absolute', top: -CURSOR_TIP, left: -CURSOR_TIP },
 })

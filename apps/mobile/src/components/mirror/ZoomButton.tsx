@@ -3,21 +3,21 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
+import { isZoomed } from '../../services/mirror/viewport'
+import type { ButtonKind } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 
-const READING_ZOOM = 2.5
-
 /** A pinch, for one thumb. */
-export function ZoomButton() {
-  const { pointerStore, trackpad } = useMac().mirror
-  const isZoomed = useStore(pointerStore, ({ zoom }) => zoom > 1)
+export function ZoomButton({ kind = 'quiet' }: { kind?: ButtonKind }) {
+  const { viewport } = useMac().mirror
+  const zoomsOut = useStore(viewport.store, isZoomed)
 
   return (
     <IconButton
-      label={isZoomed ? 'Zoom out' : 'Zoom in'}
-      icon={isZoomed ? ZoomOut : ZoomIn}
-      kind="quiet"
-      onPress={() => trackpad.zoomTo(isZoomed ? 1 : READING_ZOOM)}
+      label={zoomsOut ? 'Zoom out' : 'Zoom in'}
+      icon={zoomsOut ? ZoomOut : ZoomIn}
+      kind={kind}
+      onPress={viewport.toggleZoom}
     />
   )
 }

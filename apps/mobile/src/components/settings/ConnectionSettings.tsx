@@ -7,6 +7,7 @@ import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
+import { useMac } from '../../hooks/common/useMac'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
@@ -25,6 +26,13 @@ export function ConnectionSettings() {
   const values = useStore(settings.store)
   const macCount = useStore(macs.store, ({ macs }) => macs.length)
   const change = useAction(settings.change)
+  const { mirror } = useMac()
+
+  // The Screen tab may be at another quality, even when the setting itself does not change.
+  const pickQuality = useAction((screenQuality: ScreenQuality) => {
+    settings.change({ screenQuality })
+    mirror.feed.setQuality(screenQuality)
+  })
 
   return (
     <RowGroup>
@@ -40,7 +48,7 @@ export function ConnectionSettings() {
         explanation="The Screen tab starts at this quality."
         choices={QUALITY_CHOICES}
         selectedId={values.screenQuality}
-        onPick={(screenQuality) => change.run({ screenQuality })}
+        onPick={pickQuality.run}
       />
       <Row
         aria-label={`Paired Macs, ${macCount}`}

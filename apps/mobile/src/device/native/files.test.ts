@@ -21,6 +21,12 @@ test('a piece is read from its offset', async () => {
   expect(await files.readAsBase64(PATH, 2, 5)).toBe(btoa('23456'))
 })
 
+test('base64 is written as bytes, into a folder that was not there', async () => {
+  const size = await files.writeBase64('mac/other/image.jpg', btoa('picture'))
+
+  expect([readFileSync(onDisk('mac/other/image.jpg'), 'utf8'), size]).toEqual(['picture', 7])
+})
+
 test('a file is copied into a folder that was not there', async () => {
   await files.copy(PATH, 'mac/other/image.jpg')
 

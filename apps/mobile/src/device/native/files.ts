@@ -4,7 +4,9 @@ import {
   exists,
   mkdir,
   read,
+  stat,
   unlink,
+  writeFile,
 } from '@dr.pogodin/react-native-fs'
 
 import type { Files } from '../files'
@@ -25,6 +27,10 @@ export async function unlinkIfThere(absolutePath: string): Promise<void> {
 export const files: Files = {
   uriOf: (path) => `file://${toAbsolute(path)}`,
   readAsBase64: (path, offset, length) => read(toAbsolute(path), length, offset, 'base64'),
+  async writeBase64(path, base64) {
+    await writeFile(await prepareToWrite(path), base64, 'base64')
+    return (await stat(toAbsolute(path))).size
+  },
   copy: async (from, to) => copyFile(toAbsolute(from), await prepareToWrite(to)),
   remove: (path) => unlinkIfThere(toAbsolute(path)),
 }

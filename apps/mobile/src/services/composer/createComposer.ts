@@ -47,7 +47,7 @@ export async function createComposer(dependencies: Dependencies) {
 
   const imageFiles = createImageFiles({ device, macId, createId })
   const drafts = createDraftService({ draftTable, draftStore, sessionStore, sessions, imageFiles })
-  const draftImages = createDraftImageService({ device, drafts, sessions, imageFiles })
+  const draftImages = createDraftImageService({ device, connection, drafts, sessions, imageFiles })
   const dictation = createDictationService({
     device,
     draftStore,

@@ -1,9 +1,15 @@
-import { FarperchError, MAX_IMAGE_BYTES, MAX_PROMPT_IMAGES } from '@farperch/protocol'
+import {
+  FarperchError,
+  MAX_IMAGE_BYTES,
+  MAX_PROMPT_IMAGES,
+  type ScreenView,
+} from '@farperch/protocol'
 
 import type { Device } from '../../device/device'
 import type { PhotoSource, PickedPhoto } from '../../device/photos'
 import type { Attachment } from '../../types/chat'
 import { formatBytes } from '../common/format'
+import type { Connection } from '../connection/connection'
 import type { SessionService } from '../sessions/sessionService'
 import type { DraftService } from './draftService'
 import type { ImageFiles } from './imageFiles'
@@ -12,6 +18,7 @@ const LIMIT_MESSAGE = `A message can have at most ${MAX_PROMPT_IMAGES} images.`
 
 interface Dependencies {
   device: Device
+  connection: Connection
   drafts: DraftService
   sessions: SessionService
   imageFiles: ImageFiles
@@ -23,7 +30,8 @@ function explain(error: unknown, { name }: PickedPhoto): string {
   return `${name} couldn’t be saved. Check that this phone has free space.`
 }
 
-export function createDraftImageService({ device, drafts, sessions, imageFiles }: Dependencies) {
+export function createDraftImageService(dependencies: Dependencies) {
+  const { device, connection, drafts, sessions, imageFiles } = dependencies
   const roomIn = (sessionId: string) => MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
 
   async function add(sessionId: string, photo: PickedPhoto): Promise<void> {
@@ -33,9 +41,11 @@ export function createDraftImageService({ device, drafts, sessions, imageFiles }
       throw new FarperchError('too_large', `${photo.name} is over the limit of ${limit}.`)
     }
 
-    const image = await imageFiles.save(photo, sessionId)
+    await addSaved(sessionId, await imageFiles.save(photo, sessionId))
+  }
 
-    // The session may have been deleted while the photo was being scaled.
+  async function addSaved(sessionId: string, image: Attachment): Promise<void> {
+    // The session may have been deleted while the image was being saved.
     const images = [...drafts.read(sessionId).images, image]
     await (sessions.find(sessionId)
       ? drafts.change(sessionId, { images })
@@ -55,11 +65,19 @@ export function createDraftImageService({ device, drafts, sessions, imageFiles }
     return [...rejections]
   }
 
+  /** Adds a new picture of the Mac's screen to the draft. */
+  async function attachScreen(sessionId: string, view: ScreenView = {}): Promise<void> {
+    if (roomIn(sessionId) <= 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
+
+    const snapshot = await connection.call('screen.snapshot', view)
+    await addSaved(sessionId, await imageFiles.saveJpeg(snapshot, sessionId))
+  }
+
   async function remove(sessionId: string, image: Attachment): Promise<void> {
     const images = drafts.read(sessionId).images.filter(({ id }) => id !== image.id)
     await drafts.change(sessionId, { images })
     await device.files.remove(image.path)
   }
 
-  return { attach, remove }
+  return { attach, attachScreen, remove }
 }

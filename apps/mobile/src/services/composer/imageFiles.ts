@@ -1,3 +1,5 @@
+import type { ScreenImage } from '@farperch/protocol'
+
 import type { Device } from '../../device/device'
 import type { PickedPhoto } from '../../device/photos'
 import type { Attachment } from '../../types/chat'
@@ -25,6 +27,15 @@ export function createImageFiles({ device, macId, createId }: Dependencies) {
     return { id, path, ...(await device.photos.saveAsJpeg(photo, path, MAX_EDGE_PX)) }
   }
 
+  async function saveJpeg(
+    { jpeg, width, height }: ScreenImage,
+    sessionId: string,
+  ): Promise<Attachment> {
+    const id = createId()
+    const path = pathOf(sessionId, id)
+    return { id, path, width, height, bytes: await device.files.writeBase64(path, jpeg) }
+  }
+
   async function copy(image: Attachment, sessionId: string): Promise<Attachment> {
     const id = createId()
     const path = pathOf(sessionId, id)
@@ -32,5 +43,5 @@ export function createImageFiles({ device, macId, createId }: Dependencies) {
     return { ...image, id, path }
   }
 
-  return { save, copy, remove: (image: Attachment) => device.files.remove(image.path) }
+  return { save, saveJpeg, copy, remove: (image: Attachment) => device.files.remove(image.path) }
 }

@@ -1,7 +1,7 @@
 import { type Modifier, MODIFIERS } from '@farperch/protocol'
 
 import type { MacKeyboardStore } from '../../stores/macKeyboardStore'
-import type { SendInput } from './sendInput'
+import type { SendInput } from './inputSender'
 import { findEdit, findKey, toTypingEvents } from './typing'
 
 export const MAX_PASTE_LENGTH = 5000
@@ -62,6 +62,14 @@ export function createMacKeyboard({ macKeyboardStore: store, sendInput }: Depend
     store.setState({ typed: text.split(/[\r\n\t]/).at(-1) ?? '' })
   }
 
+  /** For a click, which also takes the Mac's caret away from what was typed. */
+  function takeModifiers(): Modifier[] {
+    const { modifiers } = store.getState()
+    forgetTyped()
+    spendModifiers()
+    return modifiers
+  }
+
   function toggleModifier(modifier: Modifier): void {
     const { modifiers, lockedModifiers } = store.getState()
     const without = (some: Modifier[]) => some.filter((each) => each !== modifier)
@@ -81,5 +89,14 @@ export function createMacKeyboard({ macKeyboardStore: store, sendInput }: Depend
 
   const reset = () => store.setState(store.getInitialState(), true)
 
-  return { changeTyped, pressKey, pressShortcut, toggleModifier, lockModifier, forgetTyped, reset }
+  return {
+    store,
+    changeTyped,
+    pressKey,
+    pressShortcut,
+    takeModifiers,
+    toggleModifier,
+    lockModifier,
+    reset,
+  }
 }

@@ -1,65 +1,88 @@
-import type { ScreenPoint } from '@farperch/protocol'
+import type { ButtonInput, Modifier, ScreenPoint, ScreenTouch } from '@farperch/protocol'
 
-import type { PointerStore } from '../../stores/pointerStore'
-import { clamp } from './geometry'
-import type { SendInput } from './sendInput'
+import type { InputMode, PointerStore } from '../../stores/pointerStore'
+import { clamp, distance } from './geometry'
+import type { SendInput } from './inputSender'
 
 const DOUBLE_TAP_MS = 350
-/** Until then, the Mac may still be telling of places that the finger has left. */
+/** As a share of the picture: about a fingertip, on a phone. */
+const DOUBLE_TAP_DISTANCE = 0.04
+/** For this long after a move, the Mac may still report places that the finger has left. */
 const ECHO_MS = 1000
 
 interface Dependencies {
   pointerStore: PointerStore
   sendInput: SendInput
-  onButton: () => void
+  takeModifiers: () => Modifier[]
 }
 
 export type MacPointer = ReturnType<typeof createMacPointer>
 
-/** The phone moves its own cursor at once, and tells the Mac where. Distances are in screens. */
-export function createMacPointer({ pointerStore, sendInput, onButton }: Dependencies) {
+/** The phone moves its own cursor at once, and tells the Mac where. Places are fractions. */
+export function createMacPointer({ pointerStore, sendInput, takeModifiers }: Dependencies) {
   let movedAt = -Infinity
-  let clickedAt = -Infinity
+  let lastClick: { at: number; place: ScreenPoint } | undefined
 
-  /** The Mac's own pointer may be on another display, so it is brought to where the phone shows it. */
-  const aim = () => sendInput({ kind: 'move', ...pointerStore.getState().cursor })
+  const cursor = () => pointerStore.getState().cursor
 
-  function moveBy(step: ScreenPoint): void {
-    const { x, y } = pointerStore.getState().cursor
-    pointerStore.setState({ cursor: { x: clamp(x + step.x, 0, 1), y: clamp(y + step.y, 0, 1) } })
+  function placeCursor({ x, y }: ScreenPoint): void {
+    pointerStore.setState({ cursor: { x: clamp(x, 0, 1), y: clamp(y, 0, 1) } })
     movedAt = Date.now()
-    clickedAt = -Infinity
-    aim()
   }
 
-  function followMac(cursor: ScreenPoint): void {
-    if (Date.now() - movedAt > ECHO_MS) pointerStore.setState({ cursor })
+  function moveTo(place: ScreenPoint): void {
+    placeCursor(place)
+    lastClick = undefined
+    sendInput({ kind: 'move', ...cursor() })
   }
 
-  function sendButton(kind: 'click' | 'secondClick' | 'rightClick' | 'press' | 'release'): void {
-    aim()
-    sendInput({ kind })
-    onButton()
+  function followMac(place: ScreenPoint): void {
+    if (Date.now() - movedAt > ECHO_MS) pointerStore.setState({ cursor: place })
+  }
+
+  /** At the touch, or else at the cursor. */
+  function sendButton(kind: ButtonInput['kind'], touch?: ScreenTouch): void {
+    if (touch) placeCursor(touch)
+    // The Mac's own pointer may be outside the picture, so it is brought to where the phone shows it.
+    else sendInput({ kind: 'move', ...cursor() })
+
+    sendInput({ kind, modifiers: takeModifiers(), touch })
   }
 
   /** The first click goes at once, with no wait to see whether a second follows. */
-  function click(): void {
-    const isSecond = Date.now() - clickedAt < DOUBLE_TAP_MS
-    clickedAt = isSecond ? -Infinity : Date.now()
-    sendButton(isSecond ? 'secondClick' : 'click')
+  function click(touch?: ScreenTouch): void {
+    const place = touch ?? cursor()
+    const isSecond =
+      lastClick !== undefined &&
+      Date.now() - lastClick.at < DOUBLE_TAP_MS &&
+      distance(lastClick.place, place) < DOUBLE_TAP_DISTANCE
+
+    lastClick = isSecond ? undefined : { at: Date.now(), place }
+    sendButton(isSecond ? 'secondClick' : 'click', touch)
   }
 
-  function setDragging(isDragging: boolean): void {
-    pointerStore.setState({ isDragging })
-    sendButton(isDragging ? 'press' : 'release')
+  function press(touch?: ScreenTouch): void {
+    pointerStore.setState({ isDragging: true })
+    sendButton('press', touch)
+  }
+
+  function release(): void {
+    if (!pointerStore.getState().isDragging) return
+
+    pointerStore.setState({ isDragging: false })
+    sendInput({ kind: 'release' })
   }
 
   return {
-    moveBy,
+    store: pointerStore,
+    setMode: (mode: InputMode) => pointerStore.setState({ mode }),
+    moveTo,
+    moveBy: ({ x, y }: ScreenPoint) => moveTo({ x: cursor().x + x, y: cursor().y + y }),
     followMac,
     click,
-    rightClick: () => sendButton('rightClick'),
-    setDragging,
+    rightClick: (touch?: ScreenTouch) => sendButton('rightClick', touch),
+    press,
+    release,
     scrollBy: ({ x, y }: ScreenPoint) => sendInput({ kind: 'scroll', dx: x, dy: y }),
   }
 }

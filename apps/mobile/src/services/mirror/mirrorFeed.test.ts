@@ -1,3 +1,5 @@
+import { FarperchError, MAIN_DISPLAY } from '@farperch/protocol'
+
 import { startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 
@@ -6,21 +8,41 @@ async function startWatching(missingPermissions = []) {
   const { mac, bridge } = started
   bridge.mirror.missingPermissions.push(...missingPermissions)
 
-  const shownFrame = () => mac.mirror.store.getState().frame
-  const stopWatching = mac.mirror.feed.watch()
-  await until(() => bridge.received('screen.frame').length === 2)
+  const state = mac.mirror.store.getState
+  const topLayer = () =>
+    state()
+      .pictures.flatMap((picture) => [picture, ...picture.patches])
+      .at(-1)
+  const untilShown = (jpeg) => until(() => topLayer()?.jpeg === jpeg && topLayer())
+  const untilAsked = (times) => until(() => bridge.received('screen.frame')[times - 1])
+
+  mac.mirror.feed.watch(MAIN_DISPLAY)
+  mac.mirror.pictures.markDrawn((await untilShown('desktop')).key)
+  await untilAsked(2)
 
   /** Whatever the phone has sent reaches the bridge before this is answered. */
   const catchUp = () => mac.connection.call('ping', {})
-  return { ...started, shownFrame, stopWatching, catchUp }
+  return { ...started, state, topLayer, untilShown, untilAsked, catchUp }
 }
 
-test('the phone asks for no more while a frame is owed', async () => {
-  const { bridge, catchUp } = await startWatching()
+test('the phone asks for no more until it has drawn the last frame', async () => {
+  const { bridge, untilShown, catchUp } = await startWatching()
+
+  bridge.mirror.show('typed')
+  await untilShown('typed')
 
   await catchUp()
+  expect(bridge.received('screen.frame')).toEqual([{ after: 0 }, { after: 1 }])
+})
 
-  expect(bridge.received('screen.frame')).toHaveLength(2)
+test('a patch that cannot be drawn is replaced by a whole frame', async () => {
+  const { mac, bridge, state, untilShown } = await startWatching()
+  bridge.mirror.show('typed')
+  await untilShown('typed')
+
+  mac.mirror.pictures.giveUpFrame()
+
+  expect(await until(() => state().pictures[1])).toMatchObject({ jpeg: 'typed', width: 1280 })
 })
 
 test('frames stop in the background', async () => {
@@ -32,58 +54,54 @@ test('frames stop in the background', async () => {
   expect(bridge.received('screen.stop')).toHaveLength(1)
 })
 
-test('frames resume in the foreground', async () => {
-  const { phone, bridge, shownFrame, catchUp } = await startWatching()
-  phone.conditions.setState({ isInBackground: true })
-  await catchUp()
-  bridge.mirror.show('later')
+test.each([
+  [
+    'in the foreground',
+    ({ phone }) =>
+      [true, false].forEach((isInBackground) => phone.conditions.setState({ isInBackground })),
+  ],
+  ['after a reconnect', ({ bridge }) => bridge.drop()],
+])('frames resume %s, with a whole one', async (_name, interrupt) => {
+  const watching = await startWatching()
 
-  phone.conditions.setState({ isInBackground: false })
+  interrupt(watching)
 
-  await until(() => shownFrame().number === 2)
-  expect(shownFrame().jpeg).toBe('later')
+  expect(await until(() => watching.state().pictures[1])).toMatchObject({ jpeg: 'desktop' })
 })
 
-test('frames resume after a reconnect', async () => {
-  const { bridge, shownFrame } = await startWatching()
+test('zoomed in, only the region in view is sent', async () => {
+  const { mac, state } = await startWatching()
+  mac.mirror.viewport.setStage({ width: 640, height: 400 }, 'whole')
 
-  bridge.drop()
+  mac.mirror.viewport.zoomBy(4)
 
-  await until(() => shownFrame().number === 2)
-  expect(bridge.received('screen.start')).toHaveLength(2)
+  expect(await until(() => state().pictures[1])).toMatchObject({ width: 384, height: 240 })
 })
 
-test('a change of resolution is followed', async () => {
-  const { bridge, shownFrame, catchUp } = await startWatching()
+test('a window takes the display’s place with no restart, in touch mode', async () => {
+  const { mac, bridge, state, topLayer } = await startWatching()
 
-  bridge.mirror.show('wide', { width: 1280, height: 540 })
+  mac.mirror.feed.watch({ kind: 'window', app: 'Simulator' })
 
-  await catchUp()
-  expect(shownFrame().height).toBe(540)
+  await until(topLayer)
+  expect(state().pictures).toMatchObject([{ width: 301 }])
+  expect(mac.mirror.pointer.store.getState().mode).toBe('touch')
+  expect(bridge.received('screen.stop')).toEqual([])
 })
 
-test('the cursor starts where the Mac has it', async () => {
-  const { mac, bridge, catchUp } = await startWatching()
+test('the cursor follows the Mac’s', async () => {
+  const { mac, bridge } = await startWatching()
+  const cursor = () => mac.mirror.pointer.store.getState().cursor
 
-  bridge.mirror.moveCursor({ x: 0.1, y: 0.9 })
+  Object.assign(bridge.mirror.cursor, { x: 0, y: 799 })
 
-  await catchUp()
-  expect(mac.mirror.pointerStore.getState().cursor).toEqual({ x: 0.1, y: 0.9 })
-})
-
-test('the quality starts from the setting', async () => {
-  const { app, mac, bridge } = await startPairedApp()
-  app.settings.change({ screenQuality: 'high' })
-
-  mac.mirror.feed.watch()
-
-  expect(await until(() => bridge.received('screen.start')[0])).toEqual({ quality: 'high' })
+  expect(await until(() => cursor().x === 0 && cursor())).toEqual({ x: 0, y: 1 })
 })
 
 test('a restart while starting leaves the first frame to the new start', async () => {
   const { mac, bridge } = await startPairedApp()
   bridge.handlers['screen.frame'] = () => new Promise(jest.fn())
-  mac.mirror.feed.watch()
+  mac.mirror.feed.watch(MAIN_DISPLAY)
 
   mac.mirror.feed.restart()
 
@@ -101,19 +119,29 @@ test('choosing a quality leaves the setting alone', async () => {
 })
 
 test('without Accessibility the screen can still be watched', async () => {
-  const { shownFrame } = await startWatching(['accessibility'])
+  const { state } = await startWatching(['accessibility'])
 
-  expect(shownFrame().jpeg).toBe('desktop')
+  expect(state()).toMatchObject({ feed: { status: 'denied' }, pictures: [{ jpeg: 'desktop' }] })
 })
 
 test('a click before the first frame is dropped', async () => {
   const { mac, bridge } = await startPairedApp()
-  bridge.handlers['screen.frame'] = () => new Promise(jest.fn())
-  mac.mirror.feed.watch()
+  mac.mirror.feed.watch(MAIN_DISPLAY)
   await until(() => bridge.received('screen.frame').length)
 
   mac.mirror.pointer.click()
 
   await mac.connection.call('ping', {})
   expect(bridge.received('input.event')).toEqual([])
+})
+
+test('text that the Mac refuses leaves the field, so Backspace deletes nothing else', async () => {
+  const { app, mac, bridge } = await startWatching()
+  bridge.mirror.session.perform = () =>
+    Promise.reject(new FarperchError('unavailable', 'No emoji.'))
+
+  mac.mirror.keyboard.changeTyped('🌊')
+
+  expect(await until(() => app.toasts.store.getState().toast)).toMatchObject({ text: 'No emoji.' })
+  expect(mac.mirror.keyboard.store.getState().typed).toBe('')
 })

@@ -1,39 +1,76 @@
-import { hasCode, type ScreenFrame, type ScreenQuality, toFarperchError } from '@farperch/protocol'
+import {
+  hasCode,
+  type ScreenFrame,
+  type ScreenQuality,
+  type ScreenSource,
+  toFarperchError,
+  WHOLE_REGION,
+} from '@farperch/protocol'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Device } from '../../device/device'
 import { type Feed, isSendingFrames, type MirrorStore } from '../../stores/mirrorStore'
 import { oncePerFrame } from '../common/oncePerFrame'
 import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
-import { measureFrameRate } from './frameRate'
+import type { PictureStack } from './pictureStack'
+import { chooseRegion, type Viewport } from './viewport'
+
+const SECOND_MS = 1000
+/** Each new region costs a whole frame, so a pan or a pinch asks for one only this often. */
+export const REGION_INTERVAL_MS = 200
 
 interface Dependencies {
   connection: Connection
-  device: Device
+  lifecycle: Device['lifecycle']
   mirrorStore: MirrorStore
+  pictures: PictureStack
+  viewport: Viewport
   runInBackground: RunInBackground
 }
 
 /** Asks for frames one at a time, and only while someone can see them. */
 export function createMirrorFeed(dependencies: Dependencies) {
-  const { connection, device, mirrorStore, runInBackground } = dependencies
+  const { connection, lifecycle, mirrorStore, pictures, viewport, runInBackground } = dependencies
   let viewerCount = 0
   let running: AbortController | undefined
+  /** False until the Mac has taken up the source. A frame that comes before is of the last one. */
+  let expectsFrames = false
+  let framesThisSecond = 0
+  let region = WHOLE_REGION
+  let regionTimer: ReturnType<typeof setTimeout> | undefined
 
-  const askToStart = () =>
-    connection.call('screen.start', { quality: mirrorStore.getState().quality })
+  function sendView() {
+    const { quality, source } = mirrorStore.getState()
+    return connection.call('screen.start', { quality, source, region })
+  }
 
-  async function askForFrames(feed: Feed, signal: AbortSignal): Promise<void> {
+  function measureFrameRate(signal: AbortSignal): void {
+    const timer = setInterval(() => {
+      mirrorStore.setState({ framesPerSecond: framesThisSecond })
+      framesThisSecond = 0
+    }, SECOND_MS)
+    signal.addEventListener('abort', () => clearInterval(timer))
+  }
+
+  /** A patch cannot be skipped, so the next frame is asked for only once this one is drawn. */
+  async function showNextFrame(signal: AbortSignal): Promise<void> {
+    await connection.call('screen.frame', { after: mirrorStore.getState().drawnFrameId })
+    if (!signal.aborted) await pictures.whenDrawn()
+  }
+
+  async function showFrames(feed: Feed, signal: AbortSignal): Promise<void> {
+    expectsFrames = true
     // Input waits for the first frame, so that nobody clicks on what the screen showed last time.
-    await connection.call('screen.frame', {})
+    await showNextFrame(signal)
     if (!signal.aborted) mirrorStore.setState({ feed })
 
-    while (!signal.aborted) await connection.call('screen.frame', {})
+    while (!signal.aborted) await showNextFrame(signal)
   }
 
   async function run(signal: AbortSignal): Promise<void> {
     try {
-      const { missingPermissions } = await askToStart()
+      const { missingPermissions } = await sendView()
       // Asking now would take the first frame from a run that has started since.
       if (signal.aborted) return
 
@@ -41,7 +78,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
         missingPermissions.length > 0
           ? { status: 'denied', missingPermissions }
           : { status: 'live' }
-      if (isSendingFrames(feed)) await askForFrames(feed, signal)
+      if (isSendingFrames(feed)) await showFrames(feed, signal)
       else mirrorStore.setState({ feed })
     } catch (error) {
       if (signal.aborted || hasCode(error, 'offline')) return
@@ -51,32 +88,45 @@ export function createMirrorFeed(dependencies: Dependencies) {
     }
   }
 
-  function start(): void {
-    running = new AbortController()
-    measureFrameRate(mirrorStore, running.signal)
-    runInBackground(run(running.signal))
+  function endRun(): void {
+    running?.abort()
+    running = undefined
+    expectsFrames = false
+    framesThisSecond = 0
+    pictures.giveUpFrame()
+    mirrorStore.setState({ feed: { status: 'starting' }, framesPerSecond: 0 })
   }
 
   function stop(): void {
     if (!running) return
 
-    running.abort()
-    running = undefined
-    mirrorStore.setState({ feed: { status: 'starting' }, framesPerSecond: 0 })
+    endRun()
     runInBackground(connection.call('screen.stop', {}))
   }
 
   function startOrStop(): void {
-    const isSeen = viewerCount > 0 && device.lifecycle.isInForeground()
-    if (!isSeen || !connection.isConnected()) stop()
-    else if (!running) start()
+    const isSeen = viewerCount > 0 && lifecycle.isInForeground()
+    if (!isSeen || !connection.isConnected()) return stop()
+    if (running) return
+
+    running = new AbortController()
+    measureFrameRate(running.signal)
+    runInBackground(run(running.signal))
   }
 
-  // Waiting a frame lets the tab hand over to full screen without a restart.
+  // Waiting a frame lets one screen hand over to the next with no restart.
   const stopIfUnseen = oncePerFrame(startOrStop)
 
+  function changeSource(source: ScreenSource): void {
+    endRun()
+    region = WHOLE_REGION
+    mirrorStore.setState({ source, pictures: [] })
+    viewport.resetFor(source)
+  }
+
   /** Gives back the function that stops watching. */
-  function watch(): () => void {
+  function watch(source: ScreenSource): () => void {
+    if (!shallow(source, mirrorStore.getState().source)) changeSource(source)
     viewerCount += 1
     startOrStop()
 
@@ -87,13 +137,29 @@ export function createMirrorFeed(dependencies: Dependencies) {
   }
 
   function receive(frame: ScreenFrame): void {
-    const number = (mirrorStore.getState().frame?.number ?? 0) + 1
-    mirrorStore.setState({ frame: { ...frame, number } })
+    if (!expectsFrames) return
+
+    framesThisSecond += 1
+    if ('sourceSize' in frame) viewport.setSourceSize(frame.sourceSize)
+    pictures.add(frame)
+  }
+
+  function resendView(): void {
+    if (running && mirrorStore.getState().feed.status !== 'failed') runInBackground(sendView())
   }
 
   function setQuality(quality: ScreenQuality): void {
     mirrorStore.setState({ quality })
-    if (running) runInBackground(askToStart())
+    resendView()
+  }
+
+  function followViewport(): void {
+    regionTimer ??= setTimeout(() => {
+      regionTimer = undefined
+      const before = region
+      region = chooseRegion(viewport.findVisibleRegion(), before)
+      if (!shallow(region, before)) resendView()
+    }, REGION_INTERVAL_MS)
   }
 
   function restart(): void {
@@ -103,8 +169,11 @@ export function createMirrorFeed(dependencies: Dependencies) {
 
   function close(): void {
     viewerCount = 0
+    clearTimeout(regionTimer)
     stop()
   }
 
-  return { watch, receive, setQuality, startOrStop, restart, close }
+  const listSources = () => connection.call('screen.sources', {})
+
+  return { watch, receive, setQuality, followViewport, listSources, startOrStop, restart, close }
 }

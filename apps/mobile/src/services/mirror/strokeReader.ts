@@ -1,39 +1,98 @@
-import { centreOf, type Point, scale, shift, spreadOf } from './geometry'
-import { type Direction, type Finger, readDirection, readStrokeKind } from './strokeKinds'
+import { centreOf, distance, lengthOf, type Point, scale, shift, spreadOf } from './geometry'
 
-export const HOLD_MS = 400
+/** In points. */
+const TAP_SLOP = 6
+const PINCH_SLOP = 24
+const SWIPE_DISTANCE = 48
+
 const VELOCITY_WINDOW_MS = 80
 /** Touches can reach JavaScript in a burst, which would look like great speed. */
 const LEAST_ELAPSED_MS = 16
 
-/** Distances are in points, and velocities in points a millisecond. */
+const GLIDE_STEP_MS = 16
+const SPEED_KEPT_EACH_STEP = 0.9
+/** In points a millisecond. */
+const LEAST_FLICK_SPEED = 0.4
+const RESTING_SPEED = 0.02
+
+export interface Finger extends Point {
+  id: number
+}
+
+export type Direction = 'left' | 'right' | 'up' | 'down'
+
+/** The middle of the fingers, in the stage's points. Velocity is in points a millisecond. */
+export interface Motion {
+  landedAt: Point
+  at: Point
+  step: Point
+  velocity: Point
+}
+
 interface StrokeListener {
-  onTap: (fingerCount: number) => void
-  onMove: (step: Point, velocity: Point) => void
-  onHold: (isHeld: boolean) => void
+  /** How long one finger rests before `onHold`. */
+  holdMs: number
+  onTap: (fingerCount: number, at: Point) => void
+  onHold: (at: Point) => void
+  onMove: (motion: Motion) => void
+  onScrollStart?: (at: Point) => void
+  /** After a flick it carries on, slower and slower. */
   onScroll: (step: Point) => void
-  onScrollEnd: (velocity: Point) => void
-  onPinch: (factor: number) => void
-  onSwipe: (direction: Direction) => void
+  onPinch: (factor: number, motion: Motion) => void
+  onSwipe?: (direction: Direction) => void
+  onEnd: () => void
 }
 
 /** Lasts from when a finger lands until any lifts or another lands. */
 interface Stroke {
-  kind?: ReturnType<typeof readStrokeKind> | 'drag'
+  kind?: 'move' | 'scroll' | 'pinch' | 'swipe'
   mayBeTap: boolean
   landed: Finger[]
   latest: Finger[]
   trail: { centre: Point; at: number }[]
 }
 
-function extend(stroke: Stroke, fingers: Finger[]): { velocity: Point } {
+export type StrokeReader = ReturnType<typeof createStrokeReader>
+
+function readTwoFingers(landed: Finger[], now: Finger[]): Stroke['kind'] {
+  const [one, other] = now.map((finger) =>
+    shift(landed.find(({ id }) => id === finger.id) ?? finger, finger),
+  )
+  if (!one || !other) return undefined
+
+  const haveBothMoved = Math.min(lengthOf(one), lengthOf(other)) > TAP_SLOP
+  const goSameWay = one.x * other.x + one.y * other.y > 0
+  if (haveBothMoved && goSameWay) return 'scroll'
+
+  return Math.abs(spreadOf(now) - spreadOf(landed)) > PINCH_SLOP ? 'pinch' : undefined
+}
+
+/** What the fingers are doing, once they have moved far enough to tell. */
+function readKind(landed: Finger[], now: Finger[]): Stroke['kind'] {
+  const travel = distance(centreOf(landed), centreOf(now))
+
+  if (now.length === 1) return travel > TAP_SLOP ? 'move' : undefined
+  if (now.length === 2) return readTwoFingers(landed, now)
+  return travel > SWIPE_DISTANCE ? 'swipe' : undefined
+}
+
+function readDirection({ landedAt, at }: Motion): Direction {
+  const { x, y } = shift(landedAt, at)
+  if (Math.abs(x) > Math.abs(y)) return x < 0 ? 'left' : 'right'
+
+  return y < 0 ? 'up' : 'down'
+}
+
+function extend(stroke: Stroke, fingers: Finger[]): Motion {
   const now = { centre: centreOf(fingers), at: Date.now() }
+  const step = shift(centreOf(stroke.latest), now.centre)
   stroke.latest = fingers
   stroke.trail = [...stroke.trail.filter(({ at }) => now.at - at < VELOCITY_WINDOW_MS), now]
 
   const [oldest = now] = stroke.trail
   const elapsedMs = Math.max(now.at - oldest.at, LEAST_ELAPSED_MS)
-  return { velocity: scale(shift(oldest.centre, now.centre), 1 / elapsedMs) }
+  const velocity = scale(shift(oldest.centre, now.centre), 1 / elapsedMs)
+  return { landedAt: centreOf(stroke.landed), at: now.centre, step, velocity }
 }
 
 /**
@@ -44,13 +103,23 @@ export function createStrokeReader(listener: StrokeListener) {
   let stroke: Stroke | undefined
   let hasFingersLeftOver = false
   let holdTimer: ReturnType<typeof setTimeout> | undefined
+  let glideTimer: ReturnType<typeof setTimeout> | undefined
 
   function hold(held: Stroke): void {
     held.mayBeTap = false
     if (held.kind || held.landed.length > 1) return
 
-    held.kind = 'drag'
-    listener.onHold(true)
+    held.kind = 'move'
+    listener.onHold(centreOf(held.landed))
+  }
+
+  function glide(velocity: Point): void {
+    if (lengthOf(velocity) < RESTING_SPEED) return
+
+    glideTimer = setTimeout(() => {
+      listener.onScroll(scale(velocity, GLIDE_STEP_MS))
+      glide(scale(velocity, SPEED_KEPT_EACH_STEP))
+    }, GLIDE_STEP_MS)
   }
 
   /** `fingers` are all that are down, here and in `move`. */
@@ -60,36 +129,39 @@ export function createStrokeReader(listener: StrokeListener) {
 
     const next: Stroke = { mayBeTap, landed: fingers, latest: fingers, trail: [] }
     stroke = next
-    holdTimer = setTimeout(() => hold(next), HOLD_MS)
+    holdTimer = setTimeout(() => hold(next), listener.holdMs)
   }
 
   function move(fingers: Finger[]): void {
     if (stroke?.landed.length !== fingers.length || stroke.kind === 'swipe') return
 
-    const before = stroke.latest
-    const step = shift(centreOf(before), centreOf(fingers))
-    const { velocity } = extend(stroke, fingers)
-    const kind = stroke.kind ?? readStrokeKind(stroke.landed, fingers)
+    const spreadBefore = Math.max(spreadOf(stroke.latest), 1)
+    const motion = extend(stroke, fingers)
+    const kind = stroke.kind ?? readKind(stroke.landed, fingers)
     if (!kind) return
 
+    if (kind === 'scroll' && !stroke.kind) listener.onScrollStart?.(motion.landedAt)
     stroke.kind = kind
     stroke.mayBeTap = false
-    if (kind === 'scroll') listener.onScroll(step)
-    else if (kind === 'pinch') listener.onPinch(spreadOf(fingers) / Math.max(spreadOf(before), 1))
-    else if (kind === 'swipe') listener.onSwipe(readDirection(stroke.landed, fingers))
-    else listener.onMove(step, velocity)
+    if (kind === 'scroll') listener.onScroll(motion.step)
+    else if (kind === 'pinch') listener.onPinch(spreadOf(fingers) / spreadBefore, motion)
+    else if (kind === 'swipe') listener.onSwipe?.(readDirection(motion))
+    else listener.onMove(motion)
   }
 
   function lift(fingersLeft: number): void {
-    if (stroke?.mayBeTap) listener.onTap(stroke.landed.length)
-    if (stroke?.kind === 'scroll') listener.onScrollEnd(extend(stroke, stroke.latest).velocity)
+    if (stroke?.mayBeTap) listener.onTap(stroke.landed.length, centreOf(stroke.landed))
+    const flick = stroke?.kind === 'scroll' && extend(stroke, stroke.latest).velocity
+
     cancel()
     hasFingersLeftOver = fingersLeft > 0
+    if (flick && lengthOf(flick) >= LEAST_FLICK_SPEED) glide(flick)
   }
 
   function cancel(): void {
     clearTimeout(holdTimer)
-    if (stroke?.kind === 'drag') listener.onHold(false)
+    clearTimeout(glideTimer)
+    if (stroke) listener.onEnd()
     stroke = undefined
     hasFingersLeftOver = false
   }

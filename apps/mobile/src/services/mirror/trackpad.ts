@@ -1,46 +1,47 @@
+import type { Modifier, NamedKey } from '@farperch/protocol'
+
 import type { PlayHaptic } from '../../device/haptics'
-import type { PointerStore } from '../../stores/pointerStore'
-import { DESKTOP_ACTIONS } from './desktopActions'
-import { clamp, lengthOf, type Point, scale, type Size } from './geometry'
-import { createGlide } from './glide'
+import { lengthOf, type Point, scale } from './geometry'
 import type { MacKeyboard } from './macKeyboard'
 import type { MacPointer } from './macPointer'
-import type { Direction, Finger } from './strokeKinds'
-import { createStrokeReader } from './strokeReader'
+import { createStrokeReader, type Direction, type Motion } from './strokeReader'
+import type { Viewport } from './viewport'
 
-const MAX_ZOOM = 5
+export const TRACKPAD_HOLD_MS = 400
 
 /** How far the cursor goes over the picture for each point that the finger goes. */
 const SLOW_GAIN = 0.5
 const FAST_GAIN = 1.6
 const FAST_POINTS_PER_MS = 1.2
 
+interface DesktopAction {
+  label: string
+  key: NamedKey
+  modifiers: Modifier[]
+}
+
+/** What a three-finger swipe does, by macOS's standard shortcuts. The desktop follows the fingers. */
+export const DESKTOP_ACTIONS: Record<Direction, DesktopAction> = {
+  right: { label: 'Previous desktop', key: 'left', modifiers: ['control'] },
+  up: { label: 'Mission Control', key: 'up', modifiers: ['control'] },
+  down: { label: 'Switch app', key: 'tab', modifiers: ['command'] },
+  left: { label: 'Next desktop', key: 'right', modifiers: ['control'] },
+}
+
 interface Dependencies {
-  pointerStore: PointerStore
+  viewport: Viewport
   macPointer: MacPointer
   macKeyboard: MacKeyboard
   playHaptic: PlayHaptic
 }
 
-function accelerate(step: Point, velocity: Point): Point {
+function accelerate({ step, velocity }: Motion): Point {
   const haste = Math.min(lengthOf(velocity) / FAST_POINTS_PER_MS, 1)
   return scale(step, SLOW_GAIN + haste * (FAST_GAIN - SLOW_GAIN))
 }
 
-/** What each gesture does. */
-export function createTrackpad({
-  pointerStore,
-  macPointer,
-  macKeyboard,
-  playHaptic,
-}: Dependencies) {
-  let picture: Size = { width: 1, height: 1 }
-
-  function toScreens({ x, y }: Point): Point {
-    const { zoom } = pointerStore.getState()
-    return { x: x / (picture.width * zoom), y: y / (picture.height * zoom) }
-  }
-
+/** Gestures that steer the cursor, and act wherever it is. */
+export function createTrackpad({ viewport, macPointer, macKeyboard, playHaptic }: Dependencies) {
   function onTap(fingerCount: number): void {
     if (fingerCount > 2) return
 
@@ -49,13 +50,9 @@ export function createTrackpad({
     else macPointer.rightClick()
   }
 
-  function onHold(isHeld: boolean): void {
-    if (isHeld) playHaptic('tap')
-    macPointer.setDragging(isHeld)
-  }
-
-  function onPinch(factor: number): void {
-    pointerStore.setState(({ zoom }) => ({ zoom: clamp(zoom * factor, 1, MAX_ZOOM) }))
+  function onHold(): void {
+    playHaptic('tap')
+    macPointer.press()
   }
 
   function swipe(direction: Direction): void {
@@ -63,31 +60,16 @@ export function createTrackpad({
     macKeyboard.pressShortcut(DESKTOP_ACTIONS[direction])
   }
 
-  const onScroll = (step: Point) => macPointer.scrollBy(toScreens(step))
-  const glide = createGlide(onScroll)
   const strokes = createStrokeReader({
+    holdMs: TRACKPAD_HOLD_MS,
     onTap,
     onHold,
-    onPinch,
-    onScroll,
-    onScrollEnd: glide.start,
+    onMove: (motion) => macPointer.moveBy(viewport.toDistance(accelerate(motion))),
+    onScroll: (step) => macPointer.scrollBy(viewport.toDistance(step)),
+    onPinch: (factor) => viewport.zoomBy(factor),
     onSwipe: swipe,
-    onMove: (step, velocity) => macPointer.moveBy(toScreens(accelerate(step, velocity))),
+    onEnd: macPointer.release,
   })
 
-  /** `pictureSize` is that of the picture under the fingers, before any zoom. */
-  function land(fingers: Finger[], pictureSize: Size): void {
-    picture = pictureSize
-    glide.stop()
-    strokes.land(fingers)
-  }
-
-  function cancel(): void {
-    glide.stop()
-    strokes.cancel()
-  }
-
-  const zoomTo = (zoom: number) => pointerStore.setState({ zoom })
-
-  return { land, move: strokes.move, lift: strokes.lift, cancel, swipe, zoomTo }
+  return { ...strokes, swipe }
 }

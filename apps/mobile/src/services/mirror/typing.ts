@@ -58,6 +58,16 @@ export function toTypingEvents(text: string): MacInput[] {
   return events
 }
 
+/** The reverse of `toTypingEvents`: what the text would be after the event. */
+export function applyTyping(text: string, event: MacInput): string {
+  if (event.kind === 'text') return text + event.text
+  if (event.kind !== 'key' || event.modifiers.length > 0) return text
+  if (event.key === 'delete') return split(text).slice(0, -1).join('')
+
+  const isOfKey = (character: string) => KEYS_BY_CHARACTER[character] === event.key
+  return text + (Object.keys(KEYS_BY_CHARACTER).find(isOfKey) ?? '')
+}
+
 /** The key that types this character on a US keyboard, if one does. */
 export function findKey(character: string): { key: string; modifiers: Modifier[] } | undefined {
   const namedKey = character === ' ' ? 'space' : KEYS_BY_CHARACTER[character]

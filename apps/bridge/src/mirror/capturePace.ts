@@ -1,0 +1,60 @@
+import type { CaptureRequest } from './desktop'
+
+/** 30 frames a second. */
+const LEAST_FRAME_GAP_MS = 33
+
+/** The waits after capturing where the picture last changed, and after capturing all of it. */
+const AFTER_INPUT = { lastsMs: 300, recentMs: 5, allMs: 50 }
+const AFTER_CHANGE = { lastsMs: 2000, recentMs: 33, allMs: 250 }
+
+/** A key's echo is usually next to the last one, so the cheap captures get a head start. */
+const ECHO_MS = 20
+
+/** A still screen spends about this share of the time in capture, however slow a capture is. */
+const STILL_CAPTURE_SHARE = 0.07
+const MAX_STILL_WAIT_MS = 1000
+
+/** Decides when to capture next, and how much. Capturing is most of what the mirror costs the Mac. */
+export function createCapturePace() {
+  let inputAt = -Infinity
+  let changedAt = performance.now()
+  let nextFrameAt = -Infinity
+  const dueAt = { recent: Infinity, all: -Infinity }
+
+  function findWaits(now: number, captureMs: number) {
+    if (now - inputAt < AFTER_INPUT.lastsMs) return AFTER_INPUT
+    if (now - changedAt < AFTER_CHANGE.lastsMs) return AFTER_CHANGE
+
+    const stillMs = Math.max(captureMs / STILL_CAPTURE_SHARE, AFTER_CHANGE.allMs)
+    return { recentMs: Infinity, allMs: Math.min(stillMs, MAX_STILL_WAIT_MS) }
+  }
+
+  function planNext(): { waitMs: number; scope: CaptureRequest['scope'] } {
+    const now = performance.now()
+    const startAt = Math.max(Math.min(dueAt.recent, dueAt.all), nextFrameAt, now)
+    return { waitMs: startAt - now, scope: dueAt.all <= startAt ? 'all' : 'recent' }
+  }
+
+  function noteCapture(scope: CaptureRequest['scope'], startedAt: number, hasChanged: boolean) {
+    const now = performance.now()
+    if (hasChanged) {
+      changedAt = now
+      nextFrameAt = startedAt + LEAST_FRAME_GAP_MS
+    }
+
+    const { recentMs, allMs } = findWaits(now, now - startedAt)
+    dueAt.recent = startedAt + recentMs
+    if (scope === 'all') dueAt.all = now + allMs
+  }
+
+  function noteInput(): void {
+    inputAt = changedAt = dueAt.recent = performance.now()
+    dueAt.all = Math.min(dueAt.all, inputAt + ECHO_MS)
+  }
+
+  function captureAllNext(): void {
+    dueAt.all = -Infinity
+  }
+
+  return { planNext, noteCapture, noteInput, captureAllNext }
+}

@@ -1,0 +1,84 @@
+import {
+  areaOf,
+  bottomOf,
+  intersectRects,
+  MAX_STACKED_PATCHES,
+  padRect,
+  type Rect,
+  rectBetween,
+  rightOf,
+  stackPatches,
+  uniteRects,
+} from '@farperch/protocol'
+
+/** JPEG works in blocks of this size. A patch on their grid decodes as the whole frame would. */
+const JPEG_BLOCK_PX = 16
+/** How far sharp's Lanczos filter spreads a changed pixel when it shrinks the picture. */
+const RESIZE_REACH_PX = 3
+const MAX_PATCHES_A_FRAME = 4
+
+type Size = Pick<Rect, 'width' | 'height'>
+
+function toFrameBlocks(change: Rect, captured: Size, frame: Size): Rect {
+  const across = frame.width / captured.width
+  const down = frame.height / captured.height
+  const reach = across === 1 ? 0 : RESIZE_REACH_PX
+  const blockStart = (place: number) => Math.floor((place - reach) / JPEG_BLOCK_PX) * JPEG_BLOCK_PX
+  const blockEnd = (place: number) => Math.ceil((place + reach) / JPEG_BLOCK_PX) * JPEG_BLOCK_PX
+
+  return rectBetween(
+    Math.max(blockStart(change.x * across), 0),
+    Math.max(blockStart(change.y * down), 0),
+    Math.min(blockEnd(rightOf(change) * across), frame.width),
+    Math.min(blockEnd(bottomOf(change) * down), frame.height),
+  )
+}
+
+/** Patches that touch become one. Scaled on the phone, their shared edge could show the old picture. */
+function addPatch(patches: Rect[], added: Rect): Rect[] {
+  const outline = padRect(added, 1)
+  const touched = patches.find((patch) => areaOf(intersectRects(patch, outline)) > 0)
+  if (!touched) return [...patches, added]
+
+  const others = patches.filter((patch) => patch !== touched)
+  return addPatch(others, uniteRects(touched, added))
+}
+
+/** Covers two of the candidates with one patch: the two that add least to what is being sent. */
+function mergeCheapestPair(patches: Rect[], candidates: Rect[]): Rect[] {
+  const areaBeingSent = (rect: Rect) => (patches.includes(rect) ? areaOf(rect) : 0)
+  const merges = candidates.flatMap((one, index) =>
+    candidates.slice(index + 1).map((other) => {
+      const merged = uniteRects(one, other)
+      return { merged, cost: areaOf(merged) - areaBeingSent(one) - areaBeingSent(other) }
+    }),
+  )
+
+  const cheapest = merges.reduce((best, merge) => (merge.cost < best.cost ? merge : best))
+  return addPatch(patches, cheapest.merged)
+}
+
+const keepFew = (patches: Rect[]) =>
+  patches.length > MAX_PATCHES_A_FRAME ? mergeCheapestPair(patches, patches) : patches
+
+interface Plan {
+  /** In the captured picture's pixels. */
+  changes: Rect[]
+  captured: Size
+  frame: Size
+  /** The patches that the phone is showing. */
+  stack: Rect[]
+}
+
+/** The few rectangles of the frame to send, which cover the changes and keep the stack small. */
+export function planPatches({ changes, captured, frame, stack }: Plan): Rect[] {
+  let patches: Rect[] = []
+
+  for (const change of changes) {
+    patches = keepFew(addPatch(patches, toFrameBlocks(change, captured, frame)))
+  }
+  while (stackPatches(stack, patches).length > MAX_STACKED_PATCHES) {
+    patches = keepFew(mergeCheapestPair(patches, stackPatches(stack, patches)))
+  }
+  return patches
+}

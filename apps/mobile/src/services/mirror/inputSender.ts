@@ -1,0 +1,56 @@
+import { createInputQueue, hasCode, type MacInput } from '@farperch/protocol'
+
+import type { MacKeyboardStore } from '../../stores/macKeyboardStore'
+import type { MirrorStore } from '../../stores/mirrorStore'
+import type { RunInBackground } from '../common/toasts'
+import { type Connection, offlineError } from '../connection/connection'
+import { applyTyping } from './typing'
+
+export const INPUT_LATE_MS = 1000
+
+export type SendInput = (event: MacInput) => void
+
+interface Dependencies {
+  connection: Connection
+  mirrorStore: MirrorStore
+  macKeyboardStore: MacKeyboardStore
+  runInBackground: RunInBackground
+}
+
+export function createInputSender(dependencies: Dependencies) {
+  const { connection, mirrorStore, macKeyboardStore, runInBackground } = dependencies
+  const queue = createInputQueue(deliver)
+
+  function noteLateness(): void {
+    mirrorStore.setState({ isInputLate: true })
+    connection.nudge()
+  }
+
+  function noteFailure(events: MacInput[], error: unknown): void {
+    // The field must not show as typed what the Mac may not have.
+    macKeyboardStore.setState({ typed: '' })
+    if (!hasCode(error, 'offline')) return
+
+    const unconfirmedText = events.reduce(applyTyping, mirrorStore.getState().unconfirmedText)
+    mirrorStore.setState({ unconfirmedText })
+  }
+
+  async function deliver(events: MacInput[]): Promise<void> {
+    const lateTimer = setTimeout(noteLateness, INPUT_LATE_MS)
+    try {
+      // Input is never kept for later, when it would land on some other screen.
+      if (mirrorStore.getState().feed.status !== 'live') throw offlineError()
+      await connection.call('input.event', { events })
+    } catch (error) {
+      noteFailure(events, error)
+      throw error
+    } finally {
+      clearTimeout(lateTimer)
+      mirrorStore.setState({ isInputLate: false })
+    }
+  }
+
+  const send: SendInput = (event) => runInBackground(queue.add(event))
+
+  return { send, dismissUnconfirmed: () => mirrorStore.setState({ unconfirmedText: '' }) }
+}
