@@ -201,3 +201,12 @@ describe('from Changes', () => {
     expect(bridge.received('git.diff')).toMatchObject([{ path: EDITED.path, commitId: COMMIT.id }])
   })
 })
+
+test('a relative link in a Markdown file opens the file that it names', async () => {
+  const { tap } = await renderFile('docs/guide.md', 'Start at [main](../Sources/main.swift#L3).')
+
+  await tap('main', 'link')
+
+  expect(screen.getByRole('button', { name: 'Ask about line 3' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Line 3: print/ })).toBeOnTheScreen()
+})

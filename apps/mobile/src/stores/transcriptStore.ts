@@ -2,10 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Turn } from '../types/chat'
 
-/** A message to open at, such as a search result. */
+/** A search result to open at. */
 export interface Landing {
   turnId: string
   role: 'user' | 'agent'
+  /** What was searched for, folded. */
+  words: string[]
 }
 
 /** The stretch of the current session that is loaded. */

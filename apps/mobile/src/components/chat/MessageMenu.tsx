@@ -1,33 +1,70 @@
 import Copy from 'lucide-react-native/icons/copy'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Share from 'lucide-react-native/icons/share'
+import TextCursor from 'lucide-react-native/icons/text-cursor'
+import { useState } from 'react'
+import { Platform } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
 import type { Block } from '../../services/chat/transcript/blocks'
+import { toPlainText } from '../../services/code/markdown/blocks'
+import { parseMarkdown } from '../../services/code/markdown/markdownStream'
+import { textVariants } from '../../theme'
+import type { Prompt } from '../../types/chat'
 import { ActionSheet } from '../ui/ActionSheet'
+import { Input } from '../ui/Input'
+import { Sheet } from '../ui/Sheet'
+import { Text } from '../ui/Text'
 
-/** Acts on the whole message that the pressed block is part of. */
-export function MessageMenu({ block, onClose }: { block: Block; onClose: () => void }) {
+/** On iOS a selectable Text can only be copied whole. On Android a read-only input takes no touches. */
+function SelectableText({ text }: { text: string }) {
+  if (Platform.OS !== 'ios') return <Text selectable>{text}</Text>
+
+  return <Input readOnly multiline scrollEnabled={false} value={text} style={textVariants.body} />
+}
+
+/** Acts on the whole message that the pressed block is part of. It is closed while there is none. */
+export function MessageMenu({ block, onClose }: { block?: Block; onClose: () => void }) {
   const { device, settings } = useApp()
-  const { transcript } = useMac().chat
-  const isPrompt = block.kind === 'prompt'
-  const readText = () => (isPrompt ? block.prompt.text : transcript.readReplyText(block.turnId))
-  const share = useAction(() => device.share(readText()))
+  const { chat, composer, sessions } = useMac()
+  const [textToSelect, setTextToSelect] = useState<string>()
+  const share = useAction((text: string) => device.share(text))
+  const edit = useAction((prompt: Prompt) =>
+    composer.drafts.restore(sessions.store.getState().current.id, prompt),
+  )
 
-  function copy(): void {
-    device.clipboard.write(readText())
+  function copy(text: string): void {
+    device.clipboard.write(text)
     settings.playHaptic('tap')
   }
 
+  if (textToSelect !== undefined) {
+    return (
+      <Sheet title="Select text" onClose={() => setTextToSelect(undefined)}>
+        <SelectableText text={textToSelect} />
+      </Sheet>
+    )
+  }
+  if (!block) return null
+
+  const prompt = 'prompt' in block ? block.prompt : undefined
+  const text = prompt?.text ?? chat.transcript.readReplyText(block.turnId)
+  const actions = [
+    { label: 'Copy', icon: Copy, onPress: () => copy(text) },
+    {
+      label: 'Select text',
+      icon: TextCursor,
+      onPress: () => setTextToSelect(prompt ? text : toPlainText(parseMarkdown(text))),
+    },
+    { label: 'Share', icon: Share, onPress: () => share.run(text) },
+  ]
+  if (prompt) {
+    actions.unshift({ label: 'Edit and send again', icon: Pencil, onPress: () => edit.run(prompt) })
+  }
+
   return (
-    <ActionSheet
-      title={isPrompt ? 'Your prompt' : 'Reply'}
-      onClose={onClose}
-      actions={[
-        { label: 'Copy', icon: Copy, onPress: copy },
-        { label: 'Share', icon: Share, onPress: share.run },
-      ]}
-    />
+    <ActionSheet title={prompt ? 'Your prompt' : 'Reply'} onClose={onClose} actions={actions} />
   )
 }

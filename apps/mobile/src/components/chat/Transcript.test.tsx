@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
+import { Platform, StyleSheet } from 'react-native'
 
+import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { afterTest } from '../../../../../test/support/afterTest'
 import { happen, renderChatAfterPrompt } from '../../../../../test/support/renderApp'
 import { approvalChunk, END_CHUNK, textChunk } from '../../../../../test/support/replies'
 import { fonts } from '../../theme'
@@ -33,6 +36,48 @@ describe('prose', () => {
     await renderReply(textChunk('`tides` is **sorted**.'), END_CHUNK)
 
     expect(await screen.findByText('sorted')).toHaveStyle({ fontFamily: fonts.strong })
+  })
+
+  test.each([
+    ['ios', 'italic'],
+    ['android', undefined],
+  ])('on %s, italics have the font style %s', async (os, fontStyle) => {
+    afterTest(jest.replaceProperty(Platform, 'OS', os).restore)
+
+    await renderReply(textChunk('It is *late*.'), END_CHUNK)
+
+    expect(StyleSheet.flatten(screen.getByText('late').props.style).fontStyle).toBe(fontStyle)
+  })
+
+  test.each([
+    ['ios', (text) => screen.getByDisplayValue(text).props.readOnly],
+    ['android', (text) => screen.getByText(text).props.selectable],
+  ])('on %s, a reply’s text can be selected', async (os, isSelectable) => {
+    afterTest(jest.replaceProperty(Platform, 'OS', os).restore)
+    const { user, tap } = await renderReply(textChunk('**First.**\n\n- Second.'), END_CHUNK)
+
+    await user.longPress(await screen.findByText('Second.'))
+    await tap('Select text')
+
+    expect(isSelectable('First. • Second.')).toBe(true)
+  })
+
+  test.each([
+    `[main.swift:3](${TIDES.path}/Sources/main.swift:3)`,
+    '[main.swift:3](Sources/main.swift#L3)',
+    '`main.swift:3`',
+  ])('path %# opens its file at its line', async (markdown) => {
+    const { tap } = await renderReply(textChunk(`See ${markdown}.`), END_CHUNK)
+
+    await tap('main.swift:3', 'link')
+
+    expect(screen.getByRole('button', { name: 'Ask about line 3' })).toBeOnTheScreen()
+  })
+
+  test('only code that names a file of the project is a link', async () => {
+    await renderReply(textChunk('`README.md`, `Gone.swift` and `tides.count`'), END_CHUNK)
+
+    expect(await screen.findByRole('link')).toHaveTextContent('README.md')
   })
 
   test('a link opens', async () => {
@@ -89,5 +134,31 @@ describe('a session that is not on screen', () => {
     await happen(() => phone.conditions.setState({ isInBackground: false }))
 
     expect(screen.getByRole('button', { name: 'Finished: Sort the tides' })).toBeOnTheScreen()
+  })
+})
+
+describe('a prompt', () => {
+  const PROMPT =
+    'Why *.swift and `nil`?\n```\nmake\n```\n\nFrom Sources/Tide.swift:8:\n```\nlet a\n```'
+
+  test('shows its code as code, its quote as a chip, and the rest as typed', async () => {
+    await renderChatAfterPrompt(PROMPT)
+    const bubble = within(screen.getByTestId('message'))
+
+    expect(bubble.getByText('Why *.swift and nil?')).toBeOnTheScreen()
+    expect(bubble.getByRole('button', { name: 'Copy code' })).toBeOnTheScreen()
+    expect(bubble.getByRole('button', { name: 'Quote from Tide.swift:8' })).toBeOnTheScreen()
+  })
+
+  test('goes back to the draft with "Edit and send again"', async () => {
+    const { user, tap } = await renderChatAfterPrompt(PROMPT)
+
+    await user.longPress(screen.getByTestId('message'))
+    await tap('Edit and send again')
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+      'Why *.swift and `nil`?\n```\nmake\n```',
+    )
+    expect(screen.getByRole('button', { name: 'Remove Tide.swift:8' })).toBeOnTheScreen()
   })
 })

@@ -1,8 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { type ReactNode, useCallback } from 'react'
+import type { FileMention } from '@farperch/protocol'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { type ReactNode, useCallback, useMemo } from 'react'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
+import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
+import { type LinkHandler, MarkdownLinks } from '../code/markdown/Runs'
 import { TranscriptList } from './TranscriptList'
 
 interface Props {
@@ -11,10 +14,24 @@ interface Props {
   whenEmpty: ReactNode
 }
 
+function useChatLinks(): LinkHandler | undefined {
+  const navigation = useNavigation()
+  const projectPath = useChatProjectPath()
+
+  // Every link on screen is drawn again when this changes.
+  return useMemo(() => {
+    if (!projectPath) return undefined
+
+    const openFile = (file: FileMention) => navigation.navigate('File', { ...file, projectPath })
+    return { projectPath, folder: projectPath, openFile }
+  }, [navigation, projectPath])
+}
+
 export function Transcript({ header, whenEmpty }: Props) {
   const { transcriptStore, attention } = useMac().chat
   const loadCount = useStore(transcriptStore, (state) => state.loadCount)
   const isEmpty = useStore(transcriptStore, ({ turns }) => turns.length === 0)
+  const links = useChatLinks()
 
   useFocusEffect(
     useCallback(() => {
@@ -23,7 +40,13 @@ export function Transcript({ header, whenEmpty }: Props) {
     }, [attention]),
   )
 
-  if (!isEmpty) return <TranscriptList key={loadCount} header={header} />
+  if (!isEmpty) {
+    return (
+      <MarkdownLinks value={links}>
+        <TranscriptList key={loadCount} header={header} />
+      </MarkdownLinks>
+    )
+  }
 
   return (
     <>

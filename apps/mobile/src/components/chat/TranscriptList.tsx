@@ -16,8 +16,8 @@ import { useFollowEnd } from '../../hooks/common/useFollowEnd'
 import { useMac } from '../../hooks/common/useMac'
 import { useSlidingHeader } from '../../hooks/common/useSlidingHeader'
 import type { Block } from '../../services/chat/transcript/blocks'
+import { findLandingBlock } from '../../services/chat/transcript/landing'
 import { createTranscriptReader } from '../../services/chat/transcript/transcriptBlocks'
-import type { Landing } from '../../stores/transcriptStore'
 import { space } from '../../theme'
 import { JumpToEndButton } from '../ui/JumpToEndButton'
 import { SLIDING_HEADER_HEIGHT, SlidingHeader } from '../ui/SlidingHeader'
@@ -27,20 +27,18 @@ import { MessageMenu } from './MessageMenu'
 const keyOf = (block: Block) => block.key
 const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
 
-/** A landing's turn is the first that is loaded, and its prompt is that turn's first block. */
-function findLandingIndex(blocks: Block[], { role }: Landing): number {
-  const firstProse = blocks.findIndex(({ kind }) => kind === 'prose')
-  return role === 'user' ? 0 : Math.max(firstProse, 0)
-}
+/** Shows a little of what comes before a search result. */
+const LANDING_PLACE = { viewOffset: -96 }
 
 export function TranscriptList({ header }: { header?: ReactNode }) {
   const { transcriptStore, transcript } = useMac().chat
   const { turns, hasLater, landing } = useStore(transcriptStore)
   const [readBlocks] = useState(createTranscriptReader)
   const blocks = useMemo(() => readBlocks({ turns, hasLater }), [readBlocks, turns, hasLater])
-  const [firstIndex] = useState(() =>
-    landing ? findLandingIndex(blocks, landing) : blocks.length - 1,
-  )
+  const [foundKey] = useState(() => landing && findLandingBlock(blocks, landing)?.key)
+  // FlashList goes back to this index during its first moments, so it must follow a page that loads then.
+  const firstIndex = landing ? blocks.findIndex(({ key }) => key === foundKey) : blocks.length - 1
+  const markedKey = landing && foundKey
 
   const list = useRef<FlashListRef<Block>>(null)
   const { isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
@@ -71,9 +69,15 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
   )
   const renderItem = useCallback(
     ({ item }: { item: Block }) => (
-      <BlockRow block={item} isOpen={folds[item.key]} onFold={onFold} onLongPress={setMenuBlock} />
+      <BlockRow
+        block={item}
+        isOpen={folds[item.key]}
+        isFound={item.key === markedKey}
+        onFold={onFold}
+        onLongPress={setMenuBlock}
+      />
     ),
-    [folds, onFold],
+    [folds, markedKey, onFold],
   )
 
   return (
@@ -91,6 +95,7 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         initialScrollIndex={firstIndex}
+        initialScrollIndexParams={landing && LANDING_PLACE}
         onStartReached={loadEarlier.run}
         onEndReached={hasLater ? loadLater.run : undefined}
         keyboardDismissMode="interactive"
@@ -101,7 +106,7 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
       {(isAwayFromEnd || hasLater) && (
         <JumpToEndButton onPress={hasLater ? loadEnd.run : jumpToEnd} />
       )}
-      {menuBlock && <MessageMenu block={menuBlock} onClose={() => setMenuBlock(undefined)} />}
+      <MessageMenu block={menuBlock} onClose={() => setMenuBlock(undefined)} />
     </View>
   )
 }

@@ -2,8 +2,7 @@ import { Fragment, memo, useDeferredValue } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { highlightSlice } from '../../services/code/highlight'
-import { findLanguage, type Language } from '../../services/code/languages'
-import type { CodeBlock } from '../../services/code/markdown/blocks'
+import { type CodeBlock, languageOfSlice } from '../../services/code/markdown/codeBlock'
 import type { CodeSlice } from '../../services/code/slices'
 import { space } from '../../theme'
 import { CopyButton } from '../ui/CopyButton'
@@ -16,42 +15,43 @@ const URGENT_SLICES_AT_EACH_END = 3
 
 interface SliceProps {
   slice: CodeSlice
-  language?: Language
+  code: CodeBlock
   isUrgent: boolean
 }
 
-function ColouredSlice({ slice, language, isUrgent }: SliceProps) {
+function ColouredSlice({ slice, code, isUrgent }: SliceProps) {
   const isColoured = useDeferredValue(true, isUrgent)
 
   return (
     <Text variant="code">
-      {highlightSlice(slice, isColoured ? language : undefined).map((spans, index) => (
-        <Fragment key={index}>
-          {index > 0 && '\n'}
-          <Spans spans={spans} />{' '}
-        </Fragment>
-      ))}
+      {highlightSlice(slice, isColoured ? languageOfSlice(code, slice) : undefined).map(
+        (spans, index) => (
+          <Fragment key={index}>
+            {index > 0 && '\n'}
+            <Spans spans={spans} />{' '}
+          </Fragment>
+        ),
+      )}
     </Text>
   )
 }
 
 const Slice = memo(ColouredSlice, (before, after) => before.slice === after.slice)
 
-export function CodeCard({ code: { label, slices } }: { code: CodeBlock }) {
-  const language = findLanguage(label)
+export function CodeCard({ code }: { code: CodeBlock }) {
+  const { label, slices } = code
   const isUrgent = (index: number) =>
     Math.min(index, slices.length - 1 - index) < URGENT_SLICES_AT_EACH_END
-  const readCode = () => slices.flatMap(({ lines }) => lines).join('\n')
 
   return (
     <CodeFrame
       label={label || 'Code'}
-      buttons={<CopyButton label="Copy code" readText={readCode} />}
+      buttons={<CopyButton label="Copy code" readText={() => code.text} />}
     >
       <ScrollView horizontal>
         <View style={styles.lines}>
           {slices.map((slice, index) => (
-            <Slice key={index} slice={slice} language={language} isUrgent={isUrgent(index)} />
+            <Slice key={index} slice={slice} code={code} isUrgent={isUrgent(index)} />
           ))}
         </View>
       </ScrollView>

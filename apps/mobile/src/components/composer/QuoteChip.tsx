@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { extendCode, startCode } from '../../services/code/markdown/blocks'
+import { toCodeBlock } from '../../services/code/markdown/codeBlock'
 import { isFromFile, labelOfQuote } from '../../services/code/quotes'
 import { centered, colors, maxTextScales, outline, radius, row, space } from '../../theme'
 import type { Quote } from '../../types/draft'
@@ -25,7 +25,7 @@ function iconOf(quote: Quote) {
 }
 
 function QuoteSheet({ quote, onClose }: { quote: Quote; onClose: () => void }) {
-  const [code] = useState(() => extendCode(startCode(quote.language), quote.text.split('\n')))
+  const [code] = useState(() => toCodeBlock(quote.text, quote.language))
 
   return (
     <Sheet title={quote.source} onClose={onClose}>

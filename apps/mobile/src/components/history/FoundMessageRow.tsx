@@ -27,8 +27,9 @@ export function FoundMessageRow({ session, message, words, day }: Props) {
   const showTab = useShowTab()
 
   const open = useAction(async () => {
-    await history.search.openAt(message)
+    // The chat comes first, because a list that is out of sight cannot measure its way to the message.
     showTab('Chat')
+    await history.search.openAt(message, words)
   })
 
   return (

@@ -26,6 +26,16 @@ test('a list at its end follows new rows', async () => {
   expect(scrollToEnd).toHaveBeenCalled()
 })
 
+test('it scrolls again a frame later, when Android has mounted the new rows', async () => {
+  const { grow, scrollToEnd } = await renderListAtItsEnd()
+  await grow()
+  scrollToEnd.mockClear()
+
+  jest.advanceTimersByTime(17)
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1)
+})
+
 test.each([
   ['that was scrolled up', ({ scrollTo }) => scrollTo(1400)],
   ['under a finger', ({ fire }) => fire('onScrollBeginDrag')],

@@ -22,10 +22,24 @@ export function useFollowEnd<Item>(
   const [isEndInView, setIsEndInView] = useState(true)
   const viewport = useRef<Viewport>({ offset: 0, height: 0, contentHeight: 0 })
   const isDragged = useRef(false)
-  const stopFollowing = useCallback(() => setIsFollowing(false), [])
+  const repeatFrame = useRef(0)
+  const stopFollowing = useCallback(() => {
+    cancelAnimationFrame(repeatFrame.current)
+    setIsFollowing(false)
+  }, [])
 
   function scrollToEnd(): void {
-    list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+    const sendCommand = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+
+    // Android runs a frame's commands before it mounts that frame's rows, and so finds the old end.
+    sendCommand()
+    cancelAnimationFrame(repeatFrame.current)
+    repeatFrame.current = requestAnimationFrame(sendCommand)
+  }
+
+  function startDrag(): void {
+    cancelAnimationFrame(repeatFrame.current)
+    isDragged.current = true
   }
 
   function jumpToEnd(): void {
@@ -56,7 +70,7 @@ export function useFollowEnd<Item>(
         height: layoutMeasurement.height,
         contentHeight: contentSize.height,
       }),
-    onScrollBeginDrag: () => (isDragged.current = true),
+    onScrollBeginDrag: startDrag,
     onScrollEndDrag: () => (isDragged.current = false),
     onContentSizeChange: (_width, contentHeight) => resize({ contentHeight }),
     onLayout: ({ nativeEvent }) => resize({ height: nativeEvent.layout.height }),

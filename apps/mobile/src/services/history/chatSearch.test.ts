@@ -16,6 +16,7 @@ async function startWithPrompts(prompts) {
     reply: { ...NEW_REPLY, status: 'complete', isSettled: true },
   }))
   await createTurnTable(await paired.phone.device.openDatabase(), macId).insert(turns)
+  await sessions.refresh(turns[0].sessionId)
   return paired
 }
 
@@ -127,7 +128,11 @@ test('a result opens its session at that message', async () => {
   await mac.sessions.startNew()
   const { messages } = await mac.history.search.find('tide')
 
-  await mac.history.search.openAt(messages[0])
+  await mac.history.search.openAt(messages[0], ['tide'])
 
-  expect(mac.chat.transcriptStore.getState().turns[0].prompt.text).toBe('the tide')
+  expect(mac.chat.transcriptStore.getState()).toMatchObject({
+    sessionId: messages[0].sessionId,
+    landing: { turnId: 'turn-1' },
+    hasLater: true,
+  })
 })

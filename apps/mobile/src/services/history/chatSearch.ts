@@ -51,7 +51,7 @@ export function listMatches({ words, messages }: SearchResult, sessions: Session
   return [...inTitles, ...inMessages]
 }
 
-/** Searches what this phone has saved, so it needs no link to the Mac. */
+/** Searches what this phone has saved, so it needs no connection to the Mac. */
 export function createChatSearch({ searchTable, sessions, transcript }: Dependencies) {
   /** The messages that hold every word of the query, in any order. */
   async function find(query: string, agentId?: AgentId): Promise<SearchResult> {
@@ -63,9 +63,9 @@ export function createChatSearch({ searchTable, sessions, transcript }: Dependen
     return { words, messages, hasMore: found.length > messages.length }
   }
 
-  async function openAt({ sessionId, turnId, role }: FoundMessage): Promise<void> {
+  async function openAt({ sessionId, turnId, role }: FoundMessage, words: string[]): Promise<void> {
     await sessions.open(sessionId)
-    await transcript.load({ turnId, role })
+    await transcript.load({ turnId, role, words })
   }
 
   return { find, openAt }

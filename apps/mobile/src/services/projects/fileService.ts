@@ -1,9 +1,9 @@
-import { type FileImage, FOLDER_PAGE_SIZE, type FolderEntry } from '@farperch/protocol'
+import { type FileImage, FOLDER_PAGE_SIZE, type FolderEntry, hasCode } from '@farperch/protocol'
 
+import { findLanguageOfFile } from '../code/languages'
+import { isImagePath, resolvePath } from '../common/paths'
 import type { Connection } from '../connection/connection'
 import { projectKey, type Queries } from '../connection/queries'
-
-const IMAGE_EXTENSION = /\.(png|jpe?g|gif|webp)$/i
 
 type FileContent = { size: number } & ({ text: string } | { image: FileImage })
 
@@ -28,7 +28,7 @@ export function createFileService({ connection, queries }: Dependencies) {
   }
 
   async function read(path: string): Promise<FileContent> {
-    const reading = IMAGE_EXTENSION.test(path)
+    const reading = isImagePath(path)
       ? connection.call('fs.image', { path }).then((image) => ({ image }))
       : connection.call('fs.read', { path })
 
@@ -50,5 +50,29 @@ export function createFileService({ connection, queries }: Dependencies) {
     return connection.call('fs.search', { path: projectPath, query })
   }
 
-  return { listFolder, read, findNames, findText }
+  async function isFile(path: string): Promise<boolean> {
+    try {
+      await connection.call('fs.size', { path })
+      return true
+    } catch (error) {
+      if (hasCode(error, 'offline')) throw error
+
+      return false
+    }
+  }
+
+  /** The file at this path, or else the project's only file whose path ends with it. */
+  async function locate(projectPath: string, name: string): Promise<string | null> {
+    const path = resolvePath(projectPath, name)
+    if (await isFile(path)) return path
+    // Code such as `tides.count` is not worth listing the project's files for.
+    if (!findLanguageOfFile(name) && !isImagePath(name)) return null
+
+    const ending = `/${name}`.normalize('NFC')
+    const matches = await findNames(projectPath, name)
+    const [first, second] = matches.filter((match) => match.path.normalize('NFC').endsWith(ending))
+    return first && !second ? first.path : null
+  }
+
+  return { listFolder, read, locate, findNames, findText }
 }

@@ -2,7 +2,10 @@ import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import { StyleSheet, View } from 'react-native'
 
-import type { ItemBlock, MarkdownBlock } from '../../../services/code/markdown/blocks'
+import { useTextScale } from '../../../hooks/common/useTextScale'
+import type { MarkdownBlock } from '../../../services/code/markdown/blocks'
+import type { Container } from '../../../services/code/markdown/containers'
+import { readRuns } from '../../../services/code/markdown/inline'
 import { colors, space } from '../../../theme'
 import { Icon } from '../../ui/Icon'
 import { Text } from '../../ui/Text'
@@ -11,14 +14,14 @@ import { Runs } from './Runs'
 import { Table } from './Table'
 
 const DEEPEST_SERIF_HEADING = 3
+const BLOCK_GAP = 10
+const ITEM_GAP = 6
+const DIGIT_WIDTH = 10
+const MARKER_PADDING = 6
 
-function ItemMarker({ item: { number, isChecked } }: { item: ItemBlock }) {
+function ItemMarker({ item: { number, isChecked } }: { item: Container }) {
   if (isChecked === undefined) {
-    return (
-      <Text tone="faint" style={styles.bullet}>
-        {number === undefined ? '•' : `${number}.`}
-      </Text>
-    )
+    return <Text tone="faint">{number === undefined ? '•' : `${number}.`}</Text>
   }
 
   return (
@@ -37,22 +40,27 @@ function ItemMarker({ item: { number, isChecked } }: { item: ItemBlock }) {
   )
 }
 
-export function MarkdownStack({ blocks }: { blocks: MarkdownBlock[] }) {
+/** A quote's bar, which runs on through the gap to its last block, or the room for an item's marker. */
+function Gutter({ container, gap }: { container: Container; gap: number }) {
+  const textScale = useTextScale()
+  const { type, startsHere, number = 0 } = container
+  const marginTop = startsHere ? gap : 0
+  if (type === 'quote') return <View style={[styles.quoteBar, { marginTop }]} />
+
+  const width = (String(number).length * DIGIT_WIDTH + MARKER_PADDING) * textScale
   return (
-    <View style={styles.stack}>
-      {blocks.map((block, index) => (
-        <MarkdownView key={index} block={block} />
-      ))}
+    <View style={[styles.marker, { width, marginTop }]}>
+      {startsHere && <ItemMarker item={container} />}
     </View>
   )
 }
 
-export function MarkdownView({ block }: { block: MarkdownBlock }) {
+function LeafView({ block }: { block: MarkdownBlock }) {
   switch (block.type) {
     case 'paragraph':
       return (
         <Text>
-          <Runs runs={block.runs} />
+          <Runs runs={block.content} />
         </Text>
       )
     case 'heading':
@@ -62,23 +70,14 @@ export function MarkdownView({ block }: { block: MarkdownBlock }) {
           variant={block.depth <= DEEPEST_SERIF_HEADING ? 'heading' : 'strong'}
           style={styles.heading}
         >
-          <Runs runs={block.runs} />
+          <Runs runs={block.content} />
         </Text>
       )
-    case 'item':
+    case 'definition':
       return (
-        <View style={styles.item}>
-          <ItemMarker item={block} />
-          <View style={styles.itemContent}>
-            <MarkdownStack blocks={block.children} />
-          </View>
-        </View>
-      )
-    case 'quote':
-      return (
-        <View style={styles.quote}>
-          <MarkdownStack blocks={block.children} />
-        </View>
+        <Text variant="small" tone="faint">
+          <Runs runs={readRuns(block.text)} />
+        </Text>
       )
     case 'code':
       return <CodeCard code={block} />
@@ -89,13 +88,39 @@ export function MarkdownView({ block }: { block: MarkdownBlock }) {
   }
 }
 
+/** One block, with the gap above it. */
+export function MarkdownView({ block }: { block: MarkdownBlock }) {
+  const gap = block.containers.some(({ type }) => type === 'item') ? ITEM_GAP : BLOCK_GAP
+
+  return (
+    <View style={styles.block}>
+      {block.containers.map((container, depth) => (
+        <Gutter key={depth} container={container} gap={gap} />
+      ))}
+      <View style={[styles.leaf, { paddingTop: gap }]}>
+        <LeafView block={block} />
+      </View>
+    </View>
+  )
+}
+
+export function MarkdownStack({ blocks }: { blocks: MarkdownBlock[] }) {
+  return (
+    <View style={styles.stack}>
+      {blocks.map((block, index) => (
+        <MarkdownView key={index} block={block} />
+      ))}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
-  stack: { gap: 6 },
+  stack: { marginTop: -ITEM_GAP },
+  block: { flexDirection: 'row' },
+  leaf: { flex: 1 },
   heading: { paddingTop: space.xs },
-  item: { flexDirection: 'row', gap: space.sm },
-  itemContent: { flex: 1 },
-  bullet: { minWidth: 16, textAlign: 'center' },
+  marker: { alignItems: 'center', marginRight: space.sm },
   checkbox: { paddingTop: 3 },
-  quote: { paddingLeft: space.md, borderLeftWidth: 3, borderColor: colors.borderTop },
+  quoteBar: { width: 3, marginRight: space.md, backgroundColor: colors.borderTop },
   rule: { height: 1, marginVertical: space.xs, backgroundColor: colors.border },
 })

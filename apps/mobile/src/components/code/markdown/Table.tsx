@@ -1,7 +1,8 @@
+import { memo } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useTextScale } from '../../../hooks/common/useTextScale'
-import type { TableBlock } from '../../../services/code/markdown/blocks'
+import type { Alignment, TableBlock } from '../../../services/code/markdown/blocks'
 import type { Run } from '../../../services/code/markdown/inline'
 import { codeSurface, colors, space } from '../../../theme'
 import { Text } from '../../ui/Text'
@@ -10,22 +11,33 @@ import { Runs } from './Runs'
 const CHARACTER_WIDTH = 8.2
 const CELL_PADDING = 10
 const MAX_COLUMN_CHARACTERS = 28
+const DOUBLE_WIDTH_CHARACTER = /[\u2600-\u27bf\u2e80-\ud7af\uff00-\uff60]/g
 
-const lengthOf = (runs: Run[] = []) => runs.reduce((length, run) => length + run.text.length, 0)
+const charactersIn = (runs: Run[] = []) =>
+  runs.reduce((count, { text }) => count + text.replace(DOUBLE_WIDTH_CHARACTER, '  ').length, 0)
+
+interface CellProps {
+  runs: Run[]
+  isHeader: boolean
+  width?: number
+  textAlign?: Alignment
+}
+
+const Cell = memo(function Cell({ runs, isHeader, width, textAlign }: CellProps) {
+  return (
+    <Text variant={isHeader ? 'smallStrong' : 'small'} style={[styles.cell, { width, textAlign }]}>
+      <Runs runs={runs} />
+    </Text>
+  )
+})
 
 export function Table({ table: { rows, alignments } }: { table: TableBlock }) {
   const textScale = useTextScale()
 
   // Each row is laid out alone, so the columns need their widths beforehand.
-  const columns = alignments.map((alignment, column) => {
-    const characters = Math.min(
-      Math.max(...rows.map((cells) => lengthOf(cells[column]))),
-      MAX_COLUMN_CHARACTERS,
-    )
-    return {
-      width: characters * CHARACTER_WIDTH * textScale + 2 * CELL_PADDING,
-      textAlign: alignment ?? 'left',
-    }
+  const widths = alignments.map((_, column) => {
+    const longest = Math.max(...rows.map((cells) => charactersIn(cells[column])))
+    return Math.min(longest, MAX_COLUMN_CHARACTERS) * CHARACTER_WIDTH * textScale + 2 * CELL_PADDING
   })
 
   return (
@@ -35,13 +47,13 @@ export function Table({ table: { rows, alignments } }: { table: TableBlock }) {
           {rows.map((cells, rowIndex) => (
             <View key={rowIndex} style={[styles.row, rowIndex === 0 && styles.header]}>
               {cells.map((runs, column) => (
-                <Text
+                <Cell
                   key={column}
-                  variant={rowIndex === 0 ? 'smallStrong' : 'small'}
-                  style={[styles.cell, columns[column]]}
-                >
-                  <Runs runs={runs} />
-                </Text>
+                  runs={runs}
+                  isHeader={rowIndex === 0}
+                  width={widths[column]}
+                  textAlign={alignments[column]}
+                />
               ))}
             </View>
           ))}

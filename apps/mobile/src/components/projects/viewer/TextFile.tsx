@@ -91,7 +91,7 @@ export function TextFile({ place, size, text, line }: Props) {
       )}
 
       {shown === 'nothing' && <Notice icon={File} title="This file is empty" />}
-      {shown === 'rendered' && <RenderedMarkdown text={text} />}
+      {shown === 'rendered' && <RenderedMarkdown place={place} text={text} />}
       {shown === 'source' && (
         <CodePane>
           <CodeList

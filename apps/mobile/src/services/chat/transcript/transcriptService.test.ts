@@ -1,6 +1,9 @@
-import { END_CHUNK, replyTo } from '../../../../../../test/support/replies'
+import { END_CHUNK, replyTo, textChunk } from '../../../../../../test/support/replies'
 import { startPairedApp } from '../../../../../../test/support/testApp'
 import { createTurnTable } from '../../../db/turnTable'
+import { plainTextOf } from '../../code/markdown/blocks'
+import { findLandingBlock } from './landing'
+import { createTranscriptReader } from './transcriptBlocks'
 import { PAGE_TURNS } from './transcriptService'
 
 const TURN_COUNT = 3 * PAGE_TURNS
@@ -46,11 +49,32 @@ test('an earlier page that is asked for twice is added once', async () => {
   expect(shown()).toEqual(range(PAGE_TURNS, TURN_COUNT))
 })
 
-test('from a landing, later pages follow on', async () => {
+test('a landing has the turns on both sides of it, and later pages follow on', async () => {
   const { load, loadLater, shown } = await startLongSession()
-  await load({ turnId: idOf(3), role: 'user' })
+  await load({ turnId: idOf(3), role: 'user', words: [] })
 
   await loadLater()
 
-  expect(shown()).toEqual(range(3, 3 + 2 * PAGE_TURNS))
+  expect(shown()).toEqual(range(0, 3 + 2 * PAGE_TURNS))
+})
+
+test('a landing in the last reply has a page of history above it', async () => {
+  const { load, shown } = await startLongSession()
+
+  await load({ turnId: idOf(TURN_COUNT - 1), role: 'agent', words: [] })
+
+  expect(shown()).toEqual(range(TURN_COUNT - 1 - PAGE_TURNS, TURN_COUNT))
+})
+
+test('a landing is on the paragraph that holds the most of its words', () => {
+  const reply = replyTo([
+    textChunk('A tide.\n\n- One\n- The **café’s** tide\n\nA tide.'),
+    END_CHUNK,
+  ])
+  const turn = { id: 'turn', prompt: { text: 'cafe tide', images: [] }, reply }
+  const blocks = createTranscriptReader()({ turns: [turn], hasLater: false })
+
+  const found = findLandingBlock(blocks, { turnId: 'turn', role: 'agent', words: ['cafe', 'tide'] })
+
+  expect(plainTextOf(found.markdown)).toBe('The café’s tide')
 })

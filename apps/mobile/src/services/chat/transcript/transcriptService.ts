@@ -10,6 +10,8 @@ import { markCutOff } from '../replyStates'
 import type { TurnService } from '../turnService'
 
 export const PAGE_TURNS = 12
+/** Each loaded turn adds to the cost of a chunk. Sending goes to the end, so it can let go of them. */
+const MAX_KEPT_TURNS = 4 * PAGE_TURNS
 
 interface Dependencies {
   connection: Connection
@@ -28,6 +30,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
   const { connection, turnTable, transcriptStore, sessionStore } = dependencies
   const { liveTurns, turnService, runInBackground } = dependencies
   const freshen = (turns: Turn[]) => turns.map((turn) => liveTurns.find(turn.id) ?? turn)
+  let latestReading: Promise<unknown> | undefined
 
   /** An agent can say more after its turn has ended. */
   function followLastTurn(): void {
@@ -43,20 +46,35 @@ export async function createTranscriptService(dependencies: Dependencies) {
     runInBackground(turnService.follow(last.id))
   }
 
+  async function readLastPage(sessionId: string) {
+    const turns = await turnTable.listLatest(sessionId, PAGE_TURNS)
+    return { turns, hasEarlier: turns.length === PAGE_TURNS, hasLater: false }
+  }
+
+  async function readPagesAround(sessionId: string, turnId: string) {
+    const later = await turnTable.listFrom({ id: turnId, sessionId }, PAGE_TURNS)
+    if (!later[0]) return readLastPage(sessionId)
+
+    const earlier = await turnTable.listBefore(later[0], PAGE_TURNS)
+    return {
+      turns: [...earlier, ...later],
+      hasEarlier: earlier.length === PAGE_TURNS,
+      hasLater: later.length === PAGE_TURNS,
+    }
+  }
+
   /** Shows the end of the current session or, with a landing, that message. */
   async function load(landing?: Landing): Promise<void> {
     const sessionId = sessionStore.getState().current.id
-    const turns = await (landing
-      ? turnTable.listFrom({ id: landing.turnId, sessionId }, PAGE_TURNS)
-      : turnTable.listLatest(sessionId, PAGE_TURNS))
-    if (sessionId !== sessionStore.getState().current.id) return
+    const reading = landing ? readPagesAround(sessionId, landing.turnId) : readLastPage(sessionId)
+    latestReading = reading
+    const pages = await reading
+    if (reading !== latestReading) return
 
-    const isFullPage = turns.length === PAGE_TURNS
     transcriptStore.setState(({ loadCount }) => ({
+      ...pages,
       sessionId,
-      turns: freshen(turns),
-      hasEarlier: landing !== undefined || isFullPage,
-      hasLater: landing !== undefined && isFullPage,
+      turns: freshen(pages.turns),
       landing,
       loadCount: loadCount + 1,
     }))
@@ -96,8 +114,9 @@ export async function createTranscriptService(dependencies: Dependencies) {
     const { sessionId, turns, hasLater } = transcriptStore.getState()
     if (sessionId !== turn.sessionId || turns.some(({ id }) => id === turn.id)) return
 
-    if (hasLater) runInBackground(load())
-    else transcriptStore.setState({ turns: [...freshen(turns), turn] })
+    const dropsOldPages = turns.length >= MAX_KEPT_TURNS && turn.reply.status === 'sending'
+    if (hasLater || dropsOldPages) runInBackground(load())
+    else transcriptStore.setState({ turns: [...freshen(turns), turn], landing: undefined })
   }
 
   function showChanges(): void {

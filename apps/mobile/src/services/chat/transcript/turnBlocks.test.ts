@@ -176,7 +176,7 @@ describe('text that runs past a full part', () => {
 
     const blocks = read(turnWith(replyTo([...bodies, END_CHUNK])), true)
 
-    expect(blocks.at(-1).markdown.runs).toEqual([{ text: 'High tide', isBold: true }])
+    expect(blocks.at(-1).markdown.content).toEqual([{ text: 'High tide', isBold: true }])
   })
 
   test('is copied with no seam', () => {

@@ -1,88 +1,58 @@
-import type { MarkedToken, Token, Tokens } from 'marked'
+import type { CodeBlock } from './codeBlock'
+import type { Container } from './containers'
+import type { Run } from './inline'
 
-import { findLanguage } from '../languages'
-import { appendLines, type CodeSlice } from '../slices'
-import { type Run, toRuns } from './inline'
+export type Alignment = 'left' | 'center' | 'right'
 
-export interface CodeBlock {
-  type: 'code'
-  label: string
-  slices: CodeSlice[]
-}
-
-/** Each item of a list is a block of its own, so a long list costs no more than long prose. */
-export interface ItemBlock {
-  type: 'item'
-  number?: number
-  isChecked?: boolean
-  children: MarkdownBlock[]
-}
-
-export interface TableBlock {
+export interface TableBlock<Inline = Run[]> {
   type: 'table'
   /** The first is the header. */
-  rows: Run[][][]
-  alignments: Tokens.Table['align']
+  rows: Inline[][]
+  alignments: Alignment[]
 }
 
-export type MarkdownBlock =
-  | { type: 'paragraph'; runs: Run[] }
-  | { type: 'heading'; depth: number; runs: Run[] }
-  | { type: 'quote'; children: MarkdownBlock[] }
+export type Leaf<Inline> =
+  | { type: 'paragraph'; content: Inline }
+  | { type: 'heading'; depth: number; content: Inline }
+  /** Where reference links such as `[docs][1]` lead. */
+  | { type: 'definition'; label: string; href: string; text: string }
   | { type: 'rule' }
   | CodeBlock
-  | ItemBlock
-  | TableBlock
+  | TableBlock<Inline>
 
-export function startCode(infoString = ''): CodeBlock {
-  const [label = ''] = infoString.trim().split(/[\s:]/)
-  return { type: 'code', label, slices: [] }
+/** Blocks never hold blocks, so a list or a quote of any size is many small rows. */
+export type MarkdownBlock<Inline = Run[]> = Leaf<Inline> & {
+  /** The quotes and list items that the block is in, outermost first. */
+  containers: Container[]
 }
 
-export function extendCode(code: CodeBlock, lines: string[]): CodeBlock {
-  if (lines.length === 0) return code
+/** A block whose emphasis, code spans and links have not been read yet. */
+export type SourceBlock = MarkdownBlock<string>
 
-  return { ...code, slices: appendLines(code.slices, lines, findLanguage(code.label)?.syntax) }
+export function listRuns(block: MarkdownBlock): Run[] {
+  if (block.type === 'table') return block.rows.flat(2)
+
+  return 'content' in block ? block.content : []
 }
 
-function toItems({ items, start }: Tokens.List): ItemBlock[] {
-  return items.map((item, index) => ({
-    type: 'item',
-    number: start === '' ? undefined : start + index,
-    isChecked: item.checked,
-    children: toBlocks(item.tokens),
-  }))
+const joinRuns = (runs: Run[]) => runs.map(({ text }) => text).join('')
+
+/** What the block shows, without its styles. */
+export function plainTextOf(block: MarkdownBlock): string {
+  if (block.type === 'table')
+    return block.rows.map((cells) => cells.map(joinRuns).join('\t')).join('\n')
+
+  return 'text' in block ? block.text : joinRuns(listRuns(block))
 }
 
-function toTable({ header, rows, align }: Tokens.Table): TableBlock {
-  const toCells = (cells: Tokens.TableCell[]) => cells.map((cell) => toRuns(cell.tokens))
-  return { type: 'table', rows: [header, ...rows].map(toCells), alignments: align }
+function markerOf({ type, startsHere, number }: Container): string {
+  if (type === 'quote' || !startsHere) return '    '
+
+  return number === undefined ? '• ' : `${number}. `
 }
 
-function readToken(token: MarkedToken): MarkdownBlock[] {
-  switch (token.type) {
-    case 'paragraph':
-    case 'text':
-      return [{ type: 'paragraph', runs: toRuns(token.tokens ?? []) }]
-    case 'html':
-      return [{ type: 'paragraph', runs: [{ text: token.raw.trim() }] }]
-    case 'heading':
-      return [{ type: 'heading', depth: token.depth, runs: toRuns(token.tokens) }]
-    case 'blockquote':
-      return [{ type: 'quote', children: toBlocks(token.tokens) }]
-    case 'hr':
-      return [{ type: 'rule' }]
-    case 'code':
-      return [extendCode(startCode(token.lang), token.text.split('\n'))]
-    case 'list':
-      return toItems(token)
-    case 'table':
-      return [toTable(token)]
-    default:
-      return []
-  }
-}
-
-export function toBlocks(tokens: Token[]): MarkdownBlock[] {
-  return tokens.flatMap((token) => readToken(token as MarkedToken))
+export function toPlainText(blocks: MarkdownBlock[]): string {
+  return blocks
+    .map((block) => block.containers.map(markerOf).join('') + plainTextOf(block))
+    .join('\n\n')
 }

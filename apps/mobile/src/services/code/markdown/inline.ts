@@ -1,5 +1,15 @@
+import { type FileMention, takeStart } from '@farperch/protocol'
 import { decodeHTMLStrict } from 'entities/decode'
-import type { MarkedToken, Token } from 'marked'
+import {
+  Lexer,
+  type Links,
+  type MarkedToken,
+  type Token,
+  type TokenizerExtensionFunction,
+  type Tokens,
+} from 'marked'
+
+import { readFileLink, readFileName } from './fileLinks'
 
 /** A stretch of text in one style. */
 export interface Run {
@@ -10,28 +20,83 @@ export interface Run {
   isCode?: boolean
   /** Only ever an http, https or mailto address. */
   url?: string
+  /** The file on the Mac that a link leads to. Its path may be relative. */
+  file?: FileMention
+  /** The heading of the same document that a link leads to, without its #. */
+  anchor?: string
 }
 
 type Style = Omit<Run, 'text'>
 
+/** The lexer slows down more than in step with its input, so it is never given more than this. */
+export const MAX_INLINE_LENGTH = 2000
+/** A paragraph is broken well before that, so that emphasis around the break has been seen to close. */
+const LATEST_BREAK = 1400
+const BREAKS_BEST_FIRST = [/\n/g, /[.!?] |[。！？]/g, / /g]
+
 const SAFE_TO_OPEN = /^(https?:\/\/|mailto:)/i
+const LINE_BREAK_TAG = /^<br\s*\/?>$/i
+const ENDS_INSIDE_WORD_OR_PATH = /[a-z\d/]$/i
+const CJK = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uffef]/
+const PAIRED_MARKS = /^(\*\*?|~~)(?![\s*])((?:`[^`]*`|[^*`])*?(?:`[^`]*`|[^\s*`\\]))\1(?!\*)/
+const TYPES_OF_MARKS: Record<string, string> = { '*': 'em', '**': 'strong', '~~': 'del' }
+const STYLES = { em: { isItalic: true }, strong: { isBold: true }, del: { isStruck: true } }
 
-const linkedTo = (url: string, style: Style): Style =>
-  SAFE_TO_OPEN.test(url) ? { ...style, url } : style
+/** CommonMark wants a space between emphasised punctuation and a word. CJK text has no spaces. */
+const readCjkEmphasis: TokenizerExtensionFunction = function (source) {
+  const [raw, marks = '', text = ''] = PAIRED_MARKS.exec(source) ?? []
+  const type = TYPES_OF_MARKS[marks]
+  return raw && type ? { type, raw, text, tokens: this.lexer.inlineTokens(text) } : undefined
+}
 
-function readToken(token: MarkedToken, style: Style): Run[] {
+const CJK_EXTENSIONS = { inline: [readCjkEmphasis], renderers: {}, childTokens: {} }
+
+function lex(text: string, definitions?: Links): Token[] {
+  const lexer = new Lexer({ gfm: true, extensions: CJK.test(text) ? CJK_EXTENSIONS : null })
+  if (definitions) lexer.tokens.links = definitions
+  return lexer.inlineTokens(text)
+}
+
+function readTarget(href: string): Style | undefined {
+  if (SAFE_TO_OPEN.test(href)) return { url: href }
+  if (href.startsWith('#')) return { anchor: href.slice(1) }
+
+  const file = readFileLink(href)
+  return file && { file }
+}
+
+/** The marks in `5~10 to 20~30`, `2*3*4` and `__init__` belong to the text. */
+function readEmphasis(
+  token: Tokens.Em | Tokens.Strong | Tokens.Del,
+  style: Style,
+  isInsideWord: boolean,
+): Run[] {
+  const marks = token.raw.slice(0, (token.raw.length - token.text.length) / 2)
+  const isText = isInsideWord || marks === '~' || /^__[a-z_]+__$/.test(token.raw)
+  if (!isText) return toRuns(token.tokens, { ...style, ...STYLES[token.type] })
+
+  return [{ ...style, text: marks }, ...toRuns(token.tokens, style), { ...style, text: marks }]
+}
+
+/** A link that cannot be opened shows as it was written, and so does `handlers[0](event)`. */
+function readLink(token: Tokens.Link, style: Style, isInsideWord: boolean): Run[] {
+  const target = readTarget(token.href)
+  if (!target || (isInsideWord && !target.url)) return [{ ...style, text: token.raw }]
+
+  return toRuns(token.tokens, { ...style, ...target })
+}
+
+function readToken(token: MarkedToken, style: Style, isInsideWord: boolean): Run[] {
   switch (token.type) {
     case 'strong':
-      return toRuns(token.tokens, { ...style, isBold: true })
     case 'em':
-      return toRuns(token.tokens, { ...style, isItalic: true })
     case 'del':
-      return toRuns(token.tokens, { ...style, isStruck: true })
+      return readEmphasis(token, style, isInsideWord)
     case 'link':
-      return toRuns(token.tokens, linkedTo(token.href, style))
-    // Fetching an image would tell a stranger's server that the reply was read.
+      return readLink(token, style, isInsideWord)
+    // Fetching a remote image would tell a stranger's server that the reply was read.
     case 'image':
-      return [{ ...linkedTo(token.href, style), text: `[${token.text || 'Image'}]` }]
+      return [{ ...readTarget(token.href), ...style, text: `[${token.text || 'Image'}]` }]
     case 'codespan':
       return [{ ...style, isCode: true, text: token.text }]
     case 'escape':
@@ -40,14 +105,38 @@ function readToken(token: MarkedToken, style: Style): Run[] {
       return [{ ...style, text: decodeHTMLStrict(token.raw) }]
     case 'br':
       return [{ text: '\n' }]
-    case 'checkbox':
-      return []
-    // Raw HTML, above all, stays text.
+    // Raw HTML stays text, but for the only way to break a line in a table's cell.
     default:
-      return [{ ...style, text: token.raw }]
+      return [{ ...style, text: LINE_BREAK_TAG.test(token.raw) ? '\n' : token.raw }]
   }
 }
 
-export function toRuns(tokens: Token[], style: Style = {}): Run[] {
-  return tokens.flatMap((token) => readToken(token as MarkedToken, style))
+function toRuns(tokens: Token[], style: Style): Run[] {
+  return tokens.flatMap((token, index) => {
+    const isInsideWord = ENDS_INSIDE_WORD_OR_PATH.test(tokens[index - 1]?.raw.slice(-1) ?? '')
+    return readToken(token as MarkedToken, style, isInsideWord)
+  })
 }
+
+export function readRuns(source: string, definitions?: Links): Run[] {
+  const text = source.trim()
+  return text.length > MAX_INLINE_LENGTH ? [{ text }] : toRuns(lex(text, definitions), {})
+}
+
+/** Where to break a paragraph that is too long: outside emphasis, code and links if it can be. */
+export function findParagraphBreak(text: string): number {
+  const plainText = lex(text.slice(0, MAX_INLINE_LENGTH))
+    .map(({ type, raw }) => (type === 'text' ? raw : 'x'.repeat(raw.length)))
+    .join('')
+    .slice(0, LATEST_BREAK)
+
+  for (const pattern of BREAKS_BEST_FIRST) {
+    const last = [...plainText.matchAll(pattern)].at(-1)
+    if (last) return last.index + last[0].length
+  }
+  return takeStart(text, LATEST_BREAK).length
+}
+
+/** The file that the run links to or, as code, may name. */
+export const fileOfRun = ({ file, isCode, text }: Run) =>
+  file ?? (isCode ? readFileName(text) : undefined)

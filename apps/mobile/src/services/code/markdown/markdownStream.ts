@@ -1,127 +1,176 @@
-import { Lexer, type MarkedToken } from 'marked'
+import type { Links } from 'marked'
 
-import { type CodeBlock, extendCode, type MarkdownBlock, startCode, toBlocks } from './blocks'
-import { steadyTail } from './steadyTail'
+import {
+  canExtendLine,
+  closeBlock,
+  extendLine,
+  type ParserState,
+  readLine,
+  START,
+} from './blockParser'
+import type { MarkdownBlock, SourceBlock } from './blocks'
+import { readRuns, type Run } from './inline'
 
-/** The lexer slows down more than in step with its input, so it is fed this much at a time. */
-const BITE_LENGTH = 4096
-/** A single paragraph or table longer than this is broken in two. */
-const MAX_BLOCK_LENGTH = 32_768
+/** A longer line of prose or code is parsed as it comes, and not again from its start. */
+const LONG_LINE_LENGTH = 500
 
-const OPENING_FENCE = /^( {0,3})(`{3,}|~{3,})(.*)\n/
-const ITEM_NUMBER = /\d+/
-const ENDED_BY_BLANK_LINE = ['paragraph', 'heading', 'table', 'blockquote', 'hr']
+/** A line that could still become a fence, a rule, a list item or a heading. */
+const ONLY_A_MARKER = /^[-=*_+#>\s]*(?:[`~]{1,2}|(?:```|~~~).*|\d+[.)]?\s*|\[[ xX]?\]?\s*)?$/
+const MAY_CLOSE_FENCE = /^[\s>]*[`~]*$/
+const LAST_ROWS_OF_PIPES = /(^|\n)\|.*(\n\|.*)?$/
+const LAST_MARKS = /[*`\s]{1,8}$/
+const HALF_A_LINK = /!?\[([^\]]*)\]\([^)]*$/
+const BRACKETED = /\[([^[\]]+)\]/g
 
-interface OpenFence {
-  code: CodeBlock
-  indent: RegExp
-  closing: RegExp
+/** The form in which marked looks a reference up. */
+const foldLabel = (label: string) =>
+  label.trim().replace(/\s+/g, ' ').toLowerCase().toUpperCase().toLowerCase()
+
+function listReferences(block: SourceBlock): string[] {
+  const texts = block.type === 'table' ? block.rows.flat() : []
+  if ('content' in block) texts.push(block.content)
+
+  return [...texts.join('\n').matchAll(BRACKETED)].map(([, label = '']) => foldLabel(label))
 }
 
-/** Markdown that is still arriving. Only its unfinished end is ever lexed again. */
-interface MarkdownStream {
-  /** Blocks that no later text can change. */
-  settled: MarkdownBlock[]
-  /** The text after them. Inside a fence, that is only the unfinished line. */
-  pending: string
-  fence?: OpenFence
+/** Holds back, or closes, whatever would look one way now and another way a chunk later. */
+function steadyParagraph(content: string): string {
+  const shown = content.replace(LAST_ROWS_OF_PIPES, '').replace(HALF_A_LINK, '$1')
+  const words = shown.replace(LAST_MARKS, '')
+  const aroundCode = words.split('`')
+  const prose = aroundCode.filter((_, index) => index % 2 === 0).join(' ')
+  const isInCode = aroundCode.length % 2 === 0
+  const isInBold = prose.split('**').length % 2 === 0
+
+  return words + (isInCode ? '`' : '') + (isInBold ? '**' : '')
 }
 
-export const EMPTY_STREAM: MarkdownStream = { settled: [], pending: '' }
+function listLastBlocks(state: ParserState, line: string): SourceBlock[] {
+  return closeBlock(line === '' ? state : readLine(state, line)).finished
+}
 
-const lex = (text: string) =>
-  Lexer.lex(text).filter((token) => token.type !== 'space') as MarkedToken[]
+/** The blocks after the finished ones, while more text may come. */
+function previewBlocks(state: ParserState, line: string): SourceBlock[] {
+  const isUndecided = state.fence
+    ? MAY_CLOSE_FENCE.test(line)
+    : ONLY_A_MARKER.test(line) || state.open?.type === 'table'
+  const { finished, open } = isUndecided ? state : readLine(state, line)
+  if (open?.type !== 'paragraph') return open ? [...finished, open] : finished
 
-function settleFence({ settled, pending }: MarkdownStream, fence: OpenFence): MarkdownStream {
-  const lines = pending.split('\n')
-  const closingIndex = lines.slice(0, -1).findIndex((line) => fence.closing.test(line))
-  // With no closing line the index is -1, which leaves out just the unfinished line.
-  const codeLines = lines.slice(0, closingIndex).map((line) => line.replace(fence.indent, ''))
-  const code = extendCode(fence.code, codeLines)
+  const content = steadyParagraph(open.content)
+  if (content === '') return finished
 
-  if (closingIndex === -1) {
-    return { settled, pending: lines.at(-1) ?? '', fence: { ...fence, code } }
+  return [...finished, content === open.content ? open : { ...open, content }]
+}
+
+/**
+ * Reads Markdown as it arrives, with plain `\n` line ends. How it was cut into chunks makes no
+ * difference. `toRow` is called only for a block that is new or has changed.
+ */
+export function createMarkdownStream<Row>(toRow: (block: MarkdownBlock, index: number) => Row) {
+  const finishedRows: Row[] = []
+  const definitions = Object.create(null) as Links
+  /** By label, the finished blocks to read again if that label is defined further down. */
+  const referrers = new Map<string, Map<number, SourceBlock>>()
+  let knownRows = new WeakMap<SourceBlock, Row>()
+  let knownCells = new WeakMap<string[], Run[][]>()
+
+  let state = START
+  /** The unfinished line, unless it is long and so is in the state already. */
+  let line = ''
+  let isInLongLine = false
+
+  function readCells(row: string[]): Run[][] {
+    const cells = knownCells.get(row) ?? row.map((cell) => readRuns(cell, definitions))
+    knownCells.set(row, cells)
+    return cells
   }
 
-  return settleProse({
-    settled: [...settled, code],
-    pending: lines.slice(closingIndex + 1).join('\n'),
-  })
-}
+  function readBlock(block: SourceBlock): MarkdownBlock {
+    if (block.type === 'table') return { ...block, rows: block.rows.map(readCells) }
 
-function openFence([, indent = '', marker = '', infoString]: RegExpExecArray): OpenFence {
-  return {
-    code: startCode(infoString),
-    indent: new RegExp(`^ {0,${indent.length}}`),
-    closing: new RegExp(`^ {0,3}${marker}+\\s*$`),
+    return 'content' in block ? { ...block, content: readRuns(block.content, definitions) } : block
   }
-}
 
-function settleProse(stream: MarkdownStream): MarkdownStream {
-  // An unfinished line can still change what the lines before it mean.
-  const wholeLines = stream.pending.slice(0, stream.pending.lastIndexOf('\n') + 1)
-  const tokens = lex(wholeLines)
-  const last = tokens.at(-1)
-  if (last && ENDED_BY_BLANK_LINE.includes(last.type) && wholeLines.endsWith('\n\n')) {
-    return {
-      settled: [...stream.settled, ...toBlocks(tokens)],
-      pending: stream.pending.slice(wholeLines.length),
+  function rowOf(block: SourceBlock, index: number): Row {
+    const row = knownRows.get(block) ?? toRow(readBlock(block), index)
+    knownRows.set(block, row)
+    return row
+  }
+
+  function noteDefinition(block?: SourceBlock): void {
+    if (block?.type !== 'definition') return
+
+    const { href } = block
+    const label = foldLabel(block.label)
+    if (definitions[label]?.href === href) return
+
+    definitions[label] = { href, title: null }
+    knownRows = new WeakMap()
+    knownCells = new WeakMap()
+    for (const [index, referrer] of referrers.get(label) ?? []) {
+      finishedRows[index] = toRow(readBlock(referrer), index)
     }
   }
 
-  const lastSource = (last?.type === 'list' ? last.items.at(-1) : last)?.raw.trimEnd()
-  const lastStart = lastSource ? wholeLines.lastIndexOf(lastSource) : -1
-  if (lastStart === -1) return stream
+  function advance(next: ParserState): void {
+    for (const block of next.finished) {
+      const index = finishedRows.length
+      finishedRows.push(rowOf(block, index))
+      for (const label of listReferences(block)) {
+        referrers.set(
+          label,
+          (referrers.get(label) ?? new Map<number, SourceBlock>()).set(index, block),
+        )
+      }
+    }
+    noteDefinition(next.open)
 
-  const blocks = toBlocks(tokens)
-  const unsettled = last?.type === 'def' ? undefined : blocks.pop()
-  const settled = blocks.length > 0 ? [...stream.settled, ...blocks] : stream.settled
-  const pending = stream.pending.slice(lastStart)
-
-  const opening = last?.type === 'code' && OPENING_FENCE.exec(pending)
-  if (opening) {
-    return settleFence({ settled, pending: pending.slice(opening[0].length) }, openFence(opening))
+    state = { ...next, finished: [] }
   }
 
-  // Lexed alone, a list's last item would lose count where every item is written "1.".
-  const number = unsettled?.type === 'item' ? unsettled.number : undefined
-  return {
-    settled,
-    pending: number === undefined ? pending : pending.replace(ITEM_NUMBER, String(number)),
+  function addToLine(text: string): void {
+    if (isInLongLine) return advance(extendLine(state, text))
+
+    line += text
+    if (line.length <= LONG_LINE_LENGTH) return
+
+    const started = readLine(state, line.slice(0, LONG_LINE_LENGTH))
+    if (!canExtendLine(started)) return
+
+    advance(started)
+    advance(extendLine(state, line.slice(LONG_LINE_LENGTH)))
+    line = ''
+    isInLongLine = true
   }
-}
 
-function appendBite(before: MarkdownStream, bite: string): MarkdownStream {
-  const stream = { ...before, pending: before.pending + bite }
-  if (stream.pending.length > MAX_BLOCK_LENGTH && !stream.fence) {
-    return { settled: finish(stream), pending: '' }
+  function endLine(): void {
+    if (!isInLongLine) advance(readLine(state, line))
+    line = ''
+    isInLongLine = false
   }
-  if (!bite.includes('\n')) return stream
 
-  return stream.fence ? settleFence(stream, stream.fence) : settleProse(stream)
-}
-
-/** The text must have plain `\n` line ends. */
-export function appendMarkdown(stream: MarkdownStream, text: string): MarkdownStream {
-  let extended = stream
-  for (let start = 0; start < text.length; start += BITE_LENGTH) {
-    extended = appendBite(extended, text.slice(start, start + BITE_LENGTH))
+  function append(text: string): void {
+    text.split('\n').forEach((piece, index) => {
+      if (index > 0) endLine()
+      addToLine(piece)
+    })
   }
-  return extended
-}
 
-/** The blocks after the settled ones, as they should look now. */
-export function readTail({ pending, fence }: MarkdownStream, isArriving: boolean): MarkdownBlock[] {
-  if (!fence) return toBlocks(lex(isArriving ? steadyTail(pending) : pending))
+  function read(isArriving: boolean): Row[] {
+    const tail = isArriving ? previewBlocks(state, line) : listLastBlocks(state, line)
+    if (!isArriving) noteDefinition(tail.at(-1))
 
-  const mayBeClosingFence = /^\s*[`~]*\s*$/.test(pending)
-  return [extendCode(fence.code, mayBeClosingFence ? [] : [pending.replace(fence.indent, '')])]
-}
+    return finishedRows.concat(
+      tail.map((block, offset) => rowOf(block, finishedRows.length + offset)),
+    )
+  }
 
-function finish(stream: MarkdownStream): MarkdownBlock[] {
-  return [...stream.settled, ...readTail(stream, false)]
+  return { append, read }
 }
 
 export function parseMarkdown(text: string): MarkdownBlock[] {
-  return finish(appendMarkdown(EMPTY_STREAM, text.replaceAll('\r', '')))
+  const stream = createMarkdownStream((block) => block)
+  stream.append(text.replaceAll('\r', ''))
+  return stream.read(false)
 }
