@@ -23,7 +23,7 @@ export function createInputSender(dependencies: Dependencies) {
 
   function noteLateness(): void {
     mirrorStore.setState({ isInputLate: true })
-    connection.nudge()
+    connection.tryIfAllowed()
   }
 
   function noteFailure(events: MacInput[], error: unknown): void {
