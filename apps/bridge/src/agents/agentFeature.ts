@@ -11,6 +11,7 @@ import type { ChatParams } from './chatKeeper'
 import { createDeskChats } from './deskChats'
 import { createLiveSessions } from './liveSessions'
 import { openMessageQueues } from './messageQueues'
+import { createReplyImages } from './replyImages'
 import { createRoster } from './roster'
 import type { WatchTurn } from './runTurn'
 import { openSessionFolders } from './sessionFolders'
@@ -37,6 +38,7 @@ export async function createAgentFeature(dependencies: Dependencies) {
   const sessionFolders = await openSessionFolders(dataFolder)
   const archive = await openTurnArchive(dataFolder, sessionFolders)
   const queues = await openMessageQueues({ sessionFolders, archive, say })
+  const images = createReplyImages({ roots, sessionFolders })
   const alerts = createAlerts({
     alertCommand: config.alertCommand,
     findProgram: host.findProgram,
@@ -91,6 +93,11 @@ export async function createAgentFeature(dependencies: Dependencies) {
       sessionFolders.notePhone(params.sessionId, peer.phoneId)
       await sessionFolders.saveImagePiece(params)
       return {}
+    },
+
+    'agent.image'(params, peer) {
+      sessionFolders.notePhone(params.sessionId, peer.phoneId)
+      return images.read(params)
     },
 
     'agent.deskChats': ({ agentId }) => deskChats.list(agentId),

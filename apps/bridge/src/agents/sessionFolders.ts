@@ -94,6 +94,7 @@ export async function openSessionFolders(dataFolder: string) {
 
   return {
     listIds,
+    imagePath,
     queuePath,
     findPhoneId,
     notePhone,

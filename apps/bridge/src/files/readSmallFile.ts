@@ -20,12 +20,12 @@ function describeSize(bytes: number): string {
   return `${(bytes / KB / KB).toLocaleString('en-US', { maximumFractionDigits: 1 })} MB`
 }
 
-function checkSize(bytes: number): void {
-  if (bytes <= MAX_PREVIEW_BYTES) return
+function checkSize(bytes: number, maxBytes: number): void {
+  if (bytes <= maxBytes) return
 
   throw new FarperchError(
     'too_large',
-    `This file is ${describeSize(bytes)}. Files open up to ${describeSize(MAX_PREVIEW_BYTES)}.`,
+    `This file is ${describeSize(bytes)}. Files open up to ${describeSize(maxBytes)}.`,
   )
 }
 
@@ -38,9 +38,12 @@ export async function inspectFile(realPath: string): Promise<Stats> {
 }
 
 /** Refuses, unread, whatever is too large or could keep a read waiting. */
-export async function readSmallFile(realPath: string): Promise<Buffer> {
+export async function readSmallFile(
+  realPath: string,
+  maxBytes = MAX_PREVIEW_BYTES,
+): Promise<Buffer> {
   const info = await inspectFile(realPath)
-  checkSize(info.size)
+  checkSize(info.size, maxBytes)
 
   if (isOnlyInICloud(info)) {
     throw new FarperchError(
@@ -51,9 +54,7 @@ export async function readSmallFile(realPath: string): Promise<Buffer> {
 
   const file = await open(realPath, WITHOUT_WAITING_OR_FOLLOWING).catch(refuseUnopened)
   // `end` is inclusive, so a file that has grown past the limit meanwhile is noticed.
-  const bytes = await buffer(file.createReadStream({ end: MAX_PREVIEW_BYTES })).catch(
-    refuseUnopened,
-  )
-  checkSize(bytes.length)
+  const bytes = await buffer(file.createReadStream({ end: maxBytes })).catch(refuseUnopened)
+  checkSize(bytes.length, maxBytes)
   return bytes
 }

@@ -8,6 +8,7 @@ import {
   pathSchema,
   requiredTextSchema,
 } from './common'
+import { fileImageSchema } from './files'
 
 export const AGENT_IDS = ['terminalAgent', 'aiEditor', 'editorAssistant', 'cliAgent'] as const
 export type AgentId = (typeof AGENT_IDS)[number]
@@ -81,6 +82,11 @@ export const agentCalls = {
   'agent.open': { params: v.object(chatEntries), result: chatCapabilitiesSchema },
   // Opens the chat, and sets its options even if the agent has since changed them itself.
   'agent.configure': { params: v.object(chatEntries), result: chatCapabilitiesSchema },
+  // The session's scaled copy of a reply's image. If it has none, one is made from the file at `path`.
+  'agent.image': {
+    params: v.object({ sessionId: idSchema, imageId: v.string(), path: v.optional(pathSchema) }),
+    result: fileImageSchema,
+  },
   // One piece of a JPEG.
   'agent.upload': {
     params: v.object({

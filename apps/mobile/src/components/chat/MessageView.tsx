@@ -7,6 +7,7 @@ import { fileOfRun } from '../../services/code/markdown/inline'
 import { MarkdownView } from '../code/markdown/MarkdownView'
 import { PromptImages } from '../composer/PromptImages'
 import { PromptBubble } from './PromptBubble'
+import { NamedImages } from './ReplyImage'
 
 const MENU_ACTIONS = [{ name: 'longpress', label: 'Show actions' }]
 
@@ -53,10 +54,13 @@ function hasControls(markdown: MarkdownBlock): boolean {
   return listRuns(markdown).some((run) => run.url ?? fileOfRun(run))
 }
 
-export function ProseView({ block: { markdown }, onLongPress }: Props<'prose'>) {
+export function ProseView({ block: { key, markdown }, onLongPress }: Props<'prose'>) {
   return (
-    <MenuTarget hasControls={hasControls(markdown)} onLongPress={onLongPress}>
-      <MarkdownView block={markdown} />
-    </MenuTarget>
+    <>
+      <MenuTarget hasControls={hasControls(markdown)} onLongPress={onLongPress}>
+        <MarkdownView block={markdown} />
+      </MenuTarget>
+      <NamedImages blockKey={key} markdown={markdown} />
+    </>
   )
 }

@@ -15,16 +15,16 @@ interface Props {
 /** A tap opens the image full screen. */
 export function Thumbnail({ image, label, size }: Props) {
   const navigation = useNavigation()
-  const { files } = useApp().device
+  const uri = useApp().device.files.uriOf(image.path)
 
   return (
     <Touchable
       aria-label={label}
-      onPress={() => navigation.navigate('Image', { image })}
+      onPress={() => navigation.navigate('Image', { ...image, uri })}
       style={[codeSurface, { width: size, height: size }]}
     >
       <Image
-        source={{ uri: files.uriOf(image.path) }}
+        source={{ uri }}
         resizeMethod="resize"
         accessibilityIgnoresInvertColors
         style={StyleSheet.absoluteFill}
