@@ -17,8 +17,14 @@ const WORDS = {
   maxFontSizeMultiplier: maxTextScales.tight,
 } as const
 
+interface Props {
+  session: Session
+  hasChevron: boolean
+  onPress: () => void
+}
+
 /** Names the project and the mode that the next prompt will run in. */
-export function ChatOptionsButton({ session, onPress }: { session: Session; onPress: () => void }) {
+export function ChatOptionsButton({ session, hasChevron, onPress }: Props) {
   const project = useProjectName(useChatProjectPath() ?? null) ?? 'No project'
   const mode = nameMode(session.choices)
 
@@ -32,7 +38,7 @@ export function ChatOptionsButton({ session, onPress }: { session: Session; onPr
         <Text {...WORDS}>{mode ? `${project} ·` : project}</Text>
         {mode !== undefined && <Text {...WORDS}>{mode}</Text>}
       </View>
-      <Icon glyph={ChevronDown} size={15} />
+      {hasChevron && <Icon glyph={ChevronDown} size={15} />}
     </Touchable>
   )
 }

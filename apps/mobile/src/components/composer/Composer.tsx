@@ -5,6 +5,7 @@ import { useStore } from 'zustand'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
+import { useTextScale } from '../../hooks/common/useTextScale'
 import { useAttaching } from '../../hooks/composer/useAttaching'
 import { useFieldFocus } from '../../hooks/composer/useFieldFocus'
 import { useTyping } from '../../hooks/composer/useTyping'
@@ -35,6 +36,10 @@ import { SendStatus } from './SendStatus'
 import { Suggestions } from './Suggestions'
 import { UsageSheet } from './UsageSheet'
 
+/** With less room for text than this, the placeholder and the options button are shortened. */
+const MIN_ROOMY_WIDTH = 360
+const FIELD_LINE_HEIGHT = 20
+
 type SheetName = 'options' | 'usage'
 
 /**
@@ -50,11 +55,13 @@ export function Composer() {
   const agentLabel = useAgentLabel(session.agentId)
   const { offlineReason } = useConnection()
   const isShortWindow = useIsShortWindow()
+  const textScale = Math.min(useTextScale(), maxTextScales.bar)
 
   const field = useRef<TextInput>(null)
   const { isFocused, focusProps } = useFieldFocus()
   const { typing, edit, fieldProps } = useTyping(session.id, draft.text)
   const attaching = useAttaching(session.id)
+  const [width, setWidth] = useState(Infinity)
   const [sheet, setSheet] = useState<SheetName>()
 
   const trigger = findTrigger(typing)
@@ -63,7 +70,7 @@ export function Composer() {
   const canSend = !blocker && !isBlankDraft(draft) && !attaching.isRunning
   const isActive = isFocused || isWorking || session.isEmpty || draft !== EMPTY_DRAFT
   const isOneLine = !isActive || isShortWindow
-
+  const isCramped = width / textScale < MIN_ROOMY_WIDTH
   function editAndFocus(next: Typing, mentionedPath?: string): void {
     attaching.close()
     edit(next, mentionedPath)
@@ -87,7 +94,10 @@ export function Composer() {
   )
 
   return (
-    <Glass style={[styles.composer, isShortWindow && styles.shortComposer]}>
+    <Glass
+      style={[styles.composer, isShortWindow && styles.shortComposer]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {isActive && <ReadOnlyBar key={session.id} agentLabel={agentLabel} />}
       {attaching.isOpen && (
         <AttachTray
@@ -116,18 +126,25 @@ export function Composer() {
           ref={field}
           multiline
           aria-label="Message"
-          placeholder={`Message ${agentLabel}`}
+          placeholder={isOneLine && isCramped ? 'Message' : `Message ${agentLabel}`}
           onChange={attaching.close}
           maxFontSizeMultiplier={maxTextScales.bar}
           style={[
             styles.field,
             isOneLine ? styles.fieldBesideTools : styles.fieldAboveTools,
-            !isActive && styles.idleField,
+            isOneLine &&
+              draft.text === '' && { height: 2 * space.md + FIELD_LINE_HEIGHT * textScale },
           ]}
         />
         <View style={[row, isOneLine && styles.toolsBesideField]}>
           {!isOneLine && attachButton}
-          {isActive && <ChatOptionsButton session={session} onPress={() => showSheet('options')} />}
+          {isActive && (
+            <ChatOptionsButton
+              session={session}
+              hasChevron={!isCramped || !isWorking}
+              onPress={() => showSheet('options')}
+            />
+          )}
           {/* The meter takes Stop's place when a turn ends, and the new key keeps Stop's tap off it. */}
           <ContextMeter
             key={String(isWorking)}
@@ -188,6 +205,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingBottom: space.md,
   },
-  idleField: { height: TOUCH_TARGET },
   toolsBesideField: { maxWidth: '55%' },
 })

@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { row, space } from '../../theme'
 
+export const NARROW_PHONE_WIDTH = 360
+
 export function HeaderBar({ children }: { children: ReactNode }) {
   const isShortWindow = useIsShortWindow()
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH
 
-  return <View style={[styles.bar, isShortWindow && styles.shortBar]}>{children}</View>
+  return (
+    <View style={[styles.bar, isNarrow && styles.narrowBar, isShortWindow && styles.shortBar]}>
+      {children}
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
-  bar: { ...row, gap: 10, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: 6 },
+  bar: { ...row, gap: 10, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: 6 },
+  narrowBar: { gap: 6, paddingHorizontal: 10 },
   shortBar: { paddingTop: 2, paddingBottom: 0 },
 })

@@ -9,6 +9,7 @@ import { toOneLine } from '../common/toOneLine'
 const MAX_PREVIEW_LENGTH = 200
 
 const FENCED_CODE = /```[^]*?(?:```|$)/g
+const LIST_OR_TABLE = /^\s*(?:\||[-*] |\d+\. )/
 const LINK = /!?\[([^\]]*)\]\([^)]*\)/g
 const MARKDOWN_MARKS = /^(?:#+|>|[-*]) |\*\*|`/gm
 
@@ -22,7 +23,7 @@ export function previewDraft({ text, quotes = [], images }: Draft): string {
 /** A reply opens with what the agent set out to do, and closes with what came of it. */
 function previewReply(markdown: string): string {
   const paragraphs = markdown.replace(FENCED_CODE, '\n\n').split('\n\n')
-  const isProse = (paragraph: string) => /^\s*[^\s|]/.test(paragraph)
+  const isProse = (paragraph: string) => paragraph.trim() !== '' && !LIST_OR_TABLE.test(paragraph)
   const last = shorten(paragraphs.findLast(isProse) ?? markdown, MAX_PREVIEW_LENGTH * 2)
 
   return toLine(last.replace(LINK, '$1').replace(MARKDOWN_MARKS, ''))
