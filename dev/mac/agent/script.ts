@@ -10,6 +10,7 @@ import {
   speakLater,
   talkAtLength,
 } from './scenes/showcaseScenes'
+import { STEP_SCENES } from './scenes/stepScenes'
 import { reachLimit } from './scenes/usageScenes'
 import { say, type Stage } from './stage'
 
@@ -20,6 +21,7 @@ interface Scene extends AvailableCommand {
 
 /** The first scene whose cue is in the prompt is played. */
 const SCENES: Scene[] = [
+  ...STEP_SCENES,
   {
     name: 'fix',
     description: 'Plan, and mend the build’s errors',

@@ -14,6 +14,8 @@ const OPTIONS: PermissionOption[] = [
   { optionId: 'no', name: 'No', kind: 'reject_once' },
 ]
 
+const ASKING_KINDS: Tool['kind'][] = ['edit', 'delete', 'execute']
+
 const trustedChats = new Set<string>()
 
 async function isAllowed(
@@ -21,9 +23,8 @@ async function isAllowed(
   { kind }: Tool,
   toolCallId: string,
 ) {
-  const needsLeave =
-    asksFirst && (kind === 'edit' || kind === 'execute') && !trustedChats.has(sessionId)
-  if (!needsLeave) return true
+  const mustAsk = asksFirst && ASKING_KINDS.includes(kind) && !trustedChats.has(sessionId)
+  if (!mustAsk) return true
 
   const request: RequestPermissionRequest = {
     sessionId,

@@ -1,6 +1,12 @@
 import type { ContentBlock, SessionUpdate, StopReason } from '@agentclientprotocol/sdk'
-import type { ChatCapabilities, ChunkBody, Params } from '@farperch/protocol'
+import {
+  type ChatCapabilities,
+  type ChunkBody,
+  FarperchError,
+  type Params,
+} from '@farperch/protocol'
 
+import { type ChatPlace, describeApproval } from './acp/approvals'
 import {
   applyReport,
   applyUpdate,
@@ -10,6 +16,7 @@ import {
   findStartModeId,
   hasChoice,
 } from './acp/chatOptions'
+import { createCopilotMessages } from './acp/copilotMessages'
 import { openSession } from './acp/openSession'
 import { readIsBusy, steer } from './acp/steering'
 import { createTranslator } from './acp/translator'
@@ -18,7 +25,7 @@ import type { Launch, Roster } from './roster'
 
 type Choices = Pick<Params<'agent.open'>, 'modelId' | 'modeId' | 'options'>
 
-export interface ChatRequest extends Omit<Launch, 'listener'>, Choices {
+export interface ChatRequest extends Omit<Launch, 'listener'>, ChatPlace, Choices {
   remoteSessionId?: string
   onChunk: (chunk: ChunkBody) => void
   onBusy: (isBusy: boolean) => void
@@ -33,7 +40,8 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 /** One agent process, holding one chat. It lasts until the request's signal aborts. */
 export async function openChat(roster: Roster, request: ChatRequest) {
   const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, onReplay, ask } = request
-  const { translate, describeApproval, finishTurn } = createTranslator()
+  const { translate, fillOutRequest, restartClock, finishTurn } = createTranslator()
+  const copilot = agentId === 'editorAssistant' ? createCopilotMessages() : undefined
   const { askFirstModeId } = roster.slot(agentId)
   /** What the phone last asked for, by option id. */
   const chosen = new Map<string, string>()
@@ -49,14 +57,20 @@ export async function openChat(roster: Roster, request: ChatRequest) {
 
     if (!isOpen) onReplay?.(update)
     else if (config !== before) onCapabilities(capabilities())
-    else translate(update).forEach(onChunk)
+    else (copilot?.rewrite(update) ?? [update]).flatMap(translate).forEach(onChunk)
   }
 
   const agent = await roster.start({
     agentId,
     cwd,
     signal,
-    listener: { onUpdate, onChunk, describeApproval, ask },
+    listener: {
+      onUpdate,
+      onChunk,
+      describeApproval: (call) => describeApproval(call, fillOutRequest(call), request),
+      onAllowed: (toolCallId) => restartClock(toolCallId).forEach(onChunk),
+      ask,
+    },
   })
   const session = await openSession(agent, {
     cwd,
@@ -107,6 +121,9 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   async function prompt(blocks: ContentBlock[]): Promise<StopReason> {
     try {
       const { stopReason } = await agent.request('session/prompt', { sessionId, prompt: blocks })
+      const error = copilot?.takeError()
+      if (error) throw new FarperchError('internal', `${agent.label} failed: ${error}`)
+
       return stopReason
     } finally {
       finishTurn().forEach(onChunk)

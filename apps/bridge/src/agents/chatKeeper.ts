@@ -38,7 +38,14 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
     onReplay?: ChatRequest['onReplay'],
   ) {
     const cwd = await findChatFolder(roots, params.projectPath)
-    return openChat(roster, { ...params, ...listeners, cwd, signal, onReplay })
+    return openChat(roster, {
+      ...params,
+      ...listeners,
+      cwd,
+      resolvePath: roots.resolve,
+      signal,
+      onReplay,
+    })
   }
 
   function reopen(params: ChatParams, onReplay?: ChatRequest['onReplay']): Promise<Chat> {

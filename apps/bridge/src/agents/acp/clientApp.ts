@@ -3,6 +3,7 @@ import type { ChunkBody } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import type { Ask } from '../requests'
+import type { ApprovalSubject } from './approvals'
 import {
   approveCursorPlan,
   askCursorQuestions,
@@ -12,14 +13,13 @@ import {
 import { fillForm } from './forms'
 import { quotaSchema, translateQuota } from './usage'
 
-export type ApprovalSubject = Omit<ChunkBody<'approval'>, 'kind' | 'requestId' | 'options'>
-
 export interface AgentListener {
   onUpdate: (update: SessionUpdate) => void
   /** For what the agent reports outside the chat's own updates. */
   onChunk: (chunk: ChunkBody) => void
   /** A permission request is partial, so this fills it out from the tool call of the same id. */
-  describeApproval: (toolCall: ToolCallUpdate) => ApprovalSubject
+  describeApproval: (toolCall: ToolCallUpdate) => Promise<ApprovalSubject>
+  onAllowed: (toolCallId: string) => void
   ask: Ask
 }
 
@@ -28,7 +28,7 @@ export function createClientApp(listener?: AgentListener) {
   const app = client({ name: 'farperch' })
   if (!listener) return app
 
-  const { onUpdate, onChunk, describeApproval, ask } = listener
+  const { onUpdate, onChunk, describeApproval, onAllowed, ask } = listener
   return app
     .onNotification('session/update', ({ params }) => onUpdate(params.update))
     .onNotification('quota/status_update', v.parser(quotaSchema), ({ params }) =>
@@ -40,16 +40,14 @@ export function createClientApp(listener?: AgentListener) {
         label: name,
         kind,
       }))
-      const answer = await ask(
-        { kind: 'approval', ...describeApproval(params.toolCall), options },
-        signal,
-      )
+      const subject = await describeApproval(params.toolCall)
+      const answer = await ask({ kind: 'approval', ...subject, options }, signal)
 
-      const optionId = answer?.optionIds[0]
-      return {
-        outcome:
-          optionId === undefined ? { outcome: 'cancelled' } : { outcome: 'selected', optionId },
-      }
+      const option = options.find(({ id }) => id === answer?.optionIds[0])
+      if (!option) return { outcome: { outcome: 'cancelled' } }
+
+      if (option.kind.startsWith('allow')) onAllowed(params.toolCall.toolCallId)
+      return { outcome: { outcome: 'selected', optionId: option.id } }
     })
     .onRequest('elicitation/create', ({ params, signal }) => fillForm(params, ask, signal))
     .onRequest('cursor/ask_question', v.parser(cursorQuestionsSchema), ({ params, signal }) =>

@@ -23,7 +23,7 @@ const fieldSchema = v.object({
 
 export const formSchema = v.object({
   message: v.string(),
-  requestedSchema: v.object({ properties: v.record(v.string(), fieldSchema) }),
+  requestedSchema: v.object({ properties: v.optional(v.record(v.string(), fieldSchema)) }),
 })
 
 export type Field = v.InferOutput<typeof fieldSchema> & { name: string }
@@ -66,7 +66,7 @@ export function splitIntoSteps({
   requestedSchema,
 }: v.InferOutput<typeof formSchema>): FormStep[] {
   const steps: FormStep[] = []
-  for (const [name, property] of Object.entries(requestedSchema.properties)) {
+  for (const [name, property] of Object.entries(requestedSchema.properties ?? {})) {
     const field = { ...property, name }
     const previous = steps.at(-1)
     const text = findWording(field, message)

@@ -62,3 +62,15 @@ test.each([
 
   expect(ask.mock.calls[1][0].text).toContain(complaint)
 })
+
+describe('a form with no fields', () => {
+  test('is shown as an approval', async () => {
+    const { questions } = await fill({}, undefined, 'Deploy to staging?')
+
+    expect(questions).toMatchObject([{ kind: 'approval', detail: 'Deploy to staging?' }])
+  })
+
+  test.each(['accept', 'decline'])('can be answered with %s', async (action) => {
+    expect((await fill({}, { optionIds: [action] })).response).toMatchObject({ action })
+  })
+})

@@ -1,8 +1,14 @@
 import type { CreateElicitationResponse, ElicitationContentValue } from '@agentclientprotocol/sdk'
+import type { ApprovalOption } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import type { Answer, Ask } from '../requests'
 import { type Field, formSchema, type FormStep, listOptions, splitIntoSteps } from './formSteps'
+
+const CONFIRM_OPTIONS: ApprovalOption[] = [
+  { id: 'accept', label: 'Accept', kind: 'allow_once' },
+  { id: 'decline', label: 'Decline', kind: 'reject_once' },
+]
 
 function toValue({ type }: Field, given: string[]): ElicitationContentValue {
   const [first = ''] = given
@@ -22,7 +28,7 @@ function toContent({ choiceField, noteField }: FormStep, { optionIds, note }: An
 }
 
 /** What to add to the question, if its field cannot hold the note. */
-function findComplaint({ noteField }: FormStep, { note }: Answer): string | undefined {
+function findHint({ noteField }: FormStep, { note }: Answer): string | undefined {
   if (!note) return undefined
   if (noteField?.type === 'integer' && !Number.isInteger(Number(note))) {
     return 'Type a whole number, such as 3.'
@@ -47,8 +53,25 @@ async function askUntilValid(
   }
   const answer = await ask({ kind: 'question', ...question }, signal)
 
-  const complaint = answer && findComplaint(step, answer)
-  return complaint ? askUntilValid(step, ask, signal, `${step.text}\n${complaint}`) : answer
+  const hint = answer && findHint(step, answer)
+  return hint ? askUntilValid(step, ask, signal, `${step.text}\n${hint}`) : answer
+}
+
+/** A form with no fields asks only for a yes or a no. */
+async function confirm(
+  message: string,
+  ask: Ask,
+  signal: AbortSignal,
+): Promise<CreateElicitationResponse> {
+  const answer = await ask(
+    { kind: 'approval', title: 'Confirm a request', detail: message, options: CONFIRM_OPTIONS },
+    signal,
+  )
+  if (!answer) return { action: 'cancel' }
+
+  return answer.optionIds.includes('accept')
+    ? { action: 'accept', content: {} }
+    : { action: 'decline' }
 }
 
 /** Puts an ACP form to the user, one question at a time. */
@@ -59,8 +82,11 @@ export async function fillForm(
 ): Promise<CreateElicitationResponse> {
   if (!v.is(formSchema, form)) return { action: 'decline' }
 
+  const steps = splitIntoSteps(form)
+  if (steps.length === 0) return confirm(form.message, ask, signal)
+
   const content = {}
-  for (const step of splitIntoSteps(form)) {
+  for (const step of steps) {
     const answer = await askUntilValid(step, ask, signal)
     if (!answer) return { action: 'cancel' }
 

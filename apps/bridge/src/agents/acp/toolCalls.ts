@@ -3,19 +3,27 @@ import { isDeepStrictEqual } from 'node:util'
 import type { ToolCallStatus, ToolCallUpdate } from '@agentclientprotocol/sdk'
 import { type ChunkBody, shorten } from '@farperch/protocol'
 
-import type { ApprovalSubject } from './clientApp'
+import type { RequestedCall } from './approvals'
+import { toRecordedDiffs } from './editDiffs'
 import {
   ACTIONS,
   readAddedOutput,
   readCommand,
-  readDiffs,
+  readEditKind,
+  readEdits,
   readExitCode,
-  readText,
+  readParentToolId,
   readWholeOutput,
 } from './toolFields'
 import { createToolOutput, type ToolOutput } from './toolOutput'
 
 type Tool = ChunkBody<'tool'>
+
+interface Call extends RequestedCall {
+  output: ToolOutput
+  /** The state that the phone has. A call known only from a permission request has none. */
+  sent?: Tool
+}
 
 const MAX_TITLE_LENGTH = 300
 
@@ -26,18 +34,36 @@ const STATUSES: Record<ToolCallStatus, Tool['status']> = {
   failed: 'failed',
 }
 
-function mergeUpdate(update: ToolCallUpdate, known?: Tool): Tool {
+function mergeTool(update: ToolCallUpdate, known?: Tool): Tool {
   const files = update.locations?.map(({ path, line }) => ({ path, line: line ?? undefined }))
+  const edits = readEdits(update)
+  const exitCode = readExitCode(update) ?? known?.exitCode
+  const status = update.status ? STATUSES[update.status] : (known?.status ?? 'running')
+
   return {
     kind: 'tool',
     toolId: update.toolCallId,
     action: update.kind ? ACTIONS[update.kind] : (known?.action ?? 'other'),
+    editKind: readEditKind(update) ?? known?.editKind,
     title: shorten(update.title ?? known?.title ?? 'Tool', MAX_TITLE_LENGTH),
-    status: update.status ? STATUSES[update.status] : (known?.status ?? 'running'),
+    // Cursor and Copilot call a command completed however it ended.
+    status: status === 'done' && exitCode ? 'failed' : status,
     files: files ?? known?.files ?? [],
     command: readCommand(update) ?? known?.command,
-    exitCode: readExitCode(update) ?? known?.exitCode,
-    diffs: readDiffs(update) ?? known?.diffs,
+    exitCode,
+    diffs: edits ? toRecordedDiffs(edits) : known?.diffs,
+    parentToolId: readParentToolId(update) ?? known?.parentToolId,
+    startedAt: status === 'running' ? (known?.startedAt ?? Date.now()) : undefined,
+  }
+}
+
+function mergeCall(update: ToolCallUpdate, known?: Call): Call {
+  return {
+    tool: mergeTool(update, known?.tool),
+    rawInput: update.rawInput ?? known?.rawInput,
+    edits: readEdits(update) ?? known?.edits,
+    output: known?.output ?? createToolOutput(update.toolCallId),
+    sent: known?.sent,
   }
 }
 
@@ -50,51 +76,53 @@ function carriesOutput(update: ToolCallUpdate, { action, status, files }: Tool):
   return status === 'done' || update.rawInput === undefined
 }
 
-function describeInput(update: ToolCallUpdate, rawInput: unknown): string | undefined {
-  return (
-    readText(update) ||
-    (rawInput ? `\`\`\`json\n${JSON.stringify(rawInput, null, 2)}\n\`\`\`` : undefined)
-  )
-}
-
 /** Gathers the partial updates of each tool call into whole ones. */
 export function createToolCalls() {
-  const calls = new Map<string, { tool: Tool; output: ToolOutput; rawInput: unknown }>()
+  const calls = new Map<string, Call>()
 
   function apply(update: ToolCallUpdate): ChunkBody[] {
-    const known = calls.get(update.toolCallId)
-    const tool = mergeUpdate(update, known?.tool)
-    const output = known?.output ?? createToolOutput(tool.toolId)
-    calls.set(tool.toolId, { tool, output, rawInput: update.rawInput ?? known?.rawInput })
+    const call = mergeCall(update, calls.get(update.toolCallId))
+    const { tool, output, sent } = call
+    calls.set(tool.toolId, { ...call, sent: tool })
 
     const wholeOutput = carriesOutput(update, tool) ? readWholeOutput(update) : ''
     return [
-      ...(isDeepStrictEqual(tool, known?.tool) ? [] : [tool]),
+      ...(isDeepStrictEqual(tool, sent) ? [] : [tool]),
       ...(wholeOutput ? output.replace(wholeOutput) : output.append(readAddedOutput(update))),
       ...(tool.status === 'running' ? [] : output.flush()),
     ]
   }
 
-  function describeApproval(request: ToolCallUpdate): ApprovalSubject {
+  /** A request may be the first that we hear of its call, whose later updates then build on it. */
+  function fillOutRequest(request: ToolCallUpdate): RequestedCall {
     const known = calls.get(request.toolCallId)
-    const { toolId, action, title, command, diffs } = mergeUpdate(request, known?.tool)
-    // Any tool can have an input named `command`, and the rest of its input then matters too.
-    const speaksForItself = (action === 'command' && command !== undefined) || diffs !== undefined
-    const detail = speaksForItself
-      ? undefined
-      : describeInput(request, request.rawInput ?? known?.rawInput)
+    const call = mergeCall(request, known)
+    if (!known) calls.set(request.toolCallId, call)
 
-    return { toolId, action, title, command, diffs, detail }
+    return call
   }
 
-  /** Gives up held output. A command in the background is remembered, as it may yet report. */
+  /** For a call that was just allowed: the wait for an answer is no part of its running time. */
+  function restartClock(toolCallId: string): ChunkBody[] {
+    const call = calls.get(toolCallId)
+    if (!call) return []
+
+    call.tool = { ...call.tool, startedAt: undefined }
+    return call.sent ? apply({ toolCallId }) : []
+  }
+
+  function appendOutput(toolCallId: string, text: string): ChunkBody[] {
+    return calls.get(toolCallId)?.output.append(text) ?? []
+  }
+
+  /** Sends held output. A command in the background is remembered, as it may yet report. */
   function finishTurn(): ChunkBody[] {
     const held = [...calls.values()].flatMap(({ output }) => output.flush())
-    for (const [toolId, { tool }] of calls) {
-      if (tool.status !== 'running') calls.delete(toolId)
+    for (const [toolId, { sent }] of calls) {
+      if (sent?.status !== 'running') calls.delete(toolId)
     }
     return held
   }
 
-  return { apply, describeApproval, finishTurn }
+  return { apply, fillOutRequest, restartClock, appendOutput, finishTurn }
 }

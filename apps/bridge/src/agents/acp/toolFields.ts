@@ -1,14 +1,10 @@
-// Where each agent puts a tool call's command, output, exit code and diff.
-import type { ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk'
-import { type FileDiff, MAX_PIECE_BYTES, type ToolAction } from '@farperch/protocol'
-import { structuredPatch } from 'diff'
+// Where each agent puts a tool call's command, output, exit code and edits.
+import type { Diff, SessionUpdate, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk'
+import type { EditKind, ToolAction } from '@farperch/protocol'
 import * as v from 'valibot'
 
-import { fitDiff, type UnifiedHunk } from '../../changes/fitDiff'
-import { markLines } from '../../changes/lines'
+import { quoteForShell } from '../../system/quoteForShell'
 
-const DIFF_TIMEOUT_MS = 50
-const DIFF_OPTIONS = { context: 3, timeout: DIFF_TIMEOUT_MS }
 const WHOLE_CODE_FENCE = /^(`{3,})\w*\n([\s\S]*)\n\1$/
 const COPILOT_EXIT_NOTE = /<shellId: \w+ completed with exit code \d+>$/
 
@@ -25,27 +21,50 @@ export const ACTIONS: Record<ToolKind, ToolAction> = {
   other: 'other',
 }
 
+const dataSchema = v.object({ data: v.string() })
+const textSchema = v.object({ text: v.string() })
 const commandLineSchema = v.object({ command: v.string() })
 const commandWordsSchema = v.object({ command: v.array(v.string()) })
-const codexOutputSchema = v.object({ terminal_output_delta: v.object({ data: v.string() }) })
-const codexExitSchema = v.object({ terminal_exit: v.object({ exit_code: v.number() }) })
+const terminalDeltaSchema = v.object({ terminal_output_delta: dataSchema })
+const terminalOutputSchema = v.object({ terminal_output: dataSchema })
+const terminalExitSchema = v.object({ terminal_exit: v.object({ exit_code: v.number() }) })
+const subAgentSchema = v.object({ claudeCode: v.object({ parentToolUseId: v.string() }) })
 const copilotExitSchema = v.object({ contents: v.looseTuple([v.object({ exitCode: v.number() })]) })
+const cursorResultSchema = v.object({
+  exitCode: v.number(),
+  stdout: v.nullish(v.string()),
+  stderr: v.nullish(v.string()),
+})
+const mcpProgressSchema = v.object({ mcp_output_delta: dataSchema })
+const mcpErrorSchema = v.object({ error: v.object({ message: v.string() }) })
+const mcpResultSchema = v.object({
+  result: v.object({ content: v.array(v.unknown()), structuredContent: v.optional(v.unknown()) }),
+})
 
 /** From the input, since a title can be the model's own wording and not what will run. */
 export function readCommand({ rawInput }: ToolCallUpdate): string | undefined {
-  if (v.is(commandWordsSchema, rawInput)) return rawInput.command.join(' ')
+  if (v.is(commandWordsSchema, rawInput)) return rawInput.command.map(quoteForShell).join(' ')
 
   return v.is(commandLineSchema, rawInput) ? rawInput.command : undefined
 }
 
 export function readExitCode({ _meta, rawOutput }: ToolCallUpdate): number | undefined {
-  if (v.is(codexExitSchema, _meta)) return _meta.terminal_exit.exit_code
+  if (v.is(terminalExitSchema, _meta)) return _meta.terminal_exit.exit_code
+  if (v.is(cursorResultSchema, rawOutput)) return rawOutput.exitCode
 
   return v.is(copilotExitSchema, rawOutput) ? rawOutput.contents[0].exitCode : undefined
 }
 
+/** The call that started the sub-agent which sent this update. */
+export function readParentToolId({ _meta }: SessionUpdate | ToolCallUpdate): string | undefined {
+  return v.is(subAgentSchema, _meta) ? _meta.claudeCode.parentToolUseId : undefined
+}
+
 export function readAddedOutput({ _meta }: ToolCallUpdate): string {
-  return v.is(codexOutputSchema, _meta) ? _meta.terminal_output_delta.data : ''
+  if (v.is(terminalDeltaSchema, _meta)) return _meta.terminal_output_delta.data
+
+  // Codex trims each line of progress.
+  return v.is(mcpProgressSchema, _meta) ? `${_meta.mcp_output_delta.data}\n` : ''
 }
 
 export function readText({ content }: ToolCallUpdate): string {
@@ -56,31 +75,36 @@ export function readText({ content }: ToolCallUpdate): string {
     .join('\n')
 }
 
+/** Cursor's commands and Codex's MCP tools have their results nowhere else. */
+function readRawOutput({ rawOutput }: ToolCallUpdate): string {
+  if (v.is(cursorResultSchema, rawOutput)) {
+    return [rawOutput.stdout?.trimEnd(), rawOutput.stderr].filter(Boolean).join('\n')
+  }
+  if (v.is(mcpErrorSchema, rawOutput)) return rawOutput.error.message
+  if (!v.is(mcpResultSchema, rawOutput)) return ''
+
+  const { content, structuredContent } = rawOutput.result
+  const texts = content.flatMap((each) => (v.is(textSchema, each) ? [each.text] : []))
+  return texts.join('\n') || (structuredContent ? JSON.stringify(structuredContent, null, 2) : '')
+}
+
 export function readWholeOutput(update: ToolCallUpdate): string {
-  return readText(update).replace(WHOLE_CODE_FENCE, '$2').replace(COPILOT_EXIT_NOTE, '')
+  if (v.is(terminalOutputSchema, update._meta)) return update._meta.terminal_output.data
+
+  const text = readText(update).replace(WHOLE_CODE_FENCE, '$2').replace(COPILOT_EXIT_NOTE, '')
+  return text || readRawOutput(update)
 }
 
-/** A fragment ends in mid-file, so a missing last newline is no change. */
-function endLastLine(text: string): string {
-  return text === '' || text.endsWith('\n') ? text : `${text}\n`
+export function readEdits({ content }: ToolCallUpdate): Diff[] | undefined {
+  const edits = (content ?? []).filter((each) => each.type === 'diff')
+  return edits.length > 0 ? edits : undefined
 }
 
-function compare(oldText: string, newText: string): UnifiedHunk[] {
-  const before = endLastLine(oldText)
-  const after = endLastLine(newText)
-  const patch = structuredPatch('', '', before, after, '', '', DIFF_OPTIONS)
-  if (!patch) return [{ lines: [...markLines('-', before), ...markLines('+', after)] }]
+/** Codex calls every change an edit, and marks a deletion on its diff. */
+export const deletesFile = ({ _meta }: Diff) => _meta?.kind === 'delete'
 
-  // A fragment's line numbers are not the file's, so they are left out.
-  return patch.hunks.map(({ lines }) => ({ lines }))
-}
+export function readEditKind(update: ToolCallUpdate): EditKind | undefined {
+  if (update.kind === 'delete' || update.kind === 'move') return update.kind
 
-export function readDiffs({ content }: ToolCallUpdate): FileDiff[] | undefined {
-  const diffs = (content ?? []).filter((each) => each.type === 'diff')
-  if (diffs.length === 0) return undefined
-
-  const bytesEach = MAX_PIECE_BYTES / diffs.length
-  return diffs.map(({ path, oldText, newText }) =>
-    fitDiff(path, compare(oldText ?? '', newText), bytesEach),
-  )
+  return readEdits(update)?.every(deletesFile) ? 'delete' : undefined
 }

@@ -1,17 +1,19 @@
 import { stripVTControlCharacters } from 'node:util'
 
-import { type ChunkBody, takeStart, takeEnd } from '@farperch/protocol'
+import { type ChunkBody, takeEnd, takeStart } from '@farperch/protocol'
 
-export const KEPT_OUTPUT_LENGTH = 8000
+export const KEPT_OUTPUT_LENGTH = 32_000
+
+/** How much of the output's end must match for a snapshot to count as carrying on from it. */
+const OVERLAP_LENGTH = 1000
 
 export type ToolOutput = ReturnType<typeof createToolOutput>
 
+const NO_OUTPUT = { room: KEPT_OUTPUT_LENGTH, tail: '', heldLength: 0, length: 0, end: '' }
+
 /** Passes on the start of a tool's output as it comes. Of the rest it keeps only the end. */
 export function createToolOutput(toolId: string) {
-  let room = KEPT_OUTPUT_LENGTH
-  let tail = ''
-  let heldLength = 0
-  let lastSnapshot = ''
+  let output = NO_OUTPUT
 
   function toChunks(text: string, omittedBefore?: number): ChunkBody<'output'>[] {
     return text
@@ -20,29 +22,33 @@ export function createToolOutput(toolId: string) {
   }
 
   function append(text: string): ChunkBody<'output'>[] {
+    const { room, tail, heldLength, length, end } = output
     const start = text.length <= room ? text : takeStart(text, room)
     const rest = text.slice(start.length)
 
-    room = rest ? 0 : room - start.length
-    tail = takeEnd(tail + rest, KEPT_OUTPUT_LENGTH)
-    heldLength += rest.length
+    output = {
+      room: rest ? 0 : room - start.length,
+      tail: takeEnd(tail + rest, KEPT_OUTPUT_LENGTH),
+      heldLength: heldLength + rest.length,
+      length: length + text.length,
+      end: (end + text).slice(-OVERLAP_LENGTH),
+    }
     return toChunks(start)
   }
 
-  /** For an agent that sends all of the output so far, each time. */
+  /** For an agent that sends all of the output so far. Usually only its end is new. */
   function replace(snapshot: string): ChunkBody<'output'>[] {
-    const added = snapshot.startsWith(lastSnapshot)
-      ? snapshot.slice(lastSnapshot.length)
-      : `\n${snapshot}`
-    lastSnapshot = snapshot
-    return append(added)
+    const { length, end } = output
+    if (snapshot.startsWith(end, length - end.length)) return append(snapshot.slice(length))
+
+    output = NO_OUTPUT
+    return append(snapshot).map((chunk) => ({ ...chunk, replaces: true }))
   }
 
   function flush(): ChunkBody<'output'>[] {
-    const chunks = toChunks(tail, heldLength - tail.length || undefined)
-    tail = ''
-    heldLength = 0
-    return chunks
+    const { tail, heldLength } = output
+    output = { ...output, tail: '', heldLength: 0 }
+    return toChunks(tail, heldLength - tail.length || undefined)
   }
 
   return { append, replace, flush }

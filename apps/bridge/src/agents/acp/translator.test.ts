@@ -81,6 +81,10 @@ describe('a command’s output', () => {
         }),
       ],
     ],
+    [
+      'in deltas and then whole',
+      [prints('o'), updates({ _meta: { terminal_output: { data: 'ok\n' } } })],
+    ],
     ['with colours', [prints('\u001B[32mok\u001B[0m\n')]],
   ])('is read when it comes %s', (_name, later) => {
     expect(translateAll(starts({}), ...later).joined('output')).toBe('ok\n')
@@ -145,36 +149,109 @@ test('a diff too long to send is still counted in full', () => {
   expect(tool.diffs).toMatchObject([{ added: 20_000, omittedLines: expect.any(Number) }])
 })
 
-describe('an approval', () => {
-  function describeAfter(update, request = {}) {
-    const translator = createTranslator()
-    translator.translate(update)
-    return translator.describeApproval({ toolCallId: 'tool', ...request })
-  }
+test('output that starts over replaces what came before', () => {
+  const { ofKind } = translateAll(starts({}), prints('Working'), updates({ content: text('Done') }))
 
-  test('shows the command that will run, not the model’s title for it', () => {
-    const subject = describeAfter(starts({ rawInput: { command: 'rm -r build' } }), {
-      title: 'Tidy up',
-    })
+  expect(ofKind('output').at(-1)).toMatchObject({ text: 'Done', replaces: true })
+})
 
-    expect(subject.command).toBe('rm -r build')
+describe('a command that Cursor calls completed, with exit code 1,', () => {
+  const rawOutput = { exitCode: 1, stdout: 'Building\n', stderr: 'No such module' }
+  const translate = () => translateAll(starts({}), updates({ status: 'completed', rawOutput }))
+
+  test('has failed', () => {
+    expect(translate().ofKind('tool').at(-1)).toMatchObject({ status: 'failed', exitCode: 1 })
   })
 
-  test('takes its diff from the tool call of the same id', () => {
-    expect(describeAfter(starts({ kind: 'edit', content: diff('a', 'b') })).diffs).toMatchObject([
-      { path: '/a.swift' },
+  test('has its output', () => {
+    expect(translate().joined('output')).toBe('Building\nNo such module')
+  })
+})
+
+test.each([
+  ['result', { result: { content: [{ type: 'text', text: '3 issues' }] }, error: null }],
+  ['structured result', { result: { content: [], structuredContent: ['3 issues'] }, error: null }],
+  ['error', { result: null, error: { message: '3 issues' } }],
+])('the %s of Codex’s MCP call is its output', (_name, rawOutput) => {
+  const { joined } = translateAll(
+    starts({ kind: 'other' }),
+    updates({ status: 'completed', rawOutput }),
+  )
+
+  expect(joined('output')).toContain('3 issues')
+})
+
+test.each([
+  { kind: 'delete' },
+  { kind: 'edit', content: [{ ...diff('a', '')[0], _meta: { kind: 'delete' } }] },
+])('a deletion is told from an edit: %#', (fields) => {
+  const { ofKind } = translateAll(starts(fields), updates({ status: 'completed' }))
+
+  expect(ofKind('tool').at(-1).editKind).toBe('delete')
+})
+
+describe('a sub-agent’s', () => {
+  const bySubAgent = (update) => ({ ...update, _meta: { claudeCode: { parentToolUseId: 'tool' } } })
+
+  test('words are its call’s output, and no part of the reply', () => {
+    const { joined } = translateAll(
+      starts({ kind: 'think' }),
+      bySubAgent(says('Looking')),
+      says('Found'),
+    )
+
+    expect([joined('output'), joined('text')]).toEqual(['Looking', 'Found'])
+  })
+
+  test('plan does not replace the agent’s', () => {
+    const plan = (content) => ({ sessionUpdate: 'plan', entries: [{ content, status: 'pending' }] })
+
+    const { ofKind } = translateAll(plan('Main'), bySubAgent(plan('Side')))
+
+    expect(ofKind('plan')).toMatchObject([{ steps: [{ text: 'Main' }] }])
+  })
+
+  test('calls name their parent', () => {
+    const [tool] = translateAll(bySubAgent(starts({ toolCallId: 'child' }))).ofKind('tool')
+
+    expect(tool.parentToolId).toBe('tool')
+  })
+})
+
+test('a notice keeps its severity and all its words', () => {
+  const notice = {
+    sessionUpdate: 'notice',
+    severity: 'warning',
+    title: 'Answer not sent',
+    description: 'Too late.',
+  }
+
+  expect(translateAll(notice).ofKind('notice')).toMatchObject([
+    { severity: 'warning', text: 'Answer not sent\nToo late.' },
+  ])
+})
+
+describe('a compaction', () => {
+  const compacts = (status) => ({ sessionUpdate: 'compaction_update', compactionId: 'one', status })
+
+  test('is one notice, which ends with its summary', () => {
+    const summary = {
+      ...says('We sorted.'),
+      sessionUpdate: 'compaction_summary_chunk',
+      compactionId: 'one',
+    }
+
+    expect(
+      translateAll(compacts('in_progress'), summary, compacts('completed')).ofKind('notice'),
+    ).toMatchObject([
+      { noticeId: 'one', text: 'Compacting the conversation…' },
+      { noticeId: 'one', text: 'Compacted the conversation', detail: 'We sorted.' },
     ])
   })
 
-  test('shows all the input of a tool that only has a field named command', () => {
-    const rawInput = { command: 'drop', table: 'stations' }
-
-    expect(describeAfter(starts({ kind: 'other', rawInput })).detail).toContain('stations')
-  })
-
-  test('for some other tool shows its input', () => {
-    expect(
-      describeAfter(starts({ kind: 'fetch', rawInput: { url: 'https://example.com' } })).detail,
-    ).toContain('example.com')
+  test('does not outlast its turn', () => {
+    expect(translateAll(compacts('in_progress')).ofKind('notice').at(-1).text).toBe(
+      'Compacting was cancelled',
+    )
   })
 })

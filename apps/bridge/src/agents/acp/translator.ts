@@ -1,8 +1,10 @@
 import type { PlanEntry, SessionUpdate } from '@agentclientprotocol/sdk'
 import type { ChunkBody, PlanStep } from '@farperch/protocol'
 
-import { createProse } from './prose'
+import { createCompactions, translateNotice } from './notices'
+import { createProse, readContent } from './prose'
 import { createToolCalls } from './toolCalls'
+import { readParentToolId } from './toolFields'
 import { translateUsage } from './usage'
 
 const STEP_STATUSES = { pending: 'pending', in_progress: 'running', completed: 'done' } as const
@@ -17,13 +19,30 @@ export function createTranslator() {
   const text = createProse('text')
   const thought = createProse('thought')
   const toolCalls = createToolCalls()
+  const compactions = createCompactions()
 
   function interruptProse(): void {
     text.interrupt()
     thought.interrupt()
   }
 
+  /** A sub-agent's words are the output of the call that started it. Its thoughts and plan are its own. */
+  function translateSubAgent(update: SessionUpdate, parentToolId: string): ChunkBody[] {
+    switch (update.sessionUpdate) {
+      case 'agent_message_chunk':
+        return toolCalls.appendOutput(parentToolId, readContent(update.content))
+      case 'tool_call':
+      case 'tool_call_update':
+        return toolCalls.apply(update)
+      default:
+        return []
+    }
+  }
+
   function translate(update: SessionUpdate): ChunkBody[] {
+    const parentToolId = readParentToolId(update)
+    if (parentToolId) return translateSubAgent(update, parentToolId)
+
     switch (update.sessionUpdate) {
       case 'agent_message_chunk':
         return text.apply(update)
@@ -38,6 +57,13 @@ export function createTranslator() {
         return [{ kind: 'plan', steps: update.entries.map(toPlanStep) }]
       case 'session_info_update':
         return update.title ? [{ kind: 'title', title: update.title }] : []
+      case 'notice':
+        return [translateNotice(update)]
+      case 'compaction_update':
+        return compactions.apply(update)
+      case 'compaction_summary_chunk':
+        compactions.addToSummary(update)
+        return []
       case 'usage_update':
         return [translateUsage(update)]
       default:
@@ -47,8 +73,9 @@ export function createTranslator() {
 
   function finishTurn(): ChunkBody[] {
     interruptProse()
-    return toolCalls.finishTurn()
+    return [...toolCalls.finishTurn(), ...compactions.finishTurn()]
   }
 
-  return { translate, describeApproval: toolCalls.describeApproval, finishTurn }
+  const { fillOutRequest, restartClock } = toolCalls
+  return { translate, fillOutRequest, restartClock, finishTurn }
 }

@@ -1,0 +1,142 @@
+// An agent's edit is a fragment: some text of a file, and the text to put in its place.
+import { readFile, stat } from 'node:fs/promises'
+import { resolve } from 'node:path'
+
+import type { Diff } from '@agentclientprotocol/sdk'
+import {
+  type DiffLine,
+  type FileDiff,
+  type Hunk,
+  MAX_FRAME_BYTES,
+  MAX_PIECE_BYTES,
+} from '@farperch/protocol'
+import { structuredPatch } from 'diff'
+
+/** Comparing takes quadratic time, so a larger change shows as all removed and all added. */
+const MAX_COMPARED_CHANGES = 1000
+const CONTEXT_LINES = 3
+const JSON_BYTES_AROUND_A_LINE = 32
+
+const LINE_KINDS: Record<string, DiffLine['kind']> = { '+': 'added', '-': 'removed' }
+
+function groupByPath(edits: Diff[]): [string, Diff[]][] {
+  const paths = new Set(edits.map(({ path }) => path))
+  return [...paths].map((path) => [path, edits.filter((edit) => edit.path === path)])
+}
+
+const splitLines = (text: string) => (text === '' ? [] : text.replace(/\n$/, '').split('\n'))
+const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('')
+
+function compare(oldText: string, newText: string): Hunk[] {
+  // Where line ends change they must show, or the two sides would look the same.
+  const changesLineEnds = oldText && newText && oldText.includes('\r') !== newText.includes('\r')
+  const toLines = (text: string) =>
+    splitLines(text.replaceAll('\r\n', changesLineEnds ? '␍\n' : '\n'))
+  const before = toLines(oldText)
+  const after = toLines(newText)
+
+  const options = { context: CONTEXT_LINES, maxEditLength: MAX_COMPARED_CHANGES }
+  const hunks = structuredPatch('', '', joinLines(before), joinLines(after), '', '', options)
+    ?.hunks ?? [
+    {
+      newStart: 1,
+      lines: [...before.map((line) => `-${line}`), ...after.map((line) => `+${line}`)],
+    },
+  ]
+  return hunks.map(({ newStart, lines }) => ({
+    newStart,
+    lines: lines.map((line) => ({
+      kind: LINE_KINDS[line.charAt(0)] ?? 'context',
+      text: line.slice(1),
+    })),
+  }))
+}
+
+/** A fragment's line numbers are not the file's, so they are left out. */
+function compareFragments(edits: Diff[]): Hunk[] {
+  return edits.flatMap(({ oldText, newText }) =>
+    oldText ? compare(oldText, newText).map(({ lines }) => ({ lines })) : compare('', newText),
+  )
+}
+
+function toFileDiff(path: string, hunks: Hunk[]): FileDiff {
+  const lines = hunks.flatMap((hunk) => hunk.lines)
+  const count = (kind: DiffLine['kind']) => lines.filter((line) => line.kind === kind).length
+  return { path, added: count('added'), removed: count('removed'), hunks }
+}
+
+function keepStart(diff: FileDiff, maxBytes: number): FileDiff {
+  let bytesLeft = maxBytes
+  let omittedLines = 0
+
+  function fits({ text }: DiffLine): boolean {
+    bytesLeft -= Buffer.byteLength(text) + JSON_BYTES_AROUND_A_LINE
+    if (bytesLeft < 0) omittedLines += 1
+    return bytesLeft >= 0
+  }
+
+  const hunks = diff.hunks
+    .map((hunk) => ({ ...hunk, lines: hunk.lines.filter(fits) }))
+    .filter(({ lines }) => lines.length > 0)
+  return { ...diff, hunks, omittedLines: omittedLines || undefined }
+}
+
+/** The record of an edit: one diff a file, and as much of each as fits in one piece. */
+export function toRecordedDiffs(edits: Diff[]): FileDiff[] {
+  const files = groupByPath(edits)
+  return files.map(([path, ofFile]) =>
+    keepStart(toFileDiff(path, compareFragments(ofFile)), MAX_PIECE_BYTES / files.length),
+  )
+}
+
+/** Gives nothing for a file that is new, unreadable or larger than any diff that could be sent. */
+async function readCurrentText(path: string): Promise<string | undefined> {
+  try {
+    const info = await stat(path)
+    return info.isFile() && info.size <= MAX_FRAME_BYTES ? await readFile(path, 'utf8') : undefined
+  } catch {
+    return undefined
+  }
+}
+
+/** The file as it would be, or nothing unless each fragment has exactly one place in it. */
+function applyEdits(text: string, edits: Diff[], replacesAll: boolean): string | undefined {
+  let result = text
+  for (const { oldText, newText } of edits) {
+    if (oldText === '') return undefined
+
+    // With no old text, the edit writes the whole file.
+    const around = oldText ? result.split(oldText) : ['', '']
+    if (around.length === 1 || (around.length > 2 && !replacesAll)) return undefined
+
+    result = around.join(newText)
+  }
+  return result
+}
+
+interface Proposal {
+  cwd: string
+  /** Whether a fragment stands for every place that has its text. */
+  replacesAll: boolean
+  /** Rejects for a file that the phone may not see. */
+  resolvePath: (path: string) => Promise<string>
+}
+
+/**
+ * An edit that waits for approval, with nothing left out. It is compared against the file itself,
+ * which gives it line numbers and whole lines, and shows what a rewrite would remove.
+ */
+export function toProposedDiffs(
+  edits: Diff[],
+  { cwd, replacesAll, resolvePath }: Proposal,
+): Promise<FileDiff[]> {
+  return Promise.all(
+    groupByPath(edits).map(async ([path, ofFile]) => {
+      const before = await resolvePath(resolve(cwd, path)).then(readCurrentText, () => undefined)
+      const after = before === undefined ? undefined : applyEdits(before, ofFile, replacesAll)
+      const isPlaced = before !== undefined && after !== undefined
+
+      return toFileDiff(path, isPlaced ? compare(before, after) : compareFragments(ofFile))
+    }),
+  )
+}
