@@ -1,12 +1,15 @@
-import { fitDiff, type UnifiedHunk } from '@farperch/bridge/src/changes/fitDiff'
-import type { HandlersFor } from '@farperch/bridge/src/server/handlers'
-import {
-  type changeCalls,
-  type CommitDetail,
-  FarperchError,
-  gitCalls,
-  type RepositoryStatus,
-} from '@farperch/protocol'
+import { dirname } from 'node:path'
+
+import type { Handlers } from '@farperch/bridge/src/server/handlers'
+import { createProcesses } from '@farperch/bridge/src/system/processes'
+import { createRoots } from '@farperch/bridge/src/system/roots'
+import type { RepositoryStatus } from '@farperch/protocol'
+
+import { afterTest } from '../support/afterTest'
+import { openTestChanges } from '../support/testChanges'
+import { makeRepository } from '../support/testRepository'
+import { TIDES } from './projectScript'
+import { trackCalls } from './realHandlers'
 
 const CLEAN: RepositoryStatus = {
   branch: 'main',
@@ -16,29 +19,35 @@ const CLEAN: RepositoryStatus = {
   hasMoreUnpushed: false,
 }
 
-export function createChangeScript() {
-  const repositories = new Map<string, RepositoryStatus>()
-  /** A test fills these: commits by id, and each file's hunks by absolute path. */
-  const commits = new Map<string, CommitDetail>()
-  const hunks = new Map<string, UnifiedHunk[]>()
+/** No project is under git until a test scripts its status, or makes a real repository. */
+export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>) => void) {
+  const statuses = new Map<string, RepositoryStatus>()
 
-  /** A project is not under git until this is called for it. */
   function setStatus(projectPath: string, status: Partial<RepositoryStatus> = {}): void {
-    repositories.set(projectPath, { ...CLEAN, ...status })
+    statuses.set(projectPath, { ...CLEAN, ...status })
   }
 
-  const handlers: HandlersFor<typeof changeCalls & typeof gitCalls> = {
-    'git.status': ({ projectPath }) => ({ repository: repositories.get(projectPath) }),
-    'git.diff': ({ path }) => fitDiff(path, hunks.get(path) ?? []),
-    'git.branchChanges': () => ({ files: [], omittedFiles: 0 }),
-    'git.image': () => Promise.reject(new FarperchError('not_found', 'No image is scripted.')),
-    'git.show'({ commitId }) {
-      const commit = commits.get(commitId)
-      if (!commit) throw new FarperchError('not_found', 'That commit is not in the repository.')
+  /** Commits Tides' files. From then on the bridge's own handlers answer, through real git. */
+  async function putUnderGit() {
+    const repository = makeRepository(TIDES.path)
+    repository.commit({})
 
-      return commit
-    },
+    const host = { findProgram: () => Promise.resolve({ command: 'git', args: [] }) }
+    const context = {
+      host,
+      processes: createProcesses(),
+      roots: createRoots([dirname(TIDES.path)]),
+    }
+    afterTest(context.processes.endAll)
+
+    const { handlers, turn } = await openTestChanges(context, TIDES.path)
+    replaceHandlers(trackCalls(handlers))
+    return { ...repository, context, turn }
   }
 
-  return { handlers, setStatus, commits, hunks }
+  const handlers: Partial<Handlers> = {
+    'git.status': ({ projectPath }) => ({ repository: statuses.get(projectPath) }),
+  }
+
+  return { handlers, setStatus, putUnderGit }
 }

@@ -57,7 +57,7 @@ export function createFakeBridge({
     history: createHistoryScript(agent),
     projects: createProjectScript(),
 
-    changes: createChangeScript(),
+    changes: createChangeScript((real) => void Object.assign(handlers, real)),
     builds: createBuildScript(emit),
     mirror: createMirrorScript(emit),
     discovery: createDiscoveryScript(),

@@ -2,13 +2,13 @@ import { execFileSync } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { createChangeFeature } from '@farperch/bridge/src/changes/changeFeature'
 import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
 import { openRoots } from '@farperch/bridge/src/system/roots'
 import type { Params } from '@farperch/protocol'
 
 import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
+import { openTestChanges } from './testChanges'
 
 const GIT: Program = { command: 'git', args: [] }
 const SETTINGS = ['user.name=Tester', 'user.email=tester@example.com', 'maintenance.auto=false']
@@ -27,7 +27,7 @@ export function makeRepository(folder: string) {
   function commit(files: FileTree, message = 'Start'): string {
     write(files)
     git('add', '--all')
-    git('commit', '--allow-empty', '--message', message)
+    git('commit', '--quiet', '--allow-empty', '--message', message)
     return git('rev-parse', 'HEAD')
   }
 
@@ -47,7 +47,8 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
   afterTest(processes.endAll)
 
   const host = { findProgram: () => Promise.resolve(hasGit ? GIT : undefined) }
-  const { handlers } = createChangeFeature({ host, processes, roots: await openRoots([root]) })
+  const context = { host, processes, roots: await openRoots([root]) }
+  const { handlers, ...turns } = await openTestChanges(context, projectPath)
   const peer = {
     phoneId: 'phone',
     signal: new AbortController().signal,
@@ -56,7 +57,11 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
 
   return {
     ...repository,
+    ...turns,
     root,
+    previewUndo: (turnId: string) => handlers['agent.previewUndo']({ turnId }, peer),
+    undo: (turnId: string) => handlers['agent.undo']({ turnId }, peer),
+    redo: (turnId: string) => handlers['agent.redo']({ turnId }, peer),
     status: async (path = projectPath) =>
       (await handlers['git.status']({ projectPath: path }, peer)).repository,
     show: (commitId: string) => handlers['git.show']({ projectPath, commitId }, peer),

@@ -1,6 +1,8 @@
 import { createAgentFeature } from './agents/agentFeature'
 import { createBuildFeature } from './builds/buildFeature'
 import { createChangeFeature } from './changes/changeFeature'
+import { openSnapshots } from './changes/snapshots/snapshots'
+import { createUndoFeature } from './changes/snapshots/undoFeature'
 import { readConfig } from './config'
 import { createDiscoveryFeature } from './discovery/discoveryFeature'
 import type { FeatureContext } from './feature'
@@ -52,6 +54,8 @@ export async function startBridge(host: Host, options: BridgeOptions) {
 
   const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
   const context: FeatureContext = { host, config, dataFolder, roots, processes, sleepGuard, say }
+  const gitContext = { host, processes, roots }
+  const snapshots = await openSnapshots(gitContext, dataFolder)
   const agents = await createAgentFeature({
     host,
     config,
@@ -60,14 +64,17 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     processes,
     sleepGuard,
     say,
+    watchTurn: snapshots.watchTurn,
+    onForgetSession: snapshots.forgetSession,
   })
   const projects = createProjectFeature({ homeFolder: host.homeFolder, roots, processes })
   const files = createFileFeature({ roots })
-  const changes = createChangeFeature(context)
+  const changes = createChangeFeature(gitContext, snapshots)
+  const undo = createUndoFeature(gitContext, snapshots.store, agents.isWorkingIn)
   const builds = await createBuildFeature(context)
   const mirror = createMirrorFeature(context)
   const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
-  const features = [discovery, agents, projects, files, changes, builds, mirror]
+  const features = [discovery, agents, projects, files, changes, undo, builds, mirror]
 
   const handlers: Handlers = {
     ping: () => ({}),
@@ -77,6 +84,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     ...projects.handlers,
     ...files.handlers,
     ...changes.handlers,
+    ...undo.handlers,
     ...builds.handlers,
     ...mirror.handlers,
   }

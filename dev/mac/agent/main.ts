@@ -41,7 +41,8 @@ async function answer(
   client: AgentContext,
   { sessionId, prompt }: PromptRequest,
 ): Promise<PromptResponse> {
-  const text = prompt.map((block) => (block.type === 'text' ? block.text : '')).join('')
+  // A later text block is the bridge's note of an undo, which must cue no scene.
+  const text = prompt.find((block) => block.type === 'text')?.text ?? ''
   const { signal } = (turn = new AbortController())
 
   function send(update: SessionUpdate): Promise<void> {

@@ -1,3 +1,5 @@
+import { join, relative } from 'node:path'
+
 import { type changeCalls, FarperchError, gitCalls, type Params } from '@farperch/protocol'
 
 import type { Feature } from '../feature'
@@ -6,6 +8,7 @@ import { listUnpushed, readCommit } from '../git/history'
 import { describeDiff } from './diffs'
 import { type FileChange, findCommitChange, findWorkingChange } from './fileChange'
 import { findRepository, type GitContext, requireRepository } from './repository'
+import type { Snapshots } from './snapshots/snapshots'
 import { readBranchChanges, readChanges } from './status'
 
 /** As base64, such an image still fits in one frame. */
@@ -13,9 +16,12 @@ const MAX_IMAGE_BYTES = 2 * 1024 * 1024
 
 export function createChangeFeature(
   context: GitContext,
+  snapshots: Snapshots,
 ): Feature<typeof changeCalls & typeof gitCalls> {
   async function findChange(params: Params<'git.diff'>): Promise<FileChange> {
-    const { projectPath, path, oldPath = path, commitId, baseId } = params
+    const { projectPath, path, oldPath = path, commitId, turnId, baseId } = params
+    if (turnId) return snapshots.findChange(turnId, path, oldPath)
+
     const repository = await requireRepository(context, projectPath)
     const names = { name: await repository.nameOf(path), oldName: await repository.nameOf(oldPath) }
 
@@ -33,7 +39,12 @@ export function createChangeFeature(
           readChanges(repository),
           listUnpushed(repository),
         ])
-        return { repository: { ...changes, ...commits } }
+        const madeFiles = snapshots.listMadeFiles()
+        const files = changes.files.map((file) => {
+          const realPath = join(repository.folder, relative(projectPath, file.path))
+          return file.mark === 'added' ? { ...file, isFromTurn: madeFiles.has(realPath) } : file
+        })
+        return { repository: { ...changes, ...commits, files } }
       },
 
       'git.branchChanges': async ({ projectPath }) =>

@@ -20,7 +20,7 @@ const LINE_KINDS: Record<string, DiffLine['kind'] | undefined> = {
 const JSON_BYTES_AROUND_A_LINE = 32
 
 /** Whole, one line of minified code could take the room of all the others. */
-const MAX_LINE_LENGTH = 2000
+const MAX_LINE_LENGTH = 20_000
 
 function toDiffLines(unifiedLines: string[]): DiffLine[] {
   return unifiedLines.flatMap((line) => {

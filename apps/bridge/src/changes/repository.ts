@@ -4,6 +4,7 @@ import { type ChangedFile, FarperchError, hasCode } from '@farperch/protocol'
 
 import type { FeatureContext } from '../feature'
 import type { Host } from '../host'
+import type { Program } from '../system/processes'
 import { isWithin } from '../system/roots'
 import { createGitRunner, type Git, type RunGit, turnFiltersOff } from './safeGit'
 
@@ -60,16 +61,20 @@ async function hasCommittedFiles(git: Git, commitId?: string): Promise<boolean> 
   return commitId !== undefined && (await git('ls-tree', commitId)).length > 0
 }
 
+export async function requireGit(host: GitContext['host']): Promise<Program> {
+  const program = await host.findProgram('git')
+  if (!program) throw new FarperchError('unavailable', 'Git isn’t installed on the Mac.')
+
+  return program
+}
+
 /** Absent for a project that is not under git. */
 export async function findRepository(
   { host, processes, roots }: GitContext,
   projectPath: string,
 ): Promise<Repository | undefined> {
   const folder = await roots.resolve(projectPath)
-  const program = await host.findProgram('git')
-  if (!program) throw new FarperchError('unavailable', 'Git isn’t installed on the Mac.')
-
-  const runWithFilters = createGitRunner(processes, program, folder)
+  const runWithFilters = createGitRunner(processes, await requireGit(host), folder)
   const [run, location] = await Promise.all([
     turnFiltersOff(runWithFilters),
     readLocation(runWithFilters),

@@ -19,13 +19,17 @@ const LIST_BASES = [
 ]
 
 /** Lists the first files, and adds up the lines of all. */
-export function toChangeList(files: ChangedFile[], isPartial: boolean): ChangeList {
+export function toChangeList(
+  files: ChangedFile[],
+  isPartial: boolean,
+  maxFiles = MAX_LISTED_FILES,
+): ChangeList {
   const sum = (side: 'added' | 'removed') =>
     files.reduce((total, { counts }) => total + (counts?.[side] ?? 0), 0)
 
   return {
-    files: files.slice(0, MAX_LISTED_FILES),
-    omittedFiles: Math.max(files.length - MAX_LISTED_FILES, 0),
+    files: files.slice(0, maxFiles),
+    omittedFiles: Math.max(files.length - maxFiles, 0),
     total: { added: sum('added'), removed: sum('removed'), isPartial },
   }
 }

@@ -23,6 +23,9 @@ const STATUS = [
 const SUBMODULE_SETTINGS = ['config', '--file', '.gitmodules', '--list', '-z']
 const SUBMODULE_PATH = /^submodule\..+\.path\n(.+)$/
 
+const hashOf = (value: unknown) =>
+  createHash('sha1').update(JSON.stringify(value)).digest('base64url')
+
 export async function runStatus({ git, prefix }: Repository): Promise<Status> {
   // Unlike a comparison, a status names files from the repository's top.
   const depth = prefix === '' ? 0 : prefix.split('/').length
@@ -40,8 +43,7 @@ export async function listEditedSubmodules(repository: Repository): Promise<Chan
     const files = isCheckedOut ? (await listUncommitted(inner)).files : []
     if (files.length === 0) return []
 
-    const version = createHash('sha256').update(JSON.stringify(files)).digest('base64url')
-    return [{ path: name, mark: 'modified', note: 'submodule', version }]
+    return [{ path: name, mark: 'modified', note: 'submodule', version: hashOf(files) }]
   }
 
   const settings = parseList((await git(...SUBMODULE_SETTINGS).catch(ignoreRefusal)) ?? '')
@@ -51,7 +53,7 @@ export async function listEditedSubmodules(repository: Repository): Promise<Chan
 }
 
 /** Git names a repository inside this one as `folder/`. A worktree is no change at all. */
-function describeUntracked(folder: string, name: string): ChangedFile[] {
+export function describeUntracked(folder: string, name: string): ChangedFile[] {
   if (!name.endsWith('/')) return [{ path: name, mark: 'added' }]
 
   const isWorktree = inspect(folder, join(name, '.git'))?.isFile()
@@ -60,7 +62,10 @@ function describeUntracked(folder: string, name: string): ChangedFile[] {
 
 function addVersion(folder: string, file: ChangedFile): ChangedFile {
   const info = inspect(folder, file.path)
-  return { version: versionOf(info), note: info?.isSymbolicLink() ? 'symlink' : undefined, ...file }
+  // The same bytes under another mark are another change, as after `git rm --cached`.
+  const version = hashOf([file.mark, file.oldPath, file.version ?? versionOf(info)])
+
+  return { note: info?.isSymbolicLink() ? 'symlink' : undefined, ...file, version }
 }
 
 /**

@@ -7,6 +7,7 @@ import { createComposerTables } from './migrations/003-composer'
 import { createProjectTables } from './migrations/004-projects'
 import { createBuildTables } from './migrations/005-builds'
 import { addChatOptions } from './migrations/006-chatOptions'
+import { createReviewComments } from './migrations/007-reviewComments'
 import { sql } from './sql'
 
 /** Add to the end, and never change one that has been released. */
@@ -17,6 +18,7 @@ const MIGRATIONS = [
   createProjectTables,
   createBuildTables,
   addChatOptions,
+  createReviewComments,
 ]
 
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

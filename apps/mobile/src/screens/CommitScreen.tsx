@@ -2,14 +2,13 @@ import { shortCommitId } from '@farperch/protocol'
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 
-import { ChangeRows } from '../components/changes/ChangeRows'
+import { FileList } from '../components/changes/FileList'
 import { CommitCard } from '../components/git/CommitCard'
 import { QueryView } from '../components/connection/QueryView'
 import { AskBar } from '../components/projects/viewer/AskBar'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { useMac } from '../hooks/common/useMac'
-import { listFileRows } from '../services/changes/changeRows'
 import { fileNameOf } from '../services/common/paths'
 import { mentionCommit } from '../services/projects/viewer/askAbout'
 
@@ -32,10 +31,11 @@ export function CommitScreen({ route: { params } }: Props) {
       <QueryView query={query} subject="the commit">
         {(commit) => (
           <>
-            <ChangeRows
-              {...params}
-              rows={listFileRows(commit)}
-              ListHeaderComponent={<CommitCard commit={commit} />}
+            <FileList
+              projectPath={projectPath}
+              source={{ scope: 'commit', commitId }}
+              list={commit}
+              header={<CommitCard commit={commit} />}
             />
             <AskBar
               projectPath={projectPath}

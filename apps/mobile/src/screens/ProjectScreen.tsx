@@ -6,7 +6,7 @@ import { useStore } from 'zustand'
 
 import { BuildDock } from '../components/builds/BuildDock'
 import { BuildHistory } from '../components/builds/BuildHistory'
-import { ChangeList } from '../components/changes/ChangeList'
+import { ProjectChanges } from '../components/git/ProjectChanges'
 import { FileSearchBar } from '../components/projects/FileSearchBar'
 import { FileSearchResults } from '../components/projects/FileSearchResults'
 import { FileTree } from '../components/projects/FileTree'
@@ -70,7 +70,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
       <View style={styles.section}>
         {section === 'files' && query === '' && <FileTree projectPath={path} git={git} />}
         {query !== '' && <FileSearchResults projectPath={path} query={query} />}
-        {section === 'changes' && <ChangeList projectPath={path} />}
+        {section === 'changes' && <ProjectChanges projectPath={path} />}
         {section === 'builds' && <BuildHistory projectPath={path} />}
       </View>
       {showsDock && <BuildDock projectPath={path} />}

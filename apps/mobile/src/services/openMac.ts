@@ -3,6 +3,7 @@ import type { Database } from '../device/database'
 import type { Device } from '../device/device'
 import { createBuilds } from './builds/createBuilds'
 import { createChangeService } from './changes/changeService'
+import { createReviewService } from './changes/reviewService'
 import { createChat } from './chat/createChat'
 import { openWithCleanups } from './common/cleanups'
 import type { RunInBackground } from './common/toasts'
@@ -81,7 +82,7 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       onClose,
     })
 
-    const changes = createChangeService({ connection })
+    const changes = createChangeService({ connection, queries })
 
     const git = createGitService({ connection })
 
@@ -121,6 +122,14 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       onClose,
     })
 
+    const review = await createReviewService({
+      database,
+      macId,
+      sessions,
+      sendPrompt: chat.turns.send,
+      createId,
+    })
+
     const history = createHistory({
       device,
       database,
@@ -152,6 +161,7 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       builds,
       mirror,
       chat,
+      review,
       history,
     }
   })

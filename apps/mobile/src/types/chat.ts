@@ -31,7 +31,8 @@ export type ToolPart = ChunkBody<'tool'> & { output: string }
 export type ApprovalPart = ChunkBody<'approval'> & Answerable
 export type QuestionPart = ChunkBody<'question'> & Answerable
 export type RequestPart = ApprovalPart | QuestionPart
-export type Part = ProsePart | ToolPart | ApprovalPart | QuestionPart | ChunkBody<'plan' | 'notice'>
+export type Part =
+  ProsePart | ToolPart | ApprovalPart | QuestionPart | ChunkBody<'plan' | 'notice' | 'changes'>
 
 /** Long text is kept as several parts. Text that comes straight after this part carries it on. */
 export const isOpenText = (part?: Part) => part?.kind === 'text' && !part.isClosed

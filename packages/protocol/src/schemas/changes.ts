@@ -16,7 +16,7 @@ export const shortCommitId = (commitId: string) => commitId.slice(0, SHORT_ID_LE
 
 const countsEntries = { added: countSchema, removed: countSchema }
 
-const changedFileSchema = v.object({
+export const changedFileSchema = v.object({
   path: pathSchema,
   mark: v.picklist(['modified', 'added', 'renamed', 'deleted', 'conflicted']),
   /** Where a renamed file was. */

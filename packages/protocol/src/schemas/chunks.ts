@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 
-import { countSchema, idSchema } from './common'
+import { changedFilesEntries } from './changes'
+import { countSchema, idSchema, pathSchema } from './common'
 import { fileDiffSchema } from './diffs'
 import { usageSchema } from './usage'
 
@@ -110,6 +111,8 @@ const knownChunkSchemas = [
     status: v.picklist(['working', 'complete', 'stopped', 'failed', 'continued']),
     reason: v.optional(v.string()),
   }),
+  // What the turn changed on disk. It comes just before `end`, and only if a file did change.
+  chunkOf('changes', { projectPath: pathSchema, ...changedFilesEntries }),
   chunkOf('end', {
     status: v.picklist(['complete', 'stopped', 'failed']),
     reason: v.optional(v.string()),

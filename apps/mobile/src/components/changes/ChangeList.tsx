@@ -1,51 +1,125 @@
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import GitBranch from 'lucide-react-native/icons/git-branch'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import { StyleSheet, View } from 'react-native'
 
+import { useChanges } from '../../hooks/changes/useChanges'
 import { useGitStatus } from '../../hooks/changes/useGitStatus'
 import { useAction } from '../../hooks/common/useAction'
-import { listCommitRows, listFileRows } from '../../services/changes/changeRows'
+import { useMac } from '../../hooks/common/useMac'
+import { SCOPE_LABELS } from '../../services/changes/describeChanges'
+import { shownData } from '../../services/connection/queries'
+import { row, space } from '../../theme'
+import type { ChangeListing, Scope } from '../../types/changes'
 import { QueryView } from '../connection/QueryView'
+import { Chip } from '../ui/Chip'
 import { Notice } from '../ui/Notice'
 import { PullToRefresh } from '../ui/PullToRefresh'
-import { BranchCard } from '../git/BranchCard'
-import { ChangeRows } from './ChangeRows'
+import { Text } from '../ui/Text'
+import { FileList, type FileListProps } from './FileList'
+import { SendCommentsButton } from './SendCommentsButton'
+import { TurnSummary } from './TurnSummary'
 
-const NOT_UNDER_GIT = (
-  <Notice
-    icon={GitBranch}
-    title="No git repository"
-    message="Run `git init` in this project on the Mac, and its changes will show here."
-  />
-)
+const SCOPES: Scope[] = ['turn', 'uncommitted', 'branch']
 
-const NO_CHANGES = (
-  <Notice
-    icon={CheckCheck}
-    tone="good"
-    title="No changes"
-    message="Edits and commits show here until they are pushed."
-  />
-)
+/** The footer, the leading controls and the long press are for uncommitted files only. */
+interface Props extends Pick<
+  FileListProps,
+  'projectPath' | 'header' | 'footer' | 'renderLeading' | 'onLongPressFile'
+> {
+  scope: Scope
+  onScopeChange: (scope: Scope) => void
+}
 
-export function ChangeList({ projectPath }: { projectPath: string }) {
-  const status = useGitStatus(projectPath)
-  const pull = useAction(() => status.refetch())
+function NoFiles({ scope, listing: { base } }: { scope: Scope; listing: ChangeListing }) {
+  if (scope === 'turn') {
+    return (
+      <Notice
+        icon={MessageSquare}
+        title="No turn to show"
+        message="When an agent changes this project, its latest turn shows here."
+      />
+    )
+  }
+  if (scope === 'branch' && !base) {
+    return (
+      <Notice
+        icon={GitBranch}
+        title="No base branch"
+        message="There is no other main branch, here or on a remote, to compare this one with."
+      />
+    )
+  }
+
+  const message = `No file differs from ${base?.name ?? 'the last commit'}.`
+  return <Notice icon={CheckCheck} tone="good" title="No changes" message={message} />
+}
+
+function ScopedList({ projectPath, scope, onScopeChange, header, ...forUncommitted }: Props) {
+  const query = useChanges(projectPath, { scope })
+  const { queries } = useMac()
+  const pull = useAction(() => queries.invalidateProject(projectPath))
+  const listing = shownData(query)
 
   return (
-    <QueryView query={status} subject="the changes">
+    <FileList
+      projectPath={projectPath}
+      source={{ scope, turnId: listing?.turn?.id }}
+      list={listing}
+      header={
+        <View style={styles.header}>
+          {header}
+          <View role="radiogroup" aria-label="Changes to show" style={styles.scopes}>
+            {SCOPES.map((each) => (
+              <Chip
+                key={each}
+                label={SCOPE_LABELS[each]}
+                isSelected={each === scope}
+                onPress={() => onScopeChange(each)}
+              />
+            ))}
+          </View>
+          <SendCommentsButton projectPath={projectPath} kind="secondary" />
+          {listing?.turn && <TurnSummary projectPath={projectPath} turn={listing.turn} />}
+          {listing?.base && listing.files.length > 0 && (
+            <Text variant="small" tone="secondary" style={styles.base}>
+              Since {listing.base.name}, committed or not
+            </Text>
+          )}
+        </View>
+      }
+      empty={
+        <QueryView query={query} subject="the changes">
+          {(loaded) => <NoFiles scope={scope} listing={loaded} />}
+        </QueryView>
+      }
+      refreshControl={<PullToRefresh refreshing={pull.isRunning} onRefresh={pull.run} />}
+      {...(scope === 'uncommitted' && forUncommitted)}
+    />
+  )
+}
+
+/** A project's changed files, in one of three scopes. */
+export function ChangeList(props: Props) {
+  return (
+    <QueryView query={useGitStatus(props.projectPath)} subject="the changes">
       {({ repository }) =>
         repository ? (
-          <ChangeRows
-            projectPath={projectPath}
-            rows={[...listFileRows(repository), ...listCommitRows(repository)]}
-            ListHeaderComponent={<BranchCard repository={repository} />}
-            ListEmptyComponent={NO_CHANGES}
-            refreshControl={<PullToRefresh refreshing={pull.isRunning} onRefresh={pull.run} />}
-          />
+          <ScopedList {...props} />
         ) : (
-          NOT_UNDER_GIT
+          <Notice
+            icon={GitBranch}
+            title="No git repository"
+            message="Without git there are no snapshots, so a turn can’t be reviewed or undone. Run `git init` in this project on the Mac."
+          />
         )
       }
     </QueryView>
   )
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+  scopes: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  base: { paddingLeft: space.xs },
+})

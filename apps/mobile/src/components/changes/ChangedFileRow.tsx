@@ -1,39 +1,64 @@
 import type { ChangedFile } from '@farperch/protocol'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { describeWhere } from '../../services/changes/changeRows'
+import { describeFile } from '../../services/changes/describeChanges'
 import { fileNameOf } from '../../services/common/paths'
+import { row, space } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'
 import { GitLetter } from '../code/GitLetter'
-import { Row } from '../ui/Row'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+const MENU_ACTIONS = [{ name: 'longpress', label: 'More actions' }]
 
 interface Props {
   projectPath: string
   file: ChangedFile
+  /** A control of its own, such as a tick box, in place of git's letter. */
+  leading?: ReactNode
   onPress: () => void
+  onLongPress?: () => void
 }
 
-export function ChangedFileRow({ projectPath, file, onPress }: Props) {
-  const { counts } = file
+export function ChangedFileRow({ projectPath, file, leading, onPress, onLongPress }: Props) {
+  const { counts, mark } = file
   const name = fileNameOf(file.path)
+  const description = describeFile(projectPath, file)
   const spokenCounts = counts ? `, ${counts.added} added, ${counts.removed} removed` : ''
 
   return (
-    <Row
-      aria-label={`${name}, ${file.mark}${spokenCounts}`}
-      title={name}
-      subtitle={describeWhere(projectPath, file)}
-      leading={
-        <View style={styles.letter}>
-          <GitLetter mark={file.mark} />
+    <View style={row}>
+      {leading}
+      <Touchable
+        aria-label={`${name}, ${mark}${spokenCounts}`}
+        accessibilityHint={description}
+        accessibilityActions={onLongPress && MENU_ACTIONS}
+        onAccessibilityAction={onLongPress}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={[styles.file, !leading && styles.inset]}
+      >
+        {!leading && (
+          <View style={styles.letter}>
+            <GitLetter mark={mark} />
+          </View>
+        )}
+        <View style={styles.words}>
+          <Text numberOfLines={2}>{name}</Text>
+          <Text variant="small" tone={mark === 'conflicted' ? 'failed' : 'faint'} numberOfLines={2}>
+            {description}
+          </Text>
         </View>
-      }
-      trailing={counts && <DiffCounts {...counts} />}
-      onPress={onPress}
-    />
+        {counts && <DiffCounts {...counts} />}
+      </Touchable>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  letter: { minWidth: 18, alignItems: 'center' },
+  file: { ...row, flex: 1, gap: 10, paddingVertical: 10, paddingRight: space.inset },
+  inset: { paddingLeft: space.inset },
+  letter: { minWidth: 20, alignItems: 'center' },
+  words: { flex: 1 },
 })

@@ -1,65 +1,212 @@
-import type { FileDiff } from '@farperch/protocol'
-import Equal from 'lucide-react-native/icons/equal'
-import { useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { countOf, type ExplainedDiff } from '@farperch/protocol'
+import type { FlashListRef } from '@shopify/flash-list'
+import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical'
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { useStore } from 'zustand'
 
-import { type DiffRow, listDiffRows } from '../../services/code/diffRows'
-import { space } from '../../theme'
+import { useColumnWidth } from '../../hooks/code/useColumnWidth'
+import { useApp } from '../../hooks/common/useApp'
+import { useMac } from '../../hooks/common/useMac'
+import {
+  findCommentLine,
+  listReviewLines,
+  listReviewRows,
+  placeOf,
+  type ReviewLine,
+  type ReviewRow,
+} from '../../services/changes/reviewRows'
+import { expandTabs } from '../../services/code/lineLayout'
+import { colors, row, space } from '../../theme'
 import { DiffRowView } from '../code/DiffRowView'
 import { CodePane } from '../projects/viewer/CodePane'
-import { NumberedLine } from '../projects/viewer/NumberedLine'
 import { ReflowingList } from '../projects/viewer/ReflowingList'
-import { Notice } from '../ui/Notice'
+import { Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { CommentCard } from './CommentCard'
+
+/** iOS draws nothing for a very wide Text, so a longer line wraps even with wrapping off. */
+const MAX_UNWRAPPED_COLUMNS = 500
+/** Room for the line's number, its sign and the margins. */
+const EXTRA_COLUMNS = 12
 
 interface Props {
-  diff: FileDiff
-  onOpenLine: (line: number) => void
+  projectPath: string
+  diff: ExplainedDiff
+  /** Absent where the diff's lines are not those of today's file. */
+  onOpenLine?: (line: number) => void
 }
 
-export function DiffList({ diff, onOpenLine }: Props) {
-  const rows = useMemo(() => listDiffRows(diff), [diff])
-  const lastLine = rows.reduce((last, { line }) => line ?? last, 0)
+interface LineProps {
+  line: ReviewLine
+  onPress: (line: ReviewLine) => void
+}
 
-  function renderRow({ item: row }: { item: DiffRow }) {
-    const { kind, text, line } = row
+/** Not a Touchable: at 44 pt a line, a screen would hold too little code. The whole width responds. */
+const Line = memo(function Line({ line, onPress }: LineProps) {
+  const { kind, text } = line.row
+
+  return (
+    <Pressable
+      testID="code-line"
+      role="button"
+      aria-label={`${kind === 'context' ? `Line ${line.number}` : kind}: ${text}`}
+      accessibilityHint="Adds a comment"
+      onPress={() => onPress(line)}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <DiffRowView row={line.row} />
+    </Pressable>
+  )
+})
+
+function Fold({ count, onPress }: { count: number; onPress: () => void }) {
+  const label = `Show ${countOf(count, 'more line')}`
+
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.fold}>
+      <Icon glyph={UnfoldVertical} size={16} tone="accent" />
+      <Text variant="small" tone="accent">
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+function countColumns(lines: ReviewLine[]): number {
+  const widest = lines.reduce((most, { row }) => Math.max(most, expandTabs(row.text).length), 0)
+  return Math.min(widest, MAX_UNWRAPPED_COLUMNS) + EXTRA_COLUMNS
+}
+
+/** A diff to review: a tap on any line opens a comment under it. */
+export function DiffList({ projectPath, diff, onOpenLine }: Props) {
+  const { path } = diff
+  const { review } = useMac()
+  const { wrapsLines } = useStore(useApp().settings.store)
+  const { comments } = useStore(review.store)
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
+  const columnWidth = useColumnWidth()
+  const list = useRef<FlashListRef<ReviewRow>>(null)
+  const sideways = useRef<ScrollView>(null)
+  const window = useWindowDimensions()
+  const [size, setSize] = useState<{ width: number; height: number }>(window)
+  const [unfolded, setUnfolded] = useState(new Set<number>())
+  const [editingId, setEditingId] = useState<string>()
+
+  const lines = useMemo(() => listReviewLines(diff), [diff])
+  const columns = useMemo(() => (wrapsLines ? 0 : countColumns(lines)), [lines, wrapsLines])
+  const rows = listReviewRows(
+    diff,
+    lines,
+    unfolded,
+    comments.filter((each) => each.path === path),
+  )
+
+  const commentOn = useCallback(
+    (line: ReviewLine) => {
+      const existing = review.store
+        .getState()
+        .comments.find((each) => each.path === path && findCommentLine(lines, each) === line)
+      setEditingId(existing?.id ?? review.begin(projectPath, placeOf(path, line)))
+      sideways.current?.scrollTo({ x: 0, animated: false })
+    },
+    [review, lines, projectPath, path],
+  )
+
+  const showEditedComment = useEffectEvent(() => {
+    const index = rows.findIndex(({ key }) => key === editingId)
+    if (index !== -1)
+      void list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false })
+  })
+  // The keyboard takes the lower half of the list, where the comment may be.
+  useEffect(() => {
+    if (isKeyboardOpen) showEditedComment()
+  }, [isKeyboardOpen, editingId, size.height])
+  useEffect(() => review.dropEmpty, [review])
+  useEffect(() => {
+    if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
+  }, [wrapsLines])
+
+  function renderComment({ comment, isAdrift }: Extract<ReviewRow, { type: 'comment' }>) {
+    const canOpen = onOpenLine && !comment.isRemoved
+    const noteEditing = (isEditing: boolean) =>
+      setEditingId((id) => {
+        if (isEditing) return comment.id
+        return id === comment.id ? undefined : id
+      })
 
     return (
-      <NumberedLine
-        number={line}
-        lastNumber={lastLine}
-        aria-label={kind === 'added' || kind === 'removed' ? `${kind}: ${text}` : undefined}
-        onPress={line === undefined ? undefined : () => onOpenLine(line)}
-      >
-        <View style={styles.change}>
-          <DiffRowView row={row} />
-        </View>
-      </NumberedLine>
+      <View style={{ width: size.width }}>
+        <CommentCard
+          key={comment.id}
+          comment={comment}
+          isAdrift={isAdrift}
+          isEditing={comment.id === editingId}
+          onEditingChange={noteEditing}
+          onOpenLine={canOpen ? () => onOpenLine(comment.line) : undefined}
+        />
+      </View>
     )
   }
 
-  if (rows.length === 0) {
-    return (
-      <Notice
-        icon={Equal}
-        title="No lines changed"
-        message="The file is empty, only its name or permissions differ, or its change has just been committed or undone."
-      />
-    )
+  function renderRow({ item }: { item: ReviewRow }) {
+    switch (item.type) {
+      case 'line':
+        return <Line line={item.line} onPress={commentOn} />
+      case 'comment':
+        return renderComment(item)
+      case 'fold':
+        return (
+          <Fold
+            count={item.numbersToUnfold.length}
+            onPress={() => setUnfolded(new Set([...unfolded, ...item.numbersToUnfold]))}
+          />
+        )
+      case 'note':
+        return (
+          <Text variant="small" tone="secondary" style={[styles.note, { width: size.width }]}>
+            {item.text}
+          </Text>
+        )
+    }
   }
 
   return (
     <CodePane>
-      <ReflowingList
-        data={rows}
-        getItemType={({ kind }) => kind}
-        contentContainerStyle={styles.content}
-        renderItem={renderRow}
-      />
+      <ScrollView
+        ref={sideways}
+        horizontal
+        bounces={false}
+        scrollEnabled={!wrapsLines}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <View style={{ width: Math.max(size.width, columns * columnWidth) }}>
+          <ReflowingList
+            ref={list}
+            layoutKey={`${size.width} ${wrapsLines}`}
+            data={rows}
+            keyExtractor={({ key }) => key}
+            getItemType={({ type }) => type}
+            renderItem={renderRow}
+            // Unfolded lines should open under the finger, not above the top of the screen.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            indicatorStyle="white"
+            contentContainerStyle={styles.content}
+          />
+        </View>
+      </ScrollView>
     </CodePane>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: space.sm },
-  change: { flex: 1 },
+  content: { paddingVertical: space.xs },
+  pressed: { backgroundColor: colors.glassRaised },
+  fold: { ...row, gap: 10, paddingHorizontal: space.inset },
+  note: { paddingHorizontal: space.inset, paddingVertical: space.sm },
 })

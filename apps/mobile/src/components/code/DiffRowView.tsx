@@ -1,6 +1,7 @@
 import type { DiffLine } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
+import { useColumnWidth } from '../../hooks/code/useColumnWidth'
 import type { DiffRow } from '../../services/code/diffRows'
 import { space, type Tone, wash } from '../../theme'
 import { Text } from '../ui/Text'
@@ -12,8 +13,10 @@ const MARKS: Record<DiffLine['kind'], { sign: string; tone?: Tone }> = {
   removed: { sign: '−', tone: 'failed' },
 }
 
-/** Long lines wrap, so that nothing in a change can hide off the side of the screen. */
+/** A line wraps at the width that it is given, so nothing in a change can hide off the side. */
 export function DiffRowView({ row }: { row: DiffRow }) {
+  const columnWidth = useColumnWidth()
+
   if (row.kind === 'note') {
     return (
       <Text variant="label" tone="accent" style={styles.note}>
@@ -28,16 +31,34 @@ export function DiffRowView({ row }: { row: DiffRow }) {
 
   return (
     <View style={[styles.line, tint]}>
+      {row.gutterDigits > 0 && (
+        <Text
+          variant="code"
+          tone="faint"
+          style={[styles.number, { minWidth: Math.ceil(columnWidth * row.gutterDigits) }]}
+        >
+          {row.line}
+        </Text>
+      )}
       <Text variant="code" tone={tone} style={styles.sign}>
         {sign}
       </Text>
-      <LineText layout={row.layOut()} styleMark={() => tint} />
+      <View style={styles.pieces}>
+        {row.layOut().map((layout, index) => (
+          <View key={index} style={styles.piece}>
+            <LineText layout={layout} styleMark={() => tint} />
+          </View>
+        ))}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', paddingHorizontal: 10 },
+  number: { marginRight: 6, textAlign: 'right' },
   sign: { paddingRight: space.sm },
+  pieces: { flex: 1 },
+  piece: { flexDirection: 'row' },
   note: { paddingHorizontal: 10, paddingVertical: 6 },
 })

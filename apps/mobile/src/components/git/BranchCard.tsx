@@ -3,9 +3,7 @@ import GitBranch from 'lucide-react-native/icons/git-branch'
 import { StyleSheet, View } from 'react-native'
 
 import { useConnection } from '../../hooks/connection/useConnection'
-import { sumCounts } from '../../services/changes/changeRows'
 import { row } from '../../theme'
-import { DiffCounts } from '../code/DiffCounts'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -20,9 +18,7 @@ export function BranchCard({ repository: { branch, files } }: { repository: Repo
         <Text variant="strong" numberOfLines={2} style={styles.branch}>
           {branch}
         </Text>
-        {files.length > 0 ? (
-          <DiffCounts {...sumCounts(files)} />
-        ) : (
+        {files.length === 0 && (
           <Text variant="small" tone="faint">
             Nothing to commit
           </Text>

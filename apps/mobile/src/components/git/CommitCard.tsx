@@ -2,9 +2,7 @@ import type { CommitDetail } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
 import { useCommitByline } from '../../hooks/git/useCommitByline'
-import { sumCounts } from '../../services/changes/changeRows'
 import { row, space } from '../../theme'
-import { DiffCounts } from '../code/DiffCounts'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 
@@ -25,7 +23,6 @@ export function CommitCard({ commit }: { commit: CommitDetail }) {
         <Text variant="small" tone="faint" style={styles.byline}>
           {byline}
         </Text>
-        <DiffCounts {...sumCounts(commit.files)} />
       </View>
     </Card>
   )

@@ -1,10 +1,54 @@
-import type { Params } from '@farperch/protocol'
+import type { ChangedFile, Params } from '@farperch/protocol'
 
+import type { ChangeListing, ChangeSource } from '../../types/changes'
 import type { Connection } from '../connection/connection'
+import type { Queries } from '../connection/queries'
 
-export function createChangeService({ connection }: { connection: Connection }) {
+interface Dependencies {
+  connection: Connection
+  queries: Queries
+}
+
+export type FileChange = Omit<Params<'git.diff'>, 'withText'>
+
+/** Names one file of a listing as the bridge wants it, so that the diff is of the same comparison. */
+export function toFileChange(
+  projectPath: string,
+  { commitId }: ChangeSource,
+  { turn, base }: ChangeListing,
+  { path, oldPath }: ChangedFile,
+): FileChange {
+  return { projectPath, path, oldPath, commitId, turnId: turn?.id, baseId: base?.id }
+}
+
+export function createChangeService({ connection, queries }: Dependencies) {
+  const fetchStatus = (projectPath: string) => connection.call('git.status', { projectPath })
+
+  function fetchChanges(projectPath: string, source: ChangeSource) {
+    switch (source.scope) {
+      case 'uncommitted':
+        return fetchStatus(projectPath)
+      case 'turn':
+        return connection.call('agent.changes', { projectPath, turnId: source.turnId })
+      case 'branch':
+        return connection.call('git.branchChanges', { projectPath })
+      case 'commit':
+        return connection.call('git.show', { projectPath, commitId: source.commitId })
+    }
+  }
+
+  async function undo(projectPath: string, turnId: string, isRedo: boolean): Promise<void> {
+    await connection.call(isRedo ? 'agent.redo' : 'agent.undo', { turnId })
+    await queries.invalidateProject(projectPath)
+  }
+
   return {
-    fetchStatus: (projectPath: string) => connection.call('git.status', { projectPath }),
-    fetchDiff: (params: Params<'git.diff'>) => connection.call('git.diff', params),
+    fetchStatus,
+    fetchChanges,
+    fetchDiff: (change: FileChange) => connection.call('git.diff', { ...change, withText: true }),
+    fetchImage: (params: Params<'git.image'>) => connection.call('git.image', params),
+    previewUndo: (turnId: string, isRedo: boolean) =>
+      connection.call(isRedo ? 'agent.previewRedo' : 'agent.previewUndo', { turnId }),
+    undo,
   }
 }

@@ -1,20 +1,51 @@
-import { countOf, type DiffLine, type FileDiff, type Hunk } from '@farperch/protocol'
+import { countOf, type DiffLine, type FileDiff, type Hunk, takeStart } from '@farperch/protocol'
 
 import { findChangedWords, pairRewrittenLines } from './changedWords'
+import type { Span } from './highlight'
 import { highlightLazily } from './highlightLazily'
-import { findLanguageOfFile, type Language } from './languages'
-import { layOutLine, type LineLayout } from './lineLayout'
+import { findLanguageOfFile } from './languages'
+import { type Extent, layOutLine, type LineLayout } from './lineLayout'
 
-interface LineRow extends DiffLine {
+/** iOS draws nothing for a very tall Text, so a longer line goes on in further ones. */
+const MAX_PIECE_LENGTH = 2000
+
+export interface LineRow extends DiffLine {
   /** Its number in the new file. A removed line has none. */
   line?: number
+  /** How many digits the gutter holds: none where the diff does not know its lines' numbers. */
+  gutterDigits: number
   /** Highlights the line, so call it only for a row that is drawn. */
-  layOut: () => LineLayout
+  layOut: () => LineLayout[]
 }
 
 export type DiffRow = LineRow | { kind: 'note'; text: string; line?: undefined }
 
-function listLineRows({ newStart, lines }: Hunk, language?: Language): LineRow[] {
+/** In a diff green means added, so strings take the colour of the other literals. */
+const withoutGreen = (span: Span): Span =>
+  span.tone === 'good' ? { ...span, tone: 'warning' } : span
+
+function splitIntoPieces(text: string): Extent[] {
+  const pieces: Extent[] = []
+  let start = 0
+  while (text.length - start > MAX_PIECE_LENGTH) {
+    const end =
+      start + takeStart(text.slice(start, start + MAX_PIECE_LENGTH), MAX_PIECE_LENGTH).length
+    pieces.push({ start, end })
+    start = end
+  }
+  return [...pieces, { start, end: text.length }]
+}
+
+function countGutterDigits(lastHunk?: Hunk): number {
+  if (lastHunk?.newStart === undefined) return 0
+
+  return String(lastHunk.newStart + lastHunk.lines.length).length
+}
+
+export function listLineRows(path: string, hunk: Hunk, lastHunk = hunk): LineRow[] {
+  const { newStart, lines } = hunk
+  const language = findLanguageOfFile(path)
+  const gutterDigits = countGutterDigits(lastHunk)
   const pairs = pairRewrittenLines(lines)
 
   // The old code and the new are highlighted apart, as a comment may open in only one of them.
@@ -28,27 +59,22 @@ function listLineRows({ newStart, lines }: Hunk, language?: Language): LineRow[]
     if (kind !== 'removed') newSide.count += 1
     const { spansOf, count } = kind === 'removed' ? oldSide : newSide
 
-    function layOut(): LineLayout {
+    function layOut(): LineLayout[] {
       const otherVersion = pairs.get(index)
       const marks = otherVersion ? findChangedWords(text, otherVersion.text) : []
-      return layOutLine(text, spansOf(count), { start: 0, end: text.length }, marks)
+      const spans = spansOf(count).map(withoutGreen)
+      return splitIntoPieces(text).map((piece) => layOutLine(text, spans, piece, marks))
     }
 
     const isNumbered = newStart !== undefined && kind !== 'removed'
-    return { kind, text, line: isNumbered ? newStart + count - 1 : undefined, layOut }
+    return { kind, text, line: isNumbered ? newStart + count - 1 : undefined, gutterDigits, layOut }
   })
 }
 
 /** A diff as one flat list: its lines, with a note wherever some are skipped. */
 export function listDiffRows({ path, hunks, omittedLines }: FileDiff): DiffRow[] {
-  const language = findLanguageOfFile(path)
-
   const rows = hunks.flatMap((hunk, index): DiffRow[] => {
-    const lines = listLineRows(hunk, language)
-    if (hunk.newStart !== undefined && hunk.newStart > 1) {
-      return [{ kind: 'note', text: `Line ${hunk.newStart}` }, ...lines]
-    }
-
+    const lines = listLineRows(path, hunk, hunks.at(-1))
     return index > 0 ? [{ kind: 'note', text: '⋯' }, ...lines] : lines
   })
 

@@ -67,6 +67,9 @@ export function createTurnReader(turnId: string): TurnReader {
       // One that waits is pinned above the composer instead.
       return first.outcome ? [place(start, { kind: 'question', question: first })] : []
     }
+    // Its card is one of the closing blocks, so that it stays under any late work.
+    if (first.kind === 'changes') return []
+
     return [place(start, first)]
   }
 

@@ -1,0 +1,119 @@
+import { rm, writeFile } from 'node:fs/promises'
+import { basename, dirname, join } from 'node:path'
+
+import type { ChangedFile } from '@farperch/protocol'
+import { parsePatch } from 'diff'
+
+import { failedWrite, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
+import { type FileChange, joinSections, MODES } from '../fileChange'
+import { parseNumstat } from '../gitOutput'
+import { type GitContext, requireGit } from '../repository'
+import { createGitRunner } from '../safeGit'
+import { ignoreRefusal } from '../workingFiles'
+import { isExecutable } from './fileStates'
+import type { Side, StoredEdit, TurnStore } from './turnStore'
+
+const NO_FILE = '/dev/null'
+const DIFF = ['diff', '--no-index', '--no-ext-diff', '--no-textconv']
+
+function markOf({ before, after }: StoredEdit): ChangedFile['mark'] {
+  if (before.kind === 'absent') return 'added'
+  return after.kind === 'absent' ? 'deleted' : 'modified'
+}
+
+function modeOf(state: StoredEdit[Side]): string | undefined {
+  if (state.kind === 'symlink') return MODES.symlink
+  if (state.kind === 'file') return isExecutable(state) ? MODES.executable : MODES.file
+}
+
+export const isSkipped = ({ before, after }: StoredEdit) =>
+  before.kind === 'unknown' || after.kind === 'unknown'
+
+const copyPath = (side: Side, edit: StoredEdit) =>
+  edit[side].kind === 'absent' ? NO_FILE : join(side, edit.copyName)
+
+export type CopyTools = ReturnType<typeof createCopyTools>
+
+/** Git's diff and merge, run on one turn's copies, outside any repository and with no config. */
+export function createCopyTools(
+  { host, processes }: Omit<GitContext, 'roots'>,
+  store: TurnStore,
+  turnId: string,
+) {
+  const turnFolder = store.folderOf(turnId)
+  const env = {
+    HOME: turnFolder,
+    XDG_CONFIG_HOME: turnFolder,
+    GIT_CONFIG_GLOBAL: NO_FILE,
+    GIT_CONFIG_NOSYSTEM: '1',
+    GIT_CEILING_DIRECTORIES: dirname(turnFolder),
+  }
+
+  async function git(args: string[], maxExitCode = 0): Promise<Buffer> {
+    const run = createGitRunner(processes, await requireGit(host), turnFolder)
+    return (await run(args, { env, maxExitCode })).stdout
+  }
+
+  // `git diff` exits with 1 when it finds a difference.
+  const diff = async (...args: string[]) => (await git([...DIFF, ...args], 1)).toString()
+
+  /** The edits as rows: a removed file and a like new one become one move. */
+  async function listFiles(projectFolder: string, edits: StoredEdit[]): Promise<ChangedFile[]> {
+    const pairs = parseNumstat(await diff('--numstat', '--find-renames', '-z', 'before', 'after'))
+    const byCopyName = new Map(edits.map((edit) => [edit.copyName, edit]))
+    const findEdit = (path = NO_FILE) => byCopyName.get(basename(path))
+
+    const rows = new Map<StoredEdit, ChangedFile>()
+    for (const edit of edits) {
+      const note = edit.after.kind === 'symlink' ? 'symlink' : undefined
+      const row = { path: join(projectFolder, edit.name), mark: markOf(edit) }
+      const counts = { added: 0, removed: 0 }
+      rows.set(edit, isSkipped(edit) ? { ...row, note: 'skipped' } : { ...row, note, counts })
+    }
+
+    for (const { oldPath, path, counts } of pairs) {
+      const source = findEdit(oldPath)
+      const edit = findEdit(path) ?? source
+      const row = edit && rows.get(edit)
+      if (!row || isSkipped(edit)) continue
+
+      row.counts = counts
+      if (source && source !== edit && !isSkipped(source)) {
+        Object.assign(row, { mark: 'renamed', oldPath: join(projectFolder, source.name) })
+        rows.delete(source)
+      }
+    }
+    return [...rows.values()]
+  }
+
+  /** For a move, `source` is the edit that removed the old name. */
+  async function readChange(edit: StoredEdit, source = edit): Promise<FileChange> {
+    const patch = await diff('--', copyPath('before', source), copyPath('after', edit))
+    const change = joinSections(parsePatch(patch), {
+      before: () => store.readCopy(turnId, 'before', source),
+      after: () => store.readCopy(turnId, 'after', edit),
+    })
+    return { ...change, oldMode: modeOf(source.before), newMode: modeOf(edit.after) }
+  }
+
+  /** Makes the change from one side to the other in `current`. Undefined if they clash, or are binary. */
+  async function merge(current: Buffer, edit: StoredEdit, from: Side, to: Side) {
+    const path = join(turnFolder, 'merging')
+    await writeFile(path, current, { mode: OWNER_ONLY_FILE }).catch((error: unknown) => {
+      throw failedWrite(path, error)
+    })
+
+    return git([
+      'merge-file',
+      '--stdout',
+      '--quiet',
+      path,
+      copyPath(from, edit),
+      copyPath(to, edit),
+    ])
+      .catch(ignoreRefusal)
+      .finally(() => rm(path, { force: true }))
+  }
+
+  return { listFiles, readChange, merge }
+}

@@ -1,0 +1,80 @@
+import { readdirSync, type Stats } from 'node:fs'
+import { basename, dirname, join } from 'node:path'
+
+import { ignoreRefusal, inspect, listParents, readWorkingFile, versionOf } from '../workingFiles'
+
+export interface FileCopy {
+  kind: 'file' | 'symlink'
+  permissions: number
+  bytes: Buffer
+}
+
+/** `unknown` is whatever the bridge keeps no copy of, such as a large file or a submodule. */
+export type FileState = FileCopy | { kind: 'absent' } | { kind: 'unknown' }
+
+export const ABSENT: FileState = { kind: 'absent' }
+export const UNKNOWN: FileState = { kind: 'unknown' }
+
+const PERMISSION_BITS = 0o777
+const OWNER_MAY_RUN = 0o100
+
+export const isCopy = (state: FileState): state is FileCopy => 'bytes' in state
+export const isExecutable = ({ permissions }: { permissions: number }) =>
+  (permissions & OWNER_MAY_RUN) !== 0
+
+/** As in git, the only permission that counts is whether a file is executable. */
+export function isSameState(one: FileState, other: FileState): boolean {
+  if (!isCopy(one) || !isCopy(other)) return one.kind === 'absent' && other.kind === 'absent'
+
+  return (
+    one.kind === other.kind &&
+    isExecutable(one) === isExecutable(other) &&
+    one.bytes.equals(other.bytes)
+  )
+}
+
+function isSpelledSoOnDisk(folder: string, name: string): boolean {
+  return [...listParents(name), name].every((each) =>
+    readdirSync(join(folder, dirname(each))).some(
+      (entry) => entry.normalize() === basename(each).normalize(),
+    ),
+  )
+}
+
+function readState(folder: string, name: string, info?: Stats): FileState {
+  if (!info) return ABSENT
+  if (info.isDirectory()) return inspect(folder, join(name, '.git')) ? UNKNOWN : ABSENT
+
+  try {
+    const bytes = readWorkingFile(folder, name, info)
+    const kind = info.isSymbolicLink() ? 'symlink' : 'file'
+    return { kind, permissions: info.mode & PERMISSION_BITS, bytes }
+  } catch (error) {
+    return ignoreRefusal(error) ?? UNKNOWN
+  }
+}
+
+export interface FoundFile {
+  name: string
+  info?: Stats
+  version: string
+  read: () => FileState
+}
+
+/**
+ * Looks at each name, and reads none yet. After `tide.swift` becomes `Tide.swift`, a Mac's disk
+ * finds the file under both names, so names that differ only in case are checked letter by letter.
+ */
+export function findFiles(folder: string, names: string[]): FoundFile[] {
+  const spellings = new Map<string, number>()
+  for (const name of names.map((each) => each.toLowerCase())) {
+    spellings.set(name, (spellings.get(name) ?? 0) + 1)
+  }
+
+  return names.map((name) => {
+    const found = inspect(folder, name)
+    const isAmbiguous = found !== undefined && spellings.get(name.toLowerCase()) !== 1
+    const info = isAmbiguous && !isSpelledSoOnDisk(folder, name) ? undefined : found
+    return { name, info, version: versionOf(info), read: () => readState(folder, name, info) }
+  })
+}

@@ -1,0 +1,17 @@
+import type { ChangeList } from '@farperch/protocol'
+
+import { maxTextScales } from '../../theme'
+import { DiffCounts } from '../code/DiffCounts'
+import { Text } from '../ui/Text'
+
+/** The lines of a whole list. It says "at least" where some files could not be counted. */
+export function TotalCounts({ list: { total } }: { list: ChangeList }) {
+  if (!total) return null
+
+  return (
+    <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
+      {total.isPartial && 'At least '}
+      <DiffCounts added={total.added} removed={total.removed} />
+    </Text>
+  )
+}

@@ -1,0 +1,14 @@
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+
+import { listWritten } from '../../services/changes/reviewService'
+import type { ReviewComment } from '../../types/changes'
+import { useMac } from '../common/useMac'
+
+/** The project's review comments that wait to be sent. */
+export function useWrittenComments(projectPath: string): ReviewComment[] {
+  return useStore(
+    useMac().review.store,
+    useShallow(({ comments }) => listWritten(comments, projectPath)),
+  )
+}
