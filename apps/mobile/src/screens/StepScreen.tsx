@@ -13,11 +13,11 @@ import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { usePart } from '../hooks/chat/usePart'
 import { countChanges, describeVerdict, titleApproval } from '../services/chat/transcript/stepWords'
 
-type Props = StaticScreenProps<{ turnId: string; partKey: string; row?: number }>
+type Props = StaticScreenProps<{ turnId: string; partKey: string }>
 
 /** The whole of an approval, or of an edit. */
 export function StepScreen({ route }: Props) {
-  const { turnId, partKey, row } = route.params
+  const { turnId, partKey } = route.params
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const part = usePart(turnId, partKey)
@@ -42,7 +42,6 @@ export function StepScreen({ route }: Props) {
       <CodePane>
         <ReflowingList
           data={rows}
-          initialScrollIndex={row}
           getItemType={({ kind }) => kind}
           indicatorStyle="white"
           ListHeaderComponent={approval && <ApprovalTerms approval={approval} />}

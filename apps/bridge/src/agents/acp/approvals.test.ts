@@ -40,6 +40,10 @@ describe('a command', () => {
     )
   })
 
+  test('spells out characters that would hide a part of it', async () => {
+    expect((await askToRun({ command: 'ls \u202Emr\r' })).command).toBe('ls ‹U+202E›mr‹U+000D›')
+  })
+
   test('in the project’s own folder grants nothing more', async () => {
     expect((await askToRun({ cwd: PROJECT })).grants).toBeUndefined()
   })
@@ -84,11 +88,7 @@ test.each([
         },
       }),
   ],
-  [
-    'Deletes',
-    '/Tides/a.swift',
-    () => ask({ kind: 'delete', locations: [{ path: '/Tides/a.swift' }] }),
-  ],
+  ['Deletes', 'a.swift', () => ask({ kind: 'delete', locations: [{ path: '/Tides/a.swift' }] })],
   [
     'Changes, with no diff given',
     '/big',

@@ -79,9 +79,12 @@ function listPermissions({ network, fileSystem }: Permissions): Grant[] {
   ]
 }
 
-function mergeByLabel(grants: Grant[]): Grant[] {
+/** One entry for each label, with paths inside the project written from its folder. */
+function tidyGrants(grants: Grant[], cwd: string): Grant[] {
   return [...new Set(grants.map(({ label }) => label))].map((label) => {
-    const values = grants.filter((each) => each.label === label).map(({ value }) => value)
+    const values = grants
+      .filter((each) => each.label === label)
+      .map(({ value }) => (value.startsWith(`${cwd}/`) && value.slice(cwd.length + 1)) || value)
     return { label, value: [...new Set(values)].join('\n') }
   })
 }
@@ -108,10 +111,10 @@ function listGrants(
   const shown = [...grants.map(({ value }) => value), ...edits.map(({ path }) => path)]
   const otherPaths = tool.files.map(({ path }) => !shown.includes(path) && path)
 
-  return mergeByLabel([
-    ...grants,
-    ...grant(PATH_LABELS[tool.editKind ?? tool.action] ?? 'Touches', otherPaths),
-  ])
+  return tidyGrants(
+    [...grants, ...grant(PATH_LABELS[tool.editKind ?? tool.action] ?? 'Touches', otherPaths)],
+    cwd,
+  )
 }
 
 function toJsonBlock(input: Input, shownKeys: string[]): string | undefined {

@@ -12,6 +12,8 @@ import {
 } from '@farperch/protocol'
 import { structuredPatch } from 'diff'
 
+import { revealHidden } from './revealHidden'
+
 /** Comparing takes quadratic time, so a larger change shows as all removed and all added. */
 const MAX_COMPARED_CHANGES = 1000
 const CONTEXT_LINES = 3
@@ -47,7 +49,7 @@ function compare(oldText: string, newText: string): Hunk[] {
     newStart,
     lines: lines.map((line) => ({
       kind: LINE_KINDS[line.charAt(0)] ?? 'context',
-      text: line.slice(1),
+      text: revealHidden(line.slice(1)),
     })),
   }))
 }

@@ -4,6 +4,7 @@ import type { EditKind, ToolAction } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import { quoteForShell } from '../../system/quoteForShell'
+import { revealHidden } from './revealHidden'
 
 const WHOLE_CODE_FENCE = /^(`{3,})\w*\n([\s\S]*)\n\1$/
 const COPILOT_EXIT_NOTE = /<shellId: \w+ completed with exit code \d+>$/
@@ -23,8 +24,7 @@ export const ACTIONS: Record<ToolKind, ToolAction> = {
 
 const dataSchema = v.object({ data: v.string() })
 const textSchema = v.object({ text: v.string() })
-const commandLineSchema = v.object({ command: v.string() })
-const commandWordsSchema = v.object({ command: v.array(v.string()) })
+const commandSchema = v.object({ command: v.union([v.string(), v.array(v.string())]) })
 const terminalDeltaSchema = v.object({ terminal_output_delta: dataSchema })
 const terminalOutputSchema = v.object({ terminal_output: dataSchema })
 const terminalExitSchema = v.object({ terminal_exit: v.object({ exit_code: v.number() }) })
@@ -43,9 +43,10 @@ const mcpResultSchema = v.object({
 
 /** From the input, since a title can be the model's own wording and not what will run. */
 export function readCommand({ rawInput }: ToolCallUpdate): string | undefined {
-  if (v.is(commandWordsSchema, rawInput)) return rawInput.command.map(quoteForShell).join(' ')
+  if (!v.is(commandSchema, rawInput)) return undefined
 
-  return v.is(commandLineSchema, rawInput) ? rawInput.command : undefined
+  const { command } = rawInput
+  return revealHidden(Array.isArray(command) ? command.map(quoteForShell).join(' ') : command)
 }
 
 export function readExitCode({ _meta, rawOutput }: ToolCallUpdate): number | undefined {

@@ -3,7 +3,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { parseMarkdown } from '../../services/code/markdown/markdownStream'
-import { colors, space } from '../../theme'
+import { colors, row, space } from '../../theme'
 import type { ApprovalPart } from '../../types/chat'
 import { MarkdownStack } from '../code/markdown/MarkdownView'
 import { LongText } from '../ui/LongText'
@@ -12,13 +12,13 @@ import { DiffCard } from './DiffCard'
 
 export function Grants({ grants = [] }: { grants?: Grant[] }) {
   return grants.map(({ label, value }, index) => (
-    <View key={index}>
+    <View key={index} style={styles.grant}>
       <Text variant="label" tone="warning">
         {label}
       </Text>
-      <LongText variant="code" selectable>
+      <Text variant="code" selectable style={styles.value}>
         {value}
-      </LongText>
+      </Text>
     </View>
   ))
 }
@@ -69,6 +69,8 @@ export function ApprovalBody({ turnId, approval }: { turnId: string; approval: A
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.sm, paddingHorizontal: space.inset, paddingVertical: 10 },
+  grant: { ...row, flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  value: { flexShrink: 1 },
+  section: { gap: 2, paddingHorizontal: space.inset, paddingVertical: space.sm },
   command: { backgroundColor: colors.codeSurface },
 })

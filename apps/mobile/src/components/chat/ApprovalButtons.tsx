@@ -121,5 +121,5 @@ export function ApprovalButtons({ turnId, approval }: { turnId: string; approval
 const styles = StyleSheet.create({
   row: { gap: 6 },
   button: { minHeight: TOUCH_TARGET },
-  note: { paddingHorizontal: space.inset, paddingTop: space.sm },
+  note: { paddingTop: 6 },
 })

@@ -1,4 +1,4 @@
-import { countOf, type FileDiff } from '@farperch/protocol'
+import type { FileDiff } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import { useMemo } from 'react'
@@ -54,17 +54,16 @@ export function DiffCard({ turnId, part }: { turnId: string; part: ToolPart | Ap
   const navigation = useNavigation()
   const rows = useMemo(() => listEditRows(part.diffs), [part.diffs])
   const partKey = part.kind === 'tool' ? toolKey(part.toolId) : requestKey(part.requestId)
-  const hiddenCount = rows.length - PREVIEW_ROWS
 
   return (
     <View style={styles.card}>
       {rows.slice(0, PREVIEW_ROWS).map((each, index) => (
         <EditRowView key={index} row={each} />
       ))}
-      {hiddenCount > 0 && (
+      {rows.length > PREVIEW_ROWS && (
         <OpenAllButton
-          label={`Show ${countOf(hiddenCount, 'more line')}`}
-          onPress={() => navigation.navigate('Step', { turnId, partKey, row: PREVIEW_ROWS })}
+          label="Open the whole diff"
+          onPress={() => navigation.navigate('Step', { turnId, partKey })}
         />
       )}
     </View>

@@ -25,6 +25,6 @@ export function ProgressLine({ doing, since }: { doing: string; since: number })
 }
 
 const styles = StyleSheet.create({
-  line: { ...row, gap: 10, paddingVertical: space.xs },
+  line: { ...row, gap: space.md, paddingLeft: space.xs, paddingVertical: space.xs },
   text: { flex: 1, fontVariant: ['tabular-nums'] },
 })

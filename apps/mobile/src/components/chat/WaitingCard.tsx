@@ -1,8 +1,10 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { colors, glassSurface, maxTextScales, radius, row, space } from '../../theme'
 import { Brackets } from '../ui/Brackets'
+import { Icon } from '../ui/Icon'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 
@@ -21,9 +23,40 @@ interface Props {
   children: ReactNode
 }
 
+/** iOS hides its scroll bars, so this says when there is more to read before answering. */
+function Body({ children }: { children: ReactNode }) {
+  const maxHeight = useWindowDimensions().height * MAX_BODY_SHARE
+  const [height, setHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
+  const [offset, setOffset] = useState(0)
+  const hasMore = contentHeight - offset - height > space.sm
+
+  return (
+    <View style={[styles.body, { maxHeight }]}>
+      <ScrollView
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, next) => setContentHeight(next)}
+      >
+        {children}
+      </ScrollView>
+      {hasMore && (
+        <View aria-hidden style={styles.more}>
+          <Text variant="label" maxFontSizeMultiplier={maxTextScales.tight}>
+            More below
+          </Text>
+          <Icon glyph={ChevronDown} size={12} tone="primary" />
+        </View>
+      )}
+    </View>
+  )
+}
+
 /** The frame of a request. Where room is short its body gives way, then its heading, never its buttons. */
 export function WaitingCard({ status, count, title, trailing, note, buttons, children }: Props) {
-  const maxHeight = useWindowDimensions().height * MAX_BODY_SHARE
   const [buttonsHeight, setButtonsHeight] = useState(0)
 
   return (
@@ -45,15 +78,8 @@ export function WaitingCard({ status, count, title, trailing, note, buttons, chi
           </View>
           {trailing}
         </View>
-        <ScrollView
-          persistentScrollbar
-          indicatorStyle="white"
-          keyboardShouldPersistTaps="handled"
-          style={[styles.body, { maxHeight }]}
-        >
-          {children}
-        </ScrollView>
-        {note}
+        <Body>{children}</Body>
+        <View style={styles.note}>{note}</View>
       </View>
       <View
         onLayout={({ nativeEvent }) => setButtonsHeight(nativeEvent.layout.height)}
@@ -78,6 +104,25 @@ const styles = StyleSheet.create({
   request: { flexShrink: 1, overflow: 'hidden' },
   heading: { ...row, paddingLeft: space.inset },
   words: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
-  body: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border },
+  body: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  more: {
+    ...row,
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    gap: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderTopLeftRadius: radius.chip,
+    backgroundColor: colors.sheet,
+    pointerEvents: 'none',
+  },
+  note: { paddingHorizontal: space.inset },
   buttons: { padding: space.sm },
 })
