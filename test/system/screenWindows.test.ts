@@ -26,7 +26,7 @@ async function startDesktop() {
   const app = await display.untilShown('Event Tester')
   display.launch('xterm', ...'-T Dialog -bg blue -fg white -geometry 30x8+700+0 -e cat'.split(' '))
   const dialog = await display.untilShown('Dialog')
-  await display.listAsWindows(app.id, dialog.id)
+  await display.listAsWindows(app, dialog)
 
   async function nextFrame(after?) {
     await phone.call('screen.frame', { after })

@@ -79,22 +79,31 @@ export async function startVirtualDisplay(
     const place = { x: read('Absolute upper-left X'), y: read('Absolute upper-left Y') }
     return {
       id: read('Window id'),
+      title,
       bounds: { ...place, width: read('Width'), height: read('Height') },
     }
   }
 
-  const setOnRoot = (name: string, format: string, value: string) =>
-    run('xprop', '-root', '-f', name, format, '-set', name, value)
+  const setProperty = (target: string[], name: string, format: string, value: string) =>
+    run('xprop', ...target, '-f', name, format, '-set', name, value)
 
   /** node-screenshots then reports two pixels a point, as it does for a Retina display. */
-  const makeRetina = () => setOnRoot('RESOURCE_MANAGER', '8s', 'Xft.dpi:\t192\n')
+  const makeRetina = () => setProperty(['-root'], 'RESOURCE_MANAGER', '8s', 'Xft.dpi:\t192\n')
 
   /** Does what a window manager would for node-screenshots to list them. Give them back to front. */
-  async function listAsWindows(...ids: number[]): Promise<void> {
-    for (const id of ids) {
-      await run('xprop', '-id', String(id), '-f', '_NET_WM_PID', '32c', '-set', '_NET_WM_PID', '0')
+  async function listAsWindows(...windows: { id: number; title: string }[]): Promise<void> {
+    for (const { id, title } of windows) {
+      await setProperty(['-id', String(id)], '_NET_WM_PID', '32c', '0')
+      await setProperty(['-id', String(id)], '_NET_WM_NAME', '8u', title)
     }
-    await setOnRoot('_NET_CLIENT_LIST_STACKING', '32c', ids.join())
+    // The library reads no title until the server knows this name.
+    await setProperty(['-root'], 'COMPOUND_TEXT', '32c', '0')
+    await setProperty(
+      ['-root'],
+      '_NET_CLIENT_LIST_STACKING',
+      '32c',
+      windows.map(({ id }) => id).join(),
+    )
   }
 
   return { env, launch, run, untilShown, listAsWindows, makeRetina, desktopWith }

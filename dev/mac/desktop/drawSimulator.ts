@@ -39,7 +39,8 @@ export function drawSimulator(scene: Scene): string {
   const { isAskingForLocation, fingerAt } = scene
 
   return [
-    rect(PHONE, '#0b0b0d', 46),
+    rect(PHONE, '#17161a', 11),
+    rect(PHONE, '#000000', 46),
     rect({ x: x + 8, y: y + 8, width: width - 16, height: height - 16 }, '#e9eef8', 38),
     rect({ x: x + width / 2 - 42, y: y + 18, width: 84, height: 24 }, '#0b0b0d', 12),
     label('Tides', x + 26, y + 96, { size: 30, fill: INK, weight: 'bold' }),

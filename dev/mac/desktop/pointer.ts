@@ -19,7 +19,7 @@ const LINES_LEFT_AT_END = 4
 
 /** What the drawn Mac does with the pointer. */
 export function createPointer(scene: Scene) {
-  let cursor: Point = { x: SCREEN.width / 2, y: SCREEN.height / 2 }
+  let cursor: Point = { x: 320, y: 400 }
   let pressedAt: Point | undefined
   let isDraggingWindow = false
 

@@ -102,6 +102,11 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     if (isOutdated()) return false
 
     pace.noteCapture(scope, startedAt, frame !== undefined)
+    if (!frame && form === 'whole') {
+      isWholeFrameOwed = true
+      return false
+    }
+
     if (frame) newestId += 1
     // With no change, the newest frame is as true of this layout as of its own.
     scenes.set(newestId, { layout, place })

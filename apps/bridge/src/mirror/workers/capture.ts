@@ -8,7 +8,7 @@ import type { CaptureArea, CaptureRequest, Display } from '../desktop'
 import { createFrameEncoder, encodeSnapshot } from '../frameEncoder'
 import type { Pixels } from '../pixels'
 import { answerRequests } from './answerRequests'
-import { readLayout } from './readLayout'
+import { findMonitor, readLayout } from './readLayout'
 
 /** V8 does not see the libraries' native images, and would let gigabytes of them pile up. */
 const COLLECT_AFTER_PIXELS = 4_000_000
@@ -77,6 +77,9 @@ function capturePixels({ display, area, path }: Captured<CaptureArea>): Promise<
 
 async function captureChanges(request: Captured<CaptureRequest>) {
   const { display, area, path, scope, form } = request
+  // The area may now be off the display. The next layout will bring the right one.
+  if (!path && !(await findMonitor(display))) return undefined
+
   const mayCapturePart = scope === 'recent' && canCaptureRegion(display) && !path
   const recent = mayCapturePart ? encoder.findRecentArea() : undefined
   if (!recent) return encoder.encode(await capturePixels(request), request)

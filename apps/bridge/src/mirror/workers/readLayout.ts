@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import type { Monitor, Window } from 'node-screenshots'
 
-import type { DesktopWindow, Layout } from '../desktop'
+import type { DesktopWindow, Display, Layout } from '../desktop'
 
 /** Anything smaller is a menu bar item, a tooltip or the like. */
 const LEAST_WINDOW_SIDE = 64
@@ -30,6 +32,14 @@ function describeWindow(window: Window): DesktopWindow[] {
     // The window has closed since it was listed.
     return []
   }
+}
+
+/** Gives nothing if the display has gone, moved or changed its size since it was listed. */
+export async function findMonitor({ id, bounds }: Display): Promise<Monitor | undefined> {
+  const { Monitor } = await import('node-screenshots')
+  return Monitor.all().find(
+    (each) => each.id() === id && isDeepStrictEqual(readBounds(each), bounds),
+  )
 }
 
 export async function readLayout(): Promise<Layout> {

@@ -1,6 +1,7 @@
 import AtSign from 'lucide-react-native/icons/at-sign'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
+import Monitor from 'lucide-react-native/icons/monitor'
 import X from 'lucide-react-native/icons/x'
 import { StyleSheet, View } from 'react-native'
 
@@ -53,6 +54,11 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true, onMent
             leading={<Icon glyph={Camera} size={18} tone="accent" />}
             label="Take a photo"
             onPress={() => pickFrom('camera')}
+          />
+          <TrayRow
+            leading={<Icon glyph={Monitor} size={18} tone="accent" />}
+            label="Mac’s screen"
+            onPress={() => pickFrom('screen')}
           />
         </>
       ) : (

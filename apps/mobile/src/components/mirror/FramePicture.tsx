@@ -12,6 +12,9 @@ import type { Picture } from '../../stores/mirrorStore'
  */
 const toPoints = (pixels: number) => pixels / PixelRatio.get()
 
+/** In the Mac's points. Outside it, a window's corners show whatever lies behind. */
+const WINDOW_RADIUS = 12
+
 interface LayerProps extends ScreenImage {
   layerKey: string
   x?: number
@@ -42,14 +45,16 @@ const Layer = memo(function Layer({ layerKey, jpeg, x = 0, y = 0, width, height 
 
 interface Props {
   picture: Picture
+  hasRoundCorners: boolean
   /** Where the whole source lies on the stage. */
   place: SharedValue<Rect>
 }
 
 /** A frame and its patches. They are scaled as one view, or their edges would show. */
-export function FramePicture({ picture, place }: Props) {
-  const { key, jpeg, width, height, region, patches } = picture
+export function FramePicture({ picture, hasRoundCorners, place }: Props) {
+  const { key, jpeg, width, height, region, sourceSize, patches } = picture
   const size = { width: toPoints(width), height: toPoints(height) }
+  const borderRadius = hasRoundCorners ? (WINDOW_RADIUS * size.width) / sourceSize.width : 0
 
   const position = useAnimatedStyle(() => {
     const source = place.get()
@@ -64,7 +69,10 @@ export function FramePicture({ picture, place }: Props) {
   })
 
   return (
-    <Animated.View testID="screen-picture" style={[styles.picture, size, position]}>
+    <Animated.View
+      testID="screen-picture"
+      style={[styles.picture, size, { borderRadius }, position]}
+    >
       <Layer layerKey={key} jpeg={jpeg} width={width} height={height} />
       {patches.map(({ key: patchKey, ...patch }) => (
         <Layer key={patchKey} layerKey={patchKey} {...patch} />
@@ -74,6 +82,12 @@ export function FramePicture({ picture, place }: Props) {
 }
 
 const styles = StyleSheet.create({
-  picture: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
+  picture: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    transformOrigin: 'top left',
+    overflow: 'hidden',
+  },
   layer: { position: 'absolute' },
 })

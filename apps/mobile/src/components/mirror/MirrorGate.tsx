@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { type ReactNode, useCallback } from 'react'
 import { useStore } from 'zustand'
 
+import { useKeepAwake } from '../../hooks/common/useKeepAwake'
 import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { isSendingFrames } from '../../stores/mirrorStore'
@@ -15,6 +16,7 @@ export function MirrorGate({ source, children }: { source: ScreenSource; childre
   const { mirror } = useMac()
   const { offlineReason } = useConnection()
   const feed = useStore(mirror.store, (mirror) => mirror.feed)
+  useKeepAwake(isSendingFrames(feed))
   useFocusEffect(useCallback(() => mirror.feed.watch(source), [mirror.feed, source]))
 
   if (offlineReason) return <OfflineNotice message="The screen comes back once it reconnects." />

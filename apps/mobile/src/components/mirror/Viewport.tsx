@@ -10,6 +10,7 @@ import Svg, { Path } from 'react-native-svg'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
+import { showsWholeSource } from '../../services/mirror/pictureStack'
 import { colors, tones } from '../../theme'
 import { FramePicture } from './FramePicture'
 
@@ -51,6 +52,7 @@ function Cursor({ place }: { place: SharedValue<Rect> }) {
 export function Viewport() {
   const { store, viewport, pointer } = useMac().mirror
   const pictures = useStore(store, (mirror) => mirror.pictures)
+  const isOfWindow = useStore(store, ({ source }) => source.kind === 'window')
   const showsCursor = useStore(pointer.store, ({ mode }) => mode === 'trackpad')
   const place = useSharedValue(viewport.locatePicture())
 
@@ -63,7 +65,12 @@ export function Viewport() {
   return (
     <View style={styles.viewport}>
       {pictures.map((picture) => (
-        <FramePicture key={picture.key} picture={picture} place={place} />
+        <FramePicture
+          key={picture.key}
+          picture={picture}
+          hasRoundCorners={isOfWindow && showsWholeSource(picture)}
+          place={place}
+        />
       ))}
       {showsCursor && <Cursor place={place} />}
     </View>

@@ -2,7 +2,7 @@ import type { FarperchError } from '@farperch/protocol'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import type { PhotoSource } from '../../device/photos'
+import type { ImageSource } from '../../services/composer/draftImageService'
 import { useAction } from '../common/useAction'
 import { useMac } from '../common/useMac'
 
@@ -12,7 +12,7 @@ export interface Attaching {
   isRunning: boolean
   rejections: string[]
   error?: FarperchError
-  pickFrom: (source: PhotoSource) => void
+  pickFrom: (source: ImageSource) => void
   toggle: () => void
   close: () => void
 }
@@ -37,7 +37,7 @@ export function useAttaching(sessionId: string): Attaching {
   }
 
   const pick = useAction(
-    async (source: PhotoSource) => {
+    async (source: ImageSource) => {
       goTo('closed')
       try {
         setRejections(await draftImages.attach(sessionId, source))

@@ -16,6 +16,8 @@ import type { ImageFiles } from './imageFiles'
 
 const LIMIT_MESSAGE = `A message can have at most ${MAX_PROMPT_IMAGES} images.`
 
+export type ImageSource = PhotoSource | 'screen'
+
 interface Dependencies {
   device: Device
   connection: Connection
@@ -24,7 +26,7 @@ interface Dependencies {
   imageFiles: ImageFiles
 }
 
-function explain(error: unknown, { name }: PickedPhoto): string {
+function explain(error: unknown, name: string): string {
   if (error instanceof FarperchError) return error.message
 
   return `${name} couldn’t be saved. Check that this phone has free space.`
@@ -53,13 +55,21 @@ export function createDraftImageService(dependencies: Dependencies) {
   }
 
   /** Adds what the user picks to the draft, and gives the reasons for whatever was left out. */
-  async function attach(sessionId: string, source: PhotoSource): Promise<string[]> {
+  async function attach(sessionId: string, source: ImageSource): Promise<string[]> {
     if (roomIn(sessionId) <= 0) return [LIMIT_MESSAGE]
+    if (source === 'screen') {
+      return attachScreen(sessionId).then(
+        () => [],
+        (error: unknown) => [explain(error, 'The picture')],
+      )
+    }
 
     const rejections = new Set<string>()
     // One at a time, because a decoded photo can take hundreds of megabytes.
     for (const photo of await device.photos.pick(source, roomIn(sessionId))) {
-      await add(sessionId, photo).catch((error: unknown) => rejections.add(explain(error, photo)))
+      await add(sessionId, photo).catch((error: unknown) =>
+        rejections.add(explain(error, photo.name)),
+      )
       await device.photos.discard(photo)
     }
     return [...rejections]

@@ -138,3 +138,24 @@ test('a picked image’s bytes reach an agent through the real bridge', async ()
     { type: 'image', mimeType: 'image/jpeg', data: content.toString('base64') },
   ])
 })
+
+describe('the Mac’s screen', () => {
+  async function attachScreen(...missingPermissions) {
+    const { mac, bridge } = await startComposer()
+    const { id } = mac.sessions.store.getState().current
+    bridge.mirror.missingPermissions.push(...missingPermissions)
+
+    const rejections = await mac.composer.draftImages.attach(id, 'screen')
+    return { rejections, images: mac.composer.drafts.read(id).images }
+  }
+
+  test('joins the draft', async () => {
+    expect((await attachScreen()).images).toMatchObject([{ width: 1280, height: 800, bytes: 7 }])
+  })
+
+  test('says which permission the Mac lacks', async () => {
+    const { rejections } = await attachScreen('screenRecording')
+
+    expect(rejections).toEqual([expect.stringContaining('Grant Screen Recording')])
+  })
+})
