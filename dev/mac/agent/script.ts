@@ -1,6 +1,7 @@
 import type { AvailableCommand } from '@agentclientprotocol/sdk'
 
 import { addComment, explain, fixBuild, runCommand, search } from './scenes/codeScenes'
+import { refactor } from './scenes/reviewScenes'
 import {
   askQuestion,
   crash,
@@ -21,6 +22,12 @@ interface Scene extends AvailableCommand {
 
 /** The first scene whose cue is in the prompt is played. */
 const SCENES: Scene[] = [
+  {
+    name: 'refactor',
+    description: 'Change three files, to review or undo',
+    cue: /\brefactor\b/i,
+    play: refactor,
+  },
   ...STEP_SCENES,
   {
     name: 'fix',

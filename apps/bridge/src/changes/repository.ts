@@ -6,7 +6,8 @@ import type { FeatureContext } from '../feature'
 import type { Host } from '../host'
 import type { Program } from '../system/processes'
 import { isWithin } from '../system/roots'
-import { createGitRunner, type Git, type RunGit, turnFiltersOff } from './safeGit'
+import { watchConfig } from './configWatch'
+import { createGitRunner, type Git, listSettings, type RunGit, turnFiltersOff } from './safeGit'
 
 export interface GitContext extends Pick<FeatureContext, 'processes' | 'roots'> {
   host: Pick<Host, 'findProgram'>
@@ -30,6 +31,8 @@ export interface Repository {
   nameOf: (path: string) => Promise<string>
   /** Turns a file's names into paths under the project's, as the phone gave it. */
   locate: (file: ChangedFile) => ChangedFile
+  /** False once the config may name other filters, or another repository may hold the project. */
+  hasSameConfig: () => boolean
   /** Opens a repository inside this one, such as a submodule. */
   openInner: (name: string) => Promise<Repository | undefined>
 }
@@ -74,13 +77,15 @@ export async function findRepository(
   projectPath: string,
 ): Promise<Repository | undefined> {
   const folder = await roots.resolve(projectPath)
+  const openedAt = Date.now()
   const runWithFilters = createGitRunner(processes, await requireGit(host), folder)
-  const [run, location] = await Promise.all([
-    turnFiltersOff(runWithFilters),
+  const [settings, location] = await Promise.all([
+    listSettings(runWithFilters),
     readLocation(runWithFilters),
   ])
   if (location === undefined) return undefined
 
+  const run = turnFiltersOff(runWithFilters, settings)
   const git: Git = async (...args) => (await run(args)).stdout
   const [, top, gitFolder, headId] = TWO_FOLDERS_AND_ANY_ID.exec(location) ?? []
   if (!top || !gitFolder) {
@@ -129,6 +134,7 @@ export async function findRepository(
       path: join(projectPath, path),
       oldPath: oldPath && join(projectPath, oldPath),
     }),
+    hasSameConfig: watchConfig(settings, { folder, top, gitFolder }, openedAt),
     openInner: (name) => findRepository({ host, processes, roots }, join(folder, name)),
   }
 }

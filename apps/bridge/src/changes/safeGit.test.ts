@@ -76,6 +76,27 @@ describe('looking at a repository does not run', () => {
     expect(tripwire.hasRun()).toBe(false)
   })
 
+  test('a filter that a turn adds, for that turn’s snapshot', async () => {
+    const { git, write, turn, tripwire } = await startWithEdits()
+    write({ '.gitattributes': '* filter=own' })
+
+    await turn(() => git('config', 'filter.own.clean', tripwire.command))
+
+    expect(tripwire.hasRun()).toBe(false)
+  })
+
+  test.each(['.git/config', 'included'])('a filter added to %s between two turns', async (file) => {
+    const { git, write, turn, tripwire } = await startWithEdits()
+    write({ '.gitattributes': '* filter=own' })
+    if (file === 'included') git('config', 'include.path', '../included')
+    await turn(() => undefined)
+    git('config', '--file', file, 'filter.own.clean', tripwire.command)
+
+    await turn(() => undefined)
+
+    expect(tripwire.hasRun()).toBe(false)
+  })
+
   test('its hooks', async () => {
     const { git, look, tripwire } = await startWithEdits()
     git('config', 'core.hooksPath', dirname(tripwire.path))

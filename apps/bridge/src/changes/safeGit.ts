@@ -5,6 +5,7 @@ import type { Processes, Program } from '../system/processes'
 const TIMEOUT_MS = 20_000
 const MAX_ERROR_LENGTH = 200
 
+const ORIGIN_AND_KEY = /(?:file:([^\0]*)|[^\0]*)\0([^\0]*)\0/gy
 const ERROR_OR_FATAL = /(?<=^error: |^fatal: ).+/gm
 
 const ENVIRONMENT = {
@@ -78,13 +79,18 @@ export function createGitRunner(processes: Processes, program: Program, folder: 
   }
 }
 
+/** Each key of git's config, with the file that sets it, as git names that from the repository's top. */
+export async function listSettings(run: RunGit): Promise<{ file?: string; key: string }[]> {
+  const { stdout } = await run(['config', '--list', '--name-only', '--show-origin', '-z'])
+  return Array.from(stdout.toString().matchAll(ORIGIN_AND_KEY), ([, file, key = '']) => ({
+    file,
+    key,
+  }))
+}
+
 /** A git that runs no program that any config names. No switch turns filters off, so each is blanked. */
-export async function turnFiltersOff(run: RunGit): Promise<RunGit> {
-  const { stdout } = await run(['config', '--list', '--name-only', '-z'])
-  const filterKeys = stdout
-    .toString()
-    .split('\0')
-    .filter((key) => key.startsWith('filter.'))
+export function turnFiltersOff(run: RunGit, settings: { key: string }[]): RunGit {
+  const filterKeys = settings.map(({ key }) => key).filter((key) => key.startsWith('filter.'))
   if (filterKeys.some((key) => key.includes('\uFFFD'))) {
     throw new FarperchError(
       'unavailable',

@@ -1,7 +1,7 @@
 import { type ChunkBody, hasCode, toFarperchError } from '@farperch/protocol'
 
 import { isWithin } from '../../system/roots'
-import { findRepository, type GitContext, requireRepository } from '../repository'
+import { findRepository, type GitContext, type Repository, requireRepository } from '../repository'
 import { toChangeList } from '../status'
 import { createCopyTools, isSkipped } from './copyTools'
 import { listEditsSince, type Snapshot, takeSnapshot } from './snapshot'
@@ -38,6 +38,8 @@ function explainFailure(error: unknown): ChunkBody[] {
 export function createTurnRecorder(context: GitContext, store: TurnStore) {
   /** Each turn at work, and whether another has worked in its folder meanwhile. */
   const wasShared = new Map<WatchedTurn, boolean>()
+  /** Opening a repository takes two more git commands, which the next prompt need not wait for. */
+  const lastOpened = new Map<string, Repository>()
 
   function noteStart(turn: WatchedTurn): void {
     const neighbours = [...wasShared.keys()].filter(
@@ -49,6 +51,8 @@ export function createTurnRecorder(context: GitContext, store: TurnStore) {
 
   /** Absent where there is no git. */
   async function takeFirstSnapshot(folder: string): Promise<Snapshot | undefined> {
+    const known = lastOpened.get(folder)
+    if (known?.hasSameConfig()) return takeSnapshot(known)
     if (!(await context.host.findProgram('git'))) return undefined
 
     const repository = await findRepository(context, folder)
@@ -61,6 +65,8 @@ export function createTurnRecorder(context: GitContext, store: TurnStore) {
     const { turnId, sessionId, folder } = turn
     // The turn may have added a filter to the config, so the repository is opened afresh.
     const repository = await requireRepository(context, folder)
+    lastOpened.set(folder, repository)
+
     const { branch, edits } = await listEditsSince(repository, snapshot, store.folderOf(turnId))
     if (edits.length === 0) return []
 
