@@ -210,3 +210,36 @@ test('Send stays Send while the agent works, with Stop beside it', async () => {
   expect(sendButton()).toBeEnabled()
   expect(screen.getByLabelText('Stop')).toBeOnTheScreen()
 })
+
+describe('the agent chips', () => {
+  const queryChip = () => screen.queryByRole('radio', { name: 'Codex' })
+
+  /** The list is 500 points tall, so its end is at 1,500. */
+  async function scrollThrough(...offsets) {
+    const sizes = {
+      layoutMeasurement: { width: 390, height: 500 },
+      contentSize: { width: 390, height: 2000 },
+    }
+    for (const y of offsets) {
+      const nativeEvent = { ...sizes, contentOffset: { x: 0, y } }
+      await fireEvent.scroll(screen.getByTestId('transcript'), { nativeEvent })
+    }
+    await happen()
+  }
+
+  test('slide off as the user reads on, and stay off when the list bounces at its end', async () => {
+    await renderChatAfterPrompt()
+
+    await scrollThrough(1560, 1500)
+
+    expect(queryChip()).toBeNull()
+  })
+
+  test('come back when the user scrolls up', async () => {
+    await renderChatAfterPrompt()
+
+    await scrollThrough(1500, 1400)
+
+    expect(queryChip()).toBeOnTheScreen()
+  })
+})

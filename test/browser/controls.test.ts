@@ -25,12 +25,18 @@ async function walkPairing({ tap, check, setConditions }: Walk) {
 }
 
 async function walkChat({ tap, check, send, control }: Walk) {
-  await check('Ask first')
+  await check('What shall we work on?')
   await tap('Cursor, unavailable', 'radio')
   await check('Not ready yet')
   await tap('Close')
   await tap(/^Chat options/)
+  await check('Model, mode and more')
+  await tap(/^Project:/)
   await check('HarborKit')
+  await tap('Tides', 'radio')
+  await check('Effort')
+  await tap(/^Mode:/)
+  await check('Back to all options')
   await tap('Close')
 
   await tap('Attach image')
@@ -46,6 +52,10 @@ async function walkChat({ tap, check, send, control }: Walk) {
   await send('ask')
   await check('Needs your answer')
   await tap('Skip')
+  await control('Stop').waitFor({ state: 'hidden' })
+  await tap(/^Context:/)
+  await check('Weekly limit')
+  await tap('Close')
   await send('edit line 8 of TideTable.swift')
   await check('Needs your approval')
   await tap('Allow once')

@@ -133,6 +133,8 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   config = applyReport(config, session)
   await choose({ ...request, modeId: findStartModeId(config, [request.modeId, askFirstModeId]) })
   isOpen = true
+  // A chat that restarts for a prompt may not have every choice that the phone remembers.
+  onCapabilities(capabilities())
 
   return {
     label: agent.label,

@@ -27,7 +27,7 @@ export function SlidingHeader({ place, children }: { place: HeaderPlace; childre
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden' },
+  frame: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '100%', overflow: 'hidden' },
   untouchable: { pointerEvents: 'none' },
   header: { height: SLIDING_HEADER_HEIGHT, justifyContent: 'center' },
   floating: { backgroundColor: colors.sheet },
