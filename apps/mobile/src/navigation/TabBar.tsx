@@ -92,7 +92,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
   tabs: { ...readableColumn, flexDirection: 'row' },
-  tab: { ...centered, flex: 1, gap: 3, paddingVertical: space.sm },
+  tab: { ...centered, flex: 1, gap: 3, paddingVertical: 6 },
   shortTab: { flexDirection: 'row', gap: 6, paddingVertical: 0 },
   name: { fontSize: 10 },
   badge: {

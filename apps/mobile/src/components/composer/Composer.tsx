@@ -43,15 +43,15 @@ const FIELD_LINE_HEIGHT = 20
 type SheetName = 'options' | 'usage'
 
 /**
- * One line while the chat is idle. The tools get a line of their own while the user writes or the
- * agent works, unless the phone is on its side.
+ * One line while the chat is idle, or a request above it needs the room. The tools get a line of
+ * their own while the user writes or the agent works, unless the phone is on its side.
  */
 export function Composer() {
   const { sessions, composer, chat } = useMac()
   const session = useStore(sessions.store, (state) => state.current)
   const draft = useStore(composer.draftStore, (state) => state[session.id] ?? EMPTY_DRAFT)
   const capabilities = useStore(composer.chatOptionStore, (state) => state.capabilities)
-  const isWorking = useStore(chat.activityStore, ({ bySession }) => session.id in bySession)
+  const activity = useStore(chat.activityStore, ({ bySession }) => bySession[session.id])
   const agentLabel = useAgentLabel(session.agentId)
   const { offlineReason } = useConnection()
   const isShortWindow = useIsShortWindow()
@@ -68,7 +68,8 @@ export function Composer() {
   const acceptsImages = capabilities?.acceptsImages
   const blocker = findSendBlocker(draft, { agentLabel, acceptsImages, offlineReason })
   const canSend = !blocker && !isBlankDraft(draft) && !attaching.isRunning
-  const isActive = isFocused || isWorking || session.isEmpty || draft !== EMPTY_DRAFT
+  const isWorking = activity !== undefined
+  const isActive = isFocused || activity === 'working' || session.isEmpty || draft !== EMPTY_DRAFT
   const isOneLine = !isActive || isShortWindow
   const isCramped = width / textScale < MIN_ROOMY_WIDTH
   function editAndFocus(next: Typing, mentionedPath?: string): void {
@@ -146,11 +147,13 @@ export function Composer() {
             />
           )}
           {/* The meter takes Stop's place when a turn ends, and the new key keeps Stop's tap off it. */}
-          <ContextMeter
-            key={String(isWorking)}
-            usage={session.usage}
-            onPress={() => showSheet('usage')}
-          />
+          {(isActive || !isWorking) && (
+            <ContextMeter
+              key={String(isWorking)}
+              usage={session.usage}
+              onPress={() => showSheet('usage')}
+            />
+          )}
           {isWorking && <StopButton key={session.id} sessionId={session.id} />}
           <DictateButton sessionId={session.id} />
           <SendButton

@@ -59,7 +59,10 @@ export function MacHeader({ title, leading, trailing }: Props) {
           {title !== undefined && (
             <Text {...STATE_TEXT} style={styles.macName}>{`${macName} ·`}</Text>
           )}
-          <Text {...STATE_TEXT} style={styles.summary}>
+          <Text
+            {...STATE_TEXT}
+            style={title !== undefined && !isShortWindow ? styles.summary : styles.shrinks}
+          >
             {summary}
           </Text>
           {title !== undefined && !isNarrow && chevron}

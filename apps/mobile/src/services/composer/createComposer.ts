@@ -64,7 +64,7 @@ export async function createComposer(dependencies: Dependencies) {
     sessions,
   })
   const uploadImages = createImageUploader({ device, connection, uploadStore })
-  const sendPrompt = createPromptSender({ connection, chatOptions, uploadImages })
+  const sendPrompt = createPromptSender({ connection, sessions, chatOptions, uploadImages })
 
   keepChatReady({
     connection,

@@ -112,6 +112,16 @@ test('Stop during an upload sends nothing more', async () => {
   expect(bridge.received('agent.send')).toEqual([])
 })
 
+test('a mode picked during an upload goes with the prompt', async () => {
+  const { mac, bridge, send } = await startWithLargeImage()
+  const pickPlan = () => mac.composer.chatOptions.choose('mode', { id: 'plan', label: 'Plan' })
+  bridge.handlers['agent.upload'] = () => pickPlan().then(() => ({}))
+
+  await send()
+
+  expect(await until(() => bridge.received('agent.send')[0])).toMatchObject({ modeId: 'plan' })
+})
+
 test('Retry after a failed upload sends the same text and image', async () => {
   const { mac, bridge, draft, send, turn, untilReplyIs } = await startWithLargeImage()
   const imageIds = [draft().images[0].id]
