@@ -5,6 +5,7 @@ import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { afterTest } from '../../../../../test/support/afterTest'
 import { happen, renderChatAfterPrompt } from '../../../../../test/support/renderApp'
 import { approvalChunk, END_CHUNK, textChunk } from '../../../../../test/support/replies'
+import { watchRowRedraws } from '../../../../../test/support/rowRedraws'
 import { fonts } from '../../theme'
 
 async function renderReply(...bodies) {
@@ -160,5 +161,21 @@ describe('a prompt', () => {
       'Why *.swift and `nil`?\n```\nmake\n```',
     )
     expect(screen.getByRole('button', { name: 'Remove Tide.swift:8' })).toBeOnTheScreen()
+  })
+})
+
+describe('the list', () => {
+  test('redraws only its own row for a chunk', async () => {
+    const countRedrawnRows = watchRowRedraws()
+    const { agent } = await renderReply(textChunk('First.\n\n- One\n- Two'))
+
+    expect(await countRedrawnRows(() => happen(() => agent.send(textChunk(' more'))))).toBe(1)
+  })
+
+  test('redraws no row for a keystroke', async () => {
+    const countRedrawnRows = watchRowRedraws()
+    const { user } = await renderReply(textChunk('First.\n\nSecond.'), END_CHUNK)
+
+    expect(await countRedrawnRows(() => user.paste(screen.getByLabelText('Message'), 'a'))).toBe(0)
   })
 })
