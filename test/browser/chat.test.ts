@@ -1,4 +1,4 @@
-import { openPairedPreview, openPreview } from './preview'
+import { openPairedPreview, openPreview, SMALL_PHONE } from './preview'
 
 async function scrollUp({ devtools }) {
   const touch = (type, ...touchPoints) =>
@@ -50,10 +50,10 @@ test('a reader who scrolls up from a streaming reply can jump back to its end', 
 })
 
 test('a tall card opens downwards from where it was tapped', async () => {
-  const { send, read, control } = await openPairedPreview()
+  const { send, read, control } = await openPairedPreview(SMALL_PHONE)
   await send('flood')
   await read('marks the cut')
-  const card = control('Used Print 10 MB')
+  const card = control('Print 10 MB')
   const before = await card.boundingBox()
 
   await card.tap()

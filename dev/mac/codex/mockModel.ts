@@ -1,5 +1,6 @@
 // A model for the real Codex, speaking OpenAI's Responses API. "run COMMAND" has it ask to run that,
 // "which effort" names the effort that it was sent, and "exceed the limit" is refused until RESETS_AT.
+// A prompt that is a patch has it apply that patch.
 import { randomUUID } from 'node:crypto'
 import { createServer, type ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
@@ -32,6 +33,9 @@ function chooseItem({ input, text, reasoning }: ModelRequest) {
   if (text?.format) return say('{"title":"Mock title"}')
   if (last?.type === 'function_call_output') return say('The command has run.')
   if (prompt === 'which effort') return say(`My effort is ${reasoning?.effort ?? 'unset'}.`)
+  if (prompt.startsWith('*** Begin Patch')) {
+    return { type: 'custom_tool_call', name: 'apply_patch', call_id: randomUUID(), input: prompt }
+  }
   if (!prompt.startsWith('run ')) return say(`The mock model heard: ${prompt}`)
 
   const call = {

@@ -27,6 +27,7 @@ function ApprovalCard({ turnId, approval, count }: Props) {
       status="Needs your approval"
       count={count}
       title={titleApproval(approval)}
+      gist={approval.command}
       trailing={
         <>
           {approval.diffs && <DiffCounts {...countChanges(approval.diffs)} />}

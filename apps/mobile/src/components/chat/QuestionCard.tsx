@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check'
+import Circle from 'lucide-react-native/icons/circle'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -71,7 +72,13 @@ export function QuestionCard({ turnId, question, count }: Props) {
 
   return (
     <>
-      <WaitingCard status="Needs your answer" count={count} note={<AnswerNote />} buttons={buttons}>
+      <WaitingCard
+        status="Needs your answer"
+        count={count}
+        gist={text}
+        note={<AnswerNote />}
+        buttons={buttons}
+      >
         <View style={rowPadding}>
           <LongText role="heading" variant="strong" selectable>
             {text}
@@ -86,7 +93,13 @@ export function QuestionCard({ turnId, question, count }: Props) {
               accessibilityHint={description}
               title={label}
               subtitle={description}
-              trailing={optionIds.includes(id) ? <Icon glyph={Check} tone="accent" /> : null}
+              trailing={
+                optionIds.includes(id) ? (
+                  <Icon glyph={CircleCheck} tone="accent" />
+                ) : (
+                  <Icon glyph={Circle} tone="faint" />
+                )
+              }
               onPress={() => toggle(id)}
             />
           </View>

@@ -10,12 +10,15 @@ import { Text } from '../ui/Text'
 
 /** Of the window's height, so that the conversation above stays readable. */
 const MAX_BODY_SHARE = 0.3
+const MIN_READABLE_HEIGHT = 28
 
 interface Props {
   status: string
   /** How many requests wait, with this one. */
   count: number
   title?: string
+  /** Takes the title's place while the body has no room, as above a small phone's keyboard. */
+  gist?: string
   trailing?: ReactNode
   /** Small print about the buttons. */
   note: ReactNode
@@ -23,10 +26,15 @@ interface Props {
   children: ReactNode
 }
 
+interface BodyProps {
+  height: number
+  onHeight: (height: number) => void
+  children: ReactNode
+}
+
 /** iOS hides its scroll bars, so this says when there is more to read before answering. */
-function Body({ children }: { children: ReactNode }) {
+function Body({ height, onHeight, children }: BodyProps) {
   const maxHeight = useWindowDimensions().height * MAX_BODY_SHARE
-  const [height, setHeight] = useState(0)
   const [contentHeight, setContentHeight] = useState(0)
   const [offset, setOffset] = useState(0)
   const hasMore = contentHeight - offset - height > space.sm
@@ -38,7 +46,7 @@ function Body({ children }: { children: ReactNode }) {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_width, next) => setContentHeight(next)}
       >
         {children}
@@ -56,8 +64,11 @@ function Body({ children }: { children: ReactNode }) {
 }
 
 /** The frame of a request. Where room is short its body gives way, then its heading, never its buttons. */
-export function WaitingCard({ status, count, title, trailing, note, buttons, children }: Props) {
+export function WaitingCard(props: Props) {
+  const { status, count, title, gist, trailing, note, buttons, children } = props
+  const [bodyHeight, setBodyHeight] = useState(Infinity)
   const [buttonsHeight, setButtonsHeight] = useState(0)
+  const heading = bodyHeight < MIN_READABLE_HEIGHT ? (gist ?? title) : title
 
   return (
     <View testID="pinned-request" style={[styles.card, { minHeight: buttonsHeight }]}>
@@ -65,20 +76,22 @@ export function WaitingCard({ status, count, title, trailing, note, buttons, chi
         <View style={styles.heading}>
           <View aria-live="polite" style={styles.words}>
             <Status label={count > 1 ? `${status} · 1 of ${count}` : status} tone="warning" />
-            {title !== undefined && (
+            {heading !== undefined && (
               <Text
                 role="heading"
                 variant="strong"
-                numberOfLines={2}
+                numberOfLines={heading === title ? 2 : 1}
                 maxFontSizeMultiplier={maxTextScales.tight}
               >
-                {title}
+                {heading}
               </Text>
             )}
           </View>
           {trailing}
         </View>
-        <Body>{children}</Body>
+        <Body height={bodyHeight} onHeight={setBodyHeight}>
+          {children}
+        </Body>
         <View style={styles.note}>{note}</View>
       </View>
       <View
