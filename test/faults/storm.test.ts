@@ -4,10 +4,7 @@ import { captureErrors } from '../support/captureErrors'
 import { isRunning } from '../support/isRunning'
 import { fc } from '../support/properties'
 import { until } from '../support/until'
-import { startStorm, WHOLE_TEXT } from './storm'
-
-/** Raise STORMS for a longer hunt. */
-const SEEDS = Array.from({ length: Number(process.env.STORMS ?? 3) }, (_, index) => index + 1)
+import { SEEDS, startStorm, WHOLE_TEXT } from './storm'
 
 const AT_THE_PHONE = ['cutLink', 'stallLink', 'slowLink', 'failWrites', 'killApp']
 

@@ -13,6 +13,9 @@ import { until } from '../support/until'
 import { startBridgeProcess } from './bridgeProcess'
 import { startFragilePhone } from './fragilePhone'
 
+/** Raise STORMS for a longer hunt. */
+export const SEEDS = Array.from({ length: Number(process.env.STORMS ?? 3) }, (_, index) => index + 1)
+
 const CHATS_ON_EACH_PHONE = 5
 const STEPS = Array.from({ length: 60 }, (_, index) => `step ${index + 1}`)
 const BUILD = {

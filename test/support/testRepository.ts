@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { requireRepository } from '@farperch/bridge/src/changes/repository'
+import { readCommit } from '@farperch/bridge/src/git/history'
 import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
 import { openRoots } from '@farperch/bridge/src/system/roots'
 import type { Params } from '@farperch/protocol'
@@ -64,7 +66,8 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
     redo: (turnId: string) => handlers['agent.redo']({ turnId }, peer),
     status: async (path = projectPath) =>
       (await handlers['git.status']({ projectPath: path }, peer)).repository,
-    show: (commitId: string) => handlers['git.show']({ projectPath, commitId }, peer),
+    show: async (commitId: string) =>
+      readCommit(await requireRepository(context, projectPath), commitId),
     branchChanges: () => handlers['git.branchChanges']({ projectPath }, peer),
     diff: (name: string, more: Partial<Params<'git.diff'>> = {}) =>
       handlers['git.diff']({ projectPath, path: repository.at(name), ...more }, peer),

@@ -7,6 +7,7 @@ import { readConfig } from './config'
 import { createDiscoveryFeature } from './discovery/discoveryFeature'
 import type { FeatureContext } from './feature'
 import { createFileFeature } from './files/fileFeature'
+import { createGitFeature } from './git/gitFeature'
 import type { Host } from './host'
 import { createMirrorFeature } from './mirror/mirrorFeature'
 import { createAdmission } from './pairing/admission'
@@ -71,10 +72,17 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const files = createFileFeature({ roots })
   const changes = createChangeFeature(gitContext, snapshots)
   const undo = createUndoFeature(gitContext, snapshots.store, agents.isWorkingIn)
+  const git = await createGitFeature({
+    host,
+    processes,
+    roots,
+    dataFolder,
+    isTurnWorkingIn: agents.isWorkingIn,
+  })
   const builds = await createBuildFeature(context)
   const mirror = createMirrorFeature(context)
   const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
-  const features = [discovery, agents, projects, files, changes, undo, builds, mirror]
+  const features = [discovery, agents, projects, files, changes, undo, git, builds, mirror]
 
   const handlers: Handlers = {
     ping: () => ({}),
@@ -85,6 +93,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     ...files.handlers,
     ...changes.handlers,
     ...undo.handlers,
+    ...git.handlers,
     ...builds.handlers,
     ...mirror.handlers,
   }

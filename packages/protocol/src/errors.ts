@@ -6,6 +6,8 @@ export const WIRE_ERROR_CODES = [
   'too_large',
   'not_text',
   'busy',
+  'conflict',
+  'rejected',
   'unavailable',
   'permission_missing',
   'internal',

@@ -1,10 +1,10 @@
 import { join, relative } from 'node:path'
 
-import { type changeCalls, FarperchError, gitCalls, type Params } from '@farperch/protocol'
+import { type changeCalls, FarperchError, type Params } from '@farperch/protocol'
 
 import type { Feature } from '../feature'
 import { describeImage } from '../files/describeImage'
-import { listUnpushed, readCommit } from '../git/history'
+import { listUnpushed } from '../git/history'
 import { describeDiff } from './diffs'
 import { type FileChange, findCommitChange, findWorkingChange } from './fileChange'
 import { findRepository, type GitContext, requireRepository } from './repository'
@@ -17,7 +17,7 @@ const MAX_IMAGE_BYTES = 2 * 1024 * 1024
 export function createChangeFeature(
   context: GitContext,
   snapshots: Snapshots,
-): Feature<typeof changeCalls & typeof gitCalls> {
+): Feature<typeof changeCalls> {
   async function findChange(params: Params<'git.diff'>): Promise<FileChange> {
     const { projectPath, path, oldPath = path, commitId, turnId, baseId } = params
     if (turnId) return snapshots.findChange(turnId, path, oldPath)
@@ -49,9 +49,6 @@ export function createChangeFeature(
 
       'git.branchChanges': async ({ projectPath }) =>
         readBranchChanges(await requireRepository(context, projectPath)),
-
-      'git.show': async ({ projectPath, commitId }) =>
-        readCommit(await requireRepository(context, projectPath), commitId),
 
       'git.diff': async (params) =>
         describeDiff(params.path, await findChange(params), params.withText),

@@ -15,9 +15,11 @@ export async function describeImage(bytes: Buffer): Promise<FileImage> {
   // Its native library is slow to load, and the bridge should start without it.
   const { default: sharp } = await import('sharp')
   const header = sharp(bytes, { limitInputPixels: false }).metadata()
-  const { format, width, height } = await header.catch(refuseImage)
+  const { format, autoOrient } = await header.catch(refuseImage)
   if (!v.is(imageFormatSchema, format)) refuseImage()
 
+  // The phone draws a photo as its EXIF tag turns it, which can swap its width and height.
+  const { width, height } = autoOrient
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
     throw new FarperchError(
       'too_large',

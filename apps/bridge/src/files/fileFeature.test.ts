@@ -155,6 +155,13 @@ describe('images', () => {
     expect(image).toEqual({ format: 'png', width: 3, height: 2, base64: png.toString('base64') })
   })
 
+  test('a JPEG that its EXIF tag turns has the size that it is drawn at', async () => {
+    const photo = sharp(await drawPng(4, 2)).jpeg().withMetadata({ orientation: 6 })
+    const { call, at } = await startWith(await photo.toBuffer())
+
+    expect(await call('fs.image', { path: at('file') })).toMatchObject({ width: 2, height: 4 })
+  })
+
   test('a small file with too many pixels is refused', async () => {
     const { call, at } = await startWith(await drawPng(5001, 5000))
 

@@ -1,11 +1,19 @@
-import { type CommitDetail, FarperchError, shorten } from '@farperch/protocol'
+import {
+  type CommitDetail,
+  FarperchError,
+  type Params,
+  type Result,
+  shorten,
+} from '@farperch/protocol'
 
-import { compareCommit, MAX_LISTED_FILES } from '../changes/comparison'
+import { compareCommit } from '../changes/comparison'
 import { parseCounts, parseNames } from '../changes/gitOutput'
 import type { Repository } from '../changes/repository'
+import { toChangeList } from '../changes/status'
 
 const MAX_UNPUSHED = 50
-const MAX_SUBJECT_LENGTH = 300
+const PAGE_SIZE = 50
+export const MAX_SUBJECT_LENGTH = 300
 const MAX_BODY_LENGTH = 10_000
 
 const LOG = [
@@ -46,6 +54,16 @@ export async function listUnpushed(repository: Repository) {
   }
 }
 
+export async function readHistory(
+  repository: Repository,
+  { headId = repository.headId, offset = 0 }: Params<'git.log'>,
+): Promise<Result<'git.log'>> {
+  const log = headId ? await readLog(repository, PAGE_SIZE + 1, [`--skip=${offset}`, headId]) : []
+  const commits = log.slice(0, PAGE_SIZE).map(({ commit }) => commit)
+
+  return { commits, headId, hasMore: log.length > PAGE_SIZE }
+}
+
 export async function readCommit(repository: Repository, id: string): Promise<CommitDetail> {
   const [entry] = await readLog(repository, 1, [id])
   if (entry?.commit.id !== id) {
@@ -57,12 +75,10 @@ export async function readCommit(repository: Repository, id: string): Promise<Co
     compare('--name-status').then(parseNames),
     compare('--numstat').then(parseCounts),
   ])
-  const listed = files.slice(0, MAX_LISTED_FILES)
+  const list = toChangeList(
+    files.map((file) => ({ ...file, counts: counts.get(file.path) })),
+    false,
+  )
 
-  return {
-    ...entry.commit,
-    body: entry.body,
-    files: listed.map((file) => repository.locate({ ...file, counts: counts.get(file.path) })),
-    omittedFiles: files.length - listed.length,
-  }
+  return { ...entry.commit, body: entry.body, ...list, files: list.files.map(repository.locate) }
 }

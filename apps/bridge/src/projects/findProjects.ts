@@ -1,9 +1,11 @@
 import type { Dirent } from 'node:fs'
 import { lstat } from 'node:fs/promises'
-import { basename, join, parse } from 'node:path'
+import { basename, join, parse, relative } from 'node:path'
 
 import type { FoundProject } from '@farperch/protocol'
 
+import { isWithin } from '../system/roots'
+import { listWorktrees } from './listWorktrees'
 import { isSourceFolder, readEntriesOrNone } from './sourceFolders'
 import { findContainerAmong, isIosFolder, type XcodeContainer } from './xcodeContainer'
 
@@ -28,7 +30,7 @@ async function findOwnContainer(folder: string, entries: Dirent[]) {
 async function findUnder(
   folder: string,
   depth: number,
-  userLibrary: string,
+  skippedFolder?: string,
 ): Promise<FoundProject[]> {
   const entries = await readEntriesOrNone(folder)
   const container = await findOwnContainer(folder, entries)
@@ -46,8 +48,8 @@ async function findUnder(
     entries
       .filter(isSourceFolder)
       .map((entry) => join(folder, entry.name))
-      .filter((child) => child !== container?.folder && child !== userLibrary)
-      .map((child) => findUnder(child, depth + 1, userLibrary)),
+      .filter((child) => child !== container?.folder && child !== skippedFolder)
+      .map((child) => findUnder(child, depth + 1, skippedFolder)),
   )
   return [...here, ...below.flat()]
 }
@@ -75,17 +77,54 @@ async function estimateLastChange(projectPath: string): Promise<number> {
   return Math.max(...infos.map((info) => info?.mtimeMs ?? 0))
 }
 
-/** Every project under the roots, once each, the most recently changed first. */
+/** The projects in a repository's worktrees, wherever in the roots those lie. */
+async function findInWorktrees(
+  repository: FoundProject,
+  known: Map<string, FoundProject>,
+  roots: string[],
+): Promise<FoundProject[]> {
+  const gitFolder = await lstat(join(repository.path, '.git')).catch(() => undefined)
+  const worktrees = gitFolder?.isDirectory() ? await listWorktrees(repository.path) : []
+  const found: FoundProject[] = []
+
+  for (const { path: top, branch = basename(top) } of worktrees) {
+    if (!roots.some((root) => isWithin(root, top))) continue
+
+    for (const { path, kind } of await findUnder(top, 1)) {
+      const main = known.get(join(repository.path, relative(top, path))) ?? repository
+      found.push({
+        path,
+        kind,
+        name: `${main.name} (${branch})`,
+        worktree: { of: main.path, branch },
+      })
+    }
+  }
+  return found
+}
+
+async function sortByLastChange(projects: FoundProject[]): Promise<FoundProject[]> {
+  // One at a time, so that other calls do not queue behind thousands of look-ups.
+  const dated = []
+  for (const project of projects) {
+    dated.push({ project, changedAt: await estimateLastChange(project.path) })
+  }
+  return dated.sort((one, other) => other.changedAt - one.changedAt).map(({ project }) => project)
+}
+
+/** Every project under the roots, once each: the most recently changed first, then its worktrees. */
 export async function findProjects(roots: string[], homeFolder: string): Promise<FoundProject[]> {
   // Looking into other apps' data there would make macOS ask for each.
   const userLibrary = join(homeFolder, 'Library')
   const found = await Promise.all(roots.map((root) => findUnder(root, 0, userLibrary)))
   const byPath = new Map(found.flat().map((project) => [project.path, project]))
 
-  // One at a time, so that other calls do not queue behind thousands of look-ups.
-  const dated = []
-  for (const project of byPath.values()) {
-    dated.push({ project, changedAt: await estimateLastChange(project.path) })
-  }
-  return dated.sort((one, other) => other.changedAt - one.changedAt).map(({ project }) => project)
+  const searches = [...byPath.values()].map((project) => findInWorktrees(project, byPath, roots))
+  const inWorktrees = (await Promise.all(searches)).flat()
+  for (const { path } of inWorktrees) byPath.delete(path)
+
+  return (await sortByLastChange([...byPath.values()])).flatMap((project) => [
+    project,
+    ...inWorktrees.filter(({ worktree }) => worktree?.of === project.path),
+  ])
 }

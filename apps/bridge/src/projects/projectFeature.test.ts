@@ -39,3 +39,12 @@ test.each([
 
   await expect(phone.call('fs.search', { path: root, query })).rejects.toThrow(rule)
 })
+
+test('a text search keeps the spaces around what was typed', async () => {
+  const { root, connect } = await startTestBridge({ files: { 'a.swift': 'tide\nlet id = 1\n' } })
+  const phone = await connect()
+
+  const { files } = await phone.call('fs.search', { path: root, query: ' id ' })
+
+  expect(files[0].matches).toMatchObject([{ line: 2, column: 3 }])
+})

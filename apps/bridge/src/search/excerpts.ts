@@ -1,26 +1,12 @@
-import { shorten, type TextMatch, takeEnd } from '@farperch/protocol'
+import { shorten, takeEnd, type TextMatch, toQueryPattern } from '@farperch/protocol'
 
 const EXCERPT_LENGTH = 120
 /** Little enough that the match shows on a narrow phone. */
 const MAX_LEAD_LENGTH = 24
 
-const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g
-
-/** Accents may be composed or not, and a phone's keyboard curls quotes and joins two hyphens. */
-export function spellingsOf(query: string): string[] {
-  const straightened = query.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replaceAll('—', '--')
-  const spellings = [query, straightened].flatMap((text) => [
-    text,
-    text.normalize('NFC'),
-    text.normalize('NFD'),
-  ])
-  return [...new Set(spellings)]
-}
-
 /** Locates the match in a line. Asking ripgrep for offsets can print megabytes for one long line. */
 export function patternFor(query: string): RegExp {
-  const escaped = spellingsOf(query).map((spelling) => spelling.replace(REGEXP_SYNTAX, '\\$&'))
-  return new RegExp(escaped.join('|'), 'iu')
+  return new RegExp(toQueryPattern(query), 'iu')
 }
 
 export function excerptContext(line: string): string {
@@ -36,12 +22,17 @@ function shortenLead(lead: string): string {
 export function excerptMatch(
   line: string,
   pattern: RegExp,
-): Pick<TextMatch, 'text' | 'start' | 'end'> {
+): Pick<TextMatch, 'column' | 'text' | 'start' | 'end'> {
   const found = pattern.exec(line)
   const index = found?.index ?? 0
   const matched = found?.[0] ?? ''
 
   const lead = shortenLead(line.slice(0, index).trimStart())
   const rest = shorten(line.slice(index + matched.length).trimEnd(), EXCERPT_LENGTH)
-  return { text: lead + matched + rest, start: lead.length, end: lead.length + matched.length }
+  return {
+    column: index,
+    text: lead + matched + rest,
+    start: lead.length,
+    end: lead.length + matched.length,
+  }
 }

@@ -1,12 +1,13 @@
 import { opendir } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
+import { dirname, join, relative } from 'node:path'
 
 import { FarperchError } from '@farperch/protocol'
 import { rgPath } from '@vscode/ripgrep'
 
+import { listWorktrees } from '../projects/listWorktrees'
 import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/sourceFolders'
 import type { Processes } from '../system/processes'
-import type { Roots } from '../system/roots'
+import { isWithin, type Roots } from '../system/roots'
 import { refuseUnopened } from '../system/systemError'
 
 /** A drive that has gone to sleep, or off the network, can keep a read waiting for ever. */
@@ -20,6 +21,8 @@ const WITHOUT_GIT = [
   '--no-ignore-parent',
   ...DEPENDENCY_AND_BUILD_FOLDERS.map((name) => `--glob=!${name}/`),
 ]
+
+const GLOB_SYNTAX = /[\\*?[\]{}]/g
 
 interface Run {
   /** A real path inside the roots. Paths in the output are within it, and start with `./`. */
@@ -35,11 +38,22 @@ interface Run {
 export type Ripgrep = (run: Run) => AsyncGenerator<string[]>
 
 export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
-  async function isInRepository(folder: string): Promise<boolean> {
+  async function findRepositoryTop(folder: string): Promise<string | undefined> {
     const gitPath = await roots.resolve(join(folder, '.git')).catch(() => undefined)
-    if (gitPath) return true
+    if (gitPath) return folder
 
-    return !roots.folders.includes(folder) && isInRepository(dirname(folder))
+    return roots.folders.includes(folder) ? undefined : findRepositoryTop(dirname(folder))
+  }
+
+  async function listIgnoreRules(folder: string): Promise<string[]> {
+    const top = await findRepositoryTop(folder)
+    if (!top) return WITHOUT_GIT
+
+    // A worktree inside the project holds a second copy of every file.
+    const inner = (await listWorktrees(top)).filter(({ path }) => isWithin(folder, dirname(path)))
+    return inner.map(
+      ({ path }) => `--glob=!/${relative(folder, path).replace(GLOB_SYNTAX, '\\$&')}/`,
+    )
   }
 
   return async function* ripgrep({ folder, args, targets = ['.'], separator, signal }) {
@@ -47,7 +61,7 @@ export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
     const opened = await opendir(folder).catch(refuseUnopened)
     await opened.close()
 
-    const ignoreRules = (await isInRepository(folder)) ? [] : WITHOUT_GIT
+    const ignoreRules = await listIgnoreRules(folder)
     const program = { command: rgPath, args: [...ALWAYS, ...ignoreRules] }
     const child = processes.start(program, [...args, '--', ...targets], { cwd: folder, signal })
     child.stderr.resume()

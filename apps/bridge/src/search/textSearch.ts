@@ -1,9 +1,14 @@
-import { FarperchError, MAX_PREVIEW_BYTES, type Params, type Result } from '@farperch/protocol'
+import {
+  FarperchError,
+  MAX_PREVIEW_BYTES,
+  type Params,
+  type Result,
+  spellingsOf,
+} from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import { keepPerPeer } from '../server/perPeer'
 import type { Roots } from '../system/roots'
-import { spellingsOf } from './excerpts'
 import { cacheLatestFolder } from './folderCache'
 import { createMatchCollector, MAX_MATCHES_PER_FILE } from './matchCollector'
 import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
@@ -62,7 +67,7 @@ export function createTextSearch(roots: Roots, ripgrep: Ripgrep) {
   ): Promise<Result<'fs.search'>> {
     const replaced = replaceLatest(peer)
     const folder = await roots.resolve(path)
-    if (query === '') return { files: [] }
+    if (query.trim() === '') return { files: [] }
 
     const { runs, inICloudCount } = await readScope(folder)
     const timedOut = AbortSignal.timeout(SEARCH_TIMEOUT_MS)

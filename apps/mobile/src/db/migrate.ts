@@ -8,6 +8,7 @@ import { createProjectTables } from './migrations/004-projects'
 import { createBuildTables } from './migrations/005-builds'
 import { addChatOptions } from './migrations/006-chatOptions'
 import { createReviewComments } from './migrations/007-reviewComments'
+import { createCommitDrafts } from './migrations/008-commitDrafts'
 import { sql } from './sql'
 
 /** Add to the end, and never change one that has been released. */
@@ -19,6 +20,7 @@ const MIGRATIONS = [
   createBuildTables,
   addChatOptions,
   createReviewComments,
+  createCommitDrafts,
 ]
 
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { guardScreen } from '../components/ui/ErrorBoundary'
 import { useHasMac } from '../hooks/common/useMac'
 import { AboutScreen } from '../screens/AboutScreen'
+import { BranchesScreen } from '../screens/BranchesScreen'
 import { BuildLogScreen } from '../screens/BuildLogScreen'
 import { ChatScreen } from '../screens/ChatScreen'
 import { CommitScreen } from '../screens/CommitScreen'
@@ -12,6 +13,7 @@ import { DeskChatsScreen } from '../screens/DeskChatsScreen'
 import { DiffScreen } from '../screens/DiffScreen'
 import { DiscoveryScreen } from '../screens/DiscoveryScreen'
 import { FileScreen } from '../screens/FileScreen'
+import { FolderScreen } from '../screens/FolderScreen'
 import { ImageScreen } from '../screens/ImageScreen'
 import { MacSwitcherScreen } from '../screens/MacSwitcherScreen'
 import { MirrorFullScreen } from '../screens/MirrorFullScreen'
@@ -64,6 +66,8 @@ export const rootStack = createNativeStackNavigator({
         File: FileScreen,
         Diff: DiffScreen,
         Commit: CommitScreen,
+        Branches: BranchesScreen,
+        Folder: FolderScreen,
         BuildLog: BuildLogScreen,
         // A drag across the picture belongs to the Mac, so only the screen's edge swipes back.
         MirrorWindow: { screen: MirrorWindowScreen, options: { fullScreenGestureEnabled: false } },

@@ -8,13 +8,19 @@ import { ImageFile } from '../components/projects/viewer/ImageFile'
 import { TextFile } from '../components/projects/viewer/TextFile'
 import { Screen } from '../components/ui/Screen'
 import { useMac } from '../hooks/common/useMac'
+import type { Extent } from '../services/code/lineLayout'
 import { projectKey, shownData } from '../services/connection/queries'
 import { placeFile } from '../services/projects/viewer/filePlace'
 
-type Props = StaticScreenProps<{ path: string; line?: number; projectPath?: string }>
+type Props = StaticScreenProps<{
+  path: string
+  line?: number
+  match?: Extent
+  projectPath?: string
+}>
 
 export function FileScreen({ route }: Props) {
-  const { path, line, projectPath } = route.params
+  const { path, line, match, projectPath } = route.params
   const mac = useMac()
   const projects = useStore(mac.projects.store, (state) => state.projects)
   const place = placeFile(projects, path, projectPath)
@@ -31,7 +37,7 @@ export function FileScreen({ route }: Props) {
           'image' in content ? (
             <ImageFile place={place} {...content} />
           ) : (
-            <TextFile key={line} place={place} line={line} {...content} />
+            <TextFile key={line} place={place} line={line} match={match} {...content} />
           )
         }
       </FileQueryView>

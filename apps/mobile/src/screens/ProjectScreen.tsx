@@ -7,6 +7,7 @@ import { useStore } from 'zustand'
 import { BuildDock } from '../components/builds/BuildDock'
 import { BuildHistory } from '../components/builds/BuildHistory'
 import { ProjectChanges } from '../components/git/ProjectChanges'
+import { RemoveWorktreeButton } from '../components/git/RemoveWorktreeButton'
 import { FileSearchBar } from '../components/projects/FileSearchBar'
 import { FileSearchResults } from '../components/projects/FileSearchResults'
 import { FileTree } from '../components/projects/FileTree'
@@ -43,15 +44,22 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const canBuild = project !== undefined && project.kind !== 'folder'
   // A search takes the whole screen, as the keyboard takes half of it.
   const isSearching = section === 'files' && typed !== undefined
-  const query = isSearching ? typed.trim() : ''
+  const query = isSearching && typed.trim() !== '' ? typed : ''
   const hasRoomForDock = room.height >= MIN_HEIGHT_FOR_DOCK && !isSearching
-  const showsDock = canBuild && (hasRoomForDock || section === 'builds')
+  const showsDock = canBuild && (section === 'builds' || (section === 'files' && hasRoomForDock))
 
   useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
 
   return (
-    <Screen reachesBottom={showsDock}>
+    <Screen reachesBottom={showsDock || section === 'changes'}>
       <ScreenHeader title={name} subtitle={subtitle}>
+        {project?.worktree && (
+          <RemoveWorktreeButton
+            projectPath={path}
+            worktree={project.worktree}
+            onRemoved={() => navigation.goBack()}
+          />
+        )}
         <IconButton
           label={`Chat in ${name}`}
           icon={MessageSquarePlus}

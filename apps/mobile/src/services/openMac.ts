@@ -9,6 +9,7 @@ import { openWithCleanups } from './common/cleanups'
 import type { RunInBackground } from './common/toasts'
 import { createComposer } from './composer/createComposer'
 import { createQueries } from './connection/queries'
+import { createCommitService } from './git/commitService'
 import { createGitService } from './git/gitService'
 import { createHistory } from './history/createHistory'
 import { createMacConnection } from './macs/macConnection'
@@ -84,7 +85,16 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
 
     const changes = createChangeService({ connection, queries })
 
-    const git = createGitService({ connection })
+    const git = createGitService({ connection, queries, projects })
+    const commits = await createCommitService({
+      database,
+      macId,
+      connection,
+      queries,
+      playHaptic,
+      runInBackground,
+      onClose,
+    })
 
     const builds = await createBuilds({
       database,
@@ -158,6 +168,7 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       composer,
       changes,
       git,
+      commits,
       builds,
       mirror,
       chat,

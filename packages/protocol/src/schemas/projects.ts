@@ -9,6 +9,8 @@ const projectSchema = v.object({
   path: pathSchema,
   name: v.string(),
   kind: v.picklist(['workspace', 'project', 'package', 'folder']),
+  /** Set for a project in a linked git worktree. `of` is its path in the main worktree. */
+  worktree: v.optional(v.object({ of: pathSchema, branch: v.string() })),
 })
 
 const rootSchema = v.object({ path: pathSchema, problem: v.optional(v.string()) })
@@ -23,7 +25,6 @@ const folderEntrySchema = v.object({
 
 const querySchema = v.pipe(
   v.string(),
-  v.trim(),
   v.maxLength(MAX_QUERY_LENGTH, `A search is at most ${MAX_QUERY_LENGTH} characters`),
   v.excludes('\n', 'A search is one line'),
   v.excludes('\0', 'A search cannot hold a NUL'),
@@ -37,6 +38,8 @@ const nameMatchSchema = v.object({
 
 const textMatchSchema = v.object({
   line: countSchema,
+  /** Where the match starts in the whole line, from 0. */
+  column: v.optional(countSchema),
   /** The line, or of a long line the part around the match, which is from `start` to `end`. */
   text: v.string(),
   start: countSchema,
@@ -52,7 +55,7 @@ const matchedFileSchema = v.object({
 })
 
 export const projectCalls = {
-  // The most recently changed comes first.
+  // The most recently changed comes first, and each project's worktrees follow it.
   'project.list': { params: emptySchema, result: v.array(projectSchema) },
   'project.roots': {
     params: emptySchema,
@@ -64,7 +67,11 @@ export const projectCalls = {
   },
   // Files whose path is like the query, best first. `relist` says that files may have come or gone.
   'fs.find': {
-    params: v.object({ path: pathSchema, query: querySchema, relist: v.optional(v.boolean()) }),
+    params: v.object({
+      path: pathSchema,
+      query: v.pipe(querySchema, v.trim()),
+      relist: v.optional(v.boolean()),
+    }),
     result: v.array(nameMatchSchema),
   },
   'fs.search': {

@@ -1,5 +1,6 @@
 import { Composer } from '../composer/Composer'
 import { FirstPrompts } from '../composer/FirstPrompts'
+import { NewBranchOffer } from '../git/NewBranchOffer'
 import { PairAgainBar } from '../macs/PairAgainBar'
 import { AgentChips } from '../sessions/AgentChips'
 import { ChatHeader } from './ChatHeader'
@@ -12,7 +13,10 @@ export function ChatPane({ onShowSessions }: { onShowSessions?: () => void }) {
     <>
       <ChatHeader onShowSessions={onShowSessions} />
       <PairAgainBar />
-      <Transcript header={<AgentChips />} whenEmpty={<FirstPrompts />} />
+      <Transcript
+        header={<AgentChips />}
+        whenEmpty={<FirstPrompts branchOffer={<NewBranchOffer />} />}
+      />
       <PinnedRequest />
       <Composer />
     </>

@@ -2,6 +2,7 @@ import Compass from 'lucide-react-native/icons/compass'
 import GitCompare from 'lucide-react-native/icons/git-compare'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import Wrench from 'lucide-react-native/icons/wrench'
+import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
@@ -28,7 +29,7 @@ const PROMPTS = [
 ]
 
 /** Fills an empty chat. A prompt goes into the draft, where it can be edited before it is sent. */
-export function FirstPrompts() {
+export function FirstPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
   const { sessions, composer } = useMac()
   const session = useStore(sessions.store, (state) => state.current)
   const agentLabel = useAgentLabel(session.agentId)
@@ -54,6 +55,7 @@ export function FirstPrompts() {
             ? `${agentLabel} works in ${project}, on ${macName}.`
             : `${agentLabel} works on ${macName}.`}
         </Text>
+        {branchOffer}
       </View>
       {!session.hasDraft && (
         <RowGroup>

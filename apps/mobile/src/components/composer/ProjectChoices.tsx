@@ -5,6 +5,7 @@ import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
 import { abbreviateHome, searchProjects } from '../../services/projects/projectWords'
+import { OtherFolderButton } from '../projects/OtherFolderButton'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
 import { SearchField } from '../ui/SearchField'
@@ -31,9 +32,13 @@ export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
 
   if (projects.length === 0) {
     return (
-      <Sentence>
-        No projects found on this Mac. The agent works in the bridge’s first folder.
-      </Sentence>
+      <>
+        <Sentence>
+          No projects found on this Mac. The agent works in the bridge’s first folder, unless you
+          choose another.
+        </Sentence>
+        <OtherFolderButton onLeave={onPicked} />
+      </>
     )
   }
 
@@ -64,6 +69,7 @@ export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
       ) : (
         <Text tone="secondary">{`No project matches “${query.trim()}”.`}</Text>
       )}
+      <OtherFolderButton onLeave={onPicked} />
     </>
   )
 }

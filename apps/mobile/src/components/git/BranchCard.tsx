@@ -1,27 +1,79 @@
-import type { RepositoryStatus } from '@farperch/protocol'
+import type { BranchState } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import GitBranch from 'lucide-react-native/icons/git-branch'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useAction } from '../../hooks/common/useAction'
+import { useApp } from '../../hooks/common/useApp'
+import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
-import { row } from '../../theme'
+import { describePull, describeSync, nameHead, pickTransfer } from '../../services/git/gitWords'
+import { row, space, TOUCH_TARGET } from '../../theme'
+import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { GitFailureSheet } from './GitFailure'
+import { PushSheet } from './PushSheet'
 
-export function BranchCard({ repository: { branch, files } }: { repository: RepositoryStatus }) {
+export function BranchCard({ projectPath, state }: { projectPath: string; state: BranchState }) {
+  const navigation = useNavigation()
+  const { toasts } = useApp()
+  const { git } = useMac()
   const { offlineReason } = useConnection()
+  const [pushing, setPushing] = useState<BranchState>()
+
+  const pull = useAction(
+    async () => toasts.show(describePull(await git.pull({ projectPath, branch: state.name }))),
+    { showsOwnError: true },
+  )
+
+  const transfer = pickTransfer(state)
+  const button = { disabled: offlineReason !== undefined, style: styles.button }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.line}>
-        <Icon glyph={GitBranch} size={18} tone="accent" />
-        <Text variant="strong" numberOfLines={2} style={styles.branch}>
-          {branch}
-        </Text>
-        {files.length === 0 && (
-          <Text variant="small" tone="faint">
-            Nothing to commit
-          </Text>
+        <Touchable
+          aria-label={`${nameHead(state)}, ${describeSync(state)}`}
+          accessibilityHint="Shows the branches and the history"
+          onPress={() => navigation.navigate('Branches', { projectPath })}
+          style={styles.branch}
+        >
+          <Icon glyph={GitBranch} size={18} tone="accent" />
+          <View style={styles.shrinking}>
+            <View style={styles.name}>
+              <Text
+                variant="strong"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                style={styles.shrinking}
+              >
+                {nameHead(state)}
+              </Text>
+              <Icon glyph={ChevronDown} size={16} tone="faint" />
+            </View>
+            <Text variant="small" tone={state.operation ? 'warning' : 'faint'}>
+              {describeSync(state)}
+            </Text>
+          </View>
+        </Touchable>
+        {transfer === 'push' && (
+          <Button label="Push" icon={ArrowUp} onPress={() => setPushing(state)} {...button} />
+        )}
+        {transfer === 'pull' && (
+          <Button
+            label="Pull"
+            icon={ArrowDown}
+            isBusy={pull.isRunning}
+            onPress={pull.run}
+            {...button}
+          />
         )}
       </View>
       {offlineReason !== undefined && (
@@ -29,11 +81,30 @@ export function BranchCard({ repository: { branch, files } }: { repository: Repo
           {offlineReason}, so this may be out of date.
         </Text>
       )}
+      {pushing && (
+        <PushSheet
+          projectPath={projectPath}
+          state={pushing}
+          onClose={() => setPushing(undefined)}
+        />
+      )}
+      {pull.error && (
+        <GitFailureSheet
+          projectPath={projectPath}
+          attempt="pull"
+          error={pull.error}
+          onClose={pull.clearError}
+        />
+      )}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: 10, paddingRight: 10 },
   line: { ...row, gap: 10 },
-  branch: { flex: 1 },
+  branch: { ...row, flex: 1, gap: 10 },
+  name: { ...row, gap: space.xs },
+  shrinking: { flexShrink: 1 },
+  button: { minHeight: TOUCH_TARGET },
 })

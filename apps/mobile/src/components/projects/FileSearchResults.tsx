@@ -8,9 +8,14 @@ import { type FoundInProject, useFileSearch } from '../../hooks/projects/useFile
 import { type SearchRow, toNameRows, toTextRows } from '../../services/projects/searchRows'
 import { space, tones } from '../../theme'
 import { QueryView } from '../connection/QueryView'
+import { Footnote } from '../ui/Footnote'
+import { GroupCell } from '../ui/GroupCell'
 import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
-import { SearchRowView } from './SearchRowView'
+import { Row } from '../ui/Row'
+import { SectionLabel } from '../ui/SectionLabel'
+import { FoundFile } from './FoundFile'
+import { FoundText } from './FoundText'
 
 interface GapProps {
   leadingItem: SearchRow
@@ -19,6 +24,33 @@ interface GapProps {
 
 function GapBetweenFiles({ leadingItem, trailingItem }: GapProps) {
   return leadingItem.kind === 'text' && trailingItem.kind === 'file' && <View style={styles.gap} />
+}
+
+interface RowProps {
+  projectPath: string
+  row: SearchRow
+  onShowAllNames: () => void
+}
+
+function SearchRowView({ projectPath, row, onShowAllNames }: RowProps) {
+  if (row.kind === 'label') return <SectionLabel>{row.text}</SectionLabel>
+  if (row.kind === 'note') return <Footnote>{row.text}</Footnote>
+
+  return (
+    <GroupCell isFirst={row.isFirst} isLast={row.isLast}>
+      {row.kind === 'name' && <FoundFile projectPath={projectPath} {...row.match} />}
+      {row.kind === 'moreNames' && (
+        <Row
+          title={`Show ${row.count} more`}
+          tone="accent"
+          trailing={null}
+          onPress={onShowAllNames}
+        />
+      )}
+      {row.kind === 'file' && <FoundFile projectPath={projectPath} {...row} />}
+      {row.kind === 'text' && <FoundText projectPath={projectPath} {...row} />}
+    </GroupCell>
+  )
 }
 
 export function FileSearchResults({ projectPath, query }: { projectPath: string; query: string }) {

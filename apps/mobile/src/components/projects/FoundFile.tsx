@@ -1,7 +1,9 @@
+import type { TextMatch } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { fileNameOf, relativeTo } from '../../services/common/paths'
+import { locateMatch } from '../../services/projects/searchRows'
 import { row, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
@@ -11,14 +13,15 @@ import { Marked } from './Marked'
 interface Props {
   projectPath: string
   path: string
-  line?: number
+  firstMatch?: TextMatch
   /** The characters that matched, in the path within the project. */
   indexes?: number[]
   countLabel?: string
 }
 
-export function FoundFile({ projectPath, path, line, indexes = [], countLabel }: Props) {
+export function FoundFile({ projectPath, path, firstMatch, indexes = [], countLabel }: Props) {
   const navigation = useNavigation()
+  const place = firstMatch && locateMatch(firstMatch)
   const relativePath = relativeTo(projectPath, path).normalize('NFC')
   const name = fileNameOf(relativePath)
   const nameStart = relativePath.length - name.length
@@ -26,7 +29,7 @@ export function FoundFile({ projectPath, path, line, indexes = [], countLabel }:
   return (
     <Touchable
       aria-label={countLabel ? `${relativePath}, ${countLabel} found` : relativePath}
-      onPress={() => navigation.navigate('File', { path, line, projectPath })}
+      onPress={() => navigation.navigate('File', { path, projectPath, ...place })}
       style={styles.file}
     >
       <FileIcon name={name} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useColumnWidth } from '../../hooks/code/useColumnWidth'
+import { locateMatch } from '../../services/projects/searchRows'
 import { colors, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
@@ -56,7 +57,7 @@ export function FoundText({ projectPath, path, match }: Props) {
   return (
     <Touchable
       aria-label={`Line ${line}: ${text}`}
-      onPress={() => navigation.navigate('File', { path, line, projectPath })}
+      onPress={() => navigation.navigate('File', { path, projectPath, ...locateMatch(match) })}
       style={styles.match}
     >
       <Line number={line - 1} gutterWidth={gutterWidth}>

@@ -13,6 +13,7 @@ import { Button } from '../ui/Button'
 import { FailureNotice } from '../ui/FailureNotice'
 import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
+import { OtherFolderButton } from './OtherFolderButton'
 import { RootProblems } from './RootProblems'
 
 const HOW_TO_ADD =
@@ -56,6 +57,7 @@ export function NoProjects() {
     >
       <RootProblems />
       <Button label="Look again" icon={RotateCw} isBusy={refresh.isRunning} onPress={refresh.run} />
+      {roots.length > 0 && <OtherFolderButton />}
     </Notice>
   )
 }

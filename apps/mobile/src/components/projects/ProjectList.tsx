@@ -14,9 +14,18 @@ import { space } from '../../theme'
 import { GroupCell } from '../ui/GroupCell'
 import { Notice } from '../ui/Notice'
 import { PullToRefresh } from '../ui/PullToRefresh'
+import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
+import { OtherFolderButton } from './OtherFolderButton'
 import { ProjectRow } from './ProjectRow'
 import { RootProblems } from './RootProblems'
+
+const FOOTER = (
+  <>
+    <RootProblems />
+    <OtherFolderButton />
+  </>
+)
 
 interface Props {
   query: string
@@ -26,7 +35,9 @@ interface Props {
 export function ProjectList({ query, renderRecent }: Props) {
   const mac = useMac()
   const { projects, homeFolder } = useStore(mac.projects.store)
-  const [recent, ...others] = projects
+  const [recent, ...rest] = projects
+  const recentWorktrees = rest.filter(({ worktree }) => worktree?.of === recent?.path)
+  const others = rest.filter((project) => !recentWorktrees.includes(project))
   const refresh = useAction(() =>
     Promise.all([mac.projects.refresh(), recent && mac.queries.invalidateProject(recent.path)]),
   )
@@ -46,6 +57,15 @@ export function ProjectList({ query, renderRecent }: Props) {
     <View>
       <SectionLabel>Recent</SectionLabel>
       {recent && renderRecent(recent)}
+      {recentWorktrees.length > 0 && (
+        <View style={styles.worktrees}>
+          <RowGroup>
+            {recentWorktrees.map((project) => (
+              <ProjectRow key={project.path} project={project} homeFolder={homeFolder} />
+            ))}
+          </RowGroup>
+        </View>
+      )}
       {others.length > 0 && <SectionLabel>All projects</SectionLabel>}
     </View>
   )
@@ -61,7 +81,7 @@ export function ProjectList({ query, renderRecent }: Props) {
         </GroupCell>
       )}
       ListHeaderComponent={header}
-      ListFooterComponent={RootProblems}
+      ListFooterComponent={FOOTER}
       ListFooterComponentStyle={styles.footer}
       refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -74,5 +94,6 @@ export function ProjectList({ query, renderRecent }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg },
+  worktrees: { paddingTop: space.md },
   footer: { gap: space.md, paddingVertical: space.md },
 })

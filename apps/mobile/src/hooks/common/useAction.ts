@@ -7,6 +7,7 @@ export interface Action<Inputs extends unknown[]> {
   run: (...inputs: Inputs) => void
   isRunning: boolean
   error?: FarperchError
+  clearError: () => void
 }
 
 /**
@@ -39,5 +40,9 @@ export function useAction<Inputs extends unknown[] = []>(
     isBusy.current = false
   }
 
-  return { ...state, run: (...inputs) => void run(inputs) }
+  return {
+    ...state,
+    run: (...inputs) => void run(inputs),
+    clearError: () => setState(({ isRunning }) => ({ isRunning })),
+  }
 }

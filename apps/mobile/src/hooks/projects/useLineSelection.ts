@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 
+import type { Extent } from '../../services/code/lineLayout'
 import type { Stretch } from '../../services/projects/viewer/codeDocument'
 import {
   rangeOf,
@@ -13,9 +14,11 @@ const startOf = (line: number): Stretch => ({ line, start: 0, end: 0 })
 export type LineSelection = ReturnType<typeof useLineSelection>
 
 /** The selected lines, and the line last gone to. Going to a line selects it. */
-export function useLineSelection(lineCount: number, firstLine?: number) {
+export function useLineSelection(lineCount: number, firstLine?: number, firstMatch?: Extent) {
   const [selection, setSelection] = useState(firstLine ? selectLine(firstLine) : undefined)
-  const [destination, setDestination] = useState(firstLine ? startOf(firstLine) : undefined)
+  const [destination, setDestination] = useState(
+    firstLine ? { ...startOf(firstLine), ...firstMatch } : undefined,
+  )
   const tap = useCallback((line: number) => setSelection((before) => tapLine(before, line)), [])
 
   function goTo(lines: Selection): void {

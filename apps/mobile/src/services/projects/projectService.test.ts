@@ -50,3 +50,14 @@ test('the list is there after a relaunch with the Mac away', async () => {
 
   expect(listedIn(mac())).toEqual([TIDES, KIT])
 })
+
+test('using a worktree puts its project first, with the worktree under it', async () => {
+  const { mac, bridge } = await startWithTwoProjects()
+  const task = { ...KIT, path: `${KIT.path}.worktrees/a`, worktree: { of: KIT.path, branch: 'a' } }
+  bridge.projects.found.push(task)
+  await mac.projects.refresh()
+
+  await mac.projects.markUsed(task.path)
+
+  expect(listedIn(mac)).toEqual([KIT, task, TIDES])
+})

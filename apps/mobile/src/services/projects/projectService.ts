@@ -17,9 +17,12 @@ interface Dependencies {
 
 export type ProjectService = Awaited<ReturnType<typeof createProjectService>>
 
+/** Using a worktree counts as using its project, so a new chat never starts in another task's. */
 function putUsedFirst(projects: Project[], usedPaths: string[]): Project[] {
-  const byPath = new Map(projects.map((project) => [project.path, project]))
-  const used = usedPaths.flatMap((path) => byPath.get(path) ?? [])
+  const mainPaths = new Map(projects.map(({ path, worktree }) => [path, worktree?.of ?? path]))
+  const used = usedPaths.flatMap((usedPath) =>
+    projects.filter(({ path }) => mainPaths.get(path) === mainPaths.get(usedPath)),
+  )
   return [...new Set([...used, ...projects])]
 }
 

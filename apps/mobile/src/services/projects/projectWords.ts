@@ -15,8 +15,8 @@ export function abbreviateHome(path: string, homeFolder?: string): string {
 }
 
 /** "Workspace · ~/Developer/Tides". */
-export function describeProject({ kind, path }: Project, homeFolder?: string): string {
-  return `${KIND_NAMES[kind]} · ${abbreviateHome(path, homeFolder)}`
+export function describeProject({ kind, path, worktree }: Project, homeFolder?: string): string {
+  return `${worktree ? 'Worktree' : KIND_NAMES[kind]} · ${abbreviateHome(path, homeFolder)}`
 }
 
 /** Those whose name has every word, then those whose path does. */

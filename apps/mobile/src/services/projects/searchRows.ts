@@ -17,13 +17,18 @@ const CUT_SHORT_NOTES = {
 type SearchCell =
   | { kind: 'name'; match: NameMatch }
   | { kind: 'moreNames'; count: number }
-  | { kind: 'file'; path: string; line?: number; countLabel: string }
+  | { kind: 'file'; path: string; firstMatch?: TextMatch; countLabel: string }
   | { kind: 'text'; path: string; match: TextMatch }
 
 export type SearchRow =
   | { kind: 'label'; text: string }
   | { kind: 'note'; text: string }
   | (SearchCell & { isFirst: boolean; isLast: boolean })
+
+/** Where the file viewer opens for a match: its line, and its place in the whole of that line. */
+export function locateMatch({ line, column = 0, start, end }: TextMatch) {
+  return { line, match: { start: column, end: column + end - start } }
+}
 
 function asCard(cells: SearchCell[]): SearchRow[] {
   return cells.map((cell, index) => ({
@@ -58,7 +63,7 @@ function dropShownContext(match: TextMatch, index: number, matches: TextMatch[])
 function toFileCard({ path, matches, hasMore }: MatchedFile): SearchRow[] {
   const countLabel = `${matches.length}${hasMore ? '+' : ''}`
   return asCard([
-    { kind: 'file', path, line: matches[0]?.line, countLabel },
+    { kind: 'file', path, firstMatch: matches[0], countLabel },
     ...matches.map(dropShownContext).map((match): SearchCell => ({ kind: 'text', path, match })),
   ])
 }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useColumnWidth } from '../../../hooks/code/useColumnWidth'
+import { useTextScale } from '../../../hooks/common/useTextScale'
 import {
   type CodeDocument,
   findRowIndex,
@@ -10,7 +11,7 @@ import {
 } from '../../../services/projects/viewer/codeDocument'
 import { countColumns, countWidestColumns } from '../../../services/projects/viewer/rowLayout'
 import type { LineRange } from '../../../services/projects/viewer/selection'
-import { space } from '../../../theme'
+import { space, textVariants } from '../../../theme'
 import { CodeRow } from './CodeRow'
 import { countGutterColumns } from './NumberedLine'
 import { ReflowingList } from './ReflowingList'
@@ -35,6 +36,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const sideways = useRef<ScrollView>(null)
   const screenWidth = useWindowDimensions().width
   const columnWidth = useColumnWidth()
+  const lineHeight = textVariants.code.lineHeight * useTextScale()
 
   const widestColumns = useMemo(
     () => (wrapsLines ? 0 : countWidestColumns(document)),
@@ -43,16 +45,23 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const widthUpTo = (columns: number) =>
     (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
 
-  const [firstIndex] = useState(() => destination && findRowIndex(document, destination.line))
+  const [firstIndex] = useState(
+    () => destination && findRowIndex(document, destination.line, destination.start),
+  )
   const [hasLoaded, setHasLoaded] = useState(false)
 
   const show = useEffectEvent((place: Stretch) => {
     const index = findRowIndex(document, place.line, place.start)
     const start = document.rows[index]?.start ?? 0
-    const overhang = widthUpTo(countColumns(document, { ...place, start })) - screenWidth
+    const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
+    const overhang = Math.max(rightEdge - screenWidth, 0)
 
-    if (!wrapsLines) sideways.current?.scrollTo({ x: Math.max(overhang, 0), animated: false })
-    void list.current?.scrollToIndex({ index, animated: false, ...CONTEXT_ABOVE })
+    // A wrapped row can be taller than the screen, so the scroll goes on to the place's own line.
+    const wrapsAbove = wrapsLines ? Math.ceil(overhang / (screenWidth - widthUpTo(0))) : 0
+    const viewOffset = CONTEXT_ABOVE.viewOffset + wrapsAbove * lineHeight
+
+    if (!wrapsLines) sideways.current?.scrollTo({ x: overhang, animated: false })
+    void list.current?.scrollToIndex({ index, animated: false, viewOffset })
   })
 
   useEffect(() => {

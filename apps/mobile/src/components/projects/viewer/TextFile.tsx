@@ -9,6 +9,7 @@ import { useApp } from '../../../hooks/common/useApp'
 import { useFindInFile } from '../../../hooks/projects/useFindInFile'
 import { useLineSelection } from '../../../hooks/projects/useLineSelection'
 import { findLanguageOfFile } from '../../../services/code/languages'
+import type { Extent } from '../../../services/code/lineLayout'
 import { openDocument } from '../../../services/projects/viewer/codeDocument'
 import type { FilePlace } from '../../../services/projects/viewer/filePlace'
 import { readableColumn, space } from '../../../theme'
@@ -38,15 +39,20 @@ interface Props {
   text: string
   /** The line to open at. */
   line?: number
+  /** The part of that line that a search found. */
+  match?: Extent
 }
 
-export function TextFile({ place, size, text, line }: Props) {
+export function TextFile({ place, size, text, line, match }: Props) {
   const { settings } = useApp()
   const { wrapsLines } = useStore(settings.store)
   const language = findLanguageOfFile(place.path)
   const document = useMemo(() => openDocument(text, language), [text, language])
-  const selection = useLineSelection(document.lines.length, line)
+  const selection = useLineSelection(document.lines.length, line, match)
   const find = useFindInFile(document.lines)
+
+  const { destination } = selection
+  const searchMatches = useMemo(() => (destination ? [destination] : []), [destination])
 
   const isMarkdown = language?.id === 'markdown'
   const opensRendered = isMarkdown && !line && text.length <= MAX_LENGTH_TO_OPEN_RENDERED
@@ -98,8 +104,8 @@ export function TextFile({ place, size, text, line }: Props) {
             document={document}
             wrapsLines={wrapsLines}
             selected={selection.range}
-            destination={selection.destination}
-            matches={find.matches}
+            destination={destination}
+            matches={find.isOpen ? find.matches : searchMatches}
             currentMatch={find.currentMatch}
             onTapLine={tapLine}
           />

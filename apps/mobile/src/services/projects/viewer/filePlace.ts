@@ -20,8 +20,10 @@ export function placeFile(
   const holders = projects
     .filter((each) => path.startsWith(`${each.path}/`))
     .sort((one, other) => other.path.length - one.path.length)
-  const project = holders.find((each) => each.path === openedFrom) ?? holders[0]
-  const projectPath = project?.path ?? path.slice(0, path.lastIndexOf('/'))
+  const isInOpenedFolder = openedFrom !== undefined && path.startsWith(`${openedFrom}/`)
+  const innermost = holders[0]?.path ?? path.slice(0, path.lastIndexOf('/'))
+  const projectPath = isInOpenedFolder ? openedFrom : innermost
+  const project = holders.find((each) => each.path === projectPath)
 
   return { path, projectPath, projectName: project?.name ?? fileNameOf(projectPath) }
 }

@@ -12,6 +12,7 @@ test.each([
   ['another case', 'TideTable', 'tidetable'],
   ['a decomposed accent', 'mare\u0301e', 'marée'],
   ['quotes that the keyboard curled', '"it\'s"', '“it’s”'],
+  ['hyphens that the keyboard joined', '--verbose', '—verbose'],
   ['the syntax of a pattern', '$0.time[(\\', '$0.time[(\\'],
 ])('text is found despite %s', (_obstacle, line, query) => {
   expect(findInFile([line], query)).toEqual([{ line: 1, start: 0, end: line.length }])

@@ -1,17 +1,13 @@
+import { toQueryPattern } from '@farperch/protocol'
+
 import type { Stretch } from './codeDocument'
 
 const MAX_MATCHES = 1000
 
-const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|]/g
-
+/** As the project's search matches, and straight quotes also find the curled ones of prose. */
 function toPattern(query: string): RegExp {
-  const literal = query
-    .replace(REGEXP_SYNTAX, '\\$&')
-    // A phone's keyboard curls the quotes that code has straight.
-    .replace(/["“”]/g, '["“”]')
-    .replace(/['‘’]/g, "['‘’]")
-
-  return new RegExp(`${literal.normalize('NFC')}|${literal.normalize('NFD')}`, 'gi')
+  const source = toQueryPattern(query).replaceAll('"', '["“”]').replaceAll("'", "['‘’]")
+  return new RegExp(source, 'gi')
 }
 
 /** The first `MAX_MATCHES` places that hold the query, whatever their case. */

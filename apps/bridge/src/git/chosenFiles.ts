@@ -1,0 +1,59 @@
+import { join } from 'node:path'
+
+import { type ChangedFile, countOf, FarperchError, type Params } from '@farperch/protocol'
+
+import type { Repository } from '../changes/repository'
+import { listUncommitted } from '../changes/uncommitted'
+
+const MAX_NAMED_FILES = 3
+
+/** "a, b, c and 2 more". */
+export function nameSome(names: string[]): string {
+  const named = names.slice(0, MAX_NAMED_FILES).join(', ')
+  const rest = names.length - MAX_NAMED_FILES
+  return rest > 0 ? `${named} and ${countOf(rest, 'more file')}` : named
+}
+
+/** A renamed file has two names. */
+export const namesOf = ({ path, oldPath }: ChangedFile) => (oldPath ? [oldPath, path] : [path])
+
+/**
+ * Splits the uncommitted files into those that the user chose and the others, named from the
+ * repository's top. It refuses if a chosen file is no longer as the user saw it.
+ */
+export async function findChosenFiles(
+  repository: Repository,
+  { paths, versions = {} }: Pick<Params<'git.discard'>, 'paths' | 'versions'>,
+): Promise<{ chosen: ChangedFile[]; others: ChangedFile[] }> {
+  const [{ files }, wanted] = await Promise.all([
+    listUncommitted(repository),
+    Promise.all(
+      paths.map(async (path) => ({ name: await repository.nameOf(path), version: versions[path] })),
+    ),
+  ])
+  const byName = new Map(files.map((file) => [file.path.normalize('NFC'), file]))
+  const chosen = new Set<ChangedFile>()
+  const staleNames: string[] = []
+
+  for (const { name, version } of wanted) {
+    const file = byName.get(name.normalize('NFC'))
+    if (file && (version === undefined || version === file.version)) chosen.add(file)
+    else staleNames.push(name)
+  }
+  if (staleNames.length > 0) {
+    throw new FarperchError(
+      'conflict',
+      `Nothing was done, because the changes in ${nameSome(staleNames)} are no longer those that you saw. Look again first.`,
+    )
+  }
+
+  const fromTop = ({ path, oldPath, ...file }: ChangedFile): ChangedFile => ({
+    ...file,
+    path: join(repository.prefix, path),
+    oldPath: oldPath && join(repository.prefix, oldPath),
+  })
+  return {
+    chosen: [...chosen].map(fromTop),
+    others: files.filter((file) => !chosen.has(file)).map(fromTop),
+  }
+}

@@ -1,0 +1,146 @@
+import { copyFile, mkdtemp, rm } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
+
+import { inspect, listParents, versionOf } from '../changes/workingFiles'
+import { type Checkout, readLine, refuseDuringOperation, refuseOtherBranch } from './checkout'
+import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
+import { findBaseTree, openIndex } from './gitIndex'
+import type { Explanations } from './userGit'
+
+const EXPLANATIONS: Explanations = [
+  [
+    /^\*\*\* Please tell me who you are/m,
+    'Git doesn’t know who you are. Set `user.name` and `user.email` on the Mac.',
+  ],
+  [
+    /^fatal: failed to write commit object/m,
+    'Git couldn’t sign the commit. Unlock your signing key on the Mac.',
+  ],
+  [
+    /^(nothing|no changes) (added )?to commit/m,
+    'Git found nothing to commit in these files. Edits inside a submodule are committed in the submodule.',
+  ],
+]
+
+function refuseConflicts(files: ChangedFile[]): void {
+  const names = files.filter(({ mark }) => mark === 'conflicted').map(({ path }) => path)
+  if (names.length === 0) return
+
+  throw new FarperchError('rejected', `Resolve the conflicts in ${nameSome(names)} first.`)
+}
+
+/** A commit cannot hold both a file and a folder of one name, so the old one must go with it. */
+function refuseHalfReplacement(chosen: ChangedFile[], others: ChangedFile[]): void {
+  const kept = others.flatMap(({ mark, path, oldPath }) =>
+    mark === 'deleted' ? path : (oldPath ?? []),
+  )
+  const keptFiles = new Set(kept)
+  const keptFolders = new Set(kept.flatMap(listParents))
+
+  for (const { path } of chosen.filter(({ mark }) => mark !== 'deleted')) {
+    const replaced = keptFolders.has(path)
+      ? `${path}/`
+      : listParents(path).find((folder) => keptFiles.has(folder))
+    if (replaced) {
+      throw new FarperchError('conflict', `${path} replaces ${replaced}, so commit them together.`)
+    }
+  }
+}
+
+/**
+ * Commits from a copy of the index, in which only the chosen names are staged.
+ * `git commit --only` would do, but that it adds a file back after `git rm --cached`.
+ */
+async function commitOnly(checkout: Checkout, base: string, names: Set<string>, message: string) {
+  const { userGit, ownGitFolder } = checkout
+  const folder = await mkdtemp(join(tmpdir(), 'farperch-commit-'))
+  const indexFile = join(folder, 'index')
+
+  try {
+    await copyFile(join(ownGitFolder, 'index'), indexFile)
+    await openIndex(userGit, indexFile).resetTo(base, (name) => !names.has(name))
+    // Any other clean-up would drop a line such as "#12 is fixed" as a comment.
+    await userGit(['commit', '--quiet', '--cleanup=whitespace', '--file=-'], {
+      input: message,
+      indexFile,
+      explanations: EXPLANATIONS,
+      failure: 'Git or one of its hooks rejected the commit.',
+    })
+  } finally {
+    await rm(folder, { recursive: true, force: true })
+  }
+}
+
+const readHeadId = ({ git }: Checkout) => readLine(git, 'rev-parse', '--revs-only', 'HEAD')
+
+/** Gives the new commit's id. If it fails, the index is as it was. */
+async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
+  refuseDuringOperation(checkout)
+  refuseOtherBranch(checkout, params.branch)
+
+  const { chosen, others } = await findChosenFiles(checkout, params)
+  refuseConflicts([...chosen, ...others])
+  refuseHalfReplacement(chosen, others)
+
+  const index = openIndex(checkout.userGit)
+  const names = new Set(chosen.flatMap(namesOf))
+  const present = new Set(chosen.filter(({ mark }) => mark !== 'deleted').map(({ path }) => path))
+  const [base, stagedBefore] = await Promise.all([findBaseTree(checkout), index.writeTree()])
+
+  // The real index is staged first, so a bridge that dies part-way leaves only what `git add` does.
+  try {
+    await index.remove([...names].filter((name) => !present.has(name)))
+    await index.add([...present])
+    await commitOnly(checkout, base, names, params.message)
+  } catch (error) {
+    // A post-commit hook that had to be stopped fails the command, but the commit stands.
+    const hasCommitted = await isNewCommit(checkout, params.message)
+    if (!hasCommitted) {
+      await index.resetTo(stagedBefore, (name) => names.has(name))
+      throw error
+    }
+  }
+
+  // A hook may have reformatted or added files, which only the copy of the index has seen.
+  const commitId = await readHeadId(checkout)
+  const listing = await checkout.userGit(['diff-tree', '-r', '-z', '--name-only', base, commitId])
+  const committed = new Set(listing.toString().split('\0'))
+  await index.resetTo(commitId, (name) => names.has(name) || committed.has(name))
+
+  return commitId
+}
+
+async function isNewCommit(checkout: Checkout, message: string): Promise<boolean> {
+  const headId = await readHeadId(checkout)
+  if (headId === (checkout.headId ?? '')) return false
+
+  const [subject = ''] = message.split('\n')
+  return (await checkout.git('cat-file', 'commit', headId)).includes(subject.trim())
+}
+
+/** Answers a repeated request, as after a dropped connection, with the commit that it made. */
+export function createCommitter() {
+  const lastByFolder = new Map<string, { request: string; commitId: string }>()
+
+  /** With no versions to go by, a request is the same only while its files are. */
+  async function describeRequest(checkout: Checkout, params: Params<'git.commit'>) {
+    const { paths, message, versions } = params
+    const readVersion = async (path: string) =>
+      versionOf(inspect(checkout.folder, await checkout.nameOf(path)))
+
+    return JSON.stringify([paths, message, versions ?? (await Promise.all(paths.map(readVersion)))])
+  }
+
+  return async function commitOnce(checkout: Checkout, params: Params<'git.commit'>) {
+    const request = await describeRequest(checkout, params)
+    const last = lastByFolder.get(checkout.folder)
+    if (last?.request === request && last.commitId === checkout.headId) return last.commitId
+
+    const commitId = await commitFiles(checkout, params)
+    lastByFolder.set(checkout.folder, { request, commitId })
+    return commitId
+  }
+}

@@ -1,0 +1,198 @@
+import { readdir } from 'node:fs/promises'
+import { join, relative } from 'node:path'
+
+import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
+
+import { inspect, listParents } from '../changes/workingFiles'
+import { failedWrite } from '../storage/ownerOnly'
+import { isOnlyInICloud } from '../system/iCloud'
+import { type Checkout, refuseDuringOperation } from './checkout'
+import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
+import type { DiscardArchive, DiscardRecord } from './discardArchive'
+import { copyBetween, hashContents, removeFile } from './fileCopies'
+import { findBaseTree, openIndex, toInput } from './gitIndex'
+
+const MAX_COPIED_MB = 200
+
+const BLOB_MODE = /^1[02]0/
+
+function cannotKeep(name: string, reason: string): FarperchError {
+  return new FarperchError('conflict', `Nothing was discarded, because ${name} ${reason}.`)
+}
+
+/** The names that are on disk. It refuses unless a whole copy of each can be kept. */
+function listCopyable(top: string, chosen: ChangedFile[], others: ChangedFile[]) {
+  const otherNames = new Set(others.map(({ path }) => path))
+  const names = new Set<string>()
+  let bytes = 0
+
+  for (const file of chosen) {
+    if (file.mark === 'conflicted') throw cannotKeep(file.path, 'has conflicts')
+    if (file.oldPath && otherNames.has(file.oldPath)) {
+      throw cannotKeep(file.path, `would move back over the new ${file.oldPath}`)
+    }
+
+    for (const name of namesOf(file)) {
+      const info = inspect(top, name)
+      const isGone = file.mark === 'deleted' || name === file.oldPath
+      if (!info || (info.isDirectory() && isGone)) continue
+      if (info.isDirectory()) throw cannotKeep(name, 'is a repository of its own')
+      if (!info.isFile() && !info.isSymbolicLink()) throw cannotKeep(name, 'is a pipe or a device')
+      if (info.isFile() && isOnlyInICloud(info)) throw cannotKeep(name, 'is only in iCloud')
+
+      names.add(name)
+      bytes += info.size
+    }
+  }
+  if (bytes > MAX_COPIED_MB * 1024 * 1024) {
+    throw new FarperchError(
+      'too_large',
+      `Nothing was discarded, because the bridge keeps a copy of at most ${MAX_COPIED_MB} MB.`,
+    )
+  }
+  return [...names]
+}
+
+async function hashEach(top: string, names: string[]): Promise<DiscardRecord['left']> {
+  const hashes = []
+  for (const name of names) hashes.push({ name, hash: await hashContents(top, name) })
+  return hashes
+}
+
+/** Makes the files as the last commit has them, on disk and in the index. */
+async function revert(checkout: Checkout, base: string, chosen: ChangedFile[]) {
+  const { userGit } = checkout
+  const index = openIndex(userGit)
+  const isNew = ({ mark }: ChangedFile) => mark === 'added' || mark === 'renamed'
+  const committed = new Set(
+    chosen.filter(({ mark }) => mark !== 'added').map(({ path, oldPath }) => oldPath ?? path),
+  )
+
+  await index.remove(chosen.filter(isNew).map(({ path }) => path))
+  await index.resetTo(base, (name) => committed.has(name))
+  for (const name of chosen.flatMap(namesOf)) await removeFile(checkout, name)
+
+  // Without `--force`, git fails rather than delete a folder that has taken a file's place.
+  await userGit(['checkout-index', '--index', '-z', '--stdin'], {
+    input: toInput([...committed]),
+    failure: 'Nothing was discarded, because git couldn’t put the committed files back.',
+  })
+}
+
+/** Puts the files and the index back as they were before the discard. */
+async function restore(
+  checkout: Checkout,
+  archive: DiscardArchive,
+  id: string,
+  record: DiscardRecord,
+) {
+  const { top, userGit } = checkout
+  const copies = archive.copiesOf(id)
+  const differing = new Set<string>()
+
+  // A file that the discard failed to remove is still right, and could not be replaced either.
+  for (const { name } of record.left) {
+    if ((await hashContents(top, name)) !== (await hashContents(copies, name))) differing.add(name)
+  }
+  for (const name of differing) await removeFile(checkout, name)
+  for (const name of record.copied) {
+    if (differing.has(name)) await copyBetween(copies, top, name)
+  }
+
+  await userGit(['unpack-objects', '-q'], { input: await archive.readPack(id) })
+  await openIndex(userGit).setEntries(record.staged)
+}
+
+/** The names that an undo would overwrite later work in, or could not be written. */
+async function findClashes(top: string, { left, copied }: DiscardRecord): Promise<string[]> {
+  const touched = new Set(left.map(({ name }) => name))
+  const clashes = new Set<string>()
+
+  for (const { name, hash } of left) {
+    if ((await hashContents(top, name)) !== hash) clashes.add(name)
+  }
+  for (const name of copied) {
+    const obstacle = listParents(name).find(
+      (parent) => inspect(top, parent)?.isDirectory() === false,
+    )
+    if (obstacle && !touched.has(obstacle)) clashes.add(obstacle)
+    if (!inspect(top, name)?.isDirectory()) continue
+
+    const inside = await readdir(join(top, name), { recursive: true, withFileTypes: true })
+    const files = inside.filter((entry) => !entry.isDirectory())
+    const isOurs = files.every((entry) =>
+      touched.has(relative(top, join(entry.parentPath, entry.name))),
+    )
+    if (files.length === 0 || !isOurs) clashes.add(name)
+  }
+  return [...clashes]
+}
+
+/** Git deletes contents that were only ever staged, sooner than a discard expires. */
+function packStaged({ userGit }: Checkout, { staged }: DiscardRecord): Promise<Buffer> {
+  const ids = staged.filter(({ mode }) => BLOB_MODE.test(mode)).map(({ id }) => `${id}\n`)
+  return userGit(['pack-objects', '--stdout', '-q'], { input: ids.join('') })
+}
+
+/** Discards all the chosen changes or none, once it has a copy. Gives the id that undoes it. */
+export async function discardFiles(
+  checkout: Checkout,
+  archive: DiscardArchive,
+  params: Params<'git.discard'>,
+): Promise<string> {
+  refuseDuringOperation(checkout)
+
+  const { top, folder, userGit } = checkout
+  const { chosen, others } = await findChosenFiles(checkout, params)
+  const names = new Set(chosen.flatMap(namesOf))
+  const base = await findBaseTree(checkout)
+  const differences = await openIndex(userGit).compareWith(base)
+  const record: DiscardRecord = {
+    folder,
+    discardedAt: Date.now(),
+    chosen: chosen.map(({ path }) => path),
+    copied: listCopyable(top, chosen, others),
+    staged: differences.map(({ staged }) => staged).filter(({ name }) => names.has(name)),
+    left: [...names].map((name) => ({ name, hash: 'absent' })),
+  }
+  const id = await archive.keep(top, record, await packStaged(checkout, record))
+
+  try {
+    // A file may have been written while it was copied.
+    await findChosenFiles(checkout, params)
+  } catch (error) {
+    await archive.forget(id)
+    throw error
+  }
+
+  try {
+    await revert(checkout, base, chosen)
+  } catch (error) {
+    await restore(checkout, archive, id, record)
+    await archive.forget(id)
+    throw error instanceof FarperchError ? error : failedWrite(folder, error)
+  }
+
+  await archive.writeRecord(id, { ...record, left: await hashEach(top, [...names]) })
+  return id
+}
+
+export async function undoDiscard(checkout: Checkout, archive: DiscardArchive, id: string) {
+  refuseDuringOperation(checkout)
+
+  const record = await archive.readRecord(id)
+  if (record?.folder !== checkout.folder) {
+    throw new FarperchError('not_found', 'That discard has been undone already, or has expired.')
+  }
+
+  const clashes = await findClashes(checkout.top, record)
+  if (clashes.length > 0) {
+    throw new FarperchError(
+      'conflict',
+      `Nothing was restored, because of later changes to ${nameSome(clashes)}. Your copy is in \`${archive.copiesOf(id)}\` on the Mac.`,
+    )
+  }
+
+  await restore(checkout, archive, id, record)
+  await archive.forget(id)
+}

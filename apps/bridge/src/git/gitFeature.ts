@@ -1,0 +1,119 @@
+import { createWorkQueue, FarperchError, type gitCalls } from '@farperch/protocol'
+
+import { type GitContext, requireGit, requireRepository } from '../changes/repository'
+import type { Feature } from '../feature'
+import { sweepDaily } from '../storage/expiry'
+import { isWithin } from '../system/roots'
+import { createBranch, listBranches, switchBranch } from './branches'
+import { type Checkout, readHead } from './checkout'
+import { createCommitter } from './commit'
+import { createDiscardArchive } from './discardArchive'
+import { discardFiles, undoDiscard } from './discards'
+import { readCommit, readHistory } from './history'
+import { fetchRemote, pull, push, readBranchState } from './remotes'
+import { createUserGit } from './userGit'
+import { addWorktree, readWorktreeContents, removeWorktree } from './worktrees'
+
+interface Dependencies extends GitContext {
+  dataFolder: string
+  isTurnWorkingIn: (folder: string) => boolean
+}
+
+export async function createGitFeature(
+  dependencies: Dependencies,
+): Promise<Feature<typeof gitCalls>> {
+  const { host, processes, roots, dataFolder, isTurnWorkingIn } = dependencies
+  const open = (projectPath: string) => requireRepository({ host, processes, roots }, projectPath)
+  const queues = new Map<string, ReturnType<typeof createWorkQueue>>()
+  const commitOnce = createCommitter()
+  const discards = createDiscardArchive(dataFolder)
+
+  /** Changes to one worktree run in turn, so a retry waits for the call that it repeats. */
+  async function change<Outcome>(
+    projectPath: string,
+    work: (checkout: Checkout) => Promise<Outcome>,
+  ) {
+    const { top } = await open(projectPath)
+    const queue = queues.get(top) ?? createWorkQueue()
+    queues.set(top, queue)
+
+    return queue.add(async () => {
+      // HEAD may have moved while this waited.
+      const repository = await open(projectPath)
+      const userGit = createUserGit(processes, await requireGit(host), top)
+      return work({ ...repository, ...(await readHead(repository)), userGit })
+    })
+  }
+
+  /** For a change whose answer is only that it worked. */
+  async function act(projectPath: string, work: (checkout: Checkout) => Promise<void>) {
+    await change(projectPath, work)
+    return {}
+  }
+
+  /** Switching, pulling and removing a worktree rewrite files all over the repository. */
+  function refuseUnlessRewritable({ top }: Checkout): void {
+    if (!roots.folders.some((root) => isWithin(root, top))) {
+      throw new FarperchError(
+        'forbidden',
+        `That would change files outside the folders that the bridge shares. Add ${top} with \`--root\`.`,
+      )
+    }
+    if (isTurnWorkingIn(top)) {
+      throw new FarperchError(
+        'busy',
+        'An agent is working in these files. Wait for it, or stop it first.',
+      )
+    }
+  }
+
+  return {
+    handlers: {
+      'git.show': async ({ projectPath, commitId }) =>
+        readCommit(await open(projectPath), commitId),
+      'git.log': async (params) => readHistory(await open(params.projectPath), params),
+      async 'git.branch'({ projectPath }) {
+        const repository = await open(projectPath)
+        return readBranchState(repository, await readHead(repository))
+      },
+      'git.branches': async ({ projectPath }) => listBranches(await open(projectPath)),
+      'git.discards': async ({ projectPath }) =>
+        discards.list(await open(projectPath), projectPath),
+      'git.worktree': async ({ projectPath }) => readWorktreeContents(await open(projectPath)),
+
+      'git.commit': (params) =>
+        change(params.projectPath, async (checkout) => ({
+          commitId: await commitOnce(checkout, params),
+        })),
+      'git.discard': (params) =>
+        change(params.projectPath, async (checkout) => ({
+          discardId: await discardFiles(checkout, discards, params),
+        })),
+      'git.undoDiscard': ({ projectPath, discardId }) =>
+        act(projectPath, (checkout) => undoDiscard(checkout, discards, discardId)),
+      'git.createBranch': ({ projectPath, branch }) =>
+        act(projectPath, (checkout) => createBranch(checkout, branch)),
+      'git.switch': (params) =>
+        act(params.projectPath, (checkout) => {
+          refuseUnlessRewritable(checkout)
+          return switchBranch(checkout, params)
+        }),
+      'git.fetch': ({ projectPath }) => act(projectPath, fetchRemote),
+      'git.pull': (params) =>
+        change(params.projectPath, (checkout) =>
+          pull(checkout, params, () => refuseUnlessRewritable(checkout)),
+        ),
+      'git.push': (params) => change(params.projectPath, (checkout) => push(checkout, params)),
+      'git.addWorktree': ({ projectPath, branch }) =>
+        change(projectPath, async (checkout) => ({
+          projectPath: await addWorktree(checkout, roots, branch),
+        })),
+      'git.removeWorktree': ({ projectPath, version }) =>
+        act(projectPath, (checkout) => {
+          refuseUnlessRewritable(checkout)
+          return removeWorktree(checkout, version)
+        }),
+    },
+    close: await sweepDaily(discards.removeExpired),
+  }
+}

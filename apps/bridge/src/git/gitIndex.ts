@@ -1,0 +1,67 @@
+import type { Checkout } from './checkout'
+import type { UserGit } from './userGit'
+
+// Names go to git's plumbing on its standard input, where none is read as a pattern or an option.
+
+const RAW_DIFF_ENTRY = /:(\d+) (\d+) (\w+) (\w+) \w+\0([^\0]+)\0/gy
+
+/** A mode of zeros means that there is no such file. */
+export interface IndexEntry {
+  name: string
+  mode: string
+  id: string
+}
+
+export type GitIndex = ReturnType<typeof openIndex>
+
+export const toInput = (records: string[]) => records.map((record) => `${record}\0`).join('')
+
+/** What the index is compared with: the last commit or, before the first one, an empty tree. */
+export async function findBaseTree({ userGit, headId }: Checkout): Promise<string> {
+  return headId ?? (await userGit(['hash-object', '-t', 'tree', '--stdin'])).toString().trim()
+}
+
+/** The repository's index or, given `indexFile`, a copy of it. */
+export function openIndex(userGit: UserGit, indexFile?: string) {
+  async function update(options: string[], records: string[]): Promise<void> {
+    if (records.length === 0) return
+
+    await userGit(['update-index', '-z', ...options], { input: toInput(records), indexFile })
+  }
+
+  const setEntries = (entries: IndexEntry[]) =>
+    update(
+      ['--index-info'],
+      entries.map(({ mode, id, name }) => `${mode} ${id}\t${name}`),
+    )
+
+  /** Each entry that differs from the tree's. */
+  async function compareWith(tree: string): Promise<{ inTree: IndexEntry; staged: IndexEntry }[]> {
+    const options = ['--cached', '--raw', '-z', '--no-renames', '--ignore-submodules=none']
+    const output = await userGit(['diff-index', ...options, tree, '--'], { indexFile })
+
+    return Array.from(
+      output.toString().matchAll(RAW_DIFF_ENTRY),
+      ([, treeMode = '', mode = '', treeId = '', id = '', name = '']) => ({
+        inTree: { name, mode: treeMode, id: treeId },
+        staged: { name, mode, id },
+      }),
+    )
+  }
+
+  /** Makes the entries whose name `matches` the same as the tree's. */
+  async function resetTo(tree: string, matches: (name: string) => boolean): Promise<void> {
+    const entries = (await compareWith(tree)).map(({ inTree }) => inTree)
+    await setEntries(entries.filter(({ name }) => matches(name)))
+  }
+
+  return {
+    compareWith,
+    setEntries,
+    resetTo,
+    /** Stages the files as they are on disk, through the user's filters. */
+    add: (names: string[]) => update(['--add', '--replace', '--stdin'], names),
+    remove: (names: string[]) => update(['--force-remove', '--stdin'], names),
+    writeTree: async () => (await userGit(['write-tree'], { indexFile })).toString().trim(),
+  }
+}

@@ -1,0 +1,23 @@
+import { EntrySheet } from '../ui/EntrySheet'
+import type { SheetProps } from '../ui/Sheet'
+
+interface Props extends Omit<SheetProps, 'children'> {
+  explanation: string
+  initialText?: string
+  onSubmit: (typedName: string) => Promise<void>
+}
+
+export function BranchNameSheet(props: Props) {
+  return (
+    <EntrySheet
+      field={{
+        label: 'Branch name',
+        placeholder: 'fix-login',
+        autoCapitalize: 'none',
+        autoCorrect: false,
+      }}
+      submitLabel="Create branch"
+      {...props}
+    />
+  )
+}

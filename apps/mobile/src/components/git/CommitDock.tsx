@@ -1,0 +1,128 @@
+import {
+  type BranchState,
+  type ChangedFile,
+  countOf,
+  MAX_COMMIT_MESSAGE_LENGTH,
+} from '@farperch/protocol'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useConnection } from '../../hooks/connection/useConnection'
+import { EMPTY_COMMIT_DRAFT, isTicked } from '../../services/git/commitService'
+import { codeSurface, maxTextScales, rowPadding, space } from '../../theme'
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
+import { Button } from '../ui/Button'
+import { Dock } from '../ui/Dock'
+import { IconButton } from '../ui/IconButton'
+import { Input } from '../ui/Input'
+import { Text } from '../ui/Text'
+
+/** With less room, a second line of message would crowd out the files. */
+const MIN_HEIGHT_FOR_TALL_FIELD = 640
+
+interface Props {
+  projectPath: string
+  files: ChangedFile[]
+  branch: BranchState
+  onDiscard: (files: ChangedFile[]) => void
+}
+
+export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
+  const { commits } = useMac()
+  const { offlineReason } = useConnection()
+  const draft = useStore(commits.store, ({ drafts }) => drafts[projectPath] ?? EMPTY_COMMIT_DRAFT)
+  const attempt = useStore(commits.store, ({ attempts }) => attempts[projectPath])
+  const isTall = useRoomForText().height >= MIN_HEIGHT_FOR_TALL_FIELD
+  const [isMenuOpen, setIsMenuOpen] = useState(false)
+
+  const ticked = files.filter((file) => isTicked(draft, file))
+  const tickedCount = countOf(ticked.length, 'file')
+  const isCommitting = attempt !== undefined && attempt.status !== 'failed'
+  const commit = useAction(() => {
+    Keyboard.dismiss()
+    return commits.commit(projectPath, ticked, branch)
+  })
+
+  function findObstacle(): string | undefined {
+    if (attempt?.status === 'unanswered')
+      return 'The connection dropped. The commit goes on when it’s back.'
+    if (offlineReason) return `${offlineReason}.`
+    if (branch.operation) return `Finish or abort the ${branch.operation} before you commit.`
+
+    return ticked.length === 0 ? 'Tick the files to commit.' : undefined
+  }
+
+  const obstacle = findObstacle()
+  const actions: SheetAction[] = [
+    { label: 'Tick all', icon: SquareCheck, onPress: () => commits.tick(projectPath, files, true) },
+    { label: 'Untick all', icon: Square, onPress: () => commits.tick(projectPath, files, false) },
+  ]
+  if (ticked.length > 0) {
+    const label = `Discard ${countOf(ticked.length, 'ticked file')}`
+    actions.push({ label, icon: Trash, isDestructive: true, onPress: () => onDiscard(ticked) })
+  }
+
+  return (
+    <Dock>
+      {obstacle !== undefined && (
+        <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
+          {obstacle}
+        </Text>
+      )}
+      <Input
+        multiline
+        aria-label="Commit message"
+        placeholder="Write a commit message"
+        value={draft.message}
+        maxLength={MAX_COMMIT_MESSAGE_LENGTH}
+        readOnly={isCommitting}
+        maxFontSizeMultiplier={maxTextScales.bar}
+        onChangeText={(message) => commits.writeMessage(projectPath, message)}
+        style={[styles.message, isTall ? styles.tall : styles.short]}
+      />
+      <View style={styles.buttons}>
+        <IconButton
+          label="Tick or discard files"
+          icon={Ellipsis}
+          disabled={isCommitting}
+          onPress={() => setIsMenuOpen(true)}
+          style={styles.more}
+        />
+        <Button
+          kind="primary"
+          label={ticked.length > 0 ? `Commit ${tickedCount}` : 'Commit'}
+          icon={GitCommitHorizontal}
+          isBusy={isCommitting}
+          disabled={isCommitting || obstacle !== undefined || draft.message.trim() === ''}
+          onPress={commit.run}
+          style={styles.commit}
+        />
+      </View>
+      {isMenuOpen && (
+        <ActionSheet
+          title="Uncommitted files"
+          actions={actions}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Dock>
+  )
+}
+
+const styles = StyleSheet.create({
+  message: { ...codeSurface, ...rowPadding, textAlignVertical: 'top' },
+  tall: { minHeight: 68, maxHeight: 132 },
+  short: { height: 48 },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  more: { minWidth: 48 },
+  commit: { flex: 1 },
+})

@@ -1,0 +1,95 @@
+import type { Discard } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
+import Trash from 'lucide-react-native/icons/trash'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useNow } from '../../hooks/common/useNow'
+import { formatAgo } from '../../services/common/format'
+import { projectKey } from '../../services/connection/queries'
+import { nameFiles } from '../../services/git/gitWords'
+import { row, space, TOUCH_TARGET } from '../../theme'
+import { Button } from '../ui/Button'
+import { Icon } from '../ui/Icon'
+import { Row } from '../ui/Row'
+import { RowGroup } from '../ui/RowGroup'
+import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
+import { GitFailureSheet } from './GitFailure'
+
+function DiscardRow({ projectPath, discard }: { projectPath: string; discard: Discard }) {
+  const { git } = useMac()
+  const now = useNow()
+  const name = nameFiles(discard.paths)
+  const undo = useAction(() => git.undoDiscard(projectPath, discard.id), { showsOwnError: true })
+
+  return (
+    <View style={styles.row}>
+      <Icon glyph={Trash} size={18} tone="faint" />
+      <View style={styles.words}>
+        <Text numberOfLines={2}>{name}</Text>
+        <Text variant="small" tone="faint">
+          {formatAgo(discard.discardedAt, now)}
+        </Text>
+      </View>
+      <Button
+        label="Undo"
+        aria-label={`Undo the discard of ${name}`}
+        icon={Undo2}
+        isBusy={undo.isRunning}
+        onPress={undo.run}
+        style={styles.undo}
+      />
+      {undo.error && (
+        <GitFailureSheet
+          projectPath={projectPath}
+          attempt="undo the discard"
+          error={undo.error}
+          onClose={undo.clearError}
+        />
+      )}
+    </View>
+  )
+}
+
+/** The project's discards that can still be undone: the latest, and the others on request. */
+export function DiscardList({ projectPath }: { projectPath: string }) {
+  const { git } = useMac()
+  const [showsAll, setShowsAll] = useState(false)
+  const { data: discards = [] } = useQuery({
+    queryKey: projectKey(projectPath, 'discards'),
+    queryFn: () => git.fetchDiscards(projectPath),
+  })
+  if (discards.length === 0) return null
+
+  const shown = showsAll ? discards : discards.slice(0, 1)
+  const hiddenCount = discards.length - shown.length
+
+  return (
+    <>
+      <SectionLabel>Discarded</SectionLabel>
+      <RowGroup>
+        {shown.map((discard) => (
+          <DiscardRow key={discard.id} projectPath={projectPath} discard={discard} />
+        ))}
+        {hiddenCount > 0 && (
+          <Row
+            title={`Show ${hiddenCount} earlier`}
+            tone="accent"
+            trailing={null}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </RowGroup>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { ...row, gap: 10, padding: 10, paddingLeft: space.inset },
+  words: { flex: 1 },
+  undo: { minHeight: TOUCH_TARGET },
+})

@@ -1,0 +1,53 @@
+import { FarperchError } from '@farperch/protocol'
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
+
+import { useAskInProject } from '../../hooks/projects/useAskInProject'
+import { splitFailure } from '../../services/git/gitWords'
+import { Button } from '../ui/Button'
+import { Sentence } from '../ui/Sentence'
+import { Sheet } from '../ui/Sheet'
+import { GitOutput } from './GitOutput'
+
+interface Props {
+  projectPath: string
+  error?: FarperchError
+  /** Ends "I tried to…", in the prompt that asks the agent for help. */
+  attempt: string
+  /** Closes the sheet that this is in, before the chat opens. */
+  onClose: () => void
+}
+
+/** Why a git action failed, with what git printed. It shows nothing while there is no error. */
+export function GitFailure({ projectPath, error, attempt, onClose }: Props) {
+  const ask = useAskInProject(projectPath)
+  if (!error) return null
+
+  const { sentence, output } = splitFailure(error)
+
+  function askAgent(): void {
+    const prompt = `I tried to ${attempt}, and got: “${sentence}” Fix the cause. Don’t force-push, skip hooks or drop my changes.`
+    onClose()
+    ask.run(prompt, ...(output === '' ? [] : [{ source: 'git', text: output }]))
+  }
+
+  return (
+    <>
+      <Sentence role="alert" tone="failed">
+        {sentence}
+      </Sentence>
+      {error.code === 'rejected' && (
+        <Button kind="primary" label="Ask the agent" icon={MessageSquarePlus} onPress={askAgent} />
+      )}
+      {output !== '' && <GitOutput>{output}</GitOutput>}
+    </>
+  )
+}
+
+/** For an action that has no sheet of its own. */
+export function GitFailureSheet(props: Props) {
+  return (
+    <Sheet title={`Couldn’t ${props.attempt}`} onClose={props.onClose}>
+      <GitFailure {...props} />
+    </Sheet>
+  )
+}

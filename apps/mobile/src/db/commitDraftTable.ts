@@ -1,0 +1,22 @@
+import type { Database } from '../device/database'
+import type { CommitDraft } from '../types/git'
+import { sql } from './sql'
+
+export function createCommitDraftTable({ query }: Database, macId: string) {
+  async function readAll(): Promise<Record<string, CommitDraft>> {
+    const rows = await query<{ projectPath: string; json: string }>(
+      sql`SELECT projectPath, json FROM commitDrafts WHERE macId = ${macId}`,
+    )
+    return Object.fromEntries(
+      rows.map((row) => [row.projectPath, JSON.parse(row.json) as CommitDraft]),
+    )
+  }
+
+  return {
+    readAll,
+    save: (projectPath: string, draft: CommitDraft) =>
+      query(
+        sql`REPLACE INTO commitDrafts VALUES (${macId}, ${projectPath}, ${JSON.stringify(draft)})`,
+      ),
+  }
+}

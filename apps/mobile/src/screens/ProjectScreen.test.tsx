@@ -1,0 +1,91 @@
+import { existsSync } from 'node:fs'
+
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { createFakeBridge } from '../../../../test/fakeBridge/fakeBridge'
+import { TIDES } from '../../../../test/fakeBridge/projectScript'
+import { serveRealGit } from '../../../../test/fakeBridge/realGit'
+import { happen, renderPairedApp } from '../../../../test/support/renderApp'
+import { renderScreen } from '../../../../test/support/renderScreen'
+
+async function renderChanges(prepare?) {
+  const bridge = createFakeBridge()
+  const project = await serveRealGit(bridge)
+  project.write({ 'README.md': 'edited\n', 'notes.md': 'mine\n' })
+  const prepared = prepare?.(project)
+
+  const app = await renderScreen('Project', { path: TIDES.path, section: 'changes' }, bridge)
+  const writeMessage = (text) => app.user.paste(screen.getByLabelText('Commit message'), text)
+  return { ...app, ...project, prepared, writeMessage }
+}
+
+function addPushedRemote({ git, addRemote }) {
+  const remoteGit = addRemote()
+  git('push', '--set-upstream', 'origin', 'main')
+  return remoteGit
+}
+
+test('an edit is committed and pushed, and a new file that no turn made stays out', async () => {
+  const { tap, writeMessage, prepared: remoteGit } = await renderChanges(addPushedRemote)
+
+  await writeMessage('Sort tides')
+  await tap('Commit 1 file')
+  await tap('Push')
+  await tap('Push to origin')
+
+  expect(remoteGit('show', '--format=%s', '--name-only')).toBe('Sort tides\n\nREADME.md')
+  expect(screen.getByText('Nothing to push')).toBeOnTheScreen()
+})
+
+test('a failing hook shows its output, keeps the message and can go to the agent', async () => {
+  const { tap, mac, writeMessage } = await renderChanges(({ writeScript }) =>
+    writeScript('.git/hooks/pre-commit', 'echo "README.md: no title"; exit 1'),
+  )
+  await writeMessage('Sort tides')
+
+  await tap('Commit 1 file')
+  expect(screen.getByText('README.md: no title')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Commit message')).toHaveDisplayValue('Sort tides')
+
+  await tap('Ask the agent')
+  const draft = mac.composer.drafts.read(mac.sessions.store.getState().current.id)
+  expect(draft.quotes).toEqual([{ source: 'git', text: 'README.md: no title' }])
+})
+
+test('a held file is discarded after a question, and Undo brings it back', async () => {
+  const { tap, at, read } = await renderChanges()
+
+  await happen(() => fireEvent(screen.getByText('notes.md'), 'longPress'))
+  await tap('Discard')
+  expect(existsSync(at('notes.md'))).toBe(false)
+
+  await tap('Undo the discard of notes.md')
+  expect(read('notes.md')).toBe('mine\n')
+})
+
+test('tapping a branch switches to it', async () => {
+  const { tap } = await renderChanges(({ git }) => git('branch', 'widget'))
+
+  await tap(/^main, /)
+  await tap(/^widget/, 'radio')
+
+  expect(screen.getByRole('button', { name: 'widget, No remote' })).toBeOnTheScreen()
+})
+
+test('"On a new branch" sends the chat’s prompts to a worktree, which Sessions names', async () => {
+  const bridge = createFakeBridge()
+  await serveRealGit(bridge)
+  const { tap, user } = await renderPairedApp(bridge)
+  await user.paste(screen.getByLabelText('Message'), 'Sort tides')
+
+  await tap('On a new branch')
+  await tap('Create branch')
+  await tap('Send')
+  await tap(/^Sessions/)
+
+  const projectPath = `${TIDES.path}.worktrees/sort-tides`
+  expect(bridge.received('agent.send')).toMatchObject([{ projectPath }])
+  expect(
+    screen.getByRole('button', { name: /^Sort tides, .*Tides \(sort-tides\)/ }),
+  ).toBeOnTheScreen()
+})

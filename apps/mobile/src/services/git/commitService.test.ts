@@ -1,0 +1,45 @@
+import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
+import { TIDES } from '../../../../../test/fakeBridge/projectScript'
+import { serveRealGit } from '../../../../../test/fakeBridge/realGit'
+import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+import { until } from '../../../../../test/support/until'
+import { EMPTY_COMMIT_DRAFT, isTicked } from './commitService'
+
+test.each([
+  ['an edited file', { mark: 'modified' }, true],
+  ['a new file that a turn made', { mark: 'added', isFromTurn: true }, true],
+  ['any other new file', { mark: 'added' }, false],
+])('whether %s starts ticked', (_kind, file, expected) => {
+  expect(isTicked(EMPTY_COMMIT_DRAFT, { path: '/a', ...file })).toBe(expected)
+})
+
+test('the message and the ticks survive a relaunch', async () => {
+  const { app, mac, phone } = await startPairedApp()
+  mac.commits.writeMessage(TIDES.path, 'Sort tides')
+  mac.commits.tick(TIDES.path, [{ path: '/a' }], false)
+  await app.close()
+
+  const { drafts } = (await startApp(phone)).mac().commits.store.getState()
+
+  expect(drafts[TIDES.path]).toEqual({ message: 'Sort tides', ticks: { '/a': false } })
+})
+
+test('a commit whose answer is lost is made once, and its message is cleared', async () => {
+  const bridge = createFakeBridge()
+  const { git, write } = await serveRealGit(bridge)
+  const { mac } = await startPairedApp(bridge)
+  const commit = bridge.handlers['git.commit']
+  jest
+    .spyOn(bridge.handlers, 'git.commit')
+    .mockImplementationOnce((params) => commit(params).finally(bridge.drop))
+  write({ 'README.md': 'edited\n' })
+  const { repository } = await mac.changes.fetchStatus(TIDES.path)
+  mac.commits.writeMessage(TIDES.path, 'Sort tides')
+
+  const committing = mac.commits.commit(TIDES.path, repository.files, { name: 'main' })
+  await until(() => bridge.received('git.commit').length === 2)
+  await committing
+
+  expect(git('rev-list', '--count', 'HEAD')).toBe('2')
+  expect(mac.commits.store.getState().drafts[TIDES.path].message).toBe('')
+})

@@ -1,0 +1,133 @@
+import {
+  type BranchState,
+  type ChangedFile,
+  hasCode,
+  type Params,
+  toFarperchError,
+} from '@farperch/protocol'
+
+import { createCommitDraftTable } from '../../db/commitDraftTable'
+import type { Database } from '../../device/database'
+import type { PlayHaptic } from '../../device/haptics'
+import { type CommitAttempt, createCommitStore } from '../../stores/commitStore'
+import type { CommitDraft } from '../../types/git'
+import { createAutosave } from '../common/autosave'
+import type { OnClose } from '../common/cleanups'
+import type { RunInBackground } from '../common/toasts'
+import type { Connection } from '../connection/connection'
+import type { Queries } from '../connection/queries'
+import { toChosenFiles } from './gitService'
+
+export const EMPTY_COMMIT_DRAFT: CommitDraft = { message: '', ticks: {} }
+
+interface Dependencies {
+  database: Database
+  macId: string
+  connection: Connection
+  queries: Queries
+  playHaptic: PlayHaptic
+  runInBackground: RunInBackground
+  onClose: OnClose
+}
+
+/** A new file that no turn made may be private, as `.env` is, so it starts unticked. */
+export function isTicked({ ticks }: CommitDraft, file: ChangedFile): boolean {
+  return ticks[file.path] ?? (file.mark !== 'added' || file.isFromTurn === true)
+}
+
+/** Keeps each project's commit message and ticks across launches, and makes the commit. */
+export async function createCommitService(dependencies: Dependencies) {
+  const { database, macId, connection, queries, playHaptic, runInBackground, onClose } =
+    dependencies
+  const draftTable = createCommitDraftTable(database, macId)
+  const store = createCommitStore(await draftTable.readAll())
+  const waitingForConnection: (() => void)[] = []
+  const unsavedPaths = new Set<string>()
+  const autosave = createAutosave(saveDrafts, runInBackground)
+  const draftOf = (projectPath: string) =>
+    store.getState().drafts[projectPath] ?? EMPTY_COMMIT_DRAFT
+
+  async function saveDrafts(): Promise<void> {
+    for (const projectPath of [...unsavedPaths]) {
+      const draft = draftOf(projectPath)
+      await draftTable.save(projectPath, draft)
+      if (draftOf(projectPath) === draft) unsavedPaths.delete(projectPath)
+    }
+  }
+
+  /** The store comes first, because the field must show each key at once. */
+  function changeDraft(projectPath: string, changes: Partial<CommitDraft>): void {
+    const draft = { ...draftOf(projectPath), ...changes }
+    store.setState(({ drafts }) => ({ drafts: { ...drafts, [projectPath]: draft } }))
+    unsavedPaths.add(projectPath)
+    autosave.saveSoon()
+  }
+
+  /** With no `isOn`, the files go back to their default. */
+  function tick(projectPath: string, files: ChangedFile[], isOn?: boolean): void {
+    const changed = Object.fromEntries(files.map(({ path }) => [path, isOn]))
+    changeDraft(projectPath, { ticks: { ...draftOf(projectPath).ticks, ...changed } })
+  }
+
+  function setAttempt(projectPath: string, attempt?: CommitAttempt): void {
+    store.setState(({ attempts }) => ({ attempts: { ...attempts, [projectPath]: attempt } }))
+  }
+
+  /** A bridge that has restarted no longer knows the request, so the history must tell. */
+  async function wasCommitted(
+    { projectPath, message }: Params<'git.commit'>,
+    headIdBefore?: string,
+  ) {
+    const { headId, commits } = await connection.call('git.log', { projectPath })
+    const [firstLine = ''] = message.trim().split('\n')
+    return headId !== headIdBefore && commits[0]?.subject.includes(firstLine.trim()) === true
+  }
+
+  /** The bridge answers a repeated request with the commit that it has made already. */
+  async function sendUntilAnswered(params: Params<'git.commit'>, headIdBefore?: string) {
+    for (let isRepeat = false; ; isRepeat = true) {
+      try {
+        setAttempt(params.projectPath, { status: 'running' })
+        await connection.call('git.commit', params).catch(async (error: unknown) => {
+          const mayBeDone = isRepeat && !hasCode(error, 'offline')
+          if (!mayBeDone || !(await wasCommitted(params, headIdBefore))) throw error
+        })
+        return
+      } catch (error) {
+        if (!hasCode(error, 'offline')) throw error
+
+        setAttempt(params.projectPath, { status: 'unanswered' })
+        await new Promise<void>((resolve) => waitingForConnection.push(resolve))
+      }
+    }
+  }
+
+  /** A failure is kept in the store, since a slow hook can outlast the screen. The message stays. */
+  async function commit(projectPath: string, files: ChangedFile[], shown: BranchState) {
+    const { message } = draftOf(projectPath)
+    const params = { projectPath, ...toChosenFiles(files), message, branch: shown.name }
+    let outcome: CommitAttempt | undefined
+
+    try {
+      await sendUntilAnswered(params, shown.headId)
+      changeDraft(projectPath, { message: '' })
+      tick(projectPath, files)
+    } catch (error) {
+      outcome = { status: 'failed', error: toFarperchError(error) }
+    }
+
+    await queries.invalidateProject(projectPath)
+    setAttempt(projectPath, outcome)
+    playHaptic(outcome ? 'failure' : 'success')
+  }
+
+  connection.onConnect(() => waitingForConnection.splice(0).forEach((resume) => resume()))
+  onClose(autosave.close)
+  return {
+    store,
+    tick,
+    commit,
+    writeMessage: (projectPath: string, message: string) => changeDraft(projectPath, { message }),
+    dismissFailure: (projectPath: string) => setAttempt(projectPath),
+  }
+}

@@ -1,0 +1,17 @@
+import type { FarperchError } from '@farperch/protocol'
+import { createStore } from 'zustand/vanilla'
+
+import type { CommitDraft } from '../types/git'
+
+/** `unanswered` means that the connection dropped, so the commit may or may not have been made. */
+export type CommitAttempt =
+  { status: 'running' | 'unanswered' } | { status: 'failed'; error: FarperchError }
+
+/** Each is by the project's path. */
+interface CommitState {
+  drafts: Record<string, CommitDraft | undefined>
+  attempts: Record<string, CommitAttempt | undefined>
+}
+
+export const createCommitStore = (drafts: CommitState['drafts']) =>
+  createStore<CommitState>(() => ({ drafts, attempts: {} }))
