@@ -36,16 +36,19 @@ async function recolour(path: string): Promise<string> {
       .flop()
       .toBuffer(),
   )
-  return 'Wrote Sources/Charts/Preview.png'
+  return 'Wrote Widget/Preview.png'
 }
 
 /** Two edits and a command that changes an image: a turn to review, comment on and undo. */
 export async function refactor(stage: Stage): Promise<void> {
   const at = (name: string) => join(stage.cwd, name)
-  const imagePath = at('Sources/Charts/Preview.png')
+  const imagePath = at('Widget/Preview.png')
   if (!existsSync(imagePath)) return say(stage, 'My script can refactor only the Tides project.')
 
-  await say(stage, 'I’ll change how the tides are sorted, update the tests and redraw the chart.')
+  await say(
+    stage,
+    'I’ll change how the tides are sorted, update the tests and redraw the widget’s preview.',
+  )
   const command = {
     kind: 'execute',
     title: REDRAW_COMMAND,

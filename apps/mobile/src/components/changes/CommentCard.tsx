@@ -1,6 +1,7 @@
 import FileCode from 'lucide-react-native/icons/file-code'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, type TextInput, View } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
@@ -8,6 +9,7 @@ import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
 import { colors, radius, space, tones, TOUCH_TARGET } from '../../theme'
 import type { ReviewComment } from '../../types/changes'
+import { ConfirmSheet } from '../ui/ConfirmSheet'
 import { IconButton } from '../ui/IconButton'
 import { Input } from '../ui/Input'
 import { Text } from '../ui/Text'
@@ -28,6 +30,9 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
   const { review } = useMac()
   const input = useRef<TextInput>(null)
   const remove = useAction(() => review.remove(comment))
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  const isEmpty = comment.text.trim() === ''
   const lineName = `${comment.isRemoved ? 'removed line' : 'line'} ${comment.line}`
 
   useEffect(() => {
@@ -57,7 +62,7 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
           style={styles.input}
         />
       </View>
-      {onOpenLine && comment.text === '' && (
+      {onOpenLine && isEmpty && (
         <IconButton
           kind="quiet"
           label={`Open the file at ${lineName}`}
@@ -68,9 +73,18 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
       <IconButton
         kind="quiet"
         label={`Delete the comment on ${lineName}`}
-        icon={X}
-        onPress={remove.run}
+        icon={isEmpty ? X : Trash2}
+        onPress={isEmpty ? remove.run : () => setIsConfirming(true)}
       />
+      {isConfirming && (
+        <ConfirmSheet
+          title="Delete this comment?"
+          message={comment.text}
+          confirmLabel="Delete"
+          onConfirm={() => review.remove(comment)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </View>
   )
 }

@@ -81,3 +81,9 @@ test('a comment follows its line when an edit above has moved it', () => {
 test('a comment whose line has gone comes first', () => {
   expect(listRows(FIFTH_CHANGED, { comments: [commentOn('gone', 5)] })[0]).toBe('adrift')
 })
+
+test('a comment on a lone brace does not jump to another', () => {
+  const diff = makeDiff(['old', '}'], ['new', '}'])
+
+  expect(listRows(diff, { comments: [commentOn('}', 9)] })[0]).toBe('adrift')
+})

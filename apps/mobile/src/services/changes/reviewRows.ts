@@ -78,9 +78,12 @@ export function placeOf(path: string, { row, number }: ReviewLine): CommentPlace
 /** An edit above it moves a line, so a comment goes under the nearest line that has its code. */
 export function findCommentLine(lines: ReviewLine[], place: CommentPlace): ReviewLine | undefined {
   const distanceOf = ({ number }: ReviewLine) => Math.abs(number - place.line)
+  // A blank line or a lone brace is too common to be known again in another place.
+  const canFollow = /\w/.test(place.code)
 
   return lines
     .filter(({ row }) => row.text === place.code && (row.kind === 'removed') === place.isRemoved)
+    .filter((line) => canFollow || distanceOf(line) === 0)
     .sort((one, other) => distanceOf(one) - distanceOf(other))[0]
 }
 
