@@ -1,5 +1,5 @@
 import * as blockViews from '@farperch/mobile/src/components/chat/BlockView'
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { WORD_MS } from '../../dev/phone/standInDictation'
 import { TIDES } from '../fakeBridge/projectScript'

@@ -129,8 +129,9 @@ describe('Sessions', () => {
     })
     await tap('Codex', 'radio')
 
-    for (const name of ['Options for For Codex', 'Delete session', 'Delete for good'])
+    for (const name of ['Options for For Codex', 'Delete session', 'Delete for good']) {
       await tap(name)
+    }
 
     expect(screen.getByText('No sessions with Codex')).toBeOnTheScreen()
   })

@@ -71,8 +71,9 @@ function stream(request: ModelRequest, response: ServerResponse): void {
 }
 
 function answer(request: ModelRequest, response: ServerResponse): void {
-  if (request.input.at(-1)?.content?.[0]?.text !== 'exceed the limit')
+  if (request.input.at(-1)?.content?.[0]?.text !== 'exceed the limit') {
     return stream(request, response)
+  }
 
   response.writeHead(429, { ...LIMIT_HEADERS, 'x-codex-primary-used-percent': 100 })
   response.end(JSON.stringify({ error: { type: 'usage_limit_reached', resets_at: RESETS_AT } }))

@@ -3,8 +3,8 @@ import type { PlayHaptic } from '../../device/haptics'
 import type { DraftStore } from '../../stores/draftStore'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { RunInBackground } from '../common/toasts'
-import type { DraftService } from './draftService'
 import { endWithSpace } from './autocomplete'
+import type { DraftService } from './draftService'
 
 interface Dependencies {
   device: Device
