@@ -85,7 +85,7 @@ function refuseClashes(steps: UndoStep[]): void {
   const extraCount = names.length - MAX_NAMES_IN_ERROR
   const more = extraCount > 0 ? ` and ${countOf(extraCount, 'more file')}` : ''
   throw new FarperchError(
-    'unavailable',
+    'conflict',
     `Nothing was changed, because later edits clash in ${names.slice(0, MAX_NAMES_IN_ERROR).join(', ')}${more}.`,
   )
 }
@@ -129,7 +129,7 @@ export function createUndo(
   async function refuseOtherBranch({ folder, branches }: TurnRecord): Promise<void> {
     if (branches.before !== branches.after) {
       throw new FarperchError(
-        'unavailable',
+        'conflict',
         `This turn switched from ${branches.before} to ${branches.after}, so it can’t be undone here. Ask the agent.`,
       )
     }
@@ -137,7 +137,7 @@ export function createUndo(
     const { branch } = await runStatus(await requireRepository(context, folder))
     if (branch !== branches.after) {
       throw new FarperchError(
-        'unavailable',
+        'conflict',
         `This turn worked on ${branches.after}, and the project is now on ${branch}. Switch back first.`,
       )
     }

@@ -83,6 +83,7 @@ function applyToParts(parts: Part[], body: ChunkBody): Part[] {
     case 'approval':
     case 'question':
     case 'notice':
+    case 'changes':
       return putPart(parts, body)
     case 'resolved':
       return resolveRequest(parts, body)
