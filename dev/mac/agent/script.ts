@@ -1,6 +1,7 @@
 import type { AvailableCommand } from '@agentclientprotocol/sdk'
 
 import { addComment, explain, fixBuild, runCommand, search } from './scenes/codeScenes'
+import { showCharts } from './scenes/imageScenes'
 import { refactor } from './scenes/reviewScenes'
 import {
   askQuestion,
@@ -65,6 +66,12 @@ const SCENES: Scene[] = [
     description: 'Show lists, tables and links',
     cue: /\bmarkdown\b/i,
     play: showMarkdown,
+  },
+  {
+    name: 'chart',
+    description: 'Draw two pictures',
+    cue: /\b(chart|picture)s?\b/i,
+    play: showCharts,
   },
   { name: 'long', description: 'Stream a long reply', cue: /\blong\b/i, play: talkAtLength },
   { name: 'flood', description: 'Print 10 MB of output', cue: /\bflood\b/i, play: flood },

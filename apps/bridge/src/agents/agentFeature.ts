@@ -47,6 +47,7 @@ export async function createAgentFeature(dependencies: Dependencies) {
   })
   const sessions = createLiveSessions({
     roster,
+    images,
     roots,
     sleepGuard,
     archive,
@@ -55,7 +56,7 @@ export async function createAgentFeature(dependencies: Dependencies) {
     alerts,
     watchTurn,
   })
-  const deskChats = createDeskChats(sessions, { roster, roots, archive })
+  const deskChats = createDeskChats(sessions, { roster, roots, archive, images })
 
   function openChat(params: ChatParams, peer: Peer) {
     const session = sessions.open(params.sessionId)

@@ -17,6 +17,7 @@ import {
   hasChoice,
 } from './acp/chatOptions'
 import { createCopilotMessages } from './acp/copilotMessages'
+import type { KeepImage } from './acp/images'
 import { openSession } from './acp/openSession'
 import { readIsBusy, steer } from './acp/steering'
 import { createTranslator } from './acp/translator'
@@ -33,6 +34,7 @@ export interface ChatRequest extends Omit<Launch, 'listener'>, ChatPlace, Choice
   /** Gets the chat's history, as the agent replays it. */
   onReplay?: (update: SessionUpdate) => void
   ask: Ask
+  keepImage: KeepImage
 }
 
 export type Chat = Awaited<ReturnType<typeof openChat>>
@@ -40,7 +42,9 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 /** One agent process, holding one chat. It lasts until the request's signal aborts. */
 export async function openChat(roster: Roster, request: ChatRequest) {
   const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, onReplay, ask } = request
-  const { translate, fillOutRequest, restartClock, finishTurn } = createTranslator()
+  const { translate, fillOutRequest, restartClock, finishTurn } = createTranslator(
+    request.keepImage,
+  )
   const copilot = agentId === 'editorAssistant' ? createCopilotMessages() : undefined
   const { askFirstModeId } = roster.slot(agentId)
   /** What the phone last asked for, by option id. */

@@ -7,7 +7,10 @@ import type { Roster } from './roster'
 
 export type ChatParams = Params<'agent.open'>
 
-interface Dependencies extends Pick<ChatRequest, 'onChunk' | 'onBusy' | 'onCapabilities' | 'ask'> {
+interface Dependencies extends Pick<
+  ChatRequest,
+  'onChunk' | 'onBusy' | 'onCapabilities' | 'ask' | 'keepImage'
+> {
   roster: Roster
   roots: Roots
 }

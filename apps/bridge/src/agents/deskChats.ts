@@ -32,7 +32,12 @@ function takePiece(turns: ImportedTurn[]): ImportedTurn[] {
 /** Hands chats between the desk and the phone. */
 export function createDeskChats(
   sessions: LiveSessions,
-  { roster, roots, archive }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive'>,
+  {
+    roster,
+    roots,
+    archive,
+    images,
+  }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive' | 'images'>,
 ) {
   const histories = new WeakMap<LiveSession, ImportedTurn[]>()
 
@@ -44,7 +49,12 @@ export function createDeskChats(
   ): Promise<ImportedTurn[]> {
     session.refuseIfWorking()
 
-    const recorder = createHistoryRecorder(archive, params.sessionId, params.remoteSessionId)
+    const recorder = createHistoryRecorder(
+      archive,
+      params.sessionId,
+      params.remoteSessionId,
+      (source) => images.keep(params.sessionId, source),
+    )
     await session.reopenChat(params, recorder.record).finally(recorder.endTurn)
     return recorder.listTurns()
   }

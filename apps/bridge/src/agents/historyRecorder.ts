@@ -9,6 +9,7 @@ import {
   toFarperchError,
 } from '@farperch/protocol'
 
+import type { KeepImage } from './acp/images'
 import { readContent } from './acp/prose'
 import { createTranslator } from './acp/translator'
 import type { Turn } from './turn'
@@ -33,8 +34,9 @@ export function createHistoryRecorder(
   archive: TurnArchive,
   sessionId: string,
   remoteSessionId: string,
+  keepImage: KeepImage,
 ) {
-  const translator = createTranslator()
+  const translator = createTranslator(keepImage)
   const imported: ImportedTurn[] = []
   let current: Recording | undefined
   let failure: FarperchError | undefined

@@ -2,18 +2,20 @@ import type { ChatCapabilities } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import { type ChatParams, createChatKeeper } from './chatKeeper'
+import type { ReplyImages } from './replyImages'
 import type { Roster } from './roster'
 import { createSessionTurns, type TurnDependencies } from './sessionTurns'
 
 export interface SessionDependencies extends TurnDependencies {
   roster: Roster
+  images: ReplyImages
 }
 
 export type LiveSession = ReturnType<typeof createLiveSession>
 
 /** What the bridge holds in memory for a session: its chat, the phones that watch it, and its turns. */
 export function createLiveSession(sessionId: string, dependencies: SessionDependencies) {
-  const { roster, roots } = dependencies
+  const { roster, roots, images } = dependencies
   let watchers: Peer[] = []
 
   const turns = createSessionTurns(sessionId, dependencies, {
@@ -27,6 +29,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     onBusy: turns.onBusy,
     onChunk: turns.onChunk,
     ask: turns.ask,
+    keepImage: (source) => images.keep(sessionId, source),
   })
 
   function announceTo(peer: Peer, offer: ChatCapabilities): void {

@@ -3,7 +3,13 @@ import { existsSync } from 'node:fs'
 import { readFile, rename, writeFile } from 'node:fs/promises'
 import { dirname } from 'node:path'
 
-import { FarperchError, type FileImage, imageFormatSchema, type Params } from '@farperch/protocol'
+import {
+  type ChunkBody,
+  FarperchError,
+  type FileImage,
+  imageFormatSchema,
+  type Params,
+} from '@farperch/protocol'
 import * as v from 'valibot'
 
 import { describeImage } from '../files/describeImage'
@@ -23,6 +29,8 @@ interface Dependencies {
 }
 
 export type ReplyImages = ReturnType<typeof createReplyImages>
+
+const hashOf = (text: string) => createHash('sha256').update(text).digest('hex')
 
 function refuseImage(): never {
   throw new FarperchError(
@@ -52,7 +60,7 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
 
   /** A phone chooses some of the ids, so an id is never used as a file name. */
   const pathOf = (sessionId: string, imageId: string) =>
-    sessionFolders.imagePath(sessionId, createHash('sha256').update(imageId).digest('hex'))
+    sessionFolders.imagePath(sessionId, hashOf(imageId))
 
   async function readSource(source: ImageSource): Promise<Buffer> {
     if ('base64' in source) return Buffer.from(source.base64, 'base64')
@@ -74,6 +82,8 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
   }
 
   function save(path: string, source: ImageSource): void {
+    if (saving.has(path) || existsSync(path)) return
+
     const saved = write(path, source)
     const forget = () => saving.delete(path)
     saving.set(path, saved)
@@ -82,10 +92,11 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
   }
 
   /** Gives the reference for the journal at once, so that the reply never waits for the scaling. */
-  function keep(sessionId: string, source: ImageSource) {
-    const imageId = randomUUID()
+  function keep(sessionId: string, source: ImageSource): ChunkBody<'image'> {
+    // A replayed history brings the same bytes again, and they need no second copy.
+    const imageId = 'base64' in source ? hashOf(source.base64) : randomUUID()
     save(pathOf(sessionId, imageId), source)
-    return { kind: 'image', imageId, ...('path' in source && source) } as const
+    return { kind: 'image', imageId, ...('path' in source && source) }
   }
 
   async function read({
@@ -94,7 +105,7 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
     path: sourcePath,
   }: Params<'agent.image'>): Promise<FileImage> {
     const path = pathOf(sessionId, imageId)
-    if (sourcePath && !saving.has(path) && !existsSync(path)) save(path, { path: sourcePath })
+    if (sourcePath) save(path, { path: sourcePath })
     await saving.get(path)
 
     const jpeg = await readFile(path).catch(() => {

@@ -1,17 +1,22 @@
+import { basename } from 'node:path'
+
 import { countOf } from '@farperch/protocol'
 
 import { pause, say, type Stage } from '../stage'
-import { callTool } from '../tools'
+import { callTool, listSwiftFiles } from '../tools'
 
 const FLOOD_LINES = 400_000
 const STORY_PARAGRAPHS = 30
 const BACKGROUND_MS = 3000
 
-export function showMarkdown(stage: Stage): Promise<void> {
+export async function showMarkdown(stage: Stage): Promise<void> {
+  const [path = ''] = await listSwiftFiles(stage)
+
   return say(
     stage,
     '## What a reply can hold',
     'Text can be **bold**, *italic*, ~~struck~~ or `code`, and can [link out](https://www.swift.org).',
+    `A path opens its file at its line: [${basename(path)}:3](<${path}:3>).`,
     '1. Lists count\n2. And they nest\n   - like this',
     '- [x] Read the forecast\n- [ ] Show the whole week',
     '> Raw <b>HTML</b> stays text, and ![an image](https://example.com/a.png) is never fetched.',

@@ -103,6 +103,8 @@ const knownChunkSchemas = [
     noticeId: v.optional(v.string()),
   }),
   chunkOf('usage', usageSchema.entries),
+  // Fetch it with `agent.image`. `path` is the file that it came from, if any.
+  chunkOf('image', { imageId: v.string(), path: v.optional(v.string()) }),
   chunkOf('title', { title: v.string() }),
   // A message of the user's that joined the running turn at this point.
   chunkOf('steer', { messageId: idSchema, text: v.string() }),

@@ -1,6 +1,7 @@
 import type { PlanEntry, SessionUpdate } from '@agentclientprotocol/sdk'
 import type { ChunkBody, PlanStep } from '@farperch/protocol'
 
+import { createToolImages, findImage, type KeepImage } from './images'
 import { createCompactions, translateNotice } from './notices'
 import { createProse, readContent } from './prose'
 import { createToolCalls } from './toolCalls'
@@ -15,10 +16,11 @@ const toPlanStep = ({ content, status }: PlanEntry): PlanStep => ({
 })
 
 /** Turns one chat's ACP updates into our chunks. */
-export function createTranslator() {
+export function createTranslator(keepImage: KeepImage) {
   const text = createProse('text')
   const thought = createProse('thought')
   const toolCalls = createToolCalls()
+  const toolImages = createToolImages(keepImage)
   const compactions = createCompactions()
 
   function interruptProse(): void {
@@ -44,15 +46,17 @@ export function createTranslator() {
     if (parentToolId) return translateSubAgent(update, parentToolId)
 
     switch (update.sessionUpdate) {
-      case 'agent_message_chunk':
-        return text.apply(update)
+      case 'agent_message_chunk': {
+        const image = findImage(update.content)
+        return image ? [keepImage(image)] : text.apply(update)
+      }
       case 'agent_thought_chunk':
         return thought.apply(update)
       case 'tool_call':
         interruptProse()
-        return toolCalls.apply(update)
+        return [...toolCalls.apply(update), ...toolImages.apply(update)]
       case 'tool_call_update':
-        return toolCalls.apply(update)
+        return [...toolCalls.apply(update), ...toolImages.apply(update)]
       case 'plan':
         return [{ kind: 'plan', steps: update.entries.map(toPlanStep) }]
       case 'session_info_update':
@@ -73,6 +77,7 @@ export function createTranslator() {
 
   function finishTurn(): ChunkBody[] {
     interruptProse()
+    toolImages.finishTurn()
     return [...toolCalls.finishTurn(), ...compactions.finishTurn()]
   }
 

@@ -11,3 +11,10 @@ test('a prompt that starts with code is titled by that code', () => {
 test.each(['🌊', '👩‍👩‍👧', '🇮🇸', 'e\u0301'])('%s counts as one character of a title', (character) => {
   expect(() => readOwnTitle(character.repeat(81))).toThrow('This one has 81.')
 })
+
+test.each([
+  ['Why?\n\nFrom Sources/Tide.swift:8:\n```\nlet a\n```', 'Why?'],
+  ['From Sources/Tide.swift:8:\n```\nlet a\n```', 'Tide.swift:8'],
+])('a prompt with a quote, %j, is titled %s', (text, title) => {
+  expect(toTitle(text)).toBe(title)
+})

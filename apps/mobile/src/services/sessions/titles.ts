@@ -1,5 +1,6 @@
 import { countCharacters, FarperchError, shorten } from '@farperch/protocol'
 
+import { labelOfQuote, splitQuotes } from '../code/quotes'
 import { toOneLine } from '../common/toOneLine'
 
 const MAX_TITLE_LENGTH = 80
@@ -7,7 +8,12 @@ const CODE_FENCE = /^```\w*$/m
 
 /** A title made from a prompt, or from an agent's words. Code that follows them is left out. */
 export function toTitle(text: string): string {
-  const firstPassage = text.split(CODE_FENCE).map(toOneLine).find(Boolean)
+  const { text: words, quotes } = splitQuotes(text)
+  const passages = [
+    ...words.split(CODE_FENCE),
+    ...quotes.map((quote) => quote.comment ?? labelOfQuote(quote)),
+  ]
+  const firstPassage = passages.map(toOneLine).find(Boolean)
   return shorten(firstPassage ?? '', MAX_TITLE_LENGTH)
 }
 

@@ -1,6 +1,7 @@
 import type { FileMention } from '@farperch/protocol'
-import { createContext, use } from 'react'
+import { createContext, memo, use } from 'react'
 import { Platform, StyleSheet, Text as NativeText } from 'react-native'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import { useNamedFile } from '../../../hooks/code/useNamedFile'
 import { useAction } from '../../../hooks/common/useAction'
@@ -74,9 +75,12 @@ function RunView({ run }: { run: Run }) {
   return named ? <FileName run={run} file={named} links={links} /> : <RunText run={run} />
 }
 
+/** Each chunk reads its paragraph's runs anew, yet changes only the last of them. */
+const MemoizedRun = memo(RunView, (before, after) => shallow(before.run, after.run))
+
 /** Styled words. They go inside a Text, and take its size. */
 export function Runs({ runs }: { runs: Run[] }) {
-  return runs.map((run, index) => <RunView key={index} run={run} />)
+  return runs.map((run, index) => <MemoizedRun key={index} run={run} />)
 }
 
 const styles = StyleSheet.create({

@@ -45,14 +45,18 @@ export function plainTextOf(block: MarkdownBlock): string {
   return 'text' in block ? block.text : joinRuns(listRuns(block))
 }
 
-function markerOf({ type, startsHere, number }: Container): string {
-  if (type === 'quote' || !startsHere) return '    '
+function markerOf({ type, startsHere, number, isChecked }: Container): string {
+  if (type === 'quote') return '> '
+  if (!startsHere) return '    '
+  if (isChecked !== undefined) return isChecked ? '[x] ' : '[ ] '
 
   return number === undefined ? '• ' : `${number}. `
 }
 
 export function toPlainText(blocks: MarkdownBlock[]): string {
-  return blocks
-    .map((block) => block.containers.map(markerOf).join('') + plainTextOf(block))
-    .join('\n\n')
+  const passages = blocks.map((block) => {
+    const gap = block.containers.some(({ type }) => type === 'item') ? '\n' : '\n\n'
+    return gap + block.containers.map(markerOf).join('') + plainTextOf(block)
+  })
+  return passages.join('').replace(/^\n+/, '')
 }
