@@ -3,6 +3,7 @@ import { realpathSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
+import { createReplyImages } from '@farperch/bridge/src/agents/replyImages'
 import { createFileFeature } from '@farperch/bridge/src/files/fileFeature'
 import { createProjectFeature } from '@farperch/bridge/src/projects/projectFeature'
 import { createProcesses } from '@farperch/bridge/src/system/processes'
@@ -35,7 +36,10 @@ export function createProjectScript() {
   afterTest(() => rmSync(HOME, { recursive: true, force: true }))
 
   const roots = createRoots([ROOT])
+  const imagePath = (sessionId: string, imageId: string) => join(HOME, sessionId, imageId)
+  const images = createReplyImages({ roots, sessionFolders: { imagePath } })
   const handlers = {
+    ...trackCalls({ 'agent.image': images.read }),
     ...trackCalls(createFileFeature({ roots }).handlers),
     ...trackCalls(
       createProjectFeature({ homeFolder: HOME, roots, processes: createProcesses() }).handlers,
