@@ -22,7 +22,7 @@ export function ReadOnlyBar({ agentLabel }: { agentLabel: string }) {
         maxFontSizeMultiplier={maxTextScales.tight}
         style={styles.words}
       >
-        {`Read-only, as ${agentLabel} may edit without asking.`}
+        {`Read-only. Once allowed, ${agentLabel} may edit without asking.`}
       </Text>
       <TextButton label="Allow edits" onPress={() => choose.run('mode', editMode)} />
     </View>
