@@ -146,8 +146,9 @@ function explain(
 
 /** Takes Codex's permissions out of the input, if they are in a form that we can put into words. */
 function splitInput(rawInput: unknown): { input: Input; permissions: Permissions } {
-  if (!v.is(inputSchema, rawInput))
+  if (!v.is(inputSchema, rawInput)) {
     return { input: rawInput ? { input: rawInput } : {}, permissions: {} }
+  }
 
   const { permissions: alone, additionalPermissions: withCommand, ...input } = rawInput
   const permissions = withCommand ?? alone

@@ -6,8 +6,9 @@ const OWN_MESSAGE = /^(Info|Warning|Error): (\S+\s[\s\S]+)$/
 const REPLY_UPDATES = ['agent_message_chunk', 'agent_thought_chunk', 'tool_call']
 
 function readOwnMessage(update: SessionUpdate) {
-  if (update.sessionUpdate !== 'agent_message_chunk' || update.content.type !== 'text')
+  if (update.sessionUpdate !== 'agent_message_chunk' || update.content.type !== 'text') {
     return undefined
+  }
 
   const [, label, title] = OWN_MESSAGE.exec(update.content.text) ?? []
   return label && title ? { severity: label.toLowerCase(), title } : undefined

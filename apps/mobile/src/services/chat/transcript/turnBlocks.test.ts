@@ -1,3 +1,4 @@
+import { fc } from '../../../../../../test/support/properties'
 import {
   approvalChunk,
   END_CHUNK,
@@ -5,7 +6,6 @@ import {
   textChunk,
   toolChunk,
 } from '../../../../../../test/support/replies'
-import { fc } from '../../../../../../test/support/properties'
 import { readProse } from '../../../db/readProse'
 import { FULL_TEXT_LENGTH } from '../applyChunk'
 import { createTurnReader } from './turnBlocks'
