@@ -1,6 +1,7 @@
 import type { Statement } from '../device/database'
 import type { Part, Turn } from '../types/chat'
 import { foldForSearch } from './foldForSearch'
+import { listChangedPositions } from './partList'
 import { readProse } from './readProse'
 import { sql } from './sql'
 
@@ -14,10 +15,8 @@ export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
   // Folding a long reply several times a second would be wasted, so it waits until the reply rests.
   const text = status === 'streaming' ? '' : readProse(parts)
 
-  const savePart = (part: Part, position: number) =>
-    part === savedParts[position]
-      ? []
-      : [sql`REPLACE INTO parts VALUES (${id}, ${position}, ${JSON.stringify(part)})`]
+  const savePart = (position: number) =>
+    sql`REPLACE INTO parts VALUES (${id}, ${position}, ${JSON.stringify(parts[position])})`
 
   return [
     sql`UPDATE messages
@@ -25,7 +24,7 @@ export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
         failure = ${failure && JSON.stringify(failure)},
         text = ${text}, searchText = ${foldForSearch(text)}
       WHERE id = ${id}`,
-    ...parts.flatMap(savePart),
+    ...listChangedPositions(savedParts, parts).map(savePart),
   ]
 }
 

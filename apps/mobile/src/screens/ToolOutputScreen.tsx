@@ -11,7 +11,7 @@ import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { usePart } from '../hooks/chat/usePart'
 import { useFindInFile } from '../hooks/projects/useFindInFile'
-import { toolKey } from '../services/chat/partList'
+import { toolKey } from '../db/partList'
 import { readOutput } from '../services/chat/transcript/toolOutput'
 import { openDocument } from '../services/projects/viewer/codeDocument'
 

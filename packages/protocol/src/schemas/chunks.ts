@@ -65,6 +65,8 @@ const knownChunkSchemas = [
     toolId: v.string(),
     text: v.string(),
     omittedBefore: v.optional(countSchema),
+    /** The output starts over with this text. */
+    replaces: v.optional(v.boolean()),
   }),
   // Replaces the turn's plan.
   chunkOf('plan', { steps: v.array(planStepSchema) }),

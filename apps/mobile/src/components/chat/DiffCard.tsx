@@ -4,7 +4,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { requestKey, toolKey } from '../../services/chat/partList'
+import { requestKey, toolKey } from '../../db/partList'
 import { type DiffRow, listDiffRows } from '../../services/code/diffRows'
 import { centered, colors, row, space } from '../../theme'
 import type { ApprovalPart, ToolPart } from '../../types/chat'

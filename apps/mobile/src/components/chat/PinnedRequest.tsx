@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 
 import { useWaitingRequest } from '../../hooks/chat/useWaitingRequest'
-import { requestKey } from '../../services/chat/partList'
+import { requestKey } from '../../db/partList'
 import { countChanges, titleApproval } from '../../services/chat/transcript/stepWords'
 import type { ApprovalPart } from '../../types/chat'
 import { DiffCounts } from '../code/DiffCounts'

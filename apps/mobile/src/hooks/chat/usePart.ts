@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
 
-import { findPart } from '../../services/chat/partList'
+import { findPart } from '../../db/partList'
 import type { Part } from '../../types/chat'
 import { useMac } from '../common/useMac'
 

@@ -42,6 +42,27 @@ test('a cut in the output is marked', () => {
   expect(tool.output).toBe('\n⋯ 9,000 characters left out ⋯\nend')
 })
 
+test('an output can start over', () => {
+  const output = (text, replaces?) => ({ kind: 'output', toolId: 'tool', text, replaces })
+
+  expect(replyTo([toolChunk(), output('Working'), output('Done', true)]).parts[0].output).toBe(
+    'Done',
+  )
+})
+
+test('a notice replaces the one with its id, and no other', () => {
+  const notice = (text, noticeId?) => ({ kind: 'notice', text, noticeId })
+
+  const { parts } = replyTo([
+    notice('Compacting', 'a'),
+    notice('One'),
+    notice('Two'),
+    notice('Compacted', 'a'),
+  ])
+
+  expect(parts.map(({ text }) => text)).toEqual(['Compacted', 'One', 'Two'])
+})
+
 test('a new plan replaces the old one', () => {
   const planOf = (status) => ({ kind: 'plan', steps: [{ text: 'Read', status }] })
 

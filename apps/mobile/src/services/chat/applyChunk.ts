@@ -9,7 +9,7 @@ import {
   replaceLastPart,
   requestKey,
   toolKey,
-} from './partList'
+} from '../../db/partList'
 import { markCut } from './transcript/toolOutput'
 
 export const NEW_REPLY: Reply = {
@@ -44,11 +44,15 @@ function addProse(parts: Part[], { kind, text }: ChunkBody<'text' | 'thought'>):
     : putPart(parts, { kind, text: words })
 }
 
-function addOutput(parts: Part[], { toolId, text, omittedBefore }: ChunkBody<'output'>): Part[] {
+function addOutput(
+  parts: Part[],
+  { toolId, text, omittedBefore, replaces }: ChunkBody<'output'>,
+): Part[] {
   const tool = findTool(parts, toolId)
-  const cutMark = omittedBefore ? markCut(omittedBefore) : ''
+  if (!tool) return parts
 
-  return tool ? putPart(parts, { ...tool, output: tool.output + cutMark + text }) : parts
+  const cutMark = omittedBefore ? markCut(omittedBefore) : ''
+  return putPart(parts, { ...tool, output: (replaces ? '' : tool.output) + cutMark + text })
 }
 
 function resolveRequest(parts: Part[], { requestId, answer }: ChunkBody<'resolved'>): Part[] {

@@ -1,10 +1,10 @@
 import { isOpenText, type Part } from '../../../types/chat'
-import { listChangedPositions } from '../partList'
+import { listChangedPositions } from '../../../db/partList'
 import type { Block } from './blocks'
 import { isStepPart } from './steps'
 
 /** Keeps a chunk's cost, and the height of an opened row, the same however many steps there are. */
-export const MAX_PASSAGE_STEPS = 50
+const MAX_PASSAGE_STEPS = 50
 
 /** Parts that are read together: a stretch of prose, a run of steps, or any other one part. */
 interface Passage {
@@ -24,7 +24,10 @@ function findEnd(parts: Part[], start: number): number {
   return end
 }
 
-/** Turns each version of a reply's parts into blocks, reading only the passages that changed. */
+/**
+ * Turns each version of a reply's parts into blocks, reading only the passages that changed.
+ * The list that it gives is reused by the next call, so copy it to keep it.
+ */
 export function createPassageReader(
   readPassage: (parts: Part[], start: number, end: number) => Block[],
 ) {
@@ -46,10 +49,10 @@ export function createPassageReader(
 
     const later = passages.splice(passages.findLastIndex(({ end }) => end < firstChanged) + 1)
     const intact = new Map(later.filter(isIntact).map((passage) => [passage.start, passage]))
-    const kept = last.blocks.slice(0, later[0]?.firstBlock)
+    let firstBlock = later[0]?.firstBlock ?? 0
+    last.blocks.length = firstBlock
 
     const added: Block[][] = []
-    let firstBlock = kept.length
     for (let start = later[0]?.start ?? 0; start < parts.length;) {
       const passage = intact.get(start) ?? read(parts, start)
       passages.push({ ...passage, firstBlock })
@@ -58,7 +61,7 @@ export function createPassageReader(
       start = passage.end
     }
 
-    last = { parts, blocks: kept.concat(...added) }
+    last = { parts, blocks: last.blocks.concat(...added) }
     return last.blocks
   }
 }

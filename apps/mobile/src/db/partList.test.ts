@@ -1,4 +1,4 @@
-import { replyTo, toolChunk } from '../../../../../test/support/replies'
+import { replyTo, toolChunk } from '../../../../test/support/replies'
 import { findPart, listChangedPositions, toolKey } from './partList'
 
 const call = (toolId) => toolChunk({ toolId })

@@ -1,6 +1,6 @@
 // A reply can have 10,000 parts, so no chunk may cost a scan of them. Each version of a reply's
 // parts is a plain array, and the versions share an index that is kept here.
-import type { Part, RequestPart } from '../../types/chat'
+import type { Part, RequestPart } from '../types/chat'
 
 interface Index {
   positionsByKey: Map<string, number>
