@@ -53,7 +53,7 @@ function write(parts: Part[], part: Part, position: number): Part[] {
   const isNew = position === parts.length
   if (isNew) addToIndex(index, part, position)
 
-  const next = isNew ? parts.concat(part) : parts.slice()
+  const next = isNew ? parts.concat([part]) : parts.slice()
   next[position] = part
   versions.set(next, { index, writeCount: index.writes.push(position) })
   return next
