@@ -59,7 +59,10 @@ async function walkChat({ tap, check, send, control }: Walk) {
   await send('edit line 8 of TideTable.swift')
   await check('Needs your approval')
   await tap('Allow once')
-  await check('1 file edited')
+  await check('1 file changed')
+  await tap('Undo')
+  await check('Will be restored')
+  await tap('Close')
 }
 
 async function walkSessions({ tap, check, control }: Walk) {
@@ -99,7 +102,13 @@ async function walkFiles({ tap, check, control }: Walk) {
   await tap(/^Changes/, 'radio')
   await check('TideTable.swift')
   await tap(/^TideTable.swift, modified/)
-  await check(/modified \+/)
+  await check(/Tap a line to comment/)
+  await tap(/^added:/)
+  await control(/^Comment on line/, 'textbox').fill('Why?')
+  await check('Send 1 comment')
+  await tap('Send 1 comment')
+  await check('Send to which chat?')
+  await tap(/^Delete the comment on TideTable/)
   await tap('Back')
 }
 

@@ -1,6 +1,6 @@
 import { openPairedPreview } from './preview'
 
-test('an edit asked for from the viewer can be read in Changes', async () => {
+test('an edit asked for from the viewer can be reviewed', async () => {
   const { tap, control } = await openPairedPreview()
   await tap('Projects', 'tab')
   await tap(/^Tides/)
@@ -11,9 +11,8 @@ test('an edit asked for from the viewer can be read in Changes', async () => {
   await tap('Ask about lines 8–10')
   await tap('Send')
   await tap('Allow once')
-  await tap(/See changes$/)
 
-  await tap(/^TideTable.swift, modified/)
+  await tap('Review')
 
   expect(await control(/^added:/).textContent()).toContain('//')
 })

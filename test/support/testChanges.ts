@@ -29,7 +29,7 @@ export async function openTestChanges(context: GitContext, folder: string) {
     await work()
     workingIds.delete(turnId)
 
-    const chunks = await finish()
+    const chunks = await finish('complete')
     const files = chunks.flatMap((chunk) => (chunk.kind === 'changes' ? chunk.files : []))
     return { turnId, note, chunks, files }
   }

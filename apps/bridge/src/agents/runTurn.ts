@@ -42,7 +42,7 @@ export interface TurnWatch {
   /** Goes to the agent after the user's own words. */
   note?: string
   /** Called once, however the turn ends. Its chunks come before `end`. It must not reject. */
-  finish: () => Promise<ChunkBody[]>
+  finish: (status: Ending['status']) => Promise<ChunkBody[]>
 }
 
 interface Work {
@@ -143,7 +143,7 @@ export function runTurn(work: Work) {
 
     const ending = isStopped ? STOPPED : outcome
     isEnding = true
-    const lastChunks = (await (await watching)?.finish()) ?? []
+    const lastChunks = (await (await watching)?.finish(ending.status)) ?? []
     lastChunks.forEach(turn.append)
 
     work.beforeEnd()

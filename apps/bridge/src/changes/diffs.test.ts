@@ -127,6 +127,16 @@ test('the new file’s text comes with the diff when it is asked for', async () 
   expect((await diff('file', { withText: true })).newText).toBe('new\n')
 })
 
+test('a conflict shows its markers', async () => {
+  const { git, commit, diff } = await startWithEdit('old\n', 'ours\n')
+  commit({})
+  git('switch', '--create', 'side', 'HEAD^')
+  commit({ file: 'theirs\n' })
+  expect(() => git('merge', 'main')).toThrow()
+
+  expect(asText(await diff('file'))).toContain('+=======')
+})
+
 test('a binary file says that it is one', async () => {
   const { diff } = await startWithEdit(Buffer.from([0, 1]), Buffer.from([0, 2]))
 

@@ -1,7 +1,14 @@
 import { readdirSync, type Stats } from 'node:fs'
 import { basename, dirname, join } from 'node:path'
 
-import { ignoreRefusal, inspect, listParents, readWorkingFile, versionOf } from '../workingFiles'
+import {
+  ignoreRefusal,
+  inspect,
+  listParents,
+  MAX_FILE_BYTES,
+  readWorkingFile,
+  versionOf,
+} from '../workingFiles'
 
 export interface FileCopy {
   kind: 'file' | 'symlink'
@@ -14,6 +21,9 @@ export type FileState = FileCopy | { kind: 'absent' } | { kind: 'unknown' }
 
 export const ABSENT: FileState = { kind: 'absent' }
 export const UNKNOWN: FileState = { kind: 'unknown' }
+
+const MAX_SNAPSHOT_BYTES = 64 * 1024 * 1024
+const MAX_SNAPSHOT_FILES = 10_000
 
 const PERMISSION_BITS = 0o777
 const OWNER_MAY_RUN = 0o100
@@ -31,6 +41,21 @@ export function isSameState(one: FileState, other: FileState): boolean {
     isExecutable(one) === isExecutable(other) &&
     one.bytes.equals(other.bytes)
   )
+}
+
+/** Says, for one file after another, whether a snapshot still has room for it. */
+export function createBudget(): (size?: number) => boolean {
+  let bytesLeft = MAX_SNAPSHOT_BYTES
+  let filesLeft = MAX_SNAPSHOT_FILES
+
+  return (size) => {
+    if (size === undefined) return true
+    if (size > Math.min(bytesLeft, MAX_FILE_BYTES) || filesLeft === 0) return false
+
+    bytesLeft -= size
+    filesLeft -= 1
+    return true
+  }
 }
 
 function isSpelledSoOnDisk(folder: string, name: string): boolean {

@@ -1,21 +1,13 @@
-import { rm } from 'node:fs/promises'
-import { join } from 'node:path'
-
-import { makeOwnerOnlyFolder } from '../../storage/ownerOnly'
 import { listNamesBetween } from '../comparison'
-import { parseList, type Status } from '../gitOutput'
+import type { Status } from '../gitOutput'
 import type { Repository } from '../repository'
 import { describeUntracked, listEditedSubmodules, runStatus } from '../uncommitted'
-import { listParents, MAX_FILE_BYTES } from '../workingFiles'
-import { ABSENT, type FileState, findFiles, isSameState, UNKNOWN } from './fileStates'
+import { inspect, listParents } from '../workingFiles'
+import { readCommitted } from './committedFiles'
+import { ABSENT, createBudget, type FileState, findFiles, isSameState, UNKNOWN } from './fileStates'
 
-const MAX_SNAPSHOT_BYTES = 64 * 1024 * 1024
-const MAX_SNAPSHOT_FILES = 10_000
-
-/** Names go on git's command line, which holds 1 MB on macOS. */
-const NAMES_PER_COMMAND = 500
-const TREE_ENTRY = /^(\d+) (\w+) (\w+) +(\S+)\t(.+)$/s
-const FILTERED_NAME = /([^\0]+)\0filter\0([^\0]*)\0/gy
+/** Some disks round a file's times down by this much. */
+const FILE_TIME_SLACK_MS = 2000
 
 /** A project at one moment: HEAD, and the raw bytes of each file that differs from it. */
 export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>
@@ -24,21 +16,6 @@ export interface FileEdit {
   name: string
   before: FileState
   after: FileState
-}
-
-/** Says, for one file after another, whether a snapshot still has room for it. */
-function createBudget(): (size?: number) => boolean {
-  let bytesLeft = MAX_SNAPSHOT_BYTES
-  let filesLeft = MAX_SNAPSHOT_FILES
-
-  return (size) => {
-    if (size === undefined) return true
-    if (size > Math.min(bytesLeft, MAX_FILE_BYTES) || filesLeft === 0) return false
-
-    bytesLeft -= size
-    filesLeft -= 1
-    return true
-  }
 }
 
 function listDirtyNames(folder: string, { changed, conflicted, untracked }: Status): string[] {
@@ -79,70 +56,23 @@ export async function takeSnapshot(repository: Repository) {
   }
 }
 
-async function listTreeEntries({ git }: Repository, commitId: string, names: string[]) {
-  const lines: string[] = []
-  for (let start = 0; start < names.length; start += NAMES_PER_COMMAND) {
-    const batch = names.slice(start, start + NAMES_PER_COMMAND)
-    lines.push(...parseList(await git('ls-tree', '--long', '-z', commitId, '--', ...batch)))
-  }
-
-  return lines.flatMap((line) => {
-    const [, mode, type, id, size, name = ''] = TREE_ENTRY.exec(line) ?? []
-    return type === 'tree' ? [] : [{ mode, isFile: type === 'blob', id, size: Number(size), name }]
-  })
-}
-
-/** What a filter such as Git LFS makes of a file is unknown, because the bridge runs no filter. */
-async function listFiltered({ run }: Repository, names: string[]): Promise<Set<string>> {
-  const input = names.map((name) => `${name}\0`).join('')
-  const { stdout } = await run(['check-attr', '--stdin', '-z', 'filter'], { input })
-
-  const answers = [...stdout.toString().matchAll(FILTERED_NAME)]
-  const filtered = answers.filter(([, , value]) => value !== 'unspecified' && value !== 'unset')
-  return new Set(filtered.map(([, name = '']) => name))
-}
-
 /**
- * Those of the files that a commit holds. They are checked out into a scratch folder, through an
- * index of their own, so that they get the line endings that they had on disk.
+ * If a file with no copy, such as an ignored `.env`, has vanished, an old file under a new name may
+ * be that one. Deleting it would lose it, so it does not count as new.
  */
-async function readCommitted(
-  repository: Repository,
-  commitId: string,
-  names: string[],
-  scratchFolder: string,
-): Promise<Map<string, FileState>> {
-  const { run, prefix } = repository
-  const entries = await listTreeEntries(repository, commitId, names)
-  const states = new Map(entries.map(({ name }) => [name, UNKNOWN]))
-  if (entries.length === 0) return states
+function spareMovedFiles(folder: string, snapshot: Snapshot, edits: FileEdit[]): FileEdit[] {
+  const removals = edits.filter(({ after }) => after === ABSENT)
+  const hasLostFile =
+    removals.some(({ before }) => before === UNKNOWN) ||
+    [...snapshot.unseenNames].some((name) => !inspect(folder, name))
+  if (!hasLostFile) return edits
 
-  const hasRoom = createBudget()
-  const filtered = await listFiltered(repository, [...states.keys()])
-  const wanted = entries.filter(
-    ({ isFile, name, size }) => isFile && !filtered.has(name) && hasRoom(size),
-  )
-  const input = wanted
-    .map(({ mode, id, name }) => `${mode} ${id}\t${join(prefix, name)}\0`)
-    .join('')
-  const env = { GIT_INDEX_FILE: join(scratchFolder, 'index') }
-  const checkout = join(scratchFolder, 'files')
+  const mayBeLostFile = ({ name, before, after }: FileEdit) =>
+    before === ABSENT &&
+    (inspect(folder, name)?.mtimeMs ?? Infinity) < snapshot.takenAt &&
+    !removals.some((removal) => isSameState(removal.before, after))
 
-  makeOwnerOnlyFolder(scratchFolder)
-  try {
-    // A split or a sparse index would write a part of itself into the repository.
-    const plainIndex = ['-c', 'core.splitIndex=false', '-c', 'index.sparse=false']
-    await run([...plainIndex, 'update-index', '-z', '--index-info'], { input, env })
-    await run([...plainIndex, 'checkout-index', '--all', `--prefix=${checkout}/`], { env })
-
-    const wantedNames = wanted.map(({ name }) => name)
-    for (const { name, info, read } of findFiles(join(checkout, prefix), wantedNames)) {
-      if (info) states.set(name, read())
-    }
-    return states
-  } finally {
-    await rm(scratchFolder, { recursive: true, force: true })
-  }
+  return edits.map((edit) => (mayBeLostFile(edit) ? { ...edit, before: UNKNOWN } : edit))
 }
 
 /** Each file that is no longer as the snapshot found it, and the branch that the project is on now. */
@@ -179,7 +109,7 @@ export async function listEditsSince(
 
     // A change to `.gitignore` brings files into view that the turn never touched.
     const cameIntoView = !findBefore(name) && wasUnseen(name)
-    if (cameIntoView && (info?.ctimeMs ?? 0) < snapshot.takenAt) continue
+    if (cameIntoView && (info?.ctimeMs ?? 0) < snapshot.takenAt - FILE_TIME_SLACK_MS) continue
 
     const before = findBefore(name) ?? (cameIntoView ? UNKNOWN : ABSENT)
     const after = hasRoom(info?.size) ? read() : UNKNOWN
@@ -191,5 +121,5 @@ export async function listEditsSince(
 
     edits.set(name, { name, before: UNKNOWN, after: UNKNOWN })
   }
-  return { branch: status.branch, edits: [...edits.values()] }
+  return { branch: status.branch, edits: spareMovedFiles(folder, snapshot, [...edits.values()]) }
 }

@@ -101,9 +101,12 @@ export function createTurnRecorder(context: GitContext, store: TurnStore) {
         (each) => each.sessionId === turn.sessionId && each.isUndone !== each.agentThinksUndone,
       )
 
-    async function finish(): Promise<ChunkBody[]> {
+    async function finish(status: ChunkBody<'end'>['status']): Promise<ChunkBody[]> {
+      // The prompt of a stopped or failed turn may never have been read, so its note is sent again.
+      const heard = status === 'complete' ? news : []
+
       try {
-        for (const { turnId, isUndone } of news) {
+        for (const { turnId, isUndone } of heard) {
           await store.save({ ...store.get(turnId), agentThinksUndone: isUndone })
         }
         return await record(turn, await snapshot)

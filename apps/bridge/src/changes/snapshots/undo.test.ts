@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto'
-import { chmodSync, existsSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs'
+import {
+  chmodSync,
+  existsSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+} from 'node:fs'
 
 import { fc } from '../../../../../test/support/properties'
 import {
@@ -106,6 +114,26 @@ test('an ignored file that the turn exposed and edited is named as not restored'
   expect((await undo(turnId)).files).toContainEqual({ path: at('.env'), action: 'skip' })
 })
 
+test('an ignored file that the turn moved into view is not deleted', async () => {
+  const { commit, turn, undo, at } = await startCommitted()
+  commit({ '.gitignore': 'Kit/.env\n', 'Kit/.env': 'KEY=1\n' })
+  const { turnId } = await turn(() => renameSync(at('Kit'), at('Harbor')))
+
+  await undo(turnId)
+
+  expect(readAllFiles(at('Harbor'))).toEqual({ '.env': 'KEY=1\n' })
+})
+
+test('a turn from before the first commit can be undone', async () => {
+  const { write, commit, turn, undo, at } = await openTestProject()
+  write({ mine: 'mine\n' })
+  const { turnId } = await turn(() => commit({ mine: 'the agent’s\n', made: 'new\n' }))
+
+  await undo(turnId)
+
+  expect(readAllFiles(at('.'))).toEqual({ mine: 'mine\n' })
+})
+
 test('a file that the turn edited and then ignored is restored', async () => {
   const { write, turn, undo, read } = await startCommitted()
   write({ notes: 'mine\n' })
@@ -191,6 +219,15 @@ describe('the agent', () => {
 
     expect((await turn(idle)).note).toMatch(/undid .* "made", "tide"/)
     expect((await turn(idle)).note).toBeUndefined()
+  })
+
+  test('is told again if that prompt failed', async () => {
+    const { undo, turn, snapshots, sessionId, at, turnId } = await startAfterTurn()
+    await undo(turnId)
+    const failing = await snapshots.watchTurn({ sessionId, turnId: randomUUID(), folder: at('.') })
+    await failing.finish('failed')
+
+    expect((await turn(idle)).note).toMatch(/undid/)
   })
 
   test('is told nothing of an undo that was itself undone', async () => {

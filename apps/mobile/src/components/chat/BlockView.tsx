@@ -1,12 +1,12 @@
 import type { Block } from '../../services/chat/transcript/blocks'
 import { AnsweredQuestion } from './AnsweredQuestion'
-import { EditsRow } from './EditsRow'
 import { FailureCard } from './FailureCard'
 import { PromptView, ProseView } from './MessageView'
 import { NoticeLine } from './NoticeLine'
 import { PlanCard } from './PlanCard'
 import { ProgressLine, StatusLine } from './StatusLine'
 import { Steps } from './Steps'
+import { TurnEdits } from './TurnEdits'
 
 interface Props {
   block: Block
@@ -30,7 +30,7 @@ export function BlockView({ block, onLongPress }: Props) {
     case 'progress':
       return <ProgressLine doing={block.doing} since={block.since} />
     case 'edits':
-      return <EditsRow fileCount={block.fileCount} />
+      return <TurnEdits block={block} />
     case 'outcome':
       return <StatusLine tone="faint" text={block.text} />
     case 'failure':

@@ -12,7 +12,15 @@ export type BlockContent =
   | { kind: 'question'; question: QuestionPart }
   | ChunkBody<'plan' | 'notice'>
   | { kind: 'progress'; doing: string; since: number }
-  | { kind: 'edits'; fileCount: number }
+  | {
+      kind: 'edits'
+      /** The files that the agent said it edited. */
+      reportedPaths: string[]
+      /** What the bridge saw change on disk. Absent where it took no snapshot. */
+      changes?: ChunkBody<'changes'>
+      isLastTurn: boolean
+      startedAt: number
+    }
   | { kind: 'outcome'; text: string }
   | { kind: 'failure'; failure: NonNullable<Reply['failure']>; canRetry: boolean }
 

@@ -36,8 +36,11 @@ export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolea
   if (isLive(reply)) return [{ kind: 'progress', doing: describeProgress(reply), since: createdAt }]
 
   const blocks: BlockContent[] = []
-  const fileCount = new Set(reply.parts.flatMap(listEditedPaths)).size
-  if (fileCount > 0) blocks.push({ kind: 'edits', fileCount })
+  const reportedPaths = [...new Set(reply.parts.flatMap(listEditedPaths))]
+  const changes = reply.parts.findLast((part) => part.kind === 'changes')
+  if (changes || reportedPaths.length > 0) {
+    blocks.push({ kind: 'edits', reportedPaths, changes, isLastTurn, startedAt: createdAt })
+  }
 
   if (reply.failure) blocks.push({ kind: 'failure', failure: reply.failure, canRetry: isLastTurn })
   else if (reply.status === 'stopped') blocks.push({ kind: 'outcome', text: 'Stopped' })

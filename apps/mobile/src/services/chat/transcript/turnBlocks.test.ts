@@ -53,7 +53,7 @@ test('a turn ends with the count of files that were really edited', () => {
     END_CHUNK,
   )
 
-  expect(blocks.at(-1)).toMatchObject({ kind: 'edits', fileCount: 1 })
+  expect(blocks.at(-1)).toMatchObject({ kind: 'edits', reportedPaths: { length: 1 } })
 })
 
 test.each([
