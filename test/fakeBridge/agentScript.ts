@@ -16,7 +16,7 @@ interface FakeTurn {
   chunks: Chunk[]
 }
 
-/** Keeps turns as the real bridge does. The test speaks for the agent. */
+/** Replays the chunks that a test scripts. The queue and late work need `startRealChat`. */
 export function createAgentScript(emit: Emit) {
   const agents: Agent[] = AGENT_IDS.map((id) => ({
     id,
@@ -66,6 +66,9 @@ export function createAgentScript(emit: Emit) {
     'agent.choose': ({ turnId, requestId, ...answer }) =>
       sendIfKnown(turnId, { kind: 'resolved', requestId, answer }),
     'agent.forget': () => ({}),
+    'agent.openTurns': () => ({ turnIds: [] }),
+    'agent.acknowledge': () => ({}),
+    'queue.watch': () => ({}),
   }
 
   return {

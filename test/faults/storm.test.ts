@@ -4,7 +4,7 @@ import { captureErrors } from '../support/captureErrors'
 import { isRunning } from '../support/isRunning'
 import { fc } from '../support/properties'
 import { until } from '../support/until'
-import { SEEDS, startStorm, WHOLE_TEXT } from './storm'
+import { RESULT_COUNT, SEEDS, startStorm, WHOLE_TEXT } from './storm'
 
 const AT_THE_PHONE = ['cutLink', 'stallLink', 'slowLink', 'failWrites', 'killApp']
 
@@ -31,18 +31,20 @@ const phoneFaults = ({ phones }) =>
 const everyFault = (storm) => [...phoneFaults(storm), storm.killAgent, storm.bridge.killAndRestart]
 
 describe.each(SEEDS)('with seed %i', (seed) => {
-  test('faults at the phone and on the link cost no reply or log a single line', async () => {
+  test('faults at the phone and on the connection lose no queued message and no line', async () => {
     const { results } = await weather(seed, phoneFaults)
 
-    expect(results).toEqual(Array(11).fill({ isWhole: true, text: WHOLE_TEXT }))
+    expect(results).toEqual(
+      Array(RESULT_COUNT).fill({ isInOrder: true, isWhole: true, text: WHOLE_TEXT }),
+    )
   })
 
   test('when the agent and the bridge die too, each result is whole or has failed part-way', async () => {
     const { results } = await weather(seed, everyFault)
 
-    const isTrue = ({ isWhole, text }) =>
-      isWhole ? text === WHOLE_TEXT : WHOLE_TEXT.startsWith(text)
-    expect(results.filter(isTrue)).toHaveLength(11)
+    const isTrue = ({ isInOrder, isWhole, text }) =>
+      isInOrder && (isWhole ? text === WHOLE_TEXT : WHOLE_TEXT.startsWith(text))
+    expect(results.filter(isTrue)).toHaveLength(RESULT_COUNT)
   })
 
   test('no prompt runs twice', async () => {

@@ -17,6 +17,7 @@ import { startFragilePhone } from './fragilePhone'
 export const SEEDS = Array.from({ length: Number(process.env.STORMS ?? 3) }, (_, index) => index + 1)
 
 const CHATS_ON_EACH_PHONE = 5
+const PROMPTS_IN_EACH_CHAT = 3
 const STEPS = Array.from({ length: 60 }, (_, index) => `step ${index + 1}`)
 const BUILD = {
   action: 'build',
@@ -26,51 +27,84 @@ const BUILD = {
 } as const
 const BUILD_SCRIPT = `echo $$ > build.pid; for n in $(seq ${STEPS.length}); do echo "step $n"; sleep 0.03; done`
 
+/** Every reply of both phones, and the build's log. */
+export const RESULT_COUNT = 2 * CHATS_ON_EACH_PHONE * PROMPTS_IN_EACH_CHAT + 1
 export const WHOLE_TEXT = STEPS.map((step) => `${step}\n`).join('')
 
 type Phone = Awaited<ReturnType<typeof startFragilePhone>>
+
+/** The first step does nothing but say which prompt this is. Queued prompts go faster than the first. */
+function writePrompt(sessionId: string, position: number): string {
+  const pause = position === 0 ? 30 : 5
+  return script(
+    { stdout: `${sessionId} ${position}\n` },
+    ...STEPS.flatMap((step) => [{ say: `${step}\n` }, { pause }]),
+  )
+}
+
+const readPosition = (promptText: string) => Number(/ (\d+)/.exec(promptText)?.[1])
 
 async function startChats(phone: Phone): Promise<void> {
   const { sessions } = phone.mac()
   for (let count = 0; count < CHATS_ON_EACH_PHONE; count += 1) {
     await sessions.startNew()
-    // The first step does nothing but make this prompt unlike the others.
-    const mark = { stdout: `${sessions.store.getState().current.id}\n` }
-    await chatOn(phone.mac()).send(
-      script(mark, ...STEPS.flatMap((step) => [{ say: `${step}\n` }, { pause: 30 }])),
-    )
+    for (let position = 0; position < PROMPTS_IN_EACH_CHAT; position += 1) {
+      await chatOn(phone.mac()).send(writePrompt(sessions.store.getState().current.id, position))
+    }
+  }
+}
+
+/** Does what the user would with a queue that waits for them: sends its first message. */
+async function resumeQueues(phone: Phone): Promise<void> {
+  const { queue, activityStore } = phone.mac().chat
+  const { messages } = queue.store.getState()
+
+  for (const message of messages) {
+    const isFirst = message === messages.find(({ sessionId }) => sessionId === message.sessionId)
+    if (!isFirst || message.sessionId in activityStore.getState().bySession) continue
+
+    if (message.status === 'paused') await queue.sendNow(message)
+    if (message.status === 'unsent') await queue.retry(message)
   }
 }
 
 /** What the phone has on disk, once none of it is still working. */
 async function readWhenSettled(phone: Phone) {
-  const { macId, connection, connectionStore, sessions } = phone.mac()
+  const { macId, connection, connectionStore, sessions, chat } = phone.mac()
   const turnTable = createTurnTable(await phone.database(), macId)
   const runTable = createBuildRunTable(await phone.database(), macId)
 
   await until(async () => {
     if (connectionStore.getState().status === 'offline') connection.tryNow()
+    if (connection.isConnected()) await Promise.allSettled([resumeQueues(phone)])
+
     return (
-      (await turnTable.listUnsettled()).length === 0 && !(await runTable.list()).some(isBuildActive)
+      chat.queue.store.getState().messages.length === 0 &&
+      (await turnTable.listUnsettled()).length === 0 &&
+      !(await runTable.list()).some(isBuildActive)
     )
   })
 
   const turns = await Promise.all(
     sessions.store.getState().sessions.map(({ id }) => turnTable.listLatest(id, 9)),
   )
-  const replies = turns.flat().map(({ reply }) => ({
-    isWhole: reply.status === 'complete',
-    text: reply.parts.map((part) => (part.kind === 'text' ? part.text : '')).join(''),
-  }))
+  const replies = turns.flatMap((inChat) =>
+    inChat.map(({ prompt, reply }, position) => ({
+      isInOrder: readPosition(prompt.text) === position,
+      isWhole: reply.status === 'complete',
+      text: reply.parts.map((part) => (part.kind === 'text' ? part.text : '')).join(''),
+    })),
+  )
 
   const builds = (await runTable.list()).map(async ({ id, status }) => ({
+    isInOrder: true,
     isWhole: status === 'succeeded',
     text: (await runTable.readLog(id)).map(({ text }) => `${text}\n`).join(''),
   }))
   return [...replies, ...(await Promise.all(builds))]
 }
 
-/** Two phones with ten chats and a build between them, all in full flow through one real bridge. */
+/** Two phones with ten chats, their queues and a build, all running through one real bridge. */
 export async function startStorm() {
   const agent = createTestAgent()
   const bridge = await startBridgeProcess({

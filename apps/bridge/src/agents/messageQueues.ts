@@ -100,12 +100,10 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       return [...left, message, ...others.filter(isWaiting)]
     }
 
-    /** Saved first, so a crash cannot run it twice. Announced last, once its turn can be followed. */
+    /** Needs no write: after a restart, the turn's own journal shows that the message started. */
     function start(message: QueueEntry, beginTurn: () => void): void {
-      const messages = placeFirst({ ...message, status: 'started', startedAt: Date.now() })
-      write(sessionId, messages)
       beginTurn()
-      publish(sessionId, messages)
+      publish(sessionId, placeFirst({ ...message, status: 'started', startedAt: Date.now() }))
       for (const peer of listWatchers(sessionId)) archive.follow(peer, message.turnId, 0)
     }
 
@@ -148,9 +146,9 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
     }
   }
 
-  /** The bridge may have stopped after a message was saved as started, but before its turn began. */
-  function pauseAfterRestart(message: QueueEntry): QueueEntry {
-    if (message.status === 'joined' || archive.has(message.turnId)) return message
+  function restore(message: QueueEntry): QueueEntry {
+    if (!isWaiting(message)) return message
+    if (archive.has(message.turnId)) return { ...message, status: 'started', pauseReason: undefined }
 
     return { ...message, status: 'waiting', pauseReason: 'The bridge restarted.' }
   }
@@ -159,7 +157,7 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
     const path = sessionFolders.queuePath(sessionId)
     try {
       const saved = existsSync(path) && (await readJsonFile(path, v.array(queuedMessageSchema)))
-      if (saved) queues.set(sessionId, saved.map(pauseAfterRestart))
+      if (saved) queues.set(sessionId, saved.map(restore))
     } catch (error) {
       // One damaged queue must not keep the bridge from starting, and the phone has its own copy.
       say(toFarperchError(error).message)

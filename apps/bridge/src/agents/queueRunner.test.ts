@@ -170,6 +170,20 @@ describe('Send now', () => {
     ])
   })
 
+  test('says when the turn was cut short before the agent answered', async () => {
+    const answers = { '_session/steering': { result: { outcome: 'injected' } } }
+    const { turn, queue, call } = await startBusyChat({
+      canSteer: true,
+      answers,
+      steps: [{ waitForCancel: true }],
+    })
+    await call('queue.sendNow', await queue('Use tabs'))
+
+    await call('agent.stop', turn)
+
+    expect((await turn.chunk('notice')).text).toMatch(/may not have read it/)
+  })
+
   test.each([false, true])(
     'otherwise stops the turn and goes first (offers steering: %s)',
     async (canSteer) => {

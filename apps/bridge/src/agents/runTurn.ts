@@ -19,6 +19,12 @@ const STOP_GRACE_MS = 1200
 
 const STOPPED: Ending = { status: 'stopped' }
 
+/** Codex takes a steered message at once, but drops it if the turn is cut short before its next step. */
+const MESSAGE_UNANSWERED: ChunkBody = {
+  kind: 'notice',
+  text: 'The turn ended before the agent answered your last message, so it may not have read it.',
+}
+
 const EARLY_ENDINGS: Partial<Record<StopReason, Ending>> = {
   cancelled: STOPPED,
   max_tokens: {
@@ -87,10 +93,12 @@ export function runTurn(work: Work) {
   let promptedChat: Chat | undefined
   let isStopped = false
   let isEnding = false
+  let hasUnansweredMessage = false
 
   function throwIfStopped(): void {
-    if (isStopped || turn.hasEnded())
+    if (isStopped || turn.hasEnded()) {
       throw new FarperchError('unavailable', 'The turn was stopped.')
+    }
   }
 
   async function prepare() {
@@ -143,6 +151,8 @@ export function runTurn(work: Work) {
 
     const ending = isStopped ? STOPPED : outcome
     isEnding = true
+    if (hasUnansweredMessage && ending.status !== 'complete') turn.append(MESSAGE_UNANSWERED)
+
     const lastChunks = (await (await watching)?.finish(ending.status)) ?? []
     lastChunks.forEach(turn.append)
 
@@ -176,9 +186,11 @@ export function runTurn(work: Work) {
     if (!promptedChat || isStopped) return false
 
     refuseImagesIfUnsupported(promptedChat, blocks)
-    const hasJoined = await promptedChat.steer(blocks)
-    if (hasJoined) turn.append({ kind: 'steer', messageId: message.turnId, text: message.text })
-    return hasJoined
+    if (!(await promptedChat.steer(blocks))) return false
+
+    turn.append({ kind: 'steer', messageId: message.turnId, text: message.text })
+    hasUnansweredMessage = true
+    return true
   }
 
   function onChunk(chunk: ChunkBody): void {
@@ -192,6 +204,7 @@ export function runTurn(work: Work) {
     return isStopped ? undefined : turn.requests.ask(request, signal)
   }
 
+  events.on('step', () => (hasUnansweredMessage = false))
   const prepared = prepare()
   const finished = run()
 

@@ -9,6 +9,7 @@ import { createBuildTables } from './migrations/005-builds'
 import { addChatOptions } from './migrations/006-chatOptions'
 import { createReviewComments } from './migrations/007-reviewComments'
 import { createCommitDrafts } from './migrations/008-commitDrafts'
+import { addQueueAndLateWork } from './migrations/009-queue'
 import { sql } from './sql'
 
 /** Add to the end, and never change one that has been released. */
@@ -21,6 +22,7 @@ const MIGRATIONS = [
   addChatOptions,
   createReviewComments,
   createCommitDrafts,
+  addQueueAndLateWork,
 ]
 
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -13,6 +13,7 @@ interface TurnRow {
   status: Reply['status']
   lastSeq: number
   isSettled: Flag
+  lateWork: NonNullable<Reply['lateWork']> | null
   failure: string
   parts: string
 }
@@ -24,7 +25,8 @@ export interface SentPrompt {
 
 const SELECT_TURNS = `
   SELECT reply.turnId AS id, reply.sessionId, reply.createdAt, prompt.text, prompt.filePaths,
-    reply.status, reply.lastSeq, reply.isSettled, ifnull(reply.failure, 'null') AS failure,
+    reply.status, reply.lastSeq, reply.isSettled, reply.lateWork,
+    ifnull(reply.failure, 'null') AS failure,
     (SELECT '[' || ifnull(group_concat(json), '') || ']'
       FROM (SELECT json FROM parts WHERE messageId = reply.id ORDER BY position)) AS parts,
     (SELECT json_group_array(json_object('id', id, 'path', path, 'width', width, 'height', height, 'bytes', bytes))
@@ -39,8 +41,9 @@ function toTurn(row: TurnRow): Turn {
   const filePaths = JSON.parse(row.filePaths) as string[]
   const parts = JSON.parse(row.parts) as Part[]
   const failure = JSON.parse(row.failure) as Failure | null
+  const lateWork = row.lateWork ?? undefined
 
-  const reply = { status, parts, lastSeq, isSettled: row.isSettled === 1, failure }
+  const reply = { status, parts, lastSeq, isSettled: row.isSettled === 1, lateWork, failure }
   return { id, sessionId, createdAt, prompt: { text, images, filePaths }, reply }
 }
 
@@ -80,10 +83,17 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
       ORDER BY reply.position LIMIT ${count}`)
   }
 
+  async function find(turnId: string): Promise<Turn | undefined> {
+    const [turn] = await select(sql`reply.turnId = ${turnId}`)
+    return turn
+  }
+
+  /** The turns that have not ended, or whose late work has not. */
   function listUnsettled(): Promise<Turn[]> {
     return select(sql`reply.position IN (
       SELECT position FROM messages INDEXED BY unsettledMessages
-      WHERE isSettled = 0 AND sessionId IN (SELECT id FROM sessions WHERE macId = ${macId}))`)
+      WHERE (isSettled = 0 OR lateWork IS NOT NULL)
+        AND sessionId IN (SELECT id FROM sessions WHERE macId = ${macId}))`)
   }
 
   /** The prompts that reached the bridge. */
@@ -111,9 +121,11 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
     listLatest,
     listBefore,
     listFrom,
+    find,
     listUnsettled,
     listSentPrompts,
     insertBefore,
+    remove: (turnId: string) => transact([sql`DELETE FROM messages WHERE turnId = ${turnId}`]),
     insert: (turns: Turn[]) => transact(turns.flatMap(insertTurn)),
     saveReply: (turn: Turn, savedParts: Part[]) => transact(saveReply(turn, savedParts)),
   }

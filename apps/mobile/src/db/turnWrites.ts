@@ -10,7 +10,7 @@ const replyIdOf = (turn: Turn) => `${turn.id}/reply`
 
 /** Writes only the parts that are not among `savedParts`, and the `seq` that they go up to. */
 export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
-  const { status, parts, lastSeq, isSettled, failure } = turn.reply
+  const { status, parts, lastSeq, isSettled, lateWork, failure } = turn.reply
   const id = replyIdOf(turn)
   // Folding a long reply several times a second would be wasted, so it waits until the reply rests.
   const text = status === 'streaming' ? '' : readProse(parts)
@@ -21,7 +21,7 @@ export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
   return [
     sql`UPDATE messages
       SET status = ${status}, lastSeq = ${lastSeq}, isSettled = ${isSettled},
-        failure = ${failure && JSON.stringify(failure)},
+        lateWork = ${lateWork}, failure = ${failure && JSON.stringify(failure)},
         text = ${text}, searchText = ${foldForSearch(text)}
       WHERE id = ${id}`,
     ...listChangedPositions(savedParts, parts).map(savePart),

@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { NeedsYouPill } from '../components/chat/NeedsYouPill'
 import { Glass } from '../components/ui/Glass'
 import { type Glyph, Icon } from '../components/ui/Icon'
 import { Text } from '../components/ui/Text'
@@ -32,7 +33,7 @@ interface TabProps {
 function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
   const isShortWindow = useIsShortWindow()
   const tone = isSelected ? 'accent' : 'faint'
-  const label = badgeCount > 0 ? `${name}, ${badgeCount} unread` : name
+  const label = badgeCount > 0 ? `${name}, ${badgeCount} unread or waiting` : name
 
   return (
     <Touchable
@@ -58,34 +59,40 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const unreadCount = useStore(
-    useMac().sessions.store,
-    ({ sessions }) => sessions.filter(({ isUnread }) => isUnread).length,
+  const mac = useMac()
+  const asks = useStore(mac.chat.activityStore, (activity) => activity.asks)
+  // A request counts until it is answered, even once it has been read.
+  const chatCount = useStore(
+    mac.sessions.store,
+    ({ sessions }) => sessions.filter(({ id, isUnread }) => isUnread || id in asks).length,
   )
 
   return (
-    <Glass
-      style={[
-        styles.bar,
-        {
-          paddingBottom: Math.max(insets.bottom - space.sm, 0),
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        },
-      ]}
-    >
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
-          <Tab
-            key={key}
-            name={name as TabName}
-            isSelected={index === state.index}
-            badgeCount={name === 'Chat' ? unreadCount : 0}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-      </View>
-    </Glass>
+    <>
+      <NeedsYouPill />
+      <Glass
+        style={[
+          styles.bar,
+          {
+            paddingBottom: Math.max(insets.bottom - space.sm, 0),
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => (
+            <Tab
+              key={key}
+              name={name as TabName}
+              isSelected={index === state.index}
+              badgeCount={name === 'Chat' ? chatCount : 0}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </View>
+      </Glass>
+    </>
   )
 }
 

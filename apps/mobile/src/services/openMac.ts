@@ -125,7 +125,7 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       queries,
       agents,
       sessions,
-      sendPrompt: composer.sendPrompt,
+      composer,
       createId,
       playHaptic,
       runInBackground,

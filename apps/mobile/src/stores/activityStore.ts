@@ -5,7 +5,7 @@ export type Activity = 'working' | 'waiting'
 /** News of a session that is not on screen. */
 export interface Alert {
   sessionId: string
-  news: 'waiting' | 'complete' | 'failed'
+  news: 'waiting' | 'complete' | 'failed' | 'unsent'
 }
 
 interface ActivityState {
@@ -13,10 +13,16 @@ interface ActivityState {
   bySession: Record<string, Activity | undefined>
   /** What each waiting session asks, in a short sentence such as "Run swift test?". */
   asks: Record<string, string | undefined>
-  alert?: Alert
+  /** The session whose chat is in view. */
+  shownSessionId?: string
+  /** At most one for each session. They show one at a time, from the first. */
+  alerts: Alert[]
 }
 
 export type ActivityStore = StoreApi<ActivityState>
 
 export const createActivityStore = (): ActivityStore =>
-  createStore<ActivityState>(() => ({ bySession: {}, asks: {} }))
+  createStore<ActivityState>(() => ({ bySession: {}, asks: {}, alerts: [] }))
+
+export const listWaitingOutOfSight = ({ asks, shownSessionId }: ActivityState) =>
+  Object.keys(asks).filter((sessionId) => sessionId !== shownSessionId)

@@ -31,15 +31,24 @@ export type ToolPart = ChunkBody<'tool'> & { output: string }
 export type ApprovalPart = ChunkBody<'approval'> & Answerable
 export type QuestionPart = ChunkBody<'question'> & Answerable
 export type RequestPart = ApprovalPart | QuestionPart
+/** The phone adds the message's images, which the bridge does not send back. */
+type SteerPart = ChunkBody<'steer'> & { images?: Attachment[] }
 export type Part =
-  ProsePart | ToolPart | ApprovalPart | QuestionPart | ChunkBody<'plan' | 'notice' | 'changes'>
+  | ProsePart
+  | ToolPart
+  | SteerPart
+  | ApprovalPart
+  | QuestionPart
+  | ChunkBody<'plan' | 'notice' | 'changes'>
 
 /** Long text is kept as several parts. Text that comes straight after this part carries it on. */
 export const isOpenText = (part?: Part) => part?.kind === 'text' && !part.isClosed
 
 export type Failure =
-  /** The link dropped, and the agent may well be working on. */
+  /** The connection dropped, and the agent may well be working on. */
   | { cause: 'link' }
+  /** The connection dropped before the bridge said that it had the prompt. */
+  | { cause: 'unconfirmed' }
   /** The agent never got the prompt. */
   | { cause: 'unsent'; reason: string }
   /** The turn itself ended in failure. */
@@ -51,6 +60,8 @@ export interface Reply {
   lastSeq: number
   /** False for as long as the bridge may owe this reply its end. */
   isSettled: boolean
+  /** Set while work outlasts the turn's end, such as a command in the background. */
+  lateWork?: 'working' | 'stopping'
   failure: Failure | null
 }
 
@@ -60,4 +71,15 @@ export interface Turn {
   createdAt: number
   prompt: Prompt
   reply: Reply
+}
+
+/** A prompt that was sent while the agent worked. Its id becomes that of the turn that it starts. */
+export interface QueuedMessage {
+  id: string
+  sessionId: string
+  prompt: Prompt
+  /** The bridge has one that is `waiting`, `paused` or has `joined` a turn, and not one that is `unsent`. */
+  status: 'sending' | 'waiting' | 'paused' | 'joined' | 'unsent'
+  /** Why it is paused or unsent. */
+  reason: string | null
 }

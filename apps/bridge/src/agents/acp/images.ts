@@ -27,8 +27,9 @@ export function createToolImages(keepImage: KeepImage) {
       .flatMap((item) => (item.type === 'content' ? (findImage(item.content) ?? []) : []))
       .slice(keptCounts.get(toolCallId))
 
-    if (added.length > 0)
+    if (added.length > 0) {
       keptCounts.set(toolCallId, (keptCounts.get(toolCallId) ?? 0) + added.length)
+    }
     return added.map((source) => keepImage(source))
   }
 

@@ -4,7 +4,7 @@ import { FailureCard } from './FailureCard'
 import { PromptView, ProseView } from './MessageView'
 import { NoticeLine } from './NoticeLine'
 import { PlanCard } from './PlanCard'
-import { ProgressLine, StatusLine } from './StatusLine'
+import { ProgressLine, StatusLine, StoppingLine } from './StatusLine'
 import { Steps } from './Steps'
 import { TurnEdits } from './TurnEdits'
 
@@ -31,6 +31,10 @@ export function BlockView({ block, onLongPress }: Props) {
       return <ProgressLine doing={block.doing} since={block.since} />
     case 'edits':
       return <TurnEdits block={block} />
+    case 'stopping':
+      return <StoppingLine />
+    case 'lateWork':
+      return <StatusLine tone="accent" text="Still working in the background" />
     case 'outcome':
       return <StatusLine tone="faint" text={block.text} />
     case 'failure':

@@ -1,6 +1,11 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import { View } from 'react-native'
+
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import type { Failure } from '../../types/chat'
+import { Button } from '../ui/Button'
+import { buttonRow } from '../ui/buttonRow'
 import { Card } from '../ui/Card'
 import { RetryButton } from '../ui/RetryButton'
 import { Sentence } from '../ui/Sentence'
@@ -8,11 +13,15 @@ import { Status } from '../ui/Status'
 
 const HEADLINES: Record<Failure['cause'], string> = {
   link: 'Connection lost',
+  unconfirmed: 'Connection lost',
   unsent: 'Not sent',
   agent: 'Failed',
 }
 
-const LINK_LOST = 'The agent keeps working on your Mac. The rest arrives when you reconnect.'
+const CONNECTION_SENTENCES = {
+  link: 'The agent keeps working on your Mac. The rest arrives when you reconnect.',
+  unconfirmed: 'This prompt may not have reached your Mac. You’ll know when you reconnect.',
+}
 
 interface Props {
   turnId: string
@@ -21,14 +30,25 @@ interface Props {
 }
 
 export function FailureCard({ turnId, failure, canRetry }: Props) {
-  const { turns } = useMac().chat
+  const { turns, editUnsent } = useMac().chat
   const retry = useAction(() => turns.retry(turnId))
+  const edit = useAction(() => editUnsent(turnId))
+  const canEdit = failure.cause === 'unsent'
 
   return (
     <Card attention={canRetry ? 'failed' : undefined}>
       <Status label={HEADLINES[failure.cause]} tone="failed" />
-      <Sentence>{failure.cause === 'link' ? LINK_LOST : failure.reason}</Sentence>
-      {canRetry && <RetryButton onPress={retry.run} />}
+      <Sentence>
+        {'reason' in failure ? failure.reason : CONNECTION_SENTENCES[failure.cause]}
+      </Sentence>
+      {(canRetry || canEdit) && (
+        <View style={buttonRow.row}>
+          {canEdit && (
+            <Button label="Edit" icon={Pencil} onPress={edit.run} style={buttonRow.button} />
+          )}
+          {canRetry && <RetryButton onPress={retry.run} style={buttonRow.button} />}
+        </View>
+      )}
     </Card>
   )
 }

@@ -12,12 +12,13 @@ const HEADLINES: Record<Alert['news'], { label: string; tone: Tone }> = {
   waiting: { label: 'Needs your answer', tone: 'warning' },
   complete: { label: 'Finished', tone: 'good' },
   failed: { label: 'Failed', tone: 'failed' },
+  unsent: { label: 'Not sent', tone: 'failed' },
 }
 
 /** News of a session that is not on screen. A tap goes to it. */
 export function SessionAlert() {
   const { chat, sessions } = useMac()
-  const alert = useStore(chat.activityStore, (state) => state.alert)
+  const alert = useStore(chat.activityStore, (state) => state.alerts[0])
   const session = useStore(sessions.store, (state) =>
     state.sessions.find(({ id }) => id === alert?.sessionId),
   )
@@ -28,9 +29,10 @@ export function SessionAlert() {
   const headline = HEADLINES[alert.news]
   return (
     <Banner
+      key={session.id}
       label={`${headline.label}: ${session.title}`}
       onPress={() => openSession(session.id)}
-      onTimeout={chat.attention.dismissAlert}
+      onTimeout={() => chat.attention.dismissAlert(session.id)}
     >
       <Status {...headline} />
       <Text variant="strong" numberOfLines={1}>

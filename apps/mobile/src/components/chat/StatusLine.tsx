@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { useNow } from '../../hooks/common/useNow'
+import { useConnection } from '../../hooks/connection/useConnection'
 import { formatElapsed } from '../../services/common/format'
 import { row, space, type Tone } from '../../theme'
 import { Dot } from '../ui/Dot'
@@ -22,6 +23,19 @@ export function StatusLine({ text, tone }: { text: string; tone: Tone }) {
 export function ProgressLine({ doing, since }: { doing: string; since: number }) {
   const now = useNow(TICK_MS)
   return <StatusLine tone="accent" text={`${doing} · ${formatElapsed(now - since)}`} />
+}
+
+/** For a Stop that the Mac has not answered yet. */
+export function StoppingLine() {
+  const { offlineReason } = useConnection()
+  if (!offlineReason) return <StatusLine tone="faint" text="Stopping…" />
+
+  return (
+    <StatusLine
+      tone="warning"
+      text="Stop is waiting for your Mac. Until you reconnect, the agent may keep working."
+    />
+  )
 }
 
 const styles = StyleSheet.create({

@@ -116,7 +116,7 @@ describe('a session that is not on screen', () => {
   test('gets a badge on the Chat tab', async () => {
     await renderWithNews(END_CHUNK)
 
-    expect(screen.getByRole('tab', { name: 'Chat, 1 unread' })).toBeOnTheScreen()
+    expect(screen.getByRole('tab', { name: 'Chat, 1 unread or waiting' })).toBeOnTheScreen()
   })
 
   test('is read once its banner is tapped', async () => {
@@ -125,6 +125,24 @@ describe('a session that is not on screen', () => {
     await tap('Finished: Sort the tides')
 
     expect(screen.queryByLabelText(/unread/)).not.toBeOnTheScreen()
+  })
+
+  test('keeps its badge while its request waits, even once it is read', async () => {
+    const { tap } = await renderWithNews(approvalChunk())
+
+    await tap('1 needs you')
+
+    expect(await screen.findByRole('button', { name: 'Allow once' })).toBeOnTheScreen()
+    expect(screen.getByRole('tab', { name: 'Chat, 1 unread or waiting' })).toBeOnTheScreen()
+  })
+
+  test('lets the phone lock, unlike one that works on screen', async () => {
+    const { phone, tap } = await renderReply(textChunk('Working'))
+    expect(phone.effects.keepAwakeCount).toBe(1)
+
+    await tap('New chat')
+
+    expect(phone.effects.keepAwakeCount).toBe(0)
   })
 
   test('is announced on coming back to the app', async () => {

@@ -23,6 +23,14 @@ export const NEW_REPLY: Reply = {
 /** A part is copied and saved whole each time that it grows, so long text goes on in a new one. */
 export const FULL_TEXT_LENGTH = 16_384
 
+const STOP_CAME_TOO_LATE: ChunkBody<'notice'> = {
+  kind: 'notice',
+  severity: 'warning',
+  text: 'Stop came too late. The agent had already finished.',
+}
+
+type LateWork = Omit<ChunkBody<'lateWork'>, 'kind'>
+
 export const isWaiting = (part: Part) => isRequest(part) && !part.outcome
 
 /** The requests that still wait for an answer, oldest first. */
@@ -67,11 +75,11 @@ export function withdrawRequests(parts: Part[]): Part[] {
   )
 }
 
-function closeParts(parts: Part[]): Part[] {
+function closeProse(parts: Part[]): Part[] {
   const last = parts.at(-1)
   const isOpenProse = last?.kind === 'text' || last?.kind === 'thought'
 
-  return withdrawRequests(isOpenProse ? replaceLastPart(parts, { ...last, isClosed: true }) : parts)
+  return isOpenProse ? replaceLastPart(parts, { ...last, isClosed: true }) : parts
 }
 
 function applyToParts(parts: Part[], body: ChunkBody): Part[] {
@@ -88,6 +96,7 @@ function applyToParts(parts: Part[], body: ChunkBody): Part[] {
     case 'question':
     case 'notice':
     case 'changes':
+    case 'steer':
       return putPart(parts, body)
     case 'resolved':
       return resolveRequest(parts, body)
@@ -101,7 +110,38 @@ export function endReply(reply: Reply, { status, reason }: Omit<ChunkBody<'end'>
     status === 'failed'
       ? ({ cause: 'agent', reason: reason ?? 'The agent failed.' } as const)
       : null
-  return { ...reply, parts: closeParts(reply.parts), status, isSettled: true, failure }
+  const wasStopTooLate = reply.status === 'stopped' && status === 'complete'
+  const closed = closeProse(reply.parts)
+  // A request can outlive a turn that went well, as Codex's async questions do.
+  const parts = status === 'complete' ? closed : withdrawRequests(closed)
+
+  return {
+    ...reply,
+    parts: wasStopTooLate ? putPart(parts, STOP_CAME_TOO_LATE) : parts,
+    status,
+    isSettled: true,
+    failure,
+  }
+}
+
+function describeLateEnding(
+  reply: Reply,
+  { status, reason }: LateWork,
+): ChunkBody<'notice'> | undefined {
+  if (status === 'failed')
+    return { kind: 'notice', severity: 'error', text: reason ?? 'The background work failed.' }
+  if (status === 'stopped')
+    return { kind: 'notice', severity: 'info', text: 'Stopped the background work' }
+
+  return status === 'complete' && reply.lateWork === 'stopping' ? STOP_CAME_TOO_LATE : undefined
+}
+
+export function applyLateWork(reply: Reply, lateWork: LateWork): Reply {
+  if (lateWork.status === 'working') return { ...reply, lateWork: 'working' }
+
+  const notice = describeLateEnding(reply, lateWork)
+  const parts = withdrawRequests(closeProse(reply.parts))
+  return { ...reply, parts: notice ? putPart(parts, notice) : parts, lateWork: undefined }
 }
 
 /** The one way that a reply grows, whether live, followed or imported. Any chunk but the next is ignored. */
@@ -109,6 +149,7 @@ export function applyChunk(reply: Reply, chunk: Chunk): Reply {
   const { sessionId, turnId, seq, ...body } = chunk
   if (seq !== reply.lastSeq + 1) return reply
   if (body.kind === 'end') return endReply({ ...reply, lastSeq: seq }, body)
+  if (body.kind === 'lateWork') return applyLateWork({ ...reply, lastSeq: seq }, body)
 
   const grown = { ...reply, parts: applyToParts(reply.parts, body), lastSeq: seq }
   const keepsItsStatus = reply.isSettled || reply.status === 'stopped'

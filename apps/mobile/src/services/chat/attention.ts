@@ -3,134 +3,187 @@ import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Device } from '../../device/device'
 import type { Haptic, PlayHaptic } from '../../device/haptics'
-import type { Activity, ActivityStore, Alert } from '../../stores/activityStore'
-import type { Part, Turn } from '../../types/chat'
+import {
+  type Activity,
+  type ActivityStore,
+  type Alert,
+  listWaitingOutOfSight,
+} from '../../stores/activityStore'
+import type { RequestPart, Turn } from '../../types/chat'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
+import type { Connection } from '../connection/connection'
 import type { SessionService } from '../sessions/sessionService'
-import { isWaiting } from './applyChunk'
+import { listWaiting } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
-import { readActivity } from './replyStates'
+import type { QueueService } from './queueService'
+import { isStopPending, readActivity } from './replyStates'
+import { titleApproval } from './transcript/stepWords'
 import type { TurnService } from './turnService'
 
 const HAPTICS: Record<Alert['news'], Haptic> = {
   waiting: 'attention',
   complete: 'success',
   failed: 'failure',
+  unsent: 'failure',
 }
 
 interface Dependencies {
   device: Device
+  connection: Connection
   activityStore: ActivityStore
   sessions: SessionService
   liveTurns: LiveTurns
   turns: TurnService
+  queue: QueueService
   playHaptic: PlayHaptic
   runInBackground: RunInBackground
   onClose: OnClose
 }
 
+const needsAnswer = ({ news }: Alert) => news === 'waiting'
+
 function readNews(chunk: Chunk): Alert['news'] | undefined {
   if (chunk.kind === 'approval' || chunk.kind === 'question') return 'waiting'
+  if (chunk.kind !== 'end' && chunk.kind !== 'lateWork') return undefined
 
-  return chunk.kind === 'end' && chunk.status !== 'stopped' ? chunk.status : undefined
+  return chunk.status === 'complete' || chunk.status === 'failed' ? chunk.status : undefined
 }
 
-function describeRequest(request: Part): string {
+function describeRequest(request: RequestPart): string {
   if (request.kind === 'question') return request.text
-  if (request.kind !== 'approval') return ''
 
-  return `${request.command ? `Run ${request.command}` : (request.title ?? 'Go ahead')}?`
+  return request.command ? `Run ${request.command}?` : titleApproval(request)
 }
 
 /** Says what each session's agent is doing, announces its news, and keeps its unread mark. */
 export function createAttention(dependencies: Dependencies) {
-  const { device, activityStore, sessions, liveTurns, turns } = dependencies
+  const { device, connection, activityStore, sessions, liveTurns, turns, queue } = dependencies
   const { playHaptic, runInBackground, onClose } = dependencies
+  /** By turn, the last news that the bridge does not yet know the user was told. */
+  const unacknowledgedSeqs = new Map<string, number>()
+  let missedAlerts: Alert[] = []
   let isChatShown = false
-  let missedAlert: Alert | undefined
 
-  function isOnScreen(sessionId: string): boolean {
-    return (
-      isChatShown &&
-      device.lifecycle.isInForeground() &&
-      sessions.store.getState().current.id === sessionId
-    )
+  const isOnScreen = (sessionId: string) =>
+    device.lifecycle.isInForeground() && activityStore.getState().shownSessionId === sessionId
+
+  const isWaiting = (sessionId: string) => sessionId in activityStore.getState().asks
+
+  function removeAlerts(matches: (alert: Alert) => boolean): void {
+    const { alerts } = activityStore.getState()
+    if (alerts.some(matches))
+      activityStore.setState({ alerts: alerts.filter((each) => !matches(each)) })
   }
 
-  function announce(alert: Alert): void {
-    playHaptic(HAPTICS[alert.news])
-    if (!isOnScreen(alert.sessionId)) activityStore.setState({ alert })
-  }
+  const dismissAlert = (sessionId: string) => removeAlerts((alert) => alert.sessionId === sessionId)
 
   function showActivity(): void {
     const bySession: Record<string, Activity> = {}
     const asks: Record<string, string> = {}
     for (const { sessionId, reply } of liveTurns.list()) {
       const activity = readActivity(reply)
-      const request = reply.parts.find(isWaiting)
-      if (activity) bySession[sessionId] = activity
-      if (activity === 'waiting' && request) asks[sessionId] = describeRequest(request)
+      if (!activity || sessionId in asks) continue
+
+      const [request] = listWaiting(reply.parts)
+      bySession[sessionId] = activity
+      if (request) asks[sessionId] = describeRequest(request)
     }
 
     const shown = activityStore.getState()
-    if (!shallow(bySession, shown.bySession) || !shallow(asks, shown.asks)) {
-      activityStore.setState({ bySession, asks })
+    if (shallow(bySession, shown.bySession) && shallow(asks, shown.asks)) return
+
+    activityStore.setState({ bySession, asks })
+    removeAlerts((alert) => needsAnswer(alert) && !isWaiting(alert.sessionId))
+  }
+
+  /** A request goes ahead of other news, and nothing takes its place while it waits. */
+  function showAlert(alert: Alert): void {
+    if (isOnScreen(alert.sessionId) || needsAnswer(alert) !== isWaiting(alert.sessionId)) return
+
+    const others = activityStore
+      .getState()
+      .alerts.filter(({ sessionId }) => sessionId !== alert.sessionId)
+    const all = [...others, alert]
+    activityStore.setState({
+      alerts: [...all.filter(needsAnswer), ...all.filter((each) => !needsAnswer(each))],
+    })
+  }
+
+  function announce(sessionId: string, news: Alert['news']): void {
+    showActivity()
+    if (!isOnScreen(sessionId)) runInBackground(sessions.update(sessionId, { isUnread: true }))
+
+    if (device.lifecycle.isInForeground()) {
+      playHaptic(HAPTICS[news])
+      showAlert({ sessionId, news })
+    } else {
+      missedAlerts.push({ sessionId, news })
     }
+  }
+
+  /** Only an app in the foreground has told the user. Otherwise the bridge runs its `alertCommand`. */
+  function acknowledgeIfSeen(): void {
+    if (!device.lifecycle.isInForeground()) return
+
+    for (const [turnId, seq] of unacknowledgedSeqs) {
+      runInBackground(connection.call('agent.acknowledge', { turnId, seq }))
+    }
+    unacknowledgedSeqs.clear()
   }
 
   function handleChunk(chunk: Chunk, { reply }: Turn): void {
     const news = readNews(chunk)
     // What the agent asked before a Stop reached it no longer needs an answer.
-    if (!news || reply.status === 'stopped') return
+    if (!news || isStopPending(reply)) return
 
-    const { sessionId } = chunk
-    if (!isOnScreen(sessionId)) runInBackground(sessions.update(sessionId, { isUnread: true }))
-    if (device.lifecycle.isInForeground()) announce({ sessionId, news })
-    else missedAlert = { sessionId, news }
+    announce(chunk.sessionId, news)
+    unacknowledgedSeqs.set(chunk.turnId, chunk.seq)
+    acknowledgeIfSeen()
   }
 
-  function dismissAlert(): void {
-    activityStore.setState({ alert: undefined })
-  }
-
-  function markReadIfOnScreen(): void {
+  function showCurrentSession(): void {
     const { id, isUnread } = sessions.store.getState().current
+    activityStore.setState({ shownSessionId: isChatShown ? id : undefined })
     if (!isOnScreen(id)) return
 
     if (isUnread) runInBackground(sessions.update(id, { isUnread: false }))
-    if (activityStore.getState().alert?.sessionId === id) dismissAlert()
+    dismissAlert(id)
   }
 
-  function findWaitingAlert(): Alert | undefined {
-    const { bySession } = activityStore.getState()
-    const sessionId = Object.keys(bySession).find(
-      (id) => bySession[id] === 'waiting' && !isOnScreen(id),
-    )
-    return sessionId ? { sessionId, news: 'waiting' } : undefined
-  }
+  function handleForeground(): void {
+    const stillWaiting = listWaitingOutOfSight(activityStore.getState())
+    const alerts = [
+      ...missedAlerts,
+      ...stillWaiting.map((sessionId): Alert => ({ sessionId, news: 'waiting' })),
+    ]
+    missedAlerts = []
 
-  function welcomeBack(): void {
-    const alert = findWaitingAlert() ?? missedAlert
-    missedAlert = undefined
+    showCurrentSession()
+    acknowledgeIfSeen()
+    alerts.forEach(showAlert)
 
-    markReadIfOnScreen()
-    if (alert) announce(alert)
+    const latest = alerts.at(-1)
+    if (latest) playHaptic(HAPTICS[latest.news])
   }
 
   function setChatShown(isShown: boolean): void {
     isChatShown = isShown
-    markReadIfOnScreen()
+    showCurrentSession()
   }
 
   showActivity()
   liveTurns.onFrame(showActivity)
   turns.onNewTurn(showActivity)
   turns.onChunk(handleChunk)
-  sessions.store.subscribe(markReadIfOnScreen)
+  turns.onRejection((sessionId, cause) =>
+    announce(sessionId, cause === 'unsent' ? 'unsent' : 'failed'),
+  )
+  queue.onRejection((sessionId) => announce(sessionId, 'unsent'))
+  sessions.store.subscribe(showCurrentSession)
   onClose(
     device.lifecycle.onChange((isInForeground) => {
-      if (isInForeground) welcomeBack()
+      if (isInForeground) handleForeground()
     }),
   )
   return { setChatShown, dismissAlert }

@@ -1,3 +1,4 @@
+import { createQueueTable } from '../../db/queueTable'
 import { createTurnTable } from '../../db/turnTable'
 import type { Database } from '../../device/database'
 import type { Device } from '../../device/device'
@@ -6,7 +7,7 @@ import { createActivityStore } from '../../stores/activityStore'
 import { createTranscriptStore } from '../../stores/transcriptStore'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
-import type { SendPrompt } from '../composer/promptSender'
+import type { ComposerServices } from '../composer/createComposer'
 import type { Connection } from '../connection/connection'
 import type { Outbox } from '../connection/outbox'
 import type { Queries } from '../connection/queries'
@@ -14,8 +15,11 @@ import type { AgentService } from '../sessions/agentService'
 import type { SessionService } from '../sessions/sessionService'
 import { createAttention } from './attention'
 import { createLiveTurns } from './liveTurns'
+import { createQueueService } from './queueService'
+import { createQueueSync } from './queueSync'
 import { createTranscriptService } from './transcript/transcriptService'
 import { createTurnService } from './turnService'
+import { createUnsentEditor } from './unsentEditor'
 
 interface Dependencies {
   device: Device
@@ -26,7 +30,7 @@ interface Dependencies {
   queries: Queries
   agents: AgentService
   sessions: SessionService
-  sendPrompt: SendPrompt
+  composer: ComposerServices
   createId: () => string
   playHaptic: PlayHaptic
   runInBackground: RunInBackground
@@ -37,12 +41,28 @@ export type ChatServices = Awaited<ReturnType<typeof createChat>>
 
 export async function createChat(dependencies: Dependencies) {
   const { device, database, macId, connection, outbox, queries, agents, sessions } = dependencies
-  const { sendPrompt, createId, playHaptic, runInBackground, onClose } = dependencies
+  const { composer, createId, playHaptic, runInBackground, onClose } = dependencies
   const turnTable = createTurnTable(database, macId)
   const transcriptStore = createTranscriptStore()
   const activityStore = createActivityStore()
 
-  const liveTurns = createLiveTurns({ turnTable, runInBackground, onClose })
+  const liveTurns = createLiveTurns({ turnTable, sessions, runInBackground, onClose })
+  const queueSync = await createQueueSync({
+    connection,
+    queueTable: createQueueTable(database, macId),
+    turnTable,
+    sessions,
+    runInBackground,
+    onClose,
+  })
+  const queue = createQueueService({
+    connection,
+    queueSync,
+    sessions,
+    composer,
+    playHaptic,
+    runInBackground,
+  })
   const turns = await createTurnService({
     connection,
     outbox,
@@ -51,7 +71,8 @@ export async function createChat(dependencies: Dependencies) {
     liveTurns,
     sessions,
     agents,
-    sendPrompt,
+    queue,
+    sendPrompt: composer.sendPrompt,
     createId,
     playHaptic,
     runInBackground,
@@ -67,14 +88,18 @@ export async function createChat(dependencies: Dependencies) {
   })
   const attention = createAttention({
     device,
+    connection,
     activityStore,
     sessions,
     liveTurns,
     turns,
+    queue,
     playHaptic,
     runInBackground,
     onClose,
   })
 
-  return { transcriptStore, activityStore, turns, transcript, attention }
+  const editUnsent = createUnsentEditor({ turnTable, liveTurns, sessions, composer, transcript })
+
+  return { transcriptStore, activityStore, turns, queue, editUnsent, transcript, attention }
 }

@@ -5,9 +5,12 @@ import type { OnClose } from '../common/cleanups'
 import { createEmitter } from '../common/emitter'
 import { oncePerFrame } from '../common/oncePerFrame'
 import type { RunInBackground } from '../common/toasts'
+import type { SessionService } from '../sessions/sessionService'
+import { isUnfinished } from './replyStates'
 
 interface Dependencies {
   turnTable: TurnTable
+  sessions: SessionService
   runInBackground: RunInBackground
   onClose: OnClose
 }
@@ -23,16 +26,17 @@ export type LiveTurns = ReturnType<typeof createLiveTurns>
  * The turns that chunks may still arrive for. They are newer than the database, and are saved a few
  * times a second. Whatever a killed app loses is fetched again from the bridge.
  */
-export function createLiveTurns({ turnTable, runInBackground, onClose }: Dependencies) {
+export function createLiveTurns({ turnTable, sessions, runInBackground, onClose }: Dependencies) {
   const turns = new Map<string, Turn>()
   const unsaved = new Map<string, Unsaved>()
-  const autosave = createAutosave(
-    () => Promise.all([...unsaved.values()].map(save)),
-    runInBackground,
-  )
+  /** By session, the agent's own id for its chat. */
+  const unsavedChatIds = new Map<string, string>()
+  const autosave = createAutosave(saveAll, runInBackground)
   const changes = createEmitter<[turnId: string]>()
   const frames = createEmitter<[]>()
   const nextFrame = oncePerFrame(frames.emit)
+  const listIn = (sessionId: string) =>
+    [...turns.values()].filter((turn) => turn.sessionId === sessionId)
 
   /** A turn stays listed until its write has worked, so the next save makes up for a failed one. */
   async function save({ turn, savedParts }: Unsaved): Promise<void> {
@@ -41,6 +45,38 @@ export function createLiveTurns({ turnTable, runInBackground, onClose }: Depende
     const latest = unsaved.get(turn.id)
     if (latest?.turn === turn) unsaved.delete(turn.id)
     else if (latest) latest.savedParts = turn.reply.parts
+  }
+
+  /** A reply is never saved ahead of its chat's id, without which the agent would forget the chat. */
+  async function saveAll(): Promise<void> {
+    for (const [sessionId, remoteSessionId] of unsavedChatIds) {
+      await sessions.update(sessionId, { remoteSessionId })
+      if (unsavedChatIds.get(sessionId) === remoteSessionId) unsavedChatIds.delete(sessionId)
+    }
+    await Promise.all([...unsaved.values()].map(save))
+  }
+
+  function noteChat(sessionId: string, remoteSessionId: string): void {
+    unsavedChatIds.set(sessionId, remoteSessionId)
+    runInBackground(autosave.saveNow())
+  }
+
+  async function load(turnId: string): Promise<void> {
+    const turn = turns.get(turnId) ?? unsaved.get(turnId)?.turn ?? (await turnTable.find(turnId))
+    if (turn) track(turn)
+  }
+
+  /** The bridge adds nothing to a finished turn once its agent has a newer one. */
+  function untrackBefore({ sessionId, createdAt }: Turn): void {
+    const finished = listIn(sessionId).filter(
+      (turn) => turn.createdAt < createdAt && !isUnfinished(turn.reply),
+    )
+    if (finished.length === 0) return
+
+    // Their last changes are shown and saved first.
+    frames.emit()
+    runInBackground(autosave.saveNow())
+    for (const { id } of finished) turns.delete(id)
   }
 
   function track(turn: Turn): void {
@@ -83,12 +119,12 @@ export function createLiveTurns({ turnTable, runInBackground, onClose }: Depende
     track,
     changeReply,
     discard,
-    /** Stops taking chunks for a turn. Its last changes are still saved. */
-    untrack: (turnId: string) => turns.delete(turnId),
+    load,
+    noteChat,
+    untrackBefore,
     find: (turnId: string) => turns.get(turnId),
     list: () => [...turns.values()],
-    listIn: (sessionId: string) =>
-      [...turns.values()].filter((turn) => turn.sessionId === sessionId),
+    listIn,
     saveNow: autosave.saveNow,
     onChange: changes.on,
     /** Gathers a frame's changes, so that a fast stream redraws no more often than the screen. */

@@ -2,22 +2,34 @@ import type { FarperchError } from '@farperch/protocol'
 
 import type { Activity } from '../../stores/activityStore'
 import type { Reply } from '../../types/chat'
-import { endReply, isWaiting, withdrawRequests } from './applyChunk'
+import { applyLateWork, endReply, listWaiting, withdrawRequests } from './applyChunk'
+
+const LOST = 'Your Mac no longer has the rest of this reply.'
 
 export const isLive = ({ status }: Reply) => status === 'sending' || status === 'streaming'
 
-const isCutOff = (reply: Reply) => reply.failure?.cause === 'link'
+const isCutOff = ({ failure }: Reply) =>
+  failure?.cause === 'link' || failure?.cause === 'unconfirmed'
 
-/** What the agent is doing, as far as the phone knows. It works on while the link is down. */
+/** True while the bridge still owes this reply its end, or the end of its late work. */
+export const isUnfinished = (reply: Reply) => !reply.isSettled || reply.lateWork !== undefined
+
+/** The user has pressed Stop, and the Mac has not yet said what came of it. */
+export const isStopPending = ({ status, isSettled, lateWork }: Reply) =>
+  (status === 'stopped' && !isSettled) || lateWork === 'stopping'
+
+/** What the agent is doing, as far as the phone knows. It works on while the connection is down. */
 export function readActivity(reply: Reply): Activity | undefined {
-  if (reply.status === 'stopped') return undefined
-  if (reply.parts.some(isWaiting)) return 'waiting'
+  if (!isUnfinished(reply) || isStopPending(reply)) return undefined
 
-  return reply.isSettled ? undefined : 'working'
+  return listWaiting(reply.parts).length > 0 ? 'waiting' : 'working'
 }
 
 export function markCutOff(reply: Reply): Reply {
-  return isLive(reply) ? { ...reply, status: 'failed', failure: { cause: 'link' } } : reply
+  if (!isLive(reply)) return reply
+
+  const isConfirmed = reply.status === 'streaming' || reply.lastSeq > 0
+  return { ...reply, status: 'failed', failure: { cause: isConfirmed ? 'link' : 'unconfirmed' } }
 }
 
 /** The bridge has the turn, even if no chunk has come to show it. */
@@ -32,23 +44,20 @@ export function markSending(reply: Reply): Reply {
 }
 
 export function markStopped(reply: Reply): Reply {
-  // An agent with a command in the background can ask for something after its turn has ended.
-  if (reply.isSettled) return { ...reply, parts: withdrawRequests(reply.parts) }
+  const parts = withdrawRequests(reply.parts)
+  if (reply.isSettled) return { ...reply, parts, lateWork: 'stopping' }
 
   // It stays unsettled, so that what was said before the stop arrived is still fetched.
-  return { ...reply, status: 'stopped', failure: null }
+  return { ...reply, parts, status: 'stopped', failure: null }
 }
 
-/** A send or a follow failed. Unless the link is to blame, the bridge does not have the turn. */
+/** A send or a follow failed. Unless the connection is to blame, the bridge does not have the turn. */
 export function markRejected(reply: Reply, { code, message: reason }: FarperchError): Reply {
   if (code === 'offline') return markCutOff(reply)
-  if (reply.isSettled) return reply
+  if (reply.isSettled)
+    return reply.lateWork ? applyLateWork(reply, { status: 'failed', reason: LOST }) : reply
   if (reply.status === 'stopped') return endReply(reply, { status: 'stopped' })
-  if (reply.lastSeq > 0) {
-    return endReply(reply, {
-      status: 'failed',
-      reason: 'Your Mac no longer has the rest of this reply.',
-    })
-  }
+  if (reply.lastSeq > 0) return endReply(reply, { status: 'failed', reason: LOST })
+
   return { ...reply, status: 'failed', isSettled: true, failure: { cause: 'unsent', reason } }
 }

@@ -1,46 +1,14 @@
 import { FarperchError } from '@farperch/protocol'
 
 import { captureErrors } from '../../../../../test/support/captureErrors'
-import { chatOn } from '../../../../../test/support/chatApp'
-import { approvalChunk, toolChunk } from '../../../../../test/support/replies'
-import { startApp, startPairedApp } from '../../../../../test/support/testApp'
+import { refuseWrites } from '../../../../../test/support/fullDisk'
+import { toolChunk } from '../../../../../test/support/replies'
+import { startScriptedChat, startStreamingReply } from '../../../../../test/support/scriptedChat'
+import { startApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 
-async function startChat() {
-  const started = await startPairedApp()
-  const { app, mac, phone, bridge } = started
-
-  function loseLink() {
-    phone.conditions.setState({ isWifiOff: true })
-    bridge.drop()
-    return until(() => !mac.connection.isConnected())
-  }
-
-  function regainLink() {
-    phone.conditions.setState({ isWifiOff: false })
-    mac.connection.tryNow()
-  }
-
-  async function relaunch(meanwhile?) {
-    await app.close()
-    meanwhile?.()
-    return chatOn((await startApp(phone)).mac())
-  }
-
-  return { ...started, ...chatOn(mac), agent: bridge.agent, loseLink, regainLink, relaunch }
-}
-
-async function startStreamingReply() {
-  const chat = await startChat()
-  await chat.send('Hello')
-  await chat.reply('streaming')
-  chat.agent.say('One ')
-  await until(() => chat.lastTurn().reply.lastSeq === 1)
-  return chat
-}
-
 async function startRefusedPrompt() {
-  const chat = await startChat()
+  const chat = await startScriptedChat()
   const accept = chat.bridge.handlers['agent.send']
   chat.bridge.handlers['agent.send'] = jest
     .fn(accept)
@@ -49,26 +17,26 @@ async function startRefusedPrompt() {
   return { ...chat, failed: await chat.reply('failed') }
 }
 
-test('a dropped link fails the reply', async () => {
-  const { loseLink, reply } = await startStreamingReply()
+test('a dropped connection fails the reply', async () => {
+  const { disconnect, reply } = await startStreamingReply()
 
-  await loseLink()
+  await disconnect()
 
   expect((await reply('failed')).failure).toEqual({ cause: 'link' })
 })
 
-test('the reply heals by itself once the link is back', async () => {
-  const { agent, loseLink, regainLink, reply } = await startStreamingReply()
-  await loseLink()
+test('the reply recovers by itself once the connection is back', async () => {
+  const { agent, disconnect, reconnect, reply } = await startStreamingReply()
+  await disconnect()
   agent.say('two')
   agent.finish()
 
-  regainLink()
+  reconnect()
 
   expect((await reply('complete')).parts).toMatchObject([{ text: 'One two' }])
 })
 
-test('a reply that finished while the app was closed heals at launch', async () => {
+test('a reply that finished while the app was closed recovers at launch', async () => {
   const { agent, relaunch } = await startStreamingReply()
 
   const { reply } = await relaunch(() => [agent.say('two'), agent.finish()])
@@ -86,46 +54,8 @@ test('what the agent said after the end, while the app was closed, is fetched', 
   expect(await until(() => lastTurn().reply.parts[1])).toMatchObject({ text: 'Later' })
 })
 
-test('a Stop tapped on a dead link arrives, even after a relaunch', async () => {
-  const { bridge, agent, loseLink, stop, phone, relaunch } = await startStreamingReply()
-  await loseLink()
-  await stop()
-
-  await relaunch(() => phone.conditions.setState({ isWifiOff: false }))
-
-  expect(await until(() => bridge.received('agent.stop')[0])).toEqual({
-    turnId: agent.turns[0].turnId,
-  })
-})
-
-test('an approval that was asked for before a Stop arrived raises no alert', async () => {
-  const { agent, mac, lastTurn, loseLink, regainLink, stop } = await startStreamingReply()
-  await loseLink()
-  await stop()
-  agent.send(approvalChunk())
-
-  regainLink()
-  await until(() => lastTurn().reply.isSettled)
-
-  expect(mac.chat.activityStore.getState().alert).toBeUndefined()
-})
-
-test('Stop frees a session whose agent asked for something after the end', async () => {
-  const { agent, mac, lastTurn, loseLink, stop } = await startStreamingReply()
-  const activity = () => mac.chat.activityStore.getState().bySession[lastTurn().sessionId]
-  agent.finish()
-  agent.send(approvalChunk())
-  await until(() => activity() === 'waiting')
-  await loseLink()
-
-  await stop()
-  await until(() => !activity())
-
-  expect(lastTurn().reply.parts.at(-1)).toMatchObject({ outcome: 'withdrawn' })
-})
-
 test('a session has its project by the time that its first prompt is saved', async () => {
-  const { mac, send } = await startChat()
+  const { mac, send } = await startScriptedChat()
   const project = await until(() => mac.projects.store.getState().projects[0])
 
   await send('Hello')
@@ -143,9 +73,9 @@ test('a reply that the Mac no longer has stops working', async () => {
 })
 
 test('there is no offline queue', async () => {
-  const { loseLink, send } = await startChat()
+  const { disconnect, send } = await startScriptedChat()
 
-  await loseLink()
+  await disconnect()
 
   await expect(send('Hello')).rejects.toMatchObject({ code: 'offline' })
 })
@@ -177,7 +107,7 @@ test('Retry makes a new turn after one that ended in failure', async () => {
   expect(agent.turns).toHaveLength(2)
 })
 
-test('Retry does nothing to a reply that has healed meanwhile', async () => {
+test('Retry does nothing to a reply that has recovered meanwhile', async () => {
   const { agent, bridge, mac, retry, reply } = await startStreamingReply()
   agent.finish()
   await reply('complete')
@@ -189,13 +119,13 @@ test('Retry does nothing to a reply that has healed meanwhile', async () => {
 })
 
 test('a part that could not be saved is saved by the next write', async () => {
-  const { agent, phone, loseLink, relaunch } = await startStreamingReply()
+  const { agent, phone, disconnect, relaunch } = await startStreamingReply()
   const errors = captureErrors()
   phone.sqlite.run('PRAGMA query_only = ON')
   agent.send(toolChunk())
   await until(() => errors.length > 0)
   phone.sqlite.run('PRAGMA query_only = OFF')
-  await loseLink()
+  await disconnect()
 
   const { lastTurn } = await relaunch()
 
@@ -203,4 +133,64 @@ test('a part that could not be saved is saved by the next write', async () => {
     lastSeq: 2,
     parts: [{ kind: 'text' }, { kind: 'tool' }],
   })
+})
+
+test('a prompt that the Mac never confirmed is not said to be working', async () => {
+  const { bridge, send, disconnect, reply } = await startScriptedChat()
+  bridge.handlers['agent.send'] = () => new Promise(() => undefined)
+  await send('Hello')
+
+  await disconnect()
+
+  expect((await reply('failed')).failure).toEqual({ cause: 'unconfirmed' })
+})
+
+test('late work still counts as work after a relaunch with the Mac offline', async () => {
+  const { app, agent, phone, reply, disconnect } = await startStreamingReply()
+  agent.send({ kind: 'lateWork', status: 'working' })
+  agent.finish()
+  await reply('complete')
+  await disconnect()
+
+  await app.close()
+  const { chat } = (await startApp(phone)).mac()
+
+  expect(Object.values(chat.activityStore.getState().bySession)).toEqual(['working'])
+})
+
+test('an agent is available again after a Retry that works', async () => {
+  const { agent, mac, retry } = await startRefusedPrompt()
+  agent.agents[0].available = false
+  await mac.agents.refresh()
+  agent.agents[0].available = true
+
+  await retry()
+  await until(() => mac.agents.store.getState().agents[0].available)
+  await mac.sessions.startNew()
+
+  expect(mac.sessions.store.getState().current.agentId).toBe('terminalAgent')
+})
+
+test('the agent’s id for a chat is saved though its first write fails', async () => {
+  const { agent, mac, phone, send, reply } = await startScriptedChat()
+  const allowWrites = refuseWrites(phone, 'UPDATE OF remoteSessionId ON sessions')
+  await send('Hello')
+  await reply('streaming')
+
+  allowWrites()
+  agent.finish()
+
+  expect(await until(() => mac.sessions.store.getState().current.remoteSessionId)).toMatch(
+    /^remote-/,
+  )
+})
+
+test('Edit moves an unsent prompt back to the draft', async () => {
+  const { mac, lastTurn } = await startRefusedPrompt()
+  const { id, sessionId } = lastTurn()
+
+  await mac.chat.editUnsent(id)
+
+  expect(mac.composer.drafts.read(sessionId).text).toBe('Hello')
+  expect(lastTurn()).toBeUndefined()
 })

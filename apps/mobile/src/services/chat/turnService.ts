@@ -9,7 +9,7 @@ import {
 import type { Session } from '../../db/sessionTable'
 import type { TurnTable } from '../../db/turnTable'
 import type { PlayHaptic } from '../../device/haptics'
-import type { Answer, Prompt, Turn } from '../../types/chat'
+import type { Answer, Failure, Prompt, Turn } from '../../types/chat'
 import { createEmitter } from '../common/emitter'
 import type { RunInBackground } from '../common/toasts'
 import type { SendPrompt } from '../composer/promptSender'
@@ -20,8 +20,9 @@ import type { AgentService } from '../sessions/agentService'
 import type { SessionService } from '../sessions/sessionService'
 import { applyChunk, NEW_REPLY } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
+import type { QueueService } from './queueService'
 import {
-  isLive,
+  isUnfinished,
   markAccepted,
   markCutOff,
   markRejected,
@@ -29,6 +30,7 @@ import {
   markStopped,
   readActivity,
 } from './replyStates'
+import { createTurnImporter } from './turnImporter'
 
 interface Dependencies {
   connection: Connection
@@ -36,6 +38,7 @@ interface Dependencies {
   queries: Queries
   turnTable: TurnTable
   liveTurns: LiveTurns
+  queue: QueueService
   sessions: SessionService
   agents: AgentService
   sendPrompt: SendPrompt
@@ -46,82 +49,90 @@ interface Dependencies {
 
 export type TurnService = Awaited<ReturnType<typeof createTurnService>>
 
-const mayHaveChangedFiles = (chunk: Chunk) =>
-  chunk.kind === 'tool' &&
-  chunk.status !== 'running' &&
-  (chunk.action === 'edit' || chunk.action === 'command')
+function mayHaveChangedFiles(chunk: Chunk): boolean {
+  if (chunk.kind !== 'tool') return chunk.kind === 'end' || chunk.kind === 'lateWork'
+
+  return chunk.status !== 'running' && (chunk.action === 'edit' || chunk.action === 'command')
+}
 
 /** Owns a turn's life on the phone: send, chunk, reconnect and stop. */
 export async function createTurnService(dependencies: Dependencies) {
-  const { connection, outbox, queries, turnTable, liveTurns, sessions, agents } = dependencies
-  const { sendPrompt, createId, playHaptic, runInBackground } = dependencies
+  const { connection, outbox, queries, turnTable, liveTurns, queue, sessions } = dependencies
+  const { agents, sendPrompt, createId, playHaptic, runInBackground } = dependencies
   const newTurns = createEmitter<[turn: Turn]>()
   const chunks = createEmitter<[chunk: Chunk, turn: Turn]>()
-  /** The turns being imported, each with the function that ends the wait for its reply. */
-  const imports = new Map<string, (isSettled: boolean) => void>()
+  const rejections = createEmitter<[sessionId: string, cause: Failure['cause']]>()
+  const importer = createTurnImporter({ turnTable, liveTurns, follow })
 
-  /** Resolves once the prompt is saved. What becomes of it after that shows in its reply. */
+  const isSending = (turnId: string) => liveTurns.find(turnId)?.reply.status === 'sending'
+  const listActive = (sessionId: string) =>
+    liveTurns.listIn(sessionId).filter(({ reply }) => readActivity(reply))
+
+  /** Resolves once the prompt is saved, as a turn or, while the agent works, in the queue. */
   async function send(session: Session, prompt: Prompt): Promise<void> {
     if (!connection.isConnected()) throw offlineError()
 
-    const turn: Turn = {
-      id: createId(),
-      sessionId: session.id,
-      createdAt: Date.now(),
-      prompt,
-      reply: NEW_REPLY,
-    }
-    await sessions.pinProject(session.id)
-    const pinned = sessions.find(session.id) ?? session
+    const isBusy = listActive(session.id).length > 0 || queue.isRunning(session.id)
+    await (isBusy ? queue.add(session, createId(), prompt) : start(session, prompt))
+    playHaptic('tap')
+  }
+
+  async function start(session: Session, prompt: Prompt): Promise<void> {
+    const sessionId = session.id
+    const turn = { id: createId(), sessionId, createdAt: Date.now(), prompt, reply: NEW_REPLY }
+    await sessions.pinProject(sessionId)
+    const pinned = sessions.find(sessionId) ?? session
 
     await turnTable.insert([turn])
-    liveTurns.track(turn)
-    newTurns.emit(turn)
-    untrackSettled(session.id)
-    playHaptic('tap')
-
-    runInBackground(sessions.notePrompt(pinned, prompt.text))
+    handleNewTurn(turn)
     runInBackground(deliver(pinned, turn))
   }
 
-  /** The bridge adds nothing to a turn once its session has a newer one. */
-  function untrackSettled(sessionId: string): void {
-    runInBackground(liveTurns.saveNow())
-    for (const { id, reply } of liveTurns.listIn(sessionId)) {
-      if (reply.isSettled) liveTurns.untrack(id)
+  function handleNewTurn(turn: Turn): void {
+    const session = sessions.find(turn.sessionId)
+    liveTurns.track(turn)
+    newTurns.emit(turn)
+    if (session) runInBackground(sessions.notePrompt(session, turn.prompt.text))
+    runInBackground(follow(turn.id))
+  }
+
+  async function deliver(session: Session, turn: Turn): Promise<void> {
+    try {
+      const answer = await sendPrompt(session, turn, () => isSending(turn.id))
+      if (answer) handleAccepted(turn, answer)
+    } catch (error) {
+      handleRejected(turn.id, error)
+      if (hasCode(error, 'unavailable')) await agents.refresh()
     }
   }
 
-  const isSending = (turnId: string) => liveTurns.find(turnId)?.reply.status === 'sending'
+  function handleAccepted(turn: Turn, { remoteSessionId }: Result<'agent.follow'>): void {
+    const session = sessions.find(turn.sessionId)
+    liveTurns.changeReply(turn.id, markAccepted)
+    liveTurns.untrackBefore(turn)
+    // An ended turn may name a chat that the agent has since replaced, so it only fills a gap.
+    const isOutdated = turn.reply.isSettled && session?.remoteSessionId
+    if (!session || !remoteSessionId || isOutdated) return
 
-  async function deliver(session: Session, turn: Turn): Promise<void> {
-    const answer = await sendPrompt(session, turn, () => isSending(turn.id)).catch(
-      (error: unknown) => {
-        handleRejected(turn.id, error)
-        if (hasCode(error, 'unavailable')) runInBackground(agents.refresh())
-      },
-    )
-    if (answer) await handleAccepted(turn, answer)
-  }
-
-  async function handleAccepted(
-    { id, sessionId }: Turn,
-    { remoteSessionId }: Result<'agent.send'>,
-  ): Promise<void> {
-    liveTurns.changeReply(id, markAccepted)
-
-    const isNew = remoteSessionId && remoteSessionId !== sessions.find(sessionId)?.remoteSessionId
-    if (isNew) await sessions.update(sessionId, { remoteSessionId })
+    if (remoteSessionId !== session.remoteSessionId) liveTurns.noteChat(session.id, remoteSessionId)
+    runInBackground(agents.refreshIfUnavailable(session.agentId))
   }
 
   function handleRejected(turnId: string, error: unknown): void {
-    liveTurns.changeReply(turnId, (reply) => markRejected(reply, toFarperchError(error)))
+    const turn = liveTurns.changeReply(turnId, (reply) =>
+      markRejected(reply, toFarperchError(error)),
+    )
+    if (turn?.reply.isSettled && turn.reply.failure) {
+      rejections.emit(turn.sessionId, turn.reply.failure.cause)
+    }
   }
 
   function handleChunk(chunk: Chunk): void {
-    const turn = liveTurns.changeReply(chunk.turnId, (reply) => applyChunk(reply, chunk))
+    const turn = liveTurns.changeReply(chunk.turnId, (reply) =>
+      applyChunk(reply, queue.addImages(chunk)),
+    )
     // An imported turn is history, so it edits no files and is not news.
-    if (!turn || imports.has(turn.id)) return
+    if (!turn || importer.isImporting(turn.id)) return
 
     const projectPath = mayHaveChangedFiles(chunk) && sessions.find(turn.sessionId)?.projectPath
     if (projectPath) void queries.invalidateProject(projectPath)
@@ -144,12 +155,19 @@ export async function createTurnService(dependencies: Dependencies) {
       .catch((error: unknown) => {
         if (!isSending(turnId)) handleRejected(turnId, error)
       })
-    if (answer && !turn.reply.isSettled) await handleAccepted(turn, answer)
+    if (answer) handleAccepted(turn, answer)
   }
 
-  function handleConnect(): void {
-    const unsettled = liveTurns.list().filter(({ reply }) => !reply.isSettled)
-    runInBackground(Promise.all(unsettled.map(({ id }) => follow(id))))
+  /** Late work can begin while the phone is away, so the bridge says which ended turns may have grown. */
+  async function handleConnect(): Promise<void> {
+    const unfinished = liveTurns.list().filter(({ reply }) => isUnfinished(reply))
+    for (const { id } of unfinished) runInBackground(follow(id))
+
+    const { turnIds } = await connection.call('agent.openTurns', {})
+    for (const turnId of turnIds.filter((id) => !unfinished.some((turn) => turn.id === id))) {
+      await liveTurns.load(turnId)
+      runInBackground(follow(turnId))
+    }
   }
 
   function handleDisconnect(): void {
@@ -157,8 +175,8 @@ export async function createTurnService(dependencies: Dependencies) {
   }
 
   async function stop(sessionId: string): Promise<void> {
-    const active = liveTurns.listIn(sessionId).filter(({ reply }) => readActivity(reply))
-    for (const { id } of active) {
+    runInBackground(queue.cancelSending(sessionId, 'The agent was stopped.'))
+    for (const { id } of listActive(sessionId)) {
       liveTurns.changeReply(id, markStopped)
       await outbox.send('agent.stop', { turnId: id })
     }
@@ -176,8 +194,7 @@ export async function createTurnService(dependencies: Dependencies) {
     }
     if (turn.reply.failure?.cause === 'agent') return send(session, turn.prompt)
 
-    liveTurns.changeReply(turnId, markSending)
-    runInBackground(deliver(session, turn))
+    runInBackground(deliver(session, liveTurns.changeReply(turnId, markSending) ?? turn))
   }
 
   async function approve(
@@ -195,42 +212,17 @@ export async function createTurnService(dependencies: Dependencies) {
     await connection.call('agent.choose', { turnId, requestId, ...answer })
   }
 
-  /**
-   * Adds turns that were made at the desk, ahead of `nextTurnId` or at the end of their session.
-   * If the connection drops it rejects, and the replies recover like any other.
-   */
-  async function importTurns(given: Omit<Turn, 'reply'>[], nextTurnId?: string): Promise<void> {
-    const turns = given.map((turn) => ({ ...turn, reply: markAccepted(NEW_REPLY) }))
-    await (nextTurnId ? turnTable.insertBefore(nextTurnId, turns) : turnTable.insert(turns))
-
-    const settled = await Promise.all(turns.map(fetchReply))
-    if (settled.includes(false)) {
-      throw new FarperchError('offline', 'The connection to the Mac was lost.')
-    }
-  }
-
-  async function fetchReply(turn: Turn): Promise<boolean> {
-    const ended = new Promise<boolean>((resolve) => imports.set(turn.id, resolve))
-    liveTurns.track(turn)
-    await follow(turn.id)
-    return ended.finally(() => imports.delete(turn.id))
-  }
-
-  /** A deleted turn's reply never comes, so its import has nothing left to wait for. */
-  function finishImport(turnId: string): void {
-    const reply = liveTurns.find(turnId)?.reply
-    if (!reply || !isLive(reply)) imports.get(turnId)?.(reply?.isSettled ?? true)
-  }
-
   /** For a session that is about to be deleted, so that nothing more is written for it. */
   function discardSession(sessionId: string): void {
     for (const { id } of liveTurns.listIn(sessionId)) liveTurns.discard(id)
+    queue.forget(sessionId)
   }
 
   connection.on('agent.chunk', handleChunk)
-  connection.onConnect(handleConnect)
+  connection.onConnect(() => runInBackground(handleConnect()))
   connection.onDisconnect(handleDisconnect)
-  liveTurns.onChange(finishImport)
+  queue.onTurnStart(handleNewTurn)
+  rejections.on((id) => runInBackground(queue.cancelSending(id, 'The last turn failed.')))
 
   for (const turn of await turnTable.listUnsettled()) liveTurns.track(turn)
   handleDisconnect()
@@ -242,9 +234,10 @@ export async function createTurnService(dependencies: Dependencies) {
     retry,
     approve,
     choose,
-    importTurns,
+    importTurns: importer.importTurns,
     discardSession,
     onNewTurn: newTurns.on,
     onChunk: chunks.on,
+    onRejection: rejections.on,
   }
 }

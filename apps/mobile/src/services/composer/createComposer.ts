@@ -83,6 +83,7 @@ export async function createComposer(dependencies: Dependencies) {
     uploadStore,
     drafts,
     draftImages,
+    imageFiles,
     dictation,
     chatOptions,
     sendPrompt,

@@ -6,7 +6,10 @@ import type { Connection } from '../connection/connection'
 const PIECE_BYTES = 64 * 1024
 
 /** Ends early once the prompt is no longer wanted. */
-export type UploadImages = (turn: Turn, isWanted: () => boolean) => Promise<void>
+export type UploadImages = (
+  turn: Pick<Turn, 'id' | 'sessionId' | 'prompt'>,
+  isWanted: () => boolean,
+) => Promise<void>
 
 interface Dependencies {
   device: Device

@@ -1,4 +1,4 @@
-import type { Result } from '@farperch/protocol'
+import { createWorkQueue, type Result } from '@farperch/protocol'
 
 import type { Session } from '../../db/sessionTable'
 import type { Turn } from '../../types/chat'
@@ -10,8 +10,9 @@ import type { UploadImages } from './imageUploader'
 /** Gives the bridge's answer, or nothing if the prompt stopped being wanted before it was sent. */
 export type SendPrompt = (
   session: Session,
-  turn: Turn,
+  turn: Pick<Turn, 'id' | 'sessionId' | 'prompt'>,
   isWanted: () => boolean,
+  whenBusy?: 'queue',
 ) => Promise<Result<'agent.send'> | undefined>
 
 interface Dependencies {
@@ -27,18 +28,25 @@ export function createPromptSender({
   chatOptions,
   uploadImages,
 }: Dependencies): SendPrompt {
-  return async (session, turn, isWanted) => {
+  /** A session's prompts go one at a time, so that a short one never overtakes an upload. */
+  const sendsBySession = new Map<string, ReturnType<typeof createWorkQueue>>()
+
+  return (session, turn, isWanted, whenBusy) => {
     // The project is settled first, so that nothing picked during a slow upload redirects the prompt.
     const { projectPath } = chatOptions.describeChat(session)
     const { text, images, filePaths } = turn.prompt
+    const sends = sendsBySession.get(session.id) ?? createWorkQueue()
+    sendsBySession.set(session.id, sends)
 
-    await chatOptions.pinChoices(session)
-    if (images.length > 0) await uploadImages(turn, isWanted)
-    if (!isWanted()) return undefined
+    return sends.add(async () => {
+      await chatOptions.pinChoices(sessions.find(session.id) ?? session)
+      if (images.length > 0) await uploadImages(turn, isWanted)
+      if (!isWanted()) return undefined
 
-    // The options are read last, so that the prompt cannot undo a mode picked during the upload.
-    const chat = { ...chatOptions.describeChat(sessions.find(session.id) ?? session), projectPath }
-    const imageIds = images.map(({ id }) => id)
-    return connection.call('agent.send', { ...chat, turnId: turn.id, text, imageIds, filePaths })
+      // The options are read last, so that the prompt cannot undo a mode picked during the upload.
+      const chat = { ...chatOptions.describeChat(sessions.find(session.id) ?? session), projectPath }
+      const prompt = { turnId: turn.id, text, imageIds: images.map(({ id }) => id), filePaths }
+      return connection.call('agent.send', { ...chat, ...prompt, whenBusy })
+    })
   }
 }

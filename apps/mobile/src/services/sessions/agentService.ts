@@ -31,6 +31,14 @@ export async function createAgentService({
     return agents
   }
 
+  /** For an agent that has just been seen to work, as after signing in on the Mac. */
+  async function refreshIfUnavailable(agentId: AgentId): Promise<void> {
+    const isUnavailable = agentStore
+      .getState()
+      .agents.some(({ id, available }) => id === agentId && !available)
+    if (isUnavailable) await refresh()
+  }
+
   /** The preferred agent, unless it is unavailable and another is not. */
   function pickAvailable(preferred: AgentId): AgentId {
     const availableIds = agentStore
@@ -41,5 +49,5 @@ export async function createAgentService({
 
   const pickDefault = () => pickAvailable(settingsStore.getState().defaultAgent)
 
-  return { store: agentStore, refresh, pickAvailable, pickDefault }
+  return { store: agentStore, refresh, refreshIfUnavailable, pickAvailable, pickDefault }
 }

@@ -21,6 +21,8 @@ export type BlockContent =
       isLastTurn: boolean
       startedAt: number
     }
+  | { kind: 'stopping' }
+  | { kind: 'lateWork' }
   | { kind: 'outcome'; text: string }
   | { kind: 'failure'; failure: NonNullable<Reply['failure']>; canRetry: boolean }
 

@@ -1,7 +1,7 @@
 import type { ToolAction } from '@farperch/protocol'
 
 import type { Part, Reply, Turn } from '../../../types/chat'
-import { isLive, readActivity } from '../replyStates'
+import { isLive, isStopPending, readActivity } from '../replyStates'
 import type { BlockContent } from './blocks'
 
 const TOOL_ACTIVITIES: Record<ToolAction, string> = {
@@ -34,6 +34,7 @@ function listEditedPaths(part: Part): string[] {
 /** What stands under a reply: how it is going, or how it went. */
 export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolean): BlockContent[] {
   if (isLive(reply)) return [{ kind: 'progress', doing: describeProgress(reply), since: createdAt }]
+  if (isStopPending(reply)) return [{ kind: 'stopping' }]
 
   const blocks: BlockContent[] = []
   const reportedPaths = [...new Set(reply.parts.flatMap(listEditedPaths))]
@@ -47,6 +48,7 @@ export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolea
   else if (reply.parts.length === 0) {
     blocks.push({ kind: 'outcome', text: 'Finished with nothing to say' })
   }
+  if (reply.lateWork && readActivity(reply) === 'working') blocks.push({ kind: 'lateWork' })
 
   return blocks
 }

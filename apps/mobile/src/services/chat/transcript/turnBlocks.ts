@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Part, Turn } from '../../../types/chat'
-import { isLive } from '../replyStates'
+import { isLive, isUnfinished } from '../replyStates'
 import type { Block, BlockContent } from './blocks'
 import { listClosingBlocks } from './closingBlocks'
 import { createPassageReader } from './passages'
@@ -63,6 +63,10 @@ export function createTurnReader(turnId: string): TurnReader {
       proseReaders.set(start, readProse)
       return readProse(pieces, phase.isArriving && end === all.length)
     }
+    if (first.kind === 'steer') {
+      const prompt = { text: first.text, images: first.images ?? [], filePaths: [] }
+      return [knownBlocks.get(start) ?? place(start, { kind: 'prompt', prompt })]
+    }
     if (first.kind === 'question') {
       // One that waits is pinned above the composer instead.
       return first.outcome ? [place(start, { kind: 'question', question: first })] : []
@@ -74,7 +78,7 @@ export function createTurnReader(turnId: string): TurnReader {
   }
 
   function readParts({ reply }: Turn): Block[] {
-    const phase = { isArriving: isLive(reply), canRun: !reply.isSettled }
+    const phase = { isArriving: isLive(reply), canRun: isUnfinished(reply) }
     if (!passages || !shallow(phase, passages.phase)) {
       const read = createPassageReader((parts, start, end) => readPassage(parts, start, end, phase))
       passages = { phase, read }

@@ -1,0 +1,130 @@
+import { countOf, shorten } from '@farperch/protocol'
+import X from 'lucide-react-native/icons/x'
+import { StyleSheet, View } from 'react-native'
+
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useConnection } from '../../hooks/connection/useConnection'
+import { splitQuotes } from '../../services/code/quotes'
+import { centered, colors, maxTextScales, radius, row, space, type Tone } from '../../theme'
+import type { Prompt, QueuedMessage } from '../../types/chat'
+import { IconButton } from '../ui/IconButton'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+interface Props {
+  message: QueuedMessage
+  isNext: boolean
+  onEdit: () => void
+}
+
+function describeState(
+  { message, isNext }: Props,
+  isOffline: boolean,
+): { label: string; tone: Tone } {
+  switch (message.status) {
+    case 'sending':
+      return isOffline
+        ? { label: 'Not confirmed', tone: 'warning' }
+        : { label: 'Sending', tone: 'faint' }
+    case 'paused':
+      return { label: 'Paused', tone: 'warning' }
+    case 'unsent':
+      return { label: 'Not sent', tone: 'failed' }
+    default:
+      return { label: isNext ? 'Next' : 'Then', tone: 'faint' }
+  }
+}
+
+function describePrompt(prompt: Prompt): { words: string; extras: string[] } {
+  const { text, quotes } = splitQuotes(prompt.text)
+  const extras = [
+    ...(prompt.images.length > 0 ? [countOf(prompt.images.length, 'image')] : []),
+    ...(quotes.length > 0 ? [countOf(quotes.length, 'quote')] : []),
+  ]
+  return { words: shorten(text, MAX_SHOWN_LENGTH).replace(/\s+/g, ' '), extras }
+}
+
+/** More than two lines hold, even on a tablet. */
+const MAX_SHOWN_LENGTH = 300
+
+export function QueuedCard(props: Props) {
+  const { message, onEdit } = props
+  const { queue } = useMac().chat
+  const { offlineReason } = useConnection()
+  const isUnsent = message.status === 'unsent'
+  const send = useAction(() => (isUnsent ? queue.retry(message) : queue.sendNow(message)))
+  const remove = useAction(() => queue.remove(message))
+
+  const isOffline = offlineReason !== undefined
+  const isLocked = message.status === 'sending' || (isOffline && !isUnsent)
+  const { label, tone } = describeState(props, isOffline)
+  const { words, extras } = describePrompt(message.prompt)
+  const heading = [label, ...extras].join(' · ')
+  const sendLabel = isUnsent ? 'Retry' : 'Send now'
+
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={`Edit queued message. ${heading}. ${message.reason ?? ''} ${words}`}
+        disabled={isLocked}
+        onPress={onEdit}
+        style={styles.message}
+      >
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScales.bar}
+        >
+          {heading}
+        </Text>
+        {words !== '' && (
+          <Text numberOfLines={2} maxFontSizeMultiplier={maxTextScales.bar}>
+            {words}
+          </Text>
+        )}
+        {message.reason !== null && (
+          <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.bar}>
+            {message.reason}
+          </Text>
+        )}
+      </Touchable>
+      <Touchable
+        aria-label={sendLabel}
+        disabled={isLocked || isOffline || send.isRunning}
+        onPress={send.run}
+        style={centered}
+      >
+        <Text variant="smallStrong" tone="accent" maxFontSizeMultiplier={maxTextScales.tight}>
+          {sendLabel}
+        </Text>
+      </Touchable>
+      <IconButton
+        kind="quiet"
+        label="Remove queued message"
+        icon={X}
+        tone="faint"
+        disabled={isLocked}
+        onPress={remove.run}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...row,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderTop,
+    borderRadius: radius.card,
+  },
+  message: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: space.inset,
+    paddingRight: space.sm,
+    paddingVertical: 6,
+  },
+})

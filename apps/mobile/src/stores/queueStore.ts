@@ -1,0 +1,13 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { QueuedMessage } from '../types/chat'
+
+interface QueueState {
+  /** Those of every session, each session's in the order that they will run. */
+  messages: QueuedMessage[]
+}
+
+export type QueueStore = StoreApi<QueueState>
+
+export const createQueueStore = (messages: QueuedMessage[]): QueueStore =>
+  createStore<QueueState>(() => ({ messages }))

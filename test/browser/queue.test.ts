@@ -1,0 +1,25 @@
+import { openPairedPreview } from './preview'
+
+test('a queued message is edited, and then steers the turn', async () => {
+  const { send, tap, read, control } = await openPairedPreview()
+  await send('long')
+  await read('Part 1.')
+  await send('markdown')
+  await tap(/^Edit queued message/)
+  await control('Queued message', 'textbox').fill('explain main.swift')
+  await tap('Save')
+
+  await tap('Send now')
+
+  expect(await read('It starts like this')).toContain('It starts like this')
+})
+
+test('a command in the background can be stopped', async () => {
+  const { send, tap, read } = await openPairedPreview()
+  await send('serve')
+  await read('Still working in the background')
+
+  await tap('Stop')
+
+  expect(await read('Stopped the')).toBe('Stopped the background work')
+})
