@@ -16,11 +16,15 @@ import { openMemory, type SavedChat, userSays } from './memory'
 import { describeOptions, FIRST_CHOICES } from './options'
 import { answerReadOnly, reportUsage } from './scenes/usageScenes'
 import { COMMANDS, playScript } from './script'
+import { createSteering, readText } from './steering'
 
 const [memoryFolder = '', projectsFolder = '', askFirstModeId = ''] = process.argv.slice(2)
 const memory = openMemory(memoryFolder, projectsFolder)
 
 const chosen = { ...FIRST_CHOICES }
+const steering = createSteering()
+/** As with the real agents, only Claude Code and Codex can be steered. These are their modes. */
+const canSteer = ['default', 'read-only'].includes(askFirstModeId)
 let chat: SavedChat
 let turn = new AbortController()
 
@@ -65,7 +69,7 @@ async function answer(
       send,
     }
     await reportUsage(stage, chosen)
-    await (chosen.mode === 'plan' ? answerReadOnly(stage) : playScript(stage))
+    await steering.play(stage, chosen.mode === 'plan' ? answerReadOnly : playScript)
     return { stopReason: 'end_turn' }
   } catch (error) {
     if (signal.aborted) return { stopReason: 'cancelled' }
@@ -78,6 +82,7 @@ async function answer(
 agent({ name: 'farperch-demo' })
   .onRequest('initialize', () => ({
     protocolVersion: PROTOCOL_VERSION,
+    _meta: { steering: { supported: canSteer } },
     agentCapabilities: {
       loadSession: true,
       promptCapabilities: { image: true },
@@ -100,6 +105,11 @@ agent({ name: 'farperch-demo' })
     return { configOptions: describeOptions(chosen, askFirstModeId) }
   })
   .onRequest('session/prompt', ({ client, params }) => answer(client, params))
+  .onRequest(
+    '_session/steering',
+    (params) => params as PromptRequest,
+    ({ params }) => steering.steer(params.prompt),
+  )
   .onNotification('session/cancel', () => turn.abort())
   .connect(
     ndJsonStream(

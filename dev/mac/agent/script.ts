@@ -2,6 +2,7 @@ import type { AvailableCommand } from '@agentclientprotocol/sdk'
 
 import { addComment, explain, fixBuild, runCommand, search } from './scenes/codeScenes'
 import { showCharts } from './scenes/imageScenes'
+import { askAfterwards, serveInBackground } from './scenes/lateScenes'
 import { refactor } from './scenes/reviewScenes'
 import {
   askQuestion,
@@ -80,6 +81,18 @@ const SCENES: Scene[] = [
     description: 'Speak after the turn has ended',
     cue: /\blater\b/i,
     play: speakLater,
+  },
+  {
+    name: 'serve',
+    description: 'Leave a command running after the turn',
+    cue: /\bserve\b/i,
+    play: serveInBackground,
+  },
+  {
+    name: 'afterwards',
+    description: 'Put a question after the turn',
+    cue: /\bafterwards\b/i,
+    play: askAfterwards,
   },
   { name: 'limit', description: 'Reach a usage limit', cue: /\blimit\b/i, play: reachLimit },
   { name: 'crash', description: 'Crash in mid-reply', cue: /\bcrash\b/i, play: crash },
