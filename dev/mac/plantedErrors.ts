@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-/** The demo's story: these fail the build of Tides until the agent has mended them. */
+/** These fail a demo project's build, or one of its tests, until the agent has fixed them. */
 const PLANTED_ERRORS = [
   {
     file: 'Sources/TideTable.swift',
@@ -14,6 +14,18 @@ const PLANTED_ERRORS = [
     broken: 'table.next(after: .now)',
     mended: 'forecast.next(after: .now)',
     message: "cannot find 'table' in scope",
+  },
+  {
+    file: 'Sources/HarborKit/Berth.swift',
+    broken: 'length < self.length',
+    mended: 'length <= self.length',
+    failedTest: 'aBoatAsLongAsTheBerthFits()',
+  },
+  {
+    file: 'src/waves.js',
+    broken: '.sort().reverse()',
+    mended: '.sort((one, other) => other - one)',
+    failedTest: 'a storm wave outranks a swell',
   },
 ]
 

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { promisify } from 'node:util'
 
 /** Tides comes last, so that it is the most recently changed. */
-const PROJECT_NAMES = ['Logbook', 'HarborKit', 'Tides']
+const PROJECT_NAMES = ['Buoys', 'Logbook', 'HarborKit', 'Tides']
 
 /** The bridge commits as the user would, so each project overrides their identity, signing and hooks. */
 const SETTINGS = {

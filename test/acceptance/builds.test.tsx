@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { FarperchError } from '@farperch/protocol'
 import { screen } from '@testing-library/react-native'
 
@@ -7,7 +9,17 @@ import { happen, passTime, renderPairedApp } from '../support/renderApp'
 
 const FIRST_ERROR = 'TideTable.swift:2:7: error: cannot find type'
 const SECOND_ERROR = "main.swift:3:7: error: cannot find 'table' in scope"
-const inSources = (error) => `${TIDES.path}/Sources/${error}`
+
+function inSources(summary, level = 'error') {
+  const [name, line] = summary.split(':')
+  const path = `${TIDES.path}/Sources/${name}`
+  return {
+    text: summary.replace(name, path),
+    summary,
+    level,
+    location: { path, line: Number(line) },
+  }
+}
 
 async function renderProject(bridge = createFakeBridge()) {
   const app = await renderPairedApp(bridge)
@@ -29,7 +41,7 @@ async function renderFailedBuild(stepsBetween = 0) {
   await happen(() =>
     app.xcode.print([...steps, inSources(FIRST_ERROR), ...steps, inSources(SECOND_ERROR)]),
   )
-  await happen(app.xcode.finish)
+  await happen(() => app.xcode.report({ status: 'failed', errors: 2, reason: FIRST_ERROR }))
   return app
 }
 
@@ -38,7 +50,7 @@ async function goOffline({ phone }) {
   await passTime(20_000)
 }
 
-describe('acceptance 7: a running build', () => {
+describe('a running build', () => {
   test('shows its lines live', async () => {
     await renderLiveLog()
 
@@ -54,7 +66,7 @@ describe('acceptance 7: a running build', () => {
   })
 })
 
-describe('acceptance 8: a build with 2 errors', () => {
+describe('a build with 2 errors', () => {
   test('ends failed, and the counter shows 2', async () => {
     await renderFailedBuild()
 
@@ -78,15 +90,88 @@ test('a tap on an error opens its file', async () => {
 
   await tap(SECOND_ERROR)
 
-  expect(screen.getByRole('heading', { name: 'main.swift' })).toBeOnTheScreen()
+  expect(screen.getByText('print(table.title)')).toBeOnTheScreen()
 })
 
-test('Fix with agent puts the errors in the chat’s draft', async () => {
-  const { tap } = await renderFailedBuild()
+test('Fix with agent quotes the errors once, however often it is tapped', async () => {
+  const { tap, bridge } = await renderFailedBuild()
 
   await tap('Fix with agent')
+  await tap('Projects', 'tab')
+  await tap(/^Tides/)
+  await tap(/View log$/)
+  await tap('Fix with agent')
+  await tap('Send')
 
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue(/Sources\/main\.swift:3:7: error/)
+  const [{ text }] = bridge.received('agent.send')
+  expect(text.match(/Fix these errors|Sources\/main\.swift:3:7/g)).toHaveLength(2)
+})
+
+test('a failed log can build again', async () => {
+  const { tap, bridge } = await renderFailedBuild()
+
+  await tap('Build again')
+
+  expect(bridge.received('build.start')).toHaveLength(2)
+})
+
+test('a build that succeeds has no errors to step through', async () => {
+  const { xcode } = await renderLiveLog()
+  await happen(() => xcode.print([inSources(FIRST_ERROR)]))
+  const button = screen.getByRole('button', { name: 'Next error' })
+
+  await happen(xcode.finish)
+
+  expect(button).not.toBeOnTheScreen()
+})
+
+test('a test run shows how many tests failed and passed', async () => {
+  const { xcode } = await renderLiveLog('Test')
+
+  await happen(() => xcode.report({ status: 'failed', tests: { passed: 11, failed: 1 } }))
+
+  expect(screen.getByText('1 test failed, 11 passed')).toBeOnTheScreen()
+})
+
+test('lines that the phone has not kept can be fetched', async () => {
+  const { tap, bridge, xcode } = await renderLiveLog()
+  const lineAt = (seq) => ({ seq, text: `line ${seq}`, level: 'info' })
+  bridge.handlers['build.lines'] = ({ afterSeq }) => [lineAt(afterSeq + 1)]
+  await happen(() => bridge.emit('build.log', { runId: xcode.runs[0].runId, lines: [lineAt(3)] }))
+
+  await tap('Show')
+
+  expect(await screen.findByText('line 2')).toBeOnTheScreen()
+})
+
+describe('a script', () => {
+  async function renderScripts(bridge?) {
+    const app = await renderProject(bridge)
+    await app.tap('Scripts', 'radio')
+    return app
+  }
+
+  test('sends its output to the agent', async () => {
+    const { tap, bridge, xcode } = await renderScripts()
+    await tap('Run npm run test')
+    await happen(() => xcode.print(['Expected: 12']))
+
+    await tap('Send to agent')
+    await tap('Send')
+
+    expect(bridge.received('agent.send')[0].text).toContain('$ npm run test\nExpected: 12')
+  })
+
+  test('that another phone started can be stopped', async () => {
+    const bridge = createFakeBridge()
+    const runId = randomUUID()
+    bridge.builds.runningScripts.push({ runId, projectPath: TIDES.path, command: 'vite' })
+    const { tap } = await renderScripts(bridge)
+
+    await tap('Stop vite')
+
+    expect(bridge.received('build.stop')).toEqual([{ runId }])
+  })
 })
 
 test('the log can be shared', async () => {
@@ -97,12 +182,12 @@ test('the log can be shared', async () => {
   expect(phone.effects.shared).toEqual([expect.stringContaining('Resolve Package Graph')])
 })
 
-test('an app that has been launched offers the Screen tab', async () => {
+test('an app that has been launched can be opened', async () => {
   const { xcode } = await renderLiveLog('Run')
 
-  await happen(xcode.finish)
+  await happen(() => xcode.report({ status: 'succeeded', launched: { app: 'Tides' } }))
 
-  expect(screen.getByRole('button', { name: 'Open Screen' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Open the app' })).toBeOnTheScreen()
 })
 
 test('an old log opens offline', async () => {
@@ -122,7 +207,7 @@ test('a build uses what was picked in the sheets', async () => {
   const { tap, bridge } = await renderProject()
   await tap('Scheme: Tides')
   await tap('Tides Widget', 'radio')
-  await tap('Simulator: iPhone 17')
+  await tap('Destination: iPhone 17')
   await tap('iPhone 16', 'radio')
 
   await tap('Build')
@@ -130,6 +215,19 @@ test('a build uses what was picked in the sheets', async () => {
   expect(bridge.received('build.start')).toMatchObject([
     { scheme: 'Tides Widget', simulatorId: 'iphone-16' },
   ])
+})
+
+test('My Mac can be picked on a Mac with no simulators', async () => {
+  const bridge = createFakeBridge()
+  bridge.handlers['build.simulators'] = () =>
+    Promise.reject(new FarperchError('unavailable', 'None.'))
+  const { tap } = await renderProject(bridge)
+  await tap('Destination: not chosen')
+  await tap('My Mac', 'radio')
+
+  await tap('Build')
+
+  expect(bridge.received('build.start')).toMatchObject([{ scheme: 'Tides', simulatorId: 'my-mac' }])
 })
 
 describe('Build is disabled, with its reason,', () => {

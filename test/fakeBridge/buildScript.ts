@@ -1,23 +1,25 @@
-import { createLogReader } from '@farperch/bridge/src/builds/log/logReader'
 import type { HandlersFor } from '@farperch/bridge/src/server/handlers'
 import {
   type buildCalls,
   type BuildProgress,
   FarperchError,
   type LogLine,
+  type PackageScript,
+  type RunningScript,
   type Simulator,
 } from '@farperch/protocol'
 
 import type { Emit } from './script'
 
-function beginFakeRun(runId: string, emit: Emit) {
-  const reader = createLogReader()
+/** A string stands for a plain line. */
+type ScriptedLine = string | Omit<LogLine, 'seq'>
+
+function createScriptedRun(runId: string, emit: Emit) {
   const lines: LogLine[] = []
-  const count = (level: LogLine['level']) => lines.filter((line) => line.level === level).length
   let progress: BuildProgress = { status: 'queued', errors: 0, warnings: 0 }
 
   function report(changes: Partial<BuildProgress> = {}): void {
-    progress = { ...progress, errors: count('error'), warnings: count('warning'), ...changes }
+    progress = { ...progress, ...changes }
     emit('build.status', { runId, ...progress })
   }
 
@@ -26,46 +28,52 @@ function beginFakeRun(runId: string, emit: Emit) {
     report(changes)
   }
 
-  function print(texts: string[]): void {
+  function print(scriptedLines: ScriptedLine[]): void {
     const lastSeq = lines.length
-    for (const text of texts) lines.push({ seq: lines.length + 1, ...reader.read(text) })
+    for (const line of scriptedLines) {
+      const seq = lines.length + 1
+      lines.push(typeof line === 'string' ? { seq, text: line, level: 'info' } : { seq, ...line })
+    }
     sendAfter(lastSeq, { status: 'running' })
   }
 
-  function finish(): void {
-    const reason = reader.firstError()
-    report({ status: reason ? 'failed' : 'succeeded', reason, step: undefined })
-  }
-
-  return { runId, report, sendAfter, print, finish }
+  return { runId, report, sendAfter, print }
 }
 
-/** Keeps runs as the real bridge does. The test speaks for `xcodebuild`, to the latest run. */
+/** Sends the lines and statuses that a test gives it, and sends them again to a follower. */
 export function createBuildScript(emit: Emit) {
   const schemes = ['Tides', 'Tides Widget']
   const simulators: Simulator[] = [
     { id: 'iphone-17', name: 'iPhone 17', runtime: 'iOS 26.1', isBooted: true },
     { id: 'iphone-16', name: 'iPhone 16', runtime: 'iOS 18.6', isBooted: false },
   ]
-  const runs: ReturnType<typeof beginFakeRun>[] = []
+  const packageScripts: PackageScript[] = [{ name: 'test', body: 'jest', command: 'npm run test' }]
+  const runningScripts: RunningScript[] = []
+  const runs: ReturnType<typeof createScriptedRun>[] = []
   const find = (runId: string) => runs.find((run) => run.runId === runId)
 
   function latest() {
     const run = runs.at(-1)
-    if (!run) throw new Error('No build has reached the fake bridge')
+    if (!run) throw new Error('No run has reached the fake bridge')
     return run
+  }
+
+  function start({ runId }: { runId: string }) {
+    runs.push(createScriptedRun(runId, emit))
+    return {}
   }
 
   const handlers: HandlersFor<typeof buildCalls> = {
     'build.schemes': () => schemes,
     'build.simulators': () => simulators,
-    'build.start'({ runId }) {
-      runs.push(beginFakeRun(runId, emit))
-      return {}
-    },
+    'build.start': start,
+    'build.lines': () => [],
+    'script.list': () => packageScripts,
+    'script.start': start,
+    'script.running': () => runningScripts,
     'build.follow'({ runId, afterSeq }) {
       const run = find(runId)
-      if (!run) throw new FarperchError('not_found', 'The Mac has no record of this build.')
+      if (!run) throw new FarperchError('not_found', 'The Mac no longer has this log.')
 
       run.sendAfter(afterSeq)
       return {}
@@ -80,9 +88,10 @@ export function createBuildScript(emit: Emit) {
     handlers,
     schemes,
     simulators,
+    runningScripts,
     runs,
-    print: (texts: string[]) => latest().print(texts),
+    print: (lines: ScriptedLine[]) => latest().print(lines),
     report: (changes: Partial<BuildProgress>) => latest().report(changes),
-    finish: () => latest().finish(),
+    finish: () => latest().report({ status: 'succeeded' }),
   }
 }

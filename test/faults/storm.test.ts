@@ -4,7 +4,7 @@ import { captureErrors } from '../support/captureErrors'
 import { isRunning } from '../support/isRunning'
 import { fc } from '../support/properties'
 import { until } from '../support/until'
-import { RESULT_COUNT, SEEDS, startStorm, WHOLE_TEXT } from './storm'
+import { RESULT_COUNT, RUN_COUNT, SEEDS, startStorm, WHOLE_TEXT } from './storm'
 
 const AT_THE_PHONE = ['cutLink', 'stallLink', 'slowLink', 'failWrites', 'killApp']
 
@@ -47,6 +47,12 @@ describe.each(SEEDS)('with seed %i', (seed) => {
     expect(results.filter(isTrue)).toHaveLength(RESULT_COUNT)
   })
 
+  test('no build or script runs twice', async () => {
+    const { runPids } = await weather(seed, everyFault)
+
+    expect(runPids()).toHaveLength(RUN_COUNT)
+  })
+
   test('no prompt runs twice', async () => {
     const { promptsRun } = await weather(seed, everyFault)
 
@@ -54,7 +60,7 @@ describe.each(SEEDS)('with seed %i', (seed) => {
   })
 })
 
-test('a bridge killed in full flow leaves no agent or build behind', async () => {
+test('a bridge killed in full flow leaves no agent, build or script behind', async () => {
   const { bridge, childPids } = await startStorm()
 
   await bridge.kill()

@@ -14,7 +14,10 @@ import { startBridgeProcess } from './bridgeProcess'
 import { startFragilePhone } from './fragilePhone'
 
 /** Raise STORMS for a longer hunt. */
-export const SEEDS = Array.from({ length: Number(process.env.STORMS ?? 3) }, (_, index) => index + 1)
+export const SEEDS = Array.from(
+  { length: Number(process.env.STORMS ?? 3) },
+  (_, index) => index + 1,
+)
 
 const CHATS_ON_EACH_PHONE = 5
 const PROMPTS_IN_EACH_CHAT = 3
@@ -25,10 +28,12 @@ const BUILD = {
   simulatorId: 'PHONE',
   simulatorName: 'iPhone 17',
 } as const
-const BUILD_SCRIPT = `echo $$ > build.pid; for n in $(seq ${STEPS.length}); do echo "step $n"; sleep 0.03; done`
+const PRINT_STEPS = `echo $$ >> runs.pid; for n in $(seq ${STEPS.length}); do echo "step $n"; sleep 0.03; done`
 
-/** Every reply of both phones, and the build's log. */
-export const RESULT_COUNT = 2 * CHATS_ON_EACH_PHONE * PROMPTS_IN_EACH_CHAT + 1
+/** A build, and two scripts on each phone. */
+export const RUN_COUNT = 5
+/** Every reply of both phones, and each run's log. */
+export const RESULT_COUNT = 2 * CHATS_ON_EACH_PHONE * PROMPTS_IN_EACH_CHAT + RUN_COUNT
 export const WHOLE_TEXT = STEPS.map((step) => `${step}\n`).join('')
 
 type Phone = Awaited<ReturnType<typeof startFragilePhone>>
@@ -68,6 +73,12 @@ async function resumeQueues(phone: Phone): Promise<void> {
   }
 }
 
+async function startScripts(phone: Phone, projectPath: string): Promise<void> {
+  for (const name of ['first', 'second']) {
+    await phone.mac().builds.scripts.startTyped(projectPath, `sh -c '${PRINT_STEPS}' ${name}`)
+  }
+}
+
 /** What the phone has on disk, once none of it is still working. */
 async function readWhenSettled(phone: Phone) {
   const { macId, connection, connectionStore, sessions, chat } = phone.mac()
@@ -104,23 +115,24 @@ async function readWhenSettled(phone: Phone) {
   return [...replies, ...(await Promise.all(builds))]
 }
 
-/** Two phones with ten chats, their queues and a build, all running through one real bridge. */
+/** Two phones with ten chats, their queues, a build and four scripts, on one real bridge. */
 export async function startStorm() {
   const agent = createTestAgent()
   const bridge = await startBridgeProcess({
     'claude-agent-acp': agent.program,
-    ...createTestXcode({ build: BUILD_SCRIPT }).programs,
+    ...createTestXcode({ build: PRINT_STEPS }).programs,
   })
   const builder = await startFragilePhone(await bridge.invite())
   const phones = [builder, await startFragilePhone(await bridge.invite())]
   const agentPids = () => agent.received('initialize').map(({ pid }) => pid)
-  const pidFile = join(bridge.root, 'build.pid')
-  const buildPid = () => Number(readFileSync(pidFile, 'utf8'))
+  const pidFile = join(bridge.root, 'runs.pid')
+  const runPids = () => readFileSync(pidFile, 'utf8').trim().split('\n').map(Number)
 
   await Promise.all(phones.map(startChats))
   await until(() => agentPids().length === phones.length * CHATS_ON_EACH_PHONE)
   await builder.mac().builds.start({ ...BUILD, projectPath: bridge.root })
-  await until(() => existsSync(pidFile) && buildPid())
+  await Promise.all(phones.map((phone) => startScripts(phone, bridge.root)))
+  await until(() => existsSync(pidFile) && runPids().length === RUN_COUNT)
 
   function killAgent(): void {
     const pid = agentPids().find(isRunning)
@@ -131,9 +143,10 @@ export async function startStorm() {
     phones,
     bridge,
     killAgent,
+    runPids,
     promptsRun: () =>
       agent.received('session/prompt').map(({ params }) => JSON.stringify(params.prompt)),
-    childPids: () => [...agentPids(), buildPid()],
+    childPids: () => [...agentPids(), ...runPids()],
     readWhenSettled: async () => (await Promise.all(phones.map(readWhenSettled))).flat(),
   }
 }

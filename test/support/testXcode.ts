@@ -8,6 +8,7 @@ import { type FileTree, makeTempFolder } from './tempFolder'
 import { startTestBridge } from './testBridge'
 import { until } from './until'
 
+const TOOL_NAMES = ['xcodebuild', 'xcrun', 'xcode-select', 'open', 'ps']
 const DEVICES = {
   'com.apple.CoreSimulator.SimRuntime.iOS-26-1': [
     { udid: 'PHONE', name: 'iPhone 17', state: 'Shutdown' },
@@ -34,6 +35,8 @@ const USUAL_SCRIPTS = {
   boot: 'true',
   install: 'true',
   open: 'true',
+  developerFolder: 'echo /Old/Xcode.app/Contents/Developer',
+  processList: 'true',
 }
 
 export function createTestXcode(changes: Partial<typeof USUAL_SCRIPTS> = {}) {
@@ -49,6 +52,8 @@ export function createTestXcode(changes: Partial<typeof USUAL_SCRIPTS> = {}) {
         'xcrun simctl boot '*) ${scripts.boot};;
         'xcrun simctl install'*) ${scripts.install};;
         open*) ${scripts.open};;
+        xcode-select*) ${scripts.developerFolder};;
+        ps*) ${scripts.processList};;
       esac`,
   })
   const program = (name: string) => ({ command: '/bin/sh', args: [join(folder, 'tool'), name] })
@@ -60,7 +65,7 @@ export function createTestXcode(changes: Partial<typeof USUAL_SCRIPTS> = {}) {
   }
 
   return {
-    programs: { xcodebuild: program('xcodebuild'), xcrun: program('xcrun'), open: program('open') },
+    programs: Object.fromEntries(TOOL_NAMES.map((name) => [name, program(name)])),
     toolCalls,
   }
 }
@@ -80,6 +85,12 @@ export async function startBridgeWithXcode({ files, ...scripts }: Setup = {}) {
     return runId
   }
 
+  async function startScript(command: string): Promise<string> {
+    const runId = randomUUID()
+    await phone.call('script.start', { runId, projectPath: mac.root, command })
+    return runId
+  }
+
   const lines = (client = phone) => client.events('build.log').flatMap((event) => event.lines)
   const untilEnded = (client = phone) =>
     until(() => client.events('build.status').find((progress) => !isBuildActive(progress)))
@@ -89,6 +100,7 @@ export async function startBridgeWithXcode({ files, ...scripts }: Setup = {}) {
     phone,
     toolCalls,
     start,
+    startScript,
     lines,
     untilEnded,
     /** Gives the last status. */

@@ -79,7 +79,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     dataFolder,
     isTurnWorkingIn: agents.isWorkingIn,
   })
-  const builds = await createBuildFeature(context)
+  const builds = await createBuildFeature({ host, roots, processes, sleepGuard, dataFolder })
   const mirror = createMirrorFeature(context)
   const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
   const features = [discovery, agents, projects, files, changes, undo, git, builds, mirror]
@@ -106,6 +106,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
 
   async function revoke(phoneId: string): Promise<void> {
     agents.stopPhone(phoneId)
+    void builds.stopRunsOf(phoneId)
     // A phone that asked for this gets its answer first.
     await identity.removePhone(phoneId).finally(() => setImmediate(server.disconnectUntrusted))
   }

@@ -1,6 +1,10 @@
 import { basename, join } from 'node:path'
 
-import { actOutBuild } from './actOutBuild'
+import { printBuild } from './printBuild'
+import { findTests, printTests } from './printTests'
+
+const FAILED_EXIT_CODE = 65
+const NO_TESTS_EXIT_CODE = 66
 
 /** Each scheme, with the kind of bundle that it makes. */
 const SCHEMES: Record<string, Record<string, string> | undefined> = {
@@ -29,6 +33,29 @@ function showBuildSettings(): void {
   printJson([{ target: scheme, buildSettings }])
 }
 
+function finish(action: string, { hasPassed }: { hasPassed: boolean }): void {
+  console.log(`\n** ${action} ${hasPassed ? 'SUCCEEDED' : 'FAILED'} **`)
+  process.exitCode = hasPassed ? 0 : FAILED_EXIT_CODE
+}
+
+async function build(): Promise<void> {
+  finish('BUILD', await printBuild(process.cwd(), scheme, productsFolder))
+}
+
+async function test(): Promise<void> {
+  if ((await findTests(process.cwd())).length === 0) {
+    console.error(
+      `xcodebuild: error: Scheme ${scheme} is not currently configured for the test action.`,
+    )
+    process.exitCode = NO_TESTS_EXIT_CODE
+    return
+  }
+
+  const built = await printBuild(process.cwd(), scheme, productsFolder)
+  finish('TEST', built.hasPassed ? await printTests(process.cwd()) : built)
+}
+
 if (args.includes('-list')) printJson({ workspace: { schemes: Object.keys(schemes) } })
 else if (args.includes('-showBuildSettings')) showBuildSettings()
-else void actOutBuild(process.cwd(), scheme, productsFolder)
+else if (args.at(-1) === 'test') void test()
+else void build()

@@ -1,6 +1,6 @@
 import { KEPT_LOG_LINES, type LogLine } from './schemas/builds'
 
-/** A run's newest lines, and every error before them. */
+/** A run's newest lines, and every error and warning before them. */
 export function createLogWindow(savedLines: LogLine[]) {
   let kept = savedLines
   let arrived: LogLine[] = []
@@ -19,9 +19,7 @@ export function createLogWindow(savedLines: LogLine[]) {
 
   function trim(): void {
     const lastDroppedSeq = lastSeq - KEPT_LOG_LINES
-    kept = kept
-      .concat(arrived)
-      .filter(({ seq, level }) => seq > lastDroppedSeq || level === 'error')
+    kept = kept.concat(arrived).filter(({ seq, level }) => seq > lastDroppedSeq || level !== 'info')
     arrived = []
   }
 

@@ -1,27 +1,104 @@
-import type { buildCalls } from '@farperch/protocol'
+import type { buildCalls, Params } from '@farperch/protocol'
 
-import type { Feature, FeatureContext } from '../feature'
-import { createBuilder } from './builder'
-import { createBuildHandlers } from './handlers'
+import type { FeatureContext } from '../feature'
+import { createRipgrep } from '../search/ripgrep'
+import type { HandlersFor, Peer } from '../server/handlers'
+import { openFileFinder } from './log/fileFinder'
 import { openRunArchive } from './runArchive'
+import { createRunner } from './runner'
+import { listPackageScripts } from './scripts/packageScripts'
+import { runScript } from './scripts/runScript'
 import { ADVICE } from './xcode/advice'
+import { findBuildable } from './xcode/buildable'
+import { runXcode } from './xcode/runXcode'
+import { createSchemeLister } from './xcode/schemes'
+import { listSimulators } from './xcode/simulators'
 import { createXcodeTools } from './xcode/tools'
 
-export async function createBuildFeature(
-  context: FeatureContext,
-): Promise<Feature<typeof buildCalls>> {
-  const { host, roots, dataFolder, sleepGuard } = context
-  const tools = createXcodeTools(context)
+type Dependencies = Pick<
+  FeatureContext,
+  'host' | 'roots' | 'processes' | 'sleepGuard' | 'dataFolder'
+>
+
+export async function createBuildFeature(dependencies: Dependencies) {
+  const { host, roots, processes, sleepGuard, dataFolder } = dependencies
+  const tools = createXcodeTools({ host, processes })
+  const listSchemes = createSchemeLister(tools)
+  const ripgrep = createRipgrep(processes, roots)
   const archive = await openRunArchive(dataFolder)
-  const builder = createBuilder(tools, archive, sleepGuard)
+  const runner = createRunner(archive, sleepGuard)
+
+  // Calls run side by side, so a stop or a follow could otherwise overtake its own start.
+  const pendingStarts = new Map<string, Promise<unknown>>()
+
+  async function trackStart(runId: string, starting: Promise<void>) {
+    pendingStarts.set(runId, Promise.allSettled([starting]))
+    await starting.finally(() => pendingStarts.delete(runId))
+    return {}
+  }
+
+  async function startBuild(params: Params<'build.start'>, peer: Peer): Promise<void> {
+    const { runId, projectPath, scheme, simulatorId, action, tailOnly } = params
+    const buildable = await findBuildable(roots, projectPath)
+    await tools.find('xcodebuild')
+
+    runner.startBuild(runId, peer.phoneId, async (run) => {
+      // Only Swift Testing names a file without its folder.
+      const findFile =
+        action === 'test' ? await openFileFinder(ripgrep, buildable.folder) : undefined
+      return runXcode({ run, tools, buildable, scheme, simulatorId, action, findFile })
+    })
+    archive.follow(peer, { runId, afterSeq: 0, tailOnly })
+  }
+
+  async function startScript(script: Params<'script.start'>, peer: Peer): Promise<void> {
+    const { runId, projectPath, command } = script
+    const folder = await roots.resolve(projectPath)
+
+    runner.startScript(script, peer.phoneId, async (run) => {
+      const findFile = await openFileFinder(ripgrep, folder)
+      return runScript({ run, processes, folder, command, findFile })
+    })
+    archive.follow(peer, { runId, afterSeq: 0 })
+  }
+
+  const handlers: HandlersFor<typeof buildCalls> = {
+    'build.schemes': async ({ projectPath }) =>
+      listSchemes(await findBuildable(roots, projectPath)),
+    'build.simulators': () => listSimulators(tools),
+    'build.start': (params, peer) => trackStart(params.runId, startBuild(params, peer)),
+    'build.lines': (params, peer) => archive.readPage(params, peer.signal),
+    'script.list': ({ projectPath }) => listPackageScripts(roots, projectPath),
+    'script.start': (params, peer) => trackStart(params.runId, startScript(params, peer)),
+    'script.running': runner.listScripts,
+
+    async 'build.follow'(params, peer) {
+      await pendingStarts.get(params.runId)
+      archive.follow(peer, params)
+      return {}
+    },
+
+    async 'build.stop'({ runId }) {
+      await pendingStarts.get(runId)
+      runner.stop(runId)
+      return {}
+    },
+  }
+
+  /** Stops the builds and scripts that a phone started, and those that it is just starting. */
+  async function stopRunsOf(phoneId: string): Promise<void> {
+    await Promise.all(pendingStarts.values())
+    runner.stopRunsOf(phoneId)
+  }
+
   async function report(): Promise<string[]> {
     return (await host.findProgram('xcodebuild')) ? [] : [`  ✗ ${ADVICE.noXcode}`]
   }
 
   function close(): void {
-    builder.close()
+    runner.close()
     archive.close()
   }
 
-  return { handlers: createBuildHandlers({ roots, tools, archive, builder }), report, close }
+  return { handlers, stopRunsOf, report, close }
 }

@@ -1,13 +1,23 @@
+import { spawn } from 'node:child_process'
 import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 
+import { MY_MAC } from '@farperch/protocol'
+
+import { afterTest } from '../../../../test/support/afterTest'
 import { isRunning } from '../../../../test/support/isRunning'
+import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { printJson, startBridgeWithXcode } from '../../../../test/support/testXcode'
 import { until } from '../../../../test/support/until'
 import { ADVICE } from './xcode/advice'
 
-const FOR_IPHONE = ['-destination', 'platform=iOS Simulator,id=PHONE', 'build']
+const FOR_IPHONE = [
+  '-destination',
+  'platform=iOS Simulator,id=PHONE',
+  '-hideShellScriptEnvironment',
+  'build',
+]
 
 describe('a build', () => {
   test('is queued, then running, then succeeded', async () => {
@@ -48,7 +58,7 @@ describe('a build', () => {
   })
 
   test.each([
-    ['an error, though the tool exits 0', 'echo "/a/B.swift:1:2: error: no"', 1, /^B\.swift/],
+    ['an error', 'echo "/a/B.swift:1:2: error: no"; exit 65', 1, /^B\.swift/],
     ['a bare exit code', 'exit 65', 0, /code 65/],
     ['a restated failure', 'echo "Command Ld failed with a nonzero exit code"; exit 65', 1, /Ld/],
   ])('fails with a cause on %s', async (_case, script, errors, cause) => {
@@ -56,6 +66,28 @@ describe('a build', () => {
 
     const reason = expect.stringMatching(cause)
     expect(await build()).toMatchObject({ status: 'failed', errors, reason })
+  })
+
+  test.each(['error: No such remote', '/a/B.swift:1:2: error: line too long'])(
+    'that exits with 0 is launched, though it printed %s',
+    async (line) => {
+      const { build } = await startBridgeWithXcode({ build: `echo "${line}"` })
+
+      expect(await build({ action: 'run' })).toMatchObject({
+        status: 'succeeded',
+        errors: 0,
+        launched: { app: 'Simulator', title: 'iPhone 17' },
+      })
+    },
+  )
+
+  test('sends no secret in a line, its summary or the reason', async () => {
+    const script = 'echo "/a/B.swift:1:2: error: api-key=hunter2 is wrong"; exit 65'
+    const { build, lines } = await startBridgeWithXcode({ build: script })
+
+    const sent = JSON.stringify([await build(), lines()])
+
+    expect(sent.match(/api-key=\S+/g)).toEqual(Array(3).fill('api-key=[masked]'))
   })
 
   test('keeps half a line of stdout apart from stderr', async () => {
@@ -145,9 +177,23 @@ describe('Run', () => {
     expect(toolCalls().slice(3)).toEqual([
       ['xcrun', 'simctl', 'boot', 'PHONE'],
       ['xcrun', 'simctl', 'bootstatus', 'PHONE', '-b'],
+      ['xcode-select', '-p'],
       ['open', '-a', 'Simulator'],
       ['xcrun', 'simctl', 'install', 'PHONE', '/Derived Data/Tides.app'],
       ['xcrun', 'simctl', 'launch', '--terminate-running-process', 'PHONE', 'com.example.Tides'],
+    ])
+  })
+
+  test('shows the device in DeviceHub where the selected Xcode has that', async () => {
+    const xcode = makeTempFolder({ 'Applications/DeviceHub.app/Info.plist': '' })
+    const { build, toolCalls } = await startBridgeWithXcode({
+      developerFolder: `echo ${xcode}/Developer`,
+    })
+
+    await build({ action: 'run' })
+
+    expect(toolCalls().filter(([tool]) => tool === 'open')).toEqual([
+      ['open', '-a', `${xcode}/Applications/DeviceHub.app`, 'devices://device/open?id=PHONE'],
     ])
   })
 
@@ -176,16 +222,75 @@ describe('Run', () => {
   })
 })
 
+describe('My Mac', () => {
+  const ON_MAC = { action: 'run', simulatorId: MY_MAC.id } as const
+
+  test('builds and launches with no simulator on the Mac', async () => {
+    const { build, toolCalls } = await startBridgeWithXcode({ devices: 'exit 72' })
+
+    expect((await build(ON_MAC)).launched).toEqual({ app: 'Tides' })
+    expect(toolCalls()[0]).toContain('platform=macOS')
+    expect(toolCalls().at(-1)).toEqual(['open', '-n', '/Derived Data/Tides.app'])
+  })
+
+  test('quits the earlier build, and not an installed copy', async () => {
+    const [built, installed] = [spawn('sleep', ['60']), spawn('sleep', ['60'])]
+    afterTest(() => [built, installed].forEach((app) => app.kill()))
+    const { build } = await startBridgeWithXcode({
+      processList: `echo " ${built.pid} /Derived Data/Tides.app/Contents/MacOS/Tides"
+        echo " ${installed.pid} /Applications/Tides.app/Contents/MacOS/Tides"`,
+    })
+
+    await build(ON_MAC)
+
+    await until(() => !isRunning(built.pid))
+    expect(isRunning(installed.pid)).toBe(true)
+  })
+})
+
+describe('Test', () => {
+  test('counts the tests, and finds the file that a failure names', async () => {
+    const { build, lines, mac } = await startBridgeWithXcode({
+      files: { 'Package.swift': '', 'Tests/Tides/TableTests.swift': '' },
+      build: `echo "Testing started"
+        echo "✔ Test loads() passed after 0.001 seconds."
+        echo "✘ Test sorts() recorded an issue at TableTests.swift:12:5: Expectation failed"
+        echo "✘ Test sorts() failed after 0.001 seconds with 1 issue."; exit 65`,
+    })
+
+    expect((await build({ action: 'test' })).tests).toEqual({ passed: 1, failed: 1 })
+    expect(lines()[2].location).toEqual({
+      path: join(mac.root, 'Tests/Tides/TableTests.swift'),
+      line: 12,
+    })
+  })
+
+  test('runs the tests one at a time, so that each failure is printed', async () => {
+    const { build, toolCalls } = await startBridgeWithXcode()
+
+    await build({ action: 'test' })
+
+    expect(toolCalls().at(-1).slice(-3)).toEqual(['-parallel-testing-enabled', 'NO', 'test'])
+  })
+})
+
 describe('advice', () => {
   test.each([
     ['onlyCommandLineTools', { devices: 'exit 72' }],
     ['onlyCommandLineTools', { build: 'echo "tool xcodebuild requires Xcode" >&2; exit 1' }],
     ['licence', { build: 'exit 69' }],
     ['noRuntime', { devices: printJson({ devices: {} }) }],
-    ['noRuntime', { build: 'exit 70' }],
+    [
+      'untrustedMacro',
+      { build: 'echo "error: Macro “M” must be enabled before it can be used"; exit 65' },
+    ],
+    [
+      'noTests',
+      { build: 'echo "error: Scheme A is not currently configured for the test action."; exit 66' },
+    ],
     ['packages', { build: 'echo "error: Could not resolve package dependencies:"; exit 74' }],
     ['schemeGone', { build: 'echo "error: It does not contain a scheme named Old"; exit 65' }],
-    ['wrongSimulator', { build: 'echo "error: Unable to find a device matching it"; exit 70' }],
+    ['wrongDestination', { build: 'echo "error: Unable to find a device matching it"; exit 70' }],
     ['nothingToRun', { settings: printJson([{ buildSettings: {} }]) }],
   ])('is %s for %j', async (name, scripts) => {
     const { build } = await startBridgeWithXcode(scripts)

@@ -1,11 +1,12 @@
 import type { LogLine } from '@farperch/protocol'
 
-import type { ReadLine } from './log/logReader'
-
 const BATCH_INTERVAL_MS = 40
 const BATCH_BYTES = 48 * 1024
 
-const bytesOf = (line: ReadLine) => Buffer.byteLength(JSON.stringify(line))
+/** A line that has yet to get its number. */
+export type NewLine = Omit<LogLine, 'seq'>
+
+const bytesOf = (line: NewLine) => Buffer.byteLength(JSON.stringify(line))
 
 /** As many of the first lines as make one event. */
 export function takeBatch(lines: LogLine[]): LogLine[] {
@@ -20,23 +21,23 @@ export function takeBatch(lines: LogLine[]): LogLine[] {
 }
 
 /** Numbers lines, and hands them on in batches that are small enough for one event. */
-export function createLineBatcher(onBatch: (lines: LogLine[]) => void) {
+export function createLineBatcher(onBatch: (lines: LogLine[], bytes: number) => void) {
   let batch: LogLine[] = []
   let bytes = 0
   let lastSeq = 0
   let timer: NodeJS.Timeout | undefined
 
   function flush(): void {
-    const lines = batch
+    const full = { lines: batch, bytes }
     clearTimeout(timer)
     timer = undefined
     batch = []
     bytes = 0
 
-    if (lines.length > 0) onBatch(lines)
+    if (full.lines.length > 0) onBatch(full.lines, full.bytes)
   }
 
-  function add(line: ReadLine): void {
+  function add(line: NewLine): void {
     lastSeq += 1
     batch.push({ seq: lastSeq, ...line })
     bytes += bytesOf(line)

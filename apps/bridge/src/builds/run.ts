@@ -1,55 +1,120 @@
 import {
   type BuildProgress,
+  buildProgressSchema,
   createLogWindow,
   isBuildActive,
+  type LaunchedApp,
   type LogLine,
+  logLineSchema,
   type RunStep,
+  type TestCounts,
   toFarperchError,
 } from '@farperch/protocol'
+import * as v from 'valibot'
 
 import type { Journal } from '../storage/journals'
-import { createLineBatcher, takeBatch } from './lineBatcher'
-import type { RunEntry } from './runRecords'
+import { createLineBatcher, type NewLine, takeBatch } from './lineBatcher'
+import { cutOutMiddle } from './log/readOutput'
+import { createSecretMask } from './log/secrets'
 
-export type Ending = { status: 'succeeded' | 'stopped' } | { status: 'failed'; reason: string }
+const MAX_LINE_LENGTH = 2000
+const MIN_CLOCK_INTERVAL_MS = 1000
+/** The clock is written less often as a run gets older, and stays within this share of the truth. */
+const CLOCK_TOLERANCE = 0.02
+
+export const runEntrySchema = v.variant('kind', [
+  v.object({ kind: v.literal('log'), lines: v.array(logLineSchema) }),
+  v.object({ kind: v.literal('status'), progress: buildProgressSchema }),
+  // Tells how long a run lasted if the bridge is killed before it ends.
+  v.object({ kind: v.literal('clock'), elapsedMs: v.number() }),
+])
+
+export type RunEntry = v.InferOutput<typeof runEntrySchema>
 export type Run = ReturnType<typeof beginRun>
+/** Where a log reader puts what it finds. */
+export type RunLog = Pick<Run, 'addLine' | 'addTests'>
+export type Ending =
+  | { status: 'succeeded'; launched?: LaunchedApp }
+  | { status: 'stopped' }
+  | { status: 'failed'; reason: string }
 
-/** Writes one build's lines and statuses down. If a write fails, the build fails with it. */
-export function beginRun(id: string, journal: Journal<RunEntry>) {
+/** Writes one run's lines and statuses down, with secrets masked. A failed write fails the run. */
+export function beginRun(id: string, journal: Journal<RunEntry>, maxLogBytes = Infinity) {
   const startedAt = performance.now()
+  const elapsedMs = () => Math.round(performance.now() - startedAt)
   const stopping = new AbortController()
+  const mask = createSecretMask(process.env)
   const batcher = createLineBatcher(writeLines)
   const tail = createLogWindow([])
+  let clock = setTimeout(writeClock, MIN_CLOCK_INTERVAL_MS).unref()
   let progress: BuildProgress = { status: 'queued', errors: 0, warnings: 0 }
+  let tests: TestCounts | undefined
   let statusCount = 0
+  let written = { bytes: 0, lastSeq: 0 }
+
+  const isJournalFull = () => written.bytes >= maxLogBytes
+  const readTailAfter = (afterSeq: number) =>
+    afterSeq < tail.lastSeq() ? tail.read().filter(({ seq }) => seq > afterSeq) : []
 
   function write(entry: RunEntry): void {
     try {
       journal.append(entry)
     } catch (error) {
-      progress = { ...progress, status: 'failed', reason: toFarperchError(error).message }
+      const reason = toFarperchError(error).message
+      progress = { ...progress, status: 'failed', reason, elapsedMs: elapsedMs() }
       journal.abandon({ kind: 'status', progress })
       stopping.abort()
     }
   }
 
+  function writeClock(): void {
+    write({ kind: 'clock', elapsedMs: elapsedMs() })
+    const intervalMs = Math.max(MIN_CLOCK_INTERVAL_MS, elapsedMs() * CLOCK_TOLERANCE)
+    clock = setTimeout(writeClock, intervalMs).unref()
+  }
+
   function writeStatus(changes: Partial<BuildProgress>): void {
     if (!isBuildActive(progress)) return
 
-    progress = { ...progress, ...changes }
+    progress = { ...progress, tests, ...changes }
+    if (isJournalFull() && isBuildActive(progress)) return
+
     statusCount += 1
     write({ kind: 'status', progress })
   }
 
-  function writeLines(lines: LogLine[]): void {
-    write({ kind: 'log', lines })
+  function writeLines(lines: LogLine[], bytes: number): void {
     tail.add(lines)
+    if (!isJournalFull()) {
+      write({ kind: 'log', lines })
+      written = { bytes: written.bytes + bytes, lastSeq: tail.lastSeq() }
+    }
 
     const errors = lines.filter(({ level }) => level === 'error').length
     const warnings = lines.filter(({ level }) => level === 'warning').length
-    if (errors + warnings > 0) {
+    if (errors + warnings > 0 || tests !== progress.tests) {
       writeStatus({ errors: progress.errors + errors, warnings: progress.warnings + warnings })
     }
+  }
+
+  function writeRestOfTail(): void {
+    let rest = readTailAfter(written.lastSeq)
+    while (rest.length > 0) {
+      const lines = takeBatch(rest)
+      write({ kind: 'log', lines })
+      rest = rest.slice(lines.length)
+    }
+  }
+
+  /** Masking comes before cutting, which could leave half a secret that nothing would match. */
+  function addLine(line: NewLine): void {
+    const text = cutOutMiddle(mask.nextLine(line.text), MAX_LINE_LENGTH)
+    const summary = line.summary && cutOutMiddle(mask.text(line.summary), MAX_LINE_LENGTH)
+    batcher.add({ ...line, text, summary })
+  }
+
+  function addTests({ passed = 0, failed = 0 }: Partial<TestCounts>): void {
+    tests = { passed: (tests?.passed ?? 0) + passed, failed: (tests?.failed ?? 0) + failed }
   }
 
   function report(changes: Partial<BuildProgress>): void {
@@ -58,19 +123,27 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
   }
 
   /** Writes the status again, for a new follower. Gives the number of outdated ones before it. */
-  function restate(): number {
+  function repeatStatus(): number {
     report({})
     return statusCount - 1
   }
 
-  /** One event's worth of the lines that a phone keeps, or none if there are no later ones. */
-  function readTailAfter(afterSeq: number): LogLine[] {
-    return takeBatch(tail.read().filter(({ seq }) => seq > afterSeq))
+  function describeEnding(ending: Ending): Partial<BuildProgress> {
+    // Tools print "error:" for things that they then get past.
+    if (ending.status === 'succeeded') return { ...ending, errors: 0 }
+    if (ending.status === 'stopped') return ending
+
+    return { ...ending, reason: cutOutMiddle(mask.text(ending.reason), MAX_LINE_LENGTH) }
   }
 
   /** Only the first ending counts. */
   function end(ending: Ending): void {
-    report({ ...ending, step: undefined, elapsedMs: Math.round(performance.now() - startedAt) })
+    clearTimeout(clock)
+    if (!isBuildActive(progress)) return
+
+    batcher.flush()
+    writeRestOfTail()
+    writeStatus({ ...describeEnding(ending), step: undefined, elapsedMs: elapsedMs() })
     journal.markFinished()
     journal.close()
   }
@@ -78,14 +151,17 @@ export function beginRun(id: string, journal: Journal<RunEntry>) {
   report({})
   return {
     id,
-    /** Aborts when the build should stop. */
+    isCapped: maxLogBytes !== Infinity,
+    /** Aborts when the run should stop. */
     signal: stopping.signal,
     stop: () => stopping.abort(),
-    addLine: batcher.add,
+    addLine,
+    addTests,
     progress: () => progress,
-    readTailAfter,
+    /** One event's worth of the lines that a phone keeps, or none if there are no later ones. */
+    readBatchAfter: (afterSeq: number) => takeBatch(readTailAfter(afterSeq)),
     markRunning: (step?: RunStep) => report({ status: 'running', step }),
-    restate,
+    repeatStatus,
     end,
   }
 }

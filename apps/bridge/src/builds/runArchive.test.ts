@@ -7,8 +7,7 @@ import { makeTempFolder, writeFiles } from '../../../../test/support/tempFolder'
 import { startBridgeWithXcode } from '../../../../test/support/testXcode'
 import { until } from '../../../../test/support/until'
 import { beginRun } from './run'
-import { openRunArchive } from './runArchive'
-import { CUT_BY_RESTART } from './runRecords'
+import { CUT_BY_RESTART, openRunArchive } from './runArchive'
 
 const PAUSING_BUILD = 'echo one; until [ -e go ]; do sleep 0.01; done; echo two; sleep 60'
 
@@ -29,9 +28,9 @@ async function beginArchivedRun(dataFolder = makeTempFolder()) {
 async function follow(archive, params) {
   const sent = []
   const emit = async (_event, data) => void sent.push(data)
-  const link = new AbortController()
-  afterTest(() => link.abort())
-  archive.follow({ signal: link.signal, emit }, { afterSeq: 0, ...params })
+  const connection = new AbortController()
+  afterTest(() => connection.abort())
+  archive.follow({ signal: connection.signal, emit }, { afterSeq: 0, ...params })
 
   await until(() => sent.some(({ status }) => status))
   return sent
@@ -69,6 +68,42 @@ test('a build that a crash cuts ends as failed, with its counts', async () => {
   expect(sent.at(-1)).toMatchObject({ status: 'failed', warnings: 1, reason: CUT_BY_RESTART })
 })
 
+test('a silent build that a crash cuts lasted until the crash, not until the restart', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
+  const { run, dataFolder } = await beginArchivedRun()
+  jest.advanceTimersByTime(3400)
+  jest.useRealTimers()
+
+  const { archive } = await beginArchivedRun(dataFolder)
+
+  expect((await follow(archive, { runId: run.id })).at(-1).elapsedMs).toBe(3000)
+})
+
+test('earlier lines can be read a page at a time while the run goes on', async () => {
+  const { archive, run } = await beginArchivedRun()
+  for (let seq = 1; seq <= 2000; seq += 1) run.addLine({ text: `line ${seq}`, level: 'info' })
+  run.markRunning()
+
+  const page = await archive.readPage(
+    { runId: run.id, afterSeq: 700 },
+    new AbortController().signal,
+  )
+
+  expect([page[0].text, page.at(-1).text]).toEqual(['line 701', 'line 1200'])
+})
+
+test('a capped log keeps its start and its end', async () => {
+  const { archive, dataFolder } = await beginArchivedRun()
+  const run = archive.begin(randomUUID(), 1000)
+  for (let seq = 1; seq <= 20_000; seq += 1) run.addLine({ text: 'ok', level: 'info' })
+  run.end({ status: 'stopped' })
+
+  const sent = await follow((await beginArchivedRun(dataFolder)).archive, { runId: run.id })
+
+  const seqs = sent.flatMap(({ lines = [] }) => lines.map(({ seq }) => seq))
+  expect(seqs.filter((seq) => [1, 10_000, 20_000].includes(seq))).toEqual([1, 20_000])
+})
+
 test('a follower gets the lines, and then only the present status', async () => {
   const { archive, run } = await beginArchivedRun()
   run.markRunning()
@@ -83,7 +118,8 @@ describe('a follower that asks for only the tail', () => {
   async function followLongLog() {
     const { archive, run } = await beginArchivedRun()
     run.addLine({ text: 'error: early', level: 'error' })
-    for (let seq = 2; seq <= 2 * KEPT_LOG_LINES; seq += 1) {
+    run.addLine({ text: 'warning: early', level: 'warning' })
+    for (let seq = 3; seq <= 2 * KEPT_LOG_LINES; seq += 1) {
       run.addLine({ text: 'ok', level: 'info' })
     }
     run.end({ status: 'stopped' })
@@ -92,8 +128,8 @@ describe('a follower that asks for only the tail', () => {
     return sent.flatMap(({ lines = [] }) => lines.map(({ seq }) => seq))
   }
 
-  test('gets an early error, without the lines around it', async () => {
-    expect((await followLongLog()).filter((seq) => seq < 1000)).toEqual([1])
+  test('gets an early error and warning, without the lines around them', async () => {
+    expect((await followLongLog()).filter((seq) => seq < 1000)).toEqual([1, 2])
   })
 
   test('gets all of the newest lines', async () => {

@@ -1,37 +1,138 @@
-import { FarperchError, type Params } from '@farperch/protocol'
+import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import {
+  type BuildProgress,
+  FarperchError,
+  isBuildActive,
+  LOG_PAGE_LINES,
+  type LogLine,
+  type Params,
+} from '@farperch/protocol'
 
 import { createCursors } from '../server/cursors'
 import type { Peer } from '../server/handlers'
-import { beginRun, type Run } from './run'
-import { openRunJournals } from './runRecords'
-import { sendJournal, sendTail } from './senders'
+import { openJournals } from '../storage/journals'
+import { beginRun, type Run, type RunEntry, runEntrySchema } from './run'
+
+export const CUT_BY_RESTART = 'The bridge stopped before this finished. Start it again.'
+/** A phone's socket takes bytes faster than the app can use them, and Stop would wait behind them. */
+const BETWEEN_EVENTS_MS = 30
 
 export type RunArchive = Awaited<ReturnType<typeof openRunArchive>>
 
-/** Every build of the last 30 days. Phones read only from here, so a build never waits for one. */
-export async function openRunArchive(dataFolder: string) {
-  const journals = await openRunJournals(dataFolder)
-  const cursors = createCursors()
-  let latest: Run | undefined
+interface Follower {
+  peer: Peer
+  runId: string
+  afterSeq: number
+  signal: AbortSignal
+}
 
-  function begin(runId: string): Run {
-    latest = beginRun(runId, journals.create(runId))
-    return latest
+function finishInterrupted(entries: RunEntry[]): RunEntry[] {
+  const last = entries.findLast((entry) => entry.kind === 'status')?.progress
+  if (last && !isBuildActive(last)) return []
+
+  const { errors = 0, warnings = 0, tests } = last ?? {}
+  const elapsedMs = entries.findLast((entry) => entry.kind === 'clock')?.elapsedMs
+  const ending = { status: 'failed', reason: CUT_BY_RESTART, elapsedMs } as const
+  return [{ kind: 'status', progress: { ...ending, errors, warnings, tests } }]
+}
+
+/** Sends every later line. Of the statuses, it leaves out the first `outdatedStatuses`. */
+async function sendJournal(
+  { peer, runId, afterSeq, signal }: Follower,
+  batches: AsyncIterable<RunEntry[]>,
+  outdatedStatuses: number,
+): Promise<void> {
+  let statusCount = 0
+
+  async function send(entry: RunEntry): Promise<void> {
+    if (entry.kind === 'log') {
+      const lines = entry.lines.filter(({ seq }) => seq > afterSeq)
+      if (lines.length > 0) await peer.emit('build.log', { runId, lines })
+    }
+    if (entry.kind !== 'status') return
+
+    statusCount += 1
+    if (statusCount > outdatedStatuses || !isBuildActive(entry.progress)) {
+      await peer.emit('build.status', { runId, ...entry.progress })
+    }
+  }
+
+  for await (const entries of batches) {
+    for (const entry of entries) if (!signal.aborted) await send(entry)
+  }
+}
+
+/** Sends only what a phone would keep, so that it is never far behind, however fast lines come. */
+async function sendTail({ peer, runId, afterSeq, signal }: Follower, run: Run): Promise<void> {
+  let sentSeq = afterSeq
+  let sentProgress: BuildProgress | undefined
+
+  while (!signal.aborted) {
+    const progress = run.progress()
+    const lines = run.readBatchAfter(sentSeq)
+    const lastLine = lines.at(-1)
+    if (lastLine) {
+      await peer.emit('build.log', { runId, lines })
+      sentSeq = lastLine.seq
+    }
+
+    if (isBuildActive(progress)) {
+      if (progress !== sentProgress) await peer.emit('build.status', { runId, ...progress })
+      sentProgress = progress
+      await sleep(BETWEEN_EVENTS_MS)
+    } else if (!lastLine) {
+      return peer.emit('build.status', { runId, ...progress })
+    }
+  }
+}
+
+/** Every run of the last 30 days. Phones read only from here, so a run never waits for one. */
+export async function openRunArchive(dataFolder: string) {
+  const format = { schema: runEntrySchema, finishInterrupted }
+  const journals = await openJournals(join(dataFolder, 'builds'), format)
+  const cursors = createCursors()
+  /** The active runs, and those that have ended since the last start. */
+  let runsInMemory: Run[] = []
+
+  function begin(runId: string, maxLogBytes?: number): Run {
+    const run = beginRun(runId, journals.create(runId), maxLogBytes)
+    runsInMemory = [...runsInMemory.filter((each) => isBuildActive(each.progress())), run]
+    return run
+  }
+
+  function checkIsKnown(runId: string): void {
+    if (!journals.has(runId)) {
+      throw new FarperchError('not_found', 'The Mac no longer has this log.')
+    }
   }
 
   function follow(peer: Peer, { runId, afterSeq, tailOnly }: Params<'build.follow'>): void {
-    if (!journals.has(runId)) {
-      throw new FarperchError('not_found', 'The Mac has no record of this build.')
-    }
+    checkIsKnown(runId)
 
-    const run = latest?.id === runId ? latest : undefined
+    const run = runsInMemory.find(({ id }) => id === runId)
     cursors.start(peer, runId, (signal) => {
       const follower = { peer, runId, afterSeq, signal }
-      if (run && tailOnly) return sendTail(follower, run)
+      if (run && (tailOnly || run.isCapped)) return sendTail(follower, run)
 
-      return sendJournal(follower, journals.follow(runId, signal), run?.restate() ?? Infinity)
+      return sendJournal(follower, journals.follow(runId, signal), run?.repeatStatus() ?? Infinity)
     })
   }
 
-  return { has: journals.has, begin, follow, close: journals.closeAll }
+  /** Those of the next 500 lines that the journal holds. */
+  async function readPage({ runId, afterSeq }: Params<'build.lines'>, signal: AbortSignal) {
+    checkIsKnown(runId)
+
+    const lastSeq = afterSeq + LOG_PAGE_LINES
+    const page: LogLine[] = []
+    for await (const entries of journals.read(runId)) {
+      const lines = entries.flatMap((entry) => (entry.kind === 'log' ? entry.lines : []))
+      page.push(...lines.filter(({ seq }) => seq > afterSeq && seq <= lastSeq))
+      if (signal.aborted || lines.some(({ seq }) => seq >= lastSeq)) break
+    }
+    return page
+  }
+
+  return { has: journals.has, begin, follow, readPage, close: journals.closeAll }
 }

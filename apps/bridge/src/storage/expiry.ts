@@ -3,13 +3,13 @@ import { stat } from 'node:fs/promises'
 const DAY_MS = 24 * 60 * 60 * 1000
 const KEPT_FOR_MS = 30 * DAY_MS
 
-/** One that has just been deleted needs no deleting, so it does not count. */
+/** False for a file that no longer exists. */
 export async function hasExpired(path: string): Promise<boolean> {
   const info = await stat(path).catch(() => undefined)
   return info !== undefined && Date.now() - info.mtimeMs > KEPT_FOR_MS
 }
 
-/** Sweeps now, and then each day, since a bridge can run for months. Gives the way to stop. */
+/** Sweeps now, and then each day, since a bridge can run for months. Returns a function that stops it. */
 export async function sweepDaily(removeExpired: () => Promise<void>): Promise<() => void> {
   await removeExpired()
 

@@ -32,9 +32,9 @@ interface JournalFormat<Entry> {
 /** A folder of append-only files, one for each id, kept for 30 days. */
 export async function openJournals<Entry>(folder: string, format: JournalFormat<Entry>) {
   const writers = new Map<string, JournalWriter>()
-  const unsavedLastEntries = new Map<string, Entry>()
+  const unsavedLastEntries = new Map<string, Entry[]>()
   const pathOf = (id: string) => join(folder, `${id}.jsonl`)
-  // An empty file beside the journal, so that a start need not read a month of them.
+  // An empty file marks an unfinished journal, so that a start need not read a month of journals.
   const markerOf = (id: string) => join(folder, `${id}${UNFINISHED}`)
 
   function close(id: string): void {
@@ -52,7 +52,7 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
     }
 
     function abandon(lastEntry: Entry): void {
-      unsavedLastEntries.set(id, lastEntry)
+      unsavedLastEntries.set(id, [lastEntry])
       close(id)
     }
 
@@ -78,7 +78,16 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
     }
 
     const unsaved = unsavedLastEntries.get(id)
-    if (unsaved && !signal.aborted) yield [unsaved]
+    if (unsaved && !signal.aborted) yield unsaved
+  }
+
+  /** The entries that have been written so far, in batches. */
+  async function* read(id: string): AsyncGenerator<Entry[]> {
+    let batch = await readJournalBatch(pathOf(id), 0, format.schema)
+    while (batch) {
+      yield batch.entries
+      batch = await readJournalBatch(pathOf(id), batch.nextOffset, format.schema)
+    }
   }
 
   async function readStart(id: string): Promise<Entry[]> {
@@ -103,10 +112,20 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
     }
     if (offset === 0) return remove(id)
 
-    const journal = openForWriting(id, offset)
-    for (const entry of format.finishInterrupted(batches.flat())) journal.append(entry)
-    journal.markFinished()
-    journal.close()
+    const lastEntries = format.finishInterrupted(batches.flat())
+    let savedCount = 0
+    try {
+      const journal = openForWriting(id, offset)
+      for (const entry of lastEntries) {
+        journal.append(entry)
+        savedCount += 1
+      }
+      journal.markFinished()
+    } catch {
+      // A full disk must not keep the bridge from starting. The next start tries again.
+      unsavedLastEntries.set(id, lastEntries.slice(savedCount))
+    }
+    close(id)
   }
 
   async function listIds(extension: string): Promise<string[]> {
@@ -133,6 +152,7 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
     has: (id: string) => existsSync(pathOf(id)),
     create,
     follow,
+    read,
     readStart,
     remove,
     closeAll,

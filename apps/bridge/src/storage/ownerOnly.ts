@@ -26,7 +26,7 @@ export function makeOwnerOnlyFolder(path: string): void {
   attemptWrite(path, () => mkdirSync(path, { recursive: true, mode: OWNER_ONLY_FOLDER }))
 }
 
-/** An empty file, whose name is all that it has to say. */
+/** Writes an empty file, as a flag. */
 export function writeMarker(path: string): void {
   attemptWrite(path, () => writeFileSync(path, '', { mode: OWNER_ONLY_FILE }))
 }

@@ -10,6 +10,7 @@ import { addChatOptions } from './migrations/006-chatOptions'
 import { createReviewComments } from './migrations/007-reviewComments'
 import { createCommitDrafts } from './migrations/008-commitDrafts'
 import { addQueueAndLateWork } from './migrations/009-queue'
+import { addScriptsAndTests } from './migrations/010-scripts'
 import { sql } from './sql'
 
 /** Add to the end, and never change one that has been released. */
@@ -23,6 +24,7 @@ const MIGRATIONS = [
   createReviewComments,
   createCommitDrafts,
   addQueueAndLateWork,
+  addScriptsAndTests,
 ]
 
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

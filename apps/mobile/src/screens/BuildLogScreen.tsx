@@ -13,18 +13,35 @@ import { Notice } from '../components/ui/Notice'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { useBuildLog } from '../hooks/builds/useBuildLog'
+import { useKeepAwakeDuring } from '../hooks/builds/useKeepAwakeDuring'
 import { useAction } from '../hooks/common/useAction'
 import { useApp } from '../hooks/common/useApp'
 import { useMac } from '../hooks/common/useMac'
-import { withoutDetail, writeSharedLog } from '../services/builds/logTexts'
-import type { BuildRun } from '../stores/buildStore'
+import { useOpenApp } from '../hooks/mirror/useOpenApp'
+import { useProjectName } from '../hooks/projects/useProjectName'
+import { withoutDetail } from '../services/builds/logLines'
+import { writeSharedLog } from '../services/builds/logTexts'
+import { isXcodeRun } from '../services/builds/runStates'
+import type { BuildRun } from '../types/builds'
 
 type Props = StaticScreenProps<{ runId: string }>
 
 function RunLog({ run }: { run: BuildRun }) {
   const { device } = useApp()
   const log = useBuildLog(run.id)
+  const openApp = useOpenApp(run.request.projectPath)
+  useKeepAwakeDuring(run)
   const [isFull, setIsFull] = useState(false)
+
+  const { request } = run
+  const projectName = useProjectName(request.projectPath)
+  const { title, subtitle } =
+    request.action === 'script'
+      ? { title: request.command, subtitle: projectName }
+      : {
+          title: request.action === 'test' ? 'Test log' : 'Build log',
+          subtitle: `${request.scheme} · ${request.simulatorName}`,
+        }
 
   const share = useAction(() => {
     const lines = log.data ?? []
@@ -33,17 +50,19 @@ function RunLog({ run }: { run: BuildRun }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Build log" subtitle={`${run.scheme} · ${run.simulatorName}`}>
-        <IconSwitch
-          label="Full log"
-          icon={SquareTerminal}
-          isOn={isFull}
-          onPress={() => setIsFull(!isFull)}
-        />
+      <ScreenHeader title={title} subtitle={subtitle}>
+        {isXcodeRun(run) && (
+          <IconSwitch
+            label="Full log"
+            icon={SquareTerminal}
+            isOn={isFull}
+            onPress={() => setIsFull(!isFull)}
+          />
+        )}
         <IconButton label="Share the log" icon={Share} onPress={share.run} />
       </ScreenHeader>
       <QueryView query={log} subject="the log">
-        {(lines) => <BuildLog run={run} lines={lines} isFull={isFull} />}
+        {(lines) => <BuildLog run={run} lines={lines} isFull={isFull} onOpenApp={openApp} />}
       </QueryView>
     </Screen>
   )
@@ -60,7 +79,7 @@ export function BuildLogScreen({ route: { params } }: Props) {
       <Notice
         icon={ScrollText}
         title="This log is no longer kept"
-        message="Newer ones are under Builds in the project."
+        message="Newer ones are under Builds or Scripts in the project."
       />
     </Screen>
   )

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 
 import { BuildDock } from '../components/builds/BuildDock'
 import { BuildHistory } from '../components/builds/BuildHistory'
+import { ScriptList } from '../components/builds/ScriptList'
 import { ProjectChanges } from '../components/git/ProjectChanges'
 import { RemoveWorktreeButton } from '../components/git/RemoveWorktreeButton'
 import { FileSearchBar } from '../components/projects/FileSearchBar'
@@ -80,6 +81,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
         {query !== '' && <FileSearchResults projectPath={path} query={query} />}
         {section === 'changes' && <ProjectChanges projectPath={path} />}
         {section === 'builds' && <BuildHistory projectPath={path} />}
+        {section === 'scripts' && <ScriptList projectPath={path} />}
       </View>
       {showsDock && <BuildDock projectPath={path} />}
     </Screen>

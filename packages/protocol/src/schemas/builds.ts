@@ -2,8 +2,12 @@ import * as v from 'valibot'
 
 import { countSchema, emptySchema, idSchema, pathSchema, requiredTextSchema } from './common'
 
-/** A phone keeps this many of a run's newest lines, and every error before them. */
+/** A phone keeps this many of a run's newest lines, and every error and warning before them. */
 export const KEPT_LOG_LINES = 5000
+/** The most that one `build.lines` call returns. */
+export const LOG_PAGE_LINES = 500
+export const MAX_RUNNING_SCRIPTS = 4
+const MAX_COMMAND_LENGTH = 4000
 const MAX_ARGUMENT_LENGTH = 1024
 
 /** Becomes one argument of one of Xcode's tools. */
@@ -13,7 +17,29 @@ const argumentSchema = v.pipe(
   v.maxLength(MAX_ARGUMENT_LENGTH, 'The name is too long'),
 )
 
-const buildActionSchema = v.picklist(['build', 'run'])
+export const commandSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.nonEmpty('Type a command to run.'),
+  v.excludes('\0', 'A command cannot hold a NUL.'),
+  v.maxLength(MAX_COMMAND_LENGTH, 'A command can have at most 4,000 characters.'),
+)
+
+const packageScriptSchema = v.object({
+  name: v.string(),
+  /** The script's text in package.json. */
+  body: v.string(),
+  /** What runs it, such as "pnpm run test". */
+  command: v.string(),
+})
+
+const runningScriptSchema = v.object({
+  runId: idSchema,
+  projectPath: pathSchema,
+  command: commandSchema,
+})
+
+const buildActionSchema = v.picklist(['build', 'run', 'test'])
 const buildStatusSchema = v.picklist(['queued', 'running', 'succeeded', 'failed', 'stopped'])
 const runStepSchema = v.picklist(['booting', 'installing', 'launching'])
 
@@ -24,6 +50,14 @@ const simulatorSchema = v.object({
   runtime: v.string(),
   isBooted: v.boolean(),
 })
+
+/** The destination that needs no simulator. `build.start` takes its id as a `simulatorId`. */
+export const MY_MAC = { id: 'my-mac', name: 'My Mac' }
+
+const testCountsSchema = v.object({ passed: countSchema, failed: countSchema })
+
+/** Names the window that shows a launched app: its owner, and a simulator's title. */
+const launchedAppSchema = v.object({ app: v.string(), title: v.optional(v.string()) })
 
 export const logLineSchema = v.object({
   seq: countSchema,
@@ -46,6 +80,8 @@ export const buildProgressSchema = v.object({
   step: v.optional(runStepSchema),
   /** How long it took on the Mac, since a phone may hear of the end much later. */
   elapsedMs: v.optional(countSchema),
+  tests: v.optional(testCountsSchema),
+  launched: v.optional(launchedAppSchema),
 })
 
 /** Lets the bridge skip the lines that a phone would not keep. */
@@ -70,6 +106,16 @@ export const buildCalls = {
     result: emptySchema,
   },
   'build.stop': { params: v.object({ runId: idSchema }), result: emptySchema },
+  'build.lines': {
+    params: v.object({ runId: idSchema, afterSeq: countSchema }),
+    result: v.array(logLineSchema),
+  },
+  'script.list': {
+    params: v.object({ projectPath: pathSchema }),
+    result: v.array(packageScriptSchema),
+  },
+  'script.start': { params: runningScriptSchema, result: emptySchema },
+  'script.running': { params: emptySchema, result: v.array(runningScriptSchema) },
 }
 
 export const buildEvents = {
@@ -80,9 +126,13 @@ export const buildEvents = {
 export type BuildAction = v.InferOutput<typeof buildActionSchema>
 export type BuildProgress = v.InferOutput<typeof buildProgressSchema>
 export type BuildStatus = v.InferOutput<typeof buildStatusSchema>
+export type LaunchedApp = v.InferOutput<typeof launchedAppSchema>
 export type LogLine = v.InferOutput<typeof logLineSchema>
+export type PackageScript = v.InferOutput<typeof packageScriptSchema>
+export type RunningScript = v.InferOutput<typeof runningScriptSchema>
 export type RunStep = v.InferOutput<typeof runStepSchema>
 export type Simulator = v.InferOutput<typeof simulatorSchema>
+export type TestCounts = v.InferOutput<typeof testCountsSchema>
 
 export function isBuildActive({ status }: { status: BuildStatus }): boolean {
   return status === 'queued' || status === 'running'

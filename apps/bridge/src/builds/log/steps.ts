@@ -2,6 +2,8 @@ import { basename } from 'node:path'
 
 import { TARGET_SUFFIX } from './diagnostics'
 
+export const SCRIPT_STEP = 'PhaseScriptExecution'
+
 const STEP_NAME = /^[A-Z][A-Za-z]+(?=[ \\])/
 /** Xcode puts a backslash before a space that is part of a name. */
 const BETWEEN_WORDS = /(?<!\\) /
@@ -12,14 +14,16 @@ const SOURCE_FILE = /\.(?:swift|mm?|c|cc|cpp|metal)$/
 const HOUSEKEEPING =
   /^(?:Copy|Cp|CreateBuildDirectory|Emit|Extract|MkDir|ProcessProductPackaging|Register|ScanDependencies|SwiftDriver|SwiftMerge|SymLink|Touch|WriteAuxiliaryFile)/
 
-interface Step {
+export interface Step {
+  /** Such as "SwiftCompile". */
+  name: string
   /** Such as "SwiftCompile Tide.swift". */
   summary: string
   isHousekeeping: boolean
 }
 
 function findSubject(name: string, words: string[]): string | undefined {
-  if (name === 'PhaseScriptExecution') return words[0]
+  if (name === SCRIPT_STEP) return words[0]
 
   const paths = words.filter((word) => word.startsWith('/'))
   const path = paths.find((each) => SOURCE_FILE.test(each)) ?? paths[0]
@@ -39,6 +43,7 @@ export function parseStep(text: string): Step | undefined {
   const isBatch = words.some((word) => word.startsWith('Compiling '))
 
   return {
+    name,
     summary: subject ? `${name} ${subject}` : name,
     isHousekeeping: isBatch || HOUSEKEEPING.test(name),
   }

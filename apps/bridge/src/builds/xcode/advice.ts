@@ -10,7 +10,13 @@ export const ADVICE = {
     'This project has no schemes. In Xcode, add one under Product › Scheme › Manage Schemes.',
   schemeGone: 'That scheme is no longer in the project. Choose another scheme.',
   simulatorGone: 'That simulator is no longer on the Mac. Choose another simulator.',
-  wrongSimulator: 'This scheme can’t be built for that simulator. Choose another simulator.',
+  wrongDestination: 'This scheme can’t be built for that destination. Choose another one.',
+  onlyForMac: 'This scheme builds only for the Mac. Choose My Mac as its destination.',
+  notAMacApp: 'It built, but only Xcode can start an iPhone app on the Mac. Choose a simulator.',
+  noTests:
+    'This scheme has no tests. Choose another, or add some in Xcode under Product › Scheme › Edit Scheme.',
+  untrustedMacro:
+    'A package’s macro or plug-in isn’t trusted yet. Build once in Xcode on the Mac, click that error, and choose Trust & Enable.',
   packages:
     'The project’s packages couldn’t be resolved. Check their addresses, and that the Mac can reach them.',
   nothingToRun:
@@ -25,20 +31,49 @@ const SIGNS: [RegExp, string][] = [
   [/xcodebuild -runFirstLaunch/, ADVICE.firstLaunch],
   [/OS [\d.]+ (?:is not|must be) installed|No (?:available )?simulator runtime/, ADVICE.noRuntime],
   [/^Invalid device: /m, ADVICE.simulatorGone],
-  [/Unable to find a (?:destination|device) matching/, ADVICE.wrongSimulator],
+  [/must be enabled before it can be used/, ADVICE.untrustedMacro],
+  [/not currently configured for the test action|no test bundles available/, ADVICE.noTests],
   [/does not contain a scheme named/, ADVICE.schemeGone],
   [/Could not resolve package dependencies/, ADVICE.packages],
 ]
 
 const ADVICE_BY_EXIT_CODE = new Map<number | null, string>([
   [69, ADVICE.licence],
-  [70, ADVICE.noRuntime],
   [72, ADVICE.onlyCommandLineTools],
 ])
 
+const NO_SUCH_DESTINATION = /Unable to find a (?:destination|device) matching/
+/** The first is the one that was asked for. Then come the available ones, and the ineligible ones. */
+const DESTINATION = /\{ (?:generic:\d, )?platform:(\w+).*/g
+const NOT_INSTALLED = /OS [\d.]+ is not installed/
+
+export function adviseDownload(platform: string): string {
+  return `The ${platform} platform is missing. Add it in Xcode’s Settings, or run \`xcodebuild -downloadPlatform ${platform}\` on the Mac.`
+}
+
+/** A platform that is not installed is to blame only if it is the one that was asked for. */
+function adviseOnDestination(output: string): string {
+  const [wanted, ...listed] = [...output.matchAll(DESTINATION)].map(([text, platform = '']) => ({
+    platform,
+    isAvailable: !text.includes('error:'),
+    isMissing: NOT_INSTALLED.test(text),
+  }))
+  const available = listed.filter(({ isAvailable }) => isAvailable).map(({ platform }) => platform)
+  const missing = listed.find((each) => each.isMissing && each.platform === wanted?.platform)
+  if (missing && !available.includes(missing.platform)) return adviseDownload(missing.platform)
+
+  const isOnlyForMac =
+    available.includes('macOS') && available.every((each) => /macOS|DriverKit/.test(each))
+  return isOnlyForMac && wanted?.platform !== 'macOS' ? ADVICE.onlyForMac : ADVICE.wrongDestination
+}
+
 /** What to do about a tool's failure, where the Mac's set-up is to blame. */
 export function findAdvice(output: string, exitCode: number | null): string | undefined {
-  return SIGNS.find(([sign]) => sign.test(output))?.[1] ?? ADVICE_BY_EXIT_CODE.get(exitCode)
+  if (NO_SUCH_DESTINATION.test(output)) return adviseOnDestination(output)
+
+  // Xcode lists what is wrong with destinations that nobody asked for.
+  const relevant = output.replace(DESTINATION, '')
+  return SIGNS.find(([sign]) => sign.test(relevant))?.[1] ?? ADVICE_BY_EXIT_CODE.get(exitCode)
 }
 
 export function describeExit(tool: string, exitCode: number | null): string {

@@ -10,19 +10,19 @@ import { ADVICE, describeExit, findAdvice } from './advice'
 /** A simulator's first boot, or a project's first fetch of its packages, can take minutes. */
 const TOOL_TIMEOUT_MS = 5 * 60_000
 const MAX_COMPLAINT_LENGTH = 400
-/** Xcode 27 renamed the app that shows a simulator. */
-const SIMULATOR_APPS = ['Simulator', 'DeviceHub']
 
-type ToolName = 'xcodebuild' | 'xcrun'
+type ToolName = 'xcodebuild' | 'xcrun' | 'xcode-select' | 'open' | 'ps'
 export type XcodeTools = ReturnType<typeof createXcodeTools>
 
-/** The user's own `xcodebuild` and `xcrun`. No shell stands between, so an argument stays whole. */
-export function createXcodeTools({ host, processes }: FeatureContext) {
+/** The programs that a build needs. No shell stands between, so an argument stays whole. */
+export function createXcodeTools({ host, processes }: Pick<FeatureContext, 'host' | 'processes'>) {
   async function find(tool: ToolName): Promise<Program> {
     const program = await host.findProgram(tool)
-    if (!program) throw new FarperchError('unavailable', ADVICE.noXcode)
+    if (program) return program
 
-    return program
+    const isPartOfXcode = tool.startsWith('xc')
+    const advice = isPartOfXcode ? ADVICE.noXcode : `\`${tool}\` isn’t on the bridge’s PATH.`
+    throw new FarperchError('unavailable', advice)
   }
 
   async function start(tool: ToolName, args: string[], options: StartOptions): Promise<Child> {
@@ -48,16 +48,5 @@ export function createXcodeTools({ host, processes }: FeatureContext) {
     throw new FarperchError('unavailable', findAdvice(stdout + stderr, exitCode) ?? failure)
   }
 
-  /** Brings the simulator's window up for the Screen tab. A run does not depend on it. */
-  async function showSimulator(signal: AbortSignal): Promise<void> {
-    const open = await host.findProgram('open')
-    if (!open) return
-
-    for (const app of SIMULATOR_APPS) {
-      const { exitCode, cutShortBy } = await processes.run(open, ['-a', app], { signal })
-      if (exitCode === 0 || cutShortBy) return
-    }
-  }
-
-  return { find, start, ask, showSimulator }
+  return { find, start, ask }
 }

@@ -1,27 +1,50 @@
 import type { BuildAction } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
-import Hammer from 'lucide-react-native/icons/hammer'
-import Play from 'lucide-react-native/icons/play'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useBuildObstacle } from '../../hooks/builds/useBuildObstacle'
+import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
 import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { ACTION_WORDS, describeStatus } from '../../services/builds/runWords'
+import { maxTextScales, row, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
 import { Dock } from '../ui/Dock'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { ACTION_ICONS } from './actionIcons'
 import { ChoiceField } from './ChoiceField'
+import { DestinationSheet } from './DestinationSheet'
 import { Explanation } from './Explanation'
-import { LatestRunLink } from './LatestRunLink'
+import { RunStatus } from './RunStatus'
 import { SchemeSheet } from './SchemeSheet'
-import { SimulatorSheet } from './SimulatorSheet'
 import { StopButton } from './StopButton'
 
 /** With less room than this, icons would push Stop onto a row of its own. */
-const MIN_WIDTH_FOR_ICONS = 240
+const MIN_WIDTH_FOR_ICONS = 360
+const ACTIONS = ['build', 'test', 'run'] as const
+
+function LatestRunLink({ run }: { run: BuildRun }) {
+  const navigation = useNavigation()
+
+  return (
+    <Touchable
+      aria-label={`${describeStatus(run).label}. View log`}
+      onPress={() => navigation.navigate('BuildLog', { runId: run.id })}
+      style={styles.link}
+    >
+      <RunStatus run={run} />
+      <Text variant="small" tone="accent" maxFontSizeMultiplier={maxTextScales.tight}>
+        View log
+      </Text>
+    </Touchable>
+  )
+}
 
 export function BuildDock({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
@@ -29,7 +52,8 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
   const { runs, activeRun, choice } = useProjectBuilds(projectPath)
   const obstacle = useBuildObstacle(projectPath)
   const room = useRoomForText()
-  const [sheet, setSheet] = useState<'scheme' | 'simulator'>()
+  useKeepAwakeDuring(activeRun)
+  const [sheet, setSheet] = useState<'scheme' | 'destination'>()
 
   const start = useAction(async (action: BuildAction) => {
     navigation.navigate('BuildLog', { runId: await builds.startRemembered(projectPath, action) })
@@ -37,7 +61,6 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
 
   const hasIcons = room.width >= MIN_WIDTH_FOR_ICONS
   const shownRun = activeRun ?? runs[0]
-  const startButton = { disabled: obstacle !== undefined, style: buttonRow.button }
   const sheetProps = { projectPath, onClose: () => setSheet(undefined) }
 
   return (
@@ -48,30 +71,33 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
         <View style={buttonRow.row}>
           <ChoiceField label="Scheme" value={choice.scheme} onPress={() => setSheet('scheme')} />
           <ChoiceField
-            label="Simulator"
+            label="Destination"
             value={choice.simulatorName}
-            onPress={() => setSheet('simulator')}
+            onPress={() => setSheet('destination')}
           />
         </View>
         <View style={buttonRow.row}>
-          <Button
-            label="Build"
-            icon={hasIcons ? Hammer : undefined}
-            onPress={() => start.run('build')}
-            {...startButton}
-          />
-          <Button
-            label="Run"
-            kind="primary"
-            icon={hasIcons ? Play : undefined}
-            onPress={() => start.run('run')}
-            {...startButton}
-          />
-          <StopButton activeRun={activeRun} hasIcon={hasIcons} />
+          {ACTIONS.map((action) => (
+            <Button
+              key={action}
+              label={ACTION_WORDS[action].verb}
+              kind={action === 'run' ? 'primary' : 'secondary'}
+              icon={hasIcons ? ACTION_ICONS[action] : undefined}
+              disabled={obstacle !== undefined}
+              onPress={() => start.run(action)}
+              style={buttonRow.button}
+            />
+          ))}
+          <StopButton activeRun={activeRun} hasIcon={hasIcons} style={buttonRow.button} />
         </View>
       </Dock>
       {sheet === 'scheme' && <SchemeSheet {...sheetProps} />}
-      {sheet === 'simulator' && <SimulatorSheet {...sheetProps} />}
+      {sheet === 'destination' && <DestinationSheet {...sheetProps} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // The target reaches into the dock's padding, so that it costs the screen little height.
+  link: { ...row, gap: space.sm, marginTop: -space.md, marginBottom: -space.sm },
+})

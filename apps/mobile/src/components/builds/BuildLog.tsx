@@ -1,34 +1,37 @@
-import type { LogLine } from '@farperch/protocol'
+import { isBuildActive, type LaunchedApp, type LogLine } from '@farperch/protocol'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useLogScroll } from '../../hooks/builds/useLogScroll'
-import type { BuildRun } from '../../stores/buildStore'
+import type { LogItem } from '../../services/builds/logLines'
 import { codeSurface, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
+import { Footnote } from '../ui/Footnote'
 import { JumpToEndButton } from '../ui/JumpToEndButton'
 import { LogActions } from './LogActions'
-import { LogNote } from './LogNote'
+import { LogGap } from './LogGap'
 import { LogRow } from './LogRow'
 import { RunSummary } from './RunSummary'
 
-const keyOf = ({ seq }: LogLine) => String(seq)
-const typeOf = ({ level }: LogLine) => level
+const typeOf = ({ level, missingCount }: LogItem) => (missingCount ? 'gap' : level)
+const keyOf = ({ seq, missingCount }: LogItem) => (missingCount ? `gap ${seq}` : String(seq))
 
 interface Props {
   run: BuildRun
   lines: LogLine[]
   isFull: boolean
+  onOpenApp: (launched: LaunchedApp) => void
 }
 
-export function BuildLog({ run, lines, isFull }: Props) {
-  const list = useRef<FlashListRef<LogLine>>(null)
+export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
+  const list = useRef<FlashListRef<LogItem>>(null)
   const [isDrawn, setIsDrawn] = useState(false)
-  const { rows, isFollowing, jumpToEnd, errorJumps, listProps } = useLogScroll(list, lines, isFull)
-  const { firstError, markedSeq, jumpToNext } = errorJumps
+  const scroll = useLogScroll(list, lines, { isFull, hasSucceeded: run.status === 'succeeded' })
+  const { isFollowing, markedSeq, errors, warnings, addFetchedLines } = scroll
 
   const showCause = useEffectEvent(() => {
-    if (isFollowing && markedSeq === undefined) jumpToNext()
+    if (isFollowing && markedSeq === undefined) errors.showNext()
   })
   const canShowCause = isDrawn && run.status === 'failed'
   useEffect(() => {
@@ -36,33 +39,51 @@ export function BuildLog({ run, lines, isFull }: Props) {
   }, [canShowCause])
 
   const renderItem = useCallback(
-    ({ item }: { item: LogLine }) => (
-      <LogRow line={item} isFull={isFull} isMarked={item.seq === markedSeq} />
-    ),
-    [isFull, markedSeq],
+    ({ item }: { item: LogItem }) =>
+      item.missingCount ? (
+        <LogGap
+          runId={run.id}
+          firstSeq={item.seq}
+          count={item.missingCount}
+          onFetch={addFetchedLines}
+        />
+      ) : (
+        <LogRow line={item} isFull={isFull} isMarked={item.seq === markedSeq} />
+      ),
+    [run.id, isFull, markedSeq, addFetchedLines],
   )
 
   return (
     <View style={styles.log}>
-      <RunSummary run={run} firstError={firstError} />
+      <RunSummary run={run} firstError={errors.issues[0]} />
       <View style={styles.surface}>
         <FlashList
-          {...listProps}
+          {...scroll.listProps}
           ref={list}
           testID="build-log"
-          data={rows}
+          data={scroll.rows}
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}
           // Holding its place as old lines leave would scroll the list up, as only a user should.
           maintainVisibleContentPosition={{ disabled: true }}
           onLoad={() => setIsDrawn(true)}
-          ListHeaderComponent={<LogNote run={run} lastSeq={lines.at(-1)?.seq} />}
+          ListEmptyComponent={
+            <Footnote>
+              {isBuildActive(run) ? 'Waiting for output…' : 'It printed nothing.'}
+            </Footnote>
+          }
           contentContainerStyle={styles.content}
         />
-        {!isFollowing && <JumpToEndButton onPress={jumpToEnd} />}
+        {!isFollowing && <JumpToEndButton onPress={scroll.jumpToEnd} />}
       </View>
-      <LogActions run={run} lines={lines} errorJumps={errorJumps} />
+      <LogActions
+        run={run}
+        lines={lines}
+        errors={errors}
+        warnings={warnings}
+        onOpenApp={onOpenApp}
+      />
     </View>
   )
 }

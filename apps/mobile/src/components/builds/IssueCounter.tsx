@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet, View } from 'react-native'
 
 import { describeCounts } from '../../services/builds/runWords'
-import type { BuildRun } from '../../stores/buildStore'
 import { maxTextScales, row, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 

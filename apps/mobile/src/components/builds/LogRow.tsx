@@ -4,16 +4,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { wordingOf } from '../../services/builds/logTexts'
+import { wordingOf } from '../../services/builds/logLines'
 import { row, space, tones, wash } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
+const LEVEL_TONES = { error: 'failed', warning: 'warning', info: 'accent' } as const
+
 interface Props {
   line: LogLine
   isFull: boolean
-  /** The error that was last jumped to. */
+  /** The error or warning that was last stepped to. */
   isMarked: boolean
 }
 
@@ -22,7 +24,7 @@ export const LogRow = memo(function LogRow({ line, isFull, isMarked }: Props) {
   const { level, location } = line
   const wording = isFull ? line.text : wordingOf(line)
 
-  if (level === 'info') {
+  if (level === 'info' && !location) {
     return (
       <Text variant="code" tone={line.isDetail ? 'faint' : 'secondary'} style={styles.plain}>
         {wording}
@@ -30,8 +32,9 @@ export const LogRow = memo(function LogRow({ line, isFull, isMarked }: Props) {
     )
   }
 
-  const tone = level === 'error' ? 'failed' : 'warning'
-  const style = [styles.issue, styles[level], isMarked && styles.marked]
+  const tone = LEVEL_TONES[level]
+  const marks = isMarked && { borderTopColor: tones[tone], borderBottomColor: tones[tone] }
+  const style = [styles.issue, styles[level], marks]
   const words = (
     <Text variant="code" tone={tone} selectable={!location} style={styles.words}>
       {wording}
@@ -67,8 +70,8 @@ const styles = StyleSheet.create({
     borderLeftWidth: EDGE_WIDTH,
     borderColor: 'transparent',
   },
+  info: {},
   error: { backgroundColor: wash('failed'), borderLeftColor: tones.failed },
   warning: { backgroundColor: wash('warning'), borderLeftColor: tones.warning },
-  marked: { borderTopColor: tones.failed, borderBottomColor: tones.failed },
   words: { flex: 1, minWidth: 0 },
 })

@@ -15,7 +15,7 @@ export function RunButton({ projectPath }: { projectPath: string }) {
   const { builds } = useMac()
   const { activeRun } = useProjectBuilds(projectPath)
   const { offlineReason } = useConnection()
-  const isBuilding = activeRun?.projectPath === projectPath
+  const isBuilding = activeRun?.request.projectPath === projectPath
 
   const runOrShow = useAction(async () => {
     if (isBuilding) return navigation.navigate('BuildLog', { runId: activeRun.id })

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { useNow } from '../../hooks/common/useNow'
 import { describeStatus, describeTimes } from '../../services/builds/runWords'
-import type { BuildRun } from '../../stores/buildStore'
 import { maxTextScales, row, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 

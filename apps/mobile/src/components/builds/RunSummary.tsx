@@ -2,18 +2,20 @@ import { isBuildActive, type LogLine } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
 import { useConnection } from '../../hooks/connection/useConnection'
-import { wordingOf } from '../../services/builds/logTexts'
-import type { BuildRun } from '../../stores/buildStore'
-import { row, space } from '../../theme'
+import { wordingOf } from '../../services/builds/logLines'
+import { describeTests } from '../../services/builds/runWords'
+import { maxTextScales, row, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
 import { Card } from '../ui/Card'
+import { Text } from '../ui/Text'
 import { Explanation } from './Explanation'
 import { IssueCounter } from './IssueCounter'
 import { RunStatus } from './RunStatus'
 
 function describeLostConnection(run: BuildRun, offlineReason: string): string {
   return run.isStopping
-    ? `${offlineReason}. The build stops once Farperch reconnects.`
-    : `${offlineReason}. The build goes on, and this log will catch up.`
+    ? `${offlineReason}. This stops once Farperch reconnects.`
+    : `${offlineReason}. This goes on, and the log will catch up.`
 }
 
 export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: LogLine }) {
@@ -22,6 +24,7 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
   const reason = firstError && run.reason === wordingOf(firstError) ? null : run.reason
   const note =
     offlineReason && isBuildActive(run) ? describeLostConnection(run, offlineReason) : reason
+  const tests = describeTests(run)
 
   return (
     <Card style={styles.summary}>
@@ -29,6 +32,11 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
         <RunStatus run={run} />
         <IssueCounter run={run} />
       </View>
+      {tests !== undefined && (
+        <Text variant="smallStrong" maxFontSizeMultiplier={maxTextScales.tight}>
+          {tests}
+        </Text>
+      )}
       {note !== null && <Explanation role="alert">{note}</Explanation>}
     </Card>
   )

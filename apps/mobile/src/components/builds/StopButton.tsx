@@ -1,30 +1,35 @@
 import Square from 'lucide-react-native/icons/square'
+import type { StyleProp, ViewStyle } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import type { BuildRun } from '../../stores/buildStore'
+import { describeRequest } from '../../services/builds/runWords'
+import type { BuildRun } from '../../types/builds'
 import { Button } from '../ui/Button'
-import { buttonRow } from '../ui/buttonRow'
 
 interface Props {
   activeRun?: BuildRun
   hasIcon?: boolean
+  /** Tells a screen reader what it stops, on a screen that has another Stop. */
+  isNamed?: boolean
+  style?: StyleProp<ViewStyle>
 }
 
 /** Works offline too: the stop is sent when the Mac is back. */
-export function StopButton({ activeRun, hasIcon = true }: Props) {
+export function StopButton({ activeRun, hasIcon = true, isNamed, style }: Props) {
   const stop = useAction(useMac().builds.stop)
 
   return (
     <Button
       label="Stop"
+      aria-label={isNamed && activeRun ? `Stop: ${describeRequest(activeRun.request)}` : 'Stop'}
       icon={hasIcon ? Square : undefined}
       kind={activeRun ? 'destructive' : 'secondary'}
       accessibilityHint={activeRun ? undefined : 'Nothing is building'}
       disabled={!activeRun}
       isBusy={activeRun?.isStopping}
       onPress={() => activeRun && stop.run(activeRun.id)}
-      style={buttonRow.button}
+      style={style}
     />
   )
 }

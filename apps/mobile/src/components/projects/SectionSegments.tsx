@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import { space } from '../../theme'
 import { Segments } from '../ui/Segments'
 
-export type Section = 'files' | 'changes' | 'builds'
+export type Section = 'files' | 'changes' | 'builds' | 'scripts'
 
 interface Props {
   changeCount: number
@@ -18,6 +18,7 @@ export function SectionSegments({ changeCount, canBuild, section, onSelect }: Pr
     { id: 'changes', label: changeCount > 0 ? `Changes · ${changeCount}` : 'Changes' },
   ]
   if (canBuild) segments.push({ id: 'builds', label: 'Builds' })
+  segments.push({ id: 'scripts', label: 'Scripts' })
 
   return (
     <Segments

@@ -3,12 +3,10 @@ import { useStore } from 'zustand'
 
 import { useMac } from '../common/useMac'
 
-/** The live log while the run is the one being followed, and the saved one otherwise. */
+/** The live log while the run is being followed, and the saved one otherwise. */
 export function useBuildLog(runId: string) {
   const { builds } = useMac()
-  const liveLines = useStore(builds.liveLogStore, (log) =>
-    log.runId === runId ? log.lines : undefined,
-  )
+  const liveLines = useStore(builds.liveLogStore, (logs) => logs[runId])
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['savedLog', runId],
     queryFn: () => builds.readLog(runId),

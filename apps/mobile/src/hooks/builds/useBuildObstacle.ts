@@ -2,7 +2,7 @@ import { toFarperchError } from '@farperch/protocol'
 import { useQuery } from '@tanstack/react-query'
 
 import { describeMissingChoice } from '../../services/builds/choiceService'
-import { describeMacObstacle } from '../../services/builds/runWords'
+import { describeBlockingRun, describeOffline } from '../../services/builds/runWords'
 import { useMac } from '../common/useMac'
 import { useConnection } from '../connection/useConnection'
 import { useProjectBuilds } from './useProjectBuilds'
@@ -13,13 +13,13 @@ export function useBuildObstacle(projectPath: string): string | undefined {
   const { offlineReason } = useConnection()
   const { activeRun, choice } = useProjectBuilds(projectPath)
   const suggestion = useQuery({
-    queryKey: ['buildSuggestion', projectPath],
+    queryKey: ['buildSuggestion', projectPath, choice.simulatorId],
     queryFn: () => builds.choices.suggest(projectPath),
   })
-  const macObstacle = describeMacObstacle(offlineReason, activeRun)
   const missingChoice = describeMissingChoice(choice)
 
-  if (macObstacle) return macObstacle
+  if (offlineReason) return describeOffline(offlineReason, 'build')
+  if (activeRun) return describeBlockingRun(activeRun)
   if (!missingChoice) return undefined
   if (suggestion.isFetching) return 'Asking Xcode for schemes and simulators…'
 

@@ -1,29 +1,72 @@
 import type { LogLine } from '@farperch/protocol'
 import type { FlashListRef } from '@shopify/flash-list'
-import { type RefObject, useEffect, useEffectEvent, useMemo, useRef } from 'react'
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react'
+import { AccessibilityInfo, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
 
-import { withoutDetail } from '../../services/builds/logTexts'
+import {
+  type LogItem,
+  mergeLines,
+  withGaps,
+  withoutDetail,
+  withoutErrors,
+  wordingOf,
+} from '../../services/builds/logLines'
 import { useFollowEnd } from '../common/useFollowEnd'
-import { useErrorJumps } from './useErrorJumps'
-import { useHeldLines } from './useHeldLines'
 
 /** An error lands this far down the list, with its step above and its source below. */
 const READING_POSITION = 0.3
 
-/** Gives a log's rows, and keeps the list at their end, at an error, or where the reader is. */
+/** Steps through a log's errors or its warnings, and round to the first again. */
+export interface IssueStepper {
+  issues: LogLine[]
+  /** Counts from 1. It is 0 until the first step. */
+  position: number
+  showNext: () => void
+}
+
+/** While `isHeld`, old lines stop leaving a full log, so that nothing moves under the reader. */
+function useHeldLines(lines: LogLine[], isHeld: boolean): LogLine[] {
+  const [held, setHeld] = useState<LogLine[]>()
+  if (isHeld && !held) setHeld(lines)
+  if (!isHeld && held) setHeld(undefined)
+
+  return useMemo(() => {
+    if (!held) return lines
+
+    const lastHeldSeq = held.at(-1)?.seq ?? 0
+    return held.concat(lines.filter(({ seq }) => seq > lastHeldSeq))
+  }, [held, lines])
+}
+
+/** Gives a log's rows, and keeps the list at their end, at an issue, or where the reader is. */
 export function useLogScroll(
-  list: RefObject<FlashListRef<LogLine> | null>,
+  list: RefObject<FlashListRef<LogItem> | null>,
   lines: LogLine[],
-  isFull: boolean,
+  { isFull, hasSucceeded }: { isFull: boolean; hasSucceeded: boolean },
 ) {
   const { isFollowing, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list)
+  const [markedSeq, setMarkedSeq] = useState<number>()
+  const [fetched, setFetched] = useState<{ lines: LogLine[]; seqToShow?: number }>({ lines: [] })
   const held = useHeldLines(lines, !isFollowing)
-  const rows = useMemo(() => (isFull ? held : withoutDetail(held)), [held, isFull])
-  const rowsInView = useRef<LogLine[]>(undefined)
+  const rowsInView = useRef<LogItem[]>(undefined)
 
-  function scrollToRow(index: number): void {
-    if (!list.current) return
+  const rows = useMemo(() => {
+    const merged = mergeLines(held, fetched.lines)
+    const allRows = withGaps(hasSucceeded ? withoutErrors(merged) : merged)
+    return isFull ? allRows : withoutDetail(allRows)
+  }, [held, fetched, isFull, hasSucceeded])
+
+  function scrollToLine(wantedSeq: number): void {
+    const index = rows.findIndex(({ seq }) => seq >= wantedSeq)
+    if (!list.current || index === -1) return
 
     const overflows =
       list.current.getChildContainerDimensions().height >= list.current.getWindowSize().height
@@ -33,7 +76,21 @@ export function useLogScroll(
     void list.current.scrollToIndex({ index, viewPosition: READING_POSITION })
   }
 
-  const errorJumps = useErrorJumps(rows, scrollToRow)
+  function createStepper(level: LogLine['level']): IssueStepper {
+    const issues = rows.filter((row) => row.level === level)
+    const position = issues.findIndex(({ seq }) => seq === markedSeq) + 1
+
+    function showNext(): void {
+      const next = issues[position] ?? issues[0]
+      if (!next) return
+
+      setMarkedSeq(next.seq)
+      scrollToLine(next.seq)
+      AccessibilityInfo.announceForAccessibility(wordingOf(next))
+    }
+
+    return { issues, position, showNext }
+  }
 
   function onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     listProps.onScroll(event)
@@ -45,19 +102,32 @@ export function useLogScroll(
   // The full log has other rows, so the same offset would show some other part of it.
   const keepPlace = useEffectEvent(() => {
     const inView = rowsInView.current ?? rows
-    const marked = inView.find(({ seq }) => seq === errorJumps.markedSeq)
+    const marked = inView.find(({ seq }) => seq === markedSeq)
     if (isFollowing && !marked) return
 
     const read = marked ?? inView[Math.floor(inView.length * READING_POSITION)]
-    if (read) scrollToRow(rows.findIndex(({ seq }) => seq >= read.seq))
+    if (read) scrollToLine(read.seq)
   })
   useEffect(() => keepPlace(), [isFull])
 
+  // Fetched lines push the reader's place down the list, so the list goes after it.
+  const showFetched = useEffectEvent((seq: number) => scrollToLine(seq))
+  useEffect(() => {
+    if (fetched.seqToShow !== undefined) showFetched(fetched.seqToShow)
+  }, [fetched])
+
+  const addFetchedLines = useCallback((page: LogLine[], seqToShow: number) => {
+    setFetched((earlier) => ({ lines: [...earlier.lines, ...page], seqToShow }))
+  }, [])
+
   return {
     rows,
+    markedSeq,
     isFollowing,
     jumpToEnd,
-    errorJumps,
+    addFetchedLines,
+    errors: createStepper('error'),
+    warnings: createStepper('warning'),
     listProps: { ...listProps, onScroll },
   }
 }

@@ -6,7 +6,7 @@ import { until } from '../../../../../test/support/until'
 import { KEPT_RUNS_PER_PROJECT } from './buildService'
 
 const latestRun = (mac) => mac.builds.store.getState().runs[0]
-const liveLines = (mac) => mac.builds.liveLogStore.getState().lines
+const liveLines = (mac) => mac.builds.liveLogStore.getState()[latestRun(mac).id]
 const untilEnded = (mac) => until(() => latestRun(mac).endedAt !== null && latestRun(mac))
 const textsOf = (lines) => lines.map(({ text }) => text)
 
@@ -53,7 +53,7 @@ describe('starting', () => {
     xcode.finish()
     await mac.builds.choices.chooseScheme(TIDES.path, 'Tides Widget')
 
-    const runId = await mac.builds.start(await untilEnded(mac))
+    const runId = await mac.builds.start((await untilEnded(mac)).request)
 
     expect(bridge.received('build.start')[1]).toMatchObject({ runId, scheme: 'Tides' })
   })
@@ -68,7 +68,7 @@ describe('starting', () => {
   })
 })
 
-describe('after a lost link', () => {
+describe('after a lost connection', () => {
   test('the log catches up', async () => {
     const { mac, bridge, xcode } = await startBuilding()
 
@@ -138,8 +138,7 @@ describe('after a lost link', () => {
 
     xcode.report({ status: 'succeeded', elapsedMs: 38_000 })
 
-    const { startedAt, endedAt } = await untilEnded(mac)
-    expect(endedAt - startedAt).toBe(38_000)
+    expect((await untilEnded(mac)).durationMs).toBe(38_000)
   })
 })
 
@@ -176,16 +175,24 @@ test('a run that ends with an error has failed, whatever the Mac calls it', asyn
 test.each([
   ['live', liveLines],
   ['saved', (mac) => mac.builds.readLog(latestRun(mac).id)],
-])('the %s log keeps its newest lines, and an error before them', async (_which, read) => {
-  const { mac, xcode } = await startBuilding()
-  const newest = Array.from({ length: KEPT_LOG_LINES }, (_, index) => `line ${index}`)
+])(
+  'the %s log keeps its newest lines, and the errors and warnings before them',
+  async (_which, read) => {
+    const { mac, xcode } = await startBuilding()
+    const newest = Array.from({ length: KEPT_LOG_LINES }, (_, index) => `line ${index}`)
 
-  xcode.print(['error: early', 'two', ...newest])
-  xcode.finish()
-  await untilEnded(mac)
+    xcode.print([
+      { text: 'no', level: 'error' },
+      { text: 'slow', level: 'warning' },
+      'two',
+      ...newest,
+    ])
+    xcode.finish()
+    await untilEnded(mac)
 
-  expect(textsOf(await read(mac))).toEqual(['error: early', ...newest])
-})
+    expect(textsOf(await read(mac))).toEqual(['no', 'slow', ...newest])
+  },
+)
 
 test('a project keeps only its newest runs', async () => {
   const { mac, xcode, relaunch } = await startBuilding()
@@ -197,4 +204,56 @@ test('a project keeps only its newest runs', async () => {
   }
 
   expect((await relaunch()).builds.store.getState().runs).toHaveLength(KEPT_RUNS_PER_PROJECT)
+})
+
+describe('a script', () => {
+  const startTyped = (mac, command) => mac.builds.scripts.startTyped(TIDES.path, command)
+
+  test('runs beside a build, and each catches up on its own log', async () => {
+    const { mac, bridge, xcode, runId } = await startBuilding()
+    const scriptId = await startTyped(mac, 'npm start')
+
+    bridge.drop()
+    xcode.runs[0].print(['two'])
+    xcode.print(['listening'])
+    xcode.finish()
+    await untilEnded(mac)
+
+    const logs = () => mac.builds.liveLogStore.getState()
+    await until(() => logs()[runId].length > 1)
+    expect([logs()[runId], logs()[scriptId]].map(textsOf)).toEqual([['one', 'two'], ['listening']])
+  })
+
+  test('is not started again while it runs', async () => {
+    const { mac } = await startPairedApp()
+    await startTyped(mac, 'npm start')
+
+    await expect(startTyped(mac, 'npm start')).rejects.toThrow('already running')
+  })
+
+  test('that was typed is remembered once, for its project', async () => {
+    const { mac, xcode, relaunch } = await startBuilding()
+    await startTyped(mac, 'make test')
+    xcode.finish()
+    await untilEnded(mac)
+    await startTyped(mac, 'make test ')
+
+    const { commands } = (await relaunch()).builds.store.getState()
+
+    expect(commands).toEqual([{ projectPath: TIDES.path, command: 'make test' }])
+  })
+
+  test('gets plain quotes and dashes for a keyboard’s smart ones', async () => {
+    const { mac, bridge } = await startPairedApp()
+
+    await startTyped(mac, 'jest —ci -t “high tide”')
+
+    expect(bridge.received('script.start')).toMatchObject([{ command: 'jest --ci -t "high tide"' }])
+  })
+
+  test('that is blank is refused', async () => {
+    const { mac } = await startPairedApp()
+
+    await expect(startTyped(mac, '  ')).rejects.toThrow('Type a command')
+  })
 })

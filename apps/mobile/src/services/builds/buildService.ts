@@ -1,14 +1,17 @@
 import { type BuildAction, FarperchError, hasCode, isBuildActive } from '@farperch/protocol'
 
-import type { BuildRequest, BuildRun, BuildRunTable } from '../../db/buildRunTable'
+import type { BuildRunTable } from '../../db/buildRunTable'
 import type { BuildStore } from '../../stores/buildStore'
+import type { BuildRun, RunRequest } from '../../types/builds'
 import type { RunInBackground } from '../common/toasts'
 import { type Connection, offlineError } from '../connection/connection'
 import type { Outbox } from '../connection/outbox'
 import type { ChoiceService } from './choiceService'
 import type { RunFollower } from './runFollower'
-import { queueRun } from './runStates'
+import { findBlockingRun, isScript, queueRun } from './runStates'
+import { describeBlockingRun } from './runWords'
 
+/** Counted apart for builds and for scripts. */
 export const KEPT_RUNS_PER_PROJECT = 30
 
 interface Dependencies {
@@ -17,46 +20,52 @@ interface Dependencies {
   runTable: BuildRunTable
   buildStore: BuildStore
   follower: RunFollower
-  buildChoices: ChoiceService
+  choices: ChoiceService
   createId: () => string
   runInBackground: RunInBackground
 }
 
 export function createBuildService(dependencies: Dependencies) {
   const { connection, outbox, createId, runInBackground } = dependencies
-  const { runTable, buildStore, follower, buildChoices } = dependencies
+  const { runTable, buildStore, follower, choices } = dependencies
 
-  function checkMacIsFree(): void {
+  function checkCanStart(request: RunRequest): void {
     if (!connection.isConnected()) throw offlineError()
 
-    const active = buildStore.getState().runs.find(isBuildActive)
-    if (active) throw new FarperchError('busy', `${active.scheme} is still building.`)
+    const blocking = findBlockingRun(buildStore.getState().runs, request)
+    if (blocking) throw new FarperchError('busy', describeBlockingRun(blocking))
   }
 
   async function forget(runId: string): Promise<void> {
+    // The store goes first, so that a run that could not be saved does not stay active.
     buildStore.setState(({ runs }) => ({ runs: runs.filter(({ id }) => id !== runId) }))
     await runTable.remove(runId)
   }
 
-  async function forgetOldest(projectPath: string): Promise<void> {
-    const runs = buildStore.getState().runs.filter((run) => run.projectPath === projectPath)
-    for (const { id } of runs.slice(KEPT_RUNS_PER_PROJECT)) await forget(id)
-  }
+  async function forgetOldestLike(newest: BuildRun): Promise<void> {
+    const isAlike = (run: BuildRun) =>
+      run.request.projectPath === newest.request.projectPath && isScript(run) === isScript(newest)
 
-  async function send({ id: runId, projectPath, scheme, simulatorId, action }: BuildRun) {
-    const params = { runId, projectPath, scheme, simulatorId, action, tailOnly: true }
-    try {
-      await connection.call('build.start', params)
-    } catch (error) {
-      // The Mac may have started before the link dropped. The next connection finds out.
-      if (!hasCode(error, 'offline')) throw error
+    for (const run of buildStore.getState().runs.filter(isAlike).slice(KEPT_RUNS_PER_PROJECT)) {
+      if (!isBuildActive(run)) await forget(run.id)
     }
   }
 
-  /** Gives the run's id. A build that the Mac refuses leaves no run behind. */
-  async function start(request: BuildRequest): Promise<string> {
+  function callStart({ id: runId, request }: BuildRun) {
+    const { projectPath } = request
+    if (request.action === 'script') {
+      return connection.call('script.start', { runId, projectPath, command: request.command })
+    }
+
+    const { scheme, simulatorId, action } = request
+    const params = { runId, projectPath, scheme, simulatorId, action, tailOnly: true }
+    return connection.call('build.start', params)
+  }
+
+  /** Gives the run's id. A request that the Mac refuses leaves no run behind. */
+  async function start(request: RunRequest): Promise<string> {
     await follower.untilCaughtUp()
-    checkMacIsFree()
+    checkCanStart(request)
 
     // The store changes first, so that a second start is refused at once.
     const run = queueRun(createId(), request)
@@ -64,22 +73,25 @@ export function createBuildService(dependencies: Dependencies) {
     try {
       await runTable.insert(run)
       follower.watch(run, [])
-      await send(run)
+      await callStart(run)
     } catch (error) {
-      if (follower.findActive(run.id)) await follower.release()
+      // The Mac may have started before the connection dropped. The next connection finds out.
+      if (hasCode(error, 'offline')) return run.id
+
+      await follower.release(run.id)
       await forget(run.id)
       throw error
     }
 
-    runInBackground(forgetOldest(run.projectPath))
+    runInBackground(forgetOldestLike(run))
     return run.id
   }
 
-  /** Starts with the project's last scheme and simulator, or the obvious ones. */
+  /** Starts with the project's last scheme and destination, or the obvious ones. */
   async function startRemembered(projectPath: string, action: BuildAction): Promise<string> {
-    const { scheme, simulatorId, simulatorName } = await buildChoices.suggest(projectPath)
+    const { scheme, simulatorId, simulatorName } = await choices.suggest(projectPath)
     if (scheme === null || simulatorId === null || simulatorName === null) {
-      throw new FarperchError('bad_request', 'Choose a scheme and a simulator for this project.')
+      throw new FarperchError('bad_request', 'Choose a scheme and a destination for this project.')
     }
 
     return start({ projectPath, scheme, simulatorId, simulatorName, action })
@@ -92,5 +104,24 @@ export function createBuildService(dependencies: Dependencies) {
     ])
   }
 
-  return { start, startRemembered, stop, readLog: runTable.readLog }
+  /** Call when a project's files have changed, so that no earlier result passes for theirs. */
+  async function markOutdated(projectPath: string): Promise<void> {
+    const ids = buildStore
+      .getState()
+      .runs.filter((run) => run.request.projectPath === projectPath && !run.isOutdated)
+      .map(({ id }) => id)
+    if (ids.length === 0) return
+
+    await runTable.markOutdated(ids)
+    buildStore.setState(({ runs }) => ({
+      runs: runs.map((run) => (ids.includes(run.id) ? { ...run, isOutdated: true } : run)),
+    }))
+  }
+
+  /** A page of the lines that the phone has not kept. */
+  function fetchLines(runId: string, afterSeq: number) {
+    return connection.call('build.lines', { runId, afterSeq })
+  }
+
+  return { start, startRemembered, stop, markOutdated, fetchLines }
 }

@@ -6,8 +6,12 @@ import type { BuildStore } from '../../stores/buildStore'
 import { fileNameOf } from '../common/paths'
 import { hasEveryWord, toSearchWords } from '../common/searchWords'
 import type { Connection } from '../connection/connection'
+import { isXcodeRun } from './runStates'
 
 export const NO_CHOICE: BuildChoice = { scheme: null, simulatorId: null, simulatorName: null }
+
+/** A simulator, or My Mac. */
+export type Destination = Pick<Simulator, 'id' | 'name'>
 
 interface Dependencies {
   connection: Connection
@@ -17,7 +21,7 @@ interface Dependencies {
 
 /** With no full stop. Absent when both are chosen. */
 export function describeMissingChoice({ scheme, simulatorId }: BuildChoice): string | undefined {
-  const missing = [!scheme && 'a scheme', !simulatorId && 'a simulator'].filter(Boolean)
+  const missing = [!scheme && 'a scheme', !simulatorId && 'a destination'].filter(Boolean)
   return missing.length > 0 ? `Choose ${missing.join(' and ')}` : undefined
 }
 
@@ -40,7 +44,7 @@ export function createChoiceService({ connection, choiceTable, buildStore }: Dep
   const listSchemes = (projectPath: string) => connection.call('build.schemes', { projectPath })
   const listSimulators = () => connection.call('build.simulators', {})
 
-  /** The store changes first, so that a scheme and a simulator chosen together both hold. */
+  /** The store changes first, so that a scheme and a destination chosen together both hold. */
   async function change(projectPath: string, changes: Partial<BuildChoice>): Promise<void> {
     const choice = { ...read(projectPath), ...changes }
     buildStore.setState(({ choices }) => ({ choices: { ...choices, [projectPath]: choice } }))
@@ -48,15 +52,15 @@ export function createChoiceService({ connection, choiceTable, buildStore }: Dep
   }
 
   const chooseScheme = (projectPath: string, scheme: string) => change(projectPath, { scheme })
-  const chooseSimulator = (projectPath: string, { id, name }: Simulator) =>
+  const chooseDestination = (projectPath: string, { id, name }: Destination) =>
     change(projectPath, { simulatorId: id, simulatorName: name })
 
-  async function suggestSimulator(projectPath: string): Promise<void> {
+  async function suggestDestination(projectPath: string): Promise<void> {
     const simulators = await listSimulators()
-    const lastUsedId = buildStore.getState().runs[0]?.simulatorId
+    const lastUsedId = buildStore.getState().runs.find(isXcodeRun)?.request.simulatorId
     const obvious =
       simulators.find(({ id }) => id === lastUsedId) ?? simulators.find(({ isBooted }) => isBooted)
-    if (obvious && !read(projectPath).simulatorId) await chooseSimulator(projectPath, obvious)
+    if (obvious && !read(projectPath).simulatorId) await chooseDestination(projectPath, obvious)
   }
 
   async function suggestScheme(projectPath: string): Promise<void> {
@@ -66,10 +70,10 @@ export function createChoiceService({ connection, choiceTable, buildStore }: Dep
 
   /** Fills in what the user has not chosen, where the answer is obvious. */
   async function suggest(projectPath: string): Promise<BuildChoice> {
-    if (!read(projectPath).simulatorId) await suggestSimulator(projectPath)
+    if (!read(projectPath).simulatorId) await suggestDestination(projectPath)
     if (!read(projectPath).scheme) await suggestScheme(projectPath)
     return read(projectPath)
   }
 
-  return { listSchemes, listSimulators, chooseScheme, chooseSimulator, suggest }
+  return { listSchemes, listSimulators, chooseScheme, chooseDestination, suggest }
 }

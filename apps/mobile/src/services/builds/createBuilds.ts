@@ -2,24 +2,27 @@ import { isBuildActive } from '@farperch/protocol'
 
 import { createBuildChoiceTable } from '../../db/buildChoiceTable'
 import { createBuildRunTable } from '../../db/buildRunTable'
+import { createCommandTable } from '../../db/commandTable'
 import type { Database } from '../../device/database'
 import type { PlayHaptic } from '../../device/haptics'
-import { createBuildStore } from '../../stores/buildStore'
-import { createLiveLogStore } from '../../stores/liveLogStore'
+import { createBuildStore, createLiveLogStore } from '../../stores/buildStore'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
 import type { Outbox } from '../connection/outbox'
+import type { Queries } from '../connection/queries'
 import { createBuildService } from './buildService'
 import { createChoiceService } from './choiceService'
 import { createLiveRun } from './liveRun'
 import { createRunFollower } from './runFollower'
+import { createScriptService } from './scriptService'
 
 interface Dependencies {
   database: Database
   macId: string
   connection: Connection
   outbox: Outbox
+  queries: Queries
   createId: () => string
   playHaptic: PlayHaptic
   runInBackground: RunInBackground
@@ -27,11 +30,16 @@ interface Dependencies {
 }
 
 export async function createBuilds(dependencies: Dependencies) {
-  const { database, macId, connection, outbox, createId, playHaptic, runInBackground, onClose } =
-    dependencies
+  const { database, macId, connection, outbox, queries } = dependencies
+  const { createId, playHaptic, runInBackground, onClose } = dependencies
   const runTable = createBuildRunTable(database, macId)
   const choiceTable = createBuildChoiceTable(database, macId)
-  const buildStore = createBuildStore(await runTable.list(), await choiceTable.readAll())
+  const commandTable = createCommandTable(database, macId)
+  const buildStore = createBuildStore({
+    runs: await runTable.list(),
+    choices: await choiceTable.readAll(),
+    commands: await commandTable.list(),
+  })
   const liveLogStore = createLiveLogStore()
 
   const follower = createRunFollower({
@@ -41,6 +49,7 @@ export async function createBuilds(dependencies: Dependencies) {
         runTable,
         buildStore,
         liveLogStore,
+        queries,
         playHaptic,
         runInBackground,
       }),
@@ -48,19 +57,32 @@ export async function createBuilds(dependencies: Dependencies) {
     onClose,
   })
   const choices = createChoiceService({ connection, choiceTable, buildStore })
-  const { start, startRemembered, stop, readLog } = createBuildService({
+  const { start, startRemembered, stop, markOutdated, fetchLines } = createBuildService({
     connection,
     outbox,
     runTable,
     buildStore,
     follower,
-    buildChoices: choices,
+    choices,
     createId,
     runInBackground,
   })
+  const scripts = createScriptService({ connection, commandTable, buildStore, start })
 
-  const unfinished = buildStore.getState().runs.find(isBuildActive)
-  if (unfinished) follower.watch(unfinished, await runTable.readLog(unfinished.id))
+  for (const unfinished of buildStore.getState().runs.filter(isBuildActive)) {
+    follower.watch(unfinished, await runTable.readLog(unfinished.id))
+  }
 
-  return { store: buildStore, liveLogStore, choices, start, startRemembered, stop, readLog }
+  return {
+    store: buildStore,
+    liveLogStore,
+    choices,
+    scripts,
+    start,
+    startRemembered,
+    stop,
+    markOutdated,
+    readLog: runTable.readLog,
+    fetchLines,
+  }
 }

@@ -5,19 +5,21 @@ import {
   type LogLine,
 } from '@farperch/protocol'
 
-import type { BuildRun, BuildRunTable } from '../../db/buildRunTable'
+import type { BuildRunTable } from '../../db/buildRunTable'
 import type { PlayHaptic } from '../../device/haptics'
-import type { BuildStore } from '../../stores/buildStore'
-import type { LiveLogStore } from '../../stores/liveLogStore'
+import type { BuildStore, LiveLogStore } from '../../stores/buildStore'
+import type { BuildRun } from '../../types/builds'
 import { createAutosave } from '../common/autosave'
 import { oncePerFrame } from '../common/oncePerFrame'
 import type { RunInBackground } from '../common/toasts'
+import type { Queries } from '../connection/queries'
 import { applyProgress } from './runStates'
 
 interface Dependencies {
   runTable: BuildRunTable
   buildStore: BuildStore
   liveLogStore: LiveLogStore
+  queries: Queries
   playHaptic: PlayHaptic
   runInBackground: RunInBackground
 }
@@ -26,7 +28,7 @@ export type LiveRun = ReturnType<typeof createLiveRun>
 
 /** Shows a run once a frame and saves it a few times a second, however fast its lines come. */
 export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependencies: Dependencies) {
-  const { runTable, buildStore, liveLogStore, runInBackground, playHaptic } = dependencies
+  const { runTable, buildStore, liveLogStore, queries, runInBackground, playHaptic } = dependencies
   const log = createLogWindow(savedLines)
   const nextFrame = oncePerFrame(showLog)
   const autosave = createAutosave(save, runInBackground)
@@ -34,13 +36,16 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
   let savedSeq = log.lastSeq()
 
   function showLog(): void {
-    liveLogStore.setState({ runId: run.id, lines: log.read() })
+    liveLogStore.setState({ [run.id]: log.read() })
   }
 
   function setRun(changed: BuildRun): void {
     run = changed
     buildStore.setState(({ runs }) => ({
-      runs: runs.map((each) => (each.id === changed.id ? changed : each)),
+      // The build service sets `isOutdated`, so the store's value is the newer one.
+      runs: runs.map((each) =>
+        each.id === run.id ? { ...run, isOutdated: each.isOutdated } : each,
+      ),
     }))
   }
 
@@ -66,6 +71,8 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
 
     showLog()
     runInBackground(autosave.saveNow())
+    // A formatter or a code generator changes the project's files.
+    void queries.invalidateProject(run.request.projectPath)
     if (run.status !== 'stopped') playHaptic(run.status === 'failed' ? 'failure' : 'success')
   }
 
@@ -81,6 +88,7 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
   async function close(): Promise<void> {
     nextFrame.cancel()
     await autosave.close()
+    liveLogStore.setState({ [run.id]: undefined })
   }
 
   showLog()

@@ -1,12 +1,12 @@
 import { type BuildProgress, type LogLine, toFarperchError } from '@farperch/protocol'
 
-import type { BuildRun } from '../../db/buildRunTable'
+import type { BuildRun } from '../../types/builds'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
 import type { LiveRun } from './liveRun'
 
-const NOT_ON_THE_MAC = 'Your Mac has no record of this build. Start it again.'
+const NOT_ON_THE_MAC = 'Your Mac has no record of this run. Start it again.'
 
 interface Dependencies {
   connection: Connection
@@ -17,61 +17,80 @@ interface Dependencies {
 
 export type RunFollower = ReturnType<typeof createRunFollower>
 
-/** Hands the bridge's events to the one live run, and catches it up after each lost link. */
+/** Hands the bridge's events to the live runs, and catches them up after each lost connection. */
 export function createRunFollower({
   connection,
   openLiveRun,
   runInBackground,
   onClose,
 }: Dependencies) {
-  let live: LiveRun | undefined
+  const liveRuns = new Map<string, LiveRun>()
+  /** The runs whose status has yet to come on this connection. */
+  const idsCatchingUp = new Set<string>()
   let catchingUp = Promise.resolve()
   let endCatchingUp: (() => void) | undefined
 
-  const findActive = (runId: string) => (live?.id === runId && live.isActive() ? live : undefined)
-
-  function watch(run: BuildRun, savedLines: LogLine[]): void {
-    if (live) runInBackground(live.close())
-    live = openLiveRun(run, savedLines)
+  function findActive(runId: string): LiveRun | undefined {
+    const run = liveRuns.get(runId)
+    return run?.isActive() ? run : undefined
   }
 
-  async function release(): Promise<void> {
-    const released = live
-    live = undefined
-    endCatchingUp?.()
+  function markCaughtUp(runId: string): void {
+    idsCatchingUp.delete(runId)
+    if (idsCatchingUp.size === 0) endCatchingUp?.()
+  }
+
+  async function release(runId: string): Promise<void> {
+    const released = liveRuns.get(runId)
+    liveRuns.delete(runId)
+    markCaughtUp(runId)
     await released?.close()
   }
 
-  async function catchUp(run: LiveRun): Promise<void> {
-    catchingUp = new Promise((resolve) => (endCatchingUp = resolve))
+  /** A run that has ended stays in memory until the next one starts. */
+  function watch(run: BuildRun, savedLines: LogLine[]): void {
+    for (const runId of liveRuns.keys()) if (!findActive(runId)) runInBackground(release(runId))
+
+    liveRuns.set(run.id, openLiveRun(run, savedLines))
+  }
+
+  async function follow(run: LiveRun): Promise<void> {
+    idsCatchingUp.add(run.id)
     try {
       const afterSeq = run.lastSeq()
       await connection.call('build.follow', { runId: run.id, afterSeq, tailOnly: true })
     } catch (error) {
       const { code, message } = toFarperchError(error)
       if (code !== 'offline') run.fail(code === 'not_found' ? NOT_ON_THE_MAC : message)
-      endCatchingUp?.()
+      markCaughtUp(run.id)
     }
+  }
+
+  function catchUp(): void {
+    const activeRuns = [...liveRuns.values()].filter((run) => run.isActive())
+    if (activeRuns.length > 0) catchingUp = new Promise((resolve) => (endCatchingUp = resolve))
+
+    for (const run of activeRuns) runInBackground(follow(run))
   }
 
   function noteProgress(progress: BuildProgress & { runId: string }): void {
     findActive(progress.runId)?.noteProgress(progress)
-    endCatchingUp?.()
+    markCaughtUp(progress.runId)
   }
 
   connection.on('build.log', ({ runId, lines }) => findActive(runId)?.addLines(lines))
   connection.on('build.status', noteProgress)
-  connection.onConnect(() => {
-    if (live?.isActive()) runInBackground(catchUp(live))
+  connection.onConnect(catchUp)
+  connection.onDisconnect(() => idsCatchingUp.forEach(markCaughtUp))
+  onClose(async () => {
+    await Promise.all([...liveRuns.keys()].map(release))
   })
-  connection.onDisconnect(() => endCatchingUp?.())
-  onClose(release)
 
   return {
     watch,
     release,
     findActive,
-    /** Until then, a run that ended while the link was down still looks active. */
+    /** Until this resolves, a run that ended while the connection was down still looks active. */
     untilCaughtUp: () => catchingUp,
   }
 }

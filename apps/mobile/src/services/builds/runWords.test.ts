@@ -1,9 +1,13 @@
-import { describeLatest, describeMacObstacle, describeTimes } from './runWords'
+import { findRunToRepeat, queueRun } from './runStates'
+import { describeBlockingRun, describeLatest, describeTests, describeTimes } from './runWords'
 
-const RUNNING = { scheme: 'Tides', status: 'running', step: null, startedAt: 0, endedAt: null }
+const BUILD = { action: 'build', projectPath: '/Tides', scheme: 'Tides' }
+const SCRIPT = { action: 'script', projectPath: '/Tides', command: 'npm start' }
+const RUNNING = { ...queueRun('run', BUILD), status: 'running', startedAt: 0 }
 
 test.each([
   ['Building', {}],
+  ['Testing', { request: { ...BUILD, action: 'test' } }],
   ['Installing', { step: 'installing' }],
   ['Stopping', { step: 'installing', isStopping: true }],
   ['Built 4 min ago', { status: 'succeeded', endedAt: 0 }],
@@ -15,6 +19,32 @@ test('a long build’s time is in minutes and seconds', () => {
   expect(describeTimes(RUNNING, 245_000)).toBe('4 min 5 s')
 })
 
+test('a run that the Mac did not time shows no duration', () => {
+  expect(describeTimes({ ...RUNNING, status: 'failed', endedAt: 103_000 }, 103_000)).toBe(
+    'just now',
+  )
+})
+
 test('a build in progress is the reason why no other can start', () => {
-  expect(describeMacObstacle(undefined, RUNNING)).toBe('Tides is building. One build at a time.')
+  expect(describeBlockingRun(RUNNING)).toBe('Tides is building. One build at a time.')
+})
+
+test.each([
+  ['12 tests passed', { passed: 12, failed: 0 }],
+  ['1 test failed, 11 passed', { passed: 11, failed: 1 }],
+  ['No tests ran', { passed: 0, failed: 0 }],
+])('a test run reads "%s"', (words, tests) => {
+  expect(describeTests({ ...RUNNING, tests })).toBe(words)
+})
+
+test('a script that may be a test watcher shows no totals', () => {
+  expect(
+    describeTests({ ...RUNNING, request: SCRIPT, tests: { passed: 9, failed: 1 } }),
+  ).toBeUndefined()
+})
+
+test('a chat offers the last build, not a dev server that is still running', () => {
+  const server = { ...RUNNING, id: 'server', request: SCRIPT, isOutdated: true }
+
+  expect(findRunToRepeat([server, { ...RUNNING, status: 'failed' }], '/Tides').id).toBe('run')
 })

@@ -1,15 +1,20 @@
-import { type BuildStatus, countOf, type RunStep } from '@farperch/protocol'
+import { countOf, isBuildActive, type RunStep } from '@farperch/protocol'
 
-import type { BuildRun } from '../../db/buildRunTable'
 import type { Tone } from '../../theme'
+import type { BuildRun, RunRequest } from '../../types/builds'
 import { formatAgo } from '../common/format'
+import { isScript } from './runStates'
 
-const STATUS_WORDS: Record<BuildStatus, { label: string; tone: Tone }> = {
-  queued: { label: 'Queued', tone: 'warning' },
-  running: { label: 'Building', tone: 'accent' },
-  succeeded: { label: 'Succeeded', tone: 'good' },
-  failed: { label: 'Failed', tone: 'failed' },
-  stopped: { label: 'Stopped', tone: 'faint' },
+interface StatusWords {
+  label: string
+  tone: Tone
+}
+
+export const ACTION_WORDS = {
+  build: { verb: 'Build', during: 'Building', after: 'Built' },
+  run: { verb: 'Run', during: 'Building', after: 'Built' },
+  test: { verb: 'Test', during: 'Testing', after: 'Tested' },
+  script: { verb: 'Run', during: 'Running', after: 'Ran' },
 }
 
 const STEP_LABELS: Record<RunStep, string> = {
@@ -18,53 +23,88 @@ const STEP_LABELS: Record<RunStep, string> = {
   launching: 'Launching',
 }
 
-export function describeStatus({ status, step, isStopping }: BuildRun): {
-  label: string
-  tone: Tone
-} {
+export function describeStatus({ request, status, step, isStopping }: BuildRun): StatusWords {
   if (isStopping) return { label: 'Stopping', tone: 'warning' }
+  if (step) return { label: STEP_LABELS[step], tone: 'accent' }
 
-  return step ? { label: STEP_LABELS[step], tone: 'accent' } : STATUS_WORDS[status]
+  switch (status) {
+    case 'queued':
+      return { label: 'Queued', tone: 'warning' }
+    case 'running':
+      return { label: ACTION_WORDS[request.action].during, tone: 'accent' }
+    case 'succeeded':
+      return { label: 'Succeeded', tone: 'good' }
+    case 'failed':
+      return { label: 'Failed', tone: 'failed' }
+    case 'stopped':
+      return { label: 'Stopped', tone: 'faint' }
+  }
 }
 
 /** "Built 4 min ago", "Failed just now", "Building". */
-export function describeLatest(run: BuildRun, now: number): { label: string; tone: Tone } {
+export function describeLatest(run: BuildRun, now: number): StatusWords {
   const { label, tone } = describeStatus(run)
   if (run.endedAt === null) return { label, tone }
 
-  const outcome = run.status === 'succeeded' ? 'Built' : label
+  const outcome = run.status === 'succeeded' ? ACTION_WORDS[run.request.action].after : label
   return { label: `${outcome} ${formatAgo(run.endedAt, now)}`, tone }
 }
 
-/** "38 s", "4 min 5 s". */
-function describeDuration({ startedAt, endedAt }: BuildRun, now: number): string {
-  const seconds = Math.max(0, Math.round(((endedAt ?? now) - startedAt) / 1000))
-  return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`
+/** "38 s", "4 min 5 s", "2 h 10 min". */
+function formatDuration(durationMs: number): string {
+  const seconds = Math.max(0, Math.round(durationMs / 1000))
+  const minutes = Math.floor(seconds / 60)
+  if (minutes === 0) return `${seconds} s`
+  if (minutes < 60) return `${minutes} min ${seconds % 60} s`
+
+  return `${Math.floor(minutes / 60)} h ${minutes % 60} min`
 }
 
-/** "38 s · 4 min ago", or only the time so far. */
-export function describeTimes(run: BuildRun, now: number): string {
-  const duration = describeDuration(run, now)
-  return run.endedAt === null ? duration : `${duration} · ${formatAgo(run.endedAt, now)}`
+/** "38 s · 4 min ago", or only the time so far. A duration that nobody measured is left out. */
+export function describeTimes({ startedAt, endedAt, durationMs }: BuildRun, now: number): string {
+  if (endedAt === null) return formatDuration(now - startedAt)
+
+  const ago = formatAgo(endedAt, now)
+  return durationMs === null ? ago : `${formatDuration(durationMs)} · ${ago}`
 }
 
 export function describeCounts({ errors, warnings }: BuildRun): string {
   return `${countOf(errors, 'error')}, ${countOf(warnings, 'warning')}`
 }
 
-/** "Run Tides on iPhone 17", "Build Tides for iPhone 17". */
-export function describeRequest({ action, scheme, simulatorName }: BuildRun): string {
-  return action === 'run'
-    ? `Run ${scheme} on ${simulatorName}`
-    : `Build ${scheme} for ${simulatorName}`
+/** "12 tests passed", or "1 test failed, 11 passed". */
+export function describeTests(run: BuildRun): string | undefined {
+  // A watcher runs the same tests again and again, so only a script that ends has true totals.
+  const mayBeWatcher = isScript(run) && (isBuildActive(run) || run.status === 'stopped')
+  if (!run.tests || mayBeWatcher) return undefined
+
+  const { passed, failed } = run.tests
+  if (failed > 0) return `${countOf(failed, 'test')} failed, ${passed} passed`
+
+  return passed > 0 ? `${countOf(passed, 'test')} passed` : 'No tests ran'
 }
 
-/** Why the Mac cannot start any build now, if it cannot. */
-export function describeMacObstacle(
-  offlineReason: string | undefined,
-  activeRun: BuildRun | undefined,
-): string | undefined {
-  if (offlineReason) return `${offlineReason}, so it can’t start a build.`
+/** The one line that best says how a run went, beyond its status. */
+export function describeOutcome(run: BuildRun): string | undefined {
+  const hasFailedTests = run.tests !== null && run.tests.failed > 0
+  return hasFailedTests ? describeTests(run) : (run.reason ?? describeTests(run))
+}
 
-  return activeRun && `${activeRun.scheme} is building. One build at a time.`
+/** "Run Tides on iPhone 17", "Build Tides for My Mac", or a script's command. */
+export function describeRequest(request: RunRequest): string {
+  if (request.action === 'script') return request.command
+
+  const { action, scheme, simulatorName } = request
+  return `${ACTION_WORDS[action].verb} ${scheme} ${action === 'build' ? 'for' : 'on'} ${simulatorName}`
+}
+
+export function describeBlockingRun({ request }: BuildRun): string {
+  if (request.action === 'script') return 'That command is already running.'
+
+  const activity = ACTION_WORDS[request.action].during.toLowerCase()
+  return `${request.scheme} is ${activity}. One build at a time.`
+}
+
+export function describeOffline(offlineReason: string, action: RunRequest['action']): string {
+  return `${offlineReason}, so it can’t start a ${action === 'script' ? 'script' : 'build'}.`
 }

@@ -28,6 +28,7 @@ interface Dependencies {
   connection: Connection
   outbox: Outbox
   queries: Queries
+  markRunsOutdated: (projectPath: string) => Promise<void>
   agents: AgentService
   sessions: SessionService
   composer: ComposerServices
@@ -41,7 +42,8 @@ export type ChatServices = Awaited<ReturnType<typeof createChat>>
 
 export async function createChat(dependencies: Dependencies) {
   const { device, database, macId, connection, outbox, queries, agents, sessions } = dependencies
-  const { composer, createId, playHaptic, runInBackground, onClose } = dependencies
+  const { composer, markRunsOutdated, createId, playHaptic, runInBackground, onClose } =
+    dependencies
   const turnTable = createTurnTable(database, macId)
   const transcriptStore = createTranscriptStore()
   const activityStore = createActivityStore()
@@ -67,6 +69,7 @@ export async function createChat(dependencies: Dependencies) {
     connection,
     outbox,
     queries,
+    markRunsOutdated,
     turnTable,
     liveTurns,
     sessions,

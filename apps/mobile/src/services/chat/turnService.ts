@@ -36,6 +36,7 @@ interface Dependencies {
   connection: Connection
   outbox: Outbox
   queries: Queries
+  markRunsOutdated: (projectPath: string) => Promise<void>
   turnTable: TurnTable
   liveTurns: LiveTurns
   queue: QueueService
@@ -58,7 +59,8 @@ function mayHaveChangedFiles(chunk: Chunk): boolean {
 /** Owns a turn's life on the phone: send, chunk, reconnect and stop. */
 export async function createTurnService(dependencies: Dependencies) {
   const { connection, outbox, queries, turnTable, liveTurns, queue, sessions } = dependencies
-  const { agents, sendPrompt, createId, playHaptic, runInBackground } = dependencies
+  const { agents, sendPrompt, markRunsOutdated, createId, playHaptic, runInBackground } =
+    dependencies
   const newTurns = createEmitter<[turn: Turn]>()
   const chunks = createEmitter<[chunk: Chunk, turn: Turn]>()
   const rejections = createEmitter<[sessionId: string, cause: Failure['cause']]>()
@@ -135,7 +137,10 @@ export async function createTurnService(dependencies: Dependencies) {
     if (!turn || importer.isImporting(turn.id)) return
 
     const projectPath = mayHaveChangedFiles(chunk) && sessions.find(turn.sessionId)?.projectPath
-    if (projectPath) void queries.invalidateProject(projectPath)
+    if (projectPath) {
+      void queries.invalidateProject(projectPath)
+      runInBackground(markRunsOutdated(projectPath))
+    }
     if (chunk.kind === 'title') {
       runInBackground(sessions.takeAgentTitle(turn.sessionId, chunk.title))
     }

@@ -70,7 +70,7 @@ describe('the widget’s build link', () => {
 
     tapBuild()
 
-    expect(await untilFailure(app)).toBe('Tides is still building.')
+    expect(await untilFailure(app)).toBe('Tides is building. One build at a time.')
   })
 
   test('says so when there is no project', async () => {

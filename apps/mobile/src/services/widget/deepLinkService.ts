@@ -3,6 +3,7 @@ import { FarperchError } from '@farperch/protocol'
 import type { DeepLinkStore } from '../../stores/deepLinkStore'
 import type { MacStore } from '../../stores/macStore'
 import type { Project } from '../../stores/projectStore'
+import { isXcodeRun } from '../builds/runStates'
 import type { Toasts } from '../common/toasts'
 import { describeConnection } from '../connection/describeConnection'
 import type { ActiveMac } from '../macs/activeMac'
@@ -24,8 +25,8 @@ interface Dependencies {
 /** The project of the build that the widget shows or, with none, the one last used. */
 function findLastProject(mac: OpenMac): Project {
   const { projects } = mac.projects.store.getState()
-  const [lastRun] = mac.builds.store.getState().runs
-  const project = projects.find(({ path }) => path === lastRun?.projectPath) ?? projects[0]
+  const lastRun = mac.builds.store.getState().runs.find(isXcodeRun)
+  const project = projects.find(({ path }) => path === lastRun?.request.projectPath) ?? projects[0]
   if (!project) throw new FarperchError('not_found', 'There is no project to build yet.')
 
   return project

@@ -1,10 +1,11 @@
-import type { Simulator } from '@farperch/protocol'
+import { MY_MAC, type Simulator } from '@farperch/protocol'
 import { useQuery } from '@tanstack/react-query'
 import { Fragment } from 'react'
 
 import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
+import type { Destination } from '../../services/builds/choiceService'
 import { QueryView } from '../connection/QueryView'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
@@ -20,7 +21,7 @@ function toChoice({ id, name, isBooted }: Simulator) {
   return { id, label: name, description: isBooted ? 'Booted' : undefined }
 }
 
-export function SimulatorSheet({ projectPath, onClose }: Props) {
+export function DestinationSheet({ projectPath, onClose }: Props) {
   const { builds } = useMac()
   const { choice } = useProjectBuilds(projectPath)
   const simulatorList = useQuery({
@@ -28,8 +29,8 @@ export function SimulatorSheet({ projectPath, onClose }: Props) {
     queryFn: builds.choices.listSimulators,
   })
 
-  async function chooseAndClose(simulator?: Simulator): Promise<void> {
-    if (simulator) await builds.choices.chooseSimulator(projectPath, simulator)
+  async function chooseAndClose(destination?: Destination): Promise<void> {
+    if (destination) await builds.choices.chooseDestination(projectPath, destination)
     onClose()
   }
   const choose = useAction(chooseAndClose, { showsOwnError: true })
@@ -53,8 +54,13 @@ export function SimulatorSheet({ projectPath, onClose }: Props) {
   }
 
   return (
-    <Sheet title="Simulator" onClose={onClose}>
+    <Sheet title="Destination" onClose={onClose}>
       <ErrorText error={choose.error} />
+      <ChoiceRows
+        choices={[{ id: MY_MAC.id, label: MY_MAC.name }]}
+        selectedIds={[choice.simulatorId]}
+        onPick={() => choose.run(MY_MAC)}
+      />
       <QueryView query={simulatorList} subject="the simulators">
         {renderRuntimes}
       </QueryView>

@@ -5,10 +5,9 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { findPlantedErrors } from '../plantedErrors'
 
 const STEP_MS = 300
-const BUILD_FAILED_EXIT_CODE = 65
 const UNMUTATED = 'var peak'
 
-/** Logbook's build is a long one, for trying Stop, a lost link and a log past its limit. */
+/** Logbook's build is a long one, for trying Stop, a lost connection and a log past its limit. */
 const LONG_BUILD = { project: 'Logbook', files: 4000, stepMs: 5 }
 
 interface Issue {
@@ -43,9 +42,11 @@ async function listSources(projectPath: string): Promise<string[]> {
 }
 
 /** Prints a build's log at a build's pace. It fails for as long as a planted error remains. */
-export async function actOutBuild(projectPath: string, scheme: string, productsFolder: string) {
+export async function printBuild(projectPath: string, scheme: string, productsFolder: string) {
   const project = basename(projectPath)
-  const errors = await findPlantedErrors(projectPath)
+  const errors = (await findPlantedErrors(projectPath)).filter(
+    (error) => error.failedTest === undefined,
+  )
 
   async function step(name: string, path: string, command: string, stepMs = STEP_MS) {
     const escapedPath = path.replaceAll(' ', '\\ ')
@@ -73,13 +74,9 @@ export async function actOutBuild(projectPath: string, scheme: string, productsF
     for (const error of errors) if (error.path === path) printIssue('error', error)
   }
 
-  if (errors.length > 0) {
-    console.log('\n** BUILD FAILED **')
-    process.exitCode = BUILD_FAILED_EXIT_CODE
-    return
-  }
+  if (errors.length > 0) return { hasPassed: false }
 
   await step('Ld', join(productsFolder, scheme), '/usr/bin/clang -o')
   await step('CodeSign', join(productsFolder, scheme), '/usr/bin/codesign --sign -')
-  console.log('\n** BUILD SUCCEEDED **')
+  return { hasPassed: true }
 }

@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs'
+import { basename, isAbsolute, join, normalize, resolve } from 'node:path'
+
+import { listFiles } from '../../search/listFiles'
+import type { Ripgrep } from '../../search/ripgrep'
+import { isWithin } from '../../system/roots'
+
+/** Gives the project's file that a log names, if there is exactly one. */
+export type FindFile = (printedPath: string) => string | undefined
+
+/**
+ * A tool prints a path from wherever it runs, such as one package of a monorepo, and Swift Testing
+ * prints a bare name. So a path that is not found from the project's folder is matched by its end.
+ */
+export async function openFileFinder(ripgrep: Ripgrep, folder: string): Promise<FindFile> {
+  // A project that cannot be listed loses some links, but still runs.
+  const relativePaths = await listFiles(ripgrep, folder).catch(() => [])
+  const pathsByName = new Map<string, string[]>()
+  for (const relativePath of relativePaths) {
+    const name = basename(relativePath).normalize()
+    const namesakes = pathsByName.get(name) ?? []
+    namesakes.push(`/${relativePath}`)
+    pathsByName.set(name, namesakes)
+  }
+
+  return (printedPath) => {
+    if (printedPath.includes('node_modules/')) return undefined
+
+    const path = resolve(folder, printedPath)
+    if (isWithin(folder, path) && existsSync(path)) return path
+    if (isAbsolute(printedPath)) return undefined
+
+    const ending = normalize(`/${printedPath}`).normalize()
+    const [match, another] = (pathsByName.get(basename(ending)) ?? []).filter((each) =>
+      each.normalize().endsWith(ending),
+    )
+    return match && !another ? join(folder, match) : undefined
+  }
+}

@@ -1,0 +1,66 @@
+import { addAbortListener, once } from 'node:events'
+import type { Readable } from 'node:stream'
+import { stripVTControlCharacters } from 'node:util'
+
+import { shorten, takeEnd } from '@farperch/protocol'
+
+import type { Child } from '../../system/child'
+
+const STOP_GRACE_MS = 5000
+const PIPE_GRACE_MS = 2000
+/** Output with no line break must not fill the memory. A private key on one line still fits whole. */
+export const MAX_READ_LENGTH = 16_000
+const SHARE_KEPT_OF_END = 0.1
+/** A progress bar starts its line again with a bare carriage return. */
+const LINE_BREAK = /[\r\n]/
+
+/** The end stays, because a step that lists many files is known only by its "(in target …)". */
+export function cutOutMiddle(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text
+
+  const endLength = maxLength * SHARE_KEPT_OF_END
+  return shorten(text, maxLength - endLength) + takeEnd(text, endLength)
+}
+
+/** Gives each line that is not blank, with no colour. */
+export async function readLines(output: Readable, onLine: (text: string) => void): Promise<void> {
+  let unfinished = ''
+
+  function give(line: string): void {
+    const text = stripVTControlCharacters(cutOutMiddle(line, MAX_READ_LENGTH)).trimEnd()
+    if (text !== '') onLine(text)
+  }
+
+  output.setEncoding('utf8').on('data', (text: string) => {
+    const lines = (unfinished + text).split(LINE_BREAK)
+    unfinished = cutOutMiddle(lines.pop() ?? '', MAX_READ_LENGTH)
+    lines.forEach(give)
+
+    // Node would read megabytes of a flood in one go, and keep every call waiting meanwhile.
+    output.pause()
+    setImmediate(() => output.resume())
+  })
+  await once(output, 'close')
+  give(unfinished)
+}
+
+/** Reads a child's lines until it exits, and gives its exit code. An abort ends it, and throws. */
+export async function readOutput(
+  child: Child,
+  signal: AbortSignal,
+  onLine: (text: string) => void,
+): Promise<number | null> {
+  addAbortListener(signal, () => void child.end(STOP_GRACE_MS))
+  const outputs = [child.stdout, child.stderr]
+  const reading = Promise.allSettled(outputs.map((output) => readLines(output, onLine)))
+  child.stdin.end()
+  const exitCode = await child.exited
+
+  // A daemon that a script left behind can hold the pipes open for ever.
+  const timer = setTimeout(() => outputs.forEach((output) => output.destroy()), PIPE_GRACE_MS)
+  await reading
+  clearTimeout(timer)
+
+  signal.throwIfAborted()
+  return exitCode
+}

@@ -1,0 +1,103 @@
+export const MASK = '[masked]'
+
+/** Masking "1" or "true" wherever it appears would leave nothing to read. */
+const MIN_SECRET_LENGTH = 6
+const MAX_SECRETS = 500
+/** A key's headers, or a line of the other output stream, can come between its lines. */
+const MAX_LINES_INSIDE_KEY = 4
+
+/** The end of a name such as API_TOKEN, api-key or SECRET_KEY_BASE, but not KEYCHAIN. */
+const NAME = String.raw`(?:token|secret|key|passw(?:or)?d|passphrase|credential)s?(?![a-z])[\w-]{0,40}`
+/** "Unexpected token: …" and "missing key: …" are prose. */
+const NOT_PROSE = String.raw`(?<!(?:^|[\s(])(?:key|token)s?)`
+const QUOTED = String.raw`"(?:\\.|[^"\\])+"?|'[^']+'?|\\"[^"]+"`
+const LAST_WORD = String.raw`[\w+/=.~-]{7,}(?=["']|$)`
+const DIAGNOSTIC_OR_END = String.raw`(?=:? (?:fatal )?(?:error|warning): |$)`
+
+const SECRET_NAME = new RegExp(NAME, 'i')
+/** From `env`, `export -p` or `set -x`. However it is quoted, the value is the rest of the line. */
+const VARIABLE_LINE = new RegExp(
+  String.raw`^([\s+]*(?:export |declare -x )?[\w.-]{0,80}?${NAME}\\?=)(.+?)${DIAGNOSTIC_OR_END}`,
+  'i',
+)
+
+/** In each, the first group leads up to a secret, and the rest of the match is the secret. */
+const NAMED_VALUES = [
+  // api-key=abc
+  String.raw`(${NAME}\\?=)(?![=>])(?:${QUOTED}|\S+)`,
+  // "private_key_id": "abc", or X-Api-Key: abcdefg
+  String.raw`(${NAME}${NOT_PROSE}\\?["']?(?:: ?| = ))(?:${QUOTED}|${LAST_WORD})`,
+  // --password abc1
+  String.raw`(--[\w-]{0,40}?${NAME} )(?:${QUOTED}|[^\s\d-]*\d\S*)`,
+].map((source) => new RegExp(source, 'gi'))
+const BEARER_TOKEN = /(Bearer )[\w+/=.~-]{12,}/g
+const PASSWORD_IN_URL = /(:\/\/[^\s:/@]*:)[^\s/@]+(?=@)/g
+
+const KEY_LABEL = String.raw`[A-Z\d\\ ]{1,30}PRIVATE\\? KEY[A-Z\\ ]{0,10}-----`
+const KEY_START = new RegExp(`-----BEGIN${KEY_LABEL}`)
+const KEY_END = new RegExp(`-----END${KEY_LABEL}(?!.*-----BEGIN)`)
+const KEY_ON_ONE_LINE = new RegExp(
+  String.raw`(-----BEGIN${KEY_LABEL})(?:.+?(?=-----END)|(?:[\\ ]*[A-Za-z\d+/=]{16,})+)`,
+  'g',
+)
+/** Base64 that is alone on its line, or a full row of it after a prefix. */
+const KEY_ROW =
+  /(?:(?<=^[\s"']*)[A-Za-z\d+/=]+|[A-Za-z\d+/=]{60,80})(?=(?:\\n|[\\"', +])*(?:$|-----END))/
+
+const OUTER_QUOTES = /^\$?["']|["']$/g
+const escapeForRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+
+/**
+ * Masks private keys, and the values of variables whose names say that they are secret. It only ever
+ * replaces a part of a line, so a mistake cannot hide the lines that follow.
+ */
+export function createSecretMask(environment: NodeJS.ProcessEnv) {
+  const secrets = new Set<string>()
+  let anySecret: RegExp | undefined
+  let linesLeftInKey = 0
+
+  /** Each line of a value is a secret of its own, since a log is read line by line. */
+  function remember(value: string): void {
+    const newSecrets = value
+      .split(/[\r\n]/)
+      .map((line) => line.trim())
+      .filter((line) => line.length >= MIN_SECRET_LENGTH && !secrets.has(line))
+    if (newSecrets.length === 0) return
+
+    for (const secret of newSecrets) secrets.add(secret)
+    const longestFirst = [...secrets].toSorted((one, other) => other.length - one.length)
+    anySecret = new RegExp(longestFirst.map(escapeForRegExp).join('|'), 'g')
+  }
+
+  function maskText(text: string): string {
+    const patterns = SECRET_NAME.test(text)
+      ? [KEY_ON_ONE_LINE, BEARER_TOKEN, PASSWORD_IN_URL, VARIABLE_LINE, ...NAMED_VALUES]
+      : [BEARER_TOKEN, PASSWORD_IN_URL]
+
+    let masked = anySecret ? text.replace(anySecret, MASK) : text
+    for (const pattern of patterns) masked = masked.replace(pattern, `$1${MASK}`)
+    return masked
+  }
+
+  function maskNextLine(text: string): string {
+    const value = VARIABLE_LINE.exec(text)?.[2]
+    if (value && secrets.size < MAX_SECRETS) remember(value.replace(OUTER_QUOTES, ''))
+
+    const isKeyRow = linesLeftInKey > 0 && KEY_ROW.test(text)
+    linesLeftInKey = isKeyRow || KEY_START.test(text) ? MAX_LINES_INSIDE_KEY : linesLeftInKey - 1
+    if (linesLeftInKey > 0 && KEY_END.test(text)) linesLeftInKey = 0
+
+    return maskText(isKeyRow ? text.replace(KEY_ROW, MASK) : text)
+  }
+
+  for (const [name, value = ''] of Object.entries(environment)) {
+    if (SECRET_NAME.test(name)) remember(value)
+  }
+
+  return {
+    /** For a log's lines, in order. It learns from them, and follows a key from line to line. */
+    nextLine: maskNextLine,
+    /** For text that is made from those lines, such as a summary or a reason. */
+    text: maskText,
+  }
+}

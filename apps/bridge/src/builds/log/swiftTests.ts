@@ -1,0 +1,62 @@
+import { basename } from 'node:path'
+
+import type { RunLog } from '../run'
+import type { Diagnostic } from './diagnostics'
+import type { FindFile } from './fileFinder'
+
+const XCTEST_RESULT = /^Test [Cc]ase '(.+)' (passed|failed)(?: on '.*')? \([\d.,]+ seconds\)/
+const XCTEST_FAILURE = /:\d+: error: (-\[.+?\]|[\w.]+) : /
+
+/** Swift Testing starts each line with a symbol, and names a test as `sorts()` or "Sorts". */
+const SWIFT_TEST = String.raw`^\S* *Test (".*"|\S+\))`
+const SWIFT_TEST_RESULT = new RegExp(
+  String.raw`${SWIFT_TEST}(?: with \d+ test cases?)? (passed|failed) after `,
+)
+const SWIFT_TEST_ISSUE = new RegExp(
+  String.raw`${SWIFT_TEST} recorded an issue( with .*?)? at ([^:"]+\.swift):(\d{1,9}):\d+: (.*)`,
+)
+
+const SWIFT_CRASH =
+  /^([^\s:][^:]*\.swift):(\d{1,9}): (?:Fatal error|(?:Precondition|Assertion) failed)/
+const RESTART_AFTER_CRASH = /^Restarting after unexpected exit/
+
+/** Counts the tests of XCTest and Swift Testing. For a line that tells of a failure, gives its error. */
+export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: FindFile) {
+  const testsWithError = new Set<string>()
+
+  function errorAt(file: string, line: string, message: string): Diagnostic {
+    const path = findFile?.(file) ?? findFile?.(basename(file))
+    const summary = `${basename(file)}:${line}: ${message}`
+    const location = path ? { path, line: Number(line) } : undefined
+    return { level: 'error', key: summary, summary, location }
+  }
+
+  function readResult(text: string, name: string, outcome?: string): Diagnostic | undefined {
+    addTests(outcome === 'passed' ? { passed: 1 } : { failed: 1 })
+
+    const isExplained = testsWithError.delete(name)
+    if (outcome === 'passed' || isExplained) return undefined
+
+    return { level: 'error', key: text, summary: text }
+  }
+
+  return (text: string): Diagnostic | undefined => {
+    const [, name, outcome] = XCTEST_RESULT.exec(text) ?? SWIFT_TEST_RESULT.exec(text) ?? []
+    if (name) return readResult(text, name, outcome)
+
+    const issue = SWIFT_TEST_ISSUE.exec(text)
+    if (issue) {
+      const [, test = '', testArguments = '', file = '', line = '', message = ''] = issue
+      testsWithError.add(test)
+      return errorAt(file, line, `${test}${testArguments}: ${message}`)
+    }
+
+    // XCTest words a failure as a compiler would, so the caller finds that error itself.
+    const failedTest = XCTEST_FAILURE.exec(text)?.[1]
+    if (failedTest) testsWithError.add(failedTest)
+    if (RESTART_AFTER_CRASH.test(text)) addTests({ failed: 1 })
+
+    const [, file, line = ''] = SWIFT_CRASH.exec(text) ?? []
+    return file ? errorAt(file, line, text.slice(`${file}:${line}: `.length)) : undefined
+  }
+}

@@ -1,0 +1,178 @@
+import { basename } from 'node:path'
+
+import type { RunLog } from '../run'
+import { type Diagnostic, parseDiagnostic, restatesFailure, TARGET_SUFFIX } from './diagnostics'
+import type { FindFile } from './fileFinder'
+import { parseStep, SCRIPT_STEP, type Step } from './steps'
+import { createSwiftTestReader } from './swiftTests'
+
+/** Indented text and its closing brace, numbered source and notes belong to the line above them. */
+const CONTINUATION = /^[\s}]|^\d+ \||:\d+: note: /
+const FOLDER_OF_NOTE = /(?<=^(?:`- )?)\/[^:]*\/(?=[^/:]+:[\d:]+ note: )/
+/** The compiler echoes a line of source, indented or not, after each place that it names. */
+const BEFORE_SOURCE = /:\d+:\d+: (?:error|warning|note): /
+const SCRIPT_COMMAND = /^ {4}\/bin\/sh -c /
+const CHATTER = [
+  /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\.\d+ /,
+  /^(?:Command line invocation|Failed frontend command|The following build commands failed):/,
+  /^(?:--- xcodebuild: WARNING|\{ platform:|\(\d+ failures?\)|note: |Build description )/,
+  /^(?:ClangStatCache|CreateBuild|ExecuteExternalTool|SendProject|WriteAuxiliaryFile)/,
+  /^\/\S+\/usr\/bin\/\S+ -/,
+  /^(?:\S+ +)?(?:Test|Suite) .* started(?:\.$| at | on )/,
+]
+
+const TESTS_START = /^(?:Testing started|Test [Ss]uite '.*' started|\S* *Test run started)/
+const FAILED_COMMAND = /^(?:error: )?Command (\S+) /
+/** The compiler's errors for one batch of files can come after that batch's "Command … failed". */
+const SWIFT_STEP = /Swift/
+const FOLDER_OF_SCRIPT = /^\/[^:]*\/(?=[^/:]+: )/
+const NAMES_A_CAUSE = /error|not found|no such|denied|failed/i
+
+const IN_MACRO = /^(?:macro expansion \S+|\S*@__swiftmacro_\S+):\d+:\d+: (.*)/
+const MACRO_ORIGIN =
+  /^(?:\S+ )?(\/(?!.*@__swiftmacro_)[^:]+):(\d{1,9}):(\d+): note: (?:expanded code originates|in expansion of macro)/
+const MAX_LINES_BEFORE_ORIGIN = 12
+
+interface StepOutput extends Step {
+  hasError: boolean
+  lastLine?: string
+  /** The last line that sounds like the cause of a failure. */
+  cause?: string
+}
+
+function explainFailure(text: string, step: StepOutput | undefined): Diagnostic {
+  const cause = step?.cause ?? step?.lastLine ?? text
+  const summary = step
+    ? `${step.summary} failed: ${cause.trim().replace(FOLDER_OF_SCRIPT, '')}`
+    : text
+  return { level: 'error', key: summary, summary }
+}
+
+/** Moves a diagnostic from a macro's generated code to the place that the note gives. */
+function placeAtOrigin(diagnostic: Diagnostic, note: string): Diagnostic | undefined {
+  const [, path, line = '', column = ''] = MACRO_ORIGIN.exec(note) ?? []
+  if (!path) return undefined
+
+  const afterPath = `:${line}:${column}: ${IN_MACRO.exec(diagnostic.key)?.[1] ?? ''}`
+  const location = { path, line: Number(line) }
+  return { ...diagnostic, key: path + afterPath, summary: basename(path) + afterPath, location }
+}
+
+/** Reads `xcodebuild`'s lines in order, and counts each error and warning once, as Xcode does. */
+export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
+  const readTestLine = createSwiftTestReader(log.addTests, findFile)
+  const seenKeys = new Set<string>()
+  const latestStepsByName = new Map<string, StepOutput>()
+  let step: StepOutput | undefined
+  let firstError: string | undefined
+  /** What to call the error of a failed build whose log turns out to have no other. */
+  let fallbackError: Diagnostic | undefined
+  /** A diagnostic in a macro waits here, with the lines below it, for the note that places it. */
+  let macro: { text: string; diagnostic: Diagnostic; linesBelow: string[] } | undefined
+  let isTesting = false
+  let isUnderDetail = false
+  let textAbove = ''
+
+  function addDiagnostic(text: string, { key, ...diagnostic }: Diagnostic): void {
+    const isRepeat = seenKeys.has(key)
+    seenKeys.add(key)
+    isUnderDetail = isRepeat
+    textAbove = text
+    if (diagnostic.level === 'error') {
+      firstError ??= diagnostic.summary
+      if (step) step.hasError = true
+    }
+
+    log.addLine(isRepeat ? { text, level: 'info', isDetail: true } : { text, ...diagnostic })
+  }
+
+  function addStep(text: string, started: Step): void {
+    step = { ...started, hasError: false }
+    latestStepsByName.set(step.name, step)
+    isUnderDetail = true
+    textAbove = text
+
+    const { summary, isHousekeeping } = started
+    log.addLine({ text, level: 'info', ...(isHousekeeping ? { isDetail: true } : { summary }) })
+  }
+
+  function addPlain(text: string): void {
+    const isSource = BEFORE_SOURCE.test(textAbove) && !text.startsWith('** ')
+    const isDetail =
+      isSource || CONTINUATION.test(text)
+        ? isUnderDetail
+        : CHATTER.some((chatter) => chatter.test(text))
+    // What follows a script's command is the script's own output.
+    isUnderDetail = isDetail && !SCRIPT_COMMAND.test(text)
+    textAbove = text
+    if (isDetail) return log.addLine({ text, level: 'info', isDetail })
+
+    if (step) step.lastLine = text
+    if (step && NAMES_A_CAUSE.test(text)) step.cause = text
+    const summary = text.includes(' note: ') ? text.replace(FOLDER_OF_NOTE, '') : text
+    log.addLine({ text, level: 'info', summary: summary === text ? undefined : summary })
+  }
+
+  /** A step that fails with no error of its own gets one here, beside its output. */
+  function addFailure(text: string): void {
+    const stepName = FAILED_COMMAND.exec(text)?.[1]
+    const failed = stepName ? latestStepsByName.get(stepName) : undefined
+    const failure = explainFailure(text, failed)
+    if (failed && !failed.hasError && !SWIFT_STEP.test(failed.name)) {
+      failed.hasError = true
+      return addDiagnostic(text, failure)
+    }
+
+    fallbackError ??= failure
+    addPlain(text)
+  }
+
+  /** Scripts and apps under test print "error:" for things that they then get past. */
+  function isOnlyOutput(text: string, { level, location }: Diagnostic): boolean {
+    if (level !== 'error' || location || !(isTesting || step?.name === SCRIPT_STEP)) return false
+
+    const isFromXcode = /^(?:xcodebuild|<unknown>):/.test(text) || TARGET_SUFFIX.test(text)
+    return !isFromXcode
+  }
+
+  function releaseMacro(placed?: Diagnostic): void {
+    if (!macro) return
+
+    addDiagnostic(macro.text, placed ?? macro.diagnostic)
+    macro.linesBelow.forEach(addPlain)
+    macro = undefined
+  }
+
+  function read(text: string): void {
+    isTesting ||= TESTS_START.test(text)
+    const testFailure = isTesting ? readTestLine(text) : undefined
+    const diagnostic = testFailure ?? parseDiagnostic(text)
+    const started = diagnostic ? undefined : parseStep(text)
+
+    if (macro && !diagnostic && !started && macro.linesBelow.length < MAX_LINES_BEFORE_ORIGIN) {
+      macro.linesBelow.push(text)
+      const placed = placeAtOrigin(macro.diagnostic, text)
+      if (placed) releaseMacro(placed)
+      return
+    }
+    releaseMacro()
+
+    if (started) addStep(text, started)
+    else if (testFailure) addDiagnostic(text, testFailure)
+    else if (restatesFailure(text)) addFailure(text)
+    else if (!diagnostic || isOnlyOutput(text, diagnostic)) addPlain(text)
+    else if (IN_MACRO.test(text)) macro = { text, diagnostic, linesBelow: [] }
+    else addDiagnostic(text, diagnostic)
+  }
+
+  /** Call at the log's end. Gives the first error. */
+  function finish({ hasFailed }: { hasFailed: boolean }): string | undefined {
+    releaseMacro()
+    if (hasFailed && !firstError && fallbackError) {
+      addDiagnostic(fallbackError.summary, fallbackError)
+    }
+    return firstError
+  }
+
+  return { read, finish }
+}

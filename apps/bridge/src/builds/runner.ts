@@ -1,0 +1,89 @@
+import {
+  FarperchError,
+  MAX_RUNNING_SCRIPTS,
+  type RunningScript,
+  toFarperchError,
+} from '@farperch/protocol'
+
+import type { SleepGuard } from '../system/sleepGuard'
+import type { Ending, Run } from './run'
+import { CUT_BY_RESTART, type RunArchive } from './runArchive'
+
+/** A dev server can print for days. Past this, a script's journal gets only the log's end. */
+const MAX_SCRIPT_LOG_BYTES = 8 * 1024 * 1024
+
+type Work = (run: Run) => Promise<Ending>
+
+interface ActiveRun {
+  run: Run
+  phoneId: string
+  /** Absent for a build. */
+  script?: RunningScript
+}
+
+async function perform(run: Run, work: Work): Promise<Ending> {
+  try {
+    return await work(run)
+  } catch (error) {
+    // A tool that is stopped may exit with any code, so only our own flag tells.
+    if (run.signal.aborted) return { status: 'stopped' }
+
+    return { status: 'failed', reason: toFarperchError(error).message }
+  }
+}
+
+/** Holds the Mac's slots, one for a build and four for scripts. A known run never starts again. */
+export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
+  const activeRuns = new Map<string, ActiveRun>()
+
+  async function runToEnd(active: ActiveRun, work: Work): Promise<void> {
+    const { run } = active
+    activeRuns.set(run.id, active)
+    run.end(await sleepGuard.during(perform(run, work)))
+    activeRuns.delete(run.id)
+  }
+
+  function listScripts(): RunningScript[] {
+    return [...activeRuns.values()].flatMap(({ script }) => script ?? [])
+  }
+
+  function startBuild(runId: string, phoneId: string, work: Work): void {
+    if (archive.has(runId)) return
+    if ([...activeRuns.values()].some(({ script }) => !script)) {
+      throw new FarperchError('busy', 'This Mac is already building. Wait for that build to end.')
+    }
+
+    void runToEnd({ run: archive.begin(runId), phoneId }, work)
+  }
+
+  function startScript(script: RunningScript, phoneId: string, work: Work): void {
+    if (archive.has(script.runId)) return
+    if (listScripts().length >= MAX_RUNNING_SCRIPTS) {
+      throw new FarperchError('busy', 'Four scripts are running on this Mac. Stop one first.')
+    }
+
+    void runToEnd({ run: archive.begin(script.runId, MAX_SCRIPT_LOG_BYTES), phoneId, script }, work)
+  }
+
+  function stopRunsOf(phoneId: string): void {
+    for (const active of activeRuns.values()) {
+      if (active.phoneId === phoneId) active.run.stop()
+    }
+  }
+
+  function close(): void {
+    for (const { run } of activeRuns.values()) {
+      run.end({ status: 'failed', reason: CUT_BY_RESTART })
+      run.stop()
+    }
+  }
+
+  return {
+    startBuild,
+    startScript,
+    listScripts,
+    stop: (runId: string) => activeRuns.get(runId)?.run.stop(),
+    stopRunsOf,
+    close,
+  }
+}

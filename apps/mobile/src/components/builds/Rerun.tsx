@@ -1,0 +1,122 @@
+import { isBuildActive, type LaunchedApp } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+
+import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
+import { useRunObstacle } from '../../hooks/builds/useRepeatRun'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import {
+  ACTION_WORDS,
+  describeOutcome,
+  describeRequest,
+  describeStatus,
+} from '../../services/builds/runWords'
+import { row, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
+import { Button } from '../ui/Button'
+import { Card } from '../ui/Card'
+import { Sentence } from '../ui/Sentence'
+import { Status } from '../ui/Status'
+import { Text } from '../ui/Text'
+import { TextButton } from '../ui/TextButton'
+import { Touchable } from '../ui/Touchable'
+import { ACTION_ICONS } from './actionIcons'
+import { StopButton } from './StopButton'
+
+interface ButtonProps {
+  run: BuildRun
+  style?: StyleProp<ViewStyle>
+}
+
+interface ResultProps {
+  run: BuildRun
+  onOpenApp: (launched: LaunchedApp) => void
+}
+
+/** Starts a run again from the chat, without leaving it. */
+export function RerunButton({ run, style }: ButtonProps) {
+  const { request } = run
+  const obstacle = useRunObstacle(request)
+  const start = useAction(useMac().builds.start)
+  if (isBuildActive(run)) return <StopButton activeRun={run} isNamed style={style} />
+
+  return (
+    <Button
+      label={ACTION_WORDS[request.action].verb}
+      aria-label={`${request.action === 'script' ? 'Run ' : ''}${describeRequest(request)}`}
+      icon={ACTION_ICONS[request.action]}
+      disabled={obstacle !== undefined}
+      isBusy={start.isRunning}
+      onPress={() => start.run(request)}
+      style={style}
+    />
+  )
+}
+
+/** Names what RerunButton will run, and then shows how it went. */
+export function RerunResult({ run, onOpenApp }: ResultProps) {
+  const navigation = useNavigation()
+  const obstacle = useRunObstacle(run.request)
+  const name = describeRequest(run.request)
+  useKeepAwakeDuring(run)
+
+  if (run.isOutdated) {
+    return (
+      <Card style={[styles.card, styles.words]}>
+        <View style={styles.heading}>
+          <Status label="Not run yet" tone="faint" />
+          <Text variant="small" tone="secondary">
+            {name}
+          </Text>
+        </View>
+        {obstacle !== undefined && (
+          <Sentence variant="small" tone="faint">
+            {obstacle}
+          </Sentence>
+        )}
+      </Card>
+    )
+  }
+
+  const { launched } = run
+  const { label, tone } = describeStatus(run)
+  const outcome = describeOutcome(run)
+  const openLog = () => navigation.navigate('BuildLog', { runId: run.id })
+
+  return (
+    <Card style={[styles.card, styles.result]}>
+      <Touchable
+        aria-label={[`${name}: ${label}`, outcome].filter(Boolean).join(', ')}
+        accessibilityHint="Opens the log"
+        onPress={openLog}
+        style={[styles.words, styles.link]}
+      >
+        <View aria-live="polite" style={styles.heading}>
+          <Status label={launched ? 'Launched' : label} tone={tone} />
+          <Text variant="small" tone="faint" numberOfLines={2}>
+            {launched ? (launched.title ?? launched.app) : name}
+          </Text>
+        </View>
+        {outcome !== undefined && (
+          <Sentence variant="small" selectable={false} numberOfLines={3}>
+            {outcome}
+          </Sentence>
+        )}
+      </Touchable>
+      {launched ? (
+        <TextButton key="app" label="Open the app" onPress={() => onOpenApp(launched)} />
+      ) : (
+        <TextButton key="log" label="View log" onPress={openLog} />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  result: { ...row, gap: space.md },
+  words: { gap: 2, justifyContent: 'center', paddingVertical: space.md },
+  link: { flex: 1 },
+  heading: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+})

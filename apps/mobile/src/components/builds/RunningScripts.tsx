@@ -1,0 +1,96 @@
+import { MAX_RUNNING_SCRIPTS, type RunningScript } from '@farperch/protocol'
+import Square from 'lucide-react-native/icons/square'
+import { StyleSheet, View } from 'react-native'
+
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useProjectName } from '../../hooks/projects/useProjectName'
+import { describeRequest } from '../../services/builds/runWords'
+import { row, rowPadding, space } from '../../theme'
+import type { BuildRun } from '../../types/builds'
+import { IconButton } from '../ui/IconButton'
+import { RowGroup } from '../ui/RowGroup'
+import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
+import { RunRow } from './RunRow'
+
+interface Props {
+  projectPath: string
+  runs: BuildRun[]
+  ofOtherPhones: RunningScript[]
+}
+
+function StopIcon({ runId, command }: { runId: string; command: string }) {
+  const stop = useAction(useMac().builds.stop)
+
+  return (
+    <IconButton
+      label={`Stop ${command}`}
+      icon={Square}
+      kind="destructive"
+      onPress={() => stop.run(runId)}
+    />
+  )
+}
+
+function OwnScript({ run, isInOtherProject }: { run: BuildRun; isInOtherProject: boolean }) {
+  const projectName = useProjectName(run.request.projectPath) ?? ''
+
+  return (
+    <View style={styles.script}>
+      <RunRow
+        run={run}
+        note={isInOtherProject ? `In ${projectName}` : undefined}
+        style={styles.words}
+      />
+      <StopIcon runId={run.id} command={describeRequest(run.request)} />
+    </View>
+  )
+}
+
+function OtherPhonesScript({ script: { runId, command, projectPath } }: { script: RunningScript }) {
+  const projectName = useProjectName(projectPath)
+
+  return (
+    <View style={styles.script}>
+      <View style={styles.words}>
+        <Text variant="code" numberOfLines={2}>
+          {command}
+        </Text>
+        <Text variant="small" tone="faint">
+          In {projectName}, from another phone
+        </Text>
+      </View>
+      <StopIcon runId={runId} command={command} />
+    </View>
+  )
+}
+
+/** Every script that holds one of the Mac's slots, each with its Stop. */
+export function RunningScripts({ projectPath, runs, ofOtherPhones }: Props) {
+  const count = runs.length + ofOtherPhones.length
+  if (count === 0) return null
+
+  return (
+    <>
+      <SectionLabel>{`Running · ${count} of ${MAX_RUNNING_SCRIPTS}`}</SectionLabel>
+      <RowGroup>
+        {runs.map((run) => (
+          <OwnScript
+            key={run.id}
+            run={run}
+            isInOtherProject={run.request.projectPath !== projectPath}
+          />
+        ))}
+        {ofOtherPhones.map((script) => (
+          <OtherPhonesScript key={script.runId} script={script} />
+        ))}
+      </RowGroup>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  script: { ...row, paddingRight: space.md },
+  words: { flex: 1, ...rowPadding },
+})

@@ -1,0 +1,198 @@
+import type { PackageScript } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Play from 'lucide-react-native/icons/play'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import SquareTerminal from 'lucide-react-native/icons/square-terminal'
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useState } from 'react'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { useProjectScripts } from '../../hooks/builds/useProjectScripts'
+import { useAction } from '../../hooks/common/useAction'
+import { useMac } from '../../hooks/common/useMac'
+import { useConnection } from '../../hooks/connection/useConnection'
+import { findBlockingRun } from '../../services/builds/runStates'
+import { describeOffline } from '../../services/builds/runWords'
+import { fonts, row, rowPadding, space } from '../../theme'
+import { QueryView } from '../connection/QueryView'
+import { Button } from '../ui/Button'
+import { EntrySheet } from '../ui/EntrySheet'
+import { Footnote } from '../ui/Footnote'
+import { IconButton } from '../ui/IconButton'
+import { RowGroup } from '../ui/RowGroup'
+import { SectionLabel } from '../ui/SectionLabel'
+import { Text } from '../ui/Text'
+import { RunningScripts } from './RunningScripts'
+import { RunRow } from './RunRow'
+
+interface ScriptRowProps {
+  projectPath: string
+  command: string
+  children: ReactNode
+}
+
+interface CommandSheetProps {
+  projectPath: string
+  initialText: string
+  onClose: () => void
+}
+
+/** Only the button runs a script, so that a stray touch on the list cannot deploy anything. */
+function ScriptRow({ projectPath, command, children }: ScriptRowProps) {
+  const navigation = useNavigation()
+  const { builds } = useMac()
+  const { offlineReason } = useConnection()
+  const request = { action: 'script', projectPath, command } as const
+  const running = useStore(builds.store, ({ runs }) => findBlockingRun(runs, request))
+
+  const runOrShow = useAction(async () => {
+    navigation.navigate('BuildLog', { runId: running?.id ?? (await builds.start(request)) })
+  })
+
+  return (
+    <View style={styles.script}>
+      {children}
+      <IconButton
+        label={running ? `View the log of ${command}` : `Run ${command}`}
+        icon={running ? ScrollText : Play}
+        tone="accent"
+        disabled={offlineReason !== undefined && !running}
+        onPress={runOrShow.run}
+      />
+    </View>
+  )
+}
+
+function CommandSheet({ projectPath, initialText, onClose }: CommandSheetProps) {
+  const navigation = useNavigation()
+  const { scripts } = useMac().builds
+
+  async function run(typed: string): Promise<void> {
+    navigation.navigate('BuildLog', { runId: await scripts.startTyped(projectPath, typed) })
+  }
+
+  return (
+    <EntrySheet
+      title="Run a command"
+      explanation="It runs in this project’s folder, in your shell on the Mac. It can’t ask you anything."
+      field={{
+        label: 'Command',
+        placeholder: 'make test',
+        autoCapitalize: 'none',
+        autoCorrect: false,
+        spellCheck: false,
+        // This is the one keyboard of iOS that leaves quotes and dashes as they are typed.
+        keyboardType: Platform.select({ ios: 'ascii-capable', default: 'default' }),
+        returnKeyType: 'go',
+        style: styles.field,
+      }}
+      initialText={initialText}
+      submitLabel="Run"
+      onSubmit={run}
+      onClose={onClose}
+    />
+  )
+}
+
+/** A project's Scripts section. */
+export function ScriptList({ projectPath }: { projectPath: string }) {
+  const { offlineReason } = useConnection()
+  const { packageScripts, savedCommands, running, runningForOtherPhones, ended } =
+    useProjectScripts(projectPath)
+  const [commandToEdit, setCommandToEdit] = useState<string>()
+  const forget = useAction(useMac().builds.scripts.forget)
+
+  function renderPackageScripts(scripts: PackageScript[]) {
+    if (scripts.length === 0) return <Footnote>This project has no package.json scripts.</Footnote>
+
+    return (
+      <>
+        <SectionLabel>{`package.json · ${scripts[0]?.command.split(' ')[0] ?? ''}`}</SectionLabel>
+        <RowGroup>
+          {scripts.map(({ name, body, command }) => (
+            <ScriptRow key={name} projectPath={projectPath} command={command}>
+              <View style={styles.words}>
+                <Text variant="strong" numberOfLines={2}>
+                  {name}
+                </Text>
+                <Text variant="code" tone="faint" numberOfLines={2}>
+                  {body}
+                </Text>
+              </View>
+            </ScriptRow>
+          ))}
+        </RowGroup>
+      </>
+    )
+  }
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.list}>
+        <Button
+          label="Run a command"
+          icon={SquareTerminal}
+          disabled={offlineReason !== undefined}
+          onPress={() => setCommandToEdit('')}
+        />
+        {offlineReason !== undefined && (
+          <Footnote>{describeOffline(offlineReason, 'script')}</Footnote>
+        )}
+        <RunningScripts
+          projectPath={projectPath}
+          runs={running}
+          ofOtherPhones={runningForOtherPhones}
+        />
+        {savedCommands.length > 0 && <SectionLabel>Your commands</SectionLabel>}
+        <RowGroup>
+          {savedCommands.map(({ command }) => (
+            <ScriptRow key={command} projectPath={projectPath} command={command}>
+              <Text variant="code" numberOfLines={3} style={styles.words}>
+                {command}
+              </Text>
+              <IconButton
+                label={`Forget ${command}`}
+                icon={X}
+                kind="quiet"
+                tone="faint"
+                onPress={() => forget.run({ projectPath, command })}
+              />
+              <IconButton
+                label={`Edit ${command}`}
+                icon={Pencil}
+                kind="quiet"
+                tone="faint"
+                onPress={() => setCommandToEdit(command)}
+              />
+            </ScriptRow>
+          ))}
+        </RowGroup>
+        <QueryView query={packageScripts} subject="the scripts">
+          {renderPackageScripts}
+        </QueryView>
+        {ended.length > 0 && <SectionLabel>Recent runs</SectionLabel>}
+        <RowGroup>
+          {ended.map((run) => (
+            <RunRow key={run.id} run={run} />
+          ))}
+        </RowGroup>
+      </ScrollView>
+      {commandToEdit !== undefined && (
+        <CommandSheet
+          projectPath={projectPath}
+          initialText={commandToEdit}
+          onClose={() => setCommandToEdit(undefined)}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  script: { ...row, minHeight: 60, paddingRight: space.md },
+  words: { flex: 1, ...rowPadding },
+  field: { fontFamily: fonts.code },
+})

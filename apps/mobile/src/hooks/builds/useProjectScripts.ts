@@ -1,0 +1,39 @@
+import { isBuildActive } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
+import { useStore } from 'zustand'
+
+import { isScript } from '../../services/builds/runStates'
+import { projectKey } from '../../services/connection/queries'
+import { useMac } from '../common/useMac'
+
+/** No event tells this phone that another phone's script has ended. */
+const OTHER_PHONES_POLL_MS = 2000
+
+export function useProjectScripts(projectPath: string) {
+  const { builds } = useMac()
+  const { runs, commands } = useStore(builds.store)
+  const scriptRuns = runs.filter(isScript)
+  const isOfOtherPhone = ({ runId }: { runId: string }) => !runs.some(({ id }) => id === runId)
+
+  const packageScripts = useQuery({
+    queryKey: projectKey(projectPath, 'packageScripts'),
+    queryFn: () => builds.scripts.fetchPackageScripts(projectPath),
+  })
+  const runningOnMac = useQuery({
+    queryKey: ['runningScripts'],
+    queryFn: builds.scripts.fetchRunning,
+    refetchInterval: ({ state }) =>
+      state.data?.some(isOfOtherPhone) ? OTHER_PHONES_POLL_MS : false,
+  })
+
+  return {
+    packageScripts,
+    savedCommands: commands.filter((saved) => saved.projectPath === projectPath),
+    /** Those of every project, since they share the Mac's four slots. */
+    running: scriptRuns.filter(isBuildActive),
+    runningForOtherPhones: runningOnMac.data?.filter(isOfOtherPhone) ?? [],
+    ended: scriptRuns.filter(
+      (run) => !isBuildActive(run) && run.request.projectPath === projectPath,
+    ),
+  }
+}
