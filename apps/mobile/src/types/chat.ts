@@ -39,7 +39,7 @@ export type Part =
   | SteerPart
   | ApprovalPart
   | QuestionPart
-  | ChunkBody<'plan' | 'notice' | 'changes'>
+  | ChunkBody<'plan' | 'notice' | 'image' | 'changes'>
 
 /** Long text is kept as several parts. Text that comes straight after this part carries it on. */
 export const isOpenText = (part?: Part) => part?.kind === 'text' && !part.isClosed

@@ -4,6 +4,7 @@ import { FailureCard } from './FailureCard'
 import { PromptView, ProseView } from './MessageView'
 import { NoticeLine } from './NoticeLine'
 import { PlanCard } from './PlanCard'
+import { ReplyImage } from './ReplyImage'
 import { ProgressLine, StatusLine, StoppingLine } from './StatusLine'
 import { Steps } from './Steps'
 import { TurnEdits } from './TurnEdits'
@@ -19,6 +20,8 @@ export function BlockView({ block, onLongPress }: Props) {
       return <PromptView block={block} onLongPress={onLongPress} />
     case 'prose':
       return <ProseView block={block} onLongPress={onLongPress} />
+    case 'image':
+      return <ReplyImage imageId={block.imageId} path={block.path} />
     case 'steps':
       return <Steps turnId={block.turnId} steps={block.steps} />
     case 'plan':

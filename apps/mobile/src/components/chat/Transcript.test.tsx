@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native'
 import { Platform, StyleSheet } from 'react-native'
+import sharp from 'sharp'
 
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { afterTest } from '../../../../../test/support/afterTest'
@@ -179,6 +180,30 @@ describe('a prompt', () => {
       'Why *.swift and `nil`?\n```\nmake\n```',
     )
     expect(screen.getByRole('button', { name: 'Remove Tide.swift:8' })).toBeOnTheScreen()
+  })
+})
+
+describe('an image', () => {
+  const path = `${TIDES.path}/chart.png`
+
+  test.each([
+    ['that a tool returned', { kind: 'image', imageId: 'one', path }],
+    ['in Markdown', textChunk('![The tides](chart.png)')],
+    ['that is named in code', textChunk('See `chart.png`.')],
+  ])('%s shows inline, and opens full screen', async (_name, chunk) => {
+    const { agent, tap } = await renderReply()
+    await sharp({ create: { width: 30, height: 20, channels: 3, background: 'blue' } }).toFile(path)
+    await happen(() => [agent.send(chunk), agent.send(END_CHUNK)])
+
+    await tap('Image chart.png')
+
+    expect(screen.getByText(/^30 × 20/)).toBeOnTheScreen()
+  })
+
+  test('that the Mac no longer has says so', async () => {
+    await renderReply({ kind: 'image', imageId: 'gone' })
+
+    expect(await screen.findByText(/no longer keeps it/)).toBeOnTheScreen()
   })
 })
 

@@ -95,6 +95,7 @@ function applyToParts(parts: Part[], body: ChunkBody): Part[] {
     case 'approval':
     case 'question':
     case 'notice':
+    case 'image':
     case 'changes':
     case 'steer':
       return putPart(parts, body)

@@ -10,7 +10,7 @@ export type BlockContent =
   /** One step, or several finished ones that fold into one row. */
   | { kind: 'steps'; steps: Step[] }
   | { kind: 'question'; question: QuestionPart }
-  | ChunkBody<'plan' | 'notice'>
+  | ChunkBody<'plan' | 'notice' | 'image'>
   | { kind: 'progress'; doing: string; since: number }
   | {
       kind: 'edits'

@@ -35,7 +35,7 @@ export interface ParserState {
   /** What opened the code, if `open` is fenced. */
   fence?: { marker: string; indent: number }
   /** Blank lines, which belong to indented code only if more of it follows. */
-  blankLines?: string[]
+  blankLineCount?: number
 }
 
 type OpenBlock<Type> = Extract<SourceBlock, { type: Type }>
@@ -137,14 +137,15 @@ function continueCode(
   open: OpenBlock<'code'>,
   line: string,
 ): ParserState | undefined {
-  const { fence, blankLines = [] } = state
+  const { fence, blankLineCount = 0 } = state
   const { rest, isIndented } = unindent(line, fence?.indent ?? CODE_INDENT)
 
   if (fence && CLOSING_FENCE.test(line) && line.includes(fence.marker)) return closeBlock(state)
-  if (!fence && isBlank(line)) return { ...state, blankLines: [...blankLines, rest] }
+  if (!fence && isBlank(line)) return { ...state, blankLineCount: blankLineCount + 1 }
   if (!fence && !isIndented) return undefined
 
-  return { ...state, open: addCodeLines(open, [...blankLines, rest]), blankLines: [] }
+  const lines = [...Array<string>(blankLineCount).fill(''), rest]
+  return { ...state, open: addCodeLines(open, lines), blankLineCount: 0 }
 }
 
 function continueBlock(state: ParserState, line: string): ParserState | undefined {
@@ -184,8 +185,8 @@ export function readLine(before: ParserState, line: string): ParserState {
 }
 
 /** Whether `extendLine` can add to the line that was read last. */
-export const canExtendLine = ({ open, blankLines = [] }: ParserState) =>
-  open?.type === 'paragraph' || (open?.type === 'code' && blankLines.length === 0)
+export const canExtendLine = ({ open, blankLineCount = 0 }: ParserState) =>
+  open?.type === 'paragraph' || (open?.type === 'code' && blankLineCount === 0)
 
 export function extendLine(before: ParserState, text: string): ParserState {
   const state = { ...before, finished: [] }
