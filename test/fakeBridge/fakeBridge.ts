@@ -59,7 +59,7 @@ export function createFakeBridge({
 
     changes: createChangeScript((real) => void Object.assign(handlers, real)),
     builds: createBuildScript(emit),
-    mirror: createMirrorScript(emit),
+    mirror: createMirrorScript(),
     discovery: createDiscoveryScript(),
   }
 

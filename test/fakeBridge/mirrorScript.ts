@@ -1,9 +1,9 @@
-import { mirrorDesktop } from '@farperch/bridge/src/mirror/mirrorFeature'
+import { createMirrorFeature } from '@farperch/bridge/src/mirror/mirrorFeature'
 
 import { createScriptedDesktop } from '../support/scriptedDesktop'
 
 /** The bridge's own handlers, on a desktop whose frames are scripted. */
-export function createMirrorScript(_emit?: unknown) {
+export function createMirrorScript() {
   const script = createScriptedDesktop()
-  return { ...script, handlers: mirrorDesktop(script.desktop).handlers }
+  return { ...script, handlers: createMirrorFeature({ desktop: script.desktop }).handlers }
 }

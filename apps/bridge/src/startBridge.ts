@@ -80,7 +80,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     isTurnWorkingIn: agents.isWorkingIn,
   })
   const builds = await createBuildFeature({ host, roots, processes, sleepGuard, dataFolder })
-  const mirror = createMirrorFeature(context)
+  const mirror = createMirrorFeature({ desktop: host.createDesktop(processes) })
   const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
   const features = [discovery, agents, projects, files, changes, undo, git, builds, mirror]
 
@@ -117,9 +117,9 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     return {}
   }
 
-  async function report(): Promise<string[]> {
+  async function report({ mayPrompt = false } = {}): Promise<string[]> {
     const reports = await Promise.all(
-      features.map(async (feature) => (await feature.report?.()) ?? []),
+      features.map(async (feature) => (await feature.report?.({ mayPrompt })) ?? []),
     )
     return reports.flat()
   }

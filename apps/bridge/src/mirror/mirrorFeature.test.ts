@@ -1,8 +1,11 @@
+import { PassThrough } from 'node:stream'
+
 import { FarperchError } from '@farperch/protocol'
 
 import { createScriptedDesktop } from '../../../../test/support/scriptedDesktop'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { until } from '../../../../test/support/until'
+import { runTerminal } from '../terminal/runTerminal'
 import { createRealDesktop } from './realDesktop'
 
 jest.mock('sharp', () => mockFailToLoad())
@@ -226,6 +229,17 @@ test('the report at start says which permission is missing', async () => {
   expect(report).toContain(
     '✓ Screen Recording is allowed.\n  ✗ The Screen tab needs Accessibility.',
   )
+})
+
+test.each([
+  ['in a terminal', 1, new PassThrough()],
+  ['with no terminal', 0, undefined],
+])('started %s, the bridge has macOS prompt %i times', async (_name, prompts, keyboard) => {
+  const { bridge, session } = await startBridgeWithDesktop({ missing: ['accessibility'] })
+
+  await runTerminal({ bridge, wantsPairing: false, say: jest.fn(), keyboard })
+
+  expect(session.requestPermissions).toHaveBeenCalledTimes(prompts)
 })
 
 test('the report touches no desktop that needs no permissions', async () => {

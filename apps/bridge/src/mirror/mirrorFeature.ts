@@ -1,6 +1,6 @@
 import { FarperchError, MAIN_DISPLAY, type mirrorCalls, WHOLE_REGION } from '@farperch/protocol'
 
-import type { Feature, FeatureContext } from '../feature'
+import type { Feature } from '../feature'
 import type { HandlersFor, Peer } from '../server/handlers'
 import type { Desktop, DesktopSession } from './desktop'
 import { reportPermissions, requirePermissions } from './permissions'
@@ -52,10 +52,11 @@ function createWatches(desktop: Desktop) {
   return { find, of, open, stop, stopAll }
 }
 
-export const createMirrorFeature = ({ host, processes }: FeatureContext) =>
-  mirrorDesktop(host.createDesktop(processes))
-
-export function mirrorDesktop(desktop: Desktop): Feature<typeof mirrorCalls> {
+export function createMirrorFeature({
+  desktop,
+}: {
+  desktop: Desktop
+}): Feature<typeof mirrorCalls> {
   const watches = createWatches(desktop)
 
   /** Uses the phone's watch, or else opens the desktop for just this work. */
@@ -108,7 +109,7 @@ export function mirrorDesktop(desktop: Desktop): Feature<typeof mirrorCalls> {
 
   return {
     handlers,
-    report: () => reportPermissions(desktop, process.stdin.isTTY),
+    report: ({ mayPrompt }) => reportPermissions(desktop, mayPrompt),
     close: watches.stopAll,
   }
 }

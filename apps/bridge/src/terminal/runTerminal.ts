@@ -49,7 +49,7 @@ export async function runTerminal({
 
   const address = formatAddress({ host: bridge.lanHost(), port: bridge.port })
   say(`Farperch bridge: ${bridge.name} is listening on ${address}.`)
-  for (const line of await bridge.report()) say(line)
+  for (const line of await bridge.report({ mayPrompt: keyboard !== undefined })) say(line)
 
   if (keyboard) {
     say(COMMANDS)
