@@ -1,13 +1,15 @@
 import { dirname } from 'node:path'
 
+import { createGitFeature } from '@farperch/bridge/src/git/gitFeature'
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
 import { createProcesses } from '@farperch/bridge/src/system/processes'
 import { createRoots } from '@farperch/bridge/src/system/roots'
-import type { RepositoryStatus } from '@farperch/protocol'
+import { FarperchError, type RepositoryStatus } from '@farperch/protocol'
 
 import { afterTest } from '../support/afterTest'
+import { makeTempFolder } from '../support/tempFolder'
 import { openTestChanges } from '../support/testChanges'
-import { makeRepository } from '../support/testRepository'
+import { createTestGit, makeGitProject } from '../support/testGit'
 import { TIDES } from './projectScript'
 import { trackCalls } from './realHandlers'
 
@@ -29,10 +31,11 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
 
   /** Commits Tides' files. From then on the bridge's own handlers answer, through real git. */
   async function putUnderGit() {
-    const repository = makeRepository(TIDES.path)
+    const repository = makeGitProject(TIDES.path)
     repository.commit({})
 
-    const host = { findProgram: () => Promise.resolve({ command: 'git', args: [] }) }
+    const program = createTestGit()
+    const host = { findProgram: () => Promise.resolve(program) }
     const context = {
       host,
       processes: createProcesses(),
@@ -41,12 +44,21 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
     afterTest(context.processes.endAll)
 
     const { handlers, turn } = await openTestChanges(context, TIDES.path)
-    replaceHandlers(trackCalls(handlers))
+    const git = await createGitFeature({
+      ...context,
+      dataFolder: makeTempFolder(),
+      isTurnWorkingIn: () => false,
+    })
+    afterTest(() => git.close?.())
+    replaceHandlers(trackCalls({ ...handlers, ...git.handlers }))
     return { ...repository, context, turn }
   }
 
   const handlers: Partial<Handlers> = {
     'git.status': ({ projectPath }) => ({ repository: statuses.get(projectPath) }),
+    'git.branch': () =>
+      Promise.reject(new FarperchError('not_found', 'This project isn’t under git.')),
+    'git.discards': () => [],
   }
 
   return { handlers, setStatus, putUnderGit }

@@ -184,6 +184,16 @@ describe('it refuses', () => {
     await expect(commitFiles('a.txt')).rejects.toThrow(`A ${operation} is in progress`)
   })
 
+  test('rather than revert a commit that was made meanwhile', async () => {
+    const { git, write, writeScript, commit, commitFiles } = await setUp()
+    const theirs = commit({ 'b.txt': 'theirs\n' })
+    git('reset', '--soft', 'HEAD~')
+    writeScript('.git/hooks/post-index-change', `git update-ref HEAD ${theirs}`)
+    write({ 'a.txt': 'edited\n' })
+
+    await expect(commitFiles('a.txt')).rejects.toThrow('Another commit was just made')
+  })
+
   test('while another git command holds the index', async () => {
     const { at, write, commitFiles } = await setUp()
     write({ 'a.txt': 'edited\n', '.git/index.lock': '' })

@@ -4,10 +4,11 @@ import { join } from 'node:path'
 
 import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
 
+import { findBase } from '../changes/comparison'
 import { inspect, listParents, versionOf } from '../changes/workingFiles'
 import { type Checkout, readLine, refuseDuringOperation, refuseOtherBranch } from './checkout'
 import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
-import { findBaseTree, openIndex } from './gitIndex'
+import { openIndex } from './gitIndex'
 import type { Explanations } from './userGit'
 
 const EXPLANATIONS: Explanations = [
@@ -24,6 +25,10 @@ const EXPLANATIONS: Explanations = [
     'Git found nothing to commit in these files. Edits inside a submodule are committed in the submodule.',
   ],
 ]
+
+async function readHeadId({ git }: Checkout): Promise<string | undefined> {
+  return (await readLine(git, 'rev-parse', '--revs-only', 'HEAD')) || undefined
+}
 
 function refuseConflicts(files: ChangedFile[]): void {
   const names = files.filter(({ mark }) => mark === 'conflicted').map(({ path }) => path)
@@ -52,7 +57,7 @@ function refuseHalfReplacement(chosen: ChangedFile[], others: ChangedFile[]): vo
 
 /**
  * Commits from a copy of the index, in which only the chosen names are staged.
- * `git commit --only` would do, but that it adds a file back after `git rm --cached`.
+ * `git commit --only` is no use, because it adds a file back after `git rm --cached`.
  */
 async function commitOnly(checkout: Checkout, base: string, names: Set<string>, message: string) {
   const { userGit, ownGitFolder } = checkout
@@ -62,6 +67,15 @@ async function commitOnly(checkout: Checkout, base: string, names: Set<string>, 
   try {
     await copyFile(join(ownGitFolder, 'index'), indexFile)
     await openIndex(userGit, indexFile).resetTo(base, (name) => !names.has(name))
+
+    // On top of a commit that an agent has just made, this index would revert that one.
+    if ((await readHeadId(checkout)) !== checkout.headId) {
+      throw new FarperchError(
+        'conflict',
+        'Another commit was just made on the Mac. Look again first.',
+      )
+    }
+
     // Any other clean-up would drop a line such as "#12 is fixed" as a comment.
     await userGit(['commit', '--quiet', '--cleanup=whitespace', '--file=-'], {
       input: message,
@@ -74,7 +88,17 @@ async function commitOnly(checkout: Checkout, base: string, names: Set<string>, 
   }
 }
 
-const readHeadId = ({ git }: Checkout) => readLine(git, 'rev-parse', '--revs-only', 'HEAD')
+/** Whether the commit has this message and these files as they are staged. */
+async function isCommitOf(checkout: Checkout, id: string, names: Set<string>, message: string) {
+  const [subject = ''] = message.split('\n')
+  const [commit, differences] = await Promise.all([
+    checkout.git('cat-file', 'commit', id),
+    openIndex(checkout.userGit).compareWith(id),
+  ])
+  return (
+    commit.includes(subject.trim()) && !differences.some(({ staged }) => names.has(staged.name))
+  )
+}
 
 /** Gives the new commit's id. If it fails, the index is as it was. */
 async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
@@ -88,7 +112,10 @@ async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
   const index = openIndex(checkout.userGit)
   const names = new Set(chosen.flatMap(namesOf))
   const present = new Set(chosen.filter(({ mark }) => mark !== 'deleted').map(({ path }) => path))
-  const [base, stagedBefore] = await Promise.all([findBaseTree(checkout), index.writeTree()])
+  const [base, stagedBefore] = await Promise.all([
+    findBase(checkout.git, checkout.headId),
+    index.writeTree(),
+  ])
 
   // The real index is staged first, so a bridge that dies part-way leaves only what `git add` does.
   try {
@@ -97,28 +124,21 @@ async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
     await commitOnly(checkout, base, names, params.message)
   } catch (error) {
     // A post-commit hook that had to be stopped fails the command, but the commit stands.
-    const hasCommitted = await isNewCommit(checkout, params.message)
-    if (!hasCommitted) {
-      await index.resetTo(stagedBefore, (name) => names.has(name))
+    const headId = await readHeadId(checkout)
+    const newHeadId = headId === checkout.headId ? undefined : headId
+    if (!newHeadId || !(await isCommitOf(checkout, newHeadId, names, params.message))) {
+      await index.resetTo(newHeadId ?? stagedBefore, (name) => names.has(name))
       throw error
     }
   }
 
   // A hook may have reformatted or added files, which only the copy of the index has seen.
-  const commitId = await readHeadId(checkout)
+  const commitId = await readLine(checkout.git, 'rev-parse', 'HEAD')
   const listing = await checkout.userGit(['diff-tree', '-r', '-z', '--name-only', base, commitId])
   const committed = new Set(listing.toString().split('\0'))
   await index.resetTo(commitId, (name) => names.has(name) || committed.has(name))
 
   return commitId
-}
-
-async function isNewCommit(checkout: Checkout, message: string): Promise<boolean> {
-  const headId = await readHeadId(checkout)
-  if (headId === (checkout.headId ?? '')) return false
-
-  const [subject = ''] = message.split('\n')
-  return (await checkout.git('cat-file', 'commit', headId)).includes(subject.trim())
 }
 
 /** Answers a repeated request, as after a dropped connection, with the commit that it made. */

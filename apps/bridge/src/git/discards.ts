@@ -3,6 +3,7 @@ import { join, relative } from 'node:path'
 
 import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
 
+import { findBase } from '../changes/comparison'
 import { inspect, listParents } from '../changes/workingFiles'
 import { failedWrite } from '../storage/ownerOnly'
 import { isOnlyInICloud } from '../system/iCloud'
@@ -10,7 +11,7 @@ import { type Checkout, refuseDuringOperation } from './checkout'
 import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
 import type { DiscardArchive, DiscardRecord } from './discardArchive'
 import { copyBetween, hashContents, removeFile } from './fileCopies'
-import { findBaseTree, openIndex, toInput } from './gitIndex'
+import { openIndex, toInput } from './gitIndex'
 
 const MAX_COPIED_MB = 200
 
@@ -145,7 +146,7 @@ export async function discardFiles(
   const { top, folder, userGit } = checkout
   const { chosen, others } = await findChosenFiles(checkout, params)
   const names = new Set(chosen.flatMap(namesOf))
-  const base = await findBaseTree(checkout)
+  const base = await findBase(checkout.git, checkout.headId)
   const differences = await openIndex(userGit).compareWith(base)
   const record: DiscardRecord = {
     folder,

@@ -1,4 +1,3 @@
-import type { Checkout } from './checkout'
 import type { UserGit } from './userGit'
 
 // Names go to git's plumbing on its standard input, where none is read as a pattern or an option.
@@ -15,11 +14,6 @@ export interface IndexEntry {
 export type GitIndex = ReturnType<typeof openIndex>
 
 export const toInput = (records: string[]) => records.map((record) => `${record}\0`).join('')
-
-/** What the index is compared with: the last commit or, before the first one, an empty tree. */
-export async function findBaseTree({ userGit, headId }: Checkout): Promise<string> {
-  return headId ?? (await userGit(['hash-object', '-t', 'tree', '--stdin'])).toString().trim()
-}
 
 /** The repository's index or, given `indexFile`, a copy of it. */
 export function openIndex(userGit: UserGit, indexFile?: string) {

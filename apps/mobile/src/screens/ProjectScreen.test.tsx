@@ -4,13 +4,12 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createFakeBridge } from '../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../test/fakeBridge/projectScript'
-import { serveRealGit } from '../../../../test/fakeBridge/realGit'
 import { happen, renderPairedApp } from '../../../../test/support/renderApp'
 import { renderScreen } from '../../../../test/support/renderScreen'
 
 async function renderChanges(prepare?) {
   const bridge = createFakeBridge()
-  const project = await serveRealGit(bridge)
+  const project = await bridge.changes.putUnderGit()
   project.write({ 'README.md': 'edited\n', 'notes.md': 'mine\n' })
   const prepared = prepare?.(project)
 
@@ -63,6 +62,18 @@ test('a held file is discarded after a question, and Undo brings it back', async
   expect(read('notes.md')).toBe('mine\n')
 })
 
+test('a commit in the history leads to its own diff', async () => {
+  const { tap } = await renderChanges(({ commit }) =>
+    commit({ 'notes.md': 'Neap tides\n' }, 'Add notes'),
+  )
+
+  await tap('History')
+  await tap(/^Add notes, /)
+  await tap(/^notes.md, added/)
+
+  expect(screen.getByText('Neap tides')).toBeOnTheScreen()
+})
+
 test('tapping a branch switches to it', async () => {
   const { tap } = await renderChanges(({ git }) => git('branch', 'widget'))
 
@@ -74,7 +85,9 @@ test('tapping a branch switches to it', async () => {
 
 test('"On a new branch" sends the chat’s prompts to a worktree, which Sessions names', async () => {
   const bridge = createFakeBridge()
-  await serveRealGit(bridge)
+  const projectPath = `${TIDES.path}.worktrees/sort-tides`
+  bridge.projects.found.push({ ...TIDES, path: projectPath, name: 'Tides (sort-tides)' })
+  await bridge.changes.putUnderGit()
   const { tap, user } = await renderPairedApp(bridge)
   await user.paste(screen.getByLabelText('Message'), 'Sort tides')
 
@@ -83,7 +96,6 @@ test('"On a new branch" sends the chat’s prompts to a worktree, which Sessions
   await tap('Send')
   await tap(/^Sessions/)
 
-  const projectPath = `${TIDES.path}.worktrees/sort-tides`
   expect(bridge.received('agent.send')).toMatchObject([{ projectPath }])
   expect(
     screen.getByRole('button', { name: /^Sort tides, .*Tides \(sort-tides\)/ }),

@@ -118,6 +118,27 @@ test('a search shows the names and the lines that match', async () => {
   expect(screen.getByRole('button', { name: 'Line 3: print(table.title)' })).toBeOnTheScreen()
 })
 
+test('a text search keeps the spaces that were typed', async () => {
+  const { bridge } = await renderSearchFor(' station ')
+
+  expect(bridge.received('fs.search')).toMatchObject([{ query: ' station ' }])
+})
+
+test('a folder with no git can be chosen for a chat', async () => {
+  const { tap, user, bridge } = await renderProjects()
+  bridge.projects.writeFiles({ '../Notes/ideas.md': '' })
+
+  await tap('Chat in another folder')
+  await tap('Notes')
+  await tap('Chat in Notes')
+  await user.paste(screen.getByLabelText('Message'), 'hi')
+  await tap('Send')
+
+  expect(bridge.received('agent.send')).toMatchObject([
+    { projectPath: join(TIDES.path, '../Notes') },
+  ])
+})
+
 test('Cancel leaves a search for the tree', async () => {
   const { tap } = await renderSearchFor('nothing like it')
 

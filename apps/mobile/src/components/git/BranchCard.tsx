@@ -1,9 +1,10 @@
-import type { BranchState } from '@farperch/protocol'
+import type { BranchState, Params } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import GitBranch from 'lucide-react-native/icons/git-branch'
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -11,6 +12,7 @@ import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
+import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { describePull, describeSync, nameHead, pickTransfer } from '../../services/git/gitWords'
 import { row, space, TOUCH_TARGET } from '../../theme'
 import { Button } from '../ui/Button'
@@ -23,7 +25,7 @@ import { PushSheet } from './PushSheet'
 
 export function BranchCard({ projectPath, state }: { projectPath: string; state: BranchState }) {
   const navigation = useNavigation()
-  const { toasts } = useApp()
+  const { toasts, settings } = useApp()
   const { git } = useMac()
   const { offlineReason } = useConnection()
   const [pushing, setPushing] = useState<BranchState>()
@@ -33,6 +35,23 @@ export function BranchCard({ projectPath, state }: { projectPath: string; state:
     { showsOwnError: true },
   )
 
+  const push = useAction(
+    async (params: Params<'git.push'>) => {
+      const { branch, remote } = await git.push(params)
+      setPushing(undefined)
+      settings.playHaptic('success')
+      toasts.show(`Pushed ${branch} to ${remote}.`)
+    },
+    { showsOwnError: true },
+  )
+  const ask = useAskInProject(projectPath)
+
+  function closePushSheet(): void {
+    setPushing(undefined)
+    push.clearError()
+  }
+
+  const { operation } = state
   const transfer = pickTransfer(state)
   const button = { disabled: offlineReason !== undefined, style: styles.button }
 
@@ -58,13 +77,30 @@ export function BranchCard({ projectPath, state }: { projectPath: string; state:
               </Text>
               <Icon glyph={ChevronDown} size={16} tone="faint" />
             </View>
-            <Text variant="small" tone={state.operation ? 'warning' : 'faint'}>
+            <Text variant="small" tone={operation ? 'warning' : 'faint'}>
               {describeSync(state)}
             </Text>
           </View>
         </Touchable>
+        {operation && (
+          <Button
+            label="Ask"
+            aria-label={`Ask the agent to finish the ${operation}`}
+            icon={MessageSquarePlus}
+            onPress={() =>
+              ask.run(`Resolve any conflicts, and finish the ${operation} that is in progress.`)
+            }
+            style={styles.button}
+          />
+        )}
         {transfer === 'push' && (
-          <Button label="Push" icon={ArrowUp} onPress={() => setPushing(state)} {...button} />
+          <Button
+            label="Push"
+            icon={ArrowUp}
+            isBusy={push.isRunning}
+            onPress={() => setPushing(state)}
+            {...button}
+          />
         )}
         {transfer === 'pull' && (
           <Button
@@ -81,11 +117,12 @@ export function BranchCard({ projectPath, state }: { projectPath: string; state:
           {offlineReason}, so this may be out of date.
         </Text>
       )}
-      {pushing && (
+      {(pushing ?? push.error) && (
         <PushSheet
           projectPath={projectPath}
-          state={pushing}
-          onClose={() => setPushing(undefined)}
+          state={pushing ?? state}
+          push={push}
+          onClose={closePushSheet}
         />
       )}
       {pull.error && (

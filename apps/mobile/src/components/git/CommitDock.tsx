@@ -78,17 +78,19 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
           {obstacle}
         </Text>
       )}
-      <Input
-        multiline
-        aria-label="Commit message"
-        placeholder="Write a commit message"
-        value={draft.message}
-        maxLength={MAX_COMMIT_MESSAGE_LENGTH}
-        readOnly={isCommitting}
-        maxFontSizeMultiplier={maxTextScales.bar}
-        onChangeText={(message) => commits.writeMessage(projectPath, message)}
-        style={[styles.message, isTall ? styles.tall : styles.short]}
-      />
+      <View style={codeSurface}>
+        <Input
+          multiline
+          aria-label="Commit message"
+          placeholder="Write a commit message"
+          value={draft.message}
+          maxLength={MAX_COMMIT_MESSAGE_LENGTH}
+          readOnly={isCommitting}
+          maxFontSizeMultiplier={maxTextScales.bar}
+          onChangeText={(message) => commits.writeMessage(projectPath, message)}
+          style={[styles.message, isTall ? styles.tall : styles.short]}
+        />
+      </View>
       <View style={styles.buttons}>
         <IconButton
           label="Tick or discard files"
@@ -119,7 +121,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
 }
 
 const styles = StyleSheet.create({
-  message: { ...codeSurface, ...rowPadding, textAlignVertical: 'top' },
+  message: { ...rowPadding, textAlignVertical: 'top' },
   tall: { minHeight: 68, maxHeight: 132 },
   short: { height: 48 },
   buttons: { flexDirection: 'row', gap: space.sm },

@@ -1,10 +1,8 @@
-import { type BranchState, countOf } from '@farperch/protocol'
+import { type BranchState, countOf, type Params } from '@farperch/protocol'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { useState } from 'react'
 
-import { useAction } from '../../hooks/common/useAction'
-import { useApp } from '../../hooks/common/useApp'
-import { useMac } from '../../hooks/common/useMac'
+import type { Action } from '../../hooks/common/useAction'
 import { nameHead } from '../../services/git/gitWords'
 import { Button } from '../ui/Button'
 import { ChoiceRows } from '../ui/ChoiceRows'
@@ -16,6 +14,8 @@ interface Props {
   projectPath: string
   /** The branch as it was when the sheet opened. The bridge pushes no other. */
   state: BranchState
+  /** The caller holds it, since a push goes on after the sheet is closed. */
+  push: Action<[params: Params<'git.push'>]>
   onClose: () => void
 }
 
@@ -30,21 +30,9 @@ function describePush({ push }: BranchState, remote?: string): string {
     : `This sends ${commits} to ${remote}. No other branch is sent.`
 }
 
-export function PushSheet({ projectPath, state, onClose }: Props) {
-  const { toasts, settings } = useApp()
-  const { git } = useMac()
+export function PushSheet({ projectPath, state, push, onClose }: Props) {
   const [remote, setRemote] = useState(state.push?.remote)
   const branch = nameHead(state)
-
-  const push = useAction(
-    async () => {
-      const pushed = await git.push({ projectPath, branch, remote })
-      onClose()
-      settings.playHaptic('success')
-      toasts.show(`Pushed ${pushed.branch} to ${pushed.remote}.`)
-    },
-    { showsOwnError: true },
-  )
 
   return (
     <Sheet title={`Push ${branch}`} onClose={onClose}>
@@ -63,7 +51,7 @@ export function PushSheet({ projectPath, state, onClose }: Props) {
         icon={ArrowUp}
         disabled={!remote}
         isBusy={push.isRunning}
-        onPress={push.run}
+        onPress={() => push.run({ projectPath, branch, remote })}
       />
       <GitFailure
         projectPath={projectPath}

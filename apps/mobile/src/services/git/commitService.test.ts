@@ -1,6 +1,5 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
-import { serveRealGit } from '../../../../../test/fakeBridge/realGit'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 import { EMPTY_COMMIT_DRAFT, isTicked } from './commitService'
@@ -26,7 +25,7 @@ test('the message and the ticks survive a relaunch', async () => {
 
 test('a commit whose answer is lost is made once, and its message is cleared', async () => {
   const bridge = createFakeBridge()
-  const { git, write } = await serveRealGit(bridge)
+  const { git, write } = await bridge.changes.putUnderGit()
   const { mac } = await startPairedApp(bridge)
   const commit = bridge.handlers['git.commit']
   jest

@@ -89,7 +89,7 @@ export async function createCommitService(dependencies: Dependencies) {
       try {
         setAttempt(params.projectPath, { status: 'running' })
         await connection.call('git.commit', params).catch(async (error: unknown) => {
-          const mayBeDone = isRepeat && !hasCode(error, 'offline')
+          const mayBeDone = isRepeat && hasCode(error, 'conflict')
           if (!mayBeDone || !(await wasCommitted(params, headIdBefore))) throw error
         })
         return

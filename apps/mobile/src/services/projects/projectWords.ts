@@ -1,4 +1,5 @@
 import type { Project } from '../../stores/projectStore'
+import { fileNameOf } from '../common/paths'
 import { hasEveryWord, toSearchWords } from '../common/searchWords'
 
 const KIND_NAMES: Record<Project['kind'], string> = {
@@ -16,7 +17,9 @@ export function abbreviateHome(path: string, homeFolder?: string): string {
 
 /** "Workspace · ~/Developer/Tides". */
 export function describeProject({ kind, path, worktree }: Project, homeFolder?: string): string {
-  return `${worktree ? 'Worktree' : KIND_NAMES[kind]} · ${abbreviateHome(path, homeFolder)}`
+  if (worktree) return `Worktree of ${fileNameOf(worktree.of)}`
+
+  return `${KIND_NAMES[kind]} · ${abbreviateHome(path, homeFolder)}`
 }
 
 /** Those whose name has every word, then those whose path does. */
