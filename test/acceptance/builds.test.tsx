@@ -6,9 +6,11 @@ import { screen } from '@testing-library/react-native'
 import { createFakeBridge } from '../fakeBridge/fakeBridge'
 import { TIDES } from '../fakeBridge/projectScript'
 import { happen, passTime, renderPairedApp } from '../support/renderApp'
+import { toolChunk } from '../support/replies'
 
 const FIRST_ERROR = 'TideTable.swift:2:7: error: cannot find type'
 const SECOND_ERROR = "main.swift:3:7: error: cannot find 'table' in scope"
+const EDIT = toolChunk({ action: 'edit', files: [{ path: `${TIDES.path}/README.md` }] })
 
 function inSources(summary, level = 'error') {
   const [name, line] = summary.split(':')
@@ -55,6 +57,12 @@ describe('a running build', () => {
     await renderLiveLog()
 
     expect(screen.getByText('Resolve Package Graph')).toBeOnTheScreen()
+  })
+
+  test('keeps the phone awake', async () => {
+    const { phone } = await renderLiveLog()
+
+    expect(phone.effects.keepAwakeCount).toBe(1)
   })
 
   test('ends stopped after Stop', async () => {
@@ -171,6 +179,34 @@ describe('a script', () => {
     await tap('Stop vite')
 
     expect(bridge.received('build.stop')).toEqual([{ runId }])
+  })
+})
+
+describe('after a turn that edited a project with no git', () => {
+  async function renderOffer() {
+    const app = await renderFailedBuild()
+    await app.tap('Fix with agent')
+    await app.tap('Send')
+    await happen(() => {
+      app.bridge.agent.send(EDIT)
+      app.bridge.agent.finish()
+    })
+    return app
+  }
+
+  test('the chat does not pass the old result off as new', async () => {
+    await renderOffer()
+
+    expect(await screen.findByText('Not run yet')).toBeOnTheScreen()
+  })
+
+  test('one tap builds again, and the chat shows the result', async () => {
+    const { tap, xcode } = await renderOffer()
+
+    await tap('Build Tides for iPhone 17')
+    await happen(xcode.finish)
+
+    expect(screen.getByLabelText('Build Tides for iPhone 17: Succeeded')).toBeOnTheScreen()
   })
 })
 

@@ -80,3 +80,20 @@ test('the full log opens at the error that was in view', async () => {
   }
   expect(await until(isErrorInView)).toBe(true)
 })
+
+test('a failed script passes when it is run again from the chat', async () => {
+  const { tap, read } = await openPairedPreview()
+  await tap('Projects', 'tab')
+  await tap(/^Buoys/)
+  await tap('Scripts', 'radio')
+  await tap('Run npm run test')
+  await read('1 test failed, 1 passed')
+
+  await tap('Send to agent')
+  await tap('Send')
+  await tap('Allow once')
+  await read('1 file changed')
+  await tap('Run npm run test')
+
+  expect(await read('tests passed')).toBe('2 tests passed')
+})

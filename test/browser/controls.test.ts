@@ -114,13 +114,18 @@ async function walkFiles({ tap, check, control }: Walk) {
 
 async function walkBuilds({ tap, check }: Walk) {
   await tap('Builds', 'radio')
-  await tap(/^Simulator:/)
+  await tap(/^Destination:/)
   await check('Booted')
   await tap('Close')
   await tap('Build')
   await check('Error 1 of 2')
   await tap('Back')
   await check('View log')
+  await tap('Scripts', 'radio')
+  await check('no package.json scripts')
+  await tap('Run a command')
+  await check('in your shell')
+  await tap('Close')
   await tap('Back')
 }
 

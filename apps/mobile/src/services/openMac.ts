@@ -83,8 +83,6 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       onClose,
     })
 
-    const changes = createChangeService({ connection, queries })
-
     const git = createGitService({ connection, queries, projects })
     const commits = await createCommitService({
       database,
@@ -106,6 +104,12 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       playHaptic,
       runInBackground,
       onClose,
+    })
+
+    const changes = createChangeService({
+      connection,
+      queries,
+      markRunsOutdated: builds.markOutdated,
     })
 
     const mirror = createMirror({

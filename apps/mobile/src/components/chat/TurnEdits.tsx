@@ -1,11 +1,17 @@
 import { countOf } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import FileDiff from 'lucide-react-native/icons/file-diff'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { useRunToRepeat } from '../../hooks/builds/useRepeatRun'
 import { useMac } from '../../hooks/common/useMac'
+import { useOpenApp } from '../../hooks/mirror/useOpenApp'
 import type { Block } from '../../services/chat/transcript/blocks'
+import { space } from '../../theme'
+import { RerunButton, RerunResult } from '../builds/Rerun'
 import { TurnChangesCard } from '../changes/TurnChangesCard'
+import { buttonRow } from '../ui/buttonRow'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
@@ -31,11 +37,26 @@ function ReportedEdits({ fileCount }: { fileCount: number }) {
   )
 }
 
-/** What a turn did to its project's files. */
+/** What a turn did to its project's files. The last turn also offers the project's last run again. */
 export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> }) {
   const { turnId, changes, reportedPaths, isLastTurn } = block
-  const sessionId = useStore(useMac().sessions.store, ({ current }) => current.id)
-  if (!changes) return <ReportedEdits fileCount={reportedPaths.length} />
+  const sessions = useMac().sessions.store
+  const sessionId = useStore(sessions, ({ current }) => current.id)
+  const projectPath = useStore(sessions, ({ current }) => current.projectPath)
+  const run = useRunToRepeat(isLastTurn ? projectPath : null)
+  const openApp = useOpenApp()
+
+  const runButton = run && <RerunButton run={run} style={buttonRow.button} />
+  const runResult = run && <RerunResult run={run} onOpenApp={openApp} />
+  if (!changes) {
+    return (
+      <View style={styles.rows}>
+        <ReportedEdits fileCount={reportedPaths.length} />
+        {runButton}
+        {runResult}
+      </View>
+    )
+  }
 
   return (
     <TurnChangesCard
@@ -45,6 +66,12 @@ export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> 
       changes={changes}
       reportedPaths={reportedPaths}
       isLatest={isLastTurn}
+      runButton={runButton}
+      runResult={runResult}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: space.md },
+})

@@ -15,6 +15,8 @@ export function useRunObstacle(request: RunRequest): string | undefined {
   return blocking && describeBlockingRun(blocking)
 }
 
-export function useRunToRepeat(projectPath: string) {
-  return useStore(useMac().builds.store, ({ runs }) => findRunToRepeat(runs, projectPath))
+export function useRunToRepeat(projectPath: string | null) {
+  return useStore(useMac().builds.store, ({ runs }) =>
+    projectPath === null ? undefined : findRunToRepeat(runs, projectPath),
+  )
 }

@@ -7,6 +7,7 @@ import type { Queries } from '../connection/queries'
 interface Dependencies {
   connection: Connection
   queries: Queries
+  markRunsOutdated: (projectPath: string) => Promise<void>
 }
 
 export type FileChange = Omit<Params<'git.diff'>, 'withText'>
@@ -21,7 +22,7 @@ export function toFileChange(
   return { projectPath, path, oldPath, commitId, turnId: turn?.id, baseId: base?.id }
 }
 
-export function createChangeService({ connection, queries }: Dependencies) {
+export function createChangeService({ connection, queries, markRunsOutdated }: Dependencies) {
   const fetchStatus = (projectPath: string) => connection.call('git.status', { projectPath })
 
   function fetchChanges(projectPath: string, source: ChangeSource) {
@@ -39,7 +40,7 @@ export function createChangeService({ connection, queries }: Dependencies) {
 
   async function undo(projectPath: string, turnId: string, isRedo: boolean): Promise<void> {
     await connection.call(isRedo ? 'agent.redo' : 'agent.undo', { turnId })
-    await queries.invalidateProject(projectPath)
+    await Promise.all([queries.invalidateProject(projectPath), markRunsOutdated(projectPath)])
   }
 
   return {
