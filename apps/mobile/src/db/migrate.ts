@@ -11,6 +11,7 @@ import { createReviewComments } from './migrations/007-reviewComments'
 import { createCommitDrafts } from './migrations/008-commitDrafts'
 import { addQueueAndLateWork } from './migrations/009-queue'
 import { addScriptsAndTests } from './migrations/010-scripts'
+import { indexMessagesByTime } from './migrations/011-searchOrder'
 import { sql } from './sql'
 
 /** Add to the end, and never change one that has been released. */
@@ -25,6 +26,7 @@ const MIGRATIONS = [
   createCommitDrafts,
   addQueueAndLateWork,
   addScriptsAndTests,
+  indexMessagesByTime,
 ]
 
 export async function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {

@@ -30,7 +30,7 @@ export function createSearchTable({ query }: Database, macId: string) {
         FROM messages CROSS JOIN sessions ON sessions.id = sessionId
         WHERE macId = ${macId} AND agentId = ifnull(${agentId}, agentId)`,
       ...words.map((word) => sql`AND instr(searchText, ${word})`),
-      sql`ORDER BY position DESC LIMIT ${limit}`,
+      sql`ORDER BY messages.createdAt DESC, position DESC LIMIT ${limit}`,
     ]
 
     return query<FoundMessage>({

@@ -5,13 +5,13 @@ import { createTurnTable } from '../../db/turnTable'
 import { NEW_REPLY } from '../chat/applyChunk'
 import { listMatches, MAX_FOUND_MESSAGES } from './chatSearch'
 
-async function startWithPrompts(prompts) {
+async function startWithPrompts(prompts, times = []) {
   const paired = await startPairedApp()
   const { macId, sessions } = paired.mac
   const turns = prompts.map((text, index) => ({
     id: `turn-${index}`,
     sessionId: sessions.store.getState().current.id,
-    createdAt: index,
+    createdAt: times[index] ?? index,
     prompt: { text, images: [], filePaths: [] },
     reply: { ...NEW_REPLY, status: 'complete', isSettled: true },
   }))
@@ -59,6 +59,12 @@ test('replies are found too, the newest first', async () => {
   await exchange(paired, 'When is the tide?', 'The tide is at noon.')
 
   expect(await findTexts(paired.mac, 'tide')).toEqual(['The tide is at noon.', 'When is the tide?'])
+})
+
+test('results go by their time, though Catch up stored them in another order', async () => {
+  const { mac } = await startWithPrompts(['tide on Tuesday', 'tide on Monday'], [2, 1])
+
+  expect(await findTexts(mac, 'tide')).toEqual(['tide on Tuesday', 'tide on Monday'])
 })
 
 test('a search can keep to one agent', async () => {

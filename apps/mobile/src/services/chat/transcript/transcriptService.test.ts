@@ -1,5 +1,7 @@
+import { chatOn } from '../../../../../../test/support/chatApp'
 import { END_CHUNK, replyTo, textChunk } from '../../../../../../test/support/replies'
 import { startPairedApp } from '../../../../../../test/support/testApp'
+import { until } from '../../../../../../test/support/until'
 import { createTurnTable } from '../../../db/turnTable'
 import { plainTextOf } from '../../code/markdown/blocks'
 import { findLandingBlock } from './landing'
@@ -11,7 +13,7 @@ const TURN_COUNT = 3 * PAGE_TURNS
 const range = (start, end) => Array.from({ length: end - start }, (_, index) => start + index)
 const idOf = (number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`
 
-async function startLongSession() {
+async function startLongSession(turnCount = TURN_COUNT) {
   const { mac, phone } = await startPairedApp()
   const sessionId = mac.sessions.store.getState().current.id
   // The clock runs backwards, to show that it plays no part in the order.
@@ -23,11 +25,12 @@ async function startLongSession() {
     reply: replyTo([END_CHUNK]),
   })
   await createTurnTable(await phone.device.openDatabase(), mac.macId).insert(
-    range(0, TURN_COUNT).map(toTurn),
+    range(0, turnCount).map(toTurn),
   )
 
   return {
     ...mac.chat.transcript,
+    send: chatOn(mac).send,
     shown: () => mac.chat.transcriptStore.getState().turns.map(({ prompt }) => Number(prompt.text)),
   }
 }
@@ -47,6 +50,17 @@ test('an earlier page that is asked for twice is added once', async () => {
   await Promise.all([loadEarlier(), loadEarlier()])
 
   expect(shown()).toEqual(range(PAGE_TURNS, TURN_COUNT))
+})
+
+test('sending lets go of the pages that were read far back', async () => {
+  const { load, loadEarlier, send, shown } = await startLongSession(4 * PAGE_TURNS)
+  await load()
+  while (shown()[0] > 0) await loadEarlier()
+
+  await send('99')
+
+  await until(() => shown().at(-1) === 99)
+  expect(shown()).toHaveLength(PAGE_TURNS)
 })
 
 test('a landing has the turns on both sides of it, and later pages follow on', async () => {

@@ -1,0 +1,3 @@
+import { sql } from '../sql'
+
+export const indexMessagesByTime = [sql`CREATE INDEX messagesByTime ON messages (createdAt)`]
