@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { existsSync, watch } from 'node:fs'
 import { once } from 'node:events'
+import { existsSync, watch } from 'node:fs'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { createTestAgent, script } from '../support/createTestAgent'

@@ -75,7 +75,8 @@ function readState(folder: string, name: string, info?: Stats): FileState {
     const kind = info.isSymbolicLink() ? 'symlink' : 'file'
     return { kind, permissions: info.mode & PERMISSION_BITS, bytes }
   } catch (error) {
-    return ignoreRefusal(error) ?? UNKNOWN
+    ignoreRefusal(error)
+    return UNKNOWN
   }
 }
 

@@ -63,8 +63,9 @@ function applySteps(folder: string, steps: UndoStep[]): void {
   mkdirSync(staging)
   try {
     for (const { stagedPath, target } of writes) writeCopy(stagedPath, target)
-    for (const { name } of steps.filter(({ action }) => action === 'delete'))
+    for (const { name } of steps.filter(({ action }) => action === 'delete')) {
       removeFile(folder, name)
+    }
 
     for (const { name, stagedPath } of writes) {
       const path = join(folder, name)

@@ -62,8 +62,9 @@ export async function planUndo(
     const source = store.readState(turnId, from, edit)
     const target = withPermissions(store.readState(turnId, to, edit), source, current)
     if (isSameState(current, target)) return undefined
-    if (isSameState(current, source))
+    if (isSameState(current, source)) {
       return { action: isCopy(target) ? 'restore' : 'delete', target }
+    }
     if (current.kind !== 'file' || source.kind !== 'file' || target.kind !== 'file') {
       return { action: 'clash' }
     }

@@ -117,8 +117,9 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
 
   const showEditedComment = useEffectEvent(() => {
     const index = rows.findIndex(({ key }) => key === editingId)
-    if (index !== -1)
+    if (index !== -1) {
       void list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false })
+    }
   })
   // The keyboard takes the lower half of the list, where the comment may be.
   useEffect(() => {

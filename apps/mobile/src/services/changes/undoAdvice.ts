@@ -24,8 +24,9 @@ function warnOfOthers({ files, wasShared }: UndoPreview, reportedPaths?: string[
   const unreported = files.filter(
     ({ path, action }) => action !== 'skip' && reportedPaths?.includes(path) === false,
   )
-  if (unreported.length === 0)
+  if (unreported.length === 0) {
     return 'Anything edited at the desk while the turn ran is undone too.'
+  }
 
   const names = unreported.map(({ path }) => fileNameOf(path))
   const subject = names.length > MAX_NAMES ? countOf(names.length, 'file') : names.join(', ')
