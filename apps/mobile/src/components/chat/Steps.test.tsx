@@ -97,6 +97,14 @@ describe('an approval', () => {
     expect(pinned.getByLabelText('5 added, 0 removed')).toBeOnTheScreen()
   })
 
+  test('is not pinned in another chat', async () => {
+    const { tap } = await renderReply(approvalChunk())
+
+    await tap('New chat')
+
+    expect(screen.queryByTestId('pinned-request')).not.toBeOnTheScreen()
+  })
+
   test('shows what it grants', async () => {
     await renderReply(approvalChunk({ grants: [{ label: 'Connects to', value: 'example.com' }] }))
 

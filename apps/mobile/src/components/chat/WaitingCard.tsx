@@ -108,8 +108,8 @@ export function WaitingCard(props: Props) {
 const styles = StyleSheet.create({
   card: {
     ...glassSurface,
-    // It gives way well before the composer does.
-    flexShrink: 1000,
+    // It gives way after the queue, and before the composer.
+    flexShrink: 20,
     marginHorizontal: space.md,
     marginBottom: space.sm,
     borderRadius: radius.card,

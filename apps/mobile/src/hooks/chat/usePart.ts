@@ -1,4 +1,4 @@
-import { useStore } from 'zustand'
+import { useSyncExternalStore } from 'react'
 
 import { findPart } from '../../db/partList'
 import type { Part } from '../../types/chat'
@@ -6,8 +6,11 @@ import { useMac } from '../common/useMac'
 
 /** A tool call or a request of the current chat, as it changes. */
 export function usePart(turnId: string, partKey: string): Part | undefined {
-  return useStore(useMac().chat.transcriptStore, ({ turns }) => {
-    const turn = turns.findLast(({ id }) => id === turnId)
+  const { liveTurns, transcriptStore } = useMac().chat
+
+  return useSyncExternalStore(liveTurns.onFrame, () => {
+    const turn =
+      liveTurns.find(turnId) ?? transcriptStore.getState().turns.find(({ id }) => id === turnId)
     return turn && findPart(turn.reply.parts, partKey)
   })
 }

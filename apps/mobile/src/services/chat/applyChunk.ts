@@ -31,10 +31,8 @@ const STOP_CAME_TOO_LATE: ChunkBody<'notice'> = {
 
 type LateWork = Omit<ChunkBody<'lateWork'>, 'kind'>
 
-export const isWaiting = (part: Part) => isRequest(part) && !part.outcome
-
 /** The requests that still wait for an answer, oldest first. */
-export const listWaiting = (parts: Part[]) => listRequests(parts).filter(isWaiting)
+export const listWaiting = (parts: Part[]) => listRequests(parts).filter(({ outcome }) => !outcome)
 
 function findTool(parts: Part[], toolId: string): ToolPart | undefined {
   const part = findPart(parts, toolKey(toolId))

@@ -104,5 +104,14 @@ export async function createChat(dependencies: Dependencies) {
 
   const editUnsent = createUnsentEditor({ turnTable, liveTurns, sessions, composer, transcript })
 
-  return { transcriptStore, activityStore, turns, queue, editUnsent, transcript, attention }
+  return {
+    transcriptStore,
+    activityStore,
+    liveTurns,
+    turns,
+    queue,
+    editUnsent,
+    transcript,
+    attention,
+  }
 }
