@@ -34,7 +34,7 @@ export async function startDemoMac(homeFolder: string, name: string, port: numbe
     ...(name === MAC_WITH_CURSOR && { 'cursor-agent': agent('.ai-editor', 'aiEditor') }),
     ...createDemoXcode(homeFolder),
   }
-  const { desktop, controls: desktopControls } = createDemoDesktop()
+  const { desktop, controls: desktopControls } = createDemoDesktop(homeFolder)
 
   const bridge = await startBridge(createStandInHost(homeFolder, programs, desktop), {
     listenHost: '127.0.0.1',

@@ -134,10 +134,17 @@ async function walkScreenTab({ tap, check }: Walk) {
   await check(/FPS|Still/)
   await tap('Keyboard')
   await check('Type here')
+  await tap('Function keys', 'switch')
+  await check('PgUp')
   await tap('Hide keyboard')
   await tap('Full screen')
   await check(/FPS|Still/)
   await tap('Leave full screen')
+  await tap('Windows and quality')
+  await check('Main display')
+  await tap('iPhone 17', 'radio')
+  await check(/Simulator · /)
+  await tap('Back')
 }
 
 async function walkSettings({ tap, check }: Walk) {

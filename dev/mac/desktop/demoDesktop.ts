@@ -1,25 +1,59 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { basename, join } from 'node:path'
+
 import type { Desktop, DesktopSession, Layout } from '@farperch/bridge/src/mirror/desktop'
-import { isSimulator, toDesktopPoint } from '@farperch/bridge/src/mirror/sources'
+import { toDesktopPoint } from '@farperch/bridge/src/mirror/sources'
 import { type MacInput, SCREEN_PERMISSIONS, type ScreenPermission } from '@farperch/protocol'
 
 import { edit, pressKey } from './keys'
 import type { createPainter } from './painter'
 import { createPointer } from './pointer'
-import { type Box, createScene, PHONE, type Scene, SCREEN, TERMINAL } from './scene'
+import {
+  type Box,
+  boxOf,
+  createScene,
+  raise,
+  type Scene,
+  SCREEN,
+  type WindowName,
+  windowsIn,
+} from './scene'
+
+/** A window's id is its place here. */
+const WINDOW_NAMES: WindowName[] = ['editor', 'simulator', 'macApp', 'terminal']
+
+/** The stand-ins for Xcode's tools each leave a file that says what they last launched. */
+function showLaunchedApps(scene: Scene, homeFolder: string): void {
+  const read = (name: string) =>
+    existsSync(join(homeFolder, name)) ? readFileSync(join(homeFolder, name), 'utf8') : ''
+  const macApp = basename(read('.launched-app'), '.app')
+
+  scene.simulatorName = read('.launched-simulator') || scene.simulatorName
+  if (macApp && macApp !== scene.macAppName) {
+    scene.macAppName = macApp
+    raise(scene, 'macApp')
+  }
+}
 
 function readLayout(scene: Scene): Layout {
-  const file = scene.files[scene.fileIndex]?.name
-  const editor = { id: 1, app: 'Editor', title: `Tides — ${file}`, bounds: { ...scene.window } }
-  const simulator = { id: 2, app: 'Simulator', title: scene.simulatorName, bounds: PHONE }
-  const terminal = { id: 3, app: 'Terminal', title: 'Tides — zsh', bounds: TERMINAL }
-  const windows = scene.space === 'editor' ? [editor, simulator] : [terminal]
-  if (scene.isSimulatorInFront) windows.reverse()
+  const { files, fileIndex, simulatorName, macAppName = '' } = scene
+  const names = {
+    editor: { app: 'Editor', title: `Tides — ${files[fileIndex]?.name}` },
+    simulator: { app: 'Simulator', title: simulatorName },
+    macApp: { app: macAppName, title: macAppName },
+    terminal: { app: 'Terminal', title: 'Tides — zsh' },
+  }
 
   return {
     displays: [
       { id: 1, name: 'Built-in Retina Display', isMain: true, bounds: { x: 0, y: 0, ...SCREEN } },
     ],
-    windows: windows.map((window) => ({ ...window, pid: window.id })),
+    windows: windowsIn(scene).map((name) => ({
+      id: WINDOW_NAMES.indexOf(name),
+      pid: 0,
+      ...names[name],
+      bounds: boxOf(scene, name),
+    })),
   }
 }
 
@@ -39,7 +73,7 @@ function switchOn() {
 }
 
 /** A drawn Mac. Nothing is read or loaded until a phone looks at it. */
-export function createDemoDesktop() {
+export function createDemoDesktop(homeFolder?: string) {
   const denied = new Set<ScreenPermission>()
   let running: ReturnType<typeof switchOn> | undefined
   const mac = () => (running ??= switchOn())
@@ -52,11 +86,11 @@ export function createDemoDesktop() {
     return {
       findMissingPermissions: () => Promise.resolve([...denied]),
       requestPermissions: () => Promise.resolve(),
-      readLayout: () => Promise.resolve(readLayout(mac().scene)),
-      raise(window) {
-        mac().scene.isSimulatorInFront = isSimulator(window)
-        return Promise.resolve()
+      readLayout() {
+        if (homeFolder) showLaunchedApps(mac().scene, homeFolder)
+        return Promise.resolve(readLayout(mac().scene))
       },
+      raise: ({ id }) => Promise.resolve(raise(mac().scene, WINDOW_NAMES[id] ?? 'editor')),
       capture: async (request) => (await loadPainter()).capture(request),
       snapshot: async (area) => (await loadPainter()).snapshot(area),
       findCursor: () => Promise.resolve(mac().pointer.cursor()),

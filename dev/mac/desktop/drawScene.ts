@@ -1,6 +1,17 @@
 import { drawEditor } from './drawEditor'
 import { drawSimulator } from './drawSimulator'
-import { type Box, LINE_HEIGHT, MENU_BAR_HEIGHT, type Scene, SCREEN, TERMINAL } from './scene'
+import {
+  type Box,
+  LINE_HEIGHT,
+  MAC_APP,
+  MENU_BAR_HEIGHT,
+  type Scene,
+  SCREEN,
+  TERMINAL,
+  VOYAGE_LIST,
+  VOYAGE_ROW_HEIGHT,
+  windowsIn,
+} from './scene'
 import { escapeText, label, MONO, rect, windowFrame } from './svg'
 
 const WHOLE_SCREEN = { x: 0, y: 0, ...SCREEN }
@@ -15,6 +26,13 @@ const DOCK_APPS = [
   ['#e5533d', '@'],
 ] as const
 const TERMINAL_ROWS = 16
+const VOYAGES = [
+  ['Harbour to the point', '4 nm'],
+  ['Round the island', '18 nm'],
+  ['Up the estuary', '7 nm'],
+  ['Night crossing', '42 nm'],
+  ['Home on the flood', '11 nm'],
+] as const
 
 function drawTerminal({ terminalLines }: Scene): string {
   const lines = terminalLines.slice(-TERMINAL_ROWS).map((line, row, shown) => {
@@ -25,12 +43,29 @@ function drawTerminal({ terminalLines }: Scene): string {
   return windowFrame(TERMINAL, 'Tides — zsh') + lines.join('')
 }
 
-function drawSpace(scene: Scene, space: Scene['space']): string {
-  const windows =
-    space === 'editor' ? [drawSimulator(scene), drawEditor(scene)] : [drawTerminal(scene)]
-  if (scene.isSimulatorInFront) windows.reverse()
+function drawMacApp({ macAppName = '', chosenVoyage }: Scene): string {
+  const rows = VOYAGES.map(([route, distance], index) => {
+    const { x, width } = VOYAGE_LIST
+    const y = VOYAGE_LIST.y + index * VOYAGE_ROW_HEIGHT
+    return [
+      rect({ x, y, width, height: 58 }, index === chosenVoyage ? '#2f62d8' : '#2c2b33', 9),
+      label(route, x + 16, y + 35, { size: 17, weight: 'bold' }),
+      label(distance, x + width - 16, y + 35, { size: 17, anchor: 'end' }),
+    ].join('')
+  })
+  return windowFrame(MAC_APP, macAppName) + rows.join('')
+}
 
-  return rect(WHOLE_SCREEN, 'url(#wallpaper)') + windows.join('')
+function drawSpace(scene: Scene, space: Scene['space']): string {
+  const draw = {
+    editor: drawEditor,
+    simulator: drawSimulator,
+    macApp: drawMacApp,
+    terminal: drawTerminal,
+  }
+  const windows = windowsIn(scene, space).map((name) => draw[name](scene))
+
+  return rect(WHOLE_SCREEN, 'url(#wallpaper)') + windows.reverse().join('')
 }
 
 function drawOverview(scene: Scene): string {

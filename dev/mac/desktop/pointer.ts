@@ -4,7 +4,11 @@ import {
   layOut,
   LINE_HEIGHT,
   MENU_BAR_HEIGHT,
-  PHONE,
+  boxOf,
+  raise,
+  VOYAGE_LIST,
+  VOYAGE_ROW_HEIGHT,
+  windowsIn,
   type Point,
   ROW_HEIGHT,
   type Scene,
@@ -23,8 +27,7 @@ export function createPointer(scene: Scene) {
   let pressedAt: Point | undefined
   let isDraggingWindow = false
 
-  const isOnSimulator = () =>
-    isInside(cursor, PHONE) && (scene.isSimulatorInFront || !isInside(cursor, scene.window))
+  const findWindow = () => windowsIn(scene).find((name) => isInside(cursor, boxOf(scene, name)))
   const rowIn = (list: Point) => Math.floor((cursor.y - list.y) / ROW_HEIGHT)
 
   function scrollBy(distance: number): void {
@@ -63,10 +66,16 @@ export function createPointer(scene: Scene) {
     if (scene.showsOverview) {
       scene.space = cursor.x < SCREEN.width / 2 ? 'editor' : 'terminal'
       scene.showsOverview = false
-    } else if (scene.space === 'editor') {
-      scene.isSimulatorInFront = isOnSimulator()
-      if (scene.isSimulatorInFront) tapSimulator()
-      else clickEditor()
+      return
+    }
+
+    const window = scene.menuAt ? 'editor' : findWindow()
+    if (window) raise(scene, window)
+
+    if (window === 'editor') clickEditor()
+    else if (window === 'simulator') tapSimulator()
+    else if (window === 'macApp' && isInside(cursor, VOYAGE_LIST)) {
+      scene.chosenVoyage = Math.floor((cursor.y - VOYAGE_LIST.y) / VOYAGE_ROW_HEIGHT)
     }
   }
 
@@ -93,8 +102,8 @@ export function createPointer(scene: Scene) {
   }
 
   function press(): void {
-    if (isOnSimulator()) scene.fingerAt = cursor
-    else isDraggingWindow = isInside(cursor, scene.window)
+    if (findWindow() === 'simulator') scene.fingerAt = cursor
+    isDraggingWindow = findWindow() === 'editor'
     pressedAt = cursor
   }
 

@@ -26,6 +26,8 @@ interface OpenFile {
   text: string
 }
 
+export type WindowName = 'editor' | 'simulator' | 'macApp' | 'terminal'
+
 export type Scene = ReturnType<typeof createScene>
 
 function openFile(name: string): OpenFile {
@@ -45,7 +47,11 @@ export function createScene() {
     scrolled: 0,
     menuAt: undefined as Point | undefined,
     simulatorName: 'iPhone 17',
-    isSimulatorInFront: false,
+    /** Set once a Run has launched an app on the Mac itself. */
+    macAppName: undefined as string | undefined,
+    chosenVoyage: 0,
+    /** Front to back. */
+    windowOrder: ['editor', 'simulator'] as WindowName[],
     isAskingForLocation: true,
     /** How far a drag has moved the app's list up. */
     tidesScrolled: 0,
@@ -66,6 +72,20 @@ export function isInside({ x, y }: Point, box: Box): boolean {
 export const TERMINAL: Box = { x: 220, y: 130, width: 840, height: 480 }
 export const PHONE: Box = { x: 950, y: 74, width: 284, height: 600 }
 export const ALERT_BUTTONS: Box = { x: PHONE.x + 30, y: PHONE.y + 330, width: 224, height: 44 }
+
+export const MAC_APP: Box = { x: 420, y: 170, width: 460, height: 400 }
+export const VOYAGE_LIST: Box = { x: MAC_APP.x + 16, y: MAC_APP.y + 52, width: 428, height: 330 }
+export const VOYAGE_ROW_HEIGHT = 66
+
+export const windowsIn = (scene: Scene, space = scene.space): WindowName[] =>
+  space === 'editor' ? scene.windowOrder : ['terminal']
+
+export const boxOf = (scene: Scene, name: WindowName): Box =>
+  ({ editor: { ...scene.window }, simulator: PHONE, macApp: MAC_APP, terminal: TERMINAL })[name]
+
+export function raise(scene: Scene, name: WindowName): void {
+  if (name !== 'terminal') scene.windowOrder = [...new Set([name, ...scene.windowOrder])]
+}
 
 export const TIDE_ROW_HEIGHT = 56
 export const TIDE_LIST: Box = { x: PHONE.x + 24, y: PHONE.y + 304, width: 236, height: 262 }

@@ -26,6 +26,15 @@ function listDevices(): void {
   console.log(JSON.stringify({ devices: Object.fromEntries(runtimes) }, null, 2))
 }
 
+/** For the drawn desktop, which gives its simulator this name. */
+function noteLaunch(): void {
+  const devices = Object.values(DEVICE_NAMES).flat().map(describeDevice)
+  const name = devices.find(({ udid }) => udid === process.argv.at(-2))?.name ?? ''
+  writeFileSync(join(homeFolder, '.launched-simulator'), name)
+}
+
+if (command === 'launch') noteLaunch()
+
 if (command === 'list') listDevices()
 else if (command === 'boot') writeFileSync(bootMarkerOf(deviceId), '')
 else setTimeout(() => console.log('Done'), STEP_MS)

@@ -6,7 +6,7 @@ const FIRST_POINTER_ID = 100
 
 export function findTrackpad(): HTMLElement | undefined {
   const app = document.querySelector('iframe')?.contentDocument
-  return app?.querySelector<HTMLElement>('[aria-label="Trackpad"]') ?? undefined
+  return app?.querySelector<HTMLElement>('[data-testid="screen-surface"]') ?? undefined
 }
 
 export async function playTouches(trackpad: HTMLElement, script: TouchScript): Promise<void> {
