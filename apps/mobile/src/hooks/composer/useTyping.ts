@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import type { TextInputProps } from 'react-native'
 
 import { followEdit, type Typing } from '../../services/composer/autocomplete'
@@ -19,6 +19,8 @@ export function useTyping(sessionId: string, text: string) {
   // Text that came from elsewhere, as dictation does, leaves the cursor at its end.
   const { cursor, isPlaced } = seen?.text === text ? seen : { cursor: text.length, isPlaced: true }
   const typing: Typing = { text, cursor }
+  // A new object at each render would place the cursor again, over a selection just made.
+  const selection = useMemo(() => ({ start: cursor, end: cursor }), [cursor])
 
   function edit(next: Typing, mentionedPath?: string): void {
     setSeen({ ...next, isPlaced: true })
@@ -32,7 +34,7 @@ export function useTyping(sessionId: string, text: string) {
   const fieldProps: TextInputProps = {
     value: text,
     // Held all the time, it would fight the keyboard for the cursor.
-    selection: isPlaced ? { start: cursor, end: cursor } : undefined,
+    selection: isPlaced ? selection : undefined,
     onChangeText(typed) {
       setSeen(followEdit(typing, typed))
       runInBackground(drafts.change(sessionId, { text: typed }))
