@@ -112,6 +112,23 @@ async function walkFiles({ tap, check, control }: Walk) {
   await tap('Back')
 }
 
+async function walkGit({ tap, check }: Walk) {
+  await tap('Push')
+  await check('No other branch is sent')
+  await tap('Close')
+  await tap('Tick or discard files')
+  await check('Untick all')
+  await tap(/^Discard \d/)
+  await check('so you can undo this')
+  await tap('Cancel')
+
+  await tap(/^main, /)
+  await check('ahead of origin/main')
+  await tap('History', 'radio')
+  await check('Start Tides')
+  await tap('Back')
+}
+
 async function walkBuilds({ tap, check }: Walk) {
   await tap('Builds', 'radio')
   await tap(/^Destination:/)
@@ -177,6 +194,7 @@ test('every control has a role, a label and a 44 pt target', async () => {
   await walkChat(walk)
   await walkSessions(walk)
   await walkFiles(walk)
+  await walkGit(walk)
   await walkBuilds(walk)
   await walkScreenTab(walk)
   await walkSettings(walk)

@@ -69,7 +69,7 @@ test('a plain repository has no Builds', async () => {
 
   await tap(/Folder · /)
 
-  expect(screen.getByLabelText('Section')).toHaveTextContent('FilesChanges')
+  expect(screen.getByLabelText('Section')).toHaveTextContent('FilesChangesScripts')
 })
 
 test('with large text on a small phone, the dock gives its room to the files', async () => {

@@ -18,7 +18,7 @@ import { useMac } from '../../hooks/common/useMac'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { EMPTY_COMMIT_DRAFT, isTicked } from '../../services/git/commitService'
-import { codeSurface, maxTextScales, rowPadding, space } from '../../theme'
+import { codeSurface, maxTextScales, row, rowPadding, space } from '../../theme'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { Button } from '../ui/Button'
 import { Dock } from '../ui/Dock'
@@ -41,9 +41,11 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   const { offlineReason } = useConnection()
   const draft = useStore(commits.store, ({ drafts }) => drafts[projectPath] ?? EMPTY_COMMIT_DRAFT)
   const attempt = useStore(commits.store, ({ attempts }) => attempts[projectPath])
-  const isTall = useRoomForText().height >= MIN_HEIGHT_FOR_TALL_FIELD
+  const room = useRoomForText()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
+  const isTall = room.height >= MIN_HEIGHT_FOR_TALL_FIELD
+  const isOneRow = !isTall && room.width > room.height
   const ticked = files.filter((file) => isTicked(draft, file))
   const tickedCount = countOf(ticked.length, 'file')
   const isCommitting = attempt !== undefined && attempt.status !== 'failed'
@@ -78,36 +80,38 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
           {obstacle}
         </Text>
       )}
-      <View style={codeSurface}>
-        <Input
-          multiline
-          aria-label="Commit message"
-          placeholder="Write a commit message"
-          value={draft.message}
-          maxLength={MAX_COMMIT_MESSAGE_LENGTH}
-          readOnly={isCommitting}
-          maxFontSizeMultiplier={maxTextScales.bar}
-          onChangeText={(message) => commits.writeMessage(projectPath, message)}
-          style={[styles.message, isTall ? styles.tall : styles.short]}
-        />
-      </View>
-      <View style={styles.buttons}>
-        <IconButton
-          label="Tick or discard files"
-          icon={Ellipsis}
-          disabled={isCommitting}
-          onPress={() => setIsMenuOpen(true)}
-          style={styles.more}
-        />
-        <Button
-          kind="primary"
-          label={ticked.length > 0 ? `Commit ${tickedCount}` : 'Commit'}
-          icon={GitCommitHorizontal}
-          isBusy={isCommitting}
-          disabled={isCommitting || obstacle !== undefined || draft.message.trim() === ''}
-          onPress={commit.run}
-          style={styles.commit}
-        />
+      <View style={[styles.form, isOneRow && row]}>
+        <View style={[codeSurface, isOneRow && styles.fill]}>
+          <Input
+            multiline
+            aria-label="Commit message"
+            placeholder="Write a commit message"
+            value={draft.message}
+            maxLength={MAX_COMMIT_MESSAGE_LENGTH}
+            readOnly={isCommitting}
+            maxFontSizeMultiplier={maxTextScales.bar}
+            onChangeText={(message) => commits.writeMessage(projectPath, message)}
+            style={[styles.message, isTall ? styles.tall : styles.short]}
+          />
+        </View>
+        <View style={[styles.buttons, isOneRow && styles.besideField]}>
+          <IconButton
+            label="Tick or discard files"
+            icon={Ellipsis}
+            disabled={isCommitting}
+            onPress={() => setIsMenuOpen(true)}
+            style={styles.more}
+          />
+          <Button
+            kind="primary"
+            label={ticked.length > 0 ? `Commit ${tickedCount}` : 'Commit'}
+            icon={GitCommitHorizontal}
+            isBusy={isCommitting}
+            disabled={isCommitting || obstacle !== undefined || draft.message.trim() === ''}
+            onPress={commit.run}
+            style={styles.fill}
+          />
+        </View>
       </View>
       {isMenuOpen && (
         <ActionSheet
@@ -121,10 +125,12 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
 }
 
 const styles = StyleSheet.create({
+  form: { gap: 10 },
   message: { ...rowPadding, textAlignVertical: 'top' },
   tall: { minHeight: 68, maxHeight: 132 },
   short: { height: 48 },
   buttons: { flexDirection: 'row', gap: space.sm },
   more: { minWidth: 48 },
-  commit: { flex: 1 },
+  besideField: { width: '40%' },
+  fill: { flex: 1 },
 })

@@ -1,0 +1,23 @@
+import { openPairedPreview } from './preview'
+
+test('a task on a new branch is committed and pushed from its worktree', async () => {
+  const { tap, control, read, send } = await openPairedPreview()
+  await tap('On a new branch')
+  await control('Branch name', 'textbox').fill('sort tides')
+  await tap('Create branch')
+  await read('This is a worktree')
+  await send('edit TideTable.swift')
+  await tap('Allow once')
+  await control('Review').waitFor()
+
+  await tap('Projects', 'tab')
+  await tap(/^sort-tides/)
+  await tap(/^Changes/, 'radio')
+  await control('Commit message', 'textbox').fill('Sort tides')
+  await tap(/^Commit \d/)
+  await read('1 commit to push')
+  await tap('Push')
+  await tap('Push to origin')
+
+  expect(await read(/^Pushed/)).toBe('Pushed sort-tides to origin.')
+})
