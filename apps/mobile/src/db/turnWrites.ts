@@ -8,12 +8,16 @@ import { sql } from './sql'
 const promptIdOf = (turn: Turn) => `${turn.id}/prompt`
 const replyIdOf = (turn: Turn) => `${turn.id}/reply`
 
+/** A message that joined the turn is stored in its reply, so a search must find it there. */
+const steerAsText = (part: Part): Part =>
+  part.kind === 'steer' ? { kind: 'text', text: `\n\n${part.text}`, isClosed: true } : part
+
 /** Writes only the parts that are not among `savedParts`, and the `seq` that they go up to. */
 export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
   const { status, parts, lastSeq, isSettled, lateWork, failure } = turn.reply
   const id = replyIdOf(turn)
   // Folding a long reply several times a second would be wasted, so it waits until the reply rests.
-  const text = status === 'streaming' ? '' : readProse(parts)
+  const text = status === 'streaming' ? '' : readProse(parts.map(steerAsText))
 
   const savePart = (position: number) =>
     sql`REPLACE INTO parts VALUES (${id}, ${position}, ${JSON.stringify(parts[position])})`

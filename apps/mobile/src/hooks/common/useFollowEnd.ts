@@ -57,7 +57,8 @@ export function useFollowEnd<Item>(
 
   function scroll(next: Viewport): void {
     // New rows also take the end out of view. Only a scroll upwards is the user's doing.
-    if (showsEnd(next) || next.offset < viewport.current.offset) setIsFollowing(showsEnd(next))
+    if (showsEnd(next)) setIsFollowing(true)
+    else if (next.offset < viewport.current.offset) stopFollowing()
 
     setIsEndInView(showsEnd(next))
     viewport.current = next

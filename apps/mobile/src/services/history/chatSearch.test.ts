@@ -1,8 +1,10 @@
 import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
 import { exchange } from '../../../../../test/support/chatHistory'
+import { END_CHUNK, replyTo, textChunk } from '../../../../../test/support/replies'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { createTurnTable } from '../../db/turnTable'
 import { NEW_REPLY } from '../chat/applyChunk'
+import { EMPTY_DRAFT } from '../composer/draftService'
 import { listMatches, MAX_FOUND_MESSAGES } from './chatSearch'
 
 async function startWithPrompts(prompts, times = []) {
@@ -65,6 +67,16 @@ test('results go by their time, though Catch up stored them in another order', a
   const { mac } = await startWithPrompts(['tide on Tuesday', 'tide on Monday'], [2, 1])
 
   expect(await findTexts(mac, 'tide')).toEqual(['tide on Tuesday', 'tide on Monday'])
+})
+
+test('a message that joined a running turn is found', async () => {
+  const { mac, phone } = await startPairedApp()
+  const reply = replyTo([textChunk('Sorting.'), { kind: 'steer', text: 'Newest first' }, END_CHUNK])
+  const sessionId = mac.sessions.store.getState().current.id
+  const turn = { id: 'turn', sessionId, createdAt: 0, prompt: EMPTY_DRAFT, reply }
+  await createTurnTable(await phone.device.openDatabase(), mac.macId).insert([turn])
+
+  expect(await findTexts(mac, 'newest')).toEqual(['Sorting.\n\nNewest first'])
 })
 
 test('a search can keep to one agent', async () => {
