@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
+import { outlineTurn } from '@farperch/bridge/src/agents/replayedTurns'
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
-import type { AgentId, Chunk, DeskChat } from '@farperch/protocol'
+import type { AgentId, Chunk, DeskChat, Params } from '@farperch/protocol'
 
 import type { createAgentScript } from './agentScript'
 
@@ -27,17 +28,26 @@ export function createHistoryScript(agent: ReturnType<typeof createAgentScript>)
       { ...ids, seq: 2, kind: 'end', status: 'complete' },
     ]
     agent.turns.push({ ...ids, chunks })
-    return { turnId: ids.turnId, prompt }
+    return { turnId: ids.turnId, prompt, chunks }
+  }
+
+  function importAll({ sessionId, remoteSessionId }: Params<'agent.import'>) {
+    const chat = deskChats.find((each) => each.remoteSessionId === remoteSessionId)
+    const turns = (chat?.history ?? []).map((exchange) => record(sessionId, exchange))
+    for (const { turnId } of turns) chatIdsByTurn.set(turnId, remoteSessionId)
+    return { total: turns.length, turns }
   }
 
   const handlers: Partial<Handlers> = {
     'agent.deskChats': ({ agentId }) => deskChats.filter((chat) => chat.agentId === agentId),
-    'agent.import'({ sessionId, remoteSessionId }) {
-      const chat = deskChats.find((each) => each.remoteSessionId === remoteSessionId)
-      const turns = (chat?.history ?? []).map((exchange) => record(sessionId, exchange))
-      for (const { turnId } of turns) chatIdsByTurn.set(turnId, remoteSessionId)
-      return { total: turns.length, turns }
+    'agent.import': importAll,
+    'agent.history'(params) {
+      const { total, turns } = importAll(params)
+      const outline = ({ turnId, prompt, chunks }: (typeof turns)[number]) =>
+        outlineTurn({ turnId, chunks, promptPieces: [{ content: { type: 'text', text: prompt } }] })
+      return { total, turns: turns.map(outline) }
     },
+    'agent.saveHistory': ({ turns }) => ({ turnIds: turns.map(({ turnId }) => turnId) }),
     // An imported turn belongs to the chat that it came from.
     async 'agent.follow'(params, peer) {
       const taken = await agent.handlers['agent.follow']?.(params, peer)

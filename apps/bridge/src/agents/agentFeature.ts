@@ -102,6 +102,8 @@ export async function createAgentFeature(dependencies: Dependencies) {
     },
 
     'agent.deskChats': ({ agentId }) => deskChats.list(agentId),
+    'agent.history': deskChats.outline,
+    'agent.saveHistory': deskChats.save,
     'agent.release': deskChats.release,
 
     'agent.import'(params, peer) {

@@ -31,8 +31,6 @@ export interface ChatRequest extends Omit<Launch, 'listener'>, ChatPlace, Choice
   onChunk: (chunk: ChunkBody) => void
   onBusy: (isBusy: boolean) => void
   onCapabilities: (capabilities: ChatCapabilities) => void
-  /** Gets the chat's history, as the agent replays it. */
-  onReplay?: (update: SessionUpdate) => void
   ask: Ask
   keepImage: KeepImage
 }
@@ -41,7 +39,7 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 
 /** One agent process, holding one chat. It lasts until the request's signal aborts. */
 export async function openChat(roster: Roster, request: ChatRequest) {
-  const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, onReplay, ask } = request
+  const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, ask } = request
   const { translate, fillOutRequest, restartClock, finishTurn } = createTranslator(
     request.keepImage,
   )
@@ -59,8 +57,9 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     const before = config
     config = applyUpdate(config, update)
 
-    if (!isOpen) onReplay?.(update)
-    else if (config !== before) onCapabilities(capabilities())
+    if (!isOpen) return
+
+    if (config !== before) onCapabilities(capabilities())
     else (copilot?.rewrite(update) ?? [update]).flatMap(translate).forEach(onChunk)
   }
 
@@ -79,7 +78,6 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   const session = await openSession(agent, {
     cwd,
     remoteSessionId,
-    wantsHistory: onReplay !== undefined,
   })
   const { sessionId } = session
 

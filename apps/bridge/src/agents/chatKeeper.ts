@@ -35,11 +35,7 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
     kept?.lifetime.abort(new FarperchError('unavailable', 'The chat was closed.'))
   }
 
-  async function launch(
-    params: ChatParams,
-    signal: AbortSignal,
-    onReplay?: ChatRequest['onReplay'],
-  ) {
+  async function launch(params: ChatParams, signal: AbortSignal) {
     const cwd = await findChatFolder(roots, params.projectPath)
     return openChat(roster, {
       ...params,
@@ -47,15 +43,14 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
       cwd,
       resolvePath: roots.resolve,
       signal,
-      onReplay,
     })
   }
 
-  function reopen(params: ChatParams, onReplay?: ChatRequest['onReplay']): Promise<Chat> {
+  function reopen(params: ChatParams): Promise<Chat> {
     close()
 
     const lifetime = new AbortController()
-    const chat = launch(params, lifetime.signal, onReplay)
+    const chat = launch(params, lifetime.signal)
     const markDead = () => lifetime.abort()
     chat.then(({ ended }) => ended).then(markDead, markDead)
 
@@ -69,5 +64,5 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
     return chat
   }
 
-  return { open, reopen, close }
+  return { open, close }
 }

@@ -4,22 +4,30 @@ import {
   MAX_PIECE_BYTES,
   type Params,
   type Result,
+  type TurnOutline,
 } from '@farperch/protocol'
 
 import { findChatFolder } from './chatFolder'
-import { createHistoryRecorder, type ImportedTurn } from './historyRecorder'
 import { listDeskChats } from './listDeskChats'
 import type { LiveSession, SessionDependencies } from './liveSession'
 import type { LiveSessions } from './liveSessions'
+import { replayChat, type ReplayedTurn } from './replay'
+import { findRest, outlineTurn } from './replayedTurns'
 
 const PLAIN_WORD = /^[\w./-]+$/
+
+interface History {
+  remoteSessionId: string
+  turns: Map<string, ReplayedTurn>
+  outlines: TurnOutline[]
+}
 
 const quoteForShell = (word: string) =>
   PLAIN_WORD.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`
 
 /** As many of the first turns as fit in one answer. */
-function takePiece(turns: ImportedTurn[]): ImportedTurn[] {
-  const piece: ImportedTurn[] = []
+function takePiece<Each>(turns: Each[]): Each[] {
+  const piece: Each[] = []
   let bytes = 0
   for (const turn of turns) {
     bytes += Buffer.byteLength(JSON.stringify(turn))
@@ -29,55 +37,92 @@ function takePiece(turns: ImportedTurn[]): ImportedTurn[] {
   return piece
 }
 
+function rejectUnsaved(): never {
+  throw new FarperchError(
+    'unavailable',
+    'The bridge could not save that chat. Is the Mac’s disk full?',
+  )
+}
+
 /** Hands chats between the desk and the phone. */
 export function createDeskChats(
   sessions: LiveSessions,
-  {
-    roster,
-    roots,
-    archive,
-    images,
-  }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive' | 'images'>,
+  { roster, roots, archive }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive'>,
 ) {
-  const histories = new WeakMap<LiveSession, ImportedTurn[]>()
+  /** The last history that was read, until its pages have been fetched and its turns saved. */
+  const histories = new WeakMap<LiveSession, History>()
 
   const list = (agentId: AgentId) => roster.consult(agentId, (agent) => listDeskChats(agent, roots))
 
-  async function readHistory(
-    session: LiveSession,
-    params: Params<'agent.import'>,
-  ): Promise<ImportedTurn[]> {
-    session.refuseIfWorking()
+  function closeChat(sessionId: string): void {
+    sessions.find(sessionId)?.refuseIfWorking()
+    sessions.close(sessionId)
+  }
 
-    const recorder = createHistoryRecorder(
-      archive,
-      params.sessionId,
-      params.remoteSessionId,
-      (source) => images.keep(params.sessionId, source),
+  function requireHistory(sessionId: string): History {
+    const session = sessions.find(sessionId)
+    const history = session && histories.get(session)
+    if (history) return history
+
+    throw new FarperchError(
+      'not_found',
+      'The chat was closed while it was being brought over. Try again.',
     )
-    await session.reopenChat(params, recorder.record).finally(recorder.endTurn)
-    return recorder.listTurns()
+  }
+
+  async function outline(params: Params<'agent.history'>): Promise<Result<'agent.history'>> {
+    const { agentId, sessionId, remoteSessionId, offset } = params
+    if (!offset) {
+      const cwd = await findChatFolder(roots, params.projectPath)
+      // An agent that stayed open would know nothing of what was said at the desk.
+      closeChat(sessionId)
+
+      const turns = await replayChat(roster, agentId, { sessionId: remoteSessionId, cwd })
+      histories.set(sessions.open(sessionId), {
+        remoteSessionId,
+        turns: new Map(turns.map((turn) => [turn.turnId, turn])),
+        outlines: turns.map(outlineTurn),
+      })
+    }
+
+    const { outlines } = requireHistory(sessionId)
+    return { total: outlines.length, turns: takePiece(outlines.slice(offset)) }
+  }
+
+  function save({ sessionId, turns }: Params<'agent.saveHistory'>): Result<'agent.saveHistory'> {
+    const history = requireHistory(sessionId)
+    const turnIds: string[] = []
+
+    for (const { turnId, known } of turns) {
+      const replayed = history.turns.get(turnId)
+      if (!replayed) throw new FarperchError('not_found', 'The chat has changed. Try again.')
+
+      const chunks = known ? findRest(replayed.chunks, known) : replayed.chunks
+      if (known && chunks.length === 0) continue
+
+      const turn = archive.begin({ sessionId, turnId }, rejectUnsaved)
+      turn.noteChat(history.remoteSessionId)
+      chunks.forEach(turn.append)
+      turn.end({ status: 'complete' })
+      turn.close()
+      turnIds.push(turnId)
+    }
+
+    history.turns.clear()
+    return { turnIds }
   }
 
   async function bringOver(params: Params<'agent.import'>): Promise<Result<'agent.import'>> {
-    const session = sessions.open(params.sessionId)
-    if (!params.offset) histories.set(session, await readHistory(session, params))
+    const { sessionId, offset } = params
+    const { total, turns } = await outline(params)
+    if (!offset) save({ sessionId, turns: requireHistory(sessionId).outlines })
 
-    const history = histories.get(session)
-    if (!history) {
-      throw new FarperchError(
-        'not_found',
-        'The chat was closed while it was being brought over. Try again.',
-      )
-    }
-
-    return { total: history.length, turns: takePiece(history.slice(params.offset)) }
+    return { total, turns: turns.map(({ turnId, prompt }) => ({ turnId, prompt })) }
   }
 
   async function release(params: Params<'agent.release'>): Promise<Result<'agent.release'>> {
     const folder = await findChatFolder(roots, params.projectPath)
-    sessions.find(params.sessionId)?.refuseIfWorking()
-    sessions.close(params.sessionId)
+    closeChat(params.sessionId)
 
     const { resumeCommand } = roster.slot(params.agentId)
     if (!resumeCommand) return {}
@@ -87,5 +132,5 @@ export function createDeskChats(
     }
   }
 
-  return { list, bringOver, release }
+  return { list, outline, save, bringOver, release }
 }

@@ -55,6 +55,5 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     refuseIfWorking: turns.refuseIfWorking,
     watch,
     openChat: (params: ChatParams) => keeper.open(turns.noteChat(params)),
-    reopenChat: keeper.reopen,
   }
 }

@@ -18,11 +18,6 @@ interface TurnRow {
   parts: string
 }
 
-export interface SentPrompt {
-  turnId: string
-  text: string
-}
-
 const SELECT_TURNS = `
   SELECT reply.turnId AS id, reply.sessionId, reply.createdAt, prompt.text, prompt.filePaths,
     reply.status, reply.lastSeq, reply.isSettled, reply.lateWork,
@@ -96,14 +91,8 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
         AND sessionId IN (SELECT id FROM sessions WHERE macId = ${macId}))`)
   }
 
-  /** The prompts that reached the bridge. */
-  function listSentPrompts(sessionId: string): Promise<SentPrompt[]> {
-    return query<SentPrompt>(sql`
-      SELECT prompt.turnId, prompt.text FROM messages AS prompt
-      JOIN messages AS reply ON reply.turnId = prompt.turnId AND reply.role = 'agent'
-      WHERE prompt.sessionId = ${sessionId} AND prompt.role = 'user'
-        AND (reply.lastSeq > 0 OR NOT reply.isSettled)
-      ORDER BY prompt.position`)
+  function listAll(sessionId: string): Promise<Turn[]> {
+    return select(sql`reply.sessionId = ${sessionId} ORDER BY reply.position`)
   }
 
   /** New rows go at the end, so the rest of the session then moves behind them. */
@@ -123,7 +112,7 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
     listFrom,
     find,
     listUnsettled,
-    listSentPrompts,
+    listAll,
     insertBefore,
     remove: (turnId: string) => transact([sql`DELETE FROM messages WHERE turnId = ${turnId}`]),
     insert: (turns: Turn[]) => transact(turns.flatMap(insertTurn)),

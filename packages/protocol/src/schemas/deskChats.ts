@@ -11,6 +11,25 @@ const deskChatSchema = v.object({
   updatedAt: v.optional(v.number()),
 })
 
+export const REPLY_EXCERPT_LENGTH = 120
+
+/** How far a reply has got. Its words are counted and quoted without whitespace, which a replay may change. */
+const replyExtentSchema = v.object({ length: countSchema, end: v.string(), stepCount: countSchema })
+
+const turnOutlineSchema = v.object({
+  turnId: idSchema,
+  prompt: v.string(),
+  /** How much of `prompt` was typed. Attachments and notes follow that. */
+  typedLength: countSchema,
+  reply: v.object({ ...replyExtentSchema.entries, start: v.string() }),
+})
+
+const historyPageSchema = v.object({
+  ...chatEntries,
+  remoteSessionId: requiredTextSchema,
+  offset: v.optional(countSchema),
+})
+
 export const deskChatCalls = {
   'agent.deskChats': {
     params: v.object({ agentId: agentIdSchema }),
@@ -19,15 +38,24 @@ export const deskChatCalls = {
   // Saves a desk chat's history as ended turns, oldest first, for the phone to follow.
   // Ask on from `offset` until `total` turns have come.
   'agent.import': {
-    params: v.object({
-      ...chatEntries,
-      remoteSessionId: requiredTextSchema,
-      offset: v.optional(countSchema),
-    }),
+    params: historyPageSchema,
     result: v.object({
       total: countSchema,
       turns: v.array(v.object({ turnId: idSchema, prompt: v.string() })),
     }),
+  },
+  // Outlines the chat's history, paged like `agent.import`, and saves nothing.
+  'agent.history': {
+    params: historyPageSchema,
+    result: v.object({ total: countSchema, turns: v.array(turnOutlineSchema) }),
+  },
+  // Saves some turns of that history, each from where `known` ends. It lists those that had more to save.
+  'agent.saveHistory': {
+    params: v.object({
+      sessionId: idSchema,
+      turns: v.array(v.object({ turnId: idSchema, known: v.optional(replyExtentSchema) })),
+    }),
+    result: v.object({ turnIds: v.array(idSchema) }),
   },
   // Closes the chat on the bridge, so that a terminal can take it over.
   'agent.release': {
@@ -37,3 +65,11 @@ export const deskChatCalls = {
 }
 
 export type DeskChat = v.InferOutput<typeof deskChatSchema>
+export type ReplyExtent = v.InferOutput<typeof replyExtentSchema>
+export type TurnOutline = v.InferOutput<typeof turnOutlineSchema>
+
+export const withoutWhitespace = (text: string) => text.replace(/\s+/g, '')
+
+export function measureReply(words: string, stepCount: number): ReplyExtent {
+  return { length: words.length, end: words.slice(-REPLY_EXCERPT_LENGTH), stepCount }
+}

@@ -6,17 +6,15 @@ import type { AgentProcess } from './agentProcess'
 interface SessionRequest {
   cwd: string
   remoteSessionId?: string
-  /** Has the agent replay the chat, and fails if it cannot. */
-  wantsHistory: boolean
 }
 
 async function restore(
   agent: AgentProcess,
   sessionId: string,
-  { cwd, wantsHistory }: SessionRequest,
+  { cwd }: SessionRequest,
 ): Promise<NewSessionResponse> {
   const { loadSession, sessionCapabilities } = agent.capabilities
-  const canSkipReplay = sessionCapabilities?.resume && !wantsHistory
+  const canSkipReplay = sessionCapabilities?.resume
   if (!canSkipReplay && !loadSession) {
     throw new FarperchError('internal', `${agent.label} can’t reopen a chat.`)
   }
@@ -30,12 +28,12 @@ export async function openSession(
   agent: AgentProcess,
   request: SessionRequest,
 ): Promise<NewSessionResponse> {
-  const { cwd, remoteSessionId, wantsHistory } = request
+  const { cwd, remoteSessionId } = request
   try {
     if (remoteSessionId) return await restore(agent, remoteSessionId, request)
   } catch (error) {
     // A sign-out, a crash or a chat open at the desk will pass, and the memory is still there.
-    if (wantsHistory || !hasCode(error, 'internal')) throw error
+    if (!hasCode(error, 'internal')) throw error
   }
   return agent.request('session/new', { cwd, mcpServers: [] })
 }

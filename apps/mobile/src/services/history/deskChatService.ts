@@ -1,4 +1,4 @@
-import type { AgentId, DeskChat, Params, Result } from '@farperch/protocol'
+import type { AgentId, DeskChat, Result } from '@farperch/protocol'
 
 import type { Session, SessionTable } from '../../db/sessionTable'
 import type { TurnTable } from '../../db/turnTable'
@@ -11,8 +11,7 @@ import type { Connection } from '../connection/connection'
 import type { Outbox } from '../connection/outbox'
 import type { SessionService } from '../sessions/sessionService'
 import { toTitle } from '../sessions/titles'
-import { findGaps } from './gaps'
-import { createSharedWork } from './sharedWork'
+import { findMissingTurns, type MissingTurn } from './missingTurns'
 
 export const UNTITLED_CHAT = 'Untitled chat'
 
@@ -47,13 +46,43 @@ function toTurns(sessionId: string, history: History, createdAt = Date.now()) {
   }))
 }
 
+/** The rest of a reply has no prompt, so it reads as part of the turn above it. */
+function groupByPlace(missing: MissingTurn[]): Map<string | undefined, History> {
+  const groups = new Map<string | undefined, History>()
+  for (const { outline, known, nextTurnId } of missing) {
+    const group = groups.get(nextTurnId) ?? []
+    group.push({ turnId: outline.turnId, prompt: known ? '' : outline.prompt })
+    groups.set(nextTurnId, group)
+  }
+  return groups
+}
+
+async function fetchPages<Each>(
+  fetchPage: (offset: number) => Promise<{ total: number; turns: Each[] }>,
+): Promise<Each[]> {
+  const { total, turns } = await fetchPage(0)
+  while (turns.length < total) turns.push(...(await fetchPage(turns.length)).turns)
+  return turns
+}
+
+/** All who ask under one key while its work runs get the outcome of that one run. */
+function createSingleFlight<Outcome>() {
+  const running = new Map<string, Promise<Outcome>>()
+
+  return function share(key: string, work: () => Promise<Outcome>): Promise<Outcome> {
+    const run = running.get(key) ?? work().finally(() => running.delete(key))
+    running.set(key, run)
+    return run
+  }
+}
+
 /** Hands chats between the desk and the phone. */
 export function createDeskChatService(dependencies: Dependencies) {
   const { connection, outbox, createId, runInBackground } = dependencies
   const { sessionTable, turnTable, sessionStore, sessions, chatOptions, transcript, importTurns } =
     dependencies
-  const shareArrival = createSharedWork<string>()
-  const shareCatchUp = createSharedWork<number>()
+  const shareArrival = createSingleFlight<string>()
+  const shareCatchUp = createSingleFlight<number>()
 
   const describeChat = (session: SharedSession) => ({
     ...chatOptions.describeChat(session),
@@ -73,19 +102,12 @@ export function createDeskChatService(dependencies: Dependencies) {
     return chats.filter((chat) => !findSession(agentId, chat))
   }
 
-  async function fetchHistory(chat: Params<'agent.import'>): Promise<History> {
-    const { total, turns } = await connection.call('agent.import', chat)
-    while (turns.length < total) {
-      const piece = await connection.call('agent.import', { ...chat, offset: turns.length })
-      turns.push(...piece.turns)
-    }
-    return turns
-  }
-
   async function makeSession(agentId: AgentId, chat: DeskChat): Promise<string> {
     const sessionId = createId()
     const origin = { agentId, projectPath: chat.projectPath, remoteSessionId: chat.remoteSessionId }
-    const history = await fetchHistory({ ...origin, sessionId }).catch((error: unknown) => {
+    const history = await fetchPages((offset) =>
+      connection.call('agent.import', { ...origin, sessionId, offset }),
+    ).catch((error: unknown) => {
       // The bridge may have opened the chat, and would keep the desk from having it.
       runInBackground(outbox.send('agent.forget', { sessionId }))
       throw error
@@ -114,27 +136,36 @@ export function createDeskChatService(dependencies: Dependencies) {
     )
   }
 
-  async function fillGaps(session: SharedSession): Promise<number> {
-    const history = await fetchHistory(describeChat(session))
-    const gaps = findGaps(history, await turnTable.listSentPrompts(session.id))
-    if (gaps.length === 0) return 0
+  async function addMissingTurns(session: SharedSession): Promise<number> {
+    const history = await fetchPages((offset) =>
+      connection.call('agent.history', { ...describeChat(session), offset }),
+    )
+    const missing = findMissingTurns(history, await turnTable.listAll(session.id))
+    const { turnIds } = await connection.call('agent.saveHistory', {
+      sessionId: session.id,
+      turns: missing.map(({ outline, known }) => ({ turnId: outline.turnId, known })),
+    })
+    if (turnIds.length === 0) return 0
 
+    const savedIds = new Set(turnIds)
     try {
-      for (const { turns, nextTurnId } of gaps) {
+      for (const [nextTurnId, turns] of groupByPlace(
+        missing.filter(({ outline }) => savedIds.has(outline.turnId)),
+      )) {
         await importTurns(toTurns(session.id, turns), nextTurnId)
       }
     } finally {
-      // Even if the link drops, the turns are saved, and their replies heal by themselves.
+      // Even if the connection drops, the turns are saved, and their replies recover by themselves.
       await sessionTable.markUpdated(session.id)
       await sessions.reload()
       if (sessionStore.getState().current.id === session.id) await transcript.load()
     }
-    return gaps.flatMap(({ turns }) => turns).length
+    return turnIds.length
   }
 
   /** Adds what was said at the desk, each turn in its place, and gives the number of new turns. */
   function catchUp(session: SharedSession): Promise<number> {
-    return shareCatchUp(session.id, () => fillGaps(session))
+    return shareCatchUp(session.id, () => addMissingTurns(session))
   }
 
   /** The bridge lets go of the chat, and gives the command that resumes it, if there is one. */
