@@ -7,6 +7,7 @@ import { afterTest } from '../support/afterTest'
 
 export const PHONE = { width: 390, height: 844, top: 47, bottom: 34 }
 export const SMALL_PHONE = { width: 320, height: 568, top: 20, bottom: 0 }
+export const PHONE_ON_ITS_SIDE = { width: 844, height: 390, top: 0, bottom: 21 }
 export const TABLET = { width: 820, height: 1180, top: 24, bottom: 20 }
 
 type Role = Parameters<Page['getByRole']>[0]

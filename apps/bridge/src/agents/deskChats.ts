@@ -47,7 +47,12 @@ function rejectUnsaved(): never {
 /** Hands chats between the desk and the phone. */
 export function createDeskChats(
   sessions: LiveSessions,
-  { roster, roots, archive }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive'>,
+  {
+    roster,
+    roots,
+    archive,
+    images,
+  }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive' | 'images'>,
 ) {
   /** The last history that was read, until its pages have been fetched and its turns saved. */
   const histories = new WeakMap<LiveSession, History>()
@@ -77,7 +82,8 @@ export function createDeskChats(
       // An agent that stayed open would know nothing of what was said at the desk.
       closeChat(sessionId)
 
-      const turns = await replayChat(roster, agentId, { sessionId: remoteSessionId, cwd })
+      const updates = await replayChat(roster, agentId, { sessionId: remoteSessionId, cwd })
+      const turns = splitIntoTurns(updates, (source) => images.keep(sessionId, source))
       histories.set(sessions.open(sessionId), {
         remoteSessionId,
         turns: new Map(turns.map((turn) => [turn.turnId, turn])),

@@ -5,6 +5,7 @@ import { type AgentId, type ChunkBody, FarperchError } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import type { AgentListener } from './acp/clientApp'
+import type { KeepImage } from './acp/images'
 import { readContent } from './acp/prose'
 import { createTranslator } from './acp/translator'
 import type { Roster } from './roster'
@@ -32,8 +33,8 @@ function startsNextPrompt(
   return piece.content.type === 'text'
 }
 
-export function splitIntoTurns(updates: SessionUpdate[]): ReplayedTurn[] {
-  const translator = createTranslator()
+export function splitIntoTurns(updates: SessionUpdate[], keepImage: KeepImage): ReplayedTurn[] {
+  const translator = createTranslator(keepImage)
   const turns: ReplayedTurn[] = []
 
   const endTurn = () => turns.at(-1)?.chunks.push(...translator.finishTurn())
@@ -77,7 +78,7 @@ export async function replayChat(
   roster: Roster,
   agentId: AgentId,
   chat: { sessionId: string; cwd: string },
-): Promise<ReplayedTurn[]> {
+): Promise<SessionUpdate[]> {
   const updates: SessionUpdate[] = []
   const lifetime = new AbortController()
   const listener: AgentListener = {
@@ -99,5 +100,5 @@ export async function replayChat(
   } finally {
     lifetime.abort()
   }
-  return splitIntoTurns(updates)
+  return updates
 }

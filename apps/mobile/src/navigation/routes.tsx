@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { Dimensions } from 'react-native'
 
 import { guardScreen } from '../components/ui/ErrorBoundary'
 import { useHasMac } from '../hooks/common/useMac'
@@ -27,7 +28,6 @@ import { SessionsScreen } from '../screens/SessionsScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { StepScreen } from '../screens/StepScreen'
 import { ToolOutputScreen } from '../screens/ToolOutputScreen'
-import { lockPhoneTo } from './orientation'
 import { Overlays } from './Overlays'
 import { TabBar } from './TabBar'
 
@@ -43,11 +43,18 @@ const homeTabs = createBottomTabNavigator({
   },
 })
 
+const SMALLEST_TABLET_SIDE = 600
+
+function isTablet(): boolean {
+  const { width, height } = Dimensions.get('screen')
+  return Math.min(width, height) >= SMALLEST_TABLET_SIDE
+}
+
 const useHasNoMac = () => !useHasMac()
 
 /** Each screen declares its own params. The first screen of the first group that applies opens. */
 export const rootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false, orientation: lockPhoneTo('portrait_up') },
+  screenOptions: { headerShown: false },
   layout: ({ children }) => <Overlays>{children}</Overlays>,
   screenLayout: guardScreen,
   groups: {
@@ -75,7 +82,7 @@ export const rootStack = createNativeStackNavigator({
           screen: MirrorFullScreen,
           options: {
             animation: 'fade',
-            orientation: lockPhoneTo('landscape'),
+            orientation: isTablet() ? 'default' : 'landscape',
             gestureEnabled: false,
             autoHideHomeIndicator: true,
           },

@@ -2,15 +2,18 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
+import { FileSidebar } from '../components/projects/FileSidebar'
 import { FileHeader } from '../components/projects/viewer/FileHeader'
 import { FileQueryView } from '../components/projects/viewer/FileQueryView'
 import { ImageFile } from '../components/projects/viewer/ImageFile'
 import { TextFile } from '../components/projects/viewer/TextFile'
 import { Screen } from '../components/ui/Screen'
+import { SplitView } from '../components/ui/SplitView'
+import { useGitSummary } from '../hooks/changes/useGitStatus'
 import { useMac } from '../hooks/common/useMac'
 import type { Extent } from '../services/code/lineLayout'
 import { projectKey, shownData } from '../services/connection/queries'
-import { placeFile } from '../services/projects/viewer/filePlace'
+import { type FilePlace, placeFile } from '../services/projects/viewer/filePlace'
 
 type Props = StaticScreenProps<{
   path: string
@@ -18,6 +21,10 @@ type Props = StaticScreenProps<{
   match?: Extent
   projectPath?: string
 }>
+
+function Tree({ place }: { place: FilePlace }) {
+  return <FileSidebar place={place} git={useGitSummary(place.projectPath)} />
+}
 
 export function FileScreen({ route }: Props) {
   const { path, line, match, projectPath } = route.params
@@ -31,16 +38,18 @@ export function FileScreen({ route }: Props) {
 
   return (
     <Screen reachesBottom isFullWidth>
-      {!shownData(query) && <FileHeader place={place} />}
-      <FileQueryView query={query} subject="the file">
-        {(content) =>
-          'image' in content ? (
-            <ImageFile place={place} {...content} />
-          ) : (
-            <TextFile key={line} place={place} line={line} match={match} {...content} />
-          )
-        }
-      </FileQueryView>
+      <SplitView sidebar={<Tree key={place.projectPath} place={place} />}>
+        {!shownData(query) && <FileHeader place={place} />}
+        <FileQueryView key={path} query={query} subject="the file">
+          {(content) =>
+            'image' in content ? (
+              <ImageFile place={place} {...content} />
+            ) : (
+              <TextFile key={line} place={place} line={line} match={match} {...content} />
+            )
+          }
+        </FileQueryView>
+      </SplitView>
     </Screen>
   )
 }

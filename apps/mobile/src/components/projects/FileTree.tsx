@@ -23,7 +23,14 @@ import { TreeNote } from './TreeNote'
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
 
-export function FileTree({ projectPath, git }: { projectPath: string; git?: GitSummary }) {
+interface Props {
+  projectPath: string
+  git?: GitSummary
+  /** The file that is open beside the tree. */
+  openPath?: string
+}
+
+export function FileTree({ projectPath, git, openPath }: Props) {
   const navigation = useNavigation()
   const { fileTree, queries } = useMac()
   const { rows, startIndex } = useTreeRows(projectPath)
@@ -50,6 +57,7 @@ export function FileTree({ projectPath, git }: { projectPath: string; git?: GitS
     return (
       <TreeEntry
         row={row}
+        isSelected={row.path === openPath}
         mark={git?.marks.get(composedPath)}
         changeCount={changeCounts.get(composedPath)}
         onPress={() => open(row)}

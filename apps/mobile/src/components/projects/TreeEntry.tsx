@@ -7,7 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { formatBytes } from '../../services/common/format'
 import type { EntryRow } from '../../services/projects/treeRows'
-import { centered, maxTextScales, row, space, tones } from '../../theme'
+import { centered, colors, maxTextScales, row, space, tones } from '../../theme'
 import type { GitMark } from '../../types/changes'
 import { GitLetter } from '../code/GitLetter'
 import { Icon } from '../ui/Icon'
@@ -25,6 +25,7 @@ const OBSTACLES: Record<NonNullable<FolderEntry['obstacle']>, string> = {
 
 interface Props {
   row: EntryRow
+  isSelected: boolean
   mark?: GitMark
   /** Of the files in a folder. */
   changeCount?: number
@@ -45,7 +46,14 @@ function Disclosure({ isOpen, isLoading }: EntryRow) {
   return <Icon glyph={isOpen ? ChevronDown : ChevronRight} size={16} tone="faint" />
 }
 
-export function TreeEntry({ row: entryRow, mark, changeCount, onPress, onLongPress }: Props) {
+export function TreeEntry({
+  row: entryRow,
+  isSelected,
+  mark,
+  changeCount,
+  onPress,
+  onLongPress,
+}: Props) {
   const { entry, depth, isOpen, isLoading } = entryRow
   const isFolder = entry.kind === 'folder'
   const detail = describe(entryRow, changeCount)
@@ -55,11 +63,12 @@ export function TreeEntry({ row: entryRow, mark, changeCount, onPress, onLongPre
       aria-label={[entry.name, mark, detail].filter(Boolean).join(', ')}
       aria-expanded={isFolder ? isOpen : undefined}
       aria-busy={isLoading}
+      aria-selected={isSelected}
       accessibilityActions={[{ name: 'longpress', label: 'More actions' }]}
       onAccessibilityAction={onLongPress}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[styles.entry, { paddingLeft: treeIndent(depth) }]}
+      style={[styles.entry, isSelected && styles.selected, { paddingLeft: treeIndent(depth) }]}
     >
       <View style={styles.disclosure}>{isFolder && <Disclosure {...entryRow} />}</View>
       {isFolder ? (
@@ -89,6 +98,7 @@ export function TreeEntry({ row: entryRow, mark, changeCount, onPress, onLongPre
 
 const styles = StyleSheet.create({
   entry: { ...row, gap: 7, paddingRight: space.inset },
+  selected: { backgroundColor: colors.accentWash },
   disclosure: { ...centered, width: space.lg },
   spinner: { transform: [{ scale: 0.7 }] },
   name: { flex: 1 },

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { usePane } from '../../hooks/common/usePane'
 import { maxTextScales } from '../../theme'
 import { HeaderBar } from './HeaderBar'
 import { IconButton } from './IconButton'
@@ -18,10 +19,11 @@ interface Props {
 
 export function ScreenHeader({ title, subtitle, hasBackButton = true, children }: Props) {
   const navigation = useNavigation()
+  const { hasSidebar } = usePane()
 
   return (
     <HeaderBar>
-      {hasBackButton && (
+      {hasBackButton && !hasSidebar && (
         <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />
       )}
       <View style={styles.titles}>

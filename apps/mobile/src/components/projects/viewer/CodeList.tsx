@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { useColumnWidth } from '../../../hooks/code/useColumnWidth'
+import { usePane } from '../../../hooks/common/usePane'
 import { useTextScale } from '../../../hooks/common/useTextScale'
 import {
   type CodeDocument,
@@ -34,7 +35,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const { document } = shared
   const list = useRef<FlashListRef<Stretch>>(null)
   const sideways = useRef<ScrollView>(null)
-  const screenWidth = useWindowDimensions().width
+  const paneWidth = usePane().width
   const columnWidth = useColumnWidth()
   const lineHeight = textVariants.code.lineHeight * useTextScale()
 
@@ -54,10 +55,10 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
     const index = findRowIndex(document, place.line, place.start)
     const start = document.rows[index]?.start ?? 0
     const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
-    const overhang = Math.max(rightEdge - screenWidth, 0)
+    const overhang = Math.max(rightEdge - paneWidth, 0)
 
     // A wrapped row can be taller than the screen, so the scroll goes on to the place's own line.
-    const wrapsAbove = wrapsLines ? Math.ceil(overhang / (screenWidth - widthUpTo(0))) : 0
+    const wrapsAbove = wrapsLines ? Math.ceil(overhang / (paneWidth - widthUpTo(0))) : 0
     const viewOffset = CONTEXT_ABOVE.viewOffset + wrapsAbove * lineHeight
 
     if (!wrapsLines) sideways.current?.scrollTo({ x: overhang, animated: false })
@@ -84,7 +85,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
       scrollEnabled={!wrapsLines}
       keyboardShouldPersistTaps="handled"
     >
-      <View style={{ width: Math.max(screenWidth, widthUpTo(widestColumns)) }}>
+      <View style={{ width: Math.max(paneWidth, widthUpTo(widestColumns)) }}>
         <ReflowingList
           ref={list}
           layoutKey={wrapsLines ? 'wrapped' : 'unwrapped'}

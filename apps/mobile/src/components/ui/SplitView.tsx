@@ -1,0 +1,40 @@
+import { type ReactNode, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { type Pane, PaneContext, usePane } from '../../hooks/common/usePane'
+import { colors } from '../../theme'
+
+const MIN_SPLIT_WIDTH = 700
+const SIDEBAR: Pane = { width: 300, hasSidebar: false }
+
+/**
+ * Puts a list beside its detail, where there is room. The detail keeps its place in the tree either
+ * way, so turning the device loses neither its scroll position nor what is being typed.
+ */
+export function SplitView({ sidebar, children }: { sidebar: ReactNode; children: ReactNode }) {
+  const { width } = usePane()
+  const hasSidebar = width >= MIN_SPLIT_WIDTH
+  const detail = useMemo(
+    () => ({ width: hasSidebar ? width - SIDEBAR.width : width, hasSidebar }),
+    [width, hasSidebar],
+  )
+
+  return (
+    <View style={styles.split}>
+      {hasSidebar && (
+        <View style={styles.sidebar}>
+          <PaneContext value={SIDEBAR}>{sidebar}</PaneContext>
+        </View>
+      )}
+      <View style={styles.detail}>
+        <PaneContext value={detail}>{children}</PaneContext>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  sidebar: { width: SIDEBAR.width, borderRightWidth: 1, borderColor: colors.border },
+  detail: { flex: 1 },
+})
