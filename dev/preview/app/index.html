@@ -46,6 +46,13 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone's sheet clears the home bar by itself, and its switch keeps the thumb's colour when on. */
+      [role='dialog'] [data-testid='sheet-content'] > div {
+        margin-bottom: env(safe-area-inset-bottom);
+      }
+      div:has(+ input[role='switch']) {
+        background: white !important;
+      }
       #root {
         display: flex;
       }

@@ -2,11 +2,12 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Farperch preview</title>
     <link rel="icon" href="data:," />
     <script>
-      if (innerWidth < 780) location.replace('/app')
+      // A frame gets no safe-area insets, so a phone or tablet has the app itself.
+      if (innerWidth < 780 || matchMedia('(pointer: coarse)').matches) location.replace('/app')
     </script>
     <style>
       @font-face {
@@ -22,6 +23,8 @@
         justify-content: center;
         gap: 40px;
         margin: 24px;
+        padding: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom)
+          env(safe-area-inset-left);
         background: #26231f;
         color: #f6efe1;
         font: 14px/20px Body;

@@ -81,12 +81,7 @@ export async function replayChat(
 ): Promise<SessionUpdate[]> {
   const updates: SessionUpdate[] = []
   const lifetime = new AbortController()
-  const listener: AgentListener = {
-    onUpdate: (update) => void updates.push(update),
-    onChunk: () => undefined,
-    describeApproval: createTranslator().describeApproval,
-    ask: () => Promise.resolve(undefined),
-  }
+  const listener = { onUpdate: (update: SessionUpdate) => void updates.push(update) }
 
   try {
     const agent = await roster.start({ agentId, cwd: chat.cwd, signal: lifetime.signal, listener })

@@ -1,8 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactNode } from 'react'
 import { Dimensions } from 'react-native'
 
+import { SessionAlert } from '../components/chat/SessionAlert'
 import { guardScreen } from '../components/ui/ErrorBoundary'
+import { Toast } from '../components/ui/Toast'
+import { DeepLinkHandler } from '../components/widget/DeepLinkHandler'
 import { useHasMac } from '../hooks/common/useMac'
 import { AboutScreen } from '../screens/AboutScreen'
 import { BranchesScreen } from '../screens/BranchesScreen'
@@ -28,7 +32,6 @@ import { SessionsScreen } from '../screens/SessionsScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
 import { StepScreen } from '../screens/StepScreen'
 import { ToolOutputScreen } from '../screens/ToolOutputScreen'
-import { Overlays } from './Overlays'
 import { TabBar } from './TabBar'
 
 const homeTabs = createBottomTabNavigator({
@@ -44,6 +47,20 @@ const homeTabs = createBottomTabNavigator({
 })
 
 const SMALLEST_TABLET_SIDE = 600
+
+/** What lies over every screen. */
+function Overlays({ children }: { children: ReactNode }) {
+  const hasMac = useHasMac()
+
+  return (
+    <>
+      {children}
+      {hasMac && <SessionAlert />}
+      <Toast />
+      <DeepLinkHandler />
+    </>
+  )
+}
 
 function isTablet(): boolean {
   const { width, height } = Dimensions.get('screen')

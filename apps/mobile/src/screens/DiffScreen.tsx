@@ -1,19 +1,22 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
 
+import { ChangeSidebar } from '../components/changes/ChangeSidebar'
 import { Review, type ReviewProps } from '../components/changes/Review'
 import { Screen } from '../components/ui/Screen'
+import { SplitView } from '../components/ui/SplitView'
 
 type Props = StaticScreenProps<Omit<ReviewProps, 'onPathChange'>>
 
 export function DiffScreen({ route: { params } }: Props) {
   const navigation = useNavigation()
 
+  const showFile = (path?: string) => navigation.dispatch(CommonActions.setParams({ path }))
+
   return (
     <Screen reachesBottom isFullWidth>
-      <Review
-        {...params}
-        onPathChange={(path) => navigation.dispatch(CommonActions.setParams({ path }))}
-      />
+      <SplitView sidebar={<ChangeSidebar {...params} onPathChange={showFile} />}>
+        <Review {...params} onPathChange={showFile} />
+      </SplitView>
     </Screen>
   )
 }

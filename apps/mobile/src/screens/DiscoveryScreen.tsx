@@ -1,15 +1,15 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import ScanLine from 'lucide-react-native/icons/scan-line'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { AddressSheet } from '../components/macs/AddressSheet'
 import { LocalNetworkDenied } from '../components/macs/LocalNetworkDenied'
 import { NearbyMacList } from '../components/macs/NearbyMacList'
-import { NothingFound } from '../components/macs/NothingFound'
 import { Radar } from '../components/macs/Radar'
 import { Button } from '../components/ui/Button'
+import { Card } from '../components/ui/Card'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
@@ -20,6 +20,30 @@ import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import { space } from '../theme'
 
 const RADAR_SHARE_OF_HEIGHT = 0.21
+
+const PATIENCE_MS = 5000
+
+/** Mounted while the list is empty. It gives the search a few seconds before it speaks. */
+function NothingFound() {
+  const [isDue, setIsDue] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), PATIENCE_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  if (!isDue) return null
+
+  return (
+    <Card role="alert" attention="warning">
+      <Text variant="strong">No Macs found. Is the bridge running on the same Wi-Fi?</Text>
+      <Text tone="secondary">
+        Farperch keeps looking. Some guest and office networks hide devices from each other, so you
+        can also enter the Mac’s address.
+      </Text>
+    </Card>
+  )
+}
 
 export function DiscoveryScreen() {
   const navigation = useNavigation()

@@ -5,10 +5,12 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { MacCommand } from '../components/code/MacCommand'
 import { Button } from '../components/ui/Button'
+import { buttonRow } from '../components/ui/buttonRow'
 import { Card } from '../components/ui/Card'
 import { Logo } from '../components/ui/Logo'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
+import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useRoomForText } from '../hooks/common/useRoomForText'
 import { space } from '../theme'
 
@@ -18,21 +20,26 @@ export function OnboardingScreen() {
   const navigation = useNavigation()
   const isShort = useRoomForText().height < SHORT_SCREEN_HEIGHT
 
+  const isOnItsSide = useIsShortWindow()
+  const buttonStyle = isOnItsSide && buttonRow.button
+
   return (
     <Screen isVivid>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={[styles.welcome, isShort && styles.tight]}>
-          <Logo size={isShort ? 48 : 92} />
+          {!isOnItsSide && <Logo size={isShort ? 48 : 92} />}
           <Text variant="label" tone="warning">
             Farperch
           </Text>
           <Text role="heading" variant={isShort ? 'title' : 'display'}>
-            {'Your Mac,\nfrom anywhere\nyou sit.'}
+            {['Your Mac,', 'from anywhere', 'you sit.'].join(isShort ? ' ' : '\n')}
           </Text>
-          <Text tone="secondary">
-            Chat with coding agents, run builds and drive the screen. Phone to Mac, with nothing in
-            between.
-          </Text>
+          {!isShort && (
+            <Text tone="secondary">
+              Chat with coding agents, run builds and drive the screen. Phone to Mac, with nothing
+              in between.
+            </Text>
+          )}
         </View>
         <Card attention="warning">
           <Text variant="label" tone="faint">
@@ -46,16 +53,18 @@ export function OnboardingScreen() {
         </Card>
       </ScrollView>
 
-      <View style={styles.footer}>
+      <View style={[styles.footer, isOnItsSide && buttonRow.row]}>
         <Button
           kind="primary"
           label="Scan QR"
           icon={ScanLine}
+          style={buttonStyle}
           onPress={() => navigation.navigate('Scanner')}
         />
         <Button
           label="Find on network"
           icon={Radar}
+          style={buttonStyle}
           onPress={() => navigation.navigate('Discovery')}
         />
       </View>

@@ -19,6 +19,7 @@ import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/common/useAction'
+import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import { useScannedCode } from '../hooks/macs/useScannedCode'
 import type { PairingTarget } from '../services/macs/scannedCode'
@@ -27,6 +28,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
   const target = route.params
   const navigation = useNavigation()
   const { code, takeCode, rejectDigits, scanAgain } = useScannedCode(target)
+  const isShortWindow = useIsShortWindow()
   const [isPasting, setIsPasting] = useState(false)
   // Searching makes iOS ask for the local network now. The first dial would fail under its prompt.
   const { isDenied } = useNearbyMacs()
@@ -46,7 +48,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {code ? (
           <>
-            <ScanFrame tone="good" share={0.22} isHidden={isDenied}>
+            <ScanFrame tone="good" share={0.22} isHidden={isDenied || isShortWindow}>
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
             <Dock>

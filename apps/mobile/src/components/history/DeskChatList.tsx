@@ -6,18 +6,28 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import { useAction } from '../../hooks/common/useAction'
 import { useDayNames } from '../../hooks/common/useDayNames'
 import { useMac } from '../../hooks/common/useMac'
+import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
+import { formatTimeOfDay } from '../../services/common/days'
 import { shownData } from '../../services/connection/queries'
+import { UNTITLED_CHAT } from '../../services/history/deskChatService'
 import { QueryView } from '../connection/QueryView'
 import { GroupedList } from '../sessions/GroupedList'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { PullToRefresh } from '../ui/PullToRefresh'
-import { DeskChatRow } from './DeskChatRow'
+import { Row } from '../ui/Row'
 
 interface Props {
   agentId: AgentId
   onPick: (chat: DeskChat) => void
+}
+
+function DeskChatRow({ chat, onPress }: { chat: DeskChat; onPress: () => void }) {
+  const { title = UNTITLED_CHAT, projectPath, updatedAt } = chat
+  const details = [useProjectName(projectPath), updatedAt && formatTimeOfDay(updatedAt)]
+
+  return <Row title={title} subtitle={details.filter(Boolean).join(' · ')} onPress={onPress} />
 }
 
 export function DeskChatList({ agentId, onPick }: Props) {

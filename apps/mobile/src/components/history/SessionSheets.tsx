@@ -1,5 +1,5 @@
-import { countOf } from '@farperch/protocol'
-import { useMutation } from '@tanstack/react-query'
+import { type AgentId, countOf, type Result } from '@farperch/protocol'
+import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import MonitorDown from 'lucide-react-native/icons/monitor-down'
 import Pencil from 'lucide-react-native/icons/pencil'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
@@ -9,12 +9,14 @@ import type { Session } from '../../db/sessionTable'
 import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
 import { useChatImport } from '../../hooks/history/useChatImport'
+import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { isShared, type SharedSession } from '../../services/history/deskChatService'
+import { MacCommand } from '../code/MacCommand'
 import type { SessionTask } from '../sessions/SessionRow'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
 import { EntrySheet } from '../ui/EntrySheet'
-import { HandBackSheet } from './HandBackSheet'
+import { Text } from '../ui/Text'
 import { TransferSheet } from './TransferSheet'
 
 interface Props {
@@ -27,6 +29,33 @@ interface MenuHandlers {
   onTask: Props['onTask']
   onHandBack: (session: SharedSession) => void
   onCatchUp: (session: SharedSession) => void
+}
+
+interface HandBackSheetProps {
+  handBack: UseMutationResult<Result<'agent.release'>, Error, SharedSession>
+  agentId: AgentId
+}
+
+function HandBackSheet({ handBack, agentId }: HandBackSheetProps) {
+  const agentLabel = useAgentLabel(agentId)
+
+  return (
+    <TransferSheet title="Continue in a terminal" label="Handing the chat back" transfer={handBack}>
+      {({ resumeCommand }) => (
+        <>
+          <Text tone="secondary">The bridge has let go of this chat.</Text>
+          {resumeCommand === undefined ? (
+            <Text>Farperch knows no command that resumes it. Look for it in {agentLabel}.</Text>
+          ) : (
+            <MacCommand command={resumeCommand} />
+          )}
+          <Text variant="small" tone="faint">
+            To see here what is said there, use “Catch up with your Mac”.
+          </Text>
+        </>
+      )}
+    </TransferSheet>
+  )
 }
 
 function listActions(

@@ -10,16 +10,20 @@ import {
   countByFolder,
   type EntryRow,
   isOffline,
+  type NoteRow,
   type TreeRow,
 } from '../../services/projects/treeRows'
-import { glassSurface, radius, space } from '../../theme'
+import { glassSurface, radius, row, space, TOUCH_TARGET } from '../../theme'
 import type { GitSummary } from '../../types/changes'
 import { OfflineNotice } from '../connection/OfflineNotice'
+import { ErrorText } from '../ui/ErrorText'
 import { Loading } from '../ui/Loading'
 import { PullToRefresh } from '../ui/PullToRefresh'
+import { Text } from '../ui/Text'
+import { TextButton } from '../ui/TextButton'
 import { EntryMenu } from './EntryMenu'
 import { TreeEntry } from './TreeEntry'
-import { TreeNote } from './TreeNote'
+import { treeIndent } from './treeIndent'
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
 
@@ -28,6 +32,23 @@ interface Props {
   git?: GitSummary
   /** The file that is open beside the tree. */
   openPath?: string
+}
+
+function TreeNote({ depth, error, onRetry }: NoteRow & { onRetry: () => void }) {
+  return (
+    <View style={[styles.note, { paddingLeft: treeIndent(depth) + space.xl }]}>
+      <View style={styles.words}>
+        {error ? (
+          <ErrorText error={error} />
+        ) : (
+          <Text variant="small" tone="faint">
+            Empty folder
+          </Text>
+        )}
+      </View>
+      {error && <TextButton label="Retry" onPress={onRetry} />}
+    </View>
+  )
 }
 
 export function FileTree({ projectPath, git, openPath }: Props) {
@@ -94,6 +115,8 @@ export function FileTree({ projectPath, git, openPath }: Props) {
 }
 
 const styles = StyleSheet.create({
+  note: { ...row, minHeight: TOUCH_TARGET, paddingRight: space.inset },
+  words: { flex: 1, paddingVertical: space.xs },
   frame: {
     flex: 1,
     marginHorizontal: space.lg,

@@ -10,7 +10,7 @@ import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { useOpenSession } from '../../hooks/sessions/useOpenSession'
 import { useSessionPreview } from '../../hooks/sessions/useSessionPreview'
 import { describeSessionState } from '../../services/sessions/describeSessionState'
-import { row, space, textVariants } from '../../theme'
+import { row, space, textVariants, wash } from '../../theme'
 import { IconButton } from '../ui/IconButton'
 import { Status } from '../ui/Status'
 import { SwipeRow } from '../ui/SwipeRow'
@@ -35,6 +35,7 @@ export function SessionRow({ session, when, onTask }: Props) {
   const agentLabel = useAgentLabel(session.agentId)
   const projectName = useProjectName(session.projectPath)
   const preview = useSessionPreview(session)
+  const isCurrent = useStore(useMac().sessions.store, ({ current }) => current.id === session.id)
   const openSession = useOpenSession()
 
   const showMenu = () => onTask({ name: 'menu', session })
@@ -46,9 +47,10 @@ export function SessionRow({ session, when, onTask }: Props) {
   // The list reuses its rows, and the key keeps one session's swipe from passing to another.
   return (
     <SwipeRow key={session.id} action={{ label: 'Delete', icon: Trash, onPress: askToDelete }}>
-      <View style={row}>
+      <View style={[row, isCurrent && styles.current]}>
         <Touchable
           aria-label={`${session.title}, ${place}, ${state?.label ?? when}`}
+          aria-selected={isCurrent}
           accessibilityHint={preview}
           onPress={() => openSession(session.id)}
           onLongPress={showMenu}
@@ -92,6 +94,7 @@ export function SessionRow({ session, when, onTask }: Props) {
 }
 
 const styles = StyleSheet.create({
+  current: { backgroundColor: wash('accent') },
   session: { flex: 1, paddingLeft: space.inset, paddingVertical: space.md - 1 },
   // The row keeps its height while its last message is being read.
   preview: { minHeight: textVariants.small.lineHeight, marginBottom: 2 },

@@ -41,6 +41,7 @@ export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Re
     >
       <ScrollView
         ref={scroller}
+        testID="sheet-content"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { type Pane, PaneContext, usePane } from '../../hooks/common/usePane'
 import { colors } from '../../theme'
 
-const MIN_SPLIT_WIDTH = 700
+const MIN_DETAIL_WIDTH = 400
 const SIDEBAR: Pane = { width: 300, hasSidebar: false }
 
 /**
@@ -13,7 +13,7 @@ const SIDEBAR: Pane = { width: 300, hasSidebar: false }
  */
 export function SplitView({ sidebar, children }: { sidebar: ReactNode; children: ReactNode }) {
   const { width } = usePane()
-  const hasSidebar = width >= MIN_SPLIT_WIDTH
+  const hasSidebar = width - SIDEBAR.width >= MIN_DETAIL_WIDTH * useTextScale()
   const detail = useMemo(
     () => ({ width: hasSidebar ? width - SIDEBAR.width : width, hasSidebar }),
     [width, hasSidebar],

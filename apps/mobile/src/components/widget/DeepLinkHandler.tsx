@@ -1,14 +1,22 @@
-import { useNavigation } from '@react-navigation/native'
-import { useEffect, useEffectEvent } from 'react'
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native'
+import { use, useEffect, useEffectEvent, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useApp } from '../../hooks/common/useApp'
-import { useIsNavigationReady } from '../../hooks/common/useIsNavigationReady'
 import { useShowTab } from '../../hooks/common/useShowTab'
 import type { Destination } from '../../stores/deepLinkStore'
 import { Button } from '../ui/Button'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
+
+/** For what mounts with the navigator, and so runs its effects before that can navigate. */
+function useIsNavigationReady(): boolean {
+  const container = use(NavigationContainerRefContext)
+  const [isReady, setIsReady] = useState(() => container?.isReady() ?? false)
+
+  useEffect(() => container?.addListener('ready', () => setIsReady(true)), [container])
+  return isReady
+}
 
 /** Goes where a link leads, and asks before a stranger's link starts a build. */
 export function DeepLinkHandler() {

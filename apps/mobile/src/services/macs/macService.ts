@@ -1,19 +1,26 @@
-import { countCharacters, FarperchError } from '@farperch/protocol'
+import {
+  countCharacters,
+  createClient,
+  createEventListeners,
+  FarperchError,
+} from '@farperch/protocol'
 
 import type { Mac } from '../../db/macTable'
 import { createOutboxTable } from '../../db/outboxTable'
 import { createSessionTable } from '../../db/sessionTable'
 import type { Database } from '../../device/database'
 import type { Device } from '../../device/device'
+import type { RoutedAddress } from '../../stores/connectionStore'
 import type { OnClose } from '../common/cleanups'
 import type { Toasts } from '../common/toasts'
 import { toOneLine } from '../common/toOneLine'
+import { offlineError } from '../connection/connection'
+import { dialInOrder, type DialRequest } from '../connection/dial'
 import type { MacKeys } from '../connection/keyRing'
 import { planDials } from '../connection/routes'
 import type { ActiveMac } from './activeMac'
 import type { MacDiscovery } from './macDiscovery'
 import type { MacRecords } from './macRecords'
-import { requestUnpair } from './requestUnpair'
 import { parseTypedAddress } from './typedAddress'
 
 const MAX_NAME_LENGTH = 60
@@ -26,6 +33,33 @@ interface Dependencies {
   macDiscovery: MacDiscovery
   toasts: Toasts
   onClose: OnClose
+}
+
+const ANSWER_TIMEOUT_MS = 15_000
+
+/**
+ * Asks a bridge to delete this phone's chats and forget its keys, over a connection of its own.
+ * The chats are named, because a bridge does not know which phone began one from before release 1.1.
+ */
+async function requestUnpair(
+  addresses: RoutedAddress[],
+  request: DialRequest,
+  sessionIds: string[],
+): Promise<void> {
+  const { reached } = await dialInOrder(addresses, request)
+  if (!reached) throw offlineError()
+
+  const client = createClient(reached.channel, createEventListeners())
+  const deadline = setTimeout(client.close, ANSWER_TIMEOUT_MS)
+  try {
+    await Promise.allSettled(
+      sessionIds.map((sessionId) => client.call('agent.forget', { sessionId })),
+    )
+    await client.call('bridge.unpair', {})
+  } finally {
+    clearTimeout(deadline)
+    client.close()
+  }
 }
 
 function parseName(text: string): string {

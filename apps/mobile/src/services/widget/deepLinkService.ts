@@ -1,5 +1,6 @@
 import { FarperchError } from '@farperch/protocol'
 
+import { type ConnectionState, isDialling } from '../../stores/connectionStore'
 import type { DeepLinkStore } from '../../stores/deepLinkStore'
 import type { MacStore } from '../../stores/macStore'
 import type { Project } from '../../stores/projectStore'
@@ -9,7 +10,6 @@ import { describeConnection } from '../connection/describeConnection'
 import type { ActiveMac } from '../macs/activeMac'
 import type { OpenMac } from '../openMac'
 import { readLink, type WidgetUrls } from './deepLinks'
-import { reachMac } from './reachMac'
 
 /** Longer than any dial. Only an app that was suspended meanwhile waits so long. */
 const MAX_WAIT_MS = 120_000
@@ -20,6 +20,30 @@ interface Dependencies {
   deepLinkStore: DeepLinkStore
   toasts: Toasts
   widgetUrls: WidgetUrls
+}
+
+type Link = Pick<OpenMac, 'connection' | 'connectionStore'>
+
+function tryOnce({ connection, connectionStore }: Link): Promise<ConnectionState> {
+  return new Promise((resolve) => {
+    const stopWatching = connectionStore.subscribe((state) => {
+      if (isDialling(state)) return
+
+      stopWatching()
+      resolve(state)
+    })
+    // A dial that is under way starts over, because its time may have run out in the background.
+    connection.tryNow()
+  })
+}
+
+/** Gives the outcome of a fresh try, even while auto-reconnect is off. */
+async function reachMac(link: Link): Promise<ConnectionState> {
+  const seemedConnected = link.connection.isConnected()
+  const state = await tryOnce(link)
+
+  // A socket often dies while the app is suspended, and the first try only finds that out.
+  return seemedConnected && state.status === 'offline' ? tryOnce(link) : state
 }
 
 /** The project of the build that the widget shows or, with none, the one last used. */
