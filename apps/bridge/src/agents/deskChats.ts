@@ -11,7 +11,7 @@ import { findChatFolder } from './chatFolder'
 import { listDeskChats } from './listDeskChats'
 import type { LiveSession, SessionDependencies } from './liveSession'
 import type { LiveSessions } from './liveSessions'
-import { replayChat, type ReplayedTurn } from './replay'
+import { replayChat, type ReplayedTurn, splitIntoTurns } from './replay'
 import { findRest, outlineTurn } from './replayedTurns'
 
 const PLAIN_WORD = /^[\w./-]+$/

@@ -13,8 +13,11 @@ import {
 import { fillForm } from './forms'
 import { quotaSchema, translateQuota } from './usage'
 
-export interface AgentListener {
-  onUpdate: (update: SessionUpdate) => void
+interface UpdateListener {
+onUpdate: (update: SessionUpdate) => void
+}
+
+interface ChatListener extends UpdateListener {
   /** For what the agent reports outside the chat's own updates. */
   onChunk: (chunk: ChunkBody) => void
   /** A permission request is partial, so this fills it out from the tool call of the same id. */
@@ -23,14 +26,19 @@ export interface AgentListener {
   ask: Ask
 }
 
-/** What an agent may send to us. With no listener, its requests are refused as unknown. */
+export type AgentListener = UpdateListener | ChatListener
+
+/** What an agent may send to us. Unless a chat listens, its requests are refused as unknown. */
 export function createClientApp(listener?: AgentListener) {
   const app = client({ name: 'farperch' })
   if (!listener) return app
 
-  const { onUpdate, onChunk, describeApproval, onAllowed, ask } = listener
+  app.onNotification('session/update', ({ params }) => listener.onUpdate(params.update))
+if (!('ask' in listener)) return app
+
+const { onChunk, describeApproval, onAllowed, ask } = listener
   return app
-    .onNotification('session/update', ({ params }) => onUpdate(params.update))
+    
     .onNotification('quota/status_update', v.parser(quotaSchema), ({ params }) =>
       onChunk(translateQuota(params)),
     )

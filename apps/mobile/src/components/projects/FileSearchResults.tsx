@@ -22,33 +22,6 @@ interface GapProps {
   trailingItem: SearchRow
 }
 
-interface Props {
-  projectPath: string
-  row: SearchRow
-  onShowAllNames: () => void
-}
-
-function SearchRowView({ projectPath, row, onShowAllNames }: Props) {
-  if (row.kind === 'label') return <SectionLabel>{row.text}</SectionLabel>
-  if (row.kind === 'note') return <Footnote>{row.text}</Footnote>
-
-  return (
-    <GroupCell isFirst={row.isFirst} isLast={row.isLast}>
-      {row.kind === 'name' && <FoundFile projectPath={projectPath} {...row.match} />}
-      {row.kind === 'moreNames' && (
-        <Row
-          title={`Show ${row.count} more`}
-          tone="accent"
-          trailing={null}
-          onPress={onShowAllNames}
-        />
-      )}
-      {row.kind === 'file' && <FoundFile projectPath={projectPath} {...row} />}
-      {row.kind === 'text' && <FoundText projectPath={projectPath} {...row} />}
-    </GroupCell>
-  )
-}
-
 function GapBetweenFiles({ leadingItem, trailingItem }: GapProps) {
   return leadingItem.kind === 'text' && trailingItem.kind === 'file' && <View style={styles.gap} />
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { type Pane, PaneContext, usePane } from '../../hooks/common/usePane'
+import { useTextScale } from '../../hooks/common/useTextScale'
 import { colors } from '../../theme'
 
 const MIN_DETAIL_WIDTH = 400
