@@ -21,7 +21,6 @@ import { useOpenApp } from '../hooks/mirror/useOpenApp'
 import { useProjectName } from '../hooks/projects/useProjectName'
 import { withoutDetail } from '../services/builds/logLines'
 import { writeSharedLog } from '../services/builds/logTexts'
-import { isXcodeRun } from '../services/builds/runStates'
 import type { BuildRun } from '../types/builds'
 
 type Props = StaticScreenProps<{ runId: string }>
@@ -51,14 +50,12 @@ function RunLog({ run }: { run: BuildRun }) {
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle}>
-        {isXcodeRun(run) && (
-          <IconSwitch
-            label="Full log"
-            icon={SquareTerminal}
-            isOn={isFull}
-            onPress={() => setIsFull(!isFull)}
-          />
-        )}
+        <IconSwitch
+          label="Full log"
+          icon={SquareTerminal}
+          isOn={isFull}
+          onPress={() => setIsFull(!isFull)}
+        />
         <IconButton label="Share the log" icon={Share} onPress={share.run} />
       </ScreenHeader>
       <QueryView query={log} subject="the log">

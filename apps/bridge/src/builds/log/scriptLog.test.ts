@@ -59,7 +59,16 @@ test('a script that never stops printing errors has only its first thousand coun
   expect(readLog(texts).errors()).toHaveLength(MAX_SCRIPT_DIAGNOSTICS)
 })
 
-test('every line is shown as it was printed', () => {
+test('the short log has only the project’s frames of a stack trace, without their folders', () => {
+  const { lines } = readLog([
+    '    at sort (file:///My%20App/src/a.ts:3:15)',
+    '    at Test.run (node:internal/test_runner/test:796:25)',
+  ])
+
+  expect(lines).toMatchObject([{ summary: '    at sort (a.ts:3:15)' }, { isDetail: true }])
+})
+
+test('every other line is shown as it was printed', () => {
   const unit = fc.constantFrom('/', ':', '1', ' ', '%', 'file://', 'error: ', '.ts', '(', 'é')
 
   fc.assert(

@@ -33,6 +33,9 @@ const ESLINT_WARNING = /^ +\d+:\d+ +warning {2}/
 const ESLINT_POSITION = /^ +(\d{1,9}):\d+ +(?:error|warning) {2}/
 const FILE_HEADING = /^(?:FAIL +(.+?)(?: \([\d.]+ m?s\))?|(\/[^:]+\.\w+))$/
 
+const LIBRARY_FRAME = /^\s+at .*(?:\bnode:|node_modules\/).*[\d)]$/
+const FOLDER_OF_FRAME = /(?<=^\s+at (?:[^(]*\()?)(?:file:\/\/)?\/.*\//
+
 /** Jest's and Vitest's totals, or one of the lines that Node's runner has for them. */
 const TEST_TOTALS = /^ *Tests:? +\d+ (?:passed|failed|skipped|todo)|^[#ℹ] (?:pass|fail) \d+$/
 const PASSED_COUNT = /\d{1,9}(?= passed)|(?<=pass )\d{1,9}/
@@ -67,7 +70,7 @@ function findLevel(text: string): LogLine['level'] {
   return parseDiagnostic(text)?.level ?? 'info'
 }
 
-/** Reads any command's lines. It hides none, links each `file:line`, and marks well-known errors. */
+/** Reads any command's lines. It links each `file:line`, and marks well-known errors. */
 export function createScriptLogReader(log: RunLog, findFile: FindFile) {
   const readSwiftTestLine = createSwiftTestReader(log.addTests, findFile)
   const seenKeys = new Set<string>()
@@ -91,6 +94,8 @@ export function createScriptLogReader(log: RunLog, findFile: FindFile) {
   }
 
   return (text: string): void => {
+    if (LIBRARY_FRAME.test(text)) return log.addLine({ text, level: 'info', isDetail: true })
+
     const heading = FILE_HEADING.exec(text)
     fileAbove = heading?.[1] ?? heading?.[2] ?? fileAbove
 
@@ -100,6 +105,9 @@ export function createScriptLogReader(log: RunLog, findFile: FindFile) {
     }
 
     const level = readSwiftTestLine(text)?.level ?? findLevel(text)
-    log.addLine({ text, level: countOnce(text, level), location: locate(text) })
+    const location = locate(text)
+    const summary =
+      location && FOLDER_OF_FRAME.test(text) ? text.replace(FOLDER_OF_FRAME, '') : undefined
+    log.addLine({ text, level: countOnce(text, level), location, summary })
   }
 }

@@ -23,6 +23,8 @@ import { useFollowEnd } from '../common/useFollowEnd'
 
 /** An error lands this far down the list, with its step above and its source below. */
 const READING_POSITION = 0.3
+/** Rows that have just come are still being measured, which moves the line that was scrolled to. */
+const SETTLE_MS = 1000
 
 /** Steps through a log's errors or its warnings, and round to the first again. */
 export interface IssueStepper {
@@ -57,6 +59,7 @@ export function useLogScroll(
   const [fetched, setFetched] = useState<{ lines: LogLine[]; seqToShow?: number }>({ lines: [] })
   const held = useHeldLines(lines, !isFollowing)
   const rowsInView = useRef<LogItem[]>(undefined)
+  const settling = useRef<{ seq: number; until: number }>(undefined)
 
   const rows = useMemo(() => {
     const merged = mergeLines(held, fetched.lines)
@@ -76,6 +79,26 @@ export function useLogScroll(
     void list.current.scrollToIndex({ index, viewPosition: READING_POSITION })
   }
 
+  function showLine(seq: number): void {
+    settling.current = { seq, until: Date.now() + SETTLE_MS }
+    scrollToLine(seq)
+  }
+
+  function onContentSizeChange(width: number, height: number): void {
+    listProps.onContentSizeChange(width, height)
+    if (settling.current && Date.now() < settling.current.until) scrollToLine(settling.current.seq)
+  }
+
+  function onScrollBeginDrag(): void {
+    settling.current = undefined
+    listProps.onScrollBeginDrag()
+  }
+
+  function showEnd(): void {
+    settling.current = undefined
+    jumpToEnd()
+  }
+
   function createStepper(level: LogLine['level']): IssueStepper {
     const issues = rows.filter((row) => row.level === level)
     const position = issues.findIndex(({ seq }) => seq === markedSeq) + 1
@@ -85,7 +108,7 @@ export function useLogScroll(
       if (!next) return
 
       setMarkedSeq(next.seq)
-      scrollToLine(next.seq)
+      showLine(next.seq)
       AccessibilityInfo.announceForAccessibility(wordingOf(next))
     }
 
@@ -111,7 +134,7 @@ export function useLogScroll(
   useEffect(() => keepPlace(), [isFull])
 
   // Fetched lines push the reader's place down the list, so the list goes after it.
-  const showFetched = useEffectEvent((seq: number) => scrollToLine(seq))
+  const showFetched = useEffectEvent((seq: number) => showLine(seq))
   useEffect(() => {
     if (fetched.seqToShow !== undefined) showFetched(fetched.seqToShow)
   }, [fetched])
@@ -124,10 +147,10 @@ export function useLogScroll(
     rows,
     markedSeq,
     isFollowing,
-    jumpToEnd,
+    jumpToEnd: showEnd,
     addFetchedLines,
     errors: createStepper('error'),
     warnings: createStepper('warning'),
-    listProps: { ...listProps, onScroll },
+    listProps: { ...listProps, onScroll, onContentSizeChange, onScrollBeginDrag },
   }
 }

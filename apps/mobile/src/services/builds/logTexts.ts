@@ -58,9 +58,8 @@ function findContext(lines: LogLine[]): LogLine[] {
   ]
 }
 
-function quoteErrors(run: BuildRun, request: XcodeRequest, allLines: LogLine[]): LogQuote {
+function quoteErrors(run: BuildRun, request: XcodeRequest, lines: LogLine[]): LogQuote {
   const { projectPath, scheme, simulatorName } = request
-  const lines = withoutDetail(allLines)
   const errors = listErrors(lines)
   const context = findContext(lines).map(wordingOf)
   const texts = describeErrors(errors, projectPath)
@@ -117,7 +116,8 @@ function quoteOutput(run: BuildRun, { command }: ScriptRequest, lines: LogLine[]
 }
 
 /** What Fix with agent, or a script's Send to agent, adds to the draft. */
-export function quoteLog(run: BuildRun, lines: LogLine[]): LogQuote {
+export function quoteLog(run: BuildRun, allLines: LogLine[]): LogQuote {
+  const lines = withoutDetail(allLines)
   const { request } = run
   return request.action === 'script'
     ? quoteOutput(run, request, lines)
