@@ -118,9 +118,11 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     ])
   }
 
+  /** A first prompt that went back to the draft loses the title to the one sent in its place. */
   async function titleFromPrompt(id: string, title: string): Promise<void> {
     await query(sql`UPDATE sessions SET title = ${title}, titleSource = 'prompt'
-      WHERE id = ${id} AND titleSource = 'none'`)
+      WHERE id = ${id} AND (titleSource = 'none' OR (titleSource = 'prompt'
+        AND (SELECT count(*) FROM messages WHERE sessionId = ${id} AND role = 'user') = 1))`)
   }
 
   async function titleFromAgent(id: string, title: string): Promise<void> {

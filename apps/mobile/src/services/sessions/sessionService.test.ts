@@ -220,3 +220,13 @@ test('sending in one session reads no other session again', async () => {
 
   expect(paired.mac.sessions.store.getState().sessions[1]).toBe(older)
 })
+
+test('a prompt sent in place of an unsent first one gives the title', async () => {
+  const paired = await startPairedApp()
+  await exchange(paired, 'Withdrawn')
+  paired.phone.sqlite.run('DELETE FROM messages')
+
+  const session = await exchange(paired, 'Sort the tides')
+
+  expect(session.title).toBe('Sort the tides')
+})
