@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
+import { usePane } from '../../hooks/common/usePane'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { maxTextScales, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
-import { HeaderBar, NARROW_PHONE_WIDTH } from '../ui/HeaderBar'
+import { HeaderBar, NARROW_HEADER_WIDTH } from '../ui/HeaderBar'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
@@ -31,7 +32,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
   const navigation = useNavigation()
   const { macName, summary, tone } = useConnection()
   const isShortWindow = useIsShortWindow()
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH
+  const isNarrow = usePane().width < NARROW_HEADER_WIDTH
   const chevron = (
     <View>
       <Icon glyph={ChevronDown} size={16} tone="faint" />

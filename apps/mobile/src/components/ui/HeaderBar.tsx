@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
+import { usePane } from '../../hooks/common/usePane'
 import { row, space } from '../../theme'
 
-export const NARROW_PHONE_WIDTH = 360
+export const NARROW_HEADER_WIDTH = 360
 
 export function HeaderBar({ children }: { children: ReactNode }) {
   const isShortWindow = useIsShortWindow()
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE_WIDTH
+  const isNarrow = usePane().width < NARROW_HEADER_WIDTH
 
   return (
     <View style={[styles.bar, isNarrow && styles.narrowBar, isShortWindow && styles.shortBar]}>

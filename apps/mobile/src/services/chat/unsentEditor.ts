@@ -29,7 +29,7 @@ export function createUnsentEditor({
     liveTurns.discard(turnId)
     await turnTable.remove(turnId)
 
-    await sessions.reload()
+    await sessions.refresh(turn.sessionId)
     await transcript.load()
     await Promise.all(turn.prompt.images.map(composer.imageFiles.remove))
   }
