@@ -37,7 +37,9 @@ export function createScriptedDesktop() {
     capture({ form, area: { width, height } }) {
       const isDue = hasChanged || form === 'whole'
       hasChanged = false
-      const frame = form === 'patches' ? { patches: [{ ...PATCH, jpeg }] } : { jpeg, width, height }
+      const frame = form.startsWith('whole')
+        ? { jpeg, width, height }
+        : { patches: [{ ...PATCH, jpeg }] }
       return Promise.resolve(isDue ? frame : undefined)
     },
     snapshot: ({ area: { width, height } }) => Promise.resolve({ jpeg: btoa(jpeg), width, height }),

@@ -11,7 +11,7 @@ const AFTER_CHANGE = { lastsMs: 2000, recentMs: 33, allMs: 250 }
 const ECHO_MS = 20
 
 /** A still screen spends about this share of the time in capture, however slow a capture is. */
-const STILL_CAPTURE_SHARE = 0.07
+const STILL_CAPTURE_SHARE = 0.05
 const MAX_STILL_WAIT_MS = 1000
 
 /** Decides when to capture next, and how much. Capturing is most of what the mirror costs the Mac. */

@@ -47,8 +47,11 @@ export interface CaptureArea {
 
 export interface EncodeRequest {
   quality: ScreenQuality
-  /** `patches` gives a whole frame too, where that is the better way to send the change. */
-  form: 'patches' | 'wholeIfChanged' | 'whole'
+  /**
+   * `patches` gives a whole frame too, where that is the better way to send the change.
+   * `smallPatchesFirst` also keeps large changes for the next frame, if there are small ones.
+   */
+  form: 'patches' | 'smallPatchesFirst' | 'wholeIfChanged' | 'whole'
 }
 
 export interface CaptureRequest extends CaptureArea, EncodeRequest {

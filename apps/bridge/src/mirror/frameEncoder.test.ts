@@ -77,6 +77,16 @@ test.each([
   expect(await encode(pixels, request)).toMatchObject({ width: pixels.width })
 })
 
+test('a large change that a small one overtook comes next, though nothing more has changed', async () => {
+  const { encode } = await startWith(fill(400, 200))
+  const screen = mark(mark(fill(400, 200), 0, 0), 192, 32, 160)
+
+  const first = await encode(screen, { ...PATCHES, form: 'smallPatchesFirst' })
+  const second = await encode(screen, PATCHES)
+
+  expect([first, second]).toMatchObject([{ patches: [{ x: 0 }] }, { patches: [{ x: 192 }] }])
+})
+
 test('a capture of just the recent area finds a change in its right place', async () => {
   const { encode, encodePart, findRecentArea } = await startWith(fill(800, 400))
   await encode(mark(fill(800, 400), 400, 208), PATCHES)

@@ -12,7 +12,7 @@ import {
 import sharp from 'sharp'
 
 import type { EncodedFrame, EncodeRequest, Point } from './desktop'
-import { planPatches } from './patchPlanner'
+import { fitOnStack, planPatches, toFrameBlocks } from './patchPlanner'
 import { boundsOf, CELL_PX, copyToRgb, overwrite, type Pixels, toRgb } from './pixels'
 
 interface Settings {
@@ -31,6 +31,8 @@ const SNAPSHOT_SETTINGS: Settings = { maxSide: 2048, jpegQuality: 90 }
 
 /** Past this share of the frame, a whole one costs little more and empties the phone's stack. */
 const MAX_PATCHED_SHARE = 0.6
+/** A few lines of text. */
+const MAX_SMALL_SHARE = 0.04
 const RECENT_MS = 1000
 const RECENT_MARGIN_PX = 12 * CELL_PX
 
@@ -41,6 +43,7 @@ function createPicture(captured: Pixels, settings: Settings) {
   const toFrameLength = (length: number) => Math.max(Math.round(length * scale), 1)
   const frame = { width: toFrameLength(rgb.width), height: toFrameLength(rgb.height) }
   let stack: Rect[] = []
+  let unsent: Rect[] = []
 
   async function encodeRect({ x, y, width, height }: Rect): Promise<ScreenPatch> {
     // Extracting before the resize would leave seams at an uneven scale.
@@ -57,15 +60,22 @@ function createPicture(captured: Pixels, settings: Settings) {
 
   async function encodeWhole(): Promise<ScreenImage> {
     stack = []
+    unsent = []
     const { jpeg } = await encodeRect(boundsOf(frame))
     return { jpeg, ...frame }
   }
 
-  async function encodePatches(changes: Rect[]): Promise<EncodedFrame> {
-    const rects = planPatches({ changes, captured, frame, stack })
+  async function encodeUnsent(form: EncodeRequest['form']): Promise<EncodedFrame | undefined> {
+    if (unsent.length === 0) return undefined
+    if (form === 'wholeIfChanged') return encodeWhole()
+
+    const small = unsent.filter((rect) => areaOf(rect) <= MAX_SMALL_SHARE * areaOf(frame))
+    const chosen = form === 'smallPatchesFirst' && small.length > 0 ? small : unsent
+    const rects = fitOnStack(chosen, stack)
     const patchedArea = rects.reduce((sum, rect) => sum + areaOf(rect), 0)
     if (patchedArea > MAX_PATCHED_SHARE * areaOf(frame)) return encodeWhole()
 
+    unsent = unsent.filter((rect) => !chosen.includes(rect))
     stack = stackPatches(stack, rects)
     return { patches: await Promise.all(rects.map(encodeRect)) }
   }
@@ -73,6 +83,10 @@ function createPicture(captured: Pixels, settings: Settings) {
   function update(part: Pixels, at: Point): Rect[] {
     const changes = overwrite(captured, part, at)
     copyToRgb(captured, rgb, changes)
+    unsent = planPatches([
+      ...unsent,
+      ...changes.map((rect) => toFrameBlocks(rect, captured, frame)),
+    ])
     return changes
   }
 
@@ -82,7 +96,7 @@ function createPicture(captured: Pixels, settings: Settings) {
     height === captured.height &&
     order === captured.order
 
-  return { bounds: boundsOf(captured), canBecome, update, encodeWhole, encodePatches }
+  return { bounds: boundsOf(captured), canBecome, update, encodeWhole, encodeUnsent }
 }
 
 export const encodeSnapshot = (pixels: Pixels) =>
@@ -108,10 +122,9 @@ export function createFrameEncoder() {
 
   async function encodePart(part: Pixels, at: Point, form: EncodeRequest['form']) {
     const changes = picture?.update(part, at) ?? []
-    if (!picture || changes.length === 0) return undefined
+    if (changes.length > 0) noteChange(changes.reduce(uniteRects))
 
-    noteChange(changes.reduce(uniteRects))
-    return form === 'patches' ? picture.encodePatches(changes) : picture.encodeWhole()
+    return picture?.encodeUnsent(form)
   }
 
   function encode(

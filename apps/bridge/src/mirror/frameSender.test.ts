@@ -60,11 +60,25 @@ test('a still screen that is slow to capture is captured less often', async () =
 test('input is followed at once by a capture of the recent area, and soon by one of all', async () => {
   const { sender, scopes } = await waitOnStillScreen()
 
-  sender.noteInput()
+  sender.noteInput([{ kind: 'click' }])
   await jest.advanceTimersByTimeAsync(30)
 
   expect(scopes()[0]).toBe('recent')
   expect(scopes()).toContain('all')
+})
+
+test('steady typing lets large changes through in every second frame', async () => {
+  const { sender, capture, sent } = await waitOnStillScreen()
+  capture.mockResolvedValue({ patches: [] })
+
+  for (const text of 'abc') {
+    sender.noteInput([{ kind: 'text', text }])
+    sender.sendNext(sent('screen.frame').at(-1).id)
+    await jest.advanceTimersByTimeAsync(100)
+  }
+
+  const forms = capture.mock.calls.map(([{ form }]) => form)
+  expect(forms).toEqual(['smallPatchesFirst', 'patches', 'smallPatchesFirst'])
 })
 
 test('a zoom answers the waiting ask with a whole frame of its region', async () => {

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util'
 
 import {
+  type MacInput,
   type Rect,
   type ScreenPoint,
   type ScreenQuality,
@@ -43,6 +44,8 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
   let newestId = 0
   let isWholeFrameOwed = true
   let takesPatches = false
+  let isEchoAwaited = false
+  let sentForm: CaptureRequest['form'] | undefined
   let listed: { layout: Layout; at: number } | undefined
   let sentCursor: ScreenPoint | undefined
   let sending: Promise<void> | undefined
@@ -77,8 +80,10 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
   function chooseForm(place: PlacedView, shown?: PlacedView): CaptureRequest['form'] {
     const isSameShape = shown && isDeepStrictEqual(describe(shown), describe(place))
     if (isWholeFrameOwed || !isSameShape) return 'whole'
+    if (!takesPatches) return 'wholeIfChanged'
 
-    return takesPatches ? 'patches' : 'wholeIfChanged'
+    // A key's echo overtakes whatever else is moving, but never twice in a row.
+    return isEchoAwaited && sentForm !== 'smallPatchesFirst' ? 'smallPatchesFirst' : 'patches'
   }
 
   /** True after a capture if the view changed during it, or the phone lost the frame under it. */
@@ -113,6 +118,8 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     scenes.delete(newestId - REMEMBERED_FRAMES)
     if (!frame) return false
 
+    sentForm = form
+    if (form === 'smallPatchesFirst') isEchoAwaited = false
     const content = 'patches' in frame ? frame : { ...frame, ...describe(place) }
     await peer.emit('screen.frame', { id: newestId, ...content })
     return true
@@ -164,7 +171,8 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     listed = sentCursor = undefined
   }
 
-  function noteInput(): void {
+  function noteInput(events: MacInput[]): void {
+    isEchoAwaited = events.some(({ kind }) => kind === 'text' || kind === 'key')
     pace.noteInput()
     wake?.()
   }

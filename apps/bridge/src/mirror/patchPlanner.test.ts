@@ -1,11 +1,12 @@
 import { containsRect, MAX_STACKED_PATCHES, stackPatches } from '@farperch/protocol'
 
 import { fc } from '../../../../test/support/properties'
-import { planPatches } from './patchPlanner'
+import { fitOnStack, planPatches, toFrameBlocks } from './patchPlanner'
 
 const SIZE = { width: 1280, height: 800 }
 const dot = (x, y) => ({ x, y, width: 8, height: 8 })
-const plan = (changes, stack = []) => planPatches({ changes, captured: SIZE, frame: SIZE, stack })
+const plan = (changes, stack = []) =>
+  fitOnStack(planPatches(changes.map((change) => toFrameBlocks(change, SIZE, SIZE))), stack)
 
 test('changes far apart get a patch each', () => {
   expect(plan([dot(0, 0), dot(1000, 700)])).toHaveLength(2)

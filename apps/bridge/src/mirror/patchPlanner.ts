@@ -1,6 +1,7 @@
 import {
   areaOf,
   bottomOf,
+  containsRect,
   intersectRects,
   MAX_STACKED_PATCHES,
   padRect,
@@ -19,7 +20,8 @@ const MAX_PATCHES_A_FRAME = 4
 
 type Size = Pick<Rect, 'width' | 'height'>
 
-function toFrameBlocks(change: Rect, captured: Size, frame: Size): Rect {
+/** The blocks of the frame that a change to the captured pixels can reach. */
+export function toFrameBlocks(change: Rect, captured: Size, frame: Size): Rect {
   const across = frame.width / captured.width
   const down = frame.height / captured.height
   const reach = across === 1 ? 0 : RESIZE_REACH_PX
@@ -36,6 +38,8 @@ function toFrameBlocks(change: Rect, captured: Size, frame: Size): Rect {
 
 /** Patches that touch become one. Scaled on the phone, their shared edge could show the old picture. */
 function addPatch(patches: Rect[], added: Rect): Rect[] {
+  if (patches.some((patch) => containsRect(patch, added))) return patches
+
   const outline = padRect(added, 1)
   const touched = patches.find((patch) => areaOf(intersectRects(patch, outline)) > 0)
   if (!touched) return [...patches, added]
@@ -61,22 +65,14 @@ function mergeCheapestPair(patches: Rect[], candidates: Rect[]): Rect[] {
 const keepFew = (patches: Rect[]) =>
   patches.length > MAX_PATCHES_A_FRAME ? mergeCheapestPair(patches, patches) : patches
 
-interface Plan {
-  /** In the captured picture's pixels. */
-  changes: Rect[]
-  captured: Size
-  frame: Size
-  /** The patches that the phone is showing. */
-  stack: Rect[]
+/** A few rectangles that cover all the blocks. */
+export function planPatches(blocks: Rect[]): Rect[] {
+  return blocks.reduce<Rect[]>((patches, block) => keepFew(addPatch(patches, block)), [])
 }
 
-/** The few rectangles of the frame to send, which cover the changes and keep the stack small. */
-export function planPatches({ changes, captured, frame, stack }: Plan): Rect[] {
-  let patches: Rect[] = []
-
-  for (const change of changes) {
-    patches = keepFew(addPatch(patches, toFrameBlocks(change, captured, frame)))
-  }
+/** Grows the patches until they hide enough of the phone's stack to keep it within its limit. */
+export function fitOnStack(planned: Rect[], stack: Rect[]): Rect[] {
+  let patches = planned
   while (stackPatches(stack, patches).length > MAX_STACKED_PATCHES) {
     patches = keepFew(mergeCheapestPair(patches, stackPatches(stack, patches)))
   }

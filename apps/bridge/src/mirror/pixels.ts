@@ -74,11 +74,8 @@ export function toRgb(source: Pixels, leastSide: number): RgbPixels {
 }
 
 function markChangedCells(before: Int32Array, after: Int32Array, cells: Uint8Array): void {
-  for (let cell = 0; cell < cells.length; cell += 1) {
-    const end = Math.min((cell + 1) * CELL_PX, after.length)
-    for (let column = cell * CELL_PX; column < end && !cells[cell]; column += 1) {
-      if (before[column] !== after[column]) cells[cell] = 1
-    }
+  for (let column = 0; column < after.length; column += 1) {
+    if (before[column] !== after[column]) cells[Math.floor(column / CELL_PX)] = 1
   }
 }
 

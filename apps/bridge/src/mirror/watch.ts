@@ -104,7 +104,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
       await release()
       throw error
     } finally {
-      frames.noteInput()
+      frames.noteInput(events)
     }
   }
 

@@ -2,7 +2,6 @@ import { MAIN_DISPLAY, type ScreenSource } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { MacHeader } from '../components/macs/MacHeader'
 import { ButtonTray } from '../components/mirror/ButtonTray'
@@ -14,7 +13,7 @@ import { SourcePicker } from '../components/mirror/SourcePicker'
 import { ZoomButton } from '../components/mirror/ZoomButton'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
-import { row, space } from '../theme'
+import { row } from '../theme'
 
 export function MirrorScreen() {
   const navigation = useNavigation()
@@ -33,7 +32,7 @@ export function MirrorScreen() {
     </>
   )
   const tray = (
-    <ButtonTray style={styles.tray}>
+    <ButtonTray style={row}>
       <DesktopButtons />
       <ZoomButton />
       <IconButton
@@ -52,7 +51,3 @@ export function MirrorScreen() {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  tray: { ...row, alignSelf: 'center', marginTop: space.sm },
-})

@@ -10,23 +10,16 @@ import type { Pixels } from '../pixels'
 import { answerRequests } from './answerRequests'
 import { findMonitor, readLayout } from './readLayout'
 
-/** V8 does not see the libraries' native images, and would let gigabytes of them pile up. */
-const COLLECT_AFTER_PIXELS = 4_000_000
-
 /** With a `path`, the area has been captured already, into that file. */
 type Captured<Request> = Request & { path?: string }
 
 const encoder = createFrameEncoder()
 const takeDisplayImage = createCaptureAhead(captureDisplay)
 let isScreenMoving = false
-let uncollectedPixels = 0
 
-function collectIfDue(): void {
-  if (uncollectedPixels < COLLECT_AFTER_PIXELS) return
-
-  uncollectedPixels = 0
-  // After the answer has gone, so that no frame waits for it.
-  setImmediate(() => globalThis.gc?.())
+/** Left to itself, V8 lets gigabytes of dead captures pile up. This runs while sharp encodes. */
+function collectGarbageSoon(type: 'minor' | 'major'): void {
+  setImmediate(() => (type === 'minor' ? globalThis.gc?.(true) : globalThis.gc?.()))
 }
 
 /** robotjs captures just a region, but on a Retina display it drops three pixels in four. */
@@ -34,7 +27,7 @@ const canCaptureRegion = (display: Display) => display.pixelsPerPoint === 1
 
 async function captureRegion({ x, y, width, height }: Rect): Promise<Pixels> {
   const { default: robot } = await import('robotjs')
-  uncollectedPixels += width * height
+  collectGarbageSoon('minor')
   return { bytes: robot.screen.capture(x, y, width, height).image, width, height, order: 'bgra' }
 }
 
@@ -48,7 +41,8 @@ async function captureDisplay(displayId: number) {
 
 async function captureAndCrop({ display: { id, bounds }, area }: CaptureArea): Promise<Pixels> {
   const whole = await takeDisplayImage(id, { expectsMore: isScreenMoving })
-  uncollectedPixels += whole.width * whole.height
+  // Only a full collection frees this library's native images.
+  collectGarbageSoon('major')
 
   const toPixels = (points: number) => Math.round((points * whole.width) / bounds.width)
   const isWholeDisplay = area.width === bounds.width && area.height === bounds.height
@@ -65,7 +59,7 @@ async function captureAndCrop({ display: { id, bounds }, area }: CaptureArea): P
 
 async function readScreenshot(path: string): Promise<Pixels> {
   const { data, info } = await sharp(path).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
-  uncollectedPixels += info.width * info.height
+  collectGarbageSoon('minor')
   return { bytes: data, width: info.width, height: info.height, order: 'rgba' }
 }
 
@@ -89,13 +83,12 @@ async function captureChanges(request: Captured<CaptureRequest>) {
 }
 
 async function captureFrame(request: Captured<CaptureRequest>) {
-  const frame = await captureChanges(request).finally(collectIfDue)
+  const frame = await captureChanges(request)
   isScreenMoving = frame !== undefined
   return frame
 }
 
-const snapshot = (request: Captured<CaptureArea>) =>
-  capturePixels(request).then(encodeSnapshot).finally(collectIfDue)
+const snapshot = (request: Captured<CaptureArea>) => capturePixels(request).then(encodeSnapshot)
 
 const methods = { captureFrame, snapshot, readLayout }
 export type CaptureMethods = typeof methods

@@ -23,6 +23,8 @@ import { UnconfirmedText } from './UnconfirmedText'
 
 /** Narrower than this, a toolbar of four buttons has no room for the last one's icon. */
 const ROOMY_TOOLBAR_WIDTH = 360
+/** From this width the tray joins the toolbar, as a phone on its side has no height to spare. */
+const WIDE_TOOLBAR_WIDTH = 620
 
 interface Props {
   source: ScreenSource
@@ -33,7 +35,7 @@ interface Props {
   tray?: ReactNode
 }
 
-/** A display or a window on an upright screen, with its controls below. */
+/** A display or a window, with its controls below. */
 export function MirrorView({ source, projectPath, header, tray }: Props) {
   const navigation = useNavigation()
   const { mirror } = useMac()
@@ -45,6 +47,7 @@ export function MirrorView({ source, projectPath, header, tray }: Props) {
   const isDisplay = source.kind === 'display'
   const offersFullScreen = useStore(mirror.viewport.store, isWide) || isDisplay
   const isCrowded = offersFullScreen && toolbarWidth < ROOMY_TOOLBAR_WIDTH
+  const showsTray = tray !== undefined && !typing.isOpen && feed.status !== 'denied'
   // With no input there would be no way to reach what a filled stage leaves out.
   const fills = typing.isOpen || (isDisplay && feed.status !== 'denied')
 
@@ -57,7 +60,7 @@ export function MirrorView({ source, projectPath, header, tray }: Props) {
           <Stage fit={fills ? 'fill' : 'whole'} />
           {feed.status === 'denied' && <PermissionCard missing={feed.missingPermissions} />}
         </View>
-        {!typing.isOpen && feed.status !== 'denied' && tray}
+        {showsTray && toolbarWidth < WIDE_TOOLBAR_WIDTH && <View style={styles.tray}>{tray}</View>}
         {typing.isOpen ? (
           <KeyboardBar onClose={typing.close} />
         ) : (
@@ -65,6 +68,7 @@ export function MirrorView({ source, projectPath, header, tray }: Props) {
             onLayout={({ nativeEvent }) => setToolbarWidth(nativeEvent.layout.width)}
             style={styles.toolbar}
           >
+            {showsTray && toolbarWidth >= WIDE_TOOLBAR_WIDTH && tray}
             <ModeButton />
             <IconButton
               label="Keyboard"
@@ -97,6 +101,7 @@ export function MirrorView({ source, projectPath, header, tray }: Props) {
 
 const styles = StyleSheet.create({
   room: { flex: 1, marginTop: space.xs },
+  tray: { alignSelf: 'center', marginTop: space.sm },
   toolbar: {
     ...row,
     ...readableColumn,

@@ -182,10 +182,7 @@ test('a sticky modifier applies to one click', () => {
   touch(tapScript(1))
   touch(tapScript(1))
 
-  expect(sent.filter(({ kind }) => kind !== 'move')).toMatchObject([
-    { modifiers: ['command'] },
-    { modifiers: [] },
-  ])
+  expect(sent.map(({ modifiers }) => modifiers).filter(Boolean)).toEqual([['command'], []])
 })
 
 describe('in touch mode', () => {

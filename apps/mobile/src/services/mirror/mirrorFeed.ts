@@ -1,5 +1,6 @@
 import {
   hasCode,
+  type Rect,
   type ScreenFrame,
   type ScreenQuality,
   type ScreenSource,
@@ -37,7 +38,8 @@ export function createMirrorFeed(dependencies: Dependencies) {
   /** False until the Mac has taken up the source. A frame that comes before is of the last one. */
   let expectsFrames = false
   let framesThisSecond = 0
-  let region = WHOLE_REGION
+  /** Absent until a run's first frame, which shows everything and fills in during later pans. */
+  let region: Rect | undefined
   let regionTimer: ReturnType<typeof setTimeout> | undefined
 
   function sendView() {
@@ -92,6 +94,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
     running?.abort()
     running = undefined
     expectsFrames = false
+    region = undefined
     framesThisSecond = 0
     pictures.giveUpFrame()
     mirrorStore.setState({ feed: { status: 'starting' }, framesPerSecond: 0 })
@@ -119,7 +122,6 @@ export function createMirrorFeed(dependencies: Dependencies) {
 
   function changeSource(source: ScreenSource): void {
     endRun()
-    region = WHOLE_REGION
     mirrorStore.setState({ source, pictures: [] })
     viewport.resetFor(source)
   }
@@ -140,6 +142,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
     if (!expectsFrames) return
 
     framesThisSecond += 1
+    region ??= WHOLE_REGION
     if ('sourceSize' in frame) viewport.setSourceSize(frame.sourceSize)
     pictures.add(frame)
   }
@@ -157,7 +160,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
     regionTimer ??= setTimeout(() => {
       regionTimer = undefined
       const before = region
-      region = chooseRegion(viewport.findVisibleRegion(), before)
+      region = before && chooseRegion(viewport.findVisibleRegion(), before)
       if (!shallow(region, before)) resendView()
     }, REGION_INTERVAL_MS)
   }
