@@ -46,7 +46,7 @@ export function ReplyImage({ imageId, path }: { imageId: string; path?: string }
   const { data, error } = useReplyImage(imageId, path)
   const label = path ? `Image ${fileNameOf(path)}` : 'Image from the agent'
   if (data) return <Picture image={data} label={label} />
-  if (!error)
+  if (!error) {
     return (
       <ActivityIndicator
         aria-label="Loading an image"
@@ -54,6 +54,7 @@ export function ReplyImage({ imageId, path }: { imageId: string; path?: string }
         style={styles.loading}
       />
     )
+  }
 
   return (
     <View style={styles.failure}>

@@ -28,9 +28,12 @@ function QuoteSheet({ quote, onClose }: { quote: Quote; onClose: () => void }) {
   const [code] = useState(() => toCodeBlock(quote.text, quote.language))
 
   return (
-    <Sheet title={quote.source} onClose={onClose}>
-      {quote.comment ? <Text selectable>{quote.comment}</Text> : null}
+    <Sheet title={quote.comment ? 'Your comment' : 'Quote'} onClose={onClose}>
+      <Text variant="small" tone="secondary">
+        {quote.source}
+      </Text>
       <CodeCard code={code} />
+      {quote.comment ? <Text selectable>{quote.comment}</Text> : null}
     </Sheet>
   )
 }

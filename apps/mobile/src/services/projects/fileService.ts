@@ -74,5 +74,11 @@ export function createFileService({ connection, queries }: Dependencies) {
     return first && !second ? first.path : null
   }
 
-  return { listFolder, read, locate, findNames, findText }
+  const locationQuery = (projectPath: string, name: string) => ({
+    queryKey: projectKey(projectPath, 'location', name),
+    queryFn: () => locate(projectPath, name),
+    staleTime: Infinity,
+  })
+
+  return { listFolder, read, locationQuery, findNames, findText }
 }

@@ -1,5 +1,5 @@
-import { isOpenText, type Part } from '../../../types/chat'
 import { listChangedPositions } from '../../../db/partList'
+import { isOpenText, type Part } from '../../../types/chat'
 import type { Block } from './blocks'
 import { isStepPart } from './steps'
 

@@ -75,8 +75,9 @@ function writeParagraph(before: ParserState, text: string): ParserState {
 /** Starts one of the blocks that need no blank line before them, if this line is one. */
 function interrupt(state: ParserState, line: string): ParserState | undefined {
   const [, indent = '', marker, label] = OPENING_FENCE.exec(line) ?? []
-  if (marker)
+  if (marker) {
     return { ...openBlock(state, startCode(label)), fence: { marker, indent: indent.length } }
+  }
 
   const [, hashes, title = ''] = HEADING.exec(line) ?? []
   const content = title.replace(CLOSING_HASHES, '')

@@ -39,8 +39,9 @@ const joinRuns = (runs: Run[]) => runs.map(({ text }) => text).join('')
 
 /** What the block shows, without its styles. */
 export function plainTextOf(block: MarkdownBlock): string {
-  if (block.type === 'table')
+  if (block.type === 'table') {
     return block.rows.map((cells) => cells.map(joinRuns).join('\t')).join('\n')
+  }
 
   return 'text' in block ? block.text : joinRuns(listRuns(block))
 }

@@ -71,8 +71,9 @@ function outline(tokens, depth = 0) {
     if (token.type === 'hr') return [['rule', depth, '']]
     if (token.type === 'list') return token.items.flatMap((item) => outline(item.tokens, depth + 1))
     if (token.type === 'blockquote') return outline(token.tokens, depth + 1)
-    if (token.type !== 'table')
+    if (token.type !== 'table') {
       return [[token.type.replace('text', 'paragraph'), depth, token.text.trim()]]
+    }
 
     const rows = [token.header, ...token.rows].map((cells) =>
       cells.map(({ text }) => text).join('\t'),
