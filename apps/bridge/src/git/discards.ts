@@ -1,6 +1,3 @@
-import { readdir } from 'node:fs/promises'
-import { join, relative } from 'node:path'
-
 import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
 
 import { findBase } from '../changes/comparison'
@@ -10,7 +7,7 @@ import { isOnlyInICloud } from '../system/iCloud'
 import { type Checkout, refuseDuringOperation } from './checkout'
 import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
 import type { DiscardArchive, DiscardRecord } from './discardArchive'
-import { copyBetween, hashContents, removeFile } from './fileCopies'
+import { copyBetween, hashContents, listFilesIn, removeFiles } from './fileCopies'
 import { openIndex, toInput } from './gitIndex'
 
 const MAX_COPIED_MB = 200
@@ -71,7 +68,7 @@ async function revert(checkout: Checkout, base: string, chosen: ChangedFile[]) {
 
   await index.remove(chosen.filter(isNew).map(({ path }) => path))
   await index.resetTo(base, (name) => committed.has(name))
-  for (const name of chosen.flatMap(namesOf)) await removeFile(checkout, name)
+  await removeFiles(checkout, chosen.flatMap(namesOf))
 
   // Without `--force`, git fails rather than delete a folder that has taken a file's place.
   await userGit(['checkout-index', '--index', '-z', '--stdin'], {
@@ -95,7 +92,7 @@ async function restore(
   for (const { name } of record.left) {
     if ((await hashContents(top, name)) !== (await hashContents(copies, name))) differing.add(name)
   }
-  for (const name of differing) await removeFile(checkout, name)
+  await removeFiles(checkout, [...differing])
   for (const name of record.copied) {
     if (differing.has(name)) await copyBetween(copies, top, name)
   }
@@ -113,20 +110,24 @@ async function findClashes(top: string, { left, copied }: DiscardRecord): Promis
     if ((await hashContents(top, name)) !== hash) clashes.add(name)
   }
   for (const name of copied) {
-    const obstacle = listParents(name).find(
+    const filesAbove = listParents(name).filter(
       (parent) => inspect(top, parent)?.isDirectory() === false,
     )
-    if (obstacle && !touched.has(obstacle)) clashes.add(obstacle)
-    if (!inspect(top, name)?.isDirectory()) continue
-
-    const inside = await readdir(join(top, name), { recursive: true, withFileTypes: true })
-    const files = inside.filter((entry) => !entry.isDirectory())
-    const isOurs = files.every((entry) =>
-      touched.has(relative(top, join(entry.parentPath, entry.name))),
-    )
-    if (files.length === 0 || !isOurs) clashes.add(name)
+    for (const obstacle of [...filesAbove, ...(await listFilesIn(top, name))]) {
+      if (!touched.has(obstacle)) clashes.add(obstacle)
+    }
   }
   return [...clashes]
+}
+
+/** What is staged at these names, and above or below them: a file and a folder displace each other. */
+async function listStaged({ userGit }: Checkout, base: string, names: Set<string>) {
+  const folders = new Set([...names].flatMap(listParents))
+  const isTouched = (name: string) =>
+    folders.has(name) || [...listParents(name), name].some((each) => names.has(each))
+
+  const differences = await openIndex(userGit).compareWith(base)
+  return differences.map(({ staged }) => staged).filter(({ name }) => isTouched(name))
 }
 
 /** Git deletes contents that were only ever staged, sooner than a discard expires. */
@@ -143,17 +144,16 @@ export async function discardFiles(
 ): Promise<string> {
   refuseDuringOperation(checkout)
 
-  const { top, folder, userGit } = checkout
+  const { top, folder } = checkout
   const { chosen, others } = await findChosenFiles(checkout, params)
   const names = new Set(chosen.flatMap(namesOf))
   const base = await findBase(checkout.git, checkout.headId)
-  const differences = await openIndex(userGit).compareWith(base)
   const record: DiscardRecord = {
     folder,
     discardedAt: Date.now(),
     chosen: chosen.map(({ path }) => path),
     copied: listCopyable(top, chosen, others),
-    staged: differences.map(({ staged }) => staged).filter(({ name }) => names.has(name)),
+    staged: await listStaged(checkout, base, names),
     left: [...names].map((name) => ({ name, hash: 'absent' })),
   }
   const id = await archive.keep(top, record, await packStaged(checkout, record))

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { constants, createReadStream } from 'node:fs'
-import { copyFile, mkdir, readlink, rm, rmdir, symlink } from 'node:fs/promises'
+import { copyFile, mkdir, readdir, readlink, rm, rmdir, symlink } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 
@@ -28,15 +28,30 @@ export async function copyBetween(from: string, to: string, name: string): Promi
   else await copyFile(source, target, constants.COPYFILE_EXCL | constants.COPYFILE_FICLONE)
 }
 
-/** Removes a file or symlink and, as git does, the project's subfolders that this leaves empty. */
-export async function removeFile({ top: folder, prefix }: Repository, name: string): Promise<void> {
-  const info = inspect(folder, name)
-  if (!info || info.isDirectory()) return
+/** The names of all the files in a folder, however deep. */
+export async function listFilesIn(top: string, name: string): Promise<string[]> {
+  if (!inspect(top, name)?.isDirectory()) return []
 
-  await rm(join(folder, name))
-  const parents = listParents(name).filter((parent) => parent.length > prefix.length)
-  for (const parent of parents.reverse()) {
-    // This fails for a folder that still holds something.
-    await rmdir(join(folder, parent)).catch(() => undefined)
+  const names: string[][] = []
+  for (const entry of await readdir(join(top, name), { withFileTypes: true })) {
+    const inner = join(name, entry.name)
+    names.push(entry.isDirectory() ? await listFilesIn(top, inner) : [inner])
+  }
+  return names.flat()
+}
+
+/** Removes files and, as git does, the subfolders that this leaves empty. A folder with files stays. */
+export async function removeFiles({ top, prefix }: Repository, names: string[]): Promise<void> {
+  const innermostFirst = names.toSorted().reverse()
+
+  for (const name of innermostFirst) {
+    if (!inspect(top, name) || (await listFilesIn(top, name)).length > 0) continue
+
+    await rm(join(top, name), { recursive: true })
+    const parents = listParents(name).filter((parent) => parent.length > prefix.length)
+    for (const parent of parents.reverse()) {
+      // This fails for a folder that still holds something.
+      await rmdir(join(top, parent)).catch(() => undefined)
+    }
   }
 }
