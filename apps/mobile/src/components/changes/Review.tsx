@@ -6,6 +6,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import FileCode from 'lucide-react-native/icons/file-code'
 import TextWrap from 'lucide-react-native/icons/text-wrap'
 import { StyleSheet } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useStore } from 'zustand'
 
 import { useChanges } from '../../hooks/changes/useChanges'
@@ -14,6 +15,7 @@ import { useWrittenComments } from '../../hooks/changes/useWrittenComments'
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { useOpenSession } from '../../hooks/sessions/useOpenSession'
 import { toFileChange } from '../../services/changes/changeService'
@@ -37,6 +39,9 @@ import { Notice } from '../ui/Notice'
 import { ScreenHeader } from '../ui/ScreenHeader'
 import { FileChangeView } from './FileChangeView'
 import { SendCommentsButton } from './SendCommentsButton'
+
+/** With less, as on a phone on its side, the keyboard and the bar would leave a comment no room. */
+const MIN_HEIGHT_FOR_BAR_ON_KEYBOARD = 460
 
 export interface ReviewProps {
   projectPath: string
@@ -71,6 +76,8 @@ function ReviewBar({
   const hasComments = useWrittenComments(projectPath).length > 0
   const askInProject = useAskInProject(projectPath)
   const openSession = useOpenSession()
+  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
+  const isShort = useRoomForText().height < MIN_HEIGHT_FOR_BAR_ON_KEYBOARD
   const index = files.indexOf(file)
   const [previous, next] = [files[index - 1], files[index + 1]]
 
@@ -82,6 +89,7 @@ function ReviewBar({
     openSession(sessionId)
   })
   const hint = [describeFile(projectPath, file), hasTextDiff(file) && 'Tap a line to comment']
+  if (isKeyboardOpen && isShort) return null
 
   return (
     <BottomBar hint={hasComments ? undefined : hint.filter(Boolean).join(' · ')}>
