@@ -84,6 +84,16 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
       expect(app.settings.store.getState().screenQuality).toBe('high')
     })
 
+    test('the build still says what it built', async () => {
+      const { mac } = await openRelease(version)
+
+      expect(mac.builds.store.getState().runs[0].request).toMatchObject({
+        action: 'build',
+        scheme: 'Tides',
+        simulatorName: 'iPhone 17',
+      })
+    })
+
     test('the phone has the build’s errors', async () => {
       const { mac } = await openRelease(version)
 

@@ -6,25 +6,25 @@ const PLANTED_ERRORS = [
   {
     file: 'Sources/TideTable.swift',
     broken: 'tides = decoded.sorted()',
-    mended: 'tides = decoded.sorted { $0.time < $1.time }',
+    fixed: 'tides = decoded.sorted { $0.time < $1.time }',
     message: "type 'Tide' does not conform to 'Comparable'",
   },
   {
     file: 'Sources/main.swift',
     broken: 'table.next(after: .now)',
-    mended: 'forecast.next(after: .now)',
+    fixed: 'forecast.next(after: .now)',
     message: "cannot find 'table' in scope",
   },
   {
     file: 'Sources/HarborKit/Berth.swift',
     broken: 'length < self.length',
-    mended: 'length <= self.length',
+    fixed: 'length <= self.length',
     failedTest: 'aBoatAsLongAsTheBerthFits()',
   },
   {
     file: 'src/waves.js',
     broken: '.sort().reverse()',
-    mended: '.sort((one, other) => other - one)',
+    fixed: '.sort((one, other) => other - one)',
     failedTest: 'a storm wave outranks a swell',
   },
 ]

@@ -170,6 +170,23 @@ describe('a script', () => {
     expect(bridge.received('agent.send')[0].text).toContain('$ npm run test\nExpected: 12')
   })
 
+  test('that is sent again replaces its earlier quote', async () => {
+    const { tap, bridge, xcode } = await renderScripts()
+    await tap('Run npm run test')
+    await happen(() => xcode.print(['one']))
+    await tap('Send to agent')
+    await happen(() => xcode.print(['two']))
+    await tap('Projects', 'tab')
+    await tap(/^Tides/)
+    await tap('Scripts', 'radio')
+    await tap('View the log of npm run test')
+
+    await tap('Send to agent')
+    await tap('Send')
+
+    expect(bridge.received('agent.send')[0].text.match(/one|two/g)).toEqual(['one', 'two'])
+  })
+
   test('that another phone started can be stopped', async () => {
     const bridge = createFakeBridge()
     const runId = randomUUID()

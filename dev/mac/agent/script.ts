@@ -33,7 +33,7 @@ const SCENES: Scene[] = [
   ...STEP_SCENES,
   {
     name: 'fix',
-    description: 'Plan, and mend the build’s errors',
+    description: 'Plan, and fix the build’s errors',
     cue: /\b(fix|errors?)\b/i,
     play: fixBuild,
   },

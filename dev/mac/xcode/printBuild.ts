@@ -63,15 +63,15 @@ export async function printBuild(projectPath: string, scheme: string, productsFo
     await sleep(STEP_MS)
   }
 
-  const generatedFiles = project === LONG_BUILD.project ? LONG_BUILD.files : 0
-  for (let number = 1; number <= generatedFiles; number += 1) {
-    await compile(join(productsFolder, `Chart${number}.swift`), LONG_BUILD.stepMs)
-  }
-
   for (const path of await listSources(projectPath)) {
     await compile(path)
     for (const warning of await findWarnings(path)) printIssue('warning', warning)
     for (const error of errors) if (error.path === path) printIssue('error', error)
+  }
+
+  const generatedFiles = project === LONG_BUILD.project ? LONG_BUILD.files : 0
+  for (let number = 1; number <= generatedFiles; number += 1) {
+    await compile(join(productsFolder, `Chart${number}.swift`), LONG_BUILD.stepMs)
   }
 
   if (errors.length > 0) return { hasPassed: false }

@@ -1,3 +1,5 @@
+import fs from 'node:fs'
+
 import * as v from 'valibot'
 
 import { afterTest } from '../../../../test/support/afterTest'
@@ -51,4 +53,23 @@ test('a follower of an abandoned journal still gets its last entry', async () =>
   journal.abandon('The disk is full')
 
   expect((await next).value).toEqual(['The disk is full'])
+})
+
+test('on a full disk, an interrupted journal still opens and gets its ending', async () => {
+  const folder = makeTempFolder({ 'one.jsonl': '"started"\n', 'one.unfinished': '' })
+  const write = jest.spyOn(fs, 'writeFileSync').mockImplementation(() => {
+    throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' })
+  })
+  afterTest(() => write.mockRestore())
+  const journals = await openJournals(folder, {
+    schema: v.string(),
+    finishInterrupted: () => ['cut short'],
+  })
+  afterTest(journals.closeAll)
+
+  const batches = []
+  for await (const batch of journals.follow('one', new AbortController().signal))
+    batches.push(batch)
+
+  expect(batches).toEqual([['started'], ['cut short']])
 })

@@ -48,20 +48,20 @@ export async function explain(stage: Stage): Promise<void> {
 export async function fixBuild(stage: Stage): Promise<void> {
   const errors = await findPlantedErrors(stage.cwd)
   if (errors.length === 0) {
-    return say(stage, 'I found nothing here that my script can mend. Build it again to check.')
+    return say(stage, 'I found nothing here that my script can fix. Build it again to check.')
   }
 
-  const steps = errors.map(({ path }) => `Mend ${basename(path)}`)
-  for (const [index, { path, broken, mended }] of errors.entries()) {
+  const steps = errors.map(({ path }) => `Fix ${basename(path)}`)
+  for (const [index, { path, broken, fixed }] of errors.entries()) {
     await showPlan(stage, steps, index)
     await read(stage, path)
 
-    const wasEdited = await edit(stage, path, (text) => text.replace(broken, () => mended))
+    const wasEdited = await edit(stage, path, (text) => text.replace(broken, () => fixed))
     if (!wasEdited) return say(stage, 'I’ve left that file as it was.')
   }
 
   await showPlan(stage, steps, steps.length)
-  await say(stage, `I mended ${countOf(errors.length, 'error')}. The next build should pass.`)
+  await say(stage, `I fixed ${countOf(errors.length, 'error')}. The next build should pass.`)
 }
 
 export async function addComment(stage: Stage): Promise<void> {

@@ -23,7 +23,7 @@ test.each([
   ['echoed source', '12 | let apiKey = "hunter2"'],
   ['a certificate followed by its key', `SIGNING=${CERTIFICATE}\n${KEY}`],
   ['a key with escaped spaces', `    export PEM\\=${KEY.replaceAll(' ', '\\ ')}`],
-  ['a key with a prefix on each line', KEY.replace(/^/gm, '[sign] ').replace('c2VjcmV0==', '')],
+  ['a key with a prefix on each line', KEY.replace(/^/gm, '[sign] ')],
   ['a key whose line breaks became spaces', KEY.replaceAll('\n', ' ')],
   ['a service account on one line', `ACCOUNT=${JSON.stringify(ACCOUNT)}`],
   ['a service account on many lines', `ACCOUNT=${JSON.stringify(ACCOUNT, null, 2)}`],

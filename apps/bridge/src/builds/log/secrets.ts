@@ -40,9 +40,11 @@ const KEY_ON_ONE_LINE = new RegExp(
   String.raw`(-----BEGIN${KEY_LABEL})(?:.+?(?=-----END)|(?:[\\ ]*[A-Za-z\d+/=]{16,})+)`,
   'g',
 )
-/** Base64 that is alone on its line, or a full row of it after a prefix. */
-const KEY_ROW =
-  /(?:(?<=^[\s"']*)[A-Za-z\d+/=]+|[A-Za-z\d+/=]{60,80})(?=(?:\\n|[\\"', +])*(?:$|-----END))/
+const BASE64 = String.raw`[A-Za-z\d+/=]`
+/** Base64 that is alone on its line or, after a prefix such as a time, is long or padded. */
+const KEY_ROW = new RegExp(
+  String.raw`(?:(?<=^[\s"']{0,40})${BASE64}+|${BASE64}{16,80}|${BASE64}{3,15}=)(?=(?:\\n|[\\"', +])*(?:$|-----END))`,
+)
 
 const OUTER_QUOTES = /^\$?["']|["']$/g
 const escapeForRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')

@@ -99,6 +99,12 @@ describe('a script phase', () => {
     ])
   })
 
+  test('that prints an error is blamed when nothing else explains the failure', () => {
+    expect(readErrors([...SCRIPT, 'error: no licence'])).toMatchObject([
+      { text: 'error: no licence' },
+    ])
+  })
+
   test('that gets past an error is not blamed for a later failure', () => {
     const errors = readErrors([
       ...SCRIPT,
@@ -175,6 +181,16 @@ describe('a test run', () => {
 
   test('has an error for a test that fails without saying why', () => {
     expect(readTests([XCTEST[2]]).errors()).toMatchObject([{ text: XCTEST[2] }])
+  })
+
+  test('that could not start says why', () => {
+    const errors = readTests([
+      'CoreData: error: no',
+      'Testing failed:',
+      '\tEarly unexpected exit',
+    ]).errors()
+
+    expect(errors).toMatchObject([{ text: 'Early unexpected exit' }])
   })
 
   test('has an error at the line of a crash', () => {

@@ -40,7 +40,7 @@ interface StepOutput extends Step {
   cause?: string
 }
 
-function explainFailure(text: string, step: StepOutput | undefined): Diagnostic {
+function explainFailure(text: string, step?: StepOutput): Diagnostic {
   const cause = step?.cause ?? step?.lastLine ?? text
   const summary = step
     ? `${step.summary} failed: ${cause.trim().replace(FOLDER_OF_SCRIPT, '')}`
@@ -67,6 +67,7 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   let firstError: string | undefined
   /** What to call the error of a failed build whose log turns out to have no other. */
   let fallbackError: Diagnostic | undefined
+  let lastScriptError: Diagnostic | undefined
   /** A diagnostic in a macro waits here, with the lines below it, for the note that places it. */
   let macro: { text: string; diagnostic: Diagnostic; linesBelow: string[] } | undefined
   let isTesting = false
@@ -97,6 +98,9 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   }
 
   function addPlain(text: string): void {
+    // When no test could run, as when the app crashes at launch, only this line says why.
+    if (textAbove === 'Testing failed:') fallbackError ??= explainFailure(text.trim())
+
     const isSource = BEFORE_SOURCE.test(textAbove) && !text.startsWith('** ')
     const isDetail =
       isSource || CONTINUATION.test(text)
@@ -135,6 +139,11 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
     return !isFromXcode
   }
 
+  function addOutput(text: string, diagnostic: Diagnostic): void {
+    if (!isTesting) lastScriptError = diagnostic
+    addPlain(text)
+  }
+
   function releaseMacro(placed?: Diagnostic): void {
     if (!macro) return
 
@@ -160,7 +169,8 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
     if (started) addStep(text, started)
     else if (testFailure) addDiagnostic(text, testFailure)
     else if (restatesFailure(text)) addFailure(text)
-    else if (!diagnostic || isOnlyOutput(text, diagnostic)) addPlain(text)
+    else if (!diagnostic) addPlain(text)
+    else if (isOnlyOutput(text, diagnostic)) addOutput(text, diagnostic)
     else if (IN_MACRO.test(text)) macro = { text, diagnostic, linesBelow: [] }
     else addDiagnostic(text, diagnostic)
   }
@@ -168,9 +178,9 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   /** Call at the log's end. Gives the first error. */
   function finish({ hasFailed }: { hasFailed: boolean }): string | undefined {
     releaseMacro()
-    if (hasFailed && !firstError && fallbackError) {
-      addDiagnostic(fallbackError.summary, fallbackError)
-    }
+    const error = fallbackError ?? lastScriptError
+    if (hasFailed && !firstError && error) addDiagnostic(error.summary, error)
+
     return firstError
   }
 

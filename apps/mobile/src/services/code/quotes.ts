@@ -53,7 +53,9 @@ function writeQuote({ source, text, language = '', comment = '' }: Quote): strin
   ].join('\n')
 }
 
-export const isSameQuote = (one: Quote, other: Quote) => writeQuote(one) === writeQuote(other)
+/** The text may differ, since lines get edited and a script prints more. */
+export const isSameQuote = (one: Quote, other: Quote) =>
+  one.source === other.source && one.comment === other.comment
 
 /** The text that the agent gets. */
 export function joinQuotes({ text, quotes = [] }: QuotingText): string {

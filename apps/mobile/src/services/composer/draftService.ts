@@ -31,10 +31,8 @@ function addOnce(draft: Draft, addition: string | Quote): Draft {
     return { ...draft, text: written ? `${written}\n\n${addition}` : addition }
   }
 
-  const { quotes = [] } = draft
-  if (quotes.some((quote) => isSameQuote(quote, addition))) return draft
-
-  return { ...draft, quotes: [...quotes, addition] }
+  const others = draft.quotes?.filter((quote) => !isSameQuote(quote, addition)) ?? []
+  return { ...draft, quotes: [...others, addition] }
 }
 
 export function createDraftService(dependencies: Dependencies) {
@@ -54,7 +52,7 @@ export function createDraftService(dependencies: Dependencies) {
     if (isKept !== hasContent(before)) await sessions.refresh(sessionId)
   }
 
-  /** Adds words and quotes to a session's draft, but for those that it already holds. */
+  /** Adds words and quotes to a session's draft, each once. A newer quote replaces its older self. */
   function add(sessionId: string, ...additions: (string | Quote)[]): Promise<void> {
     return change(sessionId, additions.reduce(addOnce, read(sessionId)))
   }

@@ -19,7 +19,6 @@ export type BlockContent =
       /** What the bridge saw change on disk. Absent where it took no snapshot. */
       changes?: ChunkBody<'changes'>
       isLastTurn: boolean
-      startedAt: number
     }
   | { kind: 'stopping' }
   | { kind: 'lateWork' }

@@ -40,7 +40,7 @@ export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolea
   const reportedPaths = [...new Set(reply.parts.flatMap(listEditedPaths))]
   const changes = reply.parts.findLast((part) => part.kind === 'changes')
   if (changes || reportedPaths.length > 0) {
-    blocks.push({ kind: 'edits', reportedPaths, changes, isLastTurn, startedAt: createdAt })
+    blocks.push({ kind: 'edits', reportedPaths, changes, isLastTurn })
   }
 
   if (reply.failure) blocks.push({ kind: 'failure', failure: reply.failure, canRetry: isLastTurn })
