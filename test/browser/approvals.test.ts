@@ -35,6 +35,18 @@ test('the last line of a 5,000-line file can be read before it is allowed', asyn
   expect(await read(/^5000,/)).toBe('5000,North Quay,4.2')
 })
 
+test('a file that a step names opens in the viewer', async () => {
+  const { send, tap, read } = await openPairedPreview()
+  await send('explain TideTable.swift')
+  await read('I can show.')
+
+  await tap(/^Thought, read/)
+  await tap('Read TideTable.swift')
+  await tap('Open Sources/TideTable.swift')
+
+  expect(await read(/^Tap a line/)).toMatch(/^Tap a line to select/)
+})
+
 test('a double tap on Allow once answers only the first of two requests', async () => {
   const { page, send, read, tap, control, text } = await openPairedPreview()
   await send('access')

@@ -67,7 +67,14 @@ function StepFigures({ step }: { step: Step }) {
   if (state === 'running' && part.startedAt) return <Elapsed since={part.startedAt} />
 
   const diffs = readDiffs(step)
-  return state === 'done' && diffs.length > 0 && <DiffCounts {...countChanges(diffs)} />
+  return (
+    state === 'done' &&
+    diffs.length > 0 && (
+      <View>
+        <DiffCounts {...countChanges(diffs)} />
+      </View>
+    )
+  )
 }
 
 interface StepRowProps {
@@ -127,7 +134,7 @@ export function Steps({ turnId, steps }: { turnId: string; steps: Step[] }) {
 }
 
 const styles = StyleSheet.create({
-  elapsed: { fontVariant: ['tabular-nums'] },
+  elapsed: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   nested: {
     gap: 10,
     marginLeft: STEP_ICON_SIZE / 2,

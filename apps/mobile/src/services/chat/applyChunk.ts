@@ -1,6 +1,5 @@
 import type { Chunk, ChunkBody } from '@farperch/protocol'
 
-import type { Part, Reply, ToolPart } from '../../types/chat'
 import {
   findPart,
   isRequest,
@@ -10,6 +9,7 @@ import {
   requestKey,
   toolKey,
 } from '../../db/partList'
+import type { Part, Reply, ToolPart } from '../../types/chat'
 import { markCut } from './transcript/toolOutput'
 
 export const NEW_REPLY: Reply = {
@@ -127,10 +127,12 @@ function describeLateEnding(
   reply: Reply,
   { status, reason }: LateWork,
 ): ChunkBody<'notice'> | undefined {
-  if (status === 'failed')
+  if (status === 'failed') {
     return { kind: 'notice', severity: 'error', text: reason ?? 'The background work failed.' }
-  if (status === 'stopped')
+  }
+  if (status === 'stopped') {
     return { kind: 'notice', severity: 'info', text: 'Stopped the background work' }
+  }
 
   return status === 'complete' && reply.lateWork === 'stopping' ? STOP_CAME_TOO_LATE : undefined
 }
