@@ -51,6 +51,12 @@ async function walkChat({ tap, check, send, control }: Walk) {
 
   await send('ask')
   await check('Needs your answer')
+  await send('markdown')
+  await check(/^Next$/)
+  await tap('Remove queued message')
+  await tap('New chat')
+  await check('1 needs you')
+  await tap('1 needs you')
   await tap('Skip')
   await control('Stop').waitFor({ state: 'hidden' })
   await tap(/^Context:/)

@@ -16,7 +16,7 @@ import { openMemory, type SavedChat, userSays } from './memory'
 import { describeOptions, FIRST_CHOICES } from './options'
 import { answerReadOnly, reportUsage } from './scenes/usageScenes'
 import { COMMANDS, playScript } from './script'
-import { createSteering, readText } from './steering'
+import { createSteering } from './steering'
 
 const [memoryFolder = '', projectsFolder = '', askFirstModeId = ''] = process.argv.slice(2)
 const memory = openMemory(memoryFolder, projectsFolder)

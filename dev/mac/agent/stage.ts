@@ -17,6 +17,8 @@ export interface Stage {
   asksFirst: boolean
   /** Aborts when the user taps Stop. */
   signal: AbortSignal
+  /** Aborts when a message joins the turn. The scene then ends at its next word. */
+  steerSignal?: AbortSignal
   send: (update: SessionUpdate) => Promise<void>
 }
 
@@ -26,6 +28,7 @@ export function pause({ signal }: Stage, ms = 350): Promise<void> {
 
 export async function say(stage: Stage, ...paragraphs: string[]): Promise<void> {
   for (const [word] of paragraphs.join('\n\n').matchAll(WORDS)) {
+    stage.steerSignal?.throwIfAborted()
     await stage.send(agentSays(word))
     await pause(stage, WORD_DELAY_MS)
   }

@@ -82,6 +82,12 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
     update()
   }
 
+  /** Called before a request is written, so that a phone already knows of the work when it arrives. */
+  function expectRequest(): void {
+    if (isBetweenTurns) waitForQuiet()
+    update()
+  }
+
   /** Codex says when it works with no prompt open, which also covers a long silent think. */
   function setBusy(isBusy: boolean): void {
     if (isBusy) saysItIsBusy = true
@@ -115,6 +121,7 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
     isAgentBusy,
     hasCommands: () => commandIds.size > 0,
     observe,
+    expectRequest,
     setBusy,
     handleTurnStart,
     handleTurnEnd,

@@ -60,7 +60,6 @@ export function createSessionTurns(
   const listOpen = () => [...new Set([prompted, latest])].flatMap((each) => each?.turn ?? [])
   const findWorkingTurn = () => (latest?.turn.hasEnded() ? undefined : latest)
   const isWorking = () => findWorkingTurn() !== undefined || lateWork.isWorking()
-  const ask: Ask = async (request, signal) => prompted?.ask(request, signal)
 
   const lateWork = createLateWork({
     sleepGuard,
@@ -79,6 +78,11 @@ export function createSessionTurns(
     lastActiveAt = Date.now()
     chatParams = params
     return { ...params, remoteSessionId: promptedChat?.remoteSessionId ?? params.remoteSessionId }
+  }
+
+  const ask: Ask = async (request, signal) => {
+    lateWork.expectRequest()
+    return prompted?.ask(request, signal)
   }
 
   function endLateWork(state: LateWorkState): void {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export type Activity = 'working' | 'waiting'
+/** `unconfirmed` when the connection dropped before the Mac said that it had the prompt. */
+export type Activity = 'working' | 'waiting' | 'unconfirmed'
 
 /** News of a session that is not on screen. */
 export interface Alert {

@@ -67,7 +67,7 @@ export function QueuedCard(props: Props) {
     <View style={styles.card}>
       <Touchable
         aria-label={`Edit queued message. ${heading}. ${message.reason ?? ''} ${words}`}
-        disabled={isLocked}
+        disabled={message.status === 'sending'}
         onPress={onEdit}
         style={styles.message}
       >

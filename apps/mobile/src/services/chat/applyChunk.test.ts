@@ -5,7 +5,7 @@ import {
   textChunk,
   toolChunk,
 } from '../../../../../test/support/replies'
-import { applyChunk } from './applyChunk'
+import { applyChunk, listWaiting } from './applyChunk'
 
 test.each([
   ['a repeated', 1],
@@ -80,6 +80,12 @@ test('words after the end leave the reply complete', () => {
   expect(replyTo([END_CHUNK, textChunk('Also')]).status).toBe('complete')
 })
 
-test('the end withdraws an approval that is still waiting', () => {
-  expect(replyTo([approvalChunk(), END_CHUNK]).parts).toMatchObject([{ outcome: 'withdrawn' }])
+test('a failed end withdraws an approval that is still waiting', () => {
+  const { parts } = replyTo([approvalChunk(), { kind: 'end', status: 'failed' }])
+
+  expect(parts).toMatchObject([{ outcome: 'withdrawn' }])
+})
+
+test('an approval outlives a turn that ends well', () => {
+  expect(listWaiting(replyTo([approvalChunk(), END_CHUNK]).parts)).toHaveLength(1)
 })

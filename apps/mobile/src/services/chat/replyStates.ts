@@ -21,6 +21,7 @@ export const isStopPending = ({ status, isSettled, lateWork }: Reply) =>
 /** What the agent is doing, as far as the phone knows. It works on while the connection is down. */
 export function readActivity(reply: Reply): Activity | undefined {
   if (!isUnfinished(reply) || isStopPending(reply)) return undefined
+  if (reply.failure?.cause === 'unconfirmed') return 'unconfirmed'
 
   return listWaiting(reply.parts).length > 0 ? 'waiting' : 'working'
 }

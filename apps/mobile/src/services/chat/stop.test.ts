@@ -1,5 +1,5 @@
 import { approvalChunk } from '../../../../../test/support/replies'
-import { startStreamingReply } from '../../../../../test/support/scriptedChat'
+import { startScriptedChat, startStreamingReply } from '../../../../../test/support/scriptedChat'
 import { until } from '../../../../../test/support/until'
 import { listClosingBlocks } from './transcript/closingBlocks'
 
@@ -31,8 +31,8 @@ test('Stop frees a session whose agent asked for something after the end', async
   const { agent, mac, lastTurn, disconnect, stop } = await startStreamingReply()
   const activity = () => mac.chat.activityStore.getState().bySession[lastTurn().sessionId]
   agent.finish()
-  agent.send(approvalChunk())
   agent.send({ kind: 'lateWork', status: 'working' })
+  agent.send(approvalChunk())
   await until(() => activity() === 'waiting')
   await disconnect()
 
@@ -62,4 +62,20 @@ test('a Stop that arrives after the end says that it came too late', async () =>
   reconnect()
 
   expect((await reply('complete')).parts.at(-1).text).toMatch(/Stop came too late/)
+})
+
+test('a Stop before the prompt goes out ends the turn', async () => {
+  const { agent, phone, mac, stop, lastTurn } = await startScriptedChat()
+  phone.device.files.readAsBase64 = () => stop().then(() => '')
+  const images = [{ id: 'image', path: 'image.jpg', width: 1, height: 1, bytes: 1 }]
+
+  await mac.chat.turns.send(mac.sessions.store.getState().current, {
+    text: '',
+    images,
+    filePaths: [],
+  })
+  await until(() => lastTurn().reply.isSettled)
+
+  expect(lastTurn().reply.status).toBe('stopped')
+  expect(agent.turns).toEqual([])
 })

@@ -136,13 +136,14 @@ test('a part that could not be saved is saved by the next write', async () => {
 })
 
 test('a prompt that the Mac never confirmed is not said to be working', async () => {
-  const { bridge, send, disconnect, reply } = await startScriptedChat()
+  const { mac, bridge, send, disconnect, reply } = await startScriptedChat()
   bridge.handlers['agent.send'] = () => new Promise(() => undefined)
   await send('Hello')
 
   await disconnect()
 
   expect((await reply('failed')).failure).toEqual({ cause: 'unconfirmed' })
+  expect(Object.values(mac.chat.activityStore.getState().bySession)).toEqual(['unconfirmed'])
 })
 
 test('late work still counts as work after a relaunch with the Mac offline', async () => {

@@ -102,6 +102,8 @@ export async function createTurnService(dependencies: Dependencies) {
     try {
       const answer = await sendPrompt(session, turn, () => isSending(turn.id))
       if (answer) handleAccepted(turn, answer)
+      // It was stopped before it went out, and only the bridge knows if an earlier try arrived.
+      else await follow(turn.id)
     } catch (error) {
       handleRejected(turn.id, error)
       if (hasCode(error, 'unavailable')) await agents.refresh()

@@ -8,6 +8,7 @@ export function describeSessionState(
   activity?: Activity,
 ): { label: string; tone: Tone } | undefined {
   if (activity === 'waiting') return { label: 'Needs you', tone: 'warning' }
+  if (activity === 'unconfirmed') return { label: 'Not confirmed', tone: 'warning' }
   if (activity === 'working') return { label: 'Working', tone: 'accent' }
 
   return isUnread ? { label: 'Unread', tone: 'good' } : undefined
