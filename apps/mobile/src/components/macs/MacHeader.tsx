@@ -8,10 +8,13 @@ import { usePane } from '../../hooks/common/usePane'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { maxTextScales, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
-import { HeaderBar, NARROW_HEADER_WIDTH } from '../ui/HeaderBar'
+import { HeaderBar } from '../ui/HeaderBar'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
+
+/** Below this, the Mac's name and state fit under a title only with tighter spacing. */
+const MIN_ROOMY_WIDTH = 360
 
 const STATE_TEXT = {
   variant: 'small',
@@ -32,7 +35,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
   const navigation = useNavigation()
   const { macName, summary, tone } = useConnection()
   const isShortWindow = useIsShortWindow()
-  const isNarrow = usePane().width < NARROW_HEADER_WIDTH
+  const isTight = usePane().width < MIN_ROOMY_WIDTH && title !== undefined
   const chevron = (
     <View>
       <Icon glyph={ChevronDown} size={16} tone="faint" />
@@ -40,7 +43,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
   )
 
   return (
-    <HeaderBar>
+    <HeaderBar isTight={isTight}>
       {leading}
       <Touchable
         aria-label={`${macName}, ${summary}`}
@@ -66,7 +69,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
           >
             {summary}
           </Text>
-          {title !== undefined && !isNarrow && chevron}
+          {title !== undefined && !isTight && chevron}
         </View>
       </Touchable>
       {trailing}

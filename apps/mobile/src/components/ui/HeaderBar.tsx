@@ -5,14 +5,11 @@ import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { usePane } from '../../hooks/common/usePane'
 import { row, space } from '../../theme'
 
-export const NARROW_HEADER_WIDTH = 360
-
-export function HeaderBar({ children }: { children: ReactNode }) {
+export function HeaderBar({ isTight, children }: { isTight?: boolean; children: ReactNode }) {
   const isShortWindow = useIsShortWindow()
-  const isNarrow = usePane().width < NARROW_HEADER_WIDTH
 
   return (
-    <View style={[styles.bar, isNarrow && styles.narrowBar, isShortWindow && styles.shortBar]}>
+    <View style={[styles.bar, isTight && styles.tightBar, isShortWindow && styles.shortBar]}>
       {children}
     </View>
   )
@@ -20,6 +17,6 @@ export function HeaderBar({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   bar: { ...row, gap: 10, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: 6 },
-  narrowBar: { gap: 6, paddingHorizontal: 10 },
+  tightBar: { gap: 6, paddingHorizontal: 10 },
   shortBar: { paddingTop: 2, paddingBottom: 0 },
 })
