@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
-import { usePane } from '../../hooks/common/usePane'
 import { row, space } from '../../theme'
 
 export function HeaderBar({ isTight, children }: { isTight?: boolean; children: ReactNode }) {
