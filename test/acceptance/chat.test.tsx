@@ -18,7 +18,7 @@ async function renderChatAfterLosingWifi() {
   await passTime(19_900)
 }
 
-describe('acceptance 4: "explain main.swift"', () => {
+describe('a prompt to explain a file', () => {
   test('goes to the terminal agent', async () => {
     const { bridge } = await renderChatAfterPrompt('explain main.swift')
 
@@ -53,7 +53,7 @@ describe('acceptance 4: "explain main.swift"', () => {
   })
 })
 
-describe('acceptance 5: Stop', () => {
+describe('Stop', () => {
   test('halts the agent', async () => {
     const { bridge, agent, tap } = await renderChatWithStreamingReply()
 
@@ -71,7 +71,7 @@ describe('acceptance 5: Stop', () => {
   })
 })
 
-describe('acceptance 10: with the Wi-Fi off and no VPN host', () => {
+describe('with the Wi-Fi off and no VPN host', () => {
   test('the state is offline within 20 s', async () => {
     await renderChatAfterLosingWifi()
 

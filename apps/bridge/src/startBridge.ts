@@ -5,7 +5,6 @@ import { openSnapshots } from './changes/snapshots/snapshots'
 import { createUndoFeature } from './changes/snapshots/undoFeature'
 import { readConfig } from './config'
 import { createDiscoveryFeature } from './discovery/discoveryFeature'
-import type { FeatureContext } from './feature'
 import { createFileFeature } from './files/fileFeature'
 import { createGitFeature } from './git/gitFeature'
 import type { Host } from './host'
@@ -54,7 +53,6 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const mac = { bridgeId: identity.bridgeId, name, port: listener.port }
 
   const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
-  const context: FeatureContext = { host, config, dataFolder, roots, processes, sleepGuard, say }
   const gitContext = { host, processes, roots }
   const snapshots = await openSnapshots(gitContext, dataFolder)
   const agents = await createAgentFeature({

@@ -1,8 +1,11 @@
 import type { buildCalls, Params } from '@farperch/protocol'
 
-import type { FeatureContext } from '../feature'
+import type { Host } from '../host'
 import { createRipgrep } from '../search/ripgrep'
 import type { HandlersFor, Peer } from '../server/handlers'
+import type { Processes } from '../system/processes'
+import type { Roots } from '../system/roots'
+import type { SleepGuard } from '../system/sleepGuard'
 import { openFileFinder } from './log/fileFinder'
 import { openRunArchive } from './runArchive'
 import { createRunner } from './runner'
@@ -15,10 +18,13 @@ import { createSchemeLister } from './xcode/schemes'
 import { listSimulators } from './xcode/simulators'
 import { createXcodeTools } from './xcode/tools'
 
-type Dependencies = Pick<
-  FeatureContext,
-  'host' | 'roots' | 'processes' | 'sleepGuard' | 'dataFolder'
->
+interface Dependencies {
+  host: Host
+  roots: Roots
+  processes: Processes
+  sleepGuard: SleepGuard
+  dataFolder: string
+}
 
 export async function createBuildFeature(dependencies: Dependencies) {
   const { host, roots, processes, sleepGuard, dataFolder } = dependencies

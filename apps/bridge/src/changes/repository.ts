@@ -2,14 +2,15 @@ import { dirname, join, relative } from 'node:path'
 
 import { type ChangedFile, FarperchError, hasCode } from '@farperch/protocol'
 
-import type { FeatureContext } from '../feature'
 import type { Host } from '../host'
-import type { Program } from '../system/processes'
-import { isWithin } from '../system/roots'
+import type { Processes, Program } from '../system/processes'
+import { isWithin, type Roots } from '../system/roots'
 import { watchConfig } from './configWatch'
 import { createGitRunner, type Git, listSettings, type RunGit, turnFiltersOff } from './safeGit'
 
-export interface GitContext extends Pick<FeatureContext, 'processes' | 'roots'> {
+export interface GitContext {
+  processes: Processes
+  roots: Roots
   host: Pick<Host, 'findProgram'>
 }
 

@@ -2,9 +2,9 @@ import { stripVTControlCharacters } from 'node:util'
 
 import { FarperchError, shorten } from '@farperch/protocol'
 
-import type { FeatureContext } from '../../feature'
+import type { Host } from '../../host'
 import type { Child } from '../../system/child'
-import type { Program, StartOptions } from '../../system/processes'
+import type { Processes, Program, StartOptions } from '../../system/processes'
 import { ADVICE, describeExit, findAdvice } from './advice'
 
 /** A simulator's first boot, or a project's first fetch of its packages, can take minutes. */
@@ -15,7 +15,7 @@ type ToolName = 'xcodebuild' | 'xcrun' | 'xcode-select' | 'open' | 'ps'
 export type XcodeTools = ReturnType<typeof createXcodeTools>
 
 /** The programs that a build needs. No shell stands between, so an argument stays whole. */
-export function createXcodeTools({ host, processes }: Pick<FeatureContext, 'host' | 'processes'>) {
+export function createXcodeTools({ host, processes }: { host: Host; processes: Processes }) {
   async function find(tool: ToolName): Promise<Program> {
     const program = await host.findProgram(tool)
     if (program) return program

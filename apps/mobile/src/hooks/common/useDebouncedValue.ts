@@ -4,12 +4,12 @@ const TYPING_PAUSE_MS = 100
 
 /** The text as it stood at the last pause in typing, so that a search does not run for every key. */
 export function useDebouncedValue(text: string): string {
-  const [pausedText, setPausedText] = useState(text)
+  const [debouncedText, setDebouncedText] = useState(text)
 
   useEffect(() => {
-    const timer = setTimeout(() => setPausedText(text), TYPING_PAUSE_MS)
+    const timer = setTimeout(() => setDebouncedText(text), TYPING_PAUSE_MS)
     return () => clearTimeout(timer)
   }, [text])
 
-  return pausedText
+  return debouncedText
 }
