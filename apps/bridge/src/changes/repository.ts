@@ -24,6 +24,8 @@ export interface Repository {
   folder: string
   top: string
   gitFolder: string
+  /** Holds this worktree's HEAD and index. For the main worktree it is `gitFolder`. */
+  ownGitFolder: string
   /** Absent before the first commit. */
   headId?: string
   /** The way from the repository's top to the project. Usually they are one, and it is empty. */
@@ -43,10 +45,11 @@ const LOCATION = [
   '--path-format=absolute',
   '--show-toplevel',
   '--git-common-dir',
+  '--git-dir',
   '--revs-only',
   'HEAD',
 ]
-const TWO_FOLDERS_AND_ANY_ID = /^(.+)\n(.+)\n(?:([0-9a-f]+)\n)?$/
+const THREE_FOLDERS_AND_ANY_ID = /^(.+)\n(.+)\n(.+)\n(?:([0-9a-f]+)\n)?$/
 
 async function readLocation(run: RunGit): Promise<string | undefined> {
   try {
@@ -88,8 +91,8 @@ export async function findRepository(
 
   const run = turnFiltersOff(runWithFilters, settings)
   const git: Git = async (...args) => (await run(args)).stdout
-  const [, top, gitFolder, headId] = TWO_FOLDERS_AND_ANY_ID.exec(location) ?? []
-  if (!top || !gitFolder) {
+  const [, top, gitFolder, ownGitFolder, headId] = THREE_FOLDERS_AND_ANY_ID.exec(location) ?? []
+  if (!top || !gitFolder || !ownGitFolder) {
     throw new FarperchError('unavailable', 'This repository has a line break in its path.')
   }
 
@@ -127,6 +130,7 @@ export async function findRepository(
     folder,
     top,
     gitFolder,
+    ownGitFolder,
     headId,
     prefix: relative(top, folder),
     nameOf,

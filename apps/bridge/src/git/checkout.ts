@@ -21,8 +21,6 @@ export interface Head {
   /** Absent on a detached HEAD. */
   branch?: string
   operation?: BranchState['operation']
-  /** Holds this worktree's HEAD and index. For the main worktree it is `.git`. */
-  ownGitFolder: string
 }
 
 /** A repository that is about to be changed. */
@@ -35,14 +33,11 @@ export async function readLine(git: Git, ...args: string[]): Promise<string> {
   return (await git(...args)).toString().replace(/\n$/, '')
 }
 
-export async function readHead({ git }: Repository): Promise<Head> {
-  const [branch, ownGitFolder] = await Promise.all([
-    readLine(git, 'branch', '--show-current'),
-    readLine(git, 'rev-parse', '--absolute-git-dir'),
-  ])
+export async function readHead({ git, ownGitFolder }: Repository): Promise<Head> {
+  const branch = await readLine(git, 'branch', '--show-current')
   const marker = OPERATION_MARKERS.find(([name]) => existsSync(join(ownGitFolder, name)))
 
-  return { branch: branch || undefined, operation: marker?.[1], ownGitFolder }
+  return { branch: branch || undefined, operation: marker?.[1] }
 }
 
 export function refuseDuringOperation({ operation }: Head): void {

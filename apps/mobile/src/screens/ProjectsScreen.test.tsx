@@ -118,6 +118,17 @@ test('a search shows the names and the lines that match', async () => {
   expect(screen.getByRole('button', { name: 'Line 3: print(table.title)' })).toBeOnTheScreen()
 })
 
+test('a match deep in a long line opens at that part of it', async () => {
+  const { tap, user, bridge } = await renderTides()
+  bridge.projects.writeFiles({ 'bundle.txt': `${'x'.repeat(100_000)}needle${'x'.repeat(100_000)}` })
+  await user.paste(screen.getByLabelText('Find a file or text'), 'needle')
+  await passTime(200)
+
+  await tap(/^Line 1: …x+needle/)
+
+  expect(screen.getByRole('button', { name: /^Line 1: needlex{494}$/ })).toBeOnTheScreen()
+})
+
 test('a text search keeps the spaces that were typed', async () => {
   const { bridge } = await renderSearchFor(' station ')
 

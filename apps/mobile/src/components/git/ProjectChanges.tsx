@@ -10,6 +10,7 @@ import { useGitStatus } from '../../hooks/changes/useGitStatus'
 import { useMac } from '../../hooks/common/useMac'
 import { useBranchState } from '../../hooks/git/useBranchState'
 import { shownData } from '../../services/connection/queries'
+import { canCommit } from '../../services/git/commitService'
 import type { Scope } from '../../types/changes'
 import { ChangeList } from '../changes/ChangeList'
 import { Icon } from '../ui/Icon'
@@ -56,7 +57,7 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
   const [scope, setScope] = useState<Scope>('uncommitted')
   const [discarding, setDiscarding] = useState<ChangedFile[]>()
 
-  const files = scope === 'uncommitted' ? (repository?.files ?? []) : []
+  const files = scope === 'uncommitted' ? (repository?.files.filter(canCommit) ?? []) : []
   const footer = repository && (
     <View>
       <DiscardList projectPath={projectPath} />
@@ -73,7 +74,9 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
           onScopeChange={setScope}
           header={branch && <BranchCard projectPath={projectPath} state={branch} />}
           footer={footer}
-          renderLeading={(file) => <TickBox projectPath={projectPath} file={file} />}
+          renderLeading={(file) =>
+            canCommit(file) && <TickBox projectPath={projectPath} file={file} />
+          }
           onLongPressFile={(file) => setDiscarding([file])}
         />
       </View>

@@ -2,7 +2,7 @@ import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
-import { EMPTY_COMMIT_DRAFT, isTicked } from './commitService'
+import { canCommit, EMPTY_COMMIT_DRAFT, isTicked } from './commitService'
 
 test.each([
   ['an edited file', { mark: 'modified' }, true],
@@ -10,6 +10,13 @@ test.each([
   ['any other new file', { mark: 'added' }, false],
 ])('whether %s starts ticked', (_kind, file, expected) => {
   expect(isTicked(EMPTY_COMMIT_DRAFT, { path: '/a', ...file })).toBe(expected)
+})
+
+test('a submodule can be committed only when its own commit has changed', () => {
+  const edited = { path: '/kit', mark: 'modified', note: 'submodule' }
+  const moved = { ...edited, counts: { added: 1, removed: 1 } }
+
+  expect([edited, moved].filter(canCommit)).toEqual([moved])
 })
 
 test('the message and the ticks survive a relaunch', async () => {

@@ -30,6 +30,10 @@ interface Dependencies {
   onClose: OnClose
 }
 
+/** Edits inside a submodule are committed there. One has counts only if its commit changed. */
+export const canCommit = ({ note, counts }: ChangedFile) =>
+  note !== 'submodule' || counts !== undefined
+
 /** A new file that no turn made may be private, as `.env` is, so it starts unticked. */
 export function isTicked({ ticks }: CommitDraft, file: ChangedFile): boolean {
   return ticks[file.path] ?? (file.mark !== 'added' || file.isFromTurn === true)

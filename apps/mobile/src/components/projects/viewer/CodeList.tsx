@@ -18,7 +18,7 @@ import { countGutterColumns } from './NumberedLine'
 import { ReflowingList } from './ReflowingList'
 
 /** A line that is brought into view has this much of the code before it on show, in points. */
-const CONTEXT_ABOVE = { viewOffset: -48 }
+const CONTEXT_ABOVE = 48
 
 interface Props {
   document: CodeDocument
@@ -46,12 +46,8 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const widthUpTo = (columns: number) =>
     (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
 
-  const [firstIndex] = useState(
-    () => destination && findRowIndex(document, destination.line, destination.start),
-  )
-  const [hasLoaded, setHasLoaded] = useState(false)
-
-  const show = useEffectEvent((place: Stretch) => {
+  /** How far to scroll, down and sideways, to bring a place into view. */
+  function locate(place: Stretch) {
     const index = findRowIndex(document, place.line, place.start)
     const start = document.rows[index]?.start ?? 0
     const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
@@ -59,8 +55,14 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
 
     // A wrapped row can be taller than the screen, so the scroll goes on to the place's own line.
     const wrapsAbove = wrapsLines ? Math.ceil(overhang / (paneWidth - widthUpTo(0))) : 0
-    const viewOffset = CONTEXT_ABOVE.viewOffset + wrapsAbove * lineHeight
+    return { index, overhang, viewOffset: wrapsAbove * lineHeight - CONTEXT_ABOVE }
+  }
 
+  const [firstScroll] = useState(() => destination && locate(destination))
+  const [hasLoaded, setHasLoaded] = useState(false)
+
+  const show = useEffectEvent((place: Stretch) => {
+    const { index, overhang, viewOffset } = locate(place)
     if (!wrapsLines) sideways.current?.scrollTo({ x: overhang, animated: false })
     void list.current?.scrollToIndex({ index, animated: false, viewOffset })
   })
@@ -90,8 +92,8 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
           ref={list}
           layoutKey={wrapsLines ? 'wrapped' : 'unwrapped'}
           data={document.rows}
-          initialScrollIndex={firstIndex}
-          initialScrollIndexParams={CONTEXT_ABOVE}
+          initialScrollIndex={firstScroll?.index}
+          initialScrollIndexParams={{ viewOffset: firstScroll?.viewOffset }}
           onLoad={() => setHasLoaded(true)}
           keyExtractor={({ line, start }) => `${line}:${start}`}
           keyboardDismissMode="on-drag"
