@@ -2,13 +2,11 @@ import { dirname } from 'node:path'
 
 import { createGitFeature } from '@farperch/bridge/src/git/gitFeature'
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
-import { createProcesses } from '@farperch/bridge/src/system/processes'
-import { createRoots } from '@farperch/bridge/src/system/roots'
 import { FarperchError, type RepositoryStatus } from '@farperch/protocol'
 
 import { afterTest } from '../support/afterTest'
 import { makeTempFolder } from '../support/tempFolder'
-import { openTestChanges } from '../support/testChanges'
+import { openTestChanges, shareRoot } from '../support/testChanges'
 import { createTestGit, makeGitProject } from '../support/testGit'
 import { TIDES } from './projectScript'
 import { trackCalls } from './realHandlers'
@@ -34,24 +32,16 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
     const repository = makeGitProject(TIDES.path)
     repository.commit({})
 
-    const program = createTestGit()
-    const host = { findProgram: () => Promise.resolve(program) }
-    const context = {
-      host,
-      processes: createProcesses(),
-      roots: createRoots([dirname(TIDES.path)]),
-    }
-    afterTest(context.processes.endAll)
-
-    const { handlers, turn } = await openTestChanges(context, TIDES.path)
+    const shared = shareRoot(dirname(TIDES.path), createTestGit())
+    const { handlers, turn } = await openTestChanges(shared, TIDES.path)
     const git = await createGitFeature({
-      ...context,
+      ...shared,
       dataFolder: makeTempFolder(),
       isTurnWorkingIn: () => false,
     })
     afterTest(() => git.close?.())
     replaceHandlers(trackCalls({ ...handlers, ...git.handlers }))
-    return { ...repository, context, turn }
+    return { ...repository, turn }
   }
 
   const handlers: Partial<Handlers> = {

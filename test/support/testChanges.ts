@@ -1,22 +1,36 @@
 import { randomUUID } from 'node:crypto'
 
 import { createChangeFeature } from '@farperch/bridge/src/changes/changeFeature'
-import type { GitContext } from '@farperch/bridge/src/changes/repository'
+import { createRepositories } from '@farperch/bridge/src/changes/repository'
 import { openSnapshots } from '@farperch/bridge/src/changes/snapshots/snapshots'
-import { createUndoFeature } from '@farperch/bridge/src/changes/snapshots/undoFeature'
+import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
+import { createRoots } from '@farperch/bridge/src/system/roots'
 
 import { afterTest } from './afterTest'
 import { makeTempFolder } from './tempFolder'
 
+/** The bridge's own access to the repositories in one root. With no `git`, the Mac has none. */
+export function shareRoot(root: string, git?: Program) {
+  const host = { findProgram: () => Promise.resolve(git) }
+  const processes = createProcesses()
+  const roots = createRoots([root])
+  afterTest(processes.endAll)
+
+  return { processes, roots, repositories: createRepositories({ host, processes, roots }) }
+}
+
 /** The bridge's own changes, snapshots and undo. A test's function plays the agent of each turn. */
-export async function openTestChanges(context: GitContext, folder: string) {
+export async function openTestChanges(
+  { roots, repositories }: ReturnType<typeof shareRoot>,
+  folder: string,
+) {
   const dataFolder = makeTempFolder()
   const usualSessionId: string = randomUUID()
   const workingIds = new Set<string>()
 
-  const snapshots = await openSnapshots(context, dataFolder)
-  const changes = createChangeFeature(context, snapshots)
-  const undo = createUndoFeature(context, snapshots.store, () => workingIds.size > 0)
+  const snapshots = await openSnapshots(repositories, dataFolder)
+  const isTurnWorkingIn = () => workingIds.size > 0
+  const { handlers } = createChangeFeature({ roots, repositories, snapshots, isTurnWorkingIn })
   afterTest(snapshots.store.close)
 
   async function turn(
@@ -34,6 +48,5 @@ export async function openTestChanges(context: GitContext, folder: string) {
     return { turnId, note, chunks, files }
   }
 
-  const handlers = { ...changes.handlers, ...undo.handlers }
   return { handlers, snapshots, dataFolder, sessionId: usualSessionId, turn }
 }

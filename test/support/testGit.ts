@@ -1,17 +1,16 @@
 import { chmodSync, mkdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { requireRepository } from '@farperch/bridge/src/changes/repository'
 import { readChanges } from '@farperch/bridge/src/changes/status'
 import { createGitFeature } from '@farperch/bridge/src/git/gitFeature'
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
-import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
-import { createRoots } from '@farperch/bridge/src/system/roots'
+import type { Program } from '@farperch/bridge/src/system/processes'
 import { callSchemas, type gitCalls, type Params, type Result } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder } from './tempFolder'
+import { shareRoot } from './testChanges'
 import { makeRepository } from './testRepository'
 
 const USER_SETTINGS =
@@ -75,19 +74,15 @@ export async function openGitProject(files?: FileTree, { onlyFolder = '' } = {})
   mkdirSync(projectPath, { recursive: true })
   if (files) project.commit(files)
 
-  const program = createTestGit()
-  const processes = createProcesses()
-  const roots = createRoots([project.at(onlyFolder || '..')])
-  const context = { host: { findProgram: () => Promise.resolve(program) }, processes, roots }
+  const shared = shareRoot(project.at(onlyFolder || '..'), createTestGit())
   const dataFolder = makeTempFolder()
   const turn = { isWorking: false }
   const feature = await createGitFeature({
-    ...context,
+    ...shared,
     dataFolder,
     isTurnWorkingIn: () => turn.isWorking,
   })
   const handlers = feature.handlers as Handlers
-  afterTest(processes.endAll)
   afterTest(() => feature.close?.())
 
   async function call<Name extends keyof typeof gitCalls>(
@@ -104,7 +99,7 @@ export async function openGitProject(files?: FileTree, { onlyFolder = '' } = {})
 
   /** The named files, or all of them, as the phone would be shown them now. */
   async function choose(...names: string[]) {
-    const { files: changed } = await readChanges(await requireRepository(context, projectPath))
+    const { files: changed } = await readChanges(await shared.repositories.open(projectPath))
     const versions = Object.fromEntries(changed.map(({ path, version }) => [path, version]))
     return { paths: names.length > 0 ? names.map(project.at) : Object.keys(versions), versions }
   }

@@ -2,40 +2,50 @@ import { execFileSync } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { requireRepository } from '@farperch/bridge/src/changes/repository'
 import { readCommit } from '@farperch/bridge/src/git/history'
-import { createProcesses, type Program } from '@farperch/bridge/src/system/processes'
-import { openRoots } from '@farperch/bridge/src/system/roots'
+import type { Program } from '@farperch/bridge/src/system/processes'
 import type { Params } from '@farperch/protocol'
 
 import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
-import { openTestChanges } from './testChanges'
+import { openTestChanges, shareRoot } from './testChanges'
 
-const GIT: Program = { command: 'git', args: [] }
-const SETTINGS = ['user.name=Tester', 'user.email=tester@example.com', 'maintenance.auto=false']
-const OPTIONS = SETTINGS.flatMap((setting) => ['-c', setting])
+export const GIT: Program = { command: 'git', args: [] }
+
+const ENVIRONMENT = {
+  PATH: process.env.PATH,
+  GIT_CONFIG_GLOBAL: '/dev/null',
+  GIT_CONFIG_NOSYSTEM: '1',
+  GIT_AUTHOR_NAME: 'Tester',
+  GIT_COMMITTER_NAME: 'Tester',
+  EMAIL: 'tester@example.com',
+}
+
+// Starting a process is most of what these tests cost. So a new repository is written as `git init`
+// would leave it, and one shell runs the three commands of a commit.
+const NEW_REPOSITORY = {
+  '.git/HEAD': 'ref: refs/heads/main\n',
+  '.git/config': '[core]\nrepositoryFormatVersion = 0\n[maintenance]\nauto = false\n',
+}
+const COMMIT_ALL = 'git add --all && git commit -q --allow-empty -m "$0" && git rev-parse HEAD'
 
 /** A real repository with no commit yet. The machine's own git settings play no part. */
 export function makeRepository(folder: string) {
-  const env = { PATH: process.env.PATH, GIT_CONFIG_GLOBAL: '/dev/null', GIT_CONFIG_NOSYSTEM: '1' }
-  const git = (...args: string[]) =>
-    execFileSync('git', [...OPTIONS, ...args], { cwd: folder, env, stdio: 'pipe' })
-      .toString()
-      .trim()
+  const run = (command: string, args: string[]) =>
+    execFileSync(command, args, { cwd: folder, env: ENVIRONMENT, stdio: 'pipe' }).toString().trim()
+  const git = (...args: string[]) => run('git', args)
   const write = (files: FileTree) => writeFiles(folder, files)
+  const at = (name: string) => join(folder, name)
 
   /** Commits everything in the folder, and gives the commit's id. */
   function commit(files: FileTree, message = 'Start'): string {
     write(files)
-    git('add', '--all')
-    git('commit', '--quiet', '--allow-empty', '--message', message)
-    return git('rev-parse', 'HEAD')
+    return run('/bin/sh', ['-c', COMMIT_ALL, message])
   }
 
-  mkdirSync(folder, { recursive: true })
-  git('init', '--initial-branch=main', '--template=')
-  return { git, write, commit, at: (name: string) => join(folder, name) }
+  write(NEW_REPOSITORY)
+  for (const name of ['.git/objects', '.git/refs']) mkdirSync(at(name), { recursive: true })
+  return { git, write, commit, at }
 }
 
 /** The bridge's own handlers for one repository. Given `onlyFolder`, they share no more of it. */
@@ -45,12 +55,8 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
   const root = repository.at(onlyFolder || '..')
   mkdirSync(projectPath, { recursive: true })
 
-  const processes = createProcesses()
-  afterTest(processes.endAll)
-
-  const host = { findProgram: () => Promise.resolve(hasGit ? GIT : undefined) }
-  const context = { host, processes, roots: await openRoots([root]) }
-  const { handlers, ...turns } = await openTestChanges(context, projectPath)
+  const shared = shareRoot(root, hasGit ? GIT : undefined)
+  const { handlers, ...turns } = await openTestChanges(shared, projectPath)
   const peer = {
     phoneId: 'phone',
     signal: new AbortController().signal,
@@ -67,7 +73,7 @@ export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
     status: async (path = projectPath) =>
       (await handlers['git.status']({ projectPath: path }, peer)).repository,
     show: async (commitId: string) =>
-      readCommit(await requireRepository(context, projectPath), commitId),
+      readCommit(await shared.repositories.open(projectPath), commitId),
     branchChanges: () => handlers['git.branchChanges']({ projectPath }, peer),
     diff: (name: string, more: Partial<Params<'git.diff'>> = {}) =>
       handlers['git.diff']({ projectPath, path: repository.at(name), ...more }, peer),

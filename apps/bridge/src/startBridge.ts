@@ -1,8 +1,8 @@
 import { createAgentFeature } from './agents/agentFeature'
 import { createBuildFeature } from './builds/buildFeature'
 import { createChangeFeature } from './changes/changeFeature'
+import { createRepositories } from './changes/repository'
 import { openSnapshots } from './changes/snapshots/snapshots'
-import { createUndoFeature } from './changes/snapshots/undoFeature'
 import { readConfig } from './config'
 import { createDiscoveryFeature } from './discovery/discoveryFeature'
 import { createFileFeature } from './files/fileFeature'
@@ -53,8 +53,8 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const mac = { bridgeId: identity.bridgeId, name, port: listener.port }
 
   const sleepGuard = startSleepGuard(processes, await host.findProgram('caffeinate'))
-  const gitContext = { host, processes, roots }
-  const snapshots = await openSnapshots(gitContext, dataFolder)
+  const repositories = createRepositories({ host, processes, roots })
+  const snapshots = await openSnapshots(repositories, dataFolder)
   const agents = await createAgentFeature({
     host,
     config,
@@ -68,10 +68,14 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   })
   const projects = createProjectFeature({ homeFolder: host.homeFolder, roots, processes })
   const files = createFileFeature({ roots })
-  const changes = createChangeFeature(gitContext, snapshots)
-  const undo = createUndoFeature(gitContext, snapshots.store, agents.isWorkingIn)
+  const changes = createChangeFeature({
+    roots,
+    repositories,
+    snapshots,
+    isTurnWorkingIn: agents.isWorkingIn,
+  })
   const git = await createGitFeature({
-    host,
+    repositories,
     processes,
     roots,
     dataFolder,
@@ -80,7 +84,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   const builds = await createBuildFeature({ host, roots, processes, sleepGuard, dataFolder })
   const mirror = createMirrorFeature({ desktop: host.createDesktop(processes) })
   const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
-  const features = [discovery, agents, projects, files, changes, undo, git, builds, mirror]
+  const features = [discovery, agents, projects, files, changes, git, builds, mirror]
 
   const handlers: Handlers = {
     ping: () => ({}),
@@ -90,7 +94,6 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     ...projects.handlers,
     ...files.handlers,
     ...changes.handlers,
-    ...undo.handlers,
     ...git.handlers,
     ...builds.handlers,
     ...mirror.handlers,

@@ -3,7 +3,7 @@ import type * as v from 'valibot'
 import { agentCalls, agentEvents } from './schemas/agents'
 import { connectionCalls, pairingCalls } from './schemas/bridge'
 import { buildCalls, buildEvents } from './schemas/builds'
-import { changeCalls, undoCalls } from './schemas/changes'
+import { changeCalls } from './schemas/changes'
 import { deskChatCalls } from './schemas/deskChats'
 import { discoveryCalls } from './schemas/discovery'
 import { fileCalls } from './schemas/files'
@@ -22,7 +22,6 @@ const calls = {
   ...projectCalls,
   ...fileCalls,
   ...changeCalls,
-  ...undoCalls,
   ...gitCalls,
   ...buildCalls,
   ...mirrorCalls,

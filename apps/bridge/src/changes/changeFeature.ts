@@ -5,24 +5,39 @@ import { type changeCalls, FarperchError, type Params } from '@farperch/protocol
 import type { Feature } from '../feature'
 import { describeImage } from '../files/describeImage'
 import { listUnpushed } from '../git/history'
+import type { Roots } from '../system/roots'
 import { describeDiff } from './diffs'
 import { type FileChange, findCommitChange, findWorkingChange } from './fileChange'
-import { findRepository, type GitContext, requireRepository } from './repository'
+import type { Repositories } from './repository'
+import { isSkipped } from './snapshots/copyTools'
 import type { Snapshots } from './snapshots/snapshots'
-import { readBranchChanges, readChanges } from './status'
+import { createUndo, REDO, UNDO } from './snapshots/undo'
+import { readBranchChanges, readChanges, toChangeList } from './status'
 
 /** As base64, such an image still fits in one frame. */
 const MAX_IMAGE_BYTES = 2 * 1024 * 1024
 
-export function createChangeFeature(
-  context: GitContext,
-  snapshots: Snapshots,
-): Feature<typeof changeCalls> {
+interface Dependencies {
+  roots: Roots
+  repositories: Repositories
+  snapshots: Snapshots
+  isTurnWorkingIn: (folder: string) => boolean
+}
+
+export function createChangeFeature(dependencies: Dependencies): Feature<typeof changeCalls> {
+  const { roots, repositories, snapshots, isTurnWorkingIn } = dependencies
+  const { store } = snapshots
+  const undo = createUndo(repositories, store, isTurnWorkingIn)
+
   async function findChange(params: Params<'git.diff'>): Promise<FileChange> {
     const { projectPath, path, oldPath = path, commitId, turnId, baseId } = params
-    if (turnId) return snapshots.findChange(turnId, path, oldPath)
+    if (turnId) {
+      // The bridge may since have been started with other roots.
+      await roots.resolve(store.get(turnId).folder)
+      return snapshots.findChange(turnId, path, oldPath)
+    }
 
-    const repository = await requireRepository(context, projectPath)
+    const repository = await repositories.open(projectPath)
     const names = { name: await repository.nameOf(path), oldName: await repository.nameOf(oldPath) }
 
     if (commitId) return findCommitChange(repository, names, commitId)
@@ -32,7 +47,7 @@ export function createChangeFeature(
   return {
     handlers: {
       async 'git.status'({ projectPath }) {
-        const repository = await findRepository(context, projectPath)
+        const repository = await repositories.find(projectPath)
         if (!repository) return {}
 
         const [changes, commits] = await Promise.all([
@@ -48,7 +63,7 @@ export function createChangeFeature(
       },
 
       'git.branchChanges': async ({ projectPath }) =>
-        readBranchChanges(await requireRepository(context, projectPath)),
+        readBranchChanges(await repositories.open(projectPath)),
 
       'git.diff': async (params) =>
         describeDiff(params.path, await findChange(params), params.withText),
@@ -65,6 +80,24 @@ export function createChangeFeature(
 
         return describeImage(bytes)
       },
+
+      async 'agent.changes'({ projectPath, turnId }) {
+        const folder = await roots.resolve(projectPath)
+        const record = turnId
+          ? store.get(turnId)
+          : store.list().findLast((each) => each.folder === folder)
+        if (record?.folder !== folder) return toChangeList([], false)
+
+        const { sessionId, endedAt, isUndone, files, edits } = record
+        const turn = { id: record.turnId, sessionId, endedAt, isUndone }
+        return { ...toChangeList(files, edits.some(isSkipped)), turn }
+      },
+
+      'agent.previewUndo': ({ turnId }) => undo.preview(turnId, UNDO),
+      'agent.previewRedo': ({ turnId }) => undo.preview(turnId, REDO),
+      'agent.undo': ({ turnId }) => undo.apply(turnId, UNDO),
+      'agent.redo': ({ turnId }) => undo.apply(turnId, REDO),
     },
+    close: store.close,
   }
 }

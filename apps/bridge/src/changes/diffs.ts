@@ -3,8 +3,7 @@ import { structuredPatch } from 'diff'
 
 import { decodeText } from '../files/decodeText'
 import { type FileChange, MODES } from './fileChange'
-import { fitDiff, type UnifiedHunk } from './fitDiff'
-import { markLines } from './lines'
+import { fitDiff, markLines, type UnifiedHunk } from './fitDiff'
 import { ignoreRefusal } from './workingFiles'
 
 /** A diff made here, and not by git, holds up every other call while it runs. */

@@ -22,6 +22,16 @@ const JSON_BYTES_AROUND_A_LINE = 32
 /** Whole, one line of minified code could take the room of all the others. */
 const MAX_LINE_LENGTH = 20_000
 
+/** A last line counts whether or not it has its line end. */
+export function splitLines(text: string): string[] {
+  return text === '' ? [] : text.replace(/\n$/, '').split('\n')
+}
+
+/** All of the text, as a unified diff's added or removed lines. */
+export function markLines(sign: '+' | '-', text: string): string[] {
+  return splitLines(text).map((line) => sign + line)
+}
+
 function toDiffLines(unifiedLines: string[]): DiffLine[] {
   return unifiedLines.flatMap((line) => {
     const kind = LINE_KINDS[line.charAt(0)]

@@ -8,7 +8,7 @@ import { isWithin, type Roots } from '../system/roots'
 import { watchConfig } from './configWatch'
 import { createGitRunner, type Git, listSettings, type RunGit, turnFiltersOff } from './safeGit'
 
-export interface GitContext {
+interface Dependencies {
   processes: Processes
   roots: Roots
   host: Pick<Host, 'findProgram'>
@@ -68,88 +68,91 @@ async function hasCommittedFiles(git: Git, commitId?: string): Promise<boolean> 
   return commitId !== undefined && (await git('ls-tree', commitId)).length > 0
 }
 
-export async function requireGit(host: GitContext['host']): Promise<Program> {
-  const program = await host.findProgram('git')
-  if (!program) throw new FarperchError('unavailable', 'Git isn’t installed on the Mac.')
+async function findName(roots: Roots, projectPath: string, path: string): Promise<string> {
+  // Only the folder is resolved: git never follows a link that is the file itself.
+  await roots.resolve(dirname(path)).catch((error: unknown) => {
+    if (!hasCode(error, 'not_found')) throw error
+  })
+  const name = relative(projectPath, path)
+  if (name === '' || !isWithin(projectPath, path)) {
+    throw new FarperchError('forbidden', 'That file isn’t in this project.')
+  }
 
-  return program
+  return name
 }
 
-/** Absent for a project that is not under git. */
-export async function findRepository(
-  { host, processes, roots }: GitContext,
-  projectPath: string,
-): Promise<Repository | undefined> {
-  const folder = await roots.resolve(projectPath)
-  const openedAt = Date.now()
-  const runWithFilters = createGitRunner(processes, await requireGit(host), folder)
-  const [settings, location] = await Promise.all([
-    listSettings(runWithFilters),
-    readLocation(runWithFilters),
-  ])
-  if (location === undefined) return undefined
+export type Repositories = ReturnType<typeof createRepositories>
 
-  const run = turnFiltersOff(runWithFilters, settings)
-  const git: Git = async (...args) => (await run(args)).stdout
-  const [, top, gitFolder, ownGitFolder, headId] = THREE_FOLDERS_AND_ANY_ID.exec(location) ?? []
-  if (!top || !gitFolder || !ownGitFolder) {
-    throw new FarperchError('unavailable', 'This repository has a line break in its path.')
-  }
-
+/** Opens the repository of any project in the roots. */
+export function createRepositories({ host, processes, roots }: Dependencies) {
   const isShared = (path: string) => roots.folders.some((root) => isWithin(root, path))
-  const startsAboveRoots = !isShared(top)
+  const hasGit = async () => (await host.findProgram('git')) !== undefined
 
-  // `core.worktree` or a `.git` file can lead out of the roots, as a link can.
-  const leadsOut = !isWithin(top, folder) || (isShared(top) && !isShared(gitFolder))
-  if (leadsOut) {
-    throw new FarperchError(
-      'forbidden',
-      'This project’s repository is outside the folders that the bridge shares. Add it with `--root`.',
-    )
+  async function requireGit(): Promise<Program> {
+    const program = await host.findProgram('git')
+    if (!program) throw new FarperchError('unavailable', 'Git isn’t installed on the Mac.')
+
+    return program
   }
 
-  // A home folder that is under git for its dotfiles is not the repository of all that lies in it.
-  if (startsAboveRoots && !(await hasCommittedFiles(git, headId))) return undefined
+  const gitIn = async (folder: string) => createGitRunner(processes, await requireGit(), folder)
 
-  async function nameOf(path: string): Promise<string> {
-    // Only the folder is resolved: git never follows a link that is the file itself.
-    await roots.resolve(dirname(path)).catch((error: unknown) => {
-      if (!hasCode(error, 'not_found')) throw error
-    })
-    const name = relative(projectPath, path)
-    if (name === '' || !isWithin(projectPath, path)) {
-      throw new FarperchError('forbidden', 'That file isn’t in this project.')
+  /** Absent for a project that is not under git. */
+  async function find(projectPath: string): Promise<Repository | undefined> {
+    const folder = await roots.resolve(projectPath)
+    const openedAt = Date.now()
+    const runWithFilters = await gitIn(folder)
+    const [settings, location] = await Promise.all([
+      listSettings(runWithFilters),
+      readLocation(runWithFilters),
+    ])
+    if (location === undefined) return undefined
+
+    const run = turnFiltersOff(runWithFilters, settings)
+    const git: Git = async (...args) => (await run(args)).stdout
+    const [, top, gitFolder, ownGitFolder, headId] = THREE_FOLDERS_AND_ANY_ID.exec(location) ?? []
+    if (!top || !gitFolder || !ownGitFolder) {
+      throw new FarperchError('unavailable', 'This repository has a line break in its path.')
     }
 
-    return name
+    // `core.worktree` or a `.git` file can lead out of the roots, as a link can.
+    const leadsOut = !isWithin(top, folder) || (isShared(top) && !isShared(gitFolder))
+    if (leadsOut) {
+      throw new FarperchError(
+        'forbidden',
+        'This project’s repository is outside the folders that the bridge shares. Add it with `--root`.',
+      )
+    }
+
+    // A home folder that is under git for its dotfiles is not the repository of all that lies in it.
+    if (!isShared(top) && !(await hasCommittedFiles(git, headId))) return undefined
+
+    return {
+      git,
+      run,
+      folder,
+      top,
+      gitFolder,
+      ownGitFolder,
+      headId,
+      prefix: relative(top, folder),
+      nameOf: (path) => findName(roots, projectPath, path),
+      locate: ({ path, oldPath, ...file }) => ({
+        ...file,
+        path: join(projectPath, path),
+        oldPath: oldPath && join(projectPath, oldPath),
+      }),
+      hasSameConfig: watchConfig(settings, { folder, top, gitFolder }, openedAt),
+      openInner: (name) => find(join(folder, name)),
+    }
   }
 
-  return {
-    git,
-    run,
-    folder,
-    top,
-    gitFolder,
-    ownGitFolder,
-    headId,
-    prefix: relative(top, folder),
-    nameOf,
-    locate: ({ path, oldPath, ...file }) => ({
-      ...file,
-      path: join(projectPath, path),
-      oldPath: oldPath && join(projectPath, oldPath),
-    }),
-    hasSameConfig: watchConfig(settings, { folder, top, gitFolder }, openedAt),
-    openInner: (name) => findRepository({ host, processes, roots }, join(folder, name)),
+  async function open(projectPath: string): Promise<Repository> {
+    const repository = await find(projectPath)
+    if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
+
+    return repository
   }
-}
 
-export async function requireRepository(
-  context: GitContext,
-  projectPath: string,
-): Promise<Repository> {
-  const repository = await findRepository(context, projectPath)
-  if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
-
-  return repository
+  return { find, open, hasGit, requireGit, gitIn }
 }

@@ -2,7 +2,7 @@ import { type ChangedFile, type ChangeList, hasCode, type Result } from '@farper
 
 import { decodeText } from '../files/decodeText'
 import { MAX_LISTED_FILES } from './comparison'
-import { splitLines } from './lines'
+import { splitLines } from './fitDiff'
 import type { Repository } from './repository'
 import { listUncommitted } from './uncommitted'
 import { ignoreRefusal, readWorkingFile } from './workingFiles'

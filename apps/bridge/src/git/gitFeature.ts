@@ -1,9 +1,10 @@
 import { createWorkQueue, FarperchError, type gitCalls } from '@farperch/protocol'
 
-import { type GitContext, requireGit, requireRepository } from '../changes/repository'
+import type { Repositories } from '../changes/repository'
 import type { Feature } from '../feature'
 import { sweepDaily } from '../storage/expiry'
-import { isWithin } from '../system/roots'
+import type { Processes } from '../system/processes'
+import { isWithin, type Roots } from '../system/roots'
 import { createBranch, listBranches, switchBranch } from './branches'
 import { type Checkout, readHead } from './checkout'
 import { createCommitter } from './commit'
@@ -14,7 +15,10 @@ import { fetchRemote, pull, push, readBranchState } from './remotes'
 import { createUserGit } from './userGit'
 import { addWorktree, readWorktreeContents, removeWorktree } from './worktrees'
 
-interface Dependencies extends GitContext {
+interface Dependencies {
+  repositories: Repositories
+  processes: Processes
+  roots: Roots
   dataFolder: string
   isTurnWorkingIn: (folder: string) => boolean
 }
@@ -22,8 +26,8 @@ interface Dependencies extends GitContext {
 export async function createGitFeature(
   dependencies: Dependencies,
 ): Promise<Feature<typeof gitCalls>> {
-  const { host, processes, roots, dataFolder, isTurnWorkingIn } = dependencies
-  const open = (projectPath: string) => requireRepository({ host, processes, roots }, projectPath)
+  const { repositories, processes, roots, dataFolder, isTurnWorkingIn } = dependencies
+  const { open, requireGit } = repositories
   const queues = new Map<string, ReturnType<typeof createWorkQueue>>()
   const commitOnce = createCommitter()
   const discards = createDiscardArchive(dataFolder)
@@ -40,7 +44,7 @@ export async function createGitFeature(
     return queue.add(async () => {
       // HEAD may have moved while this waited.
       const repository = await open(projectPath)
-      const userGit = createUserGit(processes, await requireGit(host), top)
+      const userGit = createUserGit(processes, await requireGit(), top)
       return work({ ...repository, ...(await readHead(repository)), userGit })
     })
   }

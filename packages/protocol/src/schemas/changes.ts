@@ -78,6 +78,21 @@ const explainedDiffSchema = v.object({
   newText: v.optional(v.string()),
 })
 
+const undoPreviewSchema = v.object({
+  files: v.array(
+    v.object({
+      path: pathSchema,
+      /** `merge` keeps edits made since, `clash` cannot, and `skip` has no copy to restore. */
+      action: v.picklist(['clash', 'skip', 'merge', 'delete', 'restore']),
+    }),
+  ),
+  omittedFiles: countSchema,
+  /** Another chat worked in this folder during the turn, so some changes may be its own. */
+  wasShared: v.boolean(),
+})
+
+const turnParamsSchema = v.object({ turnId: idSchema })
+
 export const changeCalls = {
   'git.status': {
     params: v.object({ projectPath: pathSchema }),
@@ -100,24 +115,6 @@ export const changeCalls = {
     params: v.object({ ...fileChangeEntries, side: v.picklist(['before', 'after']) }),
     result: fileImageSchema,
   },
-}
-
-const undoPreviewSchema = v.object({
-  files: v.array(
-    v.object({
-      path: pathSchema,
-      /** `merge` keeps edits made since, `clash` cannot, and `skip` has no copy to restore. */
-      action: v.picklist(['clash', 'skip', 'merge', 'delete', 'restore']),
-    }),
-  ),
-  omittedFiles: countSchema,
-  /** Another chat worked in this folder during the turn, so some changes may be its own. */
-  wasShared: v.boolean(),
-})
-
-const turnParamsSchema = v.object({ turnId: idSchema })
-
-export const undoCalls = {
   // With no `turnId`, the latest turn that changed the project. The result has none if no turn did.
   'agent.changes': {
     params: v.object({ projectPath: pathSchema, turnId: v.optional(idSchema) }),

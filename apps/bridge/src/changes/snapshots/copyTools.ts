@@ -7,8 +7,7 @@ import { parsePatch } from 'diff'
 import { failedWrite, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
 import { type FileChange, joinSections, MODES } from '../fileChange'
 import { parseNumstat } from '../gitOutput'
-import { type GitContext, requireGit } from '../repository'
-import { createGitRunner } from '../safeGit'
+import type { Repositories } from '../repository'
 import { ignoreRefusal } from '../workingFiles'
 import { isExecutable } from './fileStates'
 import type { Side, StoredEdit, TurnStore } from './turnStore'
@@ -35,11 +34,7 @@ const copyPath = (side: Side, edit: StoredEdit) =>
 export type CopyTools = ReturnType<typeof createCopyTools>
 
 /** Git's diff and merge, run on one turn's copies, outside any repository and with no config. */
-export function createCopyTools(
-  { host, processes }: Omit<GitContext, 'roots'>,
-  store: TurnStore,
-  turnId: string,
-) {
+export function createCopyTools(repositories: Repositories, store: TurnStore, turnId: string) {
   const turnFolder = store.folderOf(turnId)
   const env = {
     HOME: turnFolder,
@@ -50,7 +45,7 @@ export function createCopyTools(
   }
 
   async function git(args: string[], maxExitCode = 0): Promise<Buffer> {
-    const run = createGitRunner(processes, await requireGit(host), turnFolder)
+    const run = await repositories.gitIn(turnFolder)
     return (await run(args, { env, maxExitCode })).stdout
   }
 

@@ -1,24 +1,139 @@
 import { join, relative } from 'node:path'
 
-import { FarperchError } from '@farperch/protocol'
+import { type ChunkBody, FarperchError, hasCode, toFarperchError } from '@farperch/protocol'
 
+import { isWithin } from '../../system/roots'
 import type { FileChange } from '../fileChange'
-import type { GitContext } from '../repository'
+import type { Repositories, Repository } from '../repository'
+import { toChangeList } from '../status'
 import { createCopyTools, isSkipped } from './copyTools'
-import { createTurnRecorder } from './turnRecorder'
-import { openTurnStore } from './turnStore'
+import { listEditsSince, type Snapshot, takeSnapshot } from './snapshot'
+import { openTurnStore, type TurnRecord } from './turnStore'
+
+/** The phone stores the chunk with its reply, and fetches the whole list only to review it. */
+const MAX_FILES_IN_CHUNK = 20
+const MAX_NAMES_IN_NOTE = 30
+
+interface WatchedTurn {
+  sessionId: string
+  turnId: string
+  folder: string
+}
+
+function describeForAgent({ isUndone, edits }: TurnRecord): string {
+  const names = edits.filter((edit) => !isSkipped(edit)).map(({ name }) => JSON.stringify(name))
+  const more = names.length > MAX_NAMES_IN_NOTE ? ' and others' : ''
+  const files = names.slice(0, MAX_NAMES_IN_NOTE).join(', ') + more
+  const event = isUndone ? 'undid' : 'brought back, after undoing them,'
+
+  return `[The user ${event} the changes that one of your earlier turns made to ${files}. Read those files again before you rely on them.]`
+}
+
+function explainFailure(error: unknown): ChunkBody[] {
+  // Changes already explains a repository outside the roots, and every turn need not repeat it.
+  if (hasCode(error, 'forbidden')) return []
+
+  const { message } = toFarperchError(error)
+  return [{ kind: 'notice', text: `This turn has no snapshot, so it can’t be undone. ${message}` }]
+}
 
 export type Snapshots = Awaited<ReturnType<typeof openSnapshots>>
 
-/** What each turn of the last 30 days changed. Nothing of it is kept in a repository. */
-export async function openSnapshots(context: GitContext, dataFolder: string) {
+/** Records what each turn changes in its project. A failure here never fails the turn. */
+export async function openSnapshots(repositories: Repositories, dataFolder: string) {
   const store = await openTurnStore(dataFolder)
-  const { watchTurn, forgetSession } = createTurnRecorder(context, store)
+  /** Each turn at work, and whether another has worked in its folder meanwhile. */
+  const wasShared = new Map<WatchedTurn, boolean>()
+  /** Opening a repository takes two more git commands, which the next prompt need not wait for. */
+  const lastOpened = new Map<string, Repository>()
+
+  function noteStart(turn: WatchedTurn): void {
+    const neighbours = [...wasShared.keys()].filter(
+      ({ folder }) => isWithin(folder, turn.folder) || isWithin(turn.folder, folder),
+    )
+    for (const neighbour of neighbours) wasShared.set(neighbour, true)
+    wasShared.set(turn, neighbours.length > 0)
+  }
+
+  /** Absent where there is no git. */
+  async function takeFirstSnapshot(folder: string): Promise<Snapshot | undefined> {
+    const known = lastOpened.get(folder)
+    if (known?.hasSameConfig()) return takeSnapshot(known)
+    if (!(await repositories.hasGit())) return undefined
+
+    const repository = await repositories.find(folder)
+    return repository && takeSnapshot(repository)
+  }
+
+  async function record(turn: WatchedTurn, snapshot?: Snapshot): Promise<ChunkBody[]> {
+    if (!snapshot) return []
+
+    const { turnId, sessionId, folder } = turn
+    // The turn may have added a filter to the config, so the repository is opened afresh.
+    const repository = await repositories.open(folder)
+    lastOpened.set(folder, repository)
+
+    const { branch, edits } = await listEditsSince(repository, snapshot, store.folderOf(turnId))
+    if (edits.length === 0) return []
+
+    const storedEdits = await store.writeCopies(turnId, edits)
+    const files = await createCopyTools(repositories, store, turnId).listFiles(folder, storedEdits)
+    await store.save({
+      turnId,
+      sessionId,
+      folder,
+      endedAt: Date.now(),
+      branches: { before: snapshot.branch, after: branch },
+      wasShared: wasShared.get(turn) ?? false,
+      edits: storedEdits,
+      files,
+      isUndone: false,
+      agentThinksUndone: false,
+    })
+
+    const list = toChangeList(files, storedEdits.some(isSkipped), MAX_FILES_IN_CHUNK)
+    return [{ kind: 'changes', projectPath: folder, ...list }]
+  }
+
+  /** Call it just before the prompt goes out, and `finish` when the turn ends. */
+  async function watchTurn(turn: WatchedTurn) {
+    noteStart(turn)
+    const snapshot = takeFirstSnapshot(turn.folder)
+    await Promise.allSettled([snapshot])
+
+    const news = store
+      .list()
+      .filter(
+        (each) => each.sessionId === turn.sessionId && each.isUndone !== each.agentThinksUndone,
+      )
+
+    async function finish(status: ChunkBody<'end'>['status']): Promise<ChunkBody[]> {
+      // The prompt of a stopped or failed turn may never have been read, so its note is sent again.
+      const heard = status === 'complete' ? news : []
+
+      try {
+        for (const { turnId, isUndone } of heard) {
+          await store.save({ ...store.get(turnId), agentThinksUndone: isUndone })
+        }
+        return await record(turn, await snapshot)
+      } catch (error) {
+        return explainFailure(error)
+      } finally {
+        wasShared.delete(turn)
+      }
+    }
+
+    return { note: news.map(describeForAgent).join('\n') || undefined, finish }
+  }
+
+  async function forgetSession(sessionId: string): Promise<void> {
+    for (const record of store.list()) {
+      if (record.sessionId === sessionId) await store.remove(record.turnId)
+    }
+  }
 
   async function findChange(turnId: string, path: string, oldPath: string): Promise<FileChange> {
     const { folder, edits } = store.get(turnId)
-    // The bridge may since have been started with other roots.
-    await context.roots.resolve(folder)
     const findEdit = (each: string) => edits.find(({ name }) => name === relative(folder, each))
 
     const [edit, source] = [findEdit(path), findEdit(oldPath)]
@@ -27,7 +142,7 @@ export async function openSnapshots(context: GitContext, dataFolder: string) {
       throw new FarperchError('too_large', 'The turn’s snapshot holds no copy of this file.')
     }
 
-    return createCopyTools(context, store, turnId).readChange(edit, source)
+    return createCopyTools(repositories, store, turnId).readChange(edit, source)
   }
 
   /** The real paths of the files that turns have made. */

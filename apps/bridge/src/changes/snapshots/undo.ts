@@ -14,7 +14,7 @@ import { countOf, createWorkQueue, FarperchError, type UndoPreview } from '@farp
 
 import { attemptWrite } from '../../storage/ownerOnly'
 import { MAX_LISTED_FILES } from '../comparison'
-import { type GitContext, requireRepository } from '../repository'
+import type { Repositories } from '../repository'
 import { runStatus } from '../uncommitted'
 import { inspect, listParents } from '../workingFiles'
 import { createCopyTools } from './copyTools'
@@ -115,7 +115,7 @@ function toPreview({ folder, wasShared }: TurnRecord, steps: UndoStep[]): UndoPr
 
 /** Undoes a turn in the working folder, or does it again. HEAD and the index are never touched. */
 export function createUndo(
-  context: GitContext,
+  repositories: Repositories,
   store: TurnStore,
   isWorkingIn: (folder: string) => boolean,
 ) {
@@ -135,7 +135,7 @@ export function createUndo(
       )
     }
 
-    const { branch } = await runStatus(await requireRepository(context, folder))
+    const { branch } = await runStatus(await repositories.open(folder))
     if (branch !== branches.after) {
       throw new FarperchError(
         'conflict',
@@ -153,7 +153,7 @@ export function createUndo(
 
     refuseIfWorking(record)
     await refuseOtherBranch(record)
-    return planUndo(record, direction, store, createCopyTools(context, store, record.turnId))
+    return planUndo(record, direction, store, createCopyTools(repositories, store, record.turnId))
   }
 
   async function preview(turnId: string, direction: Direction): Promise<UndoPreview> {
