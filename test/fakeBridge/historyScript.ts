@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { outlineTurn } from '@farperch/bridge/src/agents/replayedTurns'
+import { outlineTurn } from '@farperch/bridge/src/agents/desk/replay'
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
 import type { AgentId, Chunk, DeskChat, Params } from '@farperch/protocol'
 

@@ -1,22 +1,18 @@
-import type { agentCalls, deskChatCalls, turnCalls } from '@farperch/protocol'
-
 import type { Config } from '../config'
 import type { Host } from '../host'
-import type { HandlersFor, Peer } from '../server/handlers'
 import type { Processes } from '../system/processes'
-import { isWithin, type Roots } from '../system/roots'
+import type { Roots } from '../system/roots'
 import type { SleepGuard } from '../system/sleepGuard'
+import { createAgentHandlers } from './agentHandlers'
 import { createAlerts } from './alerts'
-import type { ChatParams } from './chatKeeper'
-import { createDeskChats } from './deskChats'
-import { createLiveSessions } from './liveSessions'
-import { openMessageQueues } from './messageQueues'
+import { createDeskChats } from './desk/deskChats'
 import { createReplyImages } from './replyImages'
 import { createRoster } from './roster'
-import type { WatchTurn } from './runTurn'
 import { openSessionFolders } from './sessionFolders'
-import { openTurnArchive } from './turnArchive'
-import { createTurnHandlers } from './turnHandlers'
+import { createLiveSessions } from './turns/liveSessions'
+import { openMessageQueues } from './turns/messageQueues'
+import type { WatchTurn } from './turns/runTurn'
+import { openTurnArchive } from './turns/turnArchive'
 
 interface Dependencies {
   host: Host
@@ -26,9 +22,8 @@ interface Dependencies {
   processes: Processes
   sleepGuard: SleepGuard
   say: (line: string) => void
-  watchTurn?: WatchTurn
-  /** Lets another feature delete what it keeps for a session. */
-  onForgetSession?: (sessionId: string) => Promise<void>
+  watchTurn: WatchTurn
+  onForgetSession: (sessionId: string) => Promise<void>
 }
 
 export async function createAgentFeature(dependencies: Dependencies) {
@@ -55,84 +50,19 @@ export async function createAgentFeature(dependencies: Dependencies) {
     queues,
     alerts,
     watchTurn,
+    onForgetSession,
   })
-  const deskChats = createDeskChats(sessions, { roster, roots, archive, images })
-
-  function openChat(params: ChatParams, peer: Peer) {
-    const session = sessions.open(params.sessionId)
-    session.watch(peer)
-    return session.openChat(params)
-  }
-
-  async function forgetSession(sessionId: string): Promise<void> {
-    const turns = sessions.find(sessionId)?.turns
-    queues.of(sessionId).forget()
-    turns?.stop()
-    sessions.close(sessionId)
-    await turns?.whenFinished()
-
-    await archive.removeSession(sessionId)
-    await onForgetSession?.(sessionId)
-  }
-
-  const handlers: HandlersFor<typeof agentCalls & typeof turnCalls & typeof deskChatCalls> = {
-    ...createTurnHandlers({ sessions, archive, sessionFolders, queues, alerts, forgetSession }),
-    'agent.list': roster.list,
-
-    async 'agent.open'(params, peer) {
-      const chat = await openChat(params, peer)
-      return chat.capabilities()
-    },
-
-    async 'agent.configure'(params, peer) {
-      const chat = await openChat(params, peer)
-      await chat.choose(params)
-      return chat.capabilities()
-    },
-
-    async 'agent.upload'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
-      await sessionFolders.saveImagePiece(params)
-      return {}
-    },
-
-    'agent.image'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
-      return images.read(params)
-    },
-
-    'agent.deskChats': ({ agentId }) => deskChats.list(agentId),
-    'agent.history': deskChats.outline,
-    'agent.saveHistory': deskChats.save,
-    'agent.release': deskChats.release,
-
-    'agent.import'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
-      return deskChats.bringOver(params)
-    },
-  }
-
-  /** True while a turn or its late work runs in this folder, inside it or around it. */
-  function isWorkingIn(folder: string): boolean {
-    return sessions.list().some(({ turns }) => {
-      const chat = turns.isWorking() && turns.findChat()
-      return chat && (isWithin(folder, chat.folder) || isWithin(chat.folder, folder))
-    })
-  }
-
-  /** Stops the phone's turns and late work, and pauses its queues. */
-  function stopPhone(phoneId: string): void {
-    for (const { id, turns } of sessions.list()) {
-      if (sessionFolders.findPhoneId(id) === phoneId) turns.stop()
-    }
-  }
-
-  /** Deletes the phone's chats from the bridge. */
-  async function forgetPhone(phoneId: string): Promise<void> {
-    for (const sessionId of await sessionFolders.listIds()) {
-      if (sessionFolders.findPhoneId(sessionId) === phoneId) await forgetSession(sessionId)
-    }
-  }
+  const deskChats = createDeskChats({ sessions, roster, roots, archive, images })
+  const handlers = createAgentHandlers({
+    roster,
+    sessions,
+    sessionFolders,
+    archive,
+    queues,
+    images,
+    alerts,
+    deskChats,
+  })
 
   async function report(): Promise<string[]> {
     const agents = await roster.list()
@@ -149,5 +79,6 @@ export async function createAgentFeature(dependencies: Dependencies) {
     sessionFolders.close()
   }
 
+  const { isWorkingIn, stopPhone, forgetPhone } = sessions
   return { handlers, isWorkingIn, stopPhone, forgetPhone, report, close }
 }

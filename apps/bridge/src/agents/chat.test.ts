@@ -7,7 +7,7 @@ import { isRunning } from '../../../../test/support/isRunning'
 import { writeFiles } from '../../../../test/support/tempFolder'
 import { until } from '../../../../test/support/until'
 import { openWireSession, startWireChat } from '../../../../test/support/wireChat'
-import { MAX_IDLE_SESSIONS } from './liveSessions'
+import { MAX_IDLE_SESSIONS } from './turns/liveSessions'
 
 const settingsSentTo = (agent) =>
   agent.received('session/set_config_option').map(({ params }) => params.value)

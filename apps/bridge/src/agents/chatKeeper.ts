@@ -1,18 +1,22 @@
-import { FarperchError, type Params } from '@farperch/protocol'
+import { stat } from 'node:fs/promises'
 
+import { type ChatCapabilities, FarperchError, type Params } from '@farperch/protocol'
+
+import type { Peer } from '../server/handlers'
 import type { Roots } from '../system/roots'
+import { refuseUnopened } from '../system/systemError'
 import { type Chat, type ChatRequest, openChat } from './chat'
-import { findChatFolder } from './chatFolder'
 import type { Roster } from './roster'
 
 export type ChatParams = Params<'agent.open'>
 
-interface Dependencies extends Pick<
-  ChatRequest,
-  'onChunk' | 'onBusy' | 'onCapabilities' | 'ask' | 'keepImage'
-> {
+interface Dependencies {
+  sessionId: string
   roster: Roster
   roots: Roots
+  listeners: Pick<ChatRequest, 'onChunk' | 'onBusy' | 'ask' | 'keepImage'>
+  /** The chat's process has ended, for whatever reason. */
+  onExit: (chat: Chat) => void
 }
 
 interface KeptChat {
@@ -21,41 +25,78 @@ interface KeptChat {
   lifetime: AbortController
 }
 
+/** Where the agent works: the project or, with none, the first root. */
+export async function findChatFolder(
+  roots: Roots,
+  projectPath = roots.folders[0],
+): Promise<string> {
+  if (!projectPath) {
+    throw new FarperchError(
+      'unavailable',
+      'The bridge has no folder to work in. Start it with --root.',
+    )
+  }
+
+  const folder = await roots.resolve(projectPath)
+  const info = await stat(folder).catch(refuseUnopened)
+  if (!info.isDirectory()) throw new FarperchError('bad_request', 'A project must be a folder.')
+
+  return folder
+}
+
 /** A call with no `projectPath` means the open chat, whichever project that is in. */
 function isSameChat(kept: KeptChat, { agentId, projectPath }: ChatParams): boolean {
   const isSameProject = projectPath === undefined || projectPath === kept.params.projectPath
   return !kept.lifetime.signal.aborted && agentId === kept.params.agentId && isSameProject
 }
 
-/** Keeps one session's agent warm, and starts it afresh once it has died or been closed. */
-export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) {
+/** Keeps one session's agent running between prompts, and starts it again once it has ended. */
+export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }: Dependencies) {
   let kept: KeptChat | undefined
+  let lastOpened: Chat | undefined
+  let watchers: Peer[] = []
+
+  function announce(peers: Peer[], offer: ChatCapabilities): void {
+    for (const peer of peers) peer.emit('agent.offer', { sessionId, offer }).catch(console.error)
+  }
+
+  /** A phone that was away may have missed a change of mode, so it is told how the chat stands. */
+  function watch(peer: Peer): void {
+    if (watchers.includes(peer)) return
+
+    watchers = [...watchers.filter((other) => !other.signal.aborted), peer]
+    if (lastOpened) announce([peer], lastOpened.capabilities())
+  }
 
   function close(): void {
     kept?.lifetime.abort(new FarperchError('unavailable', 'The chat was closed.'))
   }
 
-  async function launch(params: ChatParams, signal: AbortSignal) {
-    const cwd = await findChatFolder(roots, params.projectPath)
-    return openChat(roster, {
+  async function launch(params: ChatParams, lifetime: AbortController): Promise<Chat> {
+    const chat = await openChat(roster, {
       ...params,
       ...listeners,
-      cwd,
+      cwd: await findChatFolder(roots, params.projectPath),
       resolvePath: roots.resolve,
-      signal,
+      signal: lifetime.signal,
+      onCapabilities: (capabilities) => announce(watchers, capabilities),
     })
+
+    lastOpened = chat
+    void chat.ended.then(() => {
+      lifetime.abort()
+      onExit(chat)
+    })
+    return chat
   }
 
   function reopen(params: ChatParams): Promise<Chat> {
     close()
 
     const lifetime = new AbortController()
-    const chat = launch(params, lifetime.signal)
-    const markDead = () => lifetime.abort()
-    chat.then(({ ended }) => ended).then(markDead, markDead)
-
-    kept = { params, chat, lifetime }
-    return chat
+    kept = { params, chat: launch(params, lifetime), lifetime }
+    kept.chat.catch(() => lifetime.abort())
+    return kept.chat
   }
 
   async function open(params: ChatParams): Promise<Chat> {
@@ -64,5 +105,5 @@ export function createChatKeeper({ roster, roots, ...listeners }: Dependencies) 
     return chat
   }
 
-  return { open, close }
+  return { open, close, watch, findFolder: () => lastOpened?.folder }
 }

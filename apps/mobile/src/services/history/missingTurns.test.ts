@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { findRest, outlineTurn } from '@farperch/bridge/src/agents/replayedTurns'
+import { findRest, outlineTurn } from '@farperch/bridge/src/agents/desk/replay'
 import { withoutWhitespace } from '@farperch/protocol'
 
 import { fc } from '../../../../../test/support/properties'

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { appendFileSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { script } from '../../../../test/support/createTestAgent'
-import { openWireSession, startWireChat, watchTurn } from '../../../../test/support/wireChat'
+import { script } from '../../../../../test/support/createTestAgent'
+import { openWireSession, startWireChat, watchTurn } from '../../../../../test/support/wireChat'
 
 const ONE_TWO = script({ say: 'One' }, { say: 'Two' })
 const NEVER_ENDS = script({ say: 'Working' }, { waitForCancel: true })

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
-import { ASK_TO_RUN } from '../../../../test/support/agentSteps'
-import { captureErrors } from '../../../../test/support/captureErrors'
-import { script } from '../../../../test/support/createTestAgent'
-import { until } from '../../../../test/support/until'
-import { openWireSession, startWireChat, watchTurn } from '../../../../test/support/wireChat'
+import { ASK_TO_RUN } from '../../../../../test/support/agentSteps'
+import { captureErrors } from '../../../../../test/support/captureErrors'
+import { script } from '../../../../../test/support/createTestAgent'
+import { until } from '../../../../../test/support/until'
+import { openWireSession, startWireChat, watchTurn } from '../../../../../test/support/wireChat'
 
 async function startWorkingTurn(lastStep = { waitForCancel: true }) {
   const chat = await startWireChat()

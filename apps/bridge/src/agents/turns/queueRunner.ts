@@ -10,7 +10,7 @@ import {
 
 import { isReady, type MessageQueue } from './messageQueues'
 import type { RunningTurn } from './runTurn'
-import type { Ending } from './turn'
+import type { Ending } from './turnJournal'
 
 const PAUSE_REASONS = { stopped: 'The agent was stopped.', failed: 'The last turn failed.' }
 
@@ -48,6 +48,11 @@ export function createQueueRunner({
   function startNext(): void {
     const next = queue.findNext()
     if (next && urgentIds.size === 0 && !findWorkingTurn() && !isAgentBusy()) start(next)
+  }
+
+  function add(prompt: WirePrompt): void {
+    queue.add(prompt)
+    startNext()
   }
 
   const pauseAfter = (status: keyof typeof PAUSE_REASONS) => queue.pause(PAUSE_REASONS[status])
@@ -112,6 +117,7 @@ export function createQueueRunner({
   }
 
   return {
+    add,
     startNext,
     pauseAfter,
     handleTurnEnd,

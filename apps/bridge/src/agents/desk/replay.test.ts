@@ -1,5 +1,4 @@
-import { splitIntoTurns } from './replay'
-import { outlineTurn } from './replayedTurns'
+import { outlineTurn, splitIntoTurns } from './replay'
 
 const text = (words) => ({ type: 'text', text: words })
 const user = (content, messageId) => ({ sessionUpdate: 'user_message_chunk', content, messageId })

@@ -1,8 +1,8 @@
 import type { SessionInfo } from '@agentclientprotocol/sdk'
 import { type DeskChat, FarperchError, shorten } from '@farperch/protocol'
 
-import type { Roots } from '../system/roots'
-import type { AgentProcess } from './acp/agentProcess'
+import type { Roots } from '../../system/roots'
+import type { AgentProcess } from '../acp/agentProcess'
 
 export const MAX_LISTED_CHATS = 200
 

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto'
 
-import { afterTest } from '../../../../test/support/afterTest'
-import { ASK_TO_RUN, createGate } from '../../../../test/support/agentSteps'
-import { script } from '../../../../test/support/createTestAgent'
-import { isRunning } from '../../../../test/support/isRunning'
-import { until } from '../../../../test/support/until'
-import { startWireChat, watchTurn } from '../../../../test/support/wireChat'
+import { afterTest } from '../../../../../test/support/afterTest'
+import { ASK_TO_RUN, createGate } from '../../../../../test/support/agentSteps'
+import { script } from '../../../../../test/support/createTestAgent'
+import { isRunning } from '../../../../../test/support/isRunning'
+import { until } from '../../../../../test/support/until'
+import { startWireChat, watchTurn } from '../../../../../test/support/wireChat'
 import { createLateWork, QUIET_MS } from './lateWork'
 import { MAX_IDLE_SESSIONS } from './liveSessions'
 
 const command = (status) => ({
   update: {
     sessionUpdate: 'tool_call',
-    toolCallId: 'serve',
+    toolCallId: 'tool',
     title: 'serve',
     kind: 'execute',
     status,
@@ -84,6 +84,14 @@ describe('a command that outlasts its turn', () => {
     expect(await next.chunk('lateWork')).toMatchObject({ status: 'working' })
   })
 
+  test('is a step of the next turn, where its output then goes', async () => {
+    const { ask } = await leaveCommandRunning()
+
+    const next = await ask('Next')
+
+    expect(next.chunks()[0]).toMatchObject({ kind: 'tool', title: 'serve', status: 'running' })
+  })
+
   test('fails when the agent dies', async () => {
     const { turn, goOn } = await leaveCommandRunning({ crash: true })
 
@@ -103,6 +111,17 @@ describe('a command that outlasts its turn', () => {
       status: 'failed',
     })
   })
+})
+
+test('a command that was denied is not work, though the agent leaves it pending', async () => {
+  const { phone, send } = await startWireChat()
+  const turn = await send(script(command('pending'), ASK_TO_RUN))
+  const { requestId } = await turn.chunk('approval')
+
+  await phone.call('agent.answer', { turnId: turn.turnId, requestId, optionId: 'no' })
+  await turn.chunk('end')
+
+  expect(turn.chunks().filter(({ kind }) => kind === 'lateWork')).toEqual([])
 })
 
 test('a request that outlives its turn can be answered, and holds the queue until then', async () => {
@@ -125,7 +144,7 @@ describe('words with no prompt open', () => {
     afterTest(jest.useRealTimers)
     const lateWork = createLateWork({
       sleepGuard: { during: (work) => work },
-      report: jest.fn(),
+      append: jest.fn(),
       onAgentIdle: jest.fn(),
     })
     lateWork.handleTurnEnd()

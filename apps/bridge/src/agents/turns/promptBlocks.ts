@@ -4,12 +4,19 @@ import { pathToFileURL } from 'node:url'
 import type { ContentBlock } from '@agentclientprotocol/sdk'
 import { FarperchError, toFarperchError, type WirePrompt } from '@farperch/protocol'
 
-import type { Roots } from '../system/roots'
-import type { SessionFolders } from './sessionFolders'
+import type { Roots } from '../../system/roots'
+import type { Chat } from '../chat'
+import type { SessionFolders } from '../sessionFolders'
 
 export function refuseIfBlank({ text, imageIds = [] }: WirePrompt): void {
   if (!text.trim() && imageIds.length === 0) {
     throw new FarperchError('bad_request', 'The prompt is blank.')
+  }
+}
+
+export function refuseImagesIfUnsupported(chat: Chat, blocks: ContentBlock[]): void {
+  if (blocks.some(({ type }) => type === 'image') && !chat.capabilities().acceptsImages) {
+    throw new FarperchError('bad_request', `${chat.label} doesn’t take images.`)
   }
 }
 

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto'
 import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { createTestAgent, script } from '../../../../test/support/createTestAgent'
-import { isRunning } from '../../../../test/support/isRunning'
-import { startTestBridge } from '../../../../test/support/testBridge'
-import { until } from '../../../../test/support/until'
+import { createTestAgent, script } from '../../../../../test/support/createTestAgent'
+import { isRunning } from '../../../../../test/support/isRunning'
+import { startTestBridge } from '../../../../../test/support/testBridge'
+import { until } from '../../../../../test/support/until'
 
 const ODD_FOLDER = `Tide's $(tables)`
 

@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 
-import { makeTempFolder } from '../../../../test/support/tempFolder'
-import { openRoots } from '../system/roots'
+import { makeTempFolder } from '../../../../../test/support/tempFolder'
+import { openRoots } from '../../system/roots'
 import { listDeskChats, MAX_LISTED_CHATS } from './listDeskChats'
 
 const CAN_LIST = { loadSession: true, sessionCapabilities: { list: {} } }

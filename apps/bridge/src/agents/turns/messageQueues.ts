@@ -11,10 +11,10 @@ import {
 import * as v from 'valibot'
 import writeFileAtomic from 'write-file-atomic'
 
-import type { Peer } from '../server/handlers'
-import { readJsonFile } from '../storage/jsonFile'
-import { attemptWrite, OWNER_ONLY_FILE } from '../storage/ownerOnly'
-import type { SessionFolders } from './sessionFolders'
+import type { Peer } from '../../server/handlers'
+import { readJsonFile } from '../../storage/jsonFile'
+import { attemptWrite, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
+import type { SessionFolders } from '../sessionFolders'
 import type { TurnArchive } from './turnArchive'
 
 /** Bounds the list for a client that never acknowledges what has left the queue. */
@@ -125,6 +125,11 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       if (read(sessionId).some(isReady)) publish(sessionId, read(sessionId).map(change))
     }
 
+    function acknowledge(turnId: string): void {
+      const message = find(turnId)
+      if (message && !isWaiting(message)) save(listOthers(turnId))
+    }
+
     function resume(): void {
       const resumed = read(sessionId).map((each) => ({ ...each, pauseReason: undefined }))
       publish(sessionId, resumed)
@@ -139,6 +144,7 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       markJoined,
       edit,
       remove: (turnId: string) => save(listOthers(turnId)),
+      acknowledge,
       pause,
       resume,
       /** For a session whose folder is about to be deleted. */
@@ -148,7 +154,9 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
 
   function restore(message: QueueEntry): QueueEntry {
     if (!isWaiting(message)) return message
-    if (archive.has(message.turnId)) return { ...message, status: 'started', pauseReason: undefined }
+    if (archive.has(message.turnId)) {
+      return { ...message, status: 'started', pauseReason: undefined }
+    }
 
     return { ...message, status: 'waiting', pauseReason: 'The bridge restarted.' }
   }

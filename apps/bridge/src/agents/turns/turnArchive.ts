@@ -1,10 +1,15 @@
 import { type Chunk, FarperchError, hasCode } from '@farperch/protocol'
 
-import { createCursors } from '../server/cursors'
-import type { Peer } from '../server/handlers'
-import type { SessionFolders } from './sessionFolders'
-import { beginTurn, type Turn, type TurnIds } from './turn'
-import { openTurnJournals } from './turnRecords'
+import { createCursors } from '../../server/cursors'
+import type { Peer } from '../../server/handlers'
+import type { SessionFolders } from '../sessionFolders'
+import {
+  beginTurn,
+  openTurnJournals,
+  type Turn,
+  type TurnIds,
+  type TurnListeners,
+} from './turnJournal'
 
 const TOO_LARGE = 'The agent sent something too large to show.'
 const DAMAGED = 'A piece of this reply was damaged on your Mac’s disk.'
@@ -37,12 +42,12 @@ export async function openTurnArchive(dataFolder: string, sessionFolders: Sessio
   const journals = await openTurnJournals(dataFolder)
   const cursors = createCursors()
 
-  function begin(ids: TurnIds, onWriteFailure: () => void, onChunk?: (chunk: Chunk) => void): Turn {
+  function begin(ids: TurnIds, listeners: TurnListeners): Turn {
     sessionFolders.noteTurn(ids.sessionId, ids.turnId)
     try {
-      return beginTurn(journals.create(ids.turnId), ids, { onWriteFailure, onChunk })
+      return beginTurn(journals.create(ids.turnId), ids, listeners)
     } catch (error) {
-      // The first error is the one to report, and a disk that refuses this too has nothing to undo.
+      // The write's error is the one to report, even if this clean-up fails too.
       journals.remove(ids.turnId).catch(() => undefined)
       throw error
     }

@@ -5,14 +5,16 @@ import {
   type ChunkBody,
   FarperchError,
   hasCode,
+  type Result,
   toFarperchError,
   type WirePrompt,
 } from '@farperch/protocol'
 
-import type { Chat } from './chat'
+import type { Chat } from '../chat'
+import type { Ask } from '../requests'
 import { isAgentStep } from './lateWork'
-import type { Ask } from './requests'
-import type { Ending, Turn, TurnIds } from './turn'
+import { refuseImagesIfUnsupported } from './promptBlocks'
+import type { Ending, Turn, TurnIds } from './turnJournal'
 
 /** An agent that has not stopped by then is killed. */
 const STOP_GRACE_MS = 1200
@@ -63,9 +65,11 @@ interface Work {
   buildBlocks: (prompt: WirePrompt) => Promise<ContentBlock[]>
   openChat: () => Promise<Chat>
   closeChat: () => void
-  watch: (folder: string) => Promise<TurnWatch> | undefined
+  watch: (folder: string) => Promise<TurnWatch>
   /** From here on, what the agent says belongs to this turn. */
   onPrompt: (chat: Chat) => void
+  /** The prompt could not be given to the agent, so the turn never began. */
+  onRejected: () => Promise<void>
   beforeEnd: () => void
 }
 
@@ -76,12 +80,6 @@ const toFailure = (error: unknown): Ending => ({
   reason: toFarperchError(error).message,
 })
 
-function refuseImagesIfUnsupported(chat: Chat, blocks: ContentBlock[]): void {
-  if (blocks.some(({ type }) => type === 'image') && !chat.capabilities().acceptsImages) {
-    throw new FarperchError('bad_request', `${chat.label} doesn’t take images.`)
-  }
-}
-
 /** Takes one prompt from the phone to the agent's last word. */
 export function runTurn(work: Work) {
   const { turn, remoteSessionId, buildBlocks, closeChat } = work
@@ -91,6 +89,7 @@ export function runTurn(work: Work) {
   let watching: Promise<TurnWatch> | undefined
   /** Set from when the prompt goes out until the agent has answered it. */
   let promptedChat: Chat | undefined
+  let wasPrompted = false
   let isStopped = false
   let isEnding = false
   let hasUnansweredMessage = false
@@ -113,7 +112,7 @@ export function runTurn(work: Work) {
     throwIfStopped()
 
     watching = work.watch(chat.folder)
-    const note = (await watching)?.note
+    const { note } = await watching
     if (note) blocks.push({ type: 'text', text: note })
     return { chat, blocks }
   }
@@ -128,6 +127,7 @@ export function runTurn(work: Work) {
     }
 
     promptedChat = chat
+    wasPrompted = true
     work.onPrompt(chat)
     try {
       return EARLY_ENDINGS[await chat.prompt(blocks)] ?? { status: 'complete' }
@@ -140,14 +140,14 @@ export function runTurn(work: Work) {
     }
   }
 
+  /** Gives no ending for a prompt that is rejected instead. */
   function handleFailedStart(error: unknown): Ending | undefined {
     return isStopped || work.isFromQueue ? toFailure(error) : undefined
   }
 
-  /** Gives nothing for a prompt that was rejected, whose turn never began. */
-  async function run(): Promise<Ending | undefined> {
+  async function run(): Promise<void> {
     const outcome = await Promise.race([prepared.then(prompt, handleFailedStart), killed])
-    if (!outcome) return undefined
+    if (!outcome) return
 
     const ending = isStopped ? STOPPED : outcome
     isEnding = true
@@ -158,7 +158,20 @@ export function runTurn(work: Work) {
 
     work.beforeEnd()
     turn.end(ending)
-    return ending
+    // The agent can add nothing later to a turn whose prompt it never got.
+    if (!wasPrompted) turn.close()
+  }
+
+  async function accept(): Promise<Result<'agent.send'>> {
+    try {
+      return { remoteSessionId: (await prepared).chat.remoteSessionId }
+    } catch (error) {
+      await finished
+      if (turn.hasEnded()) return {}
+
+      await work.onRejected()
+      throw error
+    }
   }
 
   function kill(): void {
@@ -210,8 +223,8 @@ export function runTurn(work: Work) {
 
   return {
     turn,
-    /** The chat's id, once the agent has the prompt. Rejects if it could not be given. */
-    accepted: prepared.then(({ chat }) => chat.remoteSessionId),
+    /** The answer to `agent.send`, once the agent has the prompt or the turn has ended. */
+    accepted: accept(),
     finished,
     /** Resolves when the agent next speaks, acts or asks, or when the turn ends. */
     nextStep: () => Promise.race([once(events, 'step'), finished]),

@@ -7,14 +7,27 @@ import {
   type TurnOutline,
 } from '@farperch/protocol'
 
-import { findChatFolder } from './chatFolder'
+import type { Roots } from '../../system/roots'
+import { findChatFolder } from '../chatKeeper'
+import type { ReplyImages } from '../replyImages'
+import type { Roster } from '../roster'
+import type { LiveSession } from '../turns/liveSession'
+import type { LiveSessions } from '../turns/liveSessions'
+import type { TurnArchive } from '../turns/turnArchive'
 import { listDeskChats } from './listDeskChats'
-import type { LiveSession, SessionDependencies } from './liveSession'
-import type { LiveSessions } from './liveSessions'
-import { replayChat, type ReplayedTurn, splitIntoTurns } from './replay'
-import { findRest, outlineTurn } from './replayedTurns'
+import { findRest, outlineTurn, replayChat, type ReplayedTurn, splitIntoTurns } from './replay'
 
 const PLAIN_WORD = /^[\w./-]+$/
+
+interface Dependencies {
+  sessions: LiveSessions
+  roster: Roster
+  roots: Roots
+  archive: TurnArchive
+  images: ReplyImages
+}
+
+export type DeskChats = ReturnType<typeof createDeskChats>
 
 interface History {
   remoteSessionId: string
@@ -45,15 +58,7 @@ function rejectUnsaved(): never {
 }
 
 /** Hands chats between the desk and the phone. */
-export function createDeskChats(
-  sessions: LiveSessions,
-  {
-    roster,
-    roots,
-    archive,
-    images,
-  }: Pick<SessionDependencies, 'roster' | 'roots' | 'archive' | 'images'>,
-) {
+export function createDeskChats({ sessions, roster, roots, archive, images }: Dependencies) {
   /** The last history that was read, until its pages have been fetched and its turns saved. */
   const histories = new WeakMap<LiveSession, History>()
 
@@ -106,7 +111,7 @@ export function createDeskChats(
       const chunks = known ? findRest(replayed.chunks, known) : replayed.chunks
       if (known && chunks.length === 0) continue
 
-      const turn = archive.begin({ sessionId, turnId }, rejectUnsaved)
+      const turn = archive.begin({ sessionId, turnId }, { onWriteFailure: rejectUnsaved })
       turn.noteChat(history.remoteSessionId)
       chunks.forEach(turn.append)
       turn.end({ status: 'complete' })

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto'
 
 import { MAX_QUEUED_MESSAGES } from '@farperch/protocol'
 
-import { ASK_TO_RUN, createGate } from '../../../../test/support/agentSteps'
-import { script } from '../../../../test/support/createTestAgent'
-import { until } from '../../../../test/support/until'
-import { startWireChat, watchTurn } from '../../../../test/support/wireChat'
+import { ASK_TO_RUN, createGate } from '../../../../../test/support/agentSteps'
+import { script } from '../../../../../test/support/createTestAgent'
+import { until } from '../../../../../test/support/until'
+import { startWireChat, watchTurn } from '../../../../../test/support/wireChat'
 
 const readQueue = (phone) => phone.events('queue.changed').at(-1)?.messages ?? []
 

@@ -1,6 +1,6 @@
 import type { ChunkBody } from '@farperch/protocol'
 
-import type { SleepGuard } from '../system/sleepGuard'
+import type { SleepGuard } from '../../system/sleepGuard'
 
 /** Nothing marks the end of what an agent says with no prompt open, so a silence this long does. */
 export const QUIET_MS = 5000
@@ -9,7 +9,7 @@ export type LateWorkState = Omit<ChunkBody<'lateWork'>, 'kind'>
 
 interface Dependencies {
   sleepGuard: SleepGuard
-  report: (state: LateWorkState) => void
+  append: (chunk: ChunkBody<'lateWork'>) => void
   /** The agent is ready for a prompt, though its commands may still run. */
   onAgentIdle: () => void
 }
@@ -18,9 +18,9 @@ interface Dependencies {
  * Tracks what a session's agent does between turns: commands in the background, requests that wait
  * for the user, and whatever it says with no prompt open.
  */
-export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies) {
-  const commandIds = new Set<string>()
-  const requestIds = new Set<string>()
+export function createLateWork({ sleepGuard, append, onAgentIdle }: Dependencies) {
+  const commands = new Map<string, ChunkBody<'tool'>>()
+  const requests = new Map<string, ChunkBody<'approval' | 'question'>>()
   let isBetweenTurns = false
   let saysItIsBusy = false
   let quietTimer: NodeJS.Timeout | undefined
@@ -28,13 +28,13 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
   let letMacSleep: (() => void) | undefined
 
   const isWorking = () => letMacSleep !== undefined
-  const isAgentBusy = () => requestIds.size > 0 || saysItIsBusy || quietTimer !== undefined
+  const isAgentBusy = () => requests.size > 0 || saysItIsBusy || quietTimer !== undefined
 
   function begin(): void {
     if (isWorking()) return
 
     void sleepGuard.during(new Promise<void>((resolve) => (letMacSleep = resolve)))
-    report({ status: 'working' })
+    append({ kind: 'lateWork', status: 'working' })
   }
 
   function finish(state: LateWorkState): void {
@@ -42,13 +42,13 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
 
     letMacSleep()
     letMacSleep = undefined
-    report(state)
+    append({ kind: 'lateWork', ...state })
   }
 
   function update(): void {
     if (!isBetweenTurns) return
 
-    if (isAgentBusy() || commandIds.size > 0) begin()
+    if (isAgentBusy() || commands.size > 0) begin()
     else finish({ status: 'complete' })
     if (!isAgentBusy()) onAgentIdle()
   }
@@ -67,14 +67,25 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
     }, QUIET_MS).unref()
   }
 
+  /** A command that was not allowed never runs, though an agent may leave its step pending. */
+  function resolveRequest({ requestId, answer }: ChunkBody<'resolved'>): void {
+    const request = requests.get(requestId)
+    requests.delete(requestId)
+    if (request?.kind !== 'approval' || !request.toolId) return
+
+    const chosen = request.options.find(({ id }) => id === answer?.optionIds[0])
+    if (!chosen?.kind.startsWith('allow')) commands.delete(request.toolId)
+  }
+
   function observe(chunk: ChunkBody): void {
     if (chunk.kind === 'lateWork') return
 
-    if (chunk.kind === 'approval' || chunk.kind === 'question') requestIds.add(chunk.requestId)
-    if (chunk.kind === 'resolved') requestIds.delete(chunk.requestId)
+    if (chunk.kind === 'approval' || chunk.kind === 'question') requests.set(chunk.requestId, chunk)
+    if (chunk.kind === 'resolved') resolveRequest(chunk)
     if (chunk.kind === 'tool') {
-      if (chunk.action === 'command' && chunk.status === 'running') commandIds.add(chunk.toolId)
-      else commandIds.delete(chunk.toolId)
+      if (chunk.action === 'command' && chunk.status === 'running') {
+        commands.set(chunk.toolId, chunk)
+      } else commands.delete(chunk.toolId)
     }
 
     const agentGoesOn = chunk.kind === 'resolved' ? chunk.answer !== undefined : isAgentStep(chunk)
@@ -95,11 +106,12 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
     update()
   }
 
-  /** Running commands go on, and report in the new turn. */
-  function handleTurnStart(): void {
+  /** Gives the commands that still run, which the new turn takes over. */
+  function handleTurnStart(): ChunkBody<'tool'>[] {
     isBetweenTurns = false
     markAgentIdle()
     finish({ status: 'continued' })
+    return [...commands.values()]
   }
 
   function handleTurnEnd(): void {
@@ -110,8 +122,8 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
 
   /** The agent's process has ended, and its work with it. */
   function clear(state: LateWorkState): void {
-    commandIds.clear()
-    requestIds.clear()
+    commands.clear()
+    requests.clear()
     markAgentIdle()
     finish(state)
   }
@@ -119,7 +131,7 @@ export function createLateWork({ sleepGuard, report, onAgentIdle }: Dependencies
   return {
     isWorking,
     isAgentBusy,
-    hasCommands: () => commandIds.size > 0,
+    hasCommands: () => commands.size > 0,
     observe,
     expectRequest,
     setBusy,

@@ -1,0 +1,239 @@
+import { type Chunk, FarperchError, type Params, type WirePrompt } from '@farperch/protocol'
+
+import type { Roots } from '../../system/roots'
+import type { SleepGuard } from '../../system/sleepGuard'
+import type { Alerts } from '../alerts'
+import type { Chat } from '../chat'
+import { type ChatParams, createChatKeeper } from '../chatKeeper'
+import type { ReplyImages } from '../replyImages'
+import type { Answer, Ask } from '../requests'
+import type { Roster } from '../roster'
+import type { SessionFolders } from '../sessionFolders'
+import { createLateWork, type LateWorkState } from './lateWork'
+import type { MessageQueues } from './messageQueues'
+import { buildPromptBlocks } from './promptBlocks'
+import { createQueueRunner } from './queueRunner'
+import { type RunningTurn, runTurn, type WatchTurn } from './runTurn'
+import type { TurnArchive } from './turnArchive'
+
+const STILL_WORKING = 'The agent is still working in this chat. Wait, or stop it.'
+
+export interface SessionDependencies {
+  roster: Roster
+  images: ReplyImages
+  roots: Roots
+  sleepGuard: SleepGuard
+  archive: TurnArchive
+  sessionFolders: SessionFolders
+  queues: MessageQueues
+  alerts: Alerts
+  watchTurn: WatchTurn
+}
+
+export type LiveSession = ReturnType<typeof createLiveSession>
+
+/** Runs one session's turns one after another, with its queue and the late work between them. */
+export function createLiveSession(sessionId: string, dependencies: SessionDependencies) {
+  const { roster, images, roots, sleepGuard, archive, sessionFolders, queues, alerts, watchTurn } =
+    dependencies
+  /** The newest turn, which may still be starting. */
+  let latest: RunningTurn | undefined
+  /** The last turn whose prompt the agent got. Whatever the agent says goes there. */
+  let prompted: RunningTurn | undefined
+  let promptedChat: Chat | undefined
+  /** The turns that the queue has run back to back. A delayed Stop for one of them stops the last. */
+  let chainedTurnIds: string[] = []
+  /** The chat as the phone last described it. Each turn starts with these options. */
+  let chatParams: ChatParams | undefined
+  let lastActiveAt = Date.now()
+
+  const listOpenTurns = () => [...new Set([prompted, latest])].flatMap((each) => each?.turn ?? [])
+  const findWorkingTurn = () => (latest?.turn.hasEnded() ? undefined : latest)
+  const isWorking = () => findWorkingTurn() !== undefined || lateWork.isWorking()
+
+  const ask: Ask = async (request, signal) => {
+    lateWork.expectRequest()
+    return prompted?.ask(request, signal)
+  }
+
+  const lateWork = createLateWork({
+    sleepGuard,
+    append: (chunk) => prompted?.turn.append(chunk),
+    onAgentIdle: () => queue.startNext(),
+  })
+  const queue = createQueueRunner({
+    queue: queues.of(sessionId),
+    findWorkingTurn,
+    isAgentBusy: lateWork.isAgentBusy,
+    beginTurn: (prompt) => chatParams && beginTurn(chatParams, prompt, { isFromQueue: true }),
+  })
+  const keeper = createChatKeeper({
+    sessionId,
+    roster,
+    roots,
+    listeners: {
+      onChunk: (chunk) => prompted?.onChunk(chunk),
+      onBusy: lateWork.setBusy,
+      ask,
+      keepImage: (source) => images.keep(sessionId, source),
+    },
+    onExit: handleAgentExit,
+  })
+
+  /** Gives the params back with the agent's own id for the chat, which the phone may not have yet. */
+  function noteChat(params: ChatParams): ChatParams {
+    lastActiveAt = Date.now()
+    chatParams = params
+    return { ...params, remoteSessionId: promptedChat?.remoteSessionId ?? params.remoteSessionId }
+  }
+
+  function send(params: Params<'agent.send'>): void {
+    const working = findWorkingTurn()
+    if (working && !working.isStopped()) throw new FarperchError('busy', STILL_WORKING)
+
+    // The user has moved on to the next prompt, so a stopped agent gets no more time.
+    working?.kill()
+    beginTurn(params, params)
+  }
+
+  function enqueue(params: Params<'agent.send'>): void {
+    // A working chat keeps its options: the user may have changed them while this was on its way.
+    if (!isWorking()) noteChat(params)
+    queue.add(params)
+  }
+
+  function sendNow(params: Params<'queue.sendNow'>): Promise<void> {
+    noteChat(params)
+    return queue.sendNow(params.turnId)
+  }
+
+  function beginTurn(params: ChatParams, prompt: WirePrompt, { isFromQueue = false } = {}): void {
+    const ids = { sessionId, turnId: prompt.turnId }
+    const chat = noteChat(params)
+    const running: RunningTurn = runTurn({
+      turn: archive.begin(ids, { onChunk: handleChunk, onWriteFailure: handleWriteFailure }),
+      prompt,
+      isFromQueue,
+      remoteSessionId: chat.remoteSessionId,
+      earlierTurn: latest?.finished,
+      buildBlocks: (message) => buildPromptBlocks({ ...message, sessionId }, roots, sessionFolders),
+      openChat: () => keeper.open(chat),
+      closeChat,
+      watch: (folder) => watchTurn({ ...ids, folder }),
+      onPrompt: (opened) => handlePrompt(running, opened),
+      onRejected: () => handleRejection(running),
+      beforeEnd: () => handleEnding(running),
+    })
+
+    latest = running
+    chainedTurnIds = isFromQueue ? [...chainedTurnIds, ids.turnId] : [ids.turnId]
+    void sleepGuard.during(running.finished)
+  }
+
+  function handlePrompt(running: RunningTurn, chat: Chat): void {
+    const runningCommands = lateWork.handleTurnStart()
+    prompted?.turn.close()
+    prompted = running
+    promptedChat = chat
+    // Their output goes to this turn from now on, and a phone shows output only under its step.
+    runningCommands.forEach(running.turn.append)
+  }
+
+  /** The agent never saw the prompt, so the same turn may be sent again. */
+  async function handleRejection(running: RunningTurn): Promise<void> {
+    queue.pauseAfter('failed')
+    await archive.removeTurn(running.turn.id).finally(() => {
+      if (latest === running) latest = prompted
+    })
+    queue.startNext()
+  }
+
+  function handleEnding(running: RunningTurn): void {
+    if (running.isStopped() && lateWork.hasCommands()) closeChat()
+    lateWork.handleTurnEnd()
+  }
+
+  function handleChunk(chunk: Chunk): void {
+    lastActiveAt = Date.now()
+    // Stop pauses the queue when it is pressed, and whatever was sent after that should run.
+    const isOwnEnd = chunk.kind === 'end' && chunk.turnId === latest?.turn.id && !latest.isStopped()
+    if (isOwnEnd) queue.handleTurnEnd(chunk.status)
+    if (chunk.kind === 'lateWork' && chunk.status === 'failed') queue.pauseAfter('failed')
+
+    alerts.observe(chunk)
+    // This comes last, because it starts the next queued message once the agent is idle.
+    lateWork.observe(chunk)
+  }
+
+  function handleWriteFailure(): void {
+    queue.pauseAfter('failed')
+    closeChat()
+  }
+
+  function handleAgentExit(chat: Chat): void {
+    if (chat !== promptedChat) return
+
+    endLateWork({ status: 'failed', reason: `${chat.label} stopped unexpectedly.` })
+  }
+
+  function answer(requestId: string, given: Answer, reason?: string): void {
+    prompted?.turn.requests.answer(requestId, given, () => {
+      if (reason) queue.sendReason(reason)
+    })
+  }
+
+  function endLateWork(state: LateWorkState): void {
+    lateWork.clear(state)
+    prompted?.turn.requests.withdrawAll()
+  }
+
+  /** ACP cannot stop a command in the background, so ending the agent is the only sure way. */
+  function closeChat(): void {
+    endLateWork({ status: 'stopped' })
+    keeper.close()
+  }
+
+  function stop(): void {
+    queue.pauseAfter('stopped')
+    chainedTurnIds = []
+    findWorkingTurn()?.stop()
+    if (lateWork.isWorking()) closeChat()
+  }
+
+  function refuseIfWorking(): void {
+    if (isWorking()) throw new FarperchError('busy', STILL_WORKING)
+  }
+
+  /** Work that is cut off stays unfinished on disk, and the next start ends it as failed. */
+  function close(): void {
+    const isCutOff = isWorking()
+    queue.pauseAfter('stopped')
+    for (const turn of listOpenTurns()) {
+      if (isCutOff) turn.abandon()
+      else turn.close()
+    }
+    closeChat()
+  }
+
+  return {
+    id: sessionId,
+    queue,
+    openChat: (params: ChatParams) => keeper.open(noteChat(params)),
+    watch: keeper.watch,
+    findFolder: keeper.findFolder,
+    listOpenTurns,
+    findWorkingTurn,
+    isStoppedBy: (turnId: string) =>
+      chainedTurnIds.includes(turnId) || (lateWork.isWorking() && prompted?.turn.id === turnId),
+    whenFinished: () => latest?.finished,
+    lastActiveAt: () => lastActiveAt,
+    isWorking,
+    refuseIfWorking,
+    send,
+    enqueue,
+    sendNow,
+    answer,
+    stop,
+    close,
+  }
+}
