@@ -14,7 +14,8 @@ import {
 
 import { openMemory, type SavedChat, userSays } from './memory'
 import { describeOptions, FIRST_CHOICES } from './options'
-import { answerReadOnly, reportUsage } from './scenes/usageScenes'
+import { proposePlan } from './scenes/stepScenes'
+import { reportUsage } from './scenes/usageScenes'
 import { COMMANDS, playScript } from './script'
 import { createSteering } from './steering'
 
@@ -54,6 +55,13 @@ async function answer(
     return client.notify('session/update', { sessionId, update })
   }
 
+  function startAsking(): Promise<void> {
+    chosen.mode = askFirstModeId
+    const configOptions = describeOptions(chosen, askFirstModeId)
+    const update: SessionUpdate = { sessionUpdate: 'config_option_update', configOptions }
+    return client.notify('session/update', { sessionId, update })
+  }
+
   chat.history.push(userSays(text))
   chat.title ??= text
   memory.save(chat)
@@ -65,11 +73,12 @@ async function answer(
       prompt,
       text,
       asksFirst: chosen.mode === askFirstModeId,
+      startAsking: askFirstModeId ? startAsking : undefined,
       signal,
       send,
     }
     await reportUsage(stage, chosen)
-    await steering.play(stage, chosen.mode === 'plan' ? answerReadOnly : playScript)
+    await steering.play(stage, chosen.mode === 'plan' ? proposePlan : playScript)
     return { stopReason: 'end_turn' }
   } catch (error) {
     if (signal.aborted) return { stopReason: 'cancelled' }

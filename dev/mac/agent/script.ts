@@ -13,89 +13,67 @@ import {
   speakLater,
   talkAtLength,
 } from './scenes/showcaseScenes'
-import { STEP_SCENES } from './scenes/stepScenes'
+import {
+  askForAccess,
+  compact,
+  delegate,
+  editThreeFiles,
+  proposePlan,
+  workInSteps,
+} from './scenes/stepScenes'
 import { reachLimit } from './scenes/usageScenes'
 import { say, type Stage } from './stage'
 
 interface Scene extends AvailableCommand {
+  topic: (typeof TOPICS)[number]
   cue: RegExp
   play: (stage: Stage) => Promise<void>
 }
 
+const TOPICS = ['Work', 'Approvals', 'Replies', 'After a turn', 'Trouble'] as const
+
+const WALKTHROUGH = `1. **Change.** Say \`refactor\`, and allow each step.
+2. **Review.** Tap Review under my reply, and then a line to comment on it.
+3. **Undo.** Tap Undo to put the files back. Say \`refactor\` again to go on.
+4. **Test.** Open Tides under Projects, and tap Builds, then Test. Send me whatever fails.
+5. **Push.** Commit and push under the project’s Changes.`
+
+/** A scene is cued by its name, or by the pattern in `otherCues`. */
+function scene(
+  topic: Scene['topic'],
+  name: string,
+  description: string,
+  play: Scene['play'],
+  otherCues?: RegExp,
+): Scene {
+  const cue = new RegExp(String.raw`\b(${name}|${otherCues?.source ?? name})\b`, 'i')
+  return { topic, name, description, cue, play }
+}
+
 /** The first scene whose cue is in the prompt is played. */
-const SCENES: Scene[] = [
-  {
-    name: 'refactor',
-    description: 'Change three files, to review or undo',
-    cue: /\brefactor\b/i,
-    play: refactor,
-  },
-  ...STEP_SCENES,
-  {
-    name: 'fix',
-    description: 'Plan, and fix the build’s errors',
-    cue: /\b(fix|errors?)\b/i,
-    play: fixBuild,
-  },
-  {
-    name: 'edit',
-    description: 'Add a comment to a file',
-    cue: /\b(edit|comment|lines? \d+)\b|\.swift:\d/i,
-    play: addComment,
-  },
-  {
-    name: 'explain',
-    description: 'Read a file and show its code',
-    cue: /\b(explain|tour|summari[sz]e)\b/i,
-    play: explain,
-  },
-  {
-    name: 'search',
-    description: 'Look for a word in the project',
-    cue: /\b(search|find)\b/i,
-    play: search,
-  },
-  {
-    name: 'run',
-    description: 'Ask to run a command',
-    cue: /\b(run|tests?|changes?d?)\b/i,
-    play: runCommand,
-  },
-  { name: 'ask', description: 'Ask you a question', cue: /\b(ask|question)\b/i, play: askQuestion },
-  {
-    name: 'markdown',
-    description: 'Show lists, tables and links',
-    cue: /\bmarkdown\b/i,
-    play: showMarkdown,
-  },
-  {
-    name: 'chart',
-    description: 'Draw two pictures',
-    cue: /\b(chart|picture)s?\b/i,
-    play: showCharts,
-  },
-  { name: 'long', description: 'Stream a long reply', cue: /\blong\b/i, play: talkAtLength },
-  { name: 'flood', description: 'Print 10 MB of output', cue: /\bflood\b/i, play: flood },
-  {
-    name: 'later',
-    description: 'Speak after the turn has ended',
-    cue: /\blater\b/i,
-    play: speakLater,
-  },
-  {
-    name: 'serve',
-    description: 'Leave a command running after the turn',
-    cue: /\bserve\b/i,
-    play: serveInBackground,
-  },
-  {
-    name: 'afterwards',
-    description: 'Put a question after the turn',
-    cue: /\bafterwards\b/i,
-    play: askAfterwards,
-  },
-  { name: 'limit', description: 'Reach a usage limit', cue: /\blimit\b/i, play: reachLimit },
-  { name: 'crash', description: 'Crash in mid-reply', cue: /\bcrash\b/i, play: crash },
+const SCENES = [
+  scene('Approvals', 'plan', 'Ask to carry out a plan', proposePlan),
+  scene('Work', 'refactor', 'Change three files', refactor),
+  scene('Work', 'steps', 'Read, edit, and fail a test', workInSteps, /sort/),
+  scene('Approvals', 'big', 'Ask to write 5,000 lines', editThreeFiles),
+  scene('Approvals', 'access', 'Ask to connect and to delete', askForAccess),
+  scene('Work', 'delegate', 'Send a sub-agent', delegate),
+  scene('Trouble', 'compact', 'Compact the conversation', compact),
+  scene('Work', 'fix', 'Fix the build’s errors', fixBuild, /errors?/),
+  scene('Work', 'edit', 'Add a comment to a file', addComment, /comment|lines? \d+|swift:\d+/),
+  scene('Replies', 'explain', 'Read a file and show its code', explain, /tour|summari[sz]e/),
+  scene('Work', 'search', 'Look for a word', search, /find/),
+  scene('Approvals', 'run', 'Ask to run a command', runCommand, /tests?|changes?d?/),
+  scene('Approvals', 'ask', 'Ask you a question', askQuestion, /question/),
+  scene('Replies', 'markdown', 'Show lists, tables and links', showMarkdown),
+  scene('Replies', 'chart', 'Draw two pictures', showCharts, /charts|pictures?/),
+  scene('Replies', 'long', 'Stream a long reply', talkAtLength),
+  scene('Trouble', 'flood', 'Print 10 MB of output', flood),
+  scene('After a turn', 'later', 'Speak again', speakLater),
+  scene('After a turn', 'serve', 'Leave a command running', serveInBackground),
+  scene('After a turn', 'afterwards', 'Ask a late question', askAfterwards),
+  scene('Trouble', 'limit', 'Reach a usage limit', reachLimit),
+  scene('Trouble', 'crash', 'Crash in mid-reply', crash),
 ]
 
 export const COMMANDS: AvailableCommand[] = SCENES.map(({ name, description }) => ({
@@ -104,12 +82,27 @@ export const COMMANDS: AvailableCommand[] = SCENES.map(({ name, description }) =
 }))
 
 function introduce(stage: Stage): Promise<void> {
-  const list = SCENES.map(({ name, description }) => `- \`${name}\` ${description}`).join('\n')
-  return say(stage, 'I’m the **demo agent**. I follow a script, so I know only these words:', list)
+  return say(
+    stage,
+    'I’m the **demo agent**, and I follow a script. Try one piece of work from start to finish:',
+    WALKTHROUGH,
+    'Say `words` for all else that I can show.',
+  )
+}
+
+function listWords(stage: Stage): Promise<void> {
+  const sections = TOPICS.flatMap((topic) => [
+    `### ${topic}`,
+    SCENES.filter((each) => each.topic === topic)
+      .map(({ name, description }) => `- \`${name}\` ${description}`)
+      .join('\n'),
+  ])
+  return say(stage, ...sections)
 }
 
 export function playScript(stage: Stage): Promise<void> {
   if (stage.prompt.some(({ type }) => type === 'image')) return describeImages(stage)
+  if (/^words$/i.test(stage.text)) return listWords(stage)
 
   const play = SCENES.find(({ cue }) => cue.test(stage.text))?.play ?? introduce
   return play(stage)

@@ -15,6 +15,8 @@ export interface Stage {
   prompt: ContentBlock[]
   text: string
   asksFirst: boolean
+  /** Moves to the mode that asks first. Absent for an agent that has none. */
+  startAsking?: () => Promise<void>
   /** Aborts when the user taps Stop. */
   signal: AbortSignal
   /** Aborts when a message joins the turn. The scene then ends at its next word. */

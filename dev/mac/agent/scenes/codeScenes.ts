@@ -114,6 +114,6 @@ export async function runCommand(stage: Stage): Promise<void> {
     stage,
     output === undefined
       ? 'I didn’t run it.'
-      : 'That is the one command in my script. Tap its card for the output.',
+      : 'That is the one command in my script. Tap its step for the output.',
   )
 }

@@ -2,16 +2,26 @@ import { randomUUID } from 'node:crypto'
 import { readFile, rm, writeFile } from 'node:fs/promises'
 import { basename, join } from 'node:path'
 
-import type { SessionUpdate } from '@agentclientprotocol/sdk'
+import type { PermissionOption, SessionUpdate } from '@agentclientprotocol/sdk'
 
 import { pause, say, showPlan, type Stage, think } from '../stage'
 import { callTool, edit, listSwiftFiles, read } from '../tools'
+import { refactor } from './reviewScenes'
 import { spent } from './usageScenes'
 
 const TEST_COUNT = 40
 const TEST_MS = 100
 const TABLE_LINES = 5000
 const MARK = '// Checked from the phone.\n'
+const PLAN = `## Sort the tides by time
+
+1. Sort once, when \`TideTable\` loads.
+2. Add a test for an empty table.
+3. Redraw the widget’s preview.`
+const PLAN_OPTIONS: PermissionOption[] = [
+  { optionId: 'yes', name: 'Yes, and ask before each edit', kind: 'allow_once' },
+  { optionId: 'no', name: 'No, keep planning', kind: 'reject_once' },
+]
 
 function searchFor(stage: Stage, word: string, paths: string[]) {
   const names = paths.map((path) => basename(path)).join('\n')
@@ -45,7 +55,7 @@ async function failTests(stage: Stage): Promise<void> {
   await stage.send({ ...update, status: 'completed', _meta: { terminal_exit: { exit_code: 1 } } })
 }
 
-async function workInSteps(stage: Stage): Promise<void> {
+export async function workInSteps(stage: Stage): Promise<void> {
   const paths = (await listSwiftFiles(stage)).slice(0, 4)
   const [first = ''] = paths
 
@@ -63,7 +73,7 @@ async function workInSteps(stage: Stage): Promise<void> {
   await say(stage, 'One test fails, as my script has it. Tap the step for its output.')
 }
 
-async function editThreeFiles(stage: Stage): Promise<void> {
+export async function editThreeFiles(stage: Stage): Promise<void> {
   const rows = Array.from(
     { length: TABLE_LINES },
     (_, index) => `${index + 1},North Quay,${index % 5}.2\n`,
@@ -86,7 +96,7 @@ async function editThreeFiles(stage: Stage): Promise<void> {
 }
 
 /** Two requests at once, one of which reaches outside the project. */
-async function askForAccess(stage: Stage): Promise<void> {
+export async function askForAccess(stage: Stage): Promise<void> {
   const path = join(stage.cwd, 'tides.csv')
   const rawInput = {
     command: ['curl', '-o', 'Tide tables.csv', 'https://example.com/tides'],
@@ -107,7 +117,26 @@ async function askForAccess(stage: Stage): Promise<void> {
   await say(stage, 'Each request showed all that it would allow.')
 }
 
-async function delegate(stage: Stage): Promise<void> {
+/** Asks to carry out a plan. Once it is approved, the agent changes its own mode. */
+export async function proposePlan(stage: Stage): Promise<void> {
+  const { client, sessionId, startAsking } = stage
+  if (!startAsking) return say(stage, PLAN, 'Tap **Allow edits**, and then say `refactor`.')
+
+  await think(stage, 'The order of the tides is the weak spot.')
+  const { outcome } = await client.request('session/request_permission', {
+    sessionId,
+    toolCall: { toolCallId: randomUUID(), kind: 'switch_mode', rawInput: { plan: PLAN } },
+    options: PLAN_OPTIONS,
+  })
+  if (outcome.outcome !== 'selected' || outcome.optionId === 'no') {
+    return say(stage, 'I changed nothing.')
+  }
+
+  await startAsking()
+  await refactor({ ...stage, asksFirst: true })
+}
+
+export async function delegate(stage: Stage): Promise<void> {
   const toolCallId = randomUUID()
   const _meta = { claudeCode: { parentToolUseId: toolCallId } }
   const subAgent = { ...stage, send: (update: SessionUpdate) => stage.send({ ...update, _meta }) }
@@ -127,7 +156,7 @@ async function delegate(stage: Stage): Promise<void> {
   await say(stage, 'My sub-agent’s work is under its step, and not in my reply.')
 }
 
-async function compact(stage: Stage): Promise<void> {
+export async function compact(stage: Stage): Promise<void> {
   const update = { sessionUpdate: 'compaction_update', compactionId: randomUUID() } as const
   const text = 'The user is trying the demo agent. Nothing is left to do.'
 
@@ -141,26 +170,3 @@ async function compact(stage: Stage): Promise<void> {
   await stage.send({ ...update, status: 'completed', summary: [{ type: 'text', text }] })
   spent.tokens = 0
 }
-
-export const STEP_SCENES = [
-  {
-    name: 'steps',
-    description: 'Read, edit, and run tests that fail',
-    cue: /\b(steps|sort)\b/i,
-    play: workInSteps,
-  },
-  {
-    name: 'big',
-    description: 'Ask to edit three files, one of 5,000 lines',
-    cue: /\bbig\b/i,
-    play: editThreeFiles,
-  },
-  {
-    name: 'access',
-    description: 'Ask for the network, and to delete a file',
-    cue: /\baccess\b/i,
-    play: askForAccess,
-  },
-  { name: 'delegate', description: 'Send a sub-agent', cue: /\bdelegate\b/i, play: delegate },
-  { name: 'compact', description: 'Compact the conversation', cue: /\bcompact\b/i, play: compact },
-]

@@ -1,7 +1,7 @@
 import { RequestError } from '@agentclientprotocol/sdk'
 
 import type { Chosen } from '../options'
-import { say, type Stage } from '../stage'
+import type { Stage } from '../stage'
 
 const CONTEXT_TOKENS = 200_000
 const TOKENS_A_PROMPT = 14_200
@@ -38,8 +38,4 @@ export async function reportUsage(stage: Stage, chosen: Chosen): Promise<void> {
 export async function reachLimit(stage: Stage): Promise<void> {
   await reportLimits(stage, 100)
   throw new RequestError(QUOTA_EXCEEDED, 'Quota exceeded', { resetsAt: inHours(3) })
-}
-
-export function answerReadOnly(stage: Stage): Promise<void> {
-  return say(stage, 'I’m in **Plan** mode, so I change nothing. Pick another mode, and ask again.')
 }

@@ -82,8 +82,10 @@ const knownChunkSchemas = [
     grants: v.optional(v.array(grantSchema)),
     /** Why the agent asks, in its own words. */
     reason: v.optional(v.string()),
-    /** Markdown, such as a plan to agree to, when there is no command or diff to show. */
+    /** Markdown: a plan, or whatever input shows nowhere else. */
     detail: v.optional(v.string()),
+    /** The agent has finished planning, and asks to carry out the plan in `detail`. */
+    isPlan: v.optional(v.boolean()),
   }),
   chunkOf('question', {
     requestId: v.string(),

@@ -108,9 +108,15 @@ test('a permission that we do not know shows as it came', async () => {
 })
 
 test('a plan shows as its own Markdown', async () => {
-  expect((await ask({ kind: 'switch_mode', rawInput: { plan: '# Plan\n\n1. Sort' } })).detail).toBe(
-    '# Plan\n\n1. Sort',
-  )
+  const approval = await ask({ kind: 'switch_mode', rawInput: { plan: '# Plan\n\n1. Sort' } })
+
+  expect(approval).toMatchObject({ isPlan: true, detail: '# Plan\n\n1. Sort' })
+})
+
+test('a tool with an input named plan still shows its other inputs', async () => {
+  const { detail } = await ask({ kind: 'other', rawInput: { plan: 'Pro', seats: 500 } })
+
+  expect(detail).toContain('"seats": 500')
 })
 
 test('a tool that only has a field named command shows all its input', async () => {

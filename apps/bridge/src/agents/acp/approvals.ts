@@ -1,7 +1,7 @@
 // An approval must show all that it grants, and each agent puts that in places of its own.
 import { resolve } from 'node:path'
 
-import type { Diff, ToolCallUpdate } from '@agentclientprotocol/sdk'
+import type { Diff, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk'
 import type { ChunkBody, Grant } from '@farperch/protocol'
 import * as v from 'valibot'
 
@@ -13,6 +13,7 @@ export type ApprovalSubject = Omit<ChunkBody<'approval'>, 'kind' | 'requestId' |
 /** A permission request, filled out from the tool call of the same id. */
 export interface RequestedCall {
   tool: ChunkBody<'tool'>
+  kind?: ToolKind
   rawInput: unknown
   edits?: Diff[]
 }
@@ -126,12 +127,14 @@ function toJsonBlock(input: Input, shownKeys: string[]): string | undefined {
 
 /** The agent's words about a request, and whatever input shows nowhere else. */
 function explain(
-  { tool, edits }: RequestedCall,
+  { tool, kind, edits }: RequestedCall,
   text: string,
   input: Input,
-): Pick<ApprovalSubject, 'reason' | 'detail'> {
+): Pick<ApprovalSubject, 'reason' | 'detail' | 'isPlan'> {
   if (edits) return { reason: text || undefined }
-  if (typeof input.plan === 'string') return { detail: input.plan }
+
+  const plan = typeof input.plan === 'string' ? input.plan : text
+  if (kind === 'switch_mode' && plan) return { detail: plan, isPlan: true }
 
   // Any tool can have an input named `command`, and all the rest of its input then matters.
   if (tool.action === 'command' && tool.command !== undefined) {

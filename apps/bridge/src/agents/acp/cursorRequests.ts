@@ -49,7 +49,7 @@ export async function approveCursorPlan(
   signal: AbortSignal,
 ) {
   const answer = await ask(
-    { kind: 'approval', title: name, detail: plan, options: PLAN_OPTIONS },
+    { kind: 'approval', title: name, detail: plan, isPlan: true, options: PLAN_OPTIONS },
     signal,
   )
   return { outcome: { outcome: answer?.optionIds[0] ?? 'cancelled' } }

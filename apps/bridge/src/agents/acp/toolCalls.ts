@@ -60,6 +60,7 @@ function mergeTool(update: ToolCallUpdate, known?: Tool): Tool {
 function mergeCall(update: ToolCallUpdate, known?: Call): Call {
   return {
     tool: mergeTool(update, known?.tool),
+    kind: update.kind ?? known?.kind,
     rawInput: update.rawInput ?? known?.rawInput,
     edits: readEdits(update) ?? known?.edits,
     output: known?.output ?? createToolOutput(update.toolCallId),
