@@ -64,6 +64,18 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))(
       ])
     })
 
+    test('unpairing deletes the chat from the bridge', async () => {
+      const { app, bridge } = await openRelease(version)
+      const listChatFiles = () =>
+        ['sessions', 'turns'].flatMap((name) => readdirSync(join(bridge.dataFolder, name)))
+      expect(listChatFiles()).not.toEqual([])
+
+      await app.macs.unpair(app.macs.store.getState().macs[0])
+      await until(() => bridge.bridge.phones().length === 0)
+
+      expect(listChatFiles()).toEqual([])
+    })
+
     test('messages can be searched', async () => {
       const { mac } = await openRelease(version)
 

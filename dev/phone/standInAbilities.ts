@@ -1,6 +1,4 @@
-import type { Keychain } from '@farperch/mobile/src/device/keychain'
-import type { Lifecycle } from '@farperch/mobile/src/device/lifecycle'
-import type { Preferences } from '@farperch/mobile/src/device/preferences'
+import type { Keychain, Lifecycle, Preferences } from '@farperch/mobile/src/device/device'
 
 import { createStandInDictation } from './standInDictation'
 import { createStandInFiles } from './standInFiles'

@@ -1,4 +1,4 @@
-import type { Links } from '@farperch/mobile/src/device/links'
+import type { Links } from '@farperch/mobile/src/device/device'
 
 import { FAIR_CONDITIONS } from './conditions'
 import type { Surroundings } from './surroundings'

@@ -5,9 +5,18 @@ import which from 'which'
 import type { FAIR_CONDITIONS } from '../../dev/phone/conditions'
 import { afterTest } from '../support/afterTest'
 
-export const PHONE = { width: 390, height: 844, top: 47, bottom: 34 }
+interface Size {
+  width: number
+  height: number
+  /** The safe area's insets. */
+  top: number
+  bottom: number
+  sides?: number
+}
+
+export const PHONE: Size = { width: 390, height: 844, top: 47, bottom: 34 }
 export const SMALL_PHONE = { width: 320, height: 568, top: 20, bottom: 0 }
-export const PHONE_ON_ITS_SIDE = { width: 844, height: 390, top: 0, bottom: 21 }
+export const PHONE_ON_ITS_SIDE = { width: 844, height: 390, top: 0, bottom: 21, sides: 47 }
 export const TABLET = { width: 820, height: 1180, top: 24, bottom: 20 }
 
 type Role = Parameters<Page['getByRole']>[0]
@@ -36,7 +45,7 @@ export function withHumanTap(locator: Locator): Locator {
 export type Preview = Awaited<ReturnType<typeof openPreview>>
 
 /** A new phone with a touch screen, and demo Macs that have started over. */
-export async function openPreview({ width, height, top, bottom } = PHONE) {
+export async function openPreview({ width, height, top, bottom, sides = 0 } = PHONE) {
   await askDemo('start-over')
   const browser = await chromium.launch({ executablePath: await which('chromium') })
   afterTest(() => browser.close())
@@ -49,7 +58,9 @@ export async function openPreview({ width, height, top, bottom } = PHONE) {
     permissions: ['clipboard-read', 'clipboard-write'],
   })
   const devtools = await page.context().newCDPSession(page)
-  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } })
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top, bottom, left: sides, right: sides },
+  })
 
   // As in every other test, whatever is logged fails it.
   page.on('pageerror', (error) => console.error(error))

@@ -4,6 +4,7 @@ import { openNodeSocket } from './nodeSocket'
 import { startApp } from './testApp'
 import { startTestBridge } from './testBridge'
 import { createTestPhone } from './testPhone'
+import { until } from './until'
 
 /** The app's services, paired with the real bridge and the test agent. */
 export async function startRealChat(quirks?: Quirks) {
@@ -20,5 +21,11 @@ export async function startRealChat(quirks?: Quirks) {
     running = await startApp(phone)
   }
 
-  return { agent, bridge, phone, mac, chat: () => chatOn(mac()), relaunch }
+  async function unpair(): Promise<void> {
+    const { macs } = running.app
+    for (const paired of macs.store.getState().macs) await macs.unpair(paired)
+    await until(() => bridge.bridge.phones().length === 0)
+  }
+
+  return { agent, bridge, phone, mac, chat: () => chatOn(mac()), relaunch, unpair }
 }

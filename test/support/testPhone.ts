@@ -1,7 +1,6 @@
 import { nodeByteTools } from '@farperch/bridge/src/server/byteTools'
-import type { Device } from '@farperch/mobile/src/device/device'
+import type { Device, QrCameraProps } from '@farperch/mobile/src/device/device'
 import type { Haptic } from '@farperch/mobile/src/device/haptics'
-import type { QrCameraProps } from '@farperch/mobile/src/device/qrCamera'
 import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
 import { useEffect } from 'react'
 import initSqlJs from 'sql.js'

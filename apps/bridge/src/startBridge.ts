@@ -105,16 +105,20 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   })
   listener.accept((socket) => void server.serve(socket))
 
+  /** The keys go first, so that the phone can start nothing after its work has been stopped. */
   async function revoke(phoneId: string): Promise<void> {
-    agents.stopPhone(phoneId)
-    void builds.stopRunsOf(phoneId)
-    // A phone that asked for this gets its answer first.
-    await identity.removePhone(phoneId).finally(() => setImmediate(server.disconnectUntrusted))
+    try {
+      await identity.removePhone(phoneId)
+    } finally {
+      // A phone that is unpairing gets its answer before its connection closes.
+      setImmediate(server.disconnectUntrusted)
+      void builds.stopRunsOf(phoneId)
+      agents.stopPhone(phoneId)
+    }
   }
 
   async function unpair(phoneId: string) {
-    await agents.forgetPhone(phoneId)
-    await revoke(phoneId)
+    await agents.forgetPhone(phoneId).finally(() => revoke(phoneId))
     return {}
   }
 

@@ -45,6 +45,17 @@ describe.each([
   })
 })
 
+test('a link to another tab closes the sheet that was open', async () => {
+  const app = await renderPairedApp()
+  await app.tap('Settings', 'tab')
+  await app.tap('Clear chat history')
+  expect(screen.getByText('Clear chat history?')).toBeOnTheScreen()
+
+  await openWhileRunning(app, widgetOf(app).chatUrl)
+
+  expect(screen.queryByText('Clear chat history?', { includeHiddenElements: true })).toBeNull()
+})
+
 describe('a build link from elsewhere', () => {
   test.each([
     ['Build', 1],

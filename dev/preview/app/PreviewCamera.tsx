@@ -1,14 +1,13 @@
 import { Icon } from '@farperch/mobile/src/components/ui/Icon'
-import type { QrCameraProps } from '@farperch/mobile/src/device/qrCamera'
+import type { QrCameraProps } from '@farperch/mobile/src/device/device'
 import { centered } from '@farperch/mobile/src/theme'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import { useEffect, useEffectEvent } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
-import { askDemo } from '../askDemo'
+import { askDemo, listDemoMacs } from '../askDemo'
 import { conditions } from '../sharedConditions'
-import { listDemoMacs } from './demoMacList'
 
 /** Long enough to choose the pairing string instead. */
 const AIMING_MS = 1500

@@ -1,5 +1,5 @@
 import { recordFor } from '../../phone/standInServiceBrowser'
-import { listDemoMacs } from './demoMacList'
+import { listDemoMacs } from '../askDemo'
 import type { previewDevice } from './previewDevice'
 
 /** A browser hears no multicast, so the preview's server says which Macs are running. */

@@ -1,8 +1,7 @@
 import type { discoveryCalls } from '@farperch/protocol'
 
 import type { Feature } from '../feature'
-import { startAdvertiser } from './advertiser'
-import { type AdvertisedMac, describeService } from './describeService'
+import { type AdvertisedMac, describeService, startAdvertiser } from './advertiser'
 import type { Network } from './network'
 import { findOwnAddresses, type OwnAddresses } from './ownAddresses'
 

@@ -57,7 +57,7 @@ export function createServer({ admit, handlers }: Dependencies) {
       disconnectUntrusted()
 
       for (let message = firstMessage; ; message = await channel.receive()) {
-        void answerCall(message, channel, handlers, peer)
+        if (phone.isTrusted()) void answerCall(message, channel, handlers, peer)
       }
     } finally {
       connectedPhones.delete(phone)

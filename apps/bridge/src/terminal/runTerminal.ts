@@ -1,15 +1,79 @@
 import { createInterface } from 'node:readline'
 
 import { formatAddress, toFarperchError } from '@farperch/protocol'
+import { renderUnicodeCompact } from 'uqr'
 
+import { type PairedPhone, phoneIdOf } from '../pairing/identity'
+import type { Invitation } from '../pairing/invitations'
 import type { Bridge } from '../startBridge'
-import { describeExpiry, drawInvitation } from './drawInvitation'
-import { createPhoneCommands } from './phoneCommands'
+
+// Fixed colours, or the QR would be inverted on a light terminal.
+const WHITE_ON_BLACK = '\u001B[38;5;231;48;5;16m'
+const RESET_COLOURS = '\u001B[0m'
+
+function drawInvitation({ pairingString, confirmationCode }: Invitation): string {
+  const qrRows = renderUnicodeCompact(pairingString, { border: 2 }).split('\n')
+
+  return [
+    '',
+    'Scan this with Farperch on your phone. It works once, for two minutes.',
+    ...qrRows.map((row) => `${WHITE_ON_BLACK}${row}${RESET_COLOURS}`),
+    `Confirmation code: ${confirmationCode}`,
+    'Or paste this pairing string into the app:',
+    pairingString,
+  ].join('\n')
+}
+
+/** Someone who scanned at the last second must know to compare the digits, and not press Enter. */
+function describeExpiry({ confirmationCode }: Invitation): string {
+  return [
+    'The code has expired. Press Enter for a new one.',
+    `A phone that has already scanned it has one more minute to confirm ${confirmationCode}.`,
+  ].join('\n')
+}
+
+const formatTime = (time: number) =>
+  new Date(time).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' })
+
+/** Lists the paired phones and revokes one. Each command gives back the text to print. */
+function createPhoneCommands(bridge: Pick<Bridge, 'phones' | 'isConnected' | 'revoke'>) {
+  // A number means what it did on the screen, whatever has been paired or unpaired since.
+  let listed: PairedPhone[] = []
+
+  function describePresence({ id, lastSeenAt }: PairedPhone): string {
+    if (bridge.isConnected(id)) return 'connected'
+
+    return lastSeenAt ? `last connected ${formatTime(lastSeenAt)}` : 'never connected'
+  }
+
+  function list(): string {
+    listed = bridge.phones()
+    if (listed.length === 0) return 'No phone is paired. Press Enter for a pairing code.'
+
+    const lines = listed.map(
+      (phone, index) =>
+        `  ${index + 1}. ${phone.name} · ${describePresence(phone)} · paired ${formatTime(phone.pairedAt)}`,
+    )
+    return ['Paired phones:', ...lines, 'To remove one, type "revoke" and its number.'].join('\n')
+  }
+
+  async function revoke(number: string): Promise<string> {
+    if (number === '' || listed.length === 0) return list()
+
+    const phone = listed[Number(number) - 1]
+    if (!phone) return `No phone has the number ${number}.\n${list()}`
+
+    await bridge.revoke(phoneIdOf(phone))
+    return `Revoked ${phone.name}. It must pair again to connect.`
+  }
+
+  return { list, revoke }
+}
 
 const COMMANDS = `
   Enter      Show a new pairing code
   phones     List the paired phones
-  revoke N   Disconnect phone N and forget its keys
+  revoke N   Forget phone N’s keys and stop its work
   Ctrl-C     Stop the bridge`
 
 interface Terminal {
@@ -38,7 +102,7 @@ export async function runTerminal({
     }, invitation.expires - Date.now()).unref()
   }
 
-  async function obey(line: string): Promise<void> {
+  async function runCommand(line: string): Promise<void> {
     const [command = '', argument = ''] = line.trim().toLowerCase().split(/\s+/)
 
     if (command === '') showNewCode()
@@ -54,7 +118,7 @@ export async function runTerminal({
   if (keyboard) {
     say(COMMANDS)
     createInterface({ input: keyboard }).on('line', (line) => {
-      obey(line).catch((error: unknown) => say(toFarperchError(error).message))
+      runCommand(line).catch((error: unknown) => say(toFarperchError(error).message))
     })
   }
 

@@ -1,21 +1,120 @@
+import { formatAddress } from '@farperch/protocol'
+import Globe from 'lucide-react-native/icons/globe'
 import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { PairAgainButton, TryNowButton } from '../components/connection/ReconnectButton'
-import { ConnectionSummary } from '../components/macs/ConnectionSummary'
+import { VpnAddressSheet } from '../components/macs/AddressSheets'
 import { LocalNetworkDenied } from '../components/macs/LocalNetworkDenied'
-import { RemoteAccess } from '../components/macs/RemoteAccess'
-import { TriedAddresses } from '../components/macs/TriedAddresses'
-import { VpnAddressSheet } from '../components/macs/VpnAddressSheet'
+import { Button } from '../components/ui/Button'
 import { buttonRow } from '../components/ui/buttonRow'
+import { Card } from '../components/ui/Card'
+import { RowGroup } from '../components/ui/RowGroup'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { SectionLabel } from '../components/ui/SectionLabel'
+import { Status } from '../components/ui/Status'
+import { Text } from '../components/ui/Text'
+import type { Mac } from '../db/macTable'
 import { useApp } from '../hooks/common/useApp'
 import { useMac } from '../hooks/common/useMac'
+import { useNow } from '../hooks/common/useNow'
+import { useConnection } from '../hooks/connection/useConnection'
 import { useMacRecord } from '../hooks/connection/useMacRecord'
-import { listTries, mayNeedPairing } from '../services/connection/describeDetails'
-import { space } from '../theme'
+import { ROUTE_NAMES } from '../services/connection/describeConnection'
+import {
+  adviseOn,
+  describeRemoteAccess,
+  listFacts,
+  listTries,
+  mayNeedPairing,
+  type Try,
+} from '../services/connection/describeDetails'
+import type { ConnectionState } from '../stores/connectionStore'
+import { row, rowPadding, space } from '../theme'
+
+const COUNTDOWN_TICK_MS = 250
+
+function ConnectionSummary({ mac, state }: { mac: Mac; state: ConnectionState }) {
+  const now = useNow(COUNTDOWN_TICK_MS)
+  const { summary, tone, needsLocalNetwork } = useConnection()
+
+  return (
+    <Card>
+      <Status label={summary} tone={tone} />
+      {!needsLocalNetwork && <Text tone="secondary">{adviseOn(state)}</Text>}
+      <View style={styles.facts}>
+        {listFacts(state, mac, now).map(({ label, value }) => (
+          <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.fact}>
+            <Text variant="label" tone="faint">
+              {label}
+            </Text>
+            <Text variant="heading">{value}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  )
+}
+
+function TriedAddresses({ tries }: { tries: Try[] }) {
+  if (tries.length === 0) return null
+
+  return (
+    <View>
+      <SectionLabel>What was tried</SectionLabel>
+      <RowGroup>
+        {tries.map(({ address, outcome, hasWorked }) => (
+          <View key={formatAddress(address)} accessible style={styles.try}>
+            <View style={styles.where}>
+              <Status label={ROUTE_NAMES[address.route]} tone={hasWorked ? 'good' : 'failed'} />
+              <Text variant="code" selectable style={styles.address}>
+                {formatAddress(address)}
+              </Text>
+            </View>
+            <Text variant="small" tone="secondary">
+              {outcome}
+            </Text>
+          </View>
+        ))}
+      </RowGroup>
+    </View>
+  )
+}
+
+function explainVpnHost({ vpnHost, isVpnHostChosen }: Mac): string {
+  if (vpnHost) {
+    return isVpnHostChosen
+      ? 'You set this address.'
+      : 'The Mac reported this address, and keeps it up to date.'
+  }
+
+  return isVpnHostChosen
+    ? 'You cleared its VPN address. Set one to reach the Mac from elsewhere.'
+    : 'To reach the Mac from elsewhere, put it and this phone on a mesh VPN, such as Tailscale. Farperch learns the address the next time it connects.'
+}
+
+/** Whether the Mac can be reached away from its Wi-Fi, and how to make it so. */
+function RemoteAccess({ mac, onEdit }: { mac: Mac; onEdit: () => void }) {
+  const state = useStore(useMac().connectionStore)
+
+  return (
+    <View>
+      <SectionLabel>From elsewhere</SectionLabel>
+      <Card>
+        <Text variant="strong">{describeRemoteAccess(state, mac)}</Text>
+        {mac.vpnHost !== null && (
+          <Text variant="code" selectable>
+            {mac.vpnHost}
+          </Text>
+        )}
+        <Text tone="secondary">{explainVpnHost(mac)}</Text>
+        <Button label="Set the VPN address" icon={Globe} onPress={onEdit} />
+      </Card>
+    </View>
+  )
+}
 
 export function ConnectionScreen() {
   const mac = useMacRecord()
@@ -60,6 +159,11 @@ export function ConnectionScreen() {
 }
 
 const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', gap: space.md, paddingTop: space.xs },
+  fact: { flex: 1, gap: 2 },
+  try: { gap: space.xs, ...rowPadding },
+  where: { ...row, gap: 10 },
+  address: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
   footer: { padding: space.lg },
 })

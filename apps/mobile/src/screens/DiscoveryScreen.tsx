@@ -4,7 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line'
 import { useEffect, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
-import { AddressSheet } from '../components/macs/AddressSheet'
+import { AddressSheet } from '../components/macs/AddressSheets'
 import { LocalNetworkDenied } from '../components/macs/LocalNetworkDenied'
 import { NearbyMacList } from '../components/macs/NearbyMacList'
 import { Radar } from '../components/macs/Radar'

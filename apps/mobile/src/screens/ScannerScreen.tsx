@@ -1,3 +1,4 @@
+import { FarperchError } from '@farperch/protocol'
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import QrCode from 'lucide-react-native/icons/qr-code'
@@ -9,8 +10,7 @@ import { CodeConfirmation } from '../components/macs/CodeConfirmation'
 import { LocalNetworkDenied } from '../components/macs/LocalNetworkDenied'
 import { PairingProblem } from '../components/macs/PairingProblem'
 import { PasteSheet } from '../components/macs/PasteSheet'
-import { ScanFrame } from '../components/macs/ScanFrame'
-import { Viewfinder } from '../components/macs/Viewfinder'
+import { ScanFrame, Viewfinder } from '../components/macs/Viewfinder'
 import { Button } from '../components/ui/Button'
 import { Dock } from '../components/ui/Dock'
 import { HeaderBar } from '../components/ui/HeaderBar'
@@ -19,10 +19,39 @@ import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/common/useAction'
+import { useApp } from '../hooks/common/useApp'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
-import { useScannedCode } from '../hooks/macs/useScannedCode'
-import type { PairingTarget } from '../services/macs/scannedCode'
+import type { PairingTarget, ScannedCode } from '../services/macs/scannedCode'
+
+/** The code that the Scanner has read, until the user accepts or rejects it. */
+function useScannedCode(target?: PairingTarget) {
+  const { pairing, settings } = useApp()
+  const [code, setCode] = useState<ScannedCode>()
+  const [mismatchedDigits, setMismatchedDigits] = useState<string>()
+
+  /** Throws if the text is not a usable code. */
+  function takeCode(text: string): void {
+    const read = pairing.readCode(text, target)
+    if (read.confirmationCode === mismatchedDigits) {
+      throw new FarperchError(
+        'bad_request',
+        'This code’s digits didn’t match, so it may not be from your Mac. Scan a new one.',
+      )
+    }
+
+    setCode(read)
+    settings.playHaptic('success')
+  }
+
+  /** The camera is still aimed at that code, and would offer it again at once. */
+  function rejectDigits(): void {
+    setMismatchedDigits(code?.confirmationCode)
+    setCode(undefined)
+  }
+
+  return { code, takeCode, rejectDigits, scanAgain: () => setCode(undefined) }
+}
 
 export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarget> | undefined>) {
   const target = route.params

@@ -7,7 +7,7 @@ import { useApp } from '../../hooks/common/useApp'
 import { ActionSheet } from '../ui/ActionSheet'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
 import { EntrySheet } from '../ui/EntrySheet'
-import { VpnAddressSheet } from './VpnAddressSheet'
+import { VpnAddressSheet } from './AddressSheets'
 
 export type MacSheetKind = 'menu' | 'rename' | 'vpn' | 'unpair'
 

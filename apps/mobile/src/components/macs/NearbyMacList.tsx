@@ -1,5 +1,7 @@
-import { describeOtherVersion, PROTOCOL_VERSION } from '@farperch/protocol'
+import { describeOtherVersion, formatAddress, PROTOCOL_VERSION } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import type { Mac } from '../../db/macTable'
@@ -7,8 +9,51 @@ import { useApp } from '../../hooks/common/useApp'
 import { useGoToMac } from '../../hooks/macs/useGoToMac'
 import { disambiguateName } from '../../services/macs/disambiguateName'
 import type { NearbyMac } from '../../stores/nearbyStore'
+import { maxTextScales, row, rowPadding } from '../../theme'
+import { Icon } from '../ui/Icon'
+import { IconTile } from '../ui/IconTile'
 import { RowGroup } from '../ui/RowGroup'
-import { NearbyMacRow } from './NearbyMacRow'
+import { Status } from '../ui/Status'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { macGlyph } from './macGlyph'
+
+interface RowProps {
+  nearby: NearbyMac
+  name: string
+  paired?: Mac
+  onPress: () => void
+}
+
+function NearbyMacRow({ nearby, name, paired, onPress }: RowProps) {
+  const address = formatAddress(nearby.addresses[0])
+  const problem =
+    nearby.version === PROTOCOL_VERSION ? undefined : describeOtherVersion(nearby.version)
+  const label = [name, address, paired && 'paired', problem].filter(Boolean).join(', ')
+
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+      <IconTile glyph={macGlyph(name)} tone={paired ? 'good' : 'accent'} />
+      <View style={styles.words}>
+        <View style={styles.nameLine}>
+          <Text variant="strong" numberOfLines={3}>
+            {name}
+          </Text>
+          {paired && <Status label="Paired" tone="good" />}
+        </View>
+        <Text variant="code" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
+          {address}
+        </Text>
+        {problem !== undefined && (
+          <Text variant="small" tone="warning">
+            {problem}
+          </Text>
+        )}
+      </View>
+      <Icon glyph={ChevronRight} size={18} tone="faint" />
+    </Touchable>
+  )
+}
 
 export function NearbyMacList({ nearbyMacs }: { nearbyMacs: NearbyMac[] }) {
   const navigation = useNavigation()
@@ -41,3 +86,9 @@ export function NearbyMacList({ nearbyMacs }: { nearbyMacs: NearbyMac[] }) {
     </RowGroup>
   )
 }
+
+const styles = StyleSheet.create({
+  row: { ...row, gap: 10, ...rowPadding },
+  words: { flex: 1 },
+  nameLine: { ...row, flexWrap: 'wrap', columnGap: 10 },
+})

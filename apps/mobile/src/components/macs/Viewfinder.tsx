@@ -1,13 +1,37 @@
 import CameraOff from 'lucide-react-native/icons/camera-off'
-import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import type { CameraProblem } from '../../device/qrCamera'
+import type { CameraProblem } from '../../device/device'
 import { useApp } from '../../hooks/common/useApp'
-import { colors, radius } from '../../theme'
+import { centered, colors, radius, space, type Tone } from '../../theme'
+import { Brackets } from '../ui/Brackets'
 import { Notice } from '../ui/Notice'
 import { OpenSettingsButton } from '../ui/OpenSettingsButton'
-import { ScanFrame } from './ScanFrame'
+
+const MAX_SIDE = 400
+
+interface Props {
+  tone: Tone
+  /** Of the screen's height. */
+  share?: number
+  isHidden?: boolean
+  children: ReactNode
+}
+
+export function ScanFrame({ tone, share = 0.38, isHidden, children }: Props) {
+  const { width, height } = useWindowDimensions()
+  const side = Math.min(width - 2 * space.xxl, height * share, MAX_SIDE)
+
+  return (
+    <View style={[styles.stage, isHidden && styles.hidden]}>
+      <View style={[centered, { width: side, height: side }]}>
+        {children}
+        <Brackets tone={tone} />
+      </View>
+    </View>
+  )
+}
 
 export function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
   const { QrCamera } = useApp().device
@@ -44,5 +68,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
 }
 
 const styles = StyleSheet.create({
+  stage: { ...centered, flexGrow: 1, paddingVertical: space.md },
+  hidden: { display: 'none' },
   lens: { borderRadius: radius.card, backgroundColor: colors.codeSurface, overflow: 'hidden' },
 })

@@ -22,7 +22,7 @@ export function ActionSheet({
 
   // On iOS, whatever opens over a sheet that is closing goes down with it.
   const choose = useAction(async (action: SheetAction) => {
-    await control.current?.slideAway()
+    await control.current?.dismiss()
     sheet.onClose()
     action.onPress()
   })

@@ -18,7 +18,7 @@ interface Props {
 
 /** Drops in over the top of whatever screen is showing, for a few seconds. */
 export function Banner({ label, onPress, onTimeout, children }: Props) {
-  const { top } = useSafeAreaInsets()
+  const { top, left, right } = useSafeAreaInsets()
   const timeOut = useEffectEvent(onTimeout)
 
   useEffect(() => {
@@ -30,7 +30,7 @@ export function Banner({ label, onPress, onTimeout, children }: Props) {
   return (
     <Animated.View
       entering={FadeInUp.duration(MOTION_MS)}
-      style={[styles.place, { top: top + space.xs }]}
+      style={[styles.place, { top: top + space.xs, left, right }]}
     >
       <Touchable aria-label={label} onPress={onPress} style={styles.banner}>
         {children}
@@ -40,7 +40,7 @@ export function Banner({ label, onPress, onTimeout, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.md, right: space.md },
+  place: { position: 'absolute', marginHorizontal: space.md },
   banner: {
     ...glassSurface,
     ...readableColumn,

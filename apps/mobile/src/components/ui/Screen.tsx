@@ -20,12 +20,7 @@ interface Props {
 export function Screen({ isVivid = false, reachesBottom, isFullWidth, children }: Props) {
   const insets = useSafeAreaInsets()
   const paddingBottom = reachesBottom ? 0 : insets.bottom
-  const safeArea = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom,
-  }
+  const topAndBottom = { paddingTop: insets.top, paddingBottom }
 
   return (
     <View style={styles.fill}>
@@ -33,9 +28,9 @@ export function Screen({ isVivid = false, reachesBottom, isFullWidth, children }
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-paddingBottom}
-        style={styles.fill}
+        style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
-        <View style={[styles.fill, safeArea, !isFullWidth && readableColumn]}>{children}</View>
+        <View style={[styles.fill, topAndBottom, !isFullWidth && readableColumn]}>{children}</View>
       </KeyboardAvoidingView>
     </View>
   )

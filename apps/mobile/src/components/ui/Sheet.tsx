@@ -1,6 +1,7 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
+import { NavigationContext } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
+import { type ReactNode, type Ref, use, useEffect, useImperativeHandle, useRef } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, radius, row, space } from '../../theme'
@@ -16,7 +17,7 @@ export interface SheetProps {
 
 export interface SheetControl {
   /** Resolves once the sheet is off the screen. */
-  slideAway: () => Promise<void>
+  dismiss: () => Promise<void>
 }
 
 /**
@@ -26,7 +27,11 @@ export interface SheetControl {
 export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Ref<SheetControl> }) {
   const scroller = useRef<ScrollView>(null)
   const sheet = useRef<TrueSheet>(null)
-  useImperativeHandle(ref, () => ({ slideAway: async () => sheet.current?.dismiss() }))
+  useImperativeHandle(ref, () => ({ dismiss: async () => sheet.current?.dismiss() }))
+
+  // A link can lead away from a screen that stays mounted, as a tab does. Its sheet must not linger.
+  const screen = use(NavigationContext)
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
 
   return (
     <TrueSheet

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { Platform } from 'react-native'
 import { type CameraDevice, useCameraPermission, VisionCamera } from 'react-native-vision-camera'
 
-import type { QrCameraProps } from '../qrCamera'
+import type { QrCameraProps } from '../device'
 import { SnapshotScanner } from './SnapshotScanner'
 import { SystemScanner } from './SystemScanner'
 

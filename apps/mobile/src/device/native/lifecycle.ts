@@ -1,6 +1,6 @@
 import { AppState } from 'react-native'
 
-import type { Lifecycle } from '../lifecycle'
+import type { Lifecycle } from '../device'
 
 export const lifecycle: Lifecycle = {
   isInForeground: () => AppState.currentState !== 'background',

@@ -3,22 +3,24 @@ import { Platform } from 'react-native'
 import type { Device } from '../device'
 import { Blur } from './Blur'
 import { byteTools } from './byteTools'
-import { clipboard } from './clipboard'
 import { createDatabaseOpener } from './database'
 import { dictation } from './dictation'
 import { files } from './files'
-import { playHaptic } from './haptics'
-import { keepAwake } from './keepAwake'
-import { keychain } from './keychain'
 import { lifecycle } from './lifecycle'
-import { links } from './links'
 import { photos } from './photos'
-import { openPreferences } from './preferences'
 import { QrCamera } from './QrCamera'
 import { serviceBrowser } from './serviceBrowser'
-import { share } from './share'
+import {
+  clipboard,
+  keepAwake,
+  keychain,
+  links,
+  openPreferences,
+  playHaptic,
+  share,
+  widget,
+} from './smallAdapters'
 import { openSocket } from './sockets'
-import { widget } from './widget'
 
 function readPhoneName(): string {
   if (Platform.OS === 'android') return Platform.constants.Model

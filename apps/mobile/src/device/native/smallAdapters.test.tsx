@@ -1,18 +1,19 @@
-// These adapters share a file, because loading React Native takes longer than all of their tests.
 import SystemClipboard from '@react-native-clipboard/clipboard'
 import { render, screen } from '@testing-library/react-native'
 import { AppState, Linking, Platform, Share, TurboModuleRegistry } from 'react-native'
 
 import { Blur } from './Blur'
-import { clipboard } from './clipboard'
-import { playHaptic } from './haptics'
-import { keepAwake } from './keepAwake'
-import { keychain } from './keychain'
 import { lifecycle } from './lifecycle'
-import { links } from './links'
-import { openPreferences } from './preferences'
-import { share } from './share'
-import { widget } from './widget'
+import {
+  clipboard,
+  keepAwake,
+  keychain,
+  links,
+  openPreferences,
+  playHaptic,
+  share,
+  widget,
+} from './smallAdapters'
 
 // The libraries' real JavaScript runs over these. MMKV brings its own mock.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {

@@ -14,10 +14,40 @@ import {
   type FailedDial,
   isUnreached,
 } from '../../stores/connectionStore'
-import { createBackoff } from './backoff'
 import type { Reached } from './dial'
 import { type Heartbeat, startHeartbeat } from './heartbeat'
 import type { MacDialer } from './macDialer'
+
+const FIRST_DELAY_MS = 1000
+const MAX_DELAY_MS = 30_000
+const BRIEF_CONNECTION_MS = 2000
+const MAX_BRIEF_CONNECTIONS_IN_A_ROW = 3
+
+/** Says how long to wait before the next dial. */
+function createBackoff() {
+  let retries = 0
+  let briefConnections = 0
+
+  /** 1, 2, 4, 8 and 16 seconds, and then 30 for good. */
+  function nextDelayMs(): number {
+    const delayMs = Math.min(FIRST_DELAY_MS * 2 ** retries, MAX_DELAY_MS)
+    retries += 1
+    return delayMs
+  }
+
+  function restart(): void {
+    retries = 0
+  }
+
+  function handleDisconnect(lastedMs: number): void {
+    briefConnections = lastedMs < BRIEF_CONNECTION_MS ? briefConnections + 1 : 0
+  }
+
+  /** Connections that keep dropping at once must wait too, or the two sides would spin. */
+  const isFlapping = () => briefConnections > MAX_BRIEF_CONNECTIONS_IN_A_ROW
+
+  return { nextDelayMs, restart, handleDisconnect, isFlapping }
+}
 
 interface Dependencies {
   dialer: MacDialer

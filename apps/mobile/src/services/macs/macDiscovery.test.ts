@@ -3,8 +3,7 @@ import { createStore } from 'zustand/vanilla'
 import { recordFor } from '../../../../../dev/phone/standInServiceBrowser'
 import { fc } from '../../../../../test/support/properties'
 import { createNearbyStore } from '../../stores/nearbyStore'
-import { createMacDiscovery } from './macDiscovery'
-import { readRecord } from './nearbyMacs'
+import { createMacDiscovery, readRecord } from './macDiscovery'
 
 const STUDIO = recordFor(
   { bridgeId: 'studio', name: 'Studio Mac' },

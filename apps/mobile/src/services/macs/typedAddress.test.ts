@@ -1,8 +1,7 @@
 import { FarperchError, formatAddress } from '@farperch/protocol'
 
 import { fc } from '../../../../../test/support/properties'
-import { readAddressForm } from './addressForm'
-import { parseTypedAddress } from './typedAddress'
+import { parseTypedAddress, readAddressForm } from './typedAddress'
 
 test.each([
   ['  198.51.100.20\r\n', '198.51.100.20', undefined],

@@ -1,5 +1,13 @@
-import { DEFAULT_PORT, FarperchError, ipAddressSchema, portSchema } from '@farperch/protocol'
+import {
+  DEFAULT_PORT,
+  FarperchError,
+  ipAddressSchema,
+  portSchema,
+  toFarperchError,
+} from '@farperch/protocol'
 import * as v from 'valibot'
+
+import type { Address } from '../../device/sockets'
 
 const MAX_TEXT_LENGTH = 500
 const MAX_HOST_LENGTH = 253
@@ -73,4 +81,27 @@ export function parseTypedAddress(text: string): { host: string; port?: number }
     host: checkHost(host.replace(TRAILING_DOT, '')),
     port: port ? parseTypedPort(port) : undefined,
   }
+}
+
+export type AddressFormErrors = Partial<Record<keyof Address, FarperchError>>
+
+/** A port that was pasted with the host wins over the port field. */
+export function readAddressForm(
+  hostText: string,
+  portText: string,
+): { address?: Address; errors: AddressFormErrors } {
+  const errors: AddressFormErrors = {}
+
+  function readField<Value>(field: keyof Address, parse: () => Value): Value | undefined {
+    try {
+      return parse()
+    } catch (error) {
+      errors[field] = toFarperchError(error)
+      return undefined
+    }
+  }
+
+  const typed = readField('host', () => parseTypedAddress(hostText))
+  const port = typed?.port ?? readField('port', () => parseTypedPort(portText))
+  return { address: typed && port ? { host: typed.host, port } : undefined, errors }
 }

@@ -1,9 +1,8 @@
 import { agentIdSchema, screenQualitySchema } from '@farperch/protocol'
 import * as v from 'valibot'
 
-import type { Device } from '../../device/device'
+import type { Device, Preferences } from '../../device/device'
 import type { PlayHaptic } from '../../device/haptics'
-import type { Preferences } from '../../device/preferences'
 import { createSettingsStore, type SettingsState } from '../../stores/settingsStore'
 
 const PREFERENCE_NAME = 'settings'

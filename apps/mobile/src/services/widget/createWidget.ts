@@ -1,5 +1,4 @@
-import type { Device } from '../../device/device'
-import type { Preferences } from '../../device/preferences'
+import type { Device, Preferences } from '../../device/device'
 import { createDeepLinkStore } from '../../stores/deepLinkStore'
 import type { MacStore } from '../../stores/macStore'
 import type { OnClose } from '../common/cleanups'

@@ -1,13 +1,24 @@
 import { DEFAULT_PORT } from '@farperch/protocol'
 import { useState } from 'react'
 
+import type { Mac } from '../../db/macTable'
 import type { Address } from '../../device/sockets'
-import { type AddressFormErrors, readAddressForm } from '../../services/macs/addressForm'
+import { useApp } from '../../hooks/common/useApp'
+import { type AddressFormErrors, readAddressForm } from '../../services/macs/typedAddress'
 import { Button } from '../ui/Button'
+import { EntrySheet } from '../ui/EntrySheet'
+import type { InputProps } from '../ui/Input'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
-import { ADDRESS_INPUT } from './addressInput'
+
+/** The keyboard for an address: dots at hand, and nothing corrected. */
+const ADDRESS_INPUT = {
+  inputMode: 'url',
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+} satisfies InputProps
 
 interface Props {
   onSubmit: (address: Address) => void
@@ -54,5 +65,21 @@ export function AddressSheet({ onSubmit, onClose }: Props) {
       />
       <Button kind="primary" label="Continue" onPress={submit} />
     </Sheet>
+  )
+}
+
+export function VpnAddressSheet({ mac, onClose }: { mac: Mac; onClose: () => void }) {
+  const { macs } = useApp()
+
+  return (
+    <EntrySheet
+      title={`Reach ${mac.name} from elsewhere`}
+      explanation="Farperch tries this address when the Mac doesn’t answer on Wi-Fi. Your VPN’s app shows it. Leave it empty to use Wi-Fi only."
+      field={{ ...ADDRESS_INPUT, label: 'VPN address', placeholder: 'IP address or host name' }}
+      initialText={mac.vpnHost ?? ''}
+      submitLabel="Save"
+      onSubmit={(text) => macs.setVpnHost(mac, text)}
+      onClose={onClose}
+    />
   )
 }

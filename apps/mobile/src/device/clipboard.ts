@@ -1,4 +1,0 @@
-export interface Clipboard {
-  read: () => Promise<string>
-  write: (text: string) => void
-}
