@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { isBuildActive, type Params } from '@farperch/protocol'
-
-import { type FileTree, makeTempFolder } from './tempFolder'
-import { startTestBridge } from './testBridge'
-import { until } from './until'
+import { makeTempFolder } from './tempFolder'
 
 const TOOL_NAMES = ['xcodebuild', 'xcrun', 'xcode-select', 'open', 'ps']
 const DEVICES = {
@@ -39,7 +34,9 @@ const USUAL_SCRIPTS = {
   processList: 'true',
 }
 
-export function createTestXcode(changes: Partial<typeof USUAL_SCRIPTS> = {}) {
+export type ToolScripts = Partial<typeof USUAL_SCRIPTS>
+
+export function createTestXcode(changes: ToolScripts = {}) {
   const scripts = { ...USUAL_SCRIPTS, ...changes }
   const folder = makeTempFolder({
     calls: '',
@@ -67,43 +64,5 @@ export function createTestXcode(changes: Partial<typeof USUAL_SCRIPTS> = {}) {
   return {
     programs: Object.fromEntries(TOOL_NAMES.map((name) => [name, program(name)])),
     toolCalls,
-  }
-}
-
-type Setup = Partial<typeof USUAL_SCRIPTS> & { files?: FileTree }
-
-/** The real bridge and a connected phone. The bridge's root is the project. */
-export async function startBridgeWithXcode({ files, ...scripts }: Setup = {}) {
-  const { programs, toolCalls } = createTestXcode(scripts)
-  const mac = await startTestBridge({ programs, files: files ?? { 'Package.swift': '' } })
-  const phone = await mac.connect()
-
-  async function start(changes: Partial<Params<'build.start'>> = {}): Promise<string> {
-    const runId = changes.runId ?? randomUUID()
-    const usual = { runId, projectPath: mac.root, scheme: 'Tides', simulatorId: 'PHONE' }
-    await phone.call('build.start', { ...usual, action: 'build', ...changes })
-    return runId
-  }
-
-  async function startScript(command: string): Promise<string> {
-    const runId = randomUUID()
-    await phone.call('script.start', { runId, projectPath: mac.root, command })
-    return runId
-  }
-
-  const lines = (client = phone) => client.events('build.log').flatMap((event) => event.lines)
-  const untilEnded = (client = phone) =>
-    until(() => client.events('build.status').find((progress) => !isBuildActive(progress)))
-
-  return {
-    mac,
-    phone,
-    toolCalls,
-    start,
-    startScript,
-    lines,
-    untilEnded,
-    /** Gives the last status. */
-    build: (changes?: Partial<Params<'build.start'>>) => start(changes).then(() => untilEnded()),
   }
 }

@@ -1,24 +1,24 @@
 import { join } from 'node:path'
 
-import { startBridgeWithXcode } from '../support/testXcode'
+import { startBuilds } from '../support/testBuilds'
 
 const TOOLS = join(__dirname, '../../node_modules/.bin')
 
-/** Runs a package.json script through the real bridge, npm and this repository's own tools. */
+/** Runs a package.json script through the bridge's builds, npm and this repository's own tools. */
 async function runScript(body, files) {
-  const bridge = await startBridgeWithXcode({
+  const bridge = await startBuilds({
     files: {
       ...files,
       '.npmrc': 'update-notifier=false',
       'package.json': JSON.stringify({ scripts: { check: `"${TOOLS}"/${body}` } }),
     },
   })
-  const [{ command }] = await bridge.phone.call('script.list', { projectPath: bridge.mac.root })
+  const [{ command }] = await bridge.phone.call('script.list', { projectPath: bridge.root })
 
   await bridge.startScript(command)
   const ending = await bridge.untilEnded()
   const places = bridge.lines().flatMap(({ location }) => location ?? [])
-  return { ending, places, root: bridge.mac.root }
+  return { ending, places, root: bridge.root }
 }
 
 test.each(['false', 'true'])(

@@ -9,17 +9,15 @@ import type { SleepGuard } from '../system/sleepGuard'
 import { openFileFinder } from './log/fileFinder'
 import { openRunArchive } from './runArchive'
 import { createRunner } from './runner'
-import { listPackageScripts } from './scripts/packageScripts'
-import { runScript } from './scripts/runScript'
+import { listPackageScripts, runScript } from './scripts'
 import { ADVICE } from './xcode/advice'
-import { findBuildable } from './xcode/buildable'
+import { createSchemeLister, findBuildable } from './xcode/buildable'
 import { runXcode } from './xcode/runXcode'
-import { createSchemeLister } from './xcode/schemes'
 import { listSimulators } from './xcode/simulators'
 import { createXcodeTools } from './xcode/tools'
 
 interface Dependencies {
-  host: Host
+  host: Pick<Host, 'findProgram'>
   roots: Roots
   processes: Processes
   sleepGuard: SleepGuard
@@ -28,7 +26,7 @@ interface Dependencies {
 
 export async function createBuildFeature(dependencies: Dependencies) {
   const { host, roots, processes, sleepGuard, dataFolder } = dependencies
-  const tools = createXcodeTools({ host, processes })
+  const tools = createXcodeTools(host, processes)
   const listSchemes = createSchemeLister(tools)
   const ripgrep = createRipgrep(processes, roots)
   const archive = await openRunArchive(dataFolder)
@@ -91,12 +89,6 @@ export async function createBuildFeature(dependencies: Dependencies) {
     },
   }
 
-  /** Stops the builds and scripts that a phone started, and those that it is just starting. */
-  async function stopRunsOf(phoneId: string): Promise<void> {
-    await Promise.all(pendingStarts.values())
-    runner.stopRunsOf(phoneId)
-  }
-
   async function report(): Promise<string[]> {
     return (await host.findProgram('xcodebuild')) ? [] : [`  ✗ ${ADVICE.noXcode}`]
   }
@@ -106,5 +98,5 @@ export async function createBuildFeature(dependencies: Dependencies) {
     archive.close()
   }
 
-  return { handlers, stopRunsOf, report, close }
+  return { handlers, stopRunsOf: runner.stopRunsOf, report, close }
 }

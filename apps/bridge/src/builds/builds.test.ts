@@ -7,8 +7,8 @@ import { MY_MAC } from '@farperch/protocol'
 import { afterTest } from '../../../../test/support/afterTest'
 import { isRunning } from '../../../../test/support/isRunning'
 import { makeTempFolder } from '../../../../test/support/tempFolder'
-import { startTestBridge } from '../../../../test/support/testBridge'
-import { printJson, startBridgeWithXcode } from '../../../../test/support/testXcode'
+import { startBuilds } from '../../../../test/support/testBuilds'
+import { printJson } from '../../../../test/support/testXcode'
 import { until } from '../../../../test/support/until'
 import { ADVICE } from './xcode/advice'
 
@@ -21,7 +21,7 @@ const FOR_IPHONE = [
 
 describe('a build', () => {
   test('is queued, then running, then succeeded', async () => {
-    const { build, phone } = await startBridgeWithXcode()
+    const { build, phone } = await startBuilds()
 
     await build()
 
@@ -33,15 +33,15 @@ describe('a build', () => {
     ['-workspace', `It's "$(id)".xcworkspace`],
     ['-project', 'Tide Tables.xcodeproj'],
   ])('passes %s %s as one argument', async (flag, name) => {
-    const { build, toolCalls, mac } = await startBridgeWithXcode({ files: { [`${name}/a`]: '' } })
+    const { build, toolCalls, root } = await startBuilds({ files: { [`${name}/a`]: '' } })
 
     await build()
 
-    expect(toolCalls().at(-1).slice(1, 3)).toEqual([flag, join(mac.root, name)])
+    expect(toolCalls().at(-1).slice(1, 3)).toEqual([flag, join(root, name)])
   })
 
   test('passes a package’s scheme whole, whatever a shell would make of it', async () => {
-    const { build, toolCalls } = await startBridgeWithXcode()
+    const { build, toolCalls } = await startBuilds()
     const scheme = `Tim's "Beta" $(echo no)`
 
     await build({ scheme })
@@ -50,7 +50,7 @@ describe('a build', () => {
   })
 
   test('takes its platform from the simulator', async () => {
-    const { build, toolCalls } = await startBridgeWithXcode()
+    const { build, toolCalls } = await startBuilds()
 
     await build({ simulatorId: 'VISION' })
 
@@ -62,7 +62,7 @@ describe('a build', () => {
     ['a bare exit code', 'exit 65', 0, /code 65/],
     ['a restated failure', 'echo "Command Ld failed with a nonzero exit code"; exit 65', 1, /Ld/],
   ])('fails with a cause on %s', async (_case, script, errors, cause) => {
-    const { build } = await startBridgeWithXcode({ build: script })
+    const { build } = await startBuilds({ build: script })
 
     const reason = expect.stringMatching(cause)
     expect(await build()).toMatchObject({ status: 'failed', errors, reason })
@@ -71,7 +71,7 @@ describe('a build', () => {
   test.each(['error: No such remote', '/a/B.swift:1:2: error: line too long'])(
     'that exits with 0 is launched, though it printed %s',
     async (line) => {
-      const { build } = await startBridgeWithXcode({ build: `echo "${line}"` })
+      const { build } = await startBuilds({ build: `echo "${line}"` })
 
       expect(await build({ action: 'run' })).toMatchObject({
         status: 'succeeded',
@@ -83,7 +83,7 @@ describe('a build', () => {
 
   test('sends no secret in a line, its summary or the reason', async () => {
     const script = 'echo "/a/B.swift:1:2: error: api-key=hunter2 is wrong"; exit 65'
-    const { build, lines } = await startBridgeWithXcode({ build: script })
+    const { build, lines } = await startBuilds({ build: script })
 
     const sent = JSON.stringify([await build(), lines()])
 
@@ -92,7 +92,7 @@ describe('a build', () => {
 
   test('keeps half a line of stdout apart from stderr', async () => {
     const script = 'printf Compiling; echo "error: no" >&2; echo " Tide.swift"'
-    const { build, lines } = await startBridgeWithXcode({ build: script })
+    const { build, lines } = await startBuilds({ build: script })
 
     await build()
 
@@ -101,14 +101,14 @@ describe('a build', () => {
   })
 
   test('is refused while another is going', async () => {
-    const { start } = await startBridgeWithXcode({ build: 'sleep 60' })
+    const { start } = await startBuilds({ build: 'sleep 60' })
     await start()
 
     await expect(start()).rejects.toMatchObject({ code: 'busy' })
   })
 
   test('is not made twice for one id', async () => {
-    const { build, start, toolCalls, phone } = await startBridgeWithXcode()
+    const { build, start, toolCalls, phone } = await startBuilds()
     const { runId } = await build()
 
     await start({ runId })
@@ -118,9 +118,9 @@ describe('a build', () => {
   })
 
   test('is refused outside the roots', async () => {
-    const { start, mac } = await startBridgeWithXcode()
+    const { start, dataFolder } = await startBuilds()
 
-    await expect(start({ projectPath: mac.dataFolder })).rejects.toMatchObject({
+    await expect(start({ projectPath: dataFolder })).rejects.toMatchObject({
       code: 'forbidden',
     })
   })
@@ -128,7 +128,7 @@ describe('a build', () => {
 
 describe('Stop', () => {
   async function stopBuildWithChild() {
-    const xcode = await startBridgeWithXcode({ build: 'sleep 60 & echo $!; wait' })
+    const xcode = await startBuilds({ build: 'sleep 60 & echo $!; wait' })
     const runId = await xcode.start()
     const { text: childPid } = await until(() => xcode.lines()[0])
 
@@ -149,7 +149,7 @@ describe('Stop', () => {
   })
 
   test('ends a build whose start has yet to be answered', async () => {
-    const { start, phone, untilEnded } = await startBridgeWithXcode({ build: 'sleep 60' })
+    const { start, phone, untilEnded } = await startBuilds({ build: 'sleep 60' })
     const runId = randomUUID()
 
     await Promise.all([start({ runId }), phone.call('build.stop', { runId })])
@@ -158,7 +158,7 @@ describe('Stop', () => {
   })
 
   test('ends a run whose simulator is booting', async () => {
-    const { start, phone, untilEnded } = await startBridgeWithXcode({ boot: 'sleep 60' })
+    const { start, phone, untilEnded } = await startBuilds({ boot: 'sleep 60' })
     const runId = await start({ action: 'run' })
     await until(() => phone.events('build.status').at(-1)?.step)
 
@@ -170,7 +170,7 @@ describe('Stop', () => {
 
 describe('Run', () => {
   test('boots, installs and launches', async () => {
-    const { build, toolCalls } = await startBridgeWithXcode()
+    const { build, toolCalls } = await startBuilds()
 
     await build({ action: 'run' })
 
@@ -186,7 +186,7 @@ describe('Run', () => {
 
   test('shows the device in DeviceHub where the selected Xcode has that', async () => {
     const xcode = makeTempFolder({ 'Applications/DeviceHub.app/Info.plist': '' })
-    const { build, toolCalls } = await startBridgeWithXcode({
+    const { build, toolCalls } = await startBuilds({
       developerFolder: `echo ${xcode}/Developer`,
     })
 
@@ -198,7 +198,7 @@ describe('Run', () => {
   })
 
   test('reports each step', async () => {
-    const { build, phone } = await startBridgeWithXcode()
+    const { build, phone } = await startBuilds()
 
     await build({ action: 'run' })
 
@@ -210,13 +210,13 @@ describe('Run', () => {
     ['is booted already', { boot: 'echo "in current state: Booted" >&2; exit 149' }],
     ['will not show its window', { open: 'exit 1' }],
   ])('succeeds on a simulator that %s', async (_case, scripts) => {
-    const { build } = await startBridgeWithXcode(scripts)
+    const { build } = await startBuilds(scripts)
 
     expect(await build({ action: 'run' })).toMatchObject({ status: 'succeeded' })
   })
 
   test('fails in the tool’s own words when the app will not install', async () => {
-    const { build } = await startBridgeWithXcode({ install: 'echo "No space" >&2; exit 1' })
+    const { build } = await startBuilds({ install: 'echo "No space" >&2; exit 1' })
 
     expect((await build({ action: 'run' })).reason).toContain('No space')
   })
@@ -226,7 +226,7 @@ describe('My Mac', () => {
   const ON_MAC = { action: 'run', simulatorId: MY_MAC.id } as const
 
   test('builds and launches with no simulator on the Mac', async () => {
-    const { build, toolCalls } = await startBridgeWithXcode({ devices: 'exit 72' })
+    const { build, toolCalls } = await startBuilds({ devices: 'exit 72' })
 
     expect((await build(ON_MAC)).launched).toEqual({ app: 'Tides' })
     expect(toolCalls()[0]).toContain('platform=macOS')
@@ -236,7 +236,7 @@ describe('My Mac', () => {
   test('quits the earlier build, and not an installed copy', async () => {
     const [built, installed] = [spawn('sleep', ['60']), spawn('sleep', ['60'])]
     afterTest(() => [built, installed].forEach((app) => app.kill()))
-    const { build } = await startBridgeWithXcode({
+    const { build } = await startBuilds({
       processList: `echo " ${built.pid} /Derived Data/Tides.app/Contents/MacOS/Tides"
         echo " ${installed.pid} /Applications/Tides.app/Contents/MacOS/Tides"`,
     })
@@ -250,7 +250,7 @@ describe('My Mac', () => {
 
 describe('Test', () => {
   test('counts the tests, and finds the file that a failure names', async () => {
-    const { build, lines, mac } = await startBridgeWithXcode({
+    const { build, lines, root } = await startBuilds({
       files: { 'Package.swift': '', 'Tests/Tides/TableTests.swift': '' },
       build: `echo "Testing started"
         echo "✔ Test loads() passed after 0.001 seconds."
@@ -260,13 +260,13 @@ describe('Test', () => {
 
     expect((await build({ action: 'test' })).tests).toEqual({ passed: 1, failed: 1 })
     expect(lines()[2].location).toEqual({
-      path: join(mac.root, 'Tests/Tides/TableTests.swift'),
+      path: join(root, 'Tests/Tides/TableTests.swift'),
       line: 12,
     })
   })
 
   test('runs the tests one at a time, so that each failure is printed', async () => {
-    const { build, toolCalls } = await startBridgeWithXcode()
+    const { build, toolCalls } = await startBuilds()
 
     await build({ action: 'test' })
 
@@ -293,27 +293,28 @@ describe('advice', () => {
     ['wrongDestination', { build: 'echo "error: Unable to find a device matching it"; exit 70' }],
     ['nothingToRun', { settings: printJson([{ buildSettings: {} }]) }],
   ])('is %s for %j', async (name, scripts) => {
-    const { build } = await startBridgeWithXcode(scripts)
+    const { build } = await startBuilds(scripts)
 
     expect(await build({ action: 'run' })).toMatchObject({ status: 'failed', reason: ADVICE[name] })
   })
 
   test('names a simulator that has been deleted', async () => {
-    const { build } = await startBridgeWithXcode()
+    const { build } = await startBuilds()
 
     expect((await build({ simulatorId: 'GONE' })).reason).toBe(ADVICE.simulatorGone)
   })
 
   test('names a project with no schemes', async () => {
-    const { phone, mac } = await startBridgeWithXcode({ schemes: printJson({ project: {} }) })
+    const { phone, root } = await startBuilds({ schemes: printJson({ project: {} }) })
 
-    const listing = phone.call('build.schemes', { projectPath: mac.root })
+    const listing = phone.call('build.schemes', { projectPath: root })
 
     await expect(listing).rejects.toThrow(ADVICE.noSchemes)
   })
 
   test('names a Mac with no Xcode', async () => {
-    const phone = await (await startTestBridge()).connect()
+    const { phone, programs } = await startBuilds()
+    delete programs.xcrun
 
     await expect(phone.call('build.simulators', {})).rejects.toThrow(ADVICE.noXcode)
   })

@@ -35,6 +35,16 @@ async function perform(run: Run, work: Work): Promise<Ending> {
 /** Holds the Mac's slots, one for a build and four for scripts. A known run never starts again. */
 export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
   const activeRuns = new Map<string, ActiveRun>()
+  const revokedPhoneIds = new Set<string>()
+
+  /** A start can still be on its way when its phone is revoked. */
+  function begin(runId: string, phoneId: string, maxLogBytes?: number): Run {
+    if (revokedPhoneIds.has(phoneId)) {
+      throw new FarperchError('unauthorized', 'This phone is no longer paired with the Mac.')
+    }
+
+    return archive.begin(runId, maxLogBytes)
+  }
 
   async function runToEnd(active: ActiveRun, work: Work): Promise<void> {
     const { run } = active
@@ -53,7 +63,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
       throw new FarperchError('busy', 'This Mac is already building. Wait for that build to end.')
     }
 
-    void runToEnd({ run: archive.begin(runId), phoneId }, work)
+    void runToEnd({ run: begin(runId, phoneId), phoneId }, work)
   }
 
   function startScript(script: RunningScript, phoneId: string, work: Work): void {
@@ -62,10 +72,13 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
       throw new FarperchError('busy', 'Four scripts are running on this Mac. Stop one first.')
     }
 
-    void runToEnd({ run: archive.begin(script.runId, MAX_SCRIPT_LOG_BYTES), phoneId, script }, work)
+    const run = begin(script.runId, phoneId, MAX_SCRIPT_LOG_BYTES)
+    void runToEnd({ run, phoneId, script }, work)
   }
 
+  /** For a phone that has been revoked. It can start nothing more. */
   function stopRunsOf(phoneId: string): void {
+    revokedPhoneIds.add(phoneId)
     for (const active of activeRuns.values()) {
       if (active.phoneId === phoneId) active.run.stop()
     }

@@ -19,14 +19,19 @@ test.each([
   ['a flag', '+ upload --password hunter2'],
   ['a header', "+ curl -H 'X-Api-Key: hunter2'"],
   ['a bearer token', 'Authorization: Bearer hunter2hunter2'],
+  ['a login', 'Authorization: Basic c2VjcmV0c2VjcmV0'],
   ['an address', 'DATABASE_URL=postgres://dev:hunter2@db.test/tides'],
   ['echoed source', '12 | let apiKey = "hunter2"'],
   ['a certificate followed by its key', `SIGNING=${CERTIFICATE}\n${KEY}`],
-  ['a key with escaped spaces', `    export PEM\\=${KEY.replaceAll(' ', '\\ ')}`],
+  ['a key with escaped spaces', `    export PEM\\=${KEY.replace(/[ =]/g, '\\$&')}`],
   ['a key with a prefix on each line', KEY.replace(/^/gm, '[sign] ')],
   ['a key whose line breaks became spaces', KEY.replaceAll('\n', ' ')],
   ['a service account on one line', `ACCOUNT=${JSON.stringify(ACCOUNT)}`],
   ['a service account on many lines', `ACCOUNT=${JSON.stringify(ACCOUNT, null, 2)}`],
+  [
+    'a service account that a shell escaped',
+    JSON.stringify(ACCOUNT, null, 1).replace(/[ "]/g, '\\$&'),
+  ],
   ['a service account inside a string', JSON.stringify(JSON.stringify(ACCOUNT))],
 ])('a secret in %s is visibly masked', (_where, log) => {
   const masked = maskLog(log)
@@ -65,25 +70,32 @@ test.each([
   '/a/ApiKey.swift:3:7: error: type has no member',
   '    let token: String',
   'if key == other {',
+  '      key={item.id}',
+  '    defaults.string(forKey: "station")',
+  "error: incorrect argument label in call (have 'id:', expected 'apiKey:')",
+  "error: ambiguous use of 'apiKey': 'String' or 'Data'",
 ])('%s stays as it is', (line) => {
   expect(maskLog(line, { DEBUG_KEY: 'true' })).toBe(line)
 })
 
-test('no earlier line can hide an error', () => {
-  const unit = fc.constantFrom(
-    'TOKEN=',
-    'A=',
-    '"',
-    "'",
-    '\\',
-    '\n',
-    ' ',
-    '-----BEGIN PRIVATE KEY-----',
-  )
+test.each([ERROR, "error: no such module 'TidesAndCurrentsKit'"])(
+  'no earlier line can hide %s',
+  (error) => {
+    const unit = fc.constantFrom(
+      'TOKEN=',
+      'A=',
+      '"',
+      "'",
+      '\\',
+      '\n',
+      ' ',
+      '-----BEGIN PRIVATE KEY-----',
+    )
 
-  fc.assert(
-    fc.property(fc.string({ unit }), (above) => {
-      expect(maskLog(`${above}\n${ERROR}`).split('\n').at(-1)).toBe(ERROR)
-    }),
-  )
-})
+    fc.assert(
+      fc.property(fc.string({ unit }), (above) => {
+        expect(maskLog(`${above}\n${error}`).split('\n').at(-1)).toBe(error)
+      }),
+    )
+  },
+)

@@ -8,29 +8,34 @@ const MAX_LINES_INSIDE_KEY = 4
 
 /** The end of a name such as API_TOKEN, api-key or SECRET_KEY_BASE, but not KEYCHAIN. */
 const NAME = String.raw`(?:token|secret|key|passw(?:or)?d|passphrase|credential)s?(?![a-z])[\w-]{0,40}`
-/** "Unexpected token: …" and "missing key: …" are prose. */
-const NOT_PROSE = String.raw`(?<!(?:^|[\s(])(?:key|token)s?)`
+/** Rules out "Unexpected token: …", "type 'Token': …" and Swift's `forKey: …`. */
+const NOT_PROSE = String.raw`(?<!(?:^|[\s(]|\bfor)(?:key|token)s?|\w '[\w.]{1,80})`
+/** A colon or a spaced equals sign, after the name's closing quote if it has one. */
+const BEFORE_VALUE = String.raw`(?:\\?["']:(?:\\? )?|: |["']? = )`
 const QUOTED = String.raw`"(?:\\.|[^"\\])+"?|'[^']+'?|\\"[^"]+"`
 const LAST_WORD = String.raw`[\w+/=.~-]{7,}(?=["']|$)`
-const DIAGNOSTIC_OR_END = String.raw`(?=:? (?:fatal )?(?:error|warning): |$)`
+/** Rules out `key == other`, `key => …` and JSX's `key={item.id}`. */
+const EQUALS = String.raw`\\?=(?![=>]|\{[\w.]+\})`
+const SEVERITY = String.raw`(?:fatal )?(?:error|warning)(?: TS\d+)?: `
 
 const SECRET_NAME = new RegExp(NAME, 'i')
+const DIAGNOSTIC = new RegExp(SEVERITY, 'i')
 /** From `env`, `export -p` or `set -x`. However it is quoted, the value is the rest of the line. */
 const VARIABLE_LINE = new RegExp(
-  String.raw`^([\s+]*(?:export |declare -x )?[\w.-]{0,80}?${NAME}\\?=)(.+?)${DIAGNOSTIC_OR_END}`,
+  String.raw`^([\s+]*(?:export |declare -x )?[\w.-]{0,80}?${NAME}${EQUALS})(.+?)(?=:? ${SEVERITY}|$)`,
   'i',
 )
 
-/** In each, the first group leads up to a secret, and the rest of the match is the secret. */
+/** In each pattern below, the first group leads up to a secret, and the rest of the match is the secret. */
 const NAMED_VALUES = [
   // api-key=abc
-  String.raw`(${NAME}\\?=)(?![=>])(?:${QUOTED}|\S+)`,
+  String.raw`(${NAME}${EQUALS})(?:${QUOTED}|\S+)`,
   // "private_key_id": "abc", or X-Api-Key: abcdefg
-  String.raw`(${NAME}${NOT_PROSE}\\?["']?(?:: ?| = ))(?:${QUOTED}|${LAST_WORD})`,
+  String.raw`(${NAME}${NOT_PROSE}${BEFORE_VALUE})(?:${QUOTED}|${LAST_WORD})`,
   // --password abc1
   String.raw`(--[\w-]{0,40}?${NAME} )(?:${QUOTED}|[^\s\d-]*\d\S*)`,
 ].map((source) => new RegExp(source, 'gi'))
-const BEARER_TOKEN = /(Bearer )[\w+/=.~-]{12,}/g
+const AUTHORIZATION = /(Bearer |[Aa]uthorization: (?:Basic|[Tt]oken) )[\w+/=.~-]{12,}/g
 const PASSWORD_IN_URL = /(:\/\/[^\s:/@]*:)[^\s/@]+(?=@)/g
 
 const KEY_LABEL = String.raw`[A-Z\d\\ ]{1,30}PRIVATE\\? KEY[A-Z\\ ]{0,10}-----`
@@ -40,7 +45,7 @@ const KEY_ON_ONE_LINE = new RegExp(
   String.raw`(-----BEGIN${KEY_LABEL})(?:.+?(?=-----END)|(?:[\\ ]*[A-Za-z\d+/=]{16,})+)`,
   'g',
 )
-const BASE64 = String.raw`[A-Za-z\d+/=]`
+const BASE64 = String.raw`(?:[A-Za-z\d+/]|\\?=)`
 /** Base64 that is alone on its line or, after a prefix such as a time, is long or padded. */
 const KEY_ROW = new RegExp(
   String.raw`(?:(?<=^[\s"']{0,40})${BASE64}+|${BASE64}{16,80}|${BASE64}{3,15}=)(?=(?:\\n|[\\"', +])*(?:$|-----END))`,
@@ -73,8 +78,8 @@ export function createSecretMask(environment: NodeJS.ProcessEnv) {
 
   function maskText(text: string): string {
     const patterns = SECRET_NAME.test(text)
-      ? [KEY_ON_ONE_LINE, BEARER_TOKEN, PASSWORD_IN_URL, VARIABLE_LINE, ...NAMED_VALUES]
-      : [BEARER_TOKEN, PASSWORD_IN_URL]
+      ? [KEY_ON_ONE_LINE, AUTHORIZATION, PASSWORD_IN_URL, VARIABLE_LINE, ...NAMED_VALUES]
+      : [AUTHORIZATION, PASSWORD_IN_URL]
 
     let masked = anySecret ? text.replace(anySecret, MASK) : text
     for (const pattern of patterns) masked = masked.replace(pattern, `$1${MASK}`)
@@ -85,7 +90,7 @@ export function createSecretMask(environment: NodeJS.ProcessEnv) {
     const value = VARIABLE_LINE.exec(text)?.[2]
     if (value && secrets.size < MAX_SECRETS) remember(value.replace(OUTER_QUOTES, ''))
 
-    const isKeyRow = linesLeftInKey > 0 && KEY_ROW.test(text)
+    const isKeyRow = linesLeftInKey > 0 && !DIAGNOSTIC.test(text) && KEY_ROW.test(text)
     linesLeftInKey = isKeyRow || KEY_START.test(text) ? MAX_LINES_INSIDE_KEY : linesLeftInKey - 1
     if (linesLeftInKey > 0 && KEY_END.test(text)) linesLeftInKey = 0
 

@@ -4,11 +4,13 @@ import type { RunLog } from '../run'
 import type { Diagnostic } from './diagnostics'
 import type { FindFile } from './fileFinder'
 
+const XCTEST_START = /^Test Case '(.+)' started\.$/
 const XCTEST_RESULT = /^Test [Cc]ase '(.+)' (passed|failed)(?: on '.*')? \([\d.,]+ seconds\)/
 const XCTEST_FAILURE = /:\d+: error: (-\[.+?\]|[\w.]+) : /
 
 /** Swift Testing starts each line with a symbol, and names a test as `sorts()` or "Sorts". */
 const SWIFT_TEST = String.raw`^\S* *Test (".*"|\S+\))`
+const SWIFT_TEST_START = new RegExp(String.raw`${SWIFT_TEST} started\.$`)
 const SWIFT_TEST_RESULT = new RegExp(
   String.raw`${SWIFT_TEST}(?: with \d+ test cases?)? (passed|failed) after `,
 )
@@ -18,11 +20,14 @@ const SWIFT_TEST_ISSUE = new RegExp(
 
 const SWIFT_CRASH =
   /^([^\s:][^:]*\.swift):(\d{1,9}): (?:Fatal error|(?:Precondition|Assertion) failed)/
-const RESTART_AFTER_CRASH = /^Restarting after unexpected exit/
+/** A test that crashes gets no result of its own, only this line. */
+const RESTART_AFTER_CRASH = 'Restarting after unexpected exit'
+const UNKNOWN_TEST = 'A test'
 
 /** Counts the tests of XCTest and Swift Testing. For a line that tells of a failure, gives its error. */
 export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: FindFile) {
   const testsWithError = new Set<string>()
+  let runningTest = UNKNOWN_TEST
 
   function errorAt(file: string, line: string, message: string): Diagnostic {
     const path = findFile?.(file) ?? findFile?.(basename(file))
@@ -33,6 +38,7 @@ export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: F
 
   function readResult(text: string, name: string, outcome?: string): Diagnostic | undefined {
     addTests(outcome === 'passed' ? { passed: 1 } : { failed: 1 })
+    runningTest = UNKNOWN_TEST
 
     const isExplained = testsWithError.delete(name)
     if (outcome === 'passed' || isExplained) return undefined
@@ -41,6 +47,11 @@ export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: F
   }
 
   return (text: string): Diagnostic | undefined => {
+    runningTest = (XCTEST_START.exec(text) ?? SWIFT_TEST_START.exec(text))?.[1] ?? runningTest
+    if (text.startsWith(RESTART_AFTER_CRASH)) {
+      return readResult(`${runningTest} crashed or timed out`, runningTest, 'failed')
+    }
+
     const [, name, outcome] = XCTEST_RESULT.exec(text) ?? SWIFT_TEST_RESULT.exec(text) ?? []
     if (name) return readResult(text, name, outcome)
 
@@ -54,9 +65,11 @@ export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: F
     // XCTest words a failure as a compiler would, so the caller finds that error itself.
     const failedTest = XCTEST_FAILURE.exec(text)?.[1]
     if (failedTest) testsWithError.add(failedTest)
-    if (RESTART_AFTER_CRASH.test(text)) addTests({ failed: 1 })
 
     const [, file, line = ''] = SWIFT_CRASH.exec(text) ?? []
-    return file ? errorAt(file, line, text.slice(`${file}:${line}: `.length)) : undefined
+    if (!file) return undefined
+
+    testsWithError.add(runningTest)
+    return errorAt(file, line, text.slice(`${file}:${line}: `.length))
   }
 }

@@ -99,6 +99,15 @@ describe('a script phase', () => {
     ])
   })
 
+  test('that only the closing list names is explained by its own output', () => {
+    const otherScript = [`PhaseScriptExecution Embed /a/Other.sh${IN_TARGET}`, 'No errors']
+    const closing = ['** BUILD FAILED **', 'The following build commands failed:', `\t${SCRIPT[0]}`]
+
+    expect(readErrors([...SCRIPT, NOT_FOUND, ...otherScript, ...closing])).toMatchObject([
+      { summary: expect.stringMatching(/Lint all failed: .*swiftgen/) },
+    ])
+  })
+
   test('that prints an error is blamed when nothing else explains the failure', () => {
     expect(readErrors([...SCRIPT, 'error: no licence'])).toMatchObject([
       { text: 'error: no licence' },
@@ -193,10 +202,27 @@ describe('a test run', () => {
     expect(errors).toMatchObject([{ text: 'Early unexpected exit' }])
   })
 
-  test('has an error at the line of a crash', () => {
-    const errors = readTests(['Tides/Table.swift:8: Fatal error: Index out of range']).errors()
+  describe('in which a test crashes', () => {
+    const STARTED = '◇ Test sorts() started.'
+    const RESTART = 'Restarting after unexpected exit, crash, or test timeout; summary will follow'
 
-    expect(errors).toMatchObject([{ location: { path: '/a/Table.swift', line: 8 } }])
+    test('counts that test as failed', () => {
+      expect(readTests([STARTED, RESTART]).tests).toEqual({ passed: 0, failed: 1 })
+    })
+
+    test('names the test, when the crash has no line', () => {
+      expect(readTests([STARTED, RESTART]).errors()).toMatchObject([
+        { summary: 'sorts() crashed or timed out' },
+      ])
+    })
+
+    test('has only the crash as its error, when that has a line', () => {
+      const crash = 'Tides/Table.swift:8: Fatal error: Index out of range'
+
+      expect(readTests([STARTED, crash, RESTART]).errors()).toMatchObject([
+        { location: { path: '/a/Table.swift', line: 8 } },
+      ])
+    })
   })
 
   test.each([

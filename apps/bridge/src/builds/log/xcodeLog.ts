@@ -23,8 +23,8 @@ const CHATTER = [
 
 const TESTS_START = /^(?:Testing started|Test [Ss]uite '.*' started|\S* *Test run started)/
 const FAILED_COMMAND = /^(?:error: )?Command (\S+) /
-/** The compiler's errors for one batch of files can come after that batch's "Command … failed". */
-const SWIFT_STEP = /Swift/
+/** When the app under test crashes at launch, only the line below this heading says so. */
+const LIST_OF_FAILURES = /^(?:Testing|The following build commands) failed:$/
 const FOLDER_OF_SCRIPT = /^\/[^:]*\/(?=[^/:]+: )/
 const NAMES_A_CAUSE = /error|not found|no such|denied|failed/i
 
@@ -40,11 +40,15 @@ interface StepOutput extends Step {
   cause?: string
 }
 
+/** The compiler's errors for one batch of files can come after that batch's "Command … failed". */
+const mayGetErrorLater = (step: Step) => step.name.includes('Swift')
+
+/** Such as "** BUILD FAILED **". */
+const isOutcome = (text: string) => text.startsWith('** ')
+
 function explainFailure(text: string, step?: StepOutput): Diagnostic {
-  const cause = step?.cause ?? step?.lastLine ?? text
-  const summary = step
-    ? `${step.summary} failed: ${cause.trim().replace(FOLDER_OF_SCRIPT, '')}`
-    : text
+  const cause = (step?.cause ?? step?.lastLine)?.trim().replace(FOLDER_OF_SCRIPT, '')
+  const summary = step ? `${step.summary} failed: ${cause ?? 'it printed nothing'}` : text
   return { level: 'error', key: summary, summary }
 }
 
@@ -62,7 +66,8 @@ function placeAtOrigin(diagnostic: Diagnostic, note: string): Diagnostic | undef
 export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   const readTestLine = createSwiftTestReader(log.addTests, findFile)
   const seenKeys = new Set<string>()
-  const latestStepsByName = new Map<string, StepOutput>()
+  /** By name and by summary, since a failure names its step in either way. */
+  const latestSteps = new Map<string, StepOutput>()
   let step: StepOutput | undefined
   let firstError: string | undefined
   /** What to call the error of a failed build whose log turns out to have no other. */
@@ -89,7 +94,7 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
 
   function addStep(text: string, started: Step): void {
     step = { ...started, hasError: false }
-    latestStepsByName.set(step.name, step)
+    latestSteps.set(step.name, step).set(step.summary, step)
     isUnderDetail = true
     textAbove = text
 
@@ -98,10 +103,13 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   }
 
   function addPlain(text: string): void {
-    // When no test could run, as when the app crashes at launch, only this line says why.
-    if (textAbove === 'Testing failed:') fallbackError ??= explainFailure(text.trim())
+    if (isOutcome(text)) step = undefined
+    if (LIST_OF_FAILURES.test(textAbove)) {
+      const listed = parseStep(text.trim())
+      fallbackError ??= explainFailure(text.trim(), listed && latestSteps.get(listed.summary))
+    }
 
-    const isSource = BEFORE_SOURCE.test(textAbove) && !text.startsWith('** ')
+    const isSource = BEFORE_SOURCE.test(textAbove) && !isOutcome(text)
     const isDetail =
       isSource || CONTINUATION.test(text)
         ? isUnderDetail
@@ -120,9 +128,9 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   /** A step that fails with no error of its own gets one here, beside its output. */
   function addFailure(text: string): void {
     const stepName = FAILED_COMMAND.exec(text)?.[1]
-    const failed = stepName ? latestStepsByName.get(stepName) : undefined
+    const failed = stepName ? latestSteps.get(stepName) : undefined
     const failure = explainFailure(text, failed)
-    if (failed && !failed.hasError && !SWIFT_STEP.test(failed.name)) {
+    if (failed && !failed.hasError && !mayGetErrorLater(failed)) {
       failed.hasError = true
       return addDiagnostic(text, failure)
     }

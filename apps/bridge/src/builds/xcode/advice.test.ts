@@ -32,3 +32,10 @@ test('the missing platform that was asked for is named', () => {
 test('an ineligible destination does not explain some other failure', () => {
   expect(findAdvice(`${missing('iOS')}\nxcodebuild: error: Timed out`, 70)).toBeUndefined()
 })
+
+test('a platform that an embedded app needs is named', () => {
+  const output =
+    'xcodebuild: error: This scheme builds an embedded Apple Watch app. watchOS 26.1 must be installed in order to run the scheme'
+
+  expect(findAdvice(output, 70)).toBe(adviseDownload('watchOS'))
+})

@@ -29,7 +29,7 @@ const SIGNS: [RegExp, string][] = [
   [/no developer tools were found|invalid active developer path/i, ADVICE.noXcode],
   [/(?:not agreed|Agreeing) to the Xcode.{0,30} license/, ADVICE.licence],
   [/xcodebuild -runFirstLaunch/, ADVICE.firstLaunch],
-  [/OS [\d.]+ (?:is not|must be) installed|No (?:available )?simulator runtime/, ADVICE.noRuntime],
+  [/No (?:available )?simulator runtime/, ADVICE.noRuntime],
   [/^Invalid device: /m, ADVICE.simulatorGone],
   [/must be enabled before it can be used/, ADVICE.untrustedMacro],
   [/not currently configured for the test action|no test bundles available/, ADVICE.noTests],
@@ -43,9 +43,9 @@ const ADVICE_BY_EXIT_CODE = new Map<number | null, string>([
 ])
 
 const NO_SUCH_DESTINATION = /Unable to find a (?:destination|device) matching/
-/** The first is the one that was asked for. Then come the available ones, and the ineligible ones. */
+/** Xcode lists the destination that was asked for, then the available and the ineligible ones. */
 const DESTINATION = /\{ (?:generic:\d, )?platform:(\w+).*/g
-const NOT_INSTALLED = /OS [\d.]+ is not installed/
+const MISSING_PLATFORM = /\b([a-z]+OS) [\d.]+ (?:is not|must be) installed/
 
 export function adviseDownload(platform: string): string {
   return `The ${platform} platform is missing. Add it in Xcode’s Settings, or run \`xcodebuild -downloadPlatform ${platform}\` on the Mac.`
@@ -56,7 +56,7 @@ function adviseOnDestination(output: string): string {
   const [wanted, ...listed] = [...output.matchAll(DESTINATION)].map(([text, platform = '']) => ({
     platform,
     isAvailable: !text.includes('error:'),
-    isMissing: NOT_INSTALLED.test(text),
+    isMissing: MISSING_PLATFORM.test(text),
   }))
   const available = listed.filter(({ isAvailable }) => isAvailable).map(({ platform }) => platform)
   const missing = listed.find((each) => each.isMissing && each.platform === wanted?.platform)
@@ -73,6 +73,9 @@ export function findAdvice(output: string, exitCode: number | null): string | un
 
   // Xcode lists what is wrong with destinations that nobody asked for.
   const relevant = output.replace(DESTINATION, '')
+  const missingPlatform = MISSING_PLATFORM.exec(relevant)?.[1]
+  if (missingPlatform) return adviseDownload(missingPlatform)
+
   return SIGNS.find(([sign]) => sign.test(relevant))?.[1] ?? ADVICE_BY_EXIT_CODE.get(exitCode)
 }
 

@@ -13,8 +13,7 @@ import * as v from 'valibot'
 
 import type { Run } from '../run'
 import { ADVICE } from './advice'
-import { parseToolJson } from './toolJson'
-import type { XcodeTools } from './tools'
+import { parseToolJson, type XcodeTools } from './tools'
 
 const PROCESS_ROW = /^ *(\d+) (.+)$/gm
 

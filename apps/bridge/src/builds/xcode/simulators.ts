@@ -3,8 +3,7 @@ import * as v from 'valibot'
 
 import { compareNaturally } from '../../system/naturalOrder'
 import { ADVICE } from './advice'
-import { parseToolJson } from './toolJson'
-import type { XcodeTools } from './tools'
+import { parseToolJson, type XcodeTools } from './tools'
 
 const deviceSchema = v.object({
   udid: v.string(),

@@ -1,6 +1,7 @@
 import { stripVTControlCharacters } from 'node:util'
 
 import { FarperchError, shorten } from '@farperch/protocol'
+import * as v from 'valibot'
 
 import type { Host } from '../../host'
 import type { Child } from '../../system/child'
@@ -14,8 +15,30 @@ const MAX_COMPLAINT_LENGTH = 400
 type ToolName = 'xcodebuild' | 'xcrun' | 'xcode-select' | 'open' | 'ps'
 export type XcodeTools = ReturnType<typeof createXcodeTools>
 
+/** Xcode's tools print notices around their JSON, and some of those start with a brace. */
+function cutOutJson(output: string): string {
+  const lines = output.split('\n').map((line) => line.trimEnd())
+  const first = lines.findIndex((line) => line === '{' || line === '[')
+  const last = lines.findLastIndex((line) => line === '}' || line === ']')
+
+  return first === -1 ? output : lines.slice(first, last + 1).join('\n')
+}
+
+export function parseToolJson<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  output: string,
+): Output {
+  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), cutOutJson(output))
+  if (parsed.success) return parsed.output
+
+  throw new FarperchError(
+    'unavailable',
+    'Xcode’s answer couldn’t be read. Open Xcode on the Mac to check that it works.',
+  )
+}
+
 /** The programs that a build needs. No shell stands between, so an argument stays whole. */
-export function createXcodeTools({ host, processes }: { host: Host; processes: Processes }) {
+export function createXcodeTools(host: Pick<Host, 'findProgram'>, processes: Processes) {
   async function find(tool: ToolName): Promise<Program> {
     const program = await host.findProgram(tool)
     if (program) return program

@@ -1,6 +1,6 @@
 import { fc } from '../../../../../test/support/properties'
+import { parseSchemes } from './buildable'
 import { parseBuiltApp } from './launch'
-import { parseSchemes } from './schemes'
 import { parseSimulators } from './simulators'
 
 const print = (value) => JSON.stringify(value, null, 2)

@@ -3,11 +3,8 @@ import { join } from 'node:path'
 
 import { MAX_RUNNING_SCRIPTS } from '@farperch/protocol'
 
-import { afterTest } from '../../../../../test/support/afterTest'
-import { isRunning } from '../../../../../test/support/isRunning'
-import { writeFiles } from '../../../../../test/support/tempFolder'
-import { startBridgeWithXcode } from '../../../../../test/support/testXcode'
-import { until } from '../../../../../test/support/until'
+import { afterTest } from '../../../../test/support/afterTest'
+import { startBuilds } from '../../../../test/support/testBuilds'
 
 const manifest = (fields = {}) => JSON.stringify({ scripts: { test: 'jest' }, ...fields })
 
@@ -18,8 +15,8 @@ function setVariable(name, value) {
 
 describe('the list of scripts', () => {
   async function listCommands(files, folder = '') {
-    const { phone, mac } = await startBridgeWithXcode({ files })
-    const scripts = await phone.call('script.list', { projectPath: join(mac.root, folder) })
+    const { phone, root } = await startBuilds({ files })
+    const scripts = await phone.call('script.list', { projectPath: join(root, folder) })
     return scripts.map(({ command }) => command)
   }
 
@@ -55,16 +52,16 @@ describe('the list of scripts', () => {
 
 describe('a script', () => {
   async function runToEnd(command, files?) {
-    const bridge = await startBridgeWithXcode({ files })
+    const bridge = await startBuilds({ files })
     await bridge.startScript(command)
     const ending = await bridge.untilEnded()
     return { ...bridge, ending, texts: bridge.lines().map(({ text }) => text) }
   }
 
   test('runs in the project’s folder', async () => {
-    const { texts, mac } = await runToEnd('pwd -P')
+    const { texts, root } = await runToEnd('pwd -P')
 
-    expect(texts).toEqual([mac.root])
+    expect(texts).toEqual([root])
   })
 
   test('runs in the user’s shell', async () => {
@@ -96,9 +93,9 @@ describe('a script', () => {
   })
 
   test('links a path that one package of a monorepo prints', async () => {
-    const { lines, mac } = await runToEnd('echo src/a.ts:3:1', { 'apps/web/src/a.ts': '' })
+    const { lines, root } = await runToEnd('echo src/a.ts:3:1', { 'apps/web/src/a.ts': '' })
 
-    expect(lines()[0].location).toEqual({ path: join(mac.root, 'apps/web/src/a.ts'), line: 3 })
+    expect(lines()[0].location).toEqual({ path: join(root, 'apps/web/src/a.ts'), line: 3 })
   })
 
   test('does not guess between two files that fit a path', async () => {
@@ -110,16 +107,16 @@ describe('a script', () => {
   test('leaves no secret in its journal', async () => {
     setVariable('DEPLOY_TOKEN', 'hunter2')
 
-    const { mac, ending } = await runToEnd('echo "sent $DEPLOY_TOKEN"')
+    const { dataFolder, ending } = await runToEnd('echo "sent $DEPLOY_TOKEN"')
 
-    const journal = readFileSync(join(mac.dataFolder, 'builds', `${ending.runId}.jsonl`), 'utf8')
+    const journal = readFileSync(join(dataFolder, 'builds', `${ending.runId}.jsonl`), 'utf8')
     expect(journal).toContain('sent [masked]')
   })
 })
 
 describe('with four scripts running', () => {
   async function startFour() {
-    const bridge = await startBridgeWithXcode()
+    const bridge = await startBuilds()
     const starts = Array.from({ length: MAX_RUNNING_SCRIPTS }, () => bridge.startScript('sleep 60'))
     return { ...bridge, runIds: await Promise.all(starts) }
   }
@@ -147,27 +144,11 @@ describe('with four scripts running', () => {
   })
 })
 
-describe('revoking a phone', () => {
-  const PRINT_PID = `sh -c 'echo $$; exec sleep 60'`
+test('a script whose phone is revoked as it starts never runs', async () => {
+  const { startScript, feature } = await startBuilds()
 
-  test('stops its build and its script', async () => {
-    const { mac, start, startScript, lines } = await startBridgeWithXcode({ build: PRINT_PID })
-    await Promise.all([start(), startScript(PRINT_PID)])
-    await until(() => lines().length === 2)
+  const starting = startScript('sleep 60')
+  feature.stopRunsOf('phone')
 
-    await mac.bridge.revoke(mac.bridge.phones()[0].id)
-
-    expect(await until(() => lines().every(({ text }) => !isRunning(Number(text))))).toBe(true)
-  })
-
-  test('leaves another phone’s script running', async () => {
-    const { mac, phone, startScript, untilEnded } = await startBridgeWithXcode()
-    await startScript(`sh -c 'until [ -e go ]; do sleep 0.01; done'`)
-    await (await mac.connect()).call('ping', {})
-
-    await mac.bridge.revoke(mac.bridge.phones()[1].id)
-    writeFiles(mac.root, { go: '' })
-
-    expect((await untilEnded(phone)).status).toBe('succeeded')
-  })
+  await expect(starting).rejects.toMatchObject({ code: 'unauthorized' })
 })
