@@ -1,4 +1,5 @@
-import type { IncomingMessage, ServerResponse } from 'node:http'
+import { once } from 'node:events'
+import { get, type IncomingMessage, type ServerResponse } from 'node:http'
 import { join } from 'node:path'
 
 import getPort, { portNumbers } from 'get-port'
@@ -55,10 +56,10 @@ export async function startPreview(macs: DemoMacs, onProgress: (fraction: number
   const port = await serve()
 
   async function build(): Promise<void> {
-    const response = await fetch(
-      `http://127.0.0.1:${port}/dev/preview/app/main.bundle?platform=web`,
-    )
-    await response.arrayBuffer()
+    const bundleUrl = `http://127.0.0.1:${port}/dev/preview/app/main.bundle?platform=web`
+    // `fetch` gives up after five minutes, and a first build on a busy machine can take longer.
+    const request = get(bundleUrl, (response) => response.resume())
+    await once(request, 'close')
     progress = 1
   }
 
