@@ -22,9 +22,9 @@ interface Dependencies {
   widgetUrls: WidgetUrls
 }
 
-type Link = Pick<OpenMac, 'connection' | 'connectionStore'>
+type MacConnection = Pick<OpenMac, 'connection' | 'connectionStore'>
 
-function tryOnce({ connection, connectionStore }: Link): Promise<ConnectionState> {
+function tryOnce({ connection, connectionStore }: MacConnection): Promise<ConnectionState> {
   return new Promise((resolve) => {
     const stopWatching = connectionStore.subscribe((state) => {
       if (isDialling(state)) return
@@ -38,12 +38,12 @@ function tryOnce({ connection, connectionStore }: Link): Promise<ConnectionState
 }
 
 /** Gives the outcome of a fresh try, even while auto-reconnect is off. */
-async function reachMac(link: Link): Promise<ConnectionState> {
-  const seemedConnected = link.connection.isConnected()
-  const state = await tryOnce(link)
+async function reachMac(mac: MacConnection): Promise<ConnectionState> {
+  const seemedConnected = mac.connection.isConnected()
+  const state = await tryOnce(mac)
 
   // A socket often dies while the app is suspended, and the first try only finds that out.
-  return seemedConnected && state.status === 'offline' ? tryOnce(link) : state
+  return seemedConnected && state.status === 'offline' ? tryOnce(mac) : state
 }
 
 /** The project of the build that the widget shows or, with none, the one last used. */
