@@ -1,15 +1,18 @@
 import { statSync } from 'node:fs'
-import { join, relative, resolve } from 'node:path'
+import { homedir } from 'node:os'
+import { dirname, join, relative, resolve } from 'node:path'
 
+import type { Setting } from './safeGit'
 import { listParents, versionOf } from './workingFiles'
 
-/** With one of these, git may read a file that does not exist yet, and so cannot be watched. */
-const READS_MORE_FILES = /^(include|extensions\.worktreeconfig)/
+/** Git and Node resolve such a path alike. With `..`, `~user` or bytes that are not UTF-8 they may not. */
+const PLAIN_PATH = /^(~\/)?(?!.*\.\.)[\w ./-]+$/
 
 interface Location {
   folder: string
   top: string
   gitFolder: string
+  ownGitFolder: string
 }
 
 function stat(path: string) {
@@ -26,25 +29,30 @@ function stat(path: string) {
  * the same config as it did at `readAt`. In doubt it says no.
  */
 export function watchConfig(
-  settings: { file?: string; key: string }[],
-  { folder, top, gitFolder }: Location,
+  settings: Setting[],
+  { folder, top, gitFolder, ownGitFolder }: Location,
   readAt: number,
 ): () => boolean {
   const foldersUpToTop = ['.', ...listParents(join(relative(top, folder), '.git'))]
+  const includes = settings.filter(({ key }) => key.startsWith('include'))
   const paths = [
     ...new Set(settings.flatMap(({ file }) => (file ? resolve(top, file) : []))),
+    // An included file may be empty, or not exist yet.
+    ...includes.map(({ file = '', value }) =>
+      resolve(top, dirname(file), value.replace(/^~/, homedir)),
+    ),
     // A folder that gains a `.git`, or a `HEAD` of its own, can become a repository.
     ...foldersUpToTop.flatMap((name) => [join(top, name, '.git'), join(top, name, 'HEAD')]),
     join(gitFolder, 'config'),
-    join(gitFolder, 'commondir'),
+    join(ownGitFolder, 'config.worktree'),
+    join(ownGitFolder, 'commondir'),
   ]
   const found = paths.map(stat)
 
-  const isLinked = gitFolder !== join(top, '.git')
   const changedWhileRead = found.some((info) => info?.isFile() && info.ctimeMs >= readAt)
-  if (isLinked || changedWhileRead || settings.some(({ key }) => READS_MORE_FILES.test(key))) {
-    return () => false
-  }
+  const cannotBeWatched = ({ key, value }: Setting) =>
+    key.startsWith('includeif.onbranch') || !PLAIN_PATH.test(value)
+  if (changedWhileRead || includes.some(cannotBeWatched)) return () => false
 
   return () => paths.every((path, index) => versionOf(stat(path)) === versionOf(found[index]))
 }

@@ -1,5 +1,5 @@
 import { fc } from '../../../../test/support/properties'
-import { parseCounts, parseNames, parseStatus } from './gitOutput'
+import { parseCounts, parseIndex, parseNames, parseStatus } from './gitOutput'
 
 const name = fc.string({ unit: fc.constantFrom(...'a1R? \t\n-#"é🌊'), minLength: 1 })
 const move = fc.record({ path: name, oldPath: fc.option(name, { nil: undefined }) })
@@ -19,6 +19,19 @@ test('a status gives back any names', () => {
       ]
 
       expect(parseStatus(entries.join(''))).toMatchObject({ changed, untracked, ignored })
+    }),
+  )
+})
+
+test('an index’s sizes stay with their file under any names', () => {
+  const print = (path, size) =>
+    `H 100644 abc 0\t${path}\0  mtime: 1:2\n  dev: 3\tino: 4\n  uid: 5\n  size: ${size}\tflags: 0\n`
+
+  fc.assert(
+    fc.property(fc.array(name), (names) => {
+      expect(parseIndex(names.map(print).join(''))).toMatchObject(
+        names.map((path, size) => ({ name: path, size, inode: 4 })),
+      )
     }),
   )
 })

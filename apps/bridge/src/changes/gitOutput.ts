@@ -1,4 +1,4 @@
-import { type ChangedFile, shortCommitId } from '@farperch/protocol'
+import { type ChangedFile, FarperchError, shortCommitId } from '@farperch/protocol'
 
 // All of this reads git's `-z` output, where a NUL ends each field and no name is quoted.
 
@@ -9,13 +9,31 @@ const MARKS: Record<string, ChangedFile['mark'] | undefined> = {
 }
 
 const NUMSTAT_ENTRY = /(\d+|-)\t(\d+|-)\t(?:\0([^\0]+)\0)?([^\0]+)\0/gy
+const INDEX_ENTRY = /(\w) (\d+) \w+ \d\t([^\0]+)\0[^\0]*?ino: (\d+)[^\0]*?size: (\d+).*\n/gy
 const NAME_STATUS_ENTRY = /(?:R\d+\0([^\0]+)|([A-Z]))\0([^\0]+)\0/gy
+
+export interface Head {
+  /** Absent on a detached HEAD. */
+  branch?: string
+  /** Absent before the first commit. */
+  id?: string
+}
+
+export const describeHead = ({ branch, id = '' }: Head) => branch ?? shortCommitId(id)
+
+export interface IndexEntry {
+  name: string
+  mode: string
+  /** The size and the inode that the file had on disk when git last compared it. */
+  size: number
+  inode: number
+  /** False under `assume-unchanged` or `skip-worktree`, when git does not look at the file. */
+  isWatched: boolean
+}
 
 /** An untracked or ignored name that ends in `/` is a folder that git did not look into. */
 export interface Status {
-  /** A detached HEAD goes by its short id. */
-  branch: string
-  headId?: string
+  head: Head
   changed: string[]
   conflicted: string[]
   untracked: string[]
@@ -32,12 +50,14 @@ export function parseStatus(output: string, depth = 0): Status {
   const listNames = (kind: string, wordsBeforeName: number) =>
     listKind(kind, wordsBeforeName).map((name) => name.split('/').slice(depth).join('/'))
 
-  const [head = ''] = listKind('# branch.head ', 2)
+  const [branch = ''] = listKind('# branch.head ', 2)
   const [id = ''] = listKind('# branch.oid ', 2)
 
   return {
-    branch: head === '(detached)' ? shortCommitId(id) : head,
-    headId: id === '(initial)' ? undefined : id,
+    head: {
+      branch: branch === '(detached)' ? undefined : branch,
+      id: id === '(initial)' ? undefined : id,
+    },
     changed: listNames('1 ', 8),
     conflicted: listNames('u ', 10),
     untracked: listNames('? ', 1),
@@ -48,6 +68,23 @@ export function parseStatus(output: string, depth = 0): Status {
 /** Reads a plain list, such as `--name-only` gives. */
 export function parseList(output: Buffer | string): string[] {
   return output.toString().split('\0').slice(0, -1)
+}
+
+/** Reads `ls-files -v --stage --debug`. */
+export function parseIndex(output: string): IndexEntry[] {
+  const matches = [...output.matchAll(INDEX_ENTRY)]
+  // Git does not promise this format, and a file that was missed here would pass for a new one.
+  if (matches.length !== parseList(output).length) {
+    throw new FarperchError('unavailable', 'The bridge can’t read this version of git’s index.')
+  }
+
+  return matches.map(([, tag, mode = '', name = '', inode, size]) => ({
+    name,
+    mode,
+    size: Number(size),
+    inode: Number(inode),
+    isWatched: tag === 'H',
+  }))
 }
 
 /** Reads `--numstat`. A binary file has no counts. */

@@ -30,6 +30,8 @@ export interface Repository {
   headId?: string
   /** The way from the repository's top to the project. Usually they are one, and it is empty. */
   prefix: string
+  /** False where `core.fileMode` tells git to ignore the executable bit. */
+  tracksModes: boolean
   /** Rejects with `forbidden` outside the project. The file need not exist any more. */
   nameOf: (path: string) => Promise<string>
   /** Turns a file's names into paths under the project's, as the phone gave it. */
@@ -85,6 +87,7 @@ export type Repositories = ReturnType<typeof createRepositories>
 
 /** Opens the repository of any project in the roots. */
 export function createRepositories({ host, processes, roots }: Dependencies) {
+  const lastFound = new Map<string, Repository>()
   const isShared = (path: string) => roots.folders.some((root) => isWithin(root, path))
   const hasGit = async () => (await host.findProgram('git')) !== undefined
 
@@ -127,7 +130,7 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
     // A home folder that is under git for its dotfiles is not the repository of all that lies in it.
     if (!isShared(top) && !(await hasCommittedFiles(git, headId))) return undefined
 
-    return {
+    const repository: Repository = {
       git,
       run,
       folder,
@@ -136,15 +139,24 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
       ownGitFolder,
       headId,
       prefix: relative(top, folder),
+      tracksModes: settings.findLast(({ key }) => key === 'core.filemode')?.value !== 'false',
       nameOf: (path) => findName(roots, projectPath, path),
       locate: ({ path, oldPath, ...file }) => ({
         ...file,
         path: join(projectPath, path),
         oldPath: oldPath && join(projectPath, oldPath),
       }),
-      hasSameConfig: watchConfig(settings, { folder, top, gitFolder }, openedAt),
+      hasSameConfig: watchConfig(settings, { folder, top, gitFolder, ownGitFolder }, openedAt),
       openInner: (name) => find(join(folder, name)),
     }
+    lastFound.set(projectPath, repository)
+    return repository
+  }
+
+  /** Starts no process while git's config is as it was, so the `headId` may be an old one. */
+  async function findAgain(projectPath: string): Promise<Repository | undefined> {
+    const known = lastFound.get(projectPath)
+    return known?.hasSameConfig() ? known : find(projectPath)
   }
 
   async function open(projectPath: string): Promise<Repository> {
@@ -154,5 +166,5 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
     return repository
   }
 
-  return { find, open, hasGit, requireGit, gitIn }
+  return { find, findAgain, open, hasGit, requireGit, gitIn }
 }

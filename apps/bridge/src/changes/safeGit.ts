@@ -5,7 +5,7 @@ import type { Processes, Program } from '../system/processes'
 const TIMEOUT_MS = 20_000
 const MAX_ERROR_LENGTH = 200
 
-const ORIGIN_AND_KEY = /(?:file:([^\0]*)|[^\0]*)\0([^\0]*)\0/gy
+const ORIGIN_KEY_AND_VALUE = /(?:file:([^\0]*)|[^\0]*)\0([^\0\n]*)\n?([^\0]*)\0/gy
 const ERROR_OR_FATAL = /(?<=^error: |^fatal: ).+/gm
 
 const ENVIRONMENT = {
@@ -79,17 +79,21 @@ export function createGitRunner(processes: Processes, program: Program, folder: 
   }
 }
 
-/** Each key of git's config, with the file that sets it, as git names that from the repository's top. */
-export async function listSettings(run: RunGit): Promise<{ file?: string; key: string }[]> {
-  const { stdout } = await run(['config', '--list', '--name-only', '--show-origin', '-z'])
-  return Array.from(stdout.toString().matchAll(ORIGIN_AND_KEY), ([, file, key = '']) => ({
-    file,
-    key,
-  }))
+export interface Setting {
+  /** The file that sets it, as git names that from the repository's top. */
+  file?: string
+  key: string
+  value: string
+}
+
+export async function listSettings(run: RunGit): Promise<Setting[]> {
+  const { stdout } = await run(['config', '--list', '--show-origin', '-z'])
+  const matches = stdout.toString().matchAll(ORIGIN_KEY_AND_VALUE)
+  return Array.from(matches, ([, file, key = '', value = '']) => ({ file, key, value }))
 }
 
 /** A git that runs no program that any config names. No switch turns filters off, so each is blanked. */
-export function turnFiltersOff(run: RunGit, settings: { key: string }[]): RunGit {
+export function turnFiltersOff(run: RunGit, settings: Setting[]): RunGit {
   const filterKeys = settings.map(({ key }) => key).filter((key) => key.startsWith('filter.'))
   if (filterKeys.some((key) => key.includes('\uFFFD'))) {
     throw new FarperchError(

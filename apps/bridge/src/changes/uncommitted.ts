@@ -4,7 +4,14 @@ import { join } from 'node:path'
 import type { ChangedFile } from '@farperch/protocol'
 
 import { compareFolder, listNamesBetween, MAX_LISTED_FILES } from './comparison'
-import { parseCounts, parseList, parseNames, parseStatus, type Status } from './gitOutput'
+import {
+  describeHead,
+  parseCounts,
+  parseList,
+  parseNames,
+  parseStatus,
+  type Status,
+} from './gitOutput'
 import type { Repository } from './repository'
 import { SKIP_INSIDE_SUBMODULES } from './safeGit'
 import { ignoreRefusal, inspect, versionOf } from './workingFiles'
@@ -99,7 +106,7 @@ export async function listUncommitted(repository: Repository, baseId = repositor
   for (const file of untracked) add(byName.has(file.path) ? { ...file, note: 'untracked' } : file)
 
   return {
-    branch: status.branch,
+    branch: describeHead(status.head),
     files: [...byName.values()].map((file, index) =>
       index < MAX_LISTED_FILES ? addVersion(folder, file) : file,
     ),

@@ -23,8 +23,13 @@ export const changedFileSchema = v.object({
   oldPath: v.optional(pathSchema),
   /** Absent where lines were not counted, as in a binary file. */
   counts: v.optional(v.object(countsEntries)),
-  /** `untracked` is removed from git but still on disk, and `skipped` is missing from a snapshot. */
-  note: v.optional(v.picklist(['untracked', 'symlink', 'submodule', 'repository', 'skipped'])),
+  /**
+   * `untracked` is removed from git but still on disk, `skipped` is missing from a snapshot, and
+   * `movedIn` is older than its turn and came from outside the snapshot.
+   */
+  note: v.optional(
+    v.picklist(['untracked', 'symlink', 'submodule', 'repository', 'skipped', 'movedIn']),
+  ),
   /** For a file in the working folder: it changes whenever the file does. */
   version: v.optional(v.string()),
   /** For a new file in the working folder: a turn made it. */
@@ -82,13 +87,18 @@ const undoPreviewSchema = v.object({
   files: v.array(
     v.object({
       path: pathSchema,
-      /** `merge` keeps edits made since, `clash` cannot, and `skip` has no copy to restore. */
-      action: v.picklist(['clash', 'skip', 'merge', 'delete', 'restore']),
+      /**
+       * `merge` keeps edits made since, and `clash` cannot. `skip` has no copy to restore, and `keep`
+       * leaves a file that was moved in.
+       */
+      action: v.picklist(['clash', 'skip', 'keep', 'merge', 'delete', 'restore']),
     }),
   ),
   omittedFiles: countSchema,
   /** Another chat worked in this folder during the turn, so some changes may be its own. */
   wasShared: v.boolean(),
+  /** HEAD has moved since the turn began, and an undo leaves it there. */
+  hasNewCommits: v.boolean(),
 })
 
 const turnParamsSchema = v.object({ turnId: idSchema })

@@ -1,33 +1,43 @@
-import { rm } from 'node:fs/promises'
+import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { makeOwnerOnlyFolder } from '../../storage/ownerOnly'
-import { parseList } from '../gitOutput'
+import { failedWrite, makeOwnerOnlyFolder } from '../../storage/ownerOnly'
+import { refuseUnopened, systemErrorCode } from '../../system/systemError'
+import { type IndexEntry, parseIndex } from '../gitOutput'
 import type { Repository } from '../repository'
+import type { RunGit } from '../safeGit'
 import { createBudget, type FileState, findFiles, UNKNOWN } from './fileStates'
 
 /** Names go on git's command line, which holds 1 MB on macOS. */
 const NAMES_PER_COMMAND = 500
-const TREE_ENTRY = /^(\d+) (\w+) (\w+) +(\S+)\t(.+)$/s
+const SUBMODULE_MODE = '160000'
 const FILTERED_NAME = /([^\0]+)\0filter\0([^\0]*)\0/gy
 
-async function listTreeEntries({ git }: Repository, commitId: string, names: string[]) {
-  const lines: string[] = []
+const toInput = (names: string[]) => names.map((name) => `${name}\0`).join('')
+
+/** The bytes of git's index. Absent before anything is staged. */
+export function readIndex({ ownGitFolder }: Repository): Promise<Buffer | undefined> {
+  return readFile(join(ownGitFolder, 'index')).catch((error: unknown) =>
+    systemErrorCode(error) === 'ENOENT' ? undefined : refuseUnopened(error),
+  )
+}
+
+async function listEntries(run: RunGit, names: string[]): Promise<IndexEntry[]> {
+  const batches: IndexEntry[][] = []
   for (let start = 0; start < names.length; start += NAMES_PER_COMMAND) {
     const batch = names.slice(start, start + NAMES_PER_COMMAND)
-    lines.push(...parseList(await git('ls-tree', '--long', '-z', commitId, '--', ...batch)))
+    const { stdout } = await run(['ls-files', '-v', '--stage', '--debug', '-z', '--', ...batch])
+    batches.push(parseIndex(stdout.toString()))
   }
 
-  return lines.flatMap((line) => {
-    const [, mode, type, id, size, name = ''] = TREE_ENTRY.exec(line) ?? []
-    return type === 'tree' ? [] : [{ mode, isFile: type === 'blob', id, size: Number(size), name }]
-  })
+  // A name also matches all that is in a folder of that name.
+  const asked = new Set(names)
+  return batches.flat().filter(({ name }) => asked.has(name))
 }
 
 /** What a filter such as Git LFS makes of a file is unknown, because the bridge runs no filter. */
-async function listFiltered({ run }: Repository, names: string[]): Promise<Set<string>> {
-  const input = names.map((name) => `${name}\0`).join('')
-  const { stdout } = await run(['check-attr', '--stdin', '-z', 'filter'], { input })
+async function listFiltered(run: RunGit, names: string[]): Promise<Set<string>> {
+  const { stdout } = await run(['check-attr', '--stdin', '-z', 'filter'], { input: toInput(names) })
 
   const answers = [...stdout.toString().matchAll(FILTERED_NAME)]
   const filtered = answers.filter(([, , value]) => value !== 'unspecified' && value !== 'unset')
@@ -35,43 +45,58 @@ async function listFiltered({ run }: Repository, names: string[]): Promise<Set<s
 }
 
 /**
- * Those of the files that a commit holds. They are checked out into a scratch folder, through an
- * index of their own, so that they get the line endings that they had on disk.
+ * Where git converts line endings, a file is unchanged with either kind. The size that the index
+ * noted says which kind was on disk. An entry that git has not yet compared with the disk has none.
  */
+function matchSizeOnDisk(state: FileState, { size }: IndexEntry): FileState {
+  if (state.kind !== 'file' || size === 0 || size === state.bytes.length) return state
+
+  const text = state.bytes.toString('latin1')
+  const match = ['\n', '\r\n']
+    .map((lineEnd) => text.replace(/\r?\n/g, lineEnd))
+    .find(({ length }) => length === size)
+  return match === undefined ? UNKNOWN : { ...state, bytes: Buffer.from(match, 'latin1') }
+}
+
+export type CommittedFile = IndexEntry & { state: FileState }
+
+/** Files that matched HEAD when `index` was read, as they then were on disk. */
 export async function readCommitted(
   repository: Repository,
-  commitId: string,
+  index: Buffer | undefined,
   names: string[],
   scratchFolder: string,
-): Promise<Map<string, FileState>> {
-  const { run, prefix } = repository
-  const entries = await listTreeEntries(repository, commitId, names)
-  const states = new Map(entries.map(({ name }) => [name, UNKNOWN]))
-  if (entries.length === 0) return states
+): Promise<CommittedFile[]> {
+  if (!index || names.length === 0) return []
 
-  const hasRoom = createBudget()
-  const filtered = await listFiltered(repository, [...states.keys()])
-  const wanted = entries.filter(
-    ({ isFile, name, size }) => isFile && !filtered.has(name) && hasRoom(size),
-  )
-  const input = wanted
-    .map(({ mode, id, name }) => `${mode} ${id}\t${join(prefix, name)}\0`)
-    .join('')
-  const env = { GIT_INDEX_FILE: join(scratchFolder, 'index') }
-  const checkout = join(scratchFolder, 'files')
+  const [indexPath, checkout] = [join(scratchFolder, 'index'), join(scratchFolder, 'files')]
+  const run: RunGit = (args, options) =>
+    repository.run(args, { ...options, env: { GIT_INDEX_FILE: indexPath } })
 
   makeOwnerOnlyFolder(scratchFolder)
   try {
-    // A split or a sparse index would write a part of itself into the repository.
-    const plainIndex = ['-c', 'core.splitIndex=false', '-c', 'index.sparse=false']
-    await run([...plainIndex, 'update-index', '-z', '--index-info'], { input, env })
-    await run([...plainIndex, 'checkout-index', '--all', `--prefix=${checkout}/`], { env })
+    await writeFile(indexPath, index).catch((error: unknown) => {
+      throw failedWrite(indexPath, error)
+    })
+    const [entries, filtered] = await Promise.all([
+      listEntries(run, names),
+      listFiltered(run, names),
+    ])
 
-    const wantedNames = wanted.map(({ name }) => name)
-    for (const { name, info, read } of findFiles(join(checkout, prefix), wantedNames)) {
-      if (info) states.set(name, read())
-    }
-    return states
+    const hasRoom = createBudget()
+    const isWanted = ({ name, mode, size, isWatched }: IndexEntry) =>
+      isWatched && mode !== SUBMODULE_MODE && !filtered.has(name) && hasRoom(size)
+    const wanted = entries.filter(isWanted).map(({ name }) => name)
+    await run(['checkout-index', '--force', '--stdin', '-z', `--prefix=${checkout}/`], {
+      input: toInput(wanted),
+    })
+
+    const copies = findFiles(join(checkout, repository.prefix), wanted).filter(({ info }) => info)
+    const states = new Map(copies.map(({ name, read }) => [name, read()]))
+    return entries.map((entry) => ({
+      ...entry,
+      state: matchSizeOnDisk(states.get(entry.name) ?? UNKNOWN, entry),
+    }))
   } finally {
     await rm(scratchFolder, { recursive: true, force: true })
   }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { readdirSync, type Stats } from 'node:fs'
 import { basename, dirname, join } from 'node:path'
 
@@ -31,6 +32,9 @@ const OWNER_MAY_RUN = 0o100
 export const isCopy = (state: FileState): state is FileCopy => 'bytes' in state
 export const isExecutable = ({ permissions }: { permissions: number }) =>
   (permissions & OWNER_MAY_RUN) !== 0
+
+export const hashOf = (state: FileState) =>
+  isCopy(state) ? createHash('sha256').update(state.bytes).digest('hex') : state.kind
 
 /** As in git, the only permission that counts is whether a file is executable. */
 export function isSameState(one: FileState, other: FileState): boolean {

@@ -1,27 +1,49 @@
+import type { Stats } from 'node:fs'
+
 import { listNamesBetween } from '../comparison'
-import type { Status } from '../gitOutput'
+import type { Head, Status } from '../gitOutput'
 import type { Repository } from '../repository'
 import { describeUntracked, listEditedSubmodules, runStatus } from '../uncommitted'
-import { inspect, listParents } from '../workingFiles'
-import { readCommitted } from './committedFiles'
-import { ABSENT, createBudget, type FileState, findFiles, isSameState, UNKNOWN } from './fileStates'
+import { listParents } from '../workingFiles'
+import { readCommitted, readIndex } from './committedFiles'
+import {
+  ABSENT,
+  createBudget,
+  type FileState,
+  findFiles,
+  hashOf,
+  isCopy,
+  isSameState,
+  UNKNOWN,
+} from './fileStates'
 
 /** Some disks round a file's times down by this much. */
 const FILE_TIME_SLACK_MS = 2000
+/** The index keeps only the low 32 bits of an inode's number. */
+const INODE_RANGE = 2 ** 32
 
-/** A project at one moment: HEAD, and the raw bytes of each file that differs from it. */
+/** A project at one moment: HEAD, the index, and the raw bytes of each file that differs from them. */
 export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>
 
 export interface FileEdit {
   name: string
   before: FileState
   after: FileState
+  /** The file is older than the turn, which moved it here from a place that undo cannot restore. */
+  isMovedIn?: boolean
 }
 
-function listDirtyNames(folder: string, { changed, conflicted, untracked }: Status): string[] {
-  const newFiles = untracked.flatMap((name) => describeUntracked(folder, name))
-  return [...new Set([...changed, ...conflicted, ...newFiles.map(({ path }) => path)])]
+interface EarlierFile {
+  state: FileState
+  inode?: number
 }
+
+type FoundEdit = FileEdit & { info?: Stats; oldInode?: number }
+
+const listTrackedNames = ({ changed, conflicted }: Status) => [...changed, ...conflicted]
+
+const listUntrackedNames = (folder: string, { untracked }: Status) =>
+  untracked.flatMap((name) => describeUntracked(folder, name)).map(({ path }) => path)
 
 async function readSubmoduleVersions(repository: Repository) {
   const submodules = await listEditedSubmodules(repository)
@@ -29,91 +51,103 @@ async function readSubmoduleVersions(repository: Repository) {
 }
 
 export async function takeSnapshot(repository: Repository) {
+  const { folder } = repository
   const takenAt = Date.now()
-  const [status, submodules] = await Promise.all([
+  const [status, submodules, index] = await Promise.all([
     runStatus(repository),
     readSubmoduleVersions(repository),
+    readIndex(repository),
   ])
 
   const hasRoom = createBudget()
-  const found = findFiles(repository.folder, listDirtyNames(repository.folder, status))
+  const names = new Set([...listTrackedNames(status), ...listUntrackedNames(folder, status)])
   const files = new Map(
-    found.map(({ name, info, version, read }) => [
+    findFiles(folder, [...names]).map(({ name, info, version, read }) => [
       name,
-      { version, state: hasRoom(info?.size) ? read() : UNKNOWN },
+      { version, inode: info?.ino, state: hasRoom(info?.size) ? read() : UNKNOWN },
     ]),
   )
   const unseen = [...status.ignored, ...status.untracked.filter((name) => name.endsWith('/'))]
 
   return {
     takenAt,
-    branch: status.branch,
-    headId: status.headId,
+    head: status.head,
+    index,
     files,
     submodules,
     /** Files and folders that git did not look at, so nothing there is known to be absent. */
-    unseenNames: new Set(unseen.map((name) => name.replace(/\/$/, ''))),
+    unseenNames: unseen.map((name) => name.replace(/\/$/, '')),
   }
 }
 
-/**
- * If a file with no copy, such as an ignored `.env`, has vanished, an old file under a new name may
- * be that one. Deleting it would lose it, so it does not count as new.
- */
-function spareMovedFiles(folder: string, snapshot: Snapshot, edits: FileEdit[]): FileEdit[] {
-  const removals = edits.filter(({ after }) => after === ABSENT)
-  const hasLostFile =
-    removals.some(({ before }) => before === UNKNOWN) ||
-    [...snapshot.unseenNames].some((name) => !inspect(folder, name))
-  if (!hasLostFile) return edits
+/** Deleting a file that was moved from an ignored folder, or from outside the project, would lose it. */
+function markMovedIn(edits: FoundEdit[], takenAt: number): FileEdit[] {
+  const isOldFileAtNewName = ({ before, info }: FoundEdit) =>
+    before === ABSENT && [info?.birthtimeMs, info?.mtimeMs].some((time) => time && time < takenAt)
+  if (!edits.some(isOldFileAtNewName)) return edits
 
-  const mayBeLostFile = ({ name, before, after }: FileEdit) =>
-    before === ABSENT &&
-    (inspect(folder, name)?.mtimeMs ?? Infinity) < snapshot.takenAt &&
-    !removals.some((removal) => isSameState(removal.before, after))
+  const restorable = edits.filter(({ before, after }) => isCopy(before) && after !== UNKNOWN)
+  const inodes = new Set(restorable.map(({ oldInode = 0 }) => oldInode % INODE_RANGE))
+  const hashes = new Set(restorable.map(({ before }) => hashOf(before)))
+  const hasRestorableSource = ({ info, after }: FoundEdit) =>
+    (info !== undefined && inodes.has(info.ino % INODE_RANGE)) || hashes.has(hashOf(after))
 
-  return edits.map((edit) => (mayBeLostFile(edit) ? { ...edit, before: UNKNOWN } : edit))
+  return edits.map((edit) => ({
+    ...edit,
+    isMovedIn: isOldFileAtNewName(edit) && !hasRestorableSource(edit),
+  }))
 }
 
-/** Each file that is no longer as the snapshot found it, and the branch that the project is on now. */
+/** With `core.fileMode` off, git's mode says nothing of the one that the file had. */
+function withModeOf(after: FileState, committed: FileState): FileState {
+  return committed.kind === 'file' && after.kind === 'file'
+    ? { ...committed, permissions: after.permissions }
+    : committed
+}
+
+/** Each file that is no longer as the snapshot found it, and where HEAD is now. */
 export async function listEditsSince(
   repository: Repository,
   snapshot: Snapshot,
   scratchFolder: string,
-): Promise<{ branch: string; edits: FileEdit[] }> {
-  const { git, folder } = repository
+): Promise<{ head: Head; edits: FileEdit[] }> {
+  const { git, folder, tracksModes } = repository
   const [status, submodules] = await Promise.all([
     runStatus(repository),
     readSubmoduleVersions(repository),
   ])
-  const names = new Set([
-    ...snapshot.files.keys(),
-    ...listDirtyNames(folder, status),
-    ...(await listNamesBetween(git, snapshot.headId, status.headId)),
+  const trackedNames = new Set([
+    ...listTrackedNames(status),
+    ...(await listNamesBetween(git, snapshot.head.id, status.head.id)),
   ])
+  const cleanNames = [...trackedNames].filter((name) => !snapshot.files.has(name))
 
-  const cleanNames = [...names].filter((name) => !snapshot.files.has(name))
-  const committed = snapshot.headId
-    ? await readCommitted(repository, snapshot.headId, cleanNames, scratchFolder)
-    : new Map<string, FileState>()
-  const findBefore = (name: string) => snapshot.files.get(name)?.state ?? committed.get(name)
+  const earlier = new Map<string, EarlierFile>(snapshot.files)
+  const unseenNames = new Set(snapshot.unseenNames)
+  for (const file of await readCommitted(repository, snapshot.index, cleanNames, scratchFolder)) {
+    if (file.isWatched) earlier.set(file.name, file)
+    else unseenNames.add(file.name)
+  }
   const wasUnseen = (name: string) =>
     ['', ...listParents(name), name].some(
-      (each) => snapshot.unseenNames.has(each) || findBefore(each) === UNKNOWN,
+      (each) => unseenNames.has(each) || earlier.get(each)?.state === UNKNOWN,
     )
 
+  // Tracked files come first, so that a flood of new ones cannot use up their room.
+  const names = [...trackedNames, ...snapshot.files.keys(), ...listUntrackedNames(folder, status)]
   const hasRoom = createBudget()
-  const edits = new Map<string, FileEdit>()
-  for (const { name, info, version, read } of findFiles(folder, [...names].sort())) {
+  const edits = new Map<string, FoundEdit>()
+  for (const { name, info, version, read } of findFiles(folder, [...new Set(names)])) {
     if (snapshot.files.get(name)?.version === version) continue
 
     // A change to `.gitignore` brings files into view that the turn never touched.
-    const cameIntoView = !findBefore(name) && wasUnseen(name)
+    const cameIntoView = !earlier.has(name) && wasUnseen(name)
     if (cameIntoView && (info?.ctimeMs ?? 0) < snapshot.takenAt - FILE_TIME_SLACK_MS) continue
 
-    const before = findBefore(name) ?? (cameIntoView ? UNKNOWN : ABSENT)
+    const { state, inode } = earlier.get(name) ?? { state: cameIntoView ? UNKNOWN : ABSENT }
     const after = hasRoom(info?.size) ? read() : UNKNOWN
-    if (!isSameState(before, after)) edits.set(name, { name, before, after })
+    const before = tracksModes || snapshot.files.has(name) ? state : withModeOf(after, state)
+    if (!isSameState(before, after)) edits.set(name, { name, before, after, info, oldInode: inode })
   }
 
   for (const name of new Set([...snapshot.submodules.keys(), ...submodules.keys()])) {
@@ -121,5 +155,7 @@ export async function listEditsSince(
 
     edits.set(name, { name, before: UNKNOWN, after: UNKNOWN })
   }
-  return { branch: status.branch, edits: spareMovedFiles(folder, snapshot, [...edits.values()]) }
+
+  const sorted = [...edits.values()].sort((one, other) => (one.name < other.name ? -1 : 1))
+  return { head: status.head, edits: markMovedIn(sorted, snapshot.takenAt) }
 }

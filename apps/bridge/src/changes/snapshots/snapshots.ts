@@ -4,11 +4,11 @@ import { type ChunkBody, FarperchError, hasCode, toFarperchError } from '@farper
 
 import { isWithin } from '../../system/roots'
 import type { FileChange } from '../fileChange'
-import type { Repositories, Repository } from '../repository'
+import type { Repositories } from '../repository'
 import { toChangeList } from '../status'
-import { createCopyTools, isSkipped } from './copyTools'
 import { listEditsSince, type Snapshot, takeSnapshot } from './snapshot'
-import { openTurnStore, type TurnRecord } from './turnStore'
+import { openTurnCopies } from './turnCopies'
+import { isRestorable, isSkipped, openTurnStore, type TurnRecord } from './turnStore'
 
 /** The phone stores the chunk with its reply, and fetches the whole list only to review it. */
 const MAX_FILES_IN_CHUNK = 20
@@ -21,7 +21,7 @@ interface WatchedTurn {
 }
 
 function describeForAgent({ isUndone, edits }: TurnRecord): string {
-  const names = edits.filter((edit) => !isSkipped(edit)).map(({ name }) => JSON.stringify(name))
+  const names = edits.filter(isRestorable).map(({ name }) => JSON.stringify(name))
   const more = names.length > MAX_NAMES_IN_NOTE ? ' and others' : ''
   const files = names.slice(0, MAX_NAMES_IN_NOTE).join(', ') + more
   const event = isUndone ? 'undid' : 'brought back, after undoing them,'
@@ -42,10 +42,9 @@ export type Snapshots = Awaited<ReturnType<typeof openSnapshots>>
 /** Records what each turn changes in its project. A failure here never fails the turn. */
 export async function openSnapshots(repositories: Repositories, dataFolder: string) {
   const store = await openTurnStore(dataFolder)
+  const copiesOf = (turnId: string) => openTurnCopies(repositories, store.folderOf(turnId))
   /** Each turn at work, and whether another has worked in its folder meanwhile. */
   const wasShared = new Map<WatchedTurn, boolean>()
-  /** Opening a repository takes two more git commands, which the next prompt need not wait for. */
-  const lastOpened = new Map<string, Repository>()
 
   function noteStart(turn: WatchedTurn): void {
     const neighbours = [...wasShared.keys()].filter(
@@ -57,11 +56,9 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
 
   /** Absent where there is no git. */
   async function takeFirstSnapshot(folder: string): Promise<Snapshot | undefined> {
-    const known = lastOpened.get(folder)
-    if (known?.hasSameConfig()) return takeSnapshot(known)
     if (!(await repositories.hasGit())) return undefined
 
-    const repository = await repositories.find(folder)
+    const repository = await repositories.findAgain(folder)
     return repository && takeSnapshot(repository)
   }
 
@@ -69,26 +66,27 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     if (!snapshot) return []
 
     const { turnId, sessionId, folder } = turn
-    // The turn may have added a filter to the config, so the repository is opened afresh.
-    const repository = await repositories.open(folder)
-    lastOpened.set(folder, repository)
+    const repository = await repositories.findAgain(folder)
+    if (!repository) throw new FarperchError('not_found', 'The project is no longer under git.')
 
-    const { branch, edits } = await listEditsSince(repository, snapshot, store.folderOf(turnId))
+    const scratchFolder = `${store.folderOf(turnId)}.scratch`
+    const { head, edits } = await listEditsSince(repository, snapshot, scratchFolder)
     if (edits.length === 0) return []
 
-    const storedEdits = await store.writeCopies(turnId, edits)
-    const files = await createCopyTools(repositories, store, turnId).listFiles(folder, storedEdits)
+    const storedEdits = await copiesOf(turnId).write(edits)
+    const files = await copiesOf(turnId).listFiles(folder, storedEdits)
     await store.save({
       turnId,
       sessionId,
       folder,
       endedAt: Date.now(),
-      branches: { before: snapshot.branch, after: branch },
+      heads: { before: snapshot.head, after: head },
       wasShared: wasShared.get(turn) ?? false,
       edits: storedEdits,
       files,
       isUndone: false,
       agentThinksUndone: false,
+      unfinishedMerges: [],
     })
 
     const list = toChangeList(files, storedEdits.some(isSkipped), MAX_FILES_IN_CHUNK)
@@ -113,7 +111,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
 
       try {
         for (const { turnId, isUndone } of heard) {
-          await store.save({ ...store.get(turnId), agentThinksUndone: isUndone })
+          await store.update(turnId, { agentThinksUndone: isUndone })
         }
         return await record(turn, await snapshot)
       } catch (error) {
@@ -142,7 +140,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
       throw new FarperchError('too_large', 'The turn’s snapshot holds no copy of this file.')
     }
 
-    return createCopyTools(repositories, store, turnId).readChange(edit, source)
+    return copiesOf(turnId).readChange(edit, source)
   }
 
   /** The real paths of the files that turns have made. */

@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs'
-import { readdir, rm, writeFile } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { readdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 
 import { changedFileSchema, FarperchError } from '@farperch/protocol'
@@ -7,16 +7,11 @@ import * as v from 'valibot'
 
 import { hasExpired, sweepDaily } from '../../storage/expiry'
 import { readJsonFile, writeJsonFile } from '../../storage/jsonFile'
-import { failedWrite, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
-import { refuseUnopened } from '../../system/systemError'
 import { ignoreRefusal } from '../workingFiles'
-import { type FileState, isCopy } from './fileStates'
-import type { FileEdit } from './snapshot'
 
 const RECORD_FILE = 'turn.json'
 
-export const SIDES = ['before', 'after'] as const
-export type Side = (typeof SIDES)[number]
+export type Side = 'before' | 'after'
 
 const storedStateSchema = v.variant('kind', [
   v.object({ kind: v.picklist(['file', 'symlink']), permissions: v.number() }),
@@ -24,20 +19,23 @@ const storedStateSchema = v.variant('kind', [
   v.object({ kind: v.literal('unknown') }),
 ])
 
-const storedEditSchema = v.object({
+export const storedEditSchema = v.object({
   name: v.string(),
   /** The name of its copy in each side's folder. A number is safe on any disk, and a name is not. */
   copyName: v.string(),
   before: storedStateSchema,
   after: storedStateSchema,
+  isMovedIn: v.optional(v.boolean()),
 })
+
+const headSchema = v.object({ branch: v.optional(v.string()), id: v.optional(v.string()) })
 
 const turnRecordSchema = v.object({
   turnId: v.string(),
   sessionId: v.string(),
   folder: v.string(),
   endedAt: v.number(),
-  branches: v.object({ before: v.string(), after: v.string() }),
+  heads: v.object({ before: headSchema, after: headSchema }),
   /** Another turn worked in the folder at the same time. */
   wasShared: v.boolean(),
   edits: v.array(storedEditSchema),
@@ -45,48 +43,27 @@ const turnRecordSchema = v.object({
   files: v.array(changedFileSchema),
   isUndone: v.boolean(),
   agentThinksUndone: v.boolean(),
+  /**
+   * What an undo or a redo that has begun makes of the files that it merges. A second try after a
+   * crash leaves those files alone, because merging twice can remove a repeated line twice.
+   */
+  unfinishedMerges: v.array(v.object({ name: v.string(), hash: v.string() })),
 })
 
 export type StoredEdit = v.InferOutput<typeof storedEditSchema>
 export type TurnRecord = v.InferOutput<typeof turnRecordSchema>
 export type TurnStore = Awaited<ReturnType<typeof openTurnStore>>
 
+export const isSkipped = ({ before, after }: StoredEdit) =>
+  before.kind === 'unknown' || after.kind === 'unknown'
+
+export const isRestorable = (edit: StoredEdit) => !isSkipped(edit) && !edit.isMovedIn
+
 /** A folder for each turn that changed files: its record, and those files before and after. */
 export async function openTurnStore(dataFolder: string) {
   const parent = join(dataFolder, 'snapshots')
   const folderOf = (turnId: string) => join(parent, turnId)
   const records = new Map<string, TurnRecord>()
-
-  async function writeCopies(turnId: string, edits: FileEdit[]): Promise<StoredEdit[]> {
-    const named = edits.map((edit, index) => ({ ...edit, copyName: String(index) }))
-
-    for (const side of SIDES) {
-      makeOwnerOnlyFolder(join(folderOf(turnId), side))
-      for (const { [side]: state, copyName } of named) {
-        if (!isCopy(state)) continue
-
-        const path = join(folderOf(turnId), side, copyName)
-        await writeFile(path, state.bytes, { mode: OWNER_ONLY_FILE }).catch((error: unknown) => {
-          throw failedWrite(path, error)
-        })
-      }
-    }
-    // Parsing leaves the bytes out.
-    return v.parse(v.array(storedEditSchema), named)
-  }
-
-  function readCopy(turnId: string, side: Side, { copyName }: StoredEdit): Buffer {
-    try {
-      return readFileSync(join(folderOf(turnId), side, copyName))
-    } catch (error) {
-      return refuseUnopened(error)
-    }
-  }
-
-  function readState(turnId: string, side: Side, edit: StoredEdit): FileState {
-    const state = edit[side]
-    return 'permissions' in state ? { ...state, bytes: readCopy(turnId, side, edit) } : state
-  }
 
   async function save(record: TurnRecord): Promise<void> {
     await writeJsonFile(join(folderOf(record.turnId), RECORD_FILE), record)
@@ -120,7 +97,7 @@ export async function openTurnStore(dataFolder: string) {
     const path = join(folderOf(turnId), RECORD_FILE)
     const record = await readJsonFile(path, turnRecordSchema).catch(ignoreRefusal)
     if (record) records.set(turnId, record)
-    else await remove(turnId)
+    else if (!existsSync(path)) await remove(turnId)
   }
   const stopSweeping = await sweepDaily(removeExpired)
 
@@ -129,10 +106,8 @@ export async function openTurnStore(dataFolder: string) {
     /** Oldest first. */
     list: () => [...records.values()].sort((one, other) => one.endedAt - other.endedAt),
     get,
-    writeCopies,
-    readCopy,
-    readState,
     save,
+    update: (turnId: string, changes: Partial<TurnRecord>) => save({ ...get(turnId), ...changes }),
     remove,
     close: stopSweeping,
   }

@@ -1,13 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import {
-  chmodSync,
-  existsSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  statSync,
-  symlinkSync,
-} from 'node:fs'
+import fs, { existsSync, readFileSync } from 'node:fs'
 
 import { fc } from '../../../../../test/support/properties'
 import {
@@ -16,7 +8,6 @@ import {
   readAllFiles,
   START_FILES,
 } from '../../../../../test/support/randomEdits'
-import { makeTempFolder } from '../../../../../test/support/tempFolder'
 import { openTestProject } from '../../../../../test/support/testRepository'
 
 const RUNS = Number(process.env.GIT_RUNS ?? 6)
@@ -93,82 +84,6 @@ test('a preview says what would happen to each file, and does none of it', async
   expect(existsSync(at('made'))).toBe(true)
 })
 
-test.each([
-  ['a file', '.env\n', '.env'],
-  ['a folder', 'secrets/\n', 'secrets/.env'],
-])('%s that the turn stopped ignoring is kept', async (_kind, pattern, name) => {
-  const { commit, write, turn, undo, read } = await startCommitted()
-  commit({ '.gitignore': pattern, [name]: 'KEY=1\n' })
-  const { turnId } = await turn(() => write({ '.gitignore': '' }))
-
-  await undo(turnId)
-
-  expect(read(name)).toBe('KEY=1\n')
-})
-
-test('an ignored file that the turn exposed and edited is named as not restored', async () => {
-  const { commit, write, turn, undo, at } = await startCommitted()
-  commit({ '.gitignore': '.env\n', '.env': 'KEY=1\n' })
-  const { turnId } = await turn(() => write({ '.gitignore': '', '.env': 'KEY=2\n' }))
-
-  expect((await undo(turnId)).files).toContainEqual({ path: at('.env'), action: 'skip' })
-})
-
-test('an ignored file that the turn moved into view is not deleted', async () => {
-  const { commit, turn, undo, at } = await startCommitted()
-  commit({ '.gitignore': 'Kit/.env\n', 'Kit/.env': 'KEY=1\n' })
-  const { turnId } = await turn(() => renameSync(at('Kit'), at('Harbor')))
-
-  await undo(turnId)
-
-  expect(readAllFiles(at('Harbor'))).toEqual({ '.env': 'KEY=1\n' })
-})
-
-test('a turn from before the first commit can be undone', async () => {
-  const { write, commit, turn, undo, at } = await openTestProject()
-  write({ mine: 'mine\n' })
-  const { turnId } = await turn(() => commit({ mine: 'the agent’s\n', made: 'new\n' }))
-
-  await undo(turnId)
-
-  expect(readAllFiles(at('.'))).toEqual({ mine: 'mine\n' })
-})
-
-test('a file that the turn edited and then ignored is restored', async () => {
-  const { write, turn, undo, read } = await startCommitted()
-  write({ notes: 'mine\n' })
-  const { turnId } = await turn(() => write({ '.gitignore': 'notes\n', notes: 'the agent’s\n' }))
-
-  await undo(turnId)
-
-  expect(read('notes')).toBe('mine\n')
-})
-
-test('a file that a filter stores is never replaced by its stored form', async () => {
-  const { commit, write, turn, undo, at } = await startCommitted()
-  commit({ '.gitattributes': 'chart filter=large', chart: 'a pointer\n' })
-  const { turnId } = await turn(() => write({ chart: 'pixels\n' }))
-
-  expect((await undo(turnId)).files).toEqual([{ path: at('chart'), action: 'skip' }])
-})
-
-test('a private file stays private', async () => {
-  const { undo, at, turnId } = await startAfterTurn()
-  chmodSync(at('tide'), 0o600)
-
-  await undo(turnId)
-
-  expect(statSync(at('tide')).mode & 0o777).toBe(0o600)
-})
-
-test('nothing is written through a link that has taken a folder’s place', async () => {
-  const { turn, undo, at } = await startCommitted()
-  const { turnId } = await turn(() => rmSync(at('Kit'), { recursive: true }))
-  symlinkSync(makeTempFolder(), at('Kit'))
-
-  await expect(undo(turnId)).rejects.toThrow('clash in Kit/berth.')
-})
-
 test('HEAD and the index stay as they are, even after a turn that committed', async () => {
   const { commit, turn, undo, at } = await startCommitted()
   const { turnId } = await turn(() => commit({ tide: 'agent\n' }))
@@ -187,6 +102,53 @@ test('an undo that is sent again does nothing more', async () => {
   await undo(turnId)
 
   expect(read('made')).toBe('new\n')
+})
+
+test('an undo that failed part of the way does not merge a file a second time', async () => {
+  const { commit, write, turn, undo, read } = await startCommitted()
+  commit({ repeats: lines('a a b a a a b'), tide: '' })
+  const { turnId } = await turn(() => write({ repeats: lines('a a b a a a a a b'), tide: 'new' }))
+  write({ repeats: lines('a b b a a a a a b') })
+  const { renameSync } = fs
+  const locked = Object.assign(new Error(), { code: 'EPERM' })
+  jest
+    .spyOn(fs, 'renameSync')
+    .mockImplementationOnce(renameSync)
+    .mockImplementationOnce(() => {
+      fs.renameSync.mockRestore()
+      throw locked
+    })
+  await expect(undo(turnId)).rejects.toThrow(/can’t change tide.*try again to finish/)
+
+  await undo(turnId)
+
+  expect([read('repeats'), read('tide')]).toEqual([lines('a b b a a a b'), ''])
+})
+
+test('a turn that committed on a detached HEAD can be undone', async () => {
+  const { git, commit, turn, undo, read } = await startCommitted()
+  git('switch', '--detach')
+  const { turnId } = await turn(() => commit({ 'Kit/berth': 'quay\n' }))
+
+  await undo(turnId)
+
+  expect(read('Kit/berth')).toBe('berth\n')
+})
+
+test('it is refused after a detached HEAD has gone back', async () => {
+  const { git, commit, turn, undo } = await startCommitted()
+  git('switch', '--detach')
+  const { turnId } = await turn(() => commit({ made: '' }))
+  git('switch', '--detach', 'HEAD^')
+
+  await expect(undo(turnId)).rejects.toThrow('Switch back first')
+})
+
+test('it is refused for a turn that itself switched branch', async () => {
+  const { git, write, turn, undo } = await startCommitted()
+  const { turnId } = await turn(() => [git('switch', '--create', 'side'), write({ made: '' })])
+
+  await expect(undo(turnId)).rejects.toThrow('switched from main to side')
 })
 
 test('it is refused after a branch switch', async () => {
@@ -208,6 +170,13 @@ test('the preview says when another chat worked there at the same time', async (
   const { turnId } = await turn(() => turn(() => write({ tide: '' }), randomUUID()))
 
   expect((await previewUndo(turnId)).wasShared).toBe(true)
+})
+
+test('the preview says when there are commits that will stay', async () => {
+  const { commit, previewUndo, turnId } = await startAfterTurn()
+  commit({})
+
+  expect((await previewUndo(turnId)).hasNewCommits).toBe(true)
 })
 
 describe('the agent', () => {

@@ -4,9 +4,12 @@ import { join } from 'node:path'
 import type { UndoPreview } from '@farperch/protocol'
 
 import { inspect, listParents } from '../workingFiles'
-import { type CopyTools, isSkipped } from './copyTools'
-import { type FileState, findFiles, isCopy, isExecutable, isSameState } from './fileStates'
-import type { Side, StoredEdit, TurnRecord, TurnStore } from './turnStore'
+import { type FileState, findFiles, hashOf, isCopy, isExecutable, isSameState } from './fileStates'
+import type { TurnCopies } from './turnCopies'
+import { isSkipped, type Side, type StoredEdit, type TurnRecord } from './turnStore'
+
+const READ_BITS = 0o444
+const EXECUTE_BITS = 0o111
 
 export interface UndoStep {
   name: string
@@ -23,12 +26,16 @@ export interface Direction {
   to: Side
 }
 
-/** A file keeps its permissions, unless the change itself was to make it executable or not. */
+/** A file keeps its permissions. If the change was to its executable bits, only those change. */
 function withPermissions(target: FileState, source: FileState, current: FileState): FileState {
   if (target.kind !== 'file' || source.kind !== 'file' || current.kind !== 'file') return target
 
-  const isModeChange = isExecutable(source) !== isExecutable(target)
-  return isModeChange ? target : { ...target, permissions: current.permissions }
+  const { permissions } = current
+  if (isExecutable(source) === isExecutable(target)) return { ...target, permissions }
+
+  // Whoever may read the file may run it.
+  const executeBits = isExecutable(target) ? (permissions & READ_BITS) >> 2 : 0
+  return { ...target, permissions: (permissions & ~EXECUTE_BITS) | executeBits }
 }
 
 function listFilesUnder(folder: string, name: string): string[] {
@@ -39,29 +46,35 @@ function listFilesUnder(folder: string, name: string): string[] {
   )
 }
 
-/** Files that stand where this one's folders must go, or that fill a folder of its own name. */
+/**
+ * What stands in the way of a file that is missing: files where its folders must go, the files in a
+ * folder of its name or, on a Mac's disk, a file whose name differs from it only in case.
+ */
 function listObstacles(folder: string, name: string): string[] {
-  if (inspect(folder, name)?.isDirectory()) return listFilesUnder(folder, name)
+  if (inspect(folder, name)) return listFilesUnder(folder, name)
 
   return listParents(name).filter((parent) => inspect(folder, parent)?.isDirectory() === false)
 }
 
 /** What must happen to each of a turn's files. One that is already as it should be has no step. */
 export async function planUndo(
-  { turnId, folder, edits }: TurnRecord,
+  { folder, edits, unfinishedMerges }: TurnRecord,
   { from, to }: Direction,
-  store: TurnStore,
-  tools: CopyTools,
+  copies: TurnCopies,
 ): Promise<UndoStep[]> {
+  const isMergedAlready = (edit: StoredEdit, current: FileState) =>
+    unfinishedMerges.some(({ name, hash }) => name === edit.name && hash === hashOf(current))
+
   async function planFile(
     edit: StoredEdit,
     current: FileState,
   ): Promise<Pick<UndoStep, 'action' | 'target'> | undefined> {
     if (isSkipped(edit)) return { action: 'skip' }
+    if (edit.isMovedIn) return to === 'before' ? { action: 'keep' } : undefined
 
-    const source = store.readState(turnId, from, edit)
-    const target = withPermissions(store.readState(turnId, to, edit), source, current)
-    if (isSameState(current, target)) return undefined
+    const source = copies.readState(from, edit)
+    const target = withPermissions(copies.readState(to, edit), source, current)
+    if (isSameState(current, target) || isMergedAlready(edit, current)) return undefined
     if (isSameState(current, source)) {
       return { action: isCopy(target) ? 'restore' : 'delete', target }
     }
@@ -69,7 +82,7 @@ export async function planUndo(
       return { action: 'clash' }
     }
 
-    const bytes = await tools.merge(current.bytes, edit, from, to)
+    const bytes = await copies.merge(current.bytes, edit, from, to)
     if (!bytes) return { action: 'clash' }
     return isSameState(current, { ...target, bytes })
       ? undefined
@@ -78,15 +91,21 @@ export async function planUndo(
 
   const editsByName = new Map(edits.map((edit) => [edit.name, edit]))
   const steps: UndoStep[] = []
-  for (const { name, version, read } of findFiles(folder, [...editsByName.keys()])) {
+  const missingNames = new Set<string>()
+  // Git and the disk may spell one name with other accents or case, so files are told by inode.
+  const deletedInodes = new Set<number | undefined>()
+
+  for (const { name, info, version, read } of findFiles(folder, [...editsByName.keys()])) {
     const edit = editsByName.get(name)
     const step = edit && (await planFile(edit, read()))
     if (step) steps.push({ name, version, ...step })
+    if (step?.action === 'delete') deletedInodes.add(info?.ino)
+    if (step?.action === 'restore' && (!info || info.isDirectory())) missingNames.add(name)
   }
 
-  const deleted = new Set(steps.filter(({ action }) => action === 'delete').map(({ name }) => name))
-  const isBlocked = ({ name, action }: UndoStep) =>
-    action === 'restore' && listObstacles(folder, name).some((each) => !deleted.has(each))
+  const isBlocked = (name: string) =>
+    missingNames.has(name) &&
+    listObstacles(folder, name).some((each) => !deletedInodes.has(inspect(folder, each)?.ino))
 
-  return steps.map((step) => (isBlocked(step) ? { ...step, action: 'clash' } : step))
+  return steps.map((step) => (isBlocked(step.name) ? { ...step, action: 'clash' } : step))
 }

@@ -18,6 +18,7 @@ const MAX_SHOWN_FILES = 30
 const ACTIONS: Record<UndoPreview['files'][number]['action'], { words: string; tone: Tone }> = {
   clash: { words: 'Clashes with a later edit', tone: 'failed' },
   skip: { words: 'Can’t be restored: the snapshot has no copy', tone: 'warning' },
+  keep: { words: 'Stays: it came from elsewhere, and may be the only copy', tone: 'warning' },
   merge: { words: 'Will be restored, and keeps its later edits', tone: 'faint' },
   delete: { words: 'Will be deleted', tone: 'faint' },
   restore: { words: 'Will be restored', tone: 'faint' },

@@ -21,6 +21,7 @@ const NOTE_WORDS: Record<NonNullable<ChangedFile['note']>, string> = {
   submodule: 'Submodule with edits inside',
   repository: 'Another repository',
   skipped: 'Not in the snapshot',
+  movedIn: 'From elsewhere on the Mac',
 }
 
 export const countFiles = ({ files, omittedFiles }: ChangeList) => files.length + omittedFiles

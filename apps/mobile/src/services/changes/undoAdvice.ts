@@ -9,7 +9,7 @@ export function findUndoObstacle({ files }: UndoPreview): string | undefined {
   if (files.some(({ action }) => action === 'clash')) {
     return 'While a later edit clashes, nothing is changed. Undo the later turn first, or ask the agent.'
   }
-  if (files.length > 0 && files.every(({ action }) => action === 'skip')) {
+  if (files.length > 0 && files.every(({ action }) => action === 'skip' || action === 'keep')) {
     return 'Nothing here can be restored. Ask the agent.'
   }
 }

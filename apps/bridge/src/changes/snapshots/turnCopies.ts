@@ -1,16 +1,20 @@
+import { readFileSync } from 'node:fs'
 import { rm, writeFile } from 'node:fs/promises'
 import { basename, dirname, join } from 'node:path'
 
 import type { ChangedFile } from '@farperch/protocol'
 import { parsePatch } from 'diff'
+import * as v from 'valibot'
 
-import { failedWrite, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
+import { failedWrite, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
+import { refuseUnopened } from '../../system/systemError'
 import { type FileChange, joinSections, MODES } from '../fileChange'
 import { parseNumstat } from '../gitOutput'
 import type { Repositories } from '../repository'
 import { ignoreRefusal } from '../workingFiles'
-import { isExecutable } from './fileStates'
-import type { Side, StoredEdit, TurnStore } from './turnStore'
+import { type FileState, isCopy, isExecutable } from './fileStates'
+import type { FileEdit } from './snapshot'
+import { isSkipped, type Side, type StoredEdit, storedEditSchema } from './turnStore'
 
 const NO_FILE = '/dev/null'
 const DIFF = ['diff', '--no-index', '--no-ext-diff', '--no-textconv']
@@ -20,22 +24,30 @@ function markOf({ before, after }: StoredEdit): ChangedFile['mark'] {
   return after.kind === 'absent' ? 'deleted' : 'modified'
 }
 
+function noteOf(edit: StoredEdit): ChangedFile['note'] {
+  if (isSkipped(edit)) return 'skipped'
+  if (edit.isMovedIn) return 'movedIn'
+  if (edit.after.kind === 'symlink') return 'symlink'
+}
+
 function modeOf(state: StoredEdit[Side]): string | undefined {
   if (state.kind === 'symlink') return MODES.symlink
   if (state.kind === 'file') return isExecutable(state) ? MODES.executable : MODES.file
 }
 
-export const isSkipped = ({ before, after }: StoredEdit) =>
-  before.kind === 'unknown' || after.kind === 'unknown'
-
 const copyPath = (side: Side, edit: StoredEdit) =>
   edit[side].kind === 'absent' ? NO_FILE : join(side, edit.copyName)
 
-export type CopyTools = ReturnType<typeof createCopyTools>
+function writeOwnerOnly(path: string, bytes: Buffer): Promise<void> {
+  return writeFile(path, bytes, { mode: OWNER_ONLY_FILE }).catch((error: unknown) => {
+    throw failedWrite(path, error)
+  })
+}
 
-/** Git's diff and merge, run on one turn's copies, outside any repository and with no config. */
-export function createCopyTools(repositories: Repositories, store: TurnStore, turnId: string) {
-  const turnFolder = store.folderOf(turnId)
+export type TurnCopies = ReturnType<typeof openTurnCopies>
+
+/** One turn's files, before and after. Git compares them outside any repository, with no config. */
+export function openTurnCopies(repositories: Repositories, turnFolder: string) {
   const env = {
     HOME: turnFolder,
     XDG_CONFIG_HOME: turnFolder,
@@ -52,6 +64,32 @@ export function createCopyTools(repositories: Repositories, store: TurnStore, tu
   // `git diff` exits with 1 when it finds a difference.
   const diff = async (...args: string[]) => (await git([...DIFF, ...args], 1)).toString()
 
+  async function write(edits: FileEdit[]): Promise<StoredEdit[]> {
+    const named = edits.map((edit, index) => ({ ...edit, copyName: String(index) }))
+
+    for (const side of ['before', 'after'] as const) {
+      makeOwnerOnlyFolder(join(turnFolder, side))
+      for (const { [side]: state, copyName } of named) {
+        if (isCopy(state)) await writeOwnerOnly(join(turnFolder, side, copyName), state.bytes)
+      }
+    }
+    // Parsing leaves the bytes out.
+    return v.parse(v.array(storedEditSchema), named)
+  }
+
+  function readCopy(side: Side, { copyName }: StoredEdit): Buffer {
+    try {
+      return readFileSync(join(turnFolder, side, copyName))
+    } catch (error) {
+      return refuseUnopened(error)
+    }
+  }
+
+  function readState(side: Side, edit: StoredEdit): FileState {
+    const state = edit[side]
+    return 'permissions' in state ? { ...state, bytes: readCopy(side, edit) } : state
+  }
+
   /** The edits as rows: a removed file and a like new one become one move. */
   async function listFiles(projectFolder: string, edits: StoredEdit[]): Promise<ChangedFile[]> {
     const pairs = parseNumstat(await diff('--numstat', '--find-renames', '-z', 'before', 'after'))
@@ -60,10 +98,9 @@ export function createCopyTools(repositories: Repositories, store: TurnStore, tu
 
     const rows = new Map<StoredEdit, ChangedFile>()
     for (const edit of edits) {
-      const note = edit.after.kind === 'symlink' ? 'symlink' : undefined
-      const row = { path: join(projectFolder, edit.name), mark: markOf(edit) }
-      const counts = { added: 0, removed: 0 }
-      rows.set(edit, isSkipped(edit) ? { ...row, note: 'skipped' } : { ...row, note, counts })
+      const path = join(projectFolder, edit.name)
+      const counts = isSkipped(edit) ? undefined : { added: 0, removed: 0 }
+      rows.set(edit, { path, mark: markOf(edit), note: noteOf(edit), counts })
     }
 
     for (const { oldPath, path, counts } of pairs) {
@@ -85,8 +122,8 @@ export function createCopyTools(repositories: Repositories, store: TurnStore, tu
   async function readChange(edit: StoredEdit, source = edit): Promise<FileChange> {
     const patch = await diff('--', copyPath('before', source), copyPath('after', edit))
     const change = joinSections(parsePatch(patch), {
-      before: () => store.readCopy(turnId, 'before', source),
-      after: () => store.readCopy(turnId, 'after', edit),
+      before: () => readCopy('before', source),
+      after: () => readCopy('after', edit),
     })
     return { ...change, oldMode: modeOf(source.before), newMode: modeOf(edit.after) }
   }
@@ -94,9 +131,7 @@ export function createCopyTools(repositories: Repositories, store: TurnStore, tu
   /** Makes the change from one side to the other in `current`. Undefined if they clash, or are binary. */
   async function merge(current: Buffer, edit: StoredEdit, from: Side, to: Side) {
     const path = join(turnFolder, 'merging')
-    await writeFile(path, current, { mode: OWNER_ONLY_FILE }).catch((error: unknown) => {
-      throw failedWrite(path, error)
-    })
+    await writeOwnerOnly(path, current)
 
     return git([
       'merge-file',
@@ -110,5 +145,5 @@ export function createCopyTools(repositories: Repositories, store: TurnStore, tu
       .finally(() => rm(path, { force: true }))
   }
 
-  return { listFiles, readChange, merge }
+  return { write, readState, listFiles, readChange, merge }
 }
