@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Share from 'lucide-react-native/icons/share'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
@@ -12,7 +13,6 @@ import { IconSwitch } from '../components/ui/IconSwitch'
 import { Notice } from '../components/ui/Notice'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
-import { useBuildLog } from '../hooks/builds/useBuildLog'
 import { useKeepAwakeDuring } from '../hooks/builds/useKeepAwakeDuring'
 import { useAction } from '../hooks/common/useAction'
 import { useApp } from '../hooks/common/useApp'
@@ -24,6 +24,19 @@ import { writeSharedLog } from '../services/builds/logTexts'
 import type { BuildRun } from '../types/builds'
 
 type Props = StaticScreenProps<{ runId: string }>
+
+/** The live log while the run is being followed, and the saved one otherwise. */
+function useBuildLog(runId: string) {
+  const { builds } = useMac()
+  const liveLines = useStore(builds.liveLogStore, (logs) => logs[runId])
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['savedLog', runId],
+    queryFn: () => builds.readLog(runId),
+    enabled: liveLines === undefined,
+  })
+
+  return { data: liveLines ?? data, error, isFetching, refetch }
+}
 
 function RunLog({ run }: { run: BuildRun }) {
   const { device } = useApp()

@@ -100,6 +100,7 @@ export function openMac(mac: Mac, dependencies: Dependencies) {
       connection,
       outbox,
       queries,
+      projectStore: projects.store,
       createId,
       playHaptic,
       runInBackground,

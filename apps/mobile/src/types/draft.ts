@@ -2,7 +2,7 @@ import type { Prompt } from './chat'
 
 /** Lines of a file, of a diff or of some output, which the user shows to the agent. */
 export interface Quote {
-  /** Where the text is from, on one line: "Sources/Tide.swift:8–10", "3 build errors". */
+  /** Where the text is from, on one line: "Sources/Tide.swift:8–10", "Build errors in Tides". */
   source: string
   text: string
   /** The language of a code fence, such as "swift" or "diff". */

@@ -1,24 +1,24 @@
 import type { BuildAction } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useBuildObstacle } from '../../hooks/builds/useBuildObstacle'
 import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
-import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
+import { useBuildObstacle, useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { ACTION_WORDS, describeStatus } from '../../services/builds/runWords'
-import { maxTextScales, row, space } from '../../theme'
+import { codeSurface, maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
 import { Dock } from '../ui/Dock'
+import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { ACTION_ICONS } from './actionIcons'
-import { ChoiceField } from './ChoiceField'
 import { DestinationSheet } from './DestinationSheet'
 import { Explanation } from './Explanation'
 import { RunStatus } from './RunStatus'
@@ -28,6 +28,41 @@ import { StopButton } from './StopButton'
 /** With less room than this, icons would push Stop onto a row of its own. */
 const MIN_WIDTH_FOR_ICONS = 360
 const ACTIONS = ['build', 'test', 'run'] as const
+
+interface ChoiceFieldProps {
+  label: string
+  value: string | null
+  onPress: () => void
+}
+
+function ChoiceField({ label, value, onPress }: ChoiceFieldProps) {
+  return (
+    <Touchable
+      aria-label={`${label}: ${value ?? 'not chosen'}`}
+      onPress={onPress}
+      style={styles.field}
+    >
+      <View style={styles.words}>
+        <Text
+          variant="label"
+          tone="faint"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScales.tight}
+        >
+          {label}
+        </Text>
+        <Text
+          tone={value === null ? 'accent' : 'primary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScales.tight}
+        >
+          {value ?? 'Choose'}
+        </Text>
+      </View>
+      <Icon glyph={ChevronsUpDown} size={16} tone="faint" />
+    </Touchable>
+  )
+}
 
 function LatestRunLink({ run }: { run: BuildRun }) {
   const navigation = useNavigation()
@@ -98,6 +133,8 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
 }
 
 const styles = StyleSheet.create({
+  field: { ...codeSurface, ...row, flex: 1, paddingHorizontal: space.md, paddingVertical: 6 },
+  words: { flex: 1 },
   // The target reaches into the dock's padding, so that it costs the screen little height.
   link: { ...row, gap: space.sm, marginTop: -space.md, marginBottom: -space.sm },
 })

@@ -9,7 +9,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { StyleSheet, View } from 'react-native'
 
 import type { IssueStepper } from '../../hooks/builds/useLogScroll'
-import { useRunObstacle } from '../../hooks/builds/useRepeatRun'
+import { useRunObstacle } from '../../hooks/builds/useRerun'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'

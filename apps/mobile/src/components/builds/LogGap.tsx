@@ -31,12 +31,13 @@ export function LogGap({ runId, firstSeq, count, onFetch }: Props) {
   })
 
   function renderButtons() {
-    if (offlineReason)
+    if (offlineReason) {
       return (
         <Text variant="small" tone="faint">
           Reconnect to show them
         </Text>
       )
+    }
     if (fetchPage.isRunning) return <ActivityIndicator color={tones.accent} />
     if (count <= LOG_PAGE_LINES) {
       return <TextButton label="Show" onPress={() => fetchPage.run(firstSeq, firstSeq)} />

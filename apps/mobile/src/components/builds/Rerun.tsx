@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
-import { useRunObstacle } from '../../hooks/builds/useRepeatRun'
+import { useRunObstacle } from '../../hooks/builds/useRerun'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
+import type { Rerun } from '../../services/builds/runStates'
 import {
   ACTION_WORDS,
   describeOutcome,
@@ -13,7 +14,6 @@ import {
   describeStatus,
 } from '../../services/builds/runWords'
 import { row, space } from '../../theme'
-import type { BuildRun } from '../../types/builds'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Sentence } from '../ui/Sentence'
@@ -25,21 +25,20 @@ import { ACTION_ICONS } from './actionIcons'
 import { StopButton } from './StopButton'
 
 interface ButtonProps {
-  run: BuildRun
+  rerun: Rerun
   style?: StyleProp<ViewStyle>
 }
 
 interface ResultProps {
-  run: BuildRun
+  rerun: Rerun
   onOpenApp: (launched: LaunchedApp) => void
 }
 
 /** Starts a run again from the chat, without leaving it. */
-export function RerunButton({ run, style }: ButtonProps) {
-  const { request } = run
+export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
   const obstacle = useRunObstacle(request)
   const start = useAction(useMac().builds.start)
-  if (isBuildActive(run)) return <StopButton activeRun={run} isNamed style={style} />
+  if (run && isBuildActive(run)) return <StopButton activeRun={run} isNamed style={style} />
 
   return (
     <Button
@@ -55,13 +54,13 @@ export function RerunButton({ run, style }: ButtonProps) {
 }
 
 /** Names what RerunButton will run, and then shows how it went. */
-export function RerunResult({ run, onOpenApp }: ResultProps) {
+export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps) {
   const navigation = useNavigation()
-  const obstacle = useRunObstacle(run.request)
-  const name = describeRequest(run.request)
+  const obstacle = useRunObstacle(request)
+  const name = describeRequest(request)
   useKeepAwakeDuring(run)
 
-  if (run.isOutdated) {
+  if (!run) {
     return (
       <Card style={[styles.card, styles.words]}>
         <View style={styles.heading}>

@@ -4,7 +4,7 @@ import FileDiff from 'lucide-react-native/icons/file-diff'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useRunToRepeat } from '../../hooks/builds/useRepeatRun'
+import { useRerun } from '../../hooks/builds/useRerun'
 import { useMac } from '../../hooks/common/useMac'
 import { useOpenApp } from '../../hooks/mirror/useOpenApp'
 import type { Block } from '../../services/chat/transcript/blocks'
@@ -43,11 +43,11 @@ export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> 
   const sessions = useMac().sessions.store
   const sessionId = useStore(sessions, ({ current }) => current.id)
   const projectPath = useStore(sessions, ({ current }) => current.projectPath)
-  const run = useRunToRepeat(isLastTurn ? projectPath : null)
+  const rerun = useRerun(isLastTurn ? projectPath : null)
   const openApp = useOpenApp()
 
-  const runButton = run && <RerunButton run={run} style={buttonRow.button} />
-  const runResult = run && <RerunResult run={run} onOpenApp={openApp} />
+  const runButton = rerun && <RerunButton rerun={rerun} style={buttonRow.button} />
+  const runResult = rerun && <RerunResult rerun={rerun} onOpenApp={openApp} />
   if (!changes) {
     return (
       <View style={styles.rows}>

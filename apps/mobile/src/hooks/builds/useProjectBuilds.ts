@@ -1,9 +1,12 @@
-import { isBuildActive } from '@farperch/protocol'
+import { isBuildActive, toFarperchError } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
-import { NO_CHOICE } from '../../services/builds/choiceService'
+import { describeMissingChoice, NO_CHOICE } from '../../services/builds/choiceService'
 import { isXcodeRun } from '../../services/builds/runStates'
+import { describeBlockingRun, describeOffline } from '../../services/builds/runWords'
 import { useMac } from '../common/useMac'
+import { useConnection } from '../connection/useConnection'
 
 /** A project's Xcode runs and choices. Its scripts are in `useProjectScripts`. */
 export function useProjectBuilds(projectPath: string) {
@@ -17,4 +20,23 @@ export function useProjectBuilds(projectPath: string) {
     activeRun: xcodeRuns.find(isBuildActive),
     choice: choices[projectPath] ?? NO_CHOICE,
   }
+}
+
+/** Fills in the project's obvious choices, and says why it cannot be built now, if it cannot. */
+export function useBuildObstacle(projectPath: string): string | undefined {
+  const { builds } = useMac()
+  const { offlineReason } = useConnection()
+  const { activeRun, choice } = useProjectBuilds(projectPath)
+  const suggestion = useQuery({
+    queryKey: ['buildSuggestion', projectPath, choice.simulatorId],
+    queryFn: () => builds.choices.suggest(projectPath),
+  })
+  const missingChoice = describeMissingChoice(choice)
+
+  if (offlineReason) return describeOffline(offlineReason, 'build')
+  if (activeRun) return describeBlockingRun(activeRun)
+  if (!missingChoice) return undefined
+  if (suggestion.isFetching) return 'Asking Xcode for schemes and simulators…'
+
+  return suggestion.error ? toFarperchError(suggestion.error).message : `${missingChoice} to build.`
 }

@@ -2,7 +2,7 @@ import { isBuildActive } from '@farperch/protocol'
 import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
-import { isScript } from '../../services/builds/runStates'
+import { isScript, mainPathOf } from '../../services/builds/runStates'
 import { projectKey } from '../../services/connection/queries'
 import { useMac } from '../common/useMac'
 
@@ -10,7 +10,8 @@ import { useMac } from '../common/useMac'
 const OTHER_PHONES_POLL_MS = 2000
 
 export function useProjectScripts(projectPath: string) {
-  const { builds } = useMac()
+  const { builds, projects } = useMac()
+  const mainPath = useStore(projects.store, (state) => mainPathOf(state.projects, projectPath))
   const { runs, commands } = useStore(builds.store)
   const scriptRuns = runs.filter(isScript)
   const isOfOtherPhone = ({ runId }: { runId: string }) => !runs.some(({ id }) => id === runId)
@@ -28,7 +29,7 @@ export function useProjectScripts(projectPath: string) {
 
   return {
     packageScripts,
-    savedCommands: commands.filter((saved) => saved.projectPath === projectPath),
+    savedCommands: commands.filter((saved) => saved.projectPath === mainPath),
     /** Those of every project, since they share the Mac's four slots. */
     running: scriptRuns.filter(isBuildActive),
     runningForOtherPhones: runningOnMac.data?.filter(isOfOtherPhone) ?? [],

@@ -206,6 +206,42 @@ test('a project keeps only its newest runs', async () => {
   expect((await relaunch()).builds.store.getState().runs).toHaveLength(KEPT_RUNS_PER_PROJECT)
 })
 
+describe('a worktree', () => {
+  const WORKTREE = {
+    ...TIDES,
+    path: '/Tides.worktrees/sort',
+    worktree: { of: TIDES.path, branch: 'sort' },
+  }
+
+  async function startWithWorktree() {
+    const paired = await startPairedApp()
+    paired.bridge.projects.found.push(WORKTREE)
+    await paired.mac.projects.refresh()
+    return paired
+  }
+
+  test('builds its own files, with what was chosen for its project', async () => {
+    const { mac, bridge } = await startWithWorktree()
+    await mac.builds.choices.chooseScheme(TIDES.path, 'Tides Widget')
+
+    await mac.builds.startRemembered(WORKTREE.path, 'build')
+
+    expect(bridge.received('build.start')).toMatchObject([
+      { projectPath: WORKTREE.path, scheme: 'Tides Widget' },
+    ])
+  })
+
+  test('saves a typed command with its project, which outlasts it', async () => {
+    const { mac } = await startWithWorktree()
+
+    await mac.builds.scripts.startTyped(WORKTREE.path, 'make')
+
+    expect(mac.builds.store.getState().commands).toEqual([
+      { projectPath: TIDES.path, command: 'make' },
+    ])
+  })
+})
+
 describe('a script', () => {
   const startTyped = (mac, command) => mac.builds.scripts.startTyped(TIDES.path, command)
 

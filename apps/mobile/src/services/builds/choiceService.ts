@@ -3,10 +3,11 @@ import type { Simulator } from '@farperch/protocol'
 import type { BuildChoice, BuildChoiceTable } from '../../db/buildChoiceTable'
 import { foldForSearch } from '../../db/foldForSearch'
 import type { BuildStore } from '../../stores/buildStore'
+import type { ProjectStore } from '../../stores/projectStore'
 import { fileNameOf } from '../common/paths'
 import { hasEveryWord, toSearchWords } from '../common/searchWords'
 import type { Connection } from '../connection/connection'
-import { isXcodeRun } from './runStates'
+import { isXcodeRun, mainPathOf } from './runStates'
 
 export const NO_CHOICE: BuildChoice = { scheme: null, simulatorId: null, simulatorName: null }
 
@@ -17,9 +18,10 @@ interface Dependencies {
   connection: Connection
   choiceTable: BuildChoiceTable
   buildStore: BuildStore
+  projectStore: ProjectStore
 }
 
-/** With no full stop. Absent when both are chosen. */
+/** "Choose a scheme", with no full stop, so that the caller can go on. Absent if nothing is missing. */
 export function describeMissingChoice({ scheme, simulatorId }: BuildChoice): string | undefined {
   const missing = [!scheme && 'a scheme', !simulatorId && 'a destination'].filter(Boolean)
   return missing.length > 0 ? `Choose ${missing.join(' and ')}` : undefined
@@ -39,7 +41,8 @@ function findObviousScheme(schemes: string[], projectPath: string): string | und
 
 export type ChoiceService = ReturnType<typeof createChoiceService>
 
-export function createChoiceService({ connection, choiceTable, buildStore }: Dependencies) {
+export function createChoiceService(dependencies: Dependencies) {
+  const { connection, choiceTable, buildStore, projectStore } = dependencies
   const read = (projectPath: string) => buildStore.getState().choices[projectPath] ?? NO_CHOICE
   const listSchemes = (projectPath: string) => connection.call('build.schemes', { projectPath })
   const listSimulators = () => connection.call('build.simulators', {})
@@ -68,8 +71,14 @@ export function createChoiceService({ connection, choiceTable, buildStore }: Dep
     if (obvious && !read(projectPath).scheme) await chooseScheme(projectPath, obvious)
   }
 
+  async function copyFromMainWorktree(projectPath: string): Promise<void> {
+    const choice = read(mainPathOf(projectStore.getState().projects, projectPath))
+    if (choice !== NO_CHOICE) await change(projectPath, choice)
+  }
+
   /** Fills in what the user has not chosen, where the answer is obvious. */
   async function suggest(projectPath: string): Promise<BuildChoice> {
+    if (read(projectPath) === NO_CHOICE) await copyFromMainWorktree(projectPath)
     if (!read(projectPath).simulatorId) await suggestDestination(projectPath)
     if (!read(projectPath).scheme) await suggestScheme(projectPath)
     return read(projectPath)

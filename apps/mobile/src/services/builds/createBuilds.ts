@@ -6,6 +6,7 @@ import { createCommandTable } from '../../db/commandTable'
 import type { Database } from '../../device/database'
 import type { PlayHaptic } from '../../device/haptics'
 import { createBuildStore, createLiveLogStore } from '../../stores/buildStore'
+import type { ProjectStore } from '../../stores/projectStore'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
@@ -23,6 +24,7 @@ interface Dependencies {
   connection: Connection
   outbox: Outbox
   queries: Queries
+  projectStore: ProjectStore
   createId: () => string
   playHaptic: PlayHaptic
   runInBackground: RunInBackground
@@ -30,7 +32,7 @@ interface Dependencies {
 }
 
 export async function createBuilds(dependencies: Dependencies) {
-  const { database, macId, connection, outbox, queries } = dependencies
+  const { database, macId, connection, outbox, queries, projectStore } = dependencies
   const { createId, playHaptic, runInBackground, onClose } = dependencies
   const runTable = createBuildRunTable(database, macId)
   const choiceTable = createBuildChoiceTable(database, macId)
@@ -56,7 +58,7 @@ export async function createBuilds(dependencies: Dependencies) {
     runInBackground,
     onClose,
   })
-  const choices = createChoiceService({ connection, choiceTable, buildStore })
+  const choices = createChoiceService({ connection, choiceTable, buildStore, projectStore })
   const { start, startRemembered, stop, markOutdated, fetchLines } = createBuildService({
     connection,
     outbox,
@@ -67,7 +69,7 @@ export async function createBuilds(dependencies: Dependencies) {
     createId,
     runInBackground,
   })
-  const scripts = createScriptService({ connection, commandTable, buildStore, start })
+  const scripts = createScriptService({ connection, commandTable, buildStore, projectStore, start })
 
   for (const unfinished of buildStore.getState().runs.filter(isBuildActive)) {
     follower.watch(unfinished, await runTable.readLog(unfinished.id))

@@ -31,12 +31,36 @@ describe('the prompt for a fix', () => {
   })
 
   test('quotes the output of a step that failed, and of no other', () => {
-    const step = (summary) => ({ ...info(summary), summary })
-    const failure = [step('Script'), info('lint: not found'), { text: 'It failed', level: 'error' }]
+    const step = (summary) => ({ ...info(`${summary} (in target 'Tides')`), summary })
+    const failure = { text: 'Command failed', summary: 'Lint failed: no', level: 'error' }
+    const lint = [step('Lint'), info('lint: not found')]
+    const compile = [step('Compile'), info('ok')]
 
-    const quote = quoteOf(run, [step('Compile'), info('ok'), ...failure, step('Link')])
+    const quote = quoteOf(run, [...compile, ...lint, ...compile, failure, ...compile])
 
-    expect(quote).toBe('It failed\n\nFrom the log:\nScript\nlint: not found\nIt failed')
+    expect(quote).toBe('Lint failed: no\n  lint: not found')
+  })
+
+  test('quotes the cause that is indented below an error with no file', () => {
+    const lines = [
+      { text: 'error: no packages:', level: 'error' },
+      info('  Not found'),
+      info('Done'),
+    ]
+
+    expect(quoteOf(run, lines)).toBe('error: no packages:\n  Not found')
+  })
+
+  test('quotes the values that Swift Testing prints below a failure', () => {
+    expect(quoteOf(run, [errorAt(4), info('↳ count → 3'), info('Done')])).toMatch(
+      /\n {2}↳ count → 3$/,
+    )
+  })
+
+  test('has the same source after another build, so that it replaces the earlier quote', () => {
+    const sourceOf = (lines) => quoteLog(run, lines).quote.source
+
+    expect(sourceOf([errorAt(4)])).toBe(sourceOf([errorAt(4), errorAt(9)]))
   })
 
   test('counts the errors that it has no room for', () => {

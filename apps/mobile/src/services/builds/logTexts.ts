@@ -9,7 +9,7 @@ import { describeCounts, describeRequest, describeStatus } from './runWords'
 // Together these keep a quote to about half of the longest prompt.
 const MAX_QUOTED_ERRORS = 20
 const MAX_QUOTED_LINE_LENGTH = 300
-const MAX_CONTEXT_LINES = 8
+const MAX_CONTEXT_LINES = 12
 export const MAX_QUOTED_OUTPUT_LENGTH = 9000
 /** Of a long output, the quote keeps this much of the end, where tools print their totals. */
 const QUOTED_END_LENGTH = 3000
@@ -17,6 +17,10 @@ const MAX_SOURCE_LENGTH = 60
 
 /** Android passes shared text through a buffer of 1 MB, which the whole app shares. */
 export const MAX_SHARED_LENGTH = 100_000
+
+const INDENTED = /^\s/
+/** Swift Testing puts an arrow, or an SF Symbol of one, before a failure's values and comments. */
+const TEST_DETAIL = /^\u200b?[↳\u{100135}]/u
 
 interface LogQuote {
   words: string
@@ -33,46 +37,55 @@ function describeError(error: LogLine, projectPath: string): string {
   return path.slice(0, path.lastIndexOf('/') + 1) + error.summary
 }
 
-function describeErrors(errors: LogLine[], projectPath: string): string[] {
-  const unlisted = errors.length - MAX_QUOTED_ERRORS
-  const listed = errors
-    .slice(0, MAX_QUOTED_ERRORS)
-    .map((error) => describeError(error, projectPath))
+/** Only the line that begins a step of Xcode's has both a summary and a target. */
+const isStep = ({ level, summary, text }: LogLine) =>
+  level === 'info' && summary !== undefined && text.includes(" (in target '")
 
+function takeWhile(lines: LogLine[], belongs: (line: LogLine) => boolean): LogLine[] {
+  const end = lines.findIndex((line) => !belongs(line))
+  return end === -1 ? lines : lines.slice(0, end)
+}
+
+/** The lines that explain an error: a failed step's output, or the details printed below it. */
+function findContext(error: LogLine, lines: LogLine[]): LogLine[] {
+  const index = lines.indexOf(error)
+  const above = lines.slice(0, index)
+  const stepIndex = above.findLastIndex(
+    (line) => isStep(line) && wordingOf(error).startsWith(`${wordingOf(line)} failed`),
+  )
+  if (stepIndex !== -1) {
+    return takeWhile(above.slice(stepIndex + 1), (line) => !isStep(line)).slice(-MAX_CONTEXT_LINES)
+  }
+
+  // Under an error in a file, indented lines only echo source, which the agent can read for itself.
+  const detail = error.location ? TEST_DETAIL : INDENTED
+  const below = lines.slice(index + 1, index + 1 + MAX_CONTEXT_LINES)
+  return takeWhile(below, ({ level, text }) => level === 'info' && detail.test(text))
+}
+
+function describeErrors(lines: LogLine[], projectPath: string): string[] {
+  const errors = listErrors(lines)
+  const entries = errors.slice(0, MAX_QUOTED_ERRORS).map((error) => {
+    const context = findContext(error, lines).map((line) => `  ${wordingOf(line).trim()}`)
+    return [describeError(error, projectPath), ...context].map(shortenLine).join('\n')
+  })
+
+  const listed = takeFirstThatFit(entries, MAX_QUOTED_OUTPUT_LENGTH)
+  const unlisted = errors.length - listed.length
   return unlisted > 0 ? [...listed, `and ${countOf(unlisted, 'more error')}`] : listed
 }
 
-/** An error that names no file has its cause beside it: its step's output, or indented lines below. */
-function findContext(lines: LogLine[]): LogLine[] {
-  const index = lines.findIndex(({ level, location }) => level === 'error' && !location)
-  if (index === -1) return []
-
-  const above = lines.slice(0, index + 1).slice(-MAX_CONTEXT_LINES)
-  const isStep = above.map(({ level, summary }) => level === 'info' && summary !== undefined)
-  const below = lines.slice(index + 1, index + 1 + MAX_CONTEXT_LINES)
-  const unindented = below.findIndex(({ text }) => !/^\s/.test(text))
-
-  return [
-    ...above.slice(Math.max(0, isStep.lastIndexOf(true))),
-    ...(unindented === -1 ? below : below.slice(0, unindented)),
-  ]
-}
-
-function quoteErrors(run: BuildRun, request: XcodeRequest, lines: LogLine[]): LogQuote {
-  const { projectPath, scheme, simulatorName } = request
-  const errors = listErrors(lines)
-  const context = findContext(lines).map(wordingOf)
-  const texts = describeErrors(errors, projectPath)
-  if (context.length > 1) texts.push('', 'From the log:', ...context)
-
-  const text = texts.map(shortenLine).join('\n')
-  if (run.tests && run.tests.failed > 0) {
-    const words = `Tests of the ${scheme} scheme fail on ${simulatorName}. Fix these failures.`
-    return { words, quote: { source: countOf(run.tests.failed, 'failed test'), text } }
+/** The source holds no count, so that the next build's quote replaces this one in the draft. */
+function quoteErrors(request: XcodeRequest, lines: LogLine[]): LogQuote {
+  const { action, projectPath, scheme, simulatorName } = request
+  const text = describeErrors(lines, projectPath).join('\n')
+  if (action === 'test') {
+    const words = `Testing the ${scheme} scheme on ${simulatorName} fails. Fix these failures.`
+    return { words, quote: { source: `Test failures in ${scheme}`, text } }
   }
 
   const words = `The ${scheme} scheme fails to build for ${simulatorName}. Fix these errors.`
-  return { words, quote: { source: countOf(errors.length, 'build error'), text } }
+  return { words, quote: { source: `Build errors in ${scheme}`, text } }
 }
 
 function takeFirstThatFit(texts: string[], maxLength: number): string[] {
@@ -121,16 +134,16 @@ export function quoteLog(run: BuildRun, allLines: LogLine[]): LogQuote {
   const { request } = run
   return request.action === 'script'
     ? quoteOutput(run, request, lines)
-    : quoteErrors(run, request, lines)
+    : quoteErrors(request, lines)
 }
 
 /** The outcome and the errors, then as much of the log's end as can be shared. */
 export function writeSharedLog(run: BuildRun, lines: LogLine[]): string {
-  const errors = run.status === 'succeeded' ? [] : listErrors(lines)
+  const errors = run.status === 'succeeded' ? [] : describeErrors(lines, run.request.projectPath)
   const heading = [
     describeRequest(run.request),
     `${describeStatus(run).label}: ${describeCounts(run)}`,
-    ...describeErrors(errors, run.request.projectPath),
+    ...errors,
   ].join('\n')
 
   const allTexts = lines.map(({ text }) => text)

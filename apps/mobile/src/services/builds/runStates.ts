@@ -1,9 +1,21 @@
 import { type BuildProgress, isBuildActive } from '@farperch/protocol'
 
+import type { Project } from '../../stores/projectStore'
 import type { BuildRun, RunRequest, XcodeRun } from '../../types/builds'
+
+/** What a chat offers to run again. `run` is absent until it has run on the files as they are now. */
+export interface Rerun {
+  request: RunRequest
+  run?: BuildRun
+}
 
 export const isScript = (run: BuildRun) => run.request.action === 'script'
 export const isXcodeRun = (run: BuildRun): run is XcodeRun => !isScript(run)
+
+/** A worktree starts with its project's scheme, destination and last run, and shares its commands. */
+export function mainPathOf(projects: Project[], projectPath: string): string {
+  return projects.find(({ path }) => path === projectPath)?.worktree?.of ?? projectPath
+}
 
 export function queueRun(id: string, request: RunRequest): BuildRun {
   return {
@@ -52,9 +64,19 @@ export function findBlockingRun(runs: BuildRun[], request: RunRequest): BuildRun
   )
 }
 
-/** The project's latest run, passing over a script that has run through the changes, as a server does. */
-export function findRunToRepeat(runs: BuildRun[], projectPath: string): BuildRun | undefined {
+/** The project's latest run. A script that has run on through an edit is a server, and is skipped. */
+export function findRerun(
+  runs: BuildRun[],
+  projectPath: string,
+  mainPath: string,
+): Rerun | undefined {
   const isServer = (run: BuildRun) => isScript(run) && isBuildActive(run) && run.isOutdated
+  const findLatestIn = (path: string) =>
+    runs.find((run) => run.request.projectPath === path && !isServer(run))
 
-  return runs.find((run) => run.request.projectPath === projectPath && !isServer(run))
+  const own = findLatestIn(projectPath)
+  if (own) return { request: own.request, run: own.isOutdated ? undefined : own }
+
+  const inMain = findLatestIn(mainPath)
+  return inMain && { request: { ...inMain.request, projectPath } }
 }

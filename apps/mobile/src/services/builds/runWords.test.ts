@@ -1,4 +1,4 @@
-import { findRunToRepeat, queueRun } from './runStates'
+import { findRerun, queueRun } from './runStates'
 import { describeBlockingRun, describeLatest, describeTests, describeTimes } from './runWords'
 
 const BUILD = { action: 'build', projectPath: '/Tides', scheme: 'Tides' }
@@ -46,5 +46,11 @@ test('a script that may be a test watcher shows no totals', () => {
 test('a chat offers the last build, not a dev server that is still running', () => {
   const server = { ...RUNNING, id: 'server', request: SCRIPT, isOutdated: true }
 
-  expect(findRunToRepeat([server, { ...RUNNING, status: 'failed' }], '/Tides').id).toBe('run')
+  expect(findRerun([server, RUNNING], '/Tides', '/Tides').request).toBe(BUILD)
+})
+
+test('a new worktree’s chat offers its project’s last build, in the worktree and with no result', () => {
+  expect(findRerun([RUNNING], '/Tides.worktrees/sort', '/Tides')).toEqual({
+    request: { ...BUILD, projectPath: '/Tides.worktrees/sort' },
+  })
 })

@@ -3,13 +3,16 @@ import * as v from 'valibot'
 
 import type { CommandTable, SavedCommand } from '../../db/commandTable'
 import type { BuildStore } from '../../stores/buildStore'
+import type { ProjectStore } from '../../stores/projectStore'
 import type { RunRequest } from '../../types/builds'
 import type { Connection } from '../connection/connection'
+import { mainPathOf } from './runStates'
 
 interface Dependencies {
   connection: Connection
   commandTable: CommandTable
   buildStore: BuildStore
+  projectStore: ProjectStore
   start: (request: RunRequest) => Promise<string>
 }
 
@@ -28,7 +31,9 @@ function parseCommand(typed: string): string {
 }
 
 /** A project's package.json scripts, and the commands that the user has typed for it. */
-export function createScriptService({ connection, commandTable, buildStore, start }: Dependencies) {
+export function createScriptService(dependencies: Dependencies) {
+  const { connection, commandTable, buildStore, projectStore, start } = dependencies
+
   async function showSavedCommands(): Promise<void> {
     buildStore.setState({ commands: await commandTable.list() })
   }
@@ -36,7 +41,8 @@ export function createScriptService({ connection, commandTable, buildStore, star
   /** Gives the run's id. The command is remembered even if it cannot start now. */
   async function startTyped(projectPath: string, typed: string): Promise<string> {
     const command = parseCommand(typed)
-    await commandTable.save({ projectPath, command })
+    const mainPath = mainPathOf(projectStore.getState().projects, projectPath)
+    await commandTable.save({ projectPath: mainPath, command })
     await showSavedCommands()
     return start({ action: 'script', projectPath, command })
   }

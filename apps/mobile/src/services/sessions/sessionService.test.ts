@@ -201,6 +201,19 @@ describe('opening a project’s chat', () => {
     expect(started.current().id).toBe(started.firstId)
   })
 
+  test('stays in the open session, though the project has a later one', async () => {
+    const started = await startEmpty()
+    await started.sessions.switchTo({ projectPath: '/Code/Tides' })
+    await exchange(started, 'Sort the tides')
+    await started.sessions.startNew({ projectPath: '/Code/Tides' })
+    await exchange(started, 'Chart the tides')
+    await started.sessions.open(started.firstId)
+
+    await started.sessions.openLatestIn('/Code/Tides')
+
+    expect(started.current().id).toBe(started.firstId)
+  })
+
   test('starts one if it has none', async () => {
     const { sessions, current } = await startAfterPrompt()
 

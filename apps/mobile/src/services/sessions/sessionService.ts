@@ -120,10 +120,11 @@ export async function createSessionService({
     if (change.projectPath) await update(id, { isProjectPicked: true })
   }
 
+  /** The open session comes first, since another of the project may have been at work since. */
   async function openLatestIn(projectPath: string): Promise<void> {
-    const latest = sessionStore
-      .getState()
-      .sessions.find((session) => session.projectPath === projectPath)
+    const { current, sessions } = sessionStore.getState()
+    const inProject = sessions.filter((session) => session.projectPath === projectPath)
+    const latest = inProject.find(({ id }) => id === current.id) ?? inProject[0]
     await (latest ? open(latest.id) : startNew({ projectPath }))
     await switchTo({ projectPath })
   }

@@ -5,9 +5,20 @@ import ScrollText from 'lucide-react-native/icons/scroll-text'
 import { useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
+import { useNow } from '../../hooks/common/useNow'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { describeMissingChoice } from '../../services/builds/choiceService'
+import { describeLatest } from '../../services/builds/runWords'
 import { Button } from '../ui/Button'
+import { Status } from '../ui/Status'
+
+export function LastBuild({ projectPath }: { projectPath: string }) {
+  const [latest] = useProjectBuilds(projectPath).runs
+  const now = useNow()
+  if (!latest) return <Status label="No builds yet" tone="faint" />
+
+  return <Status {...describeLatest(latest, now)} />
+}
 
 /** Runs the project in one tap, or opens it if there is something to choose first. */
 export function RunButton({ projectPath }: { projectPath: string }) {

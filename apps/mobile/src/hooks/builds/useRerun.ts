@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
 
-import { findBlockingRun, findRunToRepeat } from '../../services/builds/runStates'
+import { findBlockingRun, findRerun, mainPathOf, type Rerun } from '../../services/builds/runStates'
 import { describeBlockingRun, describeOffline } from '../../services/builds/runWords'
 import type { RunRequest } from '../../types/builds'
 import { useMac } from '../common/useMac'
@@ -15,8 +15,12 @@ export function useRunObstacle(request: RunRequest): string | undefined {
   return blocking && describeBlockingRun(blocking)
 }
 
-export function useRunToRepeat(projectPath: string | null) {
-  return useStore(useMac().builds.store, ({ runs }) =>
-    projectPath === null ? undefined : findRunToRepeat(runs, projectPath),
-  )
+export function useRerun(projectPath: string | null): Rerun | undefined {
+  const mac = useMac()
+  const projects = useStore(mac.projects.store, (state) => state.projects)
+  // Every turn's card calls this, and only the last one needs to redraw as a run goes on.
+  const runs = useStore(mac.builds.store, (state) => (projectPath ? state.runs : undefined))
+  if (!runs || !projectPath) return undefined
+
+  return findRerun(runs, projectPath, mainPathOf(projects, projectPath))
 }
