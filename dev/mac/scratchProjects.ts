@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { existsSync } from 'node:fs'
-import { cp, mkdir } from 'node:fs/promises'
+import { cp, mkdir, rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 
@@ -24,22 +24,11 @@ async function git(cwd: string, ...args: string[]): Promise<void> {
   await promisify(execFile)('git', args, { cwd, env })
 }
 
-async function configure(path: string, remote: string): Promise<void> {
-  const origin = {
-    'remote.origin.url': remote,
-    'remote.origin.fetch': '+refs/heads/*:refs/remotes/origin/*',
-    'branch.main.remote': 'origin',
-    'branch.main.merge': 'refs/heads/main',
-  }
-  for (const setting of Object.entries({ ...SETTINGS, ...origin }))
-    await git(path, 'config', ...setting)
-}
-
 /** The first commit is the one that is pushed. Tides also gets one that is not, and a new file. */
 async function writeHistory(path: string, name: string): Promise<void> {
   await git(path, 'add', '--', '.', ':!stations.json', ':!Widget')
   await git(path, 'commit', '--message', `Start ${name}`)
-  await git(path, 'update-ref', 'refs/remotes/origin/main', 'HEAD')
+  await git(path, 'push', '--set-upstream', 'origin', 'main')
   if (name !== 'Tides') return
 
   await git(path, 'add', '--', 'Widget')
@@ -54,16 +43,19 @@ export async function layOutScratchProjects(folder: string): Promise<void> {
   for (const name of PROJECT_NAMES) {
     const path = join(folder, name)
     const remote = join(folder, '../.remotes', `${name}.git`)
-    const isNew = !existsSync(join(path, '.git'))
-    if (!isNew && existsSync(remote)) continue
+    if (existsSync(path)) continue
 
-    if (isNew) await cp(join(__dirname, 'projects', name), path, { recursive: true })
-    await git(path, 'init', '--initial-branch=main')
-    await configure(path, remote)
-    if (isNew) await writeHistory(path, name)
+    // It is made elsewhere and then moved, so a demo that is stopped early leaves no half project.
+    const draft = join(folder, '../.new-project')
+    for (const leftover of [draft, remote]) await rm(leftover, { recursive: true, force: true })
+    await cp(join(__dirname, 'projects', name), draft, { recursive: true })
+    await git(draft, 'init', '--initial-branch=main')
+    await git(draft, 'init', '--bare', '--initial-branch=main', remote)
+    await git(draft, 'remote', 'add', 'origin', remote)
+    for (const setting of Object.entries(SETTINGS)) await git(draft, 'config', ...setting)
+    await writeHistory(draft, name)
 
-    await mkdir(remote, { recursive: true })
-    await git(remote, 'init', '--bare', '--initial-branch=main')
-    await git(path, 'push', 'origin', '+refs/remotes/origin/main:refs/heads/main')
+    await mkdir(folder, { recursive: true })
+    await rename(draft, path)
   }
 }

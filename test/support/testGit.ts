@@ -1,18 +1,21 @@
-import { chmodSync, mkdirSync, readFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { execFileSync } from 'node:child_process'
+import { chmodSync, readdirSync, readFileSync } from 'node:fs'
+import { join, relative } from 'node:path'
 
 import { readChanges } from '@farperch/bridge/src/changes/status'
 import { createGitFeature } from '@farperch/bridge/src/git/gitFeature'
+import { listUnpushed } from '@farperch/bridge/src/git/history'
 import type { Handlers } from '@farperch/bridge/src/server/handlers'
 import type { Program } from '@farperch/bridge/src/system/processes'
 import { callSchemas, type gitCalls, type Params, type Result } from '@farperch/protocol'
 import * as v from 'valibot'
 
 import { afterTest } from './afterTest'
-import { type FileTree, makeTempFolder } from './tempFolder'
+import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
 import { shareRoot } from './testChanges'
 import { makeRepository } from './testRepository'
 
+const ORIGIN = '../origin.git'
 const USER_SETTINGS =
   '[user]\nname = Desk User\nemail = desk@example.com\n[maintenance]\nauto = false\n'
 
@@ -34,29 +37,16 @@ export function makeGitProject(folder: string) {
   }
 
   /** A bare repository on disk. Gives a git that runs in it. */
-  function addRemote(name = 'origin') {
-    const path = makeTempFolder()
+  function addRemote(name = 'origin', path = makeTempFolder()) {
     git('init', '--bare', '--template=', '--initial-branch=main', path)
     git('remote', 'add', name, path)
     return (...args: string[]) => git(`--git-dir=${path}`, ...args)
-  }
-
-  /** Puts a commit on origin's main that this repository has not fetched. */
-  function pushFromElsewhere(files: FileTree): void {
-    const other = makeRepository(makeTempFolder())
-    const url = git('remote', 'get-url', 'origin')
-    other.git('pull', url, 'main')
-    other.write(files)
-    other.git('add', '--force', '.')
-    other.git('commit', '--message', 'From elsewhere')
-    other.git('push', url, 'main')
   }
 
   return {
     ...repository,
     writeScript,
     addRemote,
-    pushFromElsewhere,
     read: (name: string) => readFileSync(at(name), 'utf8'),
     /** As `git status --short` has it, with a dot for a blank. */
     listStatus: () =>
@@ -67,12 +57,62 @@ export function makeGitProject(folder: string) {
   }
 }
 
-/** The bridge's git handlers on one repository. Given `onlyFolder`, they share no more of it. */
-export async function openGitProject(files?: FileTree, { onlyFolder = '' } = {}) {
-  const project = makeGitProject(join(makeTempFolder(), 'Tides'))
-  const projectPath = project.at(onlyFolder)
-  mkdirSync(projectPath, { recursive: true })
+interface ImportedCommit {
+  message: string
+  files?: Record<string, string>
+}
+
+/** Adds commits to main with one process, and without touching the index or any working file. */
+function importCommits(gitFolder: string, commits: ImportedCommit[]): void {
+  const data = (text: string) => `data ${Buffer.byteLength(text)}\n${text}`
+  const lines = commits.flatMap(({ message, files = {} }) => [
+    'commit refs/heads/main',
+    'committer Tester <tester@example.com> now',
+    data(message),
+    ...Object.entries(files).flatMap(([name, text]) => [`M 644 inline ${name}`, data(text)]),
+  ])
+  const input = ['reset refs/heads/main', 'from refs/heads/main^0', ...lines, ''].join('\n')
+  const args = [`--git-dir=${gitFolder}`, 'fast-import', '--quiet', '--date-format=now']
+  execFileSync('git', args, { input })
+}
+
+function readTree(folder: string): FileTree {
+  const entries = readdirSync(folder, { recursive: true, withFileTypes: true })
+  const paths = entries
+    .filter((each) => each.isFile())
+    .map((each) => join(each.parentPath, each.name))
+  return Object.fromEntries(paths.map((path) => [relative(folder, path), readFileSync(path)]))
+}
+
+/** Starting git is most of what these tests cost, so each starting point is made once, then copied. */
+const startingPoints = new Map<string, FileTree>()
+
+function startProject(files: FileTree | undefined, isPushed: boolean) {
+  const parent = makeTempFolder()
+  const project = makeGitProject(join(parent, 'Tides'))
+  const key = JSON.stringify([files, isPushed])
+  const known = startingPoints.get(key)
+  if (known) {
+    writeFiles(parent, known)
+    return project
+  }
+
   if (files) project.commit(files)
+  if (isPushed) {
+    project.addRemote('origin', ORIGIN)
+    project.git('push', '--set-upstream', 'origin', 'main')
+  }
+  startingPoints.set(key, readTree(parent))
+  return project
+}
+
+/**
+ * The bridge's git handlers on one repository. Given `onlyFolder`, they share no more of it.
+ * With `isPushed`, a bare repository beside it is its origin.
+ */
+export async function openGitProject(files?: FileTree, { onlyFolder = '', isPushed = false } = {}) {
+  const project = startProject(files, isPushed)
+  const projectPath = project.at(onlyFolder)
 
   const shared = shareRoot(project.at(onlyFolder || '..'), createTestGit())
   const dataFolder = makeTempFolder()
@@ -104,5 +144,18 @@ export async function openGitProject(files?: FileTree, { onlyFolder = '' } = {})
     return { paths: names.length > 0 ? names.map(project.at) : Object.keys(versions), versions }
   }
 
-  return { ...project, projectPath, dataFolder, turn, call, choose }
+  return {
+    ...project,
+    projectPath,
+    dataFolder,
+    turn,
+    call,
+    choose,
+    listUnpushed: async () => listUnpushed(await shared.repositories.open(projectPath)),
+    importCommits: (commits: ImportedCommit[]) => importCommits(project.at('.git'), commits),
+    remoteGit: (...args: string[]) => project.git(`--git-dir=${ORIGIN}`, ...args),
+    /** Puts a commit on origin's main that this repository has not fetched. */
+    pushFromElsewhere: (files: Record<string, string>) =>
+      importCommits(project.at(ORIGIN), [{ message: 'From elsewhere', files }]),
+  }
 }

@@ -1,7 +1,13 @@
 import { type Branch, FarperchError, type Params, type Result, shorten } from '@farperch/protocol'
 
 import type { Repository } from '../changes/repository'
-import { type Checkout, readLine, refuseDuringOperation, refuseToStrandCommits } from './checkout'
+import {
+  type Checkout,
+  readHead,
+  readLine,
+  refuseDuringOperation,
+  refuseToStrandCommits,
+} from './checkout'
 import { MAX_SUBJECT_LENGTH } from './history'
 import { listRemotes } from './remotes'
 import type { Explanations } from './userGit'
@@ -74,14 +80,25 @@ export async function checkBranchName({ git }: Repository, name: string): Promis
   )
 }
 
-/** The new branch starts at HEAD, so no file changes. */
-export async function createBranch(checkout: Checkout, name: string): Promise<void> {
-  refuseDuringOperation(checkout)
-  await checkBranchName(checkout, name)
+async function runSwitch(checkout: Checkout, branch: string, args: string[]): Promise<void> {
+  try {
+    // By default git overwrites an ignored file, such as `.env`, that the other branch has committed.
+    await checkout.userGit(['switch', '--progress', '--no-overwrite-ignore', ...args], {
+      explanations: [...SWITCH_EXPLANATIONS, ...NEW_BRANCH_EXPLANATIONS],
+    })
+  } catch (error) {
+    // A failing post-checkout hook fails the command, but the switch stands.
+    const hasSwitched = checkout.branch !== branch && (await readHead(checkout)).branch === branch
+    if (!hasSwitched) throw error
+  }
+}
 
-  await checkout.userGit(['switch', '--no-track', '--create', name], {
-    explanations: NEW_BRANCH_EXPLANATIONS,
-  })
+/** The new branch starts at HEAD, so no file changes. */
+export async function createBranch(checkout: Checkout, branch: string): Promise<void> {
+  refuseDuringOperation(checkout)
+  await checkBranchName(checkout, branch)
+
+  await runSwitch(checkout, branch, ['--no-track', '--create', branch])
 }
 
 export async function switchBranch(checkout: Checkout, { branch, remote }: Params<'git.switch'>) {
@@ -92,8 +109,5 @@ export async function switchBranch(checkout: Checkout, { branch, remote }: Param
   const target = remote
     ? ['--create', branch, '--track', `refs/remotes/${remote}/${branch}`]
     : ['--no-guess', branch]
-  // By default git overwrites an ignored file, such as `.env`, that the other branch has committed.
-  await checkout.userGit(['switch', '--progress', '--no-overwrite-ignore', ...target], {
-    explanations: [...SWITCH_EXPLANATIONS, ...NEW_BRANCH_EXPLANATIONS],
-  })
+  await runSwitch(checkout, branch, target)
 }

@@ -4,6 +4,7 @@ import { type ChangedFile, countOf, FarperchError, type Params } from '@farperch
 
 import type { Repository } from '../changes/repository'
 import { listUncommitted } from '../changes/uncommitted'
+import { inspect, versionOf } from '../changes/workingFiles'
 
 const MAX_NAMED_FILES = 3
 
@@ -17,6 +18,15 @@ export function nameSome(names: string[]): string {
 /** A renamed file has two names. */
 export const namesOf = ({ path, oldPath }: ChangedFile) => (oldPath ? [oldPath, path] : [path])
 
+function refuseStale(names: string[]): void {
+  if (names.length === 0) return
+
+  throw new FarperchError(
+    'conflict',
+    `Nothing was done, because the changes in ${nameSome(names)} are no longer those that you saw. Look again first.`,
+  )
+}
+
 /**
  * Splits the uncommitted files into those that the user chose and the others, named from the
  * repository's top. It refuses if a chosen file is no longer as the user saw it.
@@ -24,13 +34,15 @@ export const namesOf = ({ path, oldPath }: ChangedFile) => (oldPath ? [oldPath, 
 export async function findChosenFiles(
   repository: Repository,
   { paths, versions = {} }: Pick<Params<'git.discard'>, 'paths' | 'versions'>,
-): Promise<{ chosen: ChangedFile[]; others: ChangedFile[] }> {
-  const [{ files }, wanted] = await Promise.all([
-    listUncommitted(repository),
-    Promise.all(
-      paths.map(async (path) => ({ name: await repository.nameOf(path), version: versions[path] })),
-    ),
-  ])
+) {
+  const readStamp = (name: string) => versionOf(inspect(repository.folder, name))
+  const wanted = await Promise.all(
+    paths.map(async (path) => {
+      const name = await repository.nameOf(path)
+      return { name, version: versions[path], stamp: readStamp(name) }
+    }),
+  )
+  const { files } = await listUncommitted(repository)
   const byName = new Map(files.map((file) => [file.path.normalize('NFC'), file]))
   const chosen = new Set<ChangedFile>()
   const staleNames: string[] = []
@@ -40,11 +52,15 @@ export async function findChosenFiles(
     if (file && (version === undefined || version === file.version)) chosen.add(file)
     else staleNames.push(name)
   }
-  if (staleNames.length > 0) {
-    throw new FarperchError(
-      'conflict',
-      `Nothing was done, because the changes in ${nameSome(staleNames)} are no longer those that you saw. Look again first.`,
-    )
+
+  // A caller may give both names of a moved file, as it would to `git commit`.
+  const oldNames = new Set([...chosen].map(({ oldPath }) => oldPath))
+  refuseStale(staleNames.filter((name) => byName.has(name) || !oldNames.has(name)))
+
+  /** For after a slow step, during which an agent or an editor may have saved a chosen file. */
+  function refuseIfEdited(): void {
+    const edited = wanted.filter(({ name, stamp }) => readStamp(name) !== stamp)
+    refuseStale(edited.map(({ name }) => name))
   }
 
   const fromTop = ({ path, oldPath, ...file }: ChangedFile): ChangedFile => ({
@@ -55,5 +71,6 @@ export async function findChosenFiles(
   return {
     chosen: [...chosen].map(fromTop),
     others: files.filter((file) => !chosen.has(file)).map(fromTop),
+    refuseIfEdited,
   }
 }

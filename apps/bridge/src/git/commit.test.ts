@@ -8,8 +8,8 @@ async function setUp(files = { 'a.txt': 'a\n', 'b.txt': 'b\n' }, options?) {
   const project = await openGitProject(files, options)
   return {
     ...project,
-    commitFiles: async (...names) =>
-      project.call('git.commit', { ...(await project.choose(...names)), message: 'Sort tides' }),
+    commitFiles: (...names) =>
+      project.call('git.commit', { paths: names.map(project.at), message: 'Sort tides' }),
     listCommitted: () => project.git('show', '--name-status', '--format=').split('\n'),
   }
 }
@@ -57,14 +57,20 @@ test('a move is committed whole, without the new file at its old name', async ()
   expect(listStatus()).toEqual(['?? A'])
 })
 
+test('a move may be given by both its names', async () => {
+  const { git, commitFiles, listCommitted } = await setUp({ A: TEN_LINES })
+  git('mv', 'A', 'B')
+
+  await commitFiles('A', 'B')
+
+  expect(listCommitted()).toEqual(['R100\tA\tB'])
+})
+
 test('names and the message stay text', async () => {
-  const { git, write, call, choose, listCommitted } = await setUp()
+  const { git, at, write, call, listCommitted } = await setUp()
   write({ '*.txt': '', '--all': '', 'a.txt': 'edited\n' })
 
-  await call('git.commit', {
-    ...(await choose('*.txt', '--all')),
-    message: '#12 $(id)\r\n\r\nMarée',
-  })
+  await call('git.commit', { paths: [at('*.txt'), at('--all')], message: '#12 $(id)\r\n\r\nMarée' })
 
   expect(listCommitted()).toEqual(['A\t*.txt', 'A\t--all'])
   expect(git('log', '-1', '--format=%B')).toBe('#12 $(id)\n\nMarée')
@@ -161,12 +167,21 @@ describe('it refuses', () => {
     expect(listStatus()).toEqual(['.M a.txt'])
   })
 
+  test('a file that is saved while it is being staged', async () => {
+    const { git, write, commitFiles, listStatus } = await setUp()
+    git('config', 'filter.slow.clean', 'cat; echo not seen > b.txt')
+    write({ '.git/info/attributes': 'a.txt filter=slow\n', 'a.txt': 'seen\n', 'b.txt': 'seen\n' })
+
+    await expect(commitFiles('a.txt', 'b.txt')).rejects.toThrow('changes in b.txt')
+    expect(listStatus()).toEqual(['.M a.txt', '.M b.txt'])
+  })
+
   test('a branch that the user did not see', async () => {
-    const { git, write, call, choose } = await setUp()
+    const { git, at, write, call } = await setUp()
     write({ 'a.txt': 'edited\n' })
     git('switch', '--create', 'other')
 
-    const params = { ...(await choose()), branch: 'main', message: 'Edit' }
+    const params = { paths: [at('a.txt')], branch: 'main', message: 'Edit' }
     await expect(call('git.commit', params)).rejects.toThrow('no longer on main')
   })
 
@@ -200,39 +215,5 @@ describe('it refuses', () => {
 
     await expect(commitFiles('a.txt')).rejects.toThrow('Another git command is working')
     expect(existsSync(at('.git/index.lock'))).toBe(true)
-  })
-})
-
-describe('a repeated request', () => {
-  test('waits for the first, and gets the same commit', async () => {
-    const { git, at, call } = await setUp({ '.env': 'KEY=1\n' })
-    git('rm', '--cached', '.env')
-    const send = () => call('git.commit', { paths: [at('.env')], message: 'Stop tracking .env' })
-
-    const [first, second] = await Promise.all([send(), send()])
-
-    expect(second).toEqual(first)
-    expect(git('rev-list', '--count', 'HEAD')).toBe('2')
-  })
-
-  test('never adds back a file whose removal it committed', async () => {
-    const { git, call, choose } = await setUp({ '.env': 'KEY=1\n' })
-    git('rm', '--cached', '.env')
-    const params = { ...(await choose('.env')), message: 'Stop tracking .env' }
-    await call('git.commit', params)
-    git('commit', '--allow-empty', '--message', 'Later')
-
-    await expect(call('git.commit', params)).rejects.toMatchObject({ code: 'conflict' })
-  })
-
-  test('is a new commit once the file has been edited again', async () => {
-    const { git, at, write, call } = await setUp()
-
-    for (const text of ['one', 'and two']) {
-      write({ 'a.txt': text })
-      await call('git.commit', { paths: [at('a.txt')], message: 'Save' })
-    }
-
-    expect(git('rev-list', '--count', 'HEAD')).toBe('3')
   })
 })

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
 
 import { findBase } from '../changes/comparison'
-import { inspect, listParents, versionOf } from '../changes/workingFiles'
+import { ignoreRefusal, inspect, listParents, versionOf } from '../changes/workingFiles'
 import { type Checkout, readLine, refuseDuringOperation, refuseOtherBranch } from './checkout'
 import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
 import { openIndex } from './gitIndex'
@@ -100,45 +100,57 @@ async function isCommitOf(checkout: Checkout, id: string, names: Set<string>, me
   )
 }
 
+/** A hook may have reformatted or added files, which only the copy of the index has seen. */
+async function updateIndexFromCommit({ userGit }: Checkout, names: Set<string>): Promise<string> {
+  const options = ['-r', '-z', '--root', '--always', '--name-only']
+  const listing = await userGit(['diff-tree', ...options, 'HEAD', '--'])
+  const [commitId = '', ...committedNames] = listing.toString().split('\0')
+  const touched = new Set([...names, ...committedNames])
+
+  await openIndex(userGit).resetTo(commitId, (name) => touched.has(name))
+  return commitId
+}
+
 /** Gives the new commit's id. If it fails, the index is as it was. */
 async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
   refuseDuringOperation(checkout)
   refuseOtherBranch(checkout, params.branch)
 
-  const { chosen, others } = await findChosenFiles(checkout, params)
+  const index = openIndex(checkout.userGit)
+  const base = await findBase(checkout.git, checkout.headId)
+  const [{ chosen, others, refuseIfEdited }, differencesBefore] = await Promise.all([
+    findChosenFiles(checkout, params),
+    index.compareWith(base),
+  ])
   refuseConflicts([...chosen, ...others])
   refuseHalfReplacement(chosen, others)
 
-  const index = openIndex(checkout.userGit)
   const names = new Set(chosen.flatMap(namesOf))
   const present = new Set(chosen.filter(({ mark }) => mark !== 'deleted').map(({ path }) => path))
-  const [base, stagedBefore] = await Promise.all([
-    findBase(checkout.git, checkout.headId),
-    index.writeTree(),
-  ])
 
   // The real index is staged first, so a bridge that dies part-way leaves only what `git add` does.
   try {
     await index.remove([...names].filter((name) => !present.has(name)))
     await index.add([...present])
+    refuseIfEdited()
     await commitOnly(checkout, base, names, params.message)
   } catch (error) {
     // A post-commit hook that had to be stopped fails the command, but the commit stands.
-    const headId = await readHeadId(checkout)
-    const newHeadId = headId === checkout.headId ? undefined : headId
-    if (!newHeadId || !(await isCommitOf(checkout, newHeadId, names, params.message))) {
-      await index.resetTo(newHeadId ?? stagedBefore, (name) => names.has(name))
+    const headId = (await readHeadId(checkout)) ?? base
+    const hasMoved = headId !== base
+    if (!hasMoved || !(await isCommitOf(checkout, headId, names, params.message))) {
+      const stagedBefore = hasMoved ? [] : differencesBefore.map(({ staged }) => staged)
+      await index.resetTo(headId, (name) => names.has(name))
+      await index.setEntries(stagedBefore.filter(({ name }) => names.has(name)))
       throw error
     }
   }
+  return updateIndexFromCommit(checkout, names)
+}
 
-  // A hook may have reformatted or added files, which only the copy of the index has seen.
-  const commitId = await readLine(checkout.git, 'rev-parse', 'HEAD')
-  const listing = await checkout.userGit(['diff-tree', '-r', '-z', '--name-only', base, commitId])
-  const committed = new Set(listing.toString().split('\0'))
-  await index.resetTo(commitId, (name) => names.has(name) || committed.has(name))
-
-  return commitId
+async function isInHistory({ git }: Checkout, commitId: string): Promise<boolean> {
+  const missing = ['--max-count=1', commitId, '--not', 'HEAD', '--']
+  return (await readLine(git, 'rev-list', ...missing).catch(ignoreRefusal)) === ''
 }
 
 /** Answers a repeated request, as after a dropped connection, with the commit that it made. */
@@ -157,7 +169,8 @@ export function createCommitter() {
   return async function commitOnce(checkout: Checkout, params: Params<'git.commit'>) {
     const request = await describeRequest(checkout, params)
     const last = lastByFolder.get(checkout.folder)
-    if (last?.request === request && last.commitId === checkout.headId) return last.commitId
+    const isRepeat = last?.request === request && (await isInHistory(checkout, last.commitId))
+    if (isRepeat) return last.commitId
 
     const commitId = await commitFiles(checkout, params)
     lastByFolder.set(checkout.folder, { request, commitId })

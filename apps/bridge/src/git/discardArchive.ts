@@ -12,7 +12,7 @@ import { makeOwnerOnlyFolder } from '../storage/ownerOnly'
 import { describeSystemError } from '../system/systemError'
 import { copyBetween } from './fileCopies'
 
-const MAX_LISTED_DISCARDS = 20
+const MAX_LISTED_DISCARDS = 100
 
 // What each discard's folder holds.
 const RECORD = 'discard.json'

@@ -17,7 +17,7 @@ const TEN_LINES = Array.from({ length: 10 }, (_, index) => `line ${index}\n`).jo
 
 async function setUp(files = { 'a.txt': 'committed\n' }) {
   const project = await openGitProject(files)
-  const discard = async (...names) => project.call('git.discard', await project.choose(...names))
+  const discard = (...names) => project.call('git.discard', { paths: names.map(project.at) })
   return { ...project, discard }
 }
 
@@ -66,7 +66,7 @@ test('a discard is listed until it is undone', async () => {
   const { at, write, call, discard } = await setUp()
   write({ 'a.txt': 'edited\n' })
 
-  const { discardId } = await discard()
+  const { discardId } = await discard('a.txt')
   expect(await call('git.discards')).toMatchObject([{ id: discardId, paths: [at('a.txt')] }])
 
   await call('git.undoDiscard', { discardId })
@@ -76,7 +76,7 @@ test('a discard is listed until it is undone', async () => {
 test('an undo never overwrites a later edit', async () => {
   const { write, read, call, discard } = await setUp()
   write({ 'a.txt': 'discarded\n' })
-  const discarded = await discard()
+  const discarded = await discard('a.txt')
   write({ 'a.txt': 'later\n' })
 
   await expect(call('git.undoDiscard', discarded)).rejects.toThrow('later changes to a.txt')
@@ -88,7 +88,7 @@ test('a file that a folder replaced comes back, and goes again with the undo', a
   rmSync(at('notes'))
   write({ 'notes/today': 'inside\n' })
 
-  const discarded = await discard()
+  const discarded = await discard('notes', 'notes/today')
   expect(read('notes')).toBe('file\n')
 
   await call('git.undoDiscard', discarded)
@@ -130,7 +130,7 @@ describe('nothing is discarded', () => {
     write({ 'video.mov': 'x' })
     truncateSync(at('video.mov'), 201 * 1024 * 1024)
 
-    await expect(discard()).rejects.toMatchObject({ code: 'too_large' })
+    await expect(discard('video.mov')).rejects.toMatchObject({ code: 'too_large' })
   })
 
   test('when the copy cannot be written', async () => {
@@ -138,7 +138,7 @@ describe('nothing is discarded', () => {
     write({ 'a.txt': 'edited\n' })
     symlinkSync(join(makeTempFolder(), 'missing'), join(dataFolder, 'discards'))
 
-    await expect(discard()).rejects.toThrow('The bridge can’t write')
+    await expect(discard('a.txt')).rejects.toThrow('The bridge can’t write')
     expect(read('a.txt')).toBe('edited\n')
   })
 

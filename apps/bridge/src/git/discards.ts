@@ -145,7 +145,7 @@ export async function discardFiles(
   refuseDuringOperation(checkout)
 
   const { top, folder } = checkout
-  const { chosen, others } = await findChosenFiles(checkout, params)
+  const { chosen, others, refuseIfEdited } = await findChosenFiles(checkout, params)
   const names = new Set(chosen.flatMap(namesOf))
   const base = await findBase(checkout.git, checkout.headId)
   const record: DiscardRecord = {
@@ -159,8 +159,7 @@ export async function discardFiles(
   const id = await archive.keep(top, record, await packStaged(checkout, record))
 
   try {
-    // A file may have been written while it was copied.
-    await findChosenFiles(checkout, params)
+    refuseIfEdited()
   } catch (error) {
     await archive.forget(id)
     throw error

@@ -32,19 +32,18 @@ export async function createGitFeature(
   const commitOnce = createCommitter()
   const discards = createDiscardArchive(dataFolder)
 
-  /** Changes to one worktree run in turn, so a retry waits for the call that it repeats. */
+  /** Changes to one project run in turn, so a retry waits for the call that it repeats. */
   async function change<Outcome>(
     projectPath: string,
     work: (checkout: Checkout) => Promise<Outcome>,
   ) {
-    const { top } = await open(projectPath)
-    const queue = queues.get(top) ?? createWorkQueue()
-    queues.set(top, queue)
+    const folder = await roots.resolve(projectPath)
+    const queue = queues.get(folder) ?? createWorkQueue()
+    queues.set(folder, queue)
 
     return queue.add(async () => {
-      // HEAD may have moved while this waited.
       const repository = await open(projectPath)
-      const userGit = createUserGit(processes, await requireGit(), top)
+      const userGit = createUserGit(processes, await requireGit(), repository.top)
       return work({ ...repository, ...(await readHead(repository)), userGit })
     })
   }

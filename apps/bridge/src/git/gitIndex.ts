@@ -5,13 +5,11 @@ import type { UserGit } from './userGit'
 const RAW_DIFF_ENTRY = /:(\d+) (\d+) (\w+) (\w+) \w+\0([^\0]+)\0/gy
 
 /** A mode of zeros means that there is no such file. */
-export interface IndexEntry {
+interface IndexEntry {
   name: string
   mode: string
   id: string
 }
-
-export type GitIndex = ReturnType<typeof openIndex>
 
 export const toInput = (records: string[]) => records.map((record) => `${record}\0`).join('')
 
@@ -56,6 +54,5 @@ export function openIndex(userGit: UserGit, indexFile?: string) {
     /** Stages the files as they are on disk, through the user's filters. */
     add: (names: string[]) => update(['--add', '--replace', '--stdin'], names),
     remove: (names: string[]) => update(['--force-remove', '--stdin'], names),
-    writeTree: async () => (await userGit(['write-tree'], { indexFile })).toString().trim(),
   }
 }

@@ -4,14 +4,15 @@ import { createServer } from 'node:http'
 
 import { afterTest } from '../../../../test/support/afterTest'
 import { openGitProject } from '../../../../test/support/testGit'
+import { createProcesses } from '../system/processes'
+import { createUserGit, MAX_SILENCE_MS } from './userGit'
 
 async function setUp() {
-  const project = await openGitProject({ 'a.txt': 'a\n', '.gitignore': '.env\n' })
-  const remoteGit = project.addRemote()
-  project.git('push', '--set-upstream', 'origin', 'main')
+  const files = { 'a.txt': 'a\n', '.gitignore': '.env\n' }
+  const project = await openGitProject(files, { isPushed: true })
 
   const listRemoteRefs = () =>
-    remoteGit('for-each-ref', '--format=%(refname:short): %(subject)').split('\n')
+    project.remoteGit('for-each-ref', '--format=%(refname:short): %(subject)').split('\n')
   return { ...project, listRemoteRefs }
 }
 
@@ -89,6 +90,25 @@ describe('a push', () => {
     expect(listRemoteRefs()).toEqual(['main: From elsewhere'])
   })
 
+  test('never sends a commit that the user did not see', async () => {
+    const { commit, call, listRemoteRefs } = await setUp()
+    const headId = commit({}, 'Seen')
+    commit({}, 'Not seen')
+
+    await expect(call('git.push', { headId })).rejects.toThrow('Nothing was pushed')
+    expect(listRemoteRefs()).toEqual(['main: Start'])
+  })
+
+  test('from a single-branch clone leaves nothing to push', async () => {
+    const { git, call } = await setUp()
+    git('remote', 'set-branches', 'origin', 'main')
+    git('switch', '--create', 'sort')
+
+    await call('git.push')
+
+    expect((await call('git.branch')).push).toMatchObject({ commits: 0, isNew: false })
+  })
+
   test('does not guess among remotes, and takes only a configured one', async () => {
     const { git, call, addRemote } = await openGitProject({ 'a.txt': '' })
     addRemote('home')
@@ -126,6 +146,16 @@ describe('a pull', () => {
     expect([read('theirs.txt'), read('a.txt')]).toEqual(['theirs', 'mine'])
   })
 
+  test('leaves alone a branch that was switched to during its fetch', async () => {
+    const { git, writeScript, call, pushFromElsewhere } = await setUp()
+    pushFromElsewhere({ 'theirs.txt': '' })
+    git('branch', 'other')
+    writeScript('.git/hooks/reference-transaction', 'echo "ref: refs/heads/other" > .git/HEAD')
+
+    await expect(call('git.pull')).rejects.toThrow('no longer on main')
+    expect(git('log', '--format=%s', 'other')).toBe('Start')
+  })
+
   test('never merges or rebases', async () => {
     const { git, commit, call, pushFromElsewhere } = await setUp()
     pushFromElsewhere({ 'theirs.txt': '' })
@@ -147,4 +177,30 @@ describe('a pull', () => {
       expect(read(name)).toBe('mine')
     },
   )
+})
+
+describe('a transfer', () => {
+  function runInPlaceOfGit(script) {
+    const processes = createProcesses()
+    afterTest(processes.endAll)
+    return createUserGit(processes, { command: 'sh', args: ['-c', script, 'git'] }, '/')([])
+  }
+
+  test('that stays silent, as behind a keychain dialog, is stopped', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
+    const running = runInPlaceOfGit('sleep 600')
+
+    jest.advanceTimersByTime(MAX_SILENCE_MS)
+    jest.useRealTimers()
+
+    await expect(running).rejects.toThrow('Git was silent for two minutes')
+  })
+
+  test('that fails shows the end of a long output, without its progress lines', async () => {
+    const running = runInPlaceOfGit(
+      'seq 100000; printf "1%%\\r50%%\\r100%%\\nfailed\\r\\n"; exit 1',
+    )
+
+    await expect(running).rejects.toThrow(/^.{1,8100}100000\n100%\nfailed$/s)
+  })
 })

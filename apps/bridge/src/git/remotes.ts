@@ -10,6 +10,7 @@ import type { Repository } from '../changes/repository'
 import {
   type Checkout,
   type Head,
+  readHead,
   readLine,
   refuseDuringOperation,
   refuseOtherBranch,
@@ -34,6 +35,15 @@ const explainTransfer = (remote: string): Explanations => [
     `The Mac doesn’t trust the SSH key of ${remote} yet. Connect to it once at the Mac.`,
   ],
   [UNREACHABLE, `The Mac couldn’t reach ${remote}.`],
+]
+
+const explainPush = (remote: string, branch: string): Explanations => [
+  [
+    /\[rejected\].*(fetch first|non-fast-forward)/,
+    `${remote} has commits on ${branch} that this Mac lacks. They need a merge or a rebase before you can push.`,
+  ],
+  [/\[remote rejected\]/, `${remote} rejected the push. The branch may be protected.`],
+  ...explainTransfer(remote),
 ]
 
 const MERGE_EXPLANATIONS: Explanations = [
@@ -74,13 +84,15 @@ function pickRemote(remotes: string[], configured: string): string | undefined {
   return [configured, 'origin'].find((name) => remotes.includes(name)) ?? only
 }
 
-async function describePush({ git }: Repository, remote: string, branch: string) {
-  const pushedId = await readLine(
-    git,
-    'rev-parse',
-    '--revs-only',
-    `refs/remotes/${remote}/${branch}`,
-  )
+const trackingRefOf = (remote: string, branch: string) => `refs/remotes/${remote}/${branch}`
+
+/** Empty if the remote is not known to have the branch. */
+const readPushedId = ({ git }: Repository, remote: string, branch: string) =>
+  readLine(git, 'rev-parse', '--revs-only', trackingRefOf(remote, branch))
+
+async function describePush(repository: Repository, remote: string, branch: string) {
+  const { git } = repository
+  const pushedId = await readPushedId(repository, remote, branch)
   const known = pushedId || `--remotes=${remote}`
   const commits = Number(await readLine(git, 'rev-list', '--count', 'HEAD', '--not', known, '--'))
 
@@ -163,6 +175,8 @@ export async function pull(
     )
   }
 
+  // The merge moves whichever branch is checked out, and that can change during a slow fetch.
+  refuseOtherBranch(await readHead(checkout), branch)
   beforeMerge()
   const safely = ['--ff-only', '--no-squash', '--no-autostash', '--no-overwrite-ignore']
   await checkout.userGit(['merge', '--progress', '--no-stat', ...safely, ref], {
@@ -180,6 +194,13 @@ export async function push(
   refuseOtherBranch(checkout, params.branch)
 
   const branch = requireBranch(checkout)
+  if (params.headId !== undefined && params.headId !== checkout.headId) {
+    throw new FarperchError(
+      'conflict',
+      `Nothing was pushed, because the commits on ${branch} are no longer those that you saw. Look again first.`,
+    )
+  }
+
   const [remotes, tracking] = await Promise.all([
     requireRemotes(checkout),
     readTracking(checkout, branch),
@@ -190,26 +211,22 @@ export async function push(
   }
 
   // A branch made from origin/main tracks that until its first push. One in a fork keeps its upstream.
-  const { isNew } = await describePush(checkout, remote, branch)
+  const isNew = (await readPushedId(checkout, remote, branch)) === ''
   const setsUpstream =
     !tracking.upstream || (isNew && [remote, THIS_REPOSITORY].includes(tracking.remote))
 
+  const ref = `refs/heads/${branch}`
+  const settings = [
+    ...['-c', `remote.${remote}.mirror=false`],
+    // A shallow or single-branch clone would otherwise not record that the branch was pushed.
+    ...['-c', `remote.${remote}.fetch=+${ref}:${trackingRefOf(remote, branch)}`],
+  ]
   const onlyThisBranch = ['--no-follow-tags', '--recurse-submodules=check']
   const options = ['--progress', ...onlyThisBranch, ...(setsUpstream ? ['--set-upstream'] : [])]
-  const refspec = `refs/heads/${branch}:refs/heads/${branch}`
-  await checkout.userGit(
-    ['-c', `remote.${remote}.mirror=false`, 'push', ...options, '--', remote, refspec],
-    {
-      explanations: [
-        [
-          /\[rejected\].*(fetch first|non-fast-forward)/,
-          `${remote} has commits on ${branch} that this Mac lacks. They need a merge or a rebase before you can push.`,
-        ],
-        [/\[remote rejected\]/, `${remote} rejected the push. The branch may be protected.`],
-        ...explainTransfer(remote),
-      ],
-      failure: `Git or one of its hooks stopped the push to ${remote}.`,
-    },
-  )
+
+  await checkout.userGit([...settings, 'push', ...options, '--', remote, `${ref}:${ref}`], {
+    explanations: explainPush(remote, branch),
+    failure: `Git or one of its hooks stopped the push to ${remote}.`,
+  })
   return { remote, branch }
 }

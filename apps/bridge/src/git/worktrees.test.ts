@@ -46,6 +46,15 @@ test('a worktree made from another goes beside it, in a folder of its own', asyn
   })
 })
 
+test('a worktree whose post-checkout hook fails can still be used', async () => {
+  const { writeScript, call } = await openGitProject(FILES)
+  writeScript('.git/hooks/post-checkout', 'exit 1')
+
+  const { projectPath } = await call('git.addWorktree', { branch: 'sort' })
+
+  expect(readdirSync(projectPath)).toContain('Package.swift')
+})
+
 test('no worktree is made outside the roots', async () => {
   const { git, call } = await openGitProject(FILES, { onlyFolder: '.' })
 
@@ -67,6 +76,23 @@ describe('removing a worktree', () => {
     })
     expect(existsSync(at('../Tides.worktrees'))).toBe(false)
     expect(git('branch', '--list', 'fix/*')).toBe('fix/sort-tides')
+  })
+
+  test('also shows a file whose edits git was told to overlook', async () => {
+    const { git, call, inWorktree } = await setUp()
+    git('-C', inWorktree.projectPath, 'update-index', '--skip-worktree', 'Package.swift')
+
+    expect((await call('git.worktree', inWorktree)).uncommitted.names).toEqual(['Package.swift'])
+  })
+
+  test('is refused while a turn works in it', async () => {
+    const { call, inWorktree, turn } = await setUp()
+    const { version } = await call('git.worktree', inWorktree)
+    turn.isWorking = true
+
+    await expect(call('git.removeWorktree', { ...inWorktree, version })).rejects.toMatchObject({
+      code: 'busy',
+    })
   })
 
   test('is refused once a file has changed since it was shown', async () => {

@@ -5,7 +5,9 @@ import { basename, dirname, join } from 'node:path'
 
 import { FarperchError, hasCode, type WorktreeContents } from '@farperch/protocol'
 
+import { parseList } from '../changes/gitOutput'
 import type { Repository } from '../changes/repository'
+import { SKIP_INSIDE_SUBMODULES } from '../changes/safeGit'
 import { inspect, versionOf } from '../changes/workingFiles'
 import { listWorktrees } from '../projects/listWorktrees'
 import { isWithin, type Roots } from '../system/roots'
@@ -14,6 +16,10 @@ import { type Checkout, refuseDuringOperation, refuseToStrandCommits } from './c
 
 const MAX_LISTED_NAMES = 100
 const FOLDER_SUFFIX = '.worktrees'
+
+/** `ls-files -v` marks `--assume-unchanged` with a small letter, and `--skip-worktree` with S. */
+const ASSUMED_UNCHANGED_ENTRY = /(?:^|\0)[a-zS] [^\t]+\t([^\0]+)/g
+const REPOSITORY_ENTRY = /(?:^|\0). 160000 [^\t]+\t([^\0]+)/g
 
 /** `Tides.worktrees`, beside `Tides`, also when asked from one of its worktrees. */
 function findWorktreesFolder({ gitFolder }: Repository): string {
@@ -60,24 +66,42 @@ export async function addWorktree(checkout: Checkout, roots: Roots, branch: stri
   const path = findFreePath(folder, branch)
   await userGit(['worktree', 'add', '--no-track', '-b', branch, '--', path, headId], {
     explanations: NEW_BRANCH_EXPLANATIONS,
+  }).catch((error: unknown) => {
+    // A post-checkout hook often fails here, for lack of installed packages, but the worktree stands.
+    if (!existsSync(join(path, '.git'))) throw error
   })
   return roots.resolve(join(path, prefix))
 }
 
+/** Tracked names that may hold work which `git status` does not report. */
+async function listUnwatched({ git, top }: Repository): Promise<string[]> {
+  const index = (await git('-C', top, 'ls-files', '-v', '--stage', '-z')).toString()
+  const findNames = (entry: RegExp) => Array.from(index.matchAll(entry), ([, name = '']) => name)
+
+  return [
+    ...findNames(ASSUMED_UNCHANGED_ENTRY).filter((name) => inspect(top, name)),
+    ...findNames(REPOSITORY_ENTRY).filter((name) => inspect(top, join(name, '.git'))),
+  ]
+}
+
 /** Everything in the worktree that no commit holds, whichever project in it was named. */
-export async function readWorktreeContents({ git, top }: Repository): Promise<WorktreeContents> {
-  const everything = ['--untracked-files=all', '--ignored=matching', '--ignore-submodules=dirty']
-  const output = await git('status', '--porcelain', '-z', '--no-renames', ...everything)
-  const entries = output.toString().split('\0').slice(0, -1)
-  const hash = createHash('sha256').update(output)
-  const uncommitted = new Set<string>()
+export async function readWorktreeContents(repository: Repository): Promise<WorktreeContents> {
+  const everything = ['--untracked-files=all', '--ignored=matching', SKIP_INSIDE_SUBMODULES]
+  const [status, unwatched] = await Promise.all([
+    repository.git('status', '--porcelain', '-z', '--no-renames', ...everything),
+    listUnwatched(repository),
+  ])
+  const uncommitted = new Set(unwatched)
   const ignored = new Set<string>()
 
-  for (const entry of entries) {
-    const name = entry.slice('XY '.length)
+  for (const entry of parseList(status)) {
     const group = entry.startsWith('!!') ? ignored : uncommitted
-    group.add(name)
-    hash.update(versionOf(inspect(top, name)))
+    group.add(entry.slice('XY '.length))
+  }
+
+  const hash = createHash('sha256').update(status)
+  for (const name of [...uncommitted, ...ignored]) {
+    hash.update(versionOf(inspect(repository.top, name)))
   }
 
   const summarise = (names: Set<string>) => ({

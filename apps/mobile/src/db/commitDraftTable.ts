@@ -1,6 +1,12 @@
 import type { Database } from '../device/database'
-import type { CommitDraft } from '../types/git'
 import { sql } from './sql'
+
+/** A commit that the user is putting together. */
+export interface CommitDraft {
+  message: string
+  /** The files that the user has ticked or unticked, by path. The others go by the default. */
+  ticks: Record<string, boolean | undefined>
+}
 
 export function createCommitDraftTable({ query }: Database, macId: string) {
   async function readAll(): Promise<Record<string, CommitDraft>> {

@@ -1,13 +1,17 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import { useStore } from 'zustand'
 
-import { FileSidebar } from '../components/projects/FileSidebar'
+import { FileSearchBar } from '../components/projects/FileSearchBar'
+import { FileSearchResults } from '../components/projects/FileSearchResults'
+import { FileTree } from '../components/projects/FileTree'
 import { FileHeader } from '../components/projects/viewer/FileHeader'
 import { FileQueryView } from '../components/projects/viewer/FileQueryView'
 import { ImageFile } from '../components/projects/viewer/ImageFile'
 import { TextFile } from '../components/projects/viewer/TextFile'
 import { Screen } from '../components/ui/Screen'
+import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { SplitView } from '../components/ui/SplitView'
 import { useGitSummary } from '../hooks/changes/useGitStatus'
 import { useMac } from '../hooks/common/useMac'
@@ -22,8 +26,22 @@ type Props = StaticScreenProps<{
   projectPath?: string
 }>
 
-function Tree({ place }: { place: FilePlace }) {
-  return <FileSidebar place={place} git={useGitSummary(place.projectPath)} />
+/** The project's tree and search, beside the open file. */
+function Sidebar({ place: { path, projectPath, projectName } }: { place: FilePlace }) {
+  const git = useGitSummary(projectPath)
+  const [query, setQuery] = useState<string>()
+
+  return (
+    <>
+      <ScreenHeader title={projectName} subtitle={git?.branch} />
+      <FileSearchBar query={query} onChange={setQuery} />
+      {query?.trim() ? (
+        <FileSearchResults projectPath={projectPath} query={query} />
+      ) : (
+        <FileTree projectPath={projectPath} git={git} openPath={path} />
+      )}
+    </>
+  )
 }
 
 export function FileScreen({ route }: Props) {
@@ -38,7 +56,7 @@ export function FileScreen({ route }: Props) {
 
   return (
     <Screen reachesBottom isFullWidth>
-      <SplitView sidebar={<Tree key={place.projectPath} place={place} />}>
+      <SplitView sidebar={<Sidebar key={place.projectPath} place={place} />}>
         {!shownData(query) && <FileHeader place={place} />}
         <FileQueryView key={path} query={query} subject="the file">
           {(content) =>

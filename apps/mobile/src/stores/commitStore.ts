@@ -1,7 +1,7 @@
 import type { FarperchError } from '@farperch/protocol'
 import { createStore } from 'zustand/vanilla'
 
-import type { CommitDraft } from '../types/git'
+import type { CommitDraft } from '../db/commitDraftTable'
 
 /** `unanswered` means that the connection dropped, so the commit may or may not have been made. */
 export type CommitAttempt =
@@ -12,6 +12,11 @@ interface CommitState {
   drafts: Record<string, CommitDraft | undefined>
   attempts: Record<string, CommitAttempt | undefined>
 }
+
+const EMPTY_DRAFT: CommitDraft = { message: '', ticks: {} }
+
+export const selectDraft = ({ drafts }: CommitState, projectPath: string) =>
+  drafts[projectPath] ?? EMPTY_DRAFT
 
 export const createCommitStore = (drafts: CommitState['drafts']) =>
   createStore<CommitState>(() => ({ drafts, attempts: {} }))

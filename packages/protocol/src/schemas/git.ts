@@ -134,7 +134,13 @@ export const gitCalls = {
     result: v.object({ upstream: v.string(), commits: countSchema }),
   },
   'git.push': {
-    params: v.object({ ...project, ...shownBranch, remote: v.optional(nameSchema) }),
+    params: v.object({
+      ...project,
+      ...shownBranch,
+      remote: v.optional(nameSchema),
+      /** The last commit that the user saw. The push is refused if the branch has moved since. */
+      headId: v.optional(commitIdSchema),
+    }),
     result: v.object({ remote: v.string(), branch: v.string() }),
   },
   'git.addWorktree': {

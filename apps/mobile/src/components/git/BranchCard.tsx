@@ -1,4 +1,4 @@
-import type { BranchState, Params } from '@farperch/protocol'
+import type { Params } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
@@ -21,14 +21,20 @@ import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { GitFailureSheet } from './GitFailure'
-import { PushSheet } from './PushSheet'
+import { PushSheet, type ShownBranch } from './PushSheet'
 
-export function BranchCard({ projectPath, state }: { projectPath: string; state: BranchState }) {
+interface Props extends ShownBranch {
+  projectPath: string
+  /** Until they are committed, Commit is the screen's filled button. After that, Push is. */
+  hasTickedFiles: boolean
+}
+
+export function BranchCard({ projectPath, state, unpushed, hasTickedFiles }: Props) {
   const navigation = useNavigation()
   const { toasts, settings } = useApp()
   const { git } = useMac()
   const { offlineReason } = useConnection()
-  const [pushing, setPushing] = useState<BranchState>()
+  const [pushing, setPushing] = useState<ShownBranch>()
 
   const pull = useAction(
     async () => toasts.show(describePull(await git.pull({ projectPath, branch: state.name }))),
@@ -95,10 +101,11 @@ export function BranchCard({ projectPath, state }: { projectPath: string; state:
         )}
         {transfer === 'push' && (
           <Button
+            kind={hasTickedFiles ? 'secondary' : 'primary'}
             label="Push"
             icon={ArrowUp}
             isBusy={push.isRunning}
-            onPress={() => setPushing(state)}
+            onPress={() => setPushing({ state, unpushed })}
             {...button}
           />
         )}
@@ -120,7 +127,7 @@ export function BranchCard({ projectPath, state }: { projectPath: string; state:
       {(pushing ?? push.error) && (
         <PushSheet
           projectPath={projectPath}
-          state={pushing ?? state}
+          {...(pushing ?? { state, unpushed })}
           push={push}
           onClose={closePushSheet}
         />

@@ -98,9 +98,9 @@ export function BranchList({ projectPath, state, onSwitched }: Props) {
     },
     { showsOwnError: true },
   )
-  const checkRemote = useAction(
+  const fetchRemote = useAction(
     async () => {
-      await git.checkRemote(projectPath)
+      await git.fetchRemote(projectPath)
       toasts.show('Fetched the remote’s latest commits.')
     },
     { showsOwnError: true },
@@ -163,8 +163,8 @@ export function BranchList({ projectPath, state, onSwitched }: Props) {
             <Button
               label="Fetch"
               icon={RefreshCw}
-              isBusy={checkRemote.isRunning}
-              onPress={checkRemote.run}
+              isBusy={fetchRemote.isRunning}
+              onPress={fetchRemote.run}
               style={buttonRow.button}
             />
           )}
@@ -193,12 +193,12 @@ export function BranchList({ projectPath, state, onSwitched }: Props) {
           onClose={switchTo.clearError}
         />
       )}
-      {checkRemote.error && (
+      {fetchRemote.error && (
         <GitFailureSheet
           projectPath={projectPath}
           attempt="fetch"
-          error={checkRemote.error}
-          onClose={checkRemote.clearError}
+          error={fetchRemote.error}
+          onClose={fetchRemote.clearError}
         />
       )}
     </>

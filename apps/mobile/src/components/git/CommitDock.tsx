@@ -17,7 +17,8 @@ import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useConnection } from '../../hooks/connection/useConnection'
-import { EMPTY_COMMIT_DRAFT, isTicked } from '../../services/git/commitService'
+import { isTicked } from '../../services/git/commitService'
+import { selectDraft } from '../../stores/commitStore'
 import { codeSurface, maxTextScales, row, rowPadding, space } from '../../theme'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { Button } from '../ui/Button'
@@ -39,7 +40,7 @@ interface Props {
 export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   const { commits } = useMac()
   const { offlineReason } = useConnection()
-  const draft = useStore(commits.store, ({ drafts }) => drafts[projectPath] ?? EMPTY_COMMIT_DRAFT)
+  const draft = useStore(commits.store, (state) => selectDraft(state, projectPath))
   const attempt = useStore(commits.store, ({ attempts }) => attempts[projectPath])
   const room = useRoomForText()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
@@ -55,8 +56,9 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   })
 
   function findObstacle(): string | undefined {
-    if (attempt?.status === 'unanswered')
+    if (attempt?.status === 'unanswered') {
       return 'The connection dropped. The commit goes on when it’s back.'
+    }
     if (offlineReason) return `${offlineReason}.`
     if (branch.operation) return `Finish or abort the ${branch.operation} before you commit.`
 

@@ -2,13 +2,14 @@ import type { Commit } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal'
 
-import { useCommitByline } from '../../hooks/git/useCommitByline'
+import { useNow } from '../../hooks/common/useNow'
+import { describeCommit } from '../../services/git/gitWords'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 
 export function CommitRow({ projectPath, commit }: { projectPath: string; commit: Commit }) {
   const navigation = useNavigation()
-  const byline = useCommitByline(commit)
+  const byline = describeCommit(commit, useNow())
 
   return (
     <Row

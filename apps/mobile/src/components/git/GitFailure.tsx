@@ -1,12 +1,14 @@
 import { FarperchError } from '@farperch/protocol'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
+import { StyleSheet, View } from 'react-native'
 
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
-import { splitFailure } from '../../services/git/gitWords'
+import { splitFailure, titleFailure } from '../../services/git/gitWords'
+import { codeSurface, space } from '../../theme'
 import { Button } from '../ui/Button'
+import { LongText } from '../ui/LongText'
 import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
-import { GitOutput } from './GitOutput'
 
 interface Props {
   projectPath: string
@@ -15,6 +17,17 @@ interface Props {
   attempt: string
   /** Closes the sheet that this is in, before the chat opens. */
   onClose: () => void
+}
+
+/** What git printed or listed: wrapped, so that all of it can be seen, and selectable. */
+export function GitOutput({ children }: { children: string }) {
+  return (
+    <View style={styles.output}>
+      <LongText variant="code" tone="secondary" selectable>
+        {children}
+      </LongText>
+    </View>
+  )
 }
 
 /** Why a git action failed, with what git printed. It shows nothing while there is no error. */
@@ -44,10 +57,14 @@ export function GitFailure({ projectPath, error, attempt, onClose }: Props) {
 }
 
 /** For an action that has no sheet of its own. */
-export function GitFailureSheet(props: Props) {
+export function GitFailureSheet(props: Required<Props>) {
   return (
-    <Sheet title={`Couldn’t ${props.attempt}`} onClose={props.onClose}>
+    <Sheet title={titleFailure(props.attempt, props.error)} onClose={props.onClose}>
       <GitFailure {...props} />
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  output: { ...codeSurface, paddingHorizontal: space.md, paddingVertical: 10 },
+})

@@ -1,6 +1,8 @@
 import type { ChangedFile, Commit } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import History from 'lucide-react-native/icons/rotate-ccw-clock'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,23 +11,43 @@ import { useStore } from 'zustand'
 import { useGitStatus } from '../../hooks/changes/useGitStatus'
 import { useMac } from '../../hooks/common/useMac'
 import { useBranchState } from '../../hooks/git/useBranchState'
+import { relativeTo } from '../../services/common/paths'
 import { shownData } from '../../services/connection/queries'
-import { canCommit } from '../../services/git/commitService'
+import { canCommit, isTicked } from '../../services/git/commitService'
+import { selectDraft } from '../../stores/commitStore'
+import { centered } from '../../theme'
 import type { Scope } from '../../types/changes'
 import { ChangeList } from '../changes/ChangeList'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
+import { Touchable } from '../ui/Touchable'
 import { BranchCard } from './BranchCard'
 import { CommitDock } from './CommitDock'
 import { CommitRow } from './CommitRow'
 import { DiscardList } from './DiscardList'
 import { DiscardSheet } from './DiscardSheet'
 import { GitFailureSheet } from './GitFailure'
-import { TickBox } from './TickBox'
 
 const MAX_UNPUSHED_ROWS = 5
+
+function TickBox({ projectPath, file }: { projectPath: string; file: ChangedFile }) {
+  const { commits } = useMac()
+  const isOn = useStore(commits.store, (state) => isTicked(selectDraft(state, projectPath), file))
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Commit ${relativeTo(projectPath, file.path)}`}
+      aria-checked={isOn}
+      onPress={() => commits.tick(projectPath, [file], !isOn)}
+      style={styles.tickBox}
+    >
+      <Icon glyph={isOn ? SquareCheck : Square} size={22} tone={isOn ? 'accent' : 'faint'} />
+    </Touchable>
+  )
+}
 
 function LatestCommits({ projectPath, unpushed }: { projectPath: string; unpushed: Commit[] }) {
   const navigation = useNavigation()
@@ -58,6 +80,18 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
   const [discarding, setDiscarding] = useState<ChangedFile[]>()
 
   const files = scope === 'uncommitted' ? (repository?.files.filter(canCommit) ?? []) : []
+  const hasTickedFiles = useStore(commits.store, (state) =>
+    files.some((file) => isTicked(selectDraft(state, projectPath), file)),
+  )
+
+  const header = branch && repository && (
+    <BranchCard
+      projectPath={projectPath}
+      state={branch}
+      unpushed={repository.unpushed}
+      hasTickedFiles={hasTickedFiles}
+    />
+  )
   const footer = repository && (
     <View>
       <DiscardList projectPath={projectPath} />
@@ -72,7 +106,7 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
           projectPath={projectPath}
           scope={scope}
           onScopeChange={setScope}
-          header={branch && <BranchCard projectPath={projectPath} state={branch} />}
+          header={header}
           footer={footer}
           renderLeading={(file) =>
             canCommit(file) && <TickBox projectPath={projectPath} file={file} />
@@ -111,4 +145,5 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  tickBox: { ...centered, alignSelf: 'stretch' },
 })

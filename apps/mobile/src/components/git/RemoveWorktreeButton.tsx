@@ -11,8 +11,7 @@ import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
-import { GitFailure } from './GitFailure'
-import { GitOutput } from './GitOutput'
+import { GitFailure, GitOutput } from './GitFailure'
 
 interface Props {
   projectPath: string

@@ -22,8 +22,7 @@ import { PullToRefresh } from '../ui/PullToRefresh'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
 import { EntryMenu } from './EntryMenu'
-import { TreeEntry } from './TreeEntry'
-import { treeIndent } from './treeIndent'
+import { TreeEntry, treeIndent } from './TreeEntry'
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
 

@@ -1,4 +1,4 @@
-import { toMarkedRuns } from '../../services/projects/markedRuns'
+import { toMarkedRuns } from '../../services/projects/searchRows'
 import { Highlight } from '../ui/Highlight'
 
 interface Props {

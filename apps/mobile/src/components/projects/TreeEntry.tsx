@@ -14,13 +14,21 @@ import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { FileIcon } from './FileIcon'
-import { treeIndent } from './treeIndent'
 
 const OBSTACLES: Record<NonNullable<FolderEntry['obstacle']>, string> = {
   broken_link: 'Broken link',
   outside_link: 'Link, not shared',
   special: 'Pipe or device',
   in_icloud: 'Only in iCloud',
+}
+
+const FULL_STEP_LEVELS = 4
+const MAX_INDENT = 120
+
+/** Deep levels step in by less, so that their names keep room on a narrow phone. */
+export function treeIndent(depth: number): number {
+  const fullSteps = Math.min(depth, FULL_STEP_LEVELS)
+  return Math.min(space.sm + fullSteps * space.lg + (depth - fullSteps) * space.sm, MAX_INDENT)
 }
 
 interface Props {

@@ -2,14 +2,14 @@ import { createFakeBridge } from '../../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
-import { canCommit, EMPTY_COMMIT_DRAFT, isTicked } from './commitService'
+import { canCommit, isTicked } from './commitService'
 
 test.each([
   ['an edited file', { mark: 'modified' }, true],
   ['a new file that a turn made', { mark: 'added', isFromTurn: true }, true],
   ['any other new file', { mark: 'added' }, false],
 ])('whether %s starts ticked', (_kind, file, expected) => {
-  expect(isTicked(EMPTY_COMMIT_DRAFT, { path: '/a', ...file })).toBe(expected)
+  expect(isTicked({ ticks: {} }, { path: '/a', ...file })).toBe(expected)
 })
 
 test('a submodule can be committed only when its own commit has changed', () => {
@@ -17,6 +17,15 @@ test('a submodule can be committed only when its own commit has changed', () => 
   const moved = { ...edited, counts: { added: 1, removed: 1 } }
 
   expect([edited, moved].filter(canCommit)).toEqual([moved])
+})
+
+test('"Tick all" does not tick a file that git later stops tracking', async () => {
+  const { mac } = await startPairedApp()
+
+  mac.commits.tick(TIDES.path, [{ path: '/.env', mark: 'modified' }], true)
+
+  const draft = mac.commits.store.getState().drafts[TIDES.path]
+  expect(isTicked(draft, { path: '/.env', mark: 'added' })).toBe(false)
 })
 
 test('the message and the ticks survive a relaunch', async () => {
@@ -48,4 +57,14 @@ test('a commit whose answer is lost is made once, and its message is cleared', a
 
   expect(git('rev-list', '--count', 'HEAD')).toBe('2')
   expect(mac.commits.store.getState().drafts[TIDES.path].message).toBe('')
+})
+
+test('a push whose answer is lost is not called a failure', async () => {
+  const bridge = createFakeBridge()
+  const { mac } = await startPairedApp(bridge)
+
+  const pushing = mac.git.push({ projectPath: TIDES.path })
+  bridge.drop()
+
+  await expect(pushing).rejects.toThrow('may have gone through')
 })

@@ -6,19 +6,16 @@ import {
   toFarperchError,
 } from '@farperch/protocol'
 
-import { createCommitDraftTable } from '../../db/commitDraftTable'
+import { type CommitDraft, createCommitDraftTable } from '../../db/commitDraftTable'
 import type { Database } from '../../device/database'
 import type { PlayHaptic } from '../../device/haptics'
-import { type CommitAttempt, createCommitStore } from '../../stores/commitStore'
-import type { CommitDraft } from '../../types/git'
+import { type CommitAttempt, createCommitStore, selectDraft } from '../../stores/commitStore'
 import { createAutosave } from '../common/autosave'
 import type { OnClose } from '../common/cleanups'
 import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
 import type { Queries } from '../connection/queries'
 import { toChosenFiles } from './gitService'
-
-export const EMPTY_COMMIT_DRAFT: CommitDraft = { message: '', ticks: {} }
 
 interface Dependencies {
   database: Database
@@ -34,10 +31,11 @@ interface Dependencies {
 export const canCommit = ({ note, counts }: ChangedFile) =>
   note !== 'submodule' || counts !== undefined
 
-/** A new file that no turn made may be private, as `.env` is, so it starts unticked. */
-export function isTicked({ ticks }: CommitDraft, file: ChangedFile): boolean {
-  return ticks[file.path] ?? (file.mark !== 'added' || file.isFromTurn === true)
-}
+/** A new file that no turn made may be private, as `.env` is. */
+const startsTicked = ({ mark, isFromTurn }: ChangedFile) => mark !== 'added' || isFromTurn === true
+
+export const isTicked = ({ ticks }: CommitDraft, file: ChangedFile) =>
+  ticks[file.path] ?? startsTicked(file)
 
 /** Keeps each project's commit message and ticks across launches, and makes the commit. */
 export async function createCommitService(dependencies: Dependencies) {
@@ -48,8 +46,7 @@ export async function createCommitService(dependencies: Dependencies) {
   const waitingForConnection: (() => void)[] = []
   const unsavedPaths = new Set<string>()
   const autosave = createAutosave(saveDrafts, runInBackground)
-  const draftOf = (projectPath: string) =>
-    store.getState().drafts[projectPath] ?? EMPTY_COMMIT_DRAFT
+  const draftOf = (projectPath: string) => selectDraft(store.getState(), projectPath)
 
   async function saveDrafts(): Promise<void> {
     for (const projectPath of [...unsavedPaths]) {
@@ -69,8 +66,10 @@ export async function createCommitService(dependencies: Dependencies) {
 
   /** With no `isOn`, the files go back to their default. */
   function tick(projectPath: string, files: ChangedFile[], isOn?: boolean): void {
-    const changed = Object.fromEntries(files.map(({ path }) => [path, isOn]))
-    changeDraft(projectPath, { ticks: { ...draftOf(projectPath).ticks, ...changed } })
+    const ticks = { ...draftOf(projectPath).ticks }
+    // A tick that is the default is not stored, or it would still hold once git no longer tracks the file.
+    for (const file of files) ticks[file.path] = isOn === startsTicked(file) ? undefined : isOn
+    changeDraft(projectPath, { ticks })
   }
 
   function setAttempt(projectPath: string, attempt?: CommitAttempt): void {

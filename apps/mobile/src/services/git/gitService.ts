@@ -3,6 +3,7 @@ import {
   type CallName,
   type ChangedFile,
   FarperchError,
+  hasCode,
   type Params,
   toBranchName,
   type WorktreeContents,
@@ -11,6 +12,9 @@ import {
 import type { Connection } from '../connection/connection'
 import type { Queries } from '../connection/queries'
 import type { ProjectService } from '../projects/projectService'
+
+const NO_ANSWER =
+  'The connection dropped before the Mac answered, so this may have gone through. Check once it’s back.'
 
 interface Dependencies {
   connection: Connection
@@ -36,13 +40,23 @@ function readBranchName(typed: string): string {
 export function createGitService({ connection, queries, projects }: Dependencies) {
   const { call } = connection
 
+  /** The Mac goes on with a change when the connection drops, so that is not called a failure. */
+  async function send<Name extends CallName>(name: Name, params: Params<Name>) {
+    const wasSent = connection.isConnected()
+    try {
+      return await call(name, params)
+    } catch (error) {
+      throw wasSent && hasCode(error, 'offline') ? new FarperchError('offline', NO_ANSWER) : error
+    }
+  }
+
   /** Even a change that fails can alter what there is to show, as a pull does by fetching. */
   async function change<Name extends CallName>(
     name: Name,
     params: Params<Name> & { projectPath: string },
   ) {
     try {
-      return await call(name, params)
+      return await send(name, params)
     } finally {
       await queries.invalidateProject(params.projectPath)
     }
@@ -66,14 +80,14 @@ export function createGitService({ connection, queries, projects }: Dependencies
 
   /** Gives the project's path in the new worktree. */
   async function addWorktree(projectPath: string, typedName: string): Promise<string> {
-    const added = await call('git.addWorktree', { projectPath, branch: readBranchName(typedName) })
+    const added = await send('git.addWorktree', { projectPath, branch: readBranchName(typedName) })
     await projects.refresh()
     return added.projectPath
   }
 
   async function removeWorktree(projectPath: string, shown: WorktreeContents): Promise<void> {
     try {
-      await call('git.removeWorktree', { projectPath, version: shown.version })
+      await send('git.removeWorktree', { projectPath, version: shown.version })
     } catch (error) {
       await queries.invalidateProject(projectPath)
       throw error
@@ -94,7 +108,7 @@ export function createGitService({ connection, queries, projects }: Dependencies
       change('git.discard', { projectPath, ...toChosenFiles(files) }),
     undoDiscard: (projectPath: string, discardId: string) =>
       change('git.undoDiscard', { projectPath, discardId }),
-    checkRemote: (projectPath: string) => change('git.fetch', { projectPath }),
+    fetchRemote: (projectPath: string) => change('git.fetch', { projectPath }),
     pull: (params: Params<'git.pull'>) => change('git.pull', params),
     push: (params: Params<'git.push'>) => change('git.push', params),
     createBranch,

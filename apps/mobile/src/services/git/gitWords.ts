@@ -1,11 +1,13 @@
 import {
   type BranchState,
+  type Commit,
   countOf,
   FarperchError,
   type Result,
   shortCommitId,
 } from '@farperch/protocol'
 
+import { formatAgo } from '../common/format'
 import { fileNameOf } from '../common/paths'
 
 const WORDS_IN_SUGGESTED_NAME = 4
@@ -47,6 +49,22 @@ export function pickTransfer(state: BranchState): 'push' | 'pull' | undefined {
   return push.isNew && upstream.behind === 0 ? 'push' : 'pull'
 }
 
+/** A commit's short id, its author and how long ago it was made. */
+export function describeCommit({ id, author, committedAt }: Commit, now: number): string {
+  return [shortCommitId(id), author, formatAgo(committedAt, now)].join(' · ')
+}
+
+export function describePush({ push }: BranchState, remote?: string): string {
+  if (!remote) return 'Choose where to push this branch.'
+  if (push?.remote !== remote) return `Only this branch goes to ${remote}.`
+  if (push.commits === 0) return `Only this branch goes to ${remote}. It has no new commits.`
+
+  const commits = countOf(push.commits, 'commit')
+  return push.isNew
+    ? `This creates the branch on ${remote}, with ${commits}. No other branch is sent.`
+    : `This sends ${commits} to ${remote}. No other branch is sent.`
+}
+
 export function describePull({ upstream, commits }: Result<'git.pull'>): string {
   return commits === 0
     ? `${upstream} has nothing new.`
@@ -57,6 +75,11 @@ export function describePull({ upstream, commits }: Result<'git.pull'>): string 
 export function nameFiles(paths: string[]): string {
   const [only] = paths
   return only && paths.length === 1 ? fileNameOf(only) : countOf(paths.length, 'file')
+}
+
+/** Without the Mac's answer, the phone can't know that the attempt failed. */
+export function titleFailure(attempt: string, { code }: FarperchError): string {
+  return code === 'offline' ? 'No answer from the Mac' : `Couldn’t ${attempt}`
 }
 
 /** The bridge puts what git printed after its own sentence and a blank line. */

@@ -1,5 +1,4 @@
-import { toMarkedRuns } from './markedRuns'
-import { toNameRows, toTextRows } from './searchRows'
+import { toMarkedRuns, toNameRows, toTextRows } from './searchRows'
 
 const matchAt = (line) => ({
   line,

@@ -49,3 +49,52 @@ test('after any edits, a discard gives the last commit, and its undo gives the f
     await call('git.undoDiscard', discarded)
     expect([readAllFiles(projectPath), git('ls-files', '--stage')]).toEqual([before, staged])
   }))
+
+describe('a repeated commit', () => {
+  test('waits for the first, and gets the same commit', async () => {
+    const { git, at, call } = await openGitProject({ '.env': 'KEY=1\n' })
+    git('rm', '--cached', '.env')
+    const send = () => call('git.commit', { paths: [at('.env')], message: 'Stop tracking .env' })
+
+    const [first, second] = await Promise.all([send(), send()])
+
+    expect(second).toEqual(first)
+    expect(git('rev-list', '--count', 'HEAD')).toBe('2')
+  })
+
+  test('never adds back a file whose removal it committed', async () => {
+    const { git, call, choose } = await openGitProject({ '.env': 'KEY=1\n' })
+    git('rm', '--cached', '.env')
+    const params = { ...(await choose('.env')), message: 'Stop tracking .env' }
+    const first = await call('git.commit', params)
+    git('commit', '--allow-empty', '--message', 'Later')
+
+    expect(await call('git.commit', params)).toEqual(first)
+    await expect(call('git.commit', { ...params, message: 'Again' })).rejects.toMatchObject({
+      code: 'conflict',
+    })
+  })
+
+  test('is a new commit once the first has been reset', async () => {
+    const { git, at, write, call } = await openGitProject({ 'a.txt': '' })
+    write({ 'a.txt': 'edited\n' })
+    const params = { paths: [at('a.txt')], message: 'Sort tides' }
+    await call('git.commit', params)
+    git('reset', '--soft', 'HEAD~')
+
+    await call('git.commit', params)
+
+    expect(git('log', '--format=%s')).toBe('Sort tides\nStart')
+  })
+
+  test('is a new commit once the file has been edited again', async () => {
+    const { git, at, write, call } = await openGitProject({ 'a.txt': '' })
+
+    for (const text of ['one', 'and two']) {
+      write({ 'a.txt': text })
+      await call('git.commit', { paths: [at('a.txt')], message: 'Save' })
+    }
+
+    expect(git('rev-list', '--count', 'HEAD')).toBe('3')
+  })
+})
