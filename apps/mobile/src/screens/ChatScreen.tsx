@@ -1,29 +1,80 @@
 import { useNavigation } from '@react-navigation/native'
+import PanelLeft from 'lucide-react-native/icons/panel-left'
+import SquarePen from 'lucide-react-native/icons/square-pen'
 import { StyleSheet, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { useStore } from 'zustand'
 
-import { ChatPane } from '../components/chat/ChatPane'
+import { WithPinnedRequest } from '../components/chat/PinnedRequest'
+import { QueuedMessages } from '../components/chat/QueuedMessages'
+import { Transcript } from '../components/chat/Transcript'
+import { Composer } from '../components/composer/Composer'
+import { FirstPrompts } from '../components/composer/FirstPrompts'
+import { NewBranchOffer } from '../components/git/NewBranchOffer'
 import { SessionsPane } from '../components/history/SessionsPane'
+import { MacHeader } from '../components/macs/MacHeader'
+import { PairAgainBar } from '../components/macs/PairAgainBar'
+import { AgentChips } from '../components/sessions/AgentPicker'
+import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { SplitView } from '../components/ui/SplitView'
+import { useAction } from '../hooks/common/useAction'
+import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
+import { useKeepAwake } from '../hooks/common/useKeepAwake'
+import { useMac } from '../hooks/common/useMac'
 import { usePane } from '../hooks/common/usePane'
+import { useConnection } from '../hooks/connection/useConnection'
 import { readableColumn } from '../theme'
 
-function Chat() {
-  const { hasSidebar } = usePane()
+function Header() {
   const navigation = useNavigation()
+  const { sessions } = useMac()
+  const title = useStore(sessions.store, ({ current }) => current.title)
+  const startNew = useAction(sessions.startNew)
+  const { hasSidebar } = usePane()
+  const isKeyboardUp = useKeyboardState(({ isVisible }) => isVisible)
+  const isShortWindow = useIsShortWindow()
 
+  // On a phone on its side, the keyboard leaves room for only the composer and a few lines.
+  if (isShortWindow && isKeyboardUp) return null
+
+  const showSessions = () => navigation.navigate('Sessions')
   return (
-    <View style={styles.chat}>
-      <ChatPane onShowSessions={hasSidebar ? undefined : () => navigation.navigate('Sessions')} />
-    </View>
+    <MacHeader
+      title={title}
+      leading={
+        !hasSidebar && <IconButton label="Sessions" icon={PanelLeft} onPress={showSessions} />
+      }
+      trailing={<IconButton label="New chat" icon={SquarePen} onPress={startNew.run} />}
+    />
   )
 }
 
 export function ChatScreen() {
+  const { sessions, chat } = useMac()
+  const sessionId = useStore(sessions.store, ({ current }) => current.id)
+  const isWorking = useStore(
+    chat.activityStore,
+    ({ bySession }) => bySession[sessionId] === 'working',
+  )
+  const { offlineReason } = useConnection()
+  useKeepAwake(isWorking && !offlineReason)
+
   return (
     <Screen reachesBottom isFullWidth>
       <SplitView sidebar={<SessionsPane hasBackButton={false} />}>
-        <Chat />
+        <View style={styles.chat}>
+          <Header />
+          <PairAgainBar />
+          <WithPinnedRequest>
+            <Transcript
+              header={<AgentChips />}
+              whenEmpty={<FirstPrompts branchOffer={<NewBranchOffer />} />}
+            />
+          </WithPinnedRequest>
+          <QueuedMessages />
+          <Composer />
+        </View>
       </SplitView>
     </Screen>
   )

@@ -1,43 +1,37 @@
 import { type StaticScreenProps, useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useMemo, useState } from 'react'
+import { ScrollView } from 'react-native'
 
+import { AnswerButtons, AnswerSheet } from '../components/chat/AnswerButtons'
 import { ApprovalTerms } from '../components/chat/ApprovalBody'
-import { AnswerNote, ApprovalButtons } from '../components/chat/ApprovalButtons'
 import { EditRowView, listEditRows } from '../components/chat/DiffCard'
+import { QuestionBody } from '../components/chat/Question'
 import { DiffCounts } from '../components/code/DiffCounts'
 import { CodePane } from '../components/projects/viewer/CodePane'
 import { ReflowingList } from '../components/projects/viewer/ReflowingList'
 import { Dock } from '../components/ui/Dock'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { isRequest } from '../db/partList'
+import { useAnswer } from '../hooks/chat/useAnswer'
 import { usePart } from '../hooks/chat/usePart'
 import { countChanges, describeVerdict, titleApproval } from '../services/chat/transcript/stepWords'
+import type { ApprovalPart, RequestPart, ToolPart } from '../types/chat'
 
 type Props = StaticScreenProps<{ turnId: string; partKey: string }>
 
-/** The whole of an approval, or of an edit. */
-export function StepScreen({ route }: Props) {
-  const { turnId, partKey } = route.params
-  const navigation = useNavigation()
-  const isFocused = useIsFocused()
-  const part = usePart(turnId, partKey)
-  const approval = part?.kind === 'approval' ? part : undefined
-  const diffs = part?.kind === 'tool' ? part.diffs : approval?.diffs
-  const rows = useMemo(() => listEditRows(diffs), [diffs])
-
-  const isWaiting = approval !== undefined && !approval.outcome
-  const [wasWaiting] = useState(isWaiting)
-  useEffect(() => {
-    if (wasWaiting && !isWaiting && isFocused) navigation.goBack()
-  }, [wasWaiting, isWaiting, isFocused, navigation])
+function WholeStep({ part }: { part: ApprovalPart | ToolPart }) {
+  const rows = useMemo(() => listEditRows(part.diffs), [part.diffs])
+  const approval = part.kind === 'approval' ? part : undefined
+  const verdict = approval?.outcome ? describeVerdict(approval) : 'Needs your approval'
 
   return (
-    <Screen reachesBottom={isWaiting} isFullWidth>
+    <>
       <ScreenHeader
         title={approval ? titleApproval(approval) : 'Edit'}
-        subtitle={isWaiting ? 'Needs your approval' : approval && describeVerdict(approval)}
+        subtitle={approval && verdict}
       >
-        {diffs && <DiffCounts {...countChanges(diffs)} />}
+        {part.diffs && <DiffCounts {...countChanges(part.diffs)} />}
       </ScreenHeader>
       <CodePane>
         <ReflowingList
@@ -48,12 +42,56 @@ export function StepScreen({ route }: Props) {
           renderItem={({ item }) => <EditRowView row={item} />}
         />
       </CodePane>
-      {isWaiting && (
-        <Dock>
-          <AnswerNote options={approval.options} />
-          <ApprovalButtons turnId={turnId} approval={approval} />
-        </Dock>
+    </>
+  )
+}
+
+/** Closes its screen once the request is answered or withdrawn. */
+function WaitingRequest({ turnId, request }: { turnId: string; request: RequestPart }) {
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const form = useAnswer(turnId, request)
+  const isWaiting = !request.outcome
+
+  useEffect(() => {
+    if (!isWaiting && isFocused) navigation.goBack()
+  }, [isWaiting, isFocused, navigation])
+
+  return (
+    <>
+      {request.kind === 'approval' ? (
+        <WholeStep part={request} />
+      ) : (
+        <>
+          <ScreenHeader title="Question" subtitle="Needs your answer" />
+          <ScrollView>
+            <QuestionBody question={request} form={form} />
+          </ScrollView>
+        </>
       )}
+      {isWaiting && (
+        <>
+          <Dock>
+            <AnswerButtons request={request} form={form} />
+          </Dock>
+          <AnswerSheet request={request} form={form} />
+        </>
+      )}
+    </>
+  )
+}
+
+/** The whole of a request, or of an edit. */
+export function StepScreen({ route }: Props) {
+  const { turnId, partKey } = route.params
+  const part = usePart(turnId, partKey)
+  const [wasWaiting] = useState(isRequest(part) && !part.outcome)
+  const isStep = part?.kind === 'approval' || part?.kind === 'tool'
+
+  return (
+    <Screen reachesBottom={wasWaiting} isFullWidth>
+      {wasWaiting && isRequest(part) && <WaitingRequest turnId={turnId} request={part} />}
+      {!wasWaiting && isStep && <WholeStep part={part} />}
     </Screen>
   )
 }

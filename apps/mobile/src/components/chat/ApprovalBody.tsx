@@ -23,10 +23,14 @@ export function Grants({ grants = [] }: { grants?: Grant[] }) {
   ))
 }
 
+export function ApprovalDetail({ detail }: { detail: string }) {
+  const blocks = useMemo(() => parseMarkdown(detail), [detail])
+  return <MarkdownStack blocks={blocks} />
+}
+
 /** All that an approval asks for, but its diffs. What it grants comes first, where it is always seen. */
 export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
   const { grants = [], command, detail, reason } = approval
-  const markdown = useMemo(() => parseMarkdown(detail ?? ''), [detail])
 
   return (
     <>
@@ -51,7 +55,7 @@ export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
       )}
       {detail !== undefined && (
         <View style={styles.section}>
-          <MarkdownStack blocks={markdown} />
+          <ApprovalDetail detail={detail} />
         </View>
       )}
     </>

@@ -1,5 +1,5 @@
 import type { Block } from '../../services/chat/transcript/blocks'
-import { AnsweredQuestion } from './AnsweredQuestion'
+import { AnsweredQuestion } from './Question'
 import { FailureCard } from './FailureCard'
 import { PromptView, ProseView } from './MessageView'
 import { NoticeLine } from './NoticeLine'

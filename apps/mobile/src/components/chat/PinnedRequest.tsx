@@ -1,62 +1,114 @@
 import { useNavigation } from '@react-navigation/native'
-import Maximize2 from 'lucide-react-native/icons/maximize-2'
+import { type ReactNode, useState, useSyncExternalStore } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 
-import { useWaitingRequest } from '../../hooks/chat/useWaitingRequest'
 import { requestKey } from '../../db/partList'
-import { countChanges, titleApproval } from '../../services/chat/transcript/stepWords'
-import type { ApprovalPart } from '../../types/chat'
-import { DiffCounts } from '../code/DiffCounts'
-import { IconButton } from '../ui/IconButton'
+import { useAnswer } from '../../hooks/chat/useAnswer'
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
+import { useMac } from '../../hooks/common/useMac'
+import { useTextScale } from '../../hooks/common/useTextScale'
+import { listWaiting } from '../../services/chat/applyChunk'
+import { readActivity } from '../../services/chat/replyStates'
+import { maxTextScales } from '../../theme'
+import type { RequestPart, Turn } from '../../types/chat'
+import { AnswerButtons, AnswerSheet } from './AnswerButtons'
 import { ApprovalBody } from './ApprovalBody'
-import { AnswerNote, ApprovalButtons } from './ApprovalButtons'
-import { QuestionCard } from './QuestionCard'
-import { WaitingCard } from './WaitingCard'
+import { QuestionBody } from './Question'
+import { RequestBar, RequestCard } from './RequestCard'
+
+/** A card's heading and buttons, and three lines of its request. */
+const MIN_CARD_HEIGHT = 200
+const MIN_SIDEWAYS_CARD_HEIGHT = 140
+const BAR_HEIGHT = 66
+
+function findWaiting(turns: Turn[]) {
+  const turn = turns.find(({ reply }) => readActivity(reply) === 'waiting')
+  const waiting = turn ? listWaiting(turn.reply.parts) : []
+  const [request] = waiting
+
+  return turn && request && { turnId: turn.id, request, count: waiting.length }
+}
+
+/**
+ * The oldest request that waits in the current chat, and how many wait in all. It reads the live
+ * turns, because the transcript may be showing an earlier stretch of the chat.
+ */
+function useWaitingRequest() {
+  const { sessions, chat } = useMac()
+  const { onFrame, listIn } = chat.liveTurns
+  const sessionId = useStore(sessions.store, ({ current }) => current.id)
+  const select = useShallow(findWaiting)
+
+  return useSyncExternalStore(onFrame, () => select(listIn(sessionId)))
+}
 
 interface Props {
   turnId: string
-  approval: ApprovalPart
+  request: RequestPart
   count: number
+  hasRoom: boolean
 }
 
-function ApprovalCard({ turnId, approval, count }: Props) {
+function PinnedRequest({ turnId, request, count, hasRoom }: Props) {
   const navigation = useNavigation()
-  const partKey = requestKey(approval.requestId)
+  const form = useAnswer(turnId, request)
+
+  function open(): void {
+    Keyboard.dismiss()
+    navigation.navigate('Step', { turnId, partKey: requestKey(request.requestId) })
+  }
 
   return (
-    <WaitingCard
-      status="Needs your approval"
-      count={count}
-      title={titleApproval(approval)}
-      gist={approval.command}
-      trailing={
-        <>
-          {approval.diffs && <DiffCounts {...countChanges(approval.diffs)} />}
-          <IconButton
-            label="Read it full screen"
-            icon={Maximize2}
-            kind="quiet"
-            onPress={() => navigation.navigate('Step', { turnId, partKey })}
-          />
-        </>
-      }
-      note={<AnswerNote options={approval.options} />}
-      buttons={<ApprovalButtons turnId={turnId} approval={approval} />}
-    >
-      <ApprovalBody turnId={turnId} approval={approval} />
-    </WaitingCard>
+    <>
+      {hasRoom ? (
+        <RequestCard
+          request={request}
+          count={count}
+          onOpen={open}
+          buttons={<AnswerButtons request={request} form={form} />}
+        >
+          {request.kind === 'approval' ? (
+            <ApprovalBody turnId={turnId} approval={request} />
+          ) : (
+            <QuestionBody question={request} form={form} />
+          )}
+        </RequestCard>
+      ) : (
+        <RequestBar request={request} count={count} onOpen={open} />
+      )}
+      <AnswerSheet request={request} form={form} />
+    </>
   )
 }
 
-/** The oldest request that waits in this chat. It stands above the composer, so nothing buries it. */
-export function PinnedRequest() {
+/** Shares its height between the conversation and, under it, the oldest request that waits. */
+export function WithPinnedRequest({ children }: { children: ReactNode }) {
   const waiting = useWaitingRequest()
-  if (!waiting) return null
+  const textScale = useTextScale()
+  const cardHeight = (useIsShortWindow() ? MIN_SIDEWAYS_CARD_HEIGHT : MIN_CARD_HEIGHT) * textScale
+  const barHeight = BAR_HEIGHT * Math.min(textScale, maxTextScales.tight)
+  const [height, setHeight] = useState(Infinity)
 
-  // Each request has buttons of its own, so that none takes a touch meant for the one before.
-  const { turnId, request, count } = waiting
-  return request.kind === 'approval' ? (
-    <ApprovalCard key={request.requestId} turnId={turnId} approval={request} count={count} />
-  ) : (
-    <QuestionCard key={request.requestId} turnId={turnId} question={request} count={count} />
+  // The key gives each request its own buttons, so that none takes a touch meant for the one before.
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.fill, waiting && { minHeight: barHeight }]}
+    >
+      {children}
+      {waiting && (
+        <PinnedRequest
+          key={waiting.request.requestId}
+          {...waiting}
+          hasRoom={height >= cardHeight}
+        />
+      )}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+})

@@ -9,7 +9,7 @@ import { codeSurface, space } from '../../theme'
 import type { ToolPart } from '../../types/chat'
 import { LongText } from '../ui/LongText'
 import { Text } from '../ui/Text'
-import { ApprovalBody, Grants } from './ApprovalBody'
+import { ApprovalBody, ApprovalDetail, Grants } from './ApprovalBody'
 import { DiffCard, OpenAllButton } from './DiffCard'
 import { FileLink } from './FileLink'
 
@@ -80,6 +80,7 @@ function ToolDetail({ turnId, step, tool }: Props & { tool: ToolPart }) {
       ))}
       <Terminal turnId={turnId} tool={tool} />
       <Grants grants={approval?.grants} />
+      {approval?.detail !== undefined && <ApprovalDetail detail={approval.detail} />}
       {notes.length > 0 && (
         <Text variant="small" tone="faint">
           {notes.join(' · ')}
@@ -92,15 +93,19 @@ function ToolDetail({ turnId, step, tool }: Props & { tool: ToolPart }) {
 export function StepDetail({ turnId, step }: Props) {
   const { part } = step
   if (part.kind === 'tool') return <ToolDetail turnId={turnId} step={step} tool={part} />
+  if (part.kind === 'thought') {
+    return (
+      <LongText variant="small" tone="secondary" selectable>
+        {withoutBold(part.text)}
+      </LongText>
+    )
+  }
+  if (part.isPlan) return <ApprovalDetail detail={part.detail ?? ''} />
 
-  return part.kind === 'approval' ? (
+  return (
     <View style={codeSurface}>
       <ApprovalBody turnId={turnId} approval={part} />
     </View>
-  ) : (
-    <LongText variant="small" tone="secondary" selectable>
-      {withoutBold(part.text)}
-    </LongText>
   )
 }
 

@@ -150,6 +150,17 @@ describe('an approval', () => {
     await tap('Deny and send')
 
     expect(JSON.stringify(bridge.received('agent.answer'))).toMatch(/"optionId":"no".*Run them all/)
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
+  })
+
+  test('that is withdrawn while a reason is typed leaves the reason in the draft', async () => {
+    const { agent, tap, user } = await renderReply(approvalChunk())
+    await tap('Deny with a reason')
+    await user.paste(screen.getByLabelText('What should the agent do instead?'), 'Run them all')
+
+    await happen(() => agent.send({ kind: 'resolved', requestId: 'request' }))
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Run them all')
   })
 
   test('still shows its whole command after a relaunch with no connection', async () => {
@@ -179,7 +190,7 @@ describe('an approval', () => {
     expect(await screen.findByRole('button', { name: /^Withdrawn: swift test/ })).toBeOnTheScreen()
   })
 
-  test('offers its other answers in the agent’s own words', async () => {
+  test('offers its lasting answers in the agent’s own words', async () => {
     const options = ['Yes, and accept edits', 'Yes, and bypass all'].map((label) => ({
       id: label,
       label,
@@ -187,7 +198,7 @@ describe('an approval', () => {
     }))
     const { tap, bridge } = await renderReply(approvalChunk({ options }))
 
-    await tap('More')
+    await tap('Always')
     await tap('Yes, and bypass all')
 
     expect(bridge.received('agent.answer')).toMatchObject([{ optionId: 'Yes, and bypass all' }])

@@ -7,7 +7,6 @@ import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
 import { useTextScale } from '../../hooks/common/useTextScale'
 import { useAttaching } from '../../hooks/composer/useAttaching'
-import { useFieldFocus } from '../../hooks/composer/useFieldFocus'
 import { useTyping } from '../../hooks/composer/useTyping'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
@@ -26,15 +25,13 @@ import { Input } from '../ui/Input'
 import { AttachTray } from './AttachTray'
 import { ChatOptionsButton } from './ChatOptionsButton'
 import { ChatOptionsSheet } from './ChatOptionsSheet'
-import { ContextMeter } from './ContextMeter'
 import { DictateButton } from './DictateButton'
 import { DraftImages } from './DraftImages'
 import { DraftQuotes } from './DraftQuotes'
 import { ReadOnlyBar } from './ReadOnlyBar'
-import { SendButton, StopButton } from './SendButton'
-import { SendStatus } from './SendStatus'
+import { SendButton, SendStatus, StopButton } from './SendButton'
 import { Suggestions } from './Suggestions'
-import { UsageSheet } from './UsageSheet'
+import { ContextMeter, UsageSheet } from './Usage'
 
 /** With less room for text than this, the placeholder and the options button are shortened. */
 const MIN_ROOMY_WIDTH = 360
@@ -58,8 +55,7 @@ export function Composer() {
   const textScale = Math.min(useTextScale(), maxTextScales.bar)
 
   const field = useRef<TextInput>(null)
-  const { isFocused, focusProps } = useFieldFocus()
-  const { typing, edit, fieldProps } = useTyping(session.id, draft.text)
+  const { typing, isFocused, edit, fieldProps } = useTyping(session.id, draft.text)
   const attaching = useAttaching(session.id)
   const [width, setWidth] = useState(Infinity)
   const [sheet, setSheet] = useState<SheetName>()
@@ -72,6 +68,7 @@ export function Composer() {
   const isActive = isFocused || activity === 'working' || session.isEmpty || draft !== EMPTY_DRAFT
   const isOneLine = !isActive || isShortWindow
   const isCramped = width / textScale < MIN_ROOMY_WIDTH
+
   function editAndFocus(next: Typing, mentionedPath?: string): void {
     attaching.close()
     edit(next, mentionedPath)
@@ -123,7 +120,6 @@ export function Composer() {
         {isOneLine && attachButton}
         <Input
           {...fieldProps}
-          {...focusProps}
           ref={field}
           multiline
           aria-label="Message"

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import type { Session } from '../../db/sessionTable'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { centered, colors, radius, tones } from '../../theme'
+import { centered, colors, maxTextScales, radius, row, space, tones } from '../../theme'
 import { IconButton } from '../ui/IconButton'
+import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
 interface Props {
@@ -48,7 +49,45 @@ export function StopButton({ sessionId }: { sessionId: string }) {
   )
 }
 
+/** Why Send is off, and how near the draft is to its limit. Mostly there is neither to say. */
+export function SendStatus({ blocker, length }: { blocker?: string; length?: string }) {
+  if (!blocker && !length) return null
+
+  return (
+    <View style={styles.status}>
+      {blocker !== undefined && (
+        <Text
+          variant="small"
+          tone="warning"
+          maxFontSizeMultiplier={maxTextScales.tight}
+          aria-live="polite"
+        >
+          {`Can’t send: ${blocker}`}
+        </Text>
+      )}
+      {length !== undefined && (
+        <Text
+          variant="small"
+          tone="faint"
+          maxFontSizeMultiplier={maxTextScales.tight}
+          style={styles.length}
+        >
+          {length}
+        </Text>
+      )}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
+  status: {
+    ...row,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.inset,
+    paddingTop: space.sm,
+  },
+  length: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
   send: { borderRadius: radius.card },
   stop: { ...centered, borderRadius: radius.card, backgroundColor: colors.destructiveFill },
   square: { width: 14, height: 14, borderRadius: 3, backgroundColor: tones.onFill },

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
-import { usePane } from '../../hooks/common/usePane'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { maxTextScales, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
@@ -15,12 +15,14 @@ import { Touchable } from '../ui/Touchable'
 
 /** Below this, the Mac's name and state fit under a title only with tighter spacing. */
 const MIN_ROOMY_WIDTH = 360
+/** Below this, the route alone says that the Mac is connected, and leaves room for its name. */
+const MIN_WIDTH_FOR_WHOLE_STATE = 320
 
 const STATE_TEXT = {
   variant: 'small',
   tone: 'secondary',
   numberOfLines: 1,
-  maxFontSizeMultiplier: maxTextScales.bar,
+  maxFontSizeMultiplier: maxTextScales.tight,
 } as const
 
 interface Props {
@@ -33,9 +35,11 @@ interface Props {
 /** The header of each tab: the active Mac, its state and its route. */
 export function MacHeader({ title, leading, trailing }: Props) {
   const navigation = useNavigation()
-  const { macName, summary, tone } = useConnection()
+  const { macName, summary, routeName, tone } = useConnection()
   const isShortWindow = useIsShortWindow()
-  const isTight = usePane().width < MIN_ROOMY_WIDTH && title !== undefined
+  const { width } = useRoomForText()
+  const isTight = title !== undefined && width < MIN_ROOMY_WIDTH
+  const isStateShort = title !== undefined && width < MIN_WIDTH_FOR_WHOLE_STATE
   const chevron = (
     <View>
       <Icon glyph={ChevronDown} size={16} tone="faint" />
@@ -67,7 +71,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
             {...STATE_TEXT}
             style={title !== undefined && !isShortWindow ? styles.summary : styles.shrinks}
           >
-            {summary}
+            {isStateShort ? (routeName ?? summary) : summary}
           </Text>
           {title !== undefined && !isTight && chevron}
         </View>

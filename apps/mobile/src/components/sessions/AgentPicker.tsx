@@ -2,6 +2,7 @@ import type { AgentId } from '@farperch/protocol'
 import { useState } from 'react'
 import { useStore } from 'zustand'
 
+import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { Chip } from '../ui/Chip'
@@ -49,4 +50,13 @@ export function AgentPicker({ selectedId, onPick }: Props) {
       )}
     </>
   )
+}
+
+/** Switches the Chat tab's agent. */
+export function AgentChips() {
+  const { sessions, composer } = useMac()
+  const selectedId = useStore(sessions.store, ({ current }) => current.agentId)
+  const switchTo = useAction(composer.drafts.switchTo)
+
+  return <AgentPicker selectedId={selectedId} onPick={(agentId) => switchTo.run({ agentId })} />
 }

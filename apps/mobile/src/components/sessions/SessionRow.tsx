@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Trash from 'lucide-react-native/icons/trash'
 import { StyleSheet, View } from 'react-native'
@@ -8,8 +9,11 @@ import { useMac } from '../../hooks/common/useMac'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { useOpenSession } from '../../hooks/sessions/useOpenSession'
-import { useSessionPreview } from '../../hooks/sessions/useSessionPreview'
-import { describeSessionState } from '../../services/sessions/describeSessionState'
+import {
+  describeSessionState,
+  previewDraft,
+  previewMessage,
+} from '../../services/sessions/previews'
 import { row, space, textVariants, wash } from '../../theme'
 import { IconButton } from '../ui/IconButton'
 import { Status } from '../ui/Status'
@@ -27,6 +31,26 @@ interface Props {
   /** When it was last used: a time or a day. */
   when: string
   onTask: (task: SessionTask) => void
+}
+
+/** One line for a session's row: what it asks, or else its draft, or else its last message. */
+function useSessionPreview({ id, updatedAt, isUnread }: Session): string {
+  const { sessions, composer, chat } = useMac()
+  const activity = useStore(chat.activityStore, ({ bySession }) => bySession[id])
+  const ask = useStore(chat.activityStore, ({ asks }) => asks[id])
+  const draft = useStore(composer.draftStore, (drafts) => drafts[id])
+
+  const { data: lastMessage = '' } = useQuery({
+    // A new prompt or the end of a reply changes one of these, and so reads the message again.
+    queryKey: ['lastMessage', id, updatedAt, isUnread, activity],
+    async queryFn() {
+      const message = await sessions.readLastMessage(id)
+      return message ? previewMessage(message) : 'No messages yet'
+    },
+    placeholderData: (before, query) => (query?.queryKey[1] === id ? before : undefined),
+  })
+
+  return ask ?? (draft ? `Draft: ${previewDraft(draft)}` : lastMessage)
 }
 
 export function SessionRow({ session, when, onTask }: Props) {

@@ -22,6 +22,7 @@ export function SlidingHeader({ place, children }: { place: HeaderPlace; childre
       <Animated.View style={[styles.header, place === 'floating' && styles.floating, slide]}>
         {children}
       </Animated.View>
+      {place !== 'resting' && <View style={styles.edge} />}
     </View>
   )
 }
@@ -30,5 +31,7 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '100%', overflow: 'hidden' },
   untouchable: { pointerEvents: 'none' },
   header: { height: SLIDING_HEADER_HEIGHT, justifyContent: 'center' },
-  floating: { backgroundColor: colors.sheet },
+  floating: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.sheet },
+  // Marks where the rows go out of sight.
+  edge: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
 })

@@ -1,20 +1,32 @@
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import type { TextInputProps } from 'react-native'
 
 import { followEdit, type Typing } from '../../services/composer/autocomplete'
 import { useApp } from '../common/useApp'
 import { useMac } from '../common/useMac'
 
+/** About as long as the keyboard takes to slide away. */
+const BLUR_DELAY_MS = 250
+
 interface FieldState extends Typing {
   /** The app placed the cursor, and the field has yet to follow. */
   isPlaced?: boolean
 }
 
-/** Ties a text field to a session's draft, and follows its cursor. */
+/** Ties a text field to a session's draft, and follows its cursor and its focus. */
 export function useTyping(sessionId: string, text: string) {
   const { runInBackground } = useApp().toasts
   const { drafts } = useMac().composer
   const [seen, setSeen] = useState<FieldState>()
+  const [focus, setFocus] = useState<'focused' | 'leaving' | 'blurred'>('blurred')
+
+  // A blur counts a moment late, so that the composer does not move under the tap that caused it.
+  useEffect(() => {
+    if (focus !== 'leaving') return
+
+    const timer = setTimeout(() => setFocus('blurred'), BLUR_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [focus])
 
   // Text that came from elsewhere, as dictation does, leaves the cursor at its end.
   const { cursor, isPlaced } = seen?.text === text ? seen : { cursor: text.length, isPlaced: true }
@@ -33,8 +45,10 @@ export function useTyping(sessionId: string, text: string) {
 
   const fieldProps: TextInputProps = {
     value: text,
-    // Held all the time, it would fight the keyboard for the cursor.
+    // A selection that is always set would fight the keyboard for the cursor.
     selection: isPlaced ? selection : undefined,
+    onFocus: () => setFocus('focused'),
+    onBlur: () => setFocus('leaving'),
     onChangeText(typed) {
       setSeen(followEdit(typing, typed))
       runInBackground(drafts.change(sessionId, { text: typed }))
@@ -44,5 +58,5 @@ export function useTyping(sessionId: string, text: string) {
     },
   }
 
-  return { typing, edit, fieldProps }
+  return { typing, isFocused: focus !== 'blurred', edit, fieldProps }
 }

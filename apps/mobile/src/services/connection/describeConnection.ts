@@ -8,6 +8,8 @@ export interface ConnectionWords {
   /** For the header, beside the dot. */
   summary: string
   tone: Tone
+  /** "LAN" or "VPN", while connected. */
+  routeName?: string
   /** Why the Mac can't be used, with no full stop. Absent when it can. */
   offlineReason?: string
   /** Trying again will not help: the user must scan a new code. */
@@ -31,8 +33,10 @@ export function describeConnection(
   }
 
   switch (state.status) {
-    case 'connected':
-      return { summary: `connected · ${ROUTE_NAMES[state.route]}`, tone: 'good' }
+    case 'connected': {
+      const routeName = ROUTE_NAMES[state.route]
+      return { summary: `connected · ${routeName}`, tone: 'good', routeName }
+    }
     case 'connecting':
     case 'authenticating':
       return {

@@ -1,4 +1,4 @@
-import { previewDraft, previewMessage } from './previews'
+import { describeSessionState, previewDraft, previewMessage } from './previews'
 
 test.each([
   ['its last paragraph', 'I’ll look.\n\nAll 12 tests\npass.', 'All 12 tests pass.'],
@@ -19,4 +19,13 @@ test('a prompt’s preview says whose it is', () => {
 
 test('a draft with no words counts its images', () => {
   expect(previewDraft({ text: '', images: [{}, {}], filePaths: [] })).toBe('2 images')
+})
+
+test.each([
+  [{ isUnread: true }, 'waiting', 'Needs you'],
+  [{ isUnread: true }, 'working', 'Working'],
+  [{ isUnread: true }, undefined, 'Unread'],
+  [{ isUnread: false }, undefined, undefined],
+])('a session with %j and the activity %s shows %s', (session, activity, label) => {
+  expect(describeSessionState(session, activity)?.label).toBe(label)
 })

@@ -1,6 +1,8 @@
 import { countOf, shorten } from '@farperch/protocol'
 
-import type { LastMessage } from '../../db/sessionTable'
+import type { LastMessage, Session } from '../../db/sessionTable'
+import type { Activity } from '../../stores/activityStore'
+import type { Tone } from '../../theme'
 import type { Draft } from '../../types/draft'
 import { splitQuotes } from '../code/quotes'
 import { toOneLine } from '../common/toOneLine'
@@ -33,4 +35,16 @@ export function previewMessage({ role, text }: LastMessage): string {
   if (role === 'agent') return previewReply(text)
 
   return `You: ${previewDraft({ ...splitQuotes(text), images: [], filePaths: [] }) || 'Image'}`
+}
+
+/** The session's most urgent state, if it has any. */
+export function describeSessionState(
+  { isUnread }: Session,
+  activity?: Activity,
+): { label: string; tone: Tone } | undefined {
+  if (activity === 'waiting') return { label: 'Needs you', tone: 'warning' }
+  if (activity === 'unconfirmed') return { label: 'Not confirmed', tone: 'warning' }
+  if (activity === 'working') return { label: 'Working', tone: 'accent' }
+
+  return isUnread ? { label: 'Unread', tone: 'good' } : undefined
 }

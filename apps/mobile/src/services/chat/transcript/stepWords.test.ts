@@ -1,4 +1,4 @@
-import { toolChunk } from '../../../../../../test/support/replies'
+import { approvalChunk, toolChunk } from '../../../../../../test/support/replies'
 import { groupSteps } from './steps'
 import { describeStep, summariseSteps } from './stepWords'
 
@@ -10,6 +10,7 @@ test.each([
   ['Reading Tide.swift', on('/Tide.swift', 'read', { status: 'running' })],
   ['Deleted Tide.swift', on('/Tide.swift', 'edit', { editKind: 'delete' })],
   ['Failed: swift test', toolChunk({ command: 'sh -c "swift test"', exitCode: 1 })],
+  ['Ran ls; rm -rf Sources', toolChunk({ title: 'ls', command: 'ls; rm -rf Sources' })],
 ])('a step says "%s"', (words, part) => {
   const { verb, subject } = describeStep(stepsOf(part)[0])
 
@@ -27,4 +28,23 @@ test.each([
   ],
 ])('folded steps say "%s"', (words, parts) => {
   expect(summariseSteps(stepsOf(...parts))).toBe(words)
+})
+
+describe('an allowed request and its call are one step', () => {
+  const allowed = (changes) =>
+    approvalChunk({ toolId: 'tool', outcome: { optionIds: ['yes'] }, ...changes })
+  const verbsOf = (...parts) =>
+    groupSteps(parts, 0, true).flatMap(({ steps }) => steps.map((step) => describeStep(step).verb))
+
+  test('when the command has other inputs', () => {
+    const approval = allowed({ command: 'serve', detail: '{"run_in_background": true}' })
+
+    expect(verbsOf(toolChunk({ command: 'serve' }), approval)).toEqual(['Ran'])
+  })
+
+  test('when the request is a plan', () => {
+    const approval = allowed({ command: undefined, isPlan: true, detail: '1. Sort' })
+
+    expect(verbsOf(toolChunk({ action: 'other' }), approval)).toEqual(['Plan approved'])
+  })
 })

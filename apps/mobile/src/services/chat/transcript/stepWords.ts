@@ -13,6 +13,9 @@ import { readVerdict, type Step, type StepPart, type Verdict } from './steps'
 /** More than fits on a line. */
 const MAX_SUBJECT_LENGTH = 200
 
+/** Codex wraps each command in a shell: `/bin/zsh -lc 'swift test'`. */
+const SHELL_WRAPPER = /^\S*\b(?:ba|z)?sh -l?c (?:'([^']*)'|"([^"]*)"|(\S+))$/
+
 export type StepKind = ToolAction | EditKind | 'thought'
 
 const VERBS: Partial<Record<StepKind, Partial<Record<Step['state'], string>>>> = {
@@ -34,6 +37,14 @@ const VERDICTS: Record<Verdict, string> = {
   allow_always: 'Always allowed',
   reject_once: 'Denied',
   reject_always: 'Always denied',
+  withdrawn: 'Withdrawn',
+}
+
+const PLAN_VERDICTS: Record<Verdict, string> = {
+  allow_once: 'Approved',
+  allow_always: 'Approved',
+  reject_once: 'Rejected',
+  reject_always: 'Rejected',
   withdrawn: 'Withdrawn',
 }
 
@@ -63,15 +74,10 @@ export function countChanges(diffs: FileDiff[]) {
 export const withoutBold = (text: string) => text.replaceAll('**', '').trim()
 
 export const describeVerdict = (approval: ApprovalPart) =>
-  VERDICTS[readVerdict(approval) ?? 'withdrawn']
+  (approval.isPlan ? PLAN_VERDICTS : VERDICTS)[readVerdict(approval) ?? 'withdrawn']
 
 function nameFiles(paths: string[]): string | undefined {
   return paths.length > 1 ? countOf(paths.length, 'file') : paths.map(fileNameOf)[0]
-}
-
-/** Codex wraps each command in a shell, and titles it with the command alone. */
-function nameCommand({ command, title }: ToolPart | ApprovalPart): string | undefined {
-  return title && command?.includes(title) ? title : command
 }
 
 const toLine = (text = '') => takeStart(text, MAX_SUBJECT_LENGTH).trim().replace(/\s+/g, ' ')
@@ -79,9 +85,12 @@ const toLine = (text = '') => takeStart(text, MAX_SUBJECT_LENGTH).trim().replace
 /** A step in one line: "Read" and "Tide.swift". */
 export function describeStep({ part, state }: Step) {
   if (part.kind === 'thought') return { verb: 'Thought', subject: '', isCode: false }
+  if (part.kind === 'approval' && part.isPlan) {
+    return { verb: `Plan ${describeVerdict(part).toLowerCase()}`, subject: '', isCode: false }
+  }
 
   const files = nameFiles(listPaths(part))
-  const command = files ? undefined : nameCommand(part)
+  const command = files ? undefined : part.command?.replace(SHELL_WRAPPER, '$1$2$3')
   const ownVerb = (files ?? command) && VERBS[kindOf(part)]?.[state]
   const verb = part.kind === 'approval' ? `${describeVerdict(part)}:` : ownVerb
 
@@ -133,6 +142,8 @@ export function summariseSteps(steps: Step[]): string {
 
 /** What a request asks for: "Edit 3 files". Its body names the files and shows the command. */
 export function titleApproval(approval: ApprovalPart): string {
+  if (approval.isPlan) return 'Carry out this plan'
+
   const { action = 'command', command, editKind = 'edit', title } = approval
   const fileCount = listPaths(approval).length
   if (fileCount > 0) return `${EDIT_VERBS[editKind]} ${countOf(fileCount, 'file')}`

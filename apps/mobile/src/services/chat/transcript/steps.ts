@@ -35,10 +35,6 @@ export function readVerdict({ outcome, options }: ApprovalPart): Verdict | undef
 
 const isAllowed = (approval: ApprovalPart) => readVerdict(approval)?.startsWith('allow') ?? false
 
-/** A plan or another command is worth a row of its own, as the call does not show it. */
-const showsWhatWasAsked = (tool: ToolPart, { command, detail }: ApprovalPart) =>
-  detail === undefined && command === tool.command
-
 /** A call and its approval are one step: the approval until it is allowed, and then the call. */
 function pairApprovals(parts: StepPart[]) {
   const tools = parts.filter((part) => part.kind === 'tool')
@@ -46,17 +42,20 @@ function pairApprovals(parts: StepPart[]) {
   const approvals = new Map<StepPart, ApprovalPart>()
 
   for (const approval of parts.filter((part) => part.kind === 'approval')) {
-    const tool = tools.find(({ toolId }) => toolId === approval.toolId)
-    // One that waits is pinned above the composer instead.
+    // An approval that waits is pinned above the composer instead.
     if (!approval.outcome) hidden.add(approval)
-    if (!tool) continue
 
-    if (isAllowed(approval) && showsWhatWasAsked(tool, approval) && !approvals.has(tool)) {
+    const tool = tools.find(({ toolId }) => toolId === approval.toolId)
+    if (!tool || approvals.has(tool)) continue
+
+    // A call that went ahead without permission must still be seen.
+    const wasHeldBack = !isAllowed(approval) && tool.status !== 'done'
+    if (approval.isPlan || wasHeldBack) {
+      hidden.add(tool)
+    } else if (isAllowed(approval) && approval.command === tool.command) {
       hidden.add(approval)
       approvals.set(tool, approval)
     }
-    // A call that went ahead without permission must still be seen.
-    if (!isAllowed(approval) && !approvals.has(tool) && tool.status !== 'done') hidden.add(tool)
   }
   return { hidden, approvals }
 }

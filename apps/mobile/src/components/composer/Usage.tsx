@@ -1,6 +1,7 @@
 import type { Usage } from '@farperch/protocol'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Svg, { Circle } from 'react-native-svg'
 
 import {
   describeContext,
@@ -8,10 +9,37 @@ import {
   describeLimits,
   type Meter,
 } from '../../services/composer/describeUsage'
-import { colors, row, rowPadding, space, tones } from '../../theme'
+import { centered, colors, row, rowPadding, space, tones } from '../../theme'
 import { RowGroup } from '../ui/RowGroup'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+const SIZE = 22
+const STROKE = 3.5
+const RADIUS = (SIZE - STROKE) / 2
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill: 'none' }
+
+/** A ring that fills as the chat uses up the model's context. */
+export function ContextMeter({ usage, onPress }: { usage: Usage; onPress: () => void }) {
+  if (!usage.context) return null
+
+  const { percent, tone } = describeContext(usage.context)
+  return (
+    <Touchable aria-label={`Context: ${percent}% used`} onPress={onPress} style={centered}>
+      <Svg width={SIZE} height={SIZE}>
+        <Circle {...RING} stroke={colors.borderTop} />
+        <Circle
+          {...RING}
+          stroke={tones[tone]}
+          strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
+          transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
+        />
+      </Svg>
+    </Touchable>
+  )
+}
 
 function MeterRow({ label, percent, tone, detail }: Meter) {
   return (

@@ -1,0 +1,153 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Maximize2 from 'lucide-react-native/icons/maximize-2'
+import { type ReactNode, useState } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
+import { countChanges, titleApproval } from '../../services/chat/transcript/stepWords'
+import { colors, glassSurface, maxTextScales, radius, row, space } from '../../theme'
+import type { RequestPart } from '../../types/chat'
+import { DiffCounts } from '../code/DiffCounts'
+import { Brackets } from '../ui/Brackets'
+import { Dot } from '../ui/Dot'
+import { Icon } from '../ui/Icon'
+import { IconButton } from '../ui/IconButton'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+/** Of the window's height, so that the conversation above stays readable. */
+const MAX_BODY_SHARE = 0.3
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: maxTextScales.tight }
+
+interface Props {
+  request: RequestPart
+  /** How many requests wait, with this one. */
+  count: number
+  onOpen: () => void
+}
+
+function Heading({ request, count, title }: Omit<Props, 'onOpen'> & { title?: string }) {
+  const need = request.kind === 'approval' ? 'Needs your approval' : 'Needs your answer'
+  const diffs = request.kind === 'approval' ? request.diffs : undefined
+
+  return (
+    <View aria-live="polite" style={styles.heading}>
+      <View style={styles.line}>
+        <Dot tone="warning" />
+        <Text {...ONE_LINE} variant="label" tone="warning" style={styles.shrinks}>
+          {count > 1 ? `${need} · 1 of ${count}` : need}
+        </Text>
+      </View>
+      {title !== undefined && (
+        <View style={styles.line}>
+          <Text {...ONE_LINE} role="heading" variant="heading" style={styles.shrinks}>
+            {title}
+          </Text>
+          {diffs && <DiffCounts {...countChanges(diffs)} />}
+        </View>
+      )}
+    </View>
+  )
+}
+
+/** iOS hides its scroll bars, so this says when there is more to read before answering. */
+function Body({ children }: { children: ReactNode }) {
+  const maxHeight = useWindowDimensions().height * MAX_BODY_SHARE
+  const [height, setHeight] = useState(Infinity)
+  const [contentHeight, setContentHeight] = useState(0)
+  const [offset, setOffset] = useState(0)
+  const hasMore = contentHeight - offset - height > space.sm
+
+  return (
+    <View style={[styles.body, { maxHeight }]}>
+      <ScrollView
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, next) => setContentHeight(next)}
+      >
+        {children}
+      </ScrollView>
+      {hasMore && (
+        <View aria-hidden style={styles.more}>
+          <Text {...ONE_LINE} variant="label">
+            More below
+          </Text>
+          <Icon glyph={ChevronDown} size={12} tone="primary" />
+        </View>
+      )}
+    </View>
+  )
+}
+
+/** On a phone on its side, the buttons share the heading's row and leave the height to the body. */
+export function RequestCard(props: Props & { buttons: ReactNode; children: ReactNode }) {
+  const { request, count, onOpen, buttons, children } = props
+  const isShortWindow = useIsShortWindow()
+  const title = request.kind === 'approval' ? titleApproval(request) : undefined
+
+  return (
+    <View testID="pinned-request" style={[styles.card, styles.shrinks]}>
+      <View style={styles.content}>
+        <View style={row}>
+          <Heading request={request} count={count} title={title} />
+          <IconButton label="Read it full screen" icon={Maximize2} kind="quiet" onPress={onOpen} />
+          {isShortWindow && <View style={styles.buttonsBeside}>{buttons}</View>}
+        </View>
+        <Body>{children}</Body>
+        {!isShortWindow && <View style={styles.buttonsBelow}>{buttons}</View>}
+      </View>
+      <Brackets tone="warning" />
+    </View>
+  )
+}
+
+/** For where a request has no room to be read. It has no answers, and opens the request. */
+export function RequestBar({ request, count, onOpen }: Props) {
+  const title = request.kind === 'approval' ? titleApproval(request) : request.text
+
+  return (
+    <Touchable
+      aria-label={`Open the request: ${title}`}
+      onPress={onOpen}
+      style={[styles.card, styles.bar]}
+    >
+      <Heading request={request} count={count} title={title} />
+      <Icon glyph={ChevronRight} tone="warning" />
+      <Brackets tone="warning" />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...glassSurface,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    borderRadius: radius.card,
+  },
+  bar: { ...row, paddingRight: space.md },
+  content: { flexShrink: 1, borderRadius: radius.card, overflow: 'hidden' },
+  shrinks: { flexShrink: 1 },
+  heading: { flex: 1, paddingLeft: space.inset, paddingVertical: space.sm },
+  line: { ...row, gap: space.sm },
+  body: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.border },
+  more: {
+    ...row,
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    gap: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderTopLeftRadius: radius.chip,
+    backgroundColor: colors.sheet,
+    pointerEvents: 'none',
+  },
+  buttonsBelow: { padding: space.sm, borderTopWidth: 1, borderColor: colors.border },
+  buttonsBeside: { width: '54%', padding: 6, paddingLeft: 0 },
+})
