@@ -13,16 +13,22 @@ import * as v from 'valibot'
 import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
 import { shareRoot } from './testChanges'
-import { makeRepository } from './testRepository'
+import { GIT, makeRepository } from './testRepository'
 
 const ORIGIN = '../origin.git'
 const USER_SETTINGS =
   '[user]\nname = Desk User\nemail = desk@example.com\n[maintenance]\nauto = false\n'
 
-/** Git for a user who has an identity, and none of this machine's settings. */
+/** For a user who has an identity, and none of this machine's git settings. */
+const createUserEnvironment = () => ({
+  GIT_CONFIG_GLOBAL: join(makeTempFolder({ gitconfig: USER_SETTINGS }), 'gitconfig'),
+  GIT_CONFIG_NOSYSTEM: '1',
+})
+
+/** That user's git, for a bridge that may run in another process. */
 export function createTestGit(): Program {
-  const settings = join(makeTempFolder({ gitconfig: USER_SETTINGS }), 'gitconfig')
-  return { command: 'env', args: [`GIT_CONFIG_GLOBAL=${settings}`, 'GIT_CONFIG_NOSYSTEM=1', 'git'] }
+  const variables = Object.entries(createUserEnvironment()).map((pair) => pair.join('='))
+  return { command: 'env', args: [...variables, 'git'] }
 }
 
 /** A real repository, with what tests of commits and pushes need around it. */
@@ -114,7 +120,9 @@ export async function openGitProject(files?: FileTree, { onlyFolder = '', isPush
   const project = startProject(files, isPushed)
   const projectPath = project.at(onlyFolder)
 
-  const shared = shareRoot(project.at(onlyFolder || '..'), createTestGit())
+  // Each test file has a `process.env` of its own.
+  Object.assign(process.env, createUserEnvironment())
+  const shared = shareRoot(project.at(onlyFolder || '..'), GIT)
   const dataFolder = makeTempFolder()
   const turn = { isWorking: false }
   const feature = await createGitFeature({

@@ -62,9 +62,7 @@ test('a commit whose answer is lost is made once, and its message is cleared', a
 test('a push whose answer is lost is not called a failure', async () => {
   const bridge = createFakeBridge()
   const { mac } = await startPairedApp(bridge)
+  bridge.handlers['git.push'] = bridge.drop
 
-  const pushing = mac.git.push({ projectPath: TIDES.path })
-  bridge.drop()
-
-  await expect(pushing).rejects.toThrow('may have gone through')
+  await expect(mac.git.push({ projectPath: TIDES.path })).rejects.toThrow('may have gone through')
 })
