@@ -1,6 +1,6 @@
 import { dragScript, pinchScript, tapScript } from '../../dev/preview/touchScripts'
 import { until } from '../support/until'
-import { PHONE, TABLET } from './preview'
+import { openPairedPreview, PHONE, TABLET } from './preview'
 import { changeOnMac, openScreenTab } from './screenTab'
 
 test('one finger moves the cursor', async () => {
@@ -143,6 +143,20 @@ test('in the simulator’s window, a drag moves the list', async () => {
 
   expect(scrolled).toBeGreaterThan(0)
 })
+
+test('two taps go from a finished Run to a draft with the app’s picture', async () => {
+  const { tap, control } = await openPairedPreview()
+  await tap('Projects', 'tab')
+  await tap(/^Logbook/)
+  await control('Scheme: Logbook').waitFor()
+  await tap('Run')
+  await control('Open the app').waitFor({ timeout: 60_000 })
+
+  await tap('Open the app')
+  await tap('Show the agent')
+
+  await expect(control(/^Remove image/).waitFor()).resolves.toBeUndefined()
+}, 120_000)
 
 test('on a tablet the picture takes the whole width', async () => {
   const { boxOf } = await openScreenTab(TABLET)

@@ -6,13 +6,21 @@ const PATCH = { x: 0, y: 0, width: 16, height: 16 }
 
 /** A desktop whose "JPEG" is a word. Scrolling changes it, and so does `show`. */
 export function createScriptedDesktop() {
-  const editor = { id: 1, pid: 1, app: 'Xcode', title: 'Tides', bounds: { ...DISPLAY, width: 700 } }
+  const editor = {
+    id: 1,
+    pid: 1,
+    app: 'Xcode',
+    title: 'Tides',
+    bounds: { ...DISPLAY, width: 700 },
+    isAppActive: false,
+  }
   const simulator = {
     id: 2,
     pid: 2,
     app: 'Simulator',
     title: 'iPhone 17',
     bounds: { x: 800, y: 100, width: 301, height: 601 },
+    isAppActive: true,
   }
   const layout: Layout = {
     displays: [{ id: 1, name: 'Studio Display', isMain: true, bounds: DISPLAY }],

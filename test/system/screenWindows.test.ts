@@ -101,26 +101,43 @@ test('a window that moves is followed', async () => {
   await expect(until(showsDialog)).resolves.toBe(true)
 })
 
-test('the patches of typing add up to a fresh frame', async () => {
-  const { dialog, watch, send, nextFrame } = await startDesktop()
-  const base = await watch(dialog)
-  let [stack, after] = [[], base.id]
+test('typing is refused while a window that is out of view has the keyboard', async () => {
+  const { app, watch, send } = await startDesktop()
+  await watch(app)
 
-  await send({ kind: 'move', x: 0.5, y: 0.5 })
-  for (const text of 'high tide') {
-    const [frame] = await Promise.all([nextFrame(after), send({ kind: 'text', text })])
-    stack = stackPatches(stack, frame.patches)
-    after = frame.id
-  }
-
-  // The last key's echo may still be on its way, so only the first word is compared.
-  const firstWord = (image) =>
-    sharp(image).extract({ left: 0, top: 0, width: 28, height: 16 }).removeAlpha().raw().toBuffer()
-  const layers = stack.map((patch) => ({ input: decode(patch), left: patch.x, top: patch.y }))
-  const shown = await firstWord(await sharp(decode(base)).composite(layers).png().toBuffer())
-  const fresh = await firstWord(decode(await nextFrame(0)))
-  expect(shown.filter((value, index) => Math.abs(value - fresh[index]) > 48)).toHaveLength(0)
+  await expect(send({ kind: 'text', text: 'a' })).rejects.toThrow('That would have gone to')
 })
+
+test.each(['1×', 'Retina'])(
+  'on a %s display, typing’s patches add up to a fresh frame',
+  async (kind) => {
+    const { display, phone, dialog, move, send, nextFrame } = await startDesktop()
+    if (kind === 'Retina') await display.makeRetina()
+    await move(dialog, 600, 400)
+    await display.run('xdotool', 'mousemove', '650', '450')
+    await phone.call('screen.start', { quality: 'medium' })
+    const base = await nextFrame()
+    let [stack, after] = [[], base.id]
+
+    for (const text of 'high tide') {
+      const [frame] = await Promise.all([nextFrame(after), send({ kind: 'text', text })])
+      stack = stackPatches(stack, frame.patches)
+      after = frame.id
+    }
+
+    // The last key's echo may still be on its way, so only the first word is compared.
+    const firstWord = (image) =>
+      sharp(image)
+        .extract({ left: 600, top: 400, width: 28, height: 16 })
+        .removeAlpha()
+        .raw()
+        .toBuffer()
+    const layers = stack.map((patch) => ({ input: decode(patch), left: patch.x, top: patch.y }))
+    const shown = await firstWord(await sharp(decode(base)).composite(layers).png().toBuffer())
+    const fresh = await firstWord(decode(await nextFrame(0)))
+    expect(shown.filter((value, index) => Math.abs(value - fresh[index]) > 48)).toHaveLength(0)
+  },
+)
 
 test('on a Retina display, a snapshot of a region has all its pixels', async () => {
   const { display, phone } = await startDesktop()

@@ -96,6 +96,7 @@ export async function startVirtualDisplay(
       await setProperty(['-id', String(id)], '_NET_WM_PID', '32c', '0')
       await setProperty(['-id', String(id)], '_NET_WM_NAME', '8u', title)
     }
+    await setProperty(['-root'], '_NET_ACTIVE_WINDOW', '32c', String(windows.at(-1)?.id))
     // The library reads no title until the server knows this name.
     await setProperty(['-root'], 'COMPOUND_TEXT', '32c', '0')
     await setProperty(

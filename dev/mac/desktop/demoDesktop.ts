@@ -48,11 +48,12 @@ function readLayout(scene: Scene): Layout {
     displays: [
       { id: 1, name: 'Built-in Retina Display', isMain: true, bounds: { x: 0, y: 0, ...SCREEN } },
     ],
-    windows: windowsIn(scene).map((name) => ({
+    windows: windowsIn(scene).map((name, index) => ({
       id: WINDOW_NAMES.indexOf(name),
       pid: 0,
       ...names[name],
       bounds: boxOf(scene, name),
+      isAppActive: index === 0,
     })),
   }
 }

@@ -3,6 +3,7 @@ import { label, rect } from './svg'
 
 const INK = '#14213d'
 const BLUE = '#0a6cff'
+const SEARCH_FIELD_LENGTH = 22
 
 const { x, y, width, height } = PHONE
 
@@ -17,6 +18,14 @@ function drawTides({ tidesScrolled, chosenTide }: Scene): string {
     ].join('')
   })
   return `<svg x="${TIDE_LIST.x}" y="${TIDE_LIST.y}" width="${TIDE_LIST.width}" height="${TIDE_LIST.height}">${rows.join('')}</svg>`
+}
+
+function drawSearchField({ stationSearch }: Scene): string {
+  const shown = Array.from(stationSearch).slice(-SEARCH_FIELD_LENGTH).join('')
+  return [
+    rect({ x: x + 24, y: y + 112, width: width - 48, height: 36 }, '#d9e0ee', 10),
+    label(shown || 'Search stations', x + 36, y + 135, { size: 15, fill: shown ? INK : '#5c6880' }),
+  ].join('')
 }
 
 function drawAlert(): string {
@@ -44,8 +53,9 @@ export function drawSimulator(scene: Scene): string {
     rect({ x: x + 8, y: y + 8, width: width - 16, height: height - 16 }, '#e9eef8', 38),
     rect({ x: x + width / 2 - 42, y: y + 18, width: 84, height: 24 }, '#0b0b0d', 12),
     label('Tides', x + 26, y + 96, { size: 30, fill: INK, weight: 'bold' }),
-    rect({ x: x + 24, y: y + 120, width: width - 48, height: 170 }, '#ffffff', 16),
-    `<path d="M${x + 40} ${y + 205} q25 -110 51 0 t51 0 t51 0 t51 0" fill="none" stroke="${BLUE}" stroke-width="4"/>`,
+    drawSearchField(scene),
+    rect({ x: x + 24, y: y + 160, width: width - 48, height: 132 }, '#ffffff', 16),
+    `<path d="M${x + 40} ${y + 226} q25 -90 51 0 t51 0 t51 0 t51 0" fill="none" stroke="${BLUE}" stroke-width="4"/>`,
     drawTides(scene),
     isAskingForLocation ? drawAlert() : '',
     fingerAt ? `<circle cx="${fingerAt.x}" cy="${fingerAt.y}" r="18" fill="#00000040"/>` : '',

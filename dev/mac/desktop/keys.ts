@@ -12,8 +12,14 @@ export function edit(scene: Scene, deleted: number, typed: string): void {
     return
   }
 
+  const [frontWindow] = scene.windowOrder
+  if (frontWindow === 'simulator') {
+    const characters = Array.from(scene.stationSearch)
+    scene.stationSearch = characters.slice(0, characters.length - deleted).join('') + typed
+  }
+
   const file = scene.files[scene.fileIndex]
-  if (!file) return
+  if (!file || frontWindow !== 'editor') return
 
   const before = Array.from(file.text.slice(0, scene.caret - scene.selectedLength))
   const kept = scene.selectedLength > 0 ? before : before.slice(0, before.length - deleted)

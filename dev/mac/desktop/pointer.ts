@@ -35,6 +35,11 @@ export function createPointer(scene: Scene) {
     scene.scrolled = Math.max(Math.min(scene.scrolled + distance, most), 0)
   }
 
+  function scrollTidesBy(distance: number): void {
+    const most = TIDES.length * TIDE_ROW_HEIGHT - TIDE_LIST.height
+    scene.tidesScrolled = Math.max(Math.min(scene.tidesScrolled + distance, most), 0)
+  }
+
   function findLine() {
     const lines = textOf(scene).split('\n')
     const row = Math.floor((cursor.y - layOut(scene).code.y + scene.scrolled) / LINE_HEIGHT)
@@ -88,8 +93,7 @@ export function createPointer(scene: Scene) {
     cursor = point
 
     if (scene.fingerAt) {
-      const most = TIDES.length * TIDE_ROW_HEIGHT - TIDE_LIST.height
-      scene.tidesScrolled = Math.max(Math.min(scene.tidesScrolled - step.y, most), 0)
+      scrollTidesBy(-step.y)
       scene.fingerAt = point
     } else if (isDraggingWindow) {
       scene.window.x += step.x
@@ -116,7 +120,8 @@ export function createPointer(scene: Scene) {
   return {
     cursor: () => cursor,
     moveTo,
-    scroll: (points: number) => scrollBy(-points),
+    scroll: (points: number) =>
+      findWindow() === 'simulator' ? scrollTidesBy(-points) : scrollBy(-points),
     buttons: { click, secondClick: selectLine, rightClick: openMenu, press, release },
   }
 }

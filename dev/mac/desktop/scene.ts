@@ -53,6 +53,7 @@ export function createScene() {
     /** Front to back. */
     windowOrder: ['editor', 'simulator'] as WindowName[],
     isAskingForLocation: true,
+    stationSearch: '',
     /** How far a drag has moved the app's list up. */
     tidesScrolled: 0,
     chosenTide: undefined as number | undefined,

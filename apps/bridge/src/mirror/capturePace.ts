@@ -1,7 +1,7 @@
 import type { CaptureRequest } from './desktop'
 
 /** 30 frames a second. */
-const LEAST_FRAME_GAP_MS = 33
+const MIN_FRAME_GAP_MS = 33
 
 /** The waits after capturing where the picture last changed, and after capturing all of it. */
 const AFTER_INPUT = { lastsMs: 300, recentMs: 5, allMs: 50 }
@@ -39,7 +39,7 @@ export function createCapturePace() {
     const now = performance.now()
     if (hasChanged) {
       changedAt = now
-      nextFrameAt = startedAt + LEAST_FRAME_GAP_MS
+      nextFrameAt = startedAt + MIN_FRAME_GAP_MS
     }
 
     const { recentMs, allMs } = findWaits(now, now - startedAt)

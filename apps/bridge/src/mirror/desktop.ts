@@ -31,6 +31,8 @@ export interface DesktopWindow {
   app: string
   title: string
   bounds: Rect
+  /** Keys go to the active app. */
+  isAppActive: boolean
 }
 
 export interface Layout {
@@ -48,14 +50,14 @@ export interface CaptureArea {
 export interface EncodeRequest {
   quality: ScreenQuality
   /**
-   * `patches` gives a whole frame too, where that is the better way to send the change.
-   * `smallPatchesFirst` also keeps large changes for the next frame, if there are small ones.
+   * `patches` gives a whole frame instead when most of the picture has changed. `smallPatchesFirst`
+   * is the same, but if there are small changes it leaves the large ones for the next frame.
    */
   form: 'patches' | 'smallPatchesFirst' | 'wholeIfChanged' | 'whole'
 }
 
 export interface CaptureRequest extends CaptureArea, EncodeRequest {
-  /** `recent` may leave out all but where the picture last changed. */
+  /** With `recent`, it is enough to capture around the latest changes. */
   scope: 'all' | 'recent'
 }
 
@@ -66,7 +68,11 @@ export interface DesktopSession {
   findMissingPermissions: () => Promise<ScreenPermission[]>
   /** Makes macOS ask the user at the desk. */
   requestPermissions: () => Promise<void>
-  readLayout: () => Promise<Layout>
+  /**
+   * Reading every window is slow on macOS. With `onlyIds`, it reads just those and the front one,
+   * unless a window has opened, closed or changed its place in the order.
+   */
+  readLayout: (onlyIds?: number[]) => Promise<Layout>
   raise: (window: DesktopWindow) => Promise<void>
   /** Gives nothing while the picture is as it was at the last capture. */
   capture: (request: CaptureRequest) => Promise<EncodedFrame | undefined>

@@ -59,11 +59,11 @@ test('the same pixels give no second frame', async () => {
 })
 
 test('one changed pixel gives one block', async () => {
-  const { encode } = await startWith(fill(70, 40))
+  const { encode } = await startWith(fill(78, 44))
 
-  const frame = await encode(mark(fill(70, 40), 69, 39, 1), PATCHES)
+  const frame = await encode(mark(fill(78, 44), 77, 43, 1), PATCHES)
 
-  expect(frame).toMatchObject({ patches: [{ x: 64, y: 32, width: 6, height: 8 }] })
+  expect(frame).toMatchObject({ patches: [{ x: 64, y: 32, width: 14, height: 12 }] })
 })
 
 test.each([
@@ -84,7 +84,7 @@ test('a large change that a small one overtook comes next, though nothing more h
   const first = await encode(screen, { ...PATCHES, form: 'smallPatchesFirst' })
   const second = await encode(screen, PATCHES)
 
-  expect([first, second]).toMatchObject([{ patches: [{ x: 0 }] }, { patches: [{ x: 192 }] }])
+  expect([first, second]).toMatchObject([{ patches: [{ x: 0 }] }, { patches: [{ x: 176 }] }])
 })
 
 test('a capture of just the recent area finds a change in its right place', async () => {
@@ -94,7 +94,7 @@ test('a capture of just the recent area finds a change in its right place', asyn
 
   const frame = await encodePart(fill(recent.width, recent.height), recent, 'patches')
 
-  expect(frame).toMatchObject({ patches: [{ x: 400, y: 208, width: 16, height: 16 }] })
+  expect(frame).toMatchObject({ patches: [{ x: 384, y: 192, width: 48, height: 48 }] })
 })
 
 test.each([

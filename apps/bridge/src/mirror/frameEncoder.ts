@@ -12,7 +12,7 @@ import {
 import sharp from 'sharp'
 
 import type { EncodedFrame, EncodeRequest, Point } from './desktop'
-import { fitOnStack, planPatches, toFrameBlocks } from './patchPlanner'
+import { fitOnStack, growToGrid, planPatches, toFrameBlocks } from './patchPlanner'
 import { boundsOf, CELL_PX, copyToRgb, overwrite, type Pixels, toRgb } from './pixels'
 
 interface Settings {
@@ -31,10 +31,12 @@ const SNAPSHOT_SETTINGS: Settings = { maxSide: 2048, jpegQuality: 90 }
 
 /** Past this share of the frame, a whole one costs little more and empties the phone's stack. */
 const MAX_PATCHED_SHARE = 0.6
-/** A few lines of text. */
+/** A patch is small up to this share of the frame: about a few lines of text. */
 const MAX_SMALL_SHARE = 0.04
 const RECENT_MS = 1000
-const RECENT_MARGIN_PX = 12 * CELL_PX
+const RECENT_MARGIN_PX = 8 * CELL_PX
+/** The recent area lies on this grid, so that it stays the same from one key to the next. */
+const RECENT_GRID_PX = 32 * CELL_PX
 
 /** One whole frame, and the changes that follow it. It keeps `captured`, and writes into it. */
 function createPicture(captured: Pixels, settings: Settings) {
@@ -90,13 +92,13 @@ function createPicture(captured: Pixels, settings: Settings) {
     return changes
   }
 
-  const canBecome = ({ width, height, order }: Pixels, next: Settings) =>
+  const isCompatible = ({ width, height, order }: Pixels, next: Settings) =>
     next === settings &&
     width === captured.width &&
     height === captured.height &&
     order === captured.order
 
-  return { bounds: boundsOf(captured), canBecome, update, encodeWhole, encodeUnsent }
+  return { bounds: boundsOf(captured), isCompatible, update, encodeWhole, encodeUnsent }
 }
 
 export const encodeSnapshot = (pixels: Pixels) =>
@@ -112,19 +114,22 @@ export function createFrameEncoder() {
     recentChanges = [...recentChanges.filter(({ at }) => now - at < RECENT_MS), { rect, at: now }]
   }
 
-  /** The surroundings of the last second in which anything changed, in captured pixels. */
+  /** The area around the latest change and those of the second before it, in captured pixels. */
   function findRecentArea(): Rect | undefined {
     if (!picture || recentChanges.length === 0) return undefined
 
     const changed = recentChanges.map(({ rect }) => rect).reduce(uniteRects)
-    return intersectRects(padRect(changed, RECENT_MARGIN_PX), picture.bounds)
+    const surroundings = growToGrid(padRect(changed, RECENT_MARGIN_PX), RECENT_GRID_PX)
+    return intersectRects(surroundings, picture.bounds)
   }
 
-  async function encodePart(part: Pixels, at: Point, form: EncodeRequest['form']) {
+  const encodeUnsent = async (form: EncodeRequest['form']) => picture?.encodeUnsent(form)
+
+  function encodePart(part: Pixels, at: Point, form: EncodeRequest['form']) {
     const changes = picture?.update(part, at) ?? []
     if (changes.length > 0) noteChange(changes.reduce(uniteRects))
 
-    return picture?.encodeUnsent(form)
+    return encodeUnsent(form)
   }
 
   function encode(
@@ -132,7 +137,7 @@ export function createFrameEncoder() {
     { quality, form }: EncodeRequest,
   ): Promise<EncodedFrame | undefined> {
     const settings = FRAME_SETTINGS[quality]
-    if (form !== 'whole' && picture?.canBecome(pixels, settings)) {
+    if (form !== 'whole' && picture?.isCompatible(pixels, settings)) {
       return encodePart(pixels, picture.bounds, form)
     }
 
@@ -141,5 +146,5 @@ export function createFrameEncoder() {
     return picture.encodeWhole()
   }
 
-  return { encode, encodePart, findRecentArea }
+  return { encode, encodePart, encodeUnsent, findRecentArea }
 }

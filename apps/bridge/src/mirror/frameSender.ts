@@ -1,20 +1,13 @@
 import { isDeepStrictEqual } from 'node:util'
 
-import {
-  type MacInput,
-  type Rect,
-  type ScreenPoint,
-  type ScreenQuality,
-  type ScreenSource,
-  WHOLE_REGION,
-} from '@farperch/protocol'
+import type { MacInput, Rect, ScreenPoint, ScreenQuality, ScreenSource } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import { createCapturePace } from './capturePace'
 import type { CaptureRequest, DesktopSession, Layout } from './desktop'
 import { type PlacedView, placeView, toFractions } from './sources'
 
-/** Listing windows is slow on macOS, so captures share a list for this long. */
+/** Captures share one list of windows for this long. */
 const LAYOUT_LIFE_MS = 250
 /** Enough for a touch that spends seconds on a slow connection. */
 const REMEMBERED_FRAMES = 128
@@ -31,7 +24,7 @@ interface Scene {
   place: PlacedView
 }
 
-const describe = ({ region, bounds: { width, height } }: PlacedView) => ({
+const shapeOf = ({ region, bounds: { width, height } }: PlacedView) => ({
   region,
   sourceSize: { width, height },
 })
@@ -42,7 +35,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
   const scenes = new Map<number, Scene>()
   let view: View | undefined
   let newestId = 0
-  let isWholeFrameOwed = true
+  let needsWholeFrame = true
   let takesPatches = false
   let isEchoAwaited = false
   let sentForm: CaptureRequest['form'] | undefined
@@ -61,9 +54,10 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     })
   }
 
-  async function readLayout(maxAgeMs = 0): Promise<Layout> {
+  async function readLayout(source: ScreenSource, maxAgeMs = Infinity): Promise<Layout> {
     if (!listed || performance.now() - listed.at >= maxAgeMs) {
-      listed = { layout: await session.readLayout(), at: performance.now() }
+      const ids = source.kind === 'window' && source.id !== undefined ? [source.id] : []
+      listed = { layout: await session.readLayout(ids), at: performance.now() }
     }
     return listed.layout
   }
@@ -78,27 +72,30 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
 
   /** Only a whole frame can bring a new region or size. */
   function chooseForm(place: PlacedView, shown?: PlacedView): CaptureRequest['form'] {
-    const isSameShape = shown && isDeepStrictEqual(describe(shown), describe(place))
-    if (isWholeFrameOwed || !isSameShape) return 'whole'
+    const isSameShape = shown && isDeepStrictEqual(shapeOf(shown), shapeOf(place))
+    if (needsWholeFrame || !isSameShape) return 'whole'
     if (!takesPatches) return 'wholeIfChanged'
 
-    // A key's echo overtakes whatever else is moving, but never twice in a row.
+    // A typed character goes ahead of larger changes, but not twice in a row, or they would freeze.
     return isEchoAwaited && sentForm !== 'smallPatchesFirst' ? 'smallPatchesFirst' : 'patches'
   }
 
   /** True after a capture if the view changed during it, or the phone lost the frame under it. */
-  const isOutdated = () => isWholeFrameOwed
+  const isOutdated = () => needsWholeFrame
 
   async function sendIfChanged(wanted: View, plannedScope: CaptureRequest['scope']) {
     const startedAt = performance.now()
-    const layout = await readLayout(plannedScope === 'all' ? LAYOUT_LIFE_MS : Infinity)
+    const layout = await readLayout(
+      wanted.source,
+      plannedScope === 'all' ? LAYOUT_LIFE_MS : Infinity,
+    )
     const place = placeView(layout, wanted.source, wanted.region)
     const shown = scenes.get(newestId)
     const form = chooseForm(place, shown?.place)
     const scope = form !== 'whole' && layout === shown?.layout ? plannedScope : 'all'
     if (wanted !== view) return false
 
-    isWholeFrameOwed = false
+    needsWholeFrame = false
     const { display, area } = place
     const [frame] = await Promise.all([
       session.capture({ display, area, quality: wanted.quality, form, scope }),
@@ -108,19 +105,19 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
 
     pace.noteCapture(scope, startedAt, frame !== undefined)
     if (!frame && form === 'whole') {
-      isWholeFrameOwed = true
+      needsWholeFrame = true
       return false
     }
 
     if (frame) newestId += 1
-    // With no change, the newest frame is as true of this layout as of its own.
+    // An unchanged picture also stands for the new layout, so a touch on it is still accepted.
     scenes.set(newestId, { layout, place })
     scenes.delete(newestId - REMEMBERED_FRAMES)
     if (!frame) return false
 
     sentForm = form
     if (form === 'smallPatchesFirst') isEchoAwaited = false
-    const content = 'patches' in frame ? frame : { ...frame, ...describe(place) }
+    const content = 'patches' in frame ? frame : { ...frame, ...shapeOf(place) }
     await peer.emit('screen.frame', { id: newestId, ...content })
     return true
   }
@@ -134,15 +131,15 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
         else isSent = await sendIfChanged(view, scope)
       }
     } catch (error) {
-      // The failure may have swallowed a change.
-      oweWholeFrame()
+      // The worker may have counted a change as sent before it failed.
+      requireWholeFrame()
       // Closing the session fails the capture that was under way.
       if (view) throw error
     }
   }
 
-  function oweWholeFrame(): void {
-    isWholeFrameOwed = true
+  function requireWholeFrame(): void {
+    needsWholeFrame = true
     pace.captureAllNext()
     wake?.()
   }
@@ -150,7 +147,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
   /** `after` is the frame that the phone shows. Asking again before the next has gone adds none. */
   function sendNext(after?: number): Promise<void> {
     takesPatches = after !== undefined
-    if (takesPatches && after !== newestId) oweWholeFrame()
+    if (takesPatches && after !== newestId) requireWholeFrame()
 
     sending ??= sendOnceChanged().finally(() => (sending = undefined))
     return sending
@@ -160,13 +157,13 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     if (isDeepStrictEqual(next, view)) return
 
     view = next
-    oweWholeFrame()
+    requireWholeFrame()
   }
 
-  /** Answers the waiting ask with no frame. Nothing is captured until the next `show`. */
+  /** Answers the waiting call with no frame. Nothing is captured until the next `show`. */
   async function pause(): Promise<void> {
     view = undefined
-    oweWholeFrame()
+    requireWholeFrame()
     await sending
     listed = sentCursor = undefined
   }
@@ -177,9 +174,5 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     wake?.()
   }
 
-  async function findBounds(source: ScreenSource): Promise<Rect> {
-    return placeView(await readLayout(Infinity), source, WHOLE_REGION).bounds
-  }
-
-  return { sendNext, show, pause, noteInput, findBounds, sceneOf: (id: number) => scenes.get(id) }
+  return { sendNext, show, pause, noteInput, readLayout, sceneOf: (id: number) => scenes.get(id) }
 }

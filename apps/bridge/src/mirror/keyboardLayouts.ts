@@ -14,6 +14,8 @@ const GERMAN = `1! 2" 3 4$ 5% 6& 7/ 8( 9) 0= +* #' ,; .: -_ <>`
 const FRENCH = `&1 2 "3 '4 (5 6 7 !8 9 0 ) -_ $* ,? ;. :/ =+ @# <>`
 const SPANISH = `1! 2" 3 4$ 5% 6& 7/ 8( 9) 0= '? +* ,; .: -_ <>`
 const NORDIC = `1! 2" 3# 4 5% 6& 7/ 8( 9) 0= +? ,; .: -_ <>`
+/** Every layout has these, so they serve the Latin layouts whose other symbols are not listed here. */
+const KEYPAD = '1 2 3 4 5 6 7 8 9 0 + - * / ='
 
 /** By the ids that macOS gives them. robotjs finds a key by its character, wherever it lies. */
 const LAYOUTS: [LayoutKeys, string[]][] = [
@@ -24,6 +26,8 @@ const LAYOUTS: [LayoutKeys, string[]][] = [
   [FRENCH, ['French', 'Belgian', 'ABC-AZERTY']],
   [SPANISH, ['Spanish-ISO', 'Italian-Pro']],
   [NORDIC, ['Danish', 'Finnish', 'Norwegian', 'Swedish-Pro']],
+  [KEYPAD, ['Brazilian', 'British-PC', 'Czech', 'Dutch', 'French-PC', 'Hungarian', 'Italian']],
+  [KEYPAD, ['Polish', 'Portuguese', 'Spanish', 'Swedish', 'SwissFrench', 'SwissGerman']],
 ]
 
 const CURRENT_LAYOUT = /AppleCurrentKeyboardLayoutInputSourceID = "com\.apple\.keylayout\.(.+)";/

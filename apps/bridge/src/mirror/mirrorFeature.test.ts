@@ -65,7 +65,7 @@ test('the desktop is left alone until a phone asks for the screen', async () => 
   expect(open).not.toHaveBeenCalled()
 })
 
-test('one ask brings one frame', async () => {
+test('one call brings one frame', async () => {
   const { phone } = await startWatching()
 
   await phone.call('screen.frame', {})
@@ -152,6 +152,26 @@ test('a window that moves elsewhere does not stop a touch', async () => {
   expect(input).toHaveLength(2)
 })
 
+describe('while another app is active', () => {
+  async function typeBesideEditor(editorWidth) {
+    const { phone, layout, simulator, input } = await startWatching({ source: SIMULATOR })
+    simulator.isAppActive = false
+    layout.windows[0].isAppActive = true
+    layout.windows[0].bounds.width = editorWidth
+
+    await phone.call('input.event', { events: [{ kind: 'text', text: 'a' }] })
+    return input
+  }
+
+  test('typing is refused if that app is out of view', async () => {
+    await expect(typeBesideEditor(700)).rejects.toThrow('That would have gone to Xcode')
+  })
+
+  test('typing goes ahead if that app shows over the window', async () => {
+    expect(await typeBesideEditor(900)).toEqual([{ kind: 'text', text: 'a' }])
+  })
+})
+
 test('a snapshot needs no watch, and closes the desktop after it', async () => {
   const { connect, session } = await startBridgeWithDesktop()
   const phone = await connect()
@@ -198,7 +218,11 @@ test('a connection that drops in mid-drag lets go of the button', async () => {
 
 test.each([
   ['a place that is not a number', { kind: 'move', x: NaN, y: 0 }],
+  ['a place off the screen', { kind: 'move', x: 1.1, y: 0 }],
+  ['a scroll of 1,000 screens', { kind: 'scroll', dx: 0, dy: 1000 }],
   ['an unknown key', { kind: 'key', key: 'hyper', modifiers: [] }],
+  ['an unknown modifier', { kind: 'key', key: 'a', modifiers: ['fn'] }],
+  ['text with a NUL', { kind: 'text', text: 'a\0b' }],
 ])('%s is a bad request', async (_name, event) => {
   const { phone } = await startWatching()
 

@@ -12,28 +12,29 @@ import {
   uniteRects,
 } from '@farperch/protocol'
 
+import { boundsOf } from './pixels'
+
 /** JPEG works in blocks of this size. A patch on their grid decodes as the whole frame would. */
 const JPEG_BLOCK_PX = 16
-/** How far sharp's Lanczos filter spreads a changed pixel when it shrinks the picture. */
-const RESIZE_REACH_PX = 3
+/** Scaling, by sharp or on the phone, spreads a changed pixel this far. A patch ends beyond that. */
+const MARGIN_PX = 3
 const MAX_PATCHES_A_FRAME = 4
 
 type Size = Pick<Rect, 'width' | 'height'>
 
+export function growToGrid(rect: Rect, step: number): Rect {
+  const down = (place: number) => Math.floor(place / step) * step
+  const up = (place: number) => Math.ceil(place / step) * step
+  return rectBetween(down(rect.x), down(rect.y), up(rightOf(rect)), up(bottomOf(rect)))
+}
+
 /** The blocks of the frame that a change to the captured pixels can reach. */
-export function toFrameBlocks(change: Rect, captured: Size, frame: Size): Rect {
+export function toFrameBlocks({ x, y, width, height }: Rect, captured: Size, frame: Size): Rect {
   const across = frame.width / captured.width
   const down = frame.height / captured.height
-  const reach = across === 1 ? 0 : RESIZE_REACH_PX
-  const blockStart = (place: number) => Math.floor((place - reach) / JPEG_BLOCK_PX) * JPEG_BLOCK_PX
-  const blockEnd = (place: number) => Math.ceil((place + reach) / JPEG_BLOCK_PX) * JPEG_BLOCK_PX
+  const change = { x: x * across, y: y * down, width: width * across, height: height * down }
 
-  return rectBetween(
-    Math.max(blockStart(change.x * across), 0),
-    Math.max(blockStart(change.y * down), 0),
-    Math.min(blockEnd(rightOf(change) * across), frame.width),
-    Math.min(blockEnd(bottomOf(change) * down), frame.height),
-  )
+  return intersectRects(growToGrid(padRect(change, MARGIN_PX), JPEG_BLOCK_PX), boundsOf(frame))
 }
 
 /** Patches that touch become one. Scaled on the phone, their shared edge could show the old picture. */

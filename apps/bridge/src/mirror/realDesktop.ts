@@ -33,21 +33,21 @@ function openSession({ processes, findProgram }: Machine): DesktopSession {
     processes,
     findProgram,
     isMac,
-    isSimulatorInFront: async () => (await readLayout()).windows.slice(0, 1).some(isSimulator),
+    isSimulatorActive,
     onLayoutChange: input.restart,
   })
 
   /** Where node-screenshots fails, `screencapture` can still mirror the main display. */
-  const readLayout = (): Promise<Layout> =>
-    screenCapture.readLayout().catch(() => input.ask('readMainDisplay'))
+  const readLayout = (onlyIds?: number[]): Promise<Layout> =>
+    screenCapture.readLayout(onlyIds).catch(() => input.ask('readMainDisplay'))
 
-  async function perform(event: MacInput, bounds: Rect): Promise<void> {
-    const inject = (each: MacInput) => input.ask('perform', each, bounds)
-    if (event.kind === 'text') return textTyper.type(event.text, inject)
-
-    textTyper.expireLayout()
-    await inject(event)
+  async function isSimulatorActive(): Promise<boolean> {
+    const { windows } = await readLayout([])
+    return windows.some((window) => window.isAppActive && isSimulator(window))
   }
+
+  const perform = (event: MacInput, bounds: Rect) =>
+    textTyper.perform(event, (each) => input.ask('perform', each, bounds))
 
   async function close(): Promise<void> {
     await Promise.all([screenCapture.close(), input.close()])

@@ -77,10 +77,10 @@ export function createScreenCapture({ processes, findProgram }: Machine) {
   const snapshot = (request: CaptureArea) =>
     withFallback(request.area, (path) => worker.ask('snapshot', { ...request, path }))
 
-  async function readLayout() {
+  async function readLayout(onlyIds?: number[]) {
     // A sleeping display is not listed.
     await (waking ??= wakeDisplay())
-    return worker.ask('readLayout')
+    return worker.ask('readLayout', onlyIds)
   }
 
   function close(): Promise<void> {

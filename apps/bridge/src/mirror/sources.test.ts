@@ -35,6 +35,10 @@ test('an app that was launched again is found by its name, however its accent is
   expect(place([windowAt(7, 'Mare\u0301e', '')], { id: 2, app: 'Marée' }).bounds.x).toBe(7)
 })
 
+test('an app is found by its file’s name, though its display name has spaces', () => {
+  expect(place([windowAt(7, 'Tide Table', '')], { app: 'TideTable' }).bounds.x).toBe(7)
+})
+
 test('a window across two displays is cut to the one that has more of it', () => {
   expect(place([windowAt(-70, 'Tides', '')], { app: 'Tides' })).toMatchObject({
     display: LEFT,

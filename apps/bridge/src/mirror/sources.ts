@@ -19,7 +19,7 @@ const TITLE_SUFFIX = / [–—-] [^–—-]*$/
 /** An app that has only just been launched has no window yet. */
 const LAUNCH_WAIT_MS = 5000
 const LAUNCH_POLL_MS = 250
-const LEAST_AREA_SIDE = 16
+const MIN_AREA_SIDE = 16
 
 type WindowSource = Extract<ScreenSource, { kind: 'window' }>
 
@@ -33,7 +33,13 @@ export interface PlacedView extends CaptureArea {
 
 export const isSimulator = ({ app }: DesktopWindow) => SIMULATOR_NAME.test(app)
 
-const isSameName = (one: string, other: string) => one.normalize() === other.normalize()
+/** macOS names a window's owner by the app's display name, so "TideTable.app" may be "Tide Table". */
+const toNameKey = (name: string) =>
+  name
+    .normalize()
+    .toLowerCase()
+    .replace(/[\s_-]/g, '')
+const isSameName = (one: string, other: string) => toNameKey(one) === toNameKey(other)
 
 function findWindow({ windows }: Layout, { id, app, title }: WindowSource) {
   const isOfApp = (window: DesktopWindow) =>
@@ -94,7 +100,7 @@ function locateWindow(layout: Layout, source: WindowSource) {
 
 /** From fractions of `total` to whole points inside it. */
 function toSpan(start: number, length: number, total: number): [number, number] {
-  const points = Math.min(Math.max(Math.round(length * total), LEAST_AREA_SIDE), total)
+  const points = Math.min(Math.max(Math.round(length * total), MIN_AREA_SIDE), total)
   return [Math.min(Math.round(start * total), total - points), points]
 }
 
@@ -122,6 +128,13 @@ export function findWindowsAt({ windows }: Layout, point: Point) {
   return windows
     .filter(({ bounds }) => containsRect(bounds, { ...point, width: 1, height: 1 }))
     .map(({ id, bounds }) => ({ id, bounds }))
+}
+
+/** The app that keys would go to, if none of its windows shows within the bounds. */
+export function findHiddenActiveApp({ windows }: Layout, bounds: Rect): string | undefined {
+  const active = windows.filter(({ isAppActive }) => isAppActive)
+  const isInView = active.some((window) => areaOf(intersectRects(window.bounds, bounds)) > 0)
+  return isInView ? undefined : active[0]?.app
 }
 
 export function toDesktopPoint(fraction: Point, { x, y, width, height }: Rect): Point {

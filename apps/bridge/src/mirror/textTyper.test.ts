@@ -30,7 +30,7 @@ function createTestTyper(changes = {}) {
     processes: { run: async (tool, _args, { input }) => ({ exitCode: 0, stdout: tool(input) }) },
     findProgram: async (name) => tools[name],
     isMac: mac.isMac ?? true,
-    isSimulatorInFront: async () => mac.isSimulatorInFront,
+    isSimulatorActive: async () => mac.isSimulatorActive,
     onLayoutChange,
   })
 
@@ -42,7 +42,7 @@ function createTestTyper(changes = {}) {
     )
   }
 
-  const type = (text) => typer.type(text, perform).then(() => arrived.join(''))
+  const type = (text) => typer.perform({ kind: 'text', text }, perform).then(() => arrived.join(''))
   return { mac, typer, type, arrived, onLayoutChange }
 }
 
@@ -52,6 +52,7 @@ test.each([
   ['French', 'a1.', '<a><shift+&><shift+;>'],
   ['British', '#', '#'],
   ['USInternational-PC', `'e`, `'<e>`],
+  ['Czech', 'Z2.', '<shift+z><2>.'],
   ['Russian', 'a1', 'a1'],
   ['US', 'éж潮', 'éж潮'],
 ])('on the %s layout, "%s" uses a real key only where it is right', async (layout, text, keys) => {
@@ -62,11 +63,10 @@ test('no real key is pressed under an input method, which would convert it', asy
   expect(await createTestTyper({ selected: INPUT_METHOD }).type('ka')).toBe('ka')
 })
 
-test('a change of layout restarts the input library', async () => {
+test('the input library restarts when the layout has changed since it pressed a key', async () => {
   const { mac, typer, type, onLayoutChange } = createTestTyper()
-  await type('a')
+  await typer.perform({ kind: 'key', key: 's', modifiers: ['command'] }, jest.fn())
   mac.layout = 'French'
-  typer.expireLayout()
 
   await type('a')
 
@@ -74,7 +74,7 @@ test('a change of layout restarts the input library', async () => {
 })
 
 test('the Simulator gets none of a text that has a character with no key', async () => {
-  const { type, arrived } = createTestTyper({ isSimulatorInFront: true })
+  const { type, arrived } = createTestTyper({ isSimulatorActive: true })
 
   await expect(type('café')).rejects.toThrow('“é” can’t be typed into the Simulator')
   expect(arrived).toEqual([])

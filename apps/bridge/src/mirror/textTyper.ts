@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { FarperchError, type MacInput } from '@farperch/protocol'
+import { CHARACTER_KEY, FarperchError, type MacInput } from '@farperch/protocol'
 
 import type { Machine } from './desktop'
 import { findKeyPress, parseLayoutName } from './keyboardLayouts'
@@ -18,11 +18,11 @@ const PLAIN_TEXT_TYPE = /^(string|Unicode text|«class ut(f8|16|xt)»)$/
 const PASTE_MS = 200
 const IN_UTF8 = { LC_ALL: 'en_US.UTF-8' }
 
-type Perform = (event: MacInput) => Promise<void>
+type Inject = (event: MacInput) => Promise<void>
 
 interface Dependencies extends Machine {
   isMac: boolean
-  isSimulatorInFront: () => Promise<boolean>
+  isSimulatorActive: () => Promise<boolean>
   /** robotjs reads the layout once, so its process must start again after a change. */
   onLayoutChange: () => Promise<void>
 }
@@ -33,7 +33,7 @@ function refuse(message: string): never {
 
 /** Types with real keys where it can, since the Simulator reads key codes and not characters. */
 export function createTextTyper(dependencies: Dependencies) {
-  const { processes, findProgram, isMac, isSimulatorInFront, onLayoutChange } = dependencies
+  const { processes, findProgram, isMac, isSimulatorActive, onLayoutChange } = dependencies
   let layoutName: string | undefined
   let layoutReadAt = -Infinity
 
@@ -58,7 +58,7 @@ export function createTextTyper(dependencies: Dependencies) {
     (await runTool(name, args, input)) ??
     refuse('The Mac’s clipboard couldn’t be used to type that.')
 
-  async function paste(text: string, perform: Perform): Promise<void> {
+  async function paste(text: string, inject: Inject): Promise<void> {
     // It lists each type with its size: "«class utf8», 5, string, 5".
     const info = await runClipboardTool('osascript', ['-e', 'clipboard info'])
     const types = info.split(/, \d+,?\s*/).filter((type) => type.trim() !== '')
@@ -69,41 +69,51 @@ export function createTextTyper(dependencies: Dependencies) {
     const textBefore = await runClipboardTool('pbpaste', [])
     await runClipboardTool('pbcopy', [], text)
     try {
-      await perform({ kind: 'key', key: 'v', modifiers: ['command'] })
+      await inject({ kind: 'key', key: 'v', modifiers: ['command'] })
       await sleep(PASTE_MS)
     } finally {
       await runClipboardTool('pbcopy', [], textBefore)
     }
   }
 
-  async function typeOnMac(text: string, perform: Perform): Promise<void> {
+  async function typeOnMac(text: string, inject: Inject): Promise<void> {
     await refreshLayout()
     const characters = Array.from(text)
     const keyless = characters.find((character) => !findKeyPress(character, layoutName))
 
     // Such a character goes out with key code 0, which the Simulator would type as "a".
-    if (keyless && (await isSimulatorInFront())) {
+    if (keyless && (await isSimulatorActive())) {
       refuse(`“${keyless}” can’t be typed into the Simulator from here. Use its own keyboard (⌘K).`)
     }
-    if (BEYOND_16_BITS.test(text)) return paste(text, perform)
+    if (BEYOND_16_BITS.test(text)) return paste(text, inject)
 
     for (const character of characters) {
-      await perform(findKeyPress(character, layoutName) ?? { kind: 'text', text: character })
+      await inject(findKeyPress(character, layoutName) ?? { kind: 'text', text: character })
     }
   }
 
-  async function type(text: string, perform: Perform): Promise<void> {
-    if (isMac) return typeOnMac(text, perform)
-    if (BEYOND_ASCII.test(text)) refuse('Only a bridge on macOS can type those characters.')
+  async function performOnMac(event: MacInput, inject: Inject): Promise<void> {
+    if (event.kind === 'text') return typeOnMac(event.text, inject)
+
+    // robotjs finds a shortcut's key by its character too.
+    if (event.kind === 'key' && CHARACTER_KEY.test(event.key)) await refreshLayout()
+    await inject(event)
+
+    // A click or a shortcut may have switched the layout.
+    const isPlainKey = event.kind === 'key' && event.modifiers.length === 0
+    if (!isPlainKey) layoutReadAt = -Infinity
+  }
+
+  /** It takes every event, not only text, to know when the layout may have changed. */
+  async function perform(event: MacInput, inject: Inject): Promise<void> {
+    if (isMac) return performOnMac(event, inject)
+    if (event.kind === 'text' && BEYOND_ASCII.test(event.text)) {
+      refuse('Only a bridge on macOS can type those characters.')
+    }
 
     // On X11, robotjs presses the layout's own keys.
-    return perform({ kind: 'text', text })
+    return inject(event)
   }
 
-  /** Call it after a click or a shortcut, either of which may have switched the layout. */
-  function expireLayout(): void {
-    layoutReadAt = -Infinity
-  }
-
-  return { type, expireLayout }
+  return { perform }
 }

@@ -17,7 +17,13 @@ import type { Peer } from '../server/handlers'
 import type { DesktopSession } from './desktop'
 import { createFrameSender } from './frameSender'
 import { requirePermissions } from './permissions'
-import { findWindowsAt, openSource, toDesktopPoint } from './sources'
+import {
+  findHiddenActiveApp,
+  findWindowsAt,
+  openSource,
+  placeView,
+  toDesktopPoint,
+} from './sources'
 
 const STALE_TOUCH = 'The Mac’s windows had just changed, so that touch was ignored.'
 
@@ -30,7 +36,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
   const input = createInputQueue(deliver)
   let chosen = choose(MAIN_DISPLAY)
   let viewChange: Promise<unknown> = Promise.resolve()
-  /** Set while the button is down. Were they to follow a window that it drags, it would run away. */
+  /** A drag keeps the bounds that it began in. Bounds that followed a dragged window would never stop. */
   let dragBounds: Rect | undefined
 
   function choose(source: ScreenSource) {
@@ -69,11 +75,33 @@ export function startWatch(session: DesktopSession, peer: Peer) {
     if (!scene) throw new FarperchError('busy', STALE_TOUCH)
 
     const point = toDesktopPoint(touch, scene.place.bounds)
-    const windowsNow = findWindowsAt(await session.readLayout(), point)
-    if (!isDeepStrictEqual(windowsNow, findWindowsAt(scene.layout, point))) {
+    const windowsThen = findWindowsAt(scene.layout, point)
+    const layoutNow = await session.readLayout(windowsThen.map(({ id }) => id))
+    if (!isDeepStrictEqual(findWindowsAt(layoutNow, point), windowsThen)) {
       throw new FarperchError('busy', STALE_TOUCH)
     }
     return scene.place.bounds
+  }
+
+  /** A phone that shows one window must not type into another that it cannot see, such as a terminal. */
+  async function checkKeyboardFocus(bounds: Rect): Promise<void> {
+    const source = await chosen.opened
+    if (source.kind === 'display') return
+    if (!findHiddenActiveApp(await frames.readLayout(source), bounds)) return
+
+    // A tap may have activated the window since that layout was read.
+    const app = findHiddenActiveApp(await session.readLayout(), bounds)
+    if (app) {
+      throw new FarperchError(
+        'busy',
+        `That would have gone to ${app}. Tap the window, then type again.`,
+      )
+    }
+  }
+
+  async function findSourceBounds(): Promise<Rect> {
+    const source = await chosen.opened
+    return placeView(await frames.readLayout(source), source, WHOLE_REGION).bounds
   }
 
   async function release(): Promise<void> {
@@ -85,10 +113,9 @@ export function startWatch(session: DesktopSession, peer: Peer) {
     if (event.kind === 'release') return release()
 
     const touch = 'touch' in event ? event.touch : undefined
-    const bounds = touch
-      ? await checkTouch(touch)
-      : (dragBounds ?? (await frames.findBounds(await chosen.opened)))
+    const bounds = touch ? await checkTouch(touch) : (dragBounds ?? (await findSourceBounds()))
 
+    if (event.kind === 'key' || event.kind === 'text') await checkKeyboardFocus(bounds)
     if (touch) await session.perform({ kind: 'move', x: touch.x, y: touch.y }, bounds)
     if (event.kind === 'press') dragBounds = bounds
     await session.perform(event, bounds)

@@ -18,9 +18,10 @@ function WindowHeader({ source, projectPath }: Props['route']['params']) {
   const frameRate = useFrameRate()
   const needsZoom = useStore(useMac().mirror.viewport.store, isWide)
   const { app, title = '' } = source.kind === 'window' ? source : { app: 'Display' }
+  const kind = title && title !== app ? app : 'Mac'
 
   return (
-    <ScreenHeader title={title || app} subtitle={frameRate ? `${app} · ${frameRate}` : app}>
+    <ScreenHeader title={title || app} subtitle={frameRate ? `${kind} · ${frameRate}` : kind}>
       {needsZoom && <ZoomButton kind="secondary" />}
       <SourcePicker
         source={source}

@@ -8,26 +8,38 @@ import type { CaptureArea, CaptureRequest, Display } from '../desktop'
 import { createFrameEncoder, encodeSnapshot } from '../frameEncoder'
 import type { Pixels } from '../pixels'
 import { answerRequests } from './answerRequests'
-import { findMonitor, readLayout } from './readLayout'
+import { isDisplayUnchanged, readLayout } from './readLayout'
 
 /** With a `path`, the area has been captured already, into that file. */
 type Captured<Request> = Request & { path?: string }
 
 const encoder = createFrameEncoder()
 const takeDisplayImage = createCaptureAhead(captureDisplay)
-let isScreenMoving = false
+let changedCapturesInARow = 0
+let lastSample: Buffer | undefined
 
-/** Left to itself, V8 lets gigabytes of dead captures pile up. This runs while sharp encodes. */
-function collectGarbageSoon(type: 'minor' | 'major'): void {
-  setImmediate(() => (type === 'minor' ? globalThis.gc?.(true) : globalThis.gc?.()))
-}
+const isScreenMoving = () => changedCapturesInARow > 1
 
 /** robotjs captures just a region, but on a Retina display it drops three pixels in four. */
 const canCaptureRegion = (display: Display) => display.pixelsPerPoint === 1
 
+const scaleRect = ({ x, y, width, height }: Rect, factor: number): Rect => ({
+  x: Math.floor(x * factor),
+  y: Math.floor(y * factor),
+  width: Math.floor(width * factor),
+  height: Math.floor(height * factor),
+})
+
+const offsetRect = (rect: Rect, x: number, y: number) => ({ ...rect, x: rect.x + x, y: rect.y + y })
+
+/** Left to itself, V8 lets gigabytes of dead captures pile up. A minor collection frees buffers. */
+function freeBuffersSoon(): void {
+  setImmediate(() => globalThis.gc?.(true))
+}
+
 async function captureRegion({ x, y, width, height }: Rect): Promise<Pixels> {
   const { default: robot } = await import('robotjs')
-  collectGarbageSoon('minor')
+  freeBuffersSoon()
   return { bytes: robot.screen.capture(x, y, width, height).image, width, height, order: 'bgra' }
 }
 
@@ -36,59 +48,70 @@ async function captureDisplay(displayId: number) {
   const monitor = Monitor.all().find((each) => each.id() === displayId)
   if (!monitor) throw new Error('no display is on')
 
-  return monitor.captureImage()
+  const image = monitor.captureImage()
+  // Only a full collection frees this library's images. It is slow, so it runs during the capture.
+  globalThis.gc?.()
+  return image
 }
 
-async function captureAndCrop({ display: { id, bounds }, area }: CaptureArea): Promise<Pixels> {
-  const whole = await takeDisplayImage(id, { expectsMore: isScreenMoving })
-  // Only a full collection frees this library's native images.
-  collectGarbageSoon('major')
+/** `part` is in the area's pixels. */
+async function captureAndCrop({ display, area }: CaptureArea, part?: Rect): Promise<Pixels> {
+  const { id, bounds } = display
+  const whole = await takeDisplayImage(id, { expectsMore: isScreenMoving() })
 
-  const toPixels = (points: number) => Math.round((points * whole.width) / bounds.width)
-  const isWholeDisplay = area.width === bounds.width && area.height === bounds.height
-  const image = isWholeDisplay
-    ? whole
-    : whole.cropSync(
-        toPixels(area.x - bounds.x),
-        toPixels(area.y - bounds.y),
-        toPixels(area.width),
-        toPixels(area.height),
-      )
+  const areaPixels = scaleRect(offsetRect(area, -bounds.x, -bounds.y), whole.width / bounds.width)
+  const { x, y, width, height } = part ? offsetRect(part, areaPixels.x, areaPixels.y) : areaPixels
+  const isWholeDisplay = width === whole.width && height === whole.height
+  const image = isWholeDisplay ? whole : whole.cropSync(x, y, width, height)
   return { bytes: image.toRawSync(), width: image.width, height: image.height, order: 'rgba' }
 }
 
 async function readScreenshot(path: string): Promise<Pixels> {
   const { data, info } = await sharp(path).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
-  collectGarbageSoon('minor')
+  freeBuffersSoon()
   return { bytes: data, width: info.width, height: info.height, order: 'rgba' }
 }
 
-function capturePixels({ display, area, path }: Captured<CaptureArea>): Promise<Pixels> {
+function captureArea({ display, area, path }: Captured<CaptureArea>): Promise<Pixels> {
   if (path) return readScreenshot(path)
 
   return canCaptureRegion(display) ? captureRegion(area) : captureAndCrop({ display, area })
 }
 
+/** robotjs's quick, coarse capture of a Retina display shows whether the slow, sharp one is needed. */
+async function mayHaveChanged({ display, area }: CaptureArea, part: Rect): Promise<boolean> {
+  const { pixelsPerPoint = 1 } = display
+  const points = offsetRect(scaleRect(part, 1 / pixelsPerPoint), area.x, area.y)
+  // robotjs measures in points on macOS, and in pixels on X11.
+  const region = process.platform === 'darwin' ? points : scaleRect(points, pixelsPerPoint)
+
+  const before = lastSample
+  lastSample = (await captureRegion(region).catch(() => undefined))?.bytes
+  return !lastSample || !before?.equals(lastSample)
+}
+
 async function captureChanges(request: Captured<CaptureRequest>) {
   const { display, area, path, scope, form } = request
   // The area may now be off the display. The next layout will bring the right one.
-  if (!path && !(await findMonitor(display))) return undefined
+  if (!path && !(await isDisplayUnchanged(display))) return undefined
 
-  const mayCapturePart = scope === 'recent' && canCaptureRegion(display) && !path
-  const recent = mayCapturePart ? encoder.findRecentArea() : undefined
-  if (!recent) return encoder.encode(await capturePixels(request), request)
+  const part = scope === 'recent' && !path ? encoder.findRecentArea() : undefined
+  if (part && canCaptureRegion(display)) {
+    return encoder.encodePart(await captureRegion(offsetRect(part, area.x, area.y)), part, form)
+  }
+  if (!part || isScreenMoving()) return encoder.encode(await captureArea(request), request)
+  if (!(await mayHaveChanged(request, part))) return encoder.encodeUnsent(form)
 
-  const part = await captureRegion({ ...recent, x: area.x + recent.x, y: area.y + recent.y })
-  return encoder.encodePart(part, recent, form)
+  return encoder.encodePart(await captureAndCrop(request, part), part, form)
 }
 
 async function captureFrame(request: Captured<CaptureRequest>) {
   const frame = await captureChanges(request)
-  isScreenMoving = frame !== undefined
+  changedCapturesInARow = frame ? changedCapturesInARow + 1 : 0
   return frame
 }
 
-const snapshot = (request: Captured<CaptureArea>) => capturePixels(request).then(encodeSnapshot)
+const snapshot = (request: Captured<CaptureArea>) => captureArea(request).then(encodeSnapshot)
 
 const methods = { captureFrame, snapshot, readLayout }
 export type CaptureMethods = typeof methods

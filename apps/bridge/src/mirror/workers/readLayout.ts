@@ -5,9 +5,12 @@ import type { Monitor, Window } from 'node-screenshots'
 import type { DesktopWindow, Display, Layout } from '../desktop'
 
 /** Anything smaller is a menu bar item, a tooltip or the like. */
-const LEAST_WINDOW_SIDE = 64
+const MIN_WINDOW_SIDE = 64
 /** These draw parts of macOS itself, some in clear windows that cover a whole display. */
 const SYSTEM_APPS = /^(Dock|Window ?Server|WindowManager|Notification Cent(er|re))$/
+
+/** `ids` includes the windows that were left out. */
+let lastList: { ids: number[]; windows: DesktopWindow[] } = { ids: [], windows: [] }
 
 const readBounds = (item: Monitor | Window) => ({
   x: item.x(),
@@ -16,37 +19,58 @@ const readBounds = (item: Monitor | Window) => ({
   height: item.height(),
 })
 
-/** On macOS each getter lists all windows again, so the cheapest tests come first. */
+/** On macOS each getter but `id` lists all windows again, so the cheapest tests come first. */
 function describeWindow(window: Window): DesktopWindow[] {
   try {
-    if (window.height() < LEAST_WINDOW_SIDE) return []
+    if (window.height() < MIN_WINDOW_SIDE) return []
 
     const app = window.appName()
     if (SYSTEM_APPS.test(app)) return []
 
     const bounds = readBounds(window)
-    if (bounds.width < LEAST_WINDOW_SIDE) return []
+    if (bounds.width < MIN_WINDOW_SIDE) return []
 
-    return [{ id: window.id(), pid: window.pid(), app, title: window.title(), bounds }]
+    const isAppActive = window.isFocused()
+    return [{ id: window.id(), pid: window.pid(), app, title: window.title(), bounds, isAppActive }]
   } catch {
     // The window has closed since it was listed.
     return []
   }
 }
 
-/** Gives nothing if the display has gone, moved or changed its size since it was listed. */
-export async function findMonitor({ id, bounds }: Display): Promise<Monitor | undefined> {
-  const { Monitor } = await import('node-screenshots')
-  return Monitor.all().find(
-    (each) => each.id() === id && isDeepStrictEqual(readBounds(each), bounds),
+function describeWindows(listed: Window[], onlyIds?: number[]): DesktopWindow[] {
+  const ids = listed.map((window) => window.id())
+  const known = lastList.windows
+  const idsToRead =
+    onlyIds && isDeepStrictEqual(ids, lastList.ids) ? [...onlyIds, known[0]?.id] : ids
+
+  const windows = listed.flatMap((window) =>
+    idsToRead.includes(window.id())
+      ? describeWindow(window)
+      : known.filter(({ id }) => id === window.id()),
   )
+  lastList = { ids, windows }
+  return windows
 }
 
-export async function readLayout(): Promise<Layout> {
-  const { Monitor, Window } = await import('node-screenshots')
+async function listMonitors(): Promise<Monitor[]> {
+  const { Monitor } = await import('node-screenshots')
   const monitors = Monitor.all()
+  if (monitors.length === 0) throw new Error('no display is on')
+
+  return monitors
+}
+
+/** False if the display has gone, moved or changed its size since it was listed. */
+export async function isDisplayUnchanged({ id, bounds }: Display): Promise<boolean> {
+  const monitors = await listMonitors()
+  return monitors.some((each) => each.id() === id && isDeepStrictEqual(readBounds(each), bounds))
+}
+
+export async function readLayout(onlyIds?: number[]): Promise<Layout> {
+  const { Window } = await import('node-screenshots')
+  const monitors = await listMonitors()
   const main = monitors.find((monitor) => monitor.isPrimary()) ?? monitors[0]
-  if (!main) throw new Error('no display is on')
 
   const displays = monitors.map((monitor) => ({
     id: monitor.id(),
@@ -57,7 +81,7 @@ export async function readLayout(): Promise<Layout> {
   }))
 
   try {
-    return { displays, windows: Window.all().flatMap(describeWindow) }
+    return { displays, windows: describeWindows(Window.all(), onlyIds) }
   } catch {
     // X11 has no list of windows without a window manager.
     return { displays, windows: [] }

@@ -7,12 +7,12 @@ const SWIPE_DISTANCE = 48
 
 const VELOCITY_WINDOW_MS = 80
 /** Touches can reach JavaScript in a burst, which would look like great speed. */
-const LEAST_ELAPSED_MS = 16
+const MIN_ELAPSED_MS = 16
 
 const GLIDE_STEP_MS = 16
 const SPEED_KEPT_EACH_STEP = 0.9
 /** In points a millisecond. */
-const LEAST_FLICK_SPEED = 0.4
+const MIN_FLICK_SPEED = 0.4
 const RESTING_SPEED = 0.02
 
 export interface Finger extends Point {
@@ -90,7 +90,7 @@ function extend(stroke: Stroke, fingers: Finger[]): Motion {
   stroke.trail = [...stroke.trail.filter(({ at }) => now.at - at < VELOCITY_WINDOW_MS), now]
 
   const [oldest = now] = stroke.trail
-  const elapsedMs = Math.max(now.at - oldest.at, LEAST_ELAPSED_MS)
+  const elapsedMs = Math.max(now.at - oldest.at, MIN_ELAPSED_MS)
   const velocity = scale(shift(oldest.centre, now.centre), 1 / elapsedMs)
   return { landedAt: centreOf(stroke.landed), at: now.centre, step, velocity }
 }
@@ -155,7 +155,7 @@ export function createStrokeReader(listener: StrokeListener) {
 
     cancel()
     hasFingersLeftOver = fingersLeft > 0
-    if (flick && lengthOf(flick) >= LEAST_FLICK_SPEED) glide(flick)
+    if (flick && lengthOf(flick) >= MIN_FLICK_SPEED) glide(flick)
   }
 
   function cancel(): void {

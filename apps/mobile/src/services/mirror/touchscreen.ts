@@ -10,7 +10,7 @@ import type { Viewport } from './viewport'
 /** Just long enough to tell one finger from two. The Mac's app then times the hold for itself. */
 export const TOUCH_HOLD_MS = 250
 /** In points. Less than this is left over from a pan only by rounding. */
-const LEAST_SCROLL = 0.01
+const MIN_SCROLL = 0.01
 
 interface Dependencies {
   mirrorStore: MirrorStore
@@ -56,7 +56,7 @@ export function createTouchscreen(dependencies: Dependencies): StrokeReader {
   /** A zoomed picture moves first, and the window scrolls once the picture is at its edge. */
   function onScroll(step: Point): void {
     const rest = viewport.panBy(step)
-    if (lengthOf(rest) > LEAST_SCROLL) macPointer.scrollBy(viewport.toDistance(rest))
+    if (lengthOf(rest) > MIN_SCROLL) macPointer.scrollBy(viewport.toDistance(rest))
   }
 
   function onPinch(factor: number, { at, step }: Motion): void {
