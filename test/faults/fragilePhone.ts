@@ -40,6 +40,8 @@ export async function startFragilePhone(pairingString: string) {
   async function killApp(): Promise<void> {
     const killed = phone
     const databaseFile = killed.sqlite.export()
+    // Closing saves and sends a few last things, which a killed app would not.
+    socket.destroy()
     await running.app.close()
 
     phone = await createTestPhone(openSocket, databaseFile)

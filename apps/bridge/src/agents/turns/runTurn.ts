@@ -89,6 +89,7 @@ export function runTurn(work: Work) {
   let watching: Promise<TurnWatch> | undefined
   /** Set from when the prompt goes out until the agent has answered it. */
   let promptedChat: Chat | undefined
+  let steering: Promise<boolean> | undefined
   let wasPrompted = false
   let isStopped = false
   let isEnding = false
@@ -149,6 +150,8 @@ export function runTurn(work: Work) {
     const outcome = await Promise.race([prepared.then(prompt, handleFailedStart), killed])
     if (!outcome) return
 
+    // A phone may stop reading a turn at its end, so a message that joins it must come before.
+    await Promise.allSettled([steering])
     const ending = isStopped ? STOPPED : outcome
     isEnding = true
     if (hasUnansweredMessage && ending.status !== 'complete') turn.append(MESSAGE_UNANSWERED)
@@ -199,7 +202,8 @@ export function runTurn(work: Work) {
     if (!promptedChat || isStopped) return false
 
     refuseImagesIfUnsupported(promptedChat, blocks)
-    if (!(await promptedChat.steer(blocks))) return false
+    steering = promptedChat.steer(blocks)
+    if (!(await steering)) return false
 
     turn.append({ kind: 'steer', messageId: message.turnId, text: message.text })
     hasUnansweredMessage = true

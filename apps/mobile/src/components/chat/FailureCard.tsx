@@ -19,7 +19,7 @@ const HEADLINES: Record<Failure['cause'], string> = {
 }
 
 const CONNECTION_SENTENCES = {
-  link: 'The agent keeps working on your Mac. The rest arrives when you reconnect.',
+  link: 'Your Mac has this prompt and can keep working. The rest arrives when you reconnect.',
   unconfirmed: 'This prompt may not have reached your Mac. You’ll know when you reconnect.',
 }
 

@@ -12,6 +12,9 @@ import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
+/** More than two lines hold, even on a tablet. */
+const MAX_SHOWN_LENGTH = 300
+
 interface Props {
   message: QueuedMessage
   isNext: boolean
@@ -44,9 +47,6 @@ function describePrompt(prompt: Prompt): { words: string; extras: string[] } {
   ]
   return { words: shorten(text, MAX_SHOWN_LENGTH).replace(/\s+/g, ' '), extras }
 }
-
-/** More than two lines hold, even on a tablet. */
-const MAX_SHOWN_LENGTH = 300
 
 export function QueuedCard(props: Props) {
   const { message, onEdit } = props

@@ -67,9 +67,10 @@ export function QueuedMessages() {
           style={styles.list}
           contentContainerStyle={styles.cards}
         >
-          {queued.map((message) => (
+          {queued.map((message, position) => (
             <QueuedCard
-              key={message.id}
+              // A card that moves up is a new control, so it ignores a touch meant for the last one.
+              key={`${position} ${message.id}`}
               message={message}
               isNext={message === queued.find(({ status }) => status === 'waiting')}
               onEdit={() => edit(message)}

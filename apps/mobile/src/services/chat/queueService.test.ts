@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto'
+
+import { FarperchError } from '@farperch/protocol'
+
 import { ASK_TO_RUN, createGate } from '../../../../../test/support/agentSteps'
 import { script } from '../../../../../test/support/createTestAgent'
 import { startRealChat } from '../../../../../test/support/realChatApp'
+import { startStreamingReply } from '../../../../../test/support/scriptedChat'
 import { until } from '../../../../../test/support/until'
 
 async function queueBehindTurn(texts, { step = undefined, ...quirks } = {}) {
@@ -116,7 +121,37 @@ test('a message does not run ahead of a prompt that failed to start', async () =
   await chat().send('Second')
   await chat().reply('failed')
 
-  expect(mac().chat.queue.store.getState().messages).toMatchObject([{ status: 'unsent' }])
+  const { store } = mac().chat.queue
+  await until(() => store.getState().messages[0].status !== 'sending')
+  expect(store.getState().messages).toMatchObject([{ status: 'unsent' }])
+})
+
+test('a message does not run ahead of one whose image failed to upload', async () => {
+  const { mac, phone, chat, queued } = await queueBehindTurn([])
+  let failUpload
+  phone.device.files.readAsBase64 = () => new Promise((_resolve, reject) => (failUpload = reject))
+  const images = [{ id: randomUUID(), path: 'image.jpg', width: 1, height: 1, bytes: 1 }]
+  const { current } = mac().sessions.store.getState()
+  await mac().chat.turns.send(current, { text: 'Look', images, filePaths: [] })
+  await chat().send('Then fix it')
+  await until(() => failUpload)
+
+  failUpload(new FarperchError('not_found', 'The image has gone.'))
+  await until(() => queued().every(({ status }) => status !== 'sending'))
+
+  expect(queued().map(({ status }) => status)).toEqual(['unsent', 'unsent'])
+})
+
+test('Stop on a dead connection does not call a message unsent that the Mac may have', async () => {
+  const { mac, bridge, send, stop, disconnect } = await startStreamingReply()
+  bridge.handlers['agent.send'] = () => new Promise(() => undefined)
+  await send('Next')
+  await until(() => bridge.received('agent.send')[1])
+  await disconnect()
+
+  await stop()
+
+  expect(mac.chat.queue.store.getState().messages).toMatchObject([{ status: 'sending' }])
 })
 
 test('a request made after the end, out of sight with the app closed, is announced at launch', async () => {

@@ -34,44 +34,47 @@ const isUnsent = ({ status }: QueuedMessage) => status === 'unsent'
 /** What the user can do with a message that was sent while the agent worked. */
 export function createQueueService(dependencies: Dependencies) {
   const { connection, queueSync, sessions, composer, playHaptic, runInBackground } = dependencies
-  const { listIn, whileChanging } = queueSync
-  /** The messages on their way to the Mac. A cancel cannot wait for the database, so it acts here. */
-  const wantedIds = new Set<string>()
+  const { listIn, markUnsent } = queueSync
+  /** By message, why it must not go out after all. */
+  const cancelReasons = new Map<string, string>()
 
   const readStatus = ({ id, sessionId }: QueuedMessage) =>
     listIn(sessionId).find((message) => message.id === id)?.status
 
-  function update(
-    { id, sessionId }: QueuedMessage,
-    changes: Partial<QueuedMessage>,
-  ): Promise<void> {
+  function update({ id, sessionId }: QueuedMessage, changes: Partial<QueuedMessage>) {
     return queueSync.change(sessionId, (messages) =>
       messages.map((message) => (message.id === id ? { ...message, ...changes } : message)),
     )
   }
 
-  /** Keeps back what has not reached the Mac yet, so that it cannot run ahead of what failed or was stopped. */
-  async function cancelSending(sessionId: string, reason: string): Promise<void> {
-    const sending = listIn(sessionId).filter(({ status }) => status === 'sending')
-    for (const { id } of sending) wantedIds.delete(id)
-    await Promise.all(sending.map((message) => update(message, { status: 'unsent', reason })))
+  /**
+   * Keeps back what has not left the phone yet, so that it cannot run ahead of what failed or was
+   * stopped. Only the bridge can say what became of a message that has left.
+   */
+  function cancelSending(sessionId: string, reason: string): void {
+    for (const { id, status } of listIn(sessionId)) {
+      if (status === 'sending') cancelReasons.set(id, reason)
+    }
   }
 
   async function deliver(session: Session, message: QueuedMessage): Promise<void> {
-    const isWanted = () => wantedIds.has(message.id) && readStatus(message) === 'sending'
-    wantedIds.add(message.id)
+    const isWanted = () => !cancelReasons.has(message.id) && readStatus(message) === 'sending'
     try {
-      await whileChanging(message.id, () =>
-        composer.sendPrompt(session, message, isWanted, 'queue'),
-      )
+      const answer = await composer.sendPrompt(session, message, isWanted, 'queue')
+      const cancelReason = cancelReasons.get(message.id)
+      if (!answer && cancelReason) await markUnsent(message, cancelReason)
     } catch (error) {
       // After a lost connection, the bridge's next report says whether the message arrived.
       if (hasCode(error, 'offline')) return
 
-      await update(message, { status: 'unsent', reason: toFarperchError(error).message })
-    } finally {
-      wantedIds.delete(message.id)
+      cancelSending(session.id, 'An earlier message wasn’t sent.')
+      await markUnsent(message, toFarperchError(error).message)
     }
+  }
+
+  function startSending(session: Session, message: QueuedMessage): void {
+    cancelReasons.delete(message.id)
+    runInBackground(queueSync.whileSending(message.id, () => deliver(session, message)))
   }
 
   /** Resolves once the message is saved. */
@@ -87,7 +90,7 @@ export function createQueueService(dependencies: Dependencies) {
       reason: null,
     }
     await queueSync.change(session.id, (messages) => [...messages, message])
-    runInBackground(deliver(session, message))
+    startSending(session, message)
   }
 
   async function retry(message: QueuedMessage): Promise<void> {
@@ -96,7 +99,7 @@ export function createQueueService(dependencies: Dependencies) {
     if (!connection.isConnected()) throw offlineError()
 
     await update(message, { status: 'sending', reason: null })
-    runInBackground(deliver(session, message))
+    startSending(session, message)
   }
 
   async function sendNow({ id, sessionId }: QueuedMessage): Promise<void> {
@@ -135,9 +138,8 @@ export function createQueueService(dependencies: Dependencies) {
   async function remove(message: QueuedMessage): Promise<void> {
     const { id: turnId, sessionId, prompt } = message
     if (readStatus(message) !== 'unsent') {
-      const { isTooLate } = await whileChanging(turnId, () =>
-        connection.call('queue.remove', { sessionId, turnId }),
-      )
+      queueSync.expectRemoval(turnId)
+      const { isTooLate } = await connection.call('queue.remove', { sessionId, turnId })
       if (isTooLate) throw new FarperchError('busy', 'The agent already has that message.')
     }
 

@@ -63,8 +63,10 @@ export async function createQueueSync(dependencies: Dependencies) {
   const writes = createWorkQueue()
   const unsavedReports = new Map<string, Report>()
   const autosave = createAutosave(() => writes.add(saveReports), runInBackground)
-  /** Messages with a call on its way, which a report may not reflect yet. */
-  const changingIds = new Set<string>()
+  /** Messages on their way to the Mac. One is not lost just because a report lacks it. */
+  const sendingIds = new Set<string>()
+  /** Messages that the user has asked to remove. One is dropped as soon as a report lacks it. */
+  const removedIds = new Set<string>()
   let isClosed = false
 
   const listIn = (sessionId: string) =>
@@ -105,6 +107,8 @@ export async function createQueueSync(dependencies: Dependencies) {
       }
     }
     for (const message of unlisted.values()) {
+      if (removedIds.has(message.id)) continue
+
       messages.push(expectedIds.includes(message.id) ? markMissing(message) : message)
     }
 
@@ -126,7 +130,7 @@ export async function createQueueSync(dependencies: Dependencies) {
   function handleReport({ sessionId, messages: entries }: EventData<'queue.changed'>): void {
     if (isClosed) return
 
-    const expectedIds = listIn(sessionId).flatMap(({ id }) => (changingIds.has(id) ? [] : id))
+    const expectedIds = listIn(sessionId).flatMap(({ id }) => (sendingIds.has(id) ? [] : id))
     unsavedReports.set(sessionId, { entries, expectedIds })
     runInBackground(autosave.saveNow())
   }
@@ -137,13 +141,16 @@ export async function createQueueSync(dependencies: Dependencies) {
     runInBackground(connection.call('queue.watch', { sessionIds }))
   }
 
-  /** Until the work is done, the message does not count as lost when a report lacks it. */
-  function whileChanging<Outcome>(
-    messageId: string,
-    work: () => Promise<Outcome>,
-  ): Promise<Outcome> {
-    changingIds.add(messageId)
-    return work().finally(() => changingIds.delete(messageId))
+  async function whileSending(messageId: string, send: () => Promise<void>): Promise<void> {
+    sendingIds.add(messageId)
+    await send().finally(() => sendingIds.delete(messageId))
+  }
+
+  /** Needs no write: after a relaunch, the bridge's first report marks the message again. */
+  function markUnsent({ id, sessionId }: QueuedMessage, reason: string): Promise<void> {
+    const mark = (each: QueuedMessage): QueuedMessage =>
+      each.id === id ? { ...each, status: 'unsent', reason } : each
+    return writes.add(() => Promise.resolve(show(sessionId, listIn(sessionId).map(mark))))
   }
 
   connection.on('queue.changed', handleReport)
@@ -159,7 +166,9 @@ export async function createQueueSync(dependencies: Dependencies) {
     listIn,
     change: (sessionId: string, change: Change) =>
       writes.add(() => save(sessionId, change(listIn(sessionId)))),
-    whileChanging,
+    markUnsent,
+    whileSending,
+    expectRemoval: (messageId: string) => void removedIds.add(messageId),
     /** For a session that is being deleted. Its rows go with it. */
     forget: (sessionId: string) => show(sessionId, []),
     /** A message has become a turn, which is already saved. */

@@ -182,7 +182,7 @@ export async function createTurnService(dependencies: Dependencies) {
   }
 
   async function stop(sessionId: string): Promise<void> {
-    runInBackground(queue.cancelSending(sessionId, 'The agent was stopped.'))
+    queue.cancelSending(sessionId, 'The agent was stopped.')
     for (const { id } of listActive(sessionId)) {
       liveTurns.changeReply(id, markStopped)
       await outbox.send('agent.stop', { turnId: id })
@@ -229,7 +229,7 @@ export async function createTurnService(dependencies: Dependencies) {
   connection.onConnect(() => runInBackground(handleConnect()))
   connection.onDisconnect(handleDisconnect)
   queue.onTurnStart(handleNewTurn)
-  rejections.on((id) => runInBackground(queue.cancelSending(id, 'The last turn failed.')))
+  rejections.on((sessionId) => queue.cancelSending(sessionId, 'The last turn failed.'))
 
   for (const turn of await turnTable.listUnsettled()) liveTurns.track(turn)
   handleDisconnect()

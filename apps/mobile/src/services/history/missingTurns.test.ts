@@ -111,6 +111,15 @@ test.each([
     ],
     ['a', '1', 'b', '2', 'c', '3'],
   ],
+  [
+    'late work that the agent filed as a turn of its own',
+    [['migrate', 'Which table? Dropped it.']],
+    [
+      ['migrate', 'Which table?'],
+      ['Answer: the old one', 'Dropped it.'],
+    ],
+    ['migrate', 'Which table? Dropped it.'],
+  ],
   ['a prompt with an image', [['look', 'Nice.']], [[['look', IMAGE], 'Nice.']], ['look', 'Nice.']],
   [
     'a prompt of only an image',

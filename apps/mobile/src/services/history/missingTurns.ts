@@ -28,6 +28,9 @@ interface Pairing {
   previous?: Pairing
 }
 
+/** For each turn of the history that the phone has, the index of its exchange. */
+type Pairs = Map<TurnOutline, number>
+
 export interface MissingTurn {
   outline: TurnOutline
   /** Set when the phone has the start of this turn, and lacks only the rest of its reply. */
@@ -104,7 +107,7 @@ function indexByPrompt(history: TurnOutline[]) {
 }
 
 /** The two sides share no ids, so this finds the best-scoring way to pair them by their words. */
-function pairTurns(exchanges: Exchange[], history: TurnOutline[]): Map<TurnOutline, number> {
+function pairTurns(exchanges: Exchange[], history: TurnOutline[]): Pairs {
   const listCandidates = indexByPrompt(history)
   /** At `n`, the best pairing so far that uses only the history's first `n` turns. */
   const best: (Pairing | undefined)[] = []
@@ -121,10 +124,35 @@ function pairTurns(exchanges: Exchange[], history: TurnOutline[]): Map<TurnOutli
     }
   }
 
-  const pairs = new Map<TurnOutline, number>()
-  for (let pair = best.at(-1); pair; pair = pair.previous)
+  const pairs: Pairs = new Map()
+  for (let pair = best.at(-1); pair; pair = pair.previous) {
     pairs.set(pair.outline, pair.exchangeIndex)
+  }
   return pairs
+}
+
+/**
+ * An agent can file what it said after a turn's end as a turn of its own, under a late answer or a
+ * note to itself. The phone has those words at the end of the turn before.
+ */
+function pairLateWork(exchanges: Exchange[], history: TurnOutline[], pairs: Pairs): void {
+  let index = -1
+  let unpairedWords = ''
+
+  for (const outline of history) {
+    const { length, start } = outline.reply
+    const pairedIndex = pairs.get(outline)
+
+    if (pairedIndex !== undefined) {
+      index = pairedIndex
+      unpairedWords = exchanges[index]?.words.slice(length) ?? ''
+    } else if (length > 0 && unpairedWords.startsWith(start)) {
+      pairs.set(outline, index)
+      unpairedWords = unpairedWords.slice(length)
+    } else {
+      unpairedWords = ''
+    }
+  }
 }
 
 function hasGrown({ words, stepCount }: Exchange, { reply }: TurnOutline): boolean {
@@ -137,6 +165,8 @@ export function findMissingTurns(history: TurnOutline[], turns: Turn[]): Missing
     turns.filter(({ reply }) => reply.lastSeq > 0 || !reply.isSettled),
   )
   const pairs = pairTurns(exchanges, history)
+  pairLateWork(exchanges, history, pairs)
+
   const unsettledIds = new Set(turns.flatMap(({ id, reply }) => (reply.isSettled ? [] : id)))
   const missing: MissingTurn[] = []
   let nextTurnId: string | undefined
