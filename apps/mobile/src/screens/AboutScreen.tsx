@@ -24,7 +24,7 @@ const PRIVACY_POINTS = [
   {
     icon: Lock,
     title: 'Phone to Mac, directly',
-    text: 'The app talks only to the bridge on your Mac, over an encrypted link. There is no cloud relay.',
+    text: 'The app talks only to the bridge on your Mac, over an encrypted connection. There is no cloud relay.',
   },
   {
     icon: HardDrive,

@@ -15,6 +15,7 @@ import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { Status } from '../components/ui/Status'
 import { Text } from '../components/ui/Text'
+import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useRoomForText } from '../hooks/common/useRoomForText'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import { space } from '../theme'
@@ -49,6 +50,7 @@ export function DiscoveryScreen() {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const { height } = useRoomForText()
+  const isShortWindow = useIsShortWindow()
   const { macs, isDenied } = useNearbyMacs()
   const [isTyping, setIsTyping] = useState(false)
 
@@ -70,7 +72,7 @@ export function DiscoveryScreen() {
         ) : (
           <>
             <Status label="Looking on this Wi-Fi" tone="accent" />
-            <Radar size={Math.round(height * RADAR_SHARE_OF_HEIGHT)} />
+            {!isShortWindow && <Radar size={Math.round(height * RADAR_SHARE_OF_HEIGHT)} />}
             {macs.length > 0 && <NearbyMacList nearbyMacs={macs} />}
             {macs.length === 0 && isFocused && <NothingFound />}
           </>

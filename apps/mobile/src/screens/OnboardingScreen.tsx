@@ -19,7 +19,6 @@ const SHORT_SCREEN_HEIGHT = 700
 export function OnboardingScreen() {
   const navigation = useNavigation()
   const isShort = useRoomForText().height < SHORT_SCREEN_HEIGHT
-
   const isOnItsSide = useIsShortWindow()
   const buttonStyle = isOnItsSide && buttonRow.button
 
@@ -49,7 +48,7 @@ export function OnboardingScreen() {
             Start the free Farperch bridge, in the folder that you built this app from. It shows a
             pairing code.
           </Text>
-          <MacCommand command="npm run bridge" />
+          <MacCommand isCompact command="npm run bridge" />
         </Card>
       </ScrollView>
 

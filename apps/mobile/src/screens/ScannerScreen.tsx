@@ -4,7 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import QrCode from 'lucide-react-native/icons/qr-code'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { CodeConfirmation } from '../components/macs/CodeConfirmation'
 import { LocalNetworkDenied } from '../components/macs/LocalNetworkDenied'
@@ -74,37 +74,42 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
       <HeaderBar>
         <IconButton label="Close scanner" icon={X} onPress={() => navigation.goBack()} />
       </HeaderBar>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        {code ? (
-          <>
-            <ScanFrame tone="good" share={0.22} isHidden={isDenied || isShortWindow}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[styles.grows, isShortWindow && styles.sideBySide]}
+      >
+        <View style={isShortWindow ? styles.half : styles.grows}>
+          {code ? (
+            <ScanFrame tone="good" share={0.22} isHidden={isDenied}>
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
-            <Dock>
-              {isDenied && <LocalNetworkDenied />}
-              <CodeConfirmation code={code} onMismatch={rejectDigits} onScanAgain={scanAgain} />
-            </Dock>
-          </>
-        ) : (
-          <>
+          ) : (
             <Viewfinder onScan={scan.run} />
-            <Dock>
-              <Text role="heading" variant="heading">
-                Scan the code on {target?.mac?.name ?? 'your Mac'}
-              </Text>
-              <Text tone="secondary">
-                The bridge shows it in the terminal. Press Enter there for a new one.
-              </Text>
-              {scan.error && <PairingProblem error={scan.error} />}
-              {isDenied && <LocalNetworkDenied />}
-              <Button
-                label="Paste the pairing string"
-                icon={ClipboardPaste}
-                onPress={() => setIsPasting(true)}
-              />
-            </Dock>
-          </>
-        )}
+          )}
+        </View>
+        <View style={isShortWindow && styles.half}>
+          <Dock>
+            {isDenied && <LocalNetworkDenied />}
+            {code ? (
+              <CodeConfirmation code={code} onMismatch={rejectDigits} onScanAgain={scanAgain} />
+            ) : (
+              <>
+                <Text role="heading" variant="heading">
+                  Scan the code on {target?.mac?.name ?? 'your Mac'}
+                </Text>
+                <Text tone="secondary">
+                  The bridge shows it in the terminal. Press Enter there for a new one.
+                </Text>
+                {scan.error && <PairingProblem error={scan.error} />}
+                <Button
+                  label="Paste the pairing string"
+                  icon={ClipboardPaste}
+                  onPress={() => setIsPasting(true)}
+                />
+              </>
+            )}
+          </Dock>
+        </View>
       </ScrollView>
       {isPasting && <PasteSheet onSubmit={takeText} onClose={() => setIsPasting(false)} />}
     </Screen>
@@ -112,5 +117,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  grows: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  half: { flex: 1, justifyContent: 'flex-end' },
 })

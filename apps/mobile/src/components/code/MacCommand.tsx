@@ -1,16 +1,22 @@
 import Share from 'lucide-react-native/icons/share'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
-import { space } from '../../theme'
+import { codeSurface, row, space } from '../../theme'
 import { CopyButton } from '../ui/CopyButton'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 import { CodeFrame } from './CodeFrame'
 
+interface Props {
+  command: string
+  /** Takes one row, for a place that already says where to run it. */
+  isCompact?: boolean
+}
+
 /** A command for the Mac's terminal, with two ways to get it there. */
-export function MacCommand({ command }: { command: string }) {
+export function MacCommand({ command, isCompact = false }: Props) {
   const share = useAction(useApp().device.share)
 
   const buttons = (
@@ -24,16 +30,24 @@ export function MacCommand({ command }: { command: string }) {
       <CopyButton label="Copy command" readText={() => command} />
     </>
   )
+  const text = (
+    <Text variant="code" selectable style={styles.command}>
+      {command}
+    </Text>
+  )
 
-  return (
+  return isCompact ? (
+    <View style={[codeSurface, row]}>
+      {text}
+      {buttons}
+    </View>
+  ) : (
     <CodeFrame label="Run on your Mac" buttons={buttons}>
-      <Text variant="code" selectable style={styles.command}>
-        {command}
-      </Text>
+      {text}
     </CodeFrame>
   )
 }
 
 const styles = StyleSheet.create({
-  command: { padding: space.md },
+  command: { flexGrow: 1, flexShrink: 1, padding: space.md },
 })

@@ -4,16 +4,19 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import type { CameraProblem } from '../../device/device'
 import { useApp } from '../../hooks/common/useApp'
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { centered, colors, radius, space, type Tone } from '../../theme'
 import { Brackets } from '../ui/Brackets'
 import { Notice } from '../ui/Notice'
 import { OpenSettingsButton } from '../ui/OpenSettingsButton'
 
 const MAX_SIDE = 400
+/** On a phone's side, the frame stands beside the words and has most of the height. */
+const SHARE_OF_SHORT_WINDOW = 0.7
 
 interface Props {
   tone: Tone
-  /** Of the screen's height. */
+  /** Of an upright screen's height. */
   share?: number
   isHidden?: boolean
   children: ReactNode
@@ -21,7 +24,8 @@ interface Props {
 
 export function ScanFrame({ tone, share = 0.38, isHidden, children }: Props) {
   const { width, height } = useWindowDimensions()
-  const side = Math.min(width - 2 * space.xxl, height * share, MAX_SIDE)
+  const maxHeight = height * (useIsShortWindow() ? SHARE_OF_SHORT_WINDOW : share)
+  const side = Math.min(width - 2 * space.xxl, maxHeight, MAX_SIDE)
 
   return (
     <View style={[styles.stage, isHidden && styles.hidden]}>
