@@ -2,7 +2,8 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { Block } from '../../services/chat/transcript/blocks'
-import { radius, space, wash } from '../../theme'
+import { space, tones } from '../../theme'
+import { FoundWords } from '../ui/Highlight'
 import { BlockView } from './BlockView'
 import { Fold } from './Fold'
 
@@ -10,8 +11,8 @@ interface Props {
   block: Block
   /** Absent until the user has opened or closed this block's card. */
   isOpen?: boolean
-  /** Whether a search led to this block. */
-  isFound: boolean
+  /** The words of the search that led to this block, if one did. */
+  foundWords?: string[]
   onFold: (key: string, isOpen: boolean) => void
   onLongPress: (block: Block) => void
 }
@@ -29,19 +30,21 @@ function gapAbove(block: Block) {
 export const BlockRow = memo(function BlockRow({
   block,
   isOpen,
-  isFound,
+  foundWords,
   onFold,
   onLongPress,
 }: Props) {
   return (
     <View style={[styles.row, gapAbove(block)]}>
-      {isFound && <View testID="found" style={styles.foundMark} />}
+      {foundWords && <View testID="found" style={styles.foundMark} />}
       <Fold value={{ isOpen, setIsOpen: (next) => onFold(block.key, next) }}>
-        <BlockView
-          key={isPlainText(block) ? undefined : block.key}
-          block={block}
-          onLongPress={() => onLongPress(block)}
-        />
+        <FoundWords value={foundWords}>
+          <BlockView
+            key={isPlainText(block) ? undefined : block.key}
+            block={block}
+            onLongPress={() => onLongPress(block)}
+          />
+        </FoundWords>
       </Fold>
     </View>
   )
@@ -53,11 +56,10 @@ const styles = StyleSheet.create({
   card: { paddingTop: 10 },
   foundMark: {
     position: 'absolute',
-    top: space.xs,
-    bottom: -space.xs,
-    left: space.sm,
-    right: space.sm,
-    borderRadius: radius.chip,
-    backgroundColor: wash('warning'),
+    top: 6,
+    bottom: 0,
+    left: 6,
+    width: 3,
+    backgroundColor: tones.warning,
   },
 })

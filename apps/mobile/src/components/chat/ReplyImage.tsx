@@ -1,22 +1,24 @@
 import { type FileImage, toFarperchError } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
+import { type QueryKey, useQuery } from '@tanstack/react-query'
 import ImageOff from 'lucide-react-native/icons/image-off'
-import { memo, use } from 'react'
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native'
 
-import { useReplyImage } from '../../hooks/chat/useReplyImage'
-import { useNamedFile } from '../../hooks/code/useNamedFile'
-import type { MarkdownBlock } from '../../services/code/markdown/blocks'
-import { fileOfRun } from '../../services/code/markdown/inline'
-import { fileNameOf, isImagePath } from '../../services/common/paths'
+import { useMac } from '../../hooks/common/useMac'
+import { fileNameOf } from '../../services/common/paths'
+import { projectKey } from '../../services/connection/queries'
 import { codeSurface, row, space, tones } from '../../theme'
-import { MarkdownLinks } from '../code/markdown/Runs'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
 const MAX_HEIGHT = 260
 const BYTES_PER_BASE64_CHARACTER = 3 / 4
+
+function useImage(queryKey: QueryKey, queryFn: () => Promise<FileImage>) {
+  // The Mac's copy never changes, so only a failure is worth asking about again.
+  return useQuery({ queryKey, queryFn, staleTime: ({ state }) => (state.data ? 'static' : 0) })
+}
 
 /** A tap opens it full screen, where it zooms. */
 function Picture({ image: { base64, width, height }, label }: { image: FileImage; label: string }) {
@@ -43,7 +45,10 @@ function Picture({ image: { base64, width, height }, label }: { image: FileImage
 
 /** An image that the agent or one of its tools returned. */
 export function ReplyImage({ imageId, path }: { imageId: string; path?: string }) {
-  const { data, error } = useReplyImage(imageId, path)
+  const { transcript } = useMac().chat
+  const { data, error } = useImage(['replyImage', imageId], () =>
+    transcript.fetchImage(imageId, path),
+  )
   const label = path ? `Image ${fileNameOf(path)}` : 'Image from the agent'
   if (data) return <Picture image={data} label={label} />
   if (!error) {
@@ -73,10 +78,13 @@ interface NamedImageProps {
 }
 
 /** A reply may name an image that does not exist, so nothing shows until the Mac has sent it. */
-const NamedImage = memo(function NamedImage({ blockKey, projectPath, name }: NamedImageProps) {
-  const path = useNamedFile(projectPath, name)
-  // Each mention has its own copy, so an old reply keeps its picture when the file is written again.
-  const { data } = useReplyImage(`${blockKey} ${name}`, path)
+export function NamedImage({ blockKey, projectPath, name }: NamedImageProps) {
+  const { chat, files } = useMac()
+  // Each mention has its own copy, so an old reply keeps its picture when the file changes or goes.
+  const imageId = `${blockKey} ${name}`
+  const { data } = useImage(projectKey(projectPath, 'namedImage', imageId), async () =>
+    chat.transcript.fetchImage(imageId, (await files.locate(projectPath, name)) ?? undefined),
+  )
   if (!data) return null
 
   return (
@@ -84,20 +92,6 @@ const NamedImage = memo(function NamedImage({ blockKey, projectPath, name }: Nam
       <Picture image={data} label={`Image ${fileNameOf(name)}`} />
     </View>
   )
-})
-
-/** The images on the Mac that a block of a reply links to, or names in code. */
-export function NamedImages({ blockKey, markdown }: { blockKey: string; markdown: MarkdownBlock }) {
-  const projectPath = use(MarkdownLinks)?.projectPath
-  // A table of assets would otherwise bring dozens.
-  if (!projectPath || markdown.type !== 'paragraph') return null
-
-  const names = new Set(
-    markdown.content.map((run) => fileOfRun(run)?.path ?? '').filter(isImagePath),
-  )
-  return [...names].map((name) => (
-    <NamedImage key={name} blockKey={blockKey} projectPath={projectPath} name={name} />
-  ))
 }
 
 const styles = StyleSheet.create({

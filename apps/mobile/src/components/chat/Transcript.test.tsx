@@ -163,10 +163,10 @@ describe('a prompt', () => {
 
   test('shows its code as code, its quote as a chip, and the rest as typed', async () => {
     await renderChatAfterPrompt(PROMPT)
-    const bubble = within(screen.getByTestId('message'))
+    const bubble = within(screen.getByTestId('prompt'))
 
     expect(bubble.getByText('Why *.swift and nil?')).toBeOnTheScreen()
-    expect(bubble.getByRole('button', { name: 'Copy code' })).toBeOnTheScreen()
+    expect(bubble.getByText('make')).toHaveStyle({ fontFamily: fonts.code })
     expect(bubble.getByRole('button', { name: 'Quote from Tide.swift:8' })).toBeOnTheScreen()
   })
 
@@ -179,6 +179,15 @@ describe('a prompt', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(
       'Why *.swift and `nil`?\n```\nmake\n```',
     )
+    expect(screen.getByRole('button', { name: 'Remove Tide.swift:8' })).toBeOnTheScreen()
+  })
+
+  test('that is only a quote can be edited too', async () => {
+    const { user, tap } = await renderChatAfterPrompt('From Tide.swift:8:\n```\nlet a\n```')
+
+    await user.longPress(screen.getByRole('button', { name: 'Quote from Tide.swift:8' }))
+    await tap('Edit and send again')
+
     expect(screen.getByRole('button', { name: 'Remove Tide.swift:8' })).toBeOnTheScreen()
   })
 })

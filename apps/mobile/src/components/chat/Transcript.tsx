@@ -5,6 +5,7 @@ import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
+import { resolvePath } from '../../services/common/paths'
 import { type LinkHandler, MarkdownLinks } from '../code/markdown/Runs'
 import { TranscriptList } from './TranscriptList'
 
@@ -22,8 +23,9 @@ function useChatLinks(): LinkHandler | undefined {
   return useMemo(() => {
     if (!projectPath) return undefined
 
-    const openFile = (file: FileMention) => navigation.navigate('File', { ...file, projectPath })
-    return { projectPath, folder: projectPath, openFile }
+    const openFile = ({ path, line }: FileMention) =>
+      navigation.navigate('File', { path: resolvePath(projectPath, path), line, projectPath })
+    return { projectPath, openFile }
   }, [navigation, projectPath])
 }
 

@@ -16,7 +16,7 @@ import { useFollowEnd } from '../../hooks/common/useFollowEnd'
 import { useMac } from '../../hooks/common/useMac'
 import { useSlidingHeader } from '../../hooks/common/useSlidingHeader'
 import type { Block } from '../../services/chat/transcript/blocks'
-import { findLandingBlock } from '../../services/chat/transcript/landing'
+import { findLandingPlace } from '../../services/chat/transcript/landing'
 import { createTranscriptReader } from '../../services/chat/transcript/transcriptBlocks'
 import { space } from '../../theme'
 import { JumpToEndButton } from '../ui/JumpToEndButton'
@@ -28,17 +28,18 @@ const keyOf = (block: Block) => block.key
 const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
 
 /** Shows a little of what comes before a search result. */
-const LANDING_PLACE = { viewOffset: -96 }
+const ROOM_ABOVE_MATCH = 120
 
 export function TranscriptList({ header }: { header?: ReactNode }) {
   const { transcriptStore, transcript } = useMac().chat
   const { turns, hasLater, landing } = useStore(transcriptStore)
   const [readBlocks] = useState(createTranscriptReader)
   const blocks = useMemo(() => readBlocks({ turns, hasLater }), [readBlocks, turns, hasLater])
-  const [foundKey] = useState(() => landing && findLandingBlock(blocks, landing)?.key)
+
+  const [found] = useState(() => landing && findLandingPlace(blocks, landing))
+  const [foundHeight, setFoundHeight] = useState(0)
   // FlashList goes back to this index during its first moments, so it must follow a page that loads then.
-  const firstIndex = landing ? blocks.findIndex(({ key }) => key === foundKey) : blocks.length - 1
-  const markedKey = landing && foundKey
+  const firstIndex = landing ? blocks.findIndex(({ key }) => key === found?.key) : blocks.length - 1
 
   const list = useRef<FlashListRef<Block>>(null)
   const { isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
@@ -72,13 +73,19 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
       <BlockRow
         block={item}
         isOpen={folds[item.key]}
-        isFound={item.key === markedKey}
+        foundWords={item.key === found?.key ? landing?.words : undefined}
         onFold={onFold}
         onLongPress={setMenuBlock}
       />
     ),
-    [folds, markedKey, onFold],
+    [folds, found, landing, onFold],
   )
+
+  // A match can lie screens below the top of a long table or block of code.
+  function measureFoundRow(): void {
+    const layout = list.current?.getLayout(firstIndex)
+    if (layout?.isHeightMeasured) setFoundHeight(layout.height)
+  }
 
   return (
     <View style={styles.transcript}>
@@ -95,7 +102,10 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
         keyExtractor={keyOf}
         getItemType={typeOf}
         initialScrollIndex={firstIndex}
-        initialScrollIndexParams={landing && LANDING_PLACE}
+        initialScrollIndexParams={
+          found && { viewOffset: found.depth * foundHeight - ROOM_ABOVE_MATCH }
+        }
+        onCommitLayoutEffect={landing && measureFoundRow}
         onStartReached={loadEarlier.run}
         onEndReached={hasLater ? loadLater.run : undefined}
         keyboardDismissMode="interactive"

@@ -38,23 +38,30 @@ function ColouredSlice({ slice, code, isUrgent }: SliceProps) {
 
 const Slice = memo(ColouredSlice, (before, after) => before.slice === after.slice)
 
-export function CodeCard({ code }: { code: CodeBlock }) {
-  const { label, slices } = code
+/** Coloured lines that scroll sideways. */
+export function CodeLines({ code }: { code: CodeBlock }) {
+  const { slices } = code
   const isUrgent = (index: number) =>
     Math.min(index, slices.length - 1 - index) < URGENT_SLICES_AT_EACH_END
 
   return (
+    <ScrollView horizontal>
+      <View style={styles.lines}>
+        {slices.map((slice, index) => (
+          <Slice key={index} slice={slice} code={code} isUrgent={isUrgent(index)} />
+        ))}
+      </View>
+    </ScrollView>
+  )
+}
+
+export function CodeCard({ code }: { code: CodeBlock }) {
+  return (
     <CodeFrame
-      label={label || 'Code'}
+      label={code.label || 'Code'}
       buttons={<CopyButton label="Copy code" readText={() => code.text} />}
     >
-      <ScrollView horizontal>
-        <View style={styles.lines}>
-          {slices.map((slice, index) => (
-            <Slice key={index} slice={slice} code={code} isUrgent={isUrgent(index)} />
-          ))}
-        </View>
-      </ScrollView>
+      <CodeLines code={code} />
     </CodeFrame>
   )
 }

@@ -1,17 +1,21 @@
+import { use } from 'react'
 import { Text as NativeText } from 'react-native'
 
 import type { Span } from '../../services/code/highlight'
 import { tones } from '../../theme'
+import { FoundWords, highlightWords } from '../ui/Highlight'
 
 /** One highlighted line. It goes inside a Text of the `code` variant. */
 export function Spans({ spans }: { spans: Span[] }) {
+  const foundWords = use(FoundWords)
+
   return spans.map(({ text, tone }, index) =>
     tone ? (
       <NativeText key={index} style={{ color: tones[tone] }}>
-        {text}
+        {highlightWords(text, foundWords)}
       </NativeText>
     ) : (
-      text
+      highlightWords(text, foundWords)
     ),
   )
 }

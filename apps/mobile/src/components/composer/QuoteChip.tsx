@@ -18,6 +18,12 @@ import { Touchable } from '../ui/Touchable'
 /** The chip is drawn this much smaller than its touch target, above and below. */
 export const QUOTE_CHIP_INSET = 7
 
+interface Props {
+  quote: Quote
+  onRemove?: () => void
+  onLongPress?: () => void
+}
+
 function iconOf(quote: Quote) {
   if (quote.comment) return MessageSquareText
 
@@ -39,7 +45,7 @@ function QuoteSheet({ quote, onClose }: { quote: Quote; onClose: () => void }) {
 }
 
 /** A tap shows the quoted text. */
-export function QuoteChip({ quote, onRemove }: { quote: Quote; onRemove?: () => void }) {
+export function QuoteChip({ quote, onRemove, onLongPress }: Props) {
   const [isOpen, setIsOpen] = useState(false)
   const label = labelOfQuote(quote)
 
@@ -49,6 +55,7 @@ export function QuoteChip({ quote, onRemove }: { quote: Quote; onRemove?: () => 
       <Touchable
         aria-label={`${quote.comment ? 'Comment on' : 'Quote from'} ${label}`}
         onPress={() => setIsOpen(true)}
+        onLongPress={onLongPress}
         style={[styles.open, onRemove && styles.besideRemove]}
       >
         <Icon glyph={iconOf(quote)} size={16} tone="accent" />

@@ -10,10 +10,11 @@ interface Props {
   image: Attachment
   label: string
   size: number
+  onLongPress?: () => void
 }
 
 /** A tap opens the image full screen. */
-export function Thumbnail({ image, label, size }: Props) {
+export function Thumbnail({ image, label, size, onLongPress }: Props) {
   const navigation = useNavigation()
   const uri = useApp().device.files.uriOf(image.path)
 
@@ -21,6 +22,7 @@ export function Thumbnail({ image, label, size }: Props) {
     <Touchable
       aria-label={label}
       onPress={() => navigation.navigate('Image', { ...image, uri })}
+      onLongPress={onLongPress}
       style={[codeSurface, { width: size, height: size }]}
     >
       <Image

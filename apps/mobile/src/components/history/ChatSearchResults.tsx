@@ -1,10 +1,12 @@
 import { type AgentId, toFarperchError } from '@farperch/protocol'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
 
 import type { Session } from '../../db/sessionTable'
 import { useDayNames } from '../../hooks/common/useDayNames'
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue'
+import { useMac } from '../../hooks/common/useMac'
 import { useScrollToTopOn } from '../../hooks/common/useScrollToTopOn'
-import { useChatSearch } from '../../hooks/history/useChatSearch'
 import { listMatches, type Match, MAX_FOUND_MESSAGES } from '../../services/history/chatSearch'
 import { GroupedList } from '../sessions/GroupedList'
 import { SessionRow, type SessionTask } from '../sessions/SessionRow'
@@ -25,7 +27,14 @@ interface Props {
 const headingOf = ({ message }: Match) => (message ? 'Messages' : 'Titles')
 
 export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
-  const search = useChatSearch(query, agentId)
+  const { history } = useMac()
+  const settledQuery = useDebouncedValue(query)
+  const search = useQuery({
+    // Deleting a session makes room for older matches, so the search runs again.
+    queryKey: ['chatSearch', settledQuery, agentId, sessions.length],
+    queryFn: () => history.search.find(settledQuery, agentId),
+    placeholderData: keepPreviousData,
+  })
   const result = search.data
   const listRef = useScrollToTopOn<Match>(query)
   const nameDay = useDayNames()

@@ -13,6 +13,12 @@ test.each([
   ['repeats nothing where words overlap', 'TideTable', ['tidet', 'table'], '[TideT][able]'],
   ['is one line', 'one\r\n\r\n  two', ['two'], 'one [two]'],
   ['drops Markdown’s marks', 'It shows **no** `tide`', ['tide'], 'It shows no [tide]'],
+  [
+    'drops where a link leads',
+    'Sorted in [Table](/Tides/Table.swift)',
+    ['sorted'],
+    '[Sorted] in Table',
+  ],
   ['keeps marks that were searched for', 'a ** b', ['**'], 'a [**] b'],
   [
     'starts at a whole word shortly before the match',

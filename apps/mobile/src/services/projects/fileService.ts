@@ -80,5 +80,5 @@ export function createFileService({ connection, queries }: Dependencies) {
     staleTime: Infinity,
   })
 
-  return { listFolder, read, locationQuery, findNames, findText }
+  return { listFolder, read, locate, locationQuery, findNames, findText }
 }

@@ -43,13 +43,15 @@ function ItemMarker({ item: { number, isChecked } }: { item: Container }) {
 /** A quote's bar, which runs on through the gap to its last block, or the room for an item's marker. */
 function Gutter({ container, gap }: { container: Container; gap: number }) {
   const textScale = useTextScale()
-  const { type, startsHere, number = 0 } = container
+  const { type, startsHere, number } = container
   const marginTop = startsHere ? gap : 0
   if (type === 'quote') return <View style={[styles.quoteBar, { marginTop }]} />
 
-  const width = (String(number).length * DIGIT_WIDTH + MARKER_PADDING) * textScale
+  // A number has room for two digits, so that item 10 starts where item 9 does.
+  const digits = number === undefined ? 1 : Math.max(2, String(number).length)
+  const width = (digits * DIGIT_WIDTH + MARKER_PADDING) * textScale
   return (
-    <View style={[styles.marker, { width, marginTop }]}>
+    <View style={[number === undefined ? styles.bullet : styles.number, { width, marginTop }]}>
       {startsHere && <ItemMarker item={container} />}
     </View>
   )
@@ -119,7 +121,8 @@ const styles = StyleSheet.create({
   block: { flexDirection: 'row' },
   leaf: { flex: 1 },
   heading: { paddingTop: space.xs },
-  marker: { alignItems: 'center', marginRight: space.sm },
+  bullet: { alignItems: 'center', marginRight: space.sm },
+  number: { alignItems: 'flex-end', marginLeft: -space.sm, marginRight: 6 },
   checkbox: { paddingTop: 3 },
   quoteBar: { width: 3, marginRight: space.md, backgroundColor: colors.borderTop },
   rule: { height: 1, marginVertical: space.xs, backgroundColor: colors.border },

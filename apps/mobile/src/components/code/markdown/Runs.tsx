@@ -1,21 +1,21 @@
 import type { FileMention } from '@farperch/protocol'
+import { useQuery } from '@tanstack/react-query'
 import { createContext, memo, use } from 'react'
 import { Platform, StyleSheet, Text as NativeText } from 'react-native'
 import { shallow } from 'zustand/vanilla/shallow'
 
-import { useNamedFile } from '../../../hooks/code/useNamedFile'
 import { useAction } from '../../../hooks/common/useAction'
 import { useApp } from '../../../hooks/common/useApp'
+import { useMac } from '../../../hooks/common/useMac'
 import { readFileName } from '../../../services/code/markdown/fileLinks'
 import type { Run } from '../../../services/code/markdown/inline'
-import { resolvePath } from '../../../services/common/paths'
 import { fonts, tones } from '../../../theme'
+import { FoundWords, highlightWords } from '../../ui/Highlight'
 
 export interface LinkHandler {
   /** Inline code links to this project's files. */
   projectPath: string
-  /** Relative links start here. */
-  folder: string
+  /** A link's path comes as it was written, so it may be relative. */
   openFile: (file: FileMention) => void
   showHeading?: (anchor: string) => void
 }
@@ -25,22 +25,22 @@ export const MarkdownLinks = createContext<LinkHandler | undefined>(undefined)
 
 function RunText({ run, onPress }: { run: Run; onPress?: () => void }) {
   const { text, isBold, isItalic, isStruck, isCode, url } = run
+  const italic = Platform.OS === 'ios' ? styles.iosItalic : styles.italic
 
   return (
     <NativeText
       role={onPress && 'link'}
       onPress={onPress}
       style={[
-        isItalic && styles.italic,
-        isItalic && Platform.OS === 'ios' && styles.iosItalic,
-        isBold && styles.bold,
+        // The app has no bold italic face.
+        isBold ? styles.bold : isItalic && italic,
         isStruck && styles.struck,
         isCode && styles.code,
         onPress && styles.link,
         url !== undefined && styles.webLink,
       ]}
     >
-      {text}
+      {highlightWords(text, use(FoundWords))}
     </NativeText>
   )
 }
@@ -53,7 +53,7 @@ function WebLink({ run, url }: { run: Run; url: string }) {
 }
 
 function FileName({ run, file, links }: { run: Run; file: FileMention; links: LinkHandler }) {
-  const path = useNamedFile(links.projectPath, file.path)
+  const { data: path } = useQuery(useMac().files.locationQuery(links.projectPath, file.path))
 
   return <RunText run={run} onPress={path ? () => links.openFile({ ...file, path }) : undefined} />
 }
@@ -64,11 +64,8 @@ function RunView({ run }: { run: Run }) {
   if (url) return <WebLink run={run} url={url} />
   if (!links) return <RunText run={run} />
 
-  const { folder, openFile, showHeading } = links
-  if (file) {
-    const path = resolvePath(folder, file.path)
-    return <RunText run={run} onPress={() => openFile({ ...file, path })} />
-  }
+  const { openFile, showHeading } = links
+  if (file) return <RunText run={run} onPress={() => openFile(file)} />
   if (anchor && showHeading) return <RunText run={run} onPress={() => showHeading(anchor)} />
 
   const named = run.isCode && readFileName(run.text)
@@ -87,7 +84,7 @@ const styles = StyleSheet.create({
   bold: { fontFamily: fonts.strong },
   italic: { fontFamily: fonts.italic },
   // iOS picks a family's face by its style. Android would look for a font file with that style's name.
-  iosItalic: { fontStyle: 'italic' },
+  iosItalic: { fontFamily: fonts.italic, fontStyle: 'italic' },
   struck: { textDecorationLine: 'line-through' },
   code: { fontFamily: fonts.code, fontSize: 13.5, color: tones.warning },
   link: { color: tones.accent },

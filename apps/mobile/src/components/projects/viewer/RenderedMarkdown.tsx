@@ -4,30 +4,30 @@ import { useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { MarkdownBlock } from '../../../services/code/markdown/blocks'
-import { findHeading, parseMarkdownFile } from '../../../services/code/markdown/markdownFile'
-import { resolvePath } from '../../../services/common/paths'
+import {
+  findHeading,
+  parseMarkdownFile,
+  resolveLink,
+} from '../../../services/code/markdown/markdownFile'
 import type { FilePlace } from '../../../services/projects/viewer/filePlace'
 import { readableColumn, space } from '../../../theme'
 import { MarkdownView } from '../../code/markdown/MarkdownView'
 import { type LinkHandler, MarkdownLinks } from '../../code/markdown/Runs'
 import { ReflowingList } from './ReflowingList'
 
-export function RenderedMarkdown({
-  place: { path, projectPath },
-  text,
-}: {
-  place: FilePlace
-  text: string
-}) {
+export function RenderedMarkdown({ place, text }: { place: FilePlace; text: string }) {
+  const { projectPath } = place
   const navigation = useNavigation()
   const list = useRef<FlashListRef<MarkdownBlock>>(null)
   const blocks = useMemo(() => parseMarkdownFile(text), [text])
 
   const links: LinkHandler = {
     projectPath,
-    folder: resolvePath(path, '..'),
-    // `navigate` would replace this file, and Back should return to it.
-    openFile: (file) => navigation.dispatch(StackActions.push('File', { ...file, projectPath })),
+    openFile(file) {
+      const path = resolveLink(file.path, place)
+      // `navigate` would replace this file, and Back should return to it.
+      navigation.dispatch(StackActions.push('File', { ...file, path, projectPath }))
+    },
     showHeading(anchor) {
       const index = findHeading(blocks, anchor)
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true })

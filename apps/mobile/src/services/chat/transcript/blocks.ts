@@ -6,7 +6,7 @@ import type { Step } from './steps'
 
 export type BlockContent =
   | { kind: 'prompt'; prompt: Prompt }
-  | { kind: 'prose'; markdown: MarkdownBlock }
+  | { kind: 'prose'; markdown: MarkdownBlock; imageNames: string[] }
   /** One step, or several finished ones that fold into one row. */
   | { kind: 'steps'; steps: Step[] }
   | { kind: 'question'; question: QuestionPart }

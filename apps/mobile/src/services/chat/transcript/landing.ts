@@ -1,29 +1,49 @@
 import { foldForSearch } from '../../../db/foldForSearch'
 import type { Landing } from '../../../stores/transcriptStore'
 import { listRuns, plainTextOf } from '../../code/markdown/blocks'
+import { findWords } from '../../common/searchWords'
 import type { Block } from './blocks'
+
+export interface LandingPlace {
+  /** The key of the block that holds the most of the search's words. */
+  key: string
+  /** How far down that block the first of them stands, from 0 to 1. */
+  depth: number
+}
 
 /** The search reads a reply's Markdown, so it also matches where a link leads. */
 function searchTextOf(block: Block): string {
-  if ('prompt' in block) return block.prompt.text
+  if (block.kind === 'prompt') return block.prompt.text
   if (block.kind !== 'prose') return ''
 
-  const targets = listRuns(block.markdown).map(({ url, file }) => url ?? file?.path ?? '')
+  const targets = listRuns(block.markdown).flatMap(({ url, file }) => url ?? file?.path ?? [])
   return [plainTextOf(block.markdown), ...targets].join(' ')
 }
 
-/** The block of the found message that holds the most of the search's words. */
-export function findLandingBlock(
+function countWords(block: Block, words: string[]): number {
+  const text = foldForSearch(searchTextOf(block))
+  return words.filter((word) => text.includes(word)).length
+}
+
+/** Takes all lines to be of one height, as those of code are. */
+function measureDepth(text: string, words: string[]): number {
+  const linesBefore = text.slice(0, findWords(text, words)[0]?.start ?? 0).split('\n')
+  const column = linesBefore.pop()?.length ?? 0
+  const lines = text.split('\n')
+  const lineLength = lines[linesBefore.length]?.length ?? 0
+
+  return (linesBefore.length + column / (lineLength + 1)) / lines.length
+}
+
+export function findLandingPlace(
   blocks: Block[],
   { turnId, role, words }: Landing,
-): Block | undefined {
-  const [prompt, ...reply] = blocks.filter((block) => block.turnId === turnId)
-  if (role === 'user') return prompt
-
-  const wordCounts = reply.map((block) => {
-    const text = foldForSearch(searchTextOf(block))
-    return words.filter((word) => text.includes(word)).length
-  })
+): LandingPlace | undefined {
+  const turnBlocks = blocks.filter((block) => block.turnId === turnId)
+  const message = role === 'user' ? turnBlocks.slice(0, 1) : turnBlocks.slice(1)
+  const wordCounts = message.map((block) => countWords(block, words))
   const most = wordCounts.reduce((one, other) => Math.max(one, other), 0)
-  return reply[wordCounts.indexOf(most)]
+  const block = message[wordCounts.indexOf(most)]
+
+  return block && { key: block.key, depth: measureDepth(searchTextOf(block), words) }
 }

@@ -1,19 +1,31 @@
 import type { TranscriptState } from '../../../stores/transcriptStore'
+import type { Turn } from '../../../types/chat'
 import type { Block } from './blocks'
 import { createTurnReader, type TurnReader } from './turnBlocks'
 
 /** Turns a transcript into list rows, remembering its work from one call to the next. */
 export function createTranscriptReader() {
   const turnReaders = new Map<string, TurnReader>()
+  let earlier: { turns: Turn[]; blocks: Block[] } = { turns: [], blocks: [] }
+
+  function readTurn(turn: Turn, isLastTurn: boolean): Block[] {
+    const read = turnReaders.get(turn.id) ?? createTurnReader(turn.id)
+    turnReaders.set(turn.id, read)
+    return read(turn, isLastTurn)
+  }
+
+  /** A chunk changes only the last turn, so the rows before it are kept as one list. */
+  function readEarlier(turns: Turn[]): Block[] {
+    const isSame =
+      turns.length === earlier.turns.length &&
+      turns.every((turn, index) => turn === earlier.turns[index])
+    if (!isSame) earlier = { turns, blocks: turns.flatMap((turn) => readTurn(turn, false)) }
+
+    return earlier.blocks
+  }
 
   return ({ turns, hasLater }: Pick<TranscriptState, 'turns' | 'hasLater'>): Block[] => {
-    const lastTurn = hasLater ? undefined : turns.at(-1)
-    const [first = [], ...others] = turns.map((turn) => {
-      const readTurn = turnReaders.get(turn.id) ?? createTurnReader(turn.id)
-      turnReaders.set(turn.id, readTurn)
-      return readTurn(turn, turn === lastTurn)
-    })
-    // `concat` copies natively, where `flat` would visit every block on every frame.
-    return first.concat(...others)
+    const last = turns.at(-1)
+    return last ? readEarlier(turns.slice(0, -1)).concat(readTurn(last, !hasLater)) : []
   }
 }

@@ -10,8 +10,6 @@ import { markCutOff } from '../replyStates'
 import type { TurnService } from '../turnService'
 
 export const PAGE_TURNS = 12
-/** Each loaded turn adds to the cost of a chunk. Sending goes to the end, so it can let go of them. */
-const MAX_KEPT_TURNS = 4 * PAGE_TURNS
 
 interface Dependencies {
   connection: Connection
@@ -114,9 +112,12 @@ export async function createTranscriptService(dependencies: Dependencies) {
     const { sessionId, turns, hasLater } = transcriptStore.getState()
     if (sessionId !== turn.sessionId || turns.some(({ id }) => id === turn.id)) return
 
-    const dropsOldPages = turns.length >= MAX_KEPT_TURNS && turn.reply.status === 'sending'
-    if (hasLater || dropsOldPages) runInBackground(load())
-    else transcriptStore.setState({ turns: [...freshen(turns), turn], landing: undefined })
+    if (!hasLater) {
+      transcriptStore.setState({ turns: [...freshen(turns), turn], landing: undefined })
+    } else if (turn.reply.status === 'sending') {
+      // Only the user's own Send leaves an earlier page. A turn that the queue starts does not.
+      runInBackground(load())
+    }
   }
 
   function showChanges(): void {
@@ -133,6 +134,12 @@ export async function createTranscriptService(dependencies: Dependencies) {
     )
   }
 
+  /** The Mac's scaled copy of an image. If it has none yet, it makes one from the file at `path`. */
+  function fetchImage(imageId: string, path?: string) {
+    const { sessionId = '' } = transcriptStore.getState()
+    return connection.call('agent.image', { sessionId, imageId, path })
+  }
+
   liveTurns.onFrame(showChanges)
   turnService.onNewTurn(append)
   connection.onConnect(followLastTurn)
@@ -141,5 +148,5 @@ export async function createTranscriptService(dependencies: Dependencies) {
   })
   await load()
 
-  return { readReplyText, load, loadEarlier, loadLater }
+  return { readReplyText, fetchImage, load, loadEarlier, loadLater }
 }

@@ -1,11 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow'
 
 import type { Part, Turn } from '../../../types/chat'
+import { listImageNames, type MarkdownBlock } from '../../code/markdown/blocks'
+import { createMarkdownStream } from '../../code/markdown/markdownStream'
 import { isLive, isUnfinished } from '../replyStates'
 import type { Block, BlockContent } from './blocks'
 import { listClosingBlocks } from './closingBlocks'
 import { createPassageReader } from './passages'
-import { createProseReader, type ProseReader } from './proseBlocks'
 import { groupSteps, isStepPart, type Step } from './steps'
 
 /** What a reply's blocks depend on, besides its parts. */
@@ -28,6 +29,36 @@ function isSameBlock(one: Block, other: Block): boolean {
 
 const isRunningStep = (block?: Block) =>
   block?.kind === 'steps' && block.steps[0]?.state === 'running'
+
+type ProseReader = (pieces: string[], isArriving: boolean) => Block[]
+
+/** Reads one stretch of prose as it grows, doing work only for what is new. */
+function createProseReader(turnId: string, start: number): ProseReader {
+  const stream = createMarkdownStream(toBlock)
+  /** By image, the block that first names it. It shows only there. */
+  const firstMentions = new Map<string, number>()
+  let readUpTo = { piece: 0, length: 0 }
+  let last = { isArriving: false, blocks: stream.read(false) }
+
+  function toBlock(markdown: MarkdownBlock, index: number): Block {
+    const imageNames = listImageNames(markdown).filter(
+      (name) => (firstMentions.get(name) ?? index) === index,
+    )
+    for (const name of imageNames) firstMentions.set(name, index)
+
+    return { kind: 'prose', key: `${turnId}/${start}/${index}`, turnId, markdown, imageNames }
+  }
+
+  return (pieces, isArriving) => {
+    const newText = pieces.slice(readUpTo.piece).join('').slice(readUpTo.length)
+    readUpTo = { piece: pieces.length - 1, length: pieces.at(-1)?.length ?? 0 }
+    if (newText === '' && isArriving === last.isArriving) return last.blocks
+
+    stream.append(newText)
+    last = { isArriving, blocks: stream.read(isArriving) }
+    return last.blocks
+  }
+}
 
 export type TurnReader = (turn: Turn, isLastTurn: boolean) => Block[]
 
@@ -58,7 +89,7 @@ export function createTurnReader(turnId: string): TurnReader {
       )
     }
     if (first.kind === 'text') {
-      const readProse = proseReaders.get(start) ?? createProseReader(turnId, `${turnId}/${start}`)
+      const readProse = proseReaders.get(start) ?? createProseReader(turnId, start)
       const pieces = parts.filter((part) => part.kind === 'text').map(({ text }) => text)
       proseReaders.set(start, readProse)
       return readProse(pieces, phase.isArriving && end === all.length)

@@ -1,3 +1,4 @@
+import { MAX_PIECE_LINES } from '../../common/splitLongText'
 import type { Leaf, SourceBlock } from './blocks'
 import { addCodeLines, extendLastCodeLine, startCode, toCodeBlock } from './codeBlock'
 import {
@@ -179,6 +180,10 @@ export function readLine(before: ParserState, line: string): ParserState {
   if (continued) return continued
   if (isBlank(rest)) return closeBlock(moved)
   if (!paragraph || DEFINITION.test(rest)) return startBlock(moved, rest)
+  // iOS leaves a very tall text blank.
+  if (paragraph.content.split('\n').length >= MAX_PIECE_LINES) {
+    return startBlock(moved, rest.trimStart())
+  }
 
   // A paragraph's later lines may leave out its quote marks and indents.
   const lineBreak = paragraph.content === '' ? '' : '\n'

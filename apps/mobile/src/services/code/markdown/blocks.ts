@@ -1,6 +1,9 @@
+import { isImagePath } from '../../common/paths'
 import type { CodeBlock } from './codeBlock'
 import type { Container } from './containers'
-import type { Run } from './inline'
+import { fileOfRun, type Run } from './inline'
+
+const BETWEEN_WORDS = /\.?(?:[\s"'“”‘’()[\]:;,!?：，。]+|$)/
 
 export type Alignment = 'left' | 'center' | 'right'
 
@@ -33,6 +36,21 @@ export function listRuns(block: MarkdownBlock): Run[] {
   if (block.type === 'table') return block.rows.flat(2)
 
   return 'content' in block ? block.content : []
+}
+
+function listPaths(run: Run): string[] {
+  if (run.url) return []
+  if (!run.file && !run.isCode) return run.text.split(BETWEEN_WORDS)
+
+  const file = fileOfRun(run)
+  return file ? [file.path] : []
+}
+
+/** The image files that a paragraph names. A table of assets would bring dozens, so it has none. */
+export function listImageNames(block: MarkdownBlock): string[] {
+  if (block.type !== 'paragraph') return []
+
+  return [...new Set(block.content.flatMap(listPaths).filter(isImagePath))]
 }
 
 const joinRuns = (runs: Run[]) => runs.map(({ text }) => text).join('')

@@ -7,7 +7,7 @@ const FILE_SCHEME = /^file:\/\/(localhost)?(?=\/)/i
 const OTHER_SCHEME = /^([a-z][a-z\d+-]*:|[A-Za-z]+:\D|\/\/)/
 const ENCODED_BYTES = /(%[\da-f]{2})+/gi
 const PATH_CHARACTERS = /^[^\s"'`*?<>|=,;:(){}$\\]+( [^\s"'`*?<>|=,;:(){}$\\]+)*$/
-const ENDS_LIKE_A_FILE = /(\.[a-z][a-z\d]*|\/\w+|^[A-Z][a-z]+file)$/
+const ENDS_LIKE_A_FILE = /(\.[a-z][a-z\d]*|\.[A-Z]{3,4}|\/\w+|^[A-Z][a-z]+file)$/
 
 function splitLine(text: string): FileMention {
   const suffix = LINE_SUFFIX.exec(text)

@@ -11,6 +11,7 @@ test.each([
   'from ~5 to 6~',
   '2*3*4 and x**2 + y**2',
   'src/*.swift and test/*.swift',
+  '2*3和4*5',
   '__init__.py',
   'handlers[0](event)',
   'A <b onclick="x">tag</b>',
@@ -26,6 +27,8 @@ test.each([
   ['**结论：**构建已通过', { text: '结论：', isBold: true }],
   ['这是**“重点”**的', { text: '“重点”', isBold: true }],
   ['用**`sort()`**排序', { text: 'sort()', isBold: true, isCode: true }],
+  ['使用Swift**不要**崩溃', { text: '不要', isBold: true }],
+  ['Tap **Run**/**Stop**.', { text: 'Stop', isBold: true }],
   ['It is ~~late~~.', { text: 'late', isStruck: true }],
   ['It is (*late*).', { text: 'late', isItalic: true }],
 ])('%s is emphasised', (text, run) => {

@@ -24,6 +24,8 @@ export interface Run {
   file?: FileMention
   /** The heading of the same document that a link leads to, without its #. */
   anchor?: string
+  /** A line break that was asked for, unlike the mere end of a line in the source. */
+  isHardBreak?: boolean
 }
 
 type Style = Omit<Run, 'text'>
@@ -36,10 +38,13 @@ const BREAKS_BEST_FIRST = [/\n/g, /[.!?] |[。！？]/g, / /g]
 
 const SAFE_TO_OPEN = /^(https?:\/\/|mailto:)/i
 const LINE_BREAK_TAG = /^<br\s*\/?>$/i
-const ENDS_INSIDE_WORD_OR_PATH = /[a-z\d/]$/i
+/** A slash by itself is no path: it stands between two styled words, as in "Run/Stop". */
+const ENDS_INSIDE_WORD_OR_PATH = /([a-z\d]|.\/)$/i
 const CJK = /[\u3000-\u9fff\uac00-\ud7af\uff00-\uffef]/
+const STARTS_WITH_CJK = new RegExp(`^[*~[]+${CJK.source}`)
 const PAIRED_MARKS = /^(\*\*?|~~)(?![\s*])((?:`[^`]*`|[^*`])*?(?:`[^`]*`|[^\s*`\\]))\1(?!\*)/
 const TYPES_OF_MARKS: Record<string, string> = { '*': 'em', '**': 'strong', '~~': 'del' }
+const HARD_BREAK: Run = { text: '\n', isHardBreak: true }
 const STYLES = { em: { isItalic: true }, strong: { isBold: true }, del: { isStruck: true } }
 
 /** CommonMark wants a space between emphasised punctuation and a word. CJK text has no spaces. */
@@ -104,16 +109,17 @@ function readToken(token: MarkedToken, style: Style, isInsideWord: boolean): Run
     case 'text':
       return [{ ...style, text: decodeHTMLStrict(token.raw) }]
     case 'br':
-      return [{ text: '\n' }]
+      return [HARD_BREAK]
     // Raw HTML stays text, but for the only way to break a line in a table's cell.
     default:
-      return [{ ...style, text: LINE_BREAK_TAG.test(token.raw) ? '\n' : token.raw }]
+      return [LINE_BREAK_TAG.test(token.raw) ? HARD_BREAK : { ...style, text: token.raw }]
   }
 }
 
 function toRuns(tokens: Token[], style: Style): Run[] {
   return tokens.flatMap((token, index) => {
-    const isInsideWord = ENDS_INSIDE_WORD_OR_PATH.test(tokens[index - 1]?.raw.slice(-1) ?? '')
+    const before = tokens[index - 1]?.raw.slice(-2) ?? ''
+    const isInsideWord = ENDS_INSIDE_WORD_OR_PATH.test(before) && !STARTS_WITH_CJK.test(token.raw)
     return readToken(token as MarkedToken, style, isInsideWord)
   })
 }

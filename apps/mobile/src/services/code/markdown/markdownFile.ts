@@ -1,20 +1,41 @@
+import { resolvePath } from '../../common/paths'
 import { type MarkdownBlock, plainTextOf } from './blocks'
 import { toCodeBlock } from './codeBlock'
 import { parseMarkdown } from './markdownStream'
 
+const BYTE_ORDER_MARK = /^\ufeff/
 const FRONT_MATTER = /^(---|\+\+\+) *\n(?=\S)([^]*?)\n\1 *(?:\n|$)/
 const NOT_IN_ANCHORS = /[^\p{L}\p{N}_ -]/gu
 
+/** A file's lines are wrapped for a wide editor, so on a phone a paragraph must flow anew. */
+function joinLines(block: MarkdownBlock): MarkdownBlock {
+  if (block.type !== 'paragraph') return block
+
+  const content = block.content.map((run) =>
+    run.isHardBreak ? run : { ...run, text: run.text.replaceAll('\n', ' ') },
+  )
+  return { ...block, content }
+}
+
 /** Front matter shows as code. Link definitions are left out, as the file's author expects. */
 export function parseMarkdownFile(fileText: string): MarkdownBlock[] {
-  const text = fileText.replaceAll('\r', '')
+  const text = fileText.replaceAll('\r', '').replace(BYTE_ORDER_MARK, '')
   const [frontMatter = '', fence, fields] = FRONT_MATTER.exec(text) ?? []
-  const blocks = parseMarkdown(text.slice(frontMatter.length)).filter(
-    ({ type }) => type !== 'definition',
-  )
+  const blocks = parseMarkdown(text.slice(frontMatter.length))
+    .filter(({ type }) => type !== 'definition')
+    .map(joinLines)
   if (fields === undefined) return blocks
 
   return [{ ...toCodeBlock(fields, fence === '---' ? 'yaml' : 'toml'), containers: [] }, ...blocks]
+}
+
+/** As on GitHub, a link starts at its file's folder or, with a leading slash, at the project's. */
+export function resolveLink(link: string, from: { path: string; projectPath: string }): string {
+  const startsAtProject = link.startsWith('/') && !link.startsWith(`${from.projectPath}/`)
+
+  return startsAtProject
+    ? resolvePath(from.projectPath, `.${link}`)
+    : resolvePath(resolvePath(from.path, '..'), link)
 }
 
 /** The index of the heading that `#anchor` names by GitHub's rules, or -1. */

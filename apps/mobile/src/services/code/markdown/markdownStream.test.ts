@@ -1,8 +1,7 @@
 import { Lexer } from 'marked'
 
 import { fc } from '../../../../../../test/support/properties'
-import { plainTextOf } from './blocks'
-import { findHeading, parseMarkdownFile } from './markdownFile'
+import { listImageNames, plainTextOf } from './blocks'
 import { createMarkdownStream, parseMarkdown } from './markdownStream'
 
 const TABLE = '| Tide | m |\n| --- | --: |\n| High | 4.2 |\n| Low | 0.6 |'
@@ -129,6 +128,17 @@ test('a table of 500 rows keeps them all, each under the header', () => {
   expect(tables.every((table) => plainTextOf(table).startsWith('Tide\tHeight'))).toBe(true)
 })
 
+test('a table whose columns are padded to hundreds of characters is still a table', () => {
+  const rows = [
+    ['a', 'b'],
+    ['-'.repeat(600), '-'],
+    ['1', '2'],
+  ]
+  const text = rows.map(([first, second]) => `| ${first.padEnd(600)} | ${second} |`).join('\n')
+
+  expect(textOf(parseMarkdown(text))).toBe('a\tb\n1\t2')
+})
+
 test('a row with too many cells keeps them in its last', () => {
   expect(textOf(parseMarkdown('a | b\n-- | --\n`x || y` | 2 | 3'))).toBe('a\tb\nx || y\t2 | 3')
 })
@@ -145,11 +155,11 @@ test('a fence of 800 lines in a list item stays code', () => {
 })
 
 test('minified code is shown in pieces, and copied whole', () => {
-  const code = 'a=b(c);'.repeat(200)
+  const code = 'a=b(c);'.repeat(400)
 
   const [block] = showAsItArrives(`\`\`\`js\n${code}\n\`\`\``, 12).final
 
-  expect(block.slices[0].lines.map((line) => line.length)).toEqual([500, 500, 400])
+  expect(block.slices[0].lines.map((line) => line.length)).toEqual([500, 500, 500, 500, 500, 300])
   expect(block.text).toBe(code)
 })
 
@@ -158,6 +168,12 @@ test('a very long paragraph breaks between sentences, outside its emphasis', () 
 
   expect(pieces.length).toBeGreaterThan(1)
   expect(pieces.join(' ')).toBe('The tide. It turns at six. '.repeat(200).trim())
+})
+
+test('a paragraph of many short lines is cut into blocks that iOS can draw', () => {
+  const blocks = parseMarkdown(repeatLines(150, String))
+
+  expect(blocks.map((block) => plainTextOf(block).split('\n').length)).toEqual([60, 60, 30])
 })
 
 test('a thousand quote marks nest eight deep, and the rest stay text', () => {
@@ -177,6 +193,16 @@ test('a reference link works once its definition has arrived', () => {
   const { final } = showAsItArrives('[docs][Ref]\n\nMore.\n\n[ref]: https://example.com')
 
   expect(final[0].content).toEqual([{ text: 'docs', url: 'https://example.com' }])
+})
+
+test.each([
+  ['![The tides](charts/today.png)', ['charts/today.png']],
+  ['See `My Chart.PNG`.', ['My Chart.PNG']],
+  ['Saved to /Tides/a.png (and b.jpeg).', ['/Tides/a.png', 'b.jpeg']],
+  ['![Remote](https://example.com/a.png) or https://example.com/b.png', []],
+  ['| Icon |\n| - |\n| `a.png` |', []],
+])('the images that %j names are %j', (text, names) => {
+  expect(parseMarkdown(text).flatMap(listImageNames)).toEqual(names)
 })
 
 describe('while it arrives,', () => {
@@ -202,20 +228,5 @@ describe('while it arrives,', () => {
     const { frames, final } = showAsItArrives('- list\n  - first\n  - second', 17)
 
     expect(final[1]).toBe(frames[0][1])
-  })
-})
-
-describe('in a Markdown file,', () => {
-  test.each(['\n', '\r\n'])('front matter with %j line ends is code, not a heading', (lineEnd) => {
-    expect(
-      parseMarkdownFile(['---', 'title: Tides', '---', '# Tides'].join(lineEnd)),
-    ).toMatchObject([
-      { type: 'code', label: 'yaml', text: 'title: Tides' },
-      { type: 'heading', depth: 1 },
-    ])
-  })
-
-  test('an anchor finds its heading', () => {
-    expect(findHeading(parseMarkdownFile('# Tides\n## What’s `new`?'), 'whats-new')).toBe(1)
   })
 })

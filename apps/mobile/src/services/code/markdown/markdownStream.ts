@@ -9,10 +9,10 @@ import {
   START,
 } from './blockParser'
 import type { MarkdownBlock, SourceBlock } from './blocks'
-import { readRuns, type Run } from './inline'
+import { MAX_INLINE_LENGTH, readRuns, type Run } from './inline'
 
 /** A longer line of prose or code is parsed as it comes, and not again from its start. */
-const LONG_LINE_LENGTH = 500
+const LONG_LINE_LENGTH = MAX_INLINE_LENGTH
 
 /** A line that could still become a fence, a rule, a list item or a heading. */
 const ONLY_A_MARKER = /^[-=*_+#>\s]*(?:[`~]{1,2}|(?:```|~~~).*|\d+[.)]?\s*|\[[ xX]?\]?\s*)?$/
@@ -33,8 +33,8 @@ function listReferences(block: SourceBlock): string[] {
   return [...texts.join('\n').matchAll(BRACKETED)].map(([, label = '']) => foldLabel(label))
 }
 
-/** Holds back, or closes, whatever would look one way now and another way a chunk later. */
-function steadyParagraph(content: string): string {
+/** Hides a half-written table or link, and closes open code and bold, so that no marks flicker. */
+function previewParagraph(content: string): string {
   const shown = content.replace(LAST_ROWS_OF_PIPES, '').replace(HALF_A_LINK, '$1')
   const words = shown.replace(LAST_MARKS, '')
   const aroundCode = words.split('`')
@@ -57,7 +57,7 @@ function previewBlocks(state: ParserState, line: string): SourceBlock[] {
   const { finished, open } = isUndecided ? state : readLine(state, line)
   if (open?.type !== 'paragraph') return open ? [...finished, open] : finished
 
-  const content = steadyParagraph(open.content)
+  const content = previewParagraph(open.content)
   if (content === '') return finished
 
   return [...finished, content === open.content ? open : { ...open, content }]

@@ -3,7 +3,7 @@ import { type CodeBlock, toCodeBlock } from './codeBlock'
 import type { Run } from './inline'
 
 const FENCED_CODE = /^ *(`{3,})([^`\n]*)\n([^]*?)(?:\n *\1`* *$|(?![^]))/gm
-const CODE_SPAN = /`([^`\n]+)`/
+const CODE_SPAN = /`{1,3}([^`\n]+)`{1,3}/
 
 export type PromptBlock = CodeBlock | { type: 'words'; runs: Run[] }
 

@@ -1,0 +1,25 @@
+import { plainTextOf } from './blocks'
+import { findHeading, parseMarkdownFile, resolveLink } from './markdownFile'
+
+test.each(['\n', '\r\n'])('front matter with %j line ends is code, not a heading', (lineEnd) => {
+  expect(parseMarkdownFile(['---', 'title: Tides', '---', '# Tides'].join(lineEnd))).toMatchObject([
+    { type: 'code', label: 'yaml', text: 'title: Tides' },
+    { type: 'heading', depth: 1 },
+  ])
+})
+
+test('the lines of a paragraph flow together, but for a break that was asked for', () => {
+  expect(plainTextOf(parseMarkdownFile('High\nand low<br>tides')[0])).toBe('High and low\ntides')
+})
+
+test.each([
+  ['../README.md', '/Tides/README.md'],
+  ['/Sources/Tide.swift', '/Tides/Sources/Tide.swift'],
+  ['/Tides/Sources/Tide.swift', '/Tides/Sources/Tide.swift'],
+])('a link to %s leads to %s', (link, path) => {
+  expect(resolveLink(link, { path: '/Tides/docs/guide.md', projectPath: '/Tides' })).toBe(path)
+})
+
+test('an anchor finds its heading', () => {
+  expect(findHeading(parseMarkdownFile('# Tides\n## What’s `new`?'), 'whats-new')).toBe(1)
+})
