@@ -5,47 +5,63 @@ import { screen } from '@testing-library/react-native'
 
 import { createFakeBridge } from '../fakeBridge/fakeBridge'
 import { TIDES } from '../fakeBridge/projectScript'
-import { happen, passTime, renderPairedApp } from '../support/renderApp'
+import { happen, passTime } from '../support/renderApp'
+import { renderScreen, renderScreenOf } from '../support/renderScreen'
 import { toolChunk } from '../support/replies'
+import { startApp, startPairedApp } from '../support/testApp'
 
+const BUILD = {
+  action: 'build',
+  projectPath: TIDES.path,
+  scheme: 'Tides',
+  simulatorId: 'iphone-17',
+  simulatorName: 'iPhone 17',
+} as const
 const FIRST_ERROR = 'TideTable.swift:2:7: error: cannot find type'
 const SECOND_ERROR = "main.swift:3:7: error: cannot find 'table' in scope"
 const EDIT = toolChunk({ action: 'edit', files: [{ path: `${TIDES.path}/README.md` }] })
 
-function inSources(summary, level = 'error') {
+function inSources(summary) {
   const [name, line] = summary.split(':')
   const path = `${TIDES.path}/Sources/${name}`
   return {
     text: summary.replace(name, path),
     summary,
-    level,
+    level: 'error',
     location: { path, line: Number(line) },
   }
 }
 
-async function renderProject(bridge = createFakeBridge()) {
-  const app = await renderPairedApp(bridge)
-  await app.tap('Projects', 'tab')
-  await app.tap(/^Tides/)
+async function renderProject(bridge = createFakeBridge(), section = 'builds') {
+  const app = await renderScreen('Project', { path: TIDES.path, section }, bridge)
   return { ...app, xcode: bridge.builds }
 }
 
-async function renderLiveLog(button = 'Build') {
-  const app = await renderProject()
-  await app.tap(button)
-  await happen(() => app.xcode.print(['Resolve Package Graph']))
-  return app
+/** Starts a run with no taps, lets `meanwhile` script it, and then opens its log. */
+async function renderLog(request, meanwhile) {
+  const paired = await startPairedApp()
+  const xcode = paired.bridge.builds
+  const runId = await paired.mac.builds.start(request)
+  await happen(() => meanwhile(xcode))
+
+  const open = () => renderScreenOf(paired, 'BuildLog', { runId })
+  async function openAgain() {
+    screen.unmount()
+    await open()
+  }
+  return { ...(await open()), xcode, openAgain }
 }
 
-async function renderFailedBuild(stepsBetween = 0) {
-  const app = await renderLiveLog()
+const renderLiveLog = (action = 'build') =>
+  renderLog({ ...BUILD, action }, (xcode) => xcode.print(['Resolve Package Graph']))
+
+function fail(xcode, stepsBetween = 0) {
   const steps = Array(stepsBetween).fill('Compiling')
-  await happen(() =>
-    app.xcode.print([...steps, inSources(FIRST_ERROR), ...steps, inSources(SECOND_ERROR)]),
-  )
-  await happen(() => app.xcode.report({ status: 'failed', errors: 2, reason: FIRST_ERROR }))
-  return app
+  xcode.print([...steps, inSources(FIRST_ERROR), ...steps, inSources(SECOND_ERROR)])
+  xcode.report({ status: 'failed', errors: 2, reason: FIRST_ERROR })
 }
+
+const renderFailedBuild = (stepsBetween?) => renderLog(BUILD, (xcode) => fail(xcode, stepsBetween))
 
 async function goOffline({ phone }) {
   phone.conditions.setState({ isWifiOff: true })
@@ -54,15 +70,21 @@ async function goOffline({ phone }) {
 
 describe('a running build', () => {
   test('shows its lines live', async () => {
-    await renderLiveLog()
+    const { tap, xcode } = await renderProject()
+
+    await tap('Build')
+    await happen(() => xcode.print(['Resolve Package Graph']))
 
     expect(screen.getByText('Resolve Package Graph')).toBeOnTheScreen()
   })
 
-  test('keeps the phone awake', async () => {
-    const { phone } = await renderLiveLog()
-
+  test('keeps the phone awake until it ends', async () => {
+    const { phone, xcode } = await renderLiveLog()
     expect(phone.effects.keepAwakeCount).toBe(1)
+
+    await happen(xcode.finish)
+
+    expect(phone.effects.keepAwakeCount).toBe(0)
   })
 
   test('ends stopped after Stop', async () => {
@@ -76,7 +98,9 @@ describe('a running build', () => {
 
 describe('a build with 2 errors', () => {
   test('ends failed, and the counter shows 2', async () => {
-    await renderFailedBuild()
+    const { xcode } = await renderLiveLog()
+
+    await happen(() => fail(xcode))
 
     expect(screen.getByText('Failed')).toBeOnTheScreen()
     expect(screen.getByLabelText('2 errors, 0 warnings')).toBeOnTheScreen()
@@ -102,12 +126,10 @@ test('a tap on an error opens its file', async () => {
 })
 
 test('Fix with agent quotes the errors once, however often it is tapped', async () => {
-  const { tap, bridge } = await renderFailedBuild()
+  const { tap, bridge, openAgain } = await renderFailedBuild()
 
   await tap('Fix with agent')
-  await tap('Projects', 'tab')
-  await tap(/^Tides/)
-  await tap(/View log$/)
+  await openAgain()
   await tap('Fix with agent')
   await tap('Send')
 
@@ -134,7 +156,7 @@ test('a build that succeeds has no errors to step through', async () => {
 })
 
 test('a test run shows how many tests failed and passed', async () => {
-  const { xcode } = await renderLiveLog('Test')
+  const { xcode } = await renderLiveLog('test')
 
   await happen(() => xcode.report({ status: 'failed', tests: { passed: 11, failed: 1 } }))
 
@@ -153,38 +175,30 @@ test('lines that the phone has not kept can be fetched', async () => {
 })
 
 describe('a script', () => {
-  async function renderScripts(bridge?) {
-    const app = await renderProject(bridge)
-    await app.tap('Scripts', 'radio')
-    return app
-  }
+  const SCRIPT = { action: 'script', projectPath: TIDES.path, command: 'npm run test' }
+  const renderScripts = (bridge?) => renderProject(bridge, 'scripts')
 
-  test('sends its output to the agent', async () => {
-    const { tap, bridge, xcode } = await renderScripts()
+  test('of package.json starts from the list, and shows its output', async () => {
+    const { tap, xcode } = await renderScripts()
+
     await tap('Run npm run test')
     await happen(() => xcode.print(['Expected: 12']))
 
-    await tap('Send to agent')
-    await tap('Send')
-
-    expect(bridge.received('agent.send')[0].text).toContain('$ npm run test\nExpected: 12')
+    expect(screen.getByText('Expected: 12')).toBeOnTheScreen()
   })
 
-  test('that is sent again replaces its earlier quote', async () => {
-    const { tap, bridge, xcode } = await renderScripts()
-    await tap('Run npm run test')
-    await happen(() => xcode.print(['one']))
+  test('sends its output to the agent, in place of an earlier quote of it', async () => {
+    const { tap, bridge, xcode, openAgain } = await renderLog(SCRIPT, ({ print }) => print(['one']))
     await tap('Send to agent')
     await happen(() => xcode.print(['two']))
-    await tap('Projects', 'tab')
-    await tap(/^Tides/)
-    await tap('Scripts', 'radio')
-    await tap('View the log of npm run test')
+    await openAgain()
 
     await tap('Send to agent')
     await tap('Send')
 
-    expect(bridge.received('agent.send')[0].text.match(/one|two/g)).toEqual(['one', 'two'])
+    const [{ text }] = bridge.received('agent.send')
+    expect(text).toContain('$ npm run test\none\ntwo')
+    expect(text.match(/one|two/g)).toEqual(['one', 'two'])
   })
 
   test('that another phone started can be stopped', async () => {
@@ -236,7 +250,7 @@ test('the log can be shared', async () => {
 })
 
 test('an app that has been launched can be opened', async () => {
-  const { xcode } = await renderLiveLog('Run')
+  const { xcode } = await renderLiveLog('run')
 
   await happen(() => xcode.report({ status: 'succeeded', launched: { app: 'Tides' } }))
 
@@ -244,13 +258,15 @@ test('an app that has been launched can be opened', async () => {
 })
 
 test('an old log opens offline', async () => {
-  const { phone, relaunch, tap } = await renderFailedBuild()
+  const { app, mac, phone, bridge } = await startPairedApp()
+  await mac.builds.start(BUILD)
+  await happen(() => fail(bridge.builds))
+  await app.close()
   phone.conditions.setState({ isWifiOff: true })
-  await relaunch()
+  const relaunched = await startApp(phone)
+  const offline = { app: relaunched.app, mac: relaunched.mac(), phone, bridge }
+  const { tap } = await renderScreenOf(offline, 'Project', { path: TIDES.path, section: 'builds' })
 
-  await tap('Projects', 'tab')
-  await tap(/^Tides/)
-  await tap('Builds', 'radio')
   await tap(/^Build Tides for iPhone 17/)
 
   expect(screen.getByRole('button', { name: SECOND_ERROR })).toBeOnTheScreen()

@@ -6,15 +6,25 @@ import { render } from '@testing-library/react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import type { FakeBridge } from '../fakeBridge/fakeBridge'
+import { afterTest } from './afterTest'
 import { createUser, happen } from './renderApp'
-import { startPairedApp } from './testApp'
+import { type PairedApp, startPairedApp } from './testApp'
 
 const Navigation = createStaticNavigation(rootStack)
 
 /** Opens a connected app straight at one screen, which is far quicker than tapping through to it. */
 export async function renderScreen(name: string, params: object, bridge: FakeBridge) {
-  const { app, mac, phone } = await startPairedApp(bridge)
-  render(
+  return renderScreenOf(await startPairedApp(bridge), name, params)
+}
+
+/** For a screen whose params come from something that the app has done, such as a run. */
+export async function renderScreenOf(
+  paired: Omit<PairedApp, 'network'>,
+  name: string,
+  params: object,
+) {
+  const { app, mac, phone, bridge } = paired
+  const { unmount } = render(
     <GestureHandlerRootView>
       <AppServices value={app}>
         <MacProvider mac={mac}>
@@ -23,6 +33,8 @@ export async function renderScreen(name: string, params: object, bridge: FakeBri
       </AppServices>
     </GestureHandlerRootView>,
   )
+  // The screens go before the app closes, which would redraw them.
+  afterTest(unmount)
   await happen()
 
   return { ...createUser(), mac, phone, bridge }

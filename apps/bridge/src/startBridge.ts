@@ -112,7 +112,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     } finally {
       // A phone that is unpairing gets its answer before its connection closes.
       setImmediate(server.disconnectUntrusted)
-      void builds.stopRunsOf(phoneId)
+      builds.stopRunsOf(phoneId)
       agents.stopPhone(phoneId)
     }
   }

@@ -27,6 +27,8 @@ import { StopButton } from './StopButton'
 
 /** With less room than this, icons would push Stop onto a row of its own. */
 const MIN_WIDTH_FOR_ICONS = 360
+/** A phone on its side has no height for two rows. */
+const MIN_WIDTH_FOR_ONE_ROW = 560
 const ACTIONS = ['build', 'test', 'run'] as const
 
 interface ChoiceFieldProps {
@@ -94,7 +96,8 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
     navigation.navigate('BuildLog', { runId: await builds.startRemembered(projectPath, action) })
   })
 
-  const hasIcons = room.width >= MIN_WIDTH_FOR_ICONS
+  const isWide = room.width >= MIN_WIDTH_FOR_ONE_ROW
+  const hasIcons = room.width >= MIN_WIDTH_FOR_ICONS && !isWide
   const shownRun = activeRun ?? runs[0]
   const sheetProps = { projectPath, onClose: () => setSheet(undefined) }
 
@@ -103,27 +106,29 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
       <Dock>
         {shownRun && <LatestRunLink run={shownRun} />}
         {obstacle !== undefined && <Explanation>{obstacle}</Explanation>}
-        <View style={buttonRow.row}>
-          <ChoiceField label="Scheme" value={choice.scheme} onPress={() => setSheet('scheme')} />
-          <ChoiceField
-            label="Destination"
-            value={choice.simulatorName}
-            onPress={() => setSheet('destination')}
-          />
-        </View>
-        <View style={buttonRow.row}>
-          {ACTIONS.map((action) => (
-            <Button
-              key={action}
-              label={ACTION_WORDS[action].verb}
-              kind={action === 'run' ? 'primary' : 'secondary'}
-              icon={hasIcons ? ACTION_ICONS[action] : undefined}
-              disabled={obstacle !== undefined}
-              onPress={() => start.run(action)}
-              style={buttonRow.button}
+        <View style={isWide ? styles.sideBySide : styles.stacked}>
+          <View style={[buttonRow.row, isWide && styles.half]}>
+            <ChoiceField label="Scheme" value={choice.scheme} onPress={() => setSheet('scheme')} />
+            <ChoiceField
+              label="Destination"
+              value={choice.simulatorName}
+              onPress={() => setSheet('destination')}
             />
-          ))}
-          <StopButton activeRun={activeRun} hasIcon={hasIcons} style={buttonRow.button} />
+          </View>
+          <View style={[buttonRow.row, isWide && styles.half]}>
+            {ACTIONS.map((action) => (
+              <Button
+                key={action}
+                label={ACTION_WORDS[action].verb}
+                kind={action === 'run' ? 'primary' : 'secondary'}
+                icon={hasIcons ? ACTION_ICONS[action] : undefined}
+                disabled={obstacle !== undefined}
+                onPress={() => start.run(action)}
+                style={buttonRow.button}
+              />
+            ))}
+            <StopButton activeRun={activeRun} hasIcon={hasIcons} style={buttonRow.button} />
+          </View>
         </View>
       </Dock>
       {sheet === 'scheme' && <SchemeSheet {...sheetProps} />}
@@ -133,6 +138,9 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
 }
 
 const styles = StyleSheet.create({
+  stacked: { gap: 10 },
+  sideBySide: { ...row, gap: space.sm },
+  half: { flex: 1 },
   field: { ...codeSurface, ...row, flex: 1, paddingHorizontal: space.md, paddingVertical: 6 },
   words: { flex: 1 },
   // The target reaches into the dock's padding, so that it costs the screen little height.

@@ -1,6 +1,6 @@
 import { isBuildActive, type LaunchedApp, type LogLine } from '@farperch/protocol'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useCallback, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useLogScroll } from '../../hooks/builds/useLogScroll'
@@ -9,6 +9,7 @@ import { codeSurface, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Footnote } from '../ui/Footnote'
 import { JumpToEndButton } from '../ui/JumpToEndButton'
+import { Text } from '../ui/Text'
 import { LogActions } from './LogActions'
 import { LogGap } from './LogGap'
 import { LogRow } from './LogRow'
@@ -26,17 +27,9 @@ interface Props {
 
 export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
   const list = useRef<FlashListRef<LogItem>>(null)
-  const [isDrawn, setIsDrawn] = useState(false)
-  const scroll = useLogScroll(list, lines, { isFull, hasSucceeded: run.status === 'succeeded' })
-  const { isFollowing, markedSeq, errors, warnings, addFetchedLines } = scroll
-
-  const showCause = useEffectEvent(() => {
-    if (isFollowing && markedSeq === undefined) errors.showNext()
-  })
-  const canShowCause = isDrawn && run.status === 'failed'
-  useEffect(() => {
-    if (canShowCause) showCause()
-  }, [canShowCause])
+  const scroll = useLogScroll(list, lines, { isFull, status: run.status })
+  const { markedSeq, errors, warnings, addFetchedLines } = scroll
+  const { request } = run
 
   const renderItem = useCallback(
     ({ item }: { item: LogItem }) =>
@@ -65,9 +58,15 @@ export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          // Holding its place as old lines leave would scroll the list up, as only a user should.
+          // The list would scroll up as old lines leave, and that would pass for the user's doing.
           maintainVisibleContentPosition={{ disabled: true }}
-          onLoad={() => setIsDrawn(true)}
+          ListHeaderComponent={
+            request.action === 'script' ? (
+              <Text variant="code" tone="faint" selectable style={styles.command}>
+                $ {request.command}
+              </Text>
+            ) : null
+          }
           ListEmptyComponent={
             <Footnote>
               {isBuildActive(run) ? 'Waiting for output…' : 'It printed nothing.'}
@@ -75,7 +74,7 @@ export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
           }
           contentContainerStyle={styles.content}
         />
-        {!isFollowing && <JumpToEndButton onPress={scroll.jumpToEnd} />}
+        {scroll.isAwayFromEnd && <JumpToEndButton onPress={scroll.jumpToEnd} />}
       </View>
       <LogActions
         run={run}
@@ -91,5 +90,6 @@ export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
 const styles = StyleSheet.create({
   log: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
   surface: { ...codeSurface, flex: 1 },
+  command: { paddingHorizontal: space.md, paddingVertical: 2 },
   content: { paddingVertical: space.sm },
 })

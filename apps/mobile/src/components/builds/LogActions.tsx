@@ -1,7 +1,7 @@
 import { isBuildActive, type LaunchedApp, type LogLine } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import AppWindow from 'lucide-react-native/icons/app-window'
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line'
+import CircleX from 'lucide-react-native/icons/circle-x'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -12,13 +12,16 @@ import type { IssueStepper } from '../../hooks/builds/useLogScroll'
 import { useRunObstacle } from '../../hooks/builds/useRerun'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { quoteLog } from '../../services/builds/logTexts'
 import { isScript } from '../../services/builds/runStates'
 import { ACTION_WORDS } from '../../services/builds/runWords'
 import type { BuildRun } from '../../types/builds'
-import { Button } from '../ui/Button'
+import { Button, type ButtonProps } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
+import type { Glyph } from '../ui/Icon'
+import { IconButton } from '../ui/IconButton'
 import { Sentence } from '../ui/Sentence'
 import { StopButton } from './StopButton'
 
@@ -30,18 +33,27 @@ interface Props {
   onOpenApp: (launched: LaunchedApp) => void
 }
 
+/** With less room than this, buttons with words would take up most of the log's height. */
+const MIN_WIDTH_FOR_WORDS = 340
+
+function MinorButton(props: ButtonProps & { icon: Glyph }) {
+  const room = useRoomForText()
+  if (room.width >= MIN_WIDTH_FOR_WORDS) return <Button {...props} style={styles.button} />
+
+  return <IconButton {...props} style={buttonRow.button} />
+}
+
 function StepButton({ kind, stepper }: { kind: 'Error' | 'Warning'; stepper: IssueStepper }) {
   const { issues, position, showNext } = stepper
   if (issues.length === 0) return null
 
   const name = kind.toLowerCase()
   return (
-    <Button
+    <MinorButton
       label={position === 0 ? `Next ${name}` : `${kind} ${position} of ${issues.length}`}
-      icon={kind === 'Error' ? ArrowDownToLine : TriangleAlert}
+      icon={kind === 'Error' ? CircleX : TriangleAlert}
       accessibilityHint={`Scrolls to the next ${name}`}
       onPress={showNext}
-      style={styles.button}
     />
   )
 }
@@ -90,13 +102,11 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
         <StepButton kind="Error" stepper={errors} />
         <StepButton kind="Warning" stepper={warnings} />
         {!isActive && (
-          <Button
+          <MinorButton
             label={`${ACTION_WORDS[run.request.action].verb} again`}
             icon={RotateCw}
             disabled={obstacle !== undefined}
-            isBusy={repeat.isRunning}
             onPress={repeat.run}
-            style={styles.button}
           />
         )}
         <AgentButton key={String(isActive)} run={run} lines={lines} />

@@ -13,8 +13,7 @@ import type { BuildRun } from '../../types/builds'
 import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
-import { IssueCounter } from './IssueCounter'
-import { RunStatus } from './RunStatus'
+import { IssueCounter, RunStatus } from './RunStatus'
 
 interface Props {
   run: BuildRun

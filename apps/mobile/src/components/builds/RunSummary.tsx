@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native'
 
 import { useConnection } from '../../hooks/connection/useConnection'
 import { wordingOf } from '../../services/builds/logLines'
+import { isScript } from '../../services/builds/runStates'
 import { describeTests } from '../../services/builds/runWords'
 import { maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 import { Explanation } from './Explanation'
-import { IssueCounter } from './IssueCounter'
-import { RunStatus } from './RunStatus'
+import { IssueCounter, RunStatus } from './RunStatus'
 
 function describeLostConnection(run: BuildRun, offlineReason: string): string {
   return run.isStopping
@@ -25,12 +25,14 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
   const note =
     offlineReason && isBuildActive(run) ? describeLostConnection(run, offlineReason) : reason
   const tests = describeTests(run)
+  // A script can fail in words that nothing counts, so "0 errors" would mislead.
+  const showsCounts = !isScript(run) || run.errors + run.warnings > 0
 
   return (
     <Card style={styles.summary}>
       <View style={styles.outcome}>
         <RunStatus run={run} />
-        <IssueCounter run={run} />
+        {showsCounts && <IssueCounter run={run} />}
       </View>
       {tests !== undefined && (
         <Text variant="smallStrong" maxFontSizeMultiplier={maxTextScales.tight}>

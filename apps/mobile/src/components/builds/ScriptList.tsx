@@ -1,14 +1,16 @@
-import type { PackageScript } from '@farperch/protocol'
+import { isBuildActive, type PackageScript } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Play from 'lucide-react-native/icons/play'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import SquareTerminal from 'lucide-react-native/icons/square-terminal'
-import X from 'lucide-react-native/icons/x'
+import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import type { SavedCommand } from '../../db/commandTable'
 import { useProjectScripts } from '../../hooks/builds/useProjectScripts'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
@@ -17,6 +19,7 @@ import { findBlockingRun } from '../../services/builds/runStates'
 import { describeOffline } from '../../services/builds/runWords'
 import { fonts, row, rowPadding, space } from '../../theme'
 import { QueryView } from '../connection/QueryView'
+import { ActionSheet } from '../ui/ActionSheet'
 import { Button } from '../ui/Button'
 import { EntrySheet } from '../ui/EntrySheet'
 import { Footnote } from '../ui/Footnote'
@@ -46,6 +49,7 @@ function ScriptRow({ projectPath, command, children }: ScriptRowProps) {
   const { offlineReason } = useConnection()
   const request = { action: 'script', projectPath, command } as const
   const running = useStore(builds.store, ({ runs }) => findBlockingRun(runs, request))
+  const activeCount = useStore(builds.store, ({ runs }) => runs.filter(isBuildActive).length)
 
   const runOrShow = useAction(async () => {
     navigation.navigate('BuildLog', { runId: running?.id ?? (await builds.start(request)) })
@@ -55,6 +59,8 @@ function ScriptRow({ projectPath, command, children }: ScriptRowProps) {
     <View style={styles.script}>
       {children}
       <IconButton
+        // When a script ends, the rows move up, and a second tap on its Stop would land here.
+        key={activeCount}
         label={running ? `View the log of ${command}` : `Run ${command}`}
         icon={running ? ScrollText : Play}
         tone="accent"
@@ -76,7 +82,7 @@ function CommandSheet({ projectPath, initialText, onClose }: CommandSheetProps) 
   return (
     <EntrySheet
       title="Run a command"
-      explanation="It runs in this project’s folder, in your shell on the Mac. It can’t ask you anything."
+      explanation="It runs in this project, in your shell, with no input."
       field={{
         label: 'Command',
         placeholder: 'make test',
@@ -102,6 +108,7 @@ export function ScriptList({ projectPath }: { projectPath: string }) {
   const { packageScripts, savedCommands, running, runningForOtherPhones, ended } =
     useProjectScripts(projectPath)
   const [commandToEdit, setCommandToEdit] = useState<string>()
+  const [commandInMenu, setCommandInMenu] = useState<SavedCommand>()
   const forget = useAction(useMac().builds.scripts.forget)
 
   function renderPackageScripts(scripts: PackageScript[]) {
@@ -147,24 +154,19 @@ export function ScriptList({ projectPath }: { projectPath: string }) {
         />
         {savedCommands.length > 0 && <SectionLabel>Your commands</SectionLabel>}
         <RowGroup>
-          {savedCommands.map(({ command }) => (
-            <ScriptRow key={command} projectPath={projectPath} command={command}>
-              <Text variant="code" numberOfLines={3} style={styles.words}>
-                {command}
-              </Text>
+          {savedCommands.map((saved) => (
+            <ScriptRow key={saved.command} projectPath={projectPath} command={saved.command}>
+              <View style={styles.words}>
+                <Text variant="code" numberOfLines={3}>
+                  {saved.command}
+                </Text>
+              </View>
               <IconButton
-                label={`Forget ${command}`}
-                icon={X}
+                label={`More for ${saved.command}`}
+                icon={Ellipsis}
                 kind="quiet"
                 tone="faint"
-                onPress={() => forget.run({ projectPath, command })}
-              />
-              <IconButton
-                label={`Edit ${command}`}
-                icon={Pencil}
-                kind="quiet"
-                tone="faint"
-                onPress={() => setCommandToEdit(command)}
+                onPress={() => setCommandInMenu(saved)}
               />
             </ScriptRow>
           ))}
@@ -179,6 +181,25 @@ export function ScriptList({ projectPath }: { projectPath: string }) {
           ))}
         </RowGroup>
       </ScrollView>
+      {commandInMenu && (
+        <ActionSheet
+          title="Your command"
+          actions={[
+            {
+              label: 'Edit and run',
+              icon: Pencil,
+              onPress: () => setCommandToEdit(commandInMenu.command),
+            },
+            {
+              label: 'Forget',
+              icon: Trash,
+              isDestructive: true,
+              onPress: () => forget.run(commandInMenu),
+            },
+          ]}
+          onClose={() => setCommandInMenu(undefined)}
+        />
+      )}
       {commandToEdit !== undefined && (
         <CommandSheet
           projectPath={projectPath}

@@ -1,4 +1,4 @@
-import type { LogLine } from '@farperch/protocol'
+import type { BuildStatus, LogLine } from '@farperch/protocol'
 import type { FlashListRef } from '@shopify/flash-list'
 import {
   type RefObject,
@@ -9,9 +9,10 @@ import {
   useRef,
   useState,
 } from 'react'
-import { AccessibilityInfo, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
+import { AccessibilityInfo, type ScrollViewProps } from 'react-native'
 
 import {
+  listErrors,
   type LogItem,
   mergeLines,
   withGaps,
@@ -52,30 +53,28 @@ function useHeldLines(lines: LogLine[], isHeld: boolean): LogLine[] {
 export function useLogScroll(
   list: RefObject<FlashListRef<LogItem> | null>,
   lines: LogLine[],
-  { isFull, hasSucceeded }: { isFull: boolean; hasSucceeded: boolean },
+  { isFull, status }: { isFull: boolean; status: BuildStatus },
 ) {
-  const { isFollowing, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list)
+  const [opensAtError] = useState(() => status === 'failed' && listErrors(lines).length > 0)
+  const end = useFollowEnd(list, !opensAtError)
+  const [isDrawn, setIsDrawn] = useState(false)
   const [markedSeq, setMarkedSeq] = useState<number>()
   const [fetched, setFetched] = useState<{ lines: LogLine[]; seqToShow?: number }>({ lines: [] })
-  const held = useHeldLines(lines, !isFollowing)
+  const held = useHeldLines(lines, !end.isFollowing)
   const rowsInView = useRef<LogItem[]>(undefined)
   const settling = useRef<{ seq: number; until: number }>(undefined)
 
   const rows = useMemo(() => {
     const merged = mergeLines(held, fetched.lines)
-    const allRows = withGaps(hasSucceeded ? withoutErrors(merged) : merged)
+    const allRows = withGaps(status === 'succeeded' ? withoutErrors(merged) : merged)
     return isFull ? allRows : withoutDetail(allRows)
-  }, [held, fetched, isFull, hasSucceeded])
+  }, [held, fetched, isFull, status])
 
   function scrollToLine(wantedSeq: number): void {
     const index = rows.findIndex(({ seq }) => seq >= wantedSeq)
     if (!list.current || index === -1) return
 
-    const overflows =
-      list.current.getChildContainerDimensions().height >= list.current.getWindowSize().height
-    if (!overflows) return
-
-    stopFollowing()
+    end.stopFollowing()
     void list.current.scrollToIndex({ index, viewPosition: READING_POSITION })
   }
 
@@ -84,19 +83,13 @@ export function useLogScroll(
     scrollToLine(seq)
   }
 
-  function onContentSizeChange(width: number, height: number): void {
-    listProps.onContentSizeChange(width, height)
+  function keepLineInView(): void {
     if (settling.current && Date.now() < settling.current.until) scrollToLine(settling.current.seq)
-  }
-
-  function onScrollBeginDrag(): void {
-    settling.current = undefined
-    listProps.onScrollBeginDrag()
   }
 
   function showEnd(): void {
     settling.current = undefined
-    jumpToEnd()
+    end.jumpToEnd()
   }
 
   function createStepper(level: LogLine['level']): IssueStepper {
@@ -115,18 +108,44 @@ export function useLogScroll(
     return { issues, position, showNext }
   }
 
-  function onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    listProps.onScroll(event)
+  const errors = createStepper('error')
+  const warnings = createStepper('warning')
 
-    const visible = list.current?.computeVisibleIndices()
-    rowsInView.current = visible && rows.slice(visible.startIndex, visible.endIndex + 1)
-  }
+  const listProps = {
+    ...end.listProps,
+    onLoad: () => setIsDrawn(true),
+    onLayout(event) {
+      end.listProps.onLayout(event)
+      keepLineInView()
+    },
+    onContentSizeChange(width, height) {
+      end.listProps.onContentSizeChange(width, height)
+      keepLineInView()
+    },
+    onScrollBeginDrag() {
+      settling.current = undefined
+      end.listProps.onScrollBeginDrag()
+    },
+    onScroll(event) {
+      end.listProps.onScroll(event)
+      const visible = list.current?.computeVisibleIndices()
+      rowsInView.current = visible && rows.slice(visible.startIndex, visible.endIndex + 1)
+    },
+  } satisfies ScrollViewProps & { onLoad: () => void }
+
+  // A reader who has gone to some other line stays there when the run fails.
+  const showFirstError = useEffectEvent(() => {
+    if ((opensAtError || end.isFollowing) && markedSeq === undefined) errors.showNext()
+  })
+  useEffect(() => {
+    if (isDrawn && status === 'failed') showFirstError()
+  }, [isDrawn, status])
 
   // The full log has other rows, so the same offset would show some other part of it.
   const keepPlace = useEffectEvent(() => {
     const inView = rowsInView.current ?? rows
     const marked = inView.find(({ seq }) => seq === markedSeq)
-    if (isFollowing && !marked) return
+    if (end.isFollowing && !marked) return
 
     const read = marked ?? inView[Math.floor(inView.length * READING_POSITION)]
     if (read) scrollToLine(read.seq)
@@ -146,11 +165,11 @@ export function useLogScroll(
   return {
     rows,
     markedSeq,
-    isFollowing,
+    isAwayFromEnd: end.isAwayFromEnd,
     jumpToEnd: showEnd,
     addFetchedLines,
-    errors: createStepper('error'),
-    warnings: createStepper('warning'),
-    listProps: { ...listProps, onScroll, onContentSizeChange, onScrollBeginDrag },
+    errors,
+    warnings,
+    listProps,
   }
 }

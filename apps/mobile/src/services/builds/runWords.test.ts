@@ -1,4 +1,4 @@
-import { findRerun, queueRun } from './runStates'
+import { applyProgress, findRerun, queueRun } from './runStates'
 import { describeBlockingRun, describeLatest, describeTests, describeTimes } from './runWords'
 
 const BUILD = { action: 'build', projectPath: '/Tides', scheme: 'Tides' }
@@ -17,6 +17,14 @@ test.each([
 
 test('a long build’s time is in minutes and seconds', () => {
   expect(describeTimes(RUNNING, 245_000)).toBe('4 min 5 s')
+})
+
+test('a run’s duration is the Mac’s own', () => {
+  expect(applyProgress(RUNNING, { status: 'succeeded', elapsedMs: 38_000 }).durationMs).toBe(38_000)
+})
+
+test('a run that ends with an error has failed, whatever the Mac calls it', () => {
+  expect(applyProgress(RUNNING, { status: 'succeeded', errors: 1 }).status).toBe('failed')
 })
 
 test('a run that the Mac did not time shows no duration', () => {

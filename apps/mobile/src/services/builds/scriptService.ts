@@ -17,7 +17,7 @@ interface Dependencies {
 }
 
 /** Undoes a phone keyboard's smart punctuation, which a shell would not take for quotes or `--`. */
-function parseCommand(typed: string): string {
+export function parseCommand(typed: string): string {
   const plain = typed
     .replace(/[“”„]/g, '"')
     .replace(/[‘’]/g, "'")

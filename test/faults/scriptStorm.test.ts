@@ -1,0 +1,100 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { isBuildActive } from '@farperch/protocol'
+
+import { captureErrors } from '../support/captureErrors'
+import { isRunning } from '../support/isRunning'
+import { fc } from '../support/properties'
+import { until } from '../support/until'
+import { startBridgeProcess } from './bridgeProcess'
+import { startFragilePhone } from './fragilePhone'
+import { SEEDS } from './storm'
+
+// storm.test.ts strikes while scripts print. Here each fault strikes at a start or a Stop.
+
+/** About as long as a start takes, so that faults strike before, during and after it. */
+const MAX_PAUSE_MS = 8
+
+async function startScripting() {
+  captureErrors()
+  const bridge = await startBridgeProcess({})
+  const phone = await startFragilePhone(await bridge.invite())
+  const pidFileOf = (name) => join(bridge.root, `${name}.pid`)
+  const listRuns = () => phone.mac().builds.store.getState().runs
+
+  const start = (name, command) =>
+    phone.mac().builds.start({
+      action: 'script',
+      projectPath: bridge.root,
+      command: `sh -c 'echo $$ >> ${name}.pid; ${command}'`,
+    })
+  const readPids = (name) =>
+    existsSync(pidFileOf(name)) ? (readFileSync(pidFileOf(name), 'utf8').match(/\d+/g) ?? []) : []
+  const untilIdle = () =>
+    until(() => {
+      const { connection, connectionStore } = phone.mac()
+      if (connectionStore.getState().status === 'offline') connection.tryNow()
+
+      return connection.isConnected() && !listRuns().some(isBuildActive)
+    })
+
+  const faults = [phone.cutLink, phone.killApp, bridge.killAndRestart, phone.failWrites]
+  return { bridge, phone, faults, listRuns, start, readPids, untilIdle }
+}
+
+describe.each(SEEDS)('with seed %i', (seed) => {
+  const pausesMs = fc.sample(fc.noBias(fc.nat(MAX_PAUSE_MS)), { seed, numRuns: 4 })
+
+  test('a script whose start meets a fault runs at most once, and succeeds only if it ran', async () => {
+    const { faults, listRuns, start, readPids, untilIdle } = await startScripting()
+
+    for (const [index, strike] of faults.entries()) {
+      await Promise.allSettled([start(index, 'true'), sleep(pausesMs[index]).then(strike)])
+      await untilIdle()
+
+      const run = listRuns().find(({ request }) => request.command.includes(`${index}.pid`))
+      expect(run?.status === 'succeeded' ? [1] : [0, 1]).toContain(readPids(index).length)
+    }
+  })
+
+  test('a script whose Stop meets a fault still ends, and frees its slot', async () => {
+    const { phone, faults, start, readPids, untilIdle } = await startScripting()
+
+    for (const [index, strike] of faults.entries()) {
+      const runId = await start(index, 'exec sleep 60')
+      const pid = Number(await until(() => readPids(index)[0]))
+
+      await Promise.allSettled([
+        phone.mac().builds.stop(runId),
+        sleep(pausesMs[index]).then(strike),
+      ])
+      await untilIdle()
+      await until(() => !isRunning(pid))
+    }
+
+    expect(await phone.mac().builds.scripts.fetchRunning()).toEqual([])
+  })
+})
+
+test('a Stop that is tapped as the link dies arrives on the next connection', async () => {
+  const { phone, listRuns, start, untilIdle } = await startScripting()
+  const runId = await start('server', 'exec sleep 60')
+
+  phone.cutLink()
+  await phone.mac().builds.stop(runId)
+  await untilIdle()
+
+  expect(listRuns()).toMatchObject([{ status: 'stopped' }])
+})
+
+test('a start that is lost with the link fails, and never runs later', async () => {
+  const { phone, listRuns, start, readPids, untilIdle } = await startScripting()
+
+  phone.cutLink()
+  await start('lost', 'true')
+  await untilIdle()
+
+  expect([listRuns()[0].status, readPids('lost')]).toEqual(['failed', []])
+})
