@@ -101,6 +101,16 @@ describe('a diff', () => {
     expect(await screen.findByLabelText('added: neap')).toBeOnTheScreen()
   })
 
+  test('of one of many files offers a list of them', async () => {
+    const files = Object.fromEntries([...'abcdef'].map((name) => [name, `in ${name}\n`]))
+    const { tap } = await renderDiff(({ write }) => void write(files))
+    await tap('All files')
+
+    await tap(/^e, added/)
+
+    expect(await screen.findByLabelText('added: in e')).toBeOnTheScreen()
+  })
+
   test('of an image shows it before and after', async () => {
     const draw = (width) =>
       sharp({ create: { width, height: 2, channels: 3, background: 'blue' } })
@@ -195,6 +205,14 @@ describe('a turn’s card', () => {
     await tap('Redo the turn')
 
     expect(read()).toBe(code('flow'))
+  })
+
+  test('leads to the commit of its files', async () => {
+    const { tap } = await renderFinishedTurn()
+
+    await tap('Commit and push')
+
+    expect(screen.getByRole('button', { name: 'Commit 1 file' })).toBeOnTheScreen()
   })
 
   test('warns of a file that the agent did not report editing', async () => {

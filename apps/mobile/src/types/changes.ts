@@ -1,4 +1,4 @@
-import type { ChangedFile, Result } from '@farperch/protocol'
+import type { ChangedFile, Result, UndoPreview } from '@farperch/protocol'
 
 export type GitMark = ChangedFile['mark']
 
@@ -19,6 +19,8 @@ export type ChangeSource =
 
 /** The files of any source. Only a turn's has `turn`, and only a branch's `base`. */
 export type ChangeListing = Result<'agent.changes'> & Result<'git.branchChanges'>
+
+export type UndoAction = UndoPreview['files'][number]['action']
 
 /** The line of a diff that a comment is about. */
 export interface CommentPlace {

@@ -60,8 +60,6 @@ const repositoryStatusSchema = v.object({
   hasMoreUnpushed: v.boolean(),
 })
 
-const changeListSchema = v.object(changedFilesEntries)
-
 /** With none of the three ids, the change is the one that is not committed yet. */
 const fileChangeEntries = {
   projectPath: pathSchema,
@@ -141,7 +139,7 @@ export const changeCalls = {
   'agent.redo': { params: turnParamsSchema, result: undoPreviewSchema },
 }
 
-export type ChangeList = v.InferOutput<typeof changeListSchema>
+export type ChangeList = Pick<RepositoryStatus, keyof typeof changedFilesEntries>
 export type ExplainedDiff = v.InferOutput<typeof explainedDiffSchema>
 export type UndoPreview = v.InferOutput<typeof undoPreviewSchema>
 export type ChangedFile = v.InferOutput<typeof changedFileSchema>

@@ -2,12 +2,15 @@ import CheckCheck from 'lucide-react-native/icons/check-check'
 import GitBranch from 'lucide-react-native/icons/git-branch'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { useChanges } from '../../hooks/changes/useChanges'
 import { useGitStatus } from '../../hooks/changes/useGitStatus'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
+import { useNow } from '../../hooks/common/useNow'
 import { SCOPE_LABELS } from '../../services/changes/describeChanges'
+import { formatAgo } from '../../services/common/format'
 import { shownData } from '../../services/connection/queries'
 import { row, space } from '../../theme'
 import type { ChangeListing, Scope } from '../../types/changes'
@@ -18,7 +21,7 @@ import { PullToRefresh } from '../ui/PullToRefresh'
 import { Text } from '../ui/Text'
 import { FileList, type FileListProps } from './FileList'
 import { SendCommentsButton } from './SendCommentsButton'
-import { TurnSummary } from './TurnSummary'
+import { UndoButton } from './UndoButton'
 
 const SCOPES: Scope[] = ['turn', 'uncommitted', 'branch']
 
@@ -29,6 +32,30 @@ interface Props extends Pick<
 > {
   scope: Scope
   onScopeChange: (scope: Scope) => void
+}
+
+interface TurnSummaryProps {
+  projectPath: string
+  turn: NonNullable<ChangeListing['turn']>
+}
+
+/** Says which turn "This turn" is, and offers to undo it. */
+function TurnSummary({ projectPath, turn }: TurnSummaryProps) {
+  const { sessions } = useStore(useMac().sessions.store)
+  const now = useNow()
+  const title = sessions.find(({ id }) => id === turn.sessionId)?.title ?? 'A chat on another phone'
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.words}>
+        <Text numberOfLines={1}>{title}</Text>
+        <Text variant="small" tone={turn.isUndone ? 'warning' : 'faint'}>
+          {turn.isUndone ? 'Undone' : `Ended ${formatAgo(turn.endedAt, now)}`}
+        </Text>
+      </View>
+      <UndoButton projectPath={projectPath} turnId={turn.id} isUndone={turn.isUndone} />
+    </View>
+  )
 }
 
 function NoFiles({ scope, listing: { base } }: { scope: Scope; listing: ChangeListing }) {
@@ -69,6 +96,7 @@ function ScopedList({ projectPath, scope, onScopeChange, header, ...forUncommitt
       header={
         <View style={styles.header}>
           {header}
+          <SendCommentsButton projectPath={projectPath} kind="secondary" />
           <View role="radiogroup" aria-label="Changes to show" style={styles.scopes}>
             {SCOPES.map((each) => (
               <Chip
@@ -79,7 +107,6 @@ function ScopedList({ projectPath, scope, onScopeChange, header, ...forUncommitt
               />
             ))}
           </View>
-          <SendCommentsButton projectPath={projectPath} kind="secondary" />
           {listing?.turn && <TurnSummary projectPath={projectPath} turn={listing.turn} />}
           {listing?.base && listing.files.length > 0 && (
             <Text variant="small" tone="secondary" style={styles.base}>
@@ -121,5 +148,7 @@ export function ChangeList(props: Props) {
 const styles = StyleSheet.create({
   header: { gap: space.sm },
   scopes: { ...row, flexWrap: 'wrap', columnGap: space.sm },
+  summary: { ...row, gap: space.md, paddingLeft: space.xs },
+  words: { flex: 1 },
   base: { paddingLeft: space.xs },
 })

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { describeFile } from '../../services/changes/describeChanges'
 import { fileNameOf } from '../../services/common/paths'
-import { row, space } from '../../theme'
+import { colors, row, space } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'
 import { GitLetter } from '../code/GitLetter'
 import { Text } from '../ui/Text'
@@ -17,21 +17,24 @@ interface Props {
   file: ChangedFile
   /** A control of its own, such as a tick box, in place of git's letter. */
   leading?: ReactNode
+  isSelected?: boolean
   onPress: () => void
   onLongPress?: () => void
 }
 
-export function ChangedFileRow({ projectPath, file, leading, onPress, onLongPress }: Props) {
+export function ChangedFileRow(props: Props) {
+  const { projectPath, file, leading, isSelected, onPress, onLongPress } = props
   const { counts, mark } = file
   const name = fileNameOf(file.path)
   const description = describeFile(projectPath, file)
   const spokenCounts = counts ? `, ${counts.added} added, ${counts.removed} removed` : ''
 
   return (
-    <View style={row}>
+    <View style={[row, isSelected && styles.selected]}>
       {leading}
       <Touchable
         aria-label={`${name}, ${mark}${spokenCounts}`}
+        aria-selected={isSelected}
         accessibilityHint={description}
         accessibilityActions={onLongPress && MENU_ACTIONS}
         onAccessibilityAction={onLongPress}
@@ -58,6 +61,7 @@ export function ChangedFileRow({ projectPath, file, leading, onPress, onLongPres
 
 const styles = StyleSheet.create({
   file: { ...row, flex: 1, gap: 10, paddingVertical: 10, paddingRight: space.inset },
+  selected: { backgroundColor: colors.accentWash },
   inset: { paddingLeft: space.inset },
   letter: { minWidth: 20, alignItems: 'center' },
   words: { flex: 1 },

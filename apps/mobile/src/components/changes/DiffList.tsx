@@ -194,7 +194,8 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
             renderItem={renderRow}
             // Unfolded lines should open under the finger, not above the top of the screen.
             maintainVisibleContentPosition={{ disabled: true }}
-            keyboardDismissMode="on-drag"
+            // Scrolling to read more code must not end the comment that is being written.
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"
             contentContainerStyle={styles.content}

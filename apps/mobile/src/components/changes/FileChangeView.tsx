@@ -4,7 +4,7 @@ import Equal from 'lucide-react-native/icons/equal'
 import FileX from 'lucide-react-native/icons/file-x'
 import FolderGit2 from 'lucide-react-native/icons/folder-git-2'
 
-import { useDiff } from '../../hooks/changes/useDiff'
+import { useDiff } from '../../hooks/changes/useChanges'
 import type { FileChange } from '../../services/changes/changeService'
 import { hasTextDiff } from '../../services/changes/describeChanges'
 import { relativeTo } from '../../services/common/paths'

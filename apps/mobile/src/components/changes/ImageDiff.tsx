@@ -1,6 +1,6 @@
 import type { ChangedFile } from '@farperch/protocol'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { Image, StyleSheet, View } from 'react-native'
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { useMac } from '../../hooks/common/useMac'
 import type { FileChange } from '../../services/changes/changeService'
@@ -49,19 +49,24 @@ function ImageSide({ change, file, side }: Props & { side: keyof typeof SIDE_LAB
   )
 }
 
-/** An image before and after its change, one above the other. */
+/** An image before and after its change: one above the other or, on a wide screen, side by side. */
 export function ImageDiff(props: Props) {
   const { mark } = props.file
+  const { width, height } = useWindowDimensions()
 
   return (
     <CodePane>
-      {mark !== 'added' && <ImageSide {...props} side="before" />}
-      {mark !== 'deleted' && <ImageSide {...props} side="after" />}
+      <View style={[styles.sides, width > height && styles.sideBySide]}>
+        {mark !== 'added' && <ImageSide {...props} side="before" />}
+        {mark !== 'deleted' && <ImageSide {...props} side="after" />}
+      </View>
     </CodePane>
   )
 }
 
 const styles = StyleSheet.create({
+  sides: { flex: 1 },
+  sideBySide: { flexDirection: 'row', gap: 1 },
   side: { flex: 1 },
   label: { paddingHorizontal: space.inset, paddingVertical: space.sm },
   // Lighter than the pane, so that a black icon on a clear ground still shows.

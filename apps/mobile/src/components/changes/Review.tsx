@@ -1,47 +1,35 @@
-import type { ChangedFile, FileDiff } from '@farperch/protocol'
+import { type ChangedFile, countOf, type FileDiff } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import CheckCheck from 'lucide-react-native/icons/check-check'
-import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import FileCode from 'lucide-react-native/icons/file-code'
 import TextWrap from 'lucide-react-native/icons/text-wrap'
-import { StyleSheet } from 'react-native'
-import { useKeyboardState } from 'react-native-keyboard-controller'
+import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
 import { useStore } from 'zustand'
 
-import { useChanges } from '../../hooks/changes/useChanges'
-import { useDiff } from '../../hooks/changes/useDiff'
-import { useWrittenComments } from '../../hooks/changes/useWrittenComments'
-import { useAction } from '../../hooks/common/useAction'
+import { useChanges, useDiff } from '../../hooks/changes/useChanges'
 import { useApp } from '../../hooks/common/useApp'
-import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
-import { useAskInProject } from '../../hooks/projects/useAskInProject'
-import { useOpenSession } from '../../hooks/sessions/useOpenSession'
+import { usePane } from '../../hooks/common/usePane'
 import { toFileChange } from '../../services/changes/changeService'
 import {
   countFiles,
-  describeFile,
   describeSource,
   hasTextDiff,
   isLive,
-  mentionChange,
 } from '../../services/changes/describeChanges'
-import { fileNameOf, relativeTo } from '../../services/common/paths'
+import { fileNameOf } from '../../services/common/paths'
 import { shownData } from '../../services/connection/queries'
 import type { ChangeListing, ChangeSource } from '../../types/changes'
 import { QueryView } from '../connection/QueryView'
-import { BottomBar } from '../projects/viewer/BottomBar'
 import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { IconSwitch } from '../ui/IconSwitch'
 import { Notice } from '../ui/Notice'
 import { ScreenHeader } from '../ui/ScreenHeader'
+import { FilePicker } from './ChangeSidebar'
 import { FileChangeView } from './FileChangeView'
+import { ReviewBar } from './ReviewBar'
 import { SendCommentsButton } from './SendCommentsButton'
-
-/** With less, as on a phone on its side, the keyboard and the bar would leave a comment no room. */
-const MIN_HEIGHT_FOR_BAR_ON_KEYBOARD = 460
 
 export interface ReviewProps {
   projectPath: string
@@ -64,58 +52,6 @@ function findFirstChangedLine({ hunks: [first] }: FileDiff): number | undefined 
   return first.newStart + first.lines.findIndex(({ kind }) => kind !== 'context')
 }
 
-function ReviewBar({
-  projectPath,
-  source,
-  sessionId,
-  onPathChange,
-  listing: { files },
-  file,
-}: FileProps) {
-  const { drafts } = useMac().composer
-  const hasComments = useWrittenComments(projectPath).length > 0
-  const askInProject = useAskInProject(projectPath)
-  const openSession = useOpenSession()
-  const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
-  const isShort = useRoomForText().height < MIN_HEIGHT_FOR_BAR_ON_KEYBOARD
-  const index = files.indexOf(file)
-  const [previous, next] = [files[index - 1], files[index + 1]]
-
-  const ask = useAction(async () => {
-    const mention = mentionChange(relativeTo(projectPath, file.path), source)
-    if (!sessionId) return askInProject.run(mention)
-
-    await drafts.add(sessionId, mention)
-    openSession(sessionId)
-  })
-  const hint = [describeFile(projectPath, file), hasTextDiff(file) && 'Tap a line to comment']
-  if (isKeyboardOpen && isShort) return null
-
-  return (
-    <BottomBar hint={hasComments ? undefined : hint.filter(Boolean).join(' · ')}>
-      <IconButton
-        label="Previous file"
-        icon={ChevronUp}
-        disabled={!previous}
-        onPress={() => onPathChange(previous?.path)}
-      />
-      <IconButton
-        label="Next file"
-        icon={ChevronDown}
-        disabled={!next}
-        onPress={() => onPathChange(next?.path)}
-      />
-      <SendCommentsButton
-        kind="primary"
-        projectPath={projectPath}
-        sessionId={sessionId}
-        style={styles.main}
-      />
-      {!hasComments && <Button label="Ask about this diff" onPress={ask.run} style={styles.main} />}
-    </BottomBar>
-  )
-}
-
 function FileReview({ projectPath, source, listing, file }: FileProps) {
   const { path, mark, note } = file
   const navigation = useNavigation()
@@ -133,7 +69,10 @@ function FileReview({ projectPath, source, listing, file }: FileProps) {
 
   return (
     <>
-      <ScreenHeader title={fileNameOf(path)} subtitle={`${describeSource(source)} · ${place}`}>
+      <ScreenHeader
+        title={fileNameOf(path)}
+        subtitle={`${describeSource(source, listing)} · ${place}`}
+      >
         {canOpen && (
           <IconButton label="Open file" icon={FileCode} onPress={() => openFile(firstLine)} />
         )}
@@ -161,12 +100,43 @@ export function Review(props: ReviewProps) {
   const query = useChanges(projectPath, source)
   const listing = shownData(query)
   const file = listing?.files.find((each) => path === undefined || each.path === path)
+  const { hasSidebar } = usePane()
+  const [isPicking, setIsPicking] = useState(false)
 
+  function pick(chosenPath: string): void {
+    setIsPicking(false)
+    onPathChange(chosenPath)
+  }
+
+  if (listing && isPicking && !hasSidebar) {
+    return (
+      <>
+        <ScreenHeader
+          title={describeSource(source, listing)}
+          subtitle={countOf(countFiles(listing), 'changed file')}
+          hasBackButton={false}
+        >
+          <IconButton label="Close the list" icon={X} onPress={() => setIsPicking(false)} />
+        </ScreenHeader>
+        <FilePicker
+          projectPath={projectPath}
+          files={listing.files}
+          path={path}
+          onPathChange={pick}
+        />
+      </>
+    )
+  }
   if (listing && file) {
     return (
       <>
         <FileReview key={file.path} {...props} listing={listing} file={file} />
-        <ReviewBar {...props} listing={listing} file={file} />
+        <ReviewBar
+          {...props}
+          listing={listing}
+          file={file}
+          onShowFiles={() => setIsPicking(true)}
+        />
       </>
     )
   }
@@ -192,7 +162,3 @@ export function Review(props: ReviewProps) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  main: { flex: 1 },
-})

@@ -1,17 +1,107 @@
 import { countOf } from '@farperch/protocol'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import Send from 'lucide-react-native/icons/send'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { useWrittenComments } from '../../hooks/changes/useWrittenComments'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
+import { useNow } from '../../hooks/common/useNow'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useShowTab } from '../../hooks/common/useShowTab'
+import { toQuote } from '../../services/changes/reviewService'
+import { labelOfQuote } from '../../services/code/quotes'
+import { formatAgo } from '../../services/common/format'
+import { row, space } from '../../theme'
+import type { ReviewComment } from '../../types/changes'
 import { Button, type ButtonProps } from '../ui/Button'
-import { SendCommentsSheet } from './SendCommentsSheet'
+import { ErrorText } from '../ui/ErrorText'
+import { Icon } from '../ui/Icon'
+import { IconButton } from '../ui/IconButton'
+import { Row } from '../ui/Row'
+import { RowGroup } from '../ui/RowGroup'
+import { Sheet } from '../ui/Sheet'
+import { Text } from '../ui/Text'
 
+const MAX_OFFERED_CHATS = 8
 /** On a narrower phone, or with larger text, the label needs the icon's room. */
 const MIN_WIDTH_FOR_ICON = 375
+
+interface SheetProps {
+  projectPath: string
+  /** With no id, it sends to a new chat. */
+  onSend: (sessionId?: string) => Promise<void>
+  onClose: () => void
+}
+
+/** Chooses the chat for a review's comments. It lists them too, as some may be on no diff any more. */
+function SendCommentsSheet({ projectPath, onSend, onClose }: SheetProps) {
+  const { review, sessions } = useMac()
+  const comments = useWrittenComments(projectPath)
+  const now = useNow()
+  const send = useAction(onSend, { showsOwnError: true })
+  const remove = useAction(
+    async (comment: ReviewComment) => {
+      await review.remove(comment)
+      if (comments.length === 1) onClose()
+    },
+    { showsOwnError: true },
+  )
+
+  const chats = useStore(sessions.store)
+    .sessions.filter((session) => session.projectPath === projectPath && !session.isEmpty)
+    .slice(0, MAX_OFFERED_CHATS)
+
+  return (
+    <Sheet title="Send to which chat?" onClose={onClose}>
+      <ErrorText error={send.error ?? remove.error} />
+      <RowGroup>
+        {chats.map(({ id, title, updatedAt }) => (
+          <Row
+            key={id}
+            aria-label={`Send to ${title}`}
+            title={title}
+            subtitle={formatAgo(updatedAt, now)}
+            leading={<Icon glyph={MessageSquare} size={18} tone="faint" />}
+            onPress={() => send.run(id)}
+          />
+        ))}
+        <Row
+          aria-label="Send to a new chat"
+          title="New chat"
+          leading={<Icon glyph={MessageSquarePlus} size={18} tone="accent" />}
+          onPress={() => send.run()}
+        />
+      </RowGroup>
+      {comments.map((comment) => {
+        const label = labelOfQuote(toQuote(comment))
+
+        return (
+          <View key={comment.id} style={row}>
+            <View style={styles.words}>
+              <Text variant="smallStrong" tone="accent">
+                {label}
+              </Text>
+              <Text tone="secondary" numberOfLines={3}>
+                {comment.text}
+              </Text>
+            </View>
+            <IconButton
+              kind="quiet"
+              label={`Delete the comment on ${label}`}
+              icon={Trash2}
+              onPress={() => remove.run(comment)}
+            />
+          </View>
+        )
+      })}
+    </Sheet>
+  )
+}
 
 interface Props extends Pick<ButtonProps, 'kind' | 'style'> {
   projectPath: string
@@ -55,3 +145,7 @@ export function SendCommentsButton({ projectPath, sessionId, ...button }: Props)
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  words: { flex: 1, paddingLeft: space.xs },
+})

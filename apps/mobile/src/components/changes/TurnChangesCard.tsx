@@ -1,18 +1,21 @@
 import { type ChunkBody, countOf, hasCode } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
 import FileDiff from 'lucide-react-native/icons/file-diff'
+import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useChanges } from '../../hooks/changes/useChanges'
-import { countFiles } from '../../services/changes/describeChanges'
+import { canBeUndone, countFiles } from '../../services/changes/describeChanges'
 import { fileNameOf } from '../../services/common/paths'
-import { row, space } from '../../theme'
+import { colors, row, space } from '../../theme'
 import type { ChangeSource } from '../../types/changes'
 import { DiffCounts } from '../code/DiffCounts'
 import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
 import { Card } from '../ui/Card'
+import { Icon } from '../ui/Icon'
+import { Row } from '../ui/Row'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 import { TotalCounts } from './TotalCounts'
@@ -57,18 +60,18 @@ export function TurnChangesCard(props: Props) {
           </View>
           <TotalCounts list={changes} />
         </View>
-        {changes.files.slice(0, MAX_SHOWN_FILES).map(({ path, counts }) => (
-          <View key={path} style={styles.line}>
+        {changes.files.slice(0, MAX_SHOWN_FILES).map((file) => (
+          <View key={file.path} style={styles.line}>
             <Text
               variant="small"
               tone="secondary"
               numberOfLines={1}
               ellipsizeMode="middle"
-              style={[styles.name, isUndone && styles.undone]}
+              style={[styles.name, isUndone && canBeUndone(file) && styles.undone]}
             >
-              {fileNameOf(path)}
+              {fileNameOf(file.path)}
             </Text>
-            {counts && <DiffCounts {...counts} />}
+            {file.counts && <DiffCounts {...file.counts} />}
           </View>
         ))}
         {hiddenCount > 0 && (
@@ -99,6 +102,17 @@ export function TurnChangesCard(props: Props) {
             />
           </View>
         )}
+        {isLatest && !isUndone && (
+          <View style={styles.commit}>
+            <Row
+              title="Commit and push"
+              leading={<Icon glyph={GitCommitHorizontal} size={18} tone="accent" />}
+              onPress={() =>
+                navigation.navigate('Project', { path: projectPath, section: 'changes' })
+              }
+            />
+          </View>
+        )}
       </Card>
       {runResult}
     </View>
@@ -112,5 +126,11 @@ const styles = StyleSheet.create({
   title: { ...row, flex: 1, flexWrap: 'wrap', columnGap: 10 },
   name: { flex: 1 },
   undone: { textDecorationLine: 'line-through' },
+  commit: {
+    margin: -space.inset,
+    marginTop: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   buttons: { paddingTop: space.xs },
 })

@@ -1,6 +1,6 @@
 import { type ChangedFile, type ChangeList, shortCommitId } from '@farperch/protocol'
 
-import type { ChangeSource, Scope } from '../../types/changes'
+import type { ChangeListing, ChangeSource, Scope } from '../../types/changes'
 import { isImagePath, relativeTo } from '../common/paths'
 
 export const SCOPE_LABELS: Record<Scope, string> = {
@@ -26,7 +26,9 @@ const NOTE_WORDS: Record<NonNullable<ChangedFile['note']>, string> = {
 
 export const countFiles = ({ files, omittedFiles }: ChangeList) => files.length + omittedFiles
 
-export function describeSource(source: ChangeSource): string {
+export function describeSource(source: ChangeSource, listing?: ChangeListing): string {
+  if (listing?.turn?.isUndone) return 'Undone turn'
+
   return source.scope === 'commit'
     ? `Commit ${shortCommitId(source.commitId)}`
     : SCOPE_LABELS[source.scope]
@@ -35,12 +37,16 @@ export function describeSource(source: ChangeSource): string {
 /** Whether the new side of its diffs is the file as it is now, so that line numbers hold there. */
 export const isLive = ({ scope }: ChangeSource) => scope === 'uncommitted' || scope === 'branch'
 
+/** Empty for a file at the project's top. */
+export const folderWithin = (projectPath: string, path: string) =>
+  relativeTo(projectPath, path).split('/').slice(0, -1).join('/')
+
 /** What happened to a file, unless it was only edited, and its folder within the project. */
 export function describeFile(
   projectPath: string,
   { path, oldPath, mark, note }: ChangedFile,
 ): string {
-  const folder = relativeTo(projectPath, path).split('/').slice(0, -1).join('/')
+  const folder = folderWithin(projectPath, path)
   const event = note ? NOTE_WORDS[note] : MARK_WORDS[mark]
   const origin = oldPath && `Was ${relativeTo(projectPath, oldPath)}`
 
@@ -60,6 +66,9 @@ export function mentionChange(name: string, source: ChangeSource): string {
       return `About the change to ${name} in commit ${shortCommitId(source.commitId)}: `
   }
 }
+
+/** False for a file that an undo leaves as it is. */
+export const canBeUndone = ({ note }: ChangedFile) => note !== 'skipped' && note !== 'movedIn'
 
 export function hasTextDiff({ path, note }: ChangedFile): boolean {
   if (note === 'skipped' || note === 'submodule' || note === 'repository') return false

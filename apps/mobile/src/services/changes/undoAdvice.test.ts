@@ -14,6 +14,10 @@ test('the advice names no file that the agent reported editing', () => {
   expect(adviseOnUndo(previewOf('restore'), ['/Tides/Tide.swift'])).not.toContain('Tide.swift')
 })
 
+test('the advice says that commits stay', () => {
+  expect(adviseOnUndo({ ...previewOf('restore'), hasNewCommits: true })).toContain('Commits stay')
+})
+
 test('an undo that could restore nothing is not offered', () => {
   expect(findUndoObstacle(previewOf('skip'))).toMatch(/^Nothing here can be restored/)
 })

@@ -1,15 +1,29 @@
 import { countOf, type UndoPreview } from '@farperch/protocol'
 
+import type { UndoAction } from '../../types/changes'
 import { fileNameOf } from '../common/paths'
 
 const MAX_NAMES = 3
 
+const isClash = ({ action }: { action: UndoAction }) => action === 'clash'
+const isLeftAlone = ({ action }: { action: UndoAction }) => action === 'skip' || action === 'keep'
+
+/** The files by what would happen to them. With a clash nothing happens, so only clashes are given. */
+export function groupByAction({ files }: UndoPreview): { action: UndoAction; paths: string[] }[] {
+  const shown = files.some(isClash) ? files.filter(isClash) : files
+
+  return [...new Set(shown.map(({ action }) => action))].map((action) => ({
+    action,
+    paths: shown.filter((file) => file.action === action).map(({ path }) => path),
+  }))
+}
+
 /** Why the preview cannot go ahead, if it cannot. */
 export function findUndoObstacle({ files }: UndoPreview): string | undefined {
-  if (files.some(({ action }) => action === 'clash')) {
-    return 'While a later edit clashes, nothing is changed. Undo the later turn first, or ask the agent.'
+  if (files.some(isClash)) {
+    return 'Nothing has been changed. Undo the later edit first, or ask the agent.'
   }
-  if (files.length > 0 && files.every(({ action }) => action === 'skip' || action === 'keep')) {
+  if (files.length > 0 && files.every(isLeftAlone)) {
     return 'Nothing here can be restored. Ask the agent.'
   }
 }
@@ -21,8 +35,10 @@ function warnOfOthers({ files, wasShared }: UndoPreview, reportedPaths?: string[
     return 'Another chat worked in this project during the turn. What it or anyone at the desk edited meanwhile is undone too.'
   }
 
+  // The agent and git may spell an accent in different ways.
+  const reported = reportedPaths && new Set(reportedPaths.map((path) => path.normalize()))
   const unreported = files.filter(
-    ({ path, action }) => action !== 'skip' && reportedPaths?.includes(path) === false,
+    (file) => !isLeftAlone(file) && reported?.has(file.path.normalize()) === false,
   )
   if (unreported.length === 0) {
     return 'Anything edited at the desk while the turn ran is undone too.'
@@ -34,5 +50,10 @@ function warnOfOthers({ files, wasShared }: UndoPreview, reportedPaths?: string[
 }
 
 export function adviseOnUndo(preview: UndoPreview, reportedPaths?: string[]): string {
-  return `${warnOfOthers(preview, reportedPaths)} You can redo it, and the agent is told with your next message.`
+  const sentences = [
+    warnOfOthers(preview, reportedPaths),
+    preview.hasNewCommits && 'Commits stay as they are: only the files change.',
+    'You can redo it, and the agent is told with your next message.',
+  ]
+  return sentences.filter(Boolean).join(' ')
 }
