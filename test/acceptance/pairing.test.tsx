@@ -207,7 +207,7 @@ test('with the local network denied, a tab blames that and not the Mac', async (
   await passTime(3000)
 
   expect(screen.getByText(/no local network/)).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Allow local network' })).toBeOnTheScreen()
 })
 
 test('onboarding shares the command that starts the bridge', async () => {

@@ -9,7 +9,8 @@ import { bonjourBrowser } from './bonjourBrowser'
 import '../../support/animationFrames'
 
 export type PhoneRequest =
-  { ask: 'look' | 'stopLooking' | 'comeToForeground' | 'report' } | { ask: 'pair'; code: string }
+  | { ask: 'look' | 'stopLooking' | 'comeToForeground' | 'browseWithoutApp' | 'report' }
+  | { ask: 'pair'; code: string }
 
 export interface PhoneReport {
   /** Each as "name at host:port". */
@@ -29,6 +30,21 @@ async function start() {
   return { ...(await createApp({ ...device, serviceBrowser: bonjourBrowser })), comeToForeground }
 }
 
+function browseUntilFound(): Promise<void> {
+  return new Promise((resolve) => {
+    const ignore = () => undefined
+    const stop = bonjourBrowser.browse({
+      onFound() {
+        stop()
+        resolve()
+      },
+      onLost: ignore,
+      onDenied: ignore,
+      onFailed: ignore,
+    })
+  })
+}
+
 const started = start()
 let stopLooking: (() => void) | undefined
 
@@ -37,6 +53,7 @@ async function answer(request: PhoneRequest): Promise<PhoneReport> {
   if (request.ask === 'look') stopLooking = macDiscovery.watch()
   if (request.ask === 'stopLooking') stopLooking?.()
   if (request.ask === 'comeToForeground') comeToForeground()
+  if (request.ask === 'browseWithoutApp') await browseUntilFound()
   if (request.ask === 'pair') await pairing.pair(pairing.readCode(request.code))
 
   return {

@@ -79,6 +79,8 @@ async function startPhone({ under: [execPath, ...words] }: Namespace) {
   return {
     openDiscovery: () => send({ ask: 'look' }),
     closeDiscovery: () => send({ ask: 'stopLooking' }),
+    /** Resolves when the mDNS library alone has found a bridge. */
+    browseWithoutApp: () => send({ ask: 'browseWithoutApp' }),
     comeToForeground: () => send({ ask: 'comeToForeground' }),
     pair: (code: string) => send({ ask: 'pair', code }).then(() => untilStatus('connected')),
     untilListed: (count: number) => waitFor(({ nearby }) => nearby.length === count),

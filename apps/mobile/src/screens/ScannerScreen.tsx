@@ -21,8 +21,12 @@ import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/common/useAction'
 import { useApp } from '../hooks/common/useApp'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
+import { useRoomForText } from '../hooks/common/useRoomForText'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import type { PairingTarget, ScannedCode } from '../services/macs/scannedCode'
+
+/** With less, as with large text, the picture of a code would push the buttons out of view. */
+const MIN_HEIGHT_FOR_PICTURE = 560
 
 /** The code that the Scanner has read, until the user accepts or rejects it. */
 function useScannedCode(target?: PairingTarget) {
@@ -58,6 +62,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
   const navigation = useNavigation()
   const { code, takeCode, rejectDigits, scanAgain } = useScannedCode(target)
   const isShortWindow = useIsShortWindow()
+  const isCramped = useRoomForText().height < MIN_HEIGHT_FOR_PICTURE && !isShortWindow
   const [isPasting, setIsPasting] = useState(false)
   // Searching makes iOS ask for the local network now. The first dial would fail under its prompt.
   const { isDenied } = useNearbyMacs()
@@ -80,7 +85,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
       >
         <View style={isShortWindow ? styles.half : styles.grows}>
           {code ? (
-            <ScanFrame tone="good" share={0.22} isHidden={isDenied}>
+            <ScanFrame tone="good" share={0.22} isHidden={isDenied || isCramped}>
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
           ) : (
@@ -97,10 +102,13 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
                 <Text role="heading" variant="heading">
                   Scan the code on {target?.mac?.name ?? 'your Mac'}
                 </Text>
-                <Text tone="secondary">
-                  The bridge shows it in the terminal. Press Enter there for a new one.
-                </Text>
-                {scan.error && <PairingProblem error={scan.error} />}
+                {scan.error ? (
+                  <PairingProblem error={scan.error} />
+                ) : (
+                  <Text tone="secondary">
+                    The bridge shows it in the terminal. Press Enter there for a new one.
+                  </Text>
+                )}
                 <Button
                   label="Paste the pairing string"
                   icon={ClipboardPaste}

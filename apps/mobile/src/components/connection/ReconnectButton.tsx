@@ -39,7 +39,7 @@ export function TryNowButton({ label = 'Try now', ...props }: Props & { label?: 
 /** The next step for a Mac that is not connected. */
 export function ReconnectButton(props: Props) {
   const { needsPairing, needsLocalNetwork } = useConnection()
-  if (needsLocalNetwork) return <OpenSettingsButton {...props} />
+  if (needsLocalNetwork) return <OpenSettingsButton label="Allow local network" {...props} />
 
   return needsPairing ? <PairAgainButton {...props} /> : <TryNowButton {...props} />
 }

@@ -60,7 +60,7 @@ export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
       return (
         <ConfirmSheet
           title={`Unpair ${shownName}?`}
-          message="This phone forgets the Mac’s keys, and deletes its chats, images and builds. If the Mac can be reached now, its bridge deletes its copies of the chats too. Your projects on the Mac stay as they are."
+          message="This phone forgets the Mac’s keys, chats, images and logs. If the Mac can be reached now, it stops what this phone started and deletes its copies of the chats. Your projects stay as they are."
           confirmLabel="Unpair this Mac"
           onConfirm={() => macs.unpair(mac)}
           onClose={onClose}

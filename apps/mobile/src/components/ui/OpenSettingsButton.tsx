@@ -5,7 +5,7 @@ import { useApp } from '../../hooks/common/useApp'
 import { Button, type ButtonProps } from './Button'
 
 /** Goes to the system's page for this app, where a denied permission can be granted. */
-export function OpenSettingsButton(props: Pick<ButtonProps, 'kind' | 'style'>) {
+export function OpenSettingsButton(props: Partial<Pick<ButtonProps, 'kind' | 'label' | 'style'>>) {
   const open = useAction(useApp().device.links.openSettings)
   return (
     <Button kind="primary" label="Open Settings" icon={Settings} onPress={open.run} {...props} />

@@ -8,17 +8,17 @@ const MISSES_BEFORE_GIVING_UP = 2
 
 export type Heartbeat = ReturnType<typeof startHeartbeat>
 
-/** Pings the bridge, and closes the client when the link has died. */
+/** Pings the bridge, and closes the client when the connection has died. */
 export function startHeartbeat(
   client: Client,
   route: Route,
-  onAnswer: (latencyMs: number) => void,
+  onAnswer?: (latencyMs: number) => void,
 ) {
   let misses = 0
   let bytesAtPing = 0
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  // Any bytes count as an answer, so that a slow download is not taken for a dead link.
+  // Any bytes count as an answer, so that a slow download is not taken for a dead connection.
   const isAnswered = () => client.bytesReceived() > bytesAtPing
 
   function ping(): void {
@@ -26,7 +26,7 @@ export function startHeartbeat(
     bytesAtPing = client.bytesReceived()
     // A ping fails only with its connection, which the caller is already watching.
     client.call('ping', {}).then(
-      () => onAnswer(Date.now() - sentAt),
+      () => onAnswer?.(Date.now() - sentAt),
       () => undefined,
     )
 
@@ -42,7 +42,7 @@ export function startHeartbeat(
     else client.close()
   }
 
-  /** A ping that is still waiting keeps its deadline, or asking often would hide a dead link. */
+  /** A ping that is still waiting keeps its deadline, or asking often would hide a dead connection. */
   function pingNow(): void {
     if (!isAnswered()) return
 

@@ -160,6 +160,17 @@ describe('unpairing', () => {
     expect(bridge.received('agent.forget')).toHaveLength(1)
   })
 
+  test('waits for a bridge that takes a minute to delete the chats', async () => {
+    const { app, bridge, saved } = await startConnected()
+    bridge.handlers['agent.forget'] = () =>
+      new Promise((resolve) => setTimeout(resolve, 60_000, {}))
+
+    await app.macs.unpair(saved())
+    await elapse(60_000)
+
+    expect(bridge.received('bridge.unpair')).toHaveLength(1)
+  })
+
   test('says so when the bridge could not be told', async () => {
     const { app, saved, moveMac } = await startConnected()
     await moveMac()

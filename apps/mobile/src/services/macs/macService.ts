@@ -16,6 +16,7 @@ import type { Toasts } from '../common/toasts'
 import { toOneLine } from '../common/toOneLine'
 import { offlineError } from '../connection/connection'
 import { dialInOrder, type DialRequest } from '../connection/dial'
+import { startHeartbeat } from '../connection/heartbeat'
 import type { MacKeys } from '../connection/keyRing'
 import { planDials } from '../connection/routes'
 import type { ActiveMac } from './activeMac'
@@ -35,8 +36,6 @@ interface Dependencies {
   onClose: OnClose
 }
 
-const ANSWER_TIMEOUT_MS = 15_000
-
 /**
  * Asks a bridge to delete this phone's chats and forget its keys, over a connection of its own.
  * The chats are named, because a bridge does not know which phone began one from before release 1.1.
@@ -50,14 +49,15 @@ async function requestUnpair(
   if (!reached) throw offlineError()
 
   const client = createClient(reached.channel, createEventListeners())
-  const deadline = setTimeout(client.close, ANSWER_TIMEOUT_MS)
+  // Deleting thousands of chats takes a while, so only silence counts as a failure.
+  const heartbeat = startHeartbeat(client, reached.address.route)
   try {
     await Promise.allSettled(
       sessionIds.map((sessionId) => client.call('agent.forget', { sessionId })),
     )
     await client.call('bridge.unpair', {})
   } finally {
-    clearTimeout(deadline)
+    heartbeat.stop()
     client.close()
   }
 }
