@@ -1,8 +1,7 @@
 import { REACTION_MS } from '@farperch/mobile/src/theme'
 
-import { openPairedPreview, PHONE } from './preview'
+import { openPairedPreview, PHONE, PHONE_ON_ITS_SIDE } from './preview'
 
-const PHONE_ON_ITS_SIDE = { width: 844, height: 390, top: 0, bottom: 21 }
 const SMALL_PHONE_ON_ITS_SIDE = { width: 568, height: 320, top: 0, bottom: 0 }
 const DOUBLE_TAP_GAP_MS = 150
 

@@ -6,6 +6,7 @@ import { agentSays } from './memory'
 
 const WORD_DELAY_MS = 18
 const WORDS = /\s*\S+\s*/g
+const SENTENCE_END = /[.?!\n]\s*$/
 
 /** What a scene works with: the prompt, the project, and the line back to the bridge. */
 export interface Stage {
@@ -19,7 +20,7 @@ export interface Stage {
   startAsking?: () => Promise<void>
   /** Aborts when the user taps Stop. */
   signal: AbortSignal
-  /** Aborts when a message joins the turn. The scene then ends at its next word. */
+  /** Aborts when a message joins the turn. The scene then ends with its sentence. */
   steerSignal?: AbortSignal
   send: (update: SessionUpdate) => Promise<void>
 }
@@ -30,9 +31,9 @@ export function pause({ signal }: Stage, ms = 350): Promise<void> {
 
 export async function say(stage: Stage, ...paragraphs: string[]): Promise<void> {
   for (const [word] of paragraphs.join('\n\n').matchAll(WORDS)) {
-    stage.steerSignal?.throwIfAborted()
     await stage.send(agentSays(word))
     await pause(stage, WORD_DELAY_MS)
+    if (SENTENCE_END.test(word)) stage.steerSignal?.throwIfAborted()
   }
 }
 

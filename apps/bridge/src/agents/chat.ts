@@ -6,6 +6,7 @@ import {
   type Params,
 } from '@farperch/protocol'
 
+import { openSession } from './acp/agentProcess'
 import { type ChatPlace, describeApproval } from './acp/approvals'
 import {
   applyReport,
@@ -18,7 +19,6 @@ import {
 } from './acp/chatOptions'
 import { createCopilotMessages } from './acp/copilotMessages'
 import type { KeepImage } from './acp/images'
-import { openSession } from './acp/openSession'
 import { readIsBusy, steer } from './acp/steering'
 import { createTranslator } from './acp/translator'
 import type { Ask } from './requests'

@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useMemo, useState } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { AnswerButtons, AnswerSheet } from '../components/chat/AnswerButtons'
 import { ApprovalTerms } from '../components/chat/ApprovalBody'
@@ -16,6 +16,7 @@ import { isRequest } from '../db/partList'
 import { useAnswer } from '../hooks/chat/useAnswer'
 import { usePart } from '../hooks/chat/usePart'
 import { countChanges, describeVerdict, titleApproval } from '../services/chat/transcript/stepWords'
+import { space } from '../theme'
 import type { ApprovalPart, RequestPart, ToolPart } from '../types/chat'
 
 type Props = StaticScreenProps<{ turnId: string; partKey: string }>
@@ -64,7 +65,7 @@ function WaitingRequest({ turnId, request }: { turnId: string; request: RequestP
       ) : (
         <>
           <ScreenHeader title="Question" subtitle="Needs your answer" />
-          <ScrollView>
+          <ScrollView contentContainerStyle={styles.question}>
             <QuestionBody question={request} form={form} />
           </ScrollView>
         </>
@@ -95,3 +96,7 @@ export function StepScreen({ route }: Props) {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  question: { paddingVertical: space.md },
+})

@@ -14,7 +14,7 @@ import { fillForm } from './forms'
 import { quotaSchema, translateQuota } from './usage'
 
 interface UpdateListener {
-onUpdate: (update: SessionUpdate) => void
+  onUpdate: (update: SessionUpdate) => void
 }
 
 interface ChatListener extends UpdateListener {
@@ -34,11 +34,11 @@ export function createClientApp(listener?: AgentListener) {
   if (!listener) return app
 
   app.onNotification('session/update', ({ params }) => listener.onUpdate(params.update))
-if (!('ask' in listener)) return app
+  if (!('ask' in listener)) return app
 
-const { onChunk, describeApproval, onAllowed, ask } = listener
+  const { onChunk, describeApproval, onAllowed, ask } = listener
   return app
-    
+
     .onNotification('quota/status_update', v.parser(quotaSchema), ({ params }) =>
       onChunk(translateQuota(params)),
     )

@@ -1,6 +1,6 @@
 import MessageSquareX from 'lucide-react-native/icons/message-square-x'
 import PenLine from 'lucide-react-native/icons/pen-line'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import type { AnswerForm } from '../../hooks/chat/useAnswer'
 import { useAction } from '../../hooks/common/useAction'
@@ -43,6 +43,11 @@ export function AnswerButtons({ request, form }: Props) {
   const answer = useAction((optionIds: string[]) => form.send({ optionIds }))
   const disabled = answer.isRunning
   const write = () => form.setSheet('note')
+
+  function showOthers(): void {
+    Keyboard.dismiss()
+    form.setSheet('otherAnswers')
+  }
 
   if (offlineReason) {
     return (
@@ -101,11 +106,7 @@ export function AnswerButtons({ request, form }: Props) {
         </>
       )}
       {others.length > 0 && (
-        <RowButton
-          label={labels.others}
-          disabled={disabled}
-          onPress={() => form.setSheet('otherAnswers')}
-        />
+        <RowButton label={labels.others} disabled={disabled} onPress={showOthers} />
       )}
       {allow && (
         <RowButton

@@ -2,6 +2,7 @@ import type { Grant } from '@farperch/protocol'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { findLongTitle } from '../../services/chat/transcript/stepWords'
 import { parseMarkdown } from '../../services/code/markdown/markdownStream'
 import { colors, row, space } from '../../theme'
 import type { ApprovalPart } from '../../types/chat'
@@ -28,12 +29,18 @@ export function ApprovalDetail({ detail }: { detail: string }) {
   return <MarkdownStack blocks={blocks} />
 }
 
-/** All that an approval asks for, but its diffs. What it grants comes first, where it is always seen. */
+/** All that an approval asks for, but its diffs. What it grants stands above the command, to be seen first. */
 export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
   const { grants = [], command, detail, reason } = approval
+  const title = findLongTitle(approval)
 
   return (
     <>
+      {title !== undefined && (
+        <Text variant="strong" selectable style={styles.section}>
+          {title}
+        </Text>
+      )}
       {grants.length > 0 && (
         <View style={styles.section}>
           <Grants grants={grants} />

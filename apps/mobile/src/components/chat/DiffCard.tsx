@@ -17,11 +17,21 @@ import { FileLink } from './FileLink'
 
 const PREVIEW_ROWS = 40
 
-type EditRow = DiffRow | { kind: 'file'; diff: FileDiff }
+type EditRow = DiffRow | { kind: 'file'; diff: FileDiff; hasCounts: boolean }
 
-/** The diffs of several files as one flat list. */
+/** The diffs of several files as one flat list. A lone file's counts are those in the heading above. */
 export function listEditRows(diffs: FileDiff[] = []): EditRow[] {
-  return diffs.flatMap((diff): EditRow[] => [{ kind: 'file', diff }, ...listDiffRows(diff)])
+  const hasCounts = diffs.length > 1
+  return diffs.flatMap((diff): EditRow[] => [
+    { kind: 'file', diff, hasCounts },
+    ...listDiffRows(diff),
+  ])
+}
+
+/** Leaves one line between the file's name and its first change, which a small card must show. */
+function skipLeadingContext(rows: EditRow[]): EditRow[] {
+  const firstChange = rows.findIndex(({ kind }) => kind === 'added' || kind === 'removed')
+  return rows.filter(({ kind }, index) => kind !== 'context' || index >= firstChange - 1)
 }
 
 export function EditRowView({ row }: { row: EditRow }) {
@@ -31,7 +41,7 @@ export function EditRowView({ row }: { row: EditRow }) {
   return (
     <View style={styles.file}>
       <FileLink file={{ path, line: hunks[0]?.newStart }}>
-        <DiffCounts added={added} removed={removed} />
+        {row.hasCounts && <DiffCounts added={added} removed={removed} />}
       </FileLink>
     </View>
   )
@@ -52,7 +62,7 @@ export function OpenAllButton({ label, onPress }: { label: string; onPress: () =
 /** The start of an edit, inside something else that scrolls. A long one opens full screen. */
 export function DiffCard({ turnId, part }: { turnId: string; part: ToolPart | ApprovalPart }) {
   const navigation = useNavigation()
-  const rows = useMemo(() => listEditRows(part.diffs), [part.diffs])
+  const rows = useMemo(() => skipLeadingContext(listEditRows(part.diffs)), [part.diffs])
   const partKey = part.kind === 'tool' ? toolKey(part.toolId) : requestKey(part.requestId)
 
   return (

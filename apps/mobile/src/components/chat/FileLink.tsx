@@ -40,5 +40,5 @@ export function FileLink({ file, children }: { file: FileMention; children?: Rea
 const styles = StyleSheet.create({
   // The target stays 44 pt tall while its spare height overlaps the card's gaps.
   link: { ...row, gap: space.sm, marginVertical: -space.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 })

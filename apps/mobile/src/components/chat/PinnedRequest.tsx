@@ -54,6 +54,11 @@ interface Props {
 function PinnedRequest({ turnId, request, count, hasRoom }: Props) {
   const navigation = useNavigation()
   const form = useAnswer(turnId, request)
+  // When a queued message leaves, the buttons drop into its place. A new key keeps its touches off them.
+  const queuedCount = useStore(
+    useMac().chat.queue.store,
+    ({ messages }) => messages.filter(({ status }) => status !== 'joined').length,
+  )
 
   function open(): void {
     Keyboard.dismiss()
@@ -67,7 +72,7 @@ function PinnedRequest({ turnId, request, count, hasRoom }: Props) {
           request={request}
           count={count}
           onOpen={open}
-          buttons={<AnswerButtons request={request} form={form} />}
+          buttons={<AnswerButtons key={queuedCount} request={request} form={form} />}
         >
           {request.kind === 'approval' ? (
             <ApprovalBody turnId={turnId} approval={request} />

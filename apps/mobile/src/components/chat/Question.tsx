@@ -5,7 +5,7 @@ import { use } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { AnswerForm } from '../../hooks/chat/useAnswer'
-import { colors, rowPadding } from '../../theme'
+import { colors, space } from '../../theme'
 import type { QuestionPart } from '../../types/chat'
 import { Icon } from '../ui/Icon'
 import { LongText } from '../ui/LongText'
@@ -25,7 +25,7 @@ export function QuestionBody({ question, form }: { question: QuestionPart; form:
 
   return (
     <>
-      <View style={rowPadding}>
+      <View style={styles.question}>
         <LongText role="heading" variant="strong" selectable>
           {text}
         </LongText>
@@ -83,6 +83,7 @@ export function AnsweredQuestion({ question }: { question: QuestionPart }) {
 }
 
 const styles = StyleSheet.create({
+  question: { paddingHorizontal: space.inset, paddingBottom: space.md },
   option: { borderTopWidth: 1, borderColor: colors.border },
   picked: { backgroundColor: colors.accentWash },
 })

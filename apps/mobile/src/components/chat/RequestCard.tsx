@@ -18,6 +18,8 @@ import { Touchable } from '../ui/Touchable'
 
 /** Of the window's height, so that the conversation above stays readable. */
 const MAX_BODY_SHARE = 0.3
+/** On a phone on its side, that share would hold too few lines. */
+const SIDEWAYS_BODY_HEIGHT = 170
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: maxTextScales.tight }
 
@@ -54,14 +56,14 @@ function Heading({ request, count, title }: Omit<Props, 'onOpen'> & { title?: st
 
 /** iOS hides its scroll bars, so this says when there is more to read before answering. */
 function Body({ children }: { children: ReactNode }) {
-  const maxHeight = useWindowDimensions().height * MAX_BODY_SHARE
+  const maxHeight = Math.max(useWindowDimensions().height * MAX_BODY_SHARE, SIDEWAYS_BODY_HEIGHT)
   const [height, setHeight] = useState(Infinity)
   const [contentHeight, setContentHeight] = useState(0)
   const [offset, setOffset] = useState(0)
   const hasMore = contentHeight - offset - height > space.sm
 
   return (
-    <View style={[styles.body, { maxHeight }]}>
+    <View style={[styles.shrinks, { maxHeight }]}>
       <ScrollView
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
@@ -93,7 +95,7 @@ export function RequestCard(props: Props & { buttons: ReactNode; children: React
   return (
     <View testID="pinned-request" style={[styles.card, styles.shrinks]}>
       <View style={styles.content}>
-        <View style={row}>
+        <View style={[row, title !== undefined && styles.ruled]}>
           <Heading request={request} count={count} title={title} />
           <IconButton label="Read it full screen" icon={Maximize2} kind="quiet" onPress={onOpen} />
           {isShortWindow && <View style={styles.buttonsBeside}>{buttons}</View>}
@@ -135,7 +137,7 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   heading: { flex: 1, paddingLeft: space.inset, paddingVertical: space.sm },
   line: { ...row, gap: space.sm },
-  body: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.border },
+  ruled: { borderBottomWidth: 1, borderColor: colors.border },
   more: {
     ...row,
     position: 'absolute',

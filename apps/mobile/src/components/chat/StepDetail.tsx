@@ -52,12 +52,13 @@ function Terminal({ turnId, tool }: { turnId: string; tool: ToolPart }) {
 
 function ToolDetail({ turnId, step, tool }: Props & { tool: ToolPart }) {
   const { approval } = step
-  const { action, editKind, title, command, files, exitCode, parentToolId } = tool
+  const { action, editKind, output, files, exitCode, parentToolId } = tool
   const diffs = readDiffs(step)
   // A search names the folder that it looked in, and a deleted file is gone. Neither opens.
   const hasLinks = diffs.length === 0 && action !== 'search' && editKind !== 'delete'
   const links = hasLinks ? files : []
   const notes = [
+    output === '' && diffs.length + links.length === 0 && 'No output',
     parentToolId !== undefined && 'By a sub-agent',
     approval && describeVerdict(approval),
     exitCode !== undefined && `Exit code ${exitCode}`,
@@ -65,11 +66,6 @@ function ToolDetail({ turnId, step, tool }: Props & { tool: ToolPart }) {
 
   return (
     <>
-      {command === undefined && diffs.length + links.length === 0 && (
-        <Text variant="small" tone="secondary" selectable>
-          {title}
-        </Text>
-      )}
       {diffs.length > 0 && (
         <View style={codeSurface}>
           <DiffCard turnId={turnId} part={approval?.diffs ? approval : tool} />

@@ -29,6 +29,9 @@ export function StepLine(props: Props) {
   const { icon, tone = 'faint', verb, subject = '', isCode, trailing, children } = props
   const { isOpen = false, setIsOpen } = props
   const lead = verb && subject ? `${verb} ` : verb
+  const closedLines = subject ? 1 : 2
+  // A command stays cut, because it shows whole in what the line opens to.
+  const isWhole = isOpen && !isCode
 
   return (
     <View>
@@ -46,7 +49,12 @@ export function StepLine(props: Props) {
             <ActivityIndicator aria-hidden color={tones[tone]} style={styles.spinner} />
           )}
         </View>
-        <Text variant="small" tone={tone} numberOfLines={subject ? 1 : 2} style={styles.words}>
+        <Text
+          variant="small"
+          tone={tone}
+          numberOfLines={isWhole ? undefined : closedLines}
+          style={styles.words}
+        >
           {lead}
           <Text variant={isCode ? 'code' : 'small'} tone={tone}>
             {subject}
@@ -66,6 +74,6 @@ const styles = StyleSheet.create({
   icon: { ...centered, width: STEP_ICON_SIZE },
   // iOS has no spinner smaller than 20 pt.
   spinner: { transform: [{ scale: 0.75 }] },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingVertical: space.md },
   detail: { gap: 10, paddingTop: 10, paddingBottom: space.xs },
 })

@@ -1,3 +1,4 @@
+import { FarperchError } from '@farperch/protocol'
 import { screen, userEvent, within } from '@testing-library/react-native'
 
 import { happen, passTime, renderChatAfterPrompt } from '../../../../../test/support/renderApp'
@@ -111,6 +112,13 @@ describe('an approval', () => {
     expect(screen.getByText('example.com')).toBeOnTheScreen()
   })
 
+  test('shows all of a title that is too long for its heading', async () => {
+    const title = 'mcp__issues__delete_every_closed_issue'
+    await renderReply(approvalChunk({ action: 'other', command: undefined, title }))
+
+    expect(screen.getByText(title)).not.toHaveProp('numberOfLines')
+  })
+
   test('with a long diff can be allowed full screen', async () => {
     const { tap, bridge } = await renderReply(approvalChunk({ diffs: [diffOf('/One.swift', 42)] }))
 
@@ -136,6 +144,18 @@ describe('an approval', () => {
     await happen(() =>
       [{ kind: 'resolved', requestId: 'request' }, second].map((body) => agent.send(body)),
     )
+
+    await touchAtOnce('Allow once')
+
+    expect(bridge.received('agent.answer')).toEqual([])
+  })
+
+  test('that drops into a queued message’s place is not allowed by a tap meant for that', async () => {
+    const { bridge, tap, user } = await renderReply(approvalChunk())
+    bridge.handlers['agent.send'] = () => Promise.reject(new FarperchError('busy', 'Not now.'))
+    await user.paste(screen.getByLabelText('Message'), 'Then the tests')
+    await tap('Send')
+    await tap('Remove queued message')
 
     await touchAtOnce('Allow once')
 

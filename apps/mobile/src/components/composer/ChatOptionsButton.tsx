@@ -19,12 +19,13 @@ const WORDS = {
 
 interface Props {
   session: Session
-  hasChevron: boolean
+  /** With little room, the mode goes under the project. */
+  isStacked: boolean
   onPress: () => void
 }
 
 /** Names the project and the mode that the next prompt will run in. */
-export function ChatOptionsButton({ session, hasChevron, onPress }: Props) {
+export function ChatOptionsButton({ session, isStacked, onPress }: Props) {
   const project = useProjectName(useChatProjectPath() ?? null) ?? 'No project'
   const mode = nameMode(session.choices)
 
@@ -34,17 +35,24 @@ export function ChatOptionsButton({ session, hasChevron, onPress }: Props) {
       onPress={onPress}
       style={styles.button}
     >
-      <View style={styles.words}>
-        <Text {...WORDS}>{mode ? `${project} ·` : project}</Text>
-        {mode !== undefined && <Text {...WORDS}>{mode}</Text>}
+      <View style={[styles.shrinks, !isStacked && row]}>
+        <Text {...WORDS} style={styles.shrinks}>
+          {project}
+        </Text>
+        {mode !== undefined && (
+          <Text {...WORDS} style={!isStacked && styles.mode}>
+            {isStacked ? mode : `\u00A0· ${mode}`}
+          </Text>
+        )}
       </View>
-      {hasChevron && <Icon glyph={ChevronDown} size={15} />}
+      {!isStacked && <Icon glyph={ChevronDown} size={15} />}
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   button: { ...row, flexShrink: 1, gap: space.xs, marginRight: 'auto' },
-  // With no room beside the project, the mode goes under it.
-  words: { ...row, flexShrink: 1, flexWrap: 'wrap', columnGap: space.xs },
+  shrinks: { flexShrink: 1 },
+  // The project's name is cut first, as the mode says what the agent may do.
+  mode: { flexShrink: 0, maxWidth: '100%' },
 })

@@ -96,7 +96,7 @@ export function Composer() {
       style={[styles.composer, isShortWindow && styles.shortComposer]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {isActive && <ReadOnlyBar key={session.id} agentLabel={agentLabel} />}
+      {activity !== 'waiting' && <ReadOnlyBar key={session.id} agentLabel={agentLabel} />}
       {attaching.isOpen && (
         <AttachTray
           attaching={attaching}
@@ -138,7 +138,7 @@ export function Composer() {
           {isActive && (
             <ChatOptionsButton
               session={session}
-              hasChevron={!isCramped || !isWorking}
+              isStacked={isCramped && isWorking}
               onPress={() => showSheet('options')}
             />
           )}

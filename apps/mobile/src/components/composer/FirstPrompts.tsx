@@ -13,7 +13,7 @@ import { useConnection } from '../../hooks/connection/useConnection'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
-import { centered, space } from '../../theme'
+import { centered, maxTextScales, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
@@ -50,7 +50,11 @@ export function FirstPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
         <Text role="heading" variant={hasRoom ? 'title' : 'heading'} style={styles.centeredText}>
           What shall we work on?
         </Text>
-        <Text tone="secondary" style={styles.centeredText}>
+        <Text
+          tone="secondary"
+          maxFontSizeMultiplier={maxTextScales.bar}
+          style={styles.centeredText}
+        >
           {project
             ? `${agentLabel} works in ${project}, on ${macName}.`
             : `${agentLabel} works on ${macName}.`}

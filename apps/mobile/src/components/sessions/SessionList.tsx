@@ -1,3 +1,4 @@
+import type { AgentId } from '@farperch/protocol'
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 
@@ -5,6 +6,8 @@ import type { Session } from '../../db/sessionTable'
 import { useDayNames } from '../../hooks/common/useDayNames'
 import { useMac } from '../../hooks/common/useMac'
 import { formatTimeOfDay } from '../../services/common/days'
+import { Chip } from '../ui/Chip'
+import { ChipRow } from '../ui/ChipRow'
 import { GroupedList } from './GroupedList'
 import { SessionRow, type SessionTask } from './SessionRow'
 
@@ -31,5 +34,29 @@ export function SessionList({ sessions, footer, onTask }: Props) {
       )}
       ListFooterComponent={footer}
     />
+  )
+}
+
+interface FilterProps {
+  sessions: Session[]
+  /** Absent for all agents. */
+  selectedId?: AgentId
+  onSelect: (agentId?: AgentId) => void
+}
+
+/** Offers the agents that have a session, once there are two. */
+export function AgentFilter({ sessions, selectedId, onSelect }: FilterProps) {
+  const { agents } = useStore(useMac().agents.store)
+  const usedIds = new Set(sessions.map(({ agentId }) => agentId))
+  const offered = agents.filter(({ id }) => usedIds.has(id) || id === selectedId)
+  if (offered.length < 2 && !selectedId) return null
+
+  return (
+    <ChipRow label="Filter by agent">
+      <Chip label="All" isSelected={selectedId === undefined} onPress={() => onSelect()} />
+      {offered.map(({ id, label }) => (
+        <Chip key={id} label={label} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+      ))}
+    </ChipRow>
   )
 }

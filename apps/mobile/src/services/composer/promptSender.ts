@@ -44,7 +44,10 @@ export function createPromptSender({
       if (!isWanted()) return undefined
 
       // The options are read last, so that the prompt cannot undo a mode picked during the upload.
-      const chat = { ...chatOptions.describeChat(sessions.find(session.id) ?? session), projectPath }
+      const chat = {
+        ...chatOptions.describeChat(sessions.find(session.id) ?? session),
+        projectPath,
+      }
       const prompt = { turnId: turn.id, text, imageIds: images.map(({ id }) => id), filePaths }
       return connection.call('agent.send', { ...chat, ...prompt, whenBusy })
     })

@@ -6,12 +6,14 @@ import {
   type ToolAction,
 } from '@farperch/protocol'
 
-import type { ApprovalPart, ToolPart } from '../../../types/chat'
+import type { ApprovalPart } from '../../../types/chat'
 import { fileNameOf } from '../../common/paths'
 import { readVerdict, type Step, type StepPart, type Verdict } from './steps'
 
 /** More than fits on a line. */
 const MAX_SUBJECT_LENGTH = 200
+/** What a request's heading holds on the narrowest phone. */
+const MAX_HEADING_LENGTH = 20
 
 /** Codex wraps each command in a shell: `/bin/zsh -lc 'swift test'`. */
 const SHELL_WRAPPER = /^\S*\b(?:ba|z)?sh -l?c (?:'([^']*)'|"([^"]*)"|(\S+))$/
@@ -50,6 +52,14 @@ const PLAN_VERDICTS: Record<Verdict, string> = {
 
 const FILE_KINDS: StepKind[] = ['read', 'edit', 'delete', 'move']
 const EDIT_VERBS = { edit: 'Edit', delete: 'Delete', move: 'Move' }
+const REQUESTS: Partial<Record<StepKind, string>> = {
+  read: 'Read files',
+  search: 'Search files',
+  edit: 'Edit files',
+  delete: 'Delete files',
+  move: 'Move files',
+  fetch: 'Use the network',
+}
 
 export function kindOf(part: StepPart): StepKind {
   return part.kind === 'thought' ? 'thought' : (part.editKind ?? part.action ?? 'other')
@@ -140,13 +150,25 @@ export function summariseSteps(steps: Step[]): string {
   return phrases.join(', ').replace(/^./, (first) => first.toUpperCase())
 }
 
-/** What a request asks for: "Edit 3 files". Its body names the files and shows the command. */
-export function titleApproval(approval: ApprovalPart): string {
-  if (approval.isPlan) return 'Carry out this plan'
+/** What a request asks for, where its body shows the rest: a plan, the diffs or the command. */
+function summariseBody(approval: ApprovalPart): string | undefined {
+  const { action = 'command', command, editKind = 'edit', isPlan } = approval
+  if (isPlan) return 'Carry out this plan'
 
-  const { action = 'command', command, editKind = 'edit', title } = approval
   const fileCount = listPaths(approval).length
   if (fileCount > 0) return `${EDIT_VERBS[editKind]} ${countOf(fileCount, 'file')}`
 
-  return action === 'command' && command !== undefined ? 'Run a command' : (title ?? 'Use a tool')
+  return action === 'command' && command !== undefined ? 'Run a command' : undefined
+}
+
+/** The agent's title, where only that names the request and it is too long for the heading. */
+export function findLongTitle(approval: ApprovalPart): string | undefined {
+  const { title = '' } = approval
+  return !summariseBody(approval) && title.length > MAX_HEADING_LENGTH ? title : undefined
+}
+
+/** A request's heading: "Edit 3 files". */
+export function titleApproval(approval: ApprovalPart): string {
+  const title = findLongTitle(approval) ? REQUESTS[kindOf(approval)] : approval.title
+  return summariseBody(approval) ?? title ?? 'Use a tool'
 }
