@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { existsSync } from 'node:fs'
-import { cp, mkdir, rename, rm } from 'node:fs/promises'
+import { cp, mkdir, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 
@@ -24,15 +24,24 @@ async function git(cwd: string, ...args: string[]): Promise<void> {
   await promisify(execFile)('git', args, { cwd, env })
 }
 
-/** The first commit is the one that is pushed. Tides also gets one that is not, and a new file. */
+/** Tides has a commit to push, a new file and a second branch. HarborKit has a commit to pull. */
 async function writeHistory(path: string, name: string): Promise<void> {
   await git(path, 'add', '--', '.', ':!stations.json', ':!Widget')
   await git(path, 'commit', '--message', `Start ${name}`)
   await git(path, 'push', '--set-upstream', 'origin', 'main')
-  if (name !== 'Tides') return
 
-  await git(path, 'add', '--', 'Widget')
-  await git(path, 'commit', '--message', WIDGET_COMMIT)
+  if (name === 'Tides') {
+    await git(path, 'push', 'origin', 'main:release-1.0')
+    await git(path, 'add', '--', 'Widget')
+    await git(path, 'commit', '--message', WIDGET_COMMIT)
+  }
+  if (name === 'HarborKit') {
+    await writeFile(join(path, 'README.md'), '# HarborKit\n\nFinds a berth that fits a boat.\n')
+    await git(path, 'add', '--', 'README.md')
+    await git(path, 'commit', '--message', 'Add a README')
+    await git(path, 'push')
+    await git(path, 'reset', '--hard', 'HEAD~')
+  }
 }
 
 /**

@@ -14,6 +14,10 @@ const PIPE_GRACE_MS = 1000
 const MAX_OUTPUT_LENGTH = 8000
 
 const OVERWRITTEN_PROGRESS = /^.*\r(?!\n)/gm
+const HINT = /^hint:.*\n?/gm
+
+const STALLED =
+  'Git was silent for two minutes, so it was stopped. It may have been waiting for a password on the Mac.'
 
 const ENVIRONMENT = {
   // Nobody is at the desk, so whatever would ask for a password or open an editor fails at once.
@@ -56,9 +60,13 @@ function rejection(sentence: string, output: string): FarperchError {
   return new FarperchError('rejected', `${sentence}\n\n${shown}`.trim())
 }
 
-function explain(output: string, { explanations = [], failure }: Options): string {
+function explain(output: string, { explanations = [], failure }: Options): FarperchError {
   const known = [...COMMON_EXPLANATIONS, ...explanations].find(([pattern]) => pattern.test(output))
-  return known?.[1] ?? failure ?? 'Git stopped on the Mac.'
+
+  // Git's hints are commands to type, and would only repeat the sentence.
+  return known
+    ? rejection(known[1], output.replace(HINT, ''))
+    : rejection(failure ?? 'Git stopped on the Mac.', output)
 }
 
 /**
@@ -99,9 +107,6 @@ export function createUserGit(processes: Processes, program: Program, folder: st
     clearTimeout(silence)
     if (exitCode === 0) return Buffer.concat(stdout)
 
-    const sentence = state.hasStalled
-      ? 'Git was silent for two minutes, so it was stopped. It may have been waiting for a password on the Mac.'
-      : explain(state.output, options)
-    throw rejection(sentence, state.output)
+    throw state.hasStalled ? rejection(STALLED, state.output) : explain(state.output, options)
   }
 }

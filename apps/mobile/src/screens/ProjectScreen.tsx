@@ -12,22 +12,37 @@ import { RemoveWorktreeButton } from '../components/git/RemoveWorktreeButton'
 import { FileSearchBar } from '../components/projects/FileSearchBar'
 import { FileSearchResults } from '../components/projects/FileSearchResults'
 import { FileTree } from '../components/projects/FileTree'
-import { type Section, SectionSegments } from '../components/projects/SectionSegments'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
+import { Segments } from '../components/ui/Segments'
 import { useGitSummary } from '../hooks/changes/useGitStatus'
 import { useApp } from '../hooks/common/useApp'
+import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useMac } from '../hooks/common/useMac'
 import { useRoomForText } from '../hooks/common/useRoomForText'
 import { useChatInProject } from '../hooks/projects/useChatInProject'
+import { useProjectName } from '../hooks/projects/useProjectName'
 import { fileNameOf } from '../services/common/paths'
 import { abbreviateHome } from '../services/projects/projectWords'
+import { space } from '../theme'
 
 /** With less, as with large text, the dock would crowd out the list, so it keeps to Builds. */
 const MIN_HEIGHT_FOR_DOCK = 460
+const MIN_WIDTH_FOR_SEGMENTS_IN_HEADER = 640
 
+type Section = 'files' | 'changes' | 'builds' | 'scripts'
 type Props = StaticScreenProps<{ path: string; section?: Section }>
+
+function listSections(changeCount: number, canBuild: boolean) {
+  const sections: { id: Section; label: string }[] = [
+    { id: 'files', label: 'Files' },
+    { id: 'changes', label: changeCount > 0 ? `Changes · ${changeCount}` : 'Changes' },
+    { id: 'builds', label: 'Builds' },
+    { id: 'scripts', label: 'Scripts' },
+  ]
+  return sections.filter(({ id }) => id !== 'builds' || canBuild)
+}
 
 function Project({ path, section = 'files' }: Props['route']['params']) {
   const navigation = useNavigation()
@@ -41,6 +56,8 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
 
   const project = projects.find((each) => each.path === path)
   const name = project?.name ?? fileNameOf(path)
+  // A worktree's name ends in its branch, which the subtitle has already.
+  const title = useProjectName(project?.worktree?.of ?? null) ?? name
   const subtitle = [git?.branch, abbreviateHome(path, homeFolder)].filter(Boolean).join(' · ')
   const canBuild = project !== undefined && project.kind !== 'folder'
   // A search takes the whole screen, as the keyboard takes half of it.
@@ -48,12 +65,24 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const query = isSearching && typed.trim() !== '' ? typed : ''
   const hasRoomForDock = room.height >= MIN_HEIGHT_FOR_DOCK && !isSearching
   const showsDock = canBuild && (section === 'builds' || (section === 'files' && hasRoomForDock))
+  const hasSegmentsInHeader = useIsShortWindow() && room.width >= MIN_WIDTH_FOR_SEGMENTS_IN_HEADER
 
   useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
 
+  const segments = !isSearching && (
+    <Segments
+      label="Section"
+      segments={listSections(git?.changeCount ?? 0, canBuild)}
+      selectedId={section}
+      onSelect={(chosen) => navigation.dispatch(CommonActions.setParams({ section: chosen }))}
+      style={hasSegmentsInHeader ? styles.segmentsInHeader : styles.segments}
+    />
+  )
+
   return (
     <Screen reachesBottom={showsDock || section === 'changes'}>
-      <ScreenHeader title={name} subtitle={subtitle}>
+      <ScreenHeader title={title} subtitle={subtitle}>
+        {hasSegmentsInHeader && segments}
         {project?.worktree && (
           <RemoveWorktreeButton
             projectPath={path}
@@ -67,14 +96,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
           onPress={() => chat.run(path)}
         />
       </ScreenHeader>
-      {!isSearching && (
-        <SectionSegments
-          changeCount={git?.changeCount ?? 0}
-          canBuild={canBuild}
-          section={section}
-          onSelect={(chosen) => navigation.dispatch(CommonActions.setParams({ section: chosen }))}
-        />
-      )}
+      {!hasSegmentsInHeader && segments}
       {section === 'files' && <FileSearchBar query={typed} onChange={setTyped} />}
       <View style={styles.section}>
         {section === 'files' && query === '' && <FileTree projectPath={path} git={git} />}
@@ -94,5 +116,7 @@ export function ProjectScreen({ route: { params } }: Props) {
 }
 
 const styles = StyleSheet.create({
+  segments: { marginHorizontal: space.lg, marginTop: 6 },
+  segmentsInHeader: { width: 340 },
   section: { flex: 1 },
 })

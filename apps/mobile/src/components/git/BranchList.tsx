@@ -42,7 +42,8 @@ interface RowProps {
 function describeBranch(branch: Branch, { upstream }: BranchState, now: number): string {
   if (branch.isInOtherWorktree) return 'Checked out in another worktree'
   if (branch.isCurrent && upstream) {
-    return `${upstream.ahead} ahead of ${upstream.name} · ${upstream.behind} behind`
+    const { name, ahead, behind } = upstream
+    return ahead + behind === 0 ? `Same as ${name}` : `${ahead} ahead of ${name} · ${behind} behind`
   }
 
   const where = branch.remote && `Only on ${branch.remote}`

@@ -27,8 +27,9 @@ import { IconButton } from '../ui/IconButton'
 import { Input } from '../ui/Input'
 import { Text } from '../ui/Text'
 
-/** With less room, a second line of message would crowd out the files. */
+/** With less room, a taller message would crowd out the files. */
 const MIN_HEIGHT_FOR_TALL_FIELD = 640
+const MIN_WIDTH_FOR_ONE_ROW = 520
 
 interface Props {
   projectPath: string
@@ -46,7 +47,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
   const isTall = room.height >= MIN_HEIGHT_FOR_TALL_FIELD
-  const isOneRow = !isTall && room.width > room.height
+  const isOneRow = !isTall && room.width >= MIN_WIDTH_FOR_ONE_ROW
   const ticked = files.filter((file) => isTicked(draft, file))
   const tickedCount = countOf(ticked.length, 'file')
   const isCommitting = attempt !== undefined && attempt.status !== 'failed'
@@ -66,13 +67,28 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   }
 
   const obstacle = findObstacle()
+  const tickAll = () => commits.tick(projectPath, files, true)
   const actions: SheetAction[] = [
-    { label: 'Tick all', icon: SquareCheck, onPress: () => commits.tick(projectPath, files, true) },
+    { label: 'Tick all', icon: SquareCheck, onPress: tickAll },
     { label: 'Untick all', icon: Square, onPress: () => commits.tick(projectPath, files, false) },
   ]
   if (ticked.length > 0) {
     const label = `Discard ${countOf(ticked.length, 'ticked file')}`
     actions.push({ label, icon: Trash, isDestructive: true, onPress: () => onDiscard(ticked) })
+  }
+
+  // With nothing to commit, an empty form would only draw the eye from the branch's card.
+  if (branch.operation || (ticked.length === 0 && draft.message === '')) {
+    return (
+      <Dock>
+        <View style={[row, styles.buttons]}>
+          <Text tone="secondary" maxFontSizeMultiplier={maxTextScales.tight} style={styles.fill}>
+            {obstacle}
+          </Text>
+          {!branch.operation && <Button label="Tick all" icon={SquareCheck} onPress={tickAll} />}
+        </View>
+      </Dock>
+    )
   }
 
   return (
@@ -130,7 +146,7 @@ const styles = StyleSheet.create({
   form: { gap: 10 },
   message: { ...rowPadding, textAlignVertical: 'top' },
   tall: { minHeight: 68, maxHeight: 132 },
-  short: { height: 48 },
+  short: { minHeight: 48, maxHeight: 68 },
   buttons: { flexDirection: 'row', gap: space.sm },
   more: { minWidth: 48 },
   besideField: { width: '40%' },

@@ -1,4 +1,4 @@
-import { FarperchError } from '@farperch/protocol'
+import type { FarperchError } from '@farperch/protocol'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { StyleSheet, View } from 'react-native'
 

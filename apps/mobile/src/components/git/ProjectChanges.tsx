@@ -26,8 +26,7 @@ import { Touchable } from '../ui/Touchable'
 import { BranchCard } from './BranchCard'
 import { CommitDock } from './CommitDock'
 import { CommitRow } from './CommitRow'
-import { DiscardList } from './DiscardList'
-import { DiscardSheet } from './DiscardSheet'
+import { DiscardList, DiscardSheet } from './Discards'
 import { GitFailureSheet } from './GitFailure'
 
 const MAX_UNPUSHED_ROWS = 5

@@ -6,6 +6,7 @@ import { useState } from 'react'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { projectKey } from '../../services/connection/queries'
+import { listNames } from '../../services/git/gitWords'
 import { QueryView } from '../connection/QueryView'
 import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
@@ -22,13 +23,12 @@ interface Props {
 function FileNames({ noun, names, count }: { noun: string } & WorktreeContents['ignored']) {
   if (count === 0) return null
 
-  const more = count > names.length ? [`and ${count - names.length} more`] : []
   return (
     <>
       <Text variant="label" tone="warning">
         {countOf(count, noun)}
       </Text>
-      <GitOutput>{[...names, ...more].join('\n')}</GitOutput>
+      <GitOutput>{listNames(names, count)}</GitOutput>
     </>
   )
 }
@@ -67,7 +67,8 @@ function RemoveWorktreeSheet({
     return (
       <>
         <Text tone="secondary">
-          Its folder is deleted, so its chats can’t go on. The branch and its commits stay.{' '}
+          Its folder is deleted, so its chats can’t go on. The branch {worktree.branch} and its
+          commits stay.{' '}
           {isClean
             ? 'It has no uncommitted or ignored files.'
             : 'These are in no commit, and are lost for good:'}
@@ -93,7 +94,7 @@ function RemoveWorktreeSheet({
   }
 
   return (
-    <Sheet title={`Remove the worktree of ${worktree.branch}?`} onClose={onClose}>
+    <Sheet title="Remove this worktree?" onClose={onClose}>
       <QueryView query={query} subject="its files">
         {renderContents}
       </QueryView>

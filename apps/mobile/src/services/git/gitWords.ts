@@ -1,8 +1,9 @@
 import {
   type BranchState,
+  type ChangedFile,
   type Commit,
   countOf,
-  FarperchError,
+  type FarperchError,
   type Result,
   shortCommitId,
 } from '@farperch/protocol'
@@ -69,6 +70,21 @@ export function describePull({ upstream, commits }: Result<'git.pull'>): string 
   return commits === 0
     ? `${upstream} has nothing new.`
     : `Pulled ${countOf(commits, 'commit')} from ${upstream}.`
+}
+
+export function describeDiscard(files: ChangedFile[]): string {
+  const newCount = files.filter(({ mark }) => mark === 'added').length
+  const restores = `puts ${countOf(files.length - newCount, 'file')} back as last committed`
+  const deletes = `deletes ${countOf(newCount, 'new file')}`
+  if (newCount === 0) return `This ${restores}.`
+
+  return newCount === files.length ? `This ${deletes}.` : `This ${restores}, and ${deletes}.`
+}
+
+/** One name a line, then how many of the `count` are left out. */
+export function listNames(names: string[], count: number): string {
+  const more = count > names.length ? [`and ${count - names.length} more`] : []
+  return [...names, ...more].join('\n')
 }
 
 /** "Tide.swift", or "3 files". */

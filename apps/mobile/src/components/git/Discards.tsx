@@ -1,4 +1,4 @@
-import type { Discard } from '@farperch/protocol'
+import type { ChangedFile, Discard } from '@farperch/protocol'
 import { useQuery } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash'
 import Undo2 from 'lucide-react-native/icons/undo-2'
@@ -9,21 +9,67 @@ import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useNow } from '../../hooks/common/useNow'
 import { formatAgo } from '../../services/common/format'
+import { fileNameOf, relativeTo } from '../../services/common/paths'
 import { projectKey } from '../../services/connection/queries'
-import { nameFiles } from '../../services/git/gitWords'
+import { describeDiscard, listNames, nameFiles } from '../../services/git/gitWords'
 import { row, space, TOUCH_TARGET } from '../../theme'
 import { Button } from '../ui/Button'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
+import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
-import { GitFailureSheet } from './GitFailure'
+import { GitFailure, GitFailureSheet, GitOutput } from './GitFailure'
+
+const MAX_SHOWN_NAMES = 8
+
+interface SheetProps {
+  projectPath: string
+  /** As they were when the sheet opened. The bridge refuses any that has changed since. */
+  files: ChangedFile[]
+  onClose: () => void
+}
+
+export function DiscardSheet({ projectPath, files, onClose }: SheetProps) {
+  const { git, commits } = useMac()
+  const name = nameFiles(files.map(({ path }) => path))
+  const shownNames = files
+    .slice(0, MAX_SHOWN_NAMES)
+    .map(({ path }) => relativeTo(projectPath, path))
+
+  const discard = useAction(
+    async () => {
+      await git.discard(projectPath, files)
+      commits.tick(projectPath, files)
+      onClose()
+    },
+    { showsOwnError: true },
+  )
+
+  return (
+    <Sheet title={`Discard ${name}?`} onClose={onClose}>
+      <Text tone="secondary">
+        {describeDiscard(files)} The Mac keeps a copy for 30 days, so you can undo this.
+      </Text>
+      {files.length > 1 && <GitOutput>{listNames(shownNames, files.length)}</GitOutput>}
+      <GitFailure
+        projectPath={projectPath}
+        attempt={`discard ${name}`}
+        error={discard.error}
+        onClose={onClose}
+      />
+      <Button kind="destructive" label="Discard" isBusy={discard.isRunning} onPress={discard.run} />
+      <Button kind="quiet" label="Cancel" onPress={onClose} />
+    </Sheet>
+  )
+}
 
 function DiscardRow({ projectPath, discard }: { projectPath: string; discard: Discard }) {
   const { git } = useMac()
   const now = useNow()
   const name = nameFiles(discard.paths)
+  const names = discard.paths.slice(0, MAX_SHOWN_NAMES).map(fileNameOf)
   const undo = useAction(() => git.undoDiscard(projectPath, discard.id), { showsOwnError: true })
 
   return (
@@ -31,8 +77,9 @@ function DiscardRow({ projectPath, discard }: { projectPath: string; discard: Di
       <Icon glyph={Trash} size={18} tone="faint" />
       <View style={styles.words}>
         <Text numberOfLines={2}>{name}</Text>
-        <Text variant="small" tone="faint">
+        <Text variant="small" tone="faint" numberOfLines={2}>
           {formatAgo(discard.discardedAt, now)}
+          {names.length > 1 && ` · ${names.join(', ')}`}
         </Text>
       </View>
       <Button
