@@ -23,7 +23,7 @@ import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useKeepAwake } from '../hooks/common/useKeepAwake'
 import { useMac } from '../hooks/common/useMac'
 import { usePane } from '../hooks/common/usePane'
-import { useConnection } from '../hooks/connection/useConnection'
+import { isLive } from '../services/chat/replyStates'
 import { readableColumn } from '../theme'
 
 function Header() {
@@ -51,14 +51,9 @@ function Header() {
 }
 
 export function ChatScreen() {
-  const { sessions, chat } = useMac()
-  const sessionId = useStore(sessions.store, ({ current }) => current.id)
-  const isWorking = useStore(
-    chat.activityStore,
-    ({ bySession }) => bySession[sessionId] === 'working',
-  )
-  const { offlineReason } = useConnection()
-  useKeepAwake(isWorking && !offlineReason)
+  const { transcriptStore } = useMac().chat
+  // Work after a turn doesn't count, since it may be a server that never ends.
+  useKeepAwake(useStore(transcriptStore, ({ turns }) => turns.some(({ reply }) => isLive(reply))))
 
   return (
     <Screen reachesBottom isFullWidth>

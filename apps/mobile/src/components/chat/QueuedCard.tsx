@@ -1,4 +1,6 @@
 import { countOf, shorten } from '@farperch/protocol'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import X from 'lucide-react-native/icons/x'
 import { StyleSheet, View } from 'react-native'
 
@@ -6,7 +8,7 @@ import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { splitQuotes } from '../../services/code/quotes'
-import { centered, colors, maxTextScales, radius, row, space, type Tone } from '../../theme'
+import { centered, colors, maxTextScales, radius, row, space, type Tone, tones } from '../../theme'
 import type { Prompt, QueuedMessage } from '../../types/chat'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
@@ -17,14 +19,17 @@ const MAX_SHOWN_LENGTH = 300
 
 interface Props {
   message: QueuedMessage
-  isNext: boolean
+  /** The chat's whole queue, this message included. */
+  messages: QueuedMessage[]
   onEdit: () => void
 }
 
 function describeState(
-  { message, isNext }: Props,
+  { message, messages }: Props,
   isOffline: boolean,
 ): { label: string; tone: Tone } {
+  const isNext = message === messages.find(({ status }) => status === 'waiting')
+
   switch (message.status) {
     case 'sending':
       return isOffline
@@ -49,7 +54,7 @@ function describePrompt(prompt: Prompt): { words: string; extras: string[] } {
 }
 
 export function QueuedCard(props: Props) {
-  const { message, onEdit } = props
+  const { message, messages, onEdit } = props
   const { queue } = useMac().chat
   const { offlineReason } = useConnection()
   const isUnsent = message.status === 'unsent'
@@ -61,6 +66,7 @@ export function QueuedCard(props: Props) {
   const { label, tone } = describeState(props, isOffline)
   const { words, extras } = describePrompt(message.prompt)
   const heading = [label, ...extras].join(' · ')
+  const isFirstWithReason = message === messages.find(({ reason }) => reason === message.reason)
   const sendLabel = isUnsent ? 'Retry' : 'Send now'
 
   return (
@@ -80,11 +86,14 @@ export function QueuedCard(props: Props) {
           {heading}
         </Text>
         {words !== '' && (
-          <Text numberOfLines={2} maxFontSizeMultiplier={maxTextScales.bar}>
+          <Text
+            numberOfLines={messages.length === 1 ? 2 : 1}
+            maxFontSizeMultiplier={maxTextScales.bar}
+          >
             {words}
           </Text>
         )}
-        {message.reason !== null && (
+        {message.reason !== null && isFirstWithReason && (
           <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.bar}>
             {message.reason}
           </Text>
@@ -112,6 +121,60 @@ export function QueuedCard(props: Props) {
   )
 }
 
+function describeQueue(messages: QueuedMessage[]): { label: string; tone: Tone } {
+  const count = (wanted: QueuedMessage['status']) =>
+    messages.filter(({ status }) => status === wanted).length
+  const [paused, unsent] = [count('paused'), count('unsent')]
+  const label = Object.entries({
+    queued: messages.length - paused - unsent,
+    paused,
+    'not sent': unsent,
+  })
+    .flatMap(([state, number]) => (number > 0 ? `${number} ${state}` : []))
+    .join(' · ')
+
+  if (unsent > 0) return { label, tone: 'failed' }
+  return { label, tone: paused > 0 ? 'warning' : 'faint' }
+}
+
+interface SummaryProps {
+  messages: QueuedMessage[]
+  isOpen: boolean
+  onPress: () => void
+}
+
+/** Stands for a long queue in the room of one card, and opens to the cards themselves. */
+export function QueueSummary({ messages, isOpen, onPress }: SummaryProps) {
+  const { label, tone } = describeQueue(messages)
+  const Chevron = isOpen ? ChevronDown : ChevronUp
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      style={[isOpen ? row : styles.card, styles.summary]}
+    >
+      <View style={styles.message}>
+        <Text
+          variant="label"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxTextScales.bar}
+        >
+          {label}
+        </Text>
+        {!isOpen && (
+          <Text numberOfLines={1} maxFontSizeMultiplier={maxTextScales.bar}>
+            {messages.flatMap(({ prompt }) => describePrompt(prompt).words || []).join(' · ')}
+          </Text>
+        )}
+      </View>
+      <Chevron size={18} color={tones.faint} />
+    </Touchable>
+  )
+}
+
 const styles = StyleSheet.create({
   card: {
     ...row,
@@ -120,6 +183,7 @@ const styles = StyleSheet.create({
     borderColor: colors.borderTop,
     borderRadius: radius.card,
   },
+  summary: { marginHorizontal: space.md, paddingRight: space.md },
   message: {
     flex: 1,
     justifyContent: 'center',

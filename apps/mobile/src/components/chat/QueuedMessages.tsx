@@ -1,18 +1,20 @@
 import { useState } from 'react'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
 import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { joinQuotes, splitQuotes } from '../../services/code/quotes'
 import { space } from '../../theme'
 import type { QueuedMessage } from '../../types/chat'
 import { EntrySheet } from '../ui/EntrySheet'
-import { QueuedCard } from './QueuedCard'
+import { QueuedCard, QueueSummary } from './QueuedCard'
 
-/** Two and a half cards, so that the cut one shows that the list scrolls. */
-const MAX_LIST_HEIGHT = 148
+/** Four and a half cards, so that the cut one shows that the list scrolls. */
+const MAX_LIST_HEIGHT = 262
+const MIN_HEIGHT_FOR_TWO_CARDS = 700
 
 function EditSheet({ message, onClose }: { message: QueuedMessage; onClose: () => void }) {
   const { queue } = useMac().chat
@@ -53,6 +55,14 @@ export function QueuedMessages() {
   )
   // The sheet outlives its card, so that a message that starts meanwhile does not take the edit with it.
   const [edited, setEdited] = useState<QueuedMessage>()
+  const [isOpen, setIsOpen] = useState(false)
+  const isLong = queued.length > (useRoomForText().height < MIN_HEIGHT_FOR_TWO_CARDS ? 1 : 2)
+  if (isOpen && !isLong) setIsOpen(false)
+
+  function toggle(): void {
+    Keyboard.dismiss()
+    setIsOpen(!isOpen)
+  }
 
   function edit(message: QueuedMessage): void {
     Keyboard.dismiss()
@@ -62,21 +72,26 @@ export function QueuedMessages() {
   return (
     <>
       {queued.length > 0 && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.list}
-          contentContainerStyle={styles.cards}
-        >
-          {queued.map((message, position) => (
-            <QueuedCard
-              // A card that moves up is a new control, so it ignores a touch meant for the last one.
-              key={`${position} ${message.id}`}
-              message={message}
-              isNext={message === queued.find(({ status }) => status === 'waiting')}
-              onEdit={() => edit(message)}
-            />
-          ))}
-        </ScrollView>
+        <View style={styles.queue}>
+          {isLong && <QueueSummary messages={queued} isOpen={isOpen} onPress={toggle} />}
+          {(isOpen || !isLong) && (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.list}
+              contentContainerStyle={styles.cards}
+            >
+              {queued.map((message, position) => (
+                <QueuedCard
+                  // A card that moves up is a new control, so it ignores a touch meant for the last one.
+                  key={`${position} ${message.id}`}
+                  message={message}
+                  messages={queued}
+                  onEdit={() => edit(message)}
+                />
+              ))}
+            </ScrollView>
+          )}
+        </View>
       )}
       {edited && <EditSheet message={edited} onClose={() => setEdited(undefined)} />}
     </>
@@ -84,8 +99,9 @@ export function QueuedMessages() {
 }
 
 const styles = StyleSheet.create({
-  // Above a keyboard, the queue gives way long before an approval or the composer does.
-  list: { flexGrow: 0, flexShrink: 1000, maxHeight: MAX_LIST_HEIGHT, marginBottom: space.sm },
+  // Above a keyboard, the queue gives way long before the composer does.
+  queue: { flexShrink: 1000, marginBottom: space.sm, overflow: 'hidden' },
+  list: { flexGrow: 0, maxHeight: MAX_LIST_HEIGHT },
   cards: { gap: 6, paddingHorizontal: space.md },
   field: { minHeight: 96, maxHeight: 176, textAlignVertical: 'top' },
 })

@@ -146,6 +146,13 @@ describe('a session that is not on screen', () => {
     expect(phone.effects.keepAwakeCount).toBe(0)
   })
 
+  test('lets the phone lock, as does one on screen with only a server running', async () => {
+    const { phone } = await renderReply({ kind: 'lateWork', status: 'working' }, END_CHUNK)
+
+    expect(await screen.findByText('Still working in the background')).toBeOnTheScreen()
+    expect(phone.effects.keepAwakeCount).toBe(0)
+  })
+
   test('is announced on coming back to the app', async () => {
     const { agent, phone } = await renderWithNews(textChunk('Nearly'))
     await happen(() => phone.conditions.setState({ isInBackground: true }))

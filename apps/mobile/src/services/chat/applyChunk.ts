@@ -123,12 +123,18 @@ export function endReply(reply: Reply, { status, reason }: Omit<ChunkBody<'end'>
   }
 }
 
+const isRunningCommand = (part: Part) =>
+  part.kind === 'tool' && part.action === 'command' && part.status === 'running'
+
 function describeLateEnding(
   reply: Reply,
   { status, reason }: LateWork,
 ): ChunkBody<'notice'> | undefined {
   if (status === 'failed') {
     return { kind: 'notice', severity: 'error', text: reason ?? 'The background work failed.' }
+  }
+  if (status === 'continued' && reply.parts.some(isRunningCommand)) {
+    return { kind: 'notice', severity: 'info', text: 'The command continues below' }
   }
   if (status === 'stopped') {
     return { kind: 'notice', severity: 'info', text: 'Stopped the background work' }
