@@ -98,3 +98,13 @@ test('a start that is lost with the link fails, and never runs later', async () 
 
   expect([listRuns()[0].status, readPids('lost')]).toEqual(['failed', []])
 })
+
+test('a silent script ends with a bridge that is killed', async () => {
+  const { bridge, start, readPids } = await startScripting()
+  await start('server', 'exec sleep 60')
+  const pid = Number(await until(() => readPids('server')[0]))
+
+  await bridge.kill()
+
+  expect(await until(() => !isRunning(pid))).toBe(true)
+})

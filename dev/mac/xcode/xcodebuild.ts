@@ -14,7 +14,7 @@ const SCHEMES: Record<string, Record<string, string> | undefined> = {
 }
 
 const [homeFolder = '', ...args] = process.argv.slice(2)
-const project = basename(process.cwd())
+const project = basename(process.cwd().replace(/\.worktrees\/.*/, ''))
 const schemes = SCHEMES[project] ?? { [project]: 'app' }
 const scheme = args[args.indexOf('-scheme') + 1] ?? project
 const productsFolder = join(homeFolder, 'DerivedData', project, 'Debug-iphonesimulator')

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 import type { Child } from './child'
 import { type RunOptions, runToEnd } from './runToEnd'
@@ -53,10 +54,14 @@ export function createProcesses() {
     const { pid, stdin, stdout, stderr } = spawned
     const watchdog = options.isLongLived && pid ? startWatchdog(pid) : undefined
     const kill = () => signalGroup(pid, 'SIGKILL')
+    const outputClosed = new Promise((resolve) => spawned.on('close', resolve))
+    let graceOver = Promise.resolve()
 
     const exited = new Promise<number | null>((resolve) => {
       spawned.on('exit', resolve).on('error', () => resolve(null))
-    }).finally(() => {
+    }).finally(async () => {
+      // A shell dies of SIGTERM at once, while what it started may still be cleaning up.
+      await Promise.race([outputClosed, graceOver])
       kill()
       watchdog?.kill('SIGKILL')
       options.signal?.removeEventListener('abort', kill)
@@ -67,6 +72,7 @@ export function createProcesses() {
       if (!running.has(child)) return
 
       signalGroup(pid, 'SIGTERM')
+      graceOver = sleep(graceMs, undefined, { ref: false })
       const timer = setTimeout(kill, graceMs)
       await exited
       clearTimeout(timer)

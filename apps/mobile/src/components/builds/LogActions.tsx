@@ -33,14 +33,21 @@ interface Props {
   onOpenApp: (launched: LaunchedApp) => void
 }
 
-/** With less room than this, buttons with words would take up most of the log's height. */
-const MIN_WIDTH_FOR_WORDS = 340
+/** With less room than this, two rows of buttons would take up most of the log's height. */
+const MIN_ROOM_FOR_WORDS = { width: 340, height: 380 }
 
-function MinorButton(props: ButtonProps & { icon: Glyph }) {
-  const room = useRoomForText()
-  if (room.width >= MIN_WIDTH_FOR_WORDS) return <Button {...props} style={styles.button} />
+/** Where room is short, a minor button keeps only its icon, and any other only its words. */
+function LogButton({ isMinor, icon, ...props }: ButtonProps & { icon: Glyph; isMinor?: boolean }) {
+  const { width, height } = useRoomForText()
+  if (width >= MIN_ROOM_FOR_WORDS.width && height >= MIN_ROOM_FOR_WORDS.height) {
+    return <Button {...props} icon={icon} style={styles.button} />
+  }
 
-  return <IconButton {...props} style={buttonRow.button} />
+  return isMinor ? (
+    <IconButton {...props} icon={icon} />
+  ) : (
+    <Button {...props} style={buttonRow.button} />
+  )
 }
 
 function StepButton({ kind, stepper }: { kind: 'Error' | 'Warning'; stepper: IssueStepper }) {
@@ -49,7 +56,8 @@ function StepButton({ kind, stepper }: { kind: 'Error' | 'Warning'; stepper: Iss
 
   const name = kind.toLowerCase()
   return (
-    <MinorButton
+    <LogButton
+      isMinor
       label={position === 0 ? `Next ${name}` : `${kind} ${position} of ${issues.length}`}
       icon={kind === 'Error' ? CircleX : TriangleAlert}
       accessibilityHint={`Scrolls to the next ${name}`}
@@ -71,12 +79,11 @@ function AgentButton({ run, lines }: Pick<Props, 'run' | 'lines'>) {
   }
 
   return (
-    <Button
+    <LogButton
       label={isScript(run) ? 'Send to agent' : 'Fix with agent'}
       kind={run.status === 'failed' ? 'primary' : 'secondary'}
       icon={isScript(run) ? MessageSquarePlus : WandSparkles}
       onPress={addToDraft}
-      style={styles.button}
     />
   )
 }
@@ -102,7 +109,8 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
         <StepButton kind="Error" stepper={errors} />
         <StepButton kind="Warning" stepper={warnings} />
         {!isActive && (
-          <MinorButton
+          <LogButton
+            isMinor
             label={`${ACTION_WORDS[run.request.action].verb} again`}
             icon={RotateCw}
             disabled={obstacle !== undefined}
@@ -112,12 +120,11 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
         <AgentButton key={String(isActive)} run={run} lines={lines} />
         {isActive && <StopButton activeRun={run} style={styles.button} />}
         {launched && (
-          <Button
+          <LogButton
             label="Open the app"
             kind="primary"
             icon={AppWindow}
             onPress={() => onOpenApp(launched)}
-            style={styles.button}
           />
         )}
       </View>

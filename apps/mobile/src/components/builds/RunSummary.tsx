@@ -15,7 +15,7 @@ import { IssueCounter, RunStatus } from './RunStatus'
 function describeLostConnection(run: BuildRun, offlineReason: string): string {
   return run.isStopping
     ? `${offlineReason}. This stops once Farperch reconnects.`
-    : `${offlineReason}. This goes on, and the log will catch up.`
+    : `${offlineReason}. The log will catch up when it is back.`
 }
 
 export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: LogLine }) {
