@@ -1,6 +1,7 @@
-import { parseList } from './gitOutput'
+import { parseComparison, parseList } from './gitOutput'
 import type { Repository } from './repository'
 import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
+import { ignoreRefusal } from './workingFiles'
 
 // Only git's plumbing compares here. `git diff` would run the config's diff and text conversion
 // programs, and it rewrites the index even when it is told to take no locks.
@@ -11,12 +12,21 @@ export const MAX_LISTED_FILES = 1000
 const OPTIONS = ['--relative', '--find-renames', SKIP_INSIDE_SUBMODULES]
 const AGAINST_FIRST_PARENT = ['-r', '--root', '--no-commit-id', '--diff-merges=first-parent']
 
-/** Gives the differences in a format such as `--numstat`, for the named files or the whole project. */
-type Comparison = (format: string, names?: string[]) => Promise<string>
+type Comparison = ReturnType<typeof compareWith>
 
-function compareWith(git: Git, command: string[], base: string): Comparison {
-  return async (format, names = ['.']) =>
-    (await git(...command, ...OPTIONS, format, '-z', base, '--', ...names)).toString()
+function compareWith(git: Git, command: string[], base: string) {
+  const compare = async (formats: string[], names = ['.']) =>
+    (await git(...command, ...OPTIONS, ...formats, '-z', base, '--', ...names)).toString()
+
+  /** Git counts all or nothing: it stops at a pipe, or at a file that it may not read. */
+  async function listFiles() {
+    const output = await compare(['--raw', '--numstat']).catch(ignoreRefusal)
+    if (output !== undefined) return parseComparison(output)
+
+    return { files: parseComparison(await compare(['--raw'])).files, counts: undefined }
+  }
+
+  return { listFiles, readPatch: (names: string[]) => compare(['--patch'], names) }
 }
 
 export function compareCommit(git: Git, commitId: string): Comparison {

@@ -60,7 +60,7 @@ export async function findCommitChange(
   { name, oldName }: Names,
   commitId: string,
 ): Promise<FileChange> {
-  const patch = await compareCommit(repository.git, commitId)('--patch', [name, oldName])
+  const patch = await compareCommit(repository.git, commitId).readPatch([name, oldName])
 
   return joinSections(pickSections(patch, name), {
     before: readCommitted(repository, `${commitId}^`, oldName),
@@ -75,24 +75,24 @@ export async function findWorkingChange(
   baseId?: string,
 ): Promise<FileChange> {
   const { git, folder } = repository
-  const compare = await compareFolder(repository, baseId)
-  const [patch, untracked] = await Promise.all([
-    compare('--patch', [name, oldName]),
-    git('ls-files', '--others', '--exclude-standard', '-z', '--', name).then(parseList),
-  ])
-  const sections = pickSections(patch, name)
+  const comparison = await compareFolder(repository, baseId)
+  const sections = pickSections(await comparison.readPatch([name, oldName]), name)
   const before = readCommitted(repository, baseId ?? 'HEAD', oldName)
   const after = () => readWorkingFile(folder, name)
 
-  /** An untracked file at a committed name is new if the old one was moved, and else was let go. */
-  async function isListedAsNew(): Promise<boolean> {
+  async function isNewAndUntracked(): Promise<boolean> {
+    if (sections.length === 0) {
+      const untracked = await git('ls-files', '--others', '--exclude-standard', '-z', '--', name)
+      return parseList(untracked).some((each) => each.normalize() === name.normalize())
+    }
+    if (!sections.at(-1)?.isDelete || !inspect(folder, name)) return false
+
+    // Git calls it deleted, yet it is there: a new file after `git mv`, or the same after `git rm --cached`.
     const { files } = await listUncommitted(repository, baseId)
     return files.some(({ path, mark }) => path === name && mark === 'added')
   }
 
-  const isUntracked = untracked.some((each) => each.normalize() === name.normalize())
-  const isNew = isUntracked && (sections.length === 0 || (await isListedAsNew()))
-  if (!isNew) return joinSections(sections, { before, after })
+  if (!(await isNewAndUntracked())) return joinSections(sections, { before, after })
 
   return { after, newMode: inspect(folder, name)?.isSymbolicLink() ? MODES.symlink : MODES.file }
 }

@@ -1,5 +1,5 @@
 import { fc } from '../../../../test/support/properties'
-import { parseCounts, parseIndex, parseNames, parseStatus } from './gitOutput'
+import { parseComparison, parseIndex, parseStatus } from './gitOutput'
 
 const name = fc.string({ unit: fc.constantFrom(...'a1R? \t\n-#"é🌊'), minLength: 1 })
 const move = fc.record({ path: name, oldPath: fc.option(name, { nil: undefined }) })
@@ -36,25 +36,20 @@ test('an index’s sizes stay with their file under any names', () => {
   )
 })
 
-test('a commit’s files come back under any names', () => {
-  const print = ({ path, oldPath }) => (oldPath ? `R090\0${oldPath}\0${path}\0` : `M\0${path}\0`)
-
-  fc.assert(
-    fc.property(moves, (files) => {
-      expect(parseNames(files.map(print).join(''))).toEqual(files.map(marked))
-    }),
-  )
-})
-
-test('counts stay with their file under any names', () => {
-  const print = ({ path, oldPath }, index) =>
+test('a comparison gives back its files and their counts under any names', () => {
+  const printRaw = ({ path, oldPath }) =>
+    `:100644 100644 abc abc ${oldPath ? `R090\0${oldPath}` : 'M'}\0${path}\0`
+  const printCounts = ({ path, oldPath }, index) =>
     `${index}\t7\t${oldPath ? `\0${oldPath}\0` : ''}${path}\0`
 
   fc.assert(
     fc.property(moves, (files) => {
-      expect([...parseCounts(files.map(print).join(''))]).toEqual(
-        files.map(({ path }, added) => [path, { added, removed: 7 }]),
-      )
+      const output = [...files.map(printRaw), ...files.map(printCounts)].join('')
+
+      expect(parseComparison(output)).toEqual({
+        files: files.map(marked),
+        counts: new Map(files.map(({ path }, added) => [path, { added, removed: 7 }])),
+      })
     }),
   )
 })

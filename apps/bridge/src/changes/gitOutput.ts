@@ -10,7 +10,7 @@ const MARKS: Record<string, ChangedFile['mark'] | undefined> = {
 
 const NUMSTAT_ENTRY = /(\d+|-)\t(\d+|-)\t(?:\0([^\0]+)\0)?([^\0]+)\0/gy
 const INDEX_ENTRY = /(\w) (\d+) \w+ \d\t([^\0]+)\0[^\0]*?ino: (\d+)[^\0]*?size: (\d+).*\n/gy
-const NAME_STATUS_ENTRY = /(?:R\d+\0([^\0]+)|([A-Z]))\0([^\0]+)\0/gy
+const RAW_ENTRY = /:(?:\w+ ){4}(?:R\d+\0([^\0]+)|([A-Z]))\0([^\0]+)\0/gy
 
 export interface Head {
   /** Absent on a detached HEAD. */
@@ -96,16 +96,18 @@ export function parseNumstat(output: string): Omit<ChangedFile, 'mark'>[] {
   }))
 }
 
-/** Reads `--numstat`, by each file's new name. */
-export function parseCounts(output: string): Map<string, ChangedFile['counts']> {
-  return new Map(parseNumstat(output).map(({ path, counts }) => [path, counts]))
-}
+/** Reads `--raw`, and the `--numstat` after it by each file's new name. */
+export function parseComparison(output: string) {
+  const entries = [...output.matchAll(RAW_ENTRY)]
+  const rawLength = entries.reduce((length, [entry]) => length + entry.length, 0)
+  const counted = parseNumstat(output.slice(rawLength))
 
-/** Reads `--name-status`. */
-export function parseNames(output: string): ChangedFile[] {
-  return Array.from(output.matchAll(NAME_STATUS_ENTRY), ([, oldPath, letter = 'R', path = '']) => ({
-    mark: MARKS[letter] ?? 'modified',
-    path,
-    oldPath,
-  }))
+  return {
+    files: entries.map(([, oldPath, letter = 'R', path = '']): ChangedFile => ({
+      mark: MARKS[letter] ?? 'modified',
+      path,
+      oldPath,
+    })),
+    counts: new Map(counted.map(({ path, counts }) => [path, counts])),
+  }
 }

@@ -83,6 +83,12 @@ async function findName(roots: Roots, projectPath: string, path: string): Promis
   return name
 }
 
+function refuseMissing(repository?: Repository): Repository {
+  if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
+
+  return repository
+}
+
 export type Repositories = ReturnType<typeof createRepositories>
 
 /** Opens the repository of any project in the roots. */
@@ -159,12 +165,13 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
     return known?.hasSameConfig() ? known : find(projectPath)
   }
 
-  async function open(projectPath: string): Promise<Repository> {
-    const repository = await find(projectPath)
-    if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
-
-    return repository
+  return {
+    find,
+    findAgain,
+    open: (projectPath: string) => find(projectPath).then(refuseMissing),
+    openAgain: (projectPath: string) => findAgain(projectPath).then(refuseMissing),
+    hasGit,
+    requireGit,
+    gitIn,
   }
-
-  return { find, findAgain, open, hasGit, requireGit, gitIn }
 }

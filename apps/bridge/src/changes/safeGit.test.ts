@@ -85,17 +85,20 @@ describe('looking at a repository does not run', () => {
     expect(tripwire.hasRun()).toBe(false)
   })
 
-  test.each(['.git/config', 'included'])('a filter added to %s between two turns', async (file) => {
-    const { git, write, turn, tripwire } = await startWithEdits()
-    write({ '.gitattributes': '* filter=own' })
-    if (file === 'included') git('config', 'include.path', '../included')
-    await turn(() => undefined)
-    git('config', '--file', file, 'filter.own.clean', tripwire.command)
+  test.each(['config', 'included', '../included'])(
+    'a filter added to %s between two turns',
+    async (file) => {
+      const { git, write, turn, tripwire } = await startWithEdits()
+      write({ '.gitattributes': '* filter=own' })
+      if (file !== 'config') git('config', 'include.path', file)
+      await turn(() => undefined)
+      git('config', '--file', `.git/${file}`, 'filter.own.clean', tripwire.command)
 
-    await turn(() => undefined)
+      await turn(() => undefined)
 
-    expect(tripwire.hasRun()).toBe(false)
-  })
+      expect(tripwire.hasRun()).toBe(false)
+    },
+  )
 
   test('its hooks', async () => {
     const { git, look, tripwire } = await startWithEdits()

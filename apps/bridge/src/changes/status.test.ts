@@ -1,5 +1,5 @@
 import { mkdirSync, rmSync, symlinkSync, utimesSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, relative } from 'node:path'
 
 import { makePipe } from '../../../../test/support/awkwardFiles'
 import { makeRepository, openTestProject } from '../../../../test/support/testRepository'
@@ -14,45 +14,68 @@ async function startCommitted() {
   return { ...project, firstId: project.commit({ 'Tide.swift': THREE_LINES }) }
 }
 
+describe('a row for', () => {
+  let rows
+
+  // Each case has a file of its own, so one repository and one status serve them all.
+  beforeAll(async () => {
+    const { git, commit, write, status, at } = await openTestProject()
+    commit({ staged: THREE_LINES, deleted: 'a\nb\nc\n', old: 'old\n', touched: '', forgotten: 'f' })
+    write({ staged: 'one\n2\nthree\n' })
+    git('add', 'staged')
+    write({ staged: 'one\n2\nthree\nfour\n', 'New folder/🌊': 'one\ntwo', binary: '\0' })
+    rmSync(at('deleted'))
+    git('mv', 'old', 'High tide')
+    git('rm', '--cached', 'forgotten')
+    git('worktree', 'add', '.claude/worktrees/side')
+    makeRepository(at('inner'))
+    symlinkSync('staged', at('link'))
+    utimesSync(at('touched'), 1, 1)
+
+    rows = (await status()).files.map((file) => ({ ...file, name: relative(at('.'), file.path) }))
+  })
+
+  const CASES = [
+    [
+      'staged and unstaged edits counts both',
+      'staged',
+      { mark: 'modified', counts: { added: 2, removed: 1 } },
+    ],
+    [
+      'a new file in a new folder has its lines',
+      'New folder/🌊',
+      { mark: 'added', counts: { added: 2, removed: 0 } },
+    ],
+    [
+      'a deleted file has the lines that it had',
+      'deleted',
+      { mark: 'deleted', counts: { added: 0, removed: 3 } },
+    ],
+    [
+      'a moved file says where it was',
+      'High tide',
+      { mark: 'renamed', oldPath: expect.stringMatching(/^\/.*\/Tides\/old$/) },
+    ],
+    [
+      'a file that git forgot says that it is still on disk',
+      'forgotten',
+      { mark: 'deleted', note: 'untracked' },
+    ],
+    ['a binary file has no counts', 'binary', { mark: 'added', counts: undefined }],
+    ['a repository within has no counts', 'inner', { mark: 'added', counts: undefined }],
+    ['a new symbolic link has one line', 'link', { note: 'symlink', counts: { added: 1 } }],
+  ]
+
+  test.each(CASES)('%s', (_case, name, row) => {
+    expect(rows.filter((each) => each.name === name)).toMatchObject([row])
+  })
+
+  test('a file that was only touched, or a worktree within, is not there', () => {
+    expect(rows.map(({ name }) => name).sort()).toEqual(CASES.map(([, name]) => name).sort())
+  })
+})
+
 describe('changed files', () => {
-  test('staged and unstaged edits are counted together', async () => {
-    const { write, git, status, at } = await startCommitted()
-    write({ 'Tide.swift': 'one\n2\nthree\n' })
-    git('add', '.')
-    write({ 'Tide.swift': 'one\n2\nthree\nfour\n' })
-
-    expect((await status()).files).toMatchObject([
-      { path: at('Tide.swift'), mark: 'modified', counts: { added: 2, removed: 1 } },
-    ])
-  })
-
-  test('a new file in a new folder is listed with its lines', async () => {
-    const { write, status, at } = await startCommitted()
-    write({ 'New folder/🌊.swift': 'one\ntwo' })
-
-    expect((await status()).files).toMatchObject([
-      { path: at('New folder/🌊.swift'), mark: 'added', counts: { added: 2, removed: 0 } },
-    ])
-  })
-
-  test('a deleted file is listed with the lines that it had', async () => {
-    const { status, at } = await startCommitted()
-    rmSync(at('Tide.swift'))
-
-    expect((await status()).files).toMatchObject([
-      { path: at('Tide.swift'), mark: 'deleted', counts: { added: 0, removed: 3 } },
-    ])
-  })
-
-  test('a renamed file says where it was', async () => {
-    const { git, status, at } = await startCommitted()
-    git('mv', 'Tide.swift', 'High tide.swift')
-
-    expect((await status()).files).toMatchObject([
-      { path: at('High tide.swift'), oldPath: at('Tide.swift'), mark: 'renamed' },
-    ])
-  })
-
   test('a conflict comes before all else that a merge brought in', async () => {
     const { git, commit, status, firstId } = await startCommitted()
     commit({ ...manyFiles(3, ''), 'Tide.swift': 'ours\n' })
@@ -66,46 +89,6 @@ describe('changed files', () => {
       'added',
       'added',
     ])
-  })
-
-  test('a file that was only touched is not listed', async () => {
-    const { status, at } = await startCommitted()
-    utimesSync(at('Tide.swift'), 1, 1)
-
-    expect((await status()).files).toEqual([])
-  })
-
-  test('a file that git was told to forget is listed once, as still on disk', async () => {
-    const { git, status } = await startCommitted()
-    git('rm', '--cached', 'Tide.swift')
-
-    expect((await status()).files).toMatchObject([{ mark: 'deleted', note: 'untracked' }])
-  })
-
-  test.each([
-    ['a binary file', ({ write }) => write({ odd: Buffer.from([0, 1]) })],
-    ['a repository within', ({ at }) => makeRepository(at('odd'))],
-  ])('%s is listed with no counts', async (_kind, make) => {
-    const project = await startCommitted()
-    make(project)
-
-    expect((await project.status()).files).toMatchObject([
-      { path: project.at('odd'), mark: 'added', counts: undefined },
-    ])
-  })
-
-  test('a new symbolic link is one line, wherever it points', async () => {
-    const { status, at } = await startCommitted()
-    symlinkSync('Tide.swift', at('link'))
-
-    expect((await status()).files).toMatchObject([{ note: 'symlink', counts: { added: 1 } }])
-  })
-
-  test('a worktree inside the project is no change', async () => {
-    const { git, status } = await startCommitted()
-    git('worktree', 'add', '.claude/worktrees/side')
-
-    expect((await status()).files).toEqual([])
   })
 
   test('a submodule is listed for an edit inside it', async () => {

@@ -30,26 +30,20 @@ function asNumstat({ at }, { path, oldPath, counts }) {
   return `${counts?.added ?? '-'}\t${counts?.removed ?? '-'}\t${names.join(' > ')}`
 }
 
-function afterRandomEdits(check) {
+jest.setTimeout(RUNS * 5000)
+
+test('after any edits, moves and stagings, the list and each diff have git’s counts', () => {
   const property = fc.asyncProperty(randomEdits, async (edits) => {
     const project = await openTestProject()
     project.commit(START_FILES)
     applyEdits(project, edits)
-    await check(project, (await project.status()).files)
+
+    const { files } = await project.status()
+
+    expect(files.map((file) => asNumstat(project, file)).sort()).toEqual(askGit(project))
+    for (const { path, oldPath, counts } of files.filter((file) => file.counts)) {
+      expect(await project.diff(relative(project.at('.'), path), { oldPath })).toMatchObject(counts)
+    }
   })
   return fc.assert(property, { numRuns: RUNS })
-}
-
-jest.setTimeout(RUNS * 5000)
-
-test('after any edits, moves and stagings, the list is git’s', () =>
-  afterRandomEdits((project, files) => {
-    expect(files.map((file) => asNumstat(project, file)).sort()).toEqual(askGit(project))
-  }))
-
-test('after any edits, moves and stagings, each diff has the counts of its row', () =>
-  afterRandomEdits(async ({ diff, at }, files) => {
-    for (const { path, oldPath, counts } of files.filter((file) => file.counts)) {
-      expect(await diff(relative(at('.'), path), { oldPath })).toMatchObject(counts)
-    }
-  }))
+})

@@ -4,14 +4,7 @@ import { join } from 'node:path'
 import type { ChangedFile } from '@farperch/protocol'
 
 import { compareFolder, listNamesBetween, MAX_LISTED_FILES } from './comparison'
-import {
-  describeHead,
-  parseCounts,
-  parseList,
-  parseNames,
-  parseStatus,
-  type Status,
-} from './gitOutput'
+import { describeHead, parseList, parseStatus, type Status } from './gitOutput'
 import type { Repository } from './repository'
 import { SKIP_INSIDE_SUBMODULES } from './safeGit'
 import { ignoreRefusal, inspect, versionOf } from './workingFiles'
@@ -81,12 +74,10 @@ function addVersion(folder: string, file: ChangedFile): ChangedFile {
  */
 export async function listUncommitted(repository: Repository, baseId = repository.headId) {
   const { git, folder, headId } = repository
-  const compare = await compareFolder(repository, baseId)
-  const [status, compared, counts, committedNames, submodules] = await Promise.all([
+  const comparison = await compareFolder(repository, baseId)
+  const [status, { files: compared, counts }, committedNames, submodules] = await Promise.all([
     runStatus(repository),
-    compare('--name-status').then(parseNames),
-    // Git counts all or nothing: it stops at a pipe, or at a file that it may not read.
-    compare('--numstat').then(parseCounts, ignoreRefusal),
+    comparison.listFiles(),
     listNamesBetween(git, baseId, headId),
     listEditedSubmodules(repository),
   ])

@@ -7,7 +7,6 @@ import {
 } from '@farperch/protocol'
 
 import { compareCommit } from '../changes/comparison'
-import { parseCounts, parseNames } from '../changes/gitOutput'
 import type { Repository } from '../changes/repository'
 import { toChangeList } from '../changes/status'
 
@@ -70,14 +69,10 @@ export async function readCommit(repository: Repository, id: string): Promise<Co
     throw new FarperchError('not_found', 'That commit isn’t in this project’s history.')
   }
 
-  const compare = compareCommit(repository.git, id)
-  const [files, counts] = await Promise.all([
-    compare('--name-status').then(parseNames),
-    compare('--numstat').then(parseCounts),
-  ])
+  const { files, counts } = await compareCommit(repository.git, id).listFiles()
   const list = toChangeList(
-    files.map((file) => ({ ...file, counts: counts.get(file.path) })),
-    false,
+    files.map((file) => ({ ...file, counts: counts?.get(file.path) })),
+    counts === undefined,
   )
 
   return { ...entry.commit, body: entry.body, ...list, files: list.files.map(repository.locate) }

@@ -80,22 +80,31 @@ export async function takeSnapshot(repository: Repository) {
   }
 }
 
-/** Deleting a file that was moved from an ignored folder, or from outside the project, would lose it. */
-function markMovedIn(edits: FoundEdit[], takenAt: number): FileEdit[] {
-  const isOldFileAtNewName = ({ before, info }: FoundEdit) =>
-    before === ABSENT && [info?.birthtimeMs, info?.mtimeMs].some((time) => time && time < takenAt)
-  if (!edits.some(isOldFileAtNewName)) return edits
+/** An edit in place keeps a file's birth time, so that counts only at a new name. */
+function isOlderThan(takenAt: number, { before, info }: FoundEdit): boolean {
+  const times = before === ABSENT ? [info?.mtimeMs, info?.birthtimeMs] : [info?.mtimeMs]
+  return !info?.isDirectory() && times.some((time) => time && time < takenAt)
+}
 
-  const restorable = edits.filter(({ before, after }) => isCopy(before) && after !== UNKNOWN)
+/** Removing a file that was moved from an ignored folder, or from outside the project, would lose it. */
+function markMovedIn(edits: FoundEdit[], takenAt: number): FileEdit[] {
+  const oldFiles = edits.filter((edit) => !edit.isMovedIn && isOlderThan(takenAt, edit))
+  if (oldFiles.length === 0) return edits
+
+  const restorable = edits.filter(
+    ({ before, after, isMovedIn }) => isCopy(before) && after !== UNKNOWN && !isMovedIn,
+  )
   const inodes = new Set(restorable.map(({ oldInode = 0 }) => oldInode % INODE_RANGE))
   const hashes = new Set(restorable.map(({ before }) => hashOf(before)))
   const hasRestorableSource = ({ info, after }: FoundEdit) =>
     (info !== undefined && inodes.has(info.ino % INODE_RANGE)) || hashes.has(hashOf(after))
 
-  return edits.map((edit) => ({
-    ...edit,
-    isMovedIn: isOldFileAtNewName(edit) && !hasRestorableSource(edit),
-  }))
+  const movedIn = new Set(oldFiles.filter((edit) => !hasRestorableSource(edit)))
+  if (movedIn.size === 0) return edits
+
+  // A name that keeps its file is not restored, so the file that moved away from it must stay too.
+  const marked = edits.map((edit) => (movedIn.has(edit) ? { ...edit, isMovedIn: true } : edit))
+  return markMovedIn(marked, takenAt)
 }
 
 /** With `core.fileMode` off, git's mode says nothing of the one that the file had. */

@@ -1,4 +1,4 @@
-import { readdirSync, renameSync, rmSync, utimesSync } from 'node:fs'
+import { readdirSync, renameSync, rmSync, utimesSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { readAllFiles } from '../../../../../test/support/randomEdits'
@@ -8,9 +8,9 @@ import { openTurnStore } from './turnStore'
 
 const THREE_LINES = 'one\ntwo\nthree\n'
 
-async function startCommitted(options?) {
+async function startCommitted(files = {}, options?) {
   const project = await openTestProject(options)
-  project.commit({ 'Tide.swift': THREE_LINES, 'Kit/Berth.swift': 'berth\n' })
+  project.commit({ 'Tide.swift': THREE_LINES, 'Kit/Berth.swift': 'berth\n', ...files })
   return project
 }
 
@@ -77,8 +77,10 @@ test('a turn’s diff shows a file that it made, and one that it deleted', async
 })
 
 test('line endings that git converts are no change', async () => {
-  const { commit, write, turn } = await startCommitted()
-  commit({ '.gitattributes': 'script eol=crlf', script: 'one\r\ntwo\r\n' })
+  const { write, turn } = await startCommitted({
+    '.gitattributes': 'script eol=crlf',
+    script: 'one\r\ntwo\r\n',
+  })
 
   const { files } = await turn(() => write({ script: 'one\r\n2\r\n' }))
 
@@ -86,7 +88,7 @@ test('line endings that git converts are no change', async () => {
 })
 
 test('a project inside a larger repository records only its own files', async () => {
-  const { write, turn, at } = await startCommitted({ onlyFolder: 'Kit' })
+  const { write, turn, at } = await startCommitted({}, { onlyFolder: 'Kit' })
 
   const { files } = await turn(() => write({ 'Tide.swift': '', 'Kit/Berth.swift': 'quay\n' }))
 
@@ -94,8 +96,7 @@ test('a project inside a larger repository records only its own files', async ()
 })
 
 test('ignored files are left out', async () => {
-  const { commit, write, turn } = await startCommitted()
-  commit({ '.gitignore': 'build/\n' })
+  const { write, turn } = await startCommitted({ '.gitignore': 'build/\n' })
 
   expect((await turn(() => write({ 'build/app': 'built' }))).chunks).toEqual([])
 })
@@ -157,7 +158,7 @@ test('the status says which new files a turn made', async () => {
 
 describe('a snapshot', () => {
   async function startWithTurn() {
-    const project = await startCommitted()
+    const project = await openTestProject()
     const { turnId } = await project.turn(() => project.write({ 'Tide.swift': '' }))
     const listStored = () => readdirSync(join(project.dataFolder, 'snapshots'))
     return { ...project, turnId, listStored }
@@ -182,6 +183,15 @@ describe('a snapshot', () => {
     await reopen(dataFolder)
 
     expect(listStored()).toEqual([])
+  })
+
+  test('is not deleted for a record that cannot be read', async () => {
+    const { dataFolder, turnId, listStored } = await startWithTurn()
+    writeFileSync(join(dataFolder, 'snapshots', turnId, 'turn.json'), '{}')
+
+    await reopen(dataFolder)
+
+    expect(listStored()).toEqual([turnId])
   })
 
   test('goes with its chat', async () => {

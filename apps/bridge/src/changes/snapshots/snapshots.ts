@@ -66,9 +66,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     if (!snapshot) return []
 
     const { turnId, sessionId, folder } = turn
-    const repository = await repositories.findAgain(folder)
-    if (!repository) throw new FarperchError('not_found', 'The project is no longer under git.')
-
+    const repository = await repositories.openAgain(folder)
     const scratchFolder = `${store.folderOf(turnId)}.scratch`
     const { head, edits } = await listEditsSince(repository, snapshot, scratchFolder)
     if (edits.length === 0) return []

@@ -26,6 +26,11 @@ async function startAfterTurn() {
   return { ...project, turnId: (await project.turn(edit)).turnId }
 }
 
+async function startAfterNewFiles() {
+  const project = await openTestProject()
+  return { ...project, ...(await project.turn(() => project.write({ made: '', tide: '' }))) }
+}
+
 test(
   'whatever a turn did, undo gives the files from before it and redo those after',
   () => {
@@ -152,14 +157,14 @@ test('it is refused for a turn that itself switched branch', async () => {
 })
 
 test('it is refused after a branch switch', async () => {
-  const { git, undo, turnId } = await startAfterTurn()
+  const { git, undo, turnId } = await startAfterNewFiles()
   git('switch', '--create', 'side')
 
   await expect(undo(turnId)).rejects.toThrow('worked on main, and the project is now on side')
 })
 
 test('it is refused while a turn works in the project', async () => {
-  const { turn, undo, turnId } = await startAfterTurn()
+  const { turn, undo, turnId } = await startAfterNewFiles()
 
   await turn(() => expect(undo(turnId)).rejects.toMatchObject({ code: 'busy' }))
 })
@@ -173,7 +178,7 @@ test('the preview says when another chat worked there at the same time', async (
 })
 
 test('the preview says when there are commits that will stay', async () => {
-  const { commit, previewUndo, turnId } = await startAfterTurn()
+  const { commit, previewUndo, turnId } = await startAfterNewFiles()
   commit({})
 
   expect((await previewUndo(turnId)).hasNewCommits).toBe(true)
@@ -183,7 +188,7 @@ describe('the agent', () => {
   const idle = () => undefined
 
   test('is told of an undo once, with the next prompt', async () => {
-    const { undo, turn, turnId } = await startAfterTurn()
+    const { undo, turn, turnId } = await startAfterNewFiles()
     await undo(turnId)
 
     expect((await turn(idle)).note).toMatch(/undid .* "made", "tide"/)
@@ -191,7 +196,7 @@ describe('the agent', () => {
   })
 
   test('is told again if that prompt failed', async () => {
-    const { undo, turn, snapshots, sessionId, at, turnId } = await startAfterTurn()
+    const { undo, turn, snapshots, sessionId, at, turnId } = await startAfterNewFiles()
     await undo(turnId)
     const failing = await snapshots.watchTurn({ sessionId, turnId: randomUUID(), folder: at('.') })
     await failing.finish('failed')
@@ -200,7 +205,7 @@ describe('the agent', () => {
   })
 
   test('is told nothing of an undo that was itself undone', async () => {
-    const { undo, redo, turn, turnId } = await startAfterTurn()
+    const { undo, redo, turn, turnId } = await startAfterNewFiles()
     await undo(turnId)
     await redo(turnId)
 

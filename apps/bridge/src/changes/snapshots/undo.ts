@@ -5,6 +5,7 @@ import { countOf, createWorkQueue, FarperchError, type UndoPreview } from '@farp
 import { MAX_LISTED_FILES } from '../comparison'
 import { describeHead, type Head } from '../gitOutput'
 import type { Repositories, Repository } from '../repository'
+import { runStatus } from '../uncommitted'
 import { hashOf } from './fileStates'
 import { openTurnCopies } from './turnCopies'
 import { isRestorable, type TurnRecord, type TurnStore } from './turnStore'
@@ -53,16 +54,17 @@ async function isSameBranch({ run }: Repository, from: Head, to: Head): Promise<
   return ancestry.exitCode === 0
 }
 
-async function refuseOtherBranch(repository: Repository, { before, after }: TurnRecord['heads']) {
+async function refuseOtherBranch(
+  repository: Repository,
+  { before, after }: TurnRecord['heads'],
+  now: Head,
+) {
   if (!(await isSameBranch(repository, before, after))) {
     throw new FarperchError(
       'conflict',
       `This turn switched from ${describeHead(before)} to ${describeHead(after)}, so it can’t be undone here. Ask the agent.`,
     )
   }
-
-  const branch = (await repository.git('branch', '--show-current')).toString().trim()
-  const now = { branch: branch || undefined, id: repository.headId }
   if (!(await isSameBranch(repository, after, now))) {
     throw new FarperchError(
       'conflict',
@@ -103,13 +105,14 @@ export function createUndo(
 
   async function makePlan(record: TurnRecord, direction: Direction): Promise<Plan> {
     refuseIfWorking(record)
-    const repository = await repositories.open(record.folder)
-    await refuseOtherBranch(repository, record.heads)
+    const repository = await repositories.openAgain(record.folder)
+    const { head } = await runStatus(repository)
+    await refuseOtherBranch(repository, record.heads, head)
 
     const copies = openTurnCopies(repositories, store.folderOf(record.turnId))
     return {
       steps: await planUndo(record, direction, copies),
-      hasNewCommits: repository.headId !== record.heads.before.id,
+      hasNewCommits: head.id !== record.heads.before.id,
     }
   }
 

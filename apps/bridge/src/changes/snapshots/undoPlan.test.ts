@@ -136,6 +136,19 @@ test('a file that the turn moved in from beside the project is named as kept', a
   expect(readAllFiles(at('Kit'))).toEqual({ tide: 'ebb\n', berth: 'berth\n' })
 })
 
+test('an ignored file that took a file’s place is kept, and so is the file that made way', async () => {
+  const { write, turn, undo, read, at } = await startCommitted({ '.gitignore': 'key', key: '1' })
+  const { turnId } = await turn(() => {
+    renameSync(at('tide'), at('old tide'))
+    renameSync(at('key'), at('tide'))
+    write({ made: '' })
+  })
+
+  await undo(turnId)
+
+  expect([read('tide'), read('old tide')]).toEqual(['1', 'ebb\n'])
+})
+
 test('a turn with nothing that can be restored is not called undone', async () => {
   const { write, turn, undo } = await startCommitted()
   const { turnId } = await turn(() => write({ tide: Buffer.alloc(MAX_FILE_BYTES + 1, 'x') }))

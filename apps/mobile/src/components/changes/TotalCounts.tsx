@@ -6,7 +6,7 @@ import { Text } from '../ui/Text'
 
 /** The lines of a whole list. It says "at least" where some files could not be counted. */
 export function TotalCounts({ list: { total } }: { list: ChangeList }) {
-  if (!total) return null
+  if (!total || total.added + total.removed === 0) return null
 
   return (
     <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
