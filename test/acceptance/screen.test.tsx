@@ -99,6 +99,7 @@ describe('text typed just after the connection drops', () => {
     await tap('Keyboard')
     bridge.stall()
     await user.type(screen.getByLabelText('Type on the Mac'), 'ls')
+    return { tap }
   }
 
   test('is marked as unconfirmed within a second', async () => {
@@ -107,6 +108,15 @@ describe('text typed just after the connection drops', () => {
     await passTime(1000)
 
     expect(screen.getByText('The Mac hasn’t confirmed this yet…')).toBeOnTheScreen()
+  })
+
+  test('stops the indicator from calling the screen still', async () => {
+    const { tap } = await typeIntoStall()
+    await tap('Hide keyboard')
+
+    await passTime(2000)
+
+    expect(screen.getByLabelText('Frame rate: Waiting')).toBeOnTheScreen()
   })
 
   test('is kept on screen once the connection is given up', async () => {

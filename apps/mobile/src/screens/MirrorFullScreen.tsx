@@ -6,22 +6,24 @@ import Minimize from 'lucide-react-native/icons/minimize'
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { ButtonTray } from '../components/mirror/ButtonTray'
-import { DesktopButtons } from '../components/mirror/DesktopButtons'
 import { FrameRate } from '../components/mirror/FrameRate'
 import { KeyboardBar } from '../components/mirror/KeyboardBar'
+import {
+  ButtonTray,
+  DesktopButtons,
+  ModeButton,
+  ZoomButton,
+} from '../components/mirror/MirrorButtons'
 import { MirrorGate } from '../components/mirror/MirrorGate'
-import { ModeButton } from '../components/mirror/ModeButton'
 import { QualityButton } from '../components/mirror/QualityControls'
 import { Stage } from '../components/mirror/Stage'
 import { UnconfirmedText } from '../components/mirror/UnconfirmedText'
-import { ZoomButton } from '../components/mirror/ZoomButton'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useMac } from '../hooks/common/useMac'
+import { useTypingOnMac } from '../hooks/mirror/useMirrorStatus'
 import { useShowAgent } from '../hooks/mirror/useShowAgent'
-import { useTypingOnMac } from '../hooks/mirror/useTypingOnMac'
 import { row, space } from '../theme'
 
 type Props = StaticScreenProps<{ source: ScreenSource; projectPath?: string }>
@@ -80,7 +82,7 @@ export function MirrorFullScreen({ route }: Props) {
               label="Show the agent"
               icon={Camera}
               kind="quiet"
-              disabled={!showAgent.isReady}
+              disabled={!showAgent.isReady || showAgent.isRunning}
               onPress={showAgent.run}
             />
             <QualityButton />

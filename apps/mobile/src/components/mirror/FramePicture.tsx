@@ -7,8 +7,8 @@ import { useMac } from '../../hooks/common/useMac'
 import type { Picture } from '../../stores/mirrorStore'
 
 /**
- * A JPEG's pixel is laid out as one of the phone's. Layout then rounds no patch out of place, and
- * iOS, which decodes an image no larger than its view, keeps all its detail.
+ * Each JPEG pixel is laid out on one device pixel, so layout's rounding cannot shift a patch. It also
+ * keeps the picture sharp on iOS, which decodes an image no larger than its view.
  */
 const toPoints = (pixels: number) => pixels / PixelRatio.get()
 
@@ -54,7 +54,8 @@ interface Props {
 export function FramePicture({ picture, hasRoundCorners, place }: Props) {
   const { key, jpeg, width, height, region, sourceSize, patches } = picture
   const size = { width: toPoints(width), height: toPoints(height) }
-  const borderRadius = hasRoundCorners ? (WINDOW_RADIUS * size.width) / sourceSize.width : 0
+  const macPointSize = size.width / (region.width * sourceSize.width)
+  const borderRadius = hasRoundCorners ? WINDOW_RADIUS * macPointSize : 0
 
   const position = useAnimatedStyle(() => {
     const source = place.get()

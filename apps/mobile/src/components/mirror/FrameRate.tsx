@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { useFrameRate } from '../../hooks/mirror/useFrameRate'
+import { useFrameRate } from '../../hooks/mirror/useMirrorStatus'
 import { centered, glassSurface, radius, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
 import { Text } from '../ui/Text'
@@ -15,7 +15,7 @@ export function FrameRate({ isStacked = false }: { isStacked?: boolean }) {
       aria-label={`Frame rate: ${rate}`}
       style={isStacked ? styles.stack : styles.badge}
     >
-      <Dot tone="good" />
+      <Dot tone={rate === 'Waiting' ? 'warning' : 'good'} />
       <Text variant="code" maxFontSizeMultiplier={isStacked ? 1 : 1.3} style={styles.words}>
         {rate}
       </Text>

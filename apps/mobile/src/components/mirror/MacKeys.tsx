@@ -9,13 +9,31 @@ import Command from 'lucide-react-native/icons/command'
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left'
 import Delete from 'lucide-react-native/icons/delete'
 import Option from 'lucide-react-native/icons/option'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
-import { useRepeatWhileHeld } from '../../hooks/mirror/useRepeatWhileHeld'
 import { TOUCH_TARGET } from '../../theme'
 import { KeyCap, type KeyFace } from './KeyCap'
+
+const REPEAT_MS = 70
+
+/** Repeats the action between `start` and `stop`, as a held key does. */
+function useRepeatWhileHeld(action: () => void) {
+  const [isHeld, setIsHeld] = useState(false)
+  const act = useEffectEvent(action)
+
+  useEffect(() => {
+    if (!isHeld) return undefined
+
+    act()
+    const timer = setInterval(() => act(), REPEAT_MS)
+    return () => clearInterval(timer)
+  }, [isHeld])
+
+  return { start: () => setIsHeld(true), stop: () => setIsHeld(false) }
+}
 
 function PlainKey({ name, ...face }: KeyFace & { name: NamedKey }) {
   const { mirror } = useMac()

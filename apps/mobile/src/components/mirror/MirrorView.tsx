@@ -3,105 +3,147 @@ import { useNavigation } from '@react-navigation/native'
 import Camera from 'lucide-react-native/icons/camera'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Maximize from 'lucide-react-native/icons/maximize'
-import { type ReactNode, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import type { ReactNode } from 'react'
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native'
 import { useStore } from 'zustand'
 
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useTypingOnMac } from '../../hooks/mirror/useMirrorStatus'
 import { useShowAgent } from '../../hooks/mirror/useShowAgent'
-import { useTypingOnMac } from '../../hooks/mirror/useTypingOnMac'
 import { isWide } from '../../services/mirror/viewport'
-import { readableColumn, row, space } from '../../theme'
+import { readableColumn, row, space, TOUCH_TARGET } from '../../theme'
 import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
+import { GesturesButton } from './GesturesButton'
 import { KeyboardBar } from './KeyboardBar'
+import { ButtonTray, DesktopButtons, ModeButton, ZoomButton } from './MirrorButtons'
 import { MirrorGate } from './MirrorGate'
-import { ModeButton } from './ModeButton'
 import { PermissionCard } from './PermissionAdvice'
 import { Stage } from './Stage'
 import { UnconfirmedText } from './UnconfirmedText'
 
-/** Narrower than this, a toolbar of four buttons has no room for the last one's icon. */
-const ROOMY_TOOLBAR_WIDTH = 360
-/** From this width the tray joins the toolbar, as a phone on its side has no height to spare. */
-const WIDE_TOOLBAR_WIDTH = 620
+/** Below this, a toolbar of four buttons has no room for the last one's icon. */
+const MIN_WIDTH_FOR_ICON = 360
+const MIN_WIDTH_FOR_TRAY_IN_TOOLBAR = 620
 
 interface Props {
   source: ScreenSource
   /** The project whose chat "Show the agent" goes to, if not the open chat. */
   projectPath?: string
-  /** These two make way for the keyboard. */
+  /** It makes way for the keyboard. */
   header: ReactNode
-  tray?: ReactNode
 }
 
-/** A display or a window, with its controls below. */
-export function MirrorView({ source, projectPath, header, tray }: Props) {
+function DesktopTray({ style }: { style?: StyleProp<ViewStyle> }) {
+  return (
+    <ButtonTray style={[row, style]}>
+      <DesktopButtons />
+      <ZoomButton />
+      <GesturesButton />
+    </ButtonTray>
+  )
+}
+
+function ShowAgentButton({ projectPath, hasIcon }: { projectPath?: string; hasIcon: boolean }) {
+  const { run, isRunning, isReady } = useShowAgent(projectPath)
+  const button = { label: 'Show the agent', kind: 'primary', onPress: run } as const
+
+  if (useIsShortWindow()) {
+    return <IconButton {...button} icon={Camera} disabled={!isReady || isRunning} />
+  }
+  return (
+    <Button
+      {...button}
+      icon={hasIcon ? Camera : undefined}
+      isBusy={isRunning}
+      disabled={!isReady}
+      style={styles.mainButton}
+    />
+  )
+}
+
+function useTrayPlace(): 'side' | 'inToolbar' | 'aboveToolbar' {
+  const { width } = useWindowDimensions()
+  if (useIsShortWindow()) return 'side'
+
+  return width >= MIN_WIDTH_FOR_TRAY_IN_TOOLBAR ? 'inToolbar' : 'aboveToolbar'
+}
+
+/** A display or a window. Its controls are below it, or beside it where height is short. */
+export function MirrorView({ source, projectPath, header }: Props) {
   const navigation = useNavigation()
   const { mirror } = useMac()
   const feed = useStore(mirror.store, (state) => state.feed)
   const typing = useTypingOnMac()
-  const showAgent = useShowAgent(projectPath)
-  const [toolbarWidth, setToolbarWidth] = useState(ROOMY_TOOLBAR_WIDTH)
+  const isShortWindow = useIsShortWindow()
+  const trayPlace = useTrayPlace()
+  const isNarrow = useRoomForText().width < MIN_WIDTH_FOR_ICON
 
-  const isDisplay = source.kind === 'display'
-  const offersFullScreen = useStore(mirror.viewport.store, isWide) || isDisplay
-  const isCrowded = offersFullScreen && toolbarWidth < ROOMY_TOOLBAR_WIDTH
-  const showsTray = tray !== undefined && !typing.isOpen && feed.status !== 'denied'
-  // With no input there would be no way to reach what a filled stage leaves out.
-  const fills = typing.isOpen || (isDisplay && feed.status !== 'denied')
+  const offersFullScreen = useStore(mirror.viewport.store, isWide) || source.kind === 'display'
+  const controlsDisplay = source.kind === 'display' && feed.status !== 'denied'
+  const tray = controlsDisplay && !typing.isOpen ? trayPlace : undefined
+
+  const toolbar = (
+    <View style={isShortWindow ? styles.sideToolbar : styles.toolbar}>
+      {tray === 'inToolbar' && <DesktopTray />}
+      <ModeButton />
+      <IconButton
+        label="Keyboard"
+        icon={Keyboard}
+        disabled={!typing.canType}
+        onPress={typing.open}
+      />
+      {offersFullScreen && (
+        <IconButton
+          label="Full screen"
+          icon={Maximize}
+          onPress={() => navigation.navigate('MirrorFull', { source, projectPath })}
+        />
+      )}
+      <ShowAgentButton projectPath={projectPath} hasIcon={!(offersFullScreen && isNarrow)} />
+    </View>
+  )
 
   return (
     <>
       {!typing.isOpen && header}
       <UnconfirmedText />
       <MirrorGate source={source}>
-        <View style={styles.room}>
-          <Stage fit={fills ? 'fill' : 'whole'} />
-          {feed.status === 'denied' && <PermissionCard missing={feed.missingPermissions} />}
-        </View>
-        {showsTray && toolbarWidth < WIDE_TOOLBAR_WIDTH && <View style={styles.tray}>{tray}</View>}
-        {typing.isOpen ? (
-          <KeyboardBar onClose={typing.close} />
-        ) : (
-          <View
-            onLayout={({ nativeEvent }) => setToolbarWidth(nativeEvent.layout.width)}
-            style={styles.toolbar}
-          >
-            {showsTray && toolbarWidth >= WIDE_TOOLBAR_WIDTH && tray}
-            <ModeButton />
-            <IconButton
-              label="Keyboard"
-              icon={Keyboard}
-              disabled={!typing.canType}
-              onPress={typing.open}
-            />
-            {offersFullScreen && (
-              <IconButton
-                label="Full screen"
-                icon={Maximize}
-                onPress={() => navigation.navigate('MirrorFull', { source, projectPath })}
-              />
-            )}
-            <Button
-              label="Show the agent"
-              kind="primary"
-              icon={isCrowded ? undefined : Camera}
-              isBusy={showAgent.isRunning}
-              disabled={!showAgent.isReady}
-              onPress={showAgent.run}
-              style={styles.mainButton}
-            />
+        <View style={isShortWindow ? styles.sideBySide : styles.stacked}>
+          {tray === 'side' && <DesktopTray style={styles.sideTray} />}
+          <View style={styles.room}>
+            {/* With no input there would be no way to reach what a filled stage leaves out. */}
+            <Stage fit={typing.isOpen || controlsDisplay ? 'fill' : 'whole'} />
+            {feed.status === 'denied' && <PermissionCard missing={feed.missingPermissions} />}
           </View>
-        )}
+          {tray === 'aboveToolbar' && <DesktopTray style={styles.tray} />}
+          {!typing.isOpen && toolbar}
+        </View>
+        {typing.isOpen && <KeyboardBar onClose={typing.close} />}
       </MirrorGate>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, marginTop: space.xs },
+  stacked: { flex: 1, marginTop: space.xs },
+  sideBySide: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  room: { flex: 1 },
   tray: { alignSelf: 'center', marginTop: space.sm },
+  sideTray: {
+    alignSelf: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    width: 2 * TOUCH_TARGET + space.xs,
+  },
   toolbar: {
     ...row,
     ...readableColumn,
@@ -110,5 +152,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
+  sideToolbar: { justifyContent: 'center', gap: space.sm },
   mainButton: { flex: 1, paddingHorizontal: space.xs },
 })

@@ -2,7 +2,6 @@ import { MAIN_DISPLAY, type ScreenSource, type ScreenSources } from '@farperch/p
 import { useQuery } from '@tanstack/react-query'
 import AppWindow from 'lucide-react-native/icons/app-window'
 import { useState } from 'react'
-import { shallow } from 'zustand/vanilla/shallow'
 
 import { useMac } from '../../hooks/common/useMac'
 import { QueryView } from '../connection/QueryView'
@@ -30,14 +29,23 @@ function toDisplayChoice({ id, name, isMain }: ScreenSources['displays'][number]
 }
 
 function toWindowChoice(window: ScreenSources['windows'][number]): Choice {
-  const source = { kind: 'window', ...window } as const
-  return { label: window.title || window.app, description: window.app, source }
+  const label = window.title || window.app
+  const description = label === window.app ? undefined : window.app
+  return { label, description, source: { kind: 'window', ...window } }
+}
+
+/** "Open the app" names a window without its id, and a window's title may change while it is shown. */
+function isShown(choice: ScreenSource, shown: ScreenSource): boolean {
+  if (choice.kind === 'window' && shown.kind === 'window' && shown.id === undefined) {
+    return choice.app === shown.app && choice.title === (shown.title ?? choice.title)
+  }
+  return choice.kind === shown.kind && choice.id === shown.id
 }
 
 function Section({ title, choices, source, onPick }: Props & { title: string; choices: Choice[] }) {
   if (choices.length === 0) return null
 
-  const selectedIndex = choices.findIndex((choice) => shallow(choice.source, source))
+  const selectedIndex = choices.findIndex((choice) => isShown(choice.source, source))
   return (
     <>
       <Text role="heading" variant="label" tone="faint">

@@ -10,7 +10,6 @@ import Svg, { Path } from 'react-native-svg'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
-import { showsWholeSource } from '../../services/mirror/pictureStack'
 import { colors, tones } from '../../theme'
 import { FramePicture } from './FramePicture'
 
@@ -48,7 +47,7 @@ function Cursor({ place }: { place: SharedValue<Rect> }) {
   )
 }
 
-/** The pictures and the cursor. Moving and zooming render nothing anew. */
+/** The pictures and the cursor. Panning and zooming run on Reanimated, with no React render. */
 export function Viewport() {
   const { store, viewport, pointer } = useMac().mirror
   const pictures = useStore(store, (mirror) => mirror.pictures)
@@ -68,7 +67,7 @@ export function Viewport() {
         <FramePicture
           key={picture.key}
           picture={picture}
-          hasRoundCorners={isOfWindow && showsWholeSource(picture)}
+          hasRoundCorners={isOfWindow}
           place={place}
         />
       ))}

@@ -35,7 +35,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
   const { connection, lifecycle, mirrorStore, pictures, viewport, runInBackground } = dependencies
   let viewerCount = 0
   let running: AbortController | undefined
-  /** False until the Mac has taken up the source. A frame that comes before is of the last one. */
+  /** False until the Mac has answered `screen.start`. An earlier frame shows the previous source. */
   let expectsFrames = false
   let framesThisSecond = 0
   /** Absent until a run's first frame, which shows everything and fills in during later pans. */

@@ -9,7 +9,7 @@ import {
 
 export type PictureStack = ReturnType<typeof createPictureStack>
 
-export const showsWholeSource = ({ region }: Picture) => areaOf(region) === 1
+const showsWholeSource = ({ region }: Picture) => areaOf(region) === 1
 
 /** Keeps the newest picture and, under a zoomed one, the last whole one to show during a pan. */
 function dropHidden(pictures: Picture[]): Picture[] {

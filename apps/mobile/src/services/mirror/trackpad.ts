@@ -36,8 +36,8 @@ interface Dependencies {
 }
 
 function accelerate({ step, velocity }: Motion): Point {
-  const haste = Math.min(lengthOf(velocity) / FAST_POINTS_PER_MS, 1)
-  return scale(step, SLOW_GAIN + haste * (FAST_GAIN - SLOW_GAIN))
+  const speedShare = Math.min(lengthOf(velocity) / FAST_POINTS_PER_MS, 1)
+  return scale(step, SLOW_GAIN + speedShare * (FAST_GAIN - SLOW_GAIN))
 }
 
 /** Gestures that steer the cursor, and act wherever it is. */

@@ -50,7 +50,7 @@ export function placePicture(state: ViewportState): Rect {
 export const isWide = ({ aspectRatio = 1 }: ViewportState) => aspectRatio > 1
 export const isZoomed = (state: ViewportState) => findZoom(state) > 1
 
-/** The part of the source to ask the Mac for: `current`, for as long as it serves. */
+/** The part of the source to ask the Mac for: `current`, while it covers the view and is sharp. */
 export function chooseRegion(visible: Rect, current: Rect): Rect {
   const padded = padRect(visible, visible.width * REGION_MARGIN, visible.height * REGION_MARGIN)
   const ideal = intersectRects(padded, WHOLE_REGION)
@@ -68,7 +68,7 @@ interface Dependencies {
 export function createViewport({ viewportStore: store, pointerStore }: Dependencies) {
   const locatePicture = () => placePicture(store.getState())
 
-  /** It is outside 0 to 1 for a point beside the picture. */
+  /** The place is outside 0 to 1 for a point beside the picture. */
   function toPlace(point: Point): ScreenPoint {
     const { x, y, width, height } = locatePicture()
     return { x: (point.x - x) / width, y: (point.y - y) / height }
@@ -128,7 +128,7 @@ export function createViewport({ viewportStore: store, pointerStore }: Dependenc
     zoomOnCursor(state.fit === 'fill' ? undefined : READING_ZOOM)
   }
 
-  /** A zoom belongs to the shape of stage that it was chosen on. */
+  /** Rotating the phone or opening the keyboard resets the zoom. */
   function setStage(stage: Size, fit: Fit): void {
     const before = store.getState()
     if (fit !== before.fit || stage.width !== before.stage.width) zoomOnCursor(undefined)

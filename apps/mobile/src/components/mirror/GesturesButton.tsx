@@ -1,17 +1,20 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2'
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click'
 import Move from 'lucide-react-native/icons/move'
 import SquareMenu from 'lucide-react-native/icons/square-menu'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
+import { useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
 import { DESKTOP_ACTIONS } from '../../services/mirror/trackpad'
+import { IconButton } from '../ui/IconButton'
 import { InfoRow } from '../ui/InfoRow'
 import { RowGroup } from '../ui/RowGroup'
 import { Sheet } from '../ui/Sheet'
-import { SWIPE_BUTTONS } from './DesktopButtons'
+import { SWIPE_BUTTONS } from './MirrorButtons'
 
 const TAPS = [
   { icon: MousePointerClick, title: 'Click, or double click', text: 'Tap once, or twice' },
@@ -47,7 +50,7 @@ const GUIDES = {
   },
 }
 
-export function GestureSheet({ onClose }: { onClose: () => void }) {
+function GestureSheet({ onClose }: { onClose: () => void }) {
   const { title, gestures } = useStore(useMac().mirror.pointer.store, ({ mode }) => GUIDES[mode])
 
   return (
@@ -58,5 +61,21 @@ export function GestureSheet({ onClose }: { onClose: () => void }) {
         ))}
       </RowGroup>
     </Sheet>
+  )
+}
+
+export function GesturesButton() {
+  const [isOpen, setIsOpen] = useState(false)
+
+  return (
+    <>
+      <IconButton
+        label="Gestures"
+        icon={CircleQuestionMark}
+        kind="quiet"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <GestureSheet onClose={() => setIsOpen(false)} />}
+    </>
   )
 }
