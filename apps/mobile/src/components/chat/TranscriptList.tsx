@@ -11,12 +11,12 @@ import {
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { useLanding } from '../../hooks/chat/useLanding'
 import { useAction } from '../../hooks/common/useAction'
 import { useFollowEnd } from '../../hooks/common/useFollowEnd'
 import { useMac } from '../../hooks/common/useMac'
 import { useSlidingHeader } from '../../hooks/common/useSlidingHeader'
 import type { Block } from '../../services/chat/transcript/blocks'
-import { findLandingPlace } from '../../services/chat/transcript/landing'
 import { createTranscriptReader } from '../../services/chat/transcript/transcriptBlocks'
 import { space } from '../../theme'
 import { JumpToEndButton } from '../ui/JumpToEndButton'
@@ -27,8 +27,10 @@ import { MessageMenu } from './MessageMenu'
 const keyOf = (block: Block) => block.key
 const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
 
-/** Shows a little of what comes before a search result. */
-const ROOM_ABOVE_MATCH = 120
+/** FlashList measures its spare rows too at each chunk, and every page that loads leaves it more. */
+const MAX_SPARE_ROWS = 8
+/** Any offset past the end stops there. Without one, a tall last row would open at its top. */
+const TO_THE_END = { viewOffset: 1_000_000 }
 
 export function TranscriptList({ header }: { header?: ReactNode }) {
   const { transcriptStore, transcript } = useMac().chat
@@ -36,12 +38,8 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
   const [readBlocks] = useState(createTranscriptReader)
   const blocks = useMemo(() => readBlocks({ turns, hasLater }), [readBlocks, turns, hasLater])
 
-  const [found] = useState(() => landing && findLandingPlace(blocks, landing))
-  const [foundHeight, setFoundHeight] = useState(0)
-  // FlashList goes back to this index during its first moments, so it must follow a page that loads then.
-  const firstIndex = landing ? blocks.findIndex(({ key }) => key === found?.key) : blocks.length - 1
-
   const list = useRef<FlashListRef<Block>>(null)
+  const { foundKey, landingProps } = useLanding(list, blocks, landing)
   const { isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(list, !landing)
   const slidingHeader = useSlidingHeader()
   const [folds, setFolds] = useState<Record<string, boolean>>({})
@@ -73,19 +71,13 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
       <BlockRow
         block={item}
         isOpen={folds[item.key]}
-        foundWords={item.key === found?.key ? landing?.words : undefined}
+        foundWords={item.key === foundKey ? landing?.words : undefined}
         onFold={onFold}
         onLongPress={setMenuBlock}
       />
     ),
-    [folds, found, landing, onFold],
+    [folds, foundKey, landing, onFold],
   )
-
-  // A match can lie screens below the top of a long table or block of code.
-  function measureFoundRow(): void {
-    const layout = list.current?.getLayout(firstIndex)
-    if (layout?.isHeightMeasured) setFoundHeight(layout.height)
-  }
 
   return (
     <View style={styles.transcript}>
@@ -101,11 +93,10 @@ export function TranscriptList({ header }: { header?: ReactNode }) {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        initialScrollIndex={firstIndex}
-        initialScrollIndexParams={
-          found && { viewOffset: found.depth * foundHeight - ROOM_ABOVE_MATCH }
-        }
-        onCommitLayoutEffect={landing && measureFoundRow}
+        maxItemsInRecyclePool={MAX_SPARE_ROWS}
+        initialScrollIndex={blocks.length - 1}
+        initialScrollIndexParams={TO_THE_END}
+        {...landingProps}
         onStartReached={loadEarlier.run}
         onEndReached={hasLater ? loadLater.run : undefined}
         keyboardDismissMode="interactive"

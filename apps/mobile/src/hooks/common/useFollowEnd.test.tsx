@@ -9,8 +9,8 @@ async function renderListAtItsEnd() {
   const { result } = await renderHook(() => useFollowEnd(list))
   const fire = (name, ...details) => act(() => void result.current.listProps[name](...details))
 
-  function scrollTo(y) {
-    const sizes = { layoutMeasurement: { height: 500 }, contentSize: { height: 2000 } }
+  function scrollTo(y, height = 2000) {
+    const sizes = { layoutMeasurement: { height: 500 }, contentSize: { height } }
     return fire('onScroll', { nativeEvent: { ...sizes, contentOffset: { y } } })
   }
 
@@ -34,6 +34,14 @@ test('it scrolls again a frame later, when Android has mounted the new rows', as
   jest.advanceTimersByTime(17)
 
   expect(scrollToEnd).toHaveBeenCalledTimes(1)
+})
+
+test('a list that moves up because its rows shrank goes back to its end', async () => {
+  const { scrollTo, scrollToEnd } = await renderListAtItsEnd()
+
+  await scrollTo(1000, 1700)
+
+  expect(scrollToEnd).toHaveBeenCalled()
 })
 
 test.each([

@@ -21,6 +21,7 @@ export function useFollowEnd<Item>(
   const [isFollowing, setIsFollowing] = useState(startsFollowing)
   const [isEndInView, setIsEndInView] = useState(true)
   const viewport = useRef<Viewport>({ offset: 0, height: 0, contentHeight: 0 })
+  const lastScroll = useRef<Viewport>(undefined)
   const isDragged = useRef(false)
   const repeatFrame = useRef(0)
   const stopFollowing = useCallback(() => {
@@ -56,12 +57,18 @@ export function useFollowEnd<Item>(
   }
 
   function scroll(next: Viewport): void {
-    // New rows also take the end out of view. Only a scroll upwards is the user's doing.
+    const last = lastScroll.current ?? next
+    const hasMovedUp = next.offset < last.offset
+    // The list also moves up by itself when rows shrink, as they do when the phone is turned.
+    const isResized = next.contentHeight !== last.contentHeight || next.height !== last.height
+
     if (showsEnd(next)) setIsFollowing(true)
-    else if (next.offset < viewport.current.offset) stopFollowing()
+    else if (hasMovedUp && (isDragged.current || !isResized)) stopFollowing()
+    else if (hasMovedUp && isFollowing) scrollToEnd()
 
     setIsEndInView(showsEnd(next))
     viewport.current = next
+    lastScroll.current = next
   }
 
   const listProps = {

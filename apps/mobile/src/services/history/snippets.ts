@@ -7,7 +7,7 @@ const LEAD_LENGTH = 32
 const SNIPPET_LENGTH = 200
 const FIRST_WORD = /^\S*/
 const LINK = /!?\[([^[\]]*)\]\([^()]*\)/g
-const EMPHASIS_AND_CODE_MARKS = /\*\*|```\w*|`/g
+const MARKDOWN_MARKS = /\*\*|```\w*|`|#{2,6} /g
 
 function cutAroundFirstWord(text: string, words: string[]): string {
   const offset = findWords(text, words)[0]?.start ?? 0
@@ -18,7 +18,7 @@ function cutAroundFirstWord(text: string, words: string[]): string {
 }
 
 const withoutMarks = ({ text, isMatch }: TextPiece): TextPiece => ({
-  text: isMatch ? text : text.replace(EMPHASIS_AND_CODE_MARKS, ''),
+  text: isMatch ? text : text.replace(MARKDOWN_MARKS, ''),
   isMatch,
 })
 

@@ -3,6 +3,7 @@ import type { CodeBlock } from './codeBlock'
 import type { Container } from './containers'
 import { fileOfRun, type Run } from './inline'
 
+const HAS_EXTENSION = /\.\w/
 const BETWEEN_WORDS = /\.?(?:[\s"'“”‘’()[\]:;,!?：，。]+|$)/
 
 export type Alignment = 'left' | 'center' | 'right'
@@ -39,7 +40,7 @@ export function listRuns(block: MarkdownBlock): Run[] {
 }
 
 function listPaths(run: Run): string[] {
-  if (run.url) return []
+  if (run.url || !HAS_EXTENSION.test(run.file?.path ?? run.text)) return []
   if (!run.file && !run.isCode) return run.text.split(BETWEEN_WORDS)
 
   const file = fileOfRun(run)

@@ -23,3 +23,9 @@ test.each([
 test('an anchor finds its heading', () => {
   expect(findHeading(parseMarkdownFile('# Tides\n## What’s `new`?'), 'whats-new')).toBe(1)
 })
+
+test('HTML that only lays the page out is left out', () => {
+  const text = '<!-- generated -->\n\n<p align="center">\n<b>Tides</b> needs <your-key> in `<div>`'
+
+  expect(parseMarkdownFile(text).map(plainTextOf)).toEqual(['Tides needs <your-key> in <div>'])
+})

@@ -1,20 +1,26 @@
 import { resolvePath } from '../../common/paths'
 import { type MarkdownBlock, plainTextOf } from './blocks'
 import { toCodeBlock } from './codeBlock'
+import type { Run } from './inline'
 import { parseMarkdown } from './markdownStream'
 
 const BYTE_ORDER_MARK = /^\ufeff/
 const FRONT_MATTER = /^(---|\+\+\+) *\n(?=\S)([^]*?)\n\1 *(?:\n|$)/
+/** Comments, and the tags that READMEs use for layout. Any other, such as `<your-key>`, stays. */
+const LAYOUT_HTML =
+  /^<(!--[^]*--|\/?(p|div|span|a|img|picture|source|h\d|b|i|em|strong|sub|sup|kbd|details|summary)(\s[^>]*)?)>$/
 const NOT_IN_ANCHORS = /[^\p{L}\p{N}_ -]/gu
 
 /** A file's lines are wrapped for a wide editor, so on a phone a paragraph must flow anew. */
-function joinLines(block: MarkdownBlock): MarkdownBlock {
-  if (block.type !== 'paragraph') return block
+const joinLines = (run: Run) =>
+  run.isHardBreak ? run : { ...run, text: run.text.replaceAll('\n', ' ') }
 
-  const content = block.content.map((run) =>
-    run.isHardBreak ? run : { ...run, text: run.text.replaceAll('\n', ' ') },
-  )
-  return { ...block, content }
+function tidyParagraph(block: MarkdownBlock): MarkdownBlock[] {
+  if (block.type !== 'paragraph') return [block]
+
+  const runs = block.content.filter(({ isCode, text }) => isCode ?? !LAYOUT_HTML.test(text))
+  const start = runs.findIndex(({ text }) => text.trim() !== '')
+  return start === -1 ? [] : [{ ...block, content: runs.slice(start).map(joinLines) }]
 }
 
 /** Front matter shows as code. Link definitions are left out, as the file's author expects. */
@@ -23,7 +29,7 @@ export function parseMarkdownFile(fileText: string): MarkdownBlock[] {
   const [frontMatter = '', fence, fields] = FRONT_MATTER.exec(text) ?? []
   const blocks = parseMarkdown(text.slice(frontMatter.length))
     .filter(({ type }) => type !== 'definition')
-    .map(joinLines)
+    .flatMap(tidyParagraph)
   if (fields === undefined) return blocks
 
   return [{ ...toCodeBlock(fields, fence === '---' ? 'yaml' : 'toml'), containers: [] }, ...blocks]
