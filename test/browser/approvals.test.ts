@@ -1,3 +1,5 @@
+import { REACTION_MS } from '@farperch/mobile/src/theme'
+
 import { findControlFaults } from './controlFaults'
 import { openPairedPreview, PHONE_ON_ITS_SIDE, SMALL_PHONE } from './preview'
 
@@ -73,17 +75,21 @@ test('an approved plan moves the chat from Plan to the mode that the agent chose
 })
 
 test('a double tap on Allow once answers only the first of two requests', async () => {
-  const { page, send, read, tap, control, text } = await openPairedPreview()
+  const { page, send, read, tap } = await openPairedPreview()
   await send('access')
   await read('1 of 2')
-  const { x, y, width, height } = await control('Allow once').boundingBox()
+  const allow = page.getByRole('button', { name: 'Allow once' })
+  await page.waitForTimeout(REACTION_MS)
 
-  await tap('Allow once')
-  await page.waitForTimeout(100)
-  await page.touchscreen.tap(x + width / 2, y + height / 2)
-  await control(/^Ran curl/).waitFor()
+  // With the clock stopped, the taps are a double tap however slow the machine is.
+  await page.clock.setFixedTime(Date.now())
+  await allow.tap()
+  await read('Delete tides.csv')
+  await allow.tap()
+  await page.clock.setFixedTime(Date.now() + REACTION_MS)
+  await tap('Deny')
 
-  expect(await text('Needs your approval').isVisible()).toBe(true)
+  expect(await read(/^Denied:/)).toBe('Denied: Delete tides.csv')
 })
 
 test('the controls of steps and their screens have a role, a label and a 44 pt target', async () => {

@@ -40,6 +40,31 @@ describe('a command', () => {
     )
   })
 
+  test('that only hands a script to a shell is that script', async () => {
+    const script = fc.string({ unit: fc.constantFrom(...'a \'"\\$`;\n'), minLength: 1 })
+
+    await fc.assert(
+      fc.asyncProperty(script, async (text) => {
+        expect((await askToRun({ command: ['/bin/zsh', '-lc', text] })).command).toBe(text)
+      }),
+    )
+  })
+
+  test('loses the double quotes and escapes that Codex gives its script', async () => {
+    const command = String.raw`/bin/bash -lc "sed \"s/\\./a/\"; echo "'$HOME'`
+
+    expect((await askToRun({ command })).command).toBe(String.raw`sed "s/\./a/"; echo $HOME`)
+  })
+
+  test.each([
+    "/tmp/sh -c 'ls'",
+    "/bin/sh -c 'ls'; rm a",
+    "/bin/sh -c '$0' rm",
+    '/bin/sh -c "$(cat a)"',
+  ])('keeps its shell where the script is not all that runs: %s', async (command) => {
+    expect((await askToRun({ command })).command).toBe(command)
+  })
+
   test('spells out characters that would hide a part of it', async () => {
     expect((await askToRun({ command: 'ls \u202Emr\r' })).command).toBe('ls ‹U+202E›mr‹U+000D›')
   })

@@ -8,6 +8,10 @@ import { revealHidden } from './revealHidden'
 
 const WHOLE_CODE_FENCE = /^(`{3,})\w*\n([\s\S]*)\n\1$/
 const COPILOT_EXIT_NOTE = /<shellId: \w+ completed with exit code \d+>$/
+/** Only the system's own shells, since any other program is part of what the user approves. */
+const SHELL_CALL = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c ([^]+)$/
+/** A piece of a shell word in which nothing expands: quoted, escaped or plain. */
+const LITERAL_PIECES = /'[^']*'|"[^"\\$`]*(?:\\.[^"\\$`]*)*"|\\.|[\w./-]+/gy
 
 export const ACTIONS: Record<ToolKind, ToolAction> = {
   read: 'read',
@@ -41,12 +45,28 @@ const mcpResultSchema = v.object({
   result: v.object({ content: v.array(v.unknown()), structuredContent: v.optional(v.unknown()) }),
 })
 
+function unquote(piece: string): string {
+  if (piece.startsWith("'")) return piece.slice(1, -1)
+  if (piece.startsWith('"')) return piece.slice(1, -1).replace(/\\(["\\$`])/g, '$1')
+
+  return piece.replace(/^\\/, '')
+}
+
+/** Codex runs each command as `/bin/zsh -lc SCRIPT`. The script alone says the same, with no escapes. */
+function unwrapShell(command: string): string {
+  const word = SHELL_CALL.exec(command)?.[1]
+  const pieces = word?.match(LITERAL_PIECES)
+
+  return pieces && pieces.join('') === word ? pieces.map(unquote).join('') : command
+}
+
 /** From the input, since a title can be the model's own wording and not what will run. */
 export function readCommand({ rawInput }: ToolCallUpdate): string | undefined {
   if (!v.is(commandSchema, rawInput)) return undefined
 
   const { command } = rawInput
-  return revealHidden(Array.isArray(command) ? command.map(quoteForShell).join(' ') : command)
+  const line = Array.isArray(command) ? command.map(quoteForShell).join(' ') : command
+  return revealHidden(unwrapShell(line))
 }
 
 export function readExitCode({ _meta, rawOutput }: ToolCallUpdate): number | undefined {

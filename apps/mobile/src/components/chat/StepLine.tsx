@@ -28,7 +28,8 @@ interface Props {
 export function StepLine(props: Props) {
   const { icon, tone = 'faint', verb, subject = '', isCode, trailing, children } = props
   const { isOpen = false, setIsOpen } = props
-  const lead = verb && subject ? `${verb} ` : verb
+  // The space is drawn in the subject's font, which for code is the wider one.
+  const rest = verb && subject ? ` ${subject}` : subject
   const closedLines = subject ? 1 : 2
   // A command stays cut, because it shows whole in what the line opens to.
   const isWhole = isOpen && !isCode
@@ -36,7 +37,7 @@ export function StepLine(props: Props) {
   return (
     <View>
       <Touchable
-        aria-label={lead + subject}
+        aria-label={verb + rest}
         aria-expanded={isOpen}
         aria-busy={!icon}
         onPress={() => setIsOpen?.(!isOpen)}
@@ -55,9 +56,9 @@ export function StepLine(props: Props) {
           numberOfLines={isWhole ? undefined : closedLines}
           style={styles.words}
         >
-          {lead}
+          {verb}
           <Text variant={isCode ? 'code' : 'small'} tone={tone}>
-            {subject}
+            {rest}
           </Text>
         </Text>
         {trailing}

@@ -1,4 +1,5 @@
 import type { ChatOption } from '@farperch/protocol'
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useStore } from 'zustand'
 
@@ -107,7 +108,9 @@ interface SheetProps {
 /** The chat's project and its agent's options. A row turns the sheet into that row's choices. */
 export function ChatOptionsSheet({ agentLabel, onClose }: SheetProps) {
   const capabilities = useStore(useMac().composer.chatOptionStore, (state) => state.capabilities)
-  const project = useProjectName(useChatProjectPath() ?? null) ?? 'None'
+  const navigation = useNavigation()
+  const projectPath = useChatProjectPath()
+  const project = useProjectName(projectPath ?? null) ?? 'None'
   const [isPickingProject, setIsPickingProject] = useState(false)
   const [optionId, setOptionId] = useState<string>()
 
@@ -116,6 +119,11 @@ export function ChatOptionsSheet({ agentLabel, onClose }: SheetProps) {
   function showAll(): void {
     setIsPickingProject(false)
     setOptionId(undefined)
+  }
+
+  function openProject(path: string): void {
+    onClose()
+    navigation.navigate('Project', { path })
   }
 
   if (isPickingProject || option) {
@@ -140,6 +148,13 @@ export function ChatOptionsSheet({ agentLabel, onClose }: SheetProps) {
           aria-label={`Project: ${project}`}
           onPress={() => setIsPickingProject(true)}
         />
+        {projectPath !== undefined && (
+          <Row
+            title="Open project"
+            aria-label="Open project"
+            onPress={() => openProject(projectPath)}
+          />
+        )}
       </RowGroup>
       <AgentOptions agentLabel={agentLabel} onOpen={setOptionId} />
     </Sheet>

@@ -28,7 +28,8 @@ export function AgentPicker({ selectedId, onPick }: Props) {
 
   return (
     <>
-      <ChipRow label="Agent">
+      {/* In a new order, the row must find its selected chip again. */}
+      <ChipRow key={availableFirst.map(({ id }) => id).join()} label="Agent">
         {availableFirst.map(({ id, label, available }) => (
           <Chip
             key={id}

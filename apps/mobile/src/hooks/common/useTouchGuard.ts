@@ -1,4 +1,4 @@
-import { useId, useRef, useState } from 'react'
+import { useId, useLayoutEffect, useRef } from 'react'
 import type { GestureResponderEvent } from 'react-native'
 
 import { REACTION_MS, TOUCH_TARGET } from '../../theme'
@@ -28,12 +28,20 @@ function repeatsTapOnAnotherControl({ control, x, y }: Touch): boolean {
  */
 export function useTouchGuard(label = '') {
   const control = `${useId()} ${label}`
-  const [shownAt] = useState(Date.now)
+  const shownAt = useRef(0)
   const current = useRef<Touch & { isStray: boolean }>(undefined)
+
+  // The time is taken at the commit, because a slow render comes before anything is on screen.
+  useLayoutEffect(() => {
+    shownAt.current = Date.now()
+  }, [])
 
   function beginTouch({ nativeEvent }: GestureResponderEvent): void {
     const touch = { control, time: Date.now(), x: nativeEvent.pageX, y: nativeEvent.pageY }
-    current.current = { ...touch, isStray: isRecent(shownAt) || repeatsTapOnAnotherControl(touch) }
+    current.current = {
+      ...touch,
+      isStray: isRecent(shownAt.current) || repeatsTapOnAnotherControl(touch),
+    }
   }
 
   /** A press by a keyboard or a screen reader has no touch, and always counts. */

@@ -9,7 +9,7 @@ test.each([
   ['Couldn’t read Tide.swift', on('/Tide.swift', 'read', { status: 'failed' })],
   ['Reading Tide.swift', on('/Tide.swift', 'read', { status: 'running' })],
   ['Deleted Tide.swift', on('/Tide.swift', 'edit', { editKind: 'delete' })],
-  ['Failed: swift test', toolChunk({ command: 'sh -c "swift test"', exitCode: 1 })],
+  ['Failed: swift test', toolChunk({ command: 'swift test', exitCode: 1 })],
   ['Ran ls; rm -rf Sources', toolChunk({ title: 'ls', command: 'ls; rm -rf Sources' })],
 ])('a step says "%s"', (words, part) => {
   const { verb, subject } = describeStep(stepsOf(part)[0])

@@ -15,9 +15,6 @@ const MAX_SUBJECT_LENGTH = 200
 /** What a request's heading holds on the narrowest phone. */
 const MAX_HEADING_LENGTH = 20
 
-/** Codex wraps each command in a shell: `/bin/zsh -lc 'swift test'`. */
-const SHELL_WRAPPER = /^\S*\b(?:ba|z)?sh -l?c (?:'([^']*)'|"([^"]*)"|(\S+))$/
-
 export type StepKind = ToolAction | EditKind | 'thought'
 
 const VERBS: Partial<Record<StepKind, Partial<Record<Step['state'], string>>>> = {
@@ -100,7 +97,7 @@ export function describeStep({ part, state }: Step) {
   }
 
   const files = nameFiles(listPaths(part))
-  const command = files ? undefined : part.command?.replace(SHELL_WRAPPER, '$1$2$3')
+  const command = files ? undefined : part.command
   const ownVerb = (files ?? command) && VERBS[kindOf(part)]?.[state]
   const verb = part.kind === 'approval' ? `${describeVerdict(part)}:` : ownVerb
 
