@@ -62,6 +62,7 @@ test('Send now steers the real Codex’s running turn', async () => {
   finishCommand()
 
   expect(await turn.chunk('end')).toMatchObject({ status: 'complete' })
+  expect(await turn.chunk('steer')).toMatchObject({ text: 'use tabs' })
   expect(turn.text()).toBe('The mock model heard: use tabs')
 })
 

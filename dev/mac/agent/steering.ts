@@ -1,7 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import type { ContentBlock } from '@agentclientprotocol/sdk'
 
 import { userSays } from './memory'
 import { pause, say, type Stage } from './stage'
+
+/** A scene that waits for an answer has no sentence to finish. */
+const MAX_SENTENCE_MS = 1000
 
 type Scene = (stage: Stage) => Promise<void>
 
@@ -14,6 +19,7 @@ async function acknowledge(stage: Stage): Promise<void> {
 /** Lets a message cut the playing scene short. The turn then goes on with that message's scene. */
 export function createSteering() {
   let interruption: AbortController | undefined
+  let playing: Promise<void> | undefined
   const steered: ContentBlock[] = []
 
   async function play(given: Stage, scene: Scene, isSteered = false): Promise<void> {
@@ -21,7 +27,8 @@ export function createSteering() {
     const stage = { ...given, steerSignal: interruption.signal }
     try {
       if (isSteered) await acknowledge(stage)
-      await scene(stage)
+      playing = scene(stage)
+      await playing
     } catch (error) {
       if (!stage.steerSignal.aborted) throw error
     } finally {
@@ -33,11 +40,13 @@ export function createSteering() {
     if (prompt.length > 0) await play({ ...given, prompt, text }, scene, true)
   }
 
-  function steer(prompt: ContentBlock[]) {
+  async function steer(prompt: ContentBlock[]) {
     if (!interruption) return { outcome: 'promptRequired' }
 
     steered.push(...prompt)
     interruption.abort()
+    // The message shows where this is answered, which should not be in mid-sentence.
+    await Promise.race([Promise.allSettled([playing]), sleep(MAX_SENTENCE_MS)])
     return { outcome: 'injected' }
   }
 

@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises'
 
-import { type ChatCapabilities, FarperchError, type Params } from '@farperch/protocol'
+import { type ChatCapabilities, FarperchError, hasCode, type Params } from '@farperch/protocol'
 
 import type { Peer } from '../server/handlers'
 import type { Roots } from '../system/roots'
@@ -25,6 +25,15 @@ interface KeptChat {
   lifetime: AbortController
 }
 
+function explainMissingFolder(error: unknown): never {
+  if (!hasCode(error, 'not_found')) throw error
+
+  throw new FarperchError(
+    'not_found',
+    'This chat’s folder is no longer on the Mac. Start a new chat.',
+  )
+}
+
 /** Where the agent works: the project or, with none, the first root. */
 export async function findChatFolder(
   roots: Roots,
@@ -37,7 +46,7 @@ export async function findChatFolder(
     )
   }
 
-  const folder = await roots.resolve(projectPath)
+  const folder = await roots.resolve(projectPath).catch(explainMissingFolder)
   const info = await stat(folder).catch(refuseUnopened)
   if (!info.isDirectory()) throw new FarperchError('bad_request', 'A project must be a folder.')
 
@@ -105,5 +114,12 @@ export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }
     return chat
   }
 
-  return { open, close, watch, findFolder: () => lastOpened?.folder }
+  async function openForPrompt(params: ChatParams): Promise<Chat> {
+    const chat = await open(params)
+    // The folder may have been deleted under an agent that was already running.
+    await findChatFolder(roots, chat.folder)
+    return chat
+  }
+
+  return { open, openForPrompt, close, watch, findFolder: () => lastOpened?.folder }
 }

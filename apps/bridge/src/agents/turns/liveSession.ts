@@ -117,7 +117,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
       remoteSessionId: chat.remoteSessionId,
       earlierTurn: latest?.finished,
       buildBlocks: (message) => buildPromptBlocks({ ...message, sessionId }, roots, sessionFolders),
-      openChat: () => keeper.open(chat),
+      openChat: () => keeper.openForPrompt(chat),
       closeChat,
       watch: (folder) => watchTurn({ ...ids, folder }),
       onPrompt: (opened) => handlePrompt(running, opened),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { rmSync } from 'node:fs'
 
 import { ASK_TO_RUN } from '../../../../../test/support/agentSteps'
 import { captureErrors } from '../../../../../test/support/captureErrors'
@@ -51,6 +52,15 @@ test.each([
   const { send } = await startWireChat()
 
   await expect(send(text)).rejects.toMatchObject({ code: 'bad_request' })
+})
+
+test('a prompt is rejected once the chat’s folder has been deleted', async () => {
+  const { mac, ask, send } = await startWireChat()
+  await ask('Hello')
+
+  rmSync(mac.root, { recursive: true })
+
+  await expect(send('Again')).rejects.toThrow('This chat’s folder is no longer on the Mac.')
 })
 
 test('a prompt to a working session is busy', async () => {

@@ -19,7 +19,7 @@ const HEADLINES: Record<Failure['cause'], string> = {
 }
 
 const CONNECTION_SENTENCES = {
-  link: 'Your Mac has this prompt and can keep working. The rest arrives when you reconnect.',
+  link: 'Your Mac has this prompt. The reply continues when you reconnect.',
   unconfirmed: 'This prompt may not have reached your Mac. You’ll know when you reconnect.',
 }
 

@@ -24,10 +24,20 @@ interface Props {
   onEdit: () => void
 }
 
-function describeState(
-  { message, messages }: Props,
-  isOffline: boolean,
-): { label: string; tone: Tone } {
+interface State {
+  label: string
+  tone: Tone
+}
+
+function Heading({ label, tone }: State) {
+  return (
+    <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={maxTextScales.bar}>
+      {label}
+    </Text>
+  )
+}
+
+function describeState({ message, messages }: Props, isOffline: boolean): State {
   const isNext = message === messages.find(({ status }) => status === 'waiting')
 
   switch (message.status) {
@@ -77,14 +87,7 @@ export function QueuedCard(props: Props) {
         onPress={onEdit}
         style={styles.message}
       >
-        <Text
-          variant="label"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxTextScales.bar}
-        >
-          {heading}
-        </Text>
+        <Heading label={heading} tone={tone} />
         {words !== '' && (
           <Text
             numberOfLines={messages.length === 1 ? 2 : 1}
@@ -121,7 +124,7 @@ export function QueuedCard(props: Props) {
   )
 }
 
-function describeQueue(messages: QueuedMessage[]): { label: string; tone: Tone } {
+function describeQueue(messages: QueuedMessage[]): State {
   const count = (wanted: QueuedMessage['status']) =>
     messages.filter(({ status }) => status === wanted).length
   const [paused, unsent] = [count('paused'), count('unsent')]
@@ -156,14 +159,7 @@ export function QueueSummary({ messages, isOpen, onPress }: SummaryProps) {
       style={[isOpen ? row : styles.card, styles.summary]}
     >
       <View style={styles.message}>
-        <Text
-          variant="label"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxTextScales.bar}
-        >
-          {label}
-        </Text>
+        <Heading label={label} tone={tone} />
         {!isOpen && (
           <Text numberOfLines={1} maxFontSizeMultiplier={maxTextScales.bar}>
             {messages.flatMap(({ prompt }) => describePrompt(prompt).words || []).join(' · ')}
