@@ -8,14 +8,11 @@ test('a task on a new branch is committed and pushed from its worktree', async (
   await read('This is a worktree')
   await send('edit TideTable.swift')
   await tap('Allow once')
-  await control('Review').waitFor()
 
-  await tap('Projects', 'tab')
-  await tap(/^sort-tides/)
-  await tap(/^Changes/, 'radio')
+  await tap('Commit and push')
   await control('Commit message', 'textbox').fill('Sort tides')
   await tap(/^Commit \d/)
-  await read('1 commit to push')
+  await read('2 commits to push')
   await tap('Push')
   await tap('Push to origin')
 

@@ -124,6 +124,17 @@ describe('as at the desk', () => {
     expect(listStatus()).toEqual(['MM a.txt', '?? new.txt'])
   })
 
+  test('a failing hook leaves staged a folder that replaces the ticked file', async () => {
+    const { git, write, writeScript, commitFiles, listStatus } = await setUp({ notes: 'old\n' })
+    writeScript('.git/hooks/pre-commit', 'exit 1')
+    git('rm', 'notes')
+    write({ 'notes/today': 'new\n' })
+    git('add', 'notes')
+
+    await expect(commitFiles('notes')).rejects.toThrow('rejected the commit')
+    expect(listStatus()).toEqual(['D. notes', 'A. notes/today'])
+  })
+
   test('what a hook reformats and stages leaves no change behind', async () => {
     const { git, write, writeScript, commitFiles, listStatus } = await setUp()
     writeScript('.git/hooks/pre-commit', 'echo tidy | tee a.txt > b.txt; git add "*.txt"')

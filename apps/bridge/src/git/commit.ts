@@ -8,7 +8,7 @@ import { findBase } from '../changes/comparison'
 import { ignoreRefusal, inspect, listParents, versionOf } from '../changes/workingFiles'
 import { type Checkout, readLine, refuseDuringOperation, refuseOtherBranch } from './checkout'
 import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
-import { openIndex } from './gitIndex'
+import { openIndex, pickOverlapping } from './gitIndex'
 import type { Explanations } from './userGit'
 
 const EXPLANATIONS: Explanations = [
@@ -91,13 +91,11 @@ async function commitOnly(checkout: Checkout, base: string, names: Set<string>, 
 /** Whether the commit has this message and these files as they are staged. */
 async function isCommitOf(checkout: Checkout, id: string, names: Set<string>, message: string) {
   const [subject = ''] = message.split('\n')
-  const [commit, differences] = await Promise.all([
+  const [commit, staged] = await Promise.all([
     checkout.git('cat-file', 'commit', id),
-    openIndex(checkout.userGit).compareWith(id),
+    openIndex(checkout.userGit).listStaged(id),
   ])
-  return (
-    commit.includes(subject.trim()) && !differences.some(({ staged }) => names.has(staged.name))
-  )
+  return commit.includes(subject.trim()) && !staged.some(({ name }) => names.has(name))
 }
 
 /** A hook may have reformatted or added files, which only the copy of the index has seen. */
@@ -118,9 +116,9 @@ async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
 
   const index = openIndex(checkout.userGit)
   const base = await findBase(checkout.git, checkout.headId)
-  const [{ chosen, others, refuseIfEdited }, differencesBefore] = await Promise.all([
+  const [{ chosen, others, refuseIfEdited }, stagedBefore] = await Promise.all([
     findChosenFiles(checkout, params),
-    index.compareWith(base),
+    index.listStaged(base),
   ])
   refuseConflicts([...chosen, ...others])
   refuseHalfReplacement(chosen, others)
@@ -139,9 +137,8 @@ async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
     const headId = (await readHeadId(checkout)) ?? base
     const hasMoved = headId !== base
     if (!hasMoved || !(await isCommitOf(checkout, headId, names, params.message))) {
-      const stagedBefore = hasMoved ? [] : differencesBefore.map(({ staged }) => staged)
       await index.resetTo(headId, (name) => names.has(name))
-      await index.setEntries(stagedBefore.filter(({ name }) => names.has(name)))
+      if (!hasMoved) await index.setEntries(pickOverlapping(stagedBefore, names))
       throw error
     }
   }

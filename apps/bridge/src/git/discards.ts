@@ -8,7 +8,7 @@ import { type Checkout, refuseDuringOperation } from './checkout'
 import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
 import type { DiscardArchive, DiscardRecord } from './discardArchive'
 import { copyBetween, hashContents, listFilesIn, removeFiles } from './fileCopies'
-import { openIndex, toInput } from './gitIndex'
+import { openIndex, pickOverlapping, toInput } from './gitIndex'
 
 const MAX_COPIED_MB = 200
 
@@ -120,16 +120,6 @@ async function findClashes(top: string, { left, copied }: DiscardRecord): Promis
   return [...clashes]
 }
 
-/** What is staged at these names, and above or below them: a file and a folder displace each other. */
-async function listStaged({ userGit }: Checkout, base: string, names: Set<string>) {
-  const folders = new Set([...names].flatMap(listParents))
-  const isTouched = (name: string) =>
-    folders.has(name) || [...listParents(name), name].some((each) => names.has(each))
-
-  const differences = await openIndex(userGit).compareWith(base)
-  return differences.map(({ staged }) => staged).filter(({ name }) => isTouched(name))
-}
-
 /** Git deletes contents that were only ever staged, sooner than a discard expires. */
 function packStaged({ userGit }: Checkout, { staged }: DiscardRecord): Promise<Buffer> {
   const ids = staged.filter(({ mode }) => BLOB_MODE.test(mode)).map(({ id }) => `${id}\n`)
@@ -153,7 +143,7 @@ export async function discardFiles(
     discardedAt: Date.now(),
     chosen: chosen.map(({ path }) => path),
     copied: listCopyable(top, chosen, others),
-    staged: await listStaged(checkout, base, names),
+    staged: pickOverlapping(await openIndex(checkout.userGit).listStaged(base), names),
     left: [...names].map((name) => ({ name, hash: 'absent' })),
   }
   const id = await archive.keep(top, record, await packStaged(checkout, record))

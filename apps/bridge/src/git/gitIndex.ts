@@ -1,3 +1,4 @@
+import { listParents } from '../changes/workingFiles'
 import type { UserGit } from './userGit'
 
 // Names go to git's plumbing on its standard input, where none is read as a pattern or an option.
@@ -12,6 +13,15 @@ interface IndexEntry {
 }
 
 export const toInput = (records: string[]) => records.map((record) => `${record}\0`).join('')
+
+/** The entries at these names, and above or below them: a file and a folder displace each other. */
+export function pickOverlapping(entries: IndexEntry[], names: Set<string>): IndexEntry[] {
+  const folders = new Set([...names].flatMap(listParents))
+
+  return entries.filter(
+    ({ name }) => folders.has(name) || [...listParents(name), name].some((each) => names.has(each)),
+  )
+}
 
 /** The repository's index or, given `indexFile`, a copy of it. */
 export function openIndex(userGit: UserGit, indexFile?: string) {
@@ -48,7 +58,7 @@ export function openIndex(userGit: UserGit, indexFile?: string) {
   }
 
   return {
-    compareWith,
+    listStaged: async (tree: string) => (await compareWith(tree)).map(({ staged }) => staged),
     setEntries,
     resetTo,
     /** Stages the files as they are on disk, through the user's filters. */

@@ -18,5 +18,10 @@ const EMPTY_DRAFT: CommitDraft = { message: '', ticks: {} }
 export const selectDraft = ({ drafts }: CommitState, projectPath: string) =>
   drafts[projectPath] ?? EMPTY_DRAFT
 
+export function selectIsCommitting({ attempts }: CommitState, projectPath: string): boolean {
+  const attempt = attempts[projectPath]
+  return attempt !== undefined && attempt.status !== 'failed'
+}
+
 export const createCommitStore = (drafts: CommitState['drafts']) =>
   createStore<CommitState>(() => ({ drafts, attempts: {} }))

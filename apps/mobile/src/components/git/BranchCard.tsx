@@ -7,6 +7,7 @@ import GitBranch from 'lucide-react-native/icons/git-branch'
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
@@ -14,6 +15,7 @@ import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { describePull, describeSync, nameHead, pickTransfer } from '../../services/git/gitWords'
+import { selectIsCommitting } from '../../stores/commitStore'
 import { row, space, TOUCH_TARGET } from '../../theme'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -32,8 +34,9 @@ interface Props extends ShownBranch {
 export function BranchCard({ projectPath, state, unpushed, hasTickedFiles }: Props) {
   const navigation = useNavigation()
   const { toasts, settings } = useApp()
-  const { git } = useMac()
+  const { git, commits } = useMac()
   const { offlineReason } = useConnection()
+  const isCommitting = useStore(commits.store, (all) => selectIsCommitting(all, projectPath))
   const [pushing, setPushing] = useState<ShownBranch>()
 
   const pull = useAction(
@@ -59,7 +62,7 @@ export function BranchCard({ projectPath, state, unpushed, hasTickedFiles }: Pro
 
   const { operation } = state
   const transfer = pickTransfer(state)
-  const button = { disabled: offlineReason !== undefined, style: styles.button }
+  const button = { disabled: offlineReason !== undefined || isCommitting, style: styles.button }
 
   return (
     <Card style={styles.card}>

@@ -18,7 +18,7 @@ import { useMac } from '../../hooks/common/useMac'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { isTicked } from '../../services/git/commitService'
-import { selectDraft } from '../../stores/commitStore'
+import { selectDraft, selectIsCommitting } from '../../stores/commitStore'
 import { codeSurface, maxTextScales, row, rowPadding, space } from '../../theme'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { Button } from '../ui/Button'
@@ -43,6 +43,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   const { offlineReason } = useConnection()
   const draft = useStore(commits.store, (state) => selectDraft(state, projectPath))
   const attempt = useStore(commits.store, ({ attempts }) => attempts[projectPath])
+  const isCommitting = useStore(commits.store, (state) => selectIsCommitting(state, projectPath))
   const room = useRoomForText()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
@@ -50,7 +51,6 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   const isOneRow = !isTall && room.width >= MIN_WIDTH_FOR_ONE_ROW
   const ticked = files.filter((file) => isTicked(draft, file))
   const tickedCount = countOf(ticked.length, 'file')
-  const isCommitting = attempt !== undefined && attempt.status !== 'failed'
   const commit = useAction(() => {
     Keyboard.dismiss()
     return commits.commit(projectPath, ticked, branch)
