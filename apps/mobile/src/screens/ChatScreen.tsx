@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import PanelLeft from 'lucide-react-native/icons/panel-left'
 import SquarePen from 'lucide-react-native/icons/square-pen'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useStore } from 'zustand'
@@ -11,10 +12,12 @@ import { Transcript } from '../components/chat/Transcript'
 import { Composer } from '../components/composer/Composer'
 import { FirstPrompts } from '../components/composer/FirstPrompts'
 import { NewBranchOffer } from '../components/git/NewBranchOffer'
+import { SessionSheets } from '../components/history/SessionSheets'
 import { SessionsPane } from '../components/history/SessionsPane'
 import { MacHeader } from '../components/macs/MacHeader'
 import { PairAgainBar } from '../components/macs/PairAgainBar'
 import { AgentChips } from '../components/sessions/AgentPicker'
+import type { SessionTask } from '../components/sessions/SessionRow'
 import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { SplitView } from '../components/ui/SplitView'
@@ -52,12 +55,13 @@ function Header() {
 
 export function ChatScreen() {
   const { transcriptStore } = useMac().chat
+  const [task, setTask] = useState<SessionTask>()
   // Work after a turn doesn't count, since it may be a server that never ends.
   useKeepAwake(useStore(transcriptStore, ({ turns }) => turns.some(({ reply }) => isLive(reply))))
 
   return (
     <Screen reachesBottom isFullWidth>
-      <SplitView sidebar={<SessionsPane hasBackButton={false} />}>
+      <SplitView sidebar={<SessionsPane isSidebar onTask={setTask} />}>
         <View style={styles.chat}>
           <Header />
           <PairAgainBar />
@@ -71,6 +75,7 @@ export function ChatScreen() {
           <Composer />
         </View>
       </SplitView>
+      <SessionSheets task={task} onTask={setTask} />
     </Screen>
   )
 }

@@ -23,7 +23,6 @@ import { ScreenHeader } from '../ui/ScreenHeader'
 import { SearchField } from '../ui/SearchField'
 import { ChatSearchResults } from './ChatSearchResults'
 import { DeskChatsLink } from './DeskChatsLink'
-import { SessionSheets } from './SessionSheets'
 
 interface EmptyFilterProps {
   agentId: AgentId
@@ -42,15 +41,21 @@ function EmptyFilter({ agentId, onStart, onShowAll }: EmptyFilterProps) {
   )
 }
 
+interface Props {
+  /** Beside the chat, it leaves out what the chat already shows: the Mac's name and New chat. */
+  isSidebar?: boolean
+  /** The screen holds the sheets, so that they outlast a sidebar that turning takes away. */
+  onTask: (task: SessionTask) => void
+}
+
 /** The Mac's sessions with their header and search. It fills a screen, or a pane beside the chat. */
-export function SessionsPane({ hasBackButton }: { hasBackButton: boolean }) {
+export function SessionsPane({ isSidebar = false, onTask }: Props) {
   const navigation = useNavigation()
   const { sessions } = useMac()
   const { macName } = useConnection()
   const showTab = useShowTab()
   const [query, setQuery] = useState('')
   const [agentId, setAgentId] = useState<AgentId>()
-  const [task, setTask] = useState<SessionTask>()
 
   const listed = useStore(sessions.store).sessions.filter((session) => !isBlank(session))
   const shown = agentId ? listed.filter((session) => session.agentId === agentId) : listed
@@ -64,11 +69,16 @@ export function SessionsPane({ hasBackButton }: { hasBackButton: boolean }) {
 
   function renderContent() {
     if (isSearching) {
-      return <ChatSearchResults query={query} agentId={agentId} sessions={shown} onTask={setTask} />
+      return <ChatSearchResults query={query} agentId={agentId} sessions={shown} onTask={onTask} />
     }
     if (shown.length > 0) {
       return (
-        <SessionList key={agentId} sessions={shown} footer={<DeskChatsLink />} onTask={setTask} />
+        <SessionList
+          key={agentId}
+          sessions={shown}
+          footer={isSidebar ? undefined : <DeskChatsLink />}
+          onTask={onTask}
+        />
       )
     }
     if (agentId && listed.length > 0) {
@@ -83,7 +93,7 @@ export function SessionsPane({ hasBackButton }: { hasBackButton: boolean }) {
 
     return (
       <Notice icon={MessagesSquare} title="No sessions yet — say hi to an agent">
-        <Button kind="primary" label="Start a chat" onPress={startNew.run} />
+        {!isSidebar && <Button kind="primary" label="Start a chat" onPress={startNew.run} />}
         <Button label="Continue from your Mac" onPress={showDeskChats} />
       </Notice>
     )
@@ -91,9 +101,13 @@ export function SessionsPane({ hasBackButton }: { hasBackButton: boolean }) {
 
   return (
     <View style={styles.pane}>
-      <ScreenHeader title="Sessions" subtitle={macName} hasBackButton={hasBackButton}>
+      <ScreenHeader
+        title="Sessions"
+        subtitle={isSidebar ? undefined : macName}
+        hasBackButton={!isSidebar}
+      >
         <IconButton label="Desk chats" icon={MonitorDown} onPress={showDeskChats} />
-        <IconButton label="New session" icon={SquarePen} onPress={startNew.run} />
+        {!isSidebar && <IconButton label="New session" icon={SquarePen} onPress={startNew.run} />}
       </ScreenHeader>
       {(listed.length > 0 || isSearching) && (
         <>
@@ -107,7 +121,6 @@ export function SessionsPane({ hasBackButton }: { hasBackButton: boolean }) {
         </>
       )}
       {renderContent()}
-      <SessionSheets task={task} onTask={setTask} />
     </View>
   )
 }

@@ -13,7 +13,7 @@ import { SessionRow, type SessionTask } from './SessionRow'
 
 interface Props {
   sessions: Session[]
-  footer: ReactElement
+  footer?: ReactElement
   onTask: (task: SessionTask) => void
 }
 
