@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto'
-
-import { FarperchError } from '@farperch/protocol'
 import { screen } from '@testing-library/react-native'
 
-import { createFakeBridge } from '../fakeBridge/fakeBridge'
 import { TIDES } from '../fakeBridge/projectScript'
-import { happen, passTime } from '../support/renderApp'
-import { renderScreen, renderScreenOf } from '../support/renderScreen'
+import { happen } from '../support/renderApp'
+import { renderScreenOf } from '../support/renderScreen'
 import { toolChunk } from '../support/replies'
 import { startApp, startPairedApp } from '../support/testApp'
 
@@ -30,11 +26,6 @@ function inSources(summary) {
     level: 'error',
     location: { path, line: Number(line) },
   }
-}
-
-async function renderProject(bridge = createFakeBridge(), section = 'builds') {
-  const app = await renderScreen('Project', { path: TIDES.path, section }, bridge)
-  return { ...app, xcode: bridge.builds }
 }
 
 /** Starts a run with no taps, lets `meanwhile` script it, and then opens its log. */
@@ -63,21 +54,7 @@ function fail(xcode, stepsBetween = 0) {
 
 const renderFailedBuild = (stepsBetween?) => renderLog(BUILD, (xcode) => fail(xcode, stepsBetween))
 
-async function goOffline({ phone }) {
-  phone.conditions.setState({ isWifiOff: true })
-  await passTime(20_000)
-}
-
 describe('a running build', () => {
-  test('shows its lines live', async () => {
-    const { tap, xcode } = await renderProject()
-
-    await tap('Build')
-    await happen(() => xcode.print(['Resolve Package Graph']))
-
-    expect(screen.getByText('Resolve Package Graph')).toBeOnTheScreen()
-  })
-
   test('keeps the phone awake until it ends', async () => {
     const { phone, xcode } = await renderLiveLog()
     expect(phone.effects.keepAwakeCount).toBe(1)
@@ -176,16 +153,6 @@ test('lines that the phone has not kept can be fetched', async () => {
 
 describe('a script', () => {
   const SCRIPT = { action: 'script', projectPath: TIDES.path, command: 'npm run test' }
-  const renderScripts = (bridge?) => renderProject(bridge, 'scripts')
-
-  test('of package.json starts from the list, and shows its output', async () => {
-    const { tap, xcode } = await renderScripts()
-
-    await tap('Run npm run test')
-    await happen(() => xcode.print(['Expected: 12']))
-
-    expect(screen.getByText('Expected: 12')).toBeOnTheScreen()
-  })
 
   test('sends its output to the agent, in place of an earlier quote of it', async () => {
     const { tap, bridge, xcode, openAgain } = await renderLog(SCRIPT, ({ print }) => print(['one']))
@@ -199,17 +166,6 @@ describe('a script', () => {
     const [{ text }] = bridge.received('agent.send')
     expect(text).toContain('$ npm run test\none\ntwo')
     expect(text.match(/one|two/g)).toEqual(['one', 'two'])
-  })
-
-  test('that another phone started can be stopped', async () => {
-    const bridge = createFakeBridge()
-    const runId = randomUUID()
-    bridge.builds.runningScripts.push({ runId, projectPath: TIDES.path, command: 'vite' })
-    const { tap } = await renderScripts(bridge)
-
-    await tap('Stop vite')
-
-    expect(bridge.received('build.stop')).toEqual([{ runId }])
   })
 })
 
@@ -270,54 +226,4 @@ test('an old log opens offline', async () => {
   await tap(/^Build Tides for iPhone 17/)
 
   expect(screen.getByRole('button', { name: SECOND_ERROR })).toBeOnTheScreen()
-})
-
-test('a build uses what was picked in the sheets', async () => {
-  const { tap, bridge } = await renderProject()
-  await tap('Scheme: Tides')
-  await tap('Tides Widget', 'radio')
-  await tap('Destination: iPhone 17')
-  await tap('iPhone 16', 'radio')
-
-  await tap('Build')
-
-  expect(bridge.received('build.start')).toMatchObject([
-    { scheme: 'Tides Widget', simulatorId: 'iphone-16' },
-  ])
-})
-
-test('My Mac can be picked on a Mac with no simulators', async () => {
-  const bridge = createFakeBridge()
-  bridge.handlers['build.simulators'] = () =>
-    Promise.reject(new FarperchError('unavailable', 'None.'))
-  const { tap } = await renderProject(bridge)
-  await tap('Destination: not chosen')
-  await tap('My Mac', 'radio')
-
-  await tap('Build')
-
-  expect(bridge.received('build.start')).toMatchObject([{ scheme: 'Tides', simulatorId: 'my-mac' }])
-})
-
-describe('Build is disabled, with its reason,', () => {
-  function expectDisabledBecause(reason) {
-    expect(screen.getByRole('button', { name: 'Build' })).toBeDisabled()
-    expect(screen.getByText(reason)).toBeOnTheScreen()
-  }
-
-  test('offline', async () => {
-    await goOffline(await renderProject())
-
-    expectDisabledBecause('Studio Mac is offline, so it can’t start a build.')
-  })
-
-  test('on a Mac with no Xcode', async () => {
-    const bridge = createFakeBridge()
-    const refusal = new FarperchError('unavailable', 'Install Xcode.')
-    bridge.handlers['build.simulators'] = () => Promise.reject(refusal)
-
-    await renderProject(bridge)
-
-    expectDisabledBecause('Install Xcode.')
-  })
 })

@@ -1,5 +1,5 @@
 import { until } from '../support/until'
-import { openPairedPreview, PHONE, type Preview } from './preview'
+import { openPairedPreview, PHONE, PHONE_ON_ITS_SIDE, type Preview } from './preview'
 
 async function startBuild(project: string, button: string) {
   const preview = await openPairedPreview()
@@ -8,6 +8,14 @@ async function startBuild(project: string, button: string) {
   await preview.control(`Scheme: ${project}`).waitFor()
   await preview.tap(button)
   return preview
+}
+
+function untilInLog({ page, control }: Preview, name: RegExp) {
+  return until(async () => {
+    const log = await page.getByTestId('build-log').boundingBox()
+    const { y } = await control(name).boundingBox()
+    return y > log.y && y < log.y + log.height
+  })
 }
 
 /** The number of the generated file whose line is in the middle of the log. */
@@ -68,17 +76,24 @@ test('a log that is scrolled up can jump to its end', async () => {
 })
 
 test('the full log opens at the error that was in view', async () => {
-  const { page, tap, control } = await startBuild('Tides', 'Build')
-  await control('Error 1 of 2').waitFor()
+  const preview = await startBuild('Tides', 'Build')
+  await preview.control('Error 1 of 2').waitFor()
 
-  await tap('Full log', 'switch')
+  await preview.tap('Full log', 'switch')
 
-  const log = await page.getByTestId('build-log').boundingBox()
-  async function isErrorInView() {
-    const { y } = await control(/^\/.*TideTable\.swift:\d+:\d+: error/).boundingBox()
-    return y > log.y && y < log.y + log.height
-  }
-  expect(await until(isErrorInView)).toBe(true)
+  expect(await untilInLog(preview, /^\/.*TideTable\.swift:\d+:\d+: error/)).toBe(true)
+})
+
+test('a log that is opened after it has failed shows its first error', async () => {
+  const preview = await startBuild('Tides', 'Build')
+  await preview.control('Error 1 of 2').waitFor()
+  await preview.tap('Back')
+  await preview.tap('Builds', 'radio')
+  await preview.page.setViewportSize(PHONE_ON_ITS_SIDE)
+
+  await preview.tap(/View log$/)
+
+  expect(await untilInLog(preview, /^TideTable\.swift:\d+:\d+: error/)).toBe(true)
 })
 
 test('a failed script passes when it is run again from the chat', async () => {

@@ -16,6 +16,8 @@ import { SEEDS } from './storm'
 
 /** About as long as a start takes, so that faults strike before, during and after it. */
 const MAX_PAUSE_MS = 8
+/** It outlasts a test's time limit, so that it cannot pass by ending by itself. */
+const SERVER = 'exec sleep 200'
 
 async function startScripting() {
   captureErrors()
@@ -63,7 +65,7 @@ describe.each(SEEDS)('with seed %i', (seed) => {
     const { phone, faults, start, readPids, untilIdle } = await startScripting()
 
     for (const [index, strike] of faults.entries()) {
-      const runId = await start(index, 'exec sleep 60')
+      const runId = await start(index, SERVER)
       const pid = Number(await until(() => readPids(index)[0]))
 
       await Promise.allSettled([
@@ -80,7 +82,7 @@ describe.each(SEEDS)('with seed %i', (seed) => {
 
 test('a Stop that is tapped as the link dies arrives on the next connection', async () => {
   const { phone, listRuns, start, untilIdle } = await startScripting()
-  const runId = await start('server', 'exec sleep 60')
+  const runId = await start('server', SERVER)
 
   phone.cutLink()
   await phone.mac().builds.stop(runId)
@@ -101,7 +103,7 @@ test('a start that is lost with the link fails, and never runs later', async () 
 
 test('a silent script ends with a bridge that is killed', async () => {
   const { bridge, start, readPids } = await startScripting()
-  await start('server', 'exec sleep 60')
+  await start('server', SERVER)
   const pid = Number(await until(() => readPids('server')[0]))
 
   await bridge.kill()

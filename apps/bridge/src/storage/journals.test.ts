@@ -68,8 +68,9 @@ test('on a full disk, an interrupted journal still opens and gets its ending', a
   afterTest(journals.closeAll)
 
   const batches = []
-  for await (const batch of journals.follow('one', new AbortController().signal))
+  for await (const batch of journals.follow('one', new AbortController().signal)) {
     batches.push(batch)
+  }
 
   expect(batches).toEqual([['started'], ['cut short']])
 })

@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto'
 import { existsSync } from 'node:fs'
 
+import { FarperchError } from '@farperch/protocol'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { createFakeBridge } from '../../../../test/fakeBridge/fakeBridge'
 import { TIDES } from '../../../../test/fakeBridge/projectScript'
-import { happen, renderPairedApp } from '../../../../test/support/renderApp'
+import { happen, passTime, renderPairedApp } from '../../../../test/support/renderApp'
 import { renderScreen } from '../../../../test/support/renderScreen'
 
 async function renderChanges(prepare?) {
@@ -100,4 +102,95 @@ test('"On a new branch" sends the chat’s prompts to a worktree, which Sessions
   expect(
     screen.getByRole('button', { name: /^Sort tides, .*Tides \(sort-tides\)/ }),
   ).toBeOnTheScreen()
+})
+
+async function renderBuilds(bridge = createFakeBridge(), section = 'builds') {
+  const app = await renderScreen('Project', { path: TIDES.path, section }, bridge)
+  return { ...app, xcode: bridge.builds }
+}
+
+test('Build opens the log, which shows its lines live', async () => {
+  const { tap, xcode } = await renderBuilds()
+
+  await tap('Build')
+  await happen(() => xcode.print(['Resolve Package Graph']))
+
+  expect(screen.getByText('Resolve Package Graph')).toBeOnTheScreen()
+})
+
+test('a build uses what was picked in the sheets', async () => {
+  const { tap, bridge } = await renderBuilds()
+  await tap('Scheme: Tides')
+  await tap('Tides Widget', 'radio')
+  await tap('Destination: iPhone 17')
+  await tap('iPhone 16', 'radio')
+
+  await tap('Build')
+
+  expect(bridge.received('build.start')).toMatchObject([
+    { scheme: 'Tides Widget', simulatorId: 'iphone-16' },
+  ])
+})
+
+test('My Mac can be picked on a Mac with no simulators', async () => {
+  const bridge = createFakeBridge()
+  bridge.handlers['build.simulators'] = () =>
+    Promise.reject(new FarperchError('unavailable', 'None.'))
+  const { tap } = await renderBuilds(bridge)
+  await tap('Destination: not chosen')
+  await tap('My Mac', 'radio')
+
+  await tap('Build')
+
+  expect(bridge.received('build.start')).toMatchObject([{ scheme: 'Tides', simulatorId: 'my-mac' }])
+})
+
+describe('Build is disabled, with its reason,', () => {
+  function expectDisabledBecause(reason) {
+    expect(screen.getByRole('button', { name: 'Build' })).toBeDisabled()
+    expect(screen.getByText(reason)).toBeOnTheScreen()
+  }
+
+  test('offline', async () => {
+    const { phone } = await renderBuilds()
+
+    phone.conditions.setState({ isWifiOff: true })
+    await passTime(20_000)
+
+    expectDisabledBecause('Studio Mac is offline, so it can’t start a build.')
+  })
+
+  test('on a Mac with no Xcode', async () => {
+    const bridge = createFakeBridge()
+    const refusal = new FarperchError('unavailable', 'Install Xcode.')
+    bridge.handlers['build.simulators'] = () => Promise.reject(refusal)
+
+    await renderBuilds(bridge)
+
+    expectDisabledBecause('Install Xcode.')
+  })
+})
+
+describe('a script', () => {
+  const renderScripts = (bridge?) => renderBuilds(bridge, 'scripts')
+
+  test('of package.json starts from the list, and shows its output', async () => {
+    const { tap, xcode } = await renderScripts()
+
+    await tap('Run npm run test')
+    await happen(() => xcode.print(['Expected: 12']))
+
+    expect(screen.getByText('Expected: 12')).toBeOnTheScreen()
+  })
+
+  test('that another phone started can be stopped', async () => {
+    const bridge = createFakeBridge()
+    const runId = randomUUID()
+    bridge.builds.runningScripts.push({ runId, projectPath: TIDES.path, command: 'vite' })
+    const { tap } = await renderScripts(bridge)
+
+    await tap('Stop vite')
+
+    expect(bridge.received('build.stop')).toEqual([{ runId }])
+  })
 })

@@ -1,6 +1,8 @@
 import { isBuildActive, type LaunchedApp } from '@farperch/protocol'
 import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { useStore } from 'zustand'
 
 import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
 import { useRunObstacle } from '../../hooks/builds/useRerun'
@@ -16,6 +18,7 @@ import {
 import { row, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
+import { Icon } from '../ui/Icon'
 import { Sentence } from '../ui/Sentence'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
@@ -112,10 +115,33 @@ export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps)
   )
 }
 
+/** For a project with nothing to run again yet. It opens the place where a first run starts. */
+export function FirstRunLink({ projectPath }: { projectPath: string }) {
+  const navigation = useNavigation()
+  const canBuild = useStore(useMac().projects.store, ({ projects }) =>
+    projects.some(({ path, kind }) => path === projectPath && kind !== 'folder'),
+  )
+  const section = canBuild ? 'builds' : 'scripts'
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Project', { path: projectPath, section })}
+      style={styles.firstRun}
+    >
+      <Icon glyph={ACTION_ICONS.test} size={16} tone="faint" />
+      <Text variant="small" tone="secondary">
+        Test or run it
+      </Text>
+      <Icon glyph={ChevronRight} size={14} tone="faint" />
+    </Touchable>
+  )
+}
+
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   result: { ...row, gap: space.md },
   words: { gap: 2, justifyContent: 'center', paddingVertical: space.md },
+  firstRun: { ...row, gap: space.sm },
   link: { flex: 1 },
   heading: { ...row, flexWrap: 'wrap', columnGap: space.sm },
 })

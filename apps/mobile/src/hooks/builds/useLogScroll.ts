@@ -35,6 +35,11 @@ export interface IssueStepper {
   showNext: () => void
 }
 
+function findIssues(rows: LogItem[], level: LogLine['level'], markedSeq?: number) {
+  const issues = rows.filter((row) => row.level === level)
+  return { issues, position: issues.findIndex(({ seq }) => seq === markedSeq) + 1 }
+}
+
 /** While `isHeld`, old lines stop leaving a full log, so that nothing moves under the reader. */
 function useHeldLines(lines: LogLine[], isHeld: boolean): LogLine[] {
   const [held, setHeld] = useState<LogLine[]>()
@@ -83,8 +88,15 @@ export function useLogScroll(
     scrollToLine(seq)
   }
 
+  function findSettlingSeq(): number | undefined {
+    return settling.current && Date.now() < settling.current.until
+      ? settling.current.seq
+      : undefined
+  }
+
   function keepLineInView(): void {
-    if (settling.current && Date.now() < settling.current.until) scrollToLine(settling.current.seq)
+    const seq = findSettlingSeq()
+    if (seq !== undefined) scrollToLine(seq)
   }
 
   function showEnd(): void {
@@ -92,24 +104,15 @@ export function useLogScroll(
     end.jumpToEnd()
   }
 
-  function createStepper(level: LogLine['level']): IssueStepper {
-    const issues = rows.filter((row) => row.level === level)
-    const position = issues.findIndex(({ seq }) => seq === markedSeq) + 1
+  function showNextIssue(level: LogLine['level']): void {
+    const { issues, position } = findIssues(rows, level, markedSeq)
+    const next = issues[position] ?? issues[0]
+    if (!next) return
 
-    function showNext(): void {
-      const next = issues[position] ?? issues[0]
-      if (!next) return
-
-      setMarkedSeq(next.seq)
-      showLine(next.seq)
-      AccessibilityInfo.announceForAccessibility(wordingOf(next))
-    }
-
-    return { issues, position, showNext }
+    setMarkedSeq(next.seq)
+    showLine(next.seq)
+    AccessibilityInfo.announceForAccessibility(wordingOf(next))
   }
-
-  const errors = createStepper('error')
-  const warnings = createStepper('warning')
 
   const listProps = {
     ...end.listProps,
@@ -128,6 +131,9 @@ export function useLogScroll(
     },
     onScroll(event) {
       end.listProps.onScroll(event)
+      // The event of the last scroll to the end can come late, and would start following again.
+      if (findSettlingSeq() !== undefined) end.stopFollowing()
+
       const visible = list.current?.computeVisibleIndices()
       rowsInView.current = visible && rows.slice(visible.startIndex, visible.endIndex + 1)
     },
@@ -135,7 +141,7 @@ export function useLogScroll(
 
   // A reader who has gone to some other line stays there when the run fails.
   const showFirstError = useEffectEvent(() => {
-    if ((opensAtError || end.isFollowing) && markedSeq === undefined) errors.showNext()
+    if ((opensAtError || end.isFollowing) && markedSeq === undefined) showNextIssue('error')
   })
   useEffect(() => {
     if (isDrawn && status === 'failed') showFirstError()
@@ -168,8 +174,11 @@ export function useLogScroll(
     isAwayFromEnd: end.isAwayFromEnd,
     jumpToEnd: showEnd,
     addFetchedLines,
-    errors,
-    warnings,
+    errors: { ...findIssues(rows, 'error', markedSeq), showNext: () => showNextIssue('error') },
+    warnings: {
+      ...findIssues(rows, 'warning', markedSeq),
+      showNext: () => showNextIssue('warning'),
+    },
     listProps,
   }
 }

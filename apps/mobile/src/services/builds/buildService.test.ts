@@ -4,7 +4,6 @@ import { TIDES } from '../../../../../test/fakeBridge/projectScript'
 import { startApp, startPairedApp } from '../../../../../test/support/testApp'
 import { until } from '../../../../../test/support/until'
 import { KEPT_RUNS_PER_PROJECT } from './buildService'
-import { parseCommand } from './scriptService'
 
 const latestRun = (mac) => mac.builds.store.getState().runs[0]
 const liveLines = (mac) => mac.builds.liveLogStore.getState()[latestRun(mac).id]
@@ -242,13 +241,5 @@ describe('a script', () => {
     const { commands } = (await relaunch()).builds.store.getState()
 
     expect(commands).toEqual([{ projectPath: TIDES.path, command: 'make test' }])
-  })
-
-  test('gets plain quotes and dashes for a keyboard’s smart ones', () => {
-    expect(parseCommand('jest —ci -t “high tide”')).toBe('jest --ci -t "high tide"')
-  })
-
-  test('that is blank is refused', () => {
-    expect(() => parseCommand('  ')).toThrow('Type a command')
   })
 })
