@@ -45,7 +45,7 @@ export async function openTestChanges(
 
     const chunks = await finish('complete')
     const files = chunks.flatMap((chunk) => (chunk.kind === 'changes' ? chunk.files : []))
-    return { turnId, note, chunks, files }
+    return { turnId, note, chunks, files, endLateWork: () => finish('complete') }
   }
 
   return { handlers, snapshots, dataFolder, sessionId: usualSessionId, turn }

@@ -215,6 +215,16 @@ describe('a turn’s card', () => {
     expect(screen.getByRole('button', { name: 'Commit 1 file' })).toBeOnTheScreen()
   })
 
+  test('still leads to the commit after a turn that only answered', async () => {
+    const app = await renderFinishedTurn()
+
+    await app.user.paste(screen.getByLabelText('Message'), 'Why?')
+    await app.tap('Send')
+    await happen(() => app.agent.finish())
+
+    expect(screen.getByRole('button', { name: 'Commit and push' })).toBeOnTheScreen()
+  })
+
   test('warns of a file that the agent did not report editing', async () => {
     const { tap } = await renderFinishedTurn()
 

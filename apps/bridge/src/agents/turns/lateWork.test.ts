@@ -4,6 +4,7 @@ import { afterTest } from '../../../../../test/support/afterTest'
 import { ASK_TO_RUN, createGate } from '../../../../../test/support/agentSteps'
 import { script } from '../../../../../test/support/createTestAgent'
 import { isRunning } from '../../../../../test/support/isRunning'
+import { makeRepository } from '../../../../../test/support/testRepository'
 import { until } from '../../../../../test/support/until'
 import { startWireChat, watchTurn } from '../../../../../test/support/wireChat'
 import { createLateWork, QUIET_MS } from './lateWork'
@@ -113,6 +114,31 @@ describe('a command that outlasts its turn', () => {
   })
 })
 
+test.each([
+  ['complete', ({ gate }) => gate.open()],
+  ['stopped', ({ phone, turnId }) => phone.call('agent.stop', { turnId })],
+  ['continued', ({ send }) => send('Go on')],
+])(
+  'a file that late work wrote is its turn’s change, before the work is %s',
+  async (status, end) => {
+    const { mac, phone, ask, send } = await startWireChat()
+    const { write, at } = makeRepository(mac.root)
+    const gate = createGate()
+    const turn = await ask(
+      script(command('in_progress'), { afterwards: [gate.step, command('completed')] }),
+    )
+    write({ late: 'work\n' })
+
+    await end({ gate, phone, send, turnId: turn.turnId })
+    await untilLateWorkEnds(turn)
+
+    expect(turn.chunks().slice(-2)).toMatchObject([
+      { kind: 'changes', files: [{ path: at('late') }] },
+      { kind: 'lateWork', status },
+    ])
+  },
+)
+
 test('a command that was denied is not work, though the agent leaves it pending', async () => {
   const { phone, send } = await startWireChat()
   const turn = await send(script(command('pending'), ASK_TO_RUN))
@@ -146,6 +172,7 @@ describe('words with no prompt open', () => {
       sleepGuard: { during: (work) => work },
       append: jest.fn(),
       onAgentIdle: jest.fn(),
+      appendChanges: () => Promise.resolve(),
     })
     lateWork.handleTurnEnd()
     lateWork.setBusy(saysItIsBusy)
@@ -153,19 +180,19 @@ describe('words with no prompt open', () => {
     return lateWork
   }
 
-  test('are work until the agent falls silent', () => {
+  test('are work until the agent falls silent', async () => {
     const lateWork = speakLate({ saysItIsBusy: false })
     expect(lateWork.isWorking()).toBe(true)
 
-    jest.advanceTimersByTime(QUIET_MS)
+    await jest.advanceTimersByTimeAsync(QUIET_MS)
 
     expect(lateWork.isWorking()).toBe(false)
   })
 
-  test('are work through a silence, if the agent says that it is busy', () => {
+  test('are work through a silence, if the agent says that it is busy', async () => {
     const lateWork = speakLate({ saysItIsBusy: true })
 
-    jest.advanceTimersByTime(QUIET_MS)
+    await jest.advanceTimersByTimeAsync(QUIET_MS)
 
     expect(lateWork.isWorking()).toBe(true)
   })

@@ -12,13 +12,15 @@ interface Dependencies {
   append: (chunk: ChunkBody<'lateWork'>) => void
   /** The agent is ready for a prompt, though its commands may still run. */
   onAgentIdle: () => void
+  /** Adds the files that the work has changed to its turn. It must not reject. */
+  appendChanges: () => Promise<void>
 }
 
 /**
  * Tracks what a session's agent does between turns: commands in the background, requests that wait
  * for the user, and whatever it says with no prompt open.
  */
-export function createLateWork({ sleepGuard, append, onAgentIdle }: Dependencies) {
+export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges }: Dependencies) {
   const commands = new Map<string, ChunkBody<'tool'>>()
   const requests = new Map<string, ChunkBody<'approval' | 'question'>>()
   let isBetweenTurns = false
@@ -26,9 +28,11 @@ export function createLateWork({ sleepGuard, append, onAgentIdle }: Dependencies
   let quietTimer: NodeJS.Timeout | undefined
   /** Set for as long as there is late work. */
   let letMacSleep: (() => void) | undefined
+  let recording: Promise<void> | undefined
 
   const isWorking = () => letMacSleep !== undefined
   const isAgentBusy = () => requests.size > 0 || saysItIsBusy || quietTimer !== undefined
+  const hasWork = () => isAgentBusy() || commands.size > 0
 
   function begin(): void {
     if (isWorking()) return
@@ -45,11 +49,24 @@ export function createLateWork({ sleepGuard, append, onAgentIdle }: Dependencies
     append({ kind: 'lateWork', ...state })
   }
 
+  async function recordChanges(): Promise<void> {
+    if (!isWorking()) return
+
+    recording ??= appendChanges().finally(() => (recording = undefined))
+    await recording
+  }
+
+  /** A phone may stop reading the turn once the work has ended, so its changes come first. */
+  async function recordAndFinish(state: LateWorkState): Promise<void> {
+    await recordChanges()
+    if (!hasWork()) finish(state)
+  }
+
   function update(): void {
     if (!isBetweenTurns) return
 
-    if (isAgentBusy() || commands.size > 0) begin()
-    else finish({ status: 'complete' })
+    if (hasWork()) begin()
+    else void recordAndFinish({ status: 'complete' })
     if (!isAgentBusy()) onAgentIdle()
   }
 
@@ -125,7 +142,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle }: Dependencies
     commands.clear()
     requests.clear()
     markAgentIdle()
-    finish(state)
+    void recordAndFinish(state)
   }
 
   return {
@@ -135,6 +152,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle }: Dependencies
     observe,
     expectRequest,
     setBusy,
+    recordChanges,
     handleTurnStart,
     handleTurnEnd,
     clear,

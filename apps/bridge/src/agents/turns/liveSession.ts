@@ -60,6 +60,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     sleepGuard,
     append: (chunk) => prompted?.turn.append(chunk),
     onAgentIdle: () => queue.startNext(),
+    appendChanges: async () => prompted?.finishWatch('complete'),
   })
   const queue = createQueueRunner({
     queue: queues.of(sessionId),
@@ -119,7 +120,8 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
       buildBlocks: (message) => buildPromptBlocks({ ...message, sessionId }, roots, sessionFolders),
       openChat: () => keeper.openForPrompt(chat),
       closeChat,
-      watch: (folder) => watchTurn({ ...ids, folder }),
+      // What late work has changed so far belongs to the turn before this one.
+      watch: (folder) => lateWork.recordChanges().then(() => watchTurn({ ...ids, folder })),
       onPrompt: (opened) => handlePrompt(running, opened),
       onRejected: () => handleRejection(running),
       beforeEnd: () => handleEnding(running),
@@ -158,7 +160,6 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     // Stop pauses the queue when it is pressed, and whatever was sent after that should run.
     const isOwnEnd = chunk.kind === 'end' && chunk.turnId === latest?.turn.id && !latest.isStopped()
     if (isOwnEnd) queue.handleTurnEnd(chunk.status)
-    if (chunk.kind === 'lateWork' && chunk.status === 'failed') queue.pauseAfter('failed')
 
     alerts.observe(chunk)
     // This comes last, because it starts the next queued message once the agent is idle.
@@ -173,6 +174,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   function handleAgentExit(chat: Chat): void {
     if (chat !== promptedChat) return
 
+    if (lateWork.isWorking()) queue.pauseAfter('failed')
     endLateWork({ status: 'failed', reason: `${chat.label} stopped unexpectedly.` })
   }
 
@@ -225,7 +227,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     findWorkingTurn,
     isStoppedBy: (turnId: string) =>
       chainedTurnIds.includes(turnId) || (lateWork.isWorking() && prompted?.turn.id === turnId),
-    whenFinished: () => latest?.finished,
+    whenFinished: () => Promise.all([latest?.finished, lateWork.recordChanges()]),
     lastActiveAt: () => lastActiveAt,
     isWorking,
     refuseIfWorking,

@@ -49,7 +49,7 @@ export type WatchTurn = (turn: TurnIds & { folder: string }) => Promise<TurnWatc
 export interface TurnWatch {
   /** Goes to the agent after the user's own words. */
   note?: string
-  /** Called once, however the turn ends. Its chunks come before `end`. It must not reject. */
+  /** Its chunks come before the turn's `end`, and again before late work ends. It must not reject. */
   finish: (status: Ending['status']) => Promise<ChunkBody[]>
 }
 
@@ -156,13 +156,16 @@ export function runTurn(work: Work) {
     isEnding = true
     if (hasUnansweredMessage && ending.status !== 'complete') turn.append(MESSAGE_UNANSWERED)
 
-    const lastChunks = (await (await watching)?.finish(ending.status)) ?? []
-    lastChunks.forEach(turn.append)
-
+    await finishWatch(ending.status)
     work.beforeEnd()
     turn.end(ending)
     // The agent can add nothing later to a turn whose prompt it never got.
     if (!wasPrompted) turn.close()
+  }
+
+  async function finishWatch(status: Ending['status']): Promise<void> {
+    const chunks = (await (await watching)?.finish(status)) ?? []
+    chunks.forEach(turn.append)
   }
 
   async function accept(): Promise<Result<'agent.send'>> {
@@ -233,6 +236,7 @@ export function runTurn(work: Work) {
     /** Resolves when the agent next speaks, acts or asks, or when the turn ends. */
     nextStep: () => Promise.race([once(events, 'step'), finished]),
     isStopped: () => isStopped,
+    finishWatch,
     onChunk,
     ask,
     steer,

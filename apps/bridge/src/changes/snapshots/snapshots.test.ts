@@ -156,6 +156,40 @@ test('the status says which new files a turn made', async () => {
   expect((await status()).files.map(({ isFromTurn }) => isFromTurn)).toEqual([true, false])
 })
 
+describe('late work', () => {
+  async function startAfterTurn() {
+    const project = await openTestProject()
+    return { ...project, ...(await project.turn(() => project.write({ made: 'early\n' }))) }
+  }
+
+  test('is undone with its turn', async () => {
+    const { write, endLateWork, undo, turnId, at } = await startAfterTurn()
+    write({ later: 'late\n' })
+    await endLateWork()
+
+    await undo(turnId)
+
+    expect(readAllFiles(at('.'))).toEqual({})
+  })
+
+  test('that takes the turn’s changes back empties its card', async () => {
+    const { endLateWork, at } = await startAfterTurn()
+    rmSync(at('made'))
+
+    expect(await endLateWork()).toMatchObject([{ kind: 'changes', files: [] }])
+  })
+
+  test('after an undo leaves the redo whole', async () => {
+    const { endLateWork, undo, redo, turnId, at } = await startAfterTurn()
+    await undo(turnId)
+    await endLateWork()
+
+    await redo(turnId)
+
+    expect(readAllFiles(at('.'))).toEqual({ made: 'early\n' })
+  })
+})
+
 describe('a snapshot', () => {
   async function startWithTurn() {
     const project = await openTestProject()

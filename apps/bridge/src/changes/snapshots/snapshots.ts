@@ -42,16 +42,15 @@ export type Snapshots = Awaited<ReturnType<typeof openSnapshots>>
 /** Records what each turn changes in its project. A failure here never fails the turn. */
 export async function openSnapshots(repositories: Repositories, dataFolder: string) {
   const store = await openTurnStore(dataFolder)
-  const copiesOf = (turnId: string) => openTurnCopies(repositories, store.folderOf(turnId))
-  /** Each turn at work, and whether another has worked in its folder meanwhile. */
-  const wasShared = new Map<WatchedTurn, boolean>()
+  const workingTurns = new Set<WatchedTurn>()
 
-  function noteStart(turn: WatchedTurn): void {
-    const neighbours = [...wasShared.keys()].filter(
-      ({ folder }) => isWithin(folder, turn.folder) || isWithin(turn.folder, folder),
+  /** Whether another chat works in the turn's folder, or has changed it since that time. */
+  function wasSharedSince({ sessionId, folder }: WatchedTurn, time: number): boolean {
+    return [...workingTurns, ...store.list().filter(({ endedAt }) => endedAt > time)].some(
+      (other) =>
+        other.sessionId !== sessionId &&
+        (isWithin(folder, other.folder) || isWithin(other.folder, folder)),
     )
-    for (const neighbour of neighbours) wasShared.set(neighbour, true)
-    wasShared.set(turn, neighbours.length > 0)
   }
 
   /** Absent where there is no git. */
@@ -63,37 +62,44 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
   }
 
   async function record(turn: WatchedTurn, snapshot?: Snapshot): Promise<ChunkBody[]> {
-    if (!snapshot) return []
-
     const { turnId, sessionId, folder } = turn
+    const earlier = store.find(turnId)
+    // An undone turn's copies are all that a redo has.
+    if (!snapshot || earlier?.isUndone) return []
+
     const repository = await repositories.openAgain(folder)
     const scratchFolder = `${store.folderOf(turnId)}.scratch`
     const { head, edits } = await listEditsSince(repository, snapshot, scratchFolder)
-    if (edits.length === 0) return []
+    if (edits.length === 0) {
+      await store.remove(turnId)
+      return earlier ? [{ kind: 'changes', projectPath: folder, ...toChangeList([], false) }] : []
+    }
 
-    const storedEdits = await copiesOf(turnId).write(edits)
-    const files = await copiesOf(turnId).listFiles(folder, storedEdits)
-    await store.save({
-      turnId,
-      sessionId,
-      folder,
-      endedAt: Date.now(),
-      heads: { before: snapshot.head, after: head },
-      wasShared: wasShared.get(turn) ?? false,
-      edits: storedEdits,
-      files,
-      isUndone: false,
-      agentThinksUndone: false,
-      unfinishedMerges: [],
+    const stored = await store.replace(turnId, async (newFolder) => {
+      const copies = openTurnCopies(repositories, newFolder)
+      const storedEdits = copies.write(edits)
+      return {
+        turnId,
+        sessionId,
+        folder,
+        endedAt: Date.now(),
+        heads: { before: snapshot.head, after: head },
+        wasShared: wasSharedSince(turn, snapshot.takenAt),
+        edits: storedEdits,
+        files: await copies.listFiles(folder, storedEdits),
+        isUndone: false,
+        agentThinksUndone: false,
+        unfinishedMerges: [],
+      }
     })
 
-    const list = toChangeList(files, storedEdits.some(isSkipped), MAX_FILES_IN_CHUNK)
+    const list = toChangeList(stored.files, stored.edits.some(isSkipped), MAX_FILES_IN_CHUNK)
     return [{ kind: 'changes', projectPath: folder, ...list }]
   }
 
-  /** Call it just before the prompt goes out, and `finish` when the turn ends. */
+  /** Call it just before the prompt goes out, and `finish` when the turn ends and when its late work does. */
   async function watchTurn(turn: WatchedTurn) {
-    noteStart(turn)
+    workingTurns.add(turn)
     const snapshot = takeFirstSnapshot(turn.folder)
     await Promise.allSettled([snapshot])
 
@@ -113,9 +119,10 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
         }
         return await record(turn, await snapshot)
       } catch (error) {
-        return explainFailure(error)
+        // After late work, whatever the turn's end said still stands.
+        return workingTurns.has(turn) ? explainFailure(error) : []
       } finally {
-        wasShared.delete(turn)
+        workingTurns.delete(turn)
       }
     }
 
@@ -138,7 +145,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
       throw new FarperchError('too_large', 'The turn’s snapshot holds no copy of this file.')
     }
 
-    return copiesOf(turnId).readChange(edit, source)
+    return openTurnCopies(repositories, store.folderOf(turnId)).readChange(edit, source)
   }
 
   /** The real paths of the files that turns have made. */

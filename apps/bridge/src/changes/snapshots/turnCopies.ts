@@ -1,12 +1,12 @@
-import { readFileSync } from 'node:fs'
-import { rm, writeFile } from 'node:fs/promises'
+import { readFileSync, writeFileSync } from 'node:fs'
+import { rm } from 'node:fs/promises'
 import { basename, dirname, join } from 'node:path'
 
 import type { ChangedFile } from '@farperch/protocol'
 import { parsePatch } from 'diff'
 import * as v from 'valibot'
 
-import { failedWrite, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
+import { attemptWrite, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
 import { refuseUnopened } from '../../system/systemError'
 import { type FileChange, joinSections, MODES } from '../fileChange'
 import { parseNumstat } from '../gitOutput'
@@ -38,10 +38,9 @@ function modeOf(state: StoredEdit[Side]): string | undefined {
 const copyPath = (side: Side, edit: StoredEdit) =>
   edit[side].kind === 'absent' ? NO_FILE : join(side, edit.copyName)
 
-function writeOwnerOnly(path: string, bytes: Buffer): Promise<void> {
-  return writeFile(path, bytes, { mode: OWNER_ONLY_FILE }).catch((error: unknown) => {
-    throw failedWrite(path, error)
-  })
+/** It is synchronous because, for many small files, the thread pool costs more than the writing. */
+function writeOwnerOnly(path: string, bytes: Buffer): void {
+  attemptWrite(path, () => writeFileSync(path, bytes, { mode: OWNER_ONLY_FILE }))
 }
 
 export type TurnCopies = ReturnType<typeof openTurnCopies>
@@ -64,13 +63,13 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
   // `git diff` exits with 1 when it finds a difference.
   const diff = async (...args: string[]) => (await git([...DIFF, ...args], 1)).toString()
 
-  async function write(edits: FileEdit[]): Promise<StoredEdit[]> {
+  function write(edits: FileEdit[]): StoredEdit[] {
     const named = edits.map((edit, index) => ({ ...edit, copyName: String(index) }))
 
     for (const side of ['before', 'after'] as const) {
       makeOwnerOnlyFolder(join(turnFolder, side))
       for (const { [side]: state, copyName } of named) {
-        if (isCopy(state)) await writeOwnerOnly(join(turnFolder, side, copyName), state.bytes)
+        if (isCopy(state)) writeOwnerOnly(join(turnFolder, side, copyName), state.bytes)
       }
     }
     // Parsing leaves the bytes out.
@@ -131,7 +130,7 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
   /** Makes the change from one side to the other in `current`. Undefined if they clash, or are binary. */
   async function merge(current: Buffer, edit: StoredEdit, from: Side, to: Side) {
     const path = join(turnFolder, 'merging')
-    await writeOwnerOnly(path, current)
+    writeOwnerOnly(path, current)
 
     return git([
       'merge-file',

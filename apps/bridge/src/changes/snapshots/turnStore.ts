@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs'
+import { renameSync, rmSync } from 'node:fs'
 import { readdir, rm } from 'node:fs/promises'
-import { join } from 'node:path'
+import { extname, join } from 'node:path'
 
 import { changedFileSchema, FarperchError } from '@farperch/protocol'
 import * as v from 'valibot'
@@ -63,11 +63,30 @@ export const isRestorable = (edit: StoredEdit) => !isSkipped(edit) && !edit.isMo
 export async function openTurnStore(dataFolder: string) {
   const parent = join(dataFolder, 'snapshots')
   const folderOf = (turnId: string) => join(parent, turnId)
+  const listFolders = () => readdir(parent).catch(() => [])
   const records = new Map<string, TurnRecord>()
 
-  async function save(record: TurnRecord): Promise<void> {
-    await writeJsonFile(join(folderOf(record.turnId), RECORD_FILE), record)
-    records.set(record.turnId, record)
+  /** `fill` writes a turn's copies into a folder, which then takes the place of any earlier one. */
+  async function replace(turnId: string, fill: (folder: string) => Promise<TurnRecord>) {
+    const newFolder = `${folderOf(turnId)}.new`
+    try {
+      const record = await fill(newFolder)
+      await writeJsonFile(join(newFolder, RECORD_FILE), record)
+
+      // Nothing is awaited here, so no call sees the new copies with the old record.
+      rmSync(folderOf(turnId), { recursive: true, force: true })
+      renameSync(newFolder, folderOf(turnId))
+      records.set(turnId, record)
+      return record
+    } finally {
+      await rm(newFolder, { recursive: true, force: true })
+    }
+  }
+
+  async function update(turnId: string, changes: Partial<TurnRecord>): Promise<void> {
+    const record = { ...get(turnId), ...changes }
+    await writeJsonFile(join(folderOf(turnId), RECORD_FILE), record)
+    records.set(turnId, record)
   }
 
   function get(turnId: string): TurnRecord {
@@ -87,17 +106,18 @@ export async function openTurnStore(dataFolder: string) {
 
   /** The copies are never written again, so their age is the turn's. */
   async function removeExpired(): Promise<void> {
-    for (const turnId of records.keys()) {
+    for (const turnId of await listFolders()) {
       if (await hasExpired(join(folderOf(turnId), 'after'))) await remove(turnId)
     }
   }
 
-  // A folder with no record was being written when the bridge stopped.
-  for (const turnId of await readdir(parent).catch(() => [])) {
-    const path = join(folderOf(turnId), RECORD_FILE)
+  for (const name of await listFolders()) {
+    // A folder such as `<turn>.new` was being written when the bridge stopped.
+    if (extname(name) !== '') await remove(name)
+
+    const path = join(folderOf(name), RECORD_FILE)
     const record = await readJsonFile(path, turnRecordSchema).catch(ignoreRefusal)
-    if (record) records.set(turnId, record)
-    else if (!existsSync(path)) await remove(turnId)
+    if (record) records.set(name, record)
   }
   const stopSweeping = await sweepDaily(removeExpired)
 
@@ -106,8 +126,9 @@ export async function openTurnStore(dataFolder: string) {
     /** Oldest first. */
     list: () => [...records.values()].sort((one, other) => one.endedAt - other.endedAt),
     get,
-    save,
-    update: (turnId: string, changes: Partial<TurnRecord>) => save({ ...get(turnId), ...changes }),
+    find: (turnId: string) => records.get(turnId),
+    replace,
+    update,
     remove,
     close: stopSweeping,
   }

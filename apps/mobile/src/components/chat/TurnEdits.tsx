@@ -8,6 +8,7 @@ import { useRerun } from '../../hooks/builds/useRerun'
 import { useMac } from '../../hooks/common/useMac'
 import { useOpenApp } from '../../hooks/mirror/useOpenApp'
 import type { Block } from '../../services/chat/transcript/blocks'
+import { findLatestEditingTurn } from '../../services/chat/transcript/closingBlocks'
 import { space } from '../../theme'
 import { RerunButton, RerunResult } from '../builds/Rerun'
 import { TurnChangesCard } from '../changes/TurnChangesCard'
@@ -37,13 +38,17 @@ function ReportedEdits({ fileCount }: { fileCount: number }) {
   )
 }
 
-/** What a turn did to its project's files. The last turn also offers the project's last run again. */
+/** What a turn did to its project's files. The latest card also offers the project's last run again. */
 export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> }) {
-  const { turnId, changes, reportedPaths, isLastTurn } = block
+  const { turnId, changes, reportedPaths } = block
+  const isLatest = useStore(
+    useMac().chat.transcriptStore,
+    ({ turns, hasLater }) => !hasLater && findLatestEditingTurn(turns)?.id === turnId,
+  )
   const sessions = useMac().sessions.store
   const sessionId = useStore(sessions, ({ current }) => current.id)
   const projectPath = useStore(sessions, ({ current }) => current.projectPath)
-  const rerun = useRerun(isLastTurn ? projectPath : null)
+  const rerun = useRerun(isLatest ? projectPath : null)
   const openApp = useOpenApp()
 
   const runButton = rerun && <RerunButton rerun={rerun} style={buttonRow.button} />
@@ -65,7 +70,7 @@ export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> 
       sessionId={sessionId}
       changes={changes}
       reportedPaths={reportedPaths}
-      isLatest={isLastTurn}
+      isLatest={isLatest}
       runButton={runButton}
       runResult={runResult}
     />

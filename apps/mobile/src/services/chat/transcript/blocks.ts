@@ -18,7 +18,6 @@ export type BlockContent =
       reportedPaths: string[]
       /** What the bridge saw change on disk. Absent where it took no snapshot. */
       changes?: ChunkBody<'changes'>
-      isLastTurn: boolean
     }
   | { kind: 'stopping' }
   | { kind: 'lateWork' }

@@ -31,17 +31,27 @@ function listEditedPaths(part: Part): string[] {
   return (part.diffs ?? part.files).map(({ path }) => path)
 }
 
+function findEdits({ parts }: Reply): BlockContent | undefined {
+  const reportedPaths = [...new Set(parts.flatMap(listEditedPaths))]
+  const changes = parts.findLast((part) => part.kind === 'changes')
+  const files = changes?.files ?? reportedPaths
+
+  return files.length > 0 ? { kind: 'edits', reportedPaths, changes } : undefined
+}
+
+/** The last turn that changed files, whatever was only said after it. Absent while a turn works. */
+export function findLatestEditingTurn(turns: Turn[]): Turn | undefined {
+  const latest = turns.findLast(({ reply }) => isLive(reply) || findEdits(reply))
+  return latest && !isLive(latest.reply) ? latest : undefined
+}
+
 /** What stands under a reply: how it is going, or how it went. */
 export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolean): BlockContent[] {
   if (isLive(reply)) return [{ kind: 'progress', doing: describeProgress(reply), since: createdAt }]
   if (isStopPending(reply)) return [{ kind: 'stopping' }]
 
-  const blocks: BlockContent[] = []
-  const reportedPaths = [...new Set(reply.parts.flatMap(listEditedPaths))]
-  const changes = reply.parts.findLast((part) => part.kind === 'changes')
-  if (changes || reportedPaths.length > 0) {
-    blocks.push({ kind: 'edits', reportedPaths, changes, isLastTurn })
-  }
+  const edits = findEdits(reply)
+  const blocks: BlockContent[] = edits ? [edits] : []
 
   if (reply.failure) blocks.push({ kind: 'failure', failure: reply.failure, canRetry: isLastTurn })
   else if (reply.status === 'stopped') blocks.push({ kind: 'outcome', text: 'Stopped' })
