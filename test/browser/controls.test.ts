@@ -141,7 +141,7 @@ async function walkBuilds({ tap, check }: Walk) {
   await check('Booted')
   await tap('Close')
   await tap('Build')
-  await check('Error 1 of 2')
+  await check('Fix with agent')
   await tap('Back')
   await check('View log')
   await tap('Scripts', 'radio')

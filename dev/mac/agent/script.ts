@@ -35,8 +35,8 @@ const TOPICS = ['Work', 'Approvals', 'Replies', 'After a turn', 'Trouble'] as co
 const WALKTHROUGH = `1. **Change.** Say \`refactor\`, and allow each step.
 2. **Review.** Tap Review under my reply, and then a line to comment on it.
 3. **Undo.** Tap Undo to put the files back. Say \`refactor\` again to go on.
-4. **Test.** Open Tides under Projects, and tap Builds, then Test. Send me whatever fails.
-5. **Push.** Commit and push under the project’s Changes.`
+4. **Test.** Open Tides under Projects, and tap Test. If it fails, tap Fix with agent.
+5. **Push.** Tap Commit and push under my last reply.`
 
 /** A scene is cued by its name, or by the pattern in `otherCues`. */
 function scene(

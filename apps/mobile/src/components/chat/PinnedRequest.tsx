@@ -8,6 +8,7 @@ import { requestKey } from '../../db/partList'
 import { useAnswer } from '../../hooks/chat/useAnswer'
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
+import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useTextScale } from '../../hooks/common/useTextScale'
 import { listWaiting } from '../../services/chat/applyChunk'
 import { readActivity } from '../../services/chat/replyStates'
@@ -20,7 +21,8 @@ import { RequestBar, RequestCard } from './RequestCard'
 
 /** A card's heading and buttons, and three lines of its request. */
 const MIN_CARD_HEIGHT = 200
-const MIN_SIDEWAYS_CARD_HEIGHT = 140
+const MIN_FLAT_CARD_HEIGHT = 140
+const MIN_FLAT_CARD_WIDTH = 530
 const BAR_HEIGHT = 66
 
 function findWaiting(turns: Turn[]) {
@@ -49,9 +51,10 @@ interface Props {
   request: RequestPart
   count: number
   hasRoom: boolean
+  isFlat: boolean
 }
 
-function PinnedRequest({ turnId, request, count, hasRoom }: Props) {
+function PinnedRequest({ turnId, request, count, hasRoom, isFlat }: Props) {
   const navigation = useNavigation()
   const form = useAnswer(turnId, request)
   // When a queued message leaves, the buttons drop into its place. A new key keeps its touches off them.
@@ -72,6 +75,7 @@ function PinnedRequest({ turnId, request, count, hasRoom }: Props) {
           request={request}
           count={count}
           onOpen={open}
+          isFlat={isFlat}
           buttons={<AnswerButtons key={queuedCount} request={request} form={form} />}
         >
           {request.kind === 'approval' ? (
@@ -92,7 +96,9 @@ function PinnedRequest({ turnId, request, count, hasRoom }: Props) {
 export function WithPinnedRequest({ children }: { children: ReactNode }) {
   const waiting = useWaitingRequest()
   const textScale = useTextScale()
-  const cardHeight = (useIsShortWindow() ? MIN_SIDEWAYS_CARD_HEIGHT : MIN_CARD_HEIGHT) * textScale
+  const { width } = useRoomForText()
+  const isFlat = useIsShortWindow() && width >= MIN_FLAT_CARD_WIDTH
+  const cardHeight = (isFlat ? MIN_FLAT_CARD_HEIGHT : MIN_CARD_HEIGHT) * textScale
   const barHeight = BAR_HEIGHT * Math.min(textScale, maxTextScales.tight)
   const [height, setHeight] = useState(Infinity)
 
@@ -108,6 +114,7 @@ export function WithPinnedRequest({ children }: { children: ReactNode }) {
           key={waiting.request.requestId}
           {...waiting}
           hasRoom={height >= cardHeight}
+          isFlat={isFlat}
         />
       )}
     </View>

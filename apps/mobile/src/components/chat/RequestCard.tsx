@@ -4,7 +4,6 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { countChanges, titleApproval } from '../../services/chat/transcript/stepWords'
 import { colors, glassSurface, maxTextScales, radius, row, space } from '../../theme'
 import type { RequestPart } from '../../types/chat'
@@ -86,10 +85,14 @@ function Body({ children }: { children: ReactNode }) {
   )
 }
 
-/** On a phone on its side, the buttons share the heading's row and leave the height to the body. */
-export function RequestCard(props: Props & { buttons: ReactNode; children: ReactNode }) {
-  const { request, count, onOpen, buttons, children } = props
-  const isShortWindow = useIsShortWindow()
+interface CardProps extends Props {
+  /** Puts the buttons in the heading's row, which leaves the height to the body. */
+  isFlat: boolean
+  buttons: ReactNode
+  children: ReactNode
+}
+
+export function RequestCard({ request, count, onOpen, isFlat, buttons, children }: CardProps) {
   const title = request.kind === 'approval' ? titleApproval(request) : undefined
 
   return (
@@ -98,10 +101,10 @@ export function RequestCard(props: Props & { buttons: ReactNode; children: React
         <View style={[row, title !== undefined && styles.ruled]}>
           <Heading request={request} count={count} title={title} />
           <IconButton label="Read it full screen" icon={Maximize2} kind="quiet" onPress={onOpen} />
-          {isShortWindow && <View style={styles.buttonsBeside}>{buttons}</View>}
+          {isFlat && <View style={styles.buttonsBeside}>{buttons}</View>}
         </View>
         <Body>{children}</Body>
-        {!isShortWindow && <View style={styles.buttonsBelow}>{buttons}</View>}
+        {!isFlat && <View style={styles.buttonsBelow}>{buttons}</View>}
       </View>
       <Brackets tone="warning" />
     </View>

@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  words: { flex: 1, paddingVertical: space.xs },
+  words: { flex: 1, paddingVertical: space.sm },
 })

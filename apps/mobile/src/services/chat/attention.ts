@@ -18,7 +18,7 @@ import { listWaiting } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
 import type { QueueService } from './queueService'
 import { isStopPending, readActivity } from './replyStates'
-import { titleApproval } from './transcript/stepWords'
+import { findLongTitle, titleApproval } from './transcript/stepWords'
 import type { TurnService } from './turnService'
 
 const HAPTICS: Record<Alert['news'], Haptic> = {
@@ -53,7 +53,9 @@ function readNews(chunk: Chunk): Alert['news'] | undefined {
 function describeRequest(request: RequestPart): string {
   if (request.kind === 'question') return request.text
 
-  return request.command ? `Run ${request.command}?` : titleApproval(request)
+  return request.command
+    ? `Run ${request.command}?`
+    : (findLongTitle(request) ?? titleApproval(request))
 }
 
 /** Says what each session's agent is doing, announces its news, and keeps its unread mark. */
