@@ -6,6 +6,7 @@ import { makeTempFolder, writeFiles } from './tempFolder'
 export interface Quirks {
   capabilities?: object
   canSteer?: boolean
+  steerAnswerDelayMs?: number
   /** The values of each option, by its id, which is also its category. */
   options?: Record<string, string[]>
   /** By method: the `result` or the `error` to give in place of the usual answer. */

@@ -102,11 +102,12 @@ const METHODS = {
     chosen[configId] = value
     return describeOptions()
   },
-  '_session/steering'({ prompt: [{ text }] }) {
+  async '_session/steering'({ prompt: [{ text }] }) {
     if (!onSteer) return { outcome: 'promptRequired' }
 
     setTimeout(onSteer, 50, `Steered: ${text}`)
     onSteer = undefined
+    if (quirks.steerAnswerDelayMs) await sleep(quirks.steerAnswerDelayMs)
     return { outcome: 'injected' }
   },
   async 'session/prompt'({ prompt: [{ text = '' }] }) {

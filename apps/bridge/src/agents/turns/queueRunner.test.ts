@@ -166,11 +166,10 @@ test('a delayed Stop stops the turn that the queue has started since', async () 
 })
 
 describe('Send now', () => {
+  const STEERABLE = { canSteer: true, steps: [{ waitForSteer: true }] }
+
   test('joins the running turn of an agent that can be steered', async () => {
-    const { turn, queue, call } = await startBusyChat({
-      canSteer: true,
-      steps: [{ waitForSteer: true }],
-    })
+    const { turn, queue, call } = await startBusyChat(STEERABLE)
 
     await call('queue.sendNow', await queue('Use tabs'))
     await turn.chunk('end')
@@ -181,6 +180,14 @@ describe('Send now', () => {
       { text: 'Steered: Use tabs' },
       { status: 'complete' },
     ])
+  })
+
+  test('is written before the end, even if the agent confirms it only afterwards', async () => {
+    const { turn, queue, call } = await startBusyChat({ ...STEERABLE, steerAnswerDelayMs: 300 })
+
+    await call('queue.sendNow', await queue('Use tabs'))
+
+    expect((await turn.chunk('steer')).seq).toBeLessThan((await turn.chunk('end')).seq)
   })
 
   test('says when the turn was cut short before the agent answered', async () => {
