@@ -3,11 +3,11 @@ import type { CaptureRequest } from './desktop'
 /** 30 frames a second. */
 const MIN_FRAME_GAP_MS = 33
 
-/** The waits after capturing where the picture last changed, and after capturing all of it. */
+/** For `lastsMs`, the waits between captures of the recent area, and between those of everything. */
 const AFTER_INPUT = { lastsMs: 300, recentMs: 5, allMs: 50 }
 const AFTER_CHANGE = { lastsMs: 2000, recentMs: 33, allMs: 250 }
 
-/** A key's echo is usually next to the last one, so the cheap captures get a head start. */
+/** A typed character usually appears by the last one, so for this long only that area is captured. */
 const ECHO_MS = 20
 
 /** A still screen spends about this share of the time in capture, however slow a capture is. */
@@ -18,6 +18,8 @@ const MAX_STILL_WAIT_MS = 1000
 export function createCapturePace() {
   let inputAt = -Infinity
   let changedAt = performance.now()
+  let hasNewInput = false
+  let isAllPostponed = false
   let nextFrameAt = -Infinity
   const dueAt = { recent: Infinity, all: -Infinity }
 
@@ -31,6 +33,13 @@ export function createCapturePace() {
 
   function planNext(): { waitMs: number; scope: CaptureRequest['scope'] } {
     const now = performance.now()
+    // Each capture of everything is postponed only once, or steady input would starve it.
+    if (hasNewInput && !isAllPostponed) {
+      dueAt.all = Math.max(nextFrameAt, now) + ECHO_MS
+      isAllPostponed = true
+    }
+    hasNewInput = false
+
     const startAt = Math.max(Math.min(dueAt.recent, dueAt.all), nextFrameAt, now)
     return { waitMs: startAt - now, scope: dueAt.all <= startAt ? 'all' : 'recent' }
   }
@@ -44,12 +53,15 @@ export function createCapturePace() {
 
     const { recentMs, allMs } = findWaits(now, now - startedAt)
     dueAt.recent = startedAt + recentMs
-    if (scope === 'all') dueAt.all = now + allMs
+    if (scope === 'recent') return
+
+    dueAt.all = now + allMs
+    isAllPostponed = false
   }
 
   function noteInput(): void {
     inputAt = changedAt = dueAt.recent = performance.now()
-    dueAt.all = Math.min(dueAt.all, inputAt + ECHO_MS)
+    hasNewInput = true
   }
 
   function captureAllNext(): void {

@@ -90,11 +90,20 @@ test('a large change that a small one overtook comes next, though nothing more h
 test('a capture of just the recent area finds a change in its right place', async () => {
   const { encode, encodePart, findRecentArea } = await startWith(fill(800, 400))
   await encode(mark(fill(800, 400), 400, 208), PATCHES)
-  const recent = findRecentArea()
+  const recent = findRecentArea('patches')
 
   const frame = await encodePart(fill(recent.width, recent.height), recent, 'patches')
 
   expect(frame).toMatchObject({ patches: [{ x: 384, y: 192, width: 48, height: 48 }] })
+})
+
+test('the next key is looked for by the last one, not where something large is moving', async () => {
+  const { encode, findRecentArea } = await startWith(fill(800, 400))
+
+  const screen = mark(mark(fill(800, 400), 0, 0), 600, 200, 160)
+  await encode(screen, { ...PATCHES, form: 'smallPatchesFirst' })
+
+  expect(findRecentArea('smallPatchesFirst')).toEqual({ x: 0, y: 0, width: 256, height: 256 })
 })
 
 test.each([

@@ -13,7 +13,7 @@ import sharp from 'sharp'
 
 import type { EncodedFrame, EncodeRequest, Point } from './desktop'
 import { fitOnStack, growToGrid, planPatches, toFrameBlocks } from './patchPlanner'
-import { boundsOf, CELL_PX, copyToRgb, overwrite, type Pixels, toRgb } from './pixels'
+import { boundsOf, CELL_PX, copyToRgb, overwrite, type Pixels, scaleRect, toRgb } from './pixels'
 
 interface Settings {
   maxSide: number
@@ -33,6 +33,8 @@ const SNAPSHOT_SETTINGS: Settings = { maxSide: 2048, jpegQuality: 90 }
 const MAX_PATCHED_SHARE = 0.6
 /** A patch is small up to this share of the frame: about a few lines of text. */
 const MAX_SMALL_SHARE = 0.04
+/** Past this share of the picture, cropping a capture costs more than it saves. */
+const MAX_RECENT_SHARE = 0.5
 const RECENT_MS = 1000
 const RECENT_MARGIN_PX = 8 * CELL_PX
 /** The recent area lies on this grid, so that it stays the same from one key to the next. */
@@ -46,6 +48,8 @@ function createPicture(captured: Pixels, settings: Settings) {
   const frame = { width: toFrameLength(rgb.width), height: toFrameLength(rgb.height) }
   let stack: Rect[] = []
   let unsent: Rect[] = []
+  /** Where the last typed character appeared, in captured pixels. */
+  let echo: Rect | undefined
 
   async function encodeRect({ x, y, width, height }: Rect): Promise<ScreenPatch> {
     // Extracting before the resize would leave seams at an uneven scale.
@@ -77,6 +81,7 @@ function createPicture(captured: Pixels, settings: Settings) {
     const patchedArea = rects.reduce((sum, rect) => sum + areaOf(rect), 0)
     if (patchedArea > MAX_PATCHED_SHARE * areaOf(frame)) return encodeWhole()
 
+    if (chosen === small) echo = scaleRect(small.reduce(uniteRects), captured.width / frame.width)
     unsent = unsent.filter((rect) => !chosen.includes(rect))
     stack = stackPatches(stack, rects)
     return { patches: await Promise.all(rects.map(encodeRect)) }
@@ -98,7 +103,14 @@ function createPicture(captured: Pixels, settings: Settings) {
     height === captured.height &&
     order === captured.order
 
-  return { bounds: boundsOf(captured), isCompatible, update, encodeWhole, encodeUnsent }
+  return {
+    bounds: boundsOf(captured),
+    findEcho: () => echo,
+    isCompatible,
+    update,
+    encodeWhole,
+    encodeUnsent,
+  }
 }
 
 export const encodeSnapshot = (pixels: Pixels) =>
@@ -114,13 +126,15 @@ export function createFrameEncoder() {
     recentChanges = [...recentChanges.filter(({ at }) => now - at < RECENT_MS), { rect, at: now }]
   }
 
-  /** The area around the latest change and those of the second before it, in captured pixels. */
-  function findRecentArea(): Rect | undefined {
+  /** Where the next change is likely, in captured pixels: by the last key, or the latest changes. */
+  function findRecentArea(form: EncodeRequest['form']): Rect | undefined {
     if (!picture || recentChanges.length === 0) return undefined
 
-    const changed = recentChanges.map(({ rect }) => rect).reduce(uniteRects)
+    const echo = form === 'smallPatchesFirst' ? picture.findEcho() : undefined
+    const changed = echo ?? recentChanges.map(({ rect }) => rect).reduce(uniteRects)
     const surroundings = growToGrid(padRect(changed, RECENT_MARGIN_PX), RECENT_GRID_PX)
-    return intersectRects(surroundings, picture.bounds)
+    const area = intersectRects(surroundings, picture.bounds)
+    return areaOf(area) <= MAX_RECENT_SHARE * areaOf(picture.bounds) ? area : undefined
   }
 
   const encodeUnsent = async (form: EncodeRequest['form']) => picture?.encodeUnsent(form)

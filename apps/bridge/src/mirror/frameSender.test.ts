@@ -67,6 +67,17 @@ test('input is followed at once by a capture of the recent area, and soon by one
   expect(scopes()).toContain('all')
 })
 
+test('steady input still lets everything be captured', async () => {
+  const { sender, scopes } = await waitOnStillScreen()
+
+  for (let step = 0; step < 5; step += 1) {
+    sender.noteInput([{ kind: 'move' }])
+    await jest.advanceTimersByTimeAsync(10)
+  }
+
+  expect(scopes()).toContain('all')
+})
+
 test('steady typing lets large changes through in every second frame', async () => {
   const { sender, capture, sent } = await waitOnStillScreen()
   capture.mockResolvedValue({ patches: [] })
@@ -81,7 +92,7 @@ test('steady typing lets large changes through in every second frame', async () 
   expect(forms).toEqual(['smallPatchesFirst', 'patches', 'smallPatchesFirst'])
 })
 
-test('a zoom answers the waiting ask with a whole frame of its region', async () => {
+test('a zoom answers the waiting call with a whole frame of its region', async () => {
   const { sender, waiting, sent } = await waitOnStillScreen()
   const region = { x: 0.5, y: 0, width: 0.5, height: 0.25 }
 

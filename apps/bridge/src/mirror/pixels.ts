@@ -28,6 +28,13 @@ export const boundsOf = ({ width, height }: Pick<Rect, 'width' | 'height'>): Rec
   height,
 })
 
+export const scaleRect = ({ x, y, width, height }: Rect, factor: number): Rect => ({
+  x: Math.floor(x * factor),
+  y: Math.floor(y * factor),
+  width: Math.floor(width * factor),
+  height: Math.floor(height * factor),
+})
+
 /** Averages red, green and blue at once. The mask keeps one channel from spilling into the next. */
 function blend(one = 0, other = 0): number {
   return (one & other) + (((one ^ other) & ALL_BUT_EACH_LOWEST_BIT) >> 1)
@@ -74,8 +81,11 @@ export function toRgb(source: Pixels, leastSide: number): RgbPixels {
 }
 
 function markChangedCells(before: Int32Array, after: Int32Array, cells: Uint8Array): void {
-  for (let column = 0; column < after.length; column += 1) {
-    if (before[column] !== after[column]) cells[Math.floor(column / CELL_PX)] = 1
+  for (let cell = 0; cell < cells.length; cell += 1) {
+    const end = Math.min((cell + 1) * CELL_PX, after.length)
+    for (let column = cell * CELL_PX; column < end && !cells[cell]; column += 1) {
+      if (before[column] !== after[column]) cells[cell] = 1
+    }
   }
 }
 

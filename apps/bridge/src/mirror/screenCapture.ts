@@ -5,7 +5,6 @@ import { join } from 'node:path'
 import { FarperchError, type Rect } from '@farperch/protocol'
 
 import type { Program } from '../system/processes'
-import { scriptProgram } from '../system/scriptProgram'
 import type { CaptureArea, CaptureRequest, Machine } from './desktop'
 import { createWorker } from './worker'
 import type { CaptureMethods } from './workers/capture'
@@ -15,12 +14,25 @@ const SILENT_JPEG = ['-x', '-t', 'jpg']
 const WAKING_MS = 3000
 const FAILURE_WORDS = 'The screen couldn’t be captured'
 
+/** tsx's CommonJS hook takes 20 MB less than its full loader. */
+const WORKER_PROGRAM: Program = {
+  command: process.execPath,
+  args: [
+    '--expose-gc',
+    '--require',
+    require.resolve('tsx/cjs'),
+    require.resolve('./workers/capture'),
+  ],
+}
+/** One thread captures and one encodes. The allocator would keep freed captures for each extra one. */
+const WORKER_ENV = { UV_THREADPOOL_SIZE: '2' }
+
 /** Captures with the libraries, or with macOS's own slower tool where they fail. */
 export function createScreenCapture({ processes, findProgram }: Machine) {
-  const { command, args } = scriptProgram(require.resolve('./workers/capture'))
   const worker = createWorker<CaptureMethods>({
     processes,
-    program: { command, args: ['--expose-gc', ...args] },
+    program: WORKER_PROGRAM,
+    env: WORKER_ENV,
     failureWords: FAILURE_WORDS,
   })
   const lifetime = new AbortController()

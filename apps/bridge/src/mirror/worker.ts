@@ -14,6 +14,7 @@ const UNICODE_LINE_ENDS = /[\u2028\u2029]/g
 interface Setup {
   processes: Pick<Processes, 'start'>
   program: Program
+  env?: NodeJS.ProcessEnv
   /** Begins the sentence that tells of a failure, such as "The screen couldn’t be captured". */
   failureWords: string
 }
@@ -36,7 +37,7 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
     new FarperchError('unavailable', `${setup.failureWords}: ${cause}.`)
 
   function start() {
-    const child = setup.processes.start(setup.program, [], { isLongLived: true })
+    const child = setup.processes.start(setup.program, [], { env: setup.env, isLongLived: true })
     // Only this says why a library crashed or did not load.
     createInterface({ input: child.stderr }).on('line', (line) => console.error(line))
     return { child, lines: createInterface({ input: child.stdout })[Symbol.asyncIterator]() }

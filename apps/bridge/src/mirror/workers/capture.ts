@@ -6,7 +6,7 @@ import sharp from 'sharp'
 import { createCaptureAhead } from '../captureAhead'
 import type { CaptureArea, CaptureRequest, Display } from '../desktop'
 import { createFrameEncoder, encodeSnapshot } from '../frameEncoder'
-import type { Pixels } from '../pixels'
+import { type Pixels, scaleRect } from '../pixels'
 import { answerRequests } from './answerRequests'
 import { isDisplayUnchanged, readLayout } from './readLayout'
 
@@ -22,13 +22,6 @@ const isScreenMoving = () => changedCapturesInARow > 1
 
 /** robotjs captures just a region, but on a Retina display it drops three pixels in four. */
 const canCaptureRegion = (display: Display) => display.pixelsPerPoint === 1
-
-const scaleRect = ({ x, y, width, height }: Rect, factor: number): Rect => ({
-  x: Math.floor(x * factor),
-  y: Math.floor(y * factor),
-  width: Math.floor(width * factor),
-  height: Math.floor(height * factor),
-})
 
 const offsetRect = (rect: Rect, x: number, y: number) => ({ ...rect, x: rect.x + x, y: rect.y + y })
 
@@ -95,12 +88,12 @@ async function captureChanges(request: Captured<CaptureRequest>) {
   // The area may now be off the display. The next layout will bring the right one.
   if (!path && !(await isDisplayUnchanged(display))) return undefined
 
-  const part = scope === 'recent' && !path ? encoder.findRecentArea() : undefined
-  if (part && canCaptureRegion(display)) {
+  const part = scope === 'recent' && !path ? encoder.findRecentArea(form) : undefined
+  if (!part) return encoder.encode(await captureArea(request), request)
+  if (canCaptureRegion(display)) {
     return encoder.encodePart(await captureRegion(offsetRect(part, area.x, area.y)), part, form)
   }
-  if (!part || isScreenMoving()) return encoder.encode(await captureArea(request), request)
-  if (!(await mayHaveChanged(request, part))) return encoder.encodeUnsent(form)
+  if (!isScreenMoving() && !(await mayHaveChanged(request, part))) return encoder.encodeUnsent(form)
 
   return encoder.encodePart(await captureAndCrop(request, part), part, form)
 }

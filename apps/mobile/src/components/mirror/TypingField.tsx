@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 3,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
     borderRadius: radius.chip,
   },
   late: { color: tones.faint },
