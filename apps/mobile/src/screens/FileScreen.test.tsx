@@ -138,6 +138,15 @@ test('a file that could not load offline loads when the link returns', async () 
   expect(await screen.findByLabelText('Line 1: ebb')).toBeOnTheScreen()
 })
 
+test('a link to a folder leads on to its files', async () => {
+  const { tap } = await renderFile('docs/guide.md', 'See [the sources](../Sources).')
+
+  await tap('the sources', 'link')
+  await tap('main.swift')
+
+  expect(await screen.findByRole('button', { name: /^Line 3: print/ })).toBeOnTheScreen()
+})
+
 test('a relative link in a Markdown file opens the file that it names', async () => {
   const { tap } = await renderFile('docs/guide.md', 'Start at [main](../Sources/main.swift#L3).')
 

@@ -8,6 +8,7 @@ import { FileSearchResults } from '../components/projects/FileSearchResults'
 import { FileTree } from '../components/projects/FileTree'
 import { FileHeader } from '../components/projects/viewer/FileHeader'
 import { FileQueryView } from '../components/projects/viewer/FileQueryView'
+import { FolderView } from '../components/projects/viewer/FolderView'
 import { ImageFile } from '../components/projects/viewer/ImageFile'
 import { TextFile } from '../components/projects/viewer/TextFile'
 import { Screen } from '../components/ui/Screen'
@@ -59,13 +60,12 @@ export function FileScreen({ route }: Props) {
       <SplitView sidebar={<Sidebar key={place.projectPath} place={place} />}>
         {!shownData(query) && <FileHeader place={place} />}
         <FileQueryView key={path} query={query} subject="the file">
-          {(content) =>
-            'image' in content ? (
-              <ImageFile place={place} {...content} />
-            ) : (
-              <TextFile key={line} place={place} line={line} match={match} {...content} />
-            )
-          }
+          {(content) => {
+            if ('entries' in content) return <FolderView place={place} {...content} />
+            if ('image' in content) return <ImageFile place={place} {...content} />
+
+            return <TextFile key={line} place={place} line={line} match={match} {...content} />
+          }}
         </FileQueryView>
       </SplitView>
     </Screen>

@@ -51,7 +51,7 @@ export function MessageMenu({ block, onClose }: { block?: Block; onClose: () => 
 
   const prompt = 'prompt' in block ? block.prompt : undefined
   const text = prompt?.text ?? chat.transcript.readReplyText(block.turnId)
-  const actions = [
+  const textActions = [
     { label: 'Copy', icon: Copy, onPress: () => copy(text) },
     {
       label: 'Select text',
@@ -60,6 +60,7 @@ export function MessageMenu({ block, onClose }: { block?: Block; onClose: () => 
     },
     { label: 'Share', icon: Share, onPress: () => share.run(text) },
   ]
+  const actions = text === '' ? [] : textActions
   if (prompt) {
     actions.unshift({ label: 'Edit and send again', icon: Pencil, onPress: () => edit.run(prompt) })
   }

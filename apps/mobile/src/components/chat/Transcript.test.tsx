@@ -24,6 +24,17 @@ describe('prose', () => {
     expect(phone.effects.clipboard).toBe('let a = 1\nlet b = 2')
   })
 
+  test('code that arrives in pieces shows each line once, in order', async () => {
+    const lines = Array.from({ length: 40 }, (_, index) => `tide${index}`)
+    const { agent } = await renderReply(textChunk('```\n'))
+
+    for (const start of [0, 10, 20, 30]) {
+      await happen(() => agent.send(textChunk(`${lines.slice(start, start + 10).join('\n')}\n`)))
+    }
+
+    expect(screen.getAllByTestId('message').at(-1)).toHaveTextContent(`Code${lines.join(' ')}`)
+  })
+
   test('a long press shares the whole reply', async () => {
     const { phone, user, tap } = await renderReply(textChunk('First.\n\nSecond.'), END_CHUNK)
 

@@ -38,18 +38,33 @@ function ColouredSlice({ slice, code, isUrgent }: SliceProps) {
 
 const Slice = memo(ColouredSlice, (before, after) => before.slice === after.slice)
 
-/** Coloured lines that scroll sideways. */
-export function CodeLines({ code }: { code: CodeBlock }) {
+function SlicesBeforeLast({ code }: { code: CodeBlock }) {
   const { slices } = code
   const isUrgent = (index: number) =>
     Math.min(index, slices.length - 1 - index) < URGENT_SLICES_AT_EACH_END
 
+  return slices
+    .slice(0, -1)
+    .map((slice, index) => (
+      <Slice key={index} slice={slice} code={code} isUrgent={isUrgent(index)} />
+    ))
+}
+
+/** A chunk changes only the last slice, so it need not visit each of the others. */
+const FullSlices = memo(
+  SlicesBeforeLast,
+  (before, after) => before.code.slices.at(-2) === after.code.slices.at(-2),
+)
+
+/** Coloured lines that scroll sideways. */
+export function CodeLines({ code }: { code: CodeBlock }) {
+  const lastSlice = code.slices.at(-1)
+
   return (
     <ScrollView horizontal>
       <View style={styles.lines}>
-        {slices.map((slice, index) => (
-          <Slice key={index} slice={slice} code={code} isUrgent={isUrgent(index)} />
-        ))}
+        <FullSlices code={code} />
+        {lastSlice && <Slice slice={lastSlice} code={code} isUrgent />}
       </View>
     </ScrollView>
   )

@@ -27,13 +27,25 @@ export function createFileService({ connection, queries }: Dependencies) {
     }
   }
 
-  async function read(path: string): Promise<FileContent> {
+  async function readFile(path: string): Promise<FileContent> {
     const reading = isImagePath(path)
       ? connection.call('fs.image', { path }).then((image) => ({ image }))
       : connection.call('fs.read', { path })
 
     const [content, { size }] = await Promise.all([reading, connection.call('fs.size', { path })])
     return { ...content, size }
+  }
+
+  /** A link may lead to a folder, which the Mac refuses to read just as it refuses a binary file. */
+  async function read(path: string): Promise<FileContent | { entries: FolderEntry[] }> {
+    try {
+      return await readFile(path)
+    } catch (error) {
+      const entries = hasCode(error, 'not_text') && (await listFolder(path).catch(() => undefined))
+      if (!entries) throw error
+
+      return { entries }
+    }
   }
 
   function findNames(projectPath: string, query: string) {

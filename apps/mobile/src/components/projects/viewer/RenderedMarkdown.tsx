@@ -1,8 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
 import type { FlashListRef } from '@shopify/flash-list'
 import { useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { usePushFile } from '../../../hooks/projects/usePushFile'
 import type { MarkdownBlock } from '../../../services/code/markdown/blocks'
 import {
   findHeading,
@@ -17,17 +17,13 @@ import { ReflowingList } from './ReflowingList'
 
 export function RenderedMarkdown({ place, text }: { place: FilePlace; text: string }) {
   const { projectPath } = place
-  const navigation = useNavigation()
+  const pushFile = usePushFile(projectPath)
   const list = useRef<FlashListRef<MarkdownBlock>>(null)
   const blocks = useMemo(() => parseMarkdownFile(text), [text])
 
   const links: LinkHandler = {
     projectPath,
-    openFile(file) {
-      const path = resolveLink(file.path, place)
-      // `navigate` would replace this file, and Back should return to it.
-      navigation.dispatch(StackActions.push('File', { ...file, path, projectPath }))
-    },
+    openFile: (file) => pushFile({ ...file, path: resolveLink(file.path, place) }),
     showHeading(anchor) {
       const index = findHeading(blocks, anchor)
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true })

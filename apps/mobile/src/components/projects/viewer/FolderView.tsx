@@ -1,0 +1,54 @@
+import type { FolderEntry } from '@farperch/protocol'
+import { FlashList } from '@shopify/flash-list'
+import Folder from 'lucide-react-native/icons/folder'
+import { StyleSheet, View } from 'react-native'
+
+import { usePushFile } from '../../../hooks/projects/usePushFile'
+import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import { glassSurface, radius, space } from '../../../theme'
+import { Icon } from '../../ui/Icon'
+import { Notice } from '../../ui/Notice'
+import { Row } from '../../ui/Row'
+import { FileIcon } from '../FileIcon'
+import { FileHeader } from './FileHeader'
+
+const FOLDER_ICON = <Icon glyph={Folder} size={18} tone="accent" />
+
+/** A folder that a link led to. */
+export function FolderView({ place, entries }: { place: FilePlace; entries: FolderEntry[] }) {
+  const pushFile = usePushFile(place.projectPath)
+
+  return (
+    <>
+      <FileHeader place={place} />
+      {entries.length === 0 ? (
+        <Notice icon={Folder} title="This folder is empty" />
+      ) : (
+        <View style={styles.frame}>
+          <FlashList
+            data={entries}
+            contentContainerStyle={styles.card}
+            renderItem={({ item: { name, kind } }) => (
+              <Row
+                title={name}
+                leading={kind === 'folder' ? FOLDER_ICON : <FileIcon name={name} />}
+                onPress={() => pushFile({ path: `${place.path}/${name}` })}
+              />
+            )}
+          />
+        </View>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    margin: space.lg,
+    marginTop: space.sm,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  card: { ...glassSurface, borderRadius: radius.card },
+})
