@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { TIDES } from '../fakeBridge/projectScript'
+import { chatOn } from '../support/chatApp'
 import { happen } from '../support/renderApp'
 import { renderScreenOf } from '../support/renderScreen'
 import { toolChunk } from '../support/replies'
@@ -192,6 +193,17 @@ describe('after a turn that edited a project with no git', () => {
 
     await tap('Build Tides for iPhone 17')
     await happen(xcode.finish)
+
+    expect(screen.getByLabelText('Build Tides for iPhone 17: Succeeded')).toBeOnTheScreen()
+  })
+
+  test('a later turn that edits nothing leaves the new result standing', async () => {
+    const { tap, mac, bridge, xcode } = await renderOffer()
+    await tap('Build Tides for iPhone 17')
+    await happen(xcode.finish)
+
+    await happen(() => chatOn(mac).send('Why?'))
+    await happen(() => bridge.agent.finish())
 
     expect(screen.getByLabelText('Build Tides for iPhone 17: Succeeded')).toBeOnTheScreen()
   })

@@ -112,3 +112,15 @@ test('a failed script passes when it is run again from the chat', async () => {
 
   expect(await read('tests passed')).toBe('2 tests passed')
 })
+
+test('a project that has never been run is built from the chat’s link', async () => {
+  const { tap, send, control } = await openPairedPreview()
+  await send('edit TideTable.swift')
+  await tap('Allow once')
+
+  await tap('Test or run it')
+  await control('Scheme: Tides').waitFor()
+  await tap('Build')
+
+  expect(await control(/^TideTable\.swift:\d+/).textContent()).toContain('error')
+})

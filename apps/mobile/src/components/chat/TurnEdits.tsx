@@ -10,7 +10,7 @@ import { useOpenApp } from '../../hooks/mirror/useOpenApp'
 import type { Block } from '../../services/chat/transcript/blocks'
 import { findLatestEditingTurn } from '../../services/chat/transcript/closingBlocks'
 import { space } from '../../theme'
-import { RerunButton, RerunResult } from '../builds/Rerun'
+import { FirstRunLink, RerunButton, RerunResult } from '../builds/Rerun'
 import { TurnChangesCard } from '../changes/TurnChangesCard'
 import { buttonRow } from '../ui/buttonRow'
 import { Icon } from '../ui/Icon'
@@ -52,7 +52,10 @@ export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> 
   const openApp = useOpenApp()
 
   const runButton = rerun && <RerunButton rerun={rerun} style={buttonRow.button} />
-  const runResult = rerun && <RerunResult rerun={rerun} onOpenApp={openApp} />
+  const firstRunLink = isLatest && projectPath !== null && (
+    <FirstRunLink projectPath={projectPath} />
+  )
+  const runResult = rerun ? <RerunResult rerun={rerun} onOpenApp={openApp} /> : firstRunLink
   if (!changes) {
     return (
       <View style={styles.rows}>

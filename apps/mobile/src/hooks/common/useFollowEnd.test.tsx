@@ -46,6 +46,7 @@ test('a list that moves up because its rows shrank goes back to its end', async 
 
 test.each([
   ['that was scrolled up', ({ scrollTo }) => scrollTo(1400)],
+  ['that a screen reader scrolled up as it grew', ({ scrollTo }) => scrollTo(1000, 2050)],
   ['under a finger', ({ fire }) => fire('onScrollBeginDrag')],
 ])('a list %s stays where it is', async (_name, hold) => {
   const list = await renderListAtItsEnd()

@@ -60,7 +60,7 @@ export function useFollowEnd<Item>(
     const last = lastScroll.current ?? next
     const hasMovedUp = next.offset < last.offset
     // The list also moves up by itself when rows shrink, as they do when the phone is turned.
-    const isResized = next.contentHeight !== last.contentHeight || next.height !== last.height
+    const isResized = next.contentHeight < last.contentHeight || next.height !== last.height
 
     if (showsEnd(next)) setIsFollowing(true)
     else if (hasMovedUp && (isDragged.current || !isResized)) stopFollowing()

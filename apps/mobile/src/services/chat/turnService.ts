@@ -50,10 +50,17 @@ interface Dependencies {
 
 export type TurnService = Awaited<ReturnType<typeof createTurnService>>
 
+function hasChangedFiles(chunk: Chunk): boolean {
+  if (chunk.kind === 'changes') return chunk.files.length > 0
+
+  return chunk.kind === 'tool' && chunk.status !== 'running' && chunk.action === 'edit'
+}
+
 function mayHaveChangedFiles(chunk: Chunk): boolean {
+  if (hasChangedFiles(chunk)) return true
   if (chunk.kind !== 'tool') return chunk.kind === 'end' || chunk.kind === 'lateWork'
 
-  return chunk.status !== 'running' && (chunk.action === 'edit' || chunk.action === 'command')
+  return chunk.status !== 'running' && chunk.action === 'command'
 }
 
 /** Owns a turn's life on the phone: send, chunk, reconnect and stop. */
@@ -141,7 +148,7 @@ export async function createTurnService(dependencies: Dependencies) {
     const projectPath = mayHaveChangedFiles(chunk) && sessions.find(turn.sessionId)?.projectPath
     if (projectPath) {
       void queries.invalidateProject(projectPath)
-      runInBackground(markRunsOutdated(projectPath))
+      if (hasChangedFiles(chunk)) runInBackground(markRunsOutdated(projectPath))
     }
     if (chunk.kind === 'title') {
       runInBackground(sessions.takeAgentTitle(turn.sessionId, chunk.title))
