@@ -46,6 +46,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   /** The chat as the phone last described it. Each turn starts with these options. */
   let chatParams: ChatParams | undefined
   let lastActiveAt = Date.now()
+  let isClosed = false
 
   const listOpenTurns = () => [...new Set([prompted, latest])].flatMap((each) => each?.turn ?? [])
   const findWorkingTurn = () => (latest?.turn.hasEnded() ? undefined : latest)
@@ -60,7 +61,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     sleepGuard,
     append: (chunk) => prompted?.turn.append(chunk),
     onAgentIdle: () => queue.startNext(),
-    appendChanges: async () => prompted?.finishWatch('complete'),
+    appendChanges: async () => (isClosed ? undefined : prompted?.finishWatch('complete')),
   })
   const queue = createQueueRunner({
     queue: queues.of(sessionId),
@@ -209,6 +210,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   /** Work that is cut off stays unfinished on disk, and the next start ends it as failed. */
   function close(): void {
     const isCutOff = isWorking()
+    isClosed = true
     queue.pauseAfter('stopped')
     for (const turn of listOpenTurns()) {
       if (isCutOff) turn.abandon()

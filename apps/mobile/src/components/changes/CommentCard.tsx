@@ -31,6 +31,7 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
   const input = useRef<TextInput>(null)
   const remove = useAction(() => review.remove(comment))
   const [isConfirming, setIsConfirming] = useState(false)
+  const [wasFocused, setWasFocused] = useState(false)
 
   const isEmpty = comment.text.trim() === ''
   const lineName = `${comment.isRemoved ? 'removed line' : 'line'} ${comment.line}`
@@ -38,6 +39,11 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
   useEffect(() => {
     if (isEditing) input.current?.focus()
   }, [isEditing])
+
+  function handleFocus(): void {
+    setWasFocused(true)
+    onEditingChange(true)
+  }
 
   return (
     <View style={styles.card}>
@@ -57,7 +63,9 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
           placeholder="What should change?"
           value={comment.text}
           onChangeText={(text) => toasts.runInBackground(review.write(comment, text))}
-          onFocus={() => onEditingChange(true)}
+          // Turning the phone draws the field afresh, and typing should go on at its end.
+          selection={wasFocused ? undefined : { start: comment.text.length }}
+          onFocus={handleFocus}
           onBlur={() => onEditingChange(false)}
           style={styles.input}
         />
