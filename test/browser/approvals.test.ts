@@ -16,7 +16,7 @@ test('on a phone on its side, an approval shows its first change and its buttons
 
   expect(allow.y).toBeGreaterThan(0)
   expect(allow.y + allow.height).toBeLessThan(field.y)
-  expect(change.y + change.height).toBeLessThan(field.y)
+  expect(change.y + change.height).toBeLessThan(allow.y)
 })
 
 test('an approval with no room to be read can be allowed only once it is opened', async () => {

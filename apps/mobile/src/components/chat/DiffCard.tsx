@@ -5,6 +5,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { requestKey, toolKey } from '../../db/partList'
+import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { type DiffRow, listDiffRows } from '../../services/code/diffRows'
 import { centered, colors, row, space } from '../../theme'
 import type { ApprovalPart, ToolPart } from '../../types/chat'
@@ -28,10 +29,10 @@ export function listEditRows(diffs: FileDiff[] = []): EditRow[] {
   ])
 }
 
-/** Leaves one line between the file's name and its first change, which a small card must show. */
-function skipLeadingContext(rows: EditRow[]): EditRow[] {
+/** Brings the first change up to the file's name, since a small card must show it. */
+function skipLeadingContext(rows: EditRow[], keptLines: number): EditRow[] {
   const firstChange = rows.findIndex(({ kind }) => kind === 'added' || kind === 'removed')
-  return rows.filter(({ kind }, index) => kind !== 'context' || index >= firstChange - 1)
+  return rows.filter(({ kind }, index) => kind !== 'context' || index >= firstChange - keptLines)
 }
 
 export function EditRowView({ row }: { row: EditRow }) {
@@ -62,7 +63,11 @@ export function OpenAllButton({ label, onPress }: { label: string; onPress: () =
 /** The start of an edit, inside something else that scrolls. A long one opens full screen. */
 export function DiffCard({ turnId, part }: { turnId: string; part: ToolPart | ApprovalPart }) {
   const navigation = useNavigation()
-  const rows = useMemo(() => skipLeadingContext(listEditRows(part.diffs)), [part.diffs])
+  const contextLines = useIsShortWindow() ? 0 : 1
+  const rows = useMemo(
+    () => skipLeadingContext(listEditRows(part.diffs), contextLines),
+    [part.diffs, contextLines],
+  )
   const partKey = part.kind === 'tool' ? toolKey(part.toolId) : requestKey(part.requestId)
 
   return (

@@ -45,7 +45,7 @@ export function ChatOptionsButton({ session, isStacked, onPress }: Props) {
           </Text>
         )}
       </View>
-      {!isStacked && <Icon glyph={ChevronDown} size={15} />}
+      {!(isStacked && mode) && <Icon glyph={ChevronDown} size={15} />}
     </Touchable>
   )
 }

@@ -33,8 +33,10 @@ import { SendButton, SendStatus, StopButton } from './SendButton'
 import { Suggestions } from './Suggestions'
 import { ContextMeter, UsageSheet } from './Usage'
 
-/** With less room for text than this, the placeholder and the options button are shortened. */
+/** With less room for text than this, the placeholder is shortened. */
 const MIN_ROOMY_WIDTH = 360
+/** With less, not counting Stop, the mode goes under the project's name. */
+const MIN_WIDTH_FOR_ONE_LINE_OPTIONS = 310
 const FIELD_LINE_HEIGHT = 20
 
 type SheetName = 'options' | 'usage'
@@ -68,6 +70,8 @@ export function Composer() {
   const isActive = isFocused || activity === 'working' || session.isEmpty || draft !== EMPTY_DRAFT
   const isOneLine = !isActive || isShortWindow
   const isCramped = width / textScale < MIN_ROOMY_WIDTH
+  const hasRoomForMeter = !isOneLine || !(isActive || isWorking)
+  const widthBesideStop = isWorking ? width - TOUCH_TARGET : width
 
   function editAndFocus(next: Typing, mentionedPath?: string): void {
     attaching.close()
@@ -138,12 +142,12 @@ export function Composer() {
           {isActive && (
             <ChatOptionsButton
               session={session}
-              isStacked={isCramped && isWorking}
+              isStacked={isOneLine || widthBesideStop / textScale < MIN_WIDTH_FOR_ONE_LINE_OPTIONS}
               onPress={() => showSheet('options')}
             />
           )}
           {/* The meter takes Stop's place when a turn ends, and the new key keeps Stop's tap off it. */}
-          {(isActive || !isWorking) && (
+          {hasRoomForMeter && (
             <ContextMeter
               key={String(isWorking)}
               usage={session.usage}

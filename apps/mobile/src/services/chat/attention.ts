@@ -74,8 +74,9 @@ export function createAttention(dependencies: Dependencies) {
 
   function removeAlerts(matches: (alert: Alert) => boolean): void {
     const { alerts } = activityStore.getState()
-    if (alerts.some(matches))
+    if (alerts.some(matches)) {
       activityStore.setState({ alerts: alerts.filter((each) => !matches(each)) })
+    }
   }
 
   const dismissAlert = (sessionId: string) => removeAlerts((alert) => alert.sessionId === sessionId)

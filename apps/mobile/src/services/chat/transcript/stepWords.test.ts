@@ -11,6 +11,10 @@ test.each([
   ['Deleted Tide.swift', on('/Tide.swift', 'edit', { editKind: 'delete' })],
   ['Failed: swift test', toolChunk({ command: 'swift test', exitCode: 1 })],
   ['Ran ls; rm -rf Sources', toolChunk({ title: 'ls', command: 'ls; rm -rf Sources' })],
+  [
+    'Denied: Edit Tide.swift',
+    approvalChunk({ diffs: [{ path: '/Tide.swift' }], outcome: { optionIds: ['no'] } }),
+  ],
 ])('a step says "%s"', (words, part) => {
   const { verb, subject } = describeStep(stepsOf(part)[0])
 

@@ -99,7 +99,8 @@ export function describeStep({ part, state }: Step) {
   const files = nameFiles(listPaths(part))
   const command = files ? undefined : part.command
   const ownVerb = (files ?? command) && VERBS[kindOf(part)]?.[state]
-  const verb = part.kind === 'approval' ? `${describeVerdict(part)}:` : ownVerb
+  const asked = files ? ` ${EDIT_VERBS[part.editKind ?? 'edit']}` : ''
+  const verb = part.kind === 'approval' ? `${describeVerdict(part)}:${asked}` : ownVerb
 
   return {
     verb: verb ?? STATE_WORDS[state] ?? '',
