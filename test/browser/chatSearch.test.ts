@@ -1,4 +1,4 @@
-import { openPairedPreview } from './preview'
+import { openPairedPreview, PHONE_ON_ITS_SIDE } from './preview'
 
 async function openChatOf(prompts) {
   const preview = await openPairedPreview()
@@ -49,4 +49,18 @@ test('a search among messages that are screens tall opens on the matching line',
 
   expect(y).toBeGreaterThan(160)
   expect(y).toBeLessThan(500)
+})
+
+test('turning the phone keeps the match that is being read in view', async () => {
+  const words = 'The tide turns twice a day. '.repeat(12)
+  const preview = await openChatOf(countTo(8).map((turn) => `limit ${turn}.\nbuoy${turn} ${words}`))
+  const { page } = preview
+  await searchFor(preview, 'buoy4')
+
+  await page.setViewportSize(PHONE_ON_ITS_SIDE)
+
+  await page.waitForTimeout(1500)
+  const { y } = await page.getByText('buoy4', { exact: true }).last().boundingBox()
+  expect(y).toBeGreaterThan(60)
+  expect(y).toBeLessThan(280)
 })

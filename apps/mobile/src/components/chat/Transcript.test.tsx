@@ -25,14 +25,12 @@ describe('prose', () => {
   })
 
   test('code that arrives in pieces shows each line once, in order', async () => {
-    const lines = Array.from({ length: 40 }, (_, index) => `tide${index}`)
+    const code = Array.from({ length: 40 }, (_, index) => `tide${index}`).join('\n')
     const { agent } = await renderReply(textChunk('```\n'))
 
-    for (const start of [0, 10, 20, 30]) {
-      await happen(() => agent.send(textChunk(`${lines.slice(start, start + 10).join('\n')}\n`)))
-    }
+    for (const piece of code.match(/[^]{1,70}/g)) await happen(() => agent.send(textChunk(piece)))
 
-    expect(screen.getAllByTestId('message').at(-1)).toHaveTextContent(`Code${lines.join(' ')}`)
+    expect(screen.getAllByTestId('message').at(-1)).toHaveTextContent(`Code${code}`)
   })
 
   test('a long press shares the whole reply', async () => {

@@ -1,13 +1,130 @@
 import type { FileMention } from '@farperch/protocol'
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
-import { type ReactNode, useCallback, useMemo } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
+import { useReadingPlace } from '../../hooks/chat/useReadingPlace'
+import { useAction } from '../../hooks/common/useAction'
+import { useFollowEnd } from '../../hooks/common/useFollowEnd'
 import { useMac } from '../../hooks/common/useMac'
+import { useSlidingHeader } from '../../hooks/common/useSlidingHeader'
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
+import type { Block } from '../../services/chat/transcript/blocks'
+import { createTranscriptReader } from '../../services/chat/transcript/transcriptBlocks'
 import { resolvePath } from '../../services/common/paths'
+import { space } from '../../theme'
 import { type LinkHandler, MarkdownLinks } from '../code/markdown/Runs'
-import { TranscriptList } from './TranscriptList'
+import { JumpToEndButton } from '../ui/JumpToEndButton'
+import { SLIDING_HEADER_HEIGHT, SlidingHeader } from '../ui/SlidingHeader'
+import { BlockRow } from './BlockRow'
+import { MessageMenu } from './MessageMenu'
+
+const keyOf = (block: Block) => block.key
+const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
+
+/** FlashList measures its spare rows too at each chunk, and every page that loads leaves it more. */
+const MAX_SPARE_ROWS = 8
+/** Any offset past the end stops there. Without one, a tall last row would open at its top. */
+const TO_THE_END = { viewOffset: 1_000_000 }
+
+function TranscriptList({ header }: { header?: ReactNode }) {
+  const { transcriptStore, transcript } = useMac().chat
+  const { turns, hasLater, landing } = useStore(transcriptStore)
+  const [readBlocks] = useState(createTranscriptReader)
+  const blocks = useMemo(() => readBlocks({ turns, hasLater }), [readBlocks, turns, hasLater])
+
+  const list = useRef<FlashListRef<Block>>(null)
+  const { isFollowing, isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(
+    list,
+    !landing,
+  )
+  const { foundKey, ...readingPlace } = useReadingPlace(list, blocks, { landing, isFollowing })
+  const slidingHeader = useSlidingHeader()
+  const [folds, setFolds] = useState<Record<string, boolean>>({})
+  const [menuBlock, setMenuBlock] = useState<Block>()
+
+  const loadEarlier = useAction(transcript.loadEarlier)
+  const loadEnd = useAction(() => transcript.load())
+  const loadLater = useAction(() => {
+    stopFollowing()
+    return transcript.loadLater()
+  })
+
+  function showEnd(): void {
+    readingPlace.dropAnchor()
+    jumpToEnd()
+  }
+
+  const showNewPrompt = useEffectEvent(showEnd)
+  const isSending = turns.at(-1)?.reply.status === 'sending'
+  useEffect(() => {
+    if (isSending) showNewPrompt()
+  }, [isSending])
+
+  const onFold = useCallback(
+    (key: string, isOpen: boolean) => {
+      // Following would push the top of the opened card off the screen.
+      if (isOpen) stopFollowing()
+      setFolds((all) => ({ ...all, [key]: isOpen }))
+    },
+    [stopFollowing],
+  )
+  const renderItem = useCallback(
+    ({ item }: { item: Block }) => (
+      <BlockRow
+        block={item}
+        isOpen={folds[item.key]}
+        foundWords={item.key === foundKey ? landing?.words : undefined}
+        onFold={onFold}
+        onLongPress={setMenuBlock}
+      />
+    ),
+    [folds, foundKey, landing, onFold],
+  )
+
+  return (
+    <View style={styles.transcript}>
+      <FlashList
+        {...listProps}
+        ref={list}
+        onScroll={(event) => {
+          listProps.onScroll(event)
+          slidingHeader.onScroll(event)
+          readingPlace.onScroll()
+        }}
+        testID="transcript"
+        data={blocks}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maxItemsInRecyclePool={MAX_SPARE_ROWS}
+        initialScrollIndex={blocks.length - 1}
+        initialScrollIndexParams={TO_THE_END}
+        {...readingPlace.listProps}
+        onStartReached={loadEarlier.run}
+        onEndReached={hasLater ? loadLater.run : undefined}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      <SlidingHeader place={slidingHeader.place}>{header}</SlidingHeader>
+      {(isAwayFromEnd || hasLater) && (
+        <JumpToEndButton onPress={hasLater ? loadEnd.run : showEnd} />
+      )}
+      <MessageMenu block={menuBlock} onClose={() => setMenuBlock(undefined)} />
+    </View>
+  )
+}
 
 interface Props {
   /** Stands above the conversation, and slides off while the user reads. */
@@ -57,3 +174,8 @@ export function Transcript({ header, whenEmpty }: Props) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  transcript: { flex: 1 },
+  content: { paddingTop: SLIDING_HEADER_HEIGHT, paddingBottom: space.lg },
+})

@@ -1,13 +1,12 @@
-import { Fragment, memo, useDeferredValue } from 'react'
+import { Fragment, memo, type ReactNode, useDeferredValue } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { highlightSlice } from '../../services/code/highlight'
 import { type CodeBlock, languageOfSlice } from '../../services/code/markdown/codeBlock'
 import type { CodeSlice } from '../../services/code/slices'
-import { space } from '../../theme'
+import { codeSurface, colors, row, space } from '../../theme'
 import { CopyButton } from '../ui/CopyButton'
 import { Text } from '../ui/Text'
-import { CodeFrame } from './CodeFrame'
 import { Spans } from './Spans'
 
 /** About a screenful. The slices in between are coloured when the phone has time to spare. */
@@ -70,6 +69,26 @@ export function CodeLines({ code }: { code: CodeBlock }) {
   )
 }
 
+interface FrameProps {
+  label: string
+  buttons: ReactNode
+  children: ReactNode
+}
+
+export function CodeFrame({ label, buttons, children }: FrameProps) {
+  return (
+    <View style={codeSurface}>
+      <View style={styles.header}>
+        <Text variant="label" tone="faint" numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+        {buttons}
+      </View>
+      {children}
+    </View>
+  )
+}
+
 export function CodeCard({ code }: { code: CodeBlock }) {
   return (
     <CodeFrame
@@ -82,5 +101,7 @@ export function CodeCard({ code }: { code: CodeBlock }) {
 }
 
 const styles = StyleSheet.create({
+  header: { ...row, paddingLeft: space.md, borderBottomWidth: 1, borderColor: colors.border },
+  label: { flex: 1 },
   lines: { paddingHorizontal: space.md, paddingVertical: 10 },
 })

@@ -7,7 +7,7 @@ import { codeSurface, row, space } from '../../theme'
 import { CopyButton } from '../ui/CopyButton'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
-import { CodeFrame } from './CodeFrame'
+import { CodeFrame } from './CodeCard'
 
 interface Props {
   command: string

@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { Dimensions } from 'react-native'
+
+import type { Block } from '../../services/chat/transcript/blocks'
+import { findLandingPlace, type LandingPlace } from '../../services/chat/transcript/landing'
+import type { Landing } from '../../stores/transcriptStore'
+
+const POINTS_ABOVE_MATCH = 120
+/** Longer than the 100 ms for which FlashList repeats its first scroll, with offsets that go stale. */
+const SETTLE_MS = 300
+
+/** A point in a row, and how far below the top of the list it belongs. */
+type Anchor = LandingPlace & { pointsAbove: number }
+
+/**
+ * FlashList loses its place while it measures many rows at once: on opening at a search's match,
+ * and when the phone is turned. This scrolls back to that place once its row has stopped moving.
+ */
+export function useReadingPlace(
+  list: RefObject<FlashListRef<Block> | null>,
+  blocks: Block[],
+  { landing, isFollowing }: { landing?: Landing; isFollowing: boolean },
+) {
+  const [match] = useState(() => landing && findLandingPlace(blocks, landing))
+  const [anchor, setAnchor] = useState(match && { ...match, pointsAbove: POINTS_ABOVE_MATCH })
+  const [rowTop, setRowTop] = useState<number>()
+  const [viewOffset, setViewOffset] = useState(-POINTS_ABOVE_MATCH)
+  const topPlace = useRef<Anchor>(undefined)
+  const indexOf = (place: LandingPlace) => blocks.findIndex(({ key }) => key === place.key)
+
+  function noteTopPlace(): void {
+    if (!list.current) return
+
+    const index = list.current.getFirstVisibleIndex()
+    const top = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset()
+    const row = list.current.getLayout(index)
+    const key = blocks[index]?.key
+    if (!row?.height || !key) return
+
+    topPlace.current = { key, depth: (top - row.y) / row.height, pointsAbove: 0 }
+  }
+
+  function measureAnchor(): void {
+    const row = anchor && list.current?.getLayout(indexOf(anchor))
+    if (!anchor || !row?.isHeightMeasured) return
+
+    setRowTop(row.y)
+    setViewOffset(anchor.depth * row.height - anchor.pointsAbove)
+  }
+
+  function dropAnchor(): void {
+    setAnchor(undefined)
+    setRowTop(undefined)
+  }
+
+  const anchorAtTop = useEffectEvent(() => {
+    if (!isFollowing) setAnchor(anchor ?? topPlace.current)
+  })
+  useEffect(() => {
+    const subscription = Dimensions.addEventListener('change', () => anchorAtTop())
+    return () => subscription.remove()
+  }, [])
+
+  useEffect(() => {
+    if (rowTop === undefined) return
+
+    const timer = setTimeout(() => {
+      const offset = rowTop + viewOffset
+      list.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false })
+      dropAnchor()
+    }, SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [list, rowTop, viewOffset])
+
+  const found = landing && match
+  const listProps = {
+    onCommitLayoutEffect: measureAnchor,
+    onTouchStart: dropAnchor,
+    ...(found && { initialScrollIndex: indexOf(found), initialScrollIndexParams: { viewOffset } }),
+  }
+  return { foundKey: found?.key, onScroll: noteTopPlace, dropAnchor, listProps }
+}
