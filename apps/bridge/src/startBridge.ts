@@ -25,11 +25,11 @@ import { openRoots } from './system/roots'
 import { startSleepGuard } from './system/sleepGuard'
 
 export interface BridgeOptions {
-  /** Every interface, when absent. */
+  /** The address to listen on. Without it, the bridge listens on every interface. */
   listenHost?: string
   port: number
   name?: string
-  /** The usual folders under the home folder, when absent. */
+  /** The folders that a phone may see. The default is the usual code folders in the home folder. */
   roots?: string[]
   dataFolder: string
   say: (line: string) => void

@@ -15,7 +15,7 @@ export const WIRE_ERROR_CODES = [
 
 type WireErrorCode = (typeof WIRE_ERROR_CODES)[number]
 
-/** Failures of the link itself, which never travel in an answer. */
+/** Failures of the connection itself, which never travel in an answer. */
 type ConnectionErrorCode = 'offline' | 'bad_frame' | 'unauthorized' | 'other_mac' | 'other_version'
 
 export type ErrorCode = WireErrorCode | ConnectionErrorCode

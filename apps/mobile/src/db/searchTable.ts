@@ -13,7 +13,7 @@ export interface FoundMessage {
 }
 
 interface Search {
-  /** Folded. They are tried in this order. */
+  /** The query's words after `foldForSearch`, in the order that SQL tests them. */
   words: string[]
   agentId?: AgentId
   limit: number

@@ -10,7 +10,7 @@ export interface Session {
   id: string
   agentId: AgentId
   title: string
-  /** Each source may replace the title of those before it. */
+  /** Where the title came from. A later source in this list may replace an earlier one's title. */
   titleSource: 'none' | 'prompt' | 'agent' | 'user'
   projectPath: string | null
   /** False where the app gave the chat its project, and the user did not. */

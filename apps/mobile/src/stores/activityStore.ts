@@ -16,7 +16,7 @@ interface ActivityState {
   asks: Record<string, string | undefined>
   /** The session whose chat is in view. */
   shownSessionId?: string
-  /** At most one for each session. They show one at a time, from the first. */
+  /** Banners waiting to be shown, in order, with at most one for each session. */
   alerts: Alert[]
 }
 

@@ -2,7 +2,7 @@ import { type Agent, AGENT_IDS, DEFAULT_AGENT_LABELS } from '@farperch/protocol'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 interface AgentState {
-  /** Always all four. Until the bridge has first answered, they are taken to be available. */
+  /** All four agent slots. Until the bridge first answers, each is assumed to be available. */
   agents: Agent[]
 }
 

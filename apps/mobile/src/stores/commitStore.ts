@@ -7,7 +7,7 @@ import type { CommitDraft } from '../db/commitDraftTable'
 export type CommitAttempt =
   { status: 'running' | 'unanswered' } | { status: 'failed'; error: FarperchError }
 
-/** Each is by the project's path. */
+/** Each record is keyed by the project's path. */
 interface CommitState {
   drafts: Record<string, CommitDraft | undefined>
   attempts: Record<string, CommitAttempt | undefined>

@@ -17,7 +17,7 @@ export interface FailedDial {
 interface Unreached {
   failures: FailedDial[]
   nextTryAt?: number
-  /** A retry is under way, though the header still says what the last one came to. */
+  /** A retry is under way. The header keeps showing the last failure, so that it does not flicker. */
   isTrying?: boolean
 }
 

@@ -6,9 +6,9 @@ export type Destination =
   { screen: 'Chat' } | { screen: 'Project'; path: string } | { screen: 'BuildLog'; runId: string }
 
 interface DeepLinkState {
-  /** Where a link leads, until the screens have gone there. */
+  /** A deep link's destination. It is cleared once the app has navigated there. */
   destination?: Destination
-  /** What a link that is not the widget's own would build. */
+  /** A build that a deep link from outside the widget asked for. The user must confirm it. */
   projectToConfirm?: Project
 }
 

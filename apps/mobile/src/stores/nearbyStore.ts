@@ -7,12 +7,12 @@ export interface NearbyMac {
   bridgeId: string
   name: string
   version: number
-  /** The likeliest comes first. */
+  /** The Mac's addresses, with the one most likely to work first. */
   addresses: [Address, ...Address[]]
 }
 
 interface NearbyState {
-  /** Empty while nothing is looking. */
+  /** The Macs found on the network. It is empty while no search runs. */
   macs: NearbyMac[]
   isDenied: boolean
 }

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 export type Project = FoundProject
 
 interface ProjectState {
-  /** The first is the one last used or, failing that, the one most recently changed. */
+  /** The first project is the one last used or, failing that, the one most recently changed. */
   projects: Project[]
   /** Where the bridge looked. Absent until this Mac has answered once. */
   roots?: SharedRoot[]

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { QueuedMessage } from '../types/chat'
 
 interface QueueState {
-  /** Those of every session, each session's in the order that they will run. */
+  /** The queued messages of all sessions, in the order that they will run. */
   messages: QueuedMessage[]
 }
 

@@ -5,7 +5,7 @@ import type { Session } from '../db/sessionTable'
 interface SessionState {
   /** The most recently updated first. */
   sessions: Session[]
-  /** The one that the Chat tab shows. There always is one. */
+  /** The session that the Chat tab shows. */
   current: Session
 }
 

@@ -17,7 +17,7 @@ export interface TranscriptState {
   hasEarlier: boolean
   hasLater: boolean
   landing?: Landing
-  /** Counts each fresh load, after which the list starts over. */
+  /** Goes up with each fresh load. It is the list's key, so the list starts over. */
   loadCount: number
 }
 

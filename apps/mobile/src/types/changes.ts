@@ -4,7 +4,7 @@ export type GitMark = ChangedFile['mark']
 
 export interface GitSummary {
   branch: string
-  /** It includes any files past those that `marks` holds. */
+  /** The number of changed files, including any that `marks` had no room for. */
   changeCount: number
   /** Each changed file, by its absolute path in NFC: git and the disk may spell accents apart. */
   marks: Map<string, GitMark>

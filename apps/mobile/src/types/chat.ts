@@ -58,7 +58,7 @@ export interface Reply {
   status: 'sending' | 'streaming' | 'complete' | 'failed' | 'stopped'
   parts: Part[]
   lastSeq: number
-  /** False for as long as the bridge may owe this reply its end. */
+  /** False until the bridge has sent the reply's `end`, or is known never to send it. */
   isSettled: boolean
   /** Set while work outlasts the turn's end, such as a command in the background. */
   lateWork?: 'working' | 'stopping'
@@ -78,7 +78,7 @@ export interface QueuedMessage {
   id: string
   sessionId: string
   prompt: Prompt
-  /** The bridge has one that is `waiting`, `paused` or has `joined` a turn, and not one that is `unsent`. */
+  /** A `waiting`, `paused` or `joined` message is on the bridge. An `unsent` one is only on the phone. */
   status: 'sending' | 'waiting' | 'paused' | 'joined' | 'unsent'
   /** Why it is paused or unsent. */
   reason: string | null

@@ -12,6 +12,6 @@ export interface Quote {
 }
 
 export interface Draft extends Prompt {
-  /** Sending writes these into the prompt's text. */
+  /** Quotes show as chips, and are written into the prompt's text when it is sent. */
   quotes?: Quote[]
 }

@@ -70,7 +70,7 @@ export const chatEntries = {
   projectPath: v.optional(pathSchema),
   remoteSessionId: v.optional(requiredTextSchema),
   modelId: v.optional(v.string()),
-  /** Without one, the chat is in the agent's mode that asks first, or else its read-only one. */
+  /** Without a mode, the chat is in the agent's mode that asks first, or else its read-only one. */
   modeId: v.optional(v.string()),
   /** Choice ids by option id. */
   options: v.optional(v.record(v.string(), v.string())),

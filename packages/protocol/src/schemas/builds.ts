@@ -62,7 +62,7 @@ const launchedAppSchema = v.object({ app: v.string(), title: v.optional(v.string
 export const logLineSchema = v.object({
   seq: countSchema,
   text: v.string(),
-  /** Only the first sight of an error or a warning has its level. A repeat is `info`. */
+  /** An error or a warning has its level only the first time that it appears. A repeat is `info`. */
   level: v.picklist(['info', 'warning', 'error']),
   /** A shorter wording, for a narrow screen. */
   summary: v.optional(v.string()),

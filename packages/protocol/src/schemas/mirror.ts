@@ -8,7 +8,7 @@ export type ScreenQuality = (typeof SCREEN_QUALITIES)[number]
 export const SCREEN_PERMISSIONS = ['screenRecording', 'accessibility'] as const
 export type ScreenPermission = (typeof SCREEN_PERMISSIONS)[number]
 
-/** As System Settings names them. */
+/** The macOS permissions that the screen needs, as System Settings names them. */
 export const SCREEN_PERMISSION_NAMES: Record<ScreenPermission, string> = {
   screenRecording: 'Screen Recording',
   accessibility: 'Accessibility',
@@ -143,7 +143,7 @@ const screenSourcesSchema = v.object({
 })
 
 export const mirrorCalls = {
-  // Again while watching, it changes the quality and the view.
+  // Calling this again while watching changes the quality and the view.
   'screen.start': {
     params: v.object({ quality: screenQualitySchema, ...screenViewSchema.entries }),
     result: v.object({ missingPermissions: v.array(v.picklist(SCREEN_PERMISSIONS)) }),

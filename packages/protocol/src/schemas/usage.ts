@@ -7,7 +7,7 @@ const usageLimitSchema = v.object({
   resetsAt: v.optional(v.number()),
 })
 
-/** Agents report these at different times. Each that is present replaces the one before. */
+/** Agents report each usage field at a different time, so one that is absent keeps its last value. */
 export const usageSchema = v.object({
   /** In tokens. */
   context: v.optional(v.object({ used: v.number(), size: v.number() })),

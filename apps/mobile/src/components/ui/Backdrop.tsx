@@ -34,7 +34,7 @@ function Glow() {
   )
 }
 
-/** Behind text a shape reads as a stain, so only onboarding and pairing have them. */
+/** Shapes show only on onboarding and pairing, because behind text they read as stains. */
 export function Backdrop({ isVivid }: { isVivid: boolean }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>

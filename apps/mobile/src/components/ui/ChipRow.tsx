@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 
 import { space } from '../../theme'
 
-/** How the selected chip tells its row where its middle is. */
+/** The selected chip reports its centre here, so that the row can scroll to it. */
 export const ReportSelectedChip = createContext<((x: number) => void) | undefined>(undefined)
 
 /** Scrolls sideways, and keeps the selected chip in view. */

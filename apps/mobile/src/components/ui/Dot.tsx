@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { type Tone, tones } from '../../theme'
 
-/** Always beside a word: a state is never a colour alone. */
+/** A status dot. Put a word beside it, so that no state is shown by colour alone. */
 export function Dot({ tone }: { tone: Tone }) {
   return <View style={[styles.dot, { backgroundColor: tones[tone] }]} />
 }

@@ -10,7 +10,7 @@ import { Text } from './Text'
 
 interface Props {
   icon: Glyph
-  /** For a warning or a failure. An empty state has none. */
+  /** The icon's colour in a warning or a failure. An empty state has none. */
   tone?: Tone
   title: string
   /** What happened, and what to do. */

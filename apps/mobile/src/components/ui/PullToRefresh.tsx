@@ -2,7 +2,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native'
 
 import { colors, tones } from '../../theme'
 
-/** A list's `refreshControl`. Android hands it the list as its children, so every prop goes on. */
+/** A list's `refreshControl`. Android hands it the list as its children, so all props are passed on. */
 export function PullToRefresh(props: RefreshControlProps) {
   return (
     <RefreshControl

@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Re
   const sheet = useRef<TrueSheet>(null)
   useImperativeHandle(ref, () => ({ dismiss: async () => sheet.current?.dismiss() }))
 
-  // A link can lead away from a screen that stays mounted, as a tab does. Its sheet must not linger.
+  // A deep link can lead away from a screen that stays mounted, as a tab does. Its sheet must not linger.
   const screen = use(NavigationContext)
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
 

@@ -5,7 +5,7 @@ export const createChatTables = [
     macId TEXT PRIMARY KEY REFERENCES macs ON DELETE CASCADE,
     json TEXT NOT NULL
   )`,
-  // The two ranks count up, so that order never depends on the clock.
+  // `updatedRank` and `openedRank` are counters, so that order never depends on the clock.
   sql`CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
     macId TEXT NOT NULL REFERENCES macs ON DELETE CASCADE,
