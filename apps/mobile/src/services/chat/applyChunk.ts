@@ -162,3 +162,16 @@ export function applyChunk(reply: Reply, chunk: Chunk): Reply {
   const keepsItsStatus = reply.isSettled || reply.status === 'stopped'
   return keepsItsStatus ? grown : { ...grown, status: 'streaming', failure: null }
 }
+
+export function hasChangedFiles(chunk: Chunk): boolean {
+  if (chunk.kind === 'changes') return chunk.files.length > 0
+
+  return chunk.kind === 'tool' && chunk.status !== 'running' && chunk.action === 'edit'
+}
+
+export function mayHaveChangedFiles(chunk: Chunk): boolean {
+  if (hasChangedFiles(chunk)) return true
+  if (chunk.kind !== 'tool') return chunk.kind === 'end' || chunk.kind === 'lateWork'
+
+  return chunk.status !== 'running' && chunk.action === 'command'
+}

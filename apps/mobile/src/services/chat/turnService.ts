@@ -18,7 +18,7 @@ import type { Outbox } from '../connection/outbox'
 import type { Queries } from '../connection/queries'
 import type { AgentService } from '../sessions/agentService'
 import type { SessionService } from '../sessions/sessionService'
-import { applyChunk, NEW_REPLY } from './applyChunk'
+import { applyChunk, hasChangedFiles, mayHaveChangedFiles, NEW_REPLY } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
 import type { QueueService } from './queueService'
 import {
@@ -49,19 +49,6 @@ interface Dependencies {
 }
 
 export type TurnService = Awaited<ReturnType<typeof createTurnService>>
-
-function hasChangedFiles(chunk: Chunk): boolean {
-  if (chunk.kind === 'changes') return chunk.files.length > 0
-
-  return chunk.kind === 'tool' && chunk.status !== 'running' && chunk.action === 'edit'
-}
-
-function mayHaveChangedFiles(chunk: Chunk): boolean {
-  if (hasChangedFiles(chunk)) return true
-  if (chunk.kind !== 'tool') return chunk.kind === 'end' || chunk.kind === 'lateWork'
-
-  return chunk.status !== 'running' && chunk.action === 'command'
-}
 
 /** Owns a turn's life on the phone: send, chunk, reconnect and stop. */
 export async function createTurnService(dependencies: Dependencies) {
