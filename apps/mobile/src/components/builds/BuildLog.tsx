@@ -1,6 +1,6 @@
 import { isBuildActive, type LaunchedApp, type LogLine } from '@farperch/protocol'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useCallback, useRef } from 'react'
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useLogScroll } from '../../hooks/builds/useLogScroll'
@@ -27,9 +27,17 @@ interface Props {
 
 export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
   const list = useRef<FlashListRef<LogItem>>(null)
+  const [isDrawn, setIsDrawn] = useState(false)
   const scroll = useLogScroll(list, lines, { isFull, status: run.status })
   const { markedSeq, errors, warnings, addFetchedLines } = scroll
   const { request } = run
+
+  const showFirstError = useEffectEvent(() => {
+    if (!scroll.hasChosenPlace) errors.showNext()
+  })
+  useEffect(() => {
+    if (isDrawn && run.status === 'failed') showFirstError()
+  }, [isDrawn, run.status])
 
   const renderItem = useCallback(
     ({ item }: { item: LogItem }) =>
@@ -60,6 +68,7 @@ export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
           getItemType={typeOf}
           // The list would scroll up as old lines leave, and that would pass for the user's doing.
           maintainVisibleContentPosition={{ disabled: true }}
+          onLoad={() => setIsDrawn(true)}
           ListHeaderComponent={
             request.action === 'script' ? (
               <Text variant="code" tone="faint" selectable style={styles.command}>

@@ -62,7 +62,6 @@ export function useLogScroll(
 ) {
   const [opensAtError] = useState(() => status === 'failed' && listErrors(lines).length > 0)
   const end = useFollowEnd(list, !opensAtError)
-  const [isDrawn, setIsDrawn] = useState(false)
   const [markedSeq, setMarkedSeq] = useState<number>()
   const [fetched, setFetched] = useState<{ lines: LogLine[]; seqToShow?: number }>({ lines: [] })
   const held = useHeldLines(lines, !end.isFollowing)
@@ -116,7 +115,6 @@ export function useLogScroll(
 
   const listProps = {
     ...end.listProps,
-    onLoad: () => setIsDrawn(true),
     onLayout(event) {
       end.listProps.onLayout(event)
       keepLineInView()
@@ -137,15 +135,7 @@ export function useLogScroll(
       const visible = list.current?.computeVisibleIndices()
       rowsInView.current = visible && rows.slice(visible.startIndex, visible.endIndex + 1)
     },
-  } satisfies ScrollViewProps & { onLoad: () => void }
-
-  // A reader who has gone to some other line stays there when the run fails.
-  const showFirstError = useEffectEvent(() => {
-    if ((opensAtError || end.isFollowing) && markedSeq === undefined) showNextIssue('error')
-  })
-  useEffect(() => {
-    if (isDrawn && status === 'failed') showFirstError()
-  }, [isDrawn, status])
+  } satisfies ScrollViewProps
 
   // The full log has other rows, so the same offset would show some other part of it.
   const keepPlace = useEffectEvent(() => {
@@ -171,6 +161,8 @@ export function useLogScroll(
   return {
     rows,
     markedSeq,
+    /** The reader has scrolled or stepped to a line of their own choice. */
+    hasChosenPlace: markedSeq !== undefined || !(opensAtError || end.isFollowing),
     isAwayFromEnd: end.isAwayFromEnd,
     jumpToEnd: showEnd,
     addFetchedLines,
