@@ -14,7 +14,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 export function AppNavigation({ app }: { app: App }) {
   const { open, openCount } = useStore(app.activeMac.store)
 
-  // The key remounts every screen with each Mac, so nothing of one can show under another.
+  // The key remounts every screen on a Mac switch, so no state from the previous Mac remains.
   return (
     <AppServices value={app}>
       <MacProvider key={openCount} mac={open}>

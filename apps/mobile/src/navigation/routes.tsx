@@ -48,7 +48,6 @@ const homeTabs = createBottomTabNavigator({
 
 const SMALLEST_TABLET_SIDE = 600
 
-/** What lies over every screen. */
 function Overlays({ children }: { children: ReactNode }) {
   const hasMac = useHasMac()
 
@@ -69,7 +68,7 @@ function isTablet(): boolean {
 
 const useHasNoMac = () => !useHasMac()
 
-/** Each screen declares its own params. The first screen of the first group that applies opens. */
+/** Each screen declares its own params. The app starts at the first screen whose `if` passes. */
 export const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ children }) => <Overlays>{children}</Overlays>,

@@ -25,7 +25,7 @@ import type { BuildRun } from '../types/builds'
 
 type Props = StaticScreenProps<{ runId: string }>
 
-/** The live log while the run is being followed, and the saved one otherwise. */
+/** Returns the live log while the run is streaming, and the saved log otherwise. */
 function useBuildLog(runId: string) {
   const { builds } = useMac()
   const liveLines = useStore(builds.liveLogStore, (logs) => logs[runId])

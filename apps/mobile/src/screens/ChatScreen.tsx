@@ -38,7 +38,7 @@ function Header() {
   const isKeyboardUp = useKeyboardState(({ isVisible }) => isVisible)
   const isShortWindow = useIsShortWindow()
 
-  // On a phone on its side, the keyboard leaves room for only the composer and a few lines.
+  // In landscape, the keyboard leaves room for only the composer and a few lines.
   if (isShortWindow && isKeyboardUp) return null
 
   const showSessions = () => navigation.navigate('Sessions')
@@ -56,7 +56,7 @@ function Header() {
 export function ChatScreen() {
   const { transcriptStore } = useMac().chat
   const [task, setTask] = useState<SessionTask>()
-  // Work after a turn doesn't count, since it may be a server that never ends.
+  // Background work does not keep the phone awake, because it may be a server that never exits.
   useKeepAwake(useStore(transcriptStore, ({ turns }) => turns.some(({ reply }) => isLive(reply))))
 
   return (

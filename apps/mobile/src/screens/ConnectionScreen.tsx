@@ -95,7 +95,7 @@ function explainVpnHost({ vpnHost, isVpnHostChosen }: Mac): string {
     : 'To reach the Mac from elsewhere, put it and this phone on a mesh VPN, such as Tailscale. Farperch learns the address the next time it connects.'
 }
 
-/** Whether the Mac can be reached away from its Wi-Fi, and how to make it so. */
+/** Shows whether the Mac is reachable outside its Wi-Fi, and how to set that up. */
 function RemoteAccess({ mac, onEdit }: { mac: Mac; onEdit: () => void }) {
   const state = useStore(useMac().connectionStore)
 
@@ -123,7 +123,7 @@ export function ConnectionScreen() {
   const isDenied = useStore(useApp().macDiscovery.store, (nearby) => nearby.isDenied)
   const [isEditingVpn, setIsEditingVpn] = useState(false)
 
-  // A connection's first ping queues behind all that loads with it, so measure afresh.
+  // Ping again, because the first ping queued behind the initial loads and measured too slow.
   useEffect(() => {
     if (connection.isConnected()) connection.tryNow()
   }, [connection])
@@ -152,7 +152,7 @@ export function ConnectionScreen() {
         />
         {offersPairing && <PairAgainButton kind="primary" style={buttonRow.button} />}
       </View>
-      {/* Inside the ScrollView, the first tap on Save would only put the keyboard away. */}
+      {/* Inside the ScrollView, the first tap on Save would only dismiss the keyboard. */}
       {isEditingVpn && <VpnAddressSheet mac={mac} onClose={() => setIsEditingVpn(false)} />}
     </Screen>
   )

@@ -11,7 +11,7 @@ import { useConnection } from '../hooks/connection/useConnection'
 import { useChatImport } from '../hooks/history/useChatImport'
 import { UNTITLED_CHAT } from '../services/history/deskChatService'
 
-/** One agent at a time, because the bridge must start an agent to list its chats. */
+/** Lists one agent's chats at a time, because the bridge must start an agent to list them. */
 export function DeskChatsScreen() {
   const { sessions, history } = useMac()
   const { macName } = useConnection()

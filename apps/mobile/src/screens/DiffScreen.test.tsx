@@ -17,7 +17,7 @@ async function startRepository() {
   return { bridge, repository }
 }
 
-/** `prepare` edits the repository, and may give another source than the uncommitted files. */
+/** `prepare` edits the repository, and may return a source other than the uncommitted files. */
 async function renderDiff(prepare = ({ write }) => void write({ 'Tide.swift': code('flow') })) {
   const { bridge, repository } = await startRepository()
   const source = (await prepare(repository)) ?? { scope: 'uncommitted' }

@@ -24,7 +24,7 @@ const RADAR_SHARE_OF_HEIGHT = 0.21
 
 const PATIENCE_MS = 5000
 
-/** Mounted while the list is empty. It gives the search a few seconds before it speaks. */
+/** Mounted while the list is empty. It appears after a delay, to give discovery time. */
 function NothingFound() {
   const [isDue, setIsDue] = useState(false)
 

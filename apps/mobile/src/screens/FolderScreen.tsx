@@ -81,7 +81,7 @@ function Subfolders({ path }: { path: string }) {
   )
 }
 
-/** Picks any folder in the roots for a chat, be it a project or not. It starts at the roots. */
+/** Browses the shared roots to pick a chat's folder, which need not be a project. */
 export function FolderScreen({ route }: StaticScreenProps<{ path: string } | undefined>) {
   const { roots = [], homeFolder } = useStore(useMac().projects.store)
   const path = route.params?.path ?? (roots.length === 1 ? roots[0]?.path : undefined)

@@ -27,7 +27,7 @@ import { fileNameOf } from '../services/common/paths'
 import { abbreviateHome } from '../services/projects/projectWords'
 import { space } from '../theme'
 
-/** With less, as with large text, the dock would crowd out the list, so it keeps to Builds. */
+/** Below this height, the dock would crowd out the file list, so it shows only under Builds. */
 const MIN_HEIGHT_FOR_DOCK = 460
 const MIN_WIDTH_FOR_SEGMENTS_IN_HEADER = 640
 
@@ -60,7 +60,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const title = useProjectName(project?.worktree?.of ?? null) ?? name
   const subtitle = [git?.branch, abbreviateHome(path, homeFolder)].filter(Boolean).join(' · ')
   const canBuild = project !== undefined && project.kind !== 'folder'
-  // A search takes the whole screen, as the keyboard takes half of it.
+  // Searching hides the segments and the dock, because the keyboard takes half the screen.
   const isSearching = section === 'files' && typed !== undefined
   const query = isSearching && typed.trim() !== '' ? typed : ''
   const hasRoomForDock = room.height >= MIN_HEIGHT_FOR_DOCK && !isSearching
@@ -110,7 +110,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   )
 }
 
-/** A link can point the open screen at another project, and it then starts afresh. */
+/** The key resets the screen's state when a deep link switches it to another project. */
 export function ProjectScreen({ route: { params } }: Props) {
   return <Project key={params.path} {...params} />
 }

@@ -25,10 +25,10 @@ import { useRoomForText } from '../hooks/common/useRoomForText'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import type { PairingTarget, ScannedCode } from '../services/macs/scannedCode'
 
-/** With less, as with large text, the picture of a code would push the buttons out of view. */
+/** Below this height, the QR code icon would push the buttons out of view. */
 const MIN_HEIGHT_FOR_PICTURE = 560
 
-/** The code that the Scanner has read, until the user accepts or rejects it. */
+/** Holds the scanned code until the user accepts or rejects it. */
 function useScannedCode(target?: PairingTarget) {
   const { pairing, settings } = useApp()
   const [code, setCode] = useState<ScannedCode>()
@@ -48,7 +48,7 @@ function useScannedCode(target?: PairingTarget) {
     settings.playHaptic('success')
   }
 
-  /** The camera is still aimed at that code, and would offer it again at once. */
+  /** Remembers the rejected digits, or the camera would scan the same code again at once. */
   function rejectDigits(): void {
     setMismatchedDigits(code?.confirmationCode)
     setCode(undefined)
@@ -64,7 +64,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
   const isShortWindow = useIsShortWindow()
   const isCramped = useRoomForText().height < MIN_HEIGHT_FOR_PICTURE && !isShortWindow
   const [isPasting, setIsPasting] = useState(false)
-  // Searching makes iOS ask for the local network now. The first dial would fail under its prompt.
+  // Discovery triggers iOS's local network prompt now, which would otherwise fail the pairing.
   const { isDenied } = useNearbyMacs()
 
   function takeText(text: string): void {

@@ -82,7 +82,7 @@ function WaitingRequest({ turnId, request }: { turnId: string; request: RequestP
   )
 }
 
-/** The whole of a request, or of an edit. */
+/** Shows a request or an edit in full. */
 export function StepScreen({ route }: Props) {
   const { turnId, partKey } = route.params
   const part = usePart(turnId, partKey)

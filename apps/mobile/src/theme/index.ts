@@ -29,12 +29,12 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
-/** A tone at 14%, to sit behind text or an icon of that tone. */
+/** Returns a tone at 14% opacity, as a background for text or an icon of that tone. */
 export function wash(tone: Tone): string {
   return `${tones[tone]}24`
 }
 
-/** `inset` is from the edge of a card, row or field to its content. */
+/** `inset` is the padding inside a card, row or field. */
 export const space = { xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24, xxl: 32 } as const
 
 export const radius = { chip: 10, control: 12, card: 16, composer: 20, sheet: 28 } as const
@@ -42,7 +42,7 @@ export const radius = { chip: 10, control: 12, card: 16, composer: 20, sheet: 28
 export const TOUCH_TARGET = 44
 const READABLE_WIDTH = 720
 export const MOTION_MS = 180
-/** Nobody sees a new control and aims at it sooner than this. */
+/** The least time that a person needs to see a new control and tap it. */
 export const REACTION_MS = 400
 
 export const fonts = {
@@ -73,7 +73,7 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants
 
-/** How far text may grow with the system's size. Bars stop early, to leave room for what is read. */
+/** Limits on the system font scale. Bars have lower limits, to leave room for the content. */
 export const maxTextScales = { content: 2, bar: 1.5, tight: 1.3 } as const
 
 export const outline = { borderWidth: 1, borderColor: colors.border } as const

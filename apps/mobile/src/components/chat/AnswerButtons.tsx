@@ -121,7 +121,7 @@ export function AnswerButtons({ request, form }: Props) {
   )
 }
 
-/** These answers outlast the request, and only the agent's own words say how far each reaches. */
+/** Options that also cover later requests. Only the agent's own labels describe their scope. */
 function OtherAnswersSheet({ approval, form }: { approval: ApprovalPart; form: AnswerForm }) {
   const answer = useAction((id: string) => form.send({ optionIds: [id] }), { showsOwnError: true })
 
@@ -135,7 +135,7 @@ function OtherAnswersSheet({ approval, form }: { approval: ApprovalPart; form: A
   )
 }
 
-/** Render it apart from the buttons, which its own keyboard can push off the screen. */
+/** Render this apart from AnswerButtons, which can unmount when the sheet's keyboard opens. */
 export function AnswerSheet({ request, form }: Props) {
   if (!form.sheet) return null
   if (form.sheet === 'otherAnswers' && request.kind === 'approval') {
@@ -158,7 +158,7 @@ export function AnswerSheet({ request, form }: Props) {
   )
 }
 
-/** The words of the sheet that takes a typed answer, and the options that go with that answer. */
+/** Returns the labels of the note sheet, and the option ids to send with the note. */
 function describeNote(request: RequestPart, pickedIds: string[]) {
   if (request.kind === 'question') {
     return {

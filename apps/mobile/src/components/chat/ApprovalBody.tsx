@@ -29,7 +29,7 @@ export function ApprovalDetail({ detail }: { detail: string }) {
   return <MarkdownStack blocks={blocks} />
 }
 
-/** All that an approval asks for, but its diffs. What it grants stands above the command, to be seen first. */
+/** An approval without its diffs. Grants go above the command, so that they are seen first. */
 export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
   const { grants = [], command, detail, reason } = approval
   const title = findLongTitle(approval)
@@ -69,7 +69,7 @@ export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
   )
 }
 
-/** An approval from edge to edge of whatever holds it. */
+/** An approval with its diffs. It has its own padding, so its parent should have none. */
 export function ApprovalBody({ turnId, approval }: { turnId: string; approval: ApprovalPart }) {
   return (
     <>

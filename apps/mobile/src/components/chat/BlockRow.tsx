@@ -9,21 +9,21 @@ import { Fold } from './Fold'
 
 interface Props {
   block: Block
-  /** Absent until the user has opened or closed this block's card. */
+  /** Undefined until the user has expanded or collapsed this block. */
   isOpen?: boolean
-  /** The words of the search that led to this block, if one did. */
+  /** The search words to highlight, if this block is the match that the user opened. */
   foundWords?: string[]
   onFold: (key: string, isOpen: boolean) => void
   onLongPress: (block: Block) => void
 }
 
-/** Only these are safe to recycle. Others hold state: a sideways scroll, an answer half given. */
+/** Only plain text is safe to recycle. Other blocks hold state, such as a horizontal scroll. */
 const isPlainText = (block: Block) => block.kind === 'prose' && 'content' in block.markdown
 
 function gapAbove(block: Block) {
   if (block.kind === 'prompt') return styles.newTurn
 
-  // Markdown draws its own gaps.
+  // Markdown blocks have their own margins.
   return block.kind === 'prose' ? undefined : styles.card
 }
 

@@ -20,7 +20,7 @@ const PREVIEW_ROWS = 40
 
 type EditRow = DiffRow | { kind: 'file'; diff: FileDiff; hasCounts: boolean }
 
-/** The diffs of several files as one flat list. A lone file's counts are those in the heading above. */
+/** Flattens diffs into list rows. A single file omits its counts, which the heading shows. */
 export function listEditRows(diffs: FileDiff[] = []): EditRow[] {
   const hasCounts = diffs.length > 1
   return diffs.flatMap((diff): EditRow[] => [
@@ -29,7 +29,7 @@ export function listEditRows(diffs: FileDiff[] = []): EditRow[] {
   ])
 }
 
-/** Brings the first change up to the file's name, since a small card must show it. */
+/** Drops leading context lines, so that a small card still shows the first change. */
 function skipLeadingContext(rows: EditRow[], keptLines: number): EditRow[] {
   const firstChange = rows.findIndex(({ kind }) => kind === 'added' || kind === 'removed')
   return rows.filter(({ kind }, index) => kind !== 'context' || index >= firstChange - keptLines)
@@ -48,7 +48,7 @@ export function EditRowView({ row }: { row: EditRow }) {
   )
 }
 
-/** The foot of a preview, which opens the whole on a screen of its own. */
+/** A preview's footer button, which opens the full content on its own screen. */
 export function OpenAllButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.openAll}>
@@ -60,7 +60,7 @@ export function OpenAllButton({ label, onPress }: { label: string; onPress: () =
   )
 }
 
-/** The start of an edit, inside something else that scrolls. A long one opens full screen. */
+/** Previews an edit's first rows, without scrolling. A longer diff opens full screen. */
 export function DiffCard({ turnId, part }: { turnId: string; part: ToolPart | ApprovalPart }) {
   const navigation = useNavigation()
   const contextLines = useIsShortWindow() ? 0 : 1

@@ -38,7 +38,7 @@ export function FileLink({ file, children }: { file: FileMention; children?: Rea
 }
 
 const styles = StyleSheet.create({
-  // The target stays 44 pt tall while its spare height overlaps the card's gaps.
+  // The negative margin keeps a 44 pt touch target without making the card taller.
   link: { ...row, gap: space.sm, marginVertical: -space.sm },
   name: { flex: 1, minWidth: 0 },
 })

@@ -1,4 +1,4 @@
 import { createContext } from 'react'
 
-/** Whether the user has opened a row. The list keeps that, because it recycles the rows themselves. */
+/** A row's expanded state. The list stores it, because it recycles the row components. */
 export const Fold = createContext<{ isOpen?: boolean; setIsOpen?: (isOpen: boolean) => void }>({})

@@ -18,14 +18,14 @@ import { Input } from '../ui/Input'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
-/** On iOS a selectable Text can only be copied whole. On Android a read-only input takes no touches. */
+/** iOS needs an input to select part of the text. On Android, a read-only input ignores touches. */
 function SelectableText({ text }: { text: string }) {
   if (Platform.OS !== 'ios') return <Text selectable>{text}</Text>
 
   return <Input readOnly multiline scrollEnabled={false} value={text} style={textVariants.body} />
 }
 
-/** Acts on the whole message that the pressed block is part of. It is closed while there is none. */
+/** The menu for the whole message that contains `block`. Closed while `block` is undefined. */
 export function MessageMenu({ block, onClose }: { block?: Block; onClose: () => void }) {
   const { device, settings } = useApp()
   const { chat, composer, sessions } = useMac()

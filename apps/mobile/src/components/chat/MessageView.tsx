@@ -19,7 +19,7 @@ const MENU_ACTIONS = [{ name: 'longpress', label: 'Show actions' }]
 const BUBBLE_GAP = 6
 
 interface MenuTargetProps {
-  /** As one element for a screen reader, a message would lose its own links and buttons. */
+  /** True if the message has links or buttons, which `accessible` hides from screen readers. */
   hasControls?: boolean
   hitSlop?: number
   onLongPress: () => void

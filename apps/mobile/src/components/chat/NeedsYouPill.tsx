@@ -10,7 +10,7 @@ import { Dot } from '../ui/Dot'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
-/** Counts the chats out of sight that wait for an answer, and leads to the first. */
+/** Counts the off-screen chats that are waiting for an answer. A tap opens the first. */
 export function NeedsYouPill() {
   const sessionIds = useStore(useMac().chat.activityStore, useShallow(listWaitingOutOfSight))
   const openSession = useOpenSession()

@@ -19,7 +19,7 @@ import { ApprovalBody } from './ApprovalBody'
 import { QuestionBody } from './Question'
 import { RequestBar, RequestCard } from './RequestCard'
 
-/** A card's heading and buttons, and three lines of its request. */
+/** Fits the card's heading, its buttons and three lines of the request. */
 const MIN_CARD_HEIGHT = 200
 const MIN_FLAT_CARD_HEIGHT = 140
 const MIN_FLAT_CARD_WIDTH = 530
@@ -34,8 +34,8 @@ function findWaiting(turns: Turn[]) {
 }
 
 /**
- * The oldest request that waits in the current chat, and how many wait in all. It reads the live
- * turns, because the transcript may be showing an earlier stretch of the chat.
+ * Returns the current chat's oldest pending request, and the number pending. It reads the live
+ * turns, because the transcript may be showing an earlier page.
  */
 function useWaitingRequest() {
   const { sessions, chat } = useMac()
@@ -57,7 +57,7 @@ interface Props {
 function PinnedRequest({ turnId, request, count, hasRoom, isFlat }: Props) {
   const navigation = useNavigation()
   const form = useAnswer(turnId, request)
-  // When a queued message leaves, the buttons drop into its place. A new key keeps its touches off them.
+  // The buttons move when a queued message leaves. Remounting them ignores taps meant for it.
   const queuedCount = useStore(
     useMac().chat.queue.store,
     ({ messages }) => messages.filter(({ status }) => status !== 'joined').length,
@@ -92,7 +92,7 @@ function PinnedRequest({ turnId, request, count, hasRoom, isFlat }: Props) {
   )
 }
 
-/** Shares its height between the conversation and, under it, the oldest request that waits. */
+/** Renders the conversation, with the oldest pending request pinned below it. */
 export function WithPinnedRequest({ children }: { children: ReactNode }) {
   const waiting = useWaitingRequest()
   const textScale = useTextScale()
@@ -102,7 +102,7 @@ export function WithPinnedRequest({ children }: { children: ReactNode }) {
   const barHeight = BAR_HEIGHT * Math.min(textScale, maxTextScales.tight)
   const [height, setHeight] = useState(Infinity)
 
-  // The key gives each request its own buttons, so that none takes a touch meant for the one before.
+  // The key remounts the buttons for each request, so they ignore taps meant for the last one.
   return (
     <View
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
-/** More than two lines hold, even on a tablet. */
+/** Enough characters to fill the card's two lines, even on a tablet. */
 const MAX_SHOWN_LENGTH = 300
 
 interface Props {
@@ -146,7 +146,7 @@ interface SummaryProps {
   onPress: () => void
 }
 
-/** Stands for a long queue in the room of one card, and opens to the cards themselves. */
+/** Summarises a long queue in one card, which expands to show the messages. */
 export function QueueSummary({ messages, isOpen, onPress }: SummaryProps) {
   const { label, tone } = describeQueue(messages)
   const Chevron = isOpen ? ChevronDown : ChevronUp

@@ -12,7 +12,7 @@ import type { QueuedMessage } from '../../types/chat'
 import { EntrySheet } from '../ui/EntrySheet'
 import { QueuedCard, QueueSummary } from './QueuedCard'
 
-/** Four and a half cards, so that the cut one shows that the list scrolls. */
+/** Fits four and a half cards. The clipped card shows that the list scrolls. */
 const MAX_LIST_HEIGHT = 262
 const MIN_HEIGHT_FOR_TWO_CARDS = 700
 
@@ -43,7 +43,7 @@ function EditSheet({ message, onClose }: { message: QueuedMessage; onClose: () =
   )
 }
 
-/** The current chat's messages that wait for the agent. They stand above the composer. */
+/** The current chat's queue, shown above the composer. */
 export function QueuedMessages() {
   const { sessions, chat } = useMac()
   const currentId = useStore(sessions.store, ({ current }) => current.id)
@@ -53,7 +53,7 @@ export function QueuedMessages() {
       messages.filter(({ sessionId, status }) => sessionId === currentId && status !== 'joined'),
     ),
   )
-  // The sheet outlives its card, so that a message that starts meanwhile does not take the edit with it.
+  // Held here and not in the card, so that an edit survives if the agent takes the message.
   const [edited, setEdited] = useState<QueuedMessage>()
   const [isOpen, setIsOpen] = useState(false)
   const isLong = queued.length > (useRoomForText().height < MIN_HEIGHT_FOR_TWO_CARDS ? 1 : 2)
@@ -82,7 +82,7 @@ export function QueuedMessages() {
             >
               {queued.map((message, position) => (
                 <QueuedCard
-                  // A card that moves up is a new control, so it ignores a touch meant for the last one.
+                  // A card remounts when it moves up, so it ignores taps meant for the one before.
                   key={`${position} ${message.id}`}
                   message={message}
                   messages={queued}
@@ -99,7 +99,7 @@ export function QueuedMessages() {
 }
 
 const styles = StyleSheet.create({
-  // Above a keyboard, the queue gives way long before the composer does.
+  // When the keyboard is open, the queue shrinks before the composer does.
   queue: { flexShrink: 1000, marginBottom: space.sm, overflow: 'hidden' },
   list: { flexGrow: 0, maxHeight: MAX_LIST_HEIGHT },
   cards: { gap: 6, paddingHorizontal: space.md },

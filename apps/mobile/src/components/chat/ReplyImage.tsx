@@ -16,11 +16,11 @@ const MAX_HEIGHT = 260
 const BYTES_PER_BASE64_CHARACTER = 3 / 4
 
 function useImage(queryKey: QueryKey, queryFn: () => Promise<FileImage>) {
-  // The Mac's copy never changes, so only a failure is worth asking about again.
+  // The image never changes on the Mac, so only a failed query is refetched.
   return useQuery({ queryKey, queryFn, staleTime: ({ state }) => (state.data ? 'static' : 0) })
 }
 
-/** A tap opens it full screen, where it zooms. */
+/** A tap opens the image full screen. */
 function Picture({ image: { base64, width, height }, label }: { image: FileImage; label: string }) {
   const navigation = useNavigation()
   const uri = `data:image/jpeg;base64,${base64}`
@@ -80,7 +80,7 @@ interface NamedImageProps {
 /** A reply may name an image that does not exist, so nothing shows until the Mac has sent it. */
 export function NamedImage({ blockKey, projectPath, name }: NamedImageProps) {
   const { chat, files } = useMac()
-  // Each mention has its own copy, so an old reply keeps its picture when the file changes or goes.
+  // Each mention has its own id, so an old reply keeps its image if the file changes or is deleted.
   const imageId = `${blockKey} ${name}`
   const { data } = useImage(projectKey(projectPath, 'namedImage', imageId), async () =>
     chat.transcript.fetchImage(imageId, (await files.locate(projectPath, name)) ?? undefined),

@@ -15,16 +15,16 @@ import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
-/** Of the window's height, so that the conversation above stays readable. */
+/** A fraction of the window's height, small enough to keep the conversation readable. */
 const MAX_BODY_SHARE = 0.3
-/** On a phone on its side, that share would hold too few lines. */
+/** The height limit in landscape, where that fraction would fit too few lines. */
 const SIDEWAYS_BODY_HEIGHT = 170
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: maxTextScales.tight }
 
 interface Props {
   request: RequestPart
-  /** How many requests wait, with this one. */
+  /** The number of pending requests, including this one. */
   count: number
   onOpen: () => void
 }
@@ -53,7 +53,7 @@ function Heading({ request, count, title }: Omit<Props, 'onOpen'> & { title?: st
   )
 }
 
-/** iOS hides its scroll bars, so this says when there is more to read before answering. */
+/** A scroll view with a "More below" hint, because iOS hides its scroll bars. */
 function Body({ children }: { children: ReactNode }) {
   const maxHeight = Math.max(useWindowDimensions().height * MAX_BODY_SHARE, SIDEWAYS_BODY_HEIGHT)
   const [height, setHeight] = useState(Infinity)
@@ -86,7 +86,7 @@ function Body({ children }: { children: ReactNode }) {
 }
 
 interface CardProps extends Props {
-  /** Puts the buttons in the heading's row, which leaves the height to the body. */
+  /** Moves the buttons into the heading's row, to leave more height for the body. */
   isFlat: boolean
   buttons: ReactNode
   children: ReactNode
@@ -111,7 +111,7 @@ export function RequestCard({ request, count, onOpen, isFlat, buttons, children 
   )
 }
 
-/** For where a request has no room to be read. It has no answers, and opens the request. */
+/** Replaces RequestCard when that does not fit. A tap opens the request full screen. */
 export function RequestBar({ request, count, onOpen }: Props) {
   const title = request.kind === 'approval' ? titleApproval(request) : request.text
 

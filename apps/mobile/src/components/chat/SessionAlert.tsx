@@ -15,7 +15,7 @@ const HEADLINES: Record<Alert['news'], { label: string; tone: Tone }> = {
   unsent: { label: 'Not sent', tone: 'failed' },
 }
 
-/** News of a session that is not on screen. A tap goes to it. */
+/** A notification about an off-screen session. A tap opens the session. */
 export function SessionAlert() {
   const { chat, sessions } = useMac()
   const alert = useStore(chat.activityStore, (state) => state.alerts[0])

@@ -25,7 +25,7 @@ export function ProgressLine({ doing, since }: { doing: string; since: number })
   return <StatusLine tone="accent" text={`${doing} · ${formatElapsed(now - since)}`} />
 }
 
-/** For a Stop that the Mac has not answered yet. */
+/** Shown after Stop, until the Mac confirms it. */
 export function StoppingLine() {
   const { offlineReason } = useConnection()
   if (!offlineReason) return <StatusLine tone="faint" text="Stopping…" />

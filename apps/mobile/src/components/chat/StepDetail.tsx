@@ -54,7 +54,7 @@ function ToolDetail({ turnId, step, tool }: Props & { tool: ToolPart }) {
   const { approval } = step
   const { action, editKind, output, files, exitCode, parentToolId } = tool
   const diffs = readDiffs(step)
-  // A search names the folder that it looked in, and a deleted file is gone. Neither opens.
+  // No links for a search, whose path is a folder, or for a deleted file.
   const hasLinks = diffs.length === 0 && action !== 'search' && editKind !== 'delete'
   const links = hasLinks ? files : []
   const notes = [

@@ -11,7 +11,7 @@ import { Touchable } from '../ui/Touchable'
 export const STEP_ICON_SIZE = 16
 
 interface Props {
-  /** With none, a spinner shows. */
+  /** Omit the icon to show a spinner. */
   icon?: Glyph
   tone?: Tone
   verb: string
@@ -20,18 +20,18 @@ interface Props {
   trailing?: ReactNode
   isOpen?: boolean
   setIsOpen?: (isOpen: boolean) => void
-  /** What the line opens to. */
+  /** The details, shown when the line is expanded. */
   children: ReactNode
 }
 
-/** One quiet line of the agent's activity, which opens to show more. */
+/** One line of the agent's activity, which expands to show details. */
 export function StepLine(props: Props) {
   const { icon, tone = 'faint', verb, subject = '', isCode, trailing, children } = props
   const { isOpen = false, setIsOpen } = props
-  // The space is drawn in the subject's font, which for code is the wider one.
+  // The space goes with the subject, so that code gets the wider space of its font.
   const rest = verb && subject ? ` ${subject}` : subject
   const closedLines = subject ? 1 : 2
-  // A command stays cut, because it shows whole in what the line opens to.
+  // A command stays truncated, because the details show it in full.
   const isWhole = isOpen && !isCode
 
   return (
@@ -70,7 +70,7 @@ export function StepLine(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  // The target stays 44 pt tall while its spare height overlaps the gaps around it.
+  // The negative margin keeps a 44 pt touch target without spacing the lines out.
   line: { ...row, gap: space.sm, marginVertical: -9 },
   icon: { ...centered, width: STEP_ICON_SIZE },
   // iOS has no spinner smaller than 20 pt.

@@ -60,7 +60,7 @@ function Elapsed({ since }: { since: number }) {
   )
 }
 
-/** How long a step has run, or how much it changed. */
+/** Shows a running step's elapsed time, or a finished edit's line counts. */
 function StepFigures({ step }: { step: Step }) {
   const { part, state } = step
   if (part.kind !== 'tool') return null
@@ -104,7 +104,7 @@ const FoldedStep = memo(function FoldedStep({ turnId, ...step }: Step & { turnId
   const isBySubAgent = step.part.kind === 'tool' && step.part.parentToolId !== undefined
 
   function toggle(next: boolean): void {
-    // The list holds still for a row that is being opened.
+    // Stops the list from following its end, which would scroll the expanded step away.
     fold.setIsOpen?.(true)
     setIsOpen(next)
   }
@@ -116,7 +116,7 @@ const FoldedStep = memo(function FoldedStep({ turnId, ...step }: Step & { turnId
   )
 })
 
-/** One step, or several that fold into one line. */
+/** Renders one step, or several steps collapsed into a summary line. */
 export function Steps({ turnId, steps }: { turnId: string; steps: Step[] }) {
   const fold = use(Fold)
   const [first] = steps

@@ -32,9 +32,9 @@ import { MessageMenu } from './MessageMenu'
 const keyOf = (block: Block) => block.key
 const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
 
-/** FlashList measures its spare rows too at each chunk, and every page that loads leaves it more. */
+/** FlashList measures its recycle pool on each chunk, and the pool grows with each loaded page. */
 const MAX_SPARE_ROWS = 8
-/** Any offset past the end stops there. Without one, a tall last row would open at its top. */
+/** The offset is clamped to the list's end. Without it, a tall last row would open at its top. */
 const TO_THE_END = { viewOffset: 1_000_000 }
 
 function TranscriptList({ header }: { header?: ReactNode }) {
@@ -127,7 +127,7 @@ function TranscriptList({ header }: { header?: ReactNode }) {
 }
 
 interface Props {
-  /** Stands above the conversation, and slides off while the user reads. */
+  /** Rendered above the conversation. It slides away on a scroll down. */
   header?: ReactNode
   whenEmpty: ReactNode
 }
@@ -136,7 +136,7 @@ function useChatLinks(): LinkHandler | undefined {
   const navigation = useNavigation()
   const projectPath = useChatProjectPath()
 
-  // Every link on screen is drawn again when this changes.
+  // Memoised, because every link on screen re-renders when this value changes.
   return useMemo(() => {
     if (!projectPath) return undefined
 

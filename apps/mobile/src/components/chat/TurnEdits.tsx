@@ -18,7 +18,7 @@ import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
 import { StatusLine } from './StatusLine'
 
-/** For a turn with no snapshot, all that is known is what the agent said it edited. */
+/** Shows the edits that the agent reported, for a turn that has no snapshot. */
 function ReportedEdits({ fileCount }: { fileCount: number }) {
   const navigation = useNavigation()
   const path = useStore(useMac().sessions.store, ({ current }) => current.projectPath)
@@ -38,7 +38,7 @@ function ReportedEdits({ fileCount }: { fileCount: number }) {
   )
 }
 
-/** What a turn did to its project's files. The latest card also offers the project's last run again. */
+/** Shows a turn's file changes. The latest card also offers to repeat the project's last run. */
 export function TurnEdits({ block }: { block: Extract<Block, { kind: 'edits' }> }) {
   const { turnId, changes, reportedPaths } = block
   const isLatest = useStore(

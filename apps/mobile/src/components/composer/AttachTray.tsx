@@ -16,7 +16,7 @@ import { Tray, TrayNote, TrayRow } from './Tray'
 interface Props {
   attaching: Attaching
   agentLabel: string
-  /** Absent until the agent has said. */
+  /** Undefined until the agent has reported its capabilities. */
   acceptsImages?: boolean
   onMention: () => void
 }

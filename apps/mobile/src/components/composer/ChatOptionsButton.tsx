@@ -19,7 +19,7 @@ const WORDS = {
 
 interface Props {
   session: Session
-  /** With little room, the mode goes under the project. */
+  /** Puts the mode under the project's name, for narrow layouts. */
   isStacked: boolean
   onPress: () => void
 }
@@ -53,6 +53,6 @@ export function ChatOptionsButton({ session, isStacked, onPress }: Props) {
 const styles = StyleSheet.create({
   button: { ...row, flexShrink: 1, gap: space.xs, marginRight: 'auto' },
   shrinks: { flexShrink: 1 },
-  // The project's name is cut first, as the mode says what the agent may do.
+  // The project's name truncates first, because the mode says what the agent may do.
   mode: { flexShrink: 0, maxWidth: '100%' },
 })

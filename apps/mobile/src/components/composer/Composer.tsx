@@ -33,17 +33,16 @@ import { SendButton, SendStatus, StopButton } from './SendButton'
 import { Suggestions } from './Suggestions'
 import { ContextMeter, UsageSheet } from './Usage'
 
-/** With less room for text than this, the placeholder is shortened. */
 const MIN_ROOMY_WIDTH = 360
-/** With less, not counting Stop, the mode goes under the project's name. */
+/** Below this width, not counting the Stop button, the mode goes under the project's name. */
 const MIN_WIDTH_FOR_ONE_LINE_OPTIONS = 310
 const FIELD_LINE_HEIGHT = 20
 
 type SheetName = 'options' | 'usage'
 
 /**
- * One line while the chat is idle, or a request above it needs the room. The tools get a line of
- * their own while the user writes or the agent works, unless the phone is on its side.
+ * One line while the chat is idle or a request is pinned. The buttons move to a second line while
+ * the user types or the agent works, except in landscape.
  */
 export function Composer() {
   const { sessions, composer, chat } = useMac()
@@ -146,7 +145,7 @@ export function Composer() {
               onPress={() => showSheet('options')}
             />
           )}
-          {/* The meter takes Stop's place when a turn ends, and the new key keeps Stop's tap off it. */}
+          {/* The meter replaces Stop when a turn ends. The key makes it ignore a tap meant for Stop. */}
           {hasRoomForMeter && (
             <ContextMeter
               key={String(isWorking)}
@@ -179,7 +178,7 @@ export function Composer() {
 }
 
 const styles = StyleSheet.create({
-  // Above a small phone's keyboard, the rest gives way so that the buttons stay in view.
+  // The composer shrinks above a small phone's keyboard, so that its buttons stay in view.
   composer: {
     flexShrink: 1,
     marginHorizontal: space.md,
@@ -188,7 +187,7 @@ const styles = StyleSheet.create({
   },
   shortComposer: { marginBottom: space.xs },
   oneLine: { flexDirection: 'row', alignItems: 'flex-end', padding: space.xs },
-  // The text scrolls, so it gives way well before the thumbnails do.
+  // The field scrolls, so it shrinks before the thumbnails do.
   twoLines: {
     flexShrink: 100,
     minHeight: 2 * TOUCH_TARGET + space.xs,

@@ -17,7 +17,7 @@ export function DictateButton({ sessionId }: { sessionId: string }) {
   })
   const [dismissedError, setDismissedError] = useState<Error>()
 
-  // The microphone is never on while this button is out of sight.
+  // Stops dictation on blur, so the microphone is never on while this button is off screen.
   useFocusEffect(useCallback(() => dictation.stop, [dictation]))
 
   if (isRunning) {

@@ -60,7 +60,7 @@ export function DraftImages({ sessionId, images, isAdding }: Props) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   images: { paddingLeft: space.inset, paddingBottom: space.xs },
-  // Room for Remove's target to hang over the corner, clear of the thumbnail's middle.
+  // The padding lets the Remove button overhang the corner, clear of the thumbnail's centre.
   place: { paddingTop: space.lg, paddingRight: space.lg },
   remove: { ...centered, position: 'absolute', top: 0, right: 0 },
   badge: {

@@ -6,7 +6,7 @@ import { OpenSettingsButton } from '../ui/OpenSettingsButton'
 import { Sentence } from '../ui/Sentence'
 import { Sheet, type SheetProps } from '../ui/Sheet'
 
-/** Why the microphone or the camera can't be used. */
+/** Explains why the microphone or the camera can't be used. */
 export function ExplanationSheet({ error, ...sheet }: SheetProps & { error: FarperchError }) {
   // The composer's keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), [])

@@ -28,7 +28,7 @@ const PROMPTS = [
   { icon: Wrench, text: 'Find and fix any build errors' },
 ]
 
-/** Fills an empty chat. A prompt goes into the draft, where it can be edited before it is sent. */
+/** The empty chat's suggestions. A tap puts one in the draft, to edit before sending. */
 export function FirstPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
   const { sessions, composer } = useMac()
   const session = useStore(sessions.store, (state) => state.current)

@@ -12,7 +12,7 @@ import { SearchField } from '../ui/SearchField'
 import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
 
-/** The most recently used come first, and a search finds the rest. */
+/** Only the most recently used projects are listed. The search field finds the rest. */
 const MAX_ROWS = 8
 
 export function ProjectChoices({ onPicked }: { onPicked: () => void }) {

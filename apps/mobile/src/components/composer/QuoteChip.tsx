@@ -15,7 +15,7 @@ import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
-/** The chip is drawn this much smaller than its touch target, above and below. */
+/** The vertical gap between the visible chip and the edge of its touch target. */
 export const QUOTE_CHIP_INSET = 7
 
 interface Props {

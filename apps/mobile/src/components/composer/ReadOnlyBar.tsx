@@ -7,7 +7,7 @@ import { colors, maxTextScales, row, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
 
-/** An agent that cannot ask first starts read-only. This lets it edit, in one tap. */
+/** An agent that cannot ask for approval starts read-only. This bar offers to allow edits. */
 export function ReadOnlyBar({ agentLabel }: { agentLabel: string }) {
   const { chatOptions, chatOptionStore } = useMac().composer
   const editMode = useStore(chatOptionStore, ({ capabilities }) => capabilities?.editMode)

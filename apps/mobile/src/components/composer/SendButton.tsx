@@ -49,7 +49,7 @@ export function StopButton({ sessionId }: { sessionId: string }) {
   )
 }
 
-/** Why Send is off, and how near the draft is to its limit. Mostly there is neither to say. */
+/** Shows why Send is disabled, and the draft's length when it is near the limit. */
 export function SendStatus({ blocker, length }: { blocker?: string; length?: string }) {
   if (!blocker && !length) return null
 

@@ -33,7 +33,7 @@ function CommandSuggestions({ query, agentLabel, onPick }: CommandProps) {
   const commands = matchCommands(capabilities.commands, query)
   if (commands.length === 0) return <TrayNote>{`No command matches “${query}”.`}</TrayNote>
 
-  // An agent may have two commands of one name, from the user and from the project.
+  // Keyed by index, because a user command and a project command can share a name.
   return commands.map(({ name, description, hint }, index) => (
     <TrayRow
       key={index}
@@ -81,7 +81,7 @@ interface Props {
   onPick: (word: string, mentionedPath?: string) => void
 }
 
-/** Ways to finish the `/command` or `@file` at the cursor. */
+/** Autocompletes the `/command` or `@file` at the cursor. */
 export function Suggestions({ trigger, agentLabel, onPick }: Props) {
   const projectPath = useChatProjectPath()
 

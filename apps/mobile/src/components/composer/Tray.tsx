@@ -60,7 +60,7 @@ export function TrayNote({ isBusy, children }: { isBusy?: boolean; children: str
 const styles = StyleSheet.create({
   tray: {
     flexGrow: 0,
-    // It scrolls, so it gives way before the thumbnails do.
+    // The tray scrolls, so it shrinks before the thumbnails do.
     flexShrink: 10,
     minHeight: TOUCH_TARGET,
     maxHeight: VISIBLE_ROWS * TOUCH_TARGET,

@@ -7,7 +7,7 @@ import { Text } from '../ui/Text'
 
 const BAR_WIDTH = 96
 
-/** Shows only while the turn's images go up to the Mac. */
+/** Renders nothing unless the turn's images are uploading. */
 export function UploadProgress({ turnId }: { turnId: string }) {
   const share = useStore(useMac().composer.uploadStore, (state) => state[turnId])
   if (share === undefined) return null

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { MacServices } from '../../hooks/common/useMac'
 import type { OpenMac } from '../../services/openMac'
 
-/** Hands the open Mac's services and query cache to the screens. There is none until a Mac is paired. */
+/** Provides the open Mac's services and query client. `mac` is undefined until a Mac is paired. */
 export function MacProvider({ mac, children }: { mac?: OpenMac; children: ReactNode }) {
   if (!mac) return children
 

@@ -4,7 +4,7 @@ import { useConnection } from '../../hooks/connection/useConnection'
 import { Notice } from '../ui/Notice'
 import { ReconnectButton } from './ReconnectButton'
 
-/** Stands in for content that only the Mac has. `message` says what waits on the connection. */
+/** Replaces content that needs the Mac. `message` says what will load after reconnecting. */
 export function OfflineNotice({ message }: { message: string }) {
   const { offlineReason = 'The connection was lost' } = useConnection()
 

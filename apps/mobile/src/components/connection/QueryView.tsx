@@ -8,12 +8,12 @@ import { OfflineNotice } from './OfflineNotice'
 
 export interface QueryViewProps<Data> {
   query: { data?: Data; error: Error | null; isFetching: boolean; refetch: () => unknown }
-  /** Such as "the file" or "the changes". */
+  /** Names the data in the loading and error messages, such as "the file". */
   subject: string
   children: (data: Data) => ReactNode
 }
 
-/** The loading, offline and failed states of a query to the Mac. */
+/** Renders a query's data, or its loading, offline or error state. */
 export function QueryView<Data>({ query, subject, children }: QueryViewProps<Data>) {
   const data = shownData(query)
   if (data !== undefined) return children(data)

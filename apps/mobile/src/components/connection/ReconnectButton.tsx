@@ -36,7 +36,7 @@ export function TryNowButton({ label = 'Try now', ...props }: Props & { label?: 
   )
 }
 
-/** The next step for a Mac that is not connected. */
+/** Offers the fix for a disconnected Mac: allow the local network, pair again or retry. */
 export function ReconnectButton(props: Props) {
   const { needsPairing, needsLocalNetwork } = useConnection()
   if (needsLocalNetwork) return <OpenSettingsButton label="Allow local network" {...props} />

@@ -27,7 +27,7 @@ import { PushSheet, type ShownBranch } from './PushSheet'
 
 interface Props extends ShownBranch {
   projectPath: string
-  /** Until they are committed, Commit is the screen's filled button. After that, Push is. */
+  /** While files are ticked, Commit is the screen's primary button. Otherwise Push is. */
   hasTickedFiles: boolean
 }
 

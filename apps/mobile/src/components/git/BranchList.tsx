@@ -29,7 +29,6 @@ import { SearchField } from '../ui/SearchField'
 import { BranchNameSheet } from './BranchNameSheet'
 import { GitFailureSheet } from './GitFailure'
 
-/** A shorter list needs no search field. */
 const MIN_BRANCHES_TO_SEARCH = 9
 
 interface RowProps {

@@ -27,7 +27,7 @@ import { IconButton } from '../ui/IconButton'
 import { Input } from '../ui/Input'
 import { Text } from '../ui/Text'
 
-/** With less room, a taller message would crowd out the files. */
+/** Below this height, a tall message field would crowd out the file list. */
 const MIN_HEIGHT_FOR_TALL_FIELD = 640
 const MIN_WIDTH_FOR_ONE_ROW = 520
 
@@ -77,7 +77,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
     actions.push({ label, icon: Trash, isDestructive: true, onPress: () => onDiscard(ticked) })
   }
 
-  // With nothing to commit, an empty form would only draw the eye from the branch's card.
+  // The form is hidden when there is nothing to commit, so that the branch card stands out.
   if (branch.operation || (ticked.length === 0 && draft.message === '')) {
     return (
       <Dock>

@@ -26,7 +26,7 @@ const MAX_SHOWN_NAMES = 8
 
 interface SheetProps {
   projectPath: string
-  /** As they were when the sheet opened. The bridge refuses any that has changed since. */
+  /** The files as of the sheet's opening. The bridge rejects any that have changed since. */
   files: ChangedFile[]
   onClose: () => void
 }
@@ -102,7 +102,7 @@ function DiscardRow({ projectPath, discard }: { projectPath: string; discard: Di
   )
 }
 
-/** The project's discards that can still be undone: the latest, and the others on request. */
+/** Lists the discards that can still be undone. Only the latest shows until it is expanded. */
 export function DiscardList({ projectPath }: { projectPath: string }) {
   const { git } = useMac()
   const [showsAll, setShowsAll] = useState(false)

@@ -13,13 +13,13 @@ import { Sheet } from '../ui/Sheet'
 interface Props {
   projectPath: string
   error?: FarperchError
-  /** Ends "I tried to…", in the prompt that asks the agent for help. */
+  /** The failed action, which completes "I tried to…" in the prompt to the agent. */
   attempt: string
-  /** Closes the sheet that this is in, before the chat opens. */
+  /** Closes the enclosing sheet before the chat opens. */
   onClose: () => void
 }
 
-/** What git printed or listed: wrapped, so that all of it can be seen, and selectable. */
+/** Git's output or a list of files, as wrapped and selectable text. */
 export function GitOutput({ children }: { children: string }) {
   return (
     <View style={styles.output}>
@@ -30,7 +30,7 @@ export function GitOutput({ children }: { children: string }) {
   )
 }
 
-/** Why a git action failed, with what git printed. It shows nothing while there is no error. */
+/** Shows why a git action failed, with git's output. Renders nothing without an error. */
 export function GitFailure({ projectPath, error, attempt, onClose }: Props) {
   const ask = useAskInProject(projectPath)
   if (!error) return null
@@ -56,7 +56,7 @@ export function GitFailure({ projectPath, error, attempt, onClose }: Props) {
   )
 }
 
-/** For an action that has no sheet of its own. */
+/** GitFailure in a sheet, for an action that has no sheet of its own. */
 export function GitFailureSheet(props: Required<Props>) {
   return (
     <Sheet title={titleFailure(props.attempt, props.error)} onClose={props.onClose}>

@@ -51,7 +51,7 @@ function Offer({ projectPath }: { projectPath: string }) {
   )
 }
 
-/** In an empty chat: the offer of a worktree or, once it is in one, what that lacks. */
+/** Offers to move an empty chat to a worktree. Inside one, notes that ignored files are missing. */
 export function NewBranchOffer() {
   const projectPath = useChatProjectPath()
   const isInWorktree = useStore(useMac().projects.store, ({ projects }) =>

@@ -24,7 +24,7 @@ export interface ShownBranch {
 
 interface Props extends ShownBranch {
   projectPath: string
-  /** The caller holds it, since a push goes on after the sheet is closed. */
+  /** Owned by the caller, because a push continues after the sheet closes. */
   push: Action<[params: Params<'git.push'>]>
   onClose: () => void
 }

@@ -43,7 +43,7 @@ function RemoveWorktreeSheet({
   const query = useQuery({
     queryKey: projectKey(projectPath, 'worktreeContents'),
     queryFn: () => git.fetchWorktreeContents(projectPath),
-    // An earlier list must never stand in for this one, even for a moment.
+    // Never cached, because a stale list would misreport which files will be lost.
     gcTime: 0,
   })
 

@@ -19,7 +19,7 @@ import { FoundMessageRow } from './FoundMessageRow'
 interface Props {
   query: string
   agentId?: AgentId
-  /** Those of that agent. */
+  /** The sessions to search, already filtered by `agentId`. */
   sessions: Session[]
   onTask: (task: SessionTask) => void
 }
@@ -30,7 +30,7 @@ export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
   const { history } = useMac()
   const settledQuery = useDebouncedValue(query)
   const search = useQuery({
-    // Deleting a session makes room for older matches, so the search runs again.
+    // The count is in the key, because deleting a session makes room for older matches.
     queryKey: ['chatSearch', settledQuery, agentId, sessions.length],
     queryFn: () => history.search.find(settledQuery, agentId),
     placeholderData: keepPreviousData,

@@ -27,7 +27,7 @@ export function FoundMessageRow({ session, message, words, day }: Props) {
   const showTab = useShowTab()
 
   const open = useAction(async () => {
-    // The chat comes first, because a list that is out of sight cannot measure its way to the message.
+    // Show the tab first, because a hidden list cannot measure rows to scroll to the message.
     showTab('Chat')
     await history.search.openAt(message, words)
   })

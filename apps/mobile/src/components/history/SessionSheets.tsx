@@ -21,7 +21,7 @@ import { TransferSheet } from './TransferSheet'
 
 interface Props {
   task?: SessionTask
-  /** With the next task, or with none to close. */
+  /** Called with the next task, or with undefined to close the sheet. */
   onTask: (task?: SessionTask) => void
 }
 
@@ -131,7 +131,7 @@ function TaskSheet({
   }
 }
 
-/** A session's menu, and the sheets that it leads to. */
+/** A session's menu, and the sheets that the menu opens. */
 export function SessionSheets({ task, onTask }: Props) {
   const { toasts } = useApp()
   const { deskChats } = useMac().history

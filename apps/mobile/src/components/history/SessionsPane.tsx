@@ -42,13 +42,13 @@ function EmptyFilter({ agentId, onStart, onShowAll }: EmptyFilterProps) {
 }
 
 interface Props {
-  /** Beside the chat, it leaves out what the chat already shows: the Mac's name and New chat. */
+  /** Hides the Mac's name and New chat, which the chat beside the sidebar already shows. */
   isSidebar?: boolean
-  /** The screen holds the sheets, so that they outlast a sidebar that turning takes away. */
+  /** The screen renders the sheets, so they stay open when a rotation unmounts the sidebar. */
   onTask: (task: SessionTask) => void
 }
 
-/** The Mac's sessions with their header and search. It fills a screen, or a pane beside the chat. */
+/** The session list with its header and search, as a full screen or as the chat's sidebar. */
 export function SessionsPane({ isSidebar = false, onTask }: Props) {
   const navigation = useNavigation()
   const { sessions } = useMac()

@@ -9,13 +9,13 @@ import { Sheet } from '../ui/Sheet'
 
 interface Props<Data, Input> {
   title: string
-  /** What is being done. */
+  /** The progress text, shown while the transfer is pending. */
   label: string
   transfer: UseMutationResult<Data, Error, Input>
   children?: (data: Data) => ReactNode
 }
 
-/** Shows how a chat's move to or from the Mac is going, from the tap that starts it until it is closed. */
+/** Shows the progress, result or error of moving a chat to or from the Mac. */
 export function TransferSheet<Data, Input>({
   title,
   label,

@@ -12,7 +12,6 @@ import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
 
-/** The keyboard for an address: dots at hand, and nothing corrected. */
 const ADDRESS_INPUT = {
   inputMode: 'url',
   autoCapitalize: 'none',

@@ -13,9 +13,9 @@ import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
-/** Below this, the Mac's name and state fit under a title only with tighter spacing. */
+/** Below this width, the Mac's name and state need tighter spacing to fit under a title. */
 const MIN_ROOMY_WIDTH = 360
-/** Below this, the route alone says that the Mac is connected, and leaves room for its name. */
+/** Below this width, a connected Mac shows only its route, to leave room for its name. */
 const MIN_WIDTH_FOR_WHOLE_STATE = 320
 
 const STATE_TEXT = {
@@ -26,7 +26,7 @@ const STATE_TEXT = {
 } as const
 
 interface Props {
-  /** Takes the heading from the Mac's name, which then joins its state. */
+  /** Replaces the Mac's name as the heading. The name then moves to the status line. */
   title?: string
   leading?: ReactNode
   trailing?: ReactNode
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   sideBySide: { ...row, flex: 1, gap: space.md },
   line: { ...row, gap: 5 },
   shrinks: { flexShrink: 1 },
-  // The Mac's name gives way first, so that its state and route stay whole.
+  // The Mac's name shrinks first, so that its state and route are not truncated.
   macName: { flexShrink: 1, maxWidth: 160 },
   summary: { flexShrink: 0, maxWidth: '80%' },
 })

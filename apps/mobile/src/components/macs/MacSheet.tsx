@@ -13,14 +13,14 @@ export type MacSheetKind = 'menu' | 'rename' | 'vpn' | 'unpair'
 
 interface Props {
   mac: Mac
-  /** As its row shows it, which tells it from a Mac of the same name. */
+  /** The name as the Mac's row shows it, made distinct from any Mac of the same name. */
   shownName: string
   kind: MacSheetKind
   onOpen: (kind: MacSheetKind) => void
   onClose: () => void
 }
 
-/** The menu of one paired Mac, and the sheets that it leads to. */
+/** A paired Mac's menu, and the sheets that the menu opens. */
 export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
   const { macs } = useApp()
 

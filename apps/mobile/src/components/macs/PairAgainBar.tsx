@@ -4,7 +4,7 @@ import { useConnection } from '../../hooks/connection/useConnection'
 import { space } from '../../theme'
 import { ReconnectButton } from '../connection/ReconnectButton'
 
-/** Goes under the header of a tab that stays readable offline, and so shows no OfflineNotice. */
+/** Offers to pair again or allow the local network, on tabs that show no OfflineNotice. */
 export function PairAgainBar() {
   const { needsPairing = false, needsLocalNetwork = false } = useConnection()
   return (

@@ -9,7 +9,7 @@ const PULSE_MS = 2400
 
 const circle = (size: number) => ({ width: size, height: size, borderRadius: size / 2 })
 
-/** This phone, with a ring that spreads from it while it is looking. */
+/** The discovery animation: a phone icon with a pulsing ring. */
 export function Radar({ size }: { size: number }) {
   const isStill = useReducedMotion()
 

@@ -11,12 +11,12 @@ import { Notice } from '../ui/Notice'
 import { OpenSettingsButton } from '../ui/OpenSettingsButton'
 
 const MAX_SIDE = 400
-/** On a phone's side, the frame stands beside the words and has most of the height. */
+/** In landscape the frame is beside the text, so it can take most of the height. */
 const SHARE_OF_SHORT_WINDOW = 0.7
 
 interface Props {
   tone: Tone
-  /** Of an upright screen's height. */
+  /** The frame's maximum size in portrait, as a fraction of the window's height. */
   share?: number
   isHidden?: boolean
   children: ReactNode

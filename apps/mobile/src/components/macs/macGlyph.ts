@@ -3,7 +3,7 @@ import Monitor from 'lucide-react-native/icons/monitor'
 
 import type { Glyph } from '../ui/Icon'
 
-/** A Mac is named after its model unless its owner says otherwise. */
+/** Guesses the icon from the name, because a Mac's default name includes its model. */
 export function macGlyph(name: string): Glyph {
   return /macbook|laptop/i.test(name) ? Laptop : Monitor
 }

@@ -40,7 +40,7 @@ const LOOKS_BY_EXTENSION = new Map(
   ),
 )
 
-/** A name with no extension, such as Podfile, goes by the whole name. */
+/** A file with no extension, such as Podfile, is looked up by its whole name. */
 export function FileIcon({ name }: { name: string }) {
   const extension = name.slice(name.lastIndexOf('.') + 1).toLowerCase()
   return <Icon glyph={File} tone="faint" size={18} {...LOOKS_BY_EXTENSION.get(extension)} />

@@ -6,7 +6,7 @@ import { SearchField } from '../ui/SearchField'
 import { TextButton } from '../ui/TextButton'
 
 interface Props {
-  /** Absent until the field is touched, and again after Cancel. */
+  /** Undefined until the field is focused, and again after Cancel. */
   query?: string
   onChange: (query: string | undefined) => void
 }

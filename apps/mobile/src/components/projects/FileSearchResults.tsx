@@ -60,7 +60,7 @@ export function FileSearchResults({ projectPath, query }: { projectPath: string;
   const listRef = useScrollToTopOn<SearchRow>(query)
 
   function renderFound({ names = [], text }: FoundInProject) {
-    // Names stay folded until the text has come, or they would fold under the user's finger.
+    // Names start collapsed, or the text results would collapse them just as the user taps one.
     const showsAllNames = unfoldedQuery === query || text?.files.length === 0
     const rows = [...toNameRows(names, showsAllNames), ...(text ? toTextRows(text) : [])]
 

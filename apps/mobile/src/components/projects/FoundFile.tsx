@@ -14,7 +14,7 @@ interface Props {
   projectPath: string
   path: string
   firstMatch?: TextMatch
-  /** The characters that matched, in the path within the project. */
+  /** The indexes of the matched characters in the project-relative path. */
   indexes?: number[]
   countLabel?: string
 }

@@ -6,7 +6,7 @@ interface Props {
   isMarkedAt: (index: number) => boolean
 }
 
-/** Goes inside a Text, whose type it takes, and picks out what a search matched. */
+/** Highlights the characters that a search matched. Nest it in a Text, whose font it inherits. */
 export function Marked({ text, isMarkedAt }: Props) {
   return toMarkedRuns(text, isMarkedAt).map((run, index) =>
     run.isMarked ? <Highlight key={index}>{run.text}</Highlight> : run.text,

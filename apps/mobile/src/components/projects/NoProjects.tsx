@@ -26,7 +26,7 @@ function describeWhereItLooked(roots: SharedRoot[], homeFolder?: string): string
   return `The bridge looked for Xcode projects, Swift packages and git repositories in ${places}.`
 }
 
-/** Why the list is empty: not loaded yet, offline, failed, or nothing found. */
+/** Explains why the project list is empty: loading, offline, failed or nothing found. */
 export function NoProjects() {
   const { projects } = useMac()
   const { roots, homeFolder } = useStore(projects.store)

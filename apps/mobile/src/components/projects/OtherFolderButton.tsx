@@ -3,7 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open'
 
 import { Button } from '../ui/Button'
 
-/** The way to a folder that is not listed as a project. `onLeave` closes a sheet that it is in. */
+/** Opens the picker for folders that are not projects. `onLeave` closes any enclosing sheet. */
 export function OtherFolderButton({ onLeave }: { onLeave?: () => void }) {
   const navigation = useNavigation()
 

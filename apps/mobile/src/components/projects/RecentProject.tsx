@@ -18,7 +18,7 @@ import { ProjectTile } from './ProjectTile'
 interface Props {
   project: Project
   branch: ReactNode
-  /** These two show only for a project that Xcode can build. */
+  /** `lastBuild` and `runButton` render only for a project that Xcode can build. */
   lastBuild: ReactNode
   runButton: ReactNode
 }

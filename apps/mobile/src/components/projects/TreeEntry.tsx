@@ -25,7 +25,7 @@ const OBSTACLES: Record<NonNullable<FolderEntry['obstacle']>, string> = {
 const FULL_STEP_LEVELS = 4
 const MAX_INDENT = 120
 
-/** Deep levels step in by less, so that their names keep room on a narrow phone. */
+/** Deep levels are indented less, so that their names still fit on a narrow phone. */
 export function treeIndent(depth: number): number {
   const fullSteps = Math.min(depth, FULL_STEP_LEVELS)
   return Math.min(space.sm + fullSteps * space.lg + (depth - fullSteps) * space.sm, MAX_INDENT)
@@ -35,7 +35,7 @@ interface Props {
   row: EntryRow
   isSelected: boolean
   mark?: GitMark
-  /** Of the files in a folder. */
+  /** For a folder, the number of changed files in it. */
   changeCount?: number
   onPress: () => void
   onLongPress: () => void

@@ -28,7 +28,7 @@ export function AgentPicker({ selectedId, onPick }: Props) {
 
   return (
     <>
-      {/* In a new order, the row must find its selected chip again. */}
+      {/* The key remounts the row on a reorder, so that it scrolls to the selected chip. */}
       <ChipRow key={availableFirst.map(({ id }) => id).join()} label="Agent">
         {availableFirst.map(({ id, label, available }) => (
           <Chip

@@ -18,7 +18,7 @@ interface Props {
   onClose: () => void
 }
 
-/** Why an agent is unavailable, and the fix. Opening it checks the Mac again. */
+/** Explains why an agent is unavailable and how to fix it. Opening it checks the Mac again. */
 export function AvailabilitySheet({ agent, onPick, onClose }: Props) {
   const { label, available, reason = '' } = agent
   const check = useQuery({ queryKey: ['agents'], queryFn: useMac().agents.refresh })

@@ -6,13 +6,13 @@ import { space } from '../../theme'
 import { GroupCell } from '../ui/GroupCell'
 import { SectionLabel } from '../ui/SectionLabel'
 
-/** New rows come in at the top, where they should be seen. */
+/** Maintaining the scroll position would hide new rows, which are added at the top. */
 const LET_ROWS_MOVE = { disabled: true }
 
 interface Props<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   ref?: Ref<FlashListRef<Item>>
   data: Item[]
-  /** Neighbours with the same heading share a card. */
+  /** Consecutive items with the same heading share a card. */
   headingOf: (item: Item) => string
   renderRow: (item: Item) => ReactNode
 }

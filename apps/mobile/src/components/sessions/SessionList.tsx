@@ -39,12 +39,12 @@ export function SessionList({ sessions, footer, onTask }: Props) {
 
 interface FilterProps {
   sessions: Session[]
-  /** Absent for all agents. */
+  /** Undefined when "All" is selected. */
   selectedId?: AgentId
   onSelect: (agentId?: AgentId) => void
 }
 
-/** Offers the agents that have a session, once there are two. */
+/** A chip for each agent that has a session. Hidden while there are fewer than two. */
 export function AgentFilter({ sessions, selectedId, onSelect }: FilterProps) {
   const { agents } = useStore(useMac().agents.store)
   const usedIds = new Set(sessions.map(({ agentId }) => agentId))

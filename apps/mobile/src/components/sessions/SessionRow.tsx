@@ -28,12 +28,12 @@ export interface SessionTask {
 
 interface Props {
   session: Session
-  /** When it was last used: a time or a day. */
+  /** The formatted time or day of the session's last use. */
   when: string
   onTask: (task: SessionTask) => void
 }
 
-/** One line for a session's row: what it asks, or else its draft, or else its last message. */
+/** Returns the session's pending request, or else its draft, or else its last message. */
 function useSessionPreview({ id, updatedAt, isUnread }: Session): string {
   const { sessions, composer, chat } = useMac()
   const activity = useStore(chat.activityStore, ({ bySession }) => bySession[id])
@@ -41,7 +41,7 @@ function useSessionPreview({ id, updatedAt, isUnread }: Session): string {
   const draft = useStore(composer.draftStore, (drafts) => drafts[id])
 
   const { data: lastMessage = '' } = useQuery({
-    // A new prompt or the end of a reply changes one of these, and so reads the message again.
+    // A new prompt or a finished reply changes this key, which refetches the message.
     queryKey: ['lastMessage', id, updatedAt, isUnread, activity],
     async queryFn() {
       const message = await sessions.readLastMessage(id)
@@ -68,7 +68,7 @@ export function SessionRow({ session, when, onTask }: Props) {
   const state = describeSessionState(session, activity)
   const place = projectName ? `${agentLabel} · ${projectName}` : agentLabel
 
-  // The list reuses its rows, and the key keeps one session's swipe from passing to another.
+  // The list recycles rows. The key keeps a row's swipe state from passing to another session.
   return (
     <SwipeRow key={session.id} action={{ label: 'Delete', icon: Trash, onPress: askToDelete }}>
       <View style={[row, isCurrent && styles.current]}>
@@ -120,7 +120,7 @@ export function SessionRow({ session, when, onTask }: Props) {
 const styles = StyleSheet.create({
   current: { backgroundColor: wash('accent') },
   session: { flex: 1, paddingLeft: space.inset, paddingVertical: space.md - 1 },
-  // The row keeps its height while its last message is being read.
+  // The row keeps its height while its last message loads.
   preview: { minHeight: textVariants.small.lineHeight, marginBottom: 2 },
   details: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   place: { flexShrink: 1 },

@@ -13,7 +13,7 @@ interface Props {
   onChange: (isOn: boolean) => void
 }
 
-/** The whole row is the switch, for a thumb and for a screen reader. */
+/** The whole row toggles the switch, and is one element for screen readers. */
 export function SwitchRow({ title, icon, isOn, onChange }: Props) {
   return (
     <Row

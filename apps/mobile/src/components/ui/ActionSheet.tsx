@@ -20,7 +20,7 @@ export function ActionSheet({
 }: Omit<SheetProps, 'children'> & { actions: SheetAction[] }) {
   const control = useRef<SheetControl>(null)
 
-  // On iOS, whatever opens over a sheet that is closing goes down with it.
+  // On iOS, a view presented over a closing sheet is dismissed along with it.
   const choose = useAction(async (action: SheetAction) => {
     await control.current?.dismiss()
     sheet.onClose()

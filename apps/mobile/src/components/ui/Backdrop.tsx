@@ -34,7 +34,7 @@ function Glow() {
   )
 }
 
-/** Shapes show only on onboarding and pairing, because behind text they read as stains. */
+/** The screen background. Only onboarding and pairing show shapes, which distract behind text. */
 export function Backdrop({ isVivid }: { isVivid: boolean }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>

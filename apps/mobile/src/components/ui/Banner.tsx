@@ -9,14 +9,14 @@ import { Touchable } from './Touchable'
 const SHOWN_FOR_MS = 6000
 
 interface Props {
-  /** All that the banner says, for a screen reader. */
+  /** The banner's full text, for screen readers. */
   label: string
   onPress: () => void
   onTimeout: () => void
   children: ReactNode
 }
 
-/** Drops in over the top of whatever screen is showing, for a few seconds. */
+/** An in-app notification, shown at the top of the screen for a few seconds. */
 export function Banner({ label, onPress, onTimeout, children }: Props) {
   const { top, left, right } = useSafeAreaInsets()
   const timeOut = useEffectEvent(onTimeout)

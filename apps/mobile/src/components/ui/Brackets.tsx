@@ -4,7 +4,7 @@ import { radius, type Tone, tones } from '../../theme'
 
 const THICKNESS = 2
 
-/** Corner marks over the parent, for the one thing on a screen that wants attention. */
+/** Corner marks that highlight their parent. Use them on one element of a screen at most. */
 export function Brackets({ tone }: { tone: Tone }) {
   const corners = [styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight]
 

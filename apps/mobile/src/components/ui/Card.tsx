@@ -4,7 +4,6 @@ import { glassSurface, radius, space, type Tone } from '../../theme'
 import { Brackets } from './Brackets'
 
 interface Props extends ViewProps {
-  /** Gives the card corner brackets in this tone. */
   attention?: Tone
 }
 

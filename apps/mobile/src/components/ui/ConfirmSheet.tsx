@@ -5,13 +5,13 @@ import { Sheet, type SheetProps } from './Sheet'
 import { Text } from './Text'
 
 interface Props extends Omit<SheetProps, 'children'> {
-  /** What will be lost. */
+  /** Tells the user what will be lost. */
   message: string
   confirmLabel: string
   onConfirm: () => Promise<void>
 }
 
-/** Asks before something that cannot be undone, and closes once it is done. */
+/** Confirms an irreversible action, and closes when the action succeeds. */
 export function ConfirmSheet({ message, confirmLabel, onConfirm, ...sheet }: Props) {
   const confirm = useAction(() => onConfirm().then(sheet.onClose), { showsOwnError: true })
 

@@ -11,11 +11,11 @@ interface Props extends Omit<SheetProps, 'children'> {
   field: Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>
   initialText?: string
   submitLabel: string
-  /** Throw a FarperchError to show its sentence under the field and keep the sheet open. */
+  /** Throw a FarperchError to show its message under the field and keep the sheet open. */
   onSubmit: (text: string) => Promise<void> | void
 }
 
-/** A sheet that asks for one piece of text. */
+/** A sheet with one text field and a submit button. */
 export function EntrySheet({
   explanation,
   field,

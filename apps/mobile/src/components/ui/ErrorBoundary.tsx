@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode
 }
 
-/** Shows a way out when its children throw. React has no hook for this, so it is a class. */
+/** Shows Retry and Go back when a child throws. It is a class, as React has no hook for this. */
 export class ErrorBoundary extends Component<Props> {
   override state = { hasCrashed: false }
 
@@ -37,7 +37,7 @@ export class ErrorBoundary extends Component<Props> {
   }
 }
 
-/** A navigator's `screenLayout`, so that one screen's crash leaves the others standing. */
+/** A navigator's `screenLayout`, so that a crash in one screen does not unmount the others. */
 export function guardScreen({ navigation, children }: Props) {
   return <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
 }

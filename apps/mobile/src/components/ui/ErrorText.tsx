@@ -1,6 +1,5 @@
 import { Text } from './Text'
 
-/** Shows nothing while there is no error. */
 export function ErrorText({ error }: { error?: { message: string } }) {
   if (!error) return null
 

@@ -9,7 +9,7 @@ interface Props {
   message: string
   isRetrying?: boolean
   onRetry: () => void
-  /** Buttons to go under Retry. */
+  /** Extra buttons, rendered under Retry. */
   children?: ReactNode
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { space } from '../../theme'
 import { Text } from './Text'
 
-/** Goes under a list, to say what it leaves out. */
+/** A note under a list, such as how many items were left out. */
 export function Footnote({ children }: { children: ReactNode }) {
   return (
     <Text variant="small" tone="faint" style={styles.footnote}>

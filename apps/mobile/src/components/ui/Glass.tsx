@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useApp } from '../../hooks/common/useApp'
 import { colors, outline } from '../../theme'
 
-/** Real blur, for bars and docks. Cards and rows use the tint alone, since blur costs frames. */
+/** A blurred surface for bars and docks. Cards and rows use only the tint, as blur is slow. */
 export function Glass({ style, children, ...props }: ViewProps) {
   const { Blur } = useApp().device
 

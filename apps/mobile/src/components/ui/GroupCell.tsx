@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode
 }
 
-/** One row's share of a card, so that a virtualised list can look like a RowGroup. */
+/** Renders one row as part of a card, so that a virtualised list can look like a RowGroup. */
 export function GroupCell({ isFirst, isLast, children }: Props) {
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>{children}</View>

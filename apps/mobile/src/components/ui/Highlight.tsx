@@ -4,15 +4,15 @@ import { StyleSheet, Text as NativeText } from 'react-native'
 import { splitAtWords } from '../../services/common/searchWords'
 import { tones, wash } from '../../theme'
 
-/** The folded words of the search that led here, for text further down to highlight. */
+/** The normalised search words that descendant text should highlight. */
 export const FoundWords = createContext<string[] | undefined>(undefined)
 
-/** What a search matched. It goes inside a Text, and takes its type. */
+/** Highlights a search match. Nest it in a Text, whose font it inherits. */
 export function Highlight({ children }: { children: string }) {
   return <NativeText style={styles.highlight}>{children}</NativeText>
 }
 
-/** The children of a Text, with any search words highlighted. */
+/** Returns children for a Text, with each search word highlighted. */
 export function highlightWords(text: string, words?: string[]): ReactNode {
   if (!words) return text
 

@@ -11,7 +11,7 @@ interface Props {
   text: string
 }
 
-/** A row that is only read, and so is not a button. */
+/** A row that cannot be tapped. */
 export function InfoRow({ icon, title, text }: Props) {
   return (
     <View accessible style={styles.row}>

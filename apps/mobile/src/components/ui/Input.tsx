@@ -7,7 +7,7 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>
 }
 
-/** A bare text input in our type and colours. */
+/** A TextInput with the theme's font and colours, and no label or border. */
 export function Input({ style, ...props }: InputProps) {
   return (
     <TextInput

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { splitLongText } from '../../services/common/splitLongText'
 import { Text, type TextProps } from './Text'
 
-/** iOS draws each Text into one bitmap, and leaves it blank when that is too tall. */
+/** Splits text over several Texts, because iOS renders a Text blank when its bitmap is too tall. */
 export function LongText({ children, ...props }: TextProps & { children: string }) {
   return (
     <View>

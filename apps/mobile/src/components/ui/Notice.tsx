@@ -10,16 +10,16 @@ import { Text } from './Text'
 
 interface Props {
   icon: Glyph
-  /** The icon's colour in a warning or a failure. An empty state has none. */
+  /** The icon's colour for a warning or a failure. Omit it for an empty state. */
   tone?: Tone
   title: string
-  /** What happened, and what to do. */
+  /** Tells the user what happened and what to do. */
   message?: string
-  /** Buttons. */
+  /** Action buttons, rendered under the message. */
   children?: ReactNode
 }
 
-/** Fills a screen that is empty, offline or has failed. */
+/** A full-screen empty, offline or error state. */
 export function Notice({ icon, tone, title, message, children }: Props) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>

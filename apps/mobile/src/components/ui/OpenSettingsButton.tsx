@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/common/useAction'
 import { useApp } from '../../hooks/common/useApp'
 import { Button, type ButtonProps } from './Button'
 
-/** Goes to the system's page for this app, where a denied permission can be granted. */
+/** Opens this app's page in the system settings, where a denied permission can be granted. */
 export function OpenSettingsButton(props: Partial<Pick<ButtonProps, 'kind' | 'label' | 'style'>>) {
   const open = useAction(useApp().device.links.openSettings)
   return (

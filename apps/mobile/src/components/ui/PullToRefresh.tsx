@@ -2,7 +2,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native'
 
 import { colors, tones } from '../../theme'
 
-/** A list's `refreshControl`. Android hands it the list as its children, so all props are passed on. */
+/** A list's `refreshControl`. It forwards all props, as Android passes the list as `children`. */
 export function PullToRefresh(props: RefreshControlProps) {
   return (
     <RefreshControl

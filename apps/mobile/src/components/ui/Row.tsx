@@ -15,7 +15,7 @@ interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   leading?: ReactNode
   /** Faint text before the chevron. */
   value?: string
-  /** Takes the chevron's place. Pass `null` for neither. */
+  /** Replaces the chevron. Pass `null` to show nothing. */
   trailing?: ReactNode
 }
 
@@ -60,7 +60,7 @@ export function Row(props: RowProps) {
 
 const styles = StyleSheet.create({
   row: { ...row, gap: 10, minHeight: 52, ...rowPadding },
-  // A value that has no room beside the words, as with large text, goes under them.
+  // The value wraps under the title when it does not fit beside it, as with large text.
   line: { ...row, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
   words: { flexShrink: 1 },
   value: { flexShrink: 1 },

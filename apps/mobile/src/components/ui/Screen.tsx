@@ -7,16 +7,16 @@ import { readableColumn } from '../../theme'
 import { Backdrop } from './Backdrop'
 
 interface Props {
-  /** Brighter shapes, for onboarding and pairing. */
+  /** Shows large shapes in the background, for onboarding and pairing. */
   isVivid?: boolean
-  /** For a screen above the tab bar or a Dock, which clear the home bar themselves. */
+  /** Omits the bottom safe-area inset, for a screen whose tab bar or Dock adds it. */
   reachesBottom?: boolean
-  /** On a tablet, content otherwise keeps to a readable column. */
+  /** Removes the maximum width that keeps content readable on a tablet. */
   isFullWidth?: boolean
   children: ReactNode
 }
 
-/** The frame of every screen: the backdrop, the safe area, and room for the keyboard. */
+/** The root of every screen: background, safe-area insets and keyboard avoidance. */
 export function Screen({ isVivid = false, reachesBottom, isFullWidth, children }: Props) {
   const insets = useSafeAreaInsets()
   const paddingBottom = reachesBottom ? 0 : insets.bottom

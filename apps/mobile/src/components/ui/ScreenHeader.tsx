@@ -13,7 +13,7 @@ interface Props {
   title?: string
   subtitle?: string
   hasBackButton?: boolean
-  /** Buttons for the right-hand end. */
+  /** Buttons, rendered to the right of the title. */
   children?: ReactNode
 }
 

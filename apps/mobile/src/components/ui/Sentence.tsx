@@ -1,6 +1,6 @@
 import { Text, type TextProps } from './Text'
 
-/** A sentence of ours or the bridge's, in which commands stand between backticks. */
+/** Renders a message from the app or the bridge. Text between backticks is styled as code. */
 export function Sentence({ children, ...props }: TextProps & { children: string }) {
   return (
     <Text tone="secondary" selectable {...props}>

@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg'
 import { centered, colors, tones } from '../../theme'
 import { type Glyph, Icon } from './Icon'
 
-/** An empty state's picture: the app's three shapes, with an icon on the circle. */
+/** The app's three shapes, with an icon on the circle. */
 export function Shapes({ glyph }: { glyph: Glyph }) {
   return (
     <View aria-hidden>

@@ -10,7 +10,7 @@ import { Text } from './Text'
 
 export interface SheetProps {
   title: string
-  /** The caller answers by unmounting the sheet. */
+  /** The caller must unmount the sheet. */
   onClose: () => void
   children?: ReactNode
 }
@@ -21,15 +21,15 @@ export interface SheetControl {
 }
 
 /**
- * A bottom sheet as tall as its content, which scrolls when it must. Mount it only while it is open.
- * Unmounting dismisses it, whatever the cause. On iOS that takes our patch to the library.
+ * A bottom sheet that fits its content and scrolls on overflow. Mount it only while it is open.
+ * Unmounting always dismisses it, which on iOS relies on our patch to true-sheet.
  */
 export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Ref<SheetControl> }) {
   const scroller = useRef<ScrollView>(null)
   const sheet = useRef<TrueSheet>(null)
   useImperativeHandle(ref, () => ({ dismiss: async () => sheet.current?.dismiss() }))
 
-  // A deep link can lead away from a screen that stays mounted, as a tab does. Its sheet must not linger.
+  // Closes the sheet when a deep link leaves a screen that stays mounted, such as a tab.
   const screen = use(NavigationContext)
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
 

@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { HeaderPlace } from '../../hooks/common/useSlidingHeader'
 import { colors, MOTION_MS, space, TOUCH_TARGET } from '../../theme'
 
-/** The list leaves this much room above its first row. */
+/** Use this as the list's top padding. */
 export const SLIDING_HEADER_HEIGHT = TOUCH_TARGET + space.sm
 
-/** Lies over the top of a list, so the rows keep their place as it comes and goes. */
+/** Overlays the top of a list, so that the rows do not shift when it slides in or out. */
 export function SlidingHeader({ place, children }: { place: HeaderPlace; children: ReactNode }) {
   const isHidden = place === 'hidden'
   const slide = useAnimatedStyle(() => ({
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   header: { height: SLIDING_HEADER_HEIGHT, justifyContent: 'center' },
   floating: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.sheet },
-  // Marks where the rows go out of sight.
+  // A line at the top edge, where the rows are clipped.
   edge: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.border },
 })

@@ -9,8 +9,8 @@ const MIN_DETAIL_WIDTH = 400
 const SIDEBAR: Pane = { width: 300, hasSidebar: false }
 
 /**
- * Puts a list beside its detail, where there is room. The detail keeps its place in the tree either
- * way, so turning the device loses neither its scroll position nor what is being typed.
+ * Shows a sidebar beside the detail when both fit. The detail stays mounted either way, so rotating
+ * the device keeps its scroll position and typed text.
  */
 export function SplitView({ sidebar, children }: { sidebar: ReactNode; children: ReactNode }) {
   const { width } = usePane()

@@ -16,7 +16,7 @@ interface SwipeAction {
   onPress: () => void
 }
 
-/** Rows are see-through, so the button slides in beside the row and does not wait behind it. */
+/** Slides in beside the row, because a button behind a translucent row would show through. */
 function SlidingAction({
   label,
   icon,
@@ -39,7 +39,7 @@ function SlidingAction({
   )
 }
 
-/** A swipe to the left shows one destructive action. Give that action a second way in too. */
+/** A left swipe reveals one destructive action. Offer that action in a menu too. */
 export function SwipeRow({ action, children }: { action: SwipeAction; children: ReactNode }) {
   const swipeable = useRef<SwipeableMethods>(null)
 

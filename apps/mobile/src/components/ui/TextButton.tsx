@@ -2,7 +2,7 @@ import { centered, maxTextScales } from '../../theme'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-/** A bare word to tap, at the end of a line that has no room for a Button. */
+/** A text-only button, for a row that has no room for a Button. */
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={centered}>

@@ -17,9 +17,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /**
- * Whatever can be tapped: large enough for a thumb, and dimmed while it is pressed or disabled.
- * It ignores a touch that was meant for what stood there before, so give it a new `key` whenever
- * what it acts on is replaced.
+ * The base of every control: at least 44 pt, and dimmed while pressed or disabled. It ignores
+ * touches meant for the control it replaced, so change its `key` when its target changes.
  */
 export function Touchable({ onPress, onPressIn, style, disabled, ...props }: TouchableProps) {
   const { beginTouch, acceptPress } = useTouchGuard(props['aria-label'])

@@ -14,7 +14,7 @@ import { MOTION_MS } from '../../theme'
 
 const DOUBLE_TAP_SCALE = 2.5
 
-/** Pinch or double-tap to zoom, and drag to look around. */
+/** Pinch or double-tap to zoom, and drag to pan. */
 export function ZoomableImage({ uri, aspectRatio }: { uri: string; aspectRatio: number }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 })
   const frame = { width, height, aspectRatio }

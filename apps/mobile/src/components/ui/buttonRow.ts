@@ -4,7 +4,7 @@ import { space } from '../../theme'
 
 export const buttonRow = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  // The buttons share out the spare width, so padding would only make them wrap sooner.
+  // The buttons grow to fill the row, so more padding would only make them wrap sooner.
   button: { flexGrow: 1, paddingHorizontal: space.xs },
   wideButton: { flexGrow: 2, paddingHorizontal: space.xs },
 })

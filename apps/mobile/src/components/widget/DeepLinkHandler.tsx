@@ -9,7 +9,7 @@ import { Button } from '../ui/Button'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
-/** For what mounts with the navigator, and so runs its effects before that can navigate. */
+/** A component that mounts with the navigator runs its effects before navigation is ready. */
 function useIsNavigationReady(): boolean {
   const container = use(NavigationContainerRefContext)
   const [isReady, setIsReady] = useState(() => container?.isReady() ?? false)
@@ -18,7 +18,7 @@ function useIsNavigationReady(): boolean {
   return isReady
 }
 
-/** Goes where a link leads, and asks before a stranger's link starts a build. */
+/** Navigates to a deep link's destination. An external link to a build needs confirmation. */
 export function DeepLinkHandler() {
   const { deepLinkStore, deepLinks } = useApp().widget
   const { destination, projectToConfirm } = useStore(deepLinkStore)

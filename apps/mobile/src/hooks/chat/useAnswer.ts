@@ -9,7 +9,7 @@ import { readPart } from './usePart'
 
 export type AnswerForm = ReturnType<typeof useAnswer>
 
-/** An answer in the making. Words typed for a request that goes unanswered move to the draft. */
+/** The form state for answering a request. On unmount, an unsent note moves to the draft. */
 export function useAnswer(turnId: string, { kind, requestId }: RequestPart) {
   const { sessions, composer, chat } = useMac()
   const { toasts } = useApp()

@@ -12,7 +12,7 @@ export function readPart(chat: OpenMac['chat'], turnId: string, partKey: string)
   return turn && findPart(turn.reply.parts, partKey)
 }
 
-/** A tool call or a request of the current chat, as it changes. */
+/** Subscribes to one tool call or request of the current chat. */
 export function usePart(turnId: string, partKey: string): Part | undefined {
   const { chat } = useMac()
   return useSyncExternalStore(chat.liveTurns.onFrame, () => readPart(chat, turnId, partKey))

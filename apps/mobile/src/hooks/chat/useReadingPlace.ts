@@ -7,15 +7,15 @@ import { findLandingPlace, type LandingPlace } from '../../services/chat/transcr
 import type { Landing } from '../../stores/transcriptStore'
 
 const POINTS_ABOVE_MATCH = 120
-/** Longer than the 100 ms for which FlashList repeats its first scroll, with offsets that go stale. */
+/** Must exceed the 100 ms in which FlashList repeats its initial scroll with stale offsets. */
 const SETTLE_MS = 300
 
-/** A point in a row, and how far below the top of the list it belongs. */
+/** A position within a row, and its wanted distance from the top of the viewport. */
 type Anchor = LandingPlace & { pointsAbove: number }
 
 /**
- * FlashList loses its place while it measures many rows at once: on opening at a search's match,
- * and when the phone is turned. This scrolls back to that place once its row has stopped moving.
+ * FlashList loses its scroll position when it measures many rows at once: on opening at a search
+ * match, and on rotation. This restores the position once the anchor row's layout is stable.
  */
 export function useReadingPlace(
   list: RefObject<FlashListRef<Block> | null>,

@@ -11,8 +11,8 @@ export interface Action<Inputs extends unknown[]> {
 }
 
 /**
- * Runs a tap's work, one at a time, so a double tap acts once. A failure shows as a toast, unless
- * the caller shows `error` in place. A sheet must, because it covers the toast.
+ * Wraps a tap handler, ignoring calls while it runs so that a double tap acts once. Errors show as
+ * a toast unless `showsOwnError` is set, which a sheet needs because it covers the toast.
  */
 export function useAction<Inputs extends unknown[] = []>(
   work: (...inputs: Inputs) => unknown,

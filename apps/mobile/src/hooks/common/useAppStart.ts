@@ -22,7 +22,7 @@ export function useAppStart(device: Device): AppStart & { retry: () => void } {
       (error: unknown) => setStart({ error: toFarperchError(error) }),
     )
 
-    // Android can unmount the root at any moment in a process that lives on.
+    // Android can unmount the root at any time and keep the process running.
     return () =>
       void starting.then(
         (app) => app.close(),

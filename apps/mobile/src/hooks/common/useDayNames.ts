@@ -1,7 +1,7 @@
 import { nameDay } from '../../services/common/days'
 import { useNow } from './useNow'
 
-/** Names the day of a time, and stays right past midnight. */
+/** Returns a formatter for a time's day, such as "Today", that stays correct past midnight. */
 export function useDayNames(): (time: number) => string {
   const now = useNow()
   return (time) => nameDay(time, now)

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 
 const TYPING_PAUSE_MS = 100
 
-/** The text as it stood at the last pause in typing, so that a search does not run for every key. */
+/** Updates after a pause in typing, so that a search does not run on every keystroke. */
 export function useDebouncedValue(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text)
 

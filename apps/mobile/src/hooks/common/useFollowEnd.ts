@@ -32,7 +32,7 @@ export function useFollowEnd<Item>(
   function scrollToEnd(): void {
     const sendCommand = () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
 
-    // Android runs a frame's commands before it mounts that frame's rows, and so finds the old end.
+    // Sent again next frame: Android scrolls before it mounts the new rows, and finds the old end.
     sendCommand()
     cancelAnimationFrame(repeatFrame.current)
     repeatFrame.current = requestAnimationFrame(sendCommand)
@@ -52,14 +52,14 @@ export function useFollowEnd<Item>(
     viewport.current = { ...viewport.current, ...change }
 
     if (!isFollowing) setIsEndInView(showsEnd(viewport.current))
-    // A fast stream would otherwise pull the list back from under a slow finger.
+    // Scrolling during a drag would let a fast stream pull the list away from the user.
     else if (!isDragged.current) scrollToEnd()
   }
 
   function scroll(next: Viewport): void {
     const last = lastScroll.current ?? next
     const hasMovedUp = next.offset < last.offset
-    // The list also moves up by itself when rows shrink, as they do when the phone is turned.
+    // The offset also drops when rows shrink, as on rotation, which is not a user scroll.
     const isResized = next.contentHeight < last.contentHeight || next.height !== last.height
 
     if (showsEnd(next)) setIsFollowing(true)

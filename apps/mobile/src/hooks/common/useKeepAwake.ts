@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 
 import { useApp } from './useApp'
 
-/** Keeps the phone from locking while `isActive`, for as long as this screen is the one in view. */
+/** Keeps the phone from locking while `isActive` is true and this screen is focused. */
 export function useKeepAwake(isActive: boolean): void {
   const { device } = useApp()
   const isFocused = useIsFocused()

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react'
 
-/** Often enough for a time that is shown in minutes. */
+/** The default suits times that are shown in minutes. */
 const USUAL_INTERVAL_MS = 30_000
 
-/** The time, refreshed at the given interval. */
+/** Returns the current time, and re-renders at the given interval. */
 export function useNow(intervalMs = USUAL_INTERVAL_MS): number {
   const [now, setNow] = useState(Date.now)
 

@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 export interface Pane {
   width: number
-  /** A list stands beside this pane, and has the way back. */
+  /** True when a sidebar is beside this pane. The sidebar then has the back button. */
   hasSidebar: boolean
 }
 
 export const PaneContext = createContext<Pane | undefined>(undefined)
 
-/** The room that a component has: its pane of a split view, or else the window's safe area. */
+/** Returns the enclosing split-view pane, or the window's safe area outside a split view. */
 export function usePane(): Pane {
   const { width } = useWindowDimensions()
   const { left, right } = useSafeAreaInsets()

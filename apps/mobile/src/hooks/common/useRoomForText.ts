@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { usePane } from './usePane'
 import { useTextScale } from './useTextScale'
 
-/** The pane's size as text finds it: text twice as large has half the room. */
+/** Returns the pane's size divided by the font scale, so that breakpoints allow for large text. */
 export function useRoomForText(): { width: number; height: number } {
   const { width } = usePane()
   const { height } = useWindowDimensions()

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
-/** A smaller movement is a resting finger's tremble, and not a scroll. */
+/** Smaller scrolls are ignored as jitter from a resting finger. */
 const MIN_SCROLL_POINTS = 8
 
-/** `floating` is over the list's rows, and `resting` is in the room above the first of them. */
+/** `resting` is above the list's first row, and `floating` overlays the rows. */
 export type HeaderPlace = 'resting' | 'floating' | 'hidden'
 
-/** A list's header that slides off as the user reads on, and comes back when they scroll up. */
+/** Hides a list's header on a scroll down, and shows it again on a scroll up. */
 export function useSlidingHeader() {
   const [place, setPlace] = useState<HeaderPlace>('resting')
   const lastOffset = useRef(0)
@@ -20,7 +20,7 @@ export function useSlidingHeader() {
     if (!isAtStart && Math.abs(moved) < MIN_SCROLL_POINTS) return
 
     lastOffset.current = offset
-    // At its end, a list also moves up when it bounces back or a row shrinks.
+    // At the end of the list, a bounce or a shrinking row also lowers the offset.
     const isScrollingUp = moved < 0 && toEnd > MIN_SCROLL_POINTS
     if (isAtStart) setPlace('resting')
     else setPlace(isScrollingUp ? 'floating' : 'hidden')

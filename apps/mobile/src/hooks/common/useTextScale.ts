@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native'
 
 import { maxTextScales } from '../../theme'
 
-/** How much body text and code grow with the system's text size. */
+/** Returns the system font scale, capped at the limit for body text and code. */
 export function useTextScale(): number {
   return Math.min(useWindowDimensions().fontScale, maxTextScales.content)
 }

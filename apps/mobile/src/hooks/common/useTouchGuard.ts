@@ -10,10 +10,10 @@ interface Touch {
   y: number
 }
 
-/** Shared by all controls, because the two halves of a double tap can land on different ones. */
+/** Shared by all controls, because the two taps of a double tap can hit different controls. */
 let lastTap: Touch | undefined
 
-// The clock can be set back, which must not leave controls dead.
+// `Math.abs` keeps controls working after the system clock is set back.
 const isRecent = (time: number) => Math.abs(Date.now() - time) < REACTION_MS
 
 function repeatsTapOnAnotherControl({ control, x, y }: Touch): boolean {
@@ -23,15 +23,15 @@ function repeatsTapOnAnotherControl({ control, x, y }: Touch): boolean {
 }
 
 /**
- * Spots a touch that was meant for whatever stood in a control's place before: one that lands
- * sooner than anyone could have seen the control, or the second half of a double tap on another.
+ * Rejects a touch meant for the control that was here before: one that arrives before the user
+ * could have seen this control, or the second tap of a double tap on another control.
  */
 export function useTouchGuard(label = '') {
   const control = `${useId()} ${label}`
   const shownAt = useRef(0)
   const current = useRef<Touch & { isStray: boolean }>(undefined)
 
-  // The time is taken at the commit, because a slow render comes before anything is on screen.
+  // Timed from the commit, because the control is not on screen during a slow render.
   useLayoutEffect(() => {
     shownAt.current = Date.now()
   }, [])
@@ -44,7 +44,7 @@ export function useTouchGuard(label = '') {
     }
   }
 
-  /** A press by a keyboard or a screen reader has no touch, and always counts. */
+  /** A keyboard or screen-reader press has no touch, and is always accepted. */
   function acceptPress(): boolean {
     const touch = current.current
     current.current = undefined

@@ -7,7 +7,7 @@ import { useAction } from '../common/useAction'
 import { useMac } from '../common/useMac'
 
 export interface Attaching {
-  /** True while there is a source to choose, or bad news of the last pick to read. */
+  /** True while the tray shows the image sources, or the errors from the last pick. */
   isOpen: boolean
   isRunning: boolean
   rejections: string[]
@@ -19,7 +19,7 @@ export interface Attaching {
 
 type Step = 'closed' | 'choosing' | 'picked'
 
-/** Adding images to a draft, from the choice of source to what was refused. */
+/** The attach tray's state: choosing a source, adding the images and reporting rejected ones. */
 export function useAttaching(sessionId: string): Attaching {
   const { draftImages } = useMac().composer
   const [step, setStep] = useState<Step>('closed')

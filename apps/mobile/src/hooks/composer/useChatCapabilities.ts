@@ -5,8 +5,8 @@ import { useStore } from 'zustand'
 import { useMac } from '../common/useMac'
 
 /**
- * Opens the current chat on the Mac, and follows what its agent can do. In a project that the user
- * has neither picked nor used, the agent starts only at `start`.
+ * Opens the current chat on the Mac and returns its agent's capabilities. In a project that the
+ * user has neither picked nor used, the agent starts only when `start` is called.
  */
 export function useChatCapabilities() {
   const { sessions, composer } = useMac()

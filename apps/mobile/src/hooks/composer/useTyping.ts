@@ -5,22 +5,22 @@ import { followEdit, type Typing } from '../../services/composer/autocomplete'
 import { useApp } from '../common/useApp'
 import { useMac } from '../common/useMac'
 
-/** About as long as the keyboard takes to slide away. */
+/** Roughly the length of the keyboard's closing animation. */
 const BLUR_DELAY_MS = 250
 
 interface FieldState extends Typing {
-  /** The app placed the cursor, and the field has yet to follow. */
+  /** True when the app moved the cursor, so the field's `selection` must be set. */
   isPlaced?: boolean
 }
 
-/** Ties a text field to a session's draft, and follows its cursor and its focus. */
+/** Binds a text field to a session's draft, and tracks its cursor and focus. */
 export function useTyping(sessionId: string, text: string) {
   const { runInBackground } = useApp().toasts
   const { drafts } = useMac().composer
   const [seen, setSeen] = useState<FieldState>()
   const [focus, setFocus] = useState<'focused' | 'leaving' | 'blurred'>('blurred')
 
-  // A blur counts a moment late, so that the composer does not move under the tap that caused it.
+  // Blur is delayed, so that the composer does not move under the tap that caused it.
   useEffect(() => {
     if (focus !== 'leaving') return
 
@@ -28,10 +28,10 @@ export function useTyping(sessionId: string, text: string) {
     return () => clearTimeout(timer)
   }, [focus])
 
-  // Text that came from elsewhere, as dictation does, leaves the cursor at its end.
+  // When the text changes from outside the field, as with dictation, the cursor goes to the end.
   const { cursor, isPlaced } = seen?.text === text ? seen : { cursor: text.length, isPlaced: true }
   const typing: Typing = { text, cursor }
-  // A new object at each render would place the cursor again, over a selection just made.
+  // Memoised, because a new object on each render would reset the user's selection.
   const selection = useMemo(() => ({ start: cursor, end: cursor }), [cursor])
 
   function edit(next: Typing, mentionedPath?: string): void {
@@ -45,7 +45,7 @@ export function useTyping(sessionId: string, text: string) {
 
   const fieldProps: TextInputProps = {
     value: text,
-    // A selection that is always set would fight the keyboard for the cursor.
+    // A permanently controlled `selection` would conflict with the keyboard's cursor moves.
     selection: isPlaced ? selection : undefined,
     onFocus: () => setFocus('focused'),
     onBlur: () => setFocus('leaving'),

@@ -4,7 +4,7 @@ import type { Mac } from '../../db/macTable'
 import { useApp } from '../common/useApp'
 import { useMac } from '../common/useMac'
 
-/** What is saved of the open Mac. It is gone for a moment while that Mac is being unpaired. */
+/** Returns the open Mac's saved record, or undefined while that Mac is being unpaired. */
 export function useMacRecord(): Mac | undefined {
   const { macId } = useMac()
   return useStore(useApp().macs.store, ({ macs }) => macs.find(({ id }) => id === macId))

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query'
 import { projectKey } from '../../services/connection/queries'
 import { useMac } from '../common/useMac'
 
-/** A commit or a switch at the desk sends no event, so a card in view asks again this often. */
+/** Polled, because a commit or a branch switch made on the Mac sends no event. */
 const POLL_INTERVAL_MS = 5000
 
 export function useBranchState(projectPath: string, { isPolled = false } = {}) {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react'
 
 import { useOpenSession } from '../sessions/useOpenSession'
 
-/** Fetches a chat's history from the Mac, then goes to the chat, unless the user has closed its sheet. */
+/** Fetches a chat's history from the Mac and opens it, unless the user closed the sheet first. */
 export function useChatImport<Input>(fetchChat: (input: Input) => Promise<string>) {
   const openSession = useOpenSession()
   const chatImport = useMutation({ mutationFn: fetchChat })

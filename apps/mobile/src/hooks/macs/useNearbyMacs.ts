@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 
 import { useApp } from '../common/useApp'
 
-/** The Macs on this network. It looks for them for as long as the screen is in front. */
+/** Returns the Macs on this network. Discovery runs while the screen is focused. */
 export function useNearbyMacs() {
   const { macDiscovery } = useApp()
   useFocusEffect(macDiscovery.watch)

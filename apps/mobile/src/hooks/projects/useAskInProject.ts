@@ -3,7 +3,7 @@ import { type Action, useAction } from '../common/useAction'
 import { useMac } from '../common/useMac'
 import { useShowTab } from '../common/useShowTab'
 
-/** Adds words and quotes to the draft of the project's chat, and goes there. */
+/** Adds text and quotes to the draft of the project's chat, and opens that chat. */
 export function useAskInProject(projectPath: string): Action<(string | Quote)[]> {
   const { drafts } = useMac().composer
   const showTab = useShowTab()

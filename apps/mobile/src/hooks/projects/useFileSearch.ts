@@ -5,13 +5,13 @@ import { projectKey } from '../../services/connection/queries'
 import { useDebouncedValue } from '../common/useDebouncedValue'
 import { useMac } from '../common/useMac'
 
-/** Each is absent until its first answer. */
+/** Each field is undefined until its search first returns. */
 export interface FoundInProject {
   names?: NameMatch[]
   text?: Result<'fs.search'>
 }
 
-/** The last matches stay until the next come, so that the list does not blink at each key. */
+/** Keeps the previous matches while loading, so the list does not flicker on each keystroke. */
 export function useNameSearch(projectPath: string, query: string) {
   const { files } = useMac()
   return useQuery({
@@ -21,7 +21,7 @@ export function useNameSearch(projectPath: string, query: string) {
   })
 }
 
-/** Searches names and text side by side, so that the quick one does not wait for the slow one. */
+/** Searches names and text in parallel, so that the fast search does not wait for the slow one. */
 export function useFileSearch(projectPath: string, typed: string) {
   const { files } = useMac()
   const query = useDebouncedValue(typed)
@@ -35,7 +35,7 @@ export function useFileSearch(projectPath: string, typed: string) {
   const error = names.error ?? text.error
 
   return {
-    // Half an answer would read as "no more matches".
+    // If either search fails, the other's results alone would look complete.
     data: error ? undefined : data,
     error,
     isFetching: names.isFetching || text.isFetching,

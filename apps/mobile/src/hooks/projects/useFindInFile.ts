@@ -9,7 +9,7 @@ export function useFindInFile(lines: string[]) {
   const [query, setQuery] = useState('')
   const [wantedIndex, setWantedIndex] = useState(0)
 
-  // The field shows each key at once, even where a large file takes a moment to search.
+  // Deferred, so that typing stays responsive while a large file is searched.
   const searched = useDeferredValue(isOpen ? query : '')
   const matches = useMemo(() => findInFile(lines, searched), [lines, searched])
   const index = Math.min(wantedIndex, matches.length - 1)

@@ -13,7 +13,7 @@ const startOf = (line: number): Stretch => ({ line, start: 0, end: 0 })
 
 export type LineSelection = ReturnType<typeof useLineSelection>
 
-/** The selected lines, and the line last gone to. Going to a line selects it. */
+/** Tracks the selected lines and the line to scroll to. `goTo` sets both. */
 export function useLineSelection(lineCount: number, firstLine?: number, firstMatch?: Extent) {
   const [selection, setSelection] = useState(firstLine ? selectLine(firstLine) : undefined)
   const [destination, setDestination] = useState(

@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 import { fileNameOf } from '../../services/common/paths'
 import { useMac } from '../common/useMac'
 
-/** A folder that is not one of the Mac's projects goes by its own name. */
+/** Falls back to the folder's name for a path that is not a listed project. */
 export function useProjectName(projectPath: string | null): string | undefined {
   const name = useStore(
     useMac().projects.store,

@@ -15,11 +15,11 @@ import { useMac } from '../common/useMac'
 
 interface Tree {
   rows: TreeRow[]
-  /** The row to open the list at. Absent until the folders that lead to it have loaded. */
+  /** The list's initial scroll index. Undefined until that row's parent folders have loaded. */
   startIndex?: number
 }
 
-/** A whole listing stays on screen while the Mac is offline. */
+/** A fully loaded listing stays on screen while the Mac is offline. */
 function toListing({ data, error, isFetching }: UseQueryResult<FolderListing>): FolderListing {
   const staysOnScreen = data?.status === 'ready' && hasCode(error, 'offline')
   if (error && !isFetching && !staysOnScreen) {

@@ -8,17 +8,17 @@ import type { Quote } from '../../../types/draft'
 import { Button } from '../../ui/Button'
 import { BottomBar } from './BottomBar'
 
-/** On a narrower phone, or with larger text, the label needs the icon's room. */
+/** Below this width, the icon is hidden so that the label fits. */
 const MIN_WIDTH_FOR_ICON = 375
 
 interface Props {
   projectPath: string
-  /** Ends the button's label: "Ask about lines 8–10". */
+  /** Completes the button's label, as in "Ask about lines 8–10". */
   subject: string
-  /** Gives the words or the quote that join the draft. */
+  /** Returns the text or quote to add to the draft. */
   writeMention: () => string | Quote
   hint?: ReactNode
-  /** Icon buttons, to go before the main one. */
+  /** Icon buttons, rendered before the Ask button. */
   children?: ReactNode
 }
 

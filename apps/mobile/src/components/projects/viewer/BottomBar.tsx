@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, maxTextScales, readableColumn, row, space } from '../../../theme'
 import { Text } from '../../ui/Text'
 
-/** The controls under a file. It clears the home bar, so give its Screen `reachesBottom`. */
+/** A file's toolbar. It adds the safe-area inset itself, so set `reachesBottom` on its Screen. */
 export function BottomBar({ hint, children }: { hint?: ReactNode; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets()
   const isOnKeyboard = useKeyboardState(({ isVisible }) => isVisible)

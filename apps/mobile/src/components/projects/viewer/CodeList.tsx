@@ -17,7 +17,7 @@ import { CodeRow } from './CodeRow'
 import { countGutterColumns } from './NumberedLine'
 import { ReflowingList } from './ReflowingList'
 
-/** A line that is brought into view has this much of the code before it on show, in points. */
+/** How much of the preceding code stays visible above a line that is scrolled to. */
 const CONTEXT_ABOVE = 48
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
   selected?: LineRange
   matches: Stretch[]
   currentMatch?: Stretch
-  /** Brought into view whenever it is another object, as the current match is. */
+  /** The list scrolls here whenever this object's identity changes, as for `currentMatch`. */
   destination?: Stretch
   onTapLine?: (line: number) => void
 }
@@ -46,14 +46,14 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const widthUpTo = (columns: number) =>
     (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
 
-  /** How far to scroll, down and sideways, to bring a place into view. */
+  /** Returns the row index and the scroll offsets that bring `place` into view. */
   function locate(place: Stretch) {
     const index = findRowIndex(document, place.line, place.start)
     const start = document.rows[index]?.start ?? 0
     const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
     const overhang = Math.max(rightEdge - paneWidth, 0)
 
-    // A wrapped row can be taller than the screen, so the scroll goes on to the place's own line.
+    // A wrapped row can be taller than the screen, so scroll to the visual line within it.
     const wrapsAbove = wrapsLines ? Math.ceil(overhang / (paneWidth - widthUpTo(0))) : 0
     return { index, overhang, viewOffset: wrapsAbove * lineHeight - CONTEXT_ABOVE }
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { colors } from '../../../theme'
 
-/** The dark surface, from edge to edge, that a file or a diff is read on. */
+/** The dark, full-width background of a file or a diff. */
 export function CodePane({ children }: { children: ReactNode }) {
   return <View style={styles.pane}>{children}</View>
 }

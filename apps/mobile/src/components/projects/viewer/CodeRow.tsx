@@ -37,7 +37,7 @@ export const CodeRow = memo(function CodeRow(props: Props) {
 })
 
 const styles = StyleSheet.create({
-  // With the text's 19 pt, this makes the 24 pt that WCAG asks of a target.
+  // The padding and the 19 pt line height add up to WCAG's minimum target of 24 pt.
   line: { paddingTop: 2, paddingBottom: 3, paddingRight: space.sm },
   match: { color: tones.warning, backgroundColor: colors.glassRaised },
   currentMatch: { color: colors.background, backgroundColor: tones.warning },

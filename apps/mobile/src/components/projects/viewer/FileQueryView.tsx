@@ -10,7 +10,7 @@ const REFUSAL_TITLES: Partial<Record<ErrorCode, string>> = {
   forbidden: 'Not shared',
 }
 
-/** `QueryView`, but a file that can never be shown is no failure, and gets no Retry. */
+/** Like `QueryView`, but a file that can never be shown gets a notice without Retry. */
 export function FileQueryView<Data>(props: QueryViewProps<Data>) {
   const { error } = props.query
   const title = error instanceof FarperchError && REFUSAL_TITLES[error.code]

@@ -14,7 +14,7 @@ import { FileHeader } from './FileHeader'
 
 const FOLDER_ICON = <Icon glyph={Folder} size={18} tone="accent" />
 
-/** A folder that a link led to. */
+/** Lists a folder's entries, for a link that points to a folder. */
 export function FolderView({ place, entries }: { place: FilePlace; entries: FolderEntry[] }) {
   const pushFile = usePushFile(place.projectPath)
 

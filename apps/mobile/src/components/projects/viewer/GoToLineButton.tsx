@@ -16,7 +16,7 @@ interface Props {
   onGo: (lines: Selection) => void
 }
 
-/** Also the way to select lines for anyone who finds them too small to tap. */
+/** Can also select a range, for users who find the lines too small to tap. */
 function GoToLineSheet({ lineCount, onGo, onClose }: Props & { onClose: () => void }) {
   const [fromText, setFromText] = useState('')
   const [toText, setToText] = useState('')

@@ -42,7 +42,7 @@ export function ImageFile({ place, size, image: { format, width, height, base64 
 }
 
 const styles = StyleSheet.create({
-  // Lighter than the pane, so that a black icon on a clear ground still shows.
+  // Lighter than the pane, so that a black icon with a transparent background is visible.
   mat: { ...centered, flex: 1, padding: space.lg, backgroundColor: colors.borderTop },
   image: { width: '100%', height: '100%' },
 })

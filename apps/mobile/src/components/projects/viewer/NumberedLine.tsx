@@ -5,7 +5,7 @@ import { useColumnWidth } from '../../../hooks/code/useColumnWidth'
 import { colors, space } from '../../../theme'
 import { Text } from '../../ui/Text'
 
-/** Columns of space to the left and the right of the widest number, together. */
+/** The total padding on both sides of the widest line number. */
 const GUTTER_MARGIN_COLUMNS = 3
 
 export const countGutterColumns = (lastNumber: number) =>
@@ -22,7 +22,7 @@ interface Props {
   children: ReactNode
 }
 
-/** Not a Touchable: at 44 pt a line, a screen would hold too little code. The whole width responds. */
+/** A full-width Pressable and not a Touchable, whose 44 pt height would fit too few lines. */
 export function NumberedLine({
   number,
   lastNumber,

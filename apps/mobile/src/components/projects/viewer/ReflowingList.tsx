@@ -11,9 +11,8 @@ function ListAtPlace<Row>({ readPlace, ...props }: ListProps<Row> & { readPlace:
 }
 
 /**
- * For rows of text, which all change their height with the window, the text size or `layoutKey`.
- * Deep in a long list, FlashList can fail to settle after that, and throws. So a new list takes
- * over, at the row that was on top.
+ * A FlashList that remounts at its top visible row when the width, font scale or `layoutKey`
+ * changes. Those resize every row, and deep in a long list FlashList then can loop and throw.
  */
 export function ReflowingList<Row>({
   ref,

@@ -23,7 +23,7 @@ import { FindBar } from './FindBar'
 import { RenderedMarkdown } from './RenderedMarkdown'
 import { TextFileBar } from './TextFileBar'
 
-/** Rendering reads the whole file first, so longer Markdown opens as source. */
+/** Rendering parses the whole file first, so longer Markdown opens as source. */
 const MAX_LENGTH_TO_OPEN_RENDERED = 100_000
 
 type Form = 'rendered' | 'source'
@@ -64,7 +64,7 @@ export function TextFile({ place, size, text, line, match }: Props) {
     find.setIsOpen(!find.isOpen)
   }
 
-  // The find bar makes way for what can be done with the line.
+  // Tapping a line closes the find bar, so that the line's actions can show.
   const { tap } = selection
   const { setIsOpen: setIsFinding } = find
   const tapLine = useCallback(

@@ -15,11 +15,11 @@ interface Props {
   place: FilePlace
   text: string
   lines: string[]
-  /** Absent while no lines are on show. */
+  /** Undefined for rendered Markdown and for an empty file. */
   selection?: LineSelection
 }
 
-/** Copies, or asks about, the selected lines or else the whole file. */
+/** Copy and Ask buttons for the selected lines, or for the whole file if none are selected. */
 export function TextFileBar({ place: { projectPath, path }, text, lines, selection }: Props) {
   const name = relativeTo(projectPath, path)
 
