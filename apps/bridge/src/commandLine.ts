@@ -63,7 +63,7 @@ function parseName(text: string): string {
     : refuse(`--name takes 1 to ${MAX_NAME_LENGTH} characters.`)
 }
 
-/** An empty host would quietly mean every interface. */
+/** An empty host would silently mean every interface. */
 function parseHost(text: string): string {
   return text.trim() || refuse('--host takes an address.')
 }

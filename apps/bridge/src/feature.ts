@@ -2,7 +2,7 @@ import type { HandlersFor } from './server/handlers'
 
 export interface Feature<Calls> {
   handlers: HandlersFor<Calls>
-  /** What the user should know at start, while still at the desk. `mayPrompt` needs a terminal. */
+  /** Returns lines to print at start-up. `mayPrompt` is true only with a terminal attached. */
   report?: (options: { mayPrompt: boolean }) => Promise<string[]>
   close?: () => Promise<void> | void
 }

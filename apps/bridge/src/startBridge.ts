@@ -40,7 +40,7 @@ export type Bridge = Awaited<ReturnType<typeof startBridge>>
 export async function startBridge(host: Host, options: BridgeOptions) {
   const { listenHost, dataFolder, say } = options
 
-  // Whatever can be wrong with the command line shows before anything is written.
+  // Command-line errors are found here, before anything is written.
   const roots = await openRoots(options.roots ?? (await findUsualRoots(host.homeFolder)))
   const config = await readConfig(dataFolder)
   const listener = await listen(options.port, listenHost)
@@ -105,7 +105,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   })
   listener.accept((socket) => void server.serve(socket))
 
-  /** The keys go first, so that the phone can start nothing after its work has been stopped. */
+  /** The keys are removed first, so that the phone cannot start new work after the stop. */
   async function revoke(phoneId: string): Promise<void> {
     try {
       await identity.removePhone(phoneId)

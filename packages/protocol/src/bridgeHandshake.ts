@@ -17,7 +17,7 @@ interface ProvenPhone {
   accept: (macName: string, channelKey?: Uint8Array) => Promise<SecureChannel>
 }
 
-/** A phone's answer to the challenge, for the bridge to judge. */
+/** A phone's response to the challenge, for the bridge to verify. */
 export interface Proof {
   isSignedWith: (sharedKey: Uint8Array) => boolean
   /** Undefined when the phone does not hold this key. */

@@ -1,4 +1,4 @@
-/** Holds bytes as they arrive, and copies each of them once. */
+/** Buffers incoming bytes, copying each only once. */
 export function createByteQueue() {
   let pieces: Uint8Array[] = []
   let length = 0

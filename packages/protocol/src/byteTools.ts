@@ -6,7 +6,7 @@ type Seal = (
   input: Uint8Array,
 ) => Uint8Array
 
-/** Byte work that is too slow in JavaScript on a phone, so each side hands in its native version. */
+/** Operations that are too slow in JavaScript on a phone, so each side injects native ones. */
 export interface ByteTools {
   encrypt: Seal
   /** Throws when the tag is wrong. */

@@ -15,12 +15,12 @@ export const WIRE_ERROR_CODES = [
 
 type WireErrorCode = (typeof WIRE_ERROR_CODES)[number]
 
-/** Failures of the connection itself, which never travel in an answer. */
+/** Failures of the connection itself, which are never sent as a call's error. */
 type ConnectionErrorCode = 'offline' | 'bad_frame' | 'unauthorized' | 'other_mac' | 'other_version'
 
 export type ErrorCode = WireErrorCode | ConnectionErrorCode
 
-/** An expected failure. Its message is a sentence fit to show the user. */
+/** An expected failure, whose message can be shown to the user. */
 export class FarperchError extends Error {
   readonly code: ErrorCode
 
@@ -35,7 +35,7 @@ export function hasCode(error: unknown, ...codes: ErrorCode[]): error is Farperc
   return error instanceof FarperchError && codes.includes(error.code)
 }
 
-/** Anything but a FarperchError is a bug: it is logged, and the user gets one general sentence. */
+/** Any other error is a bug: it is logged, and the user gets a generic message. */
 export function toFarperchError(error: unknown): FarperchError {
   if (error instanceof FarperchError) return error
 

@@ -3,7 +3,7 @@ import * as v from 'valibot'
 import { type EventData, type EventName, eventSchemas } from './catalogue'
 
 export interface EventListeners {
-  /** An event has one listener: the service that owns its subject. */
+  /** Each event has exactly one listener: the service of its feature. */
   on: <Name extends EventName>(name: Name, listener: (data: EventData<Name>) => void) => void
   /** Skips an event that is unknown or fails its schema. */
   deliver: (name: string, data: unknown) => void

@@ -13,7 +13,7 @@ export interface ByteListener {
   onClose: () => void
 }
 
-/** A socket, reduced to what the protocol needs. */
+/** The part of a socket that the protocol needs. */
 export interface ByteStream {
   listen: (listener: ByteListener) => void
   /** Resolves once the socket has taken the bytes, or has closed. It never rejects. */

@@ -15,8 +15,8 @@ function merge(last: MacInput | undefined, next: MacInput): MacInput | undefined
 }
 
 /**
- * Delivers input in order, one batch at a time. Moves and scrolls that wait side by side become
- * one, so a slow link or a busy Mac builds no backlog.
+ * Delivers input in order, one batch at a time. Consecutive pending moves or scrolls are merged, so
+ * a slow connection or a busy Mac builds no backlog.
  */
 export function createInputQueue(deliver: (events: MacInput[]) => Promise<unknown>) {
   const deliveries = createWorkQueue()
@@ -32,7 +32,7 @@ export function createInputQueue(deliver: (events: MacInput[]) => Promise<unknow
     return { events, delivered }
   }
 
-  /** Settles as the delivery of the event does. */
+  /** Settles when the event's batch has been delivered, or has failed. */
   function add(event: MacInput): Promise<unknown> {
     if (!waiting || waiting.events.length === MAX_INPUT_EVENTS) waiting = startBatch()
 

@@ -1,12 +1,12 @@
 import { KEPT_LOG_LINES, type LogLine } from './schemas/builds'
 
-/** A run's newest lines, and every error and warning before them. */
+/** Keeps a run's newest lines, and every error and warning before them. */
 export function createLogWindow(savedLines: LogLine[]) {
   let kept = savedLines
   let arrived: LogLine[] = []
   let lastSeq = savedLines.at(-1)?.seq ?? 0
 
-  /** A line that has come before is ignored. */
+  /** Ignores lines that were already added. */
   function add(lines: LogLine[]): void {
     for (const line of lines) {
       if (line.seq <= lastSeq) continue

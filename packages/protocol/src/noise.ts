@@ -91,7 +91,7 @@ function splitMessage(message: Uint8Array) {
   return { theirKey: message.subarray(0, KEY_BYTES), sealed: message.subarray(KEY_BYTES) }
 }
 
-/** The initiator's side: writes message 1, and gives the step that reads message 2. */
+/** The initiator's side: writes message 1, and returns the function that reads message 2. */
 export function initiateNoise(input: NoiseInput, payload: Uint8Array) {
   const state = createSymmetricState(input)
   const { secretKey, publicKey } = createEphemeral(input.tools)
@@ -113,7 +113,7 @@ export function initiateNoise(input: NoiseInput, payload: Uint8Array) {
   return { message: concatBytes(publicKey, state.encryptAndHash(payload)), readReply }
 }
 
-/** The responder's side: reads message 1, and gives the step that writes message 2. */
+/** The responder's side: reads message 1, and returns the function that writes message 2. */
 export function respondToNoise(input: NoiseInput, message: Uint8Array) {
   const state = createSymmetricState(input)
   const { theirKey, sealed } = splitMessage(message)

@@ -19,7 +19,7 @@ const pairingCodeSchema = v.object({
 
 export type PairingCode = v.InferOutput<typeof pairingCodeSchema>
 
-/** Enough to tell one of our codes, of any version, from some other QR. */
+/** Tells a pairing code of any version from an unrelated QR code. */
 const anyVersionSchema = v.pipe(
   v.string(),
   v.parseJson(),

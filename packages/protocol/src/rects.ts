@@ -19,7 +19,7 @@ export function rectBetween(left: number, top: number, right: number, bottom: nu
   return { x: left, y: top, width: Math.max(right - left, 0), height: Math.max(bottom - top, 0) }
 }
 
-/** Its area is 0 if they do not overlap. */
+/** Returns a rect with no area if the two do not overlap. */
 export function intersectRects(one: Rect, other: Rect): Rect {
   return rectBetween(
     Math.max(one.x, other.x),

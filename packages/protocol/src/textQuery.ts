@@ -11,7 +11,7 @@ export function spellingsOf(query: string): string[] {
   return [...new Set(spellings)]
 }
 
-/** The source of a pattern for any spelling of the query. Search and Find share it, to agree. */
+/** Returns a regex source for any spelling of the query, shared so that Search and Find agree. */
 export function toQueryPattern(query: string): string {
   return spellingsOf(query)
     .map((spelling) => spelling.replace(REGEXP_SYNTAX, '\\$&'))

@@ -1,4 +1,4 @@
-/** Runs work one piece at a time, in order. A piece that fails does not hold up the next. */
+/** Runs tasks one at a time, in order. A failed task does not block the next. */
 export function createWorkQueue() {
   let settled: Promise<unknown> = Promise.resolve()
 

@@ -17,7 +17,7 @@ const APPROVAL = {
 }
 const END = { turnId: 'turn', seq: 2, kind: 'end', status: 'complete' }
 
-/** The command logs each argument that it is given on a line, and then runs `rest`. */
+/** The alert command logs each of its arguments on a line, and then runs `rest`. */
 function startAlerts(rest = '') {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
   afterTest(jest.useRealTimers)

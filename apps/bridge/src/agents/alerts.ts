@@ -35,7 +35,7 @@ function chooseSentence(chunk: Chunk): string | undefined {
   return chunk.status === 'failed' ? FAILED : undefined
 }
 
-/** Runs the user's `alertCommand` for news that no phone has acknowledged. */
+/** Runs the user's `alertCommand` when no phone acknowledges a request or a turn's end. */
 export function createAlerts({ alertCommand, findProgram, processes, say }: Dependencies) {
   const pending = new Set<PendingAlert>()
 
@@ -48,7 +48,7 @@ export function createAlerts({ alertCommand, findProgram, processes, say }: Depe
     return taken
   }
 
-  /** Gives what went wrong, if anything did. */
+  /** Returns the problem, or undefined on success. */
   async function run(sentence: string): Promise<string | undefined> {
     const program = alertCommand && (await findProgram(alertCommand.command))
     if (!program) return 'isn’t installed'
@@ -65,7 +65,7 @@ export function createAlerts({ alertCommand, findProgram, processes, say }: Depe
     return exitCode === 0 ? undefined : 'failed'
   }
 
-  /** One alert covers all that its turn has pending, and a request matters most. */
+  /** Sends one alert for all of a turn's pending ones. A request's message takes priority. */
   async function raise({ turnId }: Chunk, sentence: string): Promise<void> {
     const covered = take((chunk) => chunk.turnId === turnId)
     const needsAnswer = covered.some((alert) => alert.sentence === NEEDS_ANSWER)

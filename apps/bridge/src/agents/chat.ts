@@ -45,7 +45,6 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   )
   const copilot = agentId === 'editorAssistant' ? createCopilotMessages() : undefined
   const { askFirstModeId } = roster.slot(agentId)
-  /** What the phone last asked for, by option id. */
   const chosen = new Map<string, string>()
   let config: ChatConfig = { commands: [], options: [] }
   let isOpen = false
@@ -104,7 +103,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     }
   }
 
-  /** Leaves alone what the agent changed by itself, as when it leaves its planning mode. */
+  /** Skips unchanged choices, so a mode that the agent changed itself is not set back. */
   async function chooseIfChanged({ modelId, modeId, options }: Choices): Promise<void> {
     // The model goes first, because it decides which choices the other options have.
     for (const [optionId, value] of Object.entries({ model: modelId, mode: modeId, ...options })) {
@@ -135,7 +134,7 @@ export async function openChat(roster: Roster, request: ChatRequest) {
   config = applyReport(config, session)
   await choose({ ...request, modeId: findStartModeId(config, [request.modeId, askFirstModeId]) })
   isOpen = true
-  // A chat that restarts for a prompt may not have every choice that the phone remembers.
+  // A restarted agent may no longer offer every choice that the phone has cached.
   onCapabilities(capabilities())
 
   return {

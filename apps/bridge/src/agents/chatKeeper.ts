@@ -15,7 +15,6 @@ interface Dependencies {
   roster: Roster
   roots: Roots
   listeners: Pick<ChatRequest, 'onChunk' | 'onBusy' | 'ask' | 'keepImage'>
-  /** The chat's process has ended, for whatever reason. */
   onExit: (chat: Chat) => void
 }
 
@@ -34,7 +33,6 @@ function explainMissingFolder(error: unknown): never {
   )
 }
 
-/** Where the agent works: the project or, with none, the first root. */
 export async function findChatFolder(
   roots: Roots,
   projectPath = roots.folders[0],
@@ -53,13 +51,13 @@ export async function findChatFolder(
   return folder
 }
 
-/** A call with no `projectPath` means the open chat, whichever project that is in. */
+/** A call with no `projectPath` matches the open chat in any project. */
 function isSameChat(kept: KeptChat, { agentId, projectPath }: ChatParams): boolean {
   const isSameProject = projectPath === undefined || projectPath === kept.params.projectPath
   return !kept.lifetime.signal.aborted && agentId === kept.params.agentId && isSameProject
 }
 
-/** Keeps one session's agent running between prompts, and starts it again once it has ended. */
+/** Keeps one session's agent running between prompts, and restarts it after it exits. */
 export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }: Dependencies) {
   let kept: KeptChat | undefined
   let lastOpened: Chat | undefined
@@ -69,7 +67,7 @@ export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }
     for (const peer of peers) peer.emit('agent.offer', { sessionId, offer }).catch(console.error)
   }
 
-  /** A phone that was away may have missed a change of mode, so it is told how the chat stands. */
+  /** A new watcher gets the current capabilities, since it may have missed a mode change. */
   function watch(peer: Peer): void {
     if (watchers.includes(peer)) return
 

@@ -40,7 +40,7 @@ function refuseImage(): never {
 }
 
 async function scaleToJpeg(bytes: Buffer): Promise<Buffer> {
-  // Its native library is slow to load, and the bridge should start without it.
+  // Imported lazily, because sharp's native library would slow the bridge's start.
   const { default: sharp } = await import('sharp')
   const image = sharp(bytes, { limitInputPixels: MAX_MEGAPIXELS * 1_000_000 })
   const { format } = await image.metadata()
@@ -54,11 +54,11 @@ async function scaleToJpeg(bytes: Buffer): Promise<Buffer> {
     .toBuffer()
 }
 
-/** Keeps a scaled copy of each image in a reply, so that it outlasts the file that it came from. */
+/** Saves a scaled copy of each image in a reply, since its file may change or be deleted. */
 export function createReplyImages({ roots, sessionFolders }: Dependencies) {
   const saving = new Map<string, Promise<void>>()
 
-  /** A phone chooses some of the ids, so an id is never used as a file name. */
+  /** Ids are hashed, because a phone chooses some of them and they are unsafe as file names. */
   const pathOf = (sessionId: string, imageId: string) =>
     sessionFolders.imagePath(sessionId, hashOf(imageId))
 
@@ -69,7 +69,7 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
   }
 
   async function write(path: string, source: ImageSource): Promise<void> {
-    // Made before any wait, so that a session deleted meanwhile does not get its folder back.
+    // Created before any await, so that a session deleted meanwhile does not get its folder back.
     makeOwnerOnlyFolder(dirname(path))
     const jpeg = await scaleToJpeg(await readSource(source)).catch(refuseImage)
 
@@ -91,9 +91,9 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
     saved.then(forget, forget)
   }
 
-  /** Gives the reference for the journal at once, so that the reply never waits for the scaling. */
+  /** Returns the image's chunk at once, so that the reply never waits for the scaling. */
   function keep(sessionId: string, source: ImageSource): ChunkBody<'image'> {
-    // A replayed history brings the same bytes again, and they need no second copy.
+    // Hashing the bytes avoids a second copy when a history is replayed.
     const imageId = 'base64' in source ? hashOf(source.base64) : randomUUID()
     save(pathOf(sessionId, imageId), source)
     return { kind: 'image', imageId, ...('path' in source && source) }

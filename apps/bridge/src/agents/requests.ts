@@ -9,14 +9,14 @@ export type Answer = NonNullable<ChunkBody<'resolved'>['answer']>
 
 type Request = Omit<ChunkBody<'approval'>, 'requestId'> | Omit<ChunkBody<'question'>, 'requestId'>
 
-/** Resolves with the user's answer, or with nothing if the request was withdrawn. */
+/** Resolves with the user's answer, or undefined if the request was withdrawn. */
 export type Ask = (request: Request, signal: AbortSignal) => Promise<Answer | undefined>
 
 function fitsInFrame(request: Request): boolean {
   return Buffer.byteLength(JSON.stringify(request)) + BYTES_AROUND_A_REQUEST <= MAX_FRAME_BYTES
 }
 
-/** The approvals and questions of one turn that still wait for the user. */
+/** Tracks one turn's pending approvals and questions. */
 export function createRequests(append: (chunk: ChunkBody) => void) {
   const waiting = new Map<string, { request: Request; resolve: (answer?: Answer) => void }>()
 
@@ -32,7 +32,7 @@ export function createRequests(append: (chunk: ChunkBody) => void) {
   const ask: Ask = async (request, signal) => {
     if (signal.aborted) return undefined
 
-    // Whole, it would never arrive. Cut short, the user would agree to what they had not seen.
+    // The request is too large to send, and a truncated one would hide what the user approves.
     if (!fitsInFrame(request)) {
       append({ kind: 'notice', text: TOO_LARGE })
       return undefined

@@ -16,7 +16,6 @@ import { type Slot, slotFor } from './slots'
 export interface Launch {
   agentId: AgentId
   cwd: string
-  /** Ends the process. */
   signal: AbortSignal
   listener?: AgentListener
 }
@@ -30,7 +29,7 @@ interface Dependencies {
 
 export type Roster = ReturnType<typeof createRoster>
 
-/** Knows which agents are installed and signed in, and starts them. */
+/** Tracks which agents are installed and signed in, and starts them. */
 export function createRoster({ host, config, processes, dataFolder }: Dependencies) {
   const signedOut = new Set<AgentId>()
   const signInChecks = new Map<AgentId, Promise<void>>()
@@ -56,7 +55,7 @@ export function createRoster({ host, config, processes, dataFolder }: Dependenci
     return startAgentProcess({ ...launch, slot: slot(agentId), program, processes, onSignedOut })
   }
 
-  /** Starts the agent for one short request. */
+  /** Starts the agent for one short request, and then stops it. */
   async function consult<Answer>(
     agentId: AgentId,
     ask: (agent: AgentProcess) => Promise<Answer>,
@@ -71,7 +70,7 @@ export function createRoster({ host, config, processes, dataFolder }: Dependenci
 
   async function checkSignIn(agentId: AgentId): Promise<void> {
     try {
-      // An agent with no `auth/status` shows that it is signed out only when asked for a chat.
+      // An agent without `auth/status` reports a sign-out only when a session is created.
       await consult(agentId, async (agent) => {
         if (!agent.capabilities.auth?.status) {
           await agent.request('session/new', { cwd: dataFolder, mcpServers: [] })
@@ -87,7 +86,7 @@ export function createRoster({ host, config, processes, dataFolder }: Dependenci
     const { label } = slot(id)
     try {
       await findAgent(slot(id))
-      // Starting an agent takes a second, so only one that was seen signed out is asked again.
+      // Starting an agent takes a second, so only signed-out agents are checked again.
       if (signedOut.has(id) && !signInChecks.has(id)) signInChecks.set(id, checkSignIn(id))
       await signInChecks.get(id)
       return { id, label, available: true }

@@ -29,7 +29,7 @@ export async function openSessionFolders(dataFolder: string) {
   const remove = (sessionId: string) =>
     rm(join(parent, sessionId), { recursive: true, force: true })
 
-  /** Undefined for a session that has not been used since release 1.0, which recorded none. */
+  /** Undefined for a session last used by release 1.0, which stored no phone id. */
   function findPhoneId(sessionId: string): string | undefined {
     const path = phonePath(sessionId)
     return existsSync(path) ? readFileSync(path, 'utf8') : undefined
@@ -70,7 +70,7 @@ export async function openSessionFolders(dataFolder: string) {
     makeOwnerOnlyFolder(join(parent, sessionId))
     try {
       const file = await open(path, constants.O_CREAT | constants.O_WRONLY, OWNER_ONLY_FILE)
-      // On a full disk one write can take only some of the bytes. A stream goes on, and so fails.
+      // On a full disk a single write can be silently partial. A stream retries, and so throws.
       await pipeline([bytes], file.createWriteStream({ start: offset }))
     } catch (error) {
       throw failedWrite(path, error)

@@ -2,7 +2,7 @@ import { type AgentId, DEFAULT_AGENT_LABELS } from '@farperch/protocol'
 
 import type { Config } from '../config'
 
-/** One of the four places for an agent, and what the bridge knows of the agent in it. */
+/** One of the four agent slots: how to run, install and sign in to its agent. */
 export interface Slot {
   id: AgentId
   label: string
@@ -10,7 +10,7 @@ export interface Slot {
   args: string[]
   howToInstall: string
   howToSignIn: string
-  /** The agent's own command, where ACP comes through a separate adapter. */
+  /** The agent's own CLI, if `command` is a separate ACP adapter. */
   adaptedCommand?: string
   /** Followed by a chat's id, this resumes the chat in a terminal. */
   resumeCommand?: string
@@ -59,7 +59,7 @@ export function slotFor(id: AgentId, config: Config): Slot {
   const custom = config.agents[id]
   if (!custom) return builtIn
 
-  // Without a label of its own, it is taken to be the usual agent at another path.
+  // An entry without its own label is assumed to be the built-in agent at another path.
   const isOtherAgent = custom.label !== undefined && custom.label !== builtIn.label
   return {
     id,

@@ -4,12 +4,12 @@ import { createWorkQueue, PROTOCOL_VERSION } from '@farperch/protocol'
 
 import type { Advertised, Advertisement, Network, OwnAddress } from './network'
 
-/** A DNS label holds 63 bytes, and a clash of names adds " (2)". */
+/** A DNS label holds 63 bytes, and a name conflict appends " (2)". */
 const MAX_INSTANCE_NAME_BYTES = 56
 /** A TXT entry holds 255 bytes, with its key. */
 const MAX_TXT_NAME_BYTES = 240
 const ID_CHARACTERS_IN_HOSTNAME = 8
-/** A dot would end the label, and ciao takes brackets for its own numbering. */
+/** A dot would end the DNS label, and ciao reads parentheses as its own numbering. */
 const UNSAFE_IN_INSTANCE_NAME = /[.()]/g
 
 export interface AdvertisedMac {
@@ -28,21 +28,21 @@ function takeBytes(text: string, maxBytes: number): string {
 export function describeService({ bridgeId, name, port }: AdvertisedMac): Service {
   return {
     instanceName: takeBytes(name.replace(UNSAFE_IN_INSTANCE_NAME, '-'), MAX_INSTANCE_NAME_BYTES),
-    // Never the Mac's own host name: macOS would see a clash, and rename itself.
+    // Not the Mac's own host name: macOS would see a conflict and rename itself.
     hostname: `farperch-${bridgeId.slice(0, ID_CHARACTERS_IN_HOSTNAME)}`,
     port,
     txt: { id: bridgeId, name: takeBytes(name, MAX_TXT_NAME_BYTES), v: String(PROTOCOL_VERSION) },
   }
 }
 
-/** Node has no event for a change of network, nor for waking. */
+/** Polled, because Node has no event for a network change or a wake from sleep. */
 const CHECK_INTERVAL_MS = 1000
 /** A longer gap between two checks means that the Mac was asleep. */
 const SLEEP_GAP_MS = 10_000
 const RETRY_DELAY_MS = 30_000
 /**
- * No goodbye can be sent from an address that has gone, and some browsers keep the old address
- * until they hear one. So after a move, the service leaves and comes back once more.
+ * An mDNS goodbye cannot be sent from a lost address, and some browsers cache that address until
+ * they get one. So after an address change, the service is withdrawn and announced again.
  */
 const REPEAT_AFTER_MOVE_MS = 1500
 
@@ -79,7 +79,7 @@ export function startAdvertiser({
   }
 
   async function advertiseAt(addresses: OwnAddress[]): Promise<void> {
-    // A goodbye that fails must not hold up the new address.
+    // A failed withdrawal must not block advertising the new address.
     await advertised?.withdraw().catch(() => undefined)
     advertised = undefined
     if (!addresses[0]) return

@@ -37,7 +37,7 @@ export function createDiscoveryFeature(
   return {
     handlers: { 'bridge.vpn': () => ({ host: ownAddresses().vpnHost }) },
     lanHost: () => ownAddresses().pairingHost,
-    // A blocked advertiser has said so itself.
+    // A blocked advertiser has already logged its own warning.
     report: async () => ((await advertiser.isBlocked()) ? [] : [describeReach(ownAddresses())]),
     close: advertiser.stop,
   }

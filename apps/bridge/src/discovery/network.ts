@@ -18,13 +18,13 @@ export interface Advertisement {
 export interface Advertised {
   /** Resolves once the name has been claimed, which takes about a second. */
   announced: Promise<void>
-  /** Says goodbye, so that phones drop the Mac at once. */
+  /** Sends an mDNS goodbye, so that phones drop the Mac at once. */
   withdraw: () => Promise<void>
 }
 
 export interface Network {
   interfaces: typeof networkInterfaces
-  /** Whether the system stops this process from sending on that address's network. */
+  /** Whether macOS blocks this process from sending on that address's network. */
   isBlocked: (address: OwnAddress) => Promise<boolean>
   advertise: (advertisement: Advertisement) => Advertised
 }

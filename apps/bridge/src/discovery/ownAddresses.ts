@@ -6,7 +6,7 @@ import type { Network, OwnAddress } from './network'
 const TUNNEL = /^(utun|tun|tap|ppp|ipsec|gpd|wg|wt|nordlynx)/
 /** ZeroTier's interfaces are `feth` on a Mac and `zt` on Linux. */
 const MESH_INTERFACE = /^(tailscale|feth|zt|nebula)/
-/** A Mac gives its virtual machines `bridge100` and up. */
+/** macOS names its virtual machines' interfaces `bridge100` and up. */
 const VIRTUAL_MACHINE = /^(bridge\d{3}|vmnet|vmenet|vboxnet|vnic|virbr)/
 const CONTAINER = /^(docker|br-|podman|cni|flannel|lxc|lxd)/
 const WIFI_OR_ETHERNET = /^(en|eth|wl)/
@@ -14,10 +14,8 @@ const SELF_ASSIGNED_PREFIX = '169.254.'
 const EVERY_INTERFACE = ['0.0.0.0', '::']
 
 export interface OwnAddresses {
-  /** The best comes first. */
   lan: OwnAddress[]
   vpnHost?: string
-  /** The address that a pairing code carries. */
   pairingHost: string
 }
 
@@ -36,7 +34,7 @@ function isMesh({ interfaceName, address }: OwnAddress): boolean {
   )
 }
 
-/** An office VPN can number from 100.64.0.0/10 too. Only Tailscale's tunnel has its IPv6 prefix. */
+/** An office VPN can use 100.64.0.0/10 too, but only Tailscale has its IPv6 prefix. */
 function chooseVpn(outward: OwnAddress[], interfaces: ReturnType<Network['interfaces']>) {
   const isSurelyMesh = ({ interfaceName }: OwnAddress) =>
     MESH_INTERFACE.test(interfaceName) ||
@@ -51,7 +49,7 @@ function isPhysical({ interfaceName }: OwnAddress): boolean {
   )
 }
 
-/** By name alone, a Thunderbolt cable (`bridge0`) would come before the Wi-Fi (`en0`). */
+/** Sorted by name alone, a Thunderbolt cable (`bridge0`) would come before Wi-Fi (`en0`). */
 function likeliestFirst({ interfaceName: one }: OwnAddress, { interfaceName: other }: OwnAddress) {
   const byKind = Number(WIFI_OR_ETHERNET.test(other)) - Number(WIFI_OR_ETHERNET.test(one))
   return byKind || compareNaturally(one, other)
@@ -64,7 +62,7 @@ function chooseLan(outward: OwnAddress[]): OwnAddress[] {
   return assigned.length > 0 ? assigned : physical
 }
 
-/** Where a phone can reach a bridge that listens on `listenHost`, or on every interface. */
+/** Returns the addresses at which a phone can reach the bridge, the likeliest first. */
 export function findOwnAddresses(
   interfaces: ReturnType<Network['interfaces']>,
   listenHost?: string,

@@ -12,7 +12,7 @@ const MDNS = { group: '224.0.0.251', port: 5353 }
 /** A DNS header with no questions, which every responder ignores. */
 const EMPTY_QUERY = new Uint8Array(12)
 
-/** macOS fails the sends of an app that it denies the local network, and ciao hides that error. */
+/** Without the Local Network permission, sends fail, and ciao swallows that error. */
 async function isBlocked({ address }: OwnAddress): Promise<boolean> {
   const socket = createSocket('udp4')
   try {
@@ -28,7 +28,7 @@ async function isBlocked({ address }: OwnAddress): Promise<boolean> {
 }
 
 function advertise({ instanceName, addresses, ...records }: Advertisement): Advertised {
-  // Left to choose its own interfaces, ciao can report success and be invisible.
+  // Without explicit interfaces, ciao can report success while nothing is advertised.
   const responder = getResponder({ interface: addresses.map((each) => each.interfaceName) })
   const service = responder.createService({
     ...records,

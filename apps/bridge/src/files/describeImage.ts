@@ -12,13 +12,13 @@ function refuseImage(): never {
 export async function describeImage(bytes: Buffer): Promise<FileImage> {
   if (bytes.length === 0) refuseImage()
 
-  // Its native library is slow to load, and the bridge should start without it.
+  // Imported lazily, because sharp's native library would slow the bridge's start.
   const { default: sharp } = await import('sharp')
   const header = sharp(bytes, { limitInputPixels: false }).metadata()
   const { format, autoOrient } = await header.catch(refuseImage)
   if (!v.is(imageFormatSchema, format)) refuseImage()
 
-  // The phone draws a photo as its EXIF tag turns it, which can swap its width and height.
+  // The phone applies a photo's EXIF rotation, which can swap its width and height.
   const { width, height } = autoOrient
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
     throw new FarperchError(

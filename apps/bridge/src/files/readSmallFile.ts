@@ -37,7 +37,7 @@ export async function inspectFile(realPath: string): Promise<Stats> {
   throw new FarperchError('not_text', `This is ${kind}, so it has no text to show.`)
 }
 
-/** Refuses, unread, whatever is too large or could keep a read waiting. */
+/** Rejects without reading if the file is too large or the read could block. */
 export async function readSmallFile(
   realPath: string,
   maxBytes = MAX_PREVIEW_BYTES,

@@ -34,7 +34,7 @@ const SWITCH_EXPLANATIONS: Explanations = [
   [/invalid reference/, 'That branch no longer exists.'],
 ]
 
-/** Local branches, then those that only a remote has, each with the latest commit first. */
+/** Lists local branches, then remote-only ones, each by most recent commit. */
 export async function listBranches(repository: Repository): Promise<Result<'git.branches'>> {
   const format = `--format=${FIELDS.map((field) => `%(${field})%00`).join('')}`
   const [output, remotes] = await Promise.all([
@@ -87,7 +87,7 @@ async function runSwitch(checkout: Checkout, branch: string, args: string[]): Pr
       explanations: [...SWITCH_EXPLANATIONS, ...NEW_BRANCH_EXPLANATIONS],
     })
   } catch (error) {
-    // A failing post-checkout hook fails the command, but the switch stands.
+    // A failing post-checkout hook fails the command after the switch has happened.
     const hasSwitched = checkout.branch !== branch && (await readHead(checkout)).branch === branch
     if (!hasSwitched) throw error
   }

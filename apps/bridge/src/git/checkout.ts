@@ -7,7 +7,7 @@ import type { Repository } from '../changes/repository'
 import type { Git } from '../changes/safeGit'
 import type { UserGit } from './userGit'
 
-/** While git is part-way through an operation, it keeps this file or folder. */
+/** The file or folder in `.git` that shows each operation is in progress. */
 const OPERATION_MARKERS = [
   ['rebase-merge', 'rebase'],
   ['rebase-apply', 'rebase'],
@@ -25,7 +25,7 @@ export interface Head {
 
 /** A repository that is about to be changed. */
 export interface Checkout extends Repository, Head {
-  /** Runs at the repository's top, so its names are paths from there. */
+  /** Runs in the repository's root, so file names are relative to that. */
   userGit: UserGit
 }
 
@@ -55,7 +55,7 @@ export function refuseOtherBranch({ branch }: Head, shownBranch?: string): void 
   )
 }
 
-/** Commits made on a detached HEAD are lost when it moves away, unless some ref holds them. */
+/** Commits on a detached HEAD are lost when it moves, unless a ref contains them. */
 export async function refuseToStrandCommits({ git, branch }: Checkout): Promise<void> {
   if (branch) return
 

@@ -8,7 +8,7 @@ import { inspect, versionOf } from '../changes/workingFiles'
 
 const MAX_NAMED_FILES = 3
 
-/** "a, b, c and 2 more". */
+/** Formats names as "a, b, c and 2 more files". */
 export function nameSome(names: string[]): string {
   const named = names.slice(0, MAX_NAMED_FILES).join(', ')
   const rest = names.length - MAX_NAMED_FILES
@@ -28,8 +28,8 @@ function refuseStale(names: string[]): void {
 }
 
 /**
- * Splits the uncommitted files into those that the user chose and the others, named from the
- * repository's top. It refuses if a chosen file is no longer as the user saw it.
+ * Splits the uncommitted files into the chosen ones and the rest, with paths relative to the
+ * repository's root. Throws if a chosen file has changed since the user saw it.
  */
 export async function findChosenFiles(
   repository: Repository,
@@ -57,7 +57,7 @@ export async function findChosenFiles(
   const oldNames = new Set([...chosen].map(({ oldPath }) => oldPath))
   refuseStale(staleNames.filter((name) => byName.has(name) || !oldNames.has(name)))
 
-  /** For after a slow step, during which an agent or an editor may have saved a chosen file. */
+  /** Call this after a slow step, during which an agent or editor may have saved a chosen file. */
   function refuseIfEdited(): void {
     const edited = wanted.filter(({ name, stamp }) => readStamp(name) !== stamp)
     refuseStale(edited.map(({ name }) => name))

@@ -37,7 +37,7 @@ function refuseConflicts(files: ChangedFile[]): void {
   throw new FarperchError('rejected', `Resolve the conflicts in ${nameSome(names)} first.`)
 }
 
-/** A commit cannot hold both a file and a folder of one name, so the old one must go with it. */
+/** A commit cannot hold a file and a folder of one name, so the removal must be included. */
 function refuseHalfReplacement(chosen: ChangedFile[], others: ChangedFile[]): void {
   const kept = others.flatMap(({ mark, path, oldPath }) =>
     mark === 'deleted' ? path : (oldPath ?? []),
@@ -56,8 +56,8 @@ function refuseHalfReplacement(chosen: ChangedFile[], others: ChangedFile[]): vo
 }
 
 /**
- * Commits from a copy of the index, in which only the chosen names are staged.
- * `git commit --only` is no use, because it adds a file back after `git rm --cached`.
+ * Commits from a copy of the index in which only the chosen files are staged. `git commit --only`
+ * would not do, because it adds a file back after `git rm --cached`.
  */
 async function commitOnly(checkout: Checkout, base: string, names: Set<string>, message: string) {
   const { userGit, ownGitFolder } = checkout
@@ -68,7 +68,7 @@ async function commitOnly(checkout: Checkout, base: string, names: Set<string>, 
     await copyFile(join(ownGitFolder, 'index'), indexFile)
     await openIndex(userGit, indexFile).resetTo(base, (name) => !names.has(name))
 
-    // On top of a commit that an agent has just made, this index would revert that one.
+    // If an agent has just committed, committing this index would revert its commit.
     if ((await readHeadId(checkout)) !== checkout.headId) {
       throw new FarperchError(
         'conflict',
@@ -76,7 +76,7 @@ async function commitOnly(checkout: Checkout, base: string, names: Set<string>, 
       )
     }
 
-    // Any other clean-up would drop a line such as "#12 is fixed" as a comment.
+    // Other `--cleanup` modes drop a line such as "#12 is fixed" as a comment.
     await userGit(['commit', '--quiet', '--cleanup=whitespace', '--file=-'], {
       input: message,
       indexFile,
@@ -98,7 +98,7 @@ async function isCommitOf(checkout: Checkout, id: string, names: Set<string>, me
   return commit.includes(subject.trim()) && !staged.some(({ name }) => names.has(name))
 }
 
-/** A hook may have reformatted or added files, which only the copy of the index has seen. */
+/** A hook may have reformatted or added files, which changed only the copy of the index. */
 async function updateIndexFromCommit({ userGit }: Checkout, names: Set<string>): Promise<string> {
   const options = ['-r', '-z', '--root', '--always', '--name-only']
   const listing = await userGit(['diff-tree', ...options, 'HEAD', '--'])
@@ -109,7 +109,7 @@ async function updateIndexFromCommit({ userGit }: Checkout, names: Set<string>):
   return commitId
 }
 
-/** Gives the new commit's id. If it fails, the index is as it was. */
+/** Returns the new commit's id. On failure, the index is restored. */
 async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
   refuseDuringOperation(checkout)
   refuseOtherBranch(checkout, params.branch)
@@ -126,14 +126,14 @@ async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
   const names = new Set(chosen.flatMap(namesOf))
   const present = new Set(chosen.filter(({ mark }) => mark !== 'deleted').map(({ path }) => path))
 
-  // The real index is staged first, so a bridge that dies part-way leaves only what `git add` does.
+  // The real index is staged first, so a crash part-way has only the effect of `git add`.
   try {
     await index.remove([...names].filter((name) => !present.has(name)))
     await index.add([...present])
     refuseIfEdited()
     await commitOnly(checkout, base, names, params.message)
   } catch (error) {
-    // A post-commit hook that had to be stopped fails the command, but the commit stands.
+    // Killing a stalled post-commit hook fails the command after the commit was made.
     const headId = (await readHeadId(checkout)) ?? base
     const hasMoved = headId !== base
     if (!hasMoved || !(await isCommitOf(checkout, headId, names, params.message))) {
@@ -150,11 +150,11 @@ async function isInHistory({ git }: Checkout, commitId: string): Promise<boolean
   return (await readLine(git, 'rev-list', ...missing).catch(ignoreRefusal)) === ''
 }
 
-/** Answers a repeated request, as after a dropped connection, with the commit that it made. */
+/** Makes commits idempotent: a retried request returns the commit that it already made. */
 export function createCommitter() {
   const lastByFolder = new Map<string, { request: string; commitId: string }>()
 
-  /** With no versions to go by, a request is the same only while its files are. */
+  /** Without `versions`, the files' current versions decide whether a request is a retry. */
   async function describeRequest(checkout: Checkout, params: Params<'git.commit'>) {
     const { paths, message, versions } = params
     const readVersion = async (path: string) =>

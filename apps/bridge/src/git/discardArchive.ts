@@ -14,7 +14,7 @@ import { copyBetween } from './fileCopies'
 
 const MAX_LISTED_DISCARDS = 100
 
-// What each discard's folder holds.
+// The entries of each discard's folder.
 const RECORD = 'discard.json'
 const COPIES = 'files'
 const STAGED_CONTENTS = 'staged.pack'
@@ -23,12 +23,12 @@ const recordSchema = v.object({
   /** The project's real path. */
   folder: v.string(),
   discardedAt: v.number(),
-  /** The files that the user chose. Like every name here, they go from the repository's top. */
+  /** The files that the user chose. All names here are relative to the repository's root. */
   chosen: v.array(v.string()),
-  /** Those that were on disk, and so have a copy. */
+  /** The files that existed on disk, and so have a copy. */
   copied: v.array(v.string()),
   staged: v.array(v.object({ name: v.string(), mode: v.string(), id: v.string() })),
-  /** Each name that the discard touched, with a hash of what it left there. */
+  /** Each file that the discard touched, with its hash afterwards. */
   left: v.array(v.object({ name: v.string(), hash: v.string() })),
 })
 
@@ -46,7 +46,7 @@ export function createDiscardArchive(dataFolder: string) {
   const readPack = (id: string) => readFile(join(archive, id, STAGED_CONTENTS))
   const forget = (id: string) => rm(join(archive, id), { recursive: true, force: true })
 
-  /** Copies the record's files from `top`, and gives the new discard's id. */
+  /** Copies the record's files from `top`, and returns the new discard's id. */
   async function keep(top: string, record: DiscardRecord, pack: Buffer): Promise<string> {
     const id = randomUUID()
     makeOwnerOnlyFolder(join(archive, id))

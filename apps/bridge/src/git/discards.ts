@@ -18,7 +18,7 @@ function cannotKeep(name: string, reason: string): FarperchError {
   return new FarperchError('conflict', `Nothing was discarded, because ${name} ${reason}.`)
 }
 
-/** The names that are on disk. It refuses unless a whole copy of each can be kept. */
+/** Returns the chosen names that exist on disk. Throws if any of them cannot be backed up. */
 function listCopyable(top: string, chosen: ChangedFile[], others: ChangedFile[]) {
   const otherNames = new Set(others.map(({ path }) => path))
   const names = new Set<string>()
@@ -57,7 +57,7 @@ async function hashEach(top: string, names: string[]): Promise<DiscardRecord['le
   return hashes
 }
 
-/** Makes the files as the last commit has them, on disk and in the index. */
+/** Resets the files to the last commit, on disk and in the index. */
 async function revert(checkout: Checkout, base: string, chosen: ChangedFile[]) {
   const { userGit } = checkout
   const index = openIndex(userGit)
@@ -88,7 +88,7 @@ async function restore(
   const copies = archive.copiesOf(id)
   const differing = new Set<string>()
 
-  // A file that the discard failed to remove is still right, and could not be replaced either.
+  // Skips unchanged files: one that the discard failed to remove cannot be replaced either.
   for (const { name } of record.left) {
     if ((await hashContents(top, name)) !== (await hashContents(copies, name))) differing.add(name)
   }
@@ -101,7 +101,7 @@ async function restore(
   await openIndex(userGit).setEntries(record.staged)
 }
 
-/** The names that an undo would overwrite later work in, or could not be written. */
+/** Returns the files that block an undo: those edited since, and those in a copy's way. */
 async function findClashes(top: string, { left, copied }: DiscardRecord): Promise<string[]> {
   const touched = new Set(left.map(({ name }) => name))
   const clashes = new Set<string>()
@@ -120,13 +120,13 @@ async function findClashes(top: string, { left, copied }: DiscardRecord): Promis
   return [...clashes]
 }
 
-/** Git deletes contents that were only ever staged, sooner than a discard expires. */
+/** Staged blobs are packed, because git's garbage collection runs before a discard expires. */
 function packStaged({ userGit }: Checkout, { staged }: DiscardRecord): Promise<Buffer> {
   const ids = staged.filter(({ mode }) => BLOB_MODE.test(mode)).map(({ id }) => `${id}\n`)
   return userGit(['pack-objects', '--stdout', '-q'], { input: ids.join('') })
 }
 
-/** Discards all the chosen changes or none, once it has a copy. Gives the id that undoes it. */
+/** Backs up the chosen changes, then discards all or none of them. Returns the discard's id. */
 export async function discardFiles(
   checkout: Checkout,
   archive: DiscardArchive,

@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises'
 import type { Repository } from '../changes/repository'
 import { inspect, listParents } from '../changes/workingFiles'
 
-/** The same for the same contents and executable bit, however often git has rewritten the file. */
+/** Hashes only the contents and the executable bit, so a rewrite by git does not change it. */
 export async function hashContents(folder: string, name: string): Promise<string> {
   const info = inspect(folder, name)
   if (!info || info.isDirectory()) return 'absent'
@@ -28,7 +28,7 @@ export async function copyBetween(from: string, to: string, name: string): Promi
   else await copyFile(source, target, constants.COPYFILE_EXCL | constants.COPYFILE_FICLONE)
 }
 
-/** The names of all the files in a folder, however deep. */
+/** Lists a folder's files recursively. */
 export async function listFilesIn(top: string, name: string): Promise<string[]> {
   if (!inspect(top, name)?.isDirectory()) return []
 
@@ -40,7 +40,7 @@ export async function listFilesIn(top: string, name: string): Promise<string[]> 
   return names.flat()
 }
 
-/** Removes files and, as git does, the subfolders that this leaves empty. A folder with files stays. */
+/** Removes files and, as git does, any folders left empty. A folder with files is skipped. */
 export async function removeFiles({ top, prefix }: Repository, names: string[]): Promise<void> {
   const innermostFirst = names.toSorted().reverse()
 
@@ -50,7 +50,7 @@ export async function removeFiles({ top, prefix }: Repository, names: string[]):
     await rm(join(top, name), { recursive: true })
     const parents = listParents(name).filter((parent) => parent.length > prefix.length)
     for (const parent of parents.reverse()) {
-      // This fails for a folder that still holds something.
+      // `rmdir` fails for a folder that is not empty, which is intended.
       await rmdir(join(top, parent)).catch(() => undefined)
     }
   }

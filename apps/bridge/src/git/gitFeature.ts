@@ -32,7 +32,7 @@ export async function createGitFeature(
   const commitOnce = createCommitter()
   const discards = createDiscardArchive(dataFolder)
 
-  /** Changes to one project run in turn, so a retry waits for the call that it repeats. */
+  /** Changes to one project run one at a time, so a retry waits for the original call. */
   async function change<Outcome>(
     projectPath: string,
     work: (checkout: Checkout) => Promise<Outcome>,
@@ -48,7 +48,7 @@ export async function createGitFeature(
     })
   }
 
-  /** For a change whose answer is only that it worked. */
+  /** Like `change`, for a call with an empty result. */
   async function act(projectPath: string, work: (checkout: Checkout) => Promise<void>) {
     await change(projectPath, work)
     return {}

@@ -1,7 +1,7 @@
 import { listParents } from '../changes/workingFiles'
 import type { UserGit } from './userGit'
 
-// Names go to git's plumbing on its standard input, where none is read as a pattern or an option.
+// File names go to git on stdin, so none is read as a pattern or an option.
 
 const RAW_DIFF_ENTRY = /:(\d+) (\d+) (\w+) (\w+) \w+\0([^\0]+)\0/gy
 
@@ -14,7 +14,7 @@ interface IndexEntry {
 
 export const toInput = (records: string[]) => records.map((record) => `${record}\0`).join('')
 
-/** The entries at these names, and above or below them: a file and a folder displace each other. */
+/** Picks the entries at, above or below these names, since a file can replace a folder. */
 export function pickOverlapping(entries: IndexEntry[], names: Set<string>): IndexEntry[] {
   const folders = new Set([...names].flatMap(listParents))
 
@@ -23,7 +23,7 @@ export function pickOverlapping(entries: IndexEntry[], names: Set<string>): Inde
   )
 }
 
-/** The repository's index or, given `indexFile`, a copy of it. */
+/** Opens the repository's index, or the copy at `indexFile`. */
 export function openIndex(userGit: UserGit, indexFile?: string) {
   async function update(options: string[], records: string[]): Promise<void> {
     if (records.length === 0) return
@@ -37,7 +37,7 @@ export function openIndex(userGit: UserGit, indexFile?: string) {
       entries.map(({ mode, id, name }) => `${mode} ${id}\t${name}`),
     )
 
-  /** Each entry that differs from the tree's. */
+  /** Lists the index entries that differ from the tree. */
   async function compareWith(tree: string): Promise<{ inTree: IndexEntry; staged: IndexEntry }[]> {
     const options = ['--cached', '--raw', '-z', '--no-renames', '--ignore-submodules=none']
     const output = await userGit(['diff-index', ...options, tree, '--'], { indexFile })

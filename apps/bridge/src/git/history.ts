@@ -26,9 +26,9 @@ const LOG = [
   '--ignore-missing',
 ]
 
-/** In a repository that holds more than the project, only the commits that touch the project. */
+/** If the project is a subfolder of its repository, only commits that touch it are read. */
 async function readLog({ git, prefix }: Repository, maxCount: number, revisions: string[]) {
-  // Naming the folder also hides most merges and empty commits, so it is done only where it must be.
+  // A pathspec also hides most merges and empty commits, so it is used only for a subfolder.
   const scope = prefix === '' ? [] : ['.']
   const output = await git(...LOG, `--max-count=${maxCount}`, ...revisions, '--', ...scope)
   const entries = output.toString().split('\0').slice(0, -1)

@@ -57,7 +57,7 @@ export async function listRemotes({ git }: Repository): Promise<string[]> {
   return (await readLine(git, 'remote')).split('\n').filter(Boolean)
 }
 
-/** What the config says of a branch. Each field is empty where it says nothing. */
+/** Reads a branch's upstream and push remote. Unset fields are empty strings. */
 async function readTracking({ git }: Repository, branch: string) {
   const fields = [
     'upstream',
@@ -78,7 +78,7 @@ async function readTracking({ git }: Repository, branch: string) {
   return { ref, upstream, remote, pushRemote }
 }
 
-/** With several remotes, none configured and none named origin, the user must choose. */
+/** Returns undefined if there are several remotes and none is configured or named origin. */
 function pickRemote(remotes: string[], configured: string): string | undefined {
   const only = remotes.length === 1 ? remotes[0] : undefined
   return [configured, 'origin'].find((name) => remotes.includes(name)) ?? only
@@ -86,7 +86,7 @@ function pickRemote(remotes: string[], configured: string): string | undefined {
 
 const trackingRefOf = (remote: string, branch: string) => `refs/remotes/${remote}/${branch}`
 
-/** Empty if the remote is not known to have the branch. */
+/** Returns an empty string if the remote is not known to have the branch. */
 const readPushedId = ({ git }: Repository, remote: string, branch: string) =>
   readLine(git, 'rev-parse', '--revs-only', trackingRefOf(remote, branch))
 
@@ -99,7 +99,7 @@ async function describePush(repository: Repository, remote: string, branch: stri
   return { remote, commits, isNew: pushedId === '' }
 }
 
-/** As of the last fetch or push: looking never contacts a remote. */
+/** Never contacts a remote, so the counts are as of the last fetch or push. */
 export async function readBranchState(repository: Repository, head: Head): Promise<BranchState> {
   const { headId } = repository
   const { branch: name, operation } = head
@@ -139,7 +139,7 @@ async function fetchFrom({ userGit }: Checkout, remote: string): Promise<void> {
   })
 }
 
-/** Fetches from the branch's remote or, where that is unclear, from each. */
+/** Fetches from the branch's remote, or from every remote if that is ambiguous. */
 export async function fetchRemote(checkout: Checkout): Promise<void> {
   const remotes = await requireRemotes(checkout)
   const tracking = checkout.branch ? await readTracking(checkout, checkout.branch) : undefined
@@ -148,7 +148,7 @@ export async function fetchRemote(checkout: Checkout): Promise<void> {
   for (const remote of picked ? [picked] : remotes) await fetchFrom(checkout, remote)
 }
 
-/** Only ever fast-forwards. `beforeMerge` may refuse, since a turn can start during a slow fetch. */
+/** Only fast-forwards. `beforeMerge` may throw, since a turn can start during a slow fetch. */
 export async function pull(
   checkout: Checkout,
   params: Params<'git.pull'>,
@@ -185,7 +185,7 @@ export async function pull(
   return { upstream: name, commits: behind }
 }
 
-/** Sends this branch to the remote's branch of the same name, whatever the config would add. */
+/** Pushes only this branch, to the remote branch of the same name, whatever the config says. */
 export async function push(
   checkout: Checkout,
   params: Params<'git.push'>,
@@ -210,7 +210,7 @@ export async function push(
     throw new FarperchError('bad_request', `Choose a remote to push to: ${remotes.join(', ')}.`)
   }
 
-  // A branch made from origin/main tracks that until its first push. One in a fork keeps its upstream.
+  // A branch made from origin/main tracks it until the first push. In a fork, the upstream is kept.
   const isNew = (await readPushedId(checkout, remote, branch)) === ''
   const setsUpstream =
     !tracking.upstream || (isNew && [remote, THIS_REPOSITORY].includes(tracking.remote))

@@ -5,7 +5,7 @@ import { FarperchError, takeEnd } from '@farperch/protocol'
 
 import type { Processes, Program } from '../system/processes'
 
-/** A transfer reports its progress, so only a stuck command or a quiet hook is silent this long. */
+/** Transfers print progress, so only a stuck command or a quiet hook is silent this long. */
 export const MAX_SILENCE_MS = 120_000
 /** Time for git to remove its lock files. */
 const EXIT_GRACE_MS = 2000
@@ -20,14 +20,14 @@ const STALLED =
   'Git was silent for two minutes, so it was stopped. It may have been waiting for a password on the Mac.'
 
 const ENVIRONMENT = {
-  // Nobody is at the desk, so whatever would ask for a password or open an editor fails at once.
+  // The Mac is unattended, so password prompts and editors are disabled.
   GIT_TERMINAL_PROMPT: '0',
   GIT_ASKPASS: '',
   SSH_ASKPASS_REQUIRE: 'never',
   GCM_INTERACTIVE: 'never',
   GPG_TTY: undefined,
   GIT_EDITOR: ':',
-  // Failures are recognised by git's English. `LC_ALL=C` would also change the hooks' encoding.
+  // Failures are matched by their English text. `LC_ALL=C` would also change hooks' encoding.
   LANGUAGE: 'en',
   // The shell that started the bridge may have pointed these at another repository.
   GIT_DIR: undefined,
@@ -44,14 +44,13 @@ const COMMON_EXPLANATIONS: Explanations = [
 
 interface Options {
   input?: string | Buffer
-  /** Takes the place of the repository's own index. */
+  /** Used instead of the repository's own index. */
   indexFile?: string
   explanations?: Explanations
-  /** The sentence for a failure that nothing explains. */
+  /** The message for a failure that matches no explanation. */
   failure?: string
 }
 
-/** Runs one git command, and gives its output. */
 export type UserGit = (args: string[], options?: Options) => Promise<Buffer>
 
 /** A `rejected` error's message is one sentence, then a blank line and what git printed. */
@@ -63,15 +62,15 @@ function rejection(sentence: string, output: string): FarperchError {
 function explain(output: string, { explanations = [], failure }: Options): FarperchError {
   const known = [...COMMON_EXPLANATIONS, ...explanations].find(([pattern]) => pattern.test(output))
 
-  // Git's hints are commands to type, and would only repeat the sentence.
+  // Git's hints suggest commands to type, which only repeat the explanation.
   return known
     ? rejection(known[1], output.replace(HINT, ''))
     : rejection(failure ?? 'Git stopped on the Mac.', output)
 }
 
 /**
- * Git as it runs at the desk, with the user's identity, hooks, filters, signing and credentials.
- * It is only for changes that the user asked for. Looking goes through `safeGit`.
+ * Runs git with the user's identity, hooks, filters, signing and credentials. It is only for
+ * changes that the user asked for. Read-only commands go through `safeGit`.
  */
 export function createUserGit(processes: Processes, program: Program, folder: string): UserGit {
   return async function run(args, options = {}) {

@@ -17,11 +17,11 @@ import { type Checkout, refuseDuringOperation, refuseToStrandCommits } from './c
 const MAX_LISTED_NAMES = 100
 const FOLDER_SUFFIX = '.worktrees'
 
-/** `ls-files -v` marks `--assume-unchanged` with a small letter, and `--skip-worktree` with S. */
+/** `ls-files -v` marks `--assume-unchanged` in lower case, and `--skip-worktree` with S. */
 const ASSUMED_UNCHANGED_ENTRY = /(?:^|\0)[a-zS] [^\t]+\t([^\0]+)/g
 const REPOSITORY_ENTRY = /(?:^|\0). 160000 [^\t]+\t([^\0]+)/g
 
-/** `Tides.worktrees`, beside `Tides`, also when asked from one of its worktrees. */
+/** Returns `Tides.worktrees` next to `Tides`, even when called from one of its worktrees. */
 function findWorktreesFolder({ gitFolder }: Repository): string {
   // A submodule's git folder is inside its parent's `.git`, and a bare repository has no `.git`.
   const [mainFolder = gitFolder] = `${gitFolder}/`.split('/.git/')
@@ -47,7 +47,7 @@ function findFreePath(folder: string, branch: string): string {
   return path
 }
 
-/** Checks a new branch out from HEAD in a folder of its own, and gives the project's path there. */
+/** Creates a worktree on a new branch from HEAD, and returns the project's path in it. */
 export async function addWorktree(checkout: Checkout, roots: Roots, branch: string) {
   const { git, userGit, headId, prefix } = checkout
   await checkBranchName(checkout, branch)
@@ -67,13 +67,13 @@ export async function addWorktree(checkout: Checkout, roots: Roots, branch: stri
   await userGit(['worktree', 'add', '--no-track', '-b', branch, '--', path, headId], {
     explanations: NEW_BRANCH_EXPLANATIONS,
   }).catch((error: unknown) => {
-    // A post-checkout hook often fails here, for lack of installed packages, but the worktree stands.
+    // A post-checkout hook often fails for lack of installed packages, but the worktree exists.
     if (!existsSync(join(path, '.git'))) throw error
   })
   return roots.resolve(join(path, prefix))
 }
 
-/** Tracked names that may hold work which `git status` does not report. */
+/** Lists tracked files whose changes `git status` does not report. */
 async function listUnwatched({ git, top }: Repository): Promise<string[]> {
   const index = (await git('-C', top, 'ls-files', '-v', '--stage', '-z')).toString()
   const findNames = (entry: RegExp) => Array.from(index.matchAll(entry), ([, name = '']) => name)
@@ -84,7 +84,7 @@ async function listUnwatched({ git, top }: Repository): Promise<string[]> {
   ]
 }
 
-/** Everything in the worktree that no commit holds, whichever project in it was named. */
+/** Lists the uncommitted and ignored files of the whole worktree, not only of the project. */
 export async function readWorktreeContents(repository: Repository): Promise<WorktreeContents> {
   const everything = ['--untracked-files=all', '--ignored=matching', SKIP_INSIDE_SUBMODULES]
   const [status, unwatched] = await Promise.all([
@@ -115,7 +115,7 @@ export async function readWorktreeContents(repository: Repository): Promise<Work
   }
 }
 
-/** Work that the list of files does not show would be lost with the worktree. */
+/** Throws if removing the worktree would lose work that the file list does not show. */
 async function refuseHiddenWork(checkout: Checkout): Promise<void> {
   const { top, ownGitFolder } = checkout
   refuseDuringOperation(checkout)
@@ -160,6 +160,6 @@ export async function removeWorktree(checkout: Checkout, shownVersion: string): 
       [/locked working tree/, 'This worktree is locked, so another tool may be using it.'],
     ],
   })
-  // This fails, as it should, while the folder holds other worktrees.
+  // `rmdir` fails while the folder holds other worktrees, which is intended.
   if (dirname(top).endsWith(FOLDER_SUFFIX)) await rmdir(dirname(top)).catch(() => undefined)
 }

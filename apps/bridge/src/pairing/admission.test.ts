@@ -26,7 +26,7 @@ async function startBridgeWithPhone() {
   return { mac, phone: await mac.connect() }
 }
 
-/** Admission alone, so that a test can act in the middle of a write. */
+/** Builds admission with no server, so that a test can act in the middle of a write. */
 async function startAdmission() {
   const identity = await openIdentity(makeTempFolder())
   const invitations = createInvitations()

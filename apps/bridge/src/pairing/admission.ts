@@ -23,7 +23,7 @@ interface Dependencies {
   say: (line: string) => void
 }
 
-/** The name is printed in the bridge's terminal, where control characters would be obeyed. */
+/** The name is printed in the bridge's terminal, which would interpret control characters. */
 function printable(phoneName: string): string {
   const name = phoneName.replace(CONTROL_CHARACTERS, '').trim()
   return takeStart(name, MAX_PHONE_NAME_LENGTH) || 'Phone'
@@ -51,7 +51,7 @@ export function createAdmission({ macName, identity, invitations, say }: Depende
     if (!isPairing) return
 
     await saved
-    // Another phone with the same code may have had its record on the way to the disk.
+    // Another phone with the same code may have replaced this record during the write.
     requireRecord(phone)
     say(`Paired with ${phone.name}.`)
   }

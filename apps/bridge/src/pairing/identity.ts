@@ -23,7 +23,7 @@ const pairedPhoneSchema = v.object({
   pairedAt: v.number(),
   /** Absent until the phone's first encrypted frame shows that it has saved its keys. */
   lastSeenAt: v.optional(v.number()),
-  /** For a phone that is pairing again: the id of its old record, which this one takes when confirmed. */
+  /** When a phone pairs again: its old record's id, which this record takes once confirmed. */
   replaces: v.optional(v.string()),
 })
 
@@ -36,10 +36,10 @@ const identitySchema = v.object({
 export type PairedPhone = v.InferOutput<typeof pairedPhoneSchema>
 export type Identity = Awaited<ReturnType<typeof openIdentity>>
 
-/** The id that a phone's chats and builds are filed under. It outlasts pairing again. */
+/** The id that owns a phone's chats and builds. It stays the same after pairing again. */
 export const phoneIdOf = (phone: PairedPhone) => phone.replaces ?? phone.id
 
-/** Shorter JSON, padded to the file's length, needs no new space on the disk. */
+/** The fallback for a full disk: JSON padded to the file's length needs no new space. */
 async function overwriteInPlace(path: string, value: unknown): Promise<void> {
   const json = Buffer.from(JSON.stringify(value))
   const padded = Buffer.alloc(Math.max((await stat(path)).size, json.length), ' ')
@@ -47,7 +47,7 @@ async function overwriteInPlace(path: string, value: unknown): Promise<void> {
   await writeFile(path, padded, { flag: 'r+', flush: true })
 }
 
-/** The bridge's id and the phones that it trusts. */
+/** Stores the bridge's id and its paired phones. */
 export async function openIdentity(dataFolder: string) {
   const path = join(dataFolder, 'identity.json')
   const saved = await readJsonFile(path, identitySchema)
@@ -57,7 +57,7 @@ export async function openIdentity(dataFolder: string) {
 
   const toFile = (all: PairedPhone[]) => ({ version: FORMAT_VERSION, bridgeId, phones: all })
 
-  /** A key works only once it is on disk. */
+  /** Memory is updated after the write, so a key works only once it is on disk. */
   function addOrUpdate(change: (current: PairedPhone[]) => PairedPhone[]): Promise<void> {
     return changes.add(async () => {
       const changed = change(phones)
@@ -66,7 +66,7 @@ export async function openIdentity(dataFolder: string) {
     })
   }
 
-  /** A key stops working whether or not the disk takes the change. */
+  /** Memory is updated before the write, so a key stops working even if the write fails. */
   function dropKeys(change: (current: PairedPhone[]) => PairedPhone[]): Promise<void> {
     return changes.add(async () => {
       phones = change(phones)

@@ -12,9 +12,9 @@ import {
 /** Someone who scanned at the last second still has this long to compare the digits. */
 const PAIRING_GRACE_MS = 60_000
 
-/** One pairing code, and what the bridge must remember to honour it. */
+/** A pairing code, with the secrets that the bridge needs to accept it. */
 export interface Invitation {
-  /** The id that the phone will have, so that a second try replaces a half-made record. */
+  /** The id that the phone will get. A retry reuses it, and so replaces an unconfirmed record. */
   phoneId: string
   pairingString: string
   confirmationCode: string
@@ -27,7 +27,7 @@ export type Invitations = ReturnType<typeof createInvitations>
 export function createInvitations() {
   let latest: Invitation | undefined
 
-  /** Cancels the one before. */
+  /** Replaces the previous invitation. */
   function create(mac: Pick<PairingCode, 'bridgeId' | 'name' | 'host' | 'port'>): Invitation {
     const secret = randomBytes(KEY_BYTES)
     const sharedKey = deriveSharedKey(secret, mac.bridgeId)

@@ -17,7 +17,7 @@ export function checkRoots(folders: string[]): Promise<SharedRoot[]> {
   return Promise.all(folders.map(checkRoot))
 }
 
-/** Reading Documents or Desktop makes macOS ask, which is best done while the user is at the desk. */
+/** Reading Documents or Desktop triggers a macOS prompt, best shown while the user is there. */
 export async function reportRoots(folders: string[]): Promise<string[]> {
   if (folders.length === 0) return ['  ✗ No folder is shared. Name one with --root.']
 

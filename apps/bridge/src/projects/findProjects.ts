@@ -14,7 +14,7 @@ const SAMPLE_SIZE = 100
 
 const hasGit = (entries: Dirent[]) => entries.some(({ name }) => name === '.git')
 
-/** Many apps have a folder named ios, so such a project goes by its workspace's name. */
+/** Many apps have a folder named ios, so such a project is named after its workspace. */
 function nameProject(folder: string, container?: XcodeContainer): string {
   return container && isIosFolder(folder) ? parse(container.path).name : basename(folder)
 }
@@ -39,8 +39,8 @@ async function findUnder(
   const name = nameProject(folder, container)
   const here: FoundProject[] = kind ? [{ path: folder, name, kind }] : []
 
-  // An Xcode project's subfolders are part of it, unless the project lies loose in a root such as
-  // the Desktop, whose subfolders are other projects.
+  // An Xcode project's subfolders are part of it, unless it sits directly in a root such as the
+  // Desktop, whose subfolders are other projects.
   const ownsItsContents = container !== undefined && (depth > 0 || isRepository)
   if (ownsItsContents || depth === MAX_DEPTH) return here
 
@@ -54,7 +54,7 @@ async function findUnder(
   return [...here, ...below.flat()]
 }
 
-/** The files and folders nearest the top. Dotfiles are left out, as the Finder writes its own. */
+/** Samples entries breadth-first. Dotfiles are skipped, since the Finder writes its own. */
 async function sampleEntries(projectPath: string): Promise<string[]> {
   const folders = [projectPath]
   const sample: string[] = []
@@ -77,7 +77,7 @@ async function estimateLastChange(projectPath: string): Promise<number> {
   return Math.max(...infos.map((info) => info?.mtimeMs ?? 0))
 }
 
-/** The projects in a repository's worktrees, wherever in the roots those lie. */
+/** Finds the projects in a repository's worktrees, anywhere inside the roots. */
 async function findInWorktrees(
   repository: FoundProject,
   known: Map<string, FoundProject>,
@@ -112,9 +112,9 @@ async function sortByLastChange(projects: FoundProject[]): Promise<FoundProject[
   return dated.sort((one, other) => other.changedAt - one.changedAt).map(({ project }) => project)
 }
 
-/** Every project under the roots, once each: the most recently changed first, then its worktrees. */
+/** Lists the projects under the roots, most recently changed first, each before its worktrees. */
 export async function findProjects(roots: string[], homeFolder: string): Promise<FoundProject[]> {
-  // Looking into other apps' data there would make macOS ask for each.
+  // ~/Library is skipped, because reading each app's data triggers a macOS prompt.
   const userLibrary = join(homeFolder, 'Library')
   const found = await Promise.all(roots.map((root) => findUnder(root, 0, userLibrary)))
   const byPath = new Map(found.flat().map((project) => [project.path, project]))

@@ -12,7 +12,7 @@ import { refuseUnopened } from '../system/systemError'
 
 const ENTRIES_PER_READ = 512
 
-/** Enough of an entry to sort it. Sizes are read later, a page at a time. */
+/** Only the fields needed for sorting. Sizes are read later, a page at a time. */
 interface NamedEntry {
   name: string
   isLink: boolean
@@ -40,13 +40,13 @@ async function describeLink(roots: Roots, name: string, path: string): Promise<F
   }
 }
 
-/** Never opens the entry, so a pipe or a file in iCloud cannot make it wait. */
+/** Never opens the entry, so a pipe or an iCloud placeholder cannot block it. */
 function describeEntry(roots: Roots, folder: string, { name, isLink }: NamedEntry) {
   const path = join(folder, name)
   return isLink ? describeLink(roots, name, path) : describeTarget(name, path)
 }
 
-/** Folders first, in natural order. It reads in batches, and other calls run in between. */
+/** Sorts folders first, in natural order. It reads in batches so as not to block other calls. */
 async function readOrderedEntries(roots: Roots, folder: string): Promise<NamedEntry[]> {
   const entries: NamedEntry[] = []
 
@@ -67,7 +67,7 @@ async function readOrderedEntries(roots: Roots, folder: string): Promise<NamedEn
   )
 }
 
-/** The listing made for the first page serves the later ones, so no entry repeats or is skipped. */
+/** Later pages reuse the first page's listing, so no entry is repeated or skipped. */
 export function createFolderPager(roots: Roots) {
   const unfinishedOf = keepPerPeer(() => new Map<string, NamedEntry[]>())
 

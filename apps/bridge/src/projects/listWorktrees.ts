@@ -22,7 +22,7 @@ async function readRecord(path: string): Promise<string | undefined> {
   return bytes?.toString().trimEnd()
 }
 
-/** In a linked worktree, `.git` is a file that leads to the repository's own. */
+/** In a linked worktree, `.git` is a file that points to the main repository's git folder. */
 async function findGitFolder(top: string): Promise<string> {
   const pointer = await readRecord(join(top, '.git'))
   if (!pointer) return join(top, '.git')
@@ -31,7 +31,7 @@ async function findGitFolder(top: string): Promise<string> {
   return resolve(own, (await readRecord(join(own, 'commondir'))) ?? '.')
 }
 
-/** Absent for one whose folder was deleted without telling git. */
+/** Returns undefined for a worktree whose folder was deleted without telling git. */
 async function readWorktree(records: string): Promise<Worktree | undefined> {
   const [pointer, head = ''] = await Promise.all([
     readRecord(join(records, 'gitdir')),
@@ -42,7 +42,7 @@ async function readWorktree(records: string): Promise<Worktree | undefined> {
   return gitFile ? { path: dirname(gitFile), branch: BRANCH_IN_HEAD.exec(head)?.[1] } : undefined
 }
 
-/** The linked worktrees of the repository whose top this is, inside the roots or not. */
+/** Lists the repository's linked worktrees, including those outside the roots. */
 export async function listWorktrees(top: string): Promise<Worktree[]> {
   const folder = join(await findGitFolder(top), 'worktrees')
   const entries = await readEntriesOrNone(folder)

@@ -30,7 +30,7 @@ export function isSourceFolder(entry: Dirent): boolean {
   )
 }
 
-/** An unreadable folder counts as empty, so that it does not fail a walk of many. */
+/** An unreadable folder counts as empty, so that it does not fail the whole scan. */
 export function readEntriesOrNone(folder: string): Promise<Dirent[]> {
   return readdir(folder, { withFileTypes: true }).catch(() => [])
 }

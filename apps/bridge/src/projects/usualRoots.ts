@@ -16,7 +16,7 @@ const USUAL_NAMES = [
   'desktop',
 ]
 
-/** The folders of the home folder where developers keep code, in any case of letters. */
+/** Finds the usual code folders in the home folder, ignoring case. */
 export async function findUsualRoots(homeFolder: string): Promise<string[]> {
   const names = await readdir(homeFolder)
   const paths = USUAL_NAMES.flatMap((usualName) =>

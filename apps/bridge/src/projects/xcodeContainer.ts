@@ -7,7 +7,7 @@ export interface XcodeContainer {
   kind: 'workspace' | 'project' | 'package'
   /** The .xcworkspace, the .xcodeproj, or the package's folder. */
   path: string
-  /** Where it was found: the project's folder, or its `ios/`. */
+  /** The folder that contains it: the project's own, or its `ios/`. */
   folder: string
 }
 
@@ -38,7 +38,7 @@ async function findInIosFolder(folder: string, entries: Dirent[]) {
   return pickWorkspaceOrProject(iosFolder, await readEntriesOrNone(iosFolder))
 }
 
-/** `findXcodeContainer`, for a folder that has been read already. */
+/** Like `findXcodeContainer`, for a folder whose entries are already read. */
 export async function findContainerAmong(
   folder: string,
   entries: Dirent[],
@@ -50,7 +50,7 @@ export async function findContainerAmong(
   return isPackage ? { kind: 'package', path: folder, folder } : undefined
 }
 
-/** What Xcode would open for this project, in its folder or in `ios/`. */
+/** Finds what Xcode would open for this project, in its folder or in `ios/`. */
 export async function findXcodeContainer(projectPath: string): Promise<XcodeContainer | undefined> {
   return findContainerAmong(projectPath, await readEntriesOrNone(projectPath))
 }

@@ -1,7 +1,7 @@
 import { shorten, takeEnd, type TextMatch, toQueryPattern } from '@farperch/protocol'
 
 const EXCERPT_LENGTH = 120
-/** Little enough that the match shows on a narrow phone. */
+/** The text before a match is kept short, so that the match shows on a narrow phone. */
 const MAX_LEAD_LENGTH = 24
 
 /** Locates the match in a line. Asking ripgrep for offsets can print megabytes for one long line. */

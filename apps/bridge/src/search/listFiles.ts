@@ -2,7 +2,7 @@ import { FarperchError } from '@farperch/protocol'
 
 import { type Ripgrep, SEARCH_TIMEOUT_MS } from './ripgrep'
 
-/** The path within the folder of each file that is not ignored. */
+/** Lists the files that are not ignored, relative to the folder. */
 export async function listFiles(ripgrep: Ripgrep, folder: string): Promise<string[]> {
   const signal = AbortSignal.timeout(SEARCH_TIMEOUT_MS)
   const relativePaths: string[] = []

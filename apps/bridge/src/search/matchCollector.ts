@@ -18,7 +18,7 @@ interface OutputLine {
   text: string
 }
 
-/** Gathers ripgrep's lines into matches with their context, file by file, up to the limits. */
+/** Groups ripgrep's output into matches with context, by file, up to the limits. */
 export function createMatchCollector(folder: string, query: string) {
   const pattern = patternFor(query)
   const files = new Map<string, MatchedFile>()

@@ -13,7 +13,7 @@ const MAX_NAMES = 50
 async function indexNames(ripgrep: Ripgrep, folder: string) {
   const relativePaths = await listFiles(ripgrep, folder)
 
-  // Names are compared with their accents composed, and opened as the disk spells them.
+  // Names are matched in NFC, but returned as they are on disk.
   const snapshot = fuzzysort.snapshot(relativePaths, {
     keys: [(path) => basename(path).normalize('NFC'), (path) => path.normalize('NFC')],
   })
@@ -22,7 +22,7 @@ async function indexNames(ripgrep: Ripgrep, folder: string) {
 
 type NameIndex = Awaited<ReturnType<typeof indexNames>>
 
-/** What to offer before anything is typed: the shortest paths, which are those near the top. */
+/** For an empty query, suggests the shortest paths, which are the shallowest files. */
 function suggest(folder: string, { relativePaths }: NameIndex): NameMatch[] {
   return relativePaths
     .filter((relativePath) => !relativePath.startsWith('.'))
@@ -31,7 +31,7 @@ function suggest(folder: string, { relativePaths }: NameIndex): NameMatch[] {
     .map((relativePath) => ({ path: join(folder, relativePath), indexes: [] }))
 }
 
-/** In the name if all of the query is there, and otherwise anywhere in the path. */
+/** Prefers a match within the file's name to one across the whole path. */
 function findMatchedIndexes(query: string, path: string): number[] {
   const nameStart = path.lastIndexOf('/') + 1
   const inName = fuzzysort.single(query, path.slice(nameStart))

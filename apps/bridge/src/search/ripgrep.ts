@@ -10,7 +10,7 @@ import type { Processes } from '../system/processes'
 import { isWithin, type Roots } from '../system/roots'
 import { refuseUnopened } from '../system/systemError'
 
-/** A drive that has gone to sleep, or off the network, can keep a read waiting for ever. */
+/** A sleeping or disconnected drive can block a read for ever. */
 export const SEARCH_TIMEOUT_MS = 10_000
 
 // A user's config could name a preprocessor to run, or follow links out of the roots.
@@ -25,16 +25,16 @@ const WITHOUT_GIT = [
 const GLOB_SYNTAX = /[\\*?[\]{}]/g
 
 interface Run {
-  /** A real path inside the roots. Paths in the output are within it, and start with `./`. */
+  /** A real path inside the roots. Output paths are relative to it, and start with `./`. */
   folder: string
   args: string[]
-  /** Files, each starting with `./`. The default is the whole folder. */
+  /** The files to search, each starting with `./`. The default is the whole folder. */
   targets?: string[]
   separator: '\n' | '\0'
   signal: AbortSignal
 }
 
-/** Gives ripgrep's records, a batch at a time. Leaving the loop ends the process. */
+/** Yields ripgrep's records in batches. Leaving the loop kills the process. */
 export type Ripgrep = (run: Run) => AsyncGenerator<string[]>
 
 export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
@@ -57,7 +57,7 @@ export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
   }
 
   return async function* ripgrep({ folder, args, targets = ['.'], separator, signal }) {
-    // ripgrep would take a folder that it cannot open for one with no matches.
+    // Checked first, because ripgrep reports an unreadable folder as having no matches.
     const opened = await opendir(folder).catch(refuseUnopened)
     await opened.close()
 

@@ -7,7 +7,7 @@ import { isOnlyInICloud } from '../system/iCloud'
 import { listFiles } from './listFiles'
 import type { Ripgrep } from './ripgrep'
 
-/** Where macOS may keep a file in the cloud alone. Elsewhere, files are not checked. */
+/** Folders whose files may be only in iCloud. Files elsewhere are not checked. */
 const MAY_BE_SYNCED = /\/(Documents|Desktop|Mobile Documents|CloudStorage)(\/|$)/
 
 /** This many of macOS's longest paths fit on one command line. */
@@ -21,7 +21,7 @@ interface SearchScope {
 
 const WHOLE_FOLDER: SearchScope = { runs: [['.']], inICloudCount: 0 }
 
-/** ripgrep would wait on a file that is only in iCloud. If there is one, it gets the rest by name. */
+/** ripgrep blocks on a file that is only in iCloud, so the other files are then passed by name. */
 export async function findSearchScope(ripgrep: Ripgrep, folder: string): Promise<SearchScope> {
   if (!MAY_BE_SYNCED.test(folder)) return WHOLE_FOLDER
 

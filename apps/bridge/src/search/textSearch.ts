@@ -21,7 +21,7 @@ const SEARCH_ARGS = [
   '--line-number',
   '--context=1',
   '--no-context-separator',
-  // A search that times out has then already printed all that it found.
+  // Line buffering keeps the matches found so far when a search times out.
   '--line-buffered',
   // A larger file could not be opened at its match.
   `--max-filesize=${MAX_PREVIEW_BYTES}`,
@@ -29,7 +29,7 @@ const SEARCH_ARGS = [
   `--max-count=${MAX_MATCHES_PER_FILE + 1}`,
 ]
 
-/** Each phone has one search at a time: a newer one ends the one before. */
+/** Each connection runs one search at a time: a new one cancels the previous one. */
 export function createTextSearch(roots: Roots, ripgrep: Ripgrep) {
   const searchesOf = keepPerPeer(() => ({ latest: new AbortController() }))
   const readScope = cacheLatestFolder((folder) => findSearchScope(ripgrep, folder))

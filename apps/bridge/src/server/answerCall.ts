@@ -43,7 +43,7 @@ function runCall(message: unknown, handlers: Handlers, peer: Peer): unknown {
   return runHandler(handlers, call, params, peer)
 }
 
-/** Never rejects: a failure becomes the call's answer. A message with no id cannot have one. */
+/** Never rejects: a failure is sent as the call's error. A message with no id is ignored. */
 export async function answerCall(
   message: unknown,
   channel: SecureChannel,

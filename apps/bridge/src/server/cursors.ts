@@ -1,7 +1,7 @@
 import type { Peer } from './handlers'
 import { keepPerPeer } from './perPeer'
 
-/** Gives each connection one cursor for each thing that it follows. A newer one replaces it. */
+/** Tracks the turns or builds that each connection follows. Following one again restarts it. */
 export function createCursors() {
   const cursorsOf = keepPerPeer((peer) => {
     const cursors = new Map<string, AbortController>()

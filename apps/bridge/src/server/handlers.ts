@@ -5,7 +5,7 @@ export interface Peer {
   phoneId: string
   /** Aborts when the connection ends. */
   signal: AbortSignal
-  /** Resolves once the socket has taken the event, so awaiting it keeps pace with the phone. */
+  /** Resolves once the socket has taken the event, so awaiting it applies backpressure. */
   emit: <Name extends EventName>(event: Name, data: EventData<Name>) => Promise<void>
 }
 

@@ -5,7 +5,7 @@ export const MAX_WAITING = 64
 
 type Visitor = Pick<Socket, 'remoteAddress' | 'destroy'>
 
-/** Holds the connections that have not finished the handshake, for a short time and up to a cap. */
+/** Limits how many connections can be mid-handshake, and for how long. */
 export function createHandshakeLimiter() {
   const deadlines = new Map<Visitor, NodeJS.Timeout>()
 
@@ -19,7 +19,7 @@ export function createHandshakeLimiter() {
     visitor.destroy()
   }
 
-  /** The oldest from the busiest address, so that a flood only ever pushes itself out. */
+  /** Picks the oldest socket of the busiest address, so that a flood evicts only itself. */
   function pickVisitorToDrop(): Visitor {
     const visitors = [...deadlines.keys()]
     const crowdOf = ({ remoteAddress }: Visitor) =>

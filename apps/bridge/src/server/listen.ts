@@ -7,7 +7,7 @@ import { describeSystemError, systemErrorCode } from '../system/systemError'
 
 interface Listener {
   port: number
-  /** Until this is called, connections are turned away. */
+  /** Until this is called, new connections are closed at once. */
   accept: (serve: (socket: Socket) => void) => void
   close: () => Promise<void>
 }
@@ -36,7 +36,7 @@ export async function listen(port: number, host?: string): Promise<Listener> {
     throw new FarperchError('unavailable', explainListenFailure(error, port, host))
   }
 
-  // Unheard, one connection that could not be accepted would end the bridge.
+  // Without a listener, one failed accept would crash the bridge.
   server.on('error', console.error)
   // A bridge that fails to start must not be kept alive by its port.
   server.unref()

@@ -1,6 +1,6 @@
 import type { Peer } from './handlers'
 
-/** State that each connection has its own of. It is made at first use, and goes with the connection. */
+/** Keeps per-connection state, which is created on first use and freed with the connection. */
 export function keepPerPeer<State>(create: (peer: Peer) => State): (peer: Peer) => State {
   const states = new WeakMap<Peer, State>()
 

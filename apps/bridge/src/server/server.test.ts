@@ -20,7 +20,7 @@ async function openChannel() {
     return channel.receive()
   }
 
-  /** Encrypts a ping, and gives its frame without sending it. */
+  /** Encrypts a ping, and returns its frame without sending it. */
   async function sealPing() {
     const write = jest.spyOn(socket, 'write').mockImplementationOnce((_bytes, done) => done())
     await channel.send({ id: 1, call: 'ping', params: {} })

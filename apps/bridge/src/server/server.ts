@@ -18,14 +18,14 @@ export const SILENCE_TIMEOUT_MS = 30_000
 export interface AdmittedPhone {
   phoneId: string
   channel: SecureChannel
-  /** False once its key has been revoked or replaced. */
+  /** False once the phone's key has been revoked or replaced. */
   isTrusted: () => boolean
-  /** Called on the first encrypted frame. Rejects if the phone may not go on. */
+  /** Called on the first encrypted frame. Rejects if the phone was revoked or replaced. */
   confirm: () => Promise<void>
 }
 
 interface Dependencies {
-  /** Runs the handshake. Rejects for a stranger. */
+  /** Runs the handshake. Rejects for a phone that is neither paired nor pairing. */
   admit: (frames: FrameStream) => Promise<AdmittedPhone>
   handlers: Handlers
 }

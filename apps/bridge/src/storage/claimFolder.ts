@@ -12,7 +12,7 @@ import { failedWrite } from './ownerOnly'
 
 const DIGEST_LENGTH = 16
 
-/** A socket's path holds only about 100 bytes, so it cannot lie in the folder itself. */
+/** A socket's path is limited to about 100 bytes, so it goes in the temporary folder. */
 async function findSocketPath(folder: string): Promise<string> {
   const realFolder = await realpath(folder)
   const digest = createHash('sha256').update(realFolder).digest('hex')
@@ -42,8 +42,8 @@ async function removeIfAbandoned(path: string): Promise<void> {
 }
 
 /**
- * Keeps a second bridge out of the data folder. The claim is a listening Unix socket, which ends
- * with its process. So, unlike a lock file, it never keeps a killed bridge from starting again.
+ * Locks the data folder against a second bridge. The lock is a listening Unix socket, so, unlike a
+ * lock file, it is released even when the bridge is killed.
  */
 export async function claimFolder(folder: string): Promise<{ release: () => Promise<void> }> {
   const path = await findSocketPath(folder)

@@ -22,15 +22,15 @@ function readWholeLines(path: string, offset: number): Buffer {
 }
 
 /**
- * The next whole lines after `offset`: 64 KB of them, or more to hold one longer line. Undefined at
- * the file's end, at a half-written last line, and for a file that has been deleted.
+ * Reads about 64 KB of whole lines from `offset`, or one longer line. Returns undefined at the
+ * file's end, at a half-written last line, and for a deleted file.
  */
 export async function readJournalBatch<Entry>(
   path: string,
   offset: number,
   schema: v.GenericSchema<unknown, Entry>,
 ): Promise<{ entries: Entry[]; nextOffset: number } | undefined> {
-  // A long catch-up must leave room for pings and Stop.
+  // Yields to the event loop, so that a long catch-up does not delay pings and Stop.
   await nextTurnOfLoop()
 
   const bytes = existsSync(path) ? readWholeLines(path, offset) : undefined
@@ -39,7 +39,7 @@ export async function readJournalBatch<Entry>(
   const lineSchema = v.pipe(v.string(), v.parseJson(), schema)
   const lines = bytes.toString().trimEnd().split('\n')
   const entries = lines.flatMap((line) => {
-    // A power cut can leave a damaged line. It must not cost the lines around it.
+    // A line damaged by a power cut is skipped, and the lines around it are kept.
     const parsed = v.safeParse(lineSchema, line)
     return parsed.success ? [parsed.output] : []
   })

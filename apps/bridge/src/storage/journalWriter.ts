@@ -6,8 +6,8 @@ import { attemptWrite, OWNER_ONLY_FILE } from './ownerOnly'
 export type JournalWriter = ReturnType<typeof openJournalWriter>
 
 /**
- * Appends JSON lines after the file's first `keptBytes`. Writes are synchronous, which takes
- * microseconds, keeps their order and puts each line in the file before anyone is told of it.
+ * Appends JSON lines after the file's first `keptBytes`. Synchronous writes take microseconds, stay
+ * in order, and put each line on disk before followers are notified.
  */
 export function openJournalWriter(path: string, keptBytes: number) {
   const changes = new EventEmitter().setMaxListeners(0)

@@ -11,21 +11,21 @@ import { makeOwnerOnlyFolder, writeMarker } from './ownerOnly'
 
 const UNFINISHED = '.unfinished'
 
-/** The record of one turn or build. It lets a phone catch up from any point, at its own pace. */
+/** The append-only log of one turn or build, from which a phone can resume at any point. */
 export interface Journal<Entry> {
-  /** Throws a FarperchError when the disk refuses. */
+  /** Throws a FarperchError if the write fails. */
   append: (entry: Entry) => void
-  /** The work has ended, so a restart will leave this journal alone. More may still be appended. */
+  /** Tells a restart that the work was not interrupted. Entries can still be appended. */
   markFinished: () => void
   /** Nothing more will be appended, so followers stop at the end. */
   close: () => void
-  /** For when the disk refuses: closes the journal, and gives followers one last entry from memory. */
+  /** After a failed write: closes the journal, and sends followers a last entry from memory. */
   abandon: (lastEntry: Entry) => void
 }
 
 interface JournalFormat<Entry> {
   schema: v.GenericSchema<unknown, Entry>
-  /** What to append to a journal that the last run of the bridge left unfinished. */
+  /** Returns the entries to append to a journal that the bridge's last run left unfinished. */
   finishInterrupted: (entries: Entry[]) => Entry[]
 }
 
@@ -34,7 +34,7 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
   const writers = new Map<string, JournalWriter>()
   const unsavedLastEntries = new Map<string, Entry[]>()
   const pathOf = (id: string) => join(folder, `${id}.jsonl`)
-  // An empty file marks an unfinished journal, so that a start need not read a month of journals.
+  // A marker file flags an unfinished journal, so that start-up need not read them all.
   const markerOf = (id: string) => join(folder, `${id}${UNFINISHED}`)
 
   function close(id: string): void {
@@ -64,7 +64,7 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
     return openForWriting(id, 0)
   }
 
-  /** Every entry from the first, in batches, and then new ones for as long as any may come. */
+  /** Yields every entry in batches, and then new ones until the journal closes. */
   async function* follow(id: string, signal: AbortSignal): AsyncGenerator<Entry[]> {
     const writer = writers.get(id)
     let offset = 0
@@ -81,7 +81,7 @@ export async function openJournals<Entry>(folder: string, format: JournalFormat<
     if (unsaved && !signal.aborted) yield unsaved
   }
 
-  /** The entries that have been written so far, in batches. */
+  /** Yields the entries written so far, in batches. */
   async function* read(id: string): AsyncGenerator<Entry[]> {
     let batch = await readJournalBatch(pathOf(id), 0, format.schema)
     while (batch) {

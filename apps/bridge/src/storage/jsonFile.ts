@@ -20,7 +20,7 @@ async function readText(path: string): Promise<string | undefined> {
   }
 }
 
-/** Undefined when there is no such file. A broken one is refused in one line that names the fault. */
+/** Returns undefined for a missing file, and throws a one-line error for an invalid one. */
 export async function readJsonFile<Output>(
   path: string,
   schema: v.GenericSchema<unknown, Output>,
@@ -36,7 +36,7 @@ export async function readJsonFile<Output>(
   throw unusable(path, place ? `${issue.message} at ${place}` : issue.message)
 }
 
-/** Replaces the file whole or not at all. */
+/** Replaces the file atomically. */
 export async function writeJsonFile(path: string, value: unknown): Promise<void> {
   try {
     await writeFileAtomic(path, `${JSON.stringify(value, null, 2)}\n`, { mode: OWNER_ONLY_FILE })

@@ -27,11 +27,11 @@ function signalGroup(pid: number | undefined, signal: NodeJS.Signals): void {
   try {
     if (pid) process.kill(-pid, signal)
   } catch {
-    // The group has already gone.
+    // The group has already exited.
   }
 }
 
-/** A shell that waits on a pipe from the bridge, and kills the group when the bridge is no more. */
+/** Starts a shell that blocks on a pipe from the bridge, and kills the group if the bridge dies. */
 function startWatchdog(pid: number) {
   const script = 'read -r line; kill -s KILL -- "-$1"'
   return spawn('/bin/sh', ['-c', script, 'farperch-watchdog', String(pid)], {
@@ -60,7 +60,7 @@ export function createProcesses() {
     const exited = new Promise<number | null>((resolve) => {
       spawned.on('exit', resolve).on('error', () => resolve(null))
     }).finally(async () => {
-      // A shell dies of SIGTERM at once, while what it started may still be cleaning up.
+      // A shell exits on SIGTERM at once, while its children may still be cleaning up.
       await Promise.race([outputClosed, graceOver])
       kill()
       watchdog?.kill('SIGKILL')
@@ -78,7 +78,7 @@ export function createProcesses() {
       clearTimeout(timer)
     }
 
-    // Writing to a child that has died fails. Its exit tells the caller.
+    // Writing to a dead child fails. The caller learns of that from `exited`.
     stdin.on('error', () => stdin.destroy())
     options.signal?.addEventListener('abort', kill)
     if (options.signal?.aborted) kill()

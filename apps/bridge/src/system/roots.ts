@@ -9,7 +9,9 @@ import { describeSystemError, refuseUnopened } from './systemError'
 export interface Roots {
   /** Real paths, in the order given. */
   folders: string[]
-  /** The real path. Rejects with `forbidden` outside the roots, whether or not it exists. */
+  /**
+   * Returns the real path. Rejects with `forbidden` outside the roots, whether or not it exists.
+   */
   resolve: (path: string) => Promise<string>
 }
 
@@ -17,7 +19,7 @@ function holds(folder: string, path: string): boolean {
   return join(path, sep).startsWith(join(folder, sep))
 }
 
-/** For paths from git, which may compose accents that the disk keeps apart. */
+/** Compares in NFC, because git may compose accents that are decomposed on disk. */
 export function isWithin(folder: string, path: string): boolean {
   return holds(folder.normalize('NFC'), path.normalize('NFC'))
 }
@@ -41,7 +43,7 @@ export async function openRoots(givenFolders: string[]): Promise<Roots> {
 /** `folders` must be real paths. */
 export function createRoots(folders: string[]): Roots {
   async function resolve(givenPath: string): Promise<string> {
-    // With `..` taken out first, a path cannot test a folder outside by passing through it.
+    // Resolving `..` first stops a path from probing an outside folder by passing through it.
     const path = resolvePath(givenPath)
     const realPath = await realpath(path).catch((error: unknown) => refuseUnreachable(path, error))
     if (folders.some((folder) => holds(folder, realPath))) return realPath
@@ -50,7 +52,7 @@ export function createRoots(folders: string[]): Roots {
   }
 
   async function refuseUnreachable(path: string, error: unknown): Promise<never> {
-    // Judging the parent first keeps a phone from learning what exists outside the roots.
+    // Checking the parent first keeps a phone from learning what exists outside the roots.
     if (!folders.includes(path)) await resolve(dirname(path))
     return refuseUnopened(error)
   }

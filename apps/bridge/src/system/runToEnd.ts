@@ -7,7 +7,6 @@ const DEFAULT_TIMEOUT_MS = 10_000
 export const MAX_OUTPUT_BYTES = 16 * 1024 * 1024
 
 export interface RunOptions {
-  /** Written to the program's standard input. */
   input?: string
   timeoutMs?: number
 }
@@ -20,7 +19,7 @@ interface Outcome {
   cutShortBy?: 'time' | 'size'
 }
 
-/** Gathers all that a child prints, and ends one that takes too long or prints too much. */
+/** Collects a child's output, and kills a child that takes too long or prints too much. */
 export async function runToEnd(
   child: Child,
   { input = '', timeoutMs = DEFAULT_TIMEOUT_MS }: RunOptions,
@@ -30,7 +29,7 @@ export async function runToEnd(
   function cutShort(cause: Outcome['cutShortBy']): void {
     cutShortBy ??= cause
     void child.end()
-    // A daemon that it left behind could hold the pipes open for ever.
+    // A daemon that the child started could hold the pipes open for ever.
     child.stdout.destroy()
     child.stderr.destroy()
   }

@@ -5,19 +5,19 @@ import * as v from 'valibot'
 
 const systemErrorSchema = v.object({ code: v.string(), errno: v.optional(v.number()) })
 
-/** `ENOENT` and the like. */
+/** Returns a code such as `ENOENT`. */
 export function systemErrorCode(error: unknown): string | undefined {
   return v.is(systemErrorSchema, error) ? error.code : undefined
 }
 
-/** The system's own words, such as "no space left on device". Anything else is a bug, and is thrown on. */
+/** Returns the system's message, such as "no space left on device". Rethrows other errors. */
 export function describeSystemError(error: unknown): string {
   if (!v.is(systemErrorSchema, error)) throw error
 
   return getSystemErrorMap().get(error.errno ?? 0)?.[1] ?? error.code
 }
 
-/** Throws the user's sentence for a system error on a file or folder inside the roots. */
+/** Throws a user-facing error for a file or folder inside the roots that failed to open. */
 export function refuseUnopened(error: unknown): never {
   const code = systemErrorCode(error)
   if (code === 'EPERM') {

@@ -5,8 +5,8 @@ const SET_BY_NPM = /^(npm_.*|INIT_CWD|NODE|COLOR)$/
 const LAST_FOLDER_ADDED_BY_NPM = 'node-gyp-bin'
 
 /**
- * The environment of the terminal that ran `npm run bridge`. With what npm adds, Farperch's own
- * tools would shadow the user's, and its `.npmrc` would apply in their projects.
+ * Returns the environment without what `npm run bridge` added. Otherwise Farperch's own tools would
+ * shadow the user's, and its `.npmrc` would apply in their projects.
  */
 export function readTerminalEnvironment(environment = process.env): NodeJS.ProcessEnv {
   if (!environment.npm_lifecycle_event) return environment

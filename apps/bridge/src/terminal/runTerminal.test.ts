@@ -19,7 +19,6 @@ async function start({ phoneCount = 1, wantsPairing = false, hasKeyboard = true 
   await runTerminal({ bridge, wantsPairing, keyboard, say: (text) => printed.push(text) })
   const greeting = printed.splice(0).join('\n')
 
-  /** Gives what the terminal answers. */
   function type(line) {
     keyboard.write(`${line}\n`)
     return until(() => printed.shift())

@@ -35,9 +35,9 @@ function describeExpiry({ confirmationCode }: Invitation): string {
 const formatTime = (time: number) =>
   new Date(time).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' })
 
-/** Lists the paired phones and revokes one. Each command gives back the text to print. */
+/** The `phones` and `revoke` commands. Each returns the text to print. */
 function createPhoneCommands(bridge: Pick<Bridge, 'phones' | 'isConnected' | 'revoke'>) {
-  // A number means what it did on the screen, whatever has been paired or unpaired since.
+  // `revoke N` refers to the list as last printed, even if phones have changed since.
   let listed: PairedPhone[] = []
 
   function describePresence({ id, lastSeenAt }: PairedPhone): string {

@@ -13,7 +13,7 @@ import { fileImageSchema } from './files'
 export const AGENT_IDS = ['terminalAgent', 'aiEditor', 'editorAssistant', 'cliAgent'] as const
 export type AgentId = (typeof AGENT_IDS)[number]
 
-/** What each slot holds, unless the bridge's `config.json` puts another agent there. */
+/** The agent in each slot, unless the bridge's `config.json` names another. */
 export const DEFAULT_AGENT_LABELS: Record<AgentId, string> = {
   terminalAgent: 'Claude Code',
   aiEditor: 'Cursor',
@@ -43,7 +43,7 @@ const choiceSchema = v.object({
 
 const choiceListSchema = v.object({ currentId: v.string(), choices: v.array(choiceSchema) })
 
-/** Something besides the model and the mode that can be set in a chat. Effort has the id `effort`. */
+/** A chat setting other than the model and the mode. Effort has the id `effort`. */
 const chatOptionSchema = v.object({ ...choiceSchema.entries, ...choiceListSchema.entries })
 
 const slashCommandSchema = v.object({
@@ -59,18 +59,18 @@ const chatCapabilitiesSchema = v.object({
   models: v.optional(choiceListSchema),
   modes: v.optional(choiceListSchema),
   options: v.optional(v.array(chatOptionSchema)),
-  /** The mode that allows edits, while an agent that cannot ask first is read-only. */
+  /** The mode that allows edits. Set only while an agent with no ask-first mode is read-only. */
   editMode: v.optional(choiceSchema),
 })
 
-/** Says which chat a call means, and how to open it. */
+/** The params that identify a chat and say how to open it. */
 export const chatEntries = {
   agentId: agentIdSchema,
   sessionId: idSchema,
   projectPath: v.optional(pathSchema),
   remoteSessionId: v.optional(requiredTextSchema),
   modelId: v.optional(v.string()),
-  /** Without a mode, the chat is in the agent's mode that asks first, or else its read-only one. */
+  /** Defaults to the agent's ask-first mode, or else its read-only one. */
   modeId: v.optional(v.string()),
   /** Choice ids by option id. */
   options: v.optional(v.record(v.string(), v.string())),
@@ -82,12 +82,12 @@ export const agentCalls = {
   'agent.open': { params: v.object(chatEntries), result: chatCapabilitiesSchema },
   // Opens the chat, and sets its options even if the agent has since changed them itself.
   'agent.configure': { params: v.object(chatEntries), result: chatCapabilitiesSchema },
-  // The session's scaled copy of a reply's image. If it has none, one is made from the file at `path`.
+  // Returns the scaled copy of a reply's image, made from `path` if there is none yet.
   'agent.image': {
     params: v.object({ sessionId: idSchema, imageId: v.string(), path: v.optional(pathSchema) }),
     result: fileImageSchema,
   },
-  // One piece of a JPEG.
+  // Uploads one piece of a JPEG.
   'agent.upload': {
     params: v.object({
       sessionId: idSchema,
@@ -100,7 +100,7 @@ export const agentCalls = {
 }
 
 export const agentEvents = {
-  // Goes to the connections that opened the chat, when its commands or options change.
+  // Sent to the connections that opened the chat, when its commands or options change.
   'agent.offer': v.object({ sessionId: idSchema, offer: chatCapabilitiesSchema }),
 }
 

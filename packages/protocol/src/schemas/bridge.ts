@@ -5,6 +5,6 @@ export const connectionCalls = {
 }
 
 export const pairingCalls = {
-  // The calling phone gives up its keys.
+  // Revokes the calling phone's keys and deletes its chats.
   'bridge.unpair': { params: emptySchema, result: emptySchema },
 }

@@ -10,7 +10,7 @@ export const MAX_RUNNING_SCRIPTS = 4
 const MAX_COMMAND_LENGTH = 4000
 const MAX_ARGUMENT_LENGTH = 1024
 
-/** Becomes one argument of one of Xcode's tools. */
+/** A value that is passed to an Xcode tool as one argument. */
 const argumentSchema = v.pipe(
   requiredTextSchema,
   v.excludes('\0', 'A name cannot hold a NUL'),
@@ -29,7 +29,7 @@ const packageScriptSchema = v.object({
   name: v.string(),
   /** The script's text in package.json. */
   body: v.string(),
-  /** What runs it, such as "pnpm run test". */
+  /** The command that runs the script, such as "pnpm run test". */
   command: v.string(),
 })
 
@@ -56,7 +56,7 @@ export const MY_MAC = { id: 'my-mac', name: 'My Mac' }
 
 const testCountsSchema = v.object({ passed: countSchema, failed: countSchema })
 
-/** Names the window that shows a launched app: its owner, and a simulator's title. */
+/** Identifies a launched app's window, by its owning app and a simulator's title. */
 const launchedAppSchema = v.object({ app: v.string(), title: v.optional(v.string()) })
 
 export const logLineSchema = v.object({
@@ -66,7 +66,7 @@ export const logLineSchema = v.object({
   level: v.picklist(['info', 'warning', 'error']),
   /** A shorter wording, for a narrow screen. */
   summary: v.optional(v.string()),
-  /** A command, a repeat or a tool's chatter, which a reader can do without. */
+  /** A command, a repeat or tool noise, which the log can hide. */
   isDetail: v.optional(v.boolean()),
   location: v.optional(v.object({ path: pathSchema, line: countSchema })),
 })
@@ -76,9 +76,9 @@ export const buildProgressSchema = v.object({
   errors: countSchema,
   warnings: countSchema,
   reason: v.optional(v.string()),
-  /** What a run is doing once it has built. */
+  /** The run's current step after a successful build. */
   step: v.optional(runStepSchema),
-  /** How long it took on the Mac, since a phone may hear of the end much later. */
+  /** The duration as measured on the Mac, since a phone may learn of the end much later. */
   elapsedMs: v.optional(countSchema),
   tests: v.optional(testCountsSchema),
   launched: v.optional(launchedAppSchema),

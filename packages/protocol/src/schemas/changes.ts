@@ -30,17 +30,17 @@ export const changedFileSchema = v.object({
   note: v.optional(
     v.picklist(['untracked', 'symlink', 'submodule', 'repository', 'skipped', 'movedIn']),
   ),
-  /** For a file in the working folder: it changes whenever the file does. */
+  /** Only for a file in the working tree. It changes whenever the file does. */
   version: v.optional(v.string()),
-  /** For a new file in the working folder: a turn made it. */
+  /** True for a new file in the working tree that a turn created. */
   isFromTurn: v.optional(v.boolean()),
 })
 
 export const changedFilesEntries = {
   files: v.array(changedFileSchema),
-  /** How many more there are than one answer holds. */
+  /** The number of files that did not fit in the result. */
   omittedFiles: countSchema,
-  /** The lines of all the files, listed or not. It is partial if some could not be counted. */
+  /** Line counts over all files, listed or not. `isPartial` if some could not be counted. */
   total: v.optional(v.object({ ...countsEntries, isPartial: v.boolean() })),
 }
 
@@ -52,7 +52,7 @@ export const commitSchema = v.object({
 })
 
 const repositoryStatusSchema = v.object({
-  /** A detached HEAD goes by its short id. */
+  /** The short commit id on a detached HEAD. */
   branch: v.string(),
   ...changedFilesEntries,
   /** Newest first. */
@@ -60,24 +60,24 @@ const repositoryStatusSchema = v.object({
   hasMoreUnpushed: v.boolean(),
 })
 
-/** With none of the three ids, the change is the one that is not committed yet. */
+/** With none of the three ids, this means the file's uncommitted change. */
 const fileChangeEntries = {
   projectPath: pathSchema,
   path: pathSchema,
   oldPath: v.optional(pathSchema),
-  /** What this commit did. */
+  /** Selects the change made by this commit. */
   commitId: v.optional(commitIdSchema),
-  /** What this turn did. */
+  /** Selects the change made by this turn. */
   turnId: v.optional(idSchema),
-  /** The working file against this commit. */
+  /** Compares the working file with this commit. */
   baseId: v.optional(commitIdSchema),
 }
 
 const explainedDiffSchema = v.object({
   ...fileDiffSchema.entries,
-  /** Sentences about what the lines cannot show, such as a change of line endings. */
+  /** Notes on what the lines cannot show, such as changed line endings. */
   notes: v.optional(v.array(v.string())),
-  /** The whole of the new file, if it was asked for and is small enough to open. */
+  /** The new file's full text, if it was requested and is small enough to open. */
   newText: v.optional(v.string()),
 })
 
@@ -111,7 +111,7 @@ export const changeCalls = {
     params: v.object({ projectPath: pathSchema }),
     result: v.object({
       ...changedFilesEntries,
-      /** The branch that this one grew from, and the last commit that they share. */
+      /** The branch that this one was created from, and their merge base. */
       base: v.optional(v.object({ name: v.string(), id: commitIdSchema })),
     }),
   },
@@ -123,7 +123,7 @@ export const changeCalls = {
     params: v.object({ ...fileChangeEntries, side: v.picklist(['before', 'after']) }),
     result: fileImageSchema,
   },
-  // With no `turnId`, the latest turn that changed the project. The result has none if no turn did.
+  // Without a `turnId`, returns the latest turn that changed the project, if there is one.
   'agent.changes': {
     params: v.object({ projectPath: pathSchema, turnId: v.optional(idSchema) }),
     result: v.object({

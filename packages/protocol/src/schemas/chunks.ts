@@ -7,7 +7,7 @@ import { usageSchema } from './usage'
 
 const toolActionSchema = v.picklist(['read', 'search', 'edit', 'command', 'fetch', 'other'])
 
-/** Narrows the action `edit`. It is a field of its own, as a client rejects an action it doesn't know. */
+/** Narrows the action `edit`. It is a separate field, as older clients reject unknown actions. */
 const editKindSchema = v.picklist(['delete', 'move'])
 
 /** Something that an approval allows beyond its command and diffs, such as a network host. */
@@ -44,7 +44,7 @@ function chunkOf<const Kind extends string, Entries extends v.ObjectEntries>(
 const knownChunkSchemas = [
   chunkOf('text', { text: v.string() }),
   chunkOf('thought', { text: v.string() }),
-  // The whole state of a tool call but its output. A later chunk with the same id replaces it.
+  // A tool call's full state, except its output. A later chunk with the same id replaces it.
   chunkOf('tool', {
     toolId: v.string(),
     action: toolActionSchema,
@@ -55,9 +55,9 @@ const knownChunkSchemas = [
     command: v.optional(v.string()),
     exitCode: v.optional(v.number()),
     diffs: v.optional(v.array(fileDiffSchema)),
-    /** The call that started the sub-agent which made this one. */
+    /** For a sub-agent's call: the call that started the sub-agent. */
     parentToolId: v.optional(v.string()),
-    /** Given while the call runs, in milliseconds since 1970. */
+    /** Set while the call runs, in milliseconds since 1970. */
     startedAt: v.optional(countSchema),
   }),
   // Appended to a tool call's output. `omittedBefore` counts characters cut just before it.
@@ -65,7 +65,7 @@ const knownChunkSchemas = [
     toolId: v.string(),
     text: v.string(),
     omittedBefore: v.optional(countSchema),
-    /** The output starts over with this text. */
+    /** If true, this text replaces all earlier output. */
     replaces: v.optional(v.boolean()),
   }),
   // Replaces the turn's plan.
@@ -80,9 +80,9 @@ const knownChunkSchemas = [
     command: v.optional(v.string()),
     diffs: v.optional(v.array(fileDiffSchema)),
     grants: v.optional(v.array(grantSchema)),
-    /** Why the agent asks, in its own words. */
+    /** The agent's own explanation of the request. */
     reason: v.optional(v.string()),
-    /** Markdown: a plan, or whatever input shows nowhere else. */
+    /** Markdown: a plan, or any input that is not shown elsewhere. */
     detail: v.optional(v.string()),
     /** The agent has finished planning, and asks to carry out the plan in `detail`. */
     isPlan: v.optional(v.boolean()),
@@ -99,7 +99,7 @@ const knownChunkSchemas = [
     requestId: v.string(),
     answer: v.optional(v.object({ optionIds: v.array(v.string()), note: v.optional(v.string()) })),
   }),
-  // A sentence that is no part of the reply. A later one with the same `noticeId` replaces it.
+  // A status message outside the reply. A later one with the same `noticeId` replaces it.
   chunkOf('notice', {
     text: v.string(),
     severity: v.optional(v.picklist(['info', 'warning', 'error'])),
@@ -107,12 +107,12 @@ const knownChunkSchemas = [
     noticeId: v.optional(v.string()),
   }),
   chunkOf('usage', usageSchema.entries),
-  // Fetch it with `agent.image`. `path` is the file that it came from, if any.
+  // The phone fetches the image with `agent.image`. `path` is its source file, if any.
   chunkOf('image', { imageId: v.string(), path: v.optional(v.string()) }),
   chunkOf('title', { title: v.string() }),
-  // A message of the user's that joined the running turn at this point.
+  // A user message that joined the running turn at this point.
   chunkOf('steer', { messageId: idSchema, text: v.string() }),
-  // Work that outlasts `end`. It is `continued` when a newer turn takes it over.
+  // Work that continues after `end`. It is `continued` when a newer turn takes it over.
   chunkOf('lateWork', {
     status: v.picklist(['working', 'complete', 'stopped', 'failed', 'continued']),
     reason: v.optional(v.string()),
@@ -127,7 +127,7 @@ const knownChunkSchemas = [
 
 const knownKinds: string[] = knownChunkSchemas.map((schema) => schema.entries.kind.literal)
 
-/** A newer bridge's chunk shows nothing, but it still counts in the turn's sequence. */
+/** A chunk of an unknown kind is not rendered, but still counts in the turn's sequence. */
 const unknownChunkSchema = v.object({
   ...position,
   kind: v.pipe(
@@ -143,7 +143,7 @@ export type Chunk = v.InferOutput<typeof chunkSchema>
 
 type WithoutPosition<Each> = Each extends unknown ? Omit<Each, keyof typeof position> : never
 
-/** A chunk before it has its place in a turn. */
+/** A chunk without its session id, turn id and `seq`. */
 export type ChunkBody<Kind extends Chunk['kind'] = Chunk['kind']> = WithoutPosition<
   Extract<Chunk, { kind: Kind }>
 >

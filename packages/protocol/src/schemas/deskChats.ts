@@ -13,7 +13,7 @@ const deskChatSchema = v.object({
 
 export const REPLY_EXCERPT_LENGTH = 120
 
-/** How far a reply has got. Its words are counted and quoted without whitespace, which a replay may change. */
+/** How much of a reply exists. Text is measured without whitespace, which a replay may change. */
 const replyExtentSchema = v.object({ length: countSchema, end: v.string(), stepCount: countSchema })
 
 const turnOutlineSchema = v.object({
@@ -35,8 +35,8 @@ export const deskChatCalls = {
     params: v.object({ agentId: agentIdSchema }),
     result: v.array(deskChatSchema),
   },
-  // Saves a desk chat's history as ended turns, oldest first, for the phone to follow.
-  // Ask on from `offset` until `total` turns have come.
+  // Saves a desk chat's history as finished turns, oldest first, for the phone to follow. Page with
+  // `offset` until `total` turns have arrived.
   'agent.import': {
     params: historyPageSchema,
     result: v.object({
@@ -49,7 +49,7 @@ export const deskChatCalls = {
     params: historyPageSchema,
     result: v.object({ total: countSchema, turns: v.array(turnOutlineSchema) }),
   },
-  // Saves some turns of that history, each from where `known` ends. It lists those that had more to save.
+  // Saves turns of that history, each from where `known` ends. Returns those with new content.
   'agent.saveHistory': {
     params: v.object({
       sessionId: idSchema,

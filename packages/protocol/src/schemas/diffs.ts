@@ -9,7 +9,7 @@ const diffLineSchema = v.object({
 })
 
 const hunkSchema = v.object({
-  /** The first line's number in the new file. An agent's fragment may not know it. */
+  /** The first line's number in the new file. It may be absent for an agent's fragment. */
   newStart: v.optional(countSchema),
   lines: v.array(diffLineSchema),
 })

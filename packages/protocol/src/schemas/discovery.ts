@@ -5,7 +5,7 @@ import { emptySchema } from './common'
 /** The bridge is advertised as `_macbridge._tcp`. */
 export const SERVICE_TYPE = 'macbridge'
 
-/** 100.64.0.0/10, from which Tailscale, Headscale and NetBird number their machines. */
+/** 100.64.0.0/10, the range that Tailscale, Headscale and NetBird assign addresses from. */
 export const MESH_IPV4 = /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/
 
 export const TAILSCALE_IPV6 = /^fd7a:115c:a1e0:/

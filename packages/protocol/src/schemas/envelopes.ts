@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { WIRE_ERROR_CODES } from '../errors'
 
-/** Enough of a call to answer it, even if only with an error. */
+/** Any message with an id can be answered, even if only with an error. */
 export const answerableSchema = v.object({ id: v.number() })
 
 export const callSchema = v.object({ id: v.number(), call: v.string(), params: v.unknown() })

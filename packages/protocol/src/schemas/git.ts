@@ -7,7 +7,7 @@ export const MAX_COMMIT_MESSAGE_LENGTH = 20_000
 const MAX_NAME_LENGTH = 200
 const MAX_CHOSEN_FILES = 10_000
 
-/** What was typed, as git can name a branch: "sort tides " becomes "sort-tides". */
+/** Turns typed text into a branch name: "sort tides " becomes "sort-tides". */
 export const toBranchName = (typed: string) =>
   typed.trim().normalize('NFC').replaceAll('—', '--').replace(/\s+/g, '-')
 
@@ -37,7 +37,7 @@ const chosenFiles = {
     v.nonEmpty('Choose at least one file'),
     v.maxLength(MAX_CHOSEN_FILES, `Choose at most ${MAX_CHOSEN_FILES} files`),
   ),
-  /** Each file's `version` in `git.status`, by path. One that has changed since is refused. */
+  /** Each file's `version` from `git.status`, by path. The call fails if one has changed since. */
   versions: v.optional(v.record(pathSchema, v.optional(v.string()))),
 }
 
@@ -55,10 +55,10 @@ const branchStateSchema = v.object({
   name: v.optional(v.string()),
   /** Absent before the first commit. */
   headId: v.optional(commitIdSchema),
-  /** What git has begun and not finished. */
+  /** The operation in progress. */
   operation: v.optional(v.picklist(['merge', 'rebase', 'cherry-pick', 'revert'])),
   remotes: v.array(v.string()),
-  /** As of the last fetch. Its name is like "origin/main". */
+  /** The counts are as of the last fetch. `name` is like "origin/main". */
   upstream: v.optional(v.object({ name: v.string(), ahead: countSchema, behind: countSchema })),
   /** Where a push would go. `isNew` means that the remote has no branch of this name yet. */
   push: v.optional(v.object({ remote: v.string(), commits: countSchema, isNew: v.boolean() })),
@@ -147,7 +147,7 @@ export const gitCalls = {
     params: v.object({ ...project, branch: newBranchSchema }),
     result: v.object({ projectPath: pathSchema }),
   },
-  // What removing this worktree would delete.
+  // Lists what removing this worktree would delete.
   'git.worktree': { params: v.object(project), result: worktreeContentsSchema },
   'git.removeWorktree': {
     params: v.object({ ...project, version: v.string() }),

@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { base64KeySchema, base64Schema } from './common'
 
-/** What the challenge of every version holds, so that a phone can say which side to update. */
+/** The fields that every version's challenge has, so that a phone can say which side to update. */
 export const anyChallengeSchema = v.object({
   type: v.literal('challenge'),
   v: v.number(),
@@ -25,7 +25,7 @@ export const verdictSchema = v.variant('type', [
 /** The payload of Noise message 1. */
 export const helloSchema = v.object({
   phoneName: v.string(),
-  /** From a phone that pairs again: the nonce, signed with the channel key that it had. */
+  /** Sent by a phone that pairs again: the nonce, signed with its previous channel key. */
   previousKeyProof: v.optional(base64Schema),
 })
 

@@ -29,7 +29,7 @@ const PAGING_KEYS = ['home', 'end', 'pageUp', 'pageDown'] as const
 const NAMED_KEYS = [...EDITING_KEYS, ...ARROW_KEYS, ...PAGING_KEYS, ...FUNCTION_KEYS]
 export type NamedKey = (typeof NAMED_KEYS)[number]
 
-/** Every other key is named by what it types without Shift. */
+/** A key without a name is identified by the character that it types without Shift. */
 export const CHARACTER_KEY = /^[a-z0-9`\-=[\]\\;',./]$/
 
 export const MAX_INPUT_EVENTS = 64
@@ -48,7 +48,7 @@ const wholeNumberSchema = v.pipe(v.number(), v.integer(), v.minValue(0))
 const lengthSchema = v.pipe(wholeNumberSchema, v.minValue(1))
 const sizeEntries = { width: lengthSchema, height: lengthSchema }
 
-/** Fractions of the source's width and height, so that they hold at any resolution. */
+/** Fractions of the source's width and height, so that they work at any resolution. */
 const screenPointSchema = v.object({ x: between(0, 1), y: between(0, 1) })
 const regionSchema = v.object({
   ...screenPointSchema.entries,
@@ -64,7 +64,7 @@ const keySchema = v.union(
 
 const modifiersSchema = v.array(v.picklist(MODIFIERS))
 
-/** Where a finger touched, and on which picture. */
+/** Where a finger touched, and in which frame. */
 const touchSchema = v.object({ ...screenPointSchema.entries, frameId: wholeNumberSchema })
 
 const buttonInputSchema = v.object({
@@ -93,9 +93,9 @@ const macInputSchema = v.variant('kind', [
 ])
 
 const screenSourceSchema = v.variant('kind', [
-  // The main display, without an `id`.
+  // Without an `id`, this is the main display.
   v.object({ kind: v.literal('display'), id: v.optional(wholeNumberSchema) }),
-  // The names find a window whose `id` is unknown, or has changed with a new launch of its app.
+  // `app` and `title` find a window whose `id` is unknown, or changed when its app relaunched.
   v.object({
     kind: v.literal('window'),
     app: v.string(),
@@ -104,19 +104,19 @@ const screenSourceSchema = v.variant('kind', [
   }),
 ])
 
-/** All of the main display, unless it says otherwise. */
+/** Defaults to the whole of the main display. */
 const screenViewSchema = v.object({
   source: v.optional(screenSourceSchema),
   region: v.optional(regionSchema),
 })
 
 const screenImageSchema = v.object({
-  /** Base64. Left to the image decoder to check, as a pattern over every frame would slow the phone. */
+  /** Base64, left to the image decoder to validate: a regex on every frame would slow the phone. */
   jpeg: v.string(),
   ...sizeEntries,
 })
 
-/** Placed in the pixels of the whole frame under it. */
+/** `x` and `y` are in the pixels of the whole frame that the patch covers. */
 const screenPatchSchema = v.object({
   ...screenImageSchema.entries,
   x: wholeNumberSchema,
@@ -148,7 +148,7 @@ export const mirrorCalls = {
     params: v.object({ quality: screenQualitySchema, ...screenViewSchema.entries }),
     result: v.object({ missingPermissions: v.array(v.picklist(SCREEN_PERMISSIONS)) }),
   },
-  // Asks for one frame event. It is answered after that event, or when the watching stops.
+  // Requests one frame event. It returns after that event, or when watching stops.
   'screen.frame': {
     params: v.object({ after: v.optional(wholeNumberSchema) }),
     result: emptySchema,
@@ -164,7 +164,7 @@ export const mirrorCalls = {
 
 export const mirrorEvents = {
   'screen.frame': screenFrameSchema,
-  // The cursor is not in the picture.
+  // Frames do not include the cursor, so its position is sent separately.
   'screen.cursor': screenPointSchema,
 }
 

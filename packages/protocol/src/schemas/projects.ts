@@ -19,7 +19,7 @@ const folderEntrySchema = v.object({
   name: v.string(),
   kind: v.picklist(['file', 'folder']),
   size: countSchema,
-  /** Why it will not open. `special` is a pipe, a socket or a device. */
+  /** Why the entry cannot be opened. `special` is a pipe, a socket or a device. */
   obstacle: v.optional(v.picklist(['broken_link', 'outside_link', 'special', 'in_icloud'])),
 })
 
@@ -40,7 +40,7 @@ const textMatchSchema = v.object({
   line: countSchema,
   /** Where the match starts in the whole line, from 0. */
   column: v.optional(countSchema),
-  /** The line, or of a long line the part around the match, which is from `start` to `end`. */
+  /** The line, or an excerpt of a long one. The match runs from `start` to `end`. */
   text: v.string(),
   start: countSchema,
   end: countSchema,
@@ -55,7 +55,7 @@ const matchedFileSchema = v.object({
 })
 
 export const projectCalls = {
-  // The most recently changed comes first, and each project's worktrees follow it.
+  // Lists projects, most recently changed first, each followed by its worktrees.
   'project.list': { params: emptySchema, result: v.array(projectSchema) },
   'project.roots': {
     params: emptySchema,
@@ -65,7 +65,7 @@ export const projectCalls = {
     params: v.object({ path: pathSchema, offset: v.optional(countSchema) }),
     result: v.array(folderEntrySchema),
   },
-  // Files whose path is like the query, best first. `relist` says that files may have come or gone.
+  // Fuzzy-matches file paths, best first. `relist` bypasses the cached file list.
   'fs.find': {
     params: v.object({
       path: pathSchema,
@@ -79,7 +79,7 @@ export const projectCalls = {
     result: v.object({
       files: v.array(matchedFileSchema),
       cutShortBy: v.optional(v.picklist(['count', 'time'])),
-      /** The files that were passed over, as they are only in iCloud. */
+      /** The number of files skipped because they are only in iCloud. */
       inICloudCount: v.optional(countSchema),
     }),
   },

@@ -27,7 +27,7 @@ const promptEntries = {
 /** A prompt in a session's queue. Its `turnId` is the id of the turn that it will start. */
 export const queuedMessageSchema = v.object({
   ...promptEntries,
-  /** `started` a turn of its own, or `joined` the running one. */
+  /** A message either `started` its own turn or `joined` the running one. */
   status: v.picklist(['waiting', 'started', 'joined']),
   startedAt: v.optional(countSchema),
   /** Why a waiting message will not start until the user sends it. */
@@ -53,14 +53,14 @@ export const turnCalls = {
     params: v.object({ turnId: idSchema, afterSeq: countSchema }),
     result: v.object({ remoteSessionId }),
   },
-  // This phone's turns that can still grow, whether or not they have ended.
+  // Lists this phone's turns that can still get chunks, including ended ones.
   'agent.openTurns': { params: emptySchema, result: v.object({ turnIds: v.array(idSchema) }) },
-  // The user has been told of the turn's chunks up to `seq`, so they need no `alertCommand`.
+  // Says that the user has seen the turn up to `seq`, so `alertCommand` need not run.
   'agent.acknowledge': {
     params: v.object({ turnId: idSchema, seq: countSchema }),
     result: emptySchema,
   },
-  // A `reason` follows the answer to the agent, as a message that is sent now.
+  // A `reason` is sent to the agent after the answer, ahead of the queue.
   'agent.answer': {
     params: v.object({ ...request, optionId: v.string(), reason: v.optional(promptTextSchema) }),
     result: emptySchema,
@@ -82,7 +82,7 @@ export const turnCalls = {
   'queue.remove': { params: v.object(messageIds), result: queueChangeSchema },
   // Steers the running turn with the message, or stops that turn and starts the message.
   'queue.sendNow': { params: v.object({ ...chatEntries, turnId: idSchema }), result: emptySchema },
-  // The phone has stored what became of a started or joined message, so it leaves the list.
+  // Removes a started or joined message from the list, once the phone has stored its outcome.
   'queue.acknowledge': { params: v.object(messageIds), result: emptySchema },
 }
 

@@ -18,9 +18,9 @@ import type { Slot } from '../slots'
 import { type AgentListener, createClientApp } from './clientApp'
 import { explainFailure, isSignedOut } from './failures'
 
-/** For everything but a prompt, which may rightly take hours. */
+/** Applies to every request except a prompt, which can take hours. */
 const ANSWER_TIMEOUT_MS = 60_000
-/** Time for an agent to save its chat. Copilot outlives SIGTERM, so SIGKILL follows. */
+/** Lets an agent save its chat. Copilot ignores SIGTERM, so SIGKILL follows. */
 const EXIT_GRACE_MS = 300
 
 interface Launch {
@@ -36,8 +36,8 @@ interface Launch {
 export type AgentProcess = Awaited<ReturnType<typeof startAgentProcess>>
 
 /**
- * Starts and initializes an agent. Its requests reject with a sentence for the user. It never calls
- * `authenticate`, which can open a browser on a Mac that nobody is sitting at, and wait there.
+ * Starts and initializes an agent, whose requests reject with user-facing errors. It never calls
+ * `authenticate`, which can open a browser on an unattended Mac and hang.
  */
 export async function startAgentProcess({
   slot,
@@ -79,7 +79,7 @@ export async function startAgentProcess({
       return refuse(error)
     } finally {
       clearTimeout(deadline)
-      // The SDK can hand over an answer before the updates that came just ahead of it.
+      // The SDK can resolve a request before it has delivered the updates that preceded it.
       await nextTurnOfLoop()
     }
   }
@@ -102,14 +102,14 @@ export async function startAgentProcess({
       _meta: {
         // Without this flag, Cursor folds effort and speed into its models' ids.
         parameterizedModelPicker: true,
-        // Without this one, Claude Code sends a command's output only at its end.
+        // Without this flag, Claude Code sends a command's output only once it exits.
         terminal_output_delta: true,
       },
     },
   })
   const capabilities = initialized.agentCapabilities ?? {}
 
-  // Claude Code would otherwise admit to being signed out only at the first prompt.
+  // Without this check, Claude Code reports being signed out only at the first prompt.
   const auth =
     capabilities.auth?.status && (await request('auth/status', {}).catch(() => undefined))
   if (auth?.state === 'unauthenticated') refuse(RequestError.authRequired())
@@ -145,7 +145,7 @@ async function restore(
   return { ...(await agent.request(method, { sessionId, cwd, mcpServers: [] })), sessionId }
 }
 
-/** Goes on with the agent's memory of the chat where it has one, and otherwise starts afresh. */
+/** Resumes the agent's session if it still has it, and otherwise starts a new one. */
 export async function openSession(
   agent: AgentProcess,
   request: SessionRequest,
@@ -154,7 +154,7 @@ export async function openSession(
   try {
     if (remoteSessionId) return await restore(agent, remoteSessionId, request)
   } catch (error) {
-    // A sign-out, a crash or a chat open at the desk will pass, and the memory is still there.
+    // A sign-out, a crash or a chat open on the Mac is temporary, so the session is kept.
     if (!hasCode(error, 'internal')) throw error
   }
   return agent.request('session/new', { cwd, mcpServers: [] })

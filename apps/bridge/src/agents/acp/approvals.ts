@@ -1,4 +1,4 @@
-// An approval must show all that it grants, and each agent puts that in places of its own.
+// An approval must show all that it grants, and each agent reports that in different fields.
 import { resolve } from 'node:path'
 
 import type { Diff, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk'
@@ -10,7 +10,7 @@ import { deletesFile, readText } from './toolFields'
 
 export type ApprovalSubject = Omit<ChunkBody<'approval'>, 'kind' | 'requestId' | 'options'>
 
-/** A permission request, filled out from the tool call of the same id. */
+/** A permission request, merged with the tool call that has the same id. */
 export interface RequestedCall {
   tool: ChunkBody<'tool'>
   kind?: ToolKind
@@ -18,7 +18,7 @@ export interface RequestedCall {
   edits?: Diff[]
 }
 
-/** Where the chat works. `resolvePath` rejects for a file that the phone may not see. */
+/** `resolvePath` rejects for a file outside the roots. */
 export interface ChatPlace {
   cwd: string
   resolvePath: (path: string) => Promise<string>
@@ -28,7 +28,7 @@ type Input = Record<string, unknown>
 
 const CODEX_NETWORK_TITLE = /^(\w+) network access to (\S+)$/
 
-/** Inputs of a command that show in another form, or that grant nothing. */
+/** Command inputs that the approval shows elsewhere, or that grant nothing. */
 const SHOWN_COMMAND_INPUTS = ['command', 'commands', 'description', 'cwd', 'url', 'timeout']
 
 const PATH_LABELS: Record<string, string> = {
@@ -66,7 +66,7 @@ function grant(label: string, values: (string | false | undefined)[] | null = []
   return (values ?? []).flatMap((value) => (value ? [{ label, value }] : []))
 }
 
-/** What Codex asks for beyond its sandbox. */
+/** Lists the access that Codex requests beyond its sandbox. */
 function listPermissions({ network, fileSystem }: Permissions): Grant[] {
   return [
     ...grant('Connects to', [network?.enabled === true && 'Any host']),
@@ -80,7 +80,7 @@ function listPermissions({ network, fileSystem }: Permissions): Grant[] {
   ]
 }
 
-/** One entry for each label, with paths inside the project written from its folder. */
+/** Merges grants that share a label, and makes paths inside the project relative. */
 function tidyGrants(grants: Grant[], cwd: string): Grant[] {
   return [...new Set(grants.map(({ label }) => label))].map((label) => {
     const values = grants
@@ -125,7 +125,7 @@ function toJsonBlock(input: Input, shownKeys: string[]): string | undefined {
   return `\`\`\`json\n${JSON.stringify(Object.fromEntries(rest), null, 2)}\n\`\`\``
 }
 
-/** The agent's words about a request, and whatever input shows nowhere else. */
+/** Returns the agent's reason for a request, and any input that is not shown elsewhere. */
 function explain(
   { tool, kind, edits }: RequestedCall,
   text: string,
@@ -136,7 +136,7 @@ function explain(
   const plan = typeof input.plan === 'string' ? input.plan : text
   if (kind === 'switch_mode' && plan) return { detail: plan, isPlan: true }
 
-  // Any tool can have an input named `command`, and all the rest of its input then matters.
+  // Only a real command has inputs hidden, since any tool can have an input named `command`.
   if (tool.action === 'command' && tool.command !== undefined) {
     return { reason: text || undefined, detail: toJsonBlock(input, SHOWN_COMMAND_INPUTS) }
   }
@@ -147,7 +147,7 @@ function explain(
   }
 }
 
-/** Takes Codex's permissions out of the input, if they are in a form that we can put into words. */
+/** Separates Codex's permissions from the rest of the input, if they have a known shape. */
 function splitInput(rawInput: unknown): { input: Input; permissions: Permissions } {
   if (!v.is(inputSchema, rawInput)) {
     return { input: rawInput ? { input: rawInput } : {}, permissions: {} }

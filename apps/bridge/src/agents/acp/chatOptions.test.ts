@@ -2,7 +2,7 @@ import { applyReport, applyUpdate, describeConfig } from './chatOptions'
 
 const NOTHING = { commands: [], options: [] }
 
-/** An option that is at its first value. */
+/** Builds an option whose first value is selected. */
 function select(id, category, ...values) {
   const options = values.map((value) => ({ value, name: value }))
   return { type: 'select', id, name: id, category, currentValue: values[0], options }

@@ -6,20 +6,19 @@ import type {
 } from '@agentclientprotocol/sdk'
 import type { ChatCapabilities, ChatOption, Choice, SlashCommand } from '@farperch/protocol'
 
-/** Each agent has its own ids for these options, so the phone is given one for each ACP category. */
+/** Agents use different ids for these options, so the phone gets one fixed id per ACP category. */
 const COMMON_IDS: Record<string, string> = { model: 'model', mode: 'mode', thought_level: 'effort' }
 
 const READ_ONLY_MODE_IDS = ['read-only', 'ask', 'plan']
-/** Where an agent starts if it has no mode that is known to ask first. The first match counts. */
+/** Fallback start modes, in order of preference, for an agent with no known ask-first mode. */
 const CAUTIOUS_MODE_IDS = ['read-only', 'default', 'ask', 'plan']
 
 export interface AgentOption extends ChatOption {
-  /** The agent's own id. It is absent for modes that come only in ACP's older form. */
+  /** The agent's own id for the option. Undefined for modes from ACP's older `modes` field. */
   configId?: string
   category?: string | null
 }
 
-/** What can be picked in a chat, as the agent last reported it. */
 export interface ChatConfig {
   commands: SlashCommand[]
   options: AgentOption[]
@@ -67,7 +66,7 @@ function readOlderModes({ currentModeId, availableModes }: SessionModeState): Ag
   return { id: 'mode', label: 'Mode', currentId: currentModeId, choices }
 }
 
-/** A report lists every option, since one such as effort can come and go with the model. */
+/** A report replaces all options, since some, such as effort, depend on the model. */
 export function applyReport(config: ChatConfig, { configOptions, modes }: Report): ChatConfig {
   const options = configOptions ? readOptions(configOptions) : config.options
   const olderMode = modes ? readOlderModes(modes) : findOption(config.options, 'mode')
@@ -76,7 +75,7 @@ export function applyReport(config: ChatConfig, { configOptions, modes }: Report
   return { ...config, options: lacksMode ? [...options, olderMode] : options }
 }
 
-/** Gives back the same object when the update is about something else. */
+/** Returns the same object if the update does not affect the config. */
 export function applyUpdate(config: ChatConfig, update: SessionUpdate): ChatConfig {
   switch (update.sessionUpdate) {
     case 'available_commands_update':
@@ -95,7 +94,7 @@ export function applyUpdate(config: ChatConfig, update: SessionUpdate): ChatConf
   }
 }
 
-/** Left in the mode that they start in, Claude Code, Codex and Cursor edit without asking. */
+/** Claude Code, Codex and Cursor edit without asking in their default modes. */
 export function findStartModeId(
   { options }: ChatConfig,
   preferredIds: (string | undefined)[],
@@ -124,7 +123,7 @@ export function describeConfig(
 ): Omit<ChatCapabilities, 'acceptsImages'> {
   const model = findOption(options, 'model')
   const mode = findOption(options, 'mode')
-  // Copilot's "Allow all" stops its questions in every mode.
+  // Copilot's "Allow all" option turns off approvals in every mode.
   const allowsAll = options.some(
     ({ category, currentId }) => category === 'permissions' && currentId === 'on',
   )

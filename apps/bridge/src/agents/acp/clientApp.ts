@@ -18,9 +18,9 @@ interface UpdateListener {
 }
 
 interface ChatListener extends UpdateListener {
-  /** For what the agent reports outside the chat's own updates. */
+  /** Receives chunks that do not come from `session/update`, such as quota changes. */
   onChunk: (chunk: ChunkBody) => void
-  /** A permission request is partial, so this fills it out from the tool call of the same id. */
+  /** A permission request is partial, so this merges it with the tool call of the same id. */
   describeApproval: (toolCall: ToolCallUpdate) => Promise<ApprovalSubject>
   onAllowed: (toolCallId: string) => void
   ask: Ask
@@ -28,7 +28,7 @@ interface ChatListener extends UpdateListener {
 
 export type AgentListener = UpdateListener | ChatListener
 
-/** What an agent may send to us. Unless a chat listens, its requests are refused as unknown. */
+/** Registers the ACP client's handlers. Without a chat listener, the agent's requests fail. */
 export function createClientApp(listener?: AgentListener) {
   const app = client({ name: 'farperch' })
   if (!listener) return app

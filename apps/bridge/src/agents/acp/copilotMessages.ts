@@ -1,6 +1,6 @@
 import type { SessionUpdate } from '@agentclientprotocol/sdk'
 
-/** Copilot sends one of its own messages in one piece, where a model's words come a few at a time. */
+/** Copilot's own messages arrive in one chunk, unlike a model's text, which is streamed. */
 const OWN_MESSAGE = /^(Info|Warning|Error): (\S+\s[\s\S]+)$/
 
 const REPLY_UPDATES = ['agent_message_chunk', 'agent_thought_chunk', 'tool_call']
@@ -14,11 +14,11 @@ function readOwnMessage(update: SessionUpdate) {
   return label && title ? { severity: label.toLowerCase(), title } : undefined
 }
 
-/** Copilot puts its notices and errors in the reply, and then ends the turn as if all were well. */
+/** Copilot sends its notices and errors as reply text, and then reports a successful turn. */
 export function createCopilotMessages() {
   let held: { update: SessionUpdate; error: string } | undefined
 
-  /** An error is held back. If the reply goes on, it was only text after all. */
+  /** Holds an error back: if the reply continues after it, it was ordinary text. */
   function rewrite(update: SessionUpdate): SessionUpdate[] {
     if (!REPLY_UPDATES.includes(update.sessionUpdate)) return [update]
 
@@ -30,7 +30,6 @@ export function createCopilotMessages() {
     return [...released, message ? { sessionUpdate: 'notice', ...message } : update]
   }
 
-  /** The error that the turn ended with. */
   function takeError(): string | undefined {
     const error = held?.error
     held = undefined

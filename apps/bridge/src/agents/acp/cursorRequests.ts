@@ -1,4 +1,4 @@
-// Cursor's two blocking requests, as given at cursor.com/docs/cli/acp.
+// Cursor's two blocking requests, as documented at cursor.com/docs/cli/acp.
 import type { ApprovalOption } from '@farperch/protocol'
 import * as v from 'valibot'
 

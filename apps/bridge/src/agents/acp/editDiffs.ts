@@ -30,7 +30,7 @@ const splitLines = (text: string) => (text === '' ? [] : text.replace(/\n$/, '')
 const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('')
 
 function compare(oldText: string, newText: string): Hunk[] {
-  // Where line ends change they must show, or the two sides would look the same.
+  // Changed line endings are made visible, or both sides would look the same.
   const changesLineEnds = oldText && newText && oldText.includes('\r') !== newText.includes('\r')
   const toLines = (text: string) =>
     splitLines(text.replaceAll('\r\n', changesLineEnds ? '␍\n' : '\n'))
@@ -83,7 +83,7 @@ function keepStart(diff: FileDiff, maxBytes: number): FileDiff {
   return { ...diff, hunks, omittedLines: omittedLines || undefined }
 }
 
-/** The record of an edit: one diff a file, and as much of each as fits in one piece. */
+/** Returns one diff per file, truncated so that together they fit in `MAX_PIECE_BYTES`. */
 export function toRecordedDiffs(edits: Diff[]): FileDiff[] {
   const files = groupByPath(edits)
   return files.map(([path, ofFile]) =>
@@ -91,7 +91,7 @@ export function toRecordedDiffs(edits: Diff[]): FileDiff[] {
   )
 }
 
-/** Gives nothing for a file that is new, unreadable or larger than any diff that could be sent. */
+/** Returns undefined for a file that is new, unreadable or too large to send. */
 async function readCurrentText(path: string): Promise<string | undefined> {
   try {
     const info = await stat(path)
@@ -101,7 +101,7 @@ async function readCurrentText(path: string): Promise<string | undefined> {
   }
 }
 
-/** The file as it would be, or nothing unless each fragment has exactly one place in it. */
+/** Returns the edited text, or undefined if a fragment is missing from it or ambiguous. */
 function applyEdits(text: string, edits: Diff[], replacesAll: boolean): string | undefined {
   let result = text
   for (const { oldText, newText } of edits) {
@@ -118,15 +118,15 @@ function applyEdits(text: string, edits: Diff[], replacesAll: boolean): string |
 
 interface Proposal {
   cwd: string
-  /** Whether a fragment stands for every place that has its text. */
+  /** Whether each fragment replaces every occurrence of its text. */
   replacesAll: boolean
-  /** Rejects for a file that the phone may not see. */
+  /** Rejects for a file outside the roots. */
   resolvePath: (path: string) => Promise<string>
 }
 
 /**
- * An edit that waits for approval, with nothing left out. It is compared against the file itself,
- * which gives it line numbers and whole lines, and shows what a rewrite would remove.
+ * Returns the untruncated diffs for an approval. Diffing against the file on disk adds line numbers
+ * and whole lines, and shows what an overwrite would remove.
  */
 export function toProposedDiffs(
   edits: Diff[],

@@ -23,7 +23,7 @@ function readDetail({ message, data }: RequestError): string {
   return shorten(message.replace(GENERIC_PREFIX, '') || (nested ?? ''), MAX_DETAIL_LENGTH)
 }
 
-/** The time names its zone, because the phone may be in another. */
+/** The reset time includes its time zone, because the phone may be in another. */
 function describeReset(error: RequestError): string {
   const reset = v.safeParse(resetSchema, error.data)
   if (!reset.success) return readDetail(error)
@@ -38,7 +38,7 @@ function describeReset(error: RequestError): string {
   return `It resets on ${time}.`
 }
 
-/** Anything but a JSON-RPC error means that the connection, and so the process, has gone. */
+/** Any error other than a JSON-RPC one means that the agent's process has exited. */
 export function explainFailure(
   error: unknown,
   { label, command, howToSignIn }: Slot,

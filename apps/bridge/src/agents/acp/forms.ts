@@ -62,7 +62,7 @@ function listOptions(field: Field): QuestionOption[] {
   }))
 }
 
-/** Agents differ in where they put the question, but they all end it with a question mark. */
+/** Agents put the question in different fields, but all end it with a question mark. */
 function findWording({ title, description }: Field, message: string): string {
   const question = [title, description, message].find((text) => text?.trim().endsWith('?'))
   return question ?? [message, title, description].filter(Boolean).join('\n')
@@ -103,7 +103,7 @@ function toContent({ choiceField, noteField }: FormStep, { optionIds, note }: An
   return content
 }
 
-/** What to add to the question, if its field cannot hold the note. */
+/** Returns a hint to show under the question if the typed note is invalid for its field. */
 function findHint({ noteField }: FormStep, { note }: Answer): string | undefined {
   if (!note) return undefined
   if (noteField?.type === 'integer' && !Number.isInteger(Number(note))) {
@@ -150,7 +150,7 @@ async function confirm(
     : { action: 'decline' }
 }
 
-/** Puts an ACP form to the user, one question at a time. */
+/** Asks the user an ACP form's questions, one at a time. */
 export async function fillForm(
   form: unknown,
   ask: Ask,

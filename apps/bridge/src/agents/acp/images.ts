@@ -18,7 +18,7 @@ export function findImage(content: ContentBlock): ImageSource | undefined {
   }
 }
 
-/** Each update of a tool call may repeat its content, yet each image is kept once. */
+/** Saves each of a tool call's images once, although its updates may repeat them. */
 export function createToolImages(keepImage: KeepImage) {
   const keptCounts = new Map<string, number>()
 

@@ -1,4 +1,4 @@
-// What an agent says about itself and its chat, which is no part of its reply.
+// Notices are an agent's status messages, which are shown apart from its reply.
 import type { CompactionSummaryChunk, CompactionUpdate, Notice } from '@agentclientprotocol/sdk'
 import { type ChunkBody, shorten } from '@farperch/protocol'
 
@@ -24,9 +24,9 @@ export function translateNotice({ severity, title, description }: Notice): Notic
   }
 }
 
-/** Each compaction is one notice, which is replaced as it goes on. */
+/** Each compaction is one notice, which is replaced as its status changes. */
 export function createCompactions() {
-  /** The summary so far of each that is under way. */
+  /** The partial summary of each running compaction, by id. */
   const summaries = new Map<string, string>()
 
   function apply({ compactionId, status, summary, error }: CompactionUpdate): NoticeChunk[] {
@@ -52,7 +52,7 @@ export function createCompactions() {
     if (summary !== undefined) summaries.set(compactionId, summary + readContent(content))
   }
 
-  /** One that the agent left open would otherwise say "Compacting…" for ever. */
+  /** Cancels unfinished compactions, whose notices would otherwise say "Compacting…" for ever. */
   function finishTurn(): NoticeChunk[] {
     return [...summaries.keys()].flatMap((compactionId) =>
       apply({ compactionId, status: 'cancelled' }),

@@ -10,7 +10,7 @@ export function readContent(content: ContentBlock): string {
   return content.type === 'resource_link' ? ` \`${content.name}\` ` : ` [${content.type}] `
 }
 
-/** Turns an agent's stream of words into chunks that are small and hold only whole characters. */
+/** Splits an agent's streamed text into small chunks, never inside a surrogate pair. */
 export function createProse(kind: 'text' | 'thought') {
   let halfCharacter = ''
   let lastMessageId: ContentChunk['messageId']
@@ -32,7 +32,7 @@ export function createProse(kind: 'text' | 'thought') {
     return chunks
   }
 
-  /** Something else has come between, so the next message needs no blank line to set it apart. */
+  /** After a tool call or a turn's end, the next message needs no blank line before it. */
   function interrupt(): void {
     lastMessageId = undefined
   }

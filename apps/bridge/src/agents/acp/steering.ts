@@ -9,10 +9,10 @@ const threadStatusSchema = v.object({
   codex: v.object({ threadStatus: v.object({ type: v.string() }) }),
 })
 
-/** Without this, an agent that has just gone idle starts a turn whose end nothing would mark. */
+/** Without this, steering an agent that has just gone idle starts a turn with no end marker. */
 const ONLY_INTO_A_RUNNING_TURN = { steering: { idleBehavior: 'promptRequired' } }
 
-/** Adds a message to the running turn, as Claude Code and Codex allow. Resolves false if it did not join. */
+/** Adds a message to the running turn (Claude Code and Codex). Resolves false if it can't. */
 export async function steer(
   agent: AgentProcess,
   sessionId: string,
@@ -24,7 +24,7 @@ export async function steer(
   return v.is(injectedSchema, await agent.requestExtension('_session/steering', params))
 }
 
-/** Whether the agent is at work, for an update that says so. Only Codex sends these. */
+/** Reads Codex's thread status from an update. Undefined if the update has none. */
 export function readIsBusy({ _meta }: SessionUpdate): boolean | undefined {
   return v.is(threadStatusSchema, _meta) ? _meta.codex.threadStatus.type === 'active' : undefined
 }

@@ -21,7 +21,7 @@ type Tool = ChunkBody<'tool'>
 
 interface Call extends RequestedCall {
   output: ToolOutput
-  /** The state that the phone has. A call known only from a permission request has none. */
+  /** The state last sent to the phone. Undefined for a call seen only in a permission request. */
   sent?: Tool
 }
 
@@ -46,7 +46,7 @@ function mergeTool(update: ToolCallUpdate, known?: Tool): Tool {
     action: update.kind ? ACTIONS[update.kind] : (known?.action ?? 'other'),
     editKind: readEditKind(update) ?? known?.editKind,
     title: shorten(update.title ?? known?.title ?? 'Tool', MAX_TITLE_LENGTH),
-    // Cursor and Copilot call a command completed however it ended.
+    // Cursor and Copilot report a command as completed whatever its exit code.
     status: status === 'done' && exitCode ? 'failed' : status,
     files: files ?? known?.files ?? [],
     command: readCommand(update) ?? known?.command,
@@ -70,14 +70,14 @@ function mergeCall(update: ToolCallUpdate, known?: Call): Call {
 
 function carriesOutput(update: ToolCallUpdate, { action, status, files }: Tool): boolean {
   if (status === 'failed') return true
-  // The viewer shows a file that was read, and the diff shows an edit.
+  // Reads and edits need no output: the phone shows the file or the diff.
   if (action === 'edit' || (action === 'read' && files.length > 0)) return false
 
   // Text that comes along with the input only describes the call.
   return status === 'done' || update.rawInput === undefined
 }
 
-/** Gathers the partial updates of each tool call into whole ones. */
+/** Merges each tool call's partial updates into its full state. */
 export function createToolCalls() {
   const calls = new Map<string, Call>()
 
@@ -94,7 +94,7 @@ export function createToolCalls() {
     ]
   }
 
-  /** A request may be the first that we hear of its call, whose later updates then build on it. */
+  /** A request can arrive before its tool call, so it is stored for later updates to merge into. */
   function fillOutRequest(request: ToolCallUpdate): RequestedCall {
     const known = calls.get(request.toolCallId)
     const call = mergeCall(request, known)
@@ -103,7 +103,7 @@ export function createToolCalls() {
     return call
   }
 
-  /** For a call that was just allowed: the wait for an answer is no part of its running time. */
+  /** Called on approval, so that the wait for the user does not count as running time. */
   function restartClock(toolCallId: string): ChunkBody[] {
     const call = calls.get(toolCallId)
     if (!call) return []
@@ -116,7 +116,7 @@ export function createToolCalls() {
     return calls.get(toolCallId)?.output.append(text) ?? []
   }
 
-  /** Sends held output. A command in the background is remembered, as it may yet report. */
+  /** Flushes buffered output. Background commands are kept, as they may still report. */
   function finishTurn(): ChunkBody[] {
     const held = [...calls.values()].flatMap(({ output }) => output.flush())
     for (const [toolId, { sent }] of calls) {

@@ -1,4 +1,4 @@
-// Where each agent puts a tool call's command, output, exit code and edits.
+// Agents report a tool call's command, output, exit code and edits in different fields.
 import type { Diff, SessionUpdate, ToolCallUpdate, ToolKind } from '@agentclientprotocol/sdk'
 import type { EditKind, ToolAction } from '@farperch/protocol'
 import * as v from 'valibot'
@@ -8,7 +8,7 @@ import { revealHidden } from './revealHidden'
 
 const WHOLE_CODE_FENCE = /^(`{3,})\w*\n([\s\S]*)\n\1$/
 const COPILOT_EXIT_NOTE = /<shellId: \w+ completed with exit code \d+>$/
-/** Only the system's own shells, since any other program is part of what the user approves. */
+/** Matches only the system's shells, since any other program is part of what the user approves. */
 const SHELL_CALL = /^(?:\/usr)?\/bin\/(?:ba|z)?sh -l?c ([^]+)$/
 /** A piece of a shell word in which nothing expands: quoted, escaped or plain. */
 const LITERAL_PIECES = /'[^']*'|"[^"\\$`]*(?:\\.[^"\\$`]*)*"|\\.|[\w./-]+/gy
@@ -52,7 +52,7 @@ function unquote(piece: string): string {
   return piece.replace(/^\\/, '')
 }
 
-/** Codex runs each command as `/bin/zsh -lc SCRIPT`. The script alone says the same, with no escapes. */
+/** Codex runs each command as `/bin/zsh -lc SCRIPT`. The unquoted script is easier to read. */
 function unwrapShell(command: string): string {
   const word = SHELL_CALL.exec(command)?.[1]
   const pieces = word?.match(LITERAL_PIECES)
@@ -60,7 +60,7 @@ function unwrapShell(command: string): string {
   return pieces && pieces.join('') === word ? pieces.map(unquote).join('') : command
 }
 
-/** From the input, since a title can be the model's own wording and not what will run. */
+/** Reads the raw input, since a title can be the model's wording and not what will run. */
 export function readCommand({ rawInput }: ToolCallUpdate): string | undefined {
   if (!v.is(commandSchema, rawInput)) return undefined
 
@@ -76,7 +76,7 @@ export function readExitCode({ _meta, rawOutput }: ToolCallUpdate): number | und
   return v.is(copilotExitSchema, rawOutput) ? rawOutput.contents[0].exitCode : undefined
 }
 
-/** The call that started the sub-agent which sent this update. */
+/** For a sub-agent's update, returns the id of the tool call that started the sub-agent. */
 export function readParentToolId({ _meta }: SessionUpdate | ToolCallUpdate): string | undefined {
   return v.is(subAgentSchema, _meta) ? _meta.claudeCode.parentToolUseId : undefined
 }
@@ -84,7 +84,7 @@ export function readParentToolId({ _meta }: SessionUpdate | ToolCallUpdate): str
 export function readAddedOutput({ _meta }: ToolCallUpdate): string {
   if (v.is(terminalDeltaSchema, _meta)) return _meta.terminal_output_delta.data
 
-  // Codex trims each line of progress.
+  // Codex strips the newline from each progress line.
   return v.is(mcpProgressSchema, _meta) ? `${_meta.mcp_output_delta.data}\n` : ''
 }
 
@@ -96,7 +96,7 @@ export function readText({ content }: ToolCallUpdate): string {
     .join('\n')
 }
 
-/** Cursor's commands and Codex's MCP tools have their results nowhere else. */
+/** Cursor's commands and Codex's MCP tools report their results only in `rawOutput`. */
 function readRawOutput({ rawOutput }: ToolCallUpdate): string {
   if (v.is(cursorResultSchema, rawOutput)) {
     return [rawOutput.stdout?.trimEnd(), rawOutput.stderr].filter(Boolean).join('\n')
@@ -121,7 +121,7 @@ export function readEdits({ content }: ToolCallUpdate): Diff[] | undefined {
   return edits.length > 0 ? edits : undefined
 }
 
-/** Codex calls every change an edit, and marks a deletion on its diff. */
+/** Codex reports every change as an edit, and flags a deletion on its diff. */
 export const deletesFile = ({ _meta }: Diff) => _meta?.kind === 'delete'
 
 export function readEditKind(update: ToolCallUpdate): EditKind | undefined {

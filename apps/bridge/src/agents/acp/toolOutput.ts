@@ -4,14 +4,14 @@ import { type ChunkBody, takeEnd, takeStart } from '@farperch/protocol'
 
 export const KEPT_OUTPUT_LENGTH = 32_000
 
-/** How much of the output's end must match for a snapshot to count as carrying on from it. */
+/** A snapshot continues the output if this many of the output's last characters match. */
 const OVERLAP_LENGTH = 1000
 
 export type ToolOutput = ReturnType<typeof createToolOutput>
 
 const NO_OUTPUT = { room: KEPT_OUTPUT_LENGTH, tail: '', heldLength: 0, length: 0, end: '' }
 
-/** Passes on the start of a tool's output as it comes. Of the rest it keeps only the end. */
+/** Streams the start of a tool's output, then buffers only its tail until `flush`. */
 export function createToolOutput(toolId: string) {
   let output = NO_OUTPUT
 
@@ -36,7 +36,7 @@ export function createToolOutput(toolId: string) {
     return toChunks(start)
   }
 
-  /** For an agent that sends all of the output so far. Usually only its end is new. */
+  /** Handles agents that resend the whole output each time, where usually only the end is new. */
   function replace(snapshot: string): ChunkBody<'output'>[] {
     const { length, end } = output
     if (snapshot.startsWith(end, length - end.length)) return append(snapshot.slice(length))

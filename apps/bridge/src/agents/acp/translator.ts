@@ -15,7 +15,7 @@ const toPlanStep = ({ content, status }: PlanEntry): PlanStep => ({
   status: STEP_STATUSES[status],
 })
 
-/** Turns one chat's ACP updates into our chunks. */
+/** Translates one chat's ACP updates into chunks. */
 export function createTranslator(keepImage: KeepImage) {
   const text = createProse('text')
   const thought = createProse('thought')
@@ -28,7 +28,7 @@ export function createTranslator(keepImage: KeepImage) {
     thought.interrupt()
   }
 
-  /** A sub-agent's words are the output of the call that started it. Its thoughts and plan are its own. */
+  /** A sub-agent's text becomes its parent call's output. Its thoughts and plan are dropped. */
   function translateSubAgent(update: SessionUpdate, parentToolId: string): ChunkBody[] {
     switch (update.sessionUpdate) {
       case 'agent_message_chunk':

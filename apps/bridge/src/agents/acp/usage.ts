@@ -23,7 +23,7 @@ export const quotaSchema = v.object({ pools: v.array(poolSchema) })
 function listLimits(pool: v.InferOutput<typeof poolSchema>): UsageLimit[] {
   return pool.meters.flatMap((meter) => {
     const usedPercent = meter.status === 'exceeded' ? 100 : meter.usedPercent
-    // A balance of credits has no share to show.
+    // A credit balance has no percentage to show.
     if (typeof usedPercent !== 'number') return []
 
     const label = pool.label ? `${pool.label}: ${meter.label}` : meter.label

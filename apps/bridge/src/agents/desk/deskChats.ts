@@ -38,7 +38,7 @@ interface History {
 const quoteForShell = (word: string) =>
   PLAIN_WORD.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`
 
-/** As many of the first turns as fit in one answer. */
+/** Returns as many leading turns as fit in `MAX_PIECE_BYTES`. */
 function takePiece<Each>(turns: Each[]): Each[] {
   const piece: Each[] = []
   let bytes = 0
@@ -57,9 +57,9 @@ function rejectUnsaved(): never {
   )
 }
 
-/** Hands chats between the desk and the phone. */
+/** Transfers chats between the Mac's terminal and the phone. */
 export function createDeskChats({ sessions, roster, roots, archive, images }: Dependencies) {
-  /** The last history that was read, until its pages have been fetched and its turns saved. */
+  /** Caches each session's last history read, for its later pages and for `save`. */
   const histories = new WeakMap<LiveSession, History>()
 
   const list = (agentId: AgentId) => roster.consult(agentId, (agent) => listDeskChats(agent, roots))
@@ -84,7 +84,7 @@ export function createDeskChats({ sessions, roster, roots, archive, images }: De
     const { agentId, sessionId, remoteSessionId, offset } = params
     if (!offset) {
       const cwd = await findChatFolder(roots, params.projectPath)
-      // An agent that stayed open would know nothing of what was said at the desk.
+      // An agent left running would not see the messages added on the Mac.
       closeChat(sessionId)
 
       const updates = await replayChat(roster, agentId, { sessionId: remoteSessionId, cwd })

@@ -20,13 +20,12 @@ async function toDeskChat(info: SessionInfo, roots: Roots): Promise<DeskChat> {
   }
 }
 
-/** Chats in folders that have gone, or that lie outside the roots, are left out. */
+/** Drops chats whose folder is missing or outside the roots. */
 async function keepReachable(infos: SessionInfo[], roots: Roots): Promise<DeskChat[]> {
   const chats = await Promise.allSettled(infos.map((info) => toDeskChat(info, roots)))
   return chats.flatMap((chat) => (chat.status === 'fulfilled' ? [chat.value] : []))
 }
 
-/** The chats that an agent keeps on the Mac, newest first. */
 export async function listDeskChats(agent: AgentProcess, roots: Roots): Promise<DeskChat[]> {
   const { sessionCapabilities, loadSession } = agent.capabilities
   if (!sessionCapabilities?.list || !loadSession) {
@@ -36,7 +35,7 @@ export async function listDeskChats(agent: AgentProcess, roots: Roots): Promise<
     )
   }
 
-  // By id, because a chat that is in use can move from one page to the next.
+  // Keyed by id, because a chat that is in use can appear on two pages.
   const chats = new Map<string, DeskChat>()
   let cursor: string | undefined
   for (let count = 0; count < MAX_PAGES && chats.size < MAX_LISTED_CHATS; count += 1) {

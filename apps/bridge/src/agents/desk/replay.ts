@@ -32,7 +32,7 @@ export interface ReplayedTurn {
   chunks: ChunkBody[]
 }
 
-/** Reads a chat in a process of its own, which then ends, so the chat stays free for the desk. */
+/** Reads a chat in a short-lived process, so the chat is not left locked against a terminal. */
 export async function replayChat(
   roster: Roster,
   agentId: AgentId,
@@ -57,7 +57,7 @@ export async function replayChat(
   return updates
 }
 
-/** No reply separates a stopped prompt from the next, so a new message id or text block must. */
+/** A stopped prompt has no reply, so only a new message id or text block marks the next one. */
 function startsNextPrompt(
   { promptPieces: [first], chunks }: ReplayedTurn,
   piece: ContentChunk,
@@ -131,7 +131,7 @@ export function outlineTurn({ turnId, promptPieces, chunks }: ReplayedTurn): Tur
   }
 }
 
-/** How many characters of `words` the phone has. None, if the reply was written anew at the desk. */
+/** Returns how many characters of `text` the phone has: 0 if the reply was regenerated. */
 function countKnown(words: string, { length, end }: ReplyExtent): number {
   if (words.slice(0, length).endsWith(end)) return length
 
@@ -139,13 +139,13 @@ function countKnown(words: string, { length, end }: ReplyExtent): number {
   return found < 0 ? 0 : found + end.length
 }
 
-/** What follows the text's first `count` characters, not counting whitespace. */
+/** Drops the first `count` non-whitespace characters. */
 function skipCharacters(text: string, count: number): string {
   const next = [...text.matchAll(/\S/g)][count]
   return next ? text.slice(next.index) : ''
 }
 
-/** The chunks from the first word or step that the phone lacks. */
+/** Returns the chunks from the first text or step that the phone lacks. */
 export function findRest(chunks: ChunkBody[], known: ReplyExtent): ChunkBody[] {
   const knownToolIds = new Set(listToolIds(chunks).slice(0, known.stepCount))
   const isKnownStep = (chunk: ChunkBody) =>

@@ -2,7 +2,7 @@ import type { ChunkBody } from '@farperch/protocol'
 
 import type { SleepGuard } from '../../system/sleepGuard'
 
-/** Nothing marks the end of what an agent says with no prompt open, so a silence this long does. */
+/** Output between turns has no end marker, so this much silence counts as its end. */
 export const QUIET_MS = 5000
 
 export type LateWorkState = Omit<ChunkBody<'lateWork'>, 'kind'>
@@ -10,15 +10,15 @@ export type LateWorkState = Omit<ChunkBody<'lateWork'>, 'kind'>
 interface Dependencies {
   sleepGuard: SleepGuard
   append: (chunk: ChunkBody<'lateWork'>) => void
-  /** The agent is ready for a prompt, though its commands may still run. */
+  /** Called when the agent can take a prompt, even if background commands still run. */
   onAgentIdle: () => void
-  /** Adds the files that the work has changed to its turn. It must not reject. */
+  /** Appends the files changed by late work to its turn. It must not reject. */
   appendChanges: () => Promise<void>
 }
 
 /**
- * Tracks what a session's agent does between turns: commands in the background, requests that wait
- * for the user, and whatever it says with no prompt open.
+ * Tracks what a session's agent does between turns: background commands, pending requests, and
+ * unprompted output.
  */
 export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges }: Dependencies) {
   const commands = new Map<string, ChunkBody<'tool'>>()
@@ -26,7 +26,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
   let isBetweenTurns = false
   let saysItIsBusy = false
   let quietTimer: NodeJS.Timeout | undefined
-  /** Set for as long as there is late work. */
+  /** Defined only while there is late work. */
   let letMacSleep: (() => void) | undefined
   let recording: Promise<void> | undefined
 
@@ -56,7 +56,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
     await recording
   }
 
-  /** A phone may stop reading the turn once the work has ended, so its changes come first. */
+  /** Changes are appended first, because a phone may stop following once late work ends. */
   async function recordAndFinish(state: LateWorkState): Promise<void> {
     await recordChanges()
     if (!hasWork()) finish(state)
@@ -110,20 +110,20 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
     update()
   }
 
-  /** Called before a request is written, so that a phone already knows of the work when it arrives. */
+  /** Called before a request is appended, so that the phone sees the late work start first. */
   function expectRequest(): void {
     if (isBetweenTurns) waitForQuiet()
     update()
   }
 
-  /** Codex says when it works with no prompt open, which also covers a long silent think. */
+  /** Codex reports when it is busy between turns, which also covers long silent thinking. */
   function setBusy(isBusy: boolean): void {
     if (isBusy) saysItIsBusy = true
     else markAgentIdle()
     update()
   }
 
-  /** Gives the commands that still run, which the new turn takes over. */
+  /** Returns the running commands, which the new turn takes over. */
   function handleTurnStart(): ChunkBody<'tool'>[] {
     isBetweenTurns = false
     markAgentIdle()
@@ -137,7 +137,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
     update()
   }
 
-  /** The agent's process has ended, and its work with it. */
+  /** Called when the agent's process exits, which ends all of its late work. */
   function clear(state: LateWorkState): void {
     commands.clear()
     requests.clear()
@@ -159,7 +159,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
   }
 }
 
-/** True for a chunk that shows the agent itself at work, unlike a title or a command's output. */
+/** True for a chunk that shows the agent is active, unlike a title or a command's output. */
 export function isAgentStep(chunk: ChunkBody): boolean {
   if (chunk.kind === 'tool') return chunk.status === 'running'
 

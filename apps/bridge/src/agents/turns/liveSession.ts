@@ -36,14 +36,13 @@ export type LiveSession = ReturnType<typeof createLiveSession>
 export function createLiveSession(sessionId: string, dependencies: SessionDependencies) {
   const { roster, images, roots, sleepGuard, archive, sessionFolders, queues, alerts, watchTurn } =
     dependencies
-  /** The newest turn, which may still be starting. */
   let latest: RunningTurn | undefined
-  /** The last turn whose prompt the agent got. Whatever the agent says goes there. */
+  /** The last turn whose prompt reached the agent, which gets all of the agent's output. */
   let prompted: RunningTurn | undefined
   let promptedChat: Chat | undefined
-  /** The turns that the queue has run back to back. A delayed Stop for one of them stops the last. */
+  /** Turns that the queue ran back to back. A delayed Stop for any of them stops the latest. */
   let chainedTurnIds: string[] = []
-  /** The chat as the phone last described it. Each turn starts with these options. */
+  /** The phone's latest options for the chat, which each new turn starts with. */
   let chatParams: ChatParams | undefined
   let lastActiveAt = Date.now()
   let isClosed = false
@@ -82,7 +81,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     onExit: handleAgentExit,
   })
 
-  /** Gives the params back with the agent's own id for the chat, which the phone may not have yet. */
+  /** Returns the params with the agent's session id, which the phone may not have yet. */
   function noteChat(params: ChatParams): ChatParams {
     lastActiveAt = Date.now()
     chatParams = params
@@ -93,13 +92,13 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     const working = findWorkingTurn()
     if (working && !working.isStopped()) throw new FarperchError('busy', STILL_WORKING)
 
-    // The user has moved on to the next prompt, so a stopped agent gets no more time.
+    // A new prompt ends a stopped turn's grace period.
     working?.kill()
     beginTurn(params, params)
   }
 
   function enqueue(params: Params<'agent.send'>): void {
-    // A working chat keeps its options: the user may have changed them while this was on its way.
+    // A busy chat keeps its options, which the user may have changed since sending this.
     if (!isWorking()) noteChat(params)
     queue.add(params)
   }
@@ -121,7 +120,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
       buildBlocks: (message) => buildPromptBlocks({ ...message, sessionId }, roots, sessionFolders),
       openChat: () => keeper.openForPrompt(chat),
       closeChat,
-      // What late work has changed so far belongs to the turn before this one.
+      // Changes made by late work so far belong to the previous turn.
       watch: (folder) => lateWork.recordChanges().then(() => watchTurn({ ...ids, folder })),
       onPrompt: (opened) => handlePrompt(running, opened),
       onRejected: () => handleRejection(running),
@@ -138,7 +137,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     prompted?.turn.close()
     prompted = running
     promptedChat = chat
-    // Their output goes to this turn from now on, and a phone shows output only under its step.
+    // Running commands are repeated here, as a phone shows output only under a step of its turn.
     runningCommands.forEach(running.turn.append)
   }
 
@@ -158,7 +157,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
 
   function handleChunk(chunk: Chunk): void {
     lastActiveAt = Date.now()
-    // Stop pauses the queue when it is pressed, and whatever was sent after that should run.
+    // A stopped turn is skipped: Stop already paused the queue, and later messages should run.
     const isOwnEnd = chunk.kind === 'end' && chunk.turnId === latest?.turn.id && !latest.isStopped()
     if (isOwnEnd) queue.handleTurnEnd(chunk.status)
 
@@ -190,7 +189,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     prompted?.turn.requests.withdrawAll()
   }
 
-  /** ACP cannot stop a command in the background, so ending the agent is the only sure way. */
+  /** ACP cannot stop a background command, so the agent's process is ended instead. */
   function closeChat(): void {
     endLateWork({ status: 'stopped' })
     keeper.close()
@@ -207,7 +206,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     if (isWorking()) throw new FarperchError('busy', STILL_WORKING)
   }
 
-  /** Work that is cut off stays unfinished on disk, and the next start ends it as failed. */
+  /** Interrupted work stays unfinished on disk, and the next start marks it as failed. */
   function close(): void {
     const isCutOff = isWorking()
     isClosed = true

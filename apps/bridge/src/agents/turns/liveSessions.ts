@@ -2,7 +2,7 @@ import { isWithin } from '../../system/roots'
 import { createLiveSession, type LiveSession, type SessionDependencies } from './liveSession'
 
 const IDLE_TIMEOUT_MS = 15 * 60_000
-/** Each open chat costs the Mac well over 100 MB. */
+/** Each open chat uses well over 100 MB of memory. */
 export const MAX_IDLE_SESSIONS = 6
 
 const SWEEP_INTERVAL_MS = 60_000
@@ -14,7 +14,7 @@ interface Dependencies extends SessionDependencies {
 
 export type LiveSessions = ReturnType<typeof createLiveSessions>
 
-/** The sessions that work, or did lately. One that works is never closed to save memory. */
+/** Holds the active and recently used sessions. Only idle ones are closed to save memory. */
 export function createLiveSessions(dependencies: Dependencies) {
   const { archive, sessionFolders, queues, onForgetSession } = dependencies
   const sessions = new Map<string, LiveSession>()
@@ -54,7 +54,7 @@ export function createLiveSessions(dependencies: Dependencies) {
     return list().find((session) => session.listOpenTurns().some(({ id }) => id === turnId))
   }
 
-  /** True while a turn or its late work runs in this folder, inside it or around it. */
+  /** True while a turn or its late work runs in this folder, a subfolder or a parent. */
   function isWorkingIn(folder: string): boolean {
     return list().some((session) => {
       const chatFolder = session.isWorking() && session.findFolder()
@@ -71,7 +71,7 @@ export function createLiveSessions(dependencies: Dependencies) {
     for (const session of listOf(phoneId)) session.stop()
   }
 
-  /** Stops the session, and deletes all that the bridge keeps of it. */
+  /** Stops the session and deletes all of its data. */
   async function forget(sessionId: string): Promise<void> {
     const session = sessions.get(sessionId)
     queues.of(sessionId).forget()

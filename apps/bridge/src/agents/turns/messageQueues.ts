@@ -17,7 +17,7 @@ import { attemptWrite, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
 import type { SessionFolders } from '../sessionFolders'
 import type { TurnArchive } from './turnArchive'
 
-/** Bounds the list for a client that never acknowledges what has left the queue. */
+/** Caps the list for a client that never acknowledges started or joined messages. */
 const MAX_UNACKNOWLEDGED = 2 * MAX_QUEUED_MESSAGES
 const FULL = `A chat can queue ${MAX_QUEUED_MESSAGES} messages. Remove one, or wait for the agent.`
 
@@ -93,7 +93,7 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       save([...read(sessionId), { turnId, text, imageIds, filePaths, status: 'waiting' }])
     }
 
-    /** The list with this message after those that have left the queue, and ahead of those that wait. */
+    /** Returns the list with this message moved ahead of all other waiting messages. */
     function placeFirst(message: QueueEntry): QueueEntry[] {
       const others = listOthers(message.turnId)
       const left = others.filter((each) => !isWaiting(each)).slice(-MAX_UNACKNOWLEDGED)
@@ -107,7 +107,7 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       for (const peer of listWatchers(sessionId)) archive.follow(peer, message.turnId, 0)
     }
 
-    /** Announced first: the agent has the message, whether or not the disk takes the write. */
+    /** Publishes before writing, since the agent has the message even if the write fails. */
     function markJoined(message: QueueEntry): void {
       publish(sessionId, placeFirst({ ...message, status: 'joined' }))
       write(sessionId, read(sessionId))
@@ -147,7 +147,6 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       acknowledge,
       pause,
       resume,
-      /** For a session whose folder is about to be deleted. */
       forget: () => queues.delete(sessionId),
     }
   }

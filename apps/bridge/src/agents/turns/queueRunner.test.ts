@@ -9,7 +9,7 @@ import { startWireChat, watchTurn } from '../../../../../test/support/wireChat'
 
 const readQueue = (phone) => phone.events('queue.changed').at(-1)?.messages ?? []
 
-/** A turn that waits at a gate, or acts out the given steps. */
+/** Starts a turn that waits at a gate, or runs the given steps. */
 async function startBusyChat({ steps = undefined, afterGate = [], ...quirks } = {}) {
   const wire = await startWireChat(quirks)
   const { agent, phone, chat, send } = wire

@@ -21,7 +21,7 @@ interface Dependencies {
   beginTurn: (prompt: WirePrompt) => void
 }
 
-/** Gives one session's queued messages to its agent: in order when it is free, or at once on request. */
+/** Sends a session's queued messages to its agent: in order when idle, or at once on request. */
 export function createQueueRunner({
   queue,
   findWorkingTurn,
@@ -29,7 +29,7 @@ export function createQueueRunner({
   beginTurn,
 }: Dependencies) {
   const deliveries = createWorkQueue()
-  /** The messages that are being sent now. Nothing else starts until they have gone. */
+  /** Messages being sent ahead of the queue. Nothing else starts until they are delivered. */
   const urgentIds = new Set<string>()
 
   function findReady(turnId: string): QueueEntry | undefined {
@@ -58,7 +58,7 @@ export function createQueueRunner({
   const pauseAfter = (status: keyof typeof PAUSE_REASONS) => queue.pause(PAUSE_REASONS[status])
 
   function handleTurnEnd(status: Ending['status']): void {
-    // Codex stops on a denial. If that came with a reason, the user means it to go on.
+    // Codex stops on a denial. If the user gave a reason, the queue must not pause.
     const makesWayForMessage = status === 'stopped' && urgentIds.size > 0
     if (status !== 'complete' && !makesWayForMessage) pauseAfter(status)
   }
@@ -87,7 +87,7 @@ export function createQueueRunner({
     }
   }
 
-  /** The messages behind it go on too, if they were paused. */
+  /** Also resumes the rest of the queue if it was paused. */
   async function sendNow(turnId: string): Promise<void> {
     const message = queue.find(turnId)
     if (message?.status !== 'waiting') return
@@ -107,7 +107,7 @@ export function createQueueRunner({
     deliverWhen(turnId, findWorkingTurn()?.nextStep()).catch(console.error)
   }
 
-  /** Waits for a message that is on its way to the agent, so that the answer is true. */
+  /** Waits for any delivery in flight, so that `isTooLate` is accurate. */
   function changeIfWaiting(turnId: string, change: () => void): Promise<Result<'queue.edit'>> {
     return deliveries.add(() => {
       const isTooLate = queue.find(turnId)?.status !== 'waiting'

@@ -16,12 +16,12 @@ import { isAgentStep } from './lateWork'
 import { refuseImagesIfUnsupported } from './promptBlocks'
 import type { Ending, Turn, TurnIds } from './turnJournal'
 
-/** An agent that has not stopped by then is killed. */
+/** An agent that has not stopped after this long is killed. */
 const STOP_GRACE_MS = 1200
 
 const STOPPED: Ending = { status: 'stopped' }
 
-/** Codex takes a steered message at once, but drops it if the turn is cut short before its next step. */
+/** Codex accepts a steered message at once, but drops it if the turn ends before its next step. */
 const MESSAGE_UNANSWERED: ChunkBody = {
   kind: 'notice',
   text: 'The turn ended before the agent answered your last message, so it may not have read it.',
@@ -43,22 +43,22 @@ const EARLY_ENDINGS: Partial<Record<StopReason, Ending>> = {
   },
 }
 
-/** Lets another feature act just before a prompt goes out, and just before its turn ends. */
+/** Lets another feature run just before a prompt is sent, and just before its turn ends. */
 export type WatchTurn = (turn: TurnIds & { folder: string }) => Promise<TurnWatch>
 
 export interface TurnWatch {
-  /** Goes to the agent after the user's own words. */
+  /** Appended to the prompt, after the user's text. */
   note?: string
-  /** Its chunks come before the turn's `end`, and again before late work ends. It must not reject. */
+  /** Returns chunks to append before the turn or its late work ends. It must not reject. */
   finish: (status: Ending['status']) => Promise<ChunkBody[]>
 }
 
 interface Work {
   turn: Turn
   prompt: WirePrompt
-  /** Nobody waits for a queued prompt to be accepted, so a failure to start ends its turn. */
+  /** No call is waiting on a queued prompt, so a failure to start is reported in its turn. */
   isFromQueue: boolean
-  /** The chat that the user believes they are continuing. */
+  /** The agent session that the phone expects to resume. */
   remoteSessionId?: string
   /** Resolves once the turn before this one has written its end. */
   earlierTurn?: Promise<unknown>
@@ -66,9 +66,9 @@ interface Work {
   openChat: () => Promise<Chat>
   closeChat: () => void
   watch: (folder: string) => Promise<TurnWatch>
-  /** From here on, what the agent says belongs to this turn. */
+  /** Called as the prompt is sent. The agent's output belongs to this turn from then on. */
   onPrompt: (chat: Chat) => void
-  /** The prompt could not be given to the agent, so the turn never began. */
+  /** Called if the prompt never reached the agent. */
   onRejected: () => Promise<void>
   beforeEnd: () => void
 }
@@ -80,14 +80,14 @@ const toFailure = (error: unknown): Ending => ({
   reason: toFarperchError(error).message,
 })
 
-/** Takes one prompt from the phone to the agent's last word. */
+/** Runs one turn, from building its prompt to writing its `end` chunk. */
 export function runTurn(work: Work) {
   const { turn, remoteSessionId, buildBlocks, closeChat } = work
-  /** `step` for each sign that the agent goes on, and `kill` when it gets no more time to stop. */
+  /** Emits `step` when the agent makes progress, and `kill` when its time to stop runs out. */
   const events = new EventEmitter()
   const killed = once(events, 'kill').then(() => STOPPED)
   let watching: Promise<TurnWatch> | undefined
-  /** Set from when the prompt goes out until the agent has answered it. */
+  /** Defined only while the prompt is in flight. */
   let promptedChat: Chat | undefined
   let steering: Promise<boolean> | undefined
   let wasPrompted = false
@@ -104,7 +104,7 @@ export function runTurn(work: Work) {
   async function prepare() {
     const blocks = await buildBlocks(work.prompt)
     await work.earlierTurn
-    // The session may have been forgotten meanwhile, and nothing would then end a new process.
+    // The session may have been deleted meanwhile, which would leak a new process.
     throwIfStopped()
 
     const chat = await work.openChat()
@@ -133,7 +133,7 @@ export function runTurn(work: Work) {
     try {
       return EARLY_ENDINGS[await chat.prompt(blocks)] ?? { status: 'complete' }
     } catch (error) {
-      // A crashed or signed-out agent needs a new process before it can do better.
+      // A crashed or signed-out agent needs a new process to recover.
       if (hasCode(error, 'unavailable') && !isEnding) closeChat()
       return toFailure(error)
     } finally {
@@ -141,7 +141,7 @@ export function runTurn(work: Work) {
     }
   }
 
-  /** Gives no ending for a prompt that is rejected instead. */
+  /** Returns undefined if the failure should reject `agent.send` rather than end the turn. */
   function handleFailedStart(error: unknown): Ending | undefined {
     return isStopped || work.isFromQueue ? toFailure(error) : undefined
   }
@@ -150,7 +150,7 @@ export function runTurn(work: Work) {
     const outcome = await Promise.race([prepared.then(prompt, handleFailedStart), killed])
     if (!outcome) return
 
-    // A phone may stop reading a turn at its end, so a message that joins it must come before.
+    // A phone may stop following at `end`, so a steered message must be appended first.
     await Promise.allSettled([steering])
     const ending = isStopped ? STOPPED : outcome
     isEnding = true
@@ -159,7 +159,7 @@ export function runTurn(work: Work) {
     await finishWatch(ending.status)
     work.beforeEnd()
     turn.end(ending)
-    // The agent can add nothing later to a turn whose prompt it never got.
+    // A turn whose prompt never reached the agent can have no late work.
     if (!wasPrompted) turn.close()
   }
 
@@ -230,10 +230,10 @@ export function runTurn(work: Work) {
 
   return {
     turn,
-    /** The answer to `agent.send`, once the agent has the prompt or the turn has ended. */
+    /** The result of `agent.send`, once the agent has the prompt or the turn has ended. */
     accepted: accept(),
     finished,
-    /** Resolves when the agent next speaks, acts or asks, or when the turn ends. */
+    /** Resolves on the agent's next text, tool call or request, or when the turn ends. */
     nextStep: () => Promise.race([once(events, 'step'), finished]),
     isStopped: () => isStopped,
     finishWatch,

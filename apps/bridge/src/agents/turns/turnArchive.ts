@@ -14,7 +14,7 @@ import {
 const TOO_LARGE = 'The agent sent something too large to show.'
 const DAMAGED = 'A piece of this reply was damaged on your Mac’s disk.'
 
-/** The phone waits for every number in turn, so something must take a lost chunk's place. */
+/** The phone needs an unbroken `seq`, so a notice replaces a lost chunk. */
 function sendNoticeInstead(peer: Peer, { sessionId, turnId, seq }: Chunk, text: string) {
   return peer.emit('agent.chunk', { sessionId, turnId, seq, kind: 'notice', text })
 }
@@ -37,7 +37,7 @@ async function fillGap(peer: Peer, sentSeq: number, next: Chunk): Promise<void> 
 
 export type TurnArchive = Awaited<ReturnType<typeof openTurnArchive>>
 
-/** Every turn of the last 30 days. Phones read only from here, live or late. */
+/** Stores the last 30 days of turns. Phones read from it both live and when catching up. */
 export async function openTurnArchive(dataFolder: string, sessionFolders: SessionFolders) {
   const journals = await openTurnJournals(dataFolder)
   const cursors = createCursors()

@@ -46,7 +46,7 @@ export interface TurnListeners {
   onChunk?: (chunk: Chunk) => void
 }
 
-/** Numbers one turn's chunks and writes them down. If a write fails, the turn fails with it. */
+/** Numbers one turn's chunks and appends them to its journal. A failed write fails the turn. */
 export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, listeners: TurnListeners) {
   const requests = createRequests(append)
   let lastSeq = 0
@@ -73,24 +73,24 @@ export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, listeners: 
     listeners.onChunk?.(chunk)
   }
 
-  /** Only the first ending counts. What the agent says later can still be appended. */
+  /** Only the first call counts. Late output can still be appended afterwards. */
   function end(ending: Ending): void {
     if (hasEnded) return
 
     hasEnded = true
-    // A request can outlive a turn that went well, as Codex's async questions do.
+    // A request can stay open after a completed turn, as Codex's async questions do.
     if (ending.status !== 'complete') requests.withdrawAll()
     append({ kind: 'end', ...ending })
   }
 
-  /** Nothing more will be appended. Until then, a restart checks the turn for work that it cut off. */
+  /** Marks the journal finished, so that a restart does not check it for interrupted work. */
   function close(): void {
     requests.withdrawAll()
     journal.markFinished()
     journal.close()
   }
 
-  /** Closes the journal as it stands, so that the next start ends whatever was still working. */
+  /** Closes the journal unfinished, so that the next start marks its running work as failed. */
   function abandon(): void {
     hasEnded = true
     journal.close()
@@ -117,7 +117,7 @@ function listMissingEndings(entries: TurnEntry[]): ChunkBody[] {
   return endings
 }
 
-/** The chunks that end a turn which the bridge's last run left working. */
+/** Returns the chunks that end a turn interrupted by the bridge's exit. */
 function finishInterrupted(entries: TurnEntry[]): Chunk[] {
   const last = entries.at(-1)
   if (!last) return []
