@@ -5,7 +5,7 @@ import { sql } from './sql'
 
 export type AgentTable = ReturnType<typeof createAgentTable>
 
-/** The Mac's agents as its bridge last listed them, so that a launch starts with the right chips. */
+/** Caches the Mac's agent list, so that the app launches with the right agent chips. */
 export function createAgentTable({ query }: Database, macId: string) {
   async function read(): Promise<Agent[] | undefined> {
     const [row] = await query<{ json: string }>(sql`SELECT json FROM agents WHERE macId = ${macId}`)

@@ -21,7 +21,7 @@ function toRun(row: RunRow): BuildRun {
 }
 
 export function createBuildRunTable({ query, transact }: Database, macId: string) {
-  /** The newest first. */
+  /** Lists the runs, newest first. */
   async function list(): Promise<BuildRun[]> {
     const rows = await query<RunRow>(sql`
       SELECT id, request, status, step, isStopping, isOutdated, errors, warnings, tests, launched,
@@ -36,7 +36,7 @@ export function createBuildRunTable({ query, transact }: Database, macId: string
       VALUES (${id}, ${macId}, ${JSON.stringify(request)}, ${status}, ${startedAt})`)
   }
 
-  /** In one transaction, so that a run is never saved as ended without its last lines. */
+  /** Uses one transaction, so that a run is never saved as ended without its last lines. */
   async function saveProgress(run: BuildRun, newLines: LogLine[]): Promise<void> {
     const { id, status, step, isStopping, errors, warnings, reason, endedAt, durationMs } = run
     const lastDroppedSeq = (newLines.at(-1)?.seq ?? 0) - KEPT_LOG_LINES

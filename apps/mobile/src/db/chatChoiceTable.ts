@@ -3,7 +3,7 @@ import type { AgentId } from '@farperch/protocol'
 import type { Database } from '../device/database'
 import { sql } from './sql'
 
-/** The model or effort that the user last picked for an agent in a project. It seeds new chats. */
+/** The model or effort last picked for an agent in a project. New chats default to it. */
 export interface ChatChoice {
   agentId: AgentId
   /** Empty for chats with no project. */
@@ -17,7 +17,7 @@ export type ChatChoiceTable = ReturnType<typeof createChatChoiceTable>
 
 export function createChatChoiceTable({ query }: Database, macId: string) {
   return {
-    /** The oldest first. */
+    /** Lists the choices, oldest first. */
     list: () =>
       query<ChatChoice>(sql`
         SELECT agentId, projectPath, setting AS optionId, id, label FROM chatChoices

@@ -10,7 +10,7 @@ export interface SavedCommand {
 export type CommandTable = ReturnType<typeof createCommandTable>
 
 export function createCommandTable({ query }: Database, macId: string) {
-  /** The newest first. */
+  /** Lists the commands, newest first. */
   function list(): Promise<SavedCommand[]> {
     return query<SavedCommand>(sql`
       SELECT projectPath, command FROM commands WHERE macId = ${macId} ORDER BY position DESC`)

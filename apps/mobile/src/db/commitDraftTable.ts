@@ -1,10 +1,9 @@
 import type { Database } from '../device/database'
 import { sql } from './sql'
 
-/** A commit that the user is putting together. */
 export interface CommitDraft {
   message: string
-  /** The files that the user has ticked or unticked, by path. The others go by the default. */
+  /** The files that the user has ticked or unticked, by path. Other files use the default. */
   ticks: Record<string, boolean | undefined>
 }
 

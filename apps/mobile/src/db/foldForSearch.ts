@@ -1,6 +1,6 @@
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g
 
-/** Letters that Unicode does not split from their marks, and what a phone makes of ', " and --. */
+/** Letters that NFD does not decompose, and the smart punctuation that phone keyboards type. */
 const PLAIN_FORMS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
@@ -16,7 +16,7 @@ const PLAIN_FORMS: Record<string, string> = {
 }
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g')
 
-/** What a search compares, so that case and accents make no difference. Its length may differ. */
+/** Folds case and accents for searching. The result may differ in length from `text`. */
 export function foldForSearch(text: string): string {
   return text
     .normalize('NFD')

@@ -14,7 +14,7 @@ import { addScriptsAndTests } from './migrations/010-scripts'
 import { indexMessagesByTime } from './migrations/011-searchOrder'
 import { sql } from './sql'
 
-/** Add to the end, and never change one that has been released. */
+/** Append new migrations, and never change one that has been released. */
 const MIGRATIONS = [
   createMacTables,
   createChatTables,

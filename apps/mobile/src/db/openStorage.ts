@@ -3,7 +3,7 @@ import { FarperchError, hasCode } from '@farperch/protocol'
 import type { Database } from '../device/database'
 import { migrate } from './migrate'
 
-function refuseStatement(cause: unknown): never {
+function throwStorageError(cause: unknown): never {
   console.error(cause)
   throw new FarperchError(
     'unavailable',
@@ -11,7 +11,7 @@ function refuseStatement(cause: unknown): never {
   )
 }
 
-/** Opens and migrates the database. Whatever goes wrong, then or later, has a sentence for the user. */
+/** Opens and migrates the database. Its errors, then and later, get a user-facing message. */
 export async function openStorage(openDatabase: () => Promise<Database>): Promise<Database> {
   let database: Database | undefined
   try {
@@ -31,8 +31,8 @@ export async function openStorage(openDatabase: () => Promise<Database>): Promis
   const { query, transact, close } = database
   return {
     query: <Row>(statement: Parameters<typeof query>[0]) =>
-      query<Row>(statement).catch(refuseStatement),
-    transact: (statements) => transact(statements).catch(refuseStatement),
+      query<Row>(statement).catch(throwStorageError),
+    transact: (statements) => transact(statements).catch(throwStorageError),
     close,
   }
 }

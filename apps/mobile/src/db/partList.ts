@@ -1,4 +1,4 @@
-// A reply can have 10,000 parts, so no chunk may cost a scan of them. Each version of a reply's
+// A reply can have 10,000 parts, so applying a chunk must not scan them. Each version of a reply's
 // parts is a plain array, and the versions share an index that is kept here.
 import type { Part, RequestPart } from '../types/chat'
 
@@ -59,7 +59,7 @@ function write(parts: Part[], part: Part, position: number): Part[] {
   return next
 }
 
-/** Puts the part in the place of the one with its key, or else at the end. */
+/** Replaces the part that has the same key, or appends if there is none. */
 export function putPart(parts: Part[], part: Part): Part[] {
   const position = writableIndexOf(parts).positionsByKey.get(keyOf(part) ?? '')
   return write(parts, part, position ?? parts.length)
@@ -78,7 +78,7 @@ export function listRequests(parts: Part[]): RequestPart[] {
     .filter(isRequest)
 }
 
-/** Where a later version differs from an earlier one, in order. */
+/** Lists the positions where `later` differs from `earlier`, in ascending order. */
 export function listChangedPositions(earlier: Part[], later: Part[]): number[] {
   const from = versions.get(earlier)
   const to = versions.get(later)

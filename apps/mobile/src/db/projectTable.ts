@@ -3,7 +3,7 @@ import type { FoundProject, Result } from '@farperch/protocol'
 import type { Database } from '../device/database'
 import { sql } from './sql'
 
-/** What a Mac last said of its projects, and of where it looked. */
+/** The cached list of a Mac's projects, and the folders that the bridge searched. */
 type ProjectList = Result<'project.roots'> & { projects: FoundProject[] }
 
 export type ProjectTable = ReturnType<typeof createProjectTable>
@@ -16,7 +16,7 @@ export function createProjectTable({ query }: Database, macId: string) {
     return row && (JSON.parse(row.json) as ProjectList)
   }
 
-  /** The last used comes first. */
+  /** Lists project paths, most recently used first. */
   async function listUsedPaths(): Promise<string[]> {
     const rows = await query<{ path: string }>(
       sql`SELECT path FROM projectUses WHERE macId = ${macId} ORDER BY seq DESC`,

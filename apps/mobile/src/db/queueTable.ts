@@ -17,7 +17,7 @@ export function createQueueTable({ query, transact }: Database, macId: string) {
     return rows.map((row) => ({ ...row, prompt: JSON.parse(row.prompt) as Prompt }))
   }
 
-  /** A message leaves the queue and becomes a turn in one transaction, so it is always one or the other. */
+  /** Uses one transaction, so that a message is always either in the queue or a turn. */
   function replace(
     sessionId: string,
     messages: QueuedMessage[],

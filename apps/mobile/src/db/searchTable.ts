@@ -22,7 +22,7 @@ interface Search {
 export type SearchTable = ReturnType<typeof createSearchTable>
 
 export function createSearchTable({ query }: Database, macId: string) {
-  /** The newest messages that hold every word. */
+  /** Finds the newest messages that contain every word. */
   function findMessages({ words, agentId, limit }: Search): Promise<FoundMessage[]> {
     // `instr` has no wildcards. CROSS JOIN makes it one pass from the newest message, with no sort.
     const clauses = [

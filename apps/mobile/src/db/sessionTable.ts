@@ -3,7 +3,7 @@ import type { AgentId, Choice, Usage } from '@farperch/protocol'
 import type { Database, Statement } from '../device/database'
 import { type Row, sql, updateById } from './sql'
 
-/** By option id, such as `model`, `mode` or `effort`. */
+/** A chat's chosen options, keyed by option id, such as `model`, `mode` or `effort`. */
 export type ChatChoices = Record<string, Pick<Choice, 'id' | 'label'>>
 
 export interface Session {
@@ -13,7 +13,7 @@ export interface Session {
   /** Where the title came from. A later source in this list may replace an earlier one's title. */
   titleSource: 'none' | 'prompt' | 'agent' | 'user'
   projectPath: string | null
-  /** False where the app gave the chat its project, and the user did not. */
+  /** True if the user picked the project, and false if the app defaulted to it. */
   isProjectPicked: boolean
   remoteSessionId: string | null
   /** The chat's options, as its agent last reported them. */
@@ -85,7 +85,7 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     return session
   }
 
-  /** The last reply, or the last prompt while its reply has no words. */
+  /** Returns the last reply, or the last prompt if its reply has no text yet. */
   async function readLastMessage(id: string): Promise<LastMessage | undefined> {
     const [message] = await query<LastMessage>(sql`
       SELECT role, text FROM messages WHERE position IN (
@@ -118,7 +118,7 @@ export function createSessionTable({ query, transact }: Database, macId: string)
     ])
   }
 
-  /** A first prompt that went back to the draft loses the title to the one sent in its place. */
+  /** Also retitles the chat when its only prompt was taken back and another one was sent. */
   async function titleFromPrompt(id: string, title: string): Promise<void> {
     await query(sql`UPDATE sessions SET title = ${title}, titleSource = 'prompt'
       WHERE id = ${id} AND (titleSource = 'none' OR (titleSource = 'prompt'
@@ -144,7 +144,7 @@ export function createSessionTable({ query, transact }: Database, macId: string)
   }
 
   return {
-    /** The most recently updated first. */
+    /** Lists the sessions, most recently updated first. */
     list: () => select(sql`macId = ${macId} ORDER BY updatedRank DESC`),
     read,
     readLastMessage,

@@ -5,7 +5,7 @@ type Value = SqlValue | boolean | undefined
 /** SQLite has no booleans. */
 export type Flag = 0 | 1
 
-/** A record as SQLite gives it back. */
+/** A record as SQLite returns it. */
 export type Row<Record> = {
   [Key in keyof Record]: Record[Key] extends boolean ? Flag : Record[Key]
 }

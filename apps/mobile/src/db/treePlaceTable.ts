@@ -1,10 +1,10 @@
 import type { Database } from '../device/database'
 import { sql } from './sql'
 
-/** Where the user left a project's tree. */
+/** The saved state of a project's file tree. */
 export interface TreePlace {
   openFolders: string[]
-  /** The top row, once scrolled. Unlike an offset, it holds when files come and go above it. */
+  /** The top visible row. Unlike a scroll offset, a path stays right when rows above it change. */
   topPath?: string
 }
 

@@ -47,7 +47,7 @@ const moveToEnd = ({ id }: { id: string }) =>
 
 export type TurnTable = ReturnType<typeof createTurnTable>
 
-/** Reads and writes whole turns: two messages, with their attachments and parts. Lists are oldest first. */
+/** A turn is stored as two messages, with attachments and parts. Lists are oldest first. */
 export function createTurnTable({ query, transact }: Database, macId: string) {
   async function select(condition: Statement): Promise<Turn[]> {
     const rows = await query<TurnRow>({ ...condition, sql: SELECT_TURNS + condition.sql })
@@ -68,7 +68,7 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
     return turns.reverse()
   }
 
-  /** Starts with the given turn itself. */
+  /** The list includes the given turn. */
   function listFrom(
     { id, sessionId }: Pick<Turn, 'id' | 'sessionId'>,
     count: number,
@@ -83,7 +83,7 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
     return turn
   }
 
-  /** The turns that have not ended, or whose late work has not. */
+  /** Lists the turns that are still running, or whose late work is. */
   function listUnsettled(): Promise<Turn[]> {
     return select(sql`reply.position IN (
       SELECT position FROM messages INDEXED BY unsettledMessages
@@ -95,7 +95,7 @@ export function createTurnTable({ query, transact }: Database, macId: string) {
     return select(sql`reply.sessionId = ${sessionId} ORDER BY reply.position`)
   }
 
-  /** New rows go at the end, so the rest of the session then moves behind them. */
+  /** Rows can only be appended, so this appends the turns and moves the later ones after them. */
   async function insertBefore(nextTurnId: string, turns: Turn[]): Promise<void> {
     const rest = await query<{ id: string }>(sql`
       SELECT later.id FROM messages AS next

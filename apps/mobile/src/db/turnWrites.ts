@@ -8,15 +8,15 @@ import { sql } from './sql'
 const promptIdOf = (turn: Turn) => `${turn.id}/prompt`
 const replyIdOf = (turn: Turn) => `${turn.id}/reply`
 
-/** A message that joined the turn is stored in its reply, so a search must find it there. */
+/** A steering message is stored in its turn's reply, so search indexes it as reply text. */
 const steerAsText = (part: Part): Part =>
   part.kind === 'steer' ? { kind: 'text', text: `\n\n${part.text}`, isClosed: true } : part
 
-/** Writes only the parts that are not among `savedParts`, and the `seq` that they go up to. */
+/** Writes the reply's row, and only the parts that differ from `savedParts`. */
 export function saveReply(turn: Turn, savedParts: Part[]): Statement[] {
   const { status, parts, lastSeq, isSettled, lateWork, failure } = turn.reply
   const id = replyIdOf(turn)
-  // Folding a long reply several times a second would be wasted, so it waits until the reply rests.
+  // Search text is built only once streaming stops, because folding a long reply is slow.
   const text = status === 'streaming' ? '' : readProse(parts.map(steerAsText))
 
   const savePart = (position: number) =>

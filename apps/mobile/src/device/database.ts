@@ -11,6 +11,6 @@ export interface Database {
   query: <Row = never>(statement: Statement) => Promise<Row[]>
   /** Runs all of the statements, or none. */
   transact: (statements: Statement[]) => Promise<void>
-  /** Waits for the calls before it. */
+  /** Waits for pending calls to finish. */
   close: () => Promise<void>
 }

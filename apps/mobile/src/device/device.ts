@@ -16,7 +16,7 @@ export interface Keychain {
   remove: (name: string) => Promise<void>
 }
 
-/** For small settings only. */
+/** A synchronous key-value store, for small settings only. */
 export interface Preferences {
   read: (name: string) => string | undefined
   write: (name: string, value: string) => void
@@ -29,15 +29,15 @@ export interface Clipboard {
 
 export interface Links {
   open: (url: string) => Promise<void>
-  /** The system's settings page for this app. */
+  /** Opens this app's page in the system's settings. */
   openSettings: () => Promise<void>
-  /** Hears the link that launched the app, and each later one. Gives back the function that stops. */
+  /** Reports the URL that launched the app, and each later one. Returns an unsubscribe. */
   onReceive: (listener: (url: string) => void) => () => void
 }
 
 export interface Lifecycle {
   isInForeground: () => boolean
-  /** Gives back the function that stops listening. */
+  /** Returns an unsubscribe function. */
   onChange: (listener: (isInForeground: boolean) => void) => () => void
 }
 
@@ -45,15 +45,15 @@ export type CameraProblem = 'denied' | 'unavailable'
 
 /** The camera fills its parent, and asks for permission when it mounts. */
 export interface QrCameraProps {
-  /** Called again and again while a code is in view. */
+  /** Called repeatedly while a code is in view. */
   onScan: (text: string) => void
-  /** Called with nothing once the problem has passed. */
+  /** Called with undefined once the problem has cleared. */
   onProblem: (problem: CameraProblem | undefined) => void
 }
 
-/** All that only a phone has. The preview and the tests hand in their own. */
+/** Every native capability that the app uses. The preview and the tests pass in stand-ins. */
 export interface Device {
-  /** How the bridge lists this phone. */
+  /** The name that the bridge shows for this phone. */
   phoneName: string
   byteTools: ByteTools
   openSocket: OpenSocket

@@ -3,11 +3,10 @@ import { FarperchError } from '@farperch/protocol'
 /** Speech recognition that runs on the phone itself, or not at all. */
 export interface Dictation {
   /**
-   * Listens until the speaker falls silent or the signal aborts. `onWords` gets all that has been
-   * heard so far, since later speech revises earlier words. Fails with `permission_missing` or
-   * `unavailable`.
+   * Listens until silence or an abort. `onTranscript` gets the whole transcript each time, because
+   * later speech revises it. Rejects with `permission_missing` or `unavailable`.
    */
-  listen: (onWords: (words: string) => void, signal: AbortSignal) => Promise<void>
+  listen: (onTranscript: (transcript: string) => void, signal: AbortSignal) => Promise<void>
 }
 
 export const deniedMicrophone = () =>

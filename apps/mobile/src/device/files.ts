@@ -1,12 +1,12 @@
 /** The app's own folder. Paths are relative to it, because it moves at each update. */
 export interface Files {
-  /** What an `Image` can show. */
+  /** Returns a URI for an `Image`. */
   uriOf: (path: string) => string
   readAsBase64: (path: string, offset: number, length: number) => Promise<string>
-  /** Makes the file's folder if it must. Gives the file's size in bytes. */
+  /** Creates the parent folder if needed. Returns the file's size in bytes. */
   writeBase64: (path: string, base64: string) => Promise<number>
-  /** Makes the new folder if it must. */
+  /** Creates the destination's folder if needed. */
   copy: (from: string, to: string) => Promise<void>
-  /** Deletes a file, or a folder and all that is in it. One that is not there is no error. */
+  /** Deletes a file, or a folder recursively. A missing path is not an error. */
   remove: (path: string) => Promise<void>
 }

@@ -11,13 +11,13 @@ export interface PickedPhoto {
 
 export interface Photos {
   /**
-   * Gives none if the user cancels, and may give more than the limit on an older phone.
-   * Fails with `permission_missing` or `unavailable`.
+   * Returns an empty list if the user cancels, and may exceed the limit on an older phone. Rejects
+   * with `permission_missing` or `unavailable`.
    */
   pick: (source: PhotoSource, limit: number) => Promise<PickedPhoto[]>
   /**
-   * Writes it among the app's files: upright, scaled down to fit, and with no location data.
-   * Fails with `bad_request` if it is no image.
+   * Saves the photo in the app's folder: upright, scaled down to fit, and with no location data.
+   * Rejects with `bad_request` if it is not an image.
    */
   saveAsJpeg: (
     photo: PickedPhoto,

@@ -13,11 +13,11 @@ export interface BrowseListener {
   onLost: (name: string) => void
   /** The user has not allowed the app on the local network. */
   onDenied: () => void
-  /** The search broke for some other reason, and is worth starting again. */
+  /** Browsing failed for another reason, and can be restarted. */
   onFailed: () => void
 }
 
 export interface ServiceBrowser {
-  /** Looks for bridges. Gives back the function that stops looking. */
+  /** Browses for bridges. Returns a function that stops browsing. */
   browse: (listener: BrowseListener) => () => void
 }

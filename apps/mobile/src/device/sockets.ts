@@ -10,5 +10,5 @@ interface SocketRequest extends Address {
   onOpen: () => void
 }
 
-/** Dials at once. A dial that fails shows as the stream closing. */
+/** Starts connecting immediately. If the connection fails, the stream closes. */
 export type OpenSocket = (request: SocketRequest) => ByteStream

@@ -1,6 +1,6 @@
 import type { Tone } from '../theme'
 
-/** A square dot and its words. */
+/** One row of the widget: a coloured dot and its text. */
 export interface Fact {
   text: string
   tone: Tone
@@ -19,6 +19,6 @@ export interface WidgetSnapshot {
 
 export interface Widget {
   show: (snapshot: WidgetSnapshot) => void
-  /** Leaves the widget saying that there is no Mac yet. */
+  /** Resets the widget to its state for no paired Mac. */
   clear: () => void
 }

@@ -3,14 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 /** `unconfirmed` when the connection dropped before the Mac said that it had the prompt. */
 export type Activity = 'working' | 'waiting' | 'unconfirmed'
 
-/** News of a session that is not on screen. */
+/** A banner about a session that is not on screen. */
 export interface Alert {
   sessionId: string
   news: 'waiting' | 'complete' | 'failed' | 'unsent'
 }
 
 interface ActivityState {
-  /** Only the sessions whose agent is at work, or waits for the user. */
+  /** Each busy session's activity. Idle sessions have no entry. */
   bySession: Record<string, Activity | undefined>
   /** What each waiting session asks, in a short sentence such as "Run swift test?". */
   asks: Record<string, string | undefined>

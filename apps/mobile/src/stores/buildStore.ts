@@ -12,7 +12,7 @@ interface BuildState {
   commands: SavedCommand[]
 }
 
-/** The logs of the runs being followed, by id. They change every frame, so they have their own store. */
+/** The logs of live runs, by run id. They change every frame, so they have their own store. */
 type LiveLogs = Partial<Record<string, LogLine[]>>
 
 export type BuildStore = StoreApi<BuildState>

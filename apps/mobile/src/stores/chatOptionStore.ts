@@ -4,9 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { ChatChoice } from '../db/chatChoiceTable'
 
 export interface ChatOptionState {
-  /** What new chats start with. */
+  /** The saved choices that new chats start with. */
   seeds: ChatChoice[]
-  /** What the current session's agent can do. Absent until its chat has been opened on the Mac. */
+  /** What the current session's agent supports. Undefined until its chat is open on the Mac. */
   capabilities?: ChatCapabilities
 }
 

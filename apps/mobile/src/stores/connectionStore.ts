@@ -13,7 +13,7 @@ export interface FailedDial {
   error: FarperchError
 }
 
-/** What was tried last, and when the next try is due, if one is. */
+/** The last attempt's failures, and the time of the next retry if one is scheduled. */
 interface Unreached {
   failures: FailedDial[]
   nextTryAt?: number
@@ -28,7 +28,7 @@ export type UnreachedState =
 export interface ConnectedState extends RoutedAddress {
   status: 'connected'
   latencyMs?: number
-  /** What was tried before the address that worked. */
+  /** The addresses that failed before this one connected. */
   failures: FailedDial[]
 }
 

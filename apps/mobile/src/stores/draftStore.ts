@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Draft } from '../types/draft'
 
-/** By session id. Only a draft with something in it is here. */
+/** Drafts by session id. An empty draft has no entry. */
 type DraftState = Record<string, Draft | undefined>
 
 export type DraftStore = StoreApi<DraftState>

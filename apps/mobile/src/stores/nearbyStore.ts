@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Address } from '../device/sockets'
 
-/** What an advertisement claims. Only a handshake proves any of it. */
+/** A Mac as it advertises itself. Nothing here is verified until a handshake. */
 export interface NearbyMac {
   bridgeId: string
   name: string

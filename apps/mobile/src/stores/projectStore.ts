@@ -6,7 +6,7 @@ export type Project = FoundProject
 interface ProjectState {
   /** The first project is the one last used or, failing that, the one most recently changed. */
   projects: Project[]
-  /** Where the bridge looked. Absent until this Mac has answered once. */
+  /** The folders that the bridge searched. Undefined until this Mac first answers. */
   roots?: SharedRoot[]
   homeFolder?: string
 }

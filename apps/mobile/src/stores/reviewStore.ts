@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { ReviewComment } from '../types/changes'
 
 interface ReviewState {
-  /** The comments that have not been sent, in every project. One just begun has no text yet. */
+  /** The unsent comments of every project. A new comment has no text yet. */
   comments: ReviewComment[]
 }
 

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Session } from '../db/sessionTable'
 
 interface SessionState {
-  /** The most recently updated first. */
+  /** All of this Mac's sessions, most recently updated first. */
   sessions: Session[]
   /** The session that the Chat tab shows. */
   current: Session

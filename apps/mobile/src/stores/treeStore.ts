@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { TreePlace } from '../db/treePlaceTable'
 
-/** By project path. */
+/** Each file tree's saved state, by project path. */
 type TreeState = Record<string, TreePlace | undefined>
 
 export type TreeStore = StoreApi<TreeState>

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-/** By turn id, while its images go up: the share of their bytes that the Mac has, from 0 to 1. */
+/** Image upload progress from 0 to 1, by turn id. A finished upload has no entry. */
 type UploadState = Record<string, number | undefined>
 
 export type UploadStore = StoreApi<UploadState>

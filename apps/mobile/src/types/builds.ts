@@ -4,7 +4,7 @@ export interface XcodeRequest {
   action: BuildAction
   projectPath: string
   scheme: string
-  /** A simulator's, or My Mac's. */
+  /** The id of a simulator, or of the My Mac destination. */
   simulatorId: string
   simulatorName: string
 }
@@ -34,7 +34,7 @@ export interface BuildRun {
   reason: string | null
   startedAt: number
   endedAt: number | null
-  /** By the Mac's clock. Null until the run ends, and if the Mac could not tell. */
+  /** Measured on the Mac. Null until the run ends, or if the Mac could not measure it. */
   durationMs: number | null
 }
 

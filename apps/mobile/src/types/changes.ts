@@ -4,9 +4,9 @@ export type GitMark = ChangedFile['mark']
 
 export interface GitSummary {
   branch: string
-  /** The number of changed files, including any that `marks` had no room for. */
+  /** The number of changed files, including any that were cut from `marks`. */
   changeCount: number
-  /** Each changed file, by its absolute path in NFC: git and the disk may spell accents apart. */
+  /** Keyed by absolute path in NFC, because git and the disk may encode accents differently. */
   marks: Map<string, GitMark>
 }
 
@@ -17,7 +17,7 @@ export type ChangeSource =
   | { scope: Scope; turnId?: string; commitId?: undefined }
   | { scope: 'commit'; commitId: string; turnId?: undefined }
 
-/** The files of any source. Only a turn's has `turn`, and only a branch's `base`. */
+/** A list of changed files. Only a turn's list has `turn`, and only a branch's has `base`. */
 export type ChangeListing = Result<'agent.changes'> & Result<'git.branchChanges'>
 
 export type UndoAction = UndoPreview['files'][number]['action']
@@ -25,7 +25,7 @@ export type UndoAction = UndoPreview['files'][number]['action']
 /** The line of a diff that a comment is about. */
 export interface CommentPlace {
   path: string
-  /** Its number in the new file or, for a removed line, in the old. */
+  /** The line number in the new file or, for a removed line, in the old one. */
   line: number
   isRemoved: boolean
   code: string

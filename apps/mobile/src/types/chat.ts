@@ -19,12 +19,12 @@ export interface Prompt {
 export type Answer = NonNullable<ChunkBody<'resolved'>['answer']>
 
 interface Answerable {
-  /** Absent while the agent waits. */
+  /** Undefined while the agent waits for an answer. */
   outcome?: Answer | 'withdrawn'
 }
 
 type ProsePart = ChunkBody<'text' | 'thought'> & {
-  /** The turn ended here, so later words start a part of their own. */
+  /** Set when the turn ended on this part, so that later text starts a new one. */
   isClosed?: boolean
 }
 export type ToolPart = ChunkBody<'tool'> & { output: string }
@@ -41,11 +41,11 @@ export type Part =
   | QuestionPart
   | ChunkBody<'plan' | 'notice' | 'image' | 'changes'>
 
-/** Long text is kept as several parts. Text that comes straight after this part carries it on. */
+/** Long text is split across parts. True if the next text part continues this one. */
 export const isOpenText = (part?: Part) => part?.kind === 'text' && !part.isClosed
 
 export type Failure =
-  /** The connection dropped, and the agent may well be working on. */
+  /** The connection dropped, and the agent may still be working. */
   | { cause: 'link' }
   /** The connection dropped before the bridge said that it had the prompt. */
   | { cause: 'unconfirmed' }
@@ -60,7 +60,7 @@ export interface Reply {
   lastSeq: number
   /** False until the bridge has sent the reply's `end`, or is known never to send it. */
   isSettled: boolean
-  /** Set while work outlasts the turn's end, such as a command in the background. */
+  /** Set while work continues after the turn has ended, such as a background command. */
   lateWork?: 'working' | 'stopping'
   failure: Failure | null
 }
@@ -73,12 +73,12 @@ export interface Turn {
   reply: Reply
 }
 
-/** A prompt that was sent while the agent worked. Its id becomes that of the turn that it starts. */
+/** A prompt sent while the agent was busy. The turn that it starts reuses its id. */
 export interface QueuedMessage {
   id: string
   sessionId: string
   prompt: Prompt
-  /** A `waiting`, `paused` or `joined` message is on the bridge. An `unsent` one is only on the phone. */
+  /** The bridge has a `waiting`, `paused` or `joined` message, but not an `unsent` one. */
   status: 'sending' | 'waiting' | 'paused' | 'joined' | 'unsent'
   /** Why it is paused or unsent. */
   reason: string | null

@@ -5,7 +5,7 @@ import { colors } from '../../theme'
 
 const BLUR_RADIUS = 22
 
-/** The library's blur is sound only on iOS, so Android gets a denser tint in its place. */
+/** The library's blur is reliable only on iOS, so Android gets a darker tint instead. */
 export function Blur() {
   if (Platform.OS !== 'ios') return <View style={[StyleSheet.absoluteFill, styles.tint]} />
 

@@ -38,7 +38,7 @@ export function QrCamera({ onScan, onProblem }: QrCameraProps) {
     if (hasPermission) return
     if (!canRequestPermission) return onProblem('denied')
 
-    // After a first refusal Android would still let us ask, so the answer itself is what counts.
+    // Android keeps `canRequestPermission` true after a first denial, so the result is checked too.
     requestPermission().then((isGranted) => {
       if (!isGranted) onProblem('denied')
     }, console.error)

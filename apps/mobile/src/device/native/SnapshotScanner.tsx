@@ -7,7 +7,7 @@ import QrDecoder from './NativeQrDecoder'
 import type { ScannerProps } from './SystemScanner'
 
 const SCAN_INTERVAL_MS = 250
-/** About six pixels for each square of the bridge's code, when that fills half the view. */
+/** This size gives about six pixels to each QR module when the code fills half the view. */
 const SCAN_SIDE_PIXELS = 720
 
 async function scanOnce(camera: CameraRef): Promise<string | undefined> {

@@ -34,7 +34,7 @@ function adapt(connection: NitroSQLiteConnection): Database {
   }
 
   async function transact(statements: Statement[]): Promise<void> {
-    // The library refuses an empty batch.
+    // The library throws on an empty batch.
     if (statements.length > 0) await connection.executeBatchAsync(statements.map(toCommand))
   }
 

@@ -12,8 +12,8 @@ const PAUSE_MS = 800
 const countWords = (text: string) => text.split(' ').length
 
 /**
- * A recogniser's result usually holds all that it has heard. After a pause, though, some start
- * afresh without saying so. The function that this makes keeps their earlier phrases.
+ * A result usually contains the whole transcript, but some recognisers silently restart after a
+ * pause. The returned function detects that, and keeps the earlier phrases.
  */
 function createPhraseJoiner(): (result: string) => string {
   const finished: string[] = []
@@ -31,7 +31,7 @@ function createPhraseJoiner(): (result: string) => string {
   }
 }
 
-function explain({ code }: VoiceError): FarperchError {
+function toDictationError({ code }: VoiceError): FarperchError {
   switch (code) {
     case VoiceErrorCode.PERMISSION_DENIED:
     case VoiceErrorCode.PERMISSION_RESTRICTED:
@@ -50,7 +50,7 @@ function explain({ code }: VoiceError): FarperchError {
   }
 }
 
-/** On Android the library would ask without waiting for the answer. On iOS it waits. */
+/** On Android the library requests the permission but does not wait for the answer. */
 async function askForMicrophone(): Promise<void> {
   if (Platform.OS !== 'android') return
 
@@ -58,21 +58,21 @@ async function askForMicrophone(): Promise<void> {
   if (answer !== 'granted') throw deniedMicrophone()
 }
 
-/** On iOS, `Intl` gives the language that the app is shown in, which is always English. */
+/** On iOS, `Intl` reports the app's display language, which is always English. */
 function readPhoneLanguage(): string {
   const preferred =
     Platform.OS === 'ios' ? (Settings.get('AppleLanguages') as string[] | undefined) : undefined
   return preferred?.[0] ?? Intl.DateTimeFormat().resolvedOptions().locale
 }
 
-/** `ended` gives the library's error, if that is what ended the listening. */
-function watchRecogniser(onWords: (words: string) => void, signal: AbortSignal) {
+/** `ended` resolves when listening stops, with the library's error if there was one. */
+function watchRecogniser(onTranscript: (transcript: string) => void, signal: AbortSignal) {
   const joinPhrases = createPhraseJoiner()
   let end: (error?: VoiceError) => void
   const ended = new Promise<VoiceError | undefined>((resolve) => (end = resolve))
 
   function onResult(phrase: string): void {
-    if (phrase && !signal.aborted) onWords(joinPhrases(phrase))
+    if (phrase && !signal.aborted) onTranscript(joinPhrases(phrase))
   }
 
   function endUnless(isStillOn: boolean): void {
@@ -99,13 +99,13 @@ function watchRecogniser(onWords: (words: string) => void, signal: AbortSignal) 
   return { ended, unwatch }
 }
 
-/** Our patch makes the library refuse wherever it would otherwise send audio to a server. */
+/** Our patch makes the library fail wherever it would otherwise send audio to a server. */
 export const dictation: Dictation = {
-  async listen(onWords, signal) {
+  async listen(onTranscript, signal) {
     await askForMicrophone()
     if (signal.aborted) return
 
-    const { ended, unwatch } = watchRecogniser(onWords, signal)
+    const { ended, unwatch } = watchRecogniser(onTranscript, signal)
     try {
       await VoiceKit.startListening({
         locale: readPhoneLanguage(),
@@ -116,7 +116,7 @@ export const dictation: Dictation = {
       const failure = await ended
       if (failure) throw failure
     } catch (error) {
-      throw error instanceof VoiceError ? explain(error) : error
+      throw error instanceof VoiceError ? toDictationError(error) : error
     } finally {
       unwatch()
       await VoiceKit.stopListening()

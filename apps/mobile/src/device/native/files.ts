@@ -13,7 +13,7 @@ import type { Files } from '../files'
 
 const toAbsolute = (path: string) => `${DocumentDirectoryPath}/attachments/${path}`
 
-/** Makes the file's folder, which iCloud is not to back up, and gives the file's absolute path. */
+/** Creates the file's folder, excluded from iCloud backup, and returns the absolute path. */
 export async function prepareToWrite(path: string): Promise<string> {
   const folder = path.slice(0, path.lastIndexOf('/'))
   await mkdir(toAbsolute(folder), { NSURLIsExcludedFromBackupKey: true })

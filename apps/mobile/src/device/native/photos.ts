@@ -14,11 +14,11 @@ import { prepareToWrite, unlinkIfThere } from './files'
 
 const JPEG_QUALITY = 85
 
-/** Exif stands at the start of a JPEG, and is at most 64 KB. */
+/** Exif data is at the start of a JPEG, and is at most 64 KB. */
 const HEAD_BYTES = 128 * 1024
 const JPEG_SIGNATURE_IN_BASE64 = '/9j/'
 
-/** What each Exif orientation asks for: first the mirroring, then a turn to the right. */
+/** The correction for each Exif orientation: first mirror, then rotate clockwise. */
 const MIRRORED = [2, 4, 5, 7]
 const DEGREES: Record<number, number | undefined> = { 3: 180, 4: 180, 5: 270, 6: 90, 7: 90, 8: 270 }
 const UPRIGHT = 1
@@ -32,8 +32,8 @@ async function readOrientation(uri: string): Promise<number> {
   return exif?.Orientation?.value ?? UPRIGHT
 }
 
-/** For Android, whose decoder ignores the way that the camera was held. */
-async function turnUpright(image: Image, sourceUri: string): Promise<Image> {
+/** Applies the Exif orientation, which Android's decoder ignores. */
+async function applyOrientation(image: Image, sourceUri: string): Promise<Image> {
   const orientation = await readOrientation(sourceUri)
   const unmirrored = MIRRORED.includes(orientation) ? await image.mirrorHorizontallyAsync() : image
   const degrees = DEGREES[orientation]
@@ -41,7 +41,7 @@ async function turnUpright(image: Image, sourceUri: string): Promise<Image> {
   return degrees ? unmirrored.rotateAsync(degrees) : unmirrored
 }
 
-/** The picker never asks for the camera: it shows black on iOS, and fails on Android. */
+/** The picker never requests camera permission: it shows black on iOS, and fails on Android. */
 async function takePhoto() {
   if (!(await VisionCamera.requestCameraPermission())) throw deniedSource('camera')
 
@@ -56,13 +56,13 @@ async function decode(photo: PickedPhoto): Promise<Image> {
   }
 }
 
-/** Redraws even a small image, which is what applies its orientation on iOS. */
+/** Resizes even a small image, because resizing is what applies its orientation on iOS. */
 async function scaleDown(original: Image, maxEdge: number): Promise<Image> {
   const scale = Math.min(1, maxEdge / Math.max(original.width, original.height))
   const scaled = (edge: number) => Math.max(1, Math.round(edge * scale))
   const image = await original.resizeAsync(scaled(original.width), scaled(original.height))
 
-  // At the same size, Android shares the pixels between the two.
+  // At the same size, Android shares one bitmap between both images, so it must not be disposed.
   if (scale < 1) original.dispose()
   return image
 }
@@ -93,7 +93,7 @@ export const photos: Photos = {
   // Only pixels are encoded, so the location and all other metadata stay behind.
   async saveAsJpeg(photo, path, maxEdge) {
     const scaled = await scaleDown(await decode(photo), maxEdge)
-    const image = Platform.OS === 'android' ? await turnUpright(scaled, photo.uri) : scaled
+    const image = Platform.OS === 'android' ? await applyOrientation(scaled, photo.uri) : scaled
     const absolutePath = await prepareToWrite(path)
     await image.saveToFileAsync(absolutePath, 'jpg', JPEG_QUALITY)
 

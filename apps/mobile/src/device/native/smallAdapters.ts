@@ -48,7 +48,7 @@ const HAPTIC_PATTERNS = {
 
 export const playHaptic: PlayHaptic = (haptic) => trigger(HAPTIC_PATTERNS[haptic])
 
-/** The library has one switch for the whole app, so it goes off only when the last holder lets go. */
+/** The library has one global switch, so callers are reference-counted. */
 let keepAwakeCount = 0
 
 export function keepAwake(): () => void {

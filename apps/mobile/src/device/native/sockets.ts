@@ -39,7 +39,7 @@ export const openSocket: OpenSocket = ({ host, port, timeoutMs, onOpen }) => {
   function write(bytes: Uint8Array): Promise<void> {
     return new Promise((finish) => {
       unfinishedWrites.add(finish)
-      // Android can deliver data, and so prompt an answer, before it reports the connection.
+      // Android can deliver data before it reports the connection, so a write can come early.
       if (socket.pending && !isClosed) socket.once('connect', () => send(bytes, finish))
       else send(bytes, finish)
     })

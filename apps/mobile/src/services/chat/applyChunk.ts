@@ -20,7 +20,7 @@ export const NEW_REPLY: Reply = {
   failure: null,
 }
 
-/** A part is copied and saved whole each time that it grows, so long text goes on in a new one. */
+/** A part is copied and saved whole each time it grows, so longer text starts a new part. */
 export const FULL_TEXT_LENGTH = 16_384
 
 const STOP_CAME_TOO_LATE: ChunkBody<'notice'> = {
@@ -40,14 +40,14 @@ function findTool(parts: Part[], toolId: string): ToolPart | undefined {
 }
 
 function addProse(parts: Part[], { kind, text }: ChunkBody<'text' | 'thought'>): Part[] {
-  const words = text.replaceAll('\r', '')
+  const cleanText = text.replaceAll('\r', '')
   const last = parts.at(-1)
   const isFull = last?.kind === 'text' && last.text.length >= FULL_TEXT_LENGTH
-  const goesOn = last?.kind === kind && !last.isClosed && !isFull
+  const continuesLast = last?.kind === kind && !last.isClosed && !isFull
 
-  return goesOn
-    ? replaceLastPart(parts, { kind, text: last.text + words })
-    : putPart(parts, { kind, text: words })
+  return continuesLast
+    ? replaceLastPart(parts, { kind, text: last.text + cleanText })
+    : putPart(parts, { kind, text: cleanText })
 }
 
 function addOutput(
@@ -111,7 +111,7 @@ export function endReply(reply: Reply, { status, reason }: Omit<ChunkBody<'end'>
       : null
   const wasStopTooLate = reply.status === 'stopped' && status === 'complete'
   const closed = closeProse(reply.parts)
-  // A request can outlive a turn that went well, as Codex's async questions do.
+  // A request can stay open after a successful turn, as Codex's async questions do.
   const parts = status === 'complete' ? closed : withdrawRequests(closed)
 
   return {
@@ -151,7 +151,7 @@ export function applyLateWork(reply: Reply, lateWork: LateWork): Reply {
   return { ...reply, parts: notice ? putPart(parts, notice) : parts, lateWork: undefined }
 }
 
-/** The one way that a reply grows, whether live, followed or imported. Any chunk but the next is ignored. */
+/** The reducer for live, followed and imported replies. It ignores out-of-sequence chunks. */
 export function applyChunk(reply: Reply, chunk: Chunk): Reply {
   const { sessionId, turnId, seq, ...body } = chunk
   if (seq !== reply.lastSeq + 1) return reply

@@ -23,14 +23,13 @@ interface Unsaved {
 export type LiveTurns = ReturnType<typeof createLiveTurns>
 
 /**
- * The turns that chunks may still arrive for. They are newer than the database, and are saved a few
- * times a second. Whatever a killed app loses is fetched again from the bridge.
+ * Holds the turns that can still receive chunks. They are ahead of the database, and are saved a
+ * few times a second. Anything lost when the app is killed is fetched again from the bridge.
  */
 export function createLiveTurns({ turnTable, sessions, runInBackground, onClose }: Dependencies) {
   const turns = new Map<string, Turn>()
   const unsaved = new Map<string, Unsaved>()
-  /** By session, the agent's own id for its chat. */
-  const unsavedChatIds = new Map<string, string>()
+  const unsavedRemoteSessionIds = new Map<string, string>()
   const autosave = createAutosave(saveAll, runInBackground)
   const changes = createEmitter<[turnId: string]>()
   const frames = createEmitter<[]>()
@@ -38,7 +37,7 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
   const listIn = (sessionId: string) =>
     [...turns.values()].filter((turn) => turn.sessionId === sessionId)
 
-  /** A turn stays listed until its write has worked, so the next save makes up for a failed one. */
+  /** A turn stays in `unsaved` until its write succeeds, so the next save retries a failure. */
   async function save({ turn, savedParts }: Unsaved): Promise<void> {
     await turnTable.saveReply(turn, savedParts)
 
@@ -47,17 +46,18 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
     else if (latest) latest.savedParts = turn.reply.parts
   }
 
-  /** A reply is never saved ahead of its chat's id, without which the agent would forget the chat. */
+  /** Remote session ids are saved before replies, because a chat cannot be resumed without one. */
   async function saveAll(): Promise<void> {
-    for (const [sessionId, remoteSessionId] of unsavedChatIds) {
+    for (const [sessionId, remoteSessionId] of unsavedRemoteSessionIds) {
       await sessions.update(sessionId, { remoteSessionId })
-      if (unsavedChatIds.get(sessionId) === remoteSessionId) unsavedChatIds.delete(sessionId)
+      if (unsavedRemoteSessionIds.get(sessionId) === remoteSessionId)
+        unsavedRemoteSessionIds.delete(sessionId)
     }
     await Promise.all([...unsaved.values()].map(save))
   }
 
   function noteChat(sessionId: string, remoteSessionId: string): void {
-    unsavedChatIds.set(sessionId, remoteSessionId)
+    unsavedRemoteSessionIds.set(sessionId, remoteSessionId)
     runInBackground(autosave.saveNow())
   }
 
@@ -83,7 +83,7 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
     if (!turns.has(turn.id)) turns.set(turn.id, turn)
   }
 
-  /** Gives the turn only if it has changed. */
+  /** Returns the updated turn, or undefined if nothing changed. */
   function changeReply(turnId: string, change: (reply: Reply) => Reply): Turn | undefined {
     const before = turns.get(turnId)
     if (!before) return undefined
@@ -109,7 +109,7 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
   }
 
   onClose(async () => {
-    // With no live turns, whatever the connection still delivers changes nothing.
+    // Clearing the turns first means that any late chunk is ignored.
     turns.clear()
     nextFrame.cancel()
     await autosave.close()
@@ -127,7 +127,7 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
     listIn,
     saveNow: autosave.saveNow,
     onChange: changes.on,
-    /** Gathers a frame's changes, so that a fast stream redraws no more often than the screen. */
+    /** Fires once per frame with changes, so a fast stream re-renders no faster than the screen. */
     onFrame: frames.on,
   }
 }

@@ -27,7 +27,7 @@ interface Dependencies {
 
 export type QueueService = ReturnType<typeof createQueueService>
 
-const FULL = `A chat can queue ${MAX_QUEUED_MESSAGES} messages. Remove one, or wait for the agent.`
+const QUEUE_FULL_MESSAGE = `A chat can queue ${MAX_QUEUED_MESSAGES} messages. Remove one, or wait for the agent.`
 
 const isUnsent = ({ status }: QueuedMessage) => status === 'unsent'
 
@@ -35,7 +35,7 @@ const isUnsent = ({ status }: QueuedMessage) => status === 'unsent'
 export function createQueueService(dependencies: Dependencies) {
   const { connection, queueSync, sessions, composer, playHaptic, runInBackground } = dependencies
   const { listIn, markUnsent } = queueSync
-  /** By message, why it must not go out after all. */
+  /** The reason that each cancelled message must not be sent, by message id. */
   const cancelReasons = new Map<string, string>()
 
   const readStatus = ({ id, sessionId }: QueuedMessage) =>
@@ -48,8 +48,8 @@ export function createQueueService(dependencies: Dependencies) {
   }
 
   /**
-   * Keeps back what has not left the phone yet, so that it cannot run ahead of what failed or was
-   * stopped. Only the bridge can say what became of a message that has left.
+   * Cancels the messages still on the phone, so that they don't run after a failure or a stop. Only
+   * the bridge knows what happened to a message that was already sent.
    */
   function cancelSending(sessionId: string, reason: string): void {
     for (const { id, status } of listIn(sessionId)) {
@@ -80,7 +80,8 @@ export function createQueueService(dependencies: Dependencies) {
   /** Resolves once the message is saved. */
   async function add(session: Session, id: string, prompt: Prompt): Promise<void> {
     const queued = listIn(session.id).filter(({ status }) => status !== 'joined')
-    if (queued.length >= MAX_QUEUED_MESSAGES) throw new FarperchError('too_large', FULL)
+    if (queued.length >= MAX_QUEUED_MESSAGES)
+      throw new FarperchError('too_large', QUEUE_FULL_MESSAGE)
 
     const message: QueuedMessage = {
       id,
@@ -113,7 +114,7 @@ export function createQueueService(dependencies: Dependencies) {
     })
   }
 
-  /** An edit that comes too late goes to the draft. */
+  /** If the agent already has the message, the edited text goes to the draft instead. */
   async function edit(message: QueuedMessage, text: string): Promise<{ isTooLate: boolean }> {
     const { id: turnId, sessionId } = message
     const filePaths = listMentioned({ ...message.prompt, text })
@@ -147,7 +148,7 @@ export function createQueueService(dependencies: Dependencies) {
     await Promise.all(prompt.images.map(composer.imageFiles.remove))
   }
 
-  /** Gives a `steer` chunk the images of its message. */
+  /** Adds the queued message's images to its `steer` chunk. */
   function addImages(chunk: Chunk): Chunk & { images?: Attachment[] } {
     if (chunk.kind !== 'steer') return chunk
 
@@ -166,7 +167,7 @@ export function createQueueService(dependencies: Dependencies) {
 
   return {
     store: queueSync.store,
-    /** True while a message is still to start by itself, so that a newer one must go behind it. */
+    /** True while a message is due to start automatically, so a new prompt must queue behind it. */
     isRunning: (sessionId: string) =>
       listIn(sessionId).some(({ status }) => status === 'sending' || status === 'waiting'),
     add,

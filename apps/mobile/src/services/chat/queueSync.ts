@@ -32,7 +32,10 @@ type Change = (messages: QueuedMessage[]) => QueuedMessage[]
 
 export type QueueSync = Awaited<ReturnType<typeof createQueueSync>>
 
-/** The bridge lists no image files, and has messages of its own making, such as a denial's reason. */
+/**
+ * Images are only known on the phone. A message that the bridge made, such as a denial's reason,
+ * has no `known` copy.
+ */
 const toPrompt = ({ text, filePaths = [] }: QueueEntry, known?: QueuedMessage): Prompt => ({
   text,
   filePaths,
@@ -55,7 +58,7 @@ function markMissing(message: QueuedMessage): QueuedMessage {
 const isWorthKeeping = ({ status, prompt }: QueuedMessage) =>
   status !== 'joined' || prompt.images.length > 0
 
-/** The phone's copy of each session's queue, kept true to what the bridge reports. */
+/** The phone's copy of each session's queue, kept in sync with the bridge's reports. */
 export async function createQueueSync(dependencies: Dependencies) {
   const { connection, queueTable, turnTable, sessions, runInBackground, onClose } = dependencies
   const store = createQueueStore(await queueTable.list())
@@ -63,7 +66,7 @@ export async function createQueueSync(dependencies: Dependencies) {
   const writes = createWorkQueue()
   const unsavedReports = new Map<string, Report>()
   const autosave = createAutosave(() => writes.add(saveReports), runInBackground)
-  /** Messages on their way to the Mac. One is not lost just because a report lacks it. */
+  /** Messages being sent to the Mac. A report that lacks one does not mark it as unsent. */
   const sendingIds = new Set<string>()
   /** Messages that the user has asked to remove. One is dropped as soon as a report lacks it. */
   const removedIds = new Set<string>()
@@ -119,7 +122,7 @@ export async function createQueueSync(dependencies: Dependencies) {
     }
   }
 
-  /** A report stays listed until its write has worked, so the next save makes up for a failed one. */
+  /** A report stays unsaved until its write succeeds, so the next save retries a failure. */
   async function saveReports(): Promise<void> {
     for (const [sessionId, report] of [...unsavedReports]) {
       if (sessions.find(sessionId)) await saveReport(sessionId, report)
@@ -146,7 +149,7 @@ export async function createQueueSync(dependencies: Dependencies) {
     await send().finally(() => sendingIds.delete(messageId))
   }
 
-  /** Needs no write: after a relaunch, the bridge's first report marks the message again. */
+  /** Changes only the store. After a relaunch, the bridge's first report marks it again. */
   function markUnsent({ id, sessionId }: QueuedMessage, reason: string): Promise<void> {
     const mark = (each: QueuedMessage): QueuedMessage =>
       each.id === id ? { ...each, status: 'unsent', reason } : each
@@ -169,9 +172,9 @@ export async function createQueueSync(dependencies: Dependencies) {
     markUnsent,
     whileSending,
     expectRemoval: (messageId: string) => void removedIds.add(messageId),
-    /** For a session that is being deleted. Its rows go with it. */
+    /** Clears a deleted session's messages from the store. The database deletes them by cascade. */
     forget: (sessionId: string) => show(sessionId, []),
-    /** A message has become a turn, which is already saved. */
+    /** Fires when a queued message becomes a turn. The turn is already saved. */
     onTurnStart: startedTurns.on,
   }
 }

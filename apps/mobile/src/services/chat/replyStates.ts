@@ -4,21 +4,21 @@ import type { Activity } from '../../stores/activityStore'
 import type { Reply } from '../../types/chat'
 import { applyLateWork, endReply, listWaiting, withdrawRequests } from './applyChunk'
 
-const LOST = 'Your Mac no longer has the rest of this reply.'
+const REPLY_LOST_MESSAGE = 'Your Mac no longer has the rest of this reply.'
 
 export const isLive = ({ status }: Reply) => status === 'sending' || status === 'streaming'
 
 const isCutOff = ({ failure }: Reply) =>
   failure?.cause === 'link' || failure?.cause === 'unconfirmed'
 
-/** True while the bridge still owes this reply its end, or the end of its late work. */
+/** True until the bridge has ended both the reply and its late work. */
 export const isUnfinished = (reply: Reply) => !reply.isSettled || reply.lateWork !== undefined
 
-/** The user has pressed Stop, and the Mac has not yet said what came of it. */
+/** True if the user has pressed Stop, and the Mac has not confirmed it yet. */
 export const isStopPending = ({ status, isSettled, lateWork }: Reply) =>
   (status === 'stopped' && !isSettled) || lateWork === 'stopping'
 
-/** What the agent is doing, as far as the phone knows. It works on while the connection is down. */
+/** The agent's last known activity. An agent keeps working while the connection is down. */
 export function readActivity(reply: Reply): Activity | undefined {
   if (!isUnfinished(reply) || isStopPending(reply)) return undefined
   if (reply.failure?.cause === 'unconfirmed') return 'unconfirmed'
@@ -48,17 +48,19 @@ export function markStopped(reply: Reply): Reply {
   const parts = withdrawRequests(reply.parts)
   if (reply.isSettled) return { ...reply, parts, lateWork: 'stopping' }
 
-  // It stays unsettled, so that what was said before the stop arrived is still fetched.
+  // The reply stays unsettled, so that chunks from before the stop are still fetched.
   return { ...reply, parts, status: 'stopped', failure: null }
 }
 
-/** A send or a follow failed. Unless the connection is to blame, the bridge does not have the turn. */
+/** Handles a failed send or follow. Any error but `offline` means the bridge lacks the turn. */
 export function markRejected(reply: Reply, { code, message: reason }: FarperchError): Reply {
   if (code === 'offline') return markCutOff(reply)
   if (reply.isSettled)
-    return reply.lateWork ? applyLateWork(reply, { status: 'failed', reason: LOST }) : reply
+    return reply.lateWork
+      ? applyLateWork(reply, { status: 'failed', reason: REPLY_LOST_MESSAGE })
+      : reply
   if (reply.status === 'stopped') return endReply(reply, { status: 'stopped' })
-  if (reply.lastSeq > 0) return endReply(reply, { status: 'failed', reason: LOST })
+  if (reply.lastSeq > 0) return endReply(reply, { status: 'failed', reason: REPLY_LOST_MESSAGE })
 
   return { ...reply, status: 'failed', isSettled: true, failure: { cause: 'unsent', reason } }
 }

@@ -13,12 +13,12 @@ interface Dependencies {
 }
 
 export function createTurnImporter({ turnTable, liveTurns, follow }: Dependencies) {
-  /** The turns being imported, each with the function that ends the wait for its reply. */
+  /** The resolver for each import in progress, by turn id. */
   const imports = new Map<string, (isSettled: boolean) => void>()
 
   /**
-   * Adds turns that were made at the desk, ahead of `nextTurnId` or at the end of their session.
-   * If the connection drops it rejects, and the replies recover like any other.
+   * Adds turns that were made on the Mac, before `nextTurnId` or at the end of their session. It
+   * rejects if the connection drops, and the replies resume on reconnect.
    */
   async function importTurns(given: Omit<Turn, 'reply'>[], nextTurnId?: string): Promise<void> {
     const turns = given.map((turn) => ({ ...turn, reply: markAccepted(NEW_REPLY) }))
@@ -37,7 +37,7 @@ export function createTurnImporter({ turnTable, liveTurns, follow }: Dependencie
     return ended.finally(() => imports.delete(turn.id))
   }
 
-  /** A deleted turn's reply never comes, so its import has nothing left to wait for. */
+  /** An import ends when its reply is no longer live, or when its turn is deleted. */
   function finishImport(turnId: string): void {
     const reply = liveTurns.find(turnId)?.reply
     if (!reply || !isLive(reply)) imports.get(turnId)?.(reply?.isSettled ?? true)

@@ -96,7 +96,7 @@ export async function createTurnService(dependencies: Dependencies) {
     try {
       const answer = await sendPrompt(session, turn, () => isSending(turn.id))
       if (answer) handleAccepted(turn, answer)
-      // It was stopped before it went out, and only the bridge knows if an earlier try arrived.
+      // The turn was stopped before sending. Only the bridge knows if an earlier try arrived.
       else await follow(turn.id)
     } catch (error) {
       handleRejected(turn.id, error)
@@ -108,7 +108,7 @@ export async function createTurnService(dependencies: Dependencies) {
     const session = sessions.find(turn.sessionId)
     liveTurns.changeReply(turn.id, markAccepted)
     liveTurns.untrackBefore(turn)
-    // An ended turn may name a chat that the agent has since replaced, so it only fills a gap.
+    // An ended turn's remote session id may be stale, so it is used only if the session has none.
     const isOutdated = turn.reply.isSettled && session?.remoteSessionId
     if (!session || !remoteSessionId || isOutdated) return
 
@@ -129,7 +129,7 @@ export async function createTurnService(dependencies: Dependencies) {
     const turn = liveTurns.changeReply(chunk.turnId, (reply) =>
       applyChunk(reply, queue.addImages(chunk)),
     )
-    // An imported turn is history, so it edits no files and is not news.
+    // An imported turn is history, so it invalidates nothing and raises no alert.
     if (!turn || importer.isImporting(turn.id)) return
 
     const projectPath = mayHaveChangedFiles(chunk) && sessions.find(turn.sessionId)?.projectPath
@@ -159,7 +159,7 @@ export async function createTurnService(dependencies: Dependencies) {
     if (answer) handleAccepted(turn, answer)
   }
 
-  /** Late work can begin while the phone is away, so the bridge says which ended turns may have grown. */
+  /** Late work can start while offline, so the bridge lists the ended turns to follow as well. */
   async function handleConnect(): Promise<void> {
     const unfinished = liveTurns.list().filter(({ reply }) => isUnfinished(reply))
     for (const { id } of unfinished) runInBackground(follow(id))
@@ -183,7 +183,7 @@ export async function createTurnService(dependencies: Dependencies) {
     }
   }
 
-  /** Sends the same turn again, which the bridge never runs twice. A turn that ended needs a new id. */
+  /** Resends under the same id, which the bridge deduplicates. An ended turn needs a new id. */
   async function retry(turnId: string): Promise<void> {
     const turn = liveTurns.find(turnId)
     const session = turn && sessions.find(turn.sessionId)
@@ -213,7 +213,7 @@ export async function createTurnService(dependencies: Dependencies) {
     await connection.call('agent.choose', { turnId, requestId, ...answer })
   }
 
-  /** For a session that is about to be deleted, so that nothing more is written for it. */
+  /** Call before deleting a session, so that nothing more is written for it. */
   function discardSession(sessionId: string): void {
     for (const { id } of liveTurns.listIn(sessionId)) liveTurns.discard(id)
     queue.forget(sessionId)

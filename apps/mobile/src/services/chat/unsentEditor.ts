@@ -24,7 +24,7 @@ export function createUnsentEditor({
     const turn = liveTurns.find(turnId) ?? (await turnTable.find(turnId))
     if (turn?.reply.failure?.cause !== 'unsent') return
 
-    // The draft has it first, so that a failed write loses nothing.
+    // The draft is saved first, so that a failed write loses nothing.
     await composer.drafts.restore(turn.sessionId, turn.prompt)
     liveTurns.discard(turnId)
     await turnTable.remove(turnId)

@@ -3,7 +3,7 @@ import type { RunInBackground } from './toasts'
 export const SAVE_DELAY_MS = 300
 export const RETRY_DELAY_MS = 5000
 
-/** `write` saves all that is unsaved. It runs a few times a second, and again after a failure. */
+/** Throttles `write`, which must save everything unsaved, and retries it after a failure. */
 export function createAutosave(write: () => Promise<unknown>, runInBackground: RunInBackground) {
   let timer: ReturnType<typeof setTimeout> | undefined
   let isClosed = false
@@ -23,7 +23,7 @@ export function createAutosave(write: () => Promise<unknown>, runInBackground: R
     }
   }
 
-  /** One last try. It never rejects, since there is nobody left to tell. */
+  /** Flushes a pending save. It never rejects, because no screen is left to show the error. */
   async function close(): Promise<void> {
     isClosed = true
     if (timer) await Promise.allSettled([saveNow()])

@@ -2,7 +2,7 @@ type Cleanup = () => Promise<void> | void
 
 export type OnClose = (cleanup: Cleanup) => void
 
-/** The last thing opened closes first, and one that fails stops no other. */
+/** Runs the cleanups in reverse order. A failure is logged, and the rest still run. */
 async function runAll(cleanups: Cleanup[]): Promise<void> {
   for (const cleanup of cleanups.splice(0).reverse()) {
     try {
@@ -13,7 +13,7 @@ async function runAll(cleanups: Cleanup[]): Promise<void> {
   }
 }
 
-/** Adds `close` to what `open` gives. If `open` fails half way, what it had opened is closed. */
+/** Adds `close` to the result of `open`. If `open` throws, the cleanups added so far run. */
 export async function openWithCleanups<Opened extends object>(
   open: (onClose: OnClose) => Promise<Opened>,
 ) {

@@ -14,7 +14,7 @@ export function nameDay(time: number, now: number): string {
   return format(time, isSameYear(time, now) ? 'd MMMM' : 'd MMMM y')
 }
 
-/** "17:40" or "5:40 PM", as the phone's language has it. */
+/** "17:40" or "5:40 PM", in the phone's locale. */
 export function formatTimeOfDay(time: number): string {
   return new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
 }

@@ -1,4 +1,4 @@
-/** One kind of event. `on` gives the function that stops listening. */
+/** An emitter for one event. `on` returns an unsubscribe function. */
 export function createEmitter<Details extends unknown[]>() {
   const listeners = new Set<(...details: Details) => void>()
 

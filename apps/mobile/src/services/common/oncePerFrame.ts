@@ -1,4 +1,4 @@
-/** However often it is asked for, `work` runs at most once before the next frame is drawn. */
+/** Batches requests, so that `work` runs at most once per animation frame. */
 export function oncePerFrame(work: () => void) {
   let frame: number | undefined
 

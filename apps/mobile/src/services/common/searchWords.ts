@@ -7,7 +7,7 @@ export interface TextPiece {
   isMatch: boolean
 }
 
-/** A query's words, folded, and each only once. */
+/** Splits a query into unique words, with case and accents folded. */
 export function toSearchWords(query: string): string[] {
   return [...new Set(foldForSearch(query).match(/\S+/g))]
 }
@@ -17,7 +17,7 @@ export function hasEveryWord(text: string, searchWords: string[]): boolean {
   return searchWords.every((word) => folded.includes(word))
 }
 
-/** Turns a place in the folded text into that place in the original, whose length may differ. */
+/** Maps an offset in the folded text back to the original text, whose length may differ. */
 function unfoldOffset(text: string, foldedOffset: number): number {
   let offset = foldedOffset
   for (const { 0: character, index } of text.matchAll(BEYOND_ASCII)) {
@@ -29,7 +29,7 @@ function unfoldOffset(text: string, foldedOffset: number): number {
   return offset
 }
 
-/** Where each word first stands in the text, in the text's order. */
+/** Returns the range of each word's first occurrence, in text order. */
 export function findWords(text: string, searchWords: string[]): { start: number; end: number }[] {
   const folded = foldForSearch(text)
 
@@ -43,7 +43,7 @@ export function findWords(text: string, searchWords: string[]): { start: number;
     }))
 }
 
-/** The whole text, cut before and after each word that `findWords` finds. */
+/** Splits the text into matching and non-matching pieces, for highlighting. */
 export function splitAtWords(text: string, searchWords: string[]): TextPiece[] {
   const pieces: TextPiece[] = []
   let done = 0

@@ -3,7 +3,7 @@ import { takeStart } from '@farperch/protocol'
 export const MAX_PIECE_LINES = 60
 export const MAX_PIECE_LENGTH = 1500
 
-/** Ends at a line break if it can, and otherwise at a space. */
+/** Returns the first piece, cut at a line break if possible, and otherwise at a space. */
 function takePiece(text: string): string {
   const start = takeStart(text, MAX_PIECE_LENGTH)
   const lines = start.split('\n')
@@ -14,7 +14,7 @@ function takePiece(text: string): string {
   return start.slice(0, end)
 }
 
-/** Pieces to stack one under another. The line break or space at each join is dropped. */
+/** Splits text into pieces that render as rows. The line break or space at a cut is dropped. */
 export function splitLongText(text: string): string[] {
   const pieces: string[] = []
   let rest = text

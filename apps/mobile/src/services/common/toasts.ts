@@ -2,7 +2,7 @@ import { hasCode, toFarperchError } from '@farperch/protocol'
 
 import { createToastStore } from '../../stores/toastStore'
 
-/** For work that no tap waits on. A failure is shown, unless it is only that the Mac is offline. */
+/** Handles a promise that nothing awaits. Any error but `offline` is shown as a toast. */
 export type RunInBackground = (work: Promise<unknown>) => void
 
 export type Toasts = ReturnType<typeof createToasts>

@@ -1,17 +1,17 @@
-// These run on the UI thread, where a function must be declared before another uses it.
+// These are worklets, so each function must be declared before another one uses it.
 
 interface Point {
   x: number
   y: number
 }
 
-/** How far the picture's centre is from the frame's, and how much larger than fitted it is. */
+/** The picture's offset from the frame's centre, and its scale, where 1 fits the frame. */
 type Zoom = Record<'x' | 'y' | 'scale', number>
 
 interface Frame {
   width: number
   height: number
-  /** The picture's. */
+  /** The aspect ratio of the picture, not of the frame. */
   aspectRatio: number
 }
 
@@ -24,7 +24,7 @@ function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max)
 }
 
-/** The picture moves only as far as it overhangs the frame. */
+/** Pans the picture, but only as far as it overflows the frame. */
 export function panBy({ x, y, scale }: Zoom, change: Point, frame: Frame): Zoom {
   'worklet'
   const width = Math.min(frame.width, frame.height * frame.aspectRatio) * scale
@@ -34,7 +34,7 @@ export function panBy({ x, y, scale }: Zoom, change: Point, frame: Frame): Zoom 
   return { x: clamp(x + change.x, -slackX, slackX), y: clamp(y + change.y, -slackY, slackY), scale }
 }
 
-/** What is under the focus stays there. */
+/** Zooms so that the point under `focus` does not move. */
 export function zoomAround(zoom: Zoom, factor: number, focus: Point, frame: Frame): Zoom {
   'worklet'
   const scale = clamp(zoom.scale * factor, 1, MAX_SCALE)

@@ -2,14 +2,14 @@ import type { SlashCommand } from '@farperch/protocol'
 
 import { foldForSearch } from '../../db/foldForSearch'
 
-/** Only this much before the cursor is read, so a keystroke costs the same in a draft of any size. */
+/** Only this much text before the cursor is read, so typing stays fast in a long draft. */
 const MAX_TRIGGER_LENGTH = 200
 
-/** A second slash makes it a path. */
+/** Matches a slash command. Text with a second slash is a path. */
 const COMMAND_SO_FAR = /^\s*\/([^\s/]*)$/
-/** An @ inside a word belongs to an address. */
+/** Matches a mention. An @ inside a word is part of an email address. */
 const MENTION_SO_FAR = /(?:^|[\s(])@([^\s@]*)$/
-/** From the cursor to the word's end, without the punctuation that closes it. */
+/** Matches from the cursor to the end of the word, without trailing punctuation. */
 const REST_OF_WORD = /^\S*[^\s.,;:!?)]/
 
 export interface Typing {
@@ -20,11 +20,11 @@ export interface Typing {
 /** A `/command` or an `@file` that is being typed at the cursor. */
 export interface Trigger {
   kind: 'command' | 'file'
-  /** What follows the sign. */
+  /** The text after the `/` or `@`. */
   query: string
 }
 
-/** An edit leaves alone what follows the cursor, so the cursor is known before the field reports it. */
+/** Infers the cursor before the field reports it: an edit never changes the text after it. */
 export function followEdit({ text, cursor }: Typing, edited: string): Typing {
   return { text: edited, cursor: Math.max(0, cursor + edited.length - text.length) }
 }
@@ -39,7 +39,7 @@ export function findTrigger({ text, cursor }: Typing): Trigger | undefined {
   return file === undefined ? undefined : { kind: 'file', query: file }
 }
 
-/** Puts the finished word in the place of the whole word at the cursor. */
+/** Replaces the whole word at the cursor with the completion. */
 export function completeTrigger({ text, cursor }: Typing, trigger: Trigger, word: string): Typing {
   const signAt = cursor - trigger.query.length - 1
   const rest = text.slice(cursor).replace(REST_OF_WORD, '')
@@ -49,23 +49,22 @@ export function completeTrigger({ text, cursor }: Typing, trigger: Trigger, word
   return { text: start + rest.replace(/^ /, ''), cursor: start.length }
 }
 
-/** Makes room for another word, unless there is some already. */
 export const endWithSpace = (text: string) => (/\S/.test(text.slice(-1)) ? `${text} ` : text)
 const startWithSpace = (text: string) => (/^\S/.test(text) ? ` ${text}` : text)
 
 export function startMention({ text, cursor }: Typing): Typing {
   const start = `${endWithSpace(text.slice(0, cursor))}@`
-  // Joined to the next word, the query would be autocorrected as part of it.
+  // Without a space, autocorrect would treat the query and the next word as one.
   const rest = startWithSpace(text.slice(cursor))
   return { text: start + rest, cursor: start.length }
 }
 
-/** The earlier the query stands in a name, the higher that command comes. */
+/** Ranks commands by how early the query appears in their name. */
 export function matchCommands(commands: SlashCommand[], query: string): SlashCommand[] {
   const wanted = foldForSearch(query)
-  const placeIn = ({ name }: SlashCommand) => foldForSearch(name).indexOf(wanted)
+  const matchIndex = ({ name }: SlashCommand) => foldForSearch(name).indexOf(wanted)
 
   return commands
-    .filter((command) => placeIn(command) >= 0)
-    .sort((one, other) => placeIn(one) - placeIn(other))
+    .filter((command) => matchIndex(command) >= 0)
+    .sort((one, other) => matchIndex(one) - matchIndex(other))
 }

@@ -20,7 +20,7 @@ interface Dependencies {
 
 export type ChatOptionService = ReturnType<typeof createChatOptionService>
 
-/** An empty session keeps its id when its agent or project changes, yet that is another chat. */
+/** An empty session keeps its id when its agent or project changes, so all three are compared. */
 export const isSameChat = (one: Chat, other: Chat) =>
   one.sessionId === other.sessionId &&
   one.agentId === other.agentId &&
@@ -30,7 +30,7 @@ export function createChatOptionService(dependencies: Dependencies) {
   const { connection, chatChoiceTable, chatOptionStore, sessionStore, sessions } = dependencies
   const currentSession = () => sessionStore.getState().current
 
-  /** A chat follows the seeds until its agent has taken a prompt. */
+  /** A chat uses the default choices until its agent has accepted a prompt. */
   function choicesOf(session: Session): ChatChoices {
     if (session.remoteSessionId) return session.choices
 
@@ -41,7 +41,7 @@ export function createChatOptionService(dependencies: Dependencies) {
     }
   }
 
-  /** How the bridge is to open this session's chat. */
+  /** Returns the params that the bridge needs to open this session's chat. */
   function describeChat(session: Session): Chat {
     const { model, mode, ...others } = choicesOf(session)
 
@@ -63,7 +63,7 @@ export function createChatOptionService(dependencies: Dependencies) {
     if (isChanged) await sessions.update(session.id, { choices })
   }
 
-  /** Makes the seeds the chat's own, so that a choice in another chat no longer changes it. */
+  /** Saves the defaults on the session, so that a choice in another chat no longer affects it. */
   const pinChoices = (session: Session) => saveChoices(session, choicesOf(session))
 
   /** The session keeps what its agent reports, so the chat reopens as it was last seen. */
@@ -83,7 +83,7 @@ export function createChatOptionService(dependencies: Dependencies) {
     return capabilities
   }
 
-  /** A choice is remembered only once the agent has taken it. */
+  /** A choice is saved only after the agent has accepted it. */
   async function choose(optionId: string, { id, label }: Choice): Promise<void> {
     const session = currentSession()
     const choices = { ...session.choices, [optionId]: { id, label } }

@@ -3,7 +3,7 @@ import type { AgentId, ChatCapabilities, ChatOption, Choice } from '@farperch/pr
 import type { ChatChoice } from '../../db/chatChoiceTable'
 import type { ChatChoices } from '../../db/sessionTable'
 
-/** Only these carry over to the next chat. Any other option may be a permission. */
+/** Only these options carry over to new chats, because any other may grant a permission. */
 export const SEEDING_OPTION_IDS = ['model', 'effort']
 
 export function listOptions({ models, modes, options = [] }: ChatCapabilities): ChatOption[] {
@@ -25,7 +25,7 @@ export function readChoices(capabilities: ChatCapabilities): ChatChoices {
   )
 }
 
-/** What was last picked for the agent in this project, or else in any. */
+/** Returns the agent's last choices in this project, falling back to those in any project. */
 export function findSeeds(seeds: ChatChoice[], agentId: AgentId, projectPath = ''): ChatChoices {
   const anywhere = seeds.filter((seed) => seed.agentId === agentId)
   const inProject = anywhere.filter((seed) => seed.projectPath === projectPath)
@@ -35,7 +35,7 @@ export function findSeeds(seeds: ChatChoice[], agentId: AgentId, projectPath = '
   )
 }
 
-/** Codex has its planning as an option apart from its mode. While it is on, it says the most. */
+/** Codex has planning as a separate option. While it is on, it is shown instead of the mode. */
 export function nameMode(choices: ChatChoices): string | undefined {
   return (Object.values(choices).find(({ id }) => id === 'plan') ?? choices.mode)?.label
 }

@@ -37,7 +37,7 @@ function describeReset(resetsAt: number, now: number): string {
   return `Resets ${day} at ${formatTimeOfDay(resetsAt)}`
 }
 
-/** Leaves out a limit that has reset since it was reported, because its figure no longer holds. */
+/** Leaves out a limit that has reset since it was reported, because its figure is stale. */
 export function describeLimits(limits: UsageLimit[], now: number): Meter[] {
   return limits
     .filter(({ resetsAt = Infinity }) => resetsAt > now)

@@ -21,17 +21,17 @@ export function createDictationService(dependencies: Dependencies) {
 
   const stop = () => listening?.abort()
 
-  /** Adds speech to the end of the draft as it comes. Resolves when the listening has ended. */
+  /** Appends speech to the draft as it is recognised. Resolves when listening ends. */
   async function listen(sessionId: string): Promise<void> {
     const typed = drafts.read(sessionId).text
     let text = typed
 
-    function showWords(words: string): void {
-      text = endWithSpace(typed) + words
+    function showTranscript(transcript: string): void {
+      text = endWithSpace(typed) + transcript
       runInBackground(drafts.change(sessionId, { text }))
     }
 
-    // The next words would overwrite an edit, or land in a draft that is out of sight.
+    // Further speech would overwrite the user's edit, or go into a draft that is not on screen.
     function stopIfInterrupted(): void {
       const isEdited = drafts.read(sessionId).text !== text
       if (isEdited || sessionStore.getState().current.id !== sessionId) stop()
@@ -42,7 +42,7 @@ export function createDictationService(dependencies: Dependencies) {
     const unwatchSession = sessionStore.subscribe(stopIfInterrupted)
     playHaptic('tap')
     try {
-      await device.dictation.listen(showWords, listening.signal)
+      await device.dictation.listen(showTranscript, listening.signal)
     } finally {
       unwatchDraft()
       unwatchSession()

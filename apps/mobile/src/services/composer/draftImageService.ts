@@ -26,7 +26,7 @@ interface Dependencies {
   imageFiles: ImageFiles
 }
 
-function explain(error: unknown, name: string): string {
+function describeError(error: unknown, name: string): string {
   if (error instanceof FarperchError) return error.message
 
   return `${name} couldn’t be saved. Check that this phone has free space.`
@@ -34,10 +34,11 @@ function explain(error: unknown, name: string): string {
 
 export function createDraftImageService(dependencies: Dependencies) {
   const { device, connection, drafts, sessions, imageFiles } = dependencies
-  const roomIn = (sessionId: string) => MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
+  const countFreeSlots = (sessionId: string) =>
+    MAX_PROMPT_IMAGES - drafts.read(sessionId).images.length
 
   async function add(sessionId: string, photo: PickedPhoto): Promise<void> {
-    if (roomIn(sessionId) <= 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
+    if (countFreeSlots(sessionId) <= 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
     if (photo.bytes > MAX_IMAGE_BYTES) {
       const limit = formatBytes(MAX_IMAGE_BYTES)
       throw new FarperchError('too_large', `${photo.name} is over the limit of ${limit}.`)
@@ -54,21 +55,21 @@ export function createDraftImageService(dependencies: Dependencies) {
       : device.files.remove(image.path))
   }
 
-  /** Adds what the user picks to the draft, and gives the reasons for whatever was left out. */
+  /** Adds the picked images to the draft, and returns the reasons that any were rejected. */
   async function attach(sessionId: string, source: ImageSource): Promise<string[]> {
-    if (roomIn(sessionId) <= 0) return [LIMIT_MESSAGE]
+    if (countFreeSlots(sessionId) <= 0) return [LIMIT_MESSAGE]
     if (source === 'screen') {
       return attachScreen(sessionId).then(
         () => [],
-        (error: unknown) => [explain(error, 'The picture')],
+        (error: unknown) => [describeError(error, 'The picture')],
       )
     }
 
     const rejections = new Set<string>()
     // One at a time, because a decoded photo can take hundreds of megabytes.
-    for (const photo of await device.photos.pick(source, roomIn(sessionId))) {
+    for (const photo of await device.photos.pick(source, countFreeSlots(sessionId))) {
       await add(sessionId, photo).catch((error: unknown) =>
-        rejections.add(explain(error, photo.name)),
+        rejections.add(describeError(error, photo.name)),
       )
       await device.photos.discard(photo)
     }
@@ -77,7 +78,7 @@ export function createDraftImageService(dependencies: Dependencies) {
 
   /** Adds a new picture of the Mac's screen to the draft. */
   async function attachScreen(sessionId: string, view: ScreenView = {}): Promise<void> {
-    if (roomIn(sessionId) <= 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
+    if (countFreeSlots(sessionId) <= 0) throw new FarperchError('too_large', LIMIT_MESSAGE)
 
     const snapshot = await connection.call('screen.snapshot', view)
     await addSaved(sessionId, await imageFiles.saveJpeg(snapshot, sessionId))

@@ -52,7 +52,7 @@ export function createDraftService(dependencies: Dependencies) {
     if (isKept !== hasContent(before)) await sessions.refresh(sessionId)
   }
 
-  /** Adds words and quotes to a session's draft, each once. A newer quote replaces its older self. */
+  /** Adds text and quotes to a draft, without duplicates. A repeated quote replaces the old one. */
   function add(sessionId: string, ...additions: (string | Quote)[]): Promise<void> {
     return change(sessionId, additions.reduce(addOnce, read(sessionId)))
   }
@@ -70,7 +70,7 @@ export function createDraftService(dependencies: Dependencies) {
     return change(sessionId, { quotes: read(sessionId).quotes?.filter((held) => held !== quote) })
   }
 
-  /** Takes text that has just gained a mention of the file. */
+  /** Saves `text`, which now mentions the file, and records the file's path. */
   function addMention(sessionId: string, text: string, filePath: string): Promise<void> {
     const filePaths = new Set([...listMentioned(read(sessionId)), filePath])
     return change(sessionId, { text, filePaths: [...filePaths] })
@@ -85,17 +85,17 @@ export function createDraftService(dependencies: Dependencies) {
       prompt.images.map((image) => imageFiles.copy(image, sessionId)),
     )
 
-    const { text: words, quotes } = splitQuotes(prompt.text)
+    const { text: promptText, quotes } = splitQuotes(prompt.text)
     const draft = [...quotes, ...(prompt.quotes ?? [])].reduce(addOnce, read(sessionId))
     await change(sessionId, {
       ...draft,
-      text: [words, draft.text].filter((text) => text.trim() !== '').join('\n\n'),
+      text: [promptText, draft.text].filter((text) => text.trim() !== '').join('\n\n'),
       images: [...images, ...draft.images],
       filePaths: [...new Set([...prompt.filePaths, ...draft.filePaths])],
     })
   }
 
-  /** `sessions.switchTo`, with the draft going along if that starts a new session. */
+  /** Like `sessions.switchTo`, but moves the draft if the switch starts a new session. */
   async function switchTo(start: SessionStart): Promise<void> {
     const fromId = currentId()
     await sessions.switchTo(start)
@@ -109,20 +109,20 @@ export function createDraftService(dependencies: Dependencies) {
     await Promise.all(draft.images.map(imageFiles.remove))
   }
 
-  /** The draft is emptied only once `send` has it safe. */
+  /** The draft is cleared only after `send` has saved the prompt. */
   async function submit(sessionId: string, send: (prompt: Prompt) => Promise<void>): Promise<void> {
     const draft = read(sessionId)
     const session = sessions.find(sessionId)
     const filePaths = listMentioned(draft, session && sessions.projectPathOf(session))
     await send({ text: joinQuotes(draft), images: draft.images, filePaths })
 
-    // The user may have typed on while the prompt was being saved.
+    // The user may have kept typing while the prompt was being saved.
     const { text } = read(sessionId)
     const typedSince = text.startsWith(draft.text) ? text.slice(draft.text.length) : ''
     await change(sessionId, { ...EMPTY_DRAFT, text: typedSince })
   }
 
-  /** For a session that has been deleted. Its row went with the session. */
+  /** Clears a deleted session's draft from the store. The database deletes it by cascade. */
   function forget(sessionId: string): void {
     draftStore.setState({ [sessionId]: undefined })
   }

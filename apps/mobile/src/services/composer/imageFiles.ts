@@ -14,7 +14,7 @@ interface Dependencies {
 
 export type ImageFiles = ReturnType<typeof createImageFiles>
 
-/** An image lies in its session's folder, inside its Mac's, so that deleting either deletes it. */
+/** Images are stored by Mac and then by session, so deleting either folder deletes them. */
 export const imageFolderOf = (macId: string, sessionId: string) => `${macId}/${sessionId}`
 
 export function createImageFiles({ device, macId, createId }: Dependencies) {

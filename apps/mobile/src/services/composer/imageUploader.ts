@@ -5,7 +5,7 @@ import type { Connection } from '../connection/connection'
 
 const PIECE_BYTES = 64 * 1024
 
-/** Ends early once the prompt is no longer wanted. */
+/** Uploads a prompt's images, and stops early once `isWanted` returns false. */
 export type UploadImages = (
   turn: Pick<Turn, 'id' | 'sessionId' | 'prompt'>,
   isWanted: () => boolean,
@@ -24,7 +24,7 @@ function cutIntoPieces(image: Attachment) {
   })
 }
 
-/** One piece is on its way at a time, so that pings and Stop never wait behind a whole image. */
+/** Uploads one piece at a time, so that pings and Stop never wait behind a whole image. */
 export function createImageUploader({
   device,
   connection,

@@ -8,7 +8,7 @@ import type { Connection } from '../connection/connection'
 import type { SessionService } from '../sessions/sessionService'
 import { type ChatOptionService, isSameChat } from './chatOptionService'
 
-/** The bridge closes idle chats without a word, and asking for one that is still open is cheap. */
+/** The bridge closes idle chats silently, and reopening one that is still open is cheap. */
 export const REOPEN_AFTER_MS = 60_000
 
 interface Dependencies {
@@ -21,7 +21,7 @@ interface Dependencies {
   runInBackground: RunInBackground
 }
 
-/** Starts the agent while the user types, and keeps the store's capabilities true to the current chat. */
+/** Starts the agent while the user types, and keeps the current chat's capabilities up to date. */
 export function keepChatReady(dependencies: Dependencies): void {
   const { connection, chatOptions, chatOptionStore, draftStore, projectStore } = dependencies
   const { sessions, runInBackground } = dependencies
@@ -36,13 +36,13 @@ export function keepChatReady(dependencies: Dependencies): void {
     if (!sessions.isProjectTrusted(currentSession())) return
 
     nextOpenAt = Date.now() + REOPEN_AFTER_MS
-    // A failure must not interrupt the typing. Send meets it again, and shows it.
+    // A failure must not interrupt typing. Sending will hit the same error and show it.
     chatOptions.open().catch(toFarperchError)
   }
 
   function reopen(): void {
     nextOpenAt = 0
-    // A chat with a past may have been handed to a terminal, so it waits for a keystroke.
+    // An existing chat may now be open in a terminal, so it reopens only when the user types.
     if (currentSession().remoteSessionId === null) openIfWriting()
   }
 
@@ -58,7 +58,7 @@ export function keepChatReady(dependencies: Dependencies): void {
   function handleCapabilities(sessionId: string, capabilities: ChatCapabilities): void {
     const session = sessions.find(sessionId)
     const isOpen = sessionId === chat.sessionId && chatOptionStore.getState().capabilities
-    // Until an empty chat is open, an event for it is about the agent or project that it had before.
+    // Until an empty chat is open, any event for it is about its previous agent or project.
     if (!session || (session.isEmpty && !isOpen)) return
 
     runInBackground(chatOptions.applyCapabilities(chatOptions.describeChat(session), capabilities))

@@ -11,16 +11,16 @@ function hasMention(text: string, path: string): boolean {
   return followers.some((follower) => !MORE_OF_A_NAME.test(follower))
 }
 
-/** The longest ending of the path that the text mentions. */
+/** Returns the longest suffix of the path that the text mentions. */
 function findMention(text: string, path: string): string | undefined {
   const names = path.split('/')
-  const endings = names.map((_, index) => names.slice(index).join('/'))
-  return endings.find((ending) => hasMention(text, ending))
+  const suffixes = names.map((_, index) => names.slice(index).join('/'))
+  return suffixes.find((suffix) => hasMention(text, suffix))
 }
 
 /**
- * The picked files whose mention the user has not since deleted. A mention means the file in the
- * project that the draft is in now, which may not be the one that it was picked in.
+ * Lists the picked files that the text still mentions. Mentions resolve against the draft's current
+ * project, which may differ from the one that they were picked in.
  */
 export function listMentioned({ text, filePaths }: Prompt, projectPath?: string): string[] {
   return filePaths.flatMap((path) => {

@@ -7,7 +7,7 @@ import type { SessionService } from '../sessions/sessionService'
 import type { ChatOptionService } from './chatOptionService'
 import type { UploadImages } from './imageUploader'
 
-/** Gives the bridge's answer, or nothing if the prompt stopped being wanted before it was sent. */
+/** Returns the bridge's answer, or undefined if the prompt was cancelled before it was sent. */
 export type SendPrompt = (
   session: Session,
   turn: Pick<Turn, 'id' | 'sessionId' | 'prompt'>,
@@ -32,7 +32,7 @@ export function createPromptSender({
   const sendsBySession = new Map<string, ReturnType<typeof createWorkQueue>>()
 
   return (session, turn, isWanted, whenBusy) => {
-    // The project is settled first, so that nothing picked during a slow upload redirects the prompt.
+    // The project is read first, so that switching during a slow upload cannot redirect the prompt.
     const { projectPath } = chatOptions.describeChat(session)
     const { text, images, filePaths } = turn.prompt
     const sends = sendsBySession.get(session.id) ?? createWorkQueue()

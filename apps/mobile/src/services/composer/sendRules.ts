@@ -7,21 +7,21 @@ const COUNTER_FROM_LENGTH = 18_000
 
 interface SendContext {
   agentLabel: string
-  /** Absent until the agent has said. */
+  /** Undefined until the agent has reported its capabilities. */
   acceptsImages?: boolean
   offlineReason?: string
 }
 
-/** Space around a prompt is not sent, so it does not count. */
+/** Leading and trailing whitespace is not sent, so it does not count. */
 function lengthOf(draft: Draft): number {
   const text = joinQuotes(draft)
-  // Counting takes time at each keystroke, and far from the limit an upper bound will do.
+  // Counting characters on each keystroke is slow. Far from the limit, an upper bound is enough.
   return text.length < COUNTER_FROM_LENGTH ? text.length : countCharacters(text)
 }
 
 export const isBlankDraft = (draft: Draft) => joinQuotes(draft) === '' && draft.images.length === 0
 
-/** "19,250 / 20,000", and nothing while the limit is far off. */
+/** Returns "19,250 / 20,000", or undefined while the draft is far below the limit. */
 export function describeLength(draft: Draft): string | undefined {
   const length = lengthOf(draft)
   if (length < COUNTER_FROM_LENGTH) return undefined

@@ -8,12 +8,12 @@ export function hasAddress(addresses: Address[], { host, port }: Address): boole
   return addresses.some((each) => each.host === host && each.port === port)
 }
 
-/** Keeps the first of each. */
+/** Keeps the first occurrence of each address. */
 export function withoutRepeats<Each extends Address>(addresses: Each[]): Each[] {
   return addresses.filter((address, index) => !hasAddress(addresses.slice(0, index), address))
 }
 
-/** False is no proof: some VPNs use addresses that look like any LAN's. */
+/** Can miss a VPN, because some use addresses that look like a LAN's. */
 export function isMeshHost(host: string): boolean {
   return [MESH_IPV4, TAILSCALE_IPV6, MESH_HOST_NAME].some((form) => form.test(host))
 }

@@ -23,12 +23,11 @@ const MAX_DELAY_MS = 30_000
 const BRIEF_CONNECTION_MS = 2000
 const MAX_BRIEF_CONNECTIONS_IN_A_ROW = 3
 
-/** Says how long to wait before the next dial. */
 function createBackoff() {
   let retries = 0
   let briefConnections = 0
 
-  /** 1, 2, 4, 8 and 16 seconds, and then 30 for good. */
+  /** Returns 1, 2, 4, 8 and 16 seconds, and then always 30. */
   function nextDelayMs(): number {
     const delayMs = Math.min(FIRST_DELAY_MS * 2 ** retries, MAX_DELAY_MS)
     retries += 1
@@ -43,7 +42,7 @@ function createBackoff() {
     briefConnections = lastedMs < BRIEF_CONNECTION_MS ? briefConnections + 1 : 0
   }
 
-  /** Connections that keep dropping at once must wait too, or the two sides would spin. */
+  /** Connections that keep dropping immediately back off too, to avoid a reconnect loop. */
   const isFlapping = () => briefConnections > MAX_BRIEF_CONNECTIONS_IN_A_ROW
 
   return { nextDelayMs, restart, handleDisconnect, isFlapping }
@@ -60,7 +59,7 @@ export const offlineError = () => new FarperchError('offline', 'Your Mac is offl
 
 export type Connection = ReturnType<typeof createConnection>
 
-/** Orders the dial, the heartbeat and the backoff, and keeps the store true to them. */
+/** Runs the dial, the heartbeat and the backoff, and publishes their state to the store. */
 export function createConnection({ dialer, connectionStore, mayReconnect }: Dependencies) {
   const listeners = createEventListeners()
   const backoff = createBackoff()
@@ -79,7 +78,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     const before = connectionStore.getState()
     if (isUnreached(before)) setState({ ...before, isTrying: true, nextTryAt: undefined })
 
-    // A Mac that refuses opens its socket on every retry, which must not make the header flicker.
+    // A Mac that rejects us still opens its socket on each retry. The header must not flicker.
     const onOpen = (route: Route) => {
       if (!signal.aborted && !active && before.status !== 'error') {
         setState({ status: 'authenticating', route })
@@ -133,7 +132,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     attempt?.abort()
   }
 
-  /** Checks a live connection at once. Without one, it dials and restarts the backoff. */
+  /** Pings now if connected. Otherwise resets the backoff and dials. */
   function tryNow(): void {
     if (isClosed) return
     if (active) return active.heartbeat.pingNow()
@@ -142,7 +141,7 @@ export function createConnection({ dialer, connectionStore, mayReconnect }: Depe
     void connect()
   }
 
-  /** The same for a sign that the Mac may be back, unless auto-reconnect is off. */
+  /** Like `tryNow`, but never dials in the background or while auto-reconnect is off. */
   function tryIfAllowed(): void {
     if (active || mayReconnect()) tryNow()
   }

@@ -5,16 +5,16 @@ import type { Tone } from '../../theme'
 export const ROUTE_NAMES: Record<Route, string> = { lan: 'LAN', vpn: 'VPN' }
 
 export interface ConnectionWords {
-  /** For the header, beside the dot. */
+  /** The status text beside the header's dot. */
   summary: string
   tone: Tone
   /** "LAN" or "VPN", while connected. */
   routeName?: string
-  /** Why the Mac can't be used, with no full stop. Absent when it can. */
+  /** Why the Mac can't be used, with no full stop. Undefined while connected. */
   offlineReason?: string
   /** Trying again will not help: the user must scan a new code. */
   needsPairing?: boolean
-  /** Nor will it here: the system keeps Farperch off the local network. */
+  /** Trying again will not help: the user must allow local network access. */
   needsLocalNetwork?: boolean
 }
 

@@ -70,14 +70,14 @@ export function listTries(state: ConnectionState): Try[] {
     : failed
 }
 
-/** A refusal at an advertised address does not mark the Mac, but the user may know it to be true. */
+/** A rejection at an unverified address does not set `needsPairing`, but may still be real. */
 export function mayNeedPairing(state: ConnectionState, mac: Mac): boolean {
   const wasRefused =
     isUnreached(state) && state.failures.some(({ error }) => error.code === 'unauthorized')
   return mac.needsPairing || wasRefused
 }
 
-/** Says only what the last round of dials showed of the VPN. */
+/** Describes the VPN address, claiming only what the last round of dials showed. */
 export function describeRemoteAccess(state: ConnectionState, { vpnHost }: Mac): string {
   if (!vpnHost) return 'Has no VPN address'
 

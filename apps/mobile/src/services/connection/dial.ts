@@ -12,11 +12,11 @@ import type { Route } from '../../db/macTable'
 import type { Device } from '../../device/device'
 import type { FailedDial, RoutedAddress } from '../../stores/connectionStore'
 
-/** From the start of the dial to the end of the handshake. */
+/** The timeout covers both connecting and the handshake. */
 export const DIAL_TIMEOUT_MS: Record<Route, number> = { lan: 3000, vpn: 8000 }
 
 export interface DialTarget extends RoutedAddress {
-  /** The route's own, when absent. */
+  /** Defaults to the route's `DIAL_TIMEOUT_MS`. */
   timeoutMs?: number
 }
 
@@ -37,7 +37,7 @@ export interface DialOutcome {
   failures: FailedDial[]
 }
 
-function explain(error: unknown): FarperchError {
+function toDialError(error: unknown): FarperchError {
   if (hasCode(error, 'unauthorized', 'other_mac', 'other_version')) return error
   if (hasCode(error, 'offline')) {
     return new FarperchError('offline', 'Nothing answered at that address.')
@@ -59,7 +59,7 @@ async function dial(address: DialTarget, request: DialRequest): Promise<Reached>
     return { ...(await greetBridge(frames, device.byteTools, identity)), address }
   } catch (error) {
     frames.close()
-    throw explain(error)
+    throw toDialError(error)
   } finally {
     clearTimeout(deadline)
     signal?.removeEventListener('abort', frames.close)

@@ -31,10 +31,10 @@ export function startHeartbeat(
     )
 
     clearTimeout(timer)
-    timer = setTimeout(judge, PING_TIMEOUT_MS[route])
+    timer = setTimeout(checkAnswer, PING_TIMEOUT_MS[route])
   }
 
-  function judge(): void {
+  function checkAnswer(): void {
     misses = isAnswered() ? 0 : misses + 1
 
     if (misses === 0) timer = setTimeout(ping, PING_INTERVAL_MS - PING_TIMEOUT_MS[route])
@@ -42,7 +42,7 @@ export function startHeartbeat(
     else client.close()
   }
 
-  /** A ping that is still waiting keeps its deadline, or asking often would hide a dead connection. */
+  /** A pending ping keeps its deadline, or frequent calls would hide a dead connection. */
   function pingNow(): void {
     if (!isAnswered()) return
 

@@ -11,7 +11,7 @@ export type KeyRing = ReturnType<typeof createKeyRing>
 
 const entryName = (macId: string) => `farperch.mac.${macId}`
 
-/** Each Mac's two keys, in one keychain entry. */
+/** Stores each Mac's two keys in one keychain entry. */
 export function createKeyRing({ keychain, byteTools }: Pick<Device, 'keychain' | 'byteTools'>) {
   const { encodeBase64, decodeBase64 } = byteTools
 

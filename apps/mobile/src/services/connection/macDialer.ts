@@ -21,7 +21,7 @@ type OnOpen = (route: Route) => void
 
 export type MacDialer = ReturnType<typeof createMacDialer>
 
-/** Dials one paired Mac by each of its routes, and notes on its record what came of that. */
+/** Dials a paired Mac over each of its routes, and saves the outcome on the Mac's record. */
 export function createMacDialer({
   device,
   readMac,
@@ -50,14 +50,14 @@ export function createMacDialer({
     }
   }
 
-  /** Anyone can advertise, so what is said at an address that was never proven does not count. */
-  function savedAddressSaid(code: ErrorCode, failures: FailedDial[]): boolean {
+  /** Anyone can advertise an address, so an error from an unverified one is ignored. */
+  function hasErrorAtSavedAddress(code: ErrorCode, failures: FailedDial[]): boolean {
     const saved = listSavedAddresses(readMac())
     return failures.some(({ address, error }) => error.code === code && hasAddress(saved, address))
   }
 
-  /** The handshake has proven the address, so only now is a new one saved. */
-  function noteReached({ route, host, port }: RoutedAddress): void {
+  /** A new address is saved only here, after the handshake has verified it. */
+  function recordSuccess({ route, host, port }: RoutedAddress): void {
     const lanAddress = route === 'lan' ? { host, port } : {}
     updateMac({ ...lanAddress, lastSeenAt: Date.now(), lastRoute: route, needsPairing: false })
   }
@@ -67,19 +67,20 @@ export function createMacDialer({
     if (signal.aborted) return outcome
 
     failedLastTime = outcome.failures.map(({ address }) => address)
-    if (outcome.reached) noteReached(outcome.reached.address)
-    // A refusal is unproven, so it marks the Mac and deletes nothing.
-    else if (savedAddressSaid('unauthorized', outcome.failures)) updateMac({ needsPairing: true })
+    if (outcome.reached) recordSuccess(outcome.reached.address)
+    // A rejection is not authenticated, so it only flags the Mac and deletes nothing.
+    else if (hasErrorAtSavedAddress('unauthorized', outcome.failures))
+      updateMac({ needsPairing: true })
 
     return outcome
   }
 
   function describeFailure(failures: FailedDial[]): UnreachedState {
-    if (savedAddressSaid('other_version', failures)) {
+    if (hasErrorAtSavedAddress('other_version', failures)) {
       return { status: 'error', errorCode: 'other_version', failures }
     }
 
-    return readMac().needsPairing || savedAddressSaid('unauthorized', failures)
+    return readMac().needsPairing || hasErrorAtSavedAddress('unauthorized', failures)
       ? { status: 'error', errorCode: 'unauthorized', failures }
       : { status: 'offline', failures }
   }

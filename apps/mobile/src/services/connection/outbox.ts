@@ -15,7 +15,7 @@ export interface Outbox {
   send: <Name extends CallName>(name: Name, params: Params<Name>) => Promise<void>
 }
 
-/** For the calls that must arrive even if the link is dead now, such as a stop. */
+/** Delivers calls that must arrive even if the connection is down now, such as a stop. */
 export function createOutbox({ connection, outboxTable, runInBackground }: Dependencies): Outbox {
   async function deliver(call: OutboxCall): Promise<void> {
     try {

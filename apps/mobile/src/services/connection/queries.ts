@@ -5,8 +5,8 @@ import type { Device } from '../../device/device'
 import type { OnClose } from '../common/cleanups'
 import type { Connection } from './connection'
 
-/** File texts and search results are large, so an answer that no screen shows is soon dropped. */
-const UNUSED_ANSWER_LIFE_MS = 60_000
+/** File contents and search results are large, so unused queries leave the cache quickly. */
+const CACHE_TIME_MS = 60_000
 
 interface Dependencies {
   connection: Connection
@@ -23,7 +23,7 @@ export const projectKey = (projectPath: string, ...rest: unknown[]) => [
   ...rest,
 ]
 
-/** One Mac's query cache, and the only code that decides when its answers are stale. */
+/** One Mac's query cache, and the only code that invalidates it. */
 export function createQueries({ connection, lifecycle, onClose }: Dependencies) {
   const client = new QueryClient({
     defaultOptions: {
@@ -32,15 +32,15 @@ export function createQueries({ connection, lifecycle, onClose }: Dependencies) 
         networkMode: 'always',
         retry: false,
         refetchOnWindowFocus: false,
-        gcTime: UNUSED_ANSWER_LIFE_MS,
+        gcTime: CACHE_TIME_MS,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   })
 
-  /** Resolves once the queries on screen have their new answers. It never rejects. */
+  /** Resolves once the active queries have refetched. It never rejects. */
   async function invalidate(queryKey?: QueryKey): Promise<void> {
-    // Invalidating alone would let a first fetch, begun before the change, stand as fresh.
+    // Without the cancel, a first fetch that began before the change would count as fresh.
     await client.cancelQueries({ queryKey })
     await client.invalidateQueries({ queryKey })
   }
@@ -55,7 +55,7 @@ export function createQueries({ connection, lifecycle, onClose }: Dependencies) 
   return { client, invalidateProject: (projectPath: string) => invalidate(projectKey(projectPath)) }
 }
 
-/** A query's last answer outlasts a lost connection, but not a refusal such as "not found". */
+/** Cached data stays visible while offline, but not after any other error, such as `not_found`. */
 export function shownData<Data>({
   data,
   error,

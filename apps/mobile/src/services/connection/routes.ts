@@ -5,7 +5,7 @@ import { hasAddress, withoutRepeats } from './addresses'
 
 type SavedMac = Pick<Mac, 'host' | 'port' | 'vpnHost'>
 
-/** The LAN, and then the VPN. */
+/** Lists the LAN address, and then the VPN address. */
 export function listSavedAddresses({ host, port, vpnHost }: SavedMac): RoutedAddress[] {
   const lan: RoutedAddress = { route: 'lan', host, port }
   if (!vpnHost) return [lan]
@@ -15,17 +15,17 @@ export function listSavedAddresses({ host, port, vpnHost }: SavedMac): RoutedAdd
 }
 
 /**
- * Where to dial, in order. A Mac that seems to have moved is tried at its new address first. Once
- * that has failed it goes last, so that a false advertisement cannot hold up the saved routes.
+ * Lists the addresses to dial, in order. A Mac that seems to have moved is tried at its new address
+ * first. Once that fails it goes last, so that a false advertisement cannot delay the saved routes.
  */
 export function planDials(
   mac: SavedMac,
   advertised: Address[],
   failed: Address[] = [],
 ): RoutedAddress[] {
-  const heard = advertised.map((address): RoutedAddress => ({ ...address, route: 'lan' }))
+  const discovered = advertised.map((address): RoutedAddress => ({ ...address, route: 'lan' }))
   const hasMoved = !hasAddress(advertised, mac)
-  const promising = heard.filter((address) => hasMoved && !hasAddress(failed, address))
+  const preferred = discovered.filter((address) => hasMoved && !hasAddress(failed, address))
 
-  return withoutRepeats([...promising, ...listSavedAddresses(mac), ...heard])
+  return withoutRepeats([...preferred, ...listSavedAddresses(mac), ...discovered])
 }

@@ -8,20 +8,20 @@ import type { SessionService } from '../sessions/sessionService'
 
 export const MAX_FOUND_MESSAGES = 100
 
-/** Enough to single out a pasted paragraph, and far below SQLite's limit on conditions. */
+/** This is enough to identify a pasted paragraph, and far below SQLite's limit on conditions. */
 const MAX_WORDS = 32
 
 export interface SearchResult {
-  /** The query's words, folded. */
+  /** The query's words, after `foldForSearch`. */
   words: string[]
-  /** The newest first. */
+  /** The matching messages, newest first. */
   messages: FoundMessage[]
   hasMore: boolean
 }
 
 export interface Match {
   session: Session
-  /** Absent when it is the title that matches. */
+  /** Undefined if the title matched. */
   message?: FoundMessage
 }
 
@@ -31,14 +31,14 @@ interface Dependencies {
   transcript: TranscriptService
 }
 
-/** The longest first, since they rule out the most. */
+/** Picks the longest words, because they rule out the most messages. */
 function pickWords(query: string): string[] {
   return toSearchWords(query)
     .sort((one, other) => other.length - one.length)
     .slice(0, MAX_WORDS)
 }
 
-/** Titles, then messages. The sessions may have been renamed or deleted since the search. */
+/** Lists title matches, then messages. Sessions may be renamed or deleted after a search. */
 export function listMatches({ words, messages }: SearchResult, sessions: Session[]): Match[] {
   const sessionsById = new Map(sessions.map((session) => [session.id, session]))
   const inTitles = sessions.flatMap((session) =>
@@ -53,7 +53,7 @@ export function listMatches({ words, messages }: SearchResult, sessions: Session
 
 /** Searches what this phone has saved, so it needs no connection to the Mac. */
 export function createChatSearch({ searchTable, sessions, transcript }: Dependencies) {
-  /** The messages that hold every word of the query, in any order. */
+  /** Finds the messages that contain every word of the query, in any order. */
   async function find(query: string, agentId?: AgentId): Promise<SearchResult> {
     const words = pickWords(query)
     if (words.length === 0) return { words, messages: [], hasMore: false }

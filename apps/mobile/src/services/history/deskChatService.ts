@@ -46,8 +46,8 @@ function toTurns(sessionId: string, history: History, createdAt = Date.now()) {
   }))
 }
 
-/** The rest of a reply has no prompt, so it reads as part of the turn above it. */
-function groupByPlace(missing: MissingTurn[]): Map<string | undefined, History> {
+/** The continuation of a known reply gets no prompt, so it reads as part of the turn above. */
+function groupByNextTurn(missing: MissingTurn[]): Map<string | undefined, History> {
   const groups = new Map<string | undefined, History>()
   for (const { outline, known, nextTurnId } of missing) {
     const group = groups.get(nextTurnId) ?? []
@@ -65,24 +65,24 @@ async function fetchPages<Each>(
   return turns
 }
 
-/** All who ask under one key while its work runs get the outcome of that one run. */
+/** Deduplicates concurrent work: calls with the same key share one promise. */
 function createSingleFlight<Outcome>() {
   const running = new Map<string, Promise<Outcome>>()
 
-  return function share(key: string, work: () => Promise<Outcome>): Promise<Outcome> {
+  return function dedupe(key: string, work: () => Promise<Outcome>): Promise<Outcome> {
     const run = running.get(key) ?? work().finally(() => running.delete(key))
     running.set(key, run)
     return run
   }
 }
 
-/** Hands chats between the desk and the phone. */
+/** Moves chats between the phone and the agent's own app or terminal on the Mac (the "desk"). */
 export function createDeskChatService(dependencies: Dependencies) {
   const { connection, outbox, createId, runInBackground } = dependencies
   const { sessionTable, turnTable, sessionStore, sessions, chatOptions, transcript, importTurns } =
     dependencies
-  const shareArrival = createSingleFlight<string>()
-  const shareCatchUp = createSingleFlight<number>()
+  const dedupeImport = createSingleFlight<string>()
+  const dedupeCatchUp = createSingleFlight<number>()
 
   const describeChat = (session: SharedSession) => ({
     ...chatOptions.describeChat(session),
@@ -108,7 +108,7 @@ export function createDeskChatService(dependencies: Dependencies) {
     const history = await fetchPages((offset) =>
       connection.call('agent.import', { ...origin, sessionId, offset }),
     ).catch((error: unknown) => {
-      // The bridge may have opened the chat, and would keep the desk from having it.
+      // The bridge may have opened the chat, and must release it so that it can be used on the Mac.
       runInBackground(outbox.send('agent.forget', { sessionId }))
       throw error
     })
@@ -120,18 +120,18 @@ export function createDeskChatService(dependencies: Dependencies) {
     return sessionId
   }
 
-  /** An earlier try may have saved the session and failed before its history. */
+  /** An earlier attempt may have saved the session, and then failed to import its history. */
   async function makeOrFinishSession(agentId: AgentId, chat: DeskChat): Promise<string> {
-    const begun = findSession(agentId, chat)
-    if (!begun) return makeSession(agentId, chat)
+    const existing = findSession(agentId, chat)
+    if (!existing) return makeSession(agentId, chat)
 
-    await catchUp(begun)
-    return begun.id
+    await catchUp(existing)
+    return existing.id
   }
 
-  /** Gives the id of the desk chat's session. However often it is asked, it makes only one. */
+  /** Imports a desk chat and returns its session id. Repeated calls create only one session. */
   function bringOver(agentId: AgentId, chat: DeskChat): Promise<string> {
-    return shareArrival(`${agentId}/${chat.remoteSessionId}`, () =>
+    return dedupeImport(`${agentId}/${chat.remoteSessionId}`, () =>
       makeOrFinishSession(agentId, chat),
     )
   }
@@ -149,7 +149,7 @@ export function createDeskChatService(dependencies: Dependencies) {
 
     const savedIds = new Set(turnIds)
     try {
-      for (const [nextTurnId, turns] of groupByPlace(
+      for (const [nextTurnId, turns] of groupByNextTurn(
         missing.filter(({ outline }) => savedIds.has(outline.turnId)),
       )) {
         await importTurns(toTurns(session.id, turns), nextTurnId)
@@ -163,12 +163,12 @@ export function createDeskChatService(dependencies: Dependencies) {
     return turnIds.length
   }
 
-  /** Adds what was said at the desk, each turn in its place, and gives the number of new turns. */
+  /** Inserts the turns that were made on the Mac, in order, and returns how many there were. */
   function catchUp(session: SharedSession): Promise<number> {
-    return shareCatchUp(session.id, () => addMissingTurns(session))
+    return dedupeCatchUp(session.id, () => addMissingTurns(session))
   }
 
-  /** The bridge lets go of the chat, and gives the command that resumes it, if there is one. */
+  /** Releases the chat on the bridge, and returns the command that resumes it, if there is one. */
   const handBack = (session: SharedSession) =>
     connection.call('agent.release', describeChat(session))
 

@@ -16,7 +16,7 @@ interface Dependencies {
 
 /** Deletes the sessions of every paired Mac. */
 export function createHistoryEraser({ device, database, macStore, activeMac }: Dependencies) {
-  /** Its bridge is told when that Mac is next connected. */
+  /** The deletions wait in the outbox until that Mac next connects. */
   async function eraseOnClosedMac(macId: string, sessionIds: string[]): Promise<void> {
     const outboxTable = createOutboxTable(database, macId)
     const outbox: Outbox = { send: (name, params) => outboxTable.add({ name, params }) }

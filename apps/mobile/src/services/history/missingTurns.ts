@@ -7,20 +7,20 @@ import {
 
 import type { Turn } from '../../types/chat'
 
-/** A reply this long is not said twice by chance, as "Done." is. */
+/** A reply this long is unlikely to repeat by chance, unlike "Done." */
 const DISTINCTIVE_REPLY_LENGTH = 40
 
 const SCORES = { sameReply: 4, overlappingReply: 3, oneHasNoReply: 1 }
 
-/** A prompt and its reply as the agent's history would hold them, both without whitespace. */
+/** A prompt and its reply as the agent's history would list them, both without whitespace. */
 interface Exchange {
   turnId: string
   prompt: string
-  words: string
+  replyText: string
   stepCount: number
 }
 
-/** The last of a run of pairs that are in order on both sides, with the whole run's score. */
+/** A linked list of pairs that are in order on both sides, with the total score so far. */
 interface Pairing {
   exchangeIndex: number
   outline: TurnOutline
@@ -33,18 +33,18 @@ type Pairs = Map<TurnOutline, number>
 
 export interface MissingTurn {
   outline: TurnOutline
-  /** Set when the phone has the start of this turn, and lacks only the rest of its reply. */
+  /** Set if the phone has the start of this turn, and lacks only the rest of its reply. */
   known?: ReplyExtent
-  /** The phone's turn that it goes ahead of. With none, it goes at the end. */
+  /** The phone's turn to insert it before. If undefined, it is appended. */
   nextTurnId?: string
 }
 
-/** A steering message is a prompt of its own to the agent, and a turn with no prompt continues the last. */
+/** A steering message starts a new exchange, and a turn with no prompt continues the last one. */
 function listExchanges(turns: Turn[]): Exchange[] {
   const exchanges: Exchange[] = []
 
   function begin(turnId: string, text: string): Exchange {
-    const exchange = { turnId, prompt: withoutWhitespace(text), words: '', stepCount: 0 }
+    const exchange = { turnId, prompt: withoutWhitespace(text), replyText: '', stepCount: 0 }
     exchanges.push(exchange)
     return exchange
   }
@@ -55,40 +55,45 @@ function listExchanges(turns: Turn[]): Exchange[] {
 
     for (const part of reply.parts) {
       if (part.kind === 'steer') current = begin(id, part.text)
-      if (part.kind === 'text') current.words += withoutWhitespace(part.text)
+      if (part.kind === 'text') current.replyText += withoutWhitespace(part.text)
       if (part.kind === 'tool') current.stepCount += 1
     }
   }
   return exchanges
 }
 
-/** With and without the attachments and notes that follow what was typed. */
+/** Returns the prompt with and without the attachments and notes that follow the typed text. */
 const listWordings = ({ prompt, typedLength }: TurnOutline) =>
   [prompt, prompt.slice(0, typedLength)].map(withoutWhitespace)
 
-/** Either reply may be the start of the other, after a stop or more work at the desk. 0 rules a pair out. */
-function scoreReplies({ words }: Exchange, { reply }: TurnOutline): number {
-  if (words.length === reply.length && words.endsWith(reply.end)) return SCORES.sameReply
-  if (words === '' || reply.length === 0) return SCORES.oneHasNoReply
+/**
+ * Scores how alike two replies are, where 0 is no match. One may be a prefix of the other, after a
+ * stop or after more work on the Mac.
+ */
+function scoreReplies({ replyText }: Exchange, { reply }: TurnOutline): number {
+  if (replyText.length === reply.length && replyText.endsWith(reply.end)) return SCORES.sameReply
+  if (replyText === '' || reply.length === 0) return SCORES.oneHasNoReply
 
   const overlap =
-    reply.start.startsWith(words) || words.includes(reply.start) || words.endsWith(reply.end)
+    reply.start.startsWith(replyText) ||
+    replyText.includes(reply.start) ||
+    replyText.endsWith(reply.end)
   return overlap ? SCORES.overlappingReply : 0
 }
 
 /** An agent may expand a slash command, or wrap a prompt in context of its own. */
 function isRewriteOf(exchange: Exchange, outline: TurnOutline, wording = ''): boolean {
-  const sharedLength = Math.min(exchange.words.length, outline.reply.length)
+  const sharedLength = Math.min(exchange.replyText.length, outline.reply.length)
   if (sharedLength >= DISTINCTIVE_REPLY_LENGTH) return true
 
   const isCommand = exchange.prompt.startsWith('/')
   const typed = exchange.prompt.slice(isCommand ? 1 : 0).toLowerCase()
   // A compacted history can begin with a reply whose prompt is gone.
-  const holdsTyped = wording === '' || wording.toLowerCase().includes(typed)
-  return holdsTyped && (isCommand || sharedLength > 0)
+  const includesTyped = wording === '' || wording.toLowerCase().includes(typed)
+  return includesTyped && (isCommand || sharedLength > 0)
 }
 
-/** Gives a function that lists the turns of the history whose prompt may be an exchange's, last first. */
+/** Returns a lookup of the history turns whose prompt may match an exchange's, last first. */
 function indexByPrompt(history: TurnOutline[]) {
   const entries = history
     .map((outline, index) => ({ outline, index, wordings: listWordings(outline) }))
@@ -106,7 +111,7 @@ function indexByPrompt(history: TurnOutline[]) {
     entries.filter(({ outline, wordings }) => isRewriteOf(exchange, outline, wordings[0]))
 }
 
-/** The two sides share no ids, so this finds the best-scoring way to pair them by their words. */
+/** The phone and the agent share no ids, so turns are paired by aligning their text. */
 function pairTurns(exchanges: Exchange[], history: TurnOutline[]): Pairs {
   const listCandidates = indexByPrompt(history)
   /** At `n`, the best pairing so far that uses only the history's first `n` turns. */
@@ -132,12 +137,12 @@ function pairTurns(exchanges: Exchange[], history: TurnOutline[]): Pairs {
 }
 
 /**
- * An agent can file what it said after a turn's end as a turn of its own, under a late answer or a
- * note to itself. The phone has those words at the end of the turn before.
+ * An agent's history can record late work as a separate turn, under a late answer or a note to
+ * itself. The phone has that text at the end of the previous turn.
  */
 function pairLateWork(exchanges: Exchange[], history: TurnOutline[], pairs: Pairs): void {
   let index = -1
-  let unpairedWords = ''
+  let unpairedText = ''
 
   for (const outline of history) {
     const { length, start } = outline.reply
@@ -145,21 +150,23 @@ function pairLateWork(exchanges: Exchange[], history: TurnOutline[], pairs: Pair
 
     if (pairedIndex !== undefined) {
       index = pairedIndex
-      unpairedWords = exchanges[index]?.words.slice(length) ?? ''
-    } else if (length > 0 && unpairedWords.startsWith(start)) {
+      unpairedText = exchanges[index]?.replyText.slice(length) ?? ''
+    } else if (length > 0 && unpairedText.startsWith(start)) {
       pairs.set(outline, index)
-      unpairedWords = unpairedWords.slice(length)
+      unpairedText = unpairedText.slice(length)
     } else {
-      unpairedWords = ''
+      unpairedText = ''
     }
   }
 }
 
-function hasGrown({ words, stepCount }: Exchange, { reply }: TurnOutline): boolean {
-  return reply.length > words.length || reply.stepCount > stepCount || !words.includes(reply.end)
+function hasGrown({ replyText, stepCount }: Exchange, { reply }: TurnOutline): boolean {
+  return (
+    reply.length > replyText.length || reply.stepCount > stepCount || !replyText.includes(reply.end)
+  )
 }
 
-/** What the phone lacks of the agent's history, in that history's order. Nothing is ever taken away. */
+/** Lists what the phone lacks of the agent's history, in order. It never removes a turn. */
 export function findMissingTurns(history: TurnOutline[], turns: Turn[]): MissingTurn[] {
   const exchanges = listExchanges(
     turns.filter(({ reply }) => reply.lastSeq > 0 || !reply.isSettled),
@@ -179,9 +186,9 @@ export function findMissingTurns(history: TurnOutline[], turns: Turn[]): Missing
       continue
     }
 
-    // An unsettled reply gets its rest from the bridge's own copy.
+    // An unsettled reply is completed by following it on the bridge instead.
     if (hasGrown(exchange, outline) && !unsettledIds.has(exchange.turnId)) {
-      const known = measureReply(exchange.words, exchange.stepCount)
+      const known = measureReply(exchange.replyText, exchange.stepCount)
       const next = exchanges.slice(index).find(({ turnId }) => turnId !== exchange.turnId)
       missing.push({ outline, known, nextTurnId: next?.turnId })
     }

@@ -21,7 +21,7 @@ interface Dependencies {
   turns: TurnService
 }
 
-/** The row goes last, so that a deletion that is cut short can be asked for again. */
+/** The row is deleted last, so that an interrupted deletion can be retried. */
 export async function deleteStoredSession(storage: MacStorage, sessionId: string): Promise<void> {
   const { device, database, macId, outbox } = storage
 
@@ -30,7 +30,7 @@ export async function deleteStoredSession(storage: MacStorage, sessionId: string
   await createSessionTable(database, macId).remove(sessionId)
 }
 
-/** Deletes sessions of the Mac that is open. A new chat takes the place of the current one. */
+/** Deletes sessions of the open Mac. If the current one is among them, a new chat replaces it. */
 export function createSessionRemover({ storage, sessions, drafts, turns }: Dependencies) {
   return async function removeSessions(sessionIds: string[]): Promise<void> {
     if (sessionIds.includes(sessions.store.getState().current.id)) await sessions.startNew()

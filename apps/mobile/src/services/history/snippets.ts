@@ -24,7 +24,7 @@ const withoutMarks = ({ text, isMatch }: TextPiece): TextPiece => ({
 
 /** One line of a message around its first match, with the (folded) words marked. */
 export function makeSnippet(text: string, words: string[]): TextPiece[] {
-  // Where a link leads is left out, unless that is what matched.
+  // Link targets are left out, unless the match is inside one.
   const prose = text.replace(LINK, '$1')
   const shown = hasEveryWord(prose, words) ? prose : text
 

@@ -12,7 +12,7 @@ interface Dependencies {
 
 interface ActiveMacState {
   open?: OpenMac
-  /** Counts each opening, so that the screens start over with it. */
+  /** Incremented each time a Mac is opened, so that the screens remount. */
   openCount: number
 }
 
@@ -38,7 +38,7 @@ export function createActiveMac({ macRecords, openMac }: Dependencies) {
     try {
       await show(macRecords.find(({ isActive }) => isActive) ?? macRecords.find(() => true))
     } catch (error) {
-      // The screens still hold the Mac that was closed, which would look connected and be dead.
+      // Reopen the previous Mac, or the screens would keep a closed one that still looks connected.
       await show(macRecords.find(({ id }) => id === store.getState().open?.macId))
       throw error
     }
@@ -54,7 +54,7 @@ export function createActiveMac({ macRecords, openMac }: Dependencies) {
     }
   }
 
-  /** For work that one Mac's services must not see half done. Another Mac stays connected. */
+  /** Runs `work` with this Mac closed, so its services never see it half done. Others stay open. */
   function whileClosed(macId: string, work: () => Promise<void>): Promise<void> {
     return steps.add(() => (store.getState().open?.macId === macId ? reopenAround(work) : work()))
   }

@@ -9,17 +9,17 @@ export interface MacPresence {
   detail: string
 }
 
-interface Circumstances {
+interface PresenceContext {
   isNearby: boolean
   now: number
-  /** Only the open Mac has one. */
+  /** Set only for the open Mac. */
   connection?: ConnectionWords
 }
 
-/** The words under a Mac's name in the Mac Switcher. */
+/** The status text under a Mac's name in the Mac Switcher. */
 export function describePresence(
   mac: Mac,
-  { isNearby, now, connection }: Circumstances,
+  { isNearby, now, connection }: PresenceContext,
 ): MacPresence {
   const isConnected = connection !== undefined && connection.offlineReason === undefined
   const lastSeen = `Last seen ${formatAgo(isConnected ? now : (mac.lastSeenAt ?? mac.pairedAt), now)}`

@@ -7,6 +7,6 @@ interface NamedMac {
 
 /** The Mac's name, with a short tag when another in the list has the same one. */
 export function disambiguateName({ bridgeId, name }: NamedMac, listed: NamedMac[]): string {
-  const hasTwin = listed.some((other) => other.name === name && other.bridgeId !== bridgeId)
-  return hasTwin ? `${name} (${bridgeId.slice(0, ID_CHARACTERS_SHOWN).toUpperCase()})` : name
+  const isDuplicate = listed.some((other) => other.name === name && other.bridgeId !== bridgeId)
+  return isDuplicate ? `${name} (${bridgeId.slice(0, ID_CHARACTERS_SHOWN).toUpperCase()})` : name
 }

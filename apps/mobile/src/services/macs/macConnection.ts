@@ -44,8 +44,8 @@ export function createMacConnection(mac: Mac, dependencies: Dependencies) {
   const outboxTable = createOutboxTable(database, mac.id)
   const outbox = createOutbox({ connection, outboxTable, runInBackground })
 
-  // A Mac that reports none keeps the last one, since its VPN may only be switched off for now.
-  async function learnVpnHost(): Promise<void> {
+  // If the Mac reports no VPN host, the saved one is kept: its VPN may only be off for now.
+  async function fetchVpnHost(): Promise<void> {
     const { host } = await connection.call('bridge.vpn', {})
     if (host) await macRecords.fillInVpnHost(mac.id, host)
   }
@@ -59,13 +59,13 @@ export function createMacConnection(mac: Mac, dependencies: Dependencies) {
   async function close(): Promise<void> {
     const wasConnected = connection.isConnected()
     connection.close()
-    // A full disk must not stand in the way of a switch, or of the unpairing that would free it.
+    // A full disk must not block switching Macs, or the unpairing that would free space.
     if (wasConnected) {
       await macRecords.update(mac.id, { lastSeenAt: Date.now() }).catch(() => undefined)
     }
   }
 
-  connection.onConnect(() => runInBackground(learnVpnHost()))
+  connection.onConnect(() => runInBackground(fetchVpnHost()))
   connection.onDisconnect(() => updateMac({ lastSeenAt: Date.now() }))
   const stopWatchingSettings = settingsStore.subscribe((settings, before) => {
     if (settings.autoReconnect && !before.autoReconnect) connection.tryIfAllowed()

@@ -8,7 +8,7 @@ import type { NearbyMac, NearbyStore } from '../../stores/nearbyStore'
 import { withoutRepeats } from '../connection/addresses'
 
 /** Each address that does not answer costs a dial of three seconds. */
-const MAX_ADDRESSES_OF_A_MAC = 4
+const MAX_ADDRESSES_PER_MAC = 4
 /** Unspecified, multicast and broadcast addresses, and link-local IPv6, which needs an interface. */
 const CANNOT_BE_DIALLED = /^(0\.|22[4-9]\.|2[3-5]\d\.|::$|ff|fe80:)/i
 
@@ -22,7 +22,7 @@ const canBeDialled = (host: string) => v.is(ipAddressSchema, host) && !CANNOT_BE
 const ipv4First = (one: string, other: string) =>
   Number(one.includes(':')) - Number(other.includes(':'))
 
-/** Gives nothing for a record with a missing or odd field. */
+/** Returns undefined for a record with a missing or invalid field. */
 export function readRecord(record: unknown): NearbyMac | undefined {
   const parsed = v.safeParse(recordSchema, record)
   if (!parsed.success) return undefined
@@ -31,7 +31,7 @@ export function readRecord(record: unknown): NearbyMac | undefined {
   const [first, ...others] = addresses
     .filter(canBeDialled)
     .sort(ipv4First)
-    .slice(0, MAX_ADDRESSES_OF_A_MAC)
+    .slice(0, MAX_ADDRESSES_PER_MAC)
     .map((host) => ({ host, port }))
   return (
     first && { bridgeId: txt.id, name: txt.name, version: txt.v, addresses: [first, ...others] }
@@ -40,10 +40,10 @@ export function readRecord(record: unknown): NearbyMac | undefined {
 
 function merge(newer: NearbyMac, older?: NearbyMac): NearbyMac {
   const all = withoutRepeats([...newer.addresses, ...(older?.addresses ?? [])])
-  return { ...newer, addresses: [newer.addresses[0], ...all.slice(1, MAX_ADDRESSES_OF_A_MAC)] }
+  return { ...newer, addresses: [newer.addresses[0], ...all.slice(1, MAX_ADDRESSES_PER_MAC)] }
 }
 
-/** From records in the order they were heard, one entry for each Mac, in an order that holds still. */
+/** Merges the records (oldest first) into one entry per Mac, in a stable order. */
 function listOnePerMac(records: Iterable<NearbyMac>): NearbyMac[] {
   const macs = new Map<string, NearbyMac>()
   for (const record of records) {
@@ -111,7 +111,7 @@ export function createMacDiscovery({
     }
   }
 
-  /** Gives back the function that lets go. */
+  /** Keeps discovery running until the returned function is called. */
   function watch(): () => void {
     watcherCount += 1
     if (watcherCount === 1) startOver()
@@ -126,7 +126,7 @@ export function createMacDiscovery({
     return nearbyStore.getState().macs.find((mac) => mac.bridgeId === bridgeId)?.addresses ?? []
   }
 
-  // Starting over also picks up a permission that was granted while the app was away.
+  // Restarting also picks up a permission that was granted while the app was in the background.
   const stopWatchingLifecycle = lifecycle.onChange(startOver)
 
   function close(): void {

@@ -38,13 +38,13 @@ export async function createMacRecords({ database, keyRing }: Dependencies) {
     await reload()
   }
 
-  /** Leaves alone an address that the user has set or cleared. */
+  /** Does nothing if the user has set or cleared the address. */
   async function fillInVpnHost(macId: string, vpnHost: string): Promise<void> {
     await macTable.fillInVpnHost(macId, vpnHost)
     await reload()
   }
 
-  /** Every other table's rows go with the Mac's. */
+  /** Deleting the Mac's row cascades to every other table. */
   async function remove(macId: string): Promise<void> {
     await keyRing.remove(macId)
     await macTable.remove(macId)

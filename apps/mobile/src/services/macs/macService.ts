@@ -37,8 +37,8 @@ interface Dependencies {
 }
 
 /**
- * Asks a bridge to delete this phone's chats and forget its keys, over a connection of its own.
- * The chats are named, because a bridge does not know which phone began one from before release 1.1.
+ * Asks a bridge, over a separate connection, to delete this phone's chats and forget its keys. Each
+ * chat is listed, because the bridge did not record a chat's phone before release 1.1.
  */
 async function requestUnpair(
   addresses: RoutedAddress[],
@@ -49,7 +49,7 @@ async function requestUnpair(
   if (!reached) throw offlineError()
 
   const client = createClient(reached.channel, createEventListeners())
-  // Deleting thousands of chats takes a while, so only silence counts as a failure.
+  // Deleting thousands of chats is slow, so a heartbeat is used instead of a timeout.
   const heartbeat = startHeartbeat(client, reached.address.route)
   try {
     await Promise.allSettled(
@@ -99,7 +99,7 @@ export function createMacService(dependencies: Dependencies) {
     await macRecords.update(mac.id, { name: parseName(text) })
   }
 
-  /** Empty text clears it. After a change, the bridge's own report no longer fills it in. */
+  /** Empty text clears the host. After any change, the bridge's report no longer overwrites it. */
   async function setVpnHost(mac: Mac, text: string): Promise<void> {
     const vpnHost = parseVpnHost(text, mac)
     if (vpnHost === mac.vpnHost) return
@@ -108,20 +108,20 @@ export function createMacService(dependencies: Dependencies) {
     findConnection(mac)?.tryNow()
   }
 
-  /** Those on this phone, and those that were deleted while the Mac was away. */
+  /** Lists this phone's sessions, plus deleted ones that the bridge has not yet been told about. */
   async function listSessionsOnBridge(macId: string): Promise<string[]> {
     const sessions = await createSessionTable(database, macId).list()
     const deletedIds = await createOutboxTable(database, macId).listDeletedSessionIds()
     return [...sessions.map(({ id }) => id), ...deletedIds]
   }
 
-  function sayBridgeNotTold(mac: Mac): void {
+  function warnBridgeNotNotified(mac: Mac): void {
     toasts.show(
       `${mac.name} is unpaired here, but its bridge wasn’t told. It keeps its copies of the chats for 30 days. If it still lists this phone, revoke it there.`,
     )
   }
 
-  function tellBridge(mac: Mac, keys: MacKeys, sessionIds: string[]): Promise<void> {
+  function notifyBridge(mac: Mac, keys: MacKeys, sessionIds: string[]): Promise<void> {
     const identity = { ...keys, bridgeId: mac.bridgeId, phoneName: device.phoneName }
     const addresses = planDials(mac, macDiscovery.addressesOf(mac.bridgeId))
     return requestUnpair(addresses, { device, identity, signal: appLifetime.signal }, sessionIds)
@@ -136,8 +136,8 @@ export function createMacService(dependencies: Dependencies) {
     // The row goes last, so that after a failure the Mac is still listed and can be unpaired again.
     await device.files.remove(mac.id)
     await macRecords.remove(mac.id)
-    if (keys) tellBridge(mac, keys, sessionIds).catch(() => sayBridgeNotTold(mac))
-    else sayBridgeNotTold(mac)
+    if (keys) notifyBridge(mac, keys, sessionIds).catch(() => warnBridgeNotNotified(mac))
+    else warnBridgeNotNotified(mac)
   }
 
   function unpair(mac: Mac): Promise<void> {

@@ -15,8 +15,8 @@ interface Dependencies {
   createId: () => string
 }
 
-/** The Mac does not say why it refuses a code. One that is still in time was used or cancelled. */
-function explainRefusal({ expires }: ScannedCode): FarperchError {
+/** The Mac does not say why it rejects a code. An unexpired one must be used or cancelled. */
+function toRejectionError({ expires }: ScannedCode): FarperchError {
   if (Date.now() > expires) return expiredCodeError()
 
   return new FarperchError(
@@ -25,9 +25,9 @@ function explainRefusal({ expires }: ScannedCode): FarperchError {
   )
 }
 
-function explainFailure(code: ScannedCode, failures: FailedDial[]): FarperchError {
+function toPairingError(code: ScannedCode, failures: FailedDial[]): FarperchError {
   const errors = failures.map(({ error }) => error)
-  if (errors.some((error) => error.code === 'unauthorized')) return explainRefusal(code)
+  if (errors.some((error) => error.code === 'unauthorized')) return toRejectionError(code)
 
   const wrongAnswer = errors.find((error) => error.code !== 'offline')
   if (wrongAnswer) return wrongAnswer
@@ -57,7 +57,7 @@ export function createPairingService({ device, macRecords, activeMac, createId }
     return id
   }
 
-  /** Lost keys are no obstacle to pairing. The bridge then keeps their record until it is revoked. */
+  /** Pairing works without the old key, but the bridge then keeps the old record until revoked. */
   async function readPreviousKey(bridgeId: string): Promise<Uint8Array | undefined> {
     const paired = macRecords.find((mac) => mac.bridgeId === bridgeId)
     const keys = paired && (await macRecords.readKeys(paired.id).catch(() => undefined))
@@ -72,13 +72,13 @@ export function createPairingService({ device, macRecords, activeMac, createId }
     const { reached, failures } = await dialInOrder(addresses, { device, identity, signal })
     reached?.channel.close()
     if (signal?.aborted) return
-    if (!reached) throw explainFailure(code, failures)
+    if (!reached) throw toPairingError(code, failures)
 
     const { channelKey } = reached
-    if (!channelKey) throw explainRefusal(code)
+    if (!channelKey) throw toRejectionError(code)
 
     const macId = await save(code, reached, { sharedKey, channelKey })
-    // The Mac's own connection sends the first encrypted frame, which spends the code.
+    // The Mac's own connection sends the first encrypted frame, which uses up the code.
     await activeMac.switchTo(macId)
   }
 

@@ -4,7 +4,7 @@ import type { NearbyStore } from '../../stores/nearbyStore'
 import { hasAddress } from '../connection/addresses'
 import type { MacDiscovery } from './macDiscovery'
 
-const ASK_AFRESH_INTERVAL_MS = 60_000
+const RESTART_INTERVAL_MS = 60_000
 
 interface Dependencies {
   macDiscovery: MacDiscovery
@@ -15,7 +15,7 @@ interface Dependencies {
   onAdvertised: () => void
 }
 
-/** Looks for the Mac by its id whenever it is not connected. Gives back the function that stops. */
+/** Looks for the Mac by its id whenever it is not connected. Returns a function that stops it. */
 export function startRediscovery(dependencies: Dependencies): () => void {
   const { macDiscovery, nearbyStore, connectionStore, bridgeId, lastDialled, onAdvertised } =
     dependencies
@@ -31,7 +31,7 @@ export function startRediscovery(dependencies: Dependencies): () => void {
     }
   }
 
-  /** At launch the advertisement comes in mid-dial, and starting again would only lose time. */
+  /** At launch the advertisement arrives mid-dial, and redialling would only waste time. */
   function isConnectingTo(addresses: Address[]): boolean {
     const dialled = lastDialled()
     if (!dialled || isUnreached(connectionStore.getState())) return false
@@ -39,23 +39,23 @@ export function startRediscovery(dependencies: Dependencies): () => void {
     return hasAddress(addresses, dialled)
   }
 
-  function noticeNewAddress(): void {
+  function handleNearbyChange(): void {
     const advertised = macDiscovery.addressesOf(bridgeId)
-    const isNews = advertised.some((address) => !hasAddress(known, address))
+    const hasNewAddress = advertised.some((address) => !hasAddress(known, address))
 
     known = advertised
-    if (isNews && !isConnectingTo(advertised)) onAdvertised()
+    if (hasNewAddress && !isConnectingTo(advertised)) onAdvertised()
   }
 
-  // A phone that missed the bridge's goodbye can hold on to the old address or port.
-  function askAfreshIfStale(): void {
+  // A phone that missed the bridge's mDNS goodbye can keep the old address or port in its cache.
+  function restartIfStale(): void {
     if (known.length > 0 && connectionStore.getState().status === 'offline') {
       macDiscovery.startOver()
     }
   }
 
-  const timer = setInterval(askAfreshIfStale, ASK_AFRESH_INTERVAL_MS)
-  const stopListening = nearbyStore.subscribe(noticeNewAddress)
+  const timer = setInterval(restartIfStale, RESTART_INTERVAL_MS)
+  const stopListening = nearbyStore.subscribe(handleNearbyChange)
   const stopFollowing = connectionStore.subscribe(({ status }) =>
     setLooking(status !== 'connected'),
   )

@@ -14,7 +14,7 @@ const LAST_IPV4_NUMBER = /\.\d+$/
 
 /** What the user chose on the way to the Scanner. */
 export interface PairingTarget {
-  /** Tapped in Discovery, or being paired again. */
+  /** The Mac that was tapped in Discovery, or is being paired again. */
   mac?: { bridgeId: string; name: string; addresses?: Address[] }
   typedAddress?: Address
 }
@@ -39,7 +39,7 @@ function toTarget(address: Address): DialTarget {
 
 const subnetOf = (host: string) => host.replace(LAST_IPV4_NUMBER, '')
 
-/** Plain WireGuard's addresses look like any LAN's, so the code's own address is the guide. */
+/** Plain WireGuard addresses look like a LAN's, so the subnet is compared with the code's. */
 function guessRoute(typedHost: string, hostInCode: string): Route {
   const isOnLan = typedHost.endsWith('.local') || subnetOf(typedHost) === subnetOf(hostInCode)
   return isOnLan && !isMeshHost(typedHost) ? 'lan' : 'vpn'

@@ -26,12 +26,12 @@ const DIGITS = /^\d+$/
 const MEANT_AS_IPV4 = /^[\d.,]+$/
 const HOST_NAME_LABEL = /^[a-z\d]([a-z\d_-]{0,61}[a-z\d])?$/
 
-function refuse(problem: string): never {
+function reject(problem: string): never {
   throw new FarperchError('bad_request', problem)
 }
 
-function tidy(text: string): string {
-  if (text.length > MAX_TEXT_LENGTH) refuse('That is too long to be an address.')
+function normalise(text: string): string {
+  if (text.length > MAX_TEXT_LENGTH) reject('That is too long to be an address.')
 
   return text.normalize('NFKC').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().toLowerCase()
 }
@@ -39,16 +39,16 @@ function tidy(text: string): string {
 function checkHost(host: string): string {
   if (v.safeParse(ipAddressSchema, host).success) return host
 
-  if (host === '') refuse('Enter the Mac’s IP address or host name.')
-  if (host.length > MAX_HOST_LENGTH) refuse('That is too long to be an address.')
+  if (host === '') reject('Enter the Mac’s IP address or host name.')
+  if (host.length > MAX_HOST_LENGTH) reject('That is too long to be an address.')
   if (MEANT_AS_IPV4.test(host)) {
-    refuse('An IP address is four numbers from 0 to 255, with dots between.')
+    reject('An IP address is four numbers from 0 to 255, with dots between.')
   }
   if (host.includes(':')) {
-    refuse('That isn’t an IPv6 address. With a port, write it as [address]:port.')
+    reject('That isn’t an IPv6 address. With a port, write it as [address]:port.')
   }
   if (!host.split('.').every((label) => HOST_NAME_LABEL.test(label))) {
-    refuse('A host name has only the letters a to z, digits and hyphens, as in studio-mac.local.')
+    reject('A host name has only the letters a to z, digits and hyphens, as in studio-mac.local.')
   }
 
   return host
@@ -56,16 +56,16 @@ function checkHost(host: string): string {
 
 /** Empty text means the bridge's usual port. */
 export function parseTypedPort(text: string): number {
-  const digits = tidy(text)
+  const digits = normalise(text)
   if (digits === '') return DEFAULT_PORT
   if (DIGITS.test(digits) && v.is(portSchema, Number(digits))) return Number(digits)
 
-  return refuse('A port is a number from 1 to 65535.')
+  return reject('A port is a number from 1 to 65535.')
 }
 
 /** Reads an IP address or a host name: alone, with a port, or inside a URL. */
 export function parseTypedAddress(text: string): { host: string; port?: number } {
-  const address = tidy(text)
+  const address = normalise(text)
     .replace(SPACE_AROUND_PUNCTUATION, '$1')
     .replace(URL_SCHEME, '')
     .replace(URL_PATH, '')

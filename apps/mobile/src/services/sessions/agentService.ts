@@ -31,7 +31,7 @@ export async function createAgentService({
     return agents
   }
 
-  /** For an agent that has just been seen to work, as after signing in on the Mac. */
+  /** Call when an agent has just worked, in case the user has since signed in to it on the Mac. */
   async function refreshIfUnavailable(agentId: AgentId): Promise<void> {
     const isUnavailable = agentStore
       .getState()
@@ -39,7 +39,7 @@ export async function createAgentService({
     if (isUnavailable) await refresh()
   }
 
-  /** The preferred agent, unless it is unavailable and another is not. */
+  /** Returns the preferred agent or, if it is unavailable, the first one that is available. */
   function pickAvailable(preferred: AgentId): AgentId {
     const availableIds = agentStore
       .getState()

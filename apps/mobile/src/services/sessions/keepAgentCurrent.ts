@@ -16,13 +16,13 @@ interface Dependencies {
   onClose: OnClose
 }
 
-/** Keeps an empty chat's agent true to the user's default, and to what this Mac has. */
+/** Keeps an empty chat's agent in sync with the user's default and the Mac's available agents. */
 export function keepAgentCurrent(dependencies: Dependencies): void {
   const { device, connection, settingsStore, agents, sessions, runInBackground, onClose } =
     dependencies
 
-  /** Spares the user an empty chat with an agent that this Mac does not have. */
-  async function meetAgents(): Promise<void> {
+  /** Also moves an empty chat off an agent that this Mac does not have. */
+  async function refreshAgents(): Promise<void> {
     await agents.refresh()
 
     const { isEmpty, agentId } = sessions.store.getState().current
@@ -44,7 +44,7 @@ export function keepAgentCurrent(dependencies: Dependencies): void {
     if (isInForeground && isAnyUnavailable) runInBackground(agents.refresh())
   }
 
-  connection.onConnect(() => runInBackground(meetAgents()))
+  connection.onConnect(() => runInBackground(refreshAgents()))
   onClose(settingsStore.subscribe(followDefaultAgent))
   onClose(device.lifecycle.onChange(recheckAgents))
 }

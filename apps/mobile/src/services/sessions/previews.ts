@@ -7,7 +7,7 @@ import type { Draft } from '../../types/draft'
 import { splitQuotes } from '../code/quotes'
 import { toOneLine } from '../common/toOneLine'
 
-/** More than a tablet's row can show. */
+/** This is more than a row can show, even on a tablet. */
 const MAX_PREVIEW_LENGTH = 200
 
 const FENCED_CODE = /```[^]*?(?:```|$)/g
@@ -22,7 +22,7 @@ export function previewDraft({ text, quotes = [], images }: Draft): string {
   return toLine(text) || (quotes[0]?.source ?? attached)
 }
 
-/** A reply opens with what the agent set out to do, and closes with what came of it. */
+/** Previews the last paragraph, because a reply starts with a plan and ends with the result. */
 function previewReply(markdown: string): string {
   const paragraphs = markdown.replace(FENCED_CODE, '\n\n').split('\n\n')
   const isProse = (paragraph: string) => paragraph.trim() !== '' && !LIST_OR_TABLE.test(paragraph)

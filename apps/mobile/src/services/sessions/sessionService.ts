@@ -22,7 +22,7 @@ interface Dependencies {
 
 export type SessionService = Awaited<ReturnType<typeof createSessionService>>
 
-/** Nothing of the user's is in it, so it is not worth keeping or listing. */
+/** A blank session has no user content, so it is neither kept nor listed. */
 export const isBlank = (session: Session) =>
   session.isEmpty && !session.hasDraft && session.titleSource === 'none'
 
@@ -109,7 +109,7 @@ export async function createSessionService({
     await open(await insertSession(start))
   }
 
-  /** Another agent or project changes an empty session in place, and otherwise starts a new one. */
+  /** Switches agent or project: in place if the session is empty, otherwise in a new one. */
   async function switchTo(change: SessionStart): Promise<void> {
     const { id, isEmpty, agentId, projectPath } = sessionStore.getState().current
     const wanted = { agentId, projectPath, ...change }
@@ -120,7 +120,7 @@ export async function createSessionService({
     if (change.projectPath) await update(id, { isProjectPicked: true })
   }
 
-  /** The open session comes first, since another of the project may have been at work since. */
+  /** Prefers the current session, because a background one may have been updated more recently. */
   async function openLatestIn(projectPath: string): Promise<void> {
     const { current, sessions } = sessionStore.getState()
     const inProject = sessions.filter((session) => session.projectPath === projectPath)
@@ -129,7 +129,7 @@ export async function createSessionService({
     await switchTo({ projectPath })
   }
 
-  /** Until its first prompt, a session that was given no project goes with the last one used. */
+  /** Until its first prompt, a session with no project defaults to the last one used. */
   function projectPathOf({ projectPath, isEmpty }: Session): string | undefined {
     return projectPath ?? (isEmpty ? projects.store.getState().projects[0]?.path : undefined)
   }
@@ -142,7 +142,7 @@ export async function createSessionService({
     return session.isProjectPicked || sessionStore.getState().sessions.some(hasPromptThere)
   }
 
-  /** What is written for a project must stay with it, whichever project is used next. */
+  /** Saves the default project on the session, so that using another project does not move it. */
   async function pinProject(sessionId: string): Promise<void> {
     const session = find(sessionId)
     if (session?.projectPath !== null) return

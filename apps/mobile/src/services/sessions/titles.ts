@@ -6,18 +6,18 @@ import { toOneLine } from '../common/toOneLine'
 const MAX_TITLE_LENGTH = 80
 const CODE_FENCE = /^```\w*$/m
 
-/** A title made from a prompt, or from an agent's words. Code that follows them is left out. */
+/** Makes a title from a prompt or from an agent's text, leaving out any code that follows. */
 export function toTitle(text: string): string {
-  const { text: words, quotes } = splitQuotes(text)
-  const passages = [
-    ...words.split(CODE_FENCE),
+  const { text: prose, quotes } = splitQuotes(text)
+  const candidates = [
+    ...prose.split(CODE_FENCE),
     ...quotes.map((quote) => quote.comment ?? labelOfQuote(quote)),
   ]
-  const firstPassage = passages.map(toOneLine).find(Boolean)
-  return shorten(firstPassage ?? '', MAX_TITLE_LENGTH)
+  const first = candidates.map(toOneLine).find(Boolean)
+  return shorten(first ?? '', MAX_TITLE_LENGTH)
 }
 
-/** A title that the user typed. It is rejected, and never cut. */
+/** Validates a title that the user typed. One that is too long is rejected, not truncated. */
 export function readOwnTitle(text: string): string {
   const title = toOneLine(text)
   if (title === '') throw new FarperchError('bad_request', 'A title can’t be blank.')

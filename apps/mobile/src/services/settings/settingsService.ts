@@ -34,7 +34,7 @@ export function createSettings(device: Pick<Device, 'preferences' | 'playHaptic'
     store.setState(changes)
   }
 
-  /** Silent when the user has turned haptics off. */
+  /** Does nothing if the user has turned haptics off. */
   const playHaptic: PlayHaptic = (haptic) => {
     if (store.getState().haptics) device.playHaptic(haptic)
   }

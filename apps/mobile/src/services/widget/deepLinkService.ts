@@ -11,7 +11,7 @@ import type { ActiveMac } from '../macs/activeMac'
 import type { OpenMac } from '../openMac'
 import { readLink, type WidgetUrls } from './deepLinks'
 
-/** Longer than any dial. Only an app that was suspended meanwhile waits so long. */
+/** This is longer than any dial, so it is exceeded only if the app was suspended meanwhile. */
 const MAX_WAIT_MS = 120_000
 
 interface Dependencies {
@@ -37,7 +37,7 @@ function tryOnce({ connection, connectionStore }: MacConnection): Promise<Connec
   })
 }
 
-/** Gives the outcome of a fresh try, even while auto-reconnect is off. */
+/** Tries to connect now, even if auto-reconnect is off, and returns the resulting state. */
 async function reachMac(mac: MacConnection): Promise<ConnectionState> {
   const seemedConnected = mac.connection.isConnected()
   const state = await tryOnce(mac)
@@ -79,7 +79,7 @@ export function createDeepLinkService(dependencies: Dependencies) {
     if (offlineReason) throw notBuiltError(project, offlineReason)
     if (Date.now() > deadline) throw notBuiltError(project, `You left before ${macName} answered`)
 
-    // A build may have ended while the app was away. That news comes ahead of this answer.
+    // A build may have ended in the background. Its result arrives before this ping's answer.
     await mac.connection.call('ping', {})
   }
 

@@ -45,7 +45,7 @@ function describeMac(mac: OpenMac, macName: string) {
   }
 }
 
-/** Gives back the function that stops. */
+/** Keeps the widget in sync with the open Mac. Returns an unsubscribe function. */
 export function keepWidgetCurrent({ widget, activeMac, macStore, widgetUrls }: Dependencies) {
   let shownJson: string | undefined
   let subscriptions: (() => void)[] = []
@@ -56,7 +56,7 @@ export function keepWidgetCurrent({ widget, activeMac, macStore, widgetUrls }: D
     return open && record ? describeMac(open, record.name) : null
   }
 
-  // iOS rations a widget's reloads, so only a change of words is worth one.
+  // iOS limits how often a widget reloads, so it is updated only when its content changes.
   function showIfChanged(): void {
     const description = describeOpenMac()
     const json = JSON.stringify(description)
