@@ -25,9 +25,9 @@ import { RunStatus } from './RunStatus'
 import { SchemeSheet } from './SchemeSheet'
 import { StopButton } from './StopButton'
 
-/** With less room than this, icons would push Stop onto a row of its own. */
+/** Below this width, icons would push Stop onto a row of its own. */
 const MIN_WIDTH_FOR_ICONS = 360
-/** A phone on its side has no height for two rows. */
+/** From this width, the dock uses one row, because a phone in landscape is too short for two. */
 const MIN_WIDTH_FOR_ONE_ROW = 560
 const ACTIONS = ['build', 'test', 'run'] as const
 
@@ -143,6 +143,6 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   field: { ...codeSurface, ...row, flex: 1, paddingHorizontal: space.md, paddingVertical: 6 },
   words: { flex: 1 },
-  // The target reaches into the dock's padding, so that it costs the screen little height.
+  // Negative margins keep a 44 pt touch target without making the dock taller.
   link: { ...row, gap: space.sm, marginTop: -space.md, marginBottom: -space.sm },
 })

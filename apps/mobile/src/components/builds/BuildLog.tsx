@@ -66,7 +66,7 @@ export function BuildLog({ run, lines, isFull, onOpenApp }: Props) {
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={typeOf}
-          // The list would scroll up as old lines leave, and that would pass for the user's doing.
+          // Otherwise dropping old lines lowers the offset, which looks like a user scroll.
           maintainVisibleContentPosition={{ disabled: true }}
           onLoad={() => setIsDrawn(true)}
           ListHeaderComponent={

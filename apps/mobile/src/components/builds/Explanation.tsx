@@ -6,7 +6,7 @@ import type { TextProps } from '../ui/Text'
 
 const SHARE_OF_WINDOW = 0.15
 
-/** Long advice in large text scrolls, so that it leaves room for the log and the buttons. */
+/** A message that scrolls when it is long, to leave room for the log and the buttons. */
 export function Explanation(props: Pick<TextProps, 'role'> & { children: string }) {
   const { height } = useWindowDimensions()
 

@@ -33,10 +33,10 @@ interface Props {
   onOpenApp: (launched: LaunchedApp) => void
 }
 
-/** With less room than this, two rows of buttons would take up most of the log's height. */
+/** Below this size, two rows of buttons would take up most of the log's height. */
 const MIN_ROOM_FOR_WORDS = { width: 340, height: 380 }
 
-/** Where room is short, a minor button keeps only its icon, and any other only its words. */
+/** On a small screen, a minor button shows only its icon, and the others only their labels. */
 function LogButton({ isMinor, icon, ...props }: ButtonProps & { icon: Glyph; isMinor?: boolean }) {
   const { width, height } = useRoomForText()
   if (width >= MIN_ROOM_FOR_WORDS.width && height >= MIN_ROOM_FOR_WORDS.height) {
@@ -88,7 +88,7 @@ function AgentButton({ run, lines }: Pick<Props, 'run' | 'lines'>) {
   )
 }
 
-/** The next steps for a run, whichever way it has gone. */
+/** The buttons under a log, which depend on the run's status. */
 export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
   const navigation = useNavigation()
   const { builds } = useMac()
@@ -133,6 +133,6 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // Two to a row on a phone that is upright, and all in one row on its side.
+  // Fits two buttons to a row in portrait, and all of them in one row in landscape.
   button: { ...buttonRow.button, minWidth: 136 },
 })

@@ -15,7 +15,7 @@ interface Props {
   onFetch: (lines: LogLine[], seqToShow: number) => void
 }
 
-/** Stands for lines that the phone has not kept, and fetches a page of them from either end. */
+/** A placeholder for lines that the phone did not keep. It fetches a page from either end. */
 export function LogGap({ runId, firstSeq, count, onFetch }: Props) {
   const { builds } = useMac()
   const { offlineReason } = useConnection()

@@ -15,7 +15,7 @@ const LEVEL_TONES = { error: 'failed', warning: 'warning', info: 'accent' } as c
 interface Props {
   line: LogLine
   isFull: boolean
-  /** The error or warning that was last stepped to. */
+  /** True for the error or warning that the user last jumped to. */
   isMarked: boolean
 }
 

@@ -20,7 +20,7 @@ export function LastBuild({ projectPath }: { projectPath: string }) {
   return <Status {...describeLatest(latest, now)} />
 }
 
-/** Runs the project in one tap, or opens it if there is something to choose first. */
+/** Runs the project, or opens it if the scheme or the destination is not chosen yet. */
 export function RunButton({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
   const { builds } = useMac()

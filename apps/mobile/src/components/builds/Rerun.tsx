@@ -37,7 +37,7 @@ interface ResultProps {
   onOpenApp: (launched: LaunchedApp) => void
 }
 
-/** Starts a run again from the chat, without leaving it. */
+/** Repeats a run without leaving the chat. */
 export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
   const obstacle = useRunObstacle(request)
   const start = useAction(useMac().builds.start)
@@ -56,7 +56,7 @@ export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
   )
 }
 
-/** Names what RerunButton will run, and then shows how it went. */
+/** Shows what RerunButton will run, and then that run's status. */
 export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps) {
   const navigation = useNavigation()
   const obstacle = useRunObstacle(request)
@@ -115,7 +115,7 @@ export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps)
   )
 }
 
-/** For a project with nothing to run again yet. It opens the place where a first run starts. */
+/** Links to the project's Builds or Scripts, when it has no run to repeat. */
 export function FirstRunLink({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
   const canBuild = useStore(useMac().projects.store, ({ projects }) =>

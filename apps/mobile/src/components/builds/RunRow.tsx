@@ -17,12 +17,11 @@ import { IssueCounter, RunStatus } from './RunStatus'
 
 interface Props {
   run: BuildRun
-  /** Takes the place of the outcome. */
+  /** Defaults to the run's outcome. */
   note?: string
   style?: StyleProp<ViewStyle>
 }
 
-/** A run in a list. It opens the log. */
 export function RunRow({ run, note = describeOutcome(run), style }: Props) {
   const navigation = useNavigation()
   const name = describeRequest(run.request)

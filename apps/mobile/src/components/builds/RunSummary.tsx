@@ -20,12 +20,12 @@ function describeLostConnection(run: BuildRun, offlineReason: string): string {
 
 export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: LogLine }) {
   const { offlineReason } = useConnection()
-  // The log opens at its first error, so that need not be said twice.
+  // The log opens at its first error, so a reason that repeats that error is hidden.
   const reason = firstError && run.reason === wordingOf(firstError) ? null : run.reason
   const note =
     offlineReason && isBuildActive(run) ? describeLostConnection(run, offlineReason) : reason
   const tests = describeTests(run)
-  // A script can fail in words that nothing counts, so "0 errors" would mislead.
+  // A script can fail without a recognised error line, so "0 errors" would mislead.
   const showsCounts = !isScript(run) || run.errors + run.warnings > 0
 
   return (

@@ -66,7 +66,7 @@ function OtherPhonesScript({ script: { runId, command, projectPath } }: { script
   )
 }
 
-/** Every script that holds one of the Mac's slots, each with its Stop. */
+/** Lists the running scripts of every project and phone, as all count towards the Mac's limit. */
 export function RunningScripts({ projectPath, runs, ofOtherPhones }: Props) {
   const count = runs.length + ofOtherPhones.length
   if (count === 0) return null

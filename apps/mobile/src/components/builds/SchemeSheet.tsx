@@ -12,7 +12,7 @@ import { SearchField } from '../ui/SearchField'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
-/** A workspace with CocoaPods has a scheme for every pod. */
+/** The list can be long, because CocoaPods adds a scheme for every pod. */
 const SEARCHABLE_FROM = 9
 
 interface Props {

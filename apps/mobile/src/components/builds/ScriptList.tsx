@@ -59,7 +59,7 @@ function ScriptRow({ projectPath, command, children }: ScriptRowProps) {
     <View style={styles.script}>
       {children}
       <IconButton
-        // When a script ends, the rows move up, and a second tap on its Stop would land here.
+        // Rows move up when a script ends. Remounting ignores a second tap meant for its Stop.
         key={activeCount}
         label={running ? `View the log of ${command}` : `Run ${command}`}
         icon={running ? ScrollText : Play}
@@ -89,7 +89,7 @@ function CommandSheet({ projectPath, initialText, onClose }: CommandSheetProps) 
         autoCapitalize: 'none',
         autoCorrect: false,
         spellCheck: false,
-        // This is the one keyboard of iOS that leaves quotes and dashes as they are typed.
+        // The only iOS keyboard that does not turn quotes and dashes into smart punctuation.
         keyboardType: Platform.select({ ios: 'ascii-capable', default: 'default' }),
         returnKeyType: 'go',
         style: styles.field,

@@ -10,12 +10,12 @@ import { Button } from '../ui/Button'
 interface Props {
   activeRun?: BuildRun
   hasIcon?: boolean
-  /** Tells a screen reader what it stops, on a screen that has another Stop. */
+  /** Adds the run's name to the accessibility label, for screens with another Stop button. */
   isNamed?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-/** Works offline too: the stop is sent when the Mac is back. */
+/** Works offline too: the stop is sent on reconnect. */
 export function StopButton({ activeRun, hasIcon = true, isNamed, style }: Props) {
   const stop = useAction(useMac().builds.stop)
 

@@ -25,7 +25,7 @@ import { UndoButton } from './UndoButton'
 
 const SCOPES: Scope[] = ['turn', 'uncommitted', 'branch']
 
-/** The footer, the leading controls and the long press are for uncommitted files only. */
+/** `footer`, `renderLeading` and `onLongPressFile` apply only in the uncommitted scope. */
 interface Props extends Pick<
   FileListProps,
   'projectPath' | 'header' | 'footer' | 'renderLeading' | 'onLongPressFile'

@@ -16,7 +16,7 @@ import { ChangedFileRow } from './ChangedFileRow'
 interface PickerProps {
   projectPath: string
   files: ChangedFile[]
-  /** The open file: by default, the first. */
+  /** The open file. Defaults to the first. */
   path?: string
   onPathChange: (path: string) => void
 }

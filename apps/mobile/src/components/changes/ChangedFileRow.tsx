@@ -15,7 +15,7 @@ const MENU_ACTIONS = [{ name: 'longpress', label: 'More actions' }]
 interface Props {
   projectPath: string
   file: ChangedFile
-  /** A control of its own, such as a tick box, in place of git's letter. */
+  /** Replaces the git status letter with a separate control, such as a checkbox. */
   leading?: ReactNode
   isSelected?: boolean
   onPress: () => void

@@ -16,11 +16,11 @@ import { Text } from '../ui/Text'
 
 interface Props {
   comment: ReviewComment
-  /** Its line is not in this diff, so the card quotes it. */
+  /** True when the comment's line is not in this diff. The card then quotes the line. */
   isAdrift: boolean
   isEditing: boolean
   onEditingChange: (isEditing: boolean) => void
-  /** Absent where the line is not one of today's file. */
+  /** Undefined when the line does not belong to the file's current version. */
   onOpenLine?: () => void
 }
 
@@ -63,7 +63,7 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
           placeholder="What should change?"
           value={comment.text}
           onChangeText={(text) => toasts.runInBackground(review.write(comment, text))}
-          // Turning the phone draws the field afresh, and typing should go on at its end.
+          // Rotation remounts the field, so this puts the cursor back at the end.
           selection={wasFocused ? undefined : { start: comment.text.length }}
           onFocus={handleFocus}
           onBlur={() => onEditingChange(false)}

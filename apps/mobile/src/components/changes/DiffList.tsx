@@ -27,7 +27,7 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { CommentCard } from './CommentCard'
 
-/** iOS draws nothing for a very wide Text, so a longer line wraps even with wrapping off. */
+/** iOS renders a very wide Text blank, so longer lines wrap even with wrapping off. */
 const MAX_UNWRAPPED_COLUMNS = 500
 /** Room for the line's number, its sign and the margins. */
 const EXTRA_COLUMNS = 12
@@ -35,7 +35,7 @@ const EXTRA_COLUMNS = 12
 interface Props {
   projectPath: string
   diff: ExplainedDiff
-  /** Absent where the diff's lines are not those of today's file. */
+  /** Undefined when the diff's line numbers may not match the file's current version. */
   onOpenLine?: (line: number) => void
 }
 
@@ -44,7 +44,7 @@ interface LineProps {
   onPress: (line: ReviewLine) => void
 }
 
-/** Not a Touchable: at 44 pt a line, a screen would hold too little code. The whole width responds. */
+/** A full-width Pressable and not a Touchable, whose 44 pt height would fit too few lines. */
 const Line = memo(function Line({ line, onPress }: LineProps) {
   const { kind, text } = line.row
 
@@ -121,7 +121,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
       void list.current?.scrollToIndex({ index, viewPosition: 0.6, animated: false })
     }
   })
-  // The keyboard takes the lower half of the list, where the comment may be.
+  // The keyboard covers the lower half of the list, which may hide the comment.
   useEffect(() => {
     if (isKeyboardOpen) showEditedComment()
   }, [isKeyboardOpen, editingId, size.height])
@@ -192,9 +192,9 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
             keyExtractor={({ key }) => key}
             getItemType={({ type }) => type}
             renderItem={renderRow}
-            // Unfolded lines should open under the finger, not above the top of the screen.
+            // Expanded lines should push the rest down, not grow upwards off the screen.
             maintainVisibleContentPosition={{ disabled: true }}
-            // Scrolling to read more code must not end the comment that is being written.
+            // With "on-drag", scrolling the code would dismiss the keyboard mid-comment.
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"

@@ -51,7 +51,7 @@ function TextDiff({ change, file, onOpenLine }: Props) {
   )
 }
 
-/** One changed file, in the form that suits it: lines, two images, or the reason for neither. */
+/** Renders a file's text diff or image diff, or explains why it has neither. */
 export function FileChangeView(props: Props) {
   const { path, note } = props.file
   const navigation = useNavigation()

@@ -16,11 +16,10 @@ import { TotalCounts } from './TotalCounts'
 export interface FileListProps extends Pick<FlashListProps<ChangedFile>, 'refreshControl'> {
   projectPath: string
   source: ChangeSource
-  /** Absent while it loads. */
+  /** Undefined while the list loads. */
   list?: ChangeList
   header?: ReactNode
   footer?: ReactNode
-  /** Stands in for the files when there are none. */
   empty?: ReactElement
   renderLeading?: (file: ChangedFile) => ReactNode
   onLongPressFile?: (file: ChangedFile) => void
@@ -71,7 +70,7 @@ export function FileList(props: FileListProps) {
           {footer}
         </>
       }
-      // A file that an agent has just changed should push the rest down, and so come into view.
+      // Maintaining the scroll position would hide a newly changed file above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

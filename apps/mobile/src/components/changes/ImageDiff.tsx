@@ -49,7 +49,7 @@ function ImageSide({ change, file, side }: Props & { side: keyof typeof SIDE_LAB
   )
 }
 
-/** An image before and after its change: one above the other or, on a wide screen, side by side. */
+/** Shows an image before and after its change: stacked, or side by side in landscape. */
 export function ImageDiff(props: Props) {
   const { mark } = props.file
   const { width, height } = useWindowDimensions()
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', gap: 1 },
   side: { flex: 1 },
   label: { paddingHorizontal: space.inset, paddingVertical: space.sm },
-  // Lighter than the pane, so that a black icon on a clear ground still shows.
+  // Lighter than the pane, so that a black icon with a transparent background is visible.
   mat: { ...centered, flex: 1, padding: space.md, backgroundColor: colors.borderTop },
   image: { width: '100%', height: '100%' },
 })

@@ -34,7 +34,7 @@ import { SendCommentsButton } from './SendCommentsButton'
 export interface ReviewProps {
   projectPath: string
   source: ChangeSource
-  /** The file to show: by default, the first. */
+  /** The file to show. Defaults to the first. */
   path?: string
   /** The chat that the user came from, which gets the comments. */
   sessionId?: string
@@ -64,7 +64,7 @@ function FileReview({ projectPath, source, listing, file }: FileProps) {
   const isFolder = note === 'submodule' || note === 'repository'
   const canOpen = !isFolder && (mark !== 'deleted' || note === 'untracked')
   const openFile = (line?: number) => navigation.navigate('File', { path, line, projectPath })
-  // The lines of a commit or of a turn may have moved since, so today's file opens at its top.
+  // A commit's or a turn's line numbers may be out of date, so the file opens at the top.
   const firstLine = diff && isLive(source) ? findFirstChangedLine(diff) : undefined
 
   return (
@@ -94,7 +94,7 @@ function FileReview({ projectPath, source, listing, file }: FileProps) {
   )
 }
 
-/** The diffs of one source, a file at a time, with the way to send their comments. */
+/** Shows a source's diffs one file at a time, with a bar for sending review comments. */
 export function Review(props: ReviewProps) {
   const { projectPath, source, path, sessionId, onPathChange } = props
   const query = useChanges(projectPath, source)

@@ -22,9 +22,9 @@ import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
 import { SendCommentsButton } from './SendCommentsButton'
 
-/** With less, as on a phone on its side, the keyboard and the bar would leave a comment no room. */
+/** Below this height, the bar hides while the keyboard is open, to leave room for the comment. */
 const MIN_HEIGHT_FOR_BAR_ON_KEYBOARD = 460
-/** With more files, a list of them takes the place of the arrow to the previous one. */
+/** Above this count, an "All files" button replaces "Previous file". */
 const MAX_FILES_TO_STEP_THROUGH = 5
 
 interface Props {
@@ -37,7 +37,7 @@ interface Props {
   onShowFiles: () => void
 }
 
-/** What to do with no comments to send: ask, or at the end of a chat's review, go on to commit. */
+/** The main button when there are no comments: Ask, or Commit at the end of a chat's review. */
 function NextStep({ projectPath, source, sessionId, listing: { files, turn }, file }: Props) {
   const navigation = useNavigation()
   const { drafts } = useMac().composer

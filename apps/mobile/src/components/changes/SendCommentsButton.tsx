@@ -28,17 +28,17 @@ import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
 const MAX_OFFERED_CHATS = 8
-/** On a narrower phone, or with larger text, the label needs the icon's room. */
+/** Below this width, the icon is hidden so that the label fits. */
 const MIN_WIDTH_FOR_ICON = 375
 
 interface SheetProps {
   projectPath: string
-  /** With no id, it sends to a new chat. */
+  /** Called without an id to send to a new chat. */
   onSend: (sessionId?: string) => Promise<void>
   onClose: () => void
 }
 
-/** Chooses the chat for a review's comments. It lists them too, as some may be on no diff any more. */
+/** Picks the chat to send comments to. It lists them too, as some may no longer be in any diff. */
 function SendCommentsSheet({ projectPath, onSend, onClose }: SheetProps) {
   const { review, sessions } = useMac()
   const comments = useWrittenComments(projectPath)
@@ -105,11 +105,11 @@ function SendCommentsSheet({ projectPath, onSend, onClose }: SheetProps) {
 
 interface Props extends Pick<ButtonProps, 'kind' | 'style'> {
   projectPath: string
-  /** The chat that the review began in. With none, the user chooses. */
+  /** The chat that the review started from. If undefined, the user picks one. */
   sessionId?: string
 }
 
-/** "Send 3 comments". It shows nothing while the project has none. */
+/** Renders nothing while the project has no unsent comments. */
 export function SendCommentsButton({ projectPath, sessionId, ...button }: Props) {
   const { review } = useMac()
   const comments = useWrittenComments(projectPath)

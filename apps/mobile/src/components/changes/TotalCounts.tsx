@@ -4,7 +4,7 @@ import { maxTextScales } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'
 import { Text } from '../ui/Text'
 
-/** The lines of a whole list. It says "at least" where some files could not be counted. */
+/** A list's added and removed lines, with "At least" if some files could not be counted. */
 export function TotalCounts({ list: { total } }: { list: ChangeList }) {
   if (!total || total.added + total.removed === 0) return null
 

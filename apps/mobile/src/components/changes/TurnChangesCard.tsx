@@ -29,15 +29,15 @@ interface Props {
   changes: ChunkBody<'changes'>
   /** The files that the agent said it edited. */
   reportedPaths: string[]
-  /** Only the chat's last card has the screen's filled button. */
+  /** Only the chat's latest card gets a primary button and the commit link. */
   isLatest: boolean
-  /** Goes between Undo and Review. Give it `buttonRow.button` as its style. */
+  /** Rendered between Undo and Review. Style it with `buttonRow.button`. */
   runButton?: ReactNode
-  /** Goes under the card. */
+  /** Rendered under the card. */
   runResult?: ReactNode
 }
 
-/** "3 files changed", under a reply. */
+/** The "3 files changed" card under a reply. */
 export function TurnChangesCard(props: Props) {
   const { turnId, sessionId, changes, reportedPaths, isLatest, runButton, runResult } = props
   const { projectPath } = changes

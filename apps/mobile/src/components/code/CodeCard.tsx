@@ -9,7 +9,7 @@ import { CopyButton } from '../ui/CopyButton'
 import { Text } from '../ui/Text'
 import { Spans } from './Spans'
 
-/** About a screenful. The slices in between are coloured when the phone has time to spare. */
+/** About one screen of code. The slices in between are highlighted in a deferred render. */
 const URGENT_SLICES_AT_EACH_END = 3
 
 interface SliceProps {
@@ -49,13 +49,13 @@ function SlicesBeforeLast({ code }: { code: CodeBlock }) {
     ))
 }
 
-/** A chunk changes only the last slice, so it need not visit each of the others. */
+/** A streamed chunk changes only the last slice, so the earlier slices skip the re-render. */
 const FullSlices = memo(
   SlicesBeforeLast,
   (before, after) => before.code.slices.at(-2) === after.code.slices.at(-2),
 )
 
-/** Coloured lines that scroll sideways. */
+/** Syntax-highlighted lines that scroll horizontally. */
 export function CodeLines({ code }: { code: CodeBlock }) {
   const lastSlice = code.slices.at(-1)
 

@@ -13,7 +13,7 @@ const MARKS: Record<DiffLine['kind'], { sign: string; tone?: Tone }> = {
   removed: { sign: '−', tone: 'failed' },
 }
 
-/** A line wraps at the width that it is given, so nothing in a change can hide off the side. */
+/** Lines wrap at the parent's width, so that no part of a change is clipped. */
 export function DiffRowView({ row }: { row: DiffRow }) {
   const columnWidth = useColumnWidth()
 
@@ -26,7 +26,7 @@ export function DiffRowView({ row }: { row: DiffRow }) {
   }
 
   const { sign, tone } = MARKS[row.kind]
-  // The words that changed get the tint twice.
+  // The tint is translucent. Changed words get a second layer of it, and so stand out.
   const tint = { backgroundColor: tone && wash(tone) }
 
   return (

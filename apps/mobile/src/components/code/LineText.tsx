@@ -7,7 +7,7 @@ import { Spans } from './Spans'
 
 interface Props {
   layout: LineLayout
-  /** Takes the place of the syntax colours, which would be hard to read on a mark. */
+  /** Styles a marked range. It replaces the syntax colours, which are hard to read on a mark. */
   styleMark: (mark: Extent) => TextStyle
 }
 

@@ -11,11 +11,11 @@ import { CodeFrame } from './CodeCard'
 
 interface Props {
   command: string
-  /** Takes one row, for a place that already says where to run it. */
+  /** Renders one row, without the "Run on your Mac" header. */
   isCompact?: boolean
 }
 
-/** A command for the Mac's terminal, with two ways to get it there. */
+/** A command to run in the Mac's terminal, with Share and Copy buttons. */
 export function MacCommand({ command, isCompact = false }: Props) {
   const share = useAction(useApp().device.share)
 

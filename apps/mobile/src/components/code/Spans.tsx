@@ -5,7 +5,7 @@ import type { Span } from '../../services/code/highlight'
 import { tones } from '../../theme'
 import { FoundWords, highlightWords } from '../ui/Highlight'
 
-/** One highlighted line. It goes inside a Text of the `code` variant. */
+/** One syntax-highlighted line. Nest it in a Text of the `code` variant. */
 export function Spans({ spans }: { spans: Span[] }) {
   const foundWords = use(FoundWords)
 

@@ -7,12 +7,12 @@ import { useMac } from '../../hooks/common/useMac'
 import type { Picture } from '../../stores/mirrorStore'
 
 /**
- * Each JPEG pixel is laid out on one device pixel, so layout's rounding cannot shift a patch. It also
+ * Maps one JPEG pixel to one device pixel, so that layout rounding cannot shift a patch. It also
  * keeps the picture sharp on iOS, which decodes an image no larger than its view.
  */
 const toPoints = (pixels: number) => pixels / PixelRatio.get()
 
-/** In the Mac's points. Outside it, a window's corners show whatever lies behind. */
+/** In Mac points. A window's capture is clipped to this, to hide what is behind its corners. */
 const WINDOW_RADIUS = 12
 
 interface LayerProps extends ScreenImage {
@@ -46,11 +46,11 @@ const Layer = memo(function Layer({ layerKey, jpeg, x = 0, y = 0, width, height 
 interface Props {
   picture: Picture
   hasRoundCorners: boolean
-  /** Where the whole source lies on the stage. */
+  /** The rectangle of the whole display or window, in stage coordinates. */
   place: SharedValue<Rect>
 }
 
-/** A frame and its patches. They are scaled as one view, or their edges would show. */
+/** A frame and its patches, scaled as one view so that no seams show between them. */
 export function FramePicture({ picture, hasRoundCorners, place }: Props) {
   const { key, jpeg, width, height, region, sourceSize, patches } = picture
   const size = { width: toPoints(width), height: toPoints(height) }

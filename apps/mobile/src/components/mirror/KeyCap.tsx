@@ -7,7 +7,7 @@ import { Touchable, type TouchableProps } from '../ui/Touchable'
 
 export interface KeyFace {
   label: string
-  /** Either is shown in place of the label. */
+  /** The key shows `icon` if set, or else `legend`, or else `label`. */
   icon?: Glyph
   legend?: string
   isWide?: boolean

@@ -10,7 +10,7 @@ import { KeyCap } from './KeyCap'
 import { MacKeys } from './MacKeys'
 import { TypingField } from './TypingField'
 
-/** Sits on the phone's keyboard: three rows upright, and one on its side. */
+/** The bar above the phone's keyboard: three rows in portrait, and one in landscape. */
 export function KeyboardBar({ onClose }: { onClose: () => void }) {
   const { mirror } = useMac()
   const problem = useStore(mirror.keyboard.store, (keyboard) => keyboard.problem)

@@ -91,7 +91,7 @@ function FunctionKeys() {
   )
 }
 
-/** The keys that a phone's keyboard lacks, in two groups that wrap as wholes. */
+/** The keys that a phone's keyboard lacks, in two groups that each stay on one row. */
 export function MacKeys({ showsFunctionKeys }: { showsFunctionKeys: boolean }) {
   return (
     <>

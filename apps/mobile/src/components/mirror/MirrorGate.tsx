@@ -11,7 +11,7 @@ import { OfflineNotice } from '../connection/OfflineNotice'
 import { FailureNotice } from '../ui/FailureNotice'
 import { PermissionNotice } from './PermissionAdvice'
 
-/** Keeps frames coming while its screen is in front. When none can come, it says why instead. */
+/** Streams frames while the screen is focused. Shows a notice when offline, denied or failed. */
 export function MirrorGate({ source, children }: { source: ScreenSource; children: ReactNode }) {
   const { mirror } = useMac()
   const { offlineReason } = useConnection()

@@ -24,15 +24,15 @@ import { PermissionCard } from './PermissionAdvice'
 import { Stage } from './Stage'
 import { UnconfirmedText } from './UnconfirmedText'
 
-/** Below this, a toolbar of four buttons has no room for the last one's icon. */
+/** Below this width, a toolbar of four buttons has no room for the last button's icon. */
 const MIN_WIDTH_FOR_ICON = 360
 const MIN_WIDTH_FOR_TRAY_IN_TOOLBAR = 620
 
 interface Props {
   source: ScreenSource
-  /** The project whose chat "Show the agent" goes to, if not the open chat. */
+  /** "Show the agent" attaches to this project's chat. Defaults to the current chat. */
   projectPath?: string
-  /** It makes way for the keyboard. */
+  /** Hidden while the keyboard is open. */
   header: ReactNode
 }
 
@@ -71,7 +71,7 @@ function useTrayPlace(): 'side' | 'inToolbar' | 'aboveToolbar' {
   return width >= MIN_WIDTH_FOR_TRAY_IN_TOOLBAR ? 'inToolbar' : 'aboveToolbar'
 }
 
-/** A display or a window. Its controls are below it, or beside it where height is short. */
+/** Mirrors a display or a window, with the controls below it, or beside it in landscape. */
 export function MirrorView({ source, projectPath, header }: Props) {
   const navigation = useNavigation()
   const { mirror } = useMac()
@@ -114,7 +114,7 @@ export function MirrorView({ source, projectPath, header }: Props) {
         <View style={isShortWindow ? styles.sideBySide : styles.stacked}>
           {tray === 'side' && <DesktopTray style={styles.sideTray} />}
           <View style={styles.room}>
-            {/* With no input there would be no way to reach what a filled stage leaves out. */}
+            {/* "fill" crops the picture, so it is used only when the user can pan. */}
             <Stage fit={typing.isOpen || controlsDisplay ? 'fill' : 'whole'} />
             {feed.status === 'denied' && <PermissionCard missing={feed.missingPermissions} />}
           </View>

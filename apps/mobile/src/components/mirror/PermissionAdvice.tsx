@@ -28,7 +28,7 @@ function CheckAgainButton() {
   return <Button label="Check again" icon={RotateCw} onPress={useMac().mirror.feed.restart} />
 }
 
-/** In place of the picture. */
+/** Replaces the picture when the Mac cannot capture its screen. */
 export function PermissionNotice({ missing }: Props) {
   return (
     <Notice
@@ -42,7 +42,7 @@ export function PermissionNotice({ missing }: Props) {
   )
 }
 
-/** Under a picture that can only be watched. */
+/** Shown under the picture when the Mac can capture its screen but not accept input. */
 export function PermissionCard({ missing }: Props) {
   return (
     <ScrollView style={styles.scroller} contentContainerStyle={styles.room}>

@@ -27,7 +27,7 @@ export function QualitySegments() {
   )
 }
 
-/** Steps through the three, where there is no room to show them all. */
+/** Cycles through the qualities, for layouts with no room for QualitySegments. */
 export function QualityButton() {
   const { mirror } = useMac()
   const quality = useQuality()

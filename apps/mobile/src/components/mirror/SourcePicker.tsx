@@ -34,7 +34,7 @@ function toWindowChoice(window: ScreenSources['windows'][number]): Choice {
   return { label, description, source: { kind: 'window', ...window } }
 }
 
-/** "Open the app" names a window without its id, and a window's title may change while it is shown. */
+/** Matches by id, as titles can change. A window from "Open the app" has no id, only names. */
 function isShown(choice: ScreenSource, shown: ScreenSource): boolean {
   if (choice.kind === 'window' && shown.kind === 'window' && shown.id === undefined) {
     return choice.app === shown.app && choice.title === (shown.title ?? choice.title)

@@ -11,17 +11,17 @@ import { Loading } from '../ui/Loading'
 import { TouchSurface } from './TouchSurface'
 import { Viewport } from './Viewport'
 
-/** A stage this large both ways shows all of a display at a size that can be read. */
+/** A stage at least this wide and tall can show a whole display at a readable size. */
 const ROOMY_SIDE = 600
 
-/** The mirrored screen. All of the stage takes touches, on the picture and off it. */
+/** The mirrored screen. The whole stage accepts touches, even outside the picture. */
 export function Stage({ fit }: { fit: Fit }) {
   const { store, viewport } = useMac().mirror
   const status = useStore(store, ({ feed }) => feed.status)
   const hasPicture = useStore(store, ({ pictures }) => pictures.length > 0)
   const isOfWindow = useStore(store, ({ source }) => source.kind === 'window')
   const [size, setSize] = useState<Size>()
-  // A screen stays mounted under the next, where it must not decode each frame a second time.
+  // A covered screen stays mounted, and would otherwise decode each frame a second time.
   const isFocused = useIsFocused()
 
   useLayoutEffect(() => {

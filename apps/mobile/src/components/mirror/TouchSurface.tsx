@@ -13,7 +13,7 @@ import type { MacPointer } from '../../services/mirror/macPointer'
 const NUDGE = 0.04
 const PAGE = 0.4
 
-/** For a screen reader, which keeps the gestures for itself. */
+/** Alternatives to the gestures, which a screen reader intercepts. */
 const ACTIONS: { name: string; label: string; run: (pointer: MacPointer) => void }[] = [
   { name: 'activate', label: 'Click', run: ({ click }) => click() },
   { name: 'rightClick', label: 'Right click', run: ({ rightClick }) => rightClick() },
@@ -28,13 +28,13 @@ const ACTIONS: { name: string; label: string; run: (pointer: MacPointer) => void
 const fingersOf = ({ allTouches }: GestureTouchEvent) =>
   allTouches.map(({ id, x, y }) => ({ id, x, y }))
 
-/** Covers its parent, and hands every touch to the trackpad or the touchscreen. */
+/** Covers its parent, and forwards every touch to the trackpad or the touchscreen. */
 export function TouchSurface() {
   const { mirror } = useMac()
   const isTouchMode = useStore(mirror.pointer.store, ({ mode }) => mode === 'touch')
   const strokes = isTouchMode ? mirror.touchscreen : mirror.trackpad
 
-  // A pan with no limits sees every finger, and ends by itself when the last one lifts.
+  // An unconstrained pan gesture receives every finger, and ends when the last one lifts.
   const gesture = usePanGesture({
     testID: 'screen-touches',
     disableReanimated: true,

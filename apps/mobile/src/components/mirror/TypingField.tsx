@@ -7,7 +7,7 @@ import { codeSurface, radius, space, tones, TOUCH_TARGET } from '../../theme'
 import { Input } from '../ui/Input'
 import { Text } from '../ui/Text'
 
-/** A zero-width space. An empty field would give Backspace nothing to change, and so no event. */
+/** A zero-width space keeps the field non-empty, or Backspace would fire no change event. */
 const ANCHOR = '\u200b'
 const AFTER_ANCHOR = { start: ANCHOR.length, end: ANCHOR.length }
 
@@ -19,7 +19,7 @@ export function TypingField({ isLate }: { isLate: boolean }) {
   const input = useRef<TextInput>(null)
   const [hasBeenFocused, setHasBeenFocused] = useState(false)
 
-  // A modifier waits for a letter, so it brings back a keyboard that was put away.
+  // A modifier needs a following key, so turning one on reopens the keyboard.
   useEffect(() => {
     if (modifierCount > 0) input.current?.focus()
   }, [modifierCount])

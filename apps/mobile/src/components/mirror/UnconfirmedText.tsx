@@ -9,7 +9,7 @@ import { CopyButton } from '../ui/CopyButton'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 
-/** Keeps what was typed as the connection dropped, to copy and paste again. */
+/** Shows text that was typed as the connection dropped, so that the user can copy it. */
 export function UnconfirmedText() {
   const { mirror } = useMac()
   const text = useStore(mirror.store, ({ unconfirmedText }) => unconfirmedText)

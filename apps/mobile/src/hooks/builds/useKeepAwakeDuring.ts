@@ -6,7 +6,7 @@ import { useKeepAwake } from '../common/useKeepAwake'
 import { useNow } from '../common/useNow'
 import { useConnection } from '../connection/useConnection'
 
-/** A script that runs for longer is taken for a server, whose end nobody is waiting for. */
+/** A script that runs longer is assumed to be a server, and no longer keeps the phone awake. */
 const MAX_SCRIPT_WAIT_MS = 10 * 60_000
 
 export function useKeepAwakeDuring(run: BuildRun | undefined): void {

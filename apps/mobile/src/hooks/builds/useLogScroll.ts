@@ -22,15 +22,15 @@ import {
 } from '../../services/builds/logLines'
 import { useFollowEnd } from '../common/useFollowEnd'
 
-/** An error lands this far down the list, with its step above and its source below. */
+/** A line scrolls to this fraction of the list's height, to show context above and below. */
 const READING_POSITION = 0.3
-/** Rows that have just come are still being measured, which moves the line that was scrolled to. */
+/** How long a scroll keeps being repeated, because measuring new rows moves its target. */
 const SETTLE_MS = 1000
 
-/** Steps through a log's errors or its warnings, and round to the first again. */
+/** Steps through a log's errors or its warnings, wrapping around after the last. */
 export interface IssueStepper {
   issues: LogLine[]
-  /** Counts from 1. It is 0 until the first step. */
+  /** The current issue's 1-based position, or 0 before the first step. */
   position: number
   showNext: () => void
 }
@@ -40,7 +40,7 @@ function findIssues(rows: LogItem[], level: LogLine['level'], markedSeq?: number
   return { issues, position: issues.findIndex(({ seq }) => seq === markedSeq) + 1 }
 }
 
-/** While `isHeld`, old lines stop leaving a full log, so that nothing moves under the reader. */
+/** While `isHeld`, keeps the old lines that a full log drops, so that the rows do not shift. */
 function useHeldLines(lines: LogLine[], isHeld: boolean): LogLine[] {
   const [held, setHeld] = useState<LogLine[]>()
   if (isHeld && !held) setHeld(lines)
@@ -54,7 +54,7 @@ function useHeldLines(lines: LogLine[], isHeld: boolean): LogLine[] {
   }, [held, lines])
 }
 
-/** Gives a log's rows, and keeps the list at their end, at an issue, or where the reader is. */
+/** Returns a log's rows and manages its scrolling: following the end, and jumping to issues. */
 export function useLogScroll(
   list: RefObject<FlashListRef<LogItem> | null>,
   lines: LogLine[],
@@ -129,7 +129,7 @@ export function useLogScroll(
     },
     onScroll(event) {
       end.listProps.onScroll(event)
-      // The event of the last scroll to the end can come late, and would start following again.
+      // A late event from the last scroll to the end would otherwise turn following back on.
       if (findSettlingSeq() !== undefined) end.stopFollowing()
 
       const visible = list.current?.computeVisibleIndices()
@@ -137,7 +137,7 @@ export function useLogScroll(
     },
   } satisfies ScrollViewProps
 
-  // The full log has other rows, so the same offset would show some other part of it.
+  // Toggling the full log changes the rows, so scroll back to the line that was in view.
   const keepPlace = useEffectEvent(() => {
     const inView = rowsInView.current ?? rows
     const marked = inView.find(({ seq }) => seq === markedSeq)
@@ -148,7 +148,7 @@ export function useLogScroll(
   })
   useEffect(() => keepPlace(), [isFull])
 
-  // Fetched lines push the reader's place down the list, so the list goes after it.
+  // Fetched lines shift the rows, so scroll to the requested line once they are in the list.
   const showFetched = useEffectEvent((seq: number) => showLine(seq))
   useEffect(() => {
     if (fetched.seqToShow !== undefined) showFetched(fetched.seqToShow)
@@ -161,7 +161,7 @@ export function useLogScroll(
   return {
     rows,
     markedSeq,
-    /** The reader has scrolled or stepped to a line of their own choice. */
+    /** True once the user has scrolled away from the end or jumped to an issue. */
     hasChosenPlace: markedSeq !== undefined || !(opensAtError || end.isFollowing),
     isAwayFromEnd: end.isAwayFromEnd,
     jumpToEnd: showEnd,

@@ -14,7 +14,7 @@ export function useProjectBuilds(projectPath: string) {
   const xcodeRuns = runs.filter(isXcodeRun)
 
   return {
-    /** The newest first. */
+    /** Sorted newest first. */
     runs: xcodeRuns.filter(({ request }) => request.projectPath === projectPath),
     /** The Mac's one build in progress, which may be another project's. */
     activeRun: xcodeRuns.find(isBuildActive),
@@ -22,7 +22,7 @@ export function useProjectBuilds(projectPath: string) {
   }
 }
 
-/** Fills in the project's obvious choices, and says why it cannot be built now, if it cannot. */
+/** Returns why the project cannot build now, or undefined. Also fills in its default choices. */
 export function useBuildObstacle(projectPath: string): string | undefined {
   const { builds } = useMac()
   const { offlineReason } = useConnection()

@@ -30,7 +30,7 @@ export function useProjectScripts(projectPath: string) {
   return {
     packageScripts,
     savedCommands: commands.filter((saved) => saved.projectPath === mainPath),
-    /** Those of every project, since they share the Mac's four slots. */
+    /** Includes other projects' scripts, because they count towards the same limit. */
     running: scriptRuns.filter(isBuildActive),
     runningForOtherPhones: runningOnMac.data?.filter(isOfOtherPhone) ?? [],
     ended: scriptRuns.filter(

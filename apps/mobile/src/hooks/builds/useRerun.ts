@@ -6,7 +6,7 @@ import type { RunRequest } from '../../types/builds'
 import { useMac } from '../common/useMac'
 import { useConnection } from '../connection/useConnection'
 
-/** Why a request cannot start now, if it cannot. */
+/** Returns why the request cannot start now, or undefined if it can. */
 export function useRunObstacle(request: RunRequest): string | undefined {
   const { offlineReason } = useConnection()
   const blocking = useStore(useMac().builds.store, ({ runs }) => findBlockingRun(runs, request))
@@ -18,7 +18,7 @@ export function useRunObstacle(request: RunRequest): string | undefined {
 export function useRerun(projectPath: string | null): Rerun | undefined {
   const mac = useMac()
   const projects = useStore(mac.projects.store, (state) => state.projects)
-  // Every turn's card calls this, and only the last one needs to redraw as a run goes on.
+  // Every turn's card calls this, but only the latest passes a path and re-renders during a run.
   const runs = useStore(mac.builds.store, (state) => (projectPath ? state.runs : undefined))
   if (!runs || !projectPath) return undefined
 

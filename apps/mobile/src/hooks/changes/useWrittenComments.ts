@@ -5,7 +5,7 @@ import { listWritten } from '../../services/changes/reviewService'
 import type { ReviewComment } from '../../types/changes'
 import { useMac } from '../common/useMac'
 
-/** The project's review comments that wait to be sent. */
+/** Returns the project's unsent review comments. */
 export function useWrittenComments(projectPath: string): ReviewComment[] {
   return useStore(
     useMac().review.store,

@@ -1,7 +1,7 @@
 import { textVariants } from '../../theme'
 import { useTextScale } from '../common/useTextScale'
 
-/** Every glyph of Geist Mono is this share of the font's size wide. */
+/** The width of every Geist Mono glyph. */
 const GLYPH_WIDTH_EM = 0.6
 
 /** The width of one character of code, at the system's text size. */

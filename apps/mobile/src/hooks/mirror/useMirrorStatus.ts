@@ -4,12 +4,12 @@ import { useStore } from 'zustand'
 import { isSendingFrames } from '../../stores/mirrorStore'
 import { useMac } from '../common/useMac'
 
-/** False while the mirror is starting, offline, failed or short of a permission. */
+/** False while the mirror is starting, offline, failed or missing a permission. */
 export function useCanControlMac(): boolean {
   return useStore(useMac().mirror.store, ({ feed }) => feed.status === 'live')
 }
 
-/** Whether the keyboard is up. It closes when the Mac stops taking input. */
+/** The keyboard bar's open state. The bar closes when the Mac stops accepting input. */
 export function useTypingOnMac() {
   const canType = useCanControlMac()
   const [isOpen, setIsOpen] = useState(false)
@@ -18,7 +18,7 @@ export function useTypingOnMac() {
   return { canType, isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }
 }
 
-/** Such as "24 FPS". A still screen sends no frames, and "0 FPS" would read as a fault. */
+/** Returns a label such as "24 FPS". An idle screen reads "Still", as "0 FPS" looks broken. */
 export function useFrameRate(): string | undefined {
   return useStore(useMac().mirror.store, ({ feed, framesPerSecond, isInputLate }) => {
     if (!isSendingFrames(feed)) return undefined

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-/** Shows the window of an app that a Run launched. "Show the agent" then goes to the project's chat. */
+/** Opens a launched app's window in the mirror. "Show the agent" then uses the project's chat. */
 export function useOpenApp(projectPath?: string) {
   const navigation = useNavigation()
 

@@ -5,7 +5,7 @@ import { useAction } from '../common/useAction'
 import { useMac } from '../common/useMac'
 import { useShowTab } from '../common/useShowTab'
 
-/** Attaches what is in view to the draft of the open chat, or the project's, and goes there. */
+/** Attaches the visible region to the project's chat, or the current chat, and opens that chat. */
 export function useShowAgent(projectPath?: string) {
   const { mirror, sessions, composer } = useMac()
   const showTab = useShowTab()

@@ -40,7 +40,7 @@ function ItemMarker({ item: { number, isChecked } }: { item: Container }) {
   )
 }
 
-/** A quote's bar, which runs on through the gap to its last block, or the room for an item's marker. */
+/** Renders a list item's marker, or a blockquote's bar, which spans the gaps between its blocks. */
 function Gutter({ container, gap }: { container: Container; gap: number }) {
   const textScale = useTextScale()
   const { type, startsHere, number } = container
@@ -90,7 +90,7 @@ function LeafView({ block }: { block: MarkdownBlock }) {
   }
 }
 
-/** One block, with the gap above it. */
+/** Renders one block, including its top margin. */
 export function MarkdownView({ block }: { block: MarkdownBlock }) {
   const gap = block.containers.some(({ type }) => type === 'item') ? ITEM_GAP : BLOCK_GAP
 

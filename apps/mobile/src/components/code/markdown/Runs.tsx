@@ -13,9 +13,9 @@ import { fonts, tones } from '../../../theme'
 import { FoundWords, highlightWords } from '../../ui/Highlight'
 
 export interface LinkHandler {
-  /** Inline code links to this project's files. */
+  /** File names in inline code are looked up in this project. */
   projectPath: string
-  /** A link's path comes as it was written, so it may be relative. */
+  /** Receives the path as written in the link, so it may be relative. */
   openFile: (file: FileMention) => void
   showHeading?: (anchor: string) => void
 }
@@ -72,10 +72,10 @@ function RunView({ run }: { run: Run }) {
   return named ? <FileName run={run} file={named} links={links} /> : <RunText run={run} />
 }
 
-/** Each chunk reads its paragraph's runs anew, yet changes only the last of them. */
+/** Compares by value, because each chunk re-parses its paragraph but changes only the last run. */
 const MemoizedRun = memo(RunView, (before, after) => shallow(before.run, after.run))
 
-/** Styled words. They go inside a Text, and take its size. */
+/** Renders inline Markdown. Nest it in a Text, whose font size it inherits. */
 export function Runs({ runs }: { runs: Run[] }) {
   return runs.map((run, index) => <MemoizedRun key={index} run={run} />)
 }
@@ -83,7 +83,7 @@ export function Runs({ runs }: { runs: Run[] }) {
 const styles = StyleSheet.create({
   bold: { fontFamily: fonts.strong },
   italic: { fontFamily: fonts.italic },
-  // iOS picks a family's face by its style. Android would look for a font file with that style's name.
+  // iOS needs `fontStyle` to pick the face. With it, Android would look for a different font file.
   iosItalic: { fontFamily: fonts.italic, fontStyle: 'italic' },
   struck: { textDecorationLine: 'line-through' },
   code: { fontFamily: fonts.code, fontSize: 13.5, color: tones.warning },

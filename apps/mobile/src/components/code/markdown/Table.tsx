@@ -34,7 +34,7 @@ const Cell = memo(function Cell({ runs, isHeader, width, textAlign }: CellProps)
 export function Table({ table: { rows, alignments } }: { table: TableBlock }) {
   const textScale = useTextScale()
 
-  // Each row is laid out alone, so the columns need their widths beforehand.
+  // Rows are laid out independently, so the column widths are estimated up front.
   const widths = alignments.map((_, column) => {
     const longest = Math.max(...rows.map((cells) => charactersIn(cells[column])))
     return Math.min(longest, MAX_COLUMN_CHARACTERS) * CHARACTER_WIDTH * textScale + 2 * CELL_PADDING
