@@ -1,4 +1,4 @@
-import { deniedMicrophone, type Dictation } from '@farperch/mobile/src/device/dictation'
+import { microphoneDeniedError, type Dictation } from '@farperch/mobile/src/device/dictation'
 
 import type { Surroundings } from './surroundings'
 
@@ -9,7 +9,7 @@ export const WORD_MS = 300
 export function createStandInDictation({ conditions }: Surroundings): Dictation {
   return {
     async listen(onWords, signal) {
-      if (conditions.getState().isMicrophoneDenied) throw deniedMicrophone()
+      if (conditions.getState().isMicrophoneDenied) throw microphoneDeniedError()
 
       const heard: string[] = []
       for (const word of SPOKEN_SENTENCE.split(' ')) {

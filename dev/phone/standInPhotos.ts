@@ -1,8 +1,8 @@
 import {
-  deniedSource,
+  sourceDeniedError,
   type Photos,
   type PickedPhoto,
-  unreadablePhoto,
+  unreadablePhotoError,
 } from '@farperch/mobile/src/device/photos'
 
 import samplePhotos from './samplePhotos.json'
@@ -23,7 +23,7 @@ export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos
     pick(source) {
       const { isCameraDenied, isPhotoLibraryDenied } = conditions.getState()
       if (source === 'camera' ? isCameraDenied : isPhotoLibraryDenied) {
-        return Promise.reject(deniedSource(source))
+        return Promise.reject(sourceDeniedError(source))
       }
 
       const index = pickCount % samplePhotos.length
@@ -33,7 +33,7 @@ export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos
 
     saveAsJpeg(photo, path) {
       const { uri, bytes } = photo
-      if (!uri.startsWith(JPEG_URI_START)) return Promise.reject(unreadablePhoto(photo))
+      if (!uri.startsWith(JPEG_URI_START)) return Promise.reject(unreadablePhotoError(photo))
 
       shelf.set(shelfNameOf(path), uri.slice(JPEG_URI_START.length))
       return Promise.resolve({ ...SAMPLE_SIZE, bytes })

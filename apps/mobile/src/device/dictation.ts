@@ -9,7 +9,7 @@ export interface Dictation {
   listen: (onTranscript: (transcript: string) => void, signal: AbortSignal) => Promise<void>
 }
 
-export const deniedMicrophone = () =>
+export const microphoneDeniedError = () =>
   new FarperchError(
     'permission_missing',
     'Allow Farperch to use the microphone and speech recognition in Settings. Your voice never leaves this phone.',

@@ -28,10 +28,10 @@ export interface Photos {
   discard: (photo: PickedPhoto) => Promise<void>
 }
 
-export function deniedSource(source: PhotoSource): FarperchError {
+export function sourceDeniedError(source: PhotoSource): FarperchError {
   const ability = source === 'camera' ? 'the camera' : 'your photos'
   return new FarperchError('permission_missing', `Allow Farperch to use ${ability} in Settings.`)
 }
 
-export const unreadablePhoto = ({ name }: PickedPhoto) =>
+export const unreadablePhotoError = ({ name }: PickedPhoto) =>
   new FarperchError('bad_request', `${name} couldn’t be read as an image.`)

@@ -60,11 +60,12 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const mac = useMac()
-  const asks = useStore(mac.chat.activityStore, (activity) => activity.asks)
+  const pendingRequests = useStore(mac.chat.activityStore, (activity) => activity.pendingRequests)
   // A request counts until it is answered, even once it has been read.
   const chatCount = useStore(
     mac.sessions.store,
-    ({ sessions }) => sessions.filter(({ id, isUnread }) => isUnread || id in asks).length,
+    ({ sessions }) =>
+      sessions.filter(({ id, isUnread }) => isUnread || id in pendingRequests).length,
   )
 
   return (

@@ -24,12 +24,12 @@ import { useConnection } from '../hooks/connection/useConnection'
 import { useMacRecord } from '../hooks/connection/useMacRecord'
 import { ROUTE_NAMES } from '../services/connection/describeConnection'
 import {
-  adviseOn,
+  explainConnection,
   describeRemoteAccess,
-  listFacts,
-  listTries,
+  listDetails,
+  listDialAttempts,
   mayNeedPairing,
-  type Try,
+  type DialAttempt,
 } from '../services/connection/describeDetails'
 import type { ConnectionState } from '../stores/connectionStore'
 import { row, rowPadding, space } from '../theme'
@@ -43,9 +43,9 @@ function ConnectionSummary({ mac, state }: { mac: Mac; state: ConnectionState })
   return (
     <Card>
       <Status label={summary} tone={tone} />
-      {!needsLocalNetwork && <Text tone="secondary">{adviseOn(state)}</Text>}
+      {!needsLocalNetwork && <Text tone="secondary">{explainConnection(state)}</Text>}
       <View style={styles.facts}>
-        {listFacts(state, mac, now).map(({ label, value }) => (
+        {listDetails(state, mac, now).map(({ label, value }) => (
           <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.fact}>
             <Text variant="label" tone="faint">
               {label}
@@ -58,7 +58,7 @@ function ConnectionSummary({ mac, state }: { mac: Mac; state: ConnectionState })
   )
 }
 
-function TriedAddresses({ tries }: { tries: Try[] }) {
+function TriedAddresses({ tries }: { tries: DialAttempt[] }) {
   if (tries.length === 0) return null
 
   return (
@@ -140,7 +140,7 @@ export function ConnectionScreen() {
         {isDenied && <LocalNetworkDenied />}
         <View>
           <ConnectionSummary mac={mac} state={state} />
-          <TriedAddresses tries={listTries(state)} />
+          <TriedAddresses tries={listDialAttempts(state)} />
           <RemoteAccess mac={mac} onEdit={() => setIsEditingVpn(true)} />
         </View>
       </ScrollView>

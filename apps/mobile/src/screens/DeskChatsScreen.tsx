@@ -16,18 +16,18 @@ export function DeskChatsScreen() {
   const { sessions, history } = useMac()
   const { macName } = useConnection()
   const [agentId, setAgentId] = useState(sessions.store.getState().current.agentId)
-  const bringOver = useChatImport((chat: DeskChat) => history.deskChats.bringOver(agentId, chat))
+  const importChat = useChatImport((chat: DeskChat) => history.deskChats.importChat(agentId, chat))
 
   return (
     <Screen>
       <ScreenHeader title="Desk chats" subtitle={macName} />
       <AgentPicker selectedId={agentId} onPick={setAgentId} />
-      <DeskChatList agentId={agentId} onPick={bringOver.mutate} />
-      {bringOver.variables && (
+      <DeskChatList agentId={agentId} onPick={importChat.mutate} />
+      {importChat.variables && (
         <TransferSheet
-          title={bringOver.variables.title ?? UNTITLED_CHAT}
+          title={importChat.variables.title ?? UNTITLED_CHAT}
           label="Fetching the chat from your Mac"
-          transfer={bringOver}
+          transfer={importChat}
         />
       )}
     </Screen>

@@ -6,14 +6,14 @@ export type Activity = 'working' | 'waiting' | 'unconfirmed'
 /** A banner about a session that is not on screen. */
 export interface Alert {
   sessionId: string
-  news: 'waiting' | 'complete' | 'failed' | 'unsent'
+  kind: 'waiting' | 'complete' | 'failed' | 'unsent'
 }
 
 interface ActivityState {
   /** Each busy session's activity. Idle sessions have no entry. */
   bySession: Record<string, Activity | undefined>
   /** What each waiting session asks, in a short sentence such as "Run swift test?". */
-  asks: Record<string, string | undefined>
+  pendingRequests: Record<string, string | undefined>
   /** The session whose chat is in view. */
   shownSessionId?: string
   /** Banners waiting to be shown, in order, with at most one for each session. */
@@ -23,7 +23,7 @@ interface ActivityState {
 export type ActivityStore = StoreApi<ActivityState>
 
 export const createActivityStore = (): ActivityStore =>
-  createStore<ActivityState>(() => ({ bySession: {}, asks: {}, alerts: [] }))
+  createStore<ActivityState>(() => ({ bySession: {}, pendingRequests: {}, alerts: [] }))
 
-export const listWaitingOutOfSight = ({ asks, shownSessionId }: ActivityState) =>
-  Object.keys(asks).filter((sessionId) => sessionId !== shownSessionId)
+export const listWaitingOffScreen = ({ pendingRequests, shownSessionId }: ActivityState) =>
+  Object.keys(pendingRequests).filter((sessionId) => sessionId !== shownSessionId)

@@ -5,12 +5,12 @@ import type { ChatChoice } from '../db/chatChoiceTable'
 
 export interface ChatOptionState {
   /** The saved choices that new chats start with. */
-  seeds: ChatChoice[]
+  defaults: ChatChoice[]
   /** What the current session's agent supports. Undefined until its chat is open on the Mac. */
   capabilities?: ChatCapabilities
 }
 
 export type ChatOptionStore = StoreApi<ChatOptionState>
 
-export const createChatOptionStore = (seeds: ChatChoice[]): ChatOptionStore =>
-  createStore<ChatOptionState>(() => ({ seeds }))
+export const createChatOptionStore = (defaults: ChatChoice[]): ChatOptionStore =>
+  createStore<ChatOptionState>(() => ({ defaults }))

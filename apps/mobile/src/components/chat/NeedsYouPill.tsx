@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { useMac } from '../../hooks/common/useMac'
 import { useOpenSession } from '../../hooks/sessions/useOpenSession'
-import { listWaitingOutOfSight } from '../../stores/activityStore'
+import { listWaitingOffScreen } from '../../stores/activityStore'
 import { centered, maxTextScales, radius, row, space, tones, wash } from '../../theme'
 import { Dot } from '../ui/Dot'
 import { Text } from '../ui/Text'
@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable'
 
 /** Counts the off-screen chats that are waiting for an answer. A tap opens the first. */
 export function NeedsYouPill() {
-  const sessionIds = useStore(useMac().chat.activityStore, useShallow(listWaitingOutOfSight))
+  const sessionIds = useStore(useMac().chat.activityStore, useShallow(listWaitingOffScreen))
   const openSession = useOpenSession()
 
   const [firstId] = sessionIds

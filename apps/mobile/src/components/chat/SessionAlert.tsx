@@ -8,7 +8,7 @@ import { Banner } from '../ui/Banner'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 
-const HEADLINES: Record<Alert['news'], { label: string; tone: Tone }> = {
+const HEADLINES: Record<Alert['kind'], { label: string; tone: Tone }> = {
   waiting: { label: 'Needs your answer', tone: 'warning' },
   complete: { label: 'Finished', tone: 'good' },
   failed: { label: 'Failed', tone: 'failed' },
@@ -26,13 +26,13 @@ export function SessionAlert() {
 
   if (!alert || !session) return null
 
-  const headline = HEADLINES[alert.news]
+  const headline = HEADLINES[alert.kind]
   return (
     <Banner
       key={session.id}
       label={`${headline.label}: ${session.title}`}
       onPress={() => openSession(session.id)}
-      onTimeout={() => chat.attention.dismissAlert(session.id)}
+      onTimeout={() => chat.alerts.dismissAlert(session.id)}
     >
       <Status {...headline} />
       <Text variant="strong" numberOfLines={1}>

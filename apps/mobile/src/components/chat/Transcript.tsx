@@ -147,16 +147,16 @@ function useChatLinks(): LinkHandler | undefined {
 }
 
 export function Transcript({ header, whenEmpty }: Props) {
-  const { transcriptStore, attention } = useMac().chat
+  const { transcriptStore, alerts } = useMac().chat
   const loadCount = useStore(transcriptStore, (state) => state.loadCount)
   const isEmpty = useStore(transcriptStore, ({ turns }) => turns.length === 0)
   const links = useChatLinks()
 
   useFocusEffect(
     useCallback(() => {
-      attention.setChatShown(true)
-      return () => attention.setChatShown(false)
-    }, [attention]),
+      alerts.setChatShown(true)
+      return () => alerts.setChatShown(false)
+    }, [alerts]),
   )
 
   if (!isEmpty) {

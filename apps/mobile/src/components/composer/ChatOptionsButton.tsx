@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import type { Session } from '../../db/sessionTable'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useChatProjectPath } from '../../hooks/sessions/useChatProjectPath'
-import { nameMode } from '../../services/composer/choices'
+import { describeMode } from '../../services/composer/choices'
 import { maxTextScales, row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -27,7 +27,7 @@ interface Props {
 /** Names the project and the mode that the next prompt will run in. */
 export function ChatOptionsButton({ session, isStacked, onPress }: Props) {
   const project = useProjectName(useChatProjectPath() ?? null) ?? 'No project'
-  const mode = nameMode(session.choices)
+  const mode = describeMode(session.choices)
 
   return (
     <Touchable

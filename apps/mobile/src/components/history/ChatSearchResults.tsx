@@ -37,7 +37,7 @@ export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
   })
   const result = search.data
   const listRef = useScrollToTopOn<Match>(query)
-  const nameDay = useDayNames()
+  const formatDay = useDayNames()
 
   if (search.error) {
     return (
@@ -58,10 +58,10 @@ export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
 
   function renderRow({ session, message }: Match) {
     if (!message) {
-      return <SessionRow session={session} when={nameDay(session.updatedAt)} onTask={onTask} />
+      return <SessionRow session={session} when={formatDay(session.updatedAt)} onTask={onTask} />
     }
 
-    const day = nameDay(message.createdAt)
+    const day = formatDay(message.createdAt)
     return <FoundMessageRow session={session} message={message} words={words} day={day} />
   }
 

@@ -38,7 +38,7 @@ export function DeskChatList({ agentId, onPick }: Props) {
     gcTime: 0,
   })
   const agentLabel = useAgentLabel(agentId)
-  const nameDay = useDayNames()
+  const formatDay = useDayNames()
   const refresh = useAction(() => query.refetch())
 
   if (shownData(query)?.length === 0) {
@@ -64,7 +64,7 @@ export function DeskChatList({ agentId, onPick }: Props) {
         <GroupedList
           data={chats}
           keyExtractor={({ remoteSessionId }) => remoteSessionId}
-          headingOf={({ updatedAt }) => (updatedAt ? nameDay(updatedAt) : 'Earlier')}
+          headingOf={({ updatedAt }) => (updatedAt ? formatDay(updatedAt) : 'Earlier')}
           renderRow={(chat) => <DeskChatRow chat={chat} onPress={() => onPick(chat)} />}
           refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
         />

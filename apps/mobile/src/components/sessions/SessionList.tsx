@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function SessionList({ sessions, footer, onTask }: Props) {
-  const nameDay = useDayNames()
+  const formatDay = useDayNames()
   const activities = useStore(useMac().chat.activityStore, ({ bySession }) => bySession)
 
   const isWaiting = ({ id }: Session) => activities[id] === 'waiting'
@@ -28,7 +28,9 @@ export function SessionList({ sessions, footer, onTask }: Props) {
     <GroupedList
       data={[...sessions.filter(isWaiting), ...others]}
       keyExtractor={({ id }) => id}
-      headingOf={(session) => (isWaiting(session) ? 'Waiting for you' : nameDay(session.updatedAt))}
+      headingOf={(session) =>
+        isWaiting(session) ? 'Waiting for you' : formatDay(session.updatedAt)
+      }
       renderRow={(session) => (
         <SessionRow session={session} when={formatTimeOfDay(session.updatedAt)} onTask={onTask} />
       )}

@@ -37,7 +37,7 @@ interface Props {
 function useSessionPreview({ id, updatedAt, isUnread }: Session): string {
   const { sessions, composer, chat } = useMac()
   const activity = useStore(chat.activityStore, ({ bySession }) => bySession[id])
-  const ask = useStore(chat.activityStore, ({ asks }) => asks[id])
+  const request = useStore(chat.activityStore, ({ pendingRequests }) => pendingRequests[id])
   const draft = useStore(composer.draftStore, (drafts) => drafts[id])
 
   const { data: lastMessage = '' } = useQuery({
@@ -50,7 +50,7 @@ function useSessionPreview({ id, updatedAt, isUnread }: Session): string {
     placeholderData: (before, query) => (query?.queryKey[1] === id ? before : undefined),
   })
 
-  return ask ?? (draft ? `Draft: ${previewDraft(draft)}` : lastMessage)
+  return request ?? (draft ? `Draft: ${previewDraft(draft)}` : lastMessage)
 }
 
 export function SessionRow({ session, when, onTask }: Props) {

@@ -27,7 +27,7 @@ export function DeepLinkHandler() {
   const showTab = useShowTab()
 
   const goTo = useEffectEvent((place: Destination) => {
-    deepLinks.markArrived()
+    deepLinks.clearDestination()
     switch (place.screen) {
       case 'Chat':
         return showTab('Chat')
@@ -46,7 +46,7 @@ export function DeepLinkHandler() {
   if (!projectToConfirm) return null
 
   return (
-    <Sheet title={`Build ${projectToConfirm.name}?`} onClose={deepLinks.stopAsking}>
+    <Sheet title={`Build ${projectToConfirm.name}?`} onClose={deepLinks.dismissConfirmation}>
       <Text tone="secondary">
         A link from outside Farperch asks for this. A build runs the project’s scripts on your Mac.
       </Text>
@@ -55,7 +55,7 @@ export function DeepLinkHandler() {
         label="Build"
         onPress={() => deepLinks.confirmBuild(projectToConfirm)}
       />
-      <Button kind="quiet" label="Cancel" onPress={deepLinks.stopAsking} />
+      <Button kind="quiet" label="Cancel" onPress={deepLinks.dismissConfirmation} />
     </Sheet>
   )
 }

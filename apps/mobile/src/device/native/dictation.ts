@@ -2,7 +2,7 @@ import { FarperchError } from '@farperch/protocol'
 import { PermissionsAndroid, Platform, Settings } from 'react-native'
 import { VoiceError, VoiceErrorCode, VoiceEvent, VoiceKit, VoiceMode } from 'react-native-voicekit'
 
-import { deniedMicrophone, type Dictation } from '../dictation'
+import { microphoneDeniedError, type Dictation } from '../dictation'
 import { lifecycle } from './lifecycle'
 
 const SILENCE_TIMEOUT_MS = 4000
@@ -36,7 +36,7 @@ function toDictationError({ code }: VoiceError): FarperchError {
     case VoiceErrorCode.PERMISSION_DENIED:
     case VoiceErrorCode.PERMISSION_RESTRICTED:
     case VoiceErrorCode.PERMISSION_NOT_DETERMINED:
-      return deniedMicrophone()
+      return microphoneDeniedError()
     case VoiceErrorCode.SPEECH_RECOGNIZER_NOT_AVAILABLE:
       return new FarperchError(
         'unavailable',
@@ -55,7 +55,7 @@ async function askForMicrophone(): Promise<void> {
   if (Platform.OS !== 'android') return
 
   const answer = await PermissionsAndroid.request('android.permission.RECORD_AUDIO')
-  if (answer !== 'granted') throw deniedMicrophone()
+  if (answer !== 'granted') throw microphoneDeniedError()
 }
 
 /** On iOS, `Intl` reports the app's display language, which is always English. */

@@ -20,7 +20,7 @@ export async function prepareToWrite(path: string): Promise<string> {
   return toAbsolute(path)
 }
 
-export async function unlinkIfThere(absolutePath: string): Promise<void> {
+export async function unlinkIfExists(absolutePath: string): Promise<void> {
   if (await exists(absolutePath)) await unlink(absolutePath)
 }
 
@@ -32,5 +32,5 @@ export const files: Files = {
     return (await stat(toAbsolute(path))).size
   },
   copy: async (from, to) => copyFile(toAbsolute(from), await prepareToWrite(to)),
-  remove: (path) => unlinkIfThere(toAbsolute(path)),
+  remove: (path) => unlinkIfExists(toAbsolute(path)),
 }

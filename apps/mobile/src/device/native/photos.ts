@@ -9,8 +9,8 @@ import { type Image, Images } from 'react-native-nitro-image'
 import { toByteArray } from 'react-native-quick-base64'
 import { VisionCamera } from 'react-native-vision-camera'
 
-import { deniedSource, type Photos, type PickedPhoto, unreadablePhoto } from '../photos'
-import { prepareToWrite, unlinkIfThere } from './files'
+import { sourceDeniedError, type Photos, type PickedPhoto, unreadablePhotoError } from '../photos'
+import { prepareToWrite, unlinkIfExists } from './files'
 
 const JPEG_QUALITY = 85
 
@@ -43,7 +43,7 @@ async function applyOrientation(image: Image, sourceUri: string): Promise<Image>
 
 /** The picker never requests camera permission: it shows black on iOS, and fails on Android. */
 async function takePhoto() {
-  if (!(await VisionCamera.requestCameraPermission())) throw deniedSource('camera')
+  if (!(await VisionCamera.requestCameraPermission())) throw sourceDeniedError('camera')
 
   return launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
 }
@@ -52,7 +52,7 @@ async function decode(photo: PickedPhoto): Promise<Image> {
   try {
     return await Images.loadFromFileAsync(photo.uri)
   } catch {
-    throw unreadablePhoto(photo)
+    throw unreadablePhotoError(photo)
   }
 }
 
@@ -73,7 +73,7 @@ export const photos: Photos = {
       ? takePhoto()
       : launchImageLibrary({ mediaType: 'photo', selectionLimit }))
 
-    if (errorCode === 'permission') throw deniedSource(source)
+    if (errorCode === 'permission') throw sourceDeniedError(source)
     if (errorCode === 'camera_unavailable') {
       throw new FarperchError('unavailable', 'This device has no camera.')
     }
@@ -101,5 +101,5 @@ export const photos: Photos = {
     return { width: image.width, height: image.height, bytes: size }
   },
 
-  discard: ({ uri }) => unlinkIfThere(uri),
+  discard: ({ uri }) => unlinkIfExists(uri),
 }

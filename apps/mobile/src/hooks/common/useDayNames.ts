@@ -1,8 +1,8 @@
-import { nameDay } from '../../services/common/days'
+import { formatDay } from '../../services/common/days'
 import { useNow } from './useNow'
 
 /** Returns a formatter for a time's day, such as "Today", that stays correct past midnight. */
 export function useDayNames(): (time: number) => string {
   const now = useNow()
-  return (time) => nameDay(time, now)
+  return (time) => formatDay(time, now)
 }

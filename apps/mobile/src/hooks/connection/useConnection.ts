@@ -2,13 +2,13 @@ import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
 import {
-  type ConnectionWords,
+  type ConnectionDescription,
   describeConnection,
 } from '../../services/connection/describeConnection'
 import { useApp } from '../common/useApp'
 import { useMac } from '../common/useMac'
 
-export function useConnection(): ConnectionWords & { macName: string } {
+export function useConnection(): ConnectionDescription & { macName: string } {
   const { macs, macDiscovery } = useApp()
   const { macId, connectionStore } = useMac()
   const macName = useStore(

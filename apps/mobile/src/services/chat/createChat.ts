@@ -13,7 +13,7 @@ import type { Outbox } from '../connection/outbox'
 import type { Queries } from '../connection/queries'
 import type { AgentService } from '../sessions/agentService'
 import type { SessionService } from '../sessions/sessionService'
-import { createAttention } from './attention'
+import { createAlertService } from './alertService'
 import { createLiveTurns } from './liveTurns'
 import { createQueueService } from './queueService'
 import { createQueueSync } from './queueSync'
@@ -89,7 +89,7 @@ export async function createChat(dependencies: Dependencies) {
     turnService: turns,
     runInBackground,
   })
-  const attention = createAttention({
+  const alerts = createAlertService({
     device,
     connection,
     activityStore,
@@ -112,6 +112,6 @@ export async function createChat(dependencies: Dependencies) {
     queue,
     editUnsent,
     transcript,
-    attention,
+    alerts,
   }
 }

@@ -56,7 +56,7 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
     await Promise.all([...unsaved.values()].map(save))
   }
 
-  function noteChat(sessionId: string, remoteSessionId: string): void {
+  function setRemoteSessionId(sessionId: string, remoteSessionId: string): void {
     unsavedRemoteSessionIds.set(sessionId, remoteSessionId)
     runInBackground(autosave.saveNow())
   }
@@ -120,7 +120,7 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
     changeReply,
     discard,
     load,
-    noteChat,
+    setRemoteSessionId,
     untrackBefore,
     find: (turnId: string) => turns.get(turnId),
     list: () => [...turns.values()],

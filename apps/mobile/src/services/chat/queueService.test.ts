@@ -166,6 +166,6 @@ test('a request made after the end, out of sight with the app closed, is announc
 
   expect(await until(() => mac().chat.activityStore.getState().alerts[0])).toEqual({
     sessionId,
-    news: 'waiting',
+    kind: 'waiting',
   })
 })

@@ -88,7 +88,7 @@ export async function createTurnService(dependencies: Dependencies) {
     const session = sessions.find(turn.sessionId)
     liveTurns.track(turn)
     newTurns.emit(turn)
-    if (session) runInBackground(sessions.notePrompt(session, turn.prompt.text))
+    if (session) runInBackground(sessions.recordPrompt(session, turn.prompt.text))
     runInBackground(follow(turn.id))
   }
 
@@ -112,7 +112,8 @@ export async function createTurnService(dependencies: Dependencies) {
     const isOutdated = turn.reply.isSettled && session?.remoteSessionId
     if (!session || !remoteSessionId || isOutdated) return
 
-    if (remoteSessionId !== session.remoteSessionId) liveTurns.noteChat(session.id, remoteSessionId)
+    if (remoteSessionId !== session.remoteSessionId)
+      liveTurns.setRemoteSessionId(session.id, remoteSessionId)
     runInBackground(agents.refreshIfUnavailable(session.agentId))
   }
 
@@ -138,9 +139,9 @@ export async function createTurnService(dependencies: Dependencies) {
       if (hasChangedFiles(chunk)) runInBackground(markRunsOutdated(projectPath))
     }
     if (chunk.kind === 'title') {
-      runInBackground(sessions.takeAgentTitle(turn.sessionId, chunk.title))
+      runInBackground(sessions.setAgentTitle(turn.sessionId, chunk.title))
     }
-    if (chunk.kind === 'usage') runInBackground(sessions.noteUsage(turn.sessionId, chunk))
+    if (chunk.kind === 'usage') runInBackground(sessions.recordUsage(turn.sessionId, chunk))
     if (chunk.kind === 'end') runInBackground(liveTurns.saveNow())
     chunks.emit(chunk, turn)
   }

@@ -1,4 +1,4 @@
-import { nameDay } from './days'
+import { formatDay } from './days'
 
 const NOW = new Date('2026-03-12T00:10').getTime()
 
@@ -9,9 +9,9 @@ test.each([
   ['2026-03-05T09:00', '5 March'],
   ['2025-12-31T09:00', '31 December 2025'],
 ])('%s is named %s', (time, name) => {
-  expect(nameDay(new Date(time).getTime(), NOW)).toBe(name)
+  expect(formatDay(new Date(time).getTime(), NOW)).toBe(name)
 })
 
 test('a time from a clock that runs ahead is today', () => {
-  expect(nameDay(new Date('2026-03-13T09:00').getTime(), NOW)).toBe('Today')
+  expect(formatDay(new Date('2026-03-13T09:00').getTime(), NOW)).toBe('Today')
 })

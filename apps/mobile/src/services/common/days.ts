@@ -5,7 +5,7 @@ import { isSameYear } from 'date-fns/isSameYear'
 const DAYS_IN_A_WEEK = 7
 
 /** "Today", "Yesterday", "Monday", "4 March", "4 March 2025". */
-export function nameDay(time: number, now: number): string {
+export function formatDay(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time)
   if (daysAgo <= 0) return 'Today'
   if (daysAgo === 1) return 'Yesterday'

@@ -6,7 +6,7 @@ import type { ChatOptionStore } from '../../stores/chatOptionStore'
 import type { SessionStore } from '../../stores/sessionStore'
 import type { Connection } from '../connection/connection'
 import type { SessionService } from '../sessions/sessionService'
-import { findSeeds, readChoices, SEEDING_OPTION_IDS } from './choices'
+import { findDefaults, readChoices, REMEMBERED_OPTION_IDS } from './choices'
 
 type Chat = Params<'agent.open'>
 
@@ -34,9 +34,9 @@ export function createChatOptionService(dependencies: Dependencies) {
   function choicesOf(session: Session): ChatChoices {
     if (session.remoteSessionId) return session.choices
 
-    const { seeds } = chatOptionStore.getState()
+    const { defaults } = chatOptionStore.getState()
     return {
-      ...findSeeds(seeds, session.agentId, sessions.projectPathOf(session)),
+      ...findDefaults(defaults, session.agentId, sessions.projectPathOf(session)),
       ...session.choices,
     }
   }
@@ -89,11 +89,11 @@ export function createChatOptionService(dependencies: Dependencies) {
     const choices = { ...session.choices, [optionId]: { id, label } }
     const chat = describeChat({ ...session, choices })
     await applyCapabilities(chat, await connection.call('agent.configure', chat))
-    if (!SEEDING_OPTION_IDS.includes(optionId)) return
+    if (!REMEMBERED_OPTION_IDS.includes(optionId)) return
 
     const { agentId, projectPath = '' } = chat
     await chatChoiceTable.save({ agentId, projectPath, optionId, id, label })
-    chatOptionStore.setState({ seeds: await chatChoiceTable.list() })
+    chatOptionStore.setState({ defaults: await chatChoiceTable.list() })
   }
 
   return { describeChat, currentChat, pinChoices, applyCapabilities, open, choose }

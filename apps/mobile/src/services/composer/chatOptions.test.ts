@@ -5,7 +5,7 @@ import { afterTest } from '../../../../../test/support/afterTest'
 import { startApp } from '../../../../../test/support/testApp'
 import { startComposer } from '../../../../../test/support/testComposer'
 import { until } from '../../../../../test/support/until'
-import { nameMode } from './choices'
+import { describeMode } from './choices'
 import { REOPEN_AFTER_MS } from './keepChatReady'
 
 const LOGBOOK = '/Users/dev/Developer/Logbook'
@@ -151,7 +151,7 @@ test('the model and effort seed the next chat, and the mode does not', async () 
   })
 })
 
-test('a project’s own model seeds its chats ahead of one picked later elsewhere', async () => {
+test('a project’s own model is the default for its chats, even if another was picked later elsewhere', async () => {
   const { mac } = await startTyping()
   await mac.composer.chatOptions.choose('model', SMALL)
   await mac.sessions.startNew({ projectPath: LOGBOOK })
@@ -208,5 +208,7 @@ test('a chat reopens in the mode that its agent entered out of sight', async () 
 })
 
 test('planning is named ahead of the mode, where it is an option of its own', () => {
-  expect(nameMode({ mode: AUTO, collaboration_mode: { id: 'plan', label: 'Plan' } })).toBe('Plan')
+  expect(describeMode({ mode: AUTO, collaboration_mode: { id: 'plan', label: 'Plan' } })).toBe(
+    'Plan',
+  )
 })

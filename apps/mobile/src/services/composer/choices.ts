@@ -4,7 +4,7 @@ import type { ChatChoice } from '../../db/chatChoiceTable'
 import type { ChatChoices } from '../../db/sessionTable'
 
 /** Only these options carry over to new chats, because any other may grant a permission. */
-export const SEEDING_OPTION_IDS = ['model', 'effort']
+export const REMEMBERED_OPTION_IDS = ['model', 'effort']
 
 export function listOptions({ models, modes, options = [] }: ChatCapabilities): ChatOption[] {
   return [
@@ -26,9 +26,13 @@ export function readChoices(capabilities: ChatCapabilities): ChatChoices {
 }
 
 /** Returns the agent's last choices in this project, falling back to those in any project. */
-export function findSeeds(seeds: ChatChoice[], agentId: AgentId, projectPath = ''): ChatChoices {
-  const anywhere = seeds.filter((seed) => seed.agentId === agentId)
-  const inProject = anywhere.filter((seed) => seed.projectPath === projectPath)
+export function findDefaults(
+  defaults: ChatChoice[],
+  agentId: AgentId,
+  projectPath = '',
+): ChatChoices {
+  const anywhere = defaults.filter((choice) => choice.agentId === agentId)
+  const inProject = anywhere.filter((choice) => choice.projectPath === projectPath)
 
   return Object.fromEntries(
     [...anywhere, ...inProject].map(({ optionId, id, label }) => [optionId, { id, label }]),
@@ -36,6 +40,6 @@ export function findSeeds(seeds: ChatChoice[], agentId: AgentId, projectPath = '
 }
 
 /** Codex has planning as a separate option. While it is on, it is shown instead of the mode. */
-export function nameMode(choices: ChatChoices): string | undefined {
+export function describeMode(choices: ChatChoices): string | undefined {
   return (Object.values(choices).find(({ id }) => id === 'plan') ?? choices.mode)?.label
 }

@@ -9,7 +9,7 @@ export function hasAddress(addresses: Address[], { host, port }: Address): boole
 }
 
 /** Keeps the first occurrence of each address. */
-export function withoutRepeats<Each extends Address>(addresses: Each[]): Each[] {
+export function dedupeAddresses<Each extends Address>(addresses: Each[]): Each[] {
   return addresses.filter((address, index) => !hasAddress(addresses.slice(0, index), address))
 }
 

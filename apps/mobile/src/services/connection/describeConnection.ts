@@ -4,7 +4,7 @@ import type { Tone } from '../../theme'
 
 export const ROUTE_NAMES: Record<Route, string> = { lan: 'LAN', vpn: 'VPN' }
 
-export interface ConnectionWords {
+export interface ConnectionDescription {
   /** The status text beside the header's dot. */
   summary: string
   tone: Tone
@@ -22,7 +22,7 @@ export function describeConnection(
   state: ConnectionState,
   macName: string,
   isLocalNetworkDenied = false,
-): ConnectionWords {
+): ConnectionDescription {
   if (isLocalNetworkDenied && state.status === 'offline') {
     return {
       summary: 'no local network',

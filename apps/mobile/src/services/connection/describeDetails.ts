@@ -3,18 +3,18 @@ import { type ConnectionState, isUnreached, type RoutedAddress } from '../../sto
 import { formatAgo } from '../common/format'
 import { ROUTE_NAMES } from './describeConnection'
 
-interface Fact {
+interface Detail {
   label: string
   value: string
 }
 
-export interface Try {
+export interface DialAttempt {
   address: RoutedAddress
   outcome: string
   hasWorked: boolean
 }
 
-export function adviseOn(state: ConnectionState): string {
+export function explainConnection(state: ConnectionState): string {
   switch (state.status) {
     case 'connected':
       return 'This phone talks straight to the Mac, and all of it is encrypted.'
@@ -38,7 +38,7 @@ function describeNextTry(state: ConnectionState, now: number): string {
   return `In ${Math.max(1, Math.round((state.nextTryAt - now) / 1000))} s`
 }
 
-export function listFacts(state: ConnectionState, mac: Mac, now: number): Fact[] {
+export function listDetails(state: ConnectionState, mac: Mac, now: number): Detail[] {
   if (state.status === 'connected') {
     const { route, latencyMs } = state
     return [
@@ -54,7 +54,7 @@ export function listFacts(state: ConnectionState, mac: Mac, now: number): Fact[]
 }
 
 /** The last round of dials, in the order that they were made. */
-export function listTries(state: ConnectionState): Try[] {
+export function listDialAttempts(state: ConnectionState): DialAttempt[] {
   if (state.status === 'connecting' || state.status === 'authenticating') return []
 
   const failed = state.failures.map(({ address, error }) => ({
@@ -81,7 +81,7 @@ export function mayNeedPairing(state: ConnectionState, mac: Mac): boolean {
 export function describeRemoteAccess(state: ConnectionState, { vpnHost }: Mac): string {
   if (!vpnHost) return 'Has no VPN address'
 
-  const tried = listTries(state).find(({ address }) => address.host === vpnHost)
+  const tried = listDialAttempts(state).find(({ address }) => address.host === vpnHost)
   if (!tried) return 'Has a VPN address'
 
   return tried.hasWorked ? 'Connected over your VPN' : 'Its VPN address didn’t work'

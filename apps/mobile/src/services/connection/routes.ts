@@ -1,7 +1,7 @@
 import type { Mac } from '../../db/macTable'
 import type { Address } from '../../device/sockets'
 import type { RoutedAddress } from '../../stores/connectionStore'
-import { hasAddress, withoutRepeats } from './addresses'
+import { hasAddress, dedupeAddresses } from './addresses'
 
 type SavedMac = Pick<Mac, 'host' | 'port' | 'vpnHost'>
 
@@ -27,5 +27,5 @@ export function planDials(
   const hasMoved = !hasAddress(advertised, mac)
   const preferred = discovered.filter((address) => hasMoved && !hasAddress(failed, address))
 
-  return withoutRepeats([...preferred, ...listSavedAddresses(mac), ...discovered])
+  return dedupeAddresses([...preferred, ...listSavedAddresses(mac), ...discovered])
 }

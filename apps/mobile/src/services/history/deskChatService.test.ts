@@ -23,14 +23,14 @@ async function startWithDeskChat(changes = {}) {
   paired.bridge.history.deskChats.push(chat)
 
   const { history, sessions } = paired.mac
-  const bringOver = () => history.deskChats.bringOver(chat.agentId, chat).then(sessions.open)
-  return { ...paired, chat, bringOver }
+  const importChat = () => history.deskChats.importChat(chat.agentId, chat).then(sessions.open)
+  return { ...paired, chat, importChat }
 }
 
 /** The user spoke at the desk, and then on the phone without catching up. */
 async function startWithMissedTurn() {
   const started = await startWithDeskChat({ history: [WHY] })
-  await started.bringOver()
+  await started.importChat()
   started.chat.history.push(WHERE, DO_THAT)
 
   const { remoteSessionId } = await exchange(started, DO_THAT.prompt, DO_THAT.reply)
@@ -50,9 +50,9 @@ const listBroughtOver = (mac) =>
 
 describe('bringing a desk chat over', () => {
   test('shows its history', async () => {
-    const { mac, bringOver } = await startWithDeskChat()
+    const { mac, importChat } = await startWithDeskChat()
 
-    await bringOver()
+    await importChat()
 
     await until(() => readTranscript(mac).length)
     expect(readTranscript(mac)).toEqual([WHY, WHERE])
@@ -60,7 +60,7 @@ describe('bringing a desk chat over', () => {
 
   test('lets the user go on with the same agent, project and chat', async () => {
     const started = await startWithDeskChat()
-    await started.bringOver()
+    await started.importChat()
 
     await exchange(started, 'Do that')
 
@@ -73,70 +73,70 @@ describe('bringing a desk chat over', () => {
     ['its own title', 'The blank widget', 'The blank widget'],
     ['its first prompt, if it has no title', undefined, WHY.prompt],
   ])('names the session after %s', async (_name, title, expected) => {
-    const { mac, bringOver } = await startWithDeskChat({ title })
+    const { mac, importChat } = await startWithDeskChat({ title })
 
-    await bringOver()
+    await importChat()
 
     expect(mac.sessions.store.getState().current.title).toBe(expected)
   })
 
   test('takes it off the list', async () => {
-    const { mac, bringOver } = await startWithDeskChat()
+    const { mac, importChat } = await startWithDeskChat()
 
-    await bringOver()
+    await importChat()
 
     expect(await mac.history.deskChats.list('cliAgent')).toEqual([])
   })
 
   test('asks on until every piece of the history has come', async () => {
-    const { mac, bridge, bringOver } = await startWithDeskChat()
+    const { mac, bridge, importChat } = await startWithDeskChat()
     const importAll = bridge.handlers['agent.import']
     bridge.handlers['agent.import'] = ({ offset = 0, ...chat }) => {
       const { total, turns } = importAll(chat)
       return { total, turns: [turns[offset]] }
     }
 
-    await bringOver()
+    await importChat()
 
     await until(() => readTranscript(mac).length)
     expect(readTranscript(mac)).toEqual([WHY, WHERE])
   })
 
   test('makes no session when the bridge refuses', async () => {
-    const { mac, bridge, bringOver } = await startWithDeskChat()
+    const { mac, bridge, importChat } = await startWithDeskChat()
     bridge.handlers['agent.import'] = () => Promise.reject(new FarperchError('busy', 'Still open.'))
 
-    await bringOver().catch(() => undefined)
+    await importChat().catch(() => undefined)
 
     expect(listBroughtOver(mac)).toEqual([])
   })
 
   test('twice at once makes one session', async () => {
-    const { mac, bringOver } = await startWithDeskChat()
+    const { mac, importChat } = await startWithDeskChat()
 
-    await Promise.all([bringOver(), bringOver()])
+    await Promise.all([importChat(), importChat()])
 
     expect(listBroughtOver(mac)).toHaveLength(1)
   })
 
   test('again, after the link dropped half way, makes no second session', async () => {
-    const { mac, bridge, bringOver } = await startWithDeskChat()
+    const { mac, bridge, importChat } = await startWithDeskChat()
     jest.spyOn(bridge.handlers, 'agent.follow').mockImplementationOnce(() => {
       bridge.drop()
       return {}
     })
-    await expect(bringOver()).rejects.toMatchObject({ code: 'offline' })
+    await expect(importChat()).rejects.toMatchObject({ code: 'offline' })
     await until(mac.connection.isConnected)
 
-    await bringOver()
+    await importChat()
 
     expect(listBroughtOver(mac)).toHaveLength(1)
   })
 
   test('says so when its session is deleted half way', async () => {
-    const { mac, bridge, bringOver } = await startWithDeskChat()
+    const { mac, bridge, importChat } = await startWithDeskChat()
     bridge.handlers['agent.follow'] = () => ({})
-    const outcome = bringOver().catch((error) => error.message)
+    const outcome = importChat().catch((error) => error.message)
     await until(() => bridge.received('agent.follow').length)
 
     await mac.history.removeSessions([listBroughtOver(mac)[0].id])
@@ -145,12 +145,12 @@ describe('bringing a desk chat over', () => {
   })
 
   test('again, after its history could not be saved, shows that history', async () => {
-    const { mac, phone, bringOver } = await startWithDeskChat()
+    const { mac, phone, importChat } = await startWithDeskChat()
     const allowWrites = refuseWrites(phone, 'INSERT ON messages')
-    await expect(bringOver()).rejects.toThrow('Free some space')
+    await expect(importChat()).rejects.toThrow('Free some space')
     allowWrites()
 
-    await bringOver()
+    await importChat()
 
     await until(() => readTranscript(mac).length)
     expect(readTranscript(mac)).toEqual([WHY, WHERE])
@@ -159,8 +159,8 @@ describe('bringing a desk chat over', () => {
 
 describe('catching up', () => {
   test('adds what was said at the desk since', async () => {
-    const { mac, chat, bringOver } = await startWithDeskChat({ history: [WHY] })
-    await bringOver()
+    const { mac, chat, importChat } = await startWithDeskChat({ history: [WHY] })
+    await importChat()
     chat.history.push(WHERE)
 
     await catchUp(mac)
@@ -192,8 +192,8 @@ describe('catching up', () => {
   })
 
   test('repeats nothing when nothing was said', async () => {
-    const { mac, bringOver } = await startWithDeskChat()
-    await bringOver()
+    const { mac, importChat } = await startWithDeskChat()
+    await importChat()
 
     await catchUp(mac)
 

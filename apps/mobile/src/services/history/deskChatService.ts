@@ -130,7 +130,7 @@ export function createDeskChatService(dependencies: Dependencies) {
   }
 
   /** Imports a desk chat and returns its session id. Repeated calls create only one session. */
-  function bringOver(agentId: AgentId, chat: DeskChat): Promise<string> {
+  function importChat(agentId: AgentId, chat: DeskChat): Promise<string> {
     return dedupeImport(`${agentId}/${chat.remoteSessionId}`, () =>
       makeOrFinishSession(agentId, chat),
     )
@@ -172,5 +172,5 @@ export function createDeskChatService(dependencies: Dependencies) {
   const handBack = (session: SharedSession) =>
     connection.call('agent.release', describeChat(session))
 
-  return { list, bringOver, catchUp, handBack }
+  return { list, importChat, catchUp, handBack }
 }

@@ -1,7 +1,7 @@
 import type { Mac } from '../../db/macTable'
 import type { Tone } from '../../theme'
 import { formatAgo } from '../common/format'
-import type { ConnectionWords } from '../connection/describeConnection'
+import type { ConnectionDescription } from '../connection/describeConnection'
 
 export interface MacPresence {
   status: string
@@ -13,7 +13,7 @@ interface PresenceContext {
   isNearby: boolean
   now: number
   /** Set only for the open Mac. */
-  connection?: ConnectionWords
+  connection?: ConnectionDescription
 }
 
 /** The status text under a Mac's name in the Mac Switcher. */

@@ -5,7 +5,7 @@ import type { Device } from '../../device/device'
 import type { ServiceRecord } from '../../device/serviceBrowser'
 import type { Address } from '../../device/sockets'
 import type { NearbyMac, NearbyStore } from '../../stores/nearbyStore'
-import { withoutRepeats } from '../connection/addresses'
+import { dedupeAddresses } from '../connection/addresses'
 
 /** Each address that does not answer costs a dial of three seconds. */
 const MAX_ADDRESSES_PER_MAC = 4
@@ -39,7 +39,7 @@ export function readRecord(record: unknown): NearbyMac | undefined {
 }
 
 function merge(newer: NearbyMac, older?: NearbyMac): NearbyMac {
-  const all = withoutRepeats([...newer.addresses, ...(older?.addresses ?? [])])
+  const all = dedupeAddresses([...newer.addresses, ...(older?.addresses ?? [])])
   return { ...newer, addresses: [newer.addresses[0], ...all.slice(1, MAX_ADDRESSES_PER_MAC)] }
 }
 
@@ -92,7 +92,7 @@ export function createMacDiscovery({
   }
 
   function onFailed(): void {
-    restartTimer ??= setTimeout(startOver, RESTART_DELAY_MS)
+    restartTimer ??= setTimeout(restart, RESTART_DELAY_MS)
   }
 
   function stop(): void {
@@ -104,7 +104,7 @@ export function createMacDiscovery({
     nearbyStore.setState(nearbyStore.getInitialState())
   }
 
-  function startOver(): void {
+  function restart(): void {
     stop()
     if (watcherCount > 0 && lifecycle.isInForeground()) {
       stopBrowsing = serviceBrowser.browse({ onFound, onLost, onDenied, onFailed })
@@ -114,7 +114,7 @@ export function createMacDiscovery({
   /** Keeps discovery running until the returned function is called. */
   function watch(): () => void {
     watcherCount += 1
-    if (watcherCount === 1) startOver()
+    if (watcherCount === 1) restart()
 
     return () => {
       watcherCount -= 1
@@ -127,12 +127,12 @@ export function createMacDiscovery({
   }
 
   // Restarting also picks up a permission that was granted while the app was in the background.
-  const stopWatchingLifecycle = lifecycle.onChange(startOver)
+  const stopWatchingLifecycle = lifecycle.onChange(restart)
 
   function close(): void {
     stopWatchingLifecycle()
     stop()
   }
 
-  return { store: nearbyStore, watch, startOver, addressesOf, close }
+  return { store: nearbyStore, watch, restart, addressesOf, close }
 }

@@ -50,7 +50,7 @@ export function startRediscovery(dependencies: Dependencies): () => void {
   // A phone that missed the bridge's mDNS goodbye can keep the old address or port in its cache.
   function restartIfStale(): void {
     if (known.length > 0 && connectionStore.getState().status === 'offline') {
-      macDiscovery.startOver()
+      macDiscovery.restart()
     }
   }
 

@@ -7,7 +7,7 @@ import {
 
 import type { Route } from '../../db/macTable'
 import type { Address } from '../../device/sockets'
-import { isMeshHost, withoutRepeats } from '../connection/addresses'
+import { isMeshHost, dedupeAddresses } from '../connection/addresses'
 import { DIAL_TIMEOUT_MS, type DialTarget } from '../connection/dial'
 
 const LAST_IPV4_NUMBER = /\.\d+$/
@@ -68,7 +68,7 @@ export function readScannedCode(
     bridgeId,
     name,
     hostInCode: host,
-    addresses: withoutRepeats([...chosen, toTarget({ host, port })]),
+    addresses: dedupeAddresses([...chosen, toTarget({ host, port })]),
     sharedKey,
     confirmationCode: deriveConfirmationCode(sharedKey),
     expires,

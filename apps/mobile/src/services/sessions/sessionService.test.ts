@@ -80,7 +80,7 @@ describe('a title', () => {
   ])('from the agent %s', async (_name, given, title) => {
     const { sessions, current, firstId } = await startAfterPrompt('Sort the tides')
 
-    await sessions.takeAgentTitle(firstId, given)
+    await sessions.setAgentTitle(firstId, given)
 
     expect(current().title).toBe(title)
   })
@@ -97,7 +97,7 @@ describe('a title', () => {
   test('of the user’s own outlasts the agent’s, even one that comes at the same moment', async () => {
     const { sessions, current, firstId } = await startAfterPrompt()
 
-    await Promise.all([sessions.rename(firstId, 'Mine'), sessions.takeAgentTitle(firstId, 'Its')])
+    await Promise.all([sessions.rename(firstId, 'Mine'), sessions.setAgentTitle(firstId, 'Its')])
 
     expect(current().title).toBe('Mine')
   })

@@ -5,7 +5,7 @@ import type { Database } from '../../device/database'
 import { createSessionStore } from '../../stores/sessionStore'
 import type { ProjectService } from '../projects/projectService'
 import type { AgentService } from './agentService'
-import { readOwnTitle, toTitle } from './titles'
+import { parseTitle, toTitle } from './titles'
 
 export interface SessionStart {
   agentId?: AgentId
@@ -151,7 +151,7 @@ export async function createSessionService({
     if (projectPath) await update(sessionId, { projectPath })
   }
 
-  async function notePrompt({ id, projectPath }: Session, text: string): Promise<void> {
+  async function recordPrompt({ id, projectPath }: Session, text: string): Promise<void> {
     await sessionTable.titleFromPrompt(id, toTitle(text) || 'Image')
     await sessionTable.markUpdated(id)
     await refresh(id, { movesToTop: true })
@@ -159,7 +159,7 @@ export async function createSessionService({
     if (projectPath) await projects.markUsed(projectPath)
   }
 
-  async function takeAgentTitle(sessionId: string, text: string): Promise<void> {
+  async function setAgentTitle(sessionId: string, text: string): Promise<void> {
     const title = toTitle(text)
     if (!title) return
 
@@ -167,13 +167,13 @@ export async function createSessionService({
     await refresh(sessionId)
   }
 
-  async function noteUsage(sessionId: string, { context, cost, limits }: Usage): Promise<void> {
+  async function recordUsage(sessionId: string, { context, cost, limits }: Usage): Promise<void> {
     await sessionTable.mergeUsage(sessionId, { context, cost, limits })
     await refresh(sessionId)
   }
 
   async function rename(sessionId: string, text: string): Promise<void> {
-    await update(sessionId, { title: readOwnTitle(text), titleSource: 'user' })
+    await update(sessionId, { title: parseTitle(text), titleSource: 'user' })
   }
 
   return {
@@ -190,9 +190,9 @@ export async function createSessionService({
     projectPathOf,
     isProjectTrusted,
     pinProject,
-    notePrompt,
-    takeAgentTitle,
-    noteUsage,
+    recordPrompt,
+    setAgentTitle,
+    recordUsage,
     rename,
   }
 }

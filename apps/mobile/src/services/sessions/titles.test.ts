@@ -1,4 +1,4 @@
-import { readOwnTitle, toTitle } from './titles'
+import { parseTitle, toTitle } from './titles'
 
 test('a title stops where the prompt’s code starts', () => {
   expect(toTitle('Fix these errors:\r\n\r\n```\r\nmain.swift:3\r\n```')).toBe('Fix these errors:')
@@ -9,7 +9,7 @@ test('a prompt that starts with code is titled by that code', () => {
 })
 
 test.each(['🌊', '👩‍👩‍👧', '🇮🇸', 'e\u0301'])('%s counts as one character of a title', (character) => {
-  expect(() => readOwnTitle(character.repeat(81))).toThrow('This one has 81.')
+  expect(() => parseTitle(character.repeat(81))).toThrow('This one has 81.')
 })
 
 test.each([

@@ -18,7 +18,7 @@ export function toTitle(text: string): string {
 }
 
 /** Validates a title that the user typed. One that is too long is rejected, not truncated. */
-export function readOwnTitle(text: string): string {
+export function parseTitle(text: string): string {
   const title = toOneLine(text)
   if (title === '') throw new FarperchError('bad_request', 'A title can’t be blank.')
 

@@ -98,26 +98,26 @@ export function createDeepLinkService(dependencies: Dependencies) {
     if (!link) throw new FarperchError('not_found', 'Farperch doesn’t know that link.')
 
     const mac = requireMac()
-    stopAsking()
+    dismissConfirmation()
     if (link === 'chat') return deepLinkStore.setState({ destination: { screen: 'Chat' } })
     if (url === widgetUrls.buildUrl) return build(findLastProject(mac))
 
     deepLinkStore.setState({ projectToConfirm: findLastProject(mac) })
   }
 
-  function stopAsking(): void {
+  function dismissConfirmation(): void {
     deepLinkStore.setState({ projectToConfirm: undefined })
   }
 
   function confirmBuild(project: Project): void {
-    stopAsking()
+    dismissConfirmation()
     build(project).catch(toasts.showFailure)
   }
 
   return {
     follow: (url: string) => void follow(url).catch(toasts.showFailure),
-    markArrived: () => deepLinkStore.setState({ destination: undefined }),
+    clearDestination: () => deepLinkStore.setState({ destination: undefined }),
     confirmBuild,
-    stopAsking,
+    dismissConfirmation,
   }
 }

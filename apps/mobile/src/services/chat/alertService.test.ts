@@ -7,7 +7,7 @@ import { until } from '../../../../../test/support/until'
 
 const END = { kind: 'end', status: 'complete' }
 
-async function startTurnsOutOfSight(count) {
+async function startTurnsOffScreen(count) {
   const { mac, bridge, phone } = await startPairedApp()
   for (let index = 0; index < count; index += 1) {
     await chatOn(mac).send('Hello')
@@ -17,29 +17,29 @@ async function startTurnsOutOfSight(count) {
 
   /** A round trip comes after whatever either side has sent. */
   const catchUp = () => mac.connection.call('ping', {})
-  const news = () => mac.chat.activityStore.getState().alerts.map((alert) => alert.news)
-  return { bridge, phone, agent: bridge.agent, catchUp, news }
+  const listAlertKinds = () => mac.chat.activityStore.getState().alerts.map((alert) => alert.kind)
+  return { bridge, phone, agent: bridge.agent, catchUp, listAlertKinds }
 }
 
 test('one chat’s “Finished” waits behind another’s “Needs your answer”', async () => {
-  const { agent, catchUp, news } = await startTurnsOutOfSight(2)
+  const { agent, catchUp, listAlertKinds } = await startTurnsOffScreen(2)
 
   agent.send(approvalChunk(), agent.turns[0])
   agent.send(END, agent.turns[1])
   await catchUp()
 
-  expect(news()).toEqual(['waiting', 'complete'])
+  expect(listAlertKinds()).toEqual(['waiting', 'complete'])
 })
 
 test('a turn that ends with its request still open needs an answer', async () => {
-  const { agent, catchUp, news } = await startTurnsOutOfSight(1)
+  const { agent, catchUp, listAlertKinds } = await startTurnsOffScreen(1)
 
   agent.send(approvalChunk())
   agent.send({ kind: 'lateWork', status: 'working' })
   agent.send(END)
   await catchUp()
 
-  expect(news()).toEqual(['waiting'])
+  expect(listAlertKinds()).toEqual(['waiting'])
 })
 
 test('a prompt that fails to start out of sight gets a banner and a mark', async () => {
@@ -49,11 +49,11 @@ test('a prompt that fails to start out of sight gets a banner and a mark', async
   await chatOn(mac).send('Hello')
   await until(() => mac.sessions.store.getState().current.isUnread)
 
-  expect(mac.chat.activityStore.getState().alerts).toMatchObject([{ news: 'unsent' }])
+  expect(mac.chat.activityStore.getState().alerts).toMatchObject([{ kind: 'unsent' }])
 })
 
-test('news is acknowledged only once the app is in the foreground', async () => {
-  const { agent, bridge, phone, catchUp } = await startTurnsOutOfSight(1)
+test('an alert is acknowledged only once the app is in the foreground', async () => {
+  const { agent, bridge, phone, catchUp } = await startTurnsOffScreen(1)
   phone.conditions.setState({ isInBackground: true })
   agent.send(END)
   await catchUp()

@@ -7,7 +7,7 @@ import {
   type Activity,
   type ActivityStore,
   type Alert,
-  listWaitingOutOfSight,
+  listWaitingOffScreen,
 } from '../../stores/activityStore'
 import type { RequestPart, Turn } from '../../types/chat'
 import type { OnClose } from '../common/cleanups'
@@ -21,7 +21,7 @@ import { isStopPending, readActivity } from './replyStates'
 import { findLongTitle, titleApproval } from './transcript/stepWords'
 import type { TurnService } from './turnService'
 
-const HAPTICS: Record<Alert['news'], Haptic> = {
+const HAPTICS: Record<Alert['kind'], Haptic> = {
   waiting: 'attention',
   complete: 'success',
   failed: 'failure',
@@ -41,9 +41,9 @@ interface Dependencies {
   onClose: OnClose
 }
 
-const needsAnswer = ({ news }: Alert) => news === 'waiting'
+const needsAnswer = ({ kind }: Alert) => kind === 'waiting'
 
-function readNews(chunk: Chunk): Alert['news'] | undefined {
+function readAlertKind(chunk: Chunk): Alert['kind'] | undefined {
   if (chunk.kind === 'approval' || chunk.kind === 'question') return 'waiting'
   if (chunk.kind !== 'end' && chunk.kind !== 'lateWork') return undefined
 
@@ -58,11 +58,11 @@ function describeRequest(request: RequestPart): string {
     : (findLongTitle(request) ?? titleApproval(request))
 }
 
-/** Says what each session's agent is doing, announces its news, and keeps its unread mark. */
-export function createAttention(dependencies: Dependencies) {
+/** Tracks each session's activity and unread mark, and raises its banners and haptics. */
+export function createAlertService(dependencies: Dependencies) {
   const { device, connection, activityStore, sessions, liveTurns, turns, queue } = dependencies
   const { playHaptic, runInBackground, onClose } = dependencies
-  /** By turn, the last news that the bridge does not yet know the user was told. */
+  /** The `seq` of each turn's last alert that has not been acknowledged to the bridge. */
   const unacknowledgedSeqs = new Map<string, number>()
   let missedAlerts: Alert[] = []
   let isChatShown = false
@@ -70,7 +70,7 @@ export function createAttention(dependencies: Dependencies) {
   const isOnScreen = (sessionId: string) =>
     device.lifecycle.isInForeground() && activityStore.getState().shownSessionId === sessionId
 
-  const isWaiting = (sessionId: string) => sessionId in activityStore.getState().asks
+  const isWaiting = (sessionId: string) => sessionId in activityStore.getState().pendingRequests
 
   function removeAlerts(matches: (alert: Alert) => boolean): void {
     const { alerts } = activityStore.getState()
@@ -83,24 +83,25 @@ export function createAttention(dependencies: Dependencies) {
 
   function showActivity(): void {
     const bySession: Record<string, Activity> = {}
-    const asks: Record<string, string> = {}
+    const pendingRequests: Record<string, string> = {}
     for (const { sessionId, reply } of liveTurns.list()) {
       const activity = readActivity(reply)
-      if (!activity || sessionId in asks) continue
+      if (!activity || sessionId in pendingRequests) continue
 
       const [request] = listWaiting(reply.parts)
       bySession[sessionId] = activity
-      if (request) asks[sessionId] = describeRequest(request)
+      if (request) pendingRequests[sessionId] = describeRequest(request)
     }
 
     const shown = activityStore.getState()
-    if (shallow(bySession, shown.bySession) && shallow(asks, shown.asks)) return
+    if (shallow(bySession, shown.bySession) && shallow(pendingRequests, shown.pendingRequests))
+      return
 
-    activityStore.setState({ bySession, asks })
+    activityStore.setState({ bySession, pendingRequests })
     removeAlerts((alert) => needsAnswer(alert) && !isWaiting(alert.sessionId))
   }
 
-  /** A request goes ahead of other news, and nothing takes its place while it waits. */
+  /** A request's alert goes before the others, and is never replaced while the agent waits. */
   function showAlert(alert: Alert): void {
     if (isOnScreen(alert.sessionId) || needsAnswer(alert) !== isWaiting(alert.sessionId)) return
 
@@ -113,19 +114,19 @@ export function createAttention(dependencies: Dependencies) {
     })
   }
 
-  function announce(sessionId: string, news: Alert['news']): void {
+  function announce(sessionId: string, kind: Alert['kind']): void {
     showActivity()
     if (!isOnScreen(sessionId)) runInBackground(sessions.update(sessionId, { isUnread: true }))
 
     if (device.lifecycle.isInForeground()) {
-      playHaptic(HAPTICS[news])
-      showAlert({ sessionId, news })
+      playHaptic(HAPTICS[kind])
+      showAlert({ sessionId, kind })
     } else {
-      missedAlerts.push({ sessionId, news })
+      missedAlerts.push({ sessionId, kind })
     }
   }
 
-  /** Only an app in the foreground has told the user. Otherwise the bridge runs its `alertCommand`. */
+  /** Alerts are acknowledged only in the foreground. Otherwise the bridge runs `alertCommand`. */
   function acknowledgeIfSeen(): void {
     if (!device.lifecycle.isInForeground()) return
 
@@ -136,11 +137,11 @@ export function createAttention(dependencies: Dependencies) {
   }
 
   function handleChunk(chunk: Chunk, { reply }: Turn): void {
-    const news = readNews(chunk)
-    // What the agent asked before a Stop reached it no longer needs an answer.
-    if (!news || isStopPending(reply)) return
+    const kind = readAlertKind(chunk)
+    // After Stop, a request that was already on its way no longer needs an answer.
+    if (!kind || isStopPending(reply)) return
 
-    announce(chunk.sessionId, news)
+    announce(chunk.sessionId, kind)
     unacknowledgedSeqs.set(chunk.turnId, chunk.seq)
     acknowledgeIfSeen()
   }
@@ -155,10 +156,10 @@ export function createAttention(dependencies: Dependencies) {
   }
 
   function handleForeground(): void {
-    const stillWaiting = listWaitingOutOfSight(activityStore.getState())
+    const stillWaiting = listWaitingOffScreen(activityStore.getState())
     const alerts = [
       ...missedAlerts,
-      ...stillWaiting.map((sessionId): Alert => ({ sessionId, news: 'waiting' })),
+      ...stillWaiting.map((sessionId): Alert => ({ sessionId, kind: 'waiting' })),
     ]
     missedAlerts = []
 
@@ -167,7 +168,7 @@ export function createAttention(dependencies: Dependencies) {
     alerts.forEach(showAlert)
 
     const latest = alerts.at(-1)
-    if (latest) playHaptic(HAPTICS[latest.news])
+    if (latest) playHaptic(HAPTICS[latest.kind])
   }
 
   function setChatShown(isShown: boolean): void {
