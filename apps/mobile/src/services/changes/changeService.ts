@@ -12,7 +12,7 @@ interface Dependencies {
 
 export type FileChange = Omit<Params<'git.diff'>, 'withText'>
 
-/** Names one file of a listing as the bridge wants it, so that the diff is of the same comparison. */
+/** Builds the `git.diff` params for one file, using the same comparison as its listing. */
 export function toFileChange(
   projectPath: string,
   { commitId }: ChangeSource,

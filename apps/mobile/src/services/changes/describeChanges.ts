@@ -9,13 +9,13 @@ export const SCOPE_LABELS: Record<Scope, string> = {
   branch: 'Branch',
 }
 
-const MARK_WORDS: Partial<Record<ChangedFile['mark'], string>> = {
+const MARK_LABELS: Partial<Record<ChangedFile['mark'], string>> = {
   added: 'New file',
   deleted: 'Deleted',
   conflicted: 'Conflict',
 }
 
-const NOTE_WORDS: Record<NonNullable<ChangedFile['note']>, string> = {
+const NOTE_LABELS: Record<NonNullable<ChangedFile['note']>, string> = {
   untracked: 'Removed from git, still on disk',
   symlink: 'Symbolic link',
   submodule: 'Submodule with edits inside',
@@ -34,10 +34,10 @@ export function describeSource(source: ChangeSource, listing?: ChangeListing): s
     : SCOPE_LABELS[source.scope]
 }
 
-/** Whether the new side of its diffs is the file as it is now, so that line numbers hold there. */
+/** True if a diff's new side is the current file, so that its line numbers are still valid. */
 export const isLive = ({ scope }: ChangeSource) => scope === 'uncommitted' || scope === 'branch'
 
-/** Empty for a file at the project's top. */
+/** Returns the file's folder within the project, which is empty at the project's root. */
 export const folderWithin = (projectPath: string, path: string) =>
   relativeTo(projectPath, path).split('/').slice(0, -1).join('/')
 
@@ -47,7 +47,7 @@ export function describeFile(
   { path, oldPath, mark, note }: ChangedFile,
 ): string {
   const folder = folderWithin(projectPath, path)
-  const event = note ? NOTE_WORDS[note] : MARK_WORDS[mark]
+  const event = note ? NOTE_LABELS[note] : MARK_LABELS[mark]
   const origin = oldPath && `Was ${relativeTo(projectPath, oldPath)}`
 
   return [event, folder, origin].filter(Boolean).join(' · ') || 'Edited'
@@ -67,7 +67,7 @@ export function mentionChange(name: string, source: ChangeSource): string {
   }
 }
 
-/** False for a file that an undo leaves as it is. */
+/** False for a file that an undo leaves unchanged. */
 export const canBeUndone = ({ note }: ChangedFile) => note !== 'skipped' && note !== 'movedIn'
 
 export function hasTextDiff({ path, note }: ChangedFile): boolean {

@@ -8,7 +8,7 @@ const LINES_PER_TAP = 20
 
 export interface ReviewLine {
   row: LineRow
-  /** Its number in the new file or, for a removed line, in the old. */
+  /** The line number in the new file or, for a removed line, in the old one. */
   number: number
   /** An unchanged line that is far from any change. */
   isFolded: boolean
@@ -17,12 +17,12 @@ export interface ReviewLine {
 export type ReviewRow = { key: string } & (
   | { type: 'line'; line: ReviewLine }
   | { type: 'fold'; numbersToUnfold: number[] }
-  /** `isAdrift` when its line is not in this diff, as after a later edit. */
+  /** `isOrphaned` means that the comment's line is not in this diff, as after a later edit. */
   | { type: 'comment'; comment: ReviewComment; isAdrift: boolean }
   | { type: 'note'; text: string }
 )
 
-/** The hunks with all the unchanged lines between them, which are also given as a set. */
+/** Merges the hunks and the unchanged lines between them, and returns those as `gapLines`. */
 function fillGaps({ hunks, omittedLines }: ExplainedDiff, newText: string) {
   const fileLines = newText === '' ? [] : newText.replace(/\r?\n$/, '').split(/\r?\n/)
   const gapLines = new Set<DiffLine | undefined>()
@@ -41,15 +41,15 @@ function fillGaps({ hunks, omittedLines }: ExplainedDiff, newText: string) {
     for (const line of hunkLines) lines.push(line)
     nextIndex = newStart - 1 + hunkLines.filter(({ kind }) => kind !== 'removed').length
   }
-  // After a diff that was cut short, the rest of the file may not be unchanged.
+  // If the diff was truncated, the rest of the file may have changes too.
   if (!omittedLines) fillUpTo(fileLines.length)
 
   return { hunks: [{ newStart: 1, lines }], gapLines }
 }
 
 /**
- * Every line that can be shown. With the file's text that is the whole file, which is then
- * highlighted from its top, so a hunk that starts inside a string gets the right colours.
+ * Lists every line that can be shown. If the file's text is known, that is the whole file, so that
+ * a hunk that starts inside a string is still highlighted correctly.
  */
 export function listReviewLines(diff: ExplainedDiff): ReviewLine[] {
   const filled = diff.newText === undefined ? undefined : fillGaps(diff, diff.newText)
@@ -75,10 +75,10 @@ export function placeOf(path: string, { row, number }: ReviewLine): CommentPlace
   return { path, line: number, isRemoved: row.kind === 'removed', code: row.text }
 }
 
-/** An edit above it moves a line, so a comment goes under the nearest line that has its code. */
+/** Edits can shift lines, so a comment attaches to the nearest line with the same code. */
 export function findCommentLine(lines: ReviewLine[], place: CommentPlace): ReviewLine | undefined {
   const distanceOf = ({ number }: ReviewLine) => Math.abs(number - place.line)
-  // A blank line or a lone brace is too common to be known again in another place.
+  // A blank line or a lone brace is too common to be matched at another line number.
   const canFollow = /\w/.test(place.code)
 
   return lines
@@ -106,7 +106,7 @@ const commentRow = (comment: ReviewComment, isAdrift: boolean): ReviewRow => ({
   isAdrift,
 })
 
-/** The diff as one flat list: what it says of itself, its lines and folds, and each comment in place. */
+/** Flattens the diff into rows: its notes, lines and folds, and each comment under its line. */
 export function listReviewRows(
   { notes = [], omittedLines }: ExplainedDiff,
   lines: ReviewLine[],

@@ -47,7 +47,7 @@ function writePrompt(comments: ReviewComment[]): Prompt {
   return { text, images: [], filePaths: [] }
 }
 
-/** Comments on the lines of diffs, from the first letter until they are sent as one prompt. */
+/** Stores comments on diff lines as they are typed, until they are sent as one prompt. */
 export async function createReviewService({
   database,
   macId,
@@ -58,7 +58,7 @@ export async function createReviewService({
   const table = createReviewCommentTable(database, macId)
   const store = createReviewStore(await table.list())
 
-  /** Opens an empty comment, in place of any other that was left empty, and gives its id. */
+  /** Adds an empty comment, replacing any other empty one, and returns its id. */
   function begin(projectPath: string, place: CommentPlace): string {
     const comment = { ...place, id: createId(), projectPath, text: '' }
     store.setState(({ comments }) => ({ comments: [...comments.filter(isWritten), comment] }))
@@ -83,7 +83,7 @@ export async function createReviewService({
     store.setState(({ comments }) => ({ comments: comments.filter((each) => each.id !== id) }))
   }
 
-  /** Opens the session, or else a new one, and sends the comments. They stay until the chat has them. */
+  /** Sends the comments in the session, or in a new one, and deletes them once that succeeds. */
   async function send(projectPath: string, sessionId?: string): Promise<void> {
     const comments = listWritten(store.getState().comments, projectPath)
     const prompt = writePrompt(comments)

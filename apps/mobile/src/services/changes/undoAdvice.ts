@@ -8,7 +8,7 @@ const MAX_NAMES = 3
 const isClash = ({ action }: { action: UndoAction }) => action === 'clash'
 const isLeftAlone = ({ action }: { action: UndoAction }) => action === 'skip' || action === 'keep'
 
-/** The files by what would happen to them. With a clash nothing happens, so only clashes are given. */
+/** Groups the files by action. A clash blocks the whole undo, so then only clashes are listed. */
 export function groupByAction({ files }: UndoPreview): { action: UndoAction; paths: string[] }[] {
   const shown = files.some(isClash) ? files.filter(isClash) : files
 
@@ -18,7 +18,7 @@ export function groupByAction({ files }: UndoPreview): { action: UndoAction; pat
   }))
 }
 
-/** Why the preview cannot go ahead, if it cannot. */
+/** Returns why the undo is blocked, or undefined if it can go ahead. */
 export function findUndoObstacle({ files }: UndoPreview): string | undefined {
   if (files.some(isClash)) {
     return 'Nothing has been changed. Undo the later edit first, or ask the agent.'
@@ -28,14 +28,14 @@ export function findUndoObstacle({ files }: UndoPreview): string | undefined {
   }
 }
 
-/** A snapshot cannot tell who made a change, so this says who else may have. */
-function warnOfOthers({ files, wasShared }: UndoPreview, reportedPaths?: string[]): string {
+/** A snapshot cannot tell who made a change, so this warns of edits that others may have made. */
+function warnAboutOtherEdits({ files, wasShared }: UndoPreview, reportedPaths?: string[]): string {
   if (files.length === 0) return 'The files are already as they were before the turn.'
   if (wasShared) {
     return 'Another chat worked in this project during the turn. What it or anyone at the desk edited meanwhile is undone too.'
   }
 
-  // The agent and git may spell an accent in different ways.
+  // The agent and git may encode accents differently.
   const reported = reportedPaths && new Set(reportedPaths.map((path) => path.normalize()))
   const unreported = files.filter(
     (file) => !isLeftAlone(file) && reported?.has(file.path.normalize()) === false,
@@ -51,7 +51,7 @@ function warnOfOthers({ files, wasShared }: UndoPreview, reportedPaths?: string[
 
 export function adviseOnUndo(preview: UndoPreview, reportedPaths?: string[]): string {
   const sentences = [
-    warnOfOthers(preview, reportedPaths),
+    warnAboutOtherEdits(preview, reportedPaths),
     preview.hasNewCommits && 'Commits stay as they are: only the files change.',
     'You can redo it, and the agent is told with your next message.',
   ]

@@ -27,11 +27,11 @@ interface Dependencies {
   onClose: OnClose
 }
 
-/** Edits inside a submodule are committed there. One has counts only if its commit changed. */
+/** A submodule can be committed only if it points to a new commit, which gives it `counts`. */
 export const canCommit = ({ note, counts }: ChangedFile) =>
   note !== 'submodule' || counts !== undefined
 
-/** A new file that no turn made may be private, as `.env` is. */
+/** A new file that no turn created starts unticked, because it may be private, like `.env`. */
 const startsTicked = ({ mark, isFromTurn }: ChangedFile) => mark !== 'added' || isFromTurn === true
 
 export const isTicked = ({ ticks }: CommitDraft, file: ChangedFile) =>
@@ -56,7 +56,7 @@ export async function createCommitService(dependencies: Dependencies) {
     }
   }
 
-  /** The store comes first, because the field must show each key at once. */
+  /** The store changes first, because the text field cannot wait for the database. */
   function changeDraft(projectPath: string, changes: Partial<CommitDraft>): void {
     const draft = { ...draftOf(projectPath), ...changes }
     store.setState(({ drafts }) => ({ drafts: { ...drafts, [projectPath]: draft } }))
@@ -67,7 +67,7 @@ export async function createCommitService(dependencies: Dependencies) {
   /** With no `isOn`, the files go back to their default. */
   function tick(projectPath: string, files: ChangedFile[], isOn?: boolean): void {
     const ticks = { ...draftOf(projectPath).ticks }
-    // A tick that is the default is not stored, or it would still hold once git no longer tracks the file.
+    // A default tick is not stored, or a file would stay ticked after git stops tracking it.
     for (const file of files) ticks[file.path] = isOn === startsTicked(file) ? undefined : isOn
     changeDraft(projectPath, { ticks })
   }
@@ -76,7 +76,7 @@ export async function createCommitService(dependencies: Dependencies) {
     store.setState(({ attempts }) => ({ attempts: { ...attempts, [projectPath]: attempt } }))
   }
 
-  /** A bridge that has restarted no longer knows the request, so the history must tell. */
+  /** A restarted bridge has forgotten the request, so this checks the git log instead. */
   async function wasCommitted(
     { projectPath, message }: Params<'git.commit'>,
     headIdBefore?: string,
@@ -86,7 +86,7 @@ export async function createCommitService(dependencies: Dependencies) {
     return headId !== headIdBefore && commits[0]?.subject.includes(firstLine.trim()) === true
   }
 
-  /** The bridge answers a repeated request with the commit that it has made already. */
+  /** Retrying is safe: the bridge answers a repeated request with the commit that it made. */
   async function sendUntilAnswered(params: Params<'git.commit'>, headIdBefore?: string) {
     for (let isRepeat = false; ; isRepeat = true) {
       try {
@@ -105,7 +105,7 @@ export async function createCommitService(dependencies: Dependencies) {
     }
   }
 
-  /** A failure is kept in the store, since a slow hook can outlast the screen. The message stays. */
+  /** A failure goes in the store, because the user may leave the screen during a slow hook. */
   async function commit(projectPath: string, files: ChangedFile[], shown: BranchState) {
     const { message } = draftOf(projectPath)
     const params = { projectPath, ...toChosenFiles(files), message, branch: shown.name }

@@ -13,7 +13,7 @@ import type { Connection } from '../connection/connection'
 import type { Queries } from '../connection/queries'
 import type { ProjectService } from '../projects/projectService'
 
-const NO_ANSWER =
+const NO_ANSWER_MESSAGE =
   'The connection dropped before the Mac answered, so this may have gone through. Check once it’s back.'
 
 interface Dependencies {
@@ -22,7 +22,7 @@ interface Dependencies {
   projects: ProjectService
 }
 
-/** The files with the versions that the user saw, so that the bridge acts on no others. */
+/** Includes the version of each file that the user saw, so the bridge acts on no other. */
 export function toChosenFiles(files: ChangedFile[]) {
   return {
     paths: files.map(({ path }) => path),
@@ -40,17 +40,19 @@ function readBranchName(typed: string): string {
 export function createGitService({ connection, queries, projects }: Dependencies) {
   const { call } = connection
 
-  /** The Mac goes on with a change when the connection drops, so that is not called a failure. */
+  /** The Mac carries on if the connection drops, so the error says that the outcome is unknown. */
   async function send<Name extends CallName>(name: Name, params: Params<Name>) {
     const wasSent = connection.isConnected()
     try {
       return await call(name, params)
     } catch (error) {
-      throw wasSent && hasCode(error, 'offline') ? new FarperchError('offline', NO_ANSWER) : error
+      throw wasSent && hasCode(error, 'offline')
+        ? new FarperchError('offline', NO_ANSWER_MESSAGE)
+        : error
     }
   }
 
-  /** Even a change that fails can alter what there is to show, as a pull does by fetching. */
+  /** Invalidates even after a failure, which can still change state: a failed pull has fetched. */
   async function change<Name extends CallName>(
     name: Name,
     params: Params<Name> & { projectPath: string },
@@ -78,7 +80,7 @@ export function createGitService({ connection, queries, projects }: Dependencies
     await refreshIfWorktree(projectPath)
   }
 
-  /** Gives the project's path in the new worktree. */
+  /** Returns the project's path in the new worktree. */
   async function addWorktree(projectPath: string, typedName: string): Promise<string> {
     const added = await send('git.addWorktree', { projectPath, branch: readBranchName(typedName) })
     await projects.refresh()

@@ -18,7 +18,7 @@ export function nameHead({ name, headId = '' }: BranchState): string {
   return name ?? `No branch · ${shortCommitId(headId)}`
 }
 
-/** How the branch stands with its remote, as of the Mac's last fetch. */
+/** Describes how far the branch is ahead of or behind its remote, as of the Mac's last fetch. */
 export function describeSync({
   name,
   headId,
@@ -41,7 +41,7 @@ export function describeSync({
   return push && !push.isNew ? 'Nothing to push' : 'Not pushed yet'
 }
 
-/** The one transfer that the branch's card offers. */
+/** Picks whether the branch's card offers Push or Pull. */
 export function pickTransfer(state: BranchState): 'push' | 'pull' | undefined {
   const { name, headId, operation, remotes, upstream, push } = state
   if (operation || !name || !headId || remotes.length === 0) return undefined
@@ -81,7 +81,7 @@ export function describeDiscard(files: ChangedFile[]): string {
   return newCount === files.length ? `This ${deletes}.` : `This ${restores}, and ${deletes}.`
 }
 
-/** One name a line, then how many of the `count` are left out. */
+/** Lists one name per line, and then how many of `count` are left out. */
 export function listNames(names: string[], count: number): string {
   const more = count > names.length ? [`and ${count - names.length} more`] : []
   return [...names, ...more].join('\n')
@@ -104,7 +104,7 @@ export function splitFailure({ message }: FarperchError): { sentence: string; ou
   return { sentence, output: output.join('\n\n') }
 }
 
-/** "Sort the tides on load, please" gives "sort-the-tides-on". */
+/** "Sort the tides on load, please" becomes "sort-the-tides-on". */
 export function suggestBranchName(prompt: string): string {
   const words = prompt.toLowerCase().split(PUNCTUATION_OR_SPACE).filter(Boolean)
   return words.slice(0, WORDS_IN_SUGGESTED_NAME).join('-')

@@ -36,7 +36,7 @@ export function createFileService({ connection, queries }: Dependencies) {
     return { ...content, size }
   }
 
-  /** A link may lead to a folder, which the Mac refuses to read just as it refuses a binary file. */
+  /** A link may point to a folder, which the bridge rejects with `not_text`, like a binary file. */
   async function read(path: string): Promise<FileContent | { entries: FolderEntry[] }> {
     try {
       return await readFile(path)
@@ -49,8 +49,8 @@ export function createFileService({ connection, queries }: Dependencies) {
   }
 
   function findNames(projectPath: string, query: string) {
-    // The bridge reuses its list of files between keystrokes. This cache entry stands for that list,
-    // so whatever invalidates the project's queries also has the bridge list the files again.
+    // The bridge caches its file list between keystrokes. This entry is a marker for that cache, so
+    // that invalidating the project's queries also makes the bridge list the files again.
     const fileListKey = projectKey(projectPath, 'fileList')
     const relist = queries.client.getQueryState(fileListKey)?.isInvalidated ?? true
     queries.client.setQueryData(fileListKey, true)
@@ -73,16 +73,16 @@ export function createFileService({ connection, queries }: Dependencies) {
     }
   }
 
-  /** The file at this path, or else the project's only file whose path ends with it. */
+  /** Finds the file at this path, or else the project's only file whose path ends with it. */
   async function locate(projectPath: string, name: string): Promise<string | null> {
     const path = resolvePath(projectPath, name)
     if (await isFile(path)) return path
     // Code such as `tides.count` is not worth listing the project's files for.
     if (!findLanguageOfFile(name) && !isImagePath(name)) return null
 
-    const ending = `/${name}`.normalize('NFC')
+    const suffix = `/${name}`.normalize('NFC')
     const matches = await findNames(projectPath, name)
-    const [first, second] = matches.filter((match) => match.path.normalize('NFC').endsWith(ending))
+    const [first, second] = matches.filter((match) => match.path.normalize('NFC').endsWith(suffix))
     return first && !second ? first.path : null
   }
 

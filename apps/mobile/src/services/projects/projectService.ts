@@ -17,7 +17,7 @@ interface Dependencies {
 
 export type ProjectService = Awaited<ReturnType<typeof createProjectService>>
 
-/** Using a worktree counts as using its project, so a new chat never starts in another task's. */
+/** Using a worktree counts as using its project, so a new chat never defaults to a worktree. */
 function putUsedFirst(projects: Project[], usedPaths: string[]): Project[] {
   const mainPaths = new Map(projects.map(({ path, worktree }) => [path, worktree?.of ?? path]))
   const used = usedPaths.flatMap((usedPath) =>
@@ -43,12 +43,12 @@ export async function createProjectService(dependencies: Dependencies) {
   }
 
   async function fetchList(): Promise<Project[]> {
-    const [projects, whereItLooked] = await Promise.all([
+    const [projects, roots] = await Promise.all([
       connection.call('project.list', {}),
       connection.call('project.roots', {}),
     ])
-    // Queued together, so that closing the app cannot come between the write and the read.
-    await Promise.all([projectTable.saveList({ projects, ...whereItLooked }), showSaved()])
+    // Both are queued at once, so that the database cannot close between the write and the read.
+    await Promise.all([projectTable.saveList({ projects, ...roots }), showSaved()])
     return projects
   }
 

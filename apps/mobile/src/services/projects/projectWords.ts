@@ -22,7 +22,7 @@ export function describeProject({ kind, path, worktree }: Project, homeFolder?: 
   return `${KIND_NAMES[kind]} · ${abbreviateHome(path, homeFolder)}`
 }
 
-/** Those whose name has every word, then those whose path does. */
+/** Lists the projects whose name contains every word, and then those whose path does. */
 export function searchProjects(projects: Project[], query: string, homeFolder?: string): Project[] {
   const words = toSearchWords(query)
   const byName = projects.filter(({ name }) => hasEveryWord(name, words))

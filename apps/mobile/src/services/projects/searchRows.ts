@@ -6,8 +6,8 @@ import {
   type TextMatch,
 } from '@farperch/protocol'
 
-/** Few enough that the first text match shows without scrolling. */
-const NAMES_AT_FIRST = 3
+/** This is low enough for the first text match to show without scrolling. */
+const COLLAPSED_NAME_COUNT = 3
 
 const CUT_SHORT_NOTES = {
   count: 'There are more matches. Type more to narrow them.',
@@ -25,7 +25,7 @@ export type SearchRow =
   | { kind: 'note'; text: string }
   | (SearchCell & { isFirst: boolean; isLast: boolean })
 
-/** Where the file viewer opens for a match: its line, and its place in the whole of that line. */
+/** Returns where the file viewer opens for a match: its line, and its range in the full line. */
 export function locateMatch({ line, column = 0, start, end }: TextMatch) {
   return { line, match: { start: column, end: column + end - start } }
 }
@@ -41,8 +41,8 @@ function asCard(cells: SearchCell[]): SearchRow[] {
 export function toNameRows(names: NameMatch[], showsAll: boolean): SearchRow[] {
   if (names.length === 0) return []
 
-  const isFolded = !showsAll && names.length > NAMES_AT_FIRST + 1
-  const shown = isFolded ? names.slice(0, NAMES_AT_FIRST) : names
+  const isFolded = !showsAll && names.length > COLLAPSED_NAME_COUNT + 1
+  const shown = isFolded ? names.slice(0, COLLAPSED_NAME_COUNT) : names
   const cells = shown.map((match): SearchCell => ({ kind: 'name', match }))
   if (isFolded) cells.push({ kind: 'moreNames', count: names.length - shown.length })
 

@@ -13,7 +13,7 @@ export interface EntryRow {
   isLoading: boolean
 }
 
-/** Stands under the open folder at `path`. With no error, it says that the folder is empty. */
+/** A note under the open folder at `path`: its error, or else that it is empty. */
 export interface NoteRow {
   kind: 'note'
   path: string
@@ -23,10 +23,10 @@ export interface NoteRow {
 
 export type TreeRow = EntryRow | NoteRow
 
-/** The project's folder, then each open folder that no closed one hides. */
+/** Lists the project's folder, and each open folder whose parents are all open. */
 export function listShownFolders(projectPath: string, openFolders: string[] = []): string[] {
   const shown = new Set([projectPath])
-  // Sorted, a folder comes before the folders in it.
+  // Sorting puts each folder before its subfolders.
   for (const folder of [...openFolders].sort()) {
     if (shown.has(folder.slice(0, folder.lastIndexOf('/')))) shown.add(folder)
   }
@@ -69,7 +69,7 @@ export function isOffline([firstRow]: TreeRow[]): boolean {
   return firstRow?.kind === 'note' && firstRow.error?.code === 'offline'
 }
 
-/** Where the row at `topPath` is, or the top if it has gone. Absent while it may yet be listed. */
+/** Returns the index of `topPath`, 0 if it is gone, or undefined while it may still load. */
 export function findStartIndex(
   rows: TreeRow[],
   projectListing: FolderListing | undefined,
@@ -86,7 +86,7 @@ export function findStartIndex(
   return projectListing?.status === 'loading' || rows.some(isLoadingAbove) ? undefined : 0
 }
 
-/** How many of the files lie in each folder, however deep. */
+/** Counts the files under each folder, at any depth. */
 export function countByFolder(filePaths: Iterable<string>): Map<string, number> {
   const counts = new Map<string, number>()
   for (const path of filePaths) {

@@ -4,12 +4,12 @@ import type { Span } from '../../code/highlight'
 import { highlightLazily } from '../../code/highlightLazily'
 import type { Language } from '../../code/languages'
 
-/** A longer line goes on in further rows, so that no row is slow to lay out. */
+/** A longer line is split across rows, so that no row is slow to lay out. */
 export const MAX_ROW_LENGTH = 500
 
 const LINE_END = /\r\n?/g
 
-/** A line, or a stretch of a very long one. Lines count from 1. */
+/** A range of columns within one line. Lines count from 1. */
 export interface Stretch {
   line: number
   start: number
@@ -45,7 +45,7 @@ export function openDocument(text: string, language?: Language): CodeDocument {
   return { lines, rows: listRows(lines), spansOf: highlightLazily(lines, language) }
 }
 
-/** The row that holds this place or, past the end of the file, the last one. */
+/** Finds the row that contains the position. Past the end of the file, that is the last row. */
 export function findRowIndex({ rows }: CodeDocument, line: number, column = 0): number {
   const next = rows.findIndex((row) => row.line > line || (row.line === line && row.start > column))
   return next === -1 ? rows.length - 1 : Math.max(next - 1, 0)

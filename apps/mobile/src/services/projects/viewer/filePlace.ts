@@ -9,21 +9,21 @@ export interface FilePlace {
 }
 
 /**
- * Projects can nest, so the one that the file was opened from comes first, and then the innermost.
- * For a file in none, its own folder stands in.
+ * Finds a file's project. Projects can nest, so the one that the file was opened from wins, and
+ * then the innermost. A file outside every project uses its own folder.
  */
 export function placeFile(
   projects: { path: string; name: string }[],
   path: string,
   openedFrom?: string,
 ): FilePlace {
-  const holders = projects
+  const containing = projects
     .filter((each) => path.startsWith(`${each.path}/`))
     .sort((one, other) => other.path.length - one.path.length)
   const isInOpenedFolder = openedFrom !== undefined && path.startsWith(`${openedFrom}/`)
-  const innermost = holders[0]?.path ?? path.slice(0, path.lastIndexOf('/'))
+  const innermost = containing[0]?.path ?? path.slice(0, path.lastIndexOf('/'))
   const projectPath = isInOpenedFolder ? openedFrom : innermost
-  const project = holders.find((each) => each.path === projectPath)
+  const project = containing.find((each) => each.path === projectPath)
 
   return { path, projectPath, projectName: project?.name ?? fileNameOf(projectPath) }
 }

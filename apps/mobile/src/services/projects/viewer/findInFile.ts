@@ -4,13 +4,13 @@ import type { Stretch } from './codeDocument'
 
 const MAX_MATCHES = 1000
 
-/** As the project's search matches, and straight quotes also find the curled ones of prose. */
+/** Matches like the project search, except that straight quotes also match curly ones. */
 function toPattern(query: string): RegExp {
   const source = toQueryPattern(query).replaceAll('"', '["“”]').replaceAll("'", "['‘’]")
   return new RegExp(source, 'gi')
 }
 
-/** The first `MAX_MATCHES` places that hold the query, whatever their case. */
+/** Returns the first `MAX_MATCHES` matches, ignoring case. */
 export function findInFile(lines: string[], query: string): Stretch[] {
   if (query === '') return []
 

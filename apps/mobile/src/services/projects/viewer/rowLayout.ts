@@ -5,8 +5,8 @@ export function readStretch({ lines }: CodeDocument, { line, start, end }: Stret
   return lines[line - 1]?.slice(start, end) ?? ''
 }
 
-export function countColumns(document: CodeDocument, stretch: Stretch): number {
-  return expandTabs(readStretch(document, stretch)).length
+export function countColumns(document: CodeDocument, segment: Stretch): number {
+  return expandTabs(readStretch(document, segment)).length
 }
 
 export function countWidestColumns(document: CodeDocument): number {

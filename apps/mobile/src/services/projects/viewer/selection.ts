@@ -1,6 +1,6 @@
 import { FarperchError } from '@farperch/protocol'
 
-/** Lines count from 1. The anchor was tapped first, and may lie on either side of the reach. */
+/** Lines count from 1. `anchor` was tapped first, and may be before or after `focus`. */
 export interface Selection {
   anchor: number
   reach: number
@@ -13,7 +13,7 @@ export interface LineRange {
 
 export const selectLine = (line: number): Selection => ({ anchor: line, reach: line })
 
-/** One tap selects a line, and later ones move the other end. A tap on an end lets go. */
+/** One tap selects a line, and later taps move the other end. A tap on either end deselects. */
 export function tapLine(selection: Selection | undefined, line: number): Selection | undefined {
   if (!selection) return selectLine(line)
   if (line === selection.anchor || line === selection.reach) return undefined
@@ -21,10 +21,10 @@ export function tapLine(selection: Selection | undefined, line: number): Selecti
   return { ...selection, reach: line }
 }
 
-/** Kept within the file, which an agent may have shortened since. */
+/** Clamps the selection to the file, which an agent may have shortened since. */
 export function rangeOf({ anchor, reach }: Selection, lineCount: number): LineRange {
-  const keepWithin = (line: number) => Math.max(1, Math.min(line, lineCount))
-  return { first: keepWithin(Math.min(anchor, reach)), last: keepWithin(Math.max(anchor, reach)) }
+  const clamp = (line: number) => Math.max(1, Math.min(line, lineCount))
+  return { first: clamp(Math.min(anchor, reach)), last: clamp(Math.max(anchor, reach)) }
 }
 
 /** "line 8", "lines 8–10". */
