@@ -11,7 +11,7 @@ import { Segments } from '../components/ui/Segments'
 import { useBranchState } from '../hooks/git/useBranchState'
 import { useProjectName } from '../hooks/projects/useProjectName'
 import { shownData } from '../services/connection/queries'
-import { describeSync, nameHead } from '../services/git/gitWords'
+import { describeSync, describeHead } from '../services/git/describeGit'
 import { space } from '../theme'
 
 type Section = 'branches' | 'history'
@@ -40,7 +40,7 @@ export function BranchesScreen({ route: { params } }: Props) {
     <Screen reachesBottom={section === 'branches'}>
       <ScreenHeader
         title={projectName}
-        subtitle={shown && `${nameHead(shown)} · ${describeSync(shown)}`}
+        subtitle={shown && `${describeHead(shown)} · ${describeSync(shown)}`}
       />
       <Segments
         label="Section"

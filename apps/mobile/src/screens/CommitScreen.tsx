@@ -12,7 +12,7 @@ import { Text } from '../components/ui/Text'
 import { useMac } from '../hooks/common/useMac'
 import { useNow } from '../hooks/common/useNow'
 import { fileNameOf } from '../services/common/paths'
-import { describeCommit } from '../services/git/gitWords'
+import { describeCommit } from '../services/git/describeGit'
 import { mentionCommit } from '../services/projects/viewer/askAbout'
 
 type Props = StaticScreenProps<{ projectPath: string; commitId: string }>

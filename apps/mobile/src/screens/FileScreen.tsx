@@ -18,7 +18,7 @@ import { useGitSummary } from '../hooks/changes/useGitStatus'
 import { useMac } from '../hooks/common/useMac'
 import type { Extent } from '../services/code/lineLayout'
 import { projectKey, shownData } from '../services/connection/queries'
-import { type FilePlace, placeFile } from '../services/projects/viewer/filePlace'
+import { type FileLocation, toFileLocation } from '../services/projects/viewer/fileLocation'
 
 type Props = StaticScreenProps<{
   path: string
@@ -28,7 +28,7 @@ type Props = StaticScreenProps<{
 }>
 
 /** The project's tree and search, beside the open file. */
-function Sidebar({ place: { path, projectPath, projectName } }: { place: FilePlace }) {
+function Sidebar({ place: { path, projectPath, projectName } }: { place: FileLocation }) {
   const git = useGitSummary(projectPath)
   const [query, setQuery] = useState<string>()
 
@@ -49,7 +49,7 @@ export function FileScreen({ route }: Props) {
   const { path, line, match, projectPath } = route.params
   const mac = useMac()
   const projects = useStore(mac.projects.store, (state) => state.projects)
-  const place = placeFile(projects, path, projectPath)
+  const place = toFileLocation(projects, path, projectPath)
   const query = useQuery({
     queryKey: projectKey(place.projectPath, 'file', path),
     queryFn: () => mac.files.read(path),

@@ -19,7 +19,7 @@ import { useAction } from '../hooks/common/useAction'
 import { useMac } from '../hooks/common/useMac'
 import { useShowTab } from '../hooks/common/useShowTab'
 import { fileNameOf } from '../services/common/paths'
-import { abbreviateHome } from '../services/projects/projectWords'
+import { abbreviateHome } from '../services/projects/describeProject'
 import { space } from '../theme'
 
 const NO_FOLDERS = <Notice icon={Folder} title="No folders in here" />

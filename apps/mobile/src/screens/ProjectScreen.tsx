@@ -24,7 +24,7 @@ import { useRoomForText } from '../hooks/common/useRoomForText'
 import { useChatInProject } from '../hooks/projects/useChatInProject'
 import { useProjectName } from '../hooks/projects/useProjectName'
 import { fileNameOf } from '../services/common/paths'
-import { abbreviateHome } from '../services/projects/projectWords'
+import { abbreviateHome } from '../services/projects/describeProject'
 import { space } from '../theme'
 
 /** Below this height, the dock would crowd out the file list, so it shows only under Builds. */

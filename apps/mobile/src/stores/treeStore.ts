@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { TreePlace } from '../db/treePlaceTable'
+import type { SavedTree } from '../db/treePlaceTable'
 
 /** Each file tree's saved state, by project path. */
-type TreeState = Record<string, TreePlace | undefined>
+type TreeState = Record<string, SavedTree | undefined>
 
 export type TreeStore = StoreApi<TreeState>
 

@@ -23,7 +23,7 @@ export type ChangeListing = Result<'agent.changes'> & Result<'git.branchChanges'
 export type UndoAction = UndoPreview['files'][number]['action']
 
 /** The line of a diff that a comment is about. */
-export interface CommentPlace {
+export interface CommentAnchor {
   path: string
   /** The line number in the new file or, for a removed line, in the old one. */
   line: number
@@ -31,7 +31,7 @@ export interface CommentPlace {
   code: string
 }
 
-export interface ReviewComment extends CommentPlace {
+export interface ReviewComment extends CommentAnchor {
   id: string
   projectPath: string
   text: string

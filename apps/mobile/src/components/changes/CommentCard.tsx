@@ -17,7 +17,7 @@ import { Text } from '../ui/Text'
 interface Props {
   comment: ReviewComment
   /** True when the comment's line is not in this diff. The card then quotes the line. */
-  isAdrift: boolean
+  isOrphaned: boolean
   isEditing: boolean
   onEditingChange: (isEditing: boolean) => void
   /** Undefined when the line does not belong to the file's current version. */
@@ -25,7 +25,13 @@ interface Props {
 }
 
 /** A comment under its line. It is saved as it is typed. */
-export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onOpenLine }: Props) {
+export function CommentCard({
+  comment,
+  isOrphaned,
+  isEditing,
+  onEditingChange,
+  onOpenLine,
+}: Props) {
   const { toasts } = useApp()
   const { review } = useMac()
   const input = useRef<TextInput>(null)
@@ -49,9 +55,9 @@ export function CommentCard({ comment, isAdrift, isEditing, onEditingChange, onO
     <View style={styles.card}>
       <View style={styles.words}>
         <Text variant="label" tone="accent">
-          {isAdrift ? 'On a line that isn’t in this diff' : 'Your comment'}
+          {isOrphaned ? 'On a line that isn’t in this diff' : 'Your comment'}
         </Text>
-        {isAdrift && (
+        {isOrphaned && (
           <Text variant="code" tone="faint" numberOfLines={2} style={styles.code}>
             {comment.code.trim()}
           </Text>

@@ -13,7 +13,7 @@ import {
   findCommentLine,
   listReviewLines,
   listReviewRows,
-  placeOf,
+  toAnchor,
   type ReviewLine,
   type ReviewRow,
 } from '../../services/changes/reviewRows'
@@ -109,7 +109,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
       const existing = review.store
         .getState()
         .comments.find((each) => each.path === path && findCommentLine(lines, each) === line)
-      setEditingId(existing?.id ?? review.begin(projectPath, placeOf(path, line)))
+      setEditingId(existing?.id ?? review.begin(projectPath, toAnchor(path, line)))
       sideways.current?.scrollTo({ x: 0, animated: false })
     },
     [review, lines, projectPath, path],
@@ -130,7 +130,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
     if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
   }, [wrapsLines])
 
-  function renderComment({ comment, isAdrift }: Extract<ReviewRow, { type: 'comment' }>) {
+  function renderComment({ comment, isOrphaned }: Extract<ReviewRow, { type: 'comment' }>) {
     const canOpen = onOpenLine && !comment.isRemoved
     const noteEditing = (isEditing: boolean) =>
       setEditingId((id) => {
@@ -143,7 +143,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
         <CommentCard
           key={comment.id}
           comment={comment}
-          isAdrift={isAdrift}
+          isOrphaned={isOrphaned}
           isEditing={comment.id === editingId}
           onEditingChange={noteEditing}
           onOpenLine={canOpen ? () => onOpenLine(comment.line) : undefined}

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { folderWithin } from '../../services/changes/describeChanges'
-import { adviseOnUndo, findUndoObstacle, groupByAction } from '../../services/changes/undoAdvice'
+import { describeUndo, findUndoBlocker, groupByAction } from '../../services/changes/describeUndo'
 import { fileNameOf } from '../../services/common/paths'
 import { colors, space, type Tone } from '../../theme'
 import type { UndoAction } from '../../types/changes'
@@ -84,7 +84,7 @@ function UndoSheet(props: Props & { onClose: () => void }) {
 
   const verb = isRedo ? 'Redo' : 'Undo'
   const preview = query.error ? undefined : query.data
-  const obstacle = preview && findUndoObstacle(preview)
+  const obstacle = preview && findUndoBlocker(preview)
   const isRefused = query.isError || obstacle !== undefined
   const title = isRefused ? `Can’t ${verb.toLowerCase()} this turn` : `${verb} this turn?`
 
@@ -95,7 +95,7 @@ function UndoSheet(props: Props & { onClose: () => void }) {
       {preview && (
         <Text variant="small" tone="secondary" style={styles.advice}>
           {obstacle ??
-            (isRedo ? 'The turn’s changes come back.' : adviseOnUndo(preview, reportedPaths))}
+            (isRedo ? 'The turn’s changes come back.' : describeUndo(preview, reportedPaths))}
         </Text>
       )}
       <ErrorText error={query.error ? toFarperchError(query.error) : confirm.error} />

@@ -14,7 +14,12 @@ import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
-import { describePull, describeSync, nameHead, pickTransfer } from '../../services/git/gitWords'
+import {
+  describePull,
+  describeSync,
+  describeHead,
+  pickTransfer,
+} from '../../services/git/describeGit'
 import { selectIsCommitting } from '../../stores/commitStore'
 import { row, space, TOUCH_TARGET } from '../../theme'
 import { Button } from '../ui/Button'
@@ -68,7 +73,7 @@ export function BranchCard({ projectPath, state, unpushed, hasTickedFiles }: Pro
     <Card style={styles.card}>
       <View style={styles.line}>
         <Touchable
-          aria-label={`${nameHead(state)}, ${describeSync(state)}`}
+          aria-label={`${describeHead(state)}, ${describeSync(state)}`}
           accessibilityHint="Shows the branches and the history"
           onPress={() => navigation.navigate('Branches', { projectPath })}
           style={styles.branch}
@@ -82,7 +87,7 @@ export function BranchCard({ projectPath, state, unpushed, hasTickedFiles }: Pro
                 ellipsizeMode="middle"
                 style={styles.shrinking}
               >
-                {nameHead(state)}
+                {describeHead(state)}
               </Text>
               <Icon glyph={ChevronDown} size={16} tone="faint" />
             </View>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal'
 
 import { useNow } from '../../hooks/common/useNow'
-import { describeCommit } from '../../services/git/gitWords'
+import { describeCommit } from '../../services/git/describeGit'
 import { Icon } from '../ui/Icon'
 import { Row } from '../ui/Row'
 

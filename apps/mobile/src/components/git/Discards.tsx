@@ -11,7 +11,7 @@ import { useNow } from '../../hooks/common/useNow'
 import { formatAgo } from '../../services/common/format'
 import { fileNameOf, relativeTo } from '../../services/common/paths'
 import { projectKey } from '../../services/connection/queries'
-import { describeDiscard, listNames, nameFiles } from '../../services/git/gitWords'
+import { describeDiscard, listNames, describePaths } from '../../services/git/describeGit'
 import { row, space, TOUCH_TARGET } from '../../theme'
 import { Button } from '../ui/Button'
 import { Icon } from '../ui/Icon'
@@ -33,7 +33,7 @@ interface SheetProps {
 
 export function DiscardSheet({ projectPath, files, onClose }: SheetProps) {
   const { git, commits } = useMac()
-  const name = nameFiles(files.map(({ path }) => path))
+  const name = describePaths(files.map(({ path }) => path))
   const shownNames = files
     .slice(0, MAX_SHOWN_NAMES)
     .map(({ path }) => relativeTo(projectPath, path))
@@ -68,7 +68,7 @@ export function DiscardSheet({ projectPath, files, onClose }: SheetProps) {
 function DiscardRow({ projectPath, discard }: { projectPath: string; discard: Discard }) {
   const { git } = useMac()
   const now = useNow()
-  const name = nameFiles(discard.paths)
+  const name = describePaths(discard.paths)
   const names = discard.paths.slice(0, MAX_SHOWN_NAMES).map(fileNameOf)
   const undo = useAction(() => git.undoDiscard(projectPath, discard.id), { showsOwnError: true })
 

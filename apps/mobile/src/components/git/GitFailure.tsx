@@ -3,7 +3,7 @@ import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { StyleSheet, View } from 'react-native'
 
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
-import { splitFailure, titleFailure } from '../../services/git/gitWords'
+import { splitFailure, toFailureTitle } from '../../services/git/describeGit'
 import { codeSurface, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { LongText } from '../ui/LongText'
@@ -59,7 +59,7 @@ export function GitFailure({ projectPath, error, attempt, onClose }: Props) {
 /** GitFailure in a sheet, for an action that has no sheet of its own. */
 export function GitFailureSheet(props: Required<Props>) {
   return (
-    <Sheet title={titleFailure(props.attempt, props.error)} onClose={props.onClose}>
+    <Sheet title={toFailureTitle(props.attempt, props.error)} onClose={props.onClose}>
       <GitFailure {...props} />
     </Sheet>
   )

@@ -5,7 +5,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import type { Action } from '../../hooks/common/useAction'
-import { describePush, nameHead, titleFailure } from '../../services/git/gitWords'
+import { describePush, describeHead, toFailureTitle } from '../../services/git/describeGit'
 import { row, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { ChoiceRows } from '../ui/ChoiceRows'
@@ -83,11 +83,11 @@ function PushForm({ projectPath, state, unpushed, push }: Props) {
 
 export function PushSheet(props: Props) {
   const { projectPath, state, push, onClose } = props
-  const attempt = `push ${nameHead(state)}`
+  const attempt = `push ${describeHead(state)}`
 
   return (
     <Sheet
-      title={push.error ? titleFailure(attempt, push.error) : `Push ${nameHead(state)}`}
+      title={push.error ? toFailureTitle(attempt, push.error) : `Push ${describeHead(state)}`}
       onClose={onClose}
     >
       {!push.error && <PushForm {...props} />}

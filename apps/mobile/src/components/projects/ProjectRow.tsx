@@ -5,7 +5,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square'
 import { StyleSheet, View } from 'react-native'
 
 import { useChatInProject } from '../../hooks/projects/useChatInProject'
-import { describeProject } from '../../services/projects/projectWords'
+import { describeProject } from '../../services/projects/describeProject'
 import type { Project } from '../../stores/projectStore'
 import { row, space } from '../../theme'
 import { Icon } from '../ui/Icon'

@@ -6,7 +6,7 @@ import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
 import { useChatInProject } from '../../hooks/projects/useChatInProject'
-import { describeProject } from '../../services/projects/projectWords'
+import { describeProject } from '../../services/projects/describeProject'
 import type { Project } from '../../stores/projectStore'
 import { row, space } from '../../theme'
 import { Button } from '../ui/Button'

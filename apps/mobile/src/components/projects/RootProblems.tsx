@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 
 import { useMac } from '../../hooks/common/useMac'
-import { abbreviateHome } from '../../services/projects/projectWords'
+import { abbreviateHome } from '../../services/projects/describeProject'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 

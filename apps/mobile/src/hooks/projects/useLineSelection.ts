@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react'
 
 import type { Extent } from '../../services/code/lineLayout'
-import type { Stretch } from '../../services/projects/viewer/codeDocument'
+import type { LineSegment } from '../../services/projects/viewer/codeDocument'
 import {
   rangeOf,
   type Selection,
@@ -9,7 +9,7 @@ import {
   tapLine,
 } from '../../services/projects/viewer/selection'
 
-const startOf = (line: number): Stretch => ({ line, start: 0, end: 0 })
+const startOf = (line: number): LineSegment => ({ line, start: 0, end: 0 })
 
 export type LineSelection = ReturnType<typeof useLineSelection>
 

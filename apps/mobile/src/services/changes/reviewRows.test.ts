@@ -14,7 +14,7 @@ function makeDiff(before, after) {
 
 function describeRow(row) {
   if (row.type === 'fold') return `fold ${row.numbersToUnfold[0]}–${row.numbersToUnfold.at(-1)}`
-  if (row.type === 'comment') return row.isAdrift ? 'adrift' : 'comment'
+  if (row.type === 'comment') return row.isOrphaned ? 'adrift' : 'comment'
 
   return row.type === 'line' ? row.line.row.text : row.text
 }

@@ -1,6 +1,6 @@
 import { countOf, type DiffLine, type ExplainedDiff } from '@farperch/protocol'
 
-import type { CommentPlace, ReviewComment } from '../../types/changes'
+import type { CommentAnchor, ReviewComment } from '../../types/changes'
 import { type LineRow, listLineRows } from '../code/diffRows'
 
 /** How many unchanged lines one tap unfolds beside each change. */
@@ -18,7 +18,7 @@ export type ReviewRow = { key: string } & (
   | { type: 'line'; line: ReviewLine }
   | { type: 'fold'; numbersToUnfold: number[] }
   /** `isOrphaned` means that the comment's line is not in this diff, as after a later edit. */
-  | { type: 'comment'; comment: ReviewComment; isAdrift: boolean }
+  | { type: 'comment'; comment: ReviewComment; isOrphaned: boolean }
   | { type: 'note'; text: string }
 )
 
@@ -71,18 +71,21 @@ export function listReviewLines(diff: ExplainedDiff): ReviewLine[] {
   })
 }
 
-export function placeOf(path: string, { row, number }: ReviewLine): CommentPlace {
+export function toAnchor(path: string, { row, number }: ReviewLine): CommentAnchor {
   return { path, line: number, isRemoved: row.kind === 'removed', code: row.text }
 }
 
 /** Edits can shift lines, so a comment attaches to the nearest line with the same code. */
-export function findCommentLine(lines: ReviewLine[], place: CommentPlace): ReviewLine | undefined {
-  const distanceOf = ({ number }: ReviewLine) => Math.abs(number - place.line)
+export function findCommentLine(
+  lines: ReviewLine[],
+  anchor: CommentAnchor,
+): ReviewLine | undefined {
+  const distanceOf = ({ number }: ReviewLine) => Math.abs(number - anchor.line)
   // A blank line or a lone brace is too common to be matched at another line number.
-  const canFollow = /\w/.test(place.code)
+  const canFollow = /\w/.test(anchor.code)
 
   return lines
-    .filter(({ row }) => row.text === place.code && (row.kind === 'removed') === place.isRemoved)
+    .filter(({ row }) => row.text === anchor.code && (row.kind === 'removed') === anchor.isRemoved)
     .filter((line) => canFollow || distanceOf(line) === 0)
     .sort((one, other) => distanceOf(one) - distanceOf(other))[0]
 }
@@ -99,11 +102,11 @@ function describeFold(folded: number[], hasLineAbove: boolean, hasLineBelow: boo
 
 const note = (text: string, key = text): ReviewRow => ({ key, type: 'note', text })
 
-const commentRow = (comment: ReviewComment, isAdrift: boolean): ReviewRow => ({
+const commentRow = (comment: ReviewComment, isOrphaned: boolean): ReviewRow => ({
   key: comment.id,
   type: 'comment',
   comment,
-  isAdrift,
+  isOrphaned,
 })
 
 /** Flattens the diff into rows: its notes, lines and folds, and each comment under its line. */

@@ -4,7 +4,7 @@ import { createReviewCommentTable } from '../../db/reviewCommentTable'
 import type { Session } from '../../db/sessionTable'
 import type { Database } from '../../device/database'
 import { createReviewStore } from '../../stores/reviewStore'
-import type { CommentPlace, ReviewComment } from '../../types/changes'
+import type { CommentAnchor, ReviewComment } from '../../types/changes'
 import type { Prompt } from '../../types/chat'
 import type { Quote } from '../../types/draft'
 import { joinQuotes, quoteLines } from '../code/quotes'
@@ -59,8 +59,8 @@ export async function createReviewService({
   const store = createReviewStore(await table.list())
 
   /** Adds an empty comment, replacing any other empty one, and returns its id. */
-  function begin(projectPath: string, place: CommentPlace): string {
-    const comment = { ...place, id: createId(), projectPath, text: '' }
+  function begin(projectPath: string, anchor: CommentAnchor): string {
+    const comment = { ...anchor, id: createId(), projectPath, text: '' }
     store.setState(({ comments }) => ({ comments: [...comments.filter(isWritten), comment] }))
     return comment.id
   }

@@ -1,4 +1,4 @@
-import { createTreePlaceTable, type TreePlace } from '../../db/treePlaceTable'
+import { createTreePlaceTable, type SavedTree } from '../../db/treePlaceTable'
 import type { Database } from '../../device/database'
 import { createTreeStore } from '../../stores/treeStore'
 import { createAutosave } from '../common/autosave'
@@ -16,24 +16,24 @@ interface Dependencies {
 export async function createFileTree({ database, macId, runInBackground, onClose }: Dependencies) {
   const table = createTreePlaceTable(database, macId)
   const store = createTreeStore(await table.readAll())
-  const unsaved = new Map<string, TreePlace>()
+  const unsaved = new Map<string, SavedTree>()
   const autosave = createAutosave(saveUnsaved, runInBackground)
 
-  const read = (projectPath: string): TreePlace =>
+  const read = (projectPath: string): SavedTree =>
     store.getState()[projectPath] ?? { openFolders: [] }
 
-  function change(projectPath: string, changes: Partial<TreePlace>): void {
-    const place = { ...read(projectPath), ...changes }
-    store.setState({ [projectPath]: place })
+  function change(projectPath: string, changes: Partial<SavedTree>): void {
+    const tree = { ...read(projectPath), ...changes }
+    store.setState({ [projectPath]: tree })
 
-    unsaved.set(projectPath, place)
+    unsaved.set(projectPath, tree)
     autosave.saveSoon()
   }
 
   async function saveUnsaved(): Promise<void> {
-    for (const [projectPath, place] of unsaved) {
-      await table.save(projectPath, place)
-      if (unsaved.get(projectPath) === place) unsaved.delete(projectPath)
+    for (const [projectPath, tree] of unsaved) {
+      await table.save(projectPath, tree)
+      if (unsaved.get(projectPath) === tree) unsaved.delete(projectPath)
     }
   }
 

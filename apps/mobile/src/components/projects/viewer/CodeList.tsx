@@ -8,7 +8,7 @@ import { useTextScale } from '../../../hooks/common/useTextScale'
 import {
   type CodeDocument,
   findRowIndex,
-  type Stretch,
+  type LineSegment,
 } from '../../../services/projects/viewer/codeDocument'
 import { countColumns, countWidestColumns } from '../../../services/projects/viewer/rowLayout'
 import type { LineRange } from '../../../services/projects/viewer/selection'
@@ -24,16 +24,16 @@ interface Props {
   document: CodeDocument
   wrapsLines: boolean
   selected?: LineRange
-  matches: Stretch[]
-  currentMatch?: Stretch
+  matches: LineSegment[]
+  currentMatch?: LineSegment
   /** The list scrolls here whenever this object's identity changes, as for `currentMatch`. */
-  destination?: Stretch
+  destination?: LineSegment
   onTapLine?: (line: number) => void
 }
 
 export function CodeList({ wrapsLines, selected, currentMatch, destination, ...shared }: Props) {
   const { document } = shared
-  const list = useRef<FlashListRef<Stretch>>(null)
+  const list = useRef<FlashListRef<LineSegment>>(null)
   const sideways = useRef<ScrollView>(null)
   const paneWidth = usePane().width
   const columnWidth = useColumnWidth()
@@ -47,7 +47,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
     (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
 
   /** Returns the row index and the scroll offsets that bring `place` into view. */
-  function locate(place: Stretch) {
+  function locate(place: LineSegment) {
     const index = findRowIndex(document, place.line, place.start)
     const start = document.rows[index]?.start ?? 0
     const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
@@ -61,7 +61,7 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const [firstScroll] = useState(() => destination && locate(destination))
   const [hasLoaded, setHasLoaded] = useState(false)
 
-  const show = useEffectEvent((place: Stretch) => {
+  const show = useEffectEvent((place: LineSegment) => {
     const { index, overhang, viewOffset } = locate(place)
     if (!wrapsLines) sideways.current?.scrollTo({ x: overhang, animated: false })
     void list.current?.scrollToIndex({ index, animated: false, viewOffset })

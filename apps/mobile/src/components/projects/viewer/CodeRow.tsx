@@ -1,17 +1,17 @@
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 
-import type { CodeDocument, Stretch } from '../../../services/projects/viewer/codeDocument'
-import { layOutRow, readStretch } from '../../../services/projects/viewer/rowLayout'
+import type { CodeDocument, LineSegment } from '../../../services/projects/viewer/codeDocument'
+import { layOutRow, readSegment } from '../../../services/projects/viewer/rowLayout'
 import { colors, space, tones } from '../../../theme'
 import { LineText } from '../../code/LineText'
 import { NumberedLine } from './NumberedLine'
 
 interface Props {
   document: CodeDocument
-  row: Stretch
-  matches: Stretch[]
-  currentMatch?: Stretch
+  row: LineSegment
+  matches: LineSegment[]
+  currentMatch?: LineSegment
   isSelected: boolean
   onTapLine?: (line: number) => void
 }
@@ -21,7 +21,7 @@ export const CodeRow = memo(function CodeRow(props: Props) {
 
   return (
     <NumberedLine
-      aria-label={`Line ${row.line}: ${readStretch(document, row).trim()}`}
+      aria-label={`Line ${row.line}: ${readSegment(document, row).trim()}`}
       number={row.start === 0 ? row.line : undefined}
       lastNumber={document.lines.length}
       isSelected={isSelected}

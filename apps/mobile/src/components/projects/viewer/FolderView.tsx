@@ -4,7 +4,7 @@ import Folder from 'lucide-react-native/icons/folder'
 import { StyleSheet, View } from 'react-native'
 
 import { usePushFile } from '../../../hooks/projects/usePushFile'
-import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import type { FileLocation } from '../../../services/projects/viewer/fileLocation'
 import { glassSurface, radius, space } from '../../../theme'
 import { Icon } from '../../ui/Icon'
 import { Notice } from '../../ui/Notice'
@@ -15,7 +15,7 @@ import { FileHeader } from './FileHeader'
 const FOLDER_ICON = <Icon glyph={Folder} size={18} tone="accent" />
 
 /** Lists a folder's entries, for a link that points to a folder. */
-export function FolderView({ place, entries }: { place: FilePlace; entries: FolderEntry[] }) {
+export function FolderView({ place, entries }: { place: FileLocation; entries: FolderEntry[] }) {
   const pushFile = usePushFile(place.projectPath)
 
   return (

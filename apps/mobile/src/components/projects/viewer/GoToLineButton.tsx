@@ -23,10 +23,10 @@ function GoToLineSheet({ lineCount, onGo, onClose }: Props & { onClose: () => vo
 
   function goAndClose(): void {
     const anchor = parseLineNumber(fromText, lineCount)
-    const reach = toText.trim() === '' ? anchor : parseLineNumber(toText, lineCount)
+    const focus = toText.trim() === '' ? anchor : parseLineNumber(toText, lineCount)
 
     onClose()
-    onGo({ anchor, reach })
+    onGo({ anchor, focus })
   }
   const go = useAction(goAndClose, { showsOwnError: true })
 

@@ -3,14 +3,14 @@ import { Image, StyleSheet, View } from 'react-native'
 
 import { relativeTo } from '../../../services/common/paths'
 import { mentionFile } from '../../../services/projects/viewer/askAbout'
-import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import type { FileLocation } from '../../../services/projects/viewer/fileLocation'
 import { centered, colors, space } from '../../../theme'
 import { AskBar } from './AskBar'
 import { CodePane } from './CodePane'
 import { FileHeader } from './FileHeader'
 
 interface Props {
-  place: FilePlace
+  place: FileLocation
   size: number
   image: FileImage
 }

@@ -9,13 +9,13 @@ import {
   parseMarkdownFile,
   resolveLink,
 } from '../../../services/code/markdown/markdownFile'
-import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import type { FileLocation } from '../../../services/projects/viewer/fileLocation'
 import { readableColumn, space } from '../../../theme'
 import { MarkdownView } from '../../code/markdown/MarkdownView'
 import { type LinkHandler, MarkdownLinks } from '../../code/markdown/Runs'
 import { ReflowingList } from './ReflowingList'
 
-export function RenderedMarkdown({ place, text }: { place: FilePlace; text: string }) {
+export function RenderedMarkdown({ place, text }: { place: FileLocation; text: string }) {
   const { projectPath } = place
   const pushFile = usePushFile(projectPath)
   const list = useRef<FlashListRef<MarkdownBlock>>(null)

@@ -11,7 +11,7 @@ import { useLineSelection } from '../../../hooks/projects/useLineSelection'
 import { findLanguageOfFile } from '../../../services/code/languages'
 import type { Extent } from '../../../services/code/lineLayout'
 import { openDocument } from '../../../services/projects/viewer/codeDocument'
-import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import type { FileLocation } from '../../../services/projects/viewer/fileLocation'
 import { readableColumn, space } from '../../../theme'
 import { IconSwitch } from '../../ui/IconSwitch'
 import { Notice } from '../../ui/Notice'
@@ -34,7 +34,7 @@ const FORMS: { id: Form; label: string }[] = [
 ]
 
 interface Props {
-  place: FilePlace
+  place: FileLocation
   size: number
   text: string
   /** The line to open at. */

@@ -4,7 +4,7 @@ import type { LineSelection } from '../../../hooks/projects/useLineSelection'
 import { quoteLines } from '../../../services/code/quotes'
 import { relativeTo } from '../../../services/common/paths'
 import { mentionFile } from '../../../services/projects/viewer/askAbout'
-import type { FilePlace } from '../../../services/projects/viewer/filePlace'
+import type { FileLocation } from '../../../services/projects/viewer/fileLocation'
 import { describeRange, readRange } from '../../../services/projects/viewer/selection'
 import { CopyButton } from '../../ui/CopyButton'
 import { IconButton } from '../../ui/IconButton'
@@ -12,7 +12,7 @@ import { AskBar } from './AskBar'
 import { GoToLineButton } from './GoToLineButton'
 
 interface Props {
-  place: FilePlace
+  place: FileLocation
   text: string
   lines: string[]
   /** Undefined for rendered Markdown and for an empty file. */

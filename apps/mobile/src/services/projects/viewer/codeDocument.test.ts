@@ -4,7 +4,7 @@ import { fc } from '../../../../../../test/support/properties'
 import { findLanguage } from '../../code/languages'
 import { findRowIndex, MAX_ROW_LENGTH, openDocument } from './codeDocument'
 import { findInFile } from './findInFile'
-import { layOutRow, readStretch } from './rowLayout'
+import { layOutRow, readSegment } from './rowLayout'
 
 const swift = findLanguage('swift')
 const textOf = (pieces) => pieces.flatMap(({ spans }) => spans.map(({ text }) => text)).join('')
@@ -50,7 +50,7 @@ test('opening at a line highlights only the slice that holds it', () => {
 describe('one 400 KB line', () => {
   const line = `x${'🌊'.repeat(100_000)}`
   const document = openDocument(line, swift)
-  const rows = document.rows.map((row) => readStretch(document, row))
+  const rows = document.rows.map((row) => readSegment(document, row))
 
   test('is all there', () => {
     expect(rows.join('')).toBe(line)

@@ -10,7 +10,7 @@ export const MAX_ROW_LENGTH = 500
 const LINE_END = /\r\n?/g
 
 /** A range of columns within one line. Lines count from 1. */
-export interface Stretch {
+export interface LineSegment {
   line: number
   start: number
   end: number
@@ -18,12 +18,12 @@ export interface Stretch {
 
 export interface CodeDocument {
   lines: string[]
-  rows: Stretch[]
+  rows: LineSegment[]
   spansOf: (line: number) => Span[]
 }
 
-function listRows(lines: string[]): Stretch[] {
-  const rows: Stretch[] = []
+function listRows(lines: string[]): LineSegment[] {
+  const rows: LineSegment[] = []
 
   lines.forEach((text, index) => {
     let start = 0

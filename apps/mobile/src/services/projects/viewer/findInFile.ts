@@ -1,6 +1,6 @@
 import { toQueryPattern } from '@farperch/protocol'
 
-import type { Stretch } from './codeDocument'
+import type { LineSegment } from './codeDocument'
 
 const MAX_MATCHES = 1000
 
@@ -11,11 +11,11 @@ function toPattern(query: string): RegExp {
 }
 
 /** Returns the first `MAX_MATCHES` matches, ignoring case. */
-export function findInFile(lines: string[], query: string): Stretch[] {
+export function findInFile(lines: string[], query: string): LineSegment[] {
   if (query === '') return []
 
   const pattern = toPattern(query)
-  const matches: Stretch[] = []
+  const matches: LineSegment[] = []
 
   for (const [index, text] of lines.entries()) {
     for (let found = pattern.exec(text); found; found = pattern.exec(text)) {

@@ -1,12 +1,12 @@
 import { expandTabs, layOutLine, type LineLayout } from '../../code/lineLayout'
-import type { CodeDocument, Stretch } from './codeDocument'
+import type { CodeDocument, LineSegment } from './codeDocument'
 
-export function readStretch({ lines }: CodeDocument, { line, start, end }: Stretch): string {
+export function readSegment({ lines }: CodeDocument, { line, start, end }: LineSegment): string {
   return lines[line - 1]?.slice(start, end) ?? ''
 }
 
-export function countColumns(document: CodeDocument, segment: Stretch): number {
-  return expandTabs(readStretch(document, segment)).length
+export function countColumns(document: CodeDocument, segment: LineSegment): number {
+  return expandTabs(readSegment(document, segment)).length
 }
 
 export function countWidestColumns(document: CodeDocument): number {
@@ -15,8 +15,8 @@ export function countWidestColumns(document: CodeDocument): number {
 
 export function layOutRow(
   { lines, spansOf }: CodeDocument,
-  row: Stretch,
-  matches: Stretch[],
+  row: LineSegment,
+  matches: LineSegment[],
 ): LineLayout {
   const marks = matches.filter(({ line }) => line === row.line)
   return layOutLine(lines[row.line - 1] ?? '', spansOf(row.line), row, marks)

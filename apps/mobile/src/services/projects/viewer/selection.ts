@@ -3,7 +3,7 @@ import { FarperchError } from '@farperch/protocol'
 /** Lines count from 1. `anchor` was tapped first, and may be before or after `focus`. */
 export interface Selection {
   anchor: number
-  reach: number
+  focus: number
 }
 
 export interface LineRange {
@@ -11,20 +11,20 @@ export interface LineRange {
   last: number
 }
 
-export const selectLine = (line: number): Selection => ({ anchor: line, reach: line })
+export const selectLine = (line: number): Selection => ({ anchor: line, focus: line })
 
 /** One tap selects a line, and later taps move the other end. A tap on either end deselects. */
 export function tapLine(selection: Selection | undefined, line: number): Selection | undefined {
   if (!selection) return selectLine(line)
-  if (line === selection.anchor || line === selection.reach) return undefined
+  if (line === selection.anchor || line === selection.focus) return undefined
 
-  return { ...selection, reach: line }
+  return { ...selection, focus: line }
 }
 
 /** Clamps the selection to the file, which an agent may have shortened since. */
-export function rangeOf({ anchor, reach }: Selection, lineCount: number): LineRange {
+export function rangeOf({ anchor, focus }: Selection, lineCount: number): LineRange {
   const clamp = (line: number) => Math.max(1, Math.min(line, lineCount))
-  return { first: clamp(Math.min(anchor, reach)), last: clamp(Math.max(anchor, reach)) }
+  return { first: clamp(Math.min(anchor, focus)), last: clamp(Math.max(anchor, focus)) }
 }
 
 /** "line 8", "lines 8–10". */

@@ -1,4 +1,4 @@
-import { describeSync, pickTransfer, suggestBranchName } from './gitWords'
+import { describeSync, pickTransfer, suggestBranchName } from './describeGit'
 
 const ON_MAIN = { name: 'main', headId: 'a'.repeat(40), remotes: ['origin'] }
 

@@ -2,7 +2,7 @@ import { formatBytes } from '../../common/format'
 import { fileNameOf, relativeTo } from '../../common/paths'
 
 /** A file, and the project whose chat a question about it goes to. */
-export interface FilePlace {
+export interface FileLocation {
   path: string
   projectPath: string
   projectName: string
@@ -12,11 +12,11 @@ export interface FilePlace {
  * Finds a file's project. Projects can nest, so the one that the file was opened from wins, and
  * then the innermost. A file outside every project uses its own folder.
  */
-export function placeFile(
+export function toFileLocation(
   projects: { path: string; name: string }[],
   path: string,
   openedFrom?: string,
-): FilePlace {
+): FileLocation {
   const containing = projects
     .filter((each) => path.startsWith(`${each.path}/`))
     .sort((one, other) => other.path.length - one.path.length)
@@ -29,8 +29,8 @@ export function placeFile(
 }
 
 /** "Tides › Sources · 3.4 KB". */
-export function describePlace(
-  { path, projectPath, projectName }: FilePlace,
+export function describeLocation(
+  { path, projectPath, projectName }: FileLocation,
   size?: number,
 ): string {
   const folders = relativeTo(projectPath, path).split('/').slice(0, -1)

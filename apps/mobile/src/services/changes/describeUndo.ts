@@ -19,7 +19,7 @@ export function groupByAction({ files }: UndoPreview): { action: UndoAction; pat
 }
 
 /** Returns why the undo is blocked, or undefined if it can go ahead. */
-export function findUndoObstacle({ files }: UndoPreview): string | undefined {
+export function findUndoBlocker({ files }: UndoPreview): string | undefined {
   if (files.some(isClash)) {
     return 'Nothing has been changed. Undo the later edit first, or ask the agent.'
   }
@@ -49,7 +49,7 @@ function warnAboutOtherEdits({ files, wasShared }: UndoPreview, reportedPaths?: 
   return `The agent didn’t report editing ${subject}. That came from one of its commands or from the desk, and is undone too.`
 }
 
-export function adviseOnUndo(preview: UndoPreview, reportedPaths?: string[]): string {
+export function describeUndo(preview: UndoPreview, reportedPaths?: string[]): string {
   const sentences = [
     warnAboutOtherEdits(preview, reportedPaths),
     preview.hasNewCommits && 'Commits stay as they are: only the files change.',

@@ -1,4 +1,4 @@
-import { describePlace, placeFile } from './filePlace'
+import { describeLocation, toFileLocation } from './fileLocation'
 
 const PROJECTS = [
   { path: '/Code/Tides', name: 'Tides' },
@@ -10,11 +10,11 @@ test.each([
   ['/Code/Tides/Kit/Package.swift', 'HarborKit'],
   ['/Code/Tides-old/notes.md', 'Tides-old'],
 ])('%s is in %s', (path, trail) => {
-  expect(describePlace(placeFile(PROJECTS, path))).toBe(trail)
+  expect(describeLocation(toFileLocation(PROJECTS, path))).toBe(trail)
 })
 
 test('a file in two projects belongs to the one that it was opened from', () => {
-  const place = placeFile(PROJECTS, '/Code/Tides/Kit/Package.swift', '/Code/Tides')
+  const place = toFileLocation(PROJECTS, '/Code/Tides/Kit/Package.swift', '/Code/Tides')
 
   expect(place.projectPath).toBe('/Code/Tides')
 })

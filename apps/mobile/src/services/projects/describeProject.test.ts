@@ -1,4 +1,4 @@
-import { abbreviateHome, searchProjects } from './projectWords'
+import { abbreviateHome, searchProjects } from './describeProject'
 
 const PROJECTS = [
   { name: 'Logbook', path: '/Users/dev/Tides Ltd/Logbook' },

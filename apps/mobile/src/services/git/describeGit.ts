@@ -14,7 +14,7 @@ import { fileNameOf } from '../common/paths'
 const WORDS_IN_SUGGESTED_NAME = 4
 const PUNCTUATION_OR_SPACE = /[\s!-/:-@[-`{-~‘’“”—–…]+/
 
-export function nameHead({ name, headId = '' }: BranchState): string {
+export function describeHead({ name, headId = '' }: BranchState): string {
   return name ?? `No branch · ${shortCommitId(headId)}`
 }
 
@@ -88,13 +88,13 @@ export function listNames(names: string[], count: number): string {
 }
 
 /** "Tide.swift", or "3 files". */
-export function nameFiles(paths: string[]): string {
+export function describePaths(paths: string[]): string {
   const [only] = paths
   return only && paths.length === 1 ? fileNameOf(only) : countOf(paths.length, 'file')
 }
 
 /** Without the Mac's answer, the phone can't know that the attempt failed. */
-export function titleFailure(attempt: string, { code }: FarperchError): string {
+export function toFailureTitle(attempt: string, { code }: FarperchError): string {
   return code === 'offline' ? 'No answer from the Mac' : `Couldn’t ${attempt}`
 }
 
