@@ -6,18 +6,18 @@ import type { Turn } from '../types/chat'
 export interface Landing {
   turnId: string
   role: 'user' | 'agent'
-  /** What was searched for, folded. */
+  /** The search's words, after `foldForSearch`. */
   words: string[]
 }
 
-/** The stretch of the current session that is loaded. */
+/** The loaded pages of the current session. */
 export interface TranscriptState {
   sessionId?: string
   turns: Turn[]
   hasEarlier: boolean
   hasLater: boolean
   landing?: Landing
-  /** Goes up with each fresh load. It is the list's key, so the list starts over. */
+  /** Incremented on each full load. It is the list's React key, so the list remounts. */
   loadCount: number
 }
 

@@ -11,7 +11,7 @@ import type { RunFollower } from './runFollower'
 import { findBlockingRun, isScript, queueRun } from './runStates'
 import { describeBlockingRun } from './runWords'
 
-/** Counted apart for builds and for scripts. */
+/** Builds and scripts are counted separately. */
 export const KEPT_RUNS_PER_PROJECT = 30
 
 interface Dependencies {
@@ -37,7 +37,7 @@ export function createBuildService(dependencies: Dependencies) {
   }
 
   async function forget(runId: string): Promise<void> {
-    // The store goes first, so that a run that could not be saved does not stay active.
+    // The store changes first, so that a run that could not be saved does not stay active.
     buildStore.setState(({ runs }) => ({ runs: runs.filter(({ id }) => id !== runId) }))
     await runTable.remove(runId)
   }
@@ -62,12 +62,12 @@ export function createBuildService(dependencies: Dependencies) {
     return connection.call('build.start', params)
   }
 
-  /** Gives the run's id. A request that the Mac refuses leaves no run behind. */
+  /** Returns the run's id. If the Mac rejects the request, the run is deleted. */
   async function start(request: RunRequest): Promise<string> {
     await follower.untilCaughtUp()
     checkCanStart(request)
 
-    // The store changes first, so that a second start is refused at once.
+    // The store changes first, so that a second start is rejected immediately.
     const run = queueRun(createId(), request)
     buildStore.setState(({ runs }) => ({ runs: [run, ...runs] }))
     try {
@@ -104,7 +104,7 @@ export function createBuildService(dependencies: Dependencies) {
     ])
   }
 
-  /** Call when a project's files have changed, so that no earlier result passes for theirs. */
+  /** Call when a project's files change, so that earlier results are not shown as current. */
   async function markOutdated(projectPath: string): Promise<void> {
     const ids = buildStore
       .getState()
@@ -118,7 +118,7 @@ export function createBuildService(dependencies: Dependencies) {
     }))
   }
 
-  /** A page of the lines that the phone has not kept. */
+  /** Fetches a page of the log lines that the phone has not kept. */
   function fetchLines(runId: string, afterSeq: number) {
     return connection.call('build.lines', { runId, afterSeq })
   }

@@ -21,7 +21,7 @@ interface Dependencies {
   projectStore: ProjectStore
 }
 
-/** "Choose a scheme", with no full stop, so that the caller can go on. Absent if nothing is missing. */
+/** Returns text such as "Choose a scheme", with no full stop, if a choice is missing. */
 export function describeMissingChoice({ scheme, simulatorId }: BuildChoice): string | undefined {
   const missing = [!scheme && 'a scheme', !simulatorId && 'a destination'].filter(Boolean)
   return missing.length > 0 ? `Choose ${missing.join(' and ')}` : undefined
@@ -47,7 +47,7 @@ export function createChoiceService(dependencies: Dependencies) {
   const listSchemes = (projectPath: string) => connection.call('build.schemes', { projectPath })
   const listSimulators = () => connection.call('build.simulators', {})
 
-  /** The store changes first, so that a scheme and a destination chosen together both hold. */
+  /** The store changes first, so that two quick choices do not overwrite each other. */
   async function change(projectPath: string, changes: Partial<BuildChoice>): Promise<void> {
     const choice = { ...read(projectPath), ...changes }
     buildStore.setState(({ choices }) => ({ choices: { ...choices, [projectPath]: choice } }))

@@ -26,7 +26,7 @@ interface Dependencies {
 
 export type LiveRun = ReturnType<typeof createLiveRun>
 
-/** Shows a run once a frame and saves it a few times a second, however fast its lines come. */
+/** Publishes a run's log once per frame and saves it a few times a second, at any line rate. */
 export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependencies: Dependencies) {
   const { runTable, buildStore, liveLogStore, queries, runInBackground, playHaptic } = dependencies
   const log = createLogWindow(savedLines)
@@ -49,7 +49,7 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
     }))
   }
 
-  /** Lines count as saved once the write has worked, so the next write makes up for a failed one. */
+  /** `savedSeq` advances only after a successful write, so the next save retries a failure. */
   async function save(): Promise<void> {
     const lastSeq = log.lastSeq()
     const newLines = log.read().filter(({ seq }) => seq > savedSeq)

@@ -1,13 +1,13 @@
 import type { LogLine } from '@farperch/protocol'
 
-/** A row of the log: a line, or a stand-in for `missingCount` lines that the phone does not have. */
+/** A log row: a line, or a placeholder for `missingCount` lines that the phone does not have. */
 export type LogItem = LogLine & { missingCount?: number }
 
 export const wordingOf = ({ summary, text }: LogLine) => summary ?? text
 export const listErrors = (lines: LogLine[]) => lines.filter(({ level }) => level === 'error')
 export const withoutDetail = (lines: LogItem[]) => lines.filter(({ isDetail }) => !isDetail)
 
-/** For a run that succeeded: what read like an error while it ran turned out not to be one. */
+/** Downgrades error lines for a run that succeeded, since they were not real errors. */
 export function withoutErrors(lines: LogLine[]): LogLine[] {
   return lines.map((line) => (line.level === 'error' ? { ...line, level: 'info' } : line))
 }

@@ -11,7 +11,7 @@ const MAX_QUOTED_ERRORS = 20
 const MAX_QUOTED_LINE_LENGTH = 300
 const MAX_CONTEXT_LINES = 12
 export const MAX_QUOTED_OUTPUT_LENGTH = 9000
-/** Of a long output, the quote keeps this much of the end, where tools print their totals. */
+/** A long output's quote keeps this much of its end, where tools print their totals. */
 const QUOTED_END_LENGTH = 3000
 const MAX_SOURCE_LENGTH = 60
 
@@ -37,7 +37,7 @@ function describeError(error: LogLine, projectPath: string): string {
   return path.slice(0, path.lastIndexOf('/') + 1) + error.summary
 }
 
-/** Only the line that begins a step of Xcode's has both a summary and a target. */
+/** Only the first line of an Xcode build step has both a summary and a target. */
 const isStep = ({ level, summary, text }: LogLine) =>
   level === 'info' && summary !== undefined && text.includes(" (in target '")
 
@@ -75,7 +75,7 @@ function describeErrors(lines: LogLine[], projectPath: string): string[] {
   return unlisted > 0 ? [...listed, `and ${countOf(unlisted, 'more error')}`] : listed
 }
 
-/** The source holds no count, so that the next build's quote replaces this one in the draft. */
+/** `source` has no error count, so that the next build's quote replaces this one in the draft. */
 function quoteErrors(request: XcodeRequest, lines: LogLine[]): LogQuote {
   const { action, projectPath, scheme, simulatorName } = request
   const text = describeErrors(lines, projectPath).join('\n')
@@ -101,7 +101,7 @@ function takeLastThatFit(texts: string[], maxLength: number): string[] {
   return takeFirstThatFit([...texts].reverse(), maxLength).reverse()
 }
 
-/** All of a short output. Of a long one its end, and its first error if that comes earlier. */
+/** Returns a short output whole. A long one is cut to its first error and its end. */
 function excerptOutput(lines: LogLine[]): string[] {
   const texts = lines.map(({ text }) => shortenLine(text))
   const end = takeLastThatFit(texts, MAX_QUOTED_OUTPUT_LENGTH)

@@ -17,7 +17,7 @@ interface Dependencies {
 
 export type RunFollower = ReturnType<typeof createRunFollower>
 
-/** Hands the bridge's events to the live runs, and catches them up after each lost connection. */
+/** Passes the bridge's events to the live runs, and catches them up after each reconnect. */
 export function createRunFollower({
   connection,
   openLiveRun,
@@ -25,7 +25,7 @@ export function createRunFollower({
   onClose,
 }: Dependencies) {
   const liveRuns = new Map<string, LiveRun>()
-  /** The runs whose status has yet to come on this connection. */
+  /** The runs whose status has not arrived on this connection yet. */
   const idsCatchingUp = new Set<string>()
   let catchingUp = Promise.resolve()
   let endCatchingUp: (() => void) | undefined

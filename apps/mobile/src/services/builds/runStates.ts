@@ -3,7 +3,7 @@ import { type BuildProgress, isBuildActive } from '@farperch/protocol'
 import type { Project } from '../../stores/projectStore'
 import type { BuildRun, RunRequest, XcodeRun } from '../../types/builds'
 
-/** What a chat offers to run again. `run` is absent until it has run on the files as they are now. */
+/** The run that a chat offers to repeat. `run` is set only if it ran on the current files. */
 export interface Rerun {
   request: RunRequest
   run?: BuildRun
@@ -12,7 +12,7 @@ export interface Rerun {
 export const isScript = (run: BuildRun) => run.request.action === 'script'
 export const isXcodeRun = (run: BuildRun): run is XcodeRun => !isScript(run)
 
-/** A worktree starts with its project's scheme, destination and last run, and shares its commands. */
+/** Returns a worktree's main project, whose scheme, destination, runs and commands it inherits. */
 export function mainPathOf(projects: Project[], projectPath: string): string {
   return projects.find(({ path }) => path === projectPath)?.worktree?.of ?? projectPath
 }
@@ -51,7 +51,7 @@ export function applyProgress(run: BuildRun, progress: BuildProgress): BuildRun 
   }
 }
 
-/** The active run that keeps a request from starting: any build for a build, or the same script. */
+/** Finds the active run that blocks a request: any build for a build, or the same script. */
 export function findBlockingRun(runs: BuildRun[], request: RunRequest): BuildRun | undefined {
   const active = runs.filter(isBuildActive)
   if (request.action !== 'script') return active.find(isXcodeRun)
@@ -64,7 +64,7 @@ export function findBlockingRun(runs: BuildRun[], request: RunRequest): BuildRun
   )
 }
 
-/** The project's latest run. A script that has run on through an edit is a server, and is skipped. */
+/** Finds the project's latest run, skipping servers: scripts still running after an edit. */
 export function findRerun(
   runs: BuildRun[],
   projectPath: string,

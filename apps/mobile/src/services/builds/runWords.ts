@@ -74,7 +74,7 @@ export function describeCounts({ errors, warnings }: BuildRun): string {
 
 /** "12 tests passed", or "1 test failed, 11 passed". */
 export function describeTests(run: BuildRun): string | undefined {
-  // A watcher runs the same tests again and again, so only a script that ends has true totals.
+  // A watcher reruns the same tests, so only a script that exits has accurate totals.
   const mayBeWatcher = isScript(run) && (isBuildActive(run) || run.status === 'stopped')
   if (!run.tests || mayBeWatcher) return undefined
 

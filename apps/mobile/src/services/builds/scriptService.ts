@@ -38,7 +38,7 @@ export function createScriptService(dependencies: Dependencies) {
     buildStore.setState({ commands: await commandTable.list() })
   }
 
-  /** Gives the run's id. The command is remembered even if it cannot start now. */
+  /** Returns the run's id. The command is saved even if it cannot start now. */
   async function startTyped(projectPath: string, typed: string): Promise<string> {
     const command = parseCommand(typed)
     const mainPath = mainPathOf(projectStore.getState().projects, projectPath)
@@ -54,7 +54,7 @@ export function createScriptService(dependencies: Dependencies) {
 
   return {
     fetchPackageScripts: (projectPath: string) => connection.call('script.list', { projectPath }),
-    /** Every phone's scripts, since they share the Mac's four slots. */
+    /** Lists every phone's running scripts, because they share the Mac's four slots. */
     fetchRunning: () => connection.call('script.running', {}),
     startTyped,
     forget,

@@ -6,7 +6,7 @@ const WORD_OR_SIGN = /\w+|\W/gu
 const SIGNS = { context: ' ', removed: '-', added: '+' }
 const REMOVED_THEN_ADDED = /(-+)(\+*)/g
 
-/** Where some lines were replaced by as many others, gives each one's other version, by index. */
+/** Where N lines were replaced by N others, maps each line's index to its counterpart. */
 export function pairRewrittenLines(lines: DiffLine[]): Map<number, DiffLine | undefined> {
   const signs = lines.map(({ kind }) => SIGNS[kind]).join('')
   const pairs = new Map<number, DiffLine | undefined>()
@@ -29,7 +29,7 @@ function takeSharedStart(words: string[], others: string[]): string[] {
   return firstApart === -1 ? words : words.slice(0, firstApart)
 }
 
-/** What lies between the words that both versions start and end with, if they share any. */
+/** Returns the range between the two versions' common prefix and suffix, if they have either. */
 export function findChangedWords(text: string, otherVersion: string): Extent[] {
   const words = text.match(WORD_OR_SIGN) ?? []
   const others = otherVersion.match(WORD_OR_SIGN) ?? []

@@ -6,15 +6,15 @@ import { highlightLazily } from './highlightLazily'
 import { findLanguageOfFile } from './languages'
 import { type Extent, layOutLine, type LineLayout } from './lineLayout'
 
-/** iOS draws nothing for a very tall Text, so a longer line goes on in further ones. */
+/** iOS renders a very tall Text as blank, so a longer line is split into several. */
 const MAX_PIECE_LENGTH = 2000
 
 export interface LineRow extends DiffLine {
-  /** Its number in the new file. A removed line has none. */
+  /** The line number in the new file. A removed line has none. */
   line?: number
-  /** How many digits the gutter holds: none where the diff does not know its lines' numbers. */
+  /** The gutter's width in digits, or 0 if the diff has no line numbers. */
   gutterDigits: number
-  /** Highlights the line, so call it only for a row that is drawn. */
+  /** Highlights the line, so call it only for a row that is rendered. */
   layOut: () => LineLayout[]
 }
 
@@ -48,7 +48,7 @@ export function listLineRows(path: string, hunk: Hunk, lastHunk = hunk): LineRow
   const gutterDigits = countGutterDigits(lastHunk)
   const pairs = pairRewrittenLines(lines)
 
-  // The old code and the new are highlighted apart, as a comment may open in only one of them.
+  // Old and new code are highlighted separately, because a comment may open in only one of them.
   const without = (kind: DiffLine['kind']) =>
     lines.filter((line) => line.kind !== kind).map(({ text }) => text)
   const oldSide = { spansOf: highlightLazily(without('added'), language), count: 0 }

@@ -42,7 +42,7 @@ const TONES: Record<string, Tone | undefined> = {
   subst: 'primary',
 }
 
-/** highlight.js gives HTML, which a phone cannot draw. This reads it back as spans, line by line. */
+/** Parses the HTML that highlight.js returns into spans, line by line. */
 function readSpans(html: string): Span[][] {
   let line: Span[] = []
   const lines = [line]
@@ -65,7 +65,7 @@ function readSpans(html: string): Span[][] {
   return lines
 }
 
-/** The spans of each of the slice's lines. */
+/** Returns the spans for each line of the slice. */
 export function highlightSlice({ lines, opener }: CodeSlice, language?: Language): Span[][] {
   const code = `${opener}\n${lines.join('\n')}`
   if (!language || code.length > MAX_HIGHLIGHTED_LENGTH) return lines.map((text) => [{ text }])

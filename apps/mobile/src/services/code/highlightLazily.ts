@@ -7,7 +7,7 @@ const MAX_HIGHLIGHTED_LINE_LENGTH = 5000
 
 const isPlain = (text: string) => text.length > MAX_HIGHLIGHTED_LINE_LENGTH
 
-/** Gives a line's spans by its number. It highlights only the slice around it, and only once. */
+/** Returns a lookup of spans by line number. Each slice is highlighted on first use, and cached. */
 export function highlightLazily(lines: string[], language?: Language): (line: number) => Span[] {
   let slices: CodeSlice[] = []
   const highlighted = new Map<number, Span[][]>()

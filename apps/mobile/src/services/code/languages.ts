@@ -33,7 +33,7 @@ import {
 export interface Language {
   id: string
   grammar: LanguageFn
-  /** File endings and fence labels, besides the id. */
+  /** File extensions and fence labels, besides the id. */
   aliases: string
   syntax?: Syntax
 }

@@ -10,13 +10,13 @@ export interface Extent {
 }
 
 export interface LineLayout {
-  /** The indent stands apart, so that a wrapped line goes on under its own start. */
+  /** The indent is kept separate, so that a wrapped line gets a hanging indent. */
   indentColumns: number
-  /** Each is all inside one mark, or all outside any. */
+  /** Each piece is either entirely inside one mark, or outside all of them. */
   pieces: { spans: Span[]; mark?: Extent }[]
 }
 
-/** iOS and Android each draw a tab in their own way. */
+/** iOS and Android render tabs differently. */
 export const expandTabs = (text: string) => text.replaceAll('\t', '    ')
 
 function cutSpans(spans: Span[], start: number, end: number): Span[] {

@@ -4,8 +4,8 @@ import type { Quote } from '../../types/draft'
 import { fileNameOf } from '../common/paths'
 import { findLanguageOfFile } from './languages'
 
-// A prompt carries its quotes as plain Markdown, after the user's words. They are read back from
-// that text, so they also show as chips in a prompt that comes from the queue or the agent's history.
+// Quotes are appended to a prompt as plain Markdown and parsed back out of it, so they also show as
+// chips in a prompt that comes from the queue or the agent's history.
 
 /** Longer code is cut. The agent can read the rest, and the prompt keeps room for the question. */
 const MAX_QUOTED_CODE_LENGTH = 2000
@@ -53,7 +53,7 @@ function writeQuote({ source, text, language = '', comment = '' }: Quote): strin
   ].join('\n')
 }
 
-/** The text may differ, since lines get edited and a script prints more. */
+/** Ignores `text`, which changes as lines are edited or a script prints more. */
 export const isSameQuote = (one: Quote, other: Quote) =>
   one.source === other.source && one.comment === other.comment
 

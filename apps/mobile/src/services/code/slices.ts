@@ -2,14 +2,14 @@ import type { Syntax } from './syntaxes'
 
 export const SLICE_LINES = 16
 
-/** A few lines of code that can be highlighted with no sight of the lines before them. */
+/** A few lines of code that can be highlighted independently of the lines before them. */
 export interface CodeSlice {
   lines: string[]
-  /** What opened the comment or string that these lines start in, if they do. */
+  /** The opening token of the comment or string that the slice starts inside, if any. */
   opener: string
 }
 
-/** What the slice after this one starts in. It is far cheaper than highlighting. */
+/** Finds the next slice's `opener`. This is much cheaper than highlighting. */
 function findNextOpener({ lines, opener }: CodeSlice, syntax?: Syntax): string {
   if (!syntax) return ''
 
@@ -32,7 +32,7 @@ function findNextOpener({ lines, opener }: CodeSlice, syntax?: Syntax): string {
   }
 }
 
-/** Keeps every full slice as it is, so that nothing already highlighted is done again. */
+/** Reuses every full slice, so that nothing is highlighted twice. */
 export function appendLines(slices: CodeSlice[], lines: string[], syntax?: Syntax): CodeSlice[] {
   const extended = [...slices]
   let taken = 0

@@ -2,7 +2,7 @@
 export interface Syntax {
   /** Matches each opener, and all that could hide one: line comments and one-line strings. */
   outside: RegExp
-  /** By opener. */
+  /** The multi-line comments and strings, by opening token. */
   constructs: Record<string, Construct | undefined>
 }
 

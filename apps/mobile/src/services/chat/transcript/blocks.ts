@@ -16,7 +16,7 @@ export type BlockContent =
       kind: 'edits'
       /** The files that the agent said it edited. */
       reportedPaths: string[]
-      /** What the bridge saw change on disk. Absent where it took no snapshot. */
+      /** The changes that the bridge saw on disk. Undefined if it took no snapshot. */
       changes?: ChunkBody<'changes'>
     }
   | { kind: 'stopping' }

@@ -39,13 +39,13 @@ function findEdits({ parts }: Reply): BlockContent | undefined {
   return files.length > 0 ? { kind: 'edits', reportedPaths, changes } : undefined
 }
 
-/** The last turn that changed files, whatever was only said after it. Absent while a turn works. */
+/** Finds the last turn that changed files. Returns undefined while a turn is running. */
 export function findLatestEditingTurn(turns: Turn[]): Turn | undefined {
   const latest = turns.findLast(({ reply }) => isLive(reply) || findEdits(reply))
   return latest && !isLive(latest.reply) ? latest : undefined
 }
 
-/** What stands under a reply: how it is going, or how it went. */
+/** Lists the blocks under a reply: its progress while it runs, and its outcome afterwards. */
 export function listClosingBlocks({ reply, createdAt }: Turn, isLastTurn: boolean): BlockContent[] {
   if (isLive(reply)) return [{ kind: 'progress', doing: describeProgress(reply), since: createdAt }]
   if (isStopPending(reply)) return [{ kind: 'stopping' }]

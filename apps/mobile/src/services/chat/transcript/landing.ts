@@ -5,13 +5,13 @@ import { findWords } from '../../common/searchWords'
 import type { Block } from './blocks'
 
 export interface LandingPlace {
-  /** The key of the block that holds the most of the search's words. */
+  /** The key of the block that contains the most search words. */
   key: string
-  /** How far down that block the first of them stands, from 0 to 1. */
+  /** The first match's vertical position in that block, from 0 to 1. */
   depth: number
 }
 
-/** The search reads a reply's Markdown, so it also matches where a link leads. */
+/** Includes link targets, because the search runs on a reply's Markdown source. */
 function searchTextOf(block: Block): string {
   if (block.kind === 'prompt') return block.prompt.text
   if (block.kind !== 'prose') return ''
@@ -25,7 +25,7 @@ function countWords(block: Block, words: string[]): number {
   return words.filter((word) => text.includes(word)).length
 }
 
-/** Takes all lines to be of one height, as those of code are. */
+/** Assumes that all lines have the same height, as they do in code. */
 function measureDepth(text: string, words: string[]): number {
   const linesBefore = text.slice(0, findWords(text, words)[0]?.start ?? 0).split('\n')
   const column = linesBefore.pop()?.length ?? 0

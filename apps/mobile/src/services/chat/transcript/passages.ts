@@ -3,10 +3,10 @@ import { isOpenText, type Part } from '../../../types/chat'
 import type { Block } from './blocks'
 import { isStepPart } from './steps'
 
-/** Keeps a chunk's cost, and the height of an opened row, the same however many steps there are. */
+/** This limit bounds the work for each chunk, and the height of an expanded row. */
 const MAX_PASSAGE_STEPS = 50
 
-/** Parts that are read together: a stretch of prose, a run of steps, or any other one part. */
+/** Parts that are converted together: consecutive text, consecutive steps, or any single part. */
 interface Passage {
   start: number
   end: number
@@ -25,8 +25,8 @@ function findEnd(parts: Part[], start: number): number {
 }
 
 /**
- * Turns each version of a reply's parts into blocks, reading only the passages that changed.
- * The list that it gives is reused by the next call, so copy it to keep it.
+ * Converts each version of a reply's parts to blocks, redoing only the ranges that changed. The
+ * next call mutates the returned array, so copy it to keep it.
  */
 export function createPassageReader(
   readPassage: (parts: Part[], start: number, end: number) => Block[],

@@ -10,9 +10,9 @@ import type { ApprovalPart } from '../../../types/chat'
 import { fileNameOf } from '../../common/paths'
 import { readVerdict, type Step, type StepPart, type Verdict } from './steps'
 
-/** More than fits on a line. */
+/** This is more than fits on one line. */
 const MAX_SUBJECT_LENGTH = 200
-/** What a request's heading holds on the narrowest phone. */
+/** The longest heading that fits on the narrowest phone. */
 const MAX_HEADING_LENGTH = 20
 
 export type StepKind = ToolAction | EditKind | 'thought'
@@ -25,7 +25,7 @@ const VERBS: Partial<Record<StepKind, Partial<Record<Step['state'], string>>>> =
   command: { done: 'Ran' },
 }
 
-/** For a step that has no verb of its own, such as one known only by the agent's title for it. */
+/** Prefixes for a step with no verb, such as one that only has the agent's title. */
 const STATE_WORDS: Partial<Record<Step['state'], string>> = {
   failed: 'Failed:',
   unfinished: 'No result:',
@@ -62,7 +62,7 @@ export function kindOf(part: StepPart): StepKind {
   return part.kind === 'thought' ? 'thought' : (part.editKind ?? part.action ?? 'other')
 }
 
-/** A move names where the file was and where it goes, which is still one file. */
+/** A move lists both its old and its new path, but counts as one file. */
 function listPaths(part: StepPart): string[] {
   if (part.kind === 'thought') return []
 
@@ -111,7 +111,7 @@ export function describeStep({ part, state }: Step) {
 
 const countTimes = (count: number) => ['once', 'twice'][count - 1] ?? `${count} times`
 
-/** In the order of a summary. `files` is a count, which has its noun the first time only. */
+/** Summary phrases, in order. `files` is "2 files" in the first phrase, and "2" afterwards. */
 const PHRASES: [StepKind, (count: number, files: string) => string][] = [
   ['thought', () => 'thought'],
   ['read', (_count, files) => `read ${files}`],
@@ -148,7 +148,7 @@ export function summariseSteps(steps: Step[]): string {
   return phrases.join(', ').replace(/^./, (first) => first.toUpperCase())
 }
 
-/** What a request asks for, where its body shows the rest: a plan, the diffs or the command. */
+/** A short heading for a request whose body has the details: a plan, diffs or a command. */
 function summariseBody(approval: ApprovalPart): string | undefined {
   const { action = 'command', command, editKind = 'edit', isPlan } = approval
   if (isPlan) return 'Carry out this plan'
@@ -159,7 +159,7 @@ function summariseBody(approval: ApprovalPart): string | undefined {
   return action === 'command' && command !== undefined ? 'Run a command' : undefined
 }
 
-/** The agent's title, where only that names the request and it is too long for the heading. */
+/** Returns the agent's title if nothing else names the request and it won't fit the heading. */
 export function findLongTitle(approval: ApprovalPart): string | undefined {
   const { title = '' } = approval
   return !summariseBody(approval) && title.length > MAX_HEADING_LENGTH ? title : undefined

@@ -6,7 +6,7 @@ export type StepPart = ChunkBody<'thought'> | ToolPart | ApprovalPart
 
 /** One thing that the agent did or asked to do. */
 export interface Step {
-  /** Its part's place in the reply. */
+  /** The index of the step's part in the reply. */
   position: number
   part: StepPart
   /** `unfinished` is a call whose end was never reported. `decided` is an approval by itself. */
@@ -15,7 +15,7 @@ export interface Step {
   approval?: ApprovalPart
 }
 
-/** Steps that share a row. Its name stays the same while steps join it. */
+/** Steps that share a row. `name` stays the same as steps are added, so it works as a key. */
 interface StepGroup {
   name: string
   steps: Step[]
@@ -26,7 +26,7 @@ export type Verdict = ApprovalOption['kind'] | 'withdrawn'
 export const isStepPart = (part?: Part): part is StepPart =>
   part?.kind === 'thought' || part?.kind === 'tool' || part?.kind === 'approval'
 
-/** Absent while the agent waits. */
+/** Returns undefined while the agent waits for an answer. */
 export function readVerdict({ outcome, options }: ApprovalPart): Verdict | undefined {
   if (!outcome || outcome === 'withdrawn') return outcome
 
@@ -97,7 +97,7 @@ export function groupSteps(parts: StepPart[], start: number, canRun: boolean): S
   return [...groups.filter(({ steps }) => steps.length > 0), ...running]
 }
 
-/** An approval holds its diffs whole, where a call's may be cut short or missing. */
+/** Prefers the approval's diffs, which are complete. A tool call's may be cut or missing. */
 export function readDiffs({ part, approval }: Step) {
   return approval?.diffs ?? (part.kind === 'thought' ? undefined : part.diffs) ?? []
 }

@@ -3,10 +3,10 @@ import { countOf, takeEnd } from '@farperch/protocol'
 const PREVIEW_LINES = 8
 const PREVIEW_LENGTH = 600
 
-/** Stands in a tool's output where the bridge left some out. */
+/** Marks where the bridge left out part of a tool's output. */
 export const markCut = (length: number) => `\n⋯ ${countOf(length, 'character')} left out ⋯\n`
 
-/** A progress bar redraws its line after a carriage return, so only the last drawing is kept. */
+/** A progress bar overwrites its line after a carriage return, so only the last one is kept. */
 export function readOutput(output: string): string {
   return output
     .split('\n')

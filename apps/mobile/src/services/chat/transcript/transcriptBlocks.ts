@@ -3,7 +3,7 @@ import type { Turn } from '../../../types/chat'
 import type { Block } from './blocks'
 import { createTurnReader, type TurnReader } from './turnBlocks'
 
-/** Turns a transcript into list rows, remembering its work from one call to the next. */
+/** Converts a transcript to list rows, and caches them between calls. */
 export function createTranscriptReader() {
   const turnReaders = new Map<string, TurnReader>()
   let earlier: { turns: Turn[]; blocks: Block[] } = { turns: [], blocks: [] }

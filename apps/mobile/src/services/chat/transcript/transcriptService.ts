@@ -36,7 +36,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
     const last = turns.at(-1)
     if (!last || hasLater) return
 
-    // An unsettled turn is followed already, unless a deletion that failed has let go of it.
+    // An unsettled turn is already followed, unless a failed deletion has untracked it.
     if (!last.reply.isSettled && liveTurns.find(last.id)) return
 
     liveTurns.track(last)
@@ -61,7 +61,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
     }
   }
 
-  /** Shows the end of the current session or, with a landing, that message. */
+  /** Loads the end of the current session or, given a search result, the pages around it. */
   async function load(landing?: Landing): Promise<void> {
     const sessionId = sessionStore.getState().current.id
     const reading = landing ? readPagesAround(sessionId, landing.turnId) : readLastPage(sessionId)

@@ -32,10 +32,10 @@ const isRunningStep = (block?: Block) =>
 
 type ProseReader = (pieces: string[], isArriving: boolean) => Block[]
 
-/** Reads one stretch of prose as it grows, doing work only for what is new. */
+/** Parses consecutive text parts incrementally, as they stream in. */
 function createProseReader(turnId: string, start: number): ProseReader {
   const stream = createMarkdownStream(toBlock)
-  /** By image, the block that first names it. It shows only there. */
+  /** The first block that mentions each image. The image is shown only there. */
   const firstMentions = new Map<string, number>()
   let readUpTo = { piece: 0, length: 0 }
   let last = { isArriving: false, blocks: stream.read(false) }
@@ -62,7 +62,7 @@ function createProseReader(turnId: string, start: number): ProseReader {
 
 export type TurnReader = (turn: Turn, isLastTurn: boolean) => Block[]
 
-/** Reads one turn as it grows. A block that has not changed stays the same object, so is not redrawn. */
+/** Converts a turn to blocks. An unchanged block keeps its identity, so it does not re-render. */
 export function createTurnReader(turnId: string): TurnReader {
   const proseReaders = new Map<number, ProseReader>()
   const knownBlocks = new Map<string | number, Block>()
@@ -99,10 +99,10 @@ export function createTurnReader(turnId: string): TurnReader {
       return [knownBlocks.get(start) ?? place(start, { kind: 'prompt', prompt })]
     }
     if (first.kind === 'question') {
-      // One that waits is pinned above the composer instead.
+      // An unanswered question is pinned above the composer instead.
       return first.outcome ? [place(start, { kind: 'question', question: first })] : []
     }
-    // Its card is one of the closing blocks, so that it stays under any late work.
+    // The changes card is a closing block, so that it stays below any late work.
     if (first.kind === 'changes') return []
 
     return [place(start, first)]

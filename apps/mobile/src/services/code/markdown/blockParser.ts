@@ -15,7 +15,7 @@ import { readRow, startTable } from './tables'
 // Reads Markdown's blocks a line at a time, and never goes back. marked's own block lexer cannot
 // resume inside a list, a table or a fence, so each chunk would cost more than the one before.
 
-/** A longer table goes on in a new block under the same header, which the list can draw apart. */
+/** A longer table continues in a new block with the same header, so the list can virtualise it. */
 const MAX_TABLE_ROWS = 50
 const CODE_INDENT = 4
 
@@ -33,7 +33,7 @@ export interface ParserState {
   /** The block that the next line may add to. */
   open?: SourceBlock
   containers: Container[]
-  /** What opened the code, if `open` is fenced. */
+  /** The opening fence, if `open` is a fenced code block. */
   fence?: { marker: string; indent: number }
   /** Blank lines, which belong to indented code only if more of it follows. */
   blankLineCount?: number
@@ -56,7 +56,7 @@ function openBlock(state: ParserState, leaf: Leaf<string>): ParserState {
   }
 }
 
-/** A very long paragraph goes on in a new block, so that no chunk has much to read or draw again. */
+/** A very long paragraph continues in a new block, which bounds the work for each chunk. */
 function writeParagraph(before: ParserState, text: string): ParserState {
   let state = before
   let rest = text
@@ -180,7 +180,7 @@ export function readLine(before: ParserState, line: string): ParserState {
   if (continued) return continued
   if (isBlank(rest)) return closeBlock(moved)
   if (!paragraph || DEFINITION.test(rest)) return startBlock(moved, rest)
-  // iOS leaves a very tall text blank.
+  // iOS renders a very tall Text as blank.
   if (paragraph.content.split('\n').length >= MAX_PIECE_LINES) {
     return startBlock(moved, rest.trimStart())
   }

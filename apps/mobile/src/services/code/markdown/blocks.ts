@@ -10,7 +10,7 @@ export type Alignment = 'left' | 'center' | 'right'
 
 export interface TableBlock<Inline = Run[]> {
   type: 'table'
-  /** The first is the header. */
+  /** The first row is the header. */
   rows: Inline[][]
   alignments: Alignment[]
 }
@@ -18,13 +18,13 @@ export interface TableBlock<Inline = Run[]> {
 export type Leaf<Inline> =
   | { type: 'paragraph'; content: Inline }
   | { type: 'heading'; depth: number; content: Inline }
-  /** Where reference links such as `[docs][1]` lead. */
+  /** The target of a reference link such as `[docs][1]`. */
   | { type: 'definition'; label: string; href: string; text: string }
   | { type: 'rule' }
   | CodeBlock
   | TableBlock<Inline>
 
-/** Blocks never hold blocks, so a list or a quote of any size is many small rows. */
+/** Blocks are never nested, so a list or a quote of any size is many small rows. */
 export type MarkdownBlock<Inline = Run[]> = Leaf<Inline> & {
   /** The quotes and list items that the block is in, outermost first. */
   containers: Container[]
@@ -47,7 +47,7 @@ function listPaths(run: Run): string[] {
   return file ? [file.path] : []
 }
 
-/** The image files that a paragraph names. A table of assets would bring dozens, so it has none. */
+/** Lists the images that a paragraph names. Tables are skipped, as one may name dozens. */
 export function listImageNames(block: MarkdownBlock): string[] {
   if (block.type !== 'paragraph') return []
 

@@ -1,7 +1,7 @@
 import { findLanguage, type Language } from '../languages'
 import { appendLines, type CodeSlice } from '../slices'
 
-/** A longer line is minified code or data. It is shown in pieces, as iOS cannot draw a very wide text. */
+/** A longer line is minified code or data. It is split, as iOS cannot render a very wide Text. */
 const MAX_SHOWN_LINE_LENGTH = 500
 const LINE_PIECE = new RegExp(`[^]{1,${MAX_SHOWN_LINE_LENGTH}}`, 'gu')
 
@@ -19,7 +19,7 @@ const languageOf = ({ label }: CodeBlock) => findLanguage(label.split(/[\s:]/)[0
 const breakIfLong = (line: string) =>
   line.length > MAX_SHOWN_LINE_LENGTH ? (line.match(LINE_PIECE) ?? []) : line
 
-/** Minified code has none, since colouring it is slow and helps no one. */
+/** Returns undefined for minified code, because highlighting it is slow and useless. */
 export function languageOfSlice(code: CodeBlock, { lines }: CodeSlice): Language | undefined {
   return lines.some((line) => line.length >= MAX_SHOWN_LINE_LENGTH) ? undefined : languageOf(code)
 }

@@ -1,4 +1,4 @@
-/** Deeper nesting would leave a phone no room for the words, so further markers stay text. */
+/** Deeper nesting would leave no room for the text, so further markers are not parsed. */
 const MAX_DEPTH = 8
 const TAB_COLUMNS = 4
 
@@ -9,7 +9,7 @@ export const RULE = /^ {0,3}([-*_])(?:[ \t]*\1){2,}\s*$/
 
 export interface Container {
   type: 'quote' | 'item'
-  /** True for its first block, which alone shows an item's marker. */
+  /** True in the container's first block, the only one that shows a list item's marker. */
   startsHere: boolean
   /** The columns by which an item's later lines are indented. */
   width: number
@@ -55,7 +55,7 @@ function toItem(
   [, marker = '', digits, checkMark]: RegExpExecArray,
   previous?: Container,
 ): Container {
-  // Numbers show as they were written, but for a list in which every item is "1.".
+  // Numbers are shown as written, except that a list of all "1." items is renumbered.
   const offset = digits === '1' ? (previous?.number ?? 0) : 0
   return {
     type: 'item',

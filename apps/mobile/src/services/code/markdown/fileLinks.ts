@@ -3,7 +3,7 @@ import type { FileMention } from '@farperch/protocol'
 /** ":42", ":42:7", ":42-50", "#L42", "#L42C7" or "#L42-L50". */
 const LINE_SUFFIX = /(?::(\d+)(?::\d+)?(?:[-–]\d+)?|#L(\d+)(?:C\d+)?(?:-L?\d+(?:C\d+)?)?)$/
 const FILE_SCHEME = /^file:\/\/(localhost)?(?=\/)/i
-/** Lower case and with no dot, so that "Makefile:3" and "main.swift:3" have none. */
+/** A scheme is lower case with no dot, so "Makefile:3" and "main.swift:3" are not URLs. */
 const OTHER_SCHEME = /^([a-z][a-z\d+-]*:|[A-Za-z]+:\D|\/\/)/
 const ENCODED_BYTES = /(%[\da-f]{2})+/gi
 const PATH_CHARACTERS = /^[^\s"'`*?<>|=,;:(){}$\\]+( [^\s"'`*?<>|=,;:(){}$\\]+)*$/

@@ -11,7 +11,7 @@ import {
 
 import { readFileLink, readFileName } from './fileLinks'
 
-/** A stretch of text in one style. */
+/** A piece of text in one style. */
 export interface Run {
   text: string
   isBold?: boolean
@@ -24,15 +24,15 @@ export interface Run {
   file?: FileMention
   /** The heading of the same document that a link leads to, without its #. */
   anchor?: string
-  /** A line break that was asked for, unlike the mere end of a line in the source. */
+  /** An explicit line break, as opposed to a plain newline in the source. */
   isHardBreak?: boolean
 }
 
 type Style = Omit<Run, 'text'>
 
-/** The lexer slows down more than in step with its input, so it is never given more than this. */
+/** The lexer's time grows faster than linearly, so its input is limited to this length. */
 export const MAX_INLINE_LENGTH = 2000
-/** A paragraph is broken well before that, so that emphasis around the break has been seen to close. */
+/** Paragraphs break well before the maximum, so the lexer sees emphasis near the break close. */
 const LATEST_BREAK = 1400
 const BREAKS_BEST_FIRST = [/\n/g, /[.!?] |[。！？]/g, / /g]
 
@@ -110,7 +110,7 @@ function readToken(token: MarkedToken, style: Style, isInsideWord: boolean): Run
       return [{ ...style, text: decodeHTMLStrict(token.raw) }]
     case 'br':
       return [HARD_BREAK]
-    // Raw HTML stays text, but for the only way to break a line in a table's cell.
+    // Raw HTML stays text, except `<br>`, which is the only way to break a line in a table cell.
     default:
       return [LINE_BREAK_TAG.test(token.raw) ? HARD_BREAK : { ...style, text: token.raw }]
   }

@@ -11,7 +11,7 @@ const LAYOUT_HTML =
   /^<(!--[^]*--|\/?(p|div|span|a|img|picture|source|h\d|b|i|em|strong|sub|sup|kbd|details|summary)(\s[^>]*)?)>$/
 const NOT_IN_ANCHORS = /[^\p{L}\p{N}_ -]/gu
 
-/** A file's lines are wrapped for a wide editor, so on a phone a paragraph must flow anew. */
+/** A file's lines are wrapped for a wide editor, so its paragraphs are reflowed on a phone. */
 const joinLines = (run: Run) =>
   run.isHardBreak ? run : { ...run, text: run.text.replaceAll('\n', ' ') }
 

@@ -11,7 +11,7 @@ import {
 import type { MarkdownBlock, SourceBlock } from './blocks'
 import { MAX_INLINE_LENGTH, readRuns, type Run } from './inline'
 
-/** A longer line of prose or code is parsed as it comes, and not again from its start. */
+/** A longer line is parsed incrementally, instead of from its start on each chunk. */
 const LONG_LINE_LENGTH = MAX_INLINE_LENGTH
 
 /** A line that could still become a fence, a rule, a list item or a heading. */
@@ -22,7 +22,7 @@ const LAST_MARKS = /[*`\s]{1,8}$/
 const HALF_A_LINK = /!?\[([^\]]*)\]\([^)]*$/
 const BRACKETED = /\[([^[\]]+)\]/g
 
-/** The form in which marked looks a reference up. */
+/** Normalises a reference label in the same way as marked. */
 const foldLabel = (label: string) =>
   label.trim().replace(/\s+/g, ' ').toLowerCase().toUpperCase().toLowerCase()
 
@@ -70,7 +70,7 @@ function previewBlocks(state: ParserState, line: string): SourceBlock[] {
 export function createMarkdownStream<Row>(toRow: (block: MarkdownBlock, index: number) => Row) {
   const finishedRows: Row[] = []
   const definitions = Object.create(null) as Links
-  /** By label, the finished blocks to read again if that label is defined further down. */
+  /** The finished blocks that use each label, to parse again if it is defined further down. */
   const referrers = new Map<string, Map<number, SourceBlock>>()
   let knownRows = new WeakMap<SourceBlock, Row>()
   let knownCells = new WeakMap<string[], Run[][]>()

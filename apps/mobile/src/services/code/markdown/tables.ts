@@ -1,6 +1,6 @@
 import type { Alignment, TableBlock } from './blocks'
 
-/** Agents often leave a pipe inside a code span unescaped, so that one divides no cells. */
+/** Agents often leave a pipe in a code span unescaped, so such a pipe does not end a cell. */
 const CELL_PIECE = /\\.|`[^`]*`|[^\\`|]+|[^]/g
 const DELIMITER_CELL = /^:?-+:?$/
 
@@ -16,7 +16,7 @@ function splitCells(line: string): string[] {
   return cell === '' ? cells : [...cells, cell]
 }
 
-/** What a row has too many of goes in its last cell, where GitHub would drop it. */
+/** Extra cells are merged into the last column, whereas GitHub drops them. */
 export function readRow(line: string, columnCount: number): string[] {
   const cells = splitCells(line)
 
