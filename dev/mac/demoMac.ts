@@ -42,7 +42,7 @@ export async function startDemoMac(homeFolder: string, name: string, port: numbe
     name,
     roots: [projectsFolder],
     dataFolder: join(homeFolder, '.farperch'),
-    say: (line) => console.log(`${name}: ${line}`),
+    log: (line) => console.log(`${name}: ${line}`),
   })
 
   /** What the preview can ask of this Mac, by name. */

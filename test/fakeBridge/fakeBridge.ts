@@ -44,7 +44,7 @@ export function createFakeBridge({
   const phones = new Map<string, PairedPhone>()
   const identity = createMemoryIdentity(bridgeId, phones)
   const invitations = createInvitations()
-  const admit = createAdmission({ macName: name, identity, invitations, say: () => undefined })
+  const admit = createAdmission({ macName: name, identity, invitations, log: () => undefined })
   const channels = new Set<SecureChannel>()
   const calls: { call: CallName; params: unknown }[] = []
 

@@ -5,7 +5,7 @@ import type { Program } from '@farperch/bridge/src/system/processes'
 import { createDemoDesktop } from '../../dev/mac/desktop/demoDesktop'
 import { createStandInHost } from '../../dev/mac/standInHost'
 
-export interface BridgeSetup extends Omit<BridgeOptions, 'say'> {
+export interface BridgeSetup extends Omit<BridgeOptions, 'log'> {
   programs: Record<string, Program>
 }
 
@@ -20,7 +20,7 @@ function measureMemory(): number {
 async function main(): Promise<void> {
   const { programs, ...options } = JSON.parse(process.argv[2] ?? '') as BridgeSetup
   const host = createStandInHost(options.dataFolder, programs, createDemoDesktop().desktop)
-  const bridge = await startBridge(host, { ...options, say: () => undefined })
+  const bridge = await startBridge(host, { ...options, log: () => undefined })
 
   const answers: Record<Question, () => unknown> = {
     port: () => bridge.port,

@@ -27,7 +27,7 @@ export async function startTestBridge({
 }: Setup = {}) {
   const home = makeTempFolder()
   const root = makeTempFolder(files)
-  const said: string[] = []
+  const logged: string[] = []
   const host = { ...createStandInHost(home, programs, createDemoDesktop().desktop), ...hostChanges }
   const options: BridgeOptions = {
     listenHost: '127.0.0.1',
@@ -35,7 +35,7 @@ export async function startTestBridge({
     name: 'Studio Mac',
     roots: [root],
     dataFolder: join(home, 'data'),
-    say: (line) => said.push(line),
+    log: (line) => logged.push(line),
     ...changes,
   }
 
@@ -58,7 +58,7 @@ export async function startTestBridge({
     },
     root,
     dataFolder: options.dataFolder,
-    said,
+    logged,
     restart,
     connect,
   }

@@ -22,7 +22,7 @@ Usage: npm run bridge -- [options]
   --pair             Show a pairing code even though a phone is already paired
   --help             Show this text`
 
-interface CommandLine extends Omit<BridgeOptions, 'say'> {
+interface CommandLine extends Omit<BridgeOptions, 'log'> {
   wantsHelp: boolean
   wantsPairing: boolean
 }

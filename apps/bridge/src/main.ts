@@ -12,12 +12,12 @@ async function main(): Promise<void> {
   const { wantsHelp, wantsPairing, ...options } = parseCommandLine(process.argv.slice(2), folders)
   if (wantsHelp) return console.log(HELP)
 
-  const bridge = await startBridge(realHost, { ...options, say: console.log })
+  const bridge = await startBridge(realHost, { ...options, log: console.log })
   closeOnSignals(bridge.close)
   await runTerminal({
     bridge,
     wantsPairing,
-    say: console.log,
+    log: console.log,
     keyboard: process.stdin.isTTY ? process.stdin : undefined,
   })
 }

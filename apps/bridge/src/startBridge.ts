@@ -12,12 +12,12 @@ import { createMirrorFeature } from './mirror/mirrorFeature'
 import { createAdmission } from './pairing/admission'
 import { openIdentity } from './pairing/identity'
 import { createInvitations } from './pairing/invitations'
+import { findDefaultRoots } from './projects/defaultRoots'
 import { createProjectFeature } from './projects/projectFeature'
-import { findUsualRoots } from './projects/usualRoots'
 import type { Handlers } from './server/handlers'
 import { listen } from './server/listen'
 import { createServer } from './server/server'
-import { claimFolder } from './storage/claimFolder'
+import { lockFolder } from './storage/lockFolder'
 import { makeOwnerOnlyFolder } from './storage/ownerOnly'
 import { readMacName } from './system/macName'
 import { createProcesses } from './system/processes'
@@ -32,21 +32,21 @@ export interface BridgeOptions {
   /** The folders that a phone may see. The default is the usual code folders in the home folder. */
   roots?: string[]
   dataFolder: string
-  say: (line: string) => void
+  log: (line: string) => void
 }
 
 export type Bridge = Awaited<ReturnType<typeof startBridge>>
 
 export async function startBridge(host: Host, options: BridgeOptions) {
-  const { listenHost, dataFolder, say } = options
+  const { listenHost, dataFolder, log } = options
 
   // Command-line errors are found here, before anything is written.
-  const roots = await openRoots(options.roots ?? (await findUsualRoots(host.homeFolder)))
+  const roots = await openRoots(options.roots ?? (await findDefaultRoots(host.homeFolder)))
   const config = await readConfig(dataFolder)
   const listener = await listen(options.port, listenHost)
 
   makeOwnerOnlyFolder(dataFolder)
-  const claim = await claimFolder(dataFolder)
+  const lock = await lockFolder(dataFolder)
   const identity = await openIdentity(dataFolder)
   const processes = createProcesses()
   const name = options.name ?? (await readMacName(processes, await host.findProgram('scutil')))
@@ -62,7 +62,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     roots,
     processes,
     sleepGuard,
-    say,
+    log,
     watchTurn: snapshots.watchTurn,
     onForgetSession: snapshots.forgetSession,
   })
@@ -83,7 +83,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   })
   const builds = await createBuildFeature({ host, roots, processes, sleepGuard, dataFolder })
   const mirror = createMirrorFeature({ desktop: host.createDesktop(processes) })
-  const discovery = createDiscoveryFeature({ network: host.network, say }, { ...mac, listenHost })
+  const discovery = createDiscoveryFeature({ network: host.network, log }, { ...mac, listenHost })
   const features = [discovery, agents, projects, files, changes, git, builds, mirror]
 
   const handlers: Handlers = {
@@ -100,7 +100,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
   }
   const invitations = createInvitations()
   const server = createServer({
-    admit: createAdmission({ macName: name, identity, invitations, say }),
+    admit: createAdmission({ macName: name, identity, invitations, log }),
     handlers,
   })
   listener.accept((socket) => void server.serve(socket))
@@ -134,7 +134,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     await Promise.all(features.map(async (feature) => feature.close?.()))
     await processes.endAll()
     await identity.whenSaved()
-    await claim.release()
+    await lock.release()
   }
 
   return {

@@ -4,10 +4,10 @@ import type { Processes } from '../system/processes'
 import type { Roots } from '../system/roots'
 import type { SleepGuard } from '../system/sleepGuard'
 import { createAgentHandlers } from './agentHandlers'
+import { createAgentRegistry } from './agentRegistry'
 import { createAlerts } from './alerts'
 import { createDeskChats } from './desk/deskChats'
 import { createReplyImages } from './replyImages'
-import { createRoster } from './roster'
 import { openSessionFolders } from './sessionFolders'
 import { createLiveSessions } from './turns/liveSessions'
 import { openMessageQueues } from './turns/messageQueues'
@@ -21,27 +21,27 @@ interface Dependencies {
   roots: Roots
   processes: Processes
   sleepGuard: SleepGuard
-  say: (line: string) => void
+  log: (line: string) => void
   watchTurn: WatchTurn
   onForgetSession: (sessionId: string) => Promise<void>
 }
 
 export async function createAgentFeature(dependencies: Dependencies) {
-  const { host, config, dataFolder, roots, processes, sleepGuard, say } = dependencies
+  const { host, config, dataFolder, roots, processes, sleepGuard, log } = dependencies
   const { watchTurn, onForgetSession } = dependencies
-  const roster = createRoster({ host, config, processes, dataFolder })
+  const registry = createAgentRegistry({ host, config, processes, dataFolder })
   const sessionFolders = await openSessionFolders(dataFolder)
   const archive = await openTurnArchive(dataFolder, sessionFolders)
-  const queues = await openMessageQueues({ sessionFolders, archive, say })
+  const queues = await openMessageQueues({ sessionFolders, archive, log })
   const images = createReplyImages({ roots, sessionFolders })
   const alerts = createAlerts({
     alertCommand: config.alertCommand,
     findProgram: host.findProgram,
     processes,
-    say,
+    log,
   })
   const sessions = createLiveSessions({
-    roster,
+    registry,
     images,
     roots,
     sleepGuard,
@@ -52,9 +52,9 @@ export async function createAgentFeature(dependencies: Dependencies) {
     watchTurn,
     onForgetSession,
   })
-  const deskChats = createDeskChats({ sessions, roster, roots, archive, images })
+  const deskChats = createDeskChats({ sessions, registry, roots, archive, images })
   const handlers = createAgentHandlers({
-    roster,
+    registry,
     sessions,
     sessionFolders,
     archive,
@@ -65,7 +65,7 @@ export async function createAgentFeature(dependencies: Dependencies) {
   })
 
   async function report(): Promise<string[]> {
-    const agents = await roster.list()
+    const agents = await registry.list()
     const lines = agents.map(({ label, reason }) =>
       reason ? `  ✗ ${reason}` : `  ✓ ${label} is installed.`,
     )

@@ -1,11 +1,11 @@
 import type { agentCalls, deskChatCalls, Result, turnCalls } from '@farperch/protocol'
 
 import type { HandlersFor, Peer } from '../server/handlers'
+import type { AgentRegistry } from './agentRegistry'
 import type { Alerts } from './alerts'
-import type { ChatParams } from './chatKeeper'
+import type { ChatParams } from './chatSupervisor'
 import type { DeskChats } from './desk/deskChats'
 import type { ReplyImages } from './replyImages'
-import type { Roster } from './roster'
 import type { SessionFolders } from './sessionFolders'
 import type { LiveSession } from './turns/liveSession'
 import type { LiveSessions } from './turns/liveSessions'
@@ -14,7 +14,7 @@ import { refuseIfBlank } from './turns/promptBlocks'
 import type { TurnArchive } from './turns/turnArchive'
 
 interface Dependencies {
-  roster: Roster
+  registry: AgentRegistry
   sessions: LiveSessions
   sessionFolders: SessionFolders
   archive: TurnArchive
@@ -27,7 +27,7 @@ interface Dependencies {
 type AgentHandlers = HandlersFor<typeof agentCalls & typeof turnCalls & typeof deskChatCalls>
 
 export function createAgentHandlers(dependencies: Dependencies): AgentHandlers {
-  const { roster, sessions, sessionFolders, archive, queues, images, alerts, deskChats } =
+  const { registry, sessions, sessionFolders, archive, queues, images, alerts, deskChats } =
     dependencies
 
   function openChat(params: ChatParams, peer: Peer) {
@@ -38,7 +38,7 @@ export function createAgentHandlers(dependencies: Dependencies): AgentHandlers {
 
   /** A session belongs to the phone that last changed it. */
   function openSession(sessionId: string, peer: Peer): LiveSession {
-    sessionFolders.notePhone(sessionId, peer.phoneId)
+    sessionFolders.setPhoneId(sessionId, peer.phoneId)
     return sessions.open(sessionId)
   }
 
@@ -59,7 +59,7 @@ export function createAgentHandlers(dependencies: Dependencies): AgentHandlers {
   }
 
   return {
-    'agent.list': roster.list,
+    'agent.list': registry.list,
 
     async 'agent.open'(params, peer) {
       const chat = await openChat(params, peer)
@@ -73,13 +73,13 @@ export function createAgentHandlers(dependencies: Dependencies): AgentHandlers {
     },
 
     async 'agent.upload'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
+      sessionFolders.setPhoneId(params.sessionId, peer.phoneId)
       await sessionFolders.saveImagePiece(params)
       return {}
     },
 
     'agent.image'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
+      sessionFolders.setPhoneId(params.sessionId, peer.phoneId)
       return images.read(params)
     },
 
@@ -159,13 +159,13 @@ export function createAgentHandlers(dependencies: Dependencies): AgentHandlers {
     'agent.release': deskChats.release,
 
     'agent.saveHistory'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
+      sessionFolders.setPhoneId(params.sessionId, peer.phoneId)
       return deskChats.save(params)
     },
 
     'agent.import'(params, peer) {
-      sessionFolders.notePhone(params.sessionId, peer.phoneId)
-      return deskChats.bringOver(params)
+      sessionFolders.setPhoneId(params.sessionId, peer.phoneId)
+      return deskChats.importChat(params)
     },
   }
 }

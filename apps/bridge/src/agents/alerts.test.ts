@@ -6,7 +6,7 @@ import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { until } from '../../../../test/support/until'
 import { readConfig } from '../config'
 import { createProcesses } from '../system/processes'
-import { ACKNOWLEDGE_WITHIN_MS, ALERT_TIME_LIMIT_MS, createAlerts } from './alerts'
+import { ACKNOWLEDGE_TIMEOUT_MS, ALERT_TIME_LIMIT_MS, createAlerts } from './alerts'
 
 const APPROVAL = {
   turnId: 'turn',
@@ -22,19 +22,19 @@ function startAlerts(rest = '') {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
   afterTest(jest.useRealTimers)
   const log = join(makeTempFolder({ log: '' }), 'log')
-  const said = []
+  const logged = []
   const alerts = createAlerts({
     alertCommand: { command: '/bin/sh', args: ['-c', `printf '%s\\n' "$@" >> "$0"; ${rest}`, log] },
     findProgram: (command) => Promise.resolve({ command, args: [] }),
     processes: createProcesses(),
-    say: (line) => said.push(line),
+    log: (line) => logged.push(line),
   })
 
   function untilRaised() {
-    jest.advanceTimersByTime(ACKNOWLEDGE_WITHIN_MS)
+    jest.advanceTimersByTime(ACKNOWLEDGE_TIMEOUT_MS)
     return until(() => readFileSync(log, 'utf8'))
   }
-  return { alerts, said, untilRaised }
+  return { alerts, logged, untilRaised }
 }
 
 test.each([
@@ -64,13 +64,13 @@ test.each([
 })
 
 test('a command that hangs is ended, and the terminal says so', async () => {
-  const { alerts, said, untilRaised } = startAlerts('sleep 60')
+  const { alerts, logged, untilRaised } = startAlerts('sleep 60')
   alerts.observe(END)
   await untilRaised()
 
   jest.advanceTimersByTime(ALERT_TIME_LIMIT_MS)
 
-  expect(await until(() => said[0])).toMatch(/ended after 10 seconds/)
+  expect(await until(() => logged[0])).toMatch(/ended after 10 seconds/)
 })
 
 test('an alertCommand written as a shell line is rejected with the right form', async () => {

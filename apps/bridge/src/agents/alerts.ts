@@ -5,7 +5,7 @@ import type { Host } from '../host'
 import type { Processes } from '../system/processes'
 
 /** A locked phone can look connected, so only an acknowledgement shows that the user was told. */
-export const ACKNOWLEDGE_WITHIN_MS = 10_000
+export const ACKNOWLEDGE_TIMEOUT_MS = 10_000
 export const ALERT_TIME_LIMIT_MS = 10_000
 
 const NEEDS_ANSWER = 'An agent needs your answer in Farperch.'
@@ -16,18 +16,18 @@ interface Dependencies {
   alertCommand: Config['alertCommand']
   findProgram: Host['findProgram']
   processes: Pick<Processes, 'run'>
-  say: (line: string) => void
+  log: (line: string) => void
 }
 
 interface PendingAlert {
   chunk: Chunk
-  sentence: string
+  message: string
   timer: NodeJS.Timeout
 }
 
 export type Alerts = ReturnType<typeof createAlerts>
 
-function chooseSentence(chunk: Chunk): string | undefined {
+function chooseMessage(chunk: Chunk): string | undefined {
   if (chunk.kind === 'approval' || chunk.kind === 'question') return NEEDS_ANSWER
   if (chunk.kind !== 'end' && chunk.kind !== 'lateWork') return undefined
   if (chunk.status === 'complete') return FINISHED
@@ -36,7 +36,7 @@ function chooseSentence(chunk: Chunk): string | undefined {
 }
 
 /** Runs the user's `alertCommand` when no phone acknowledges a request or a turn's end. */
-export function createAlerts({ alertCommand, findProgram, processes, say }: Dependencies) {
+export function createAlerts({ alertCommand, findProgram, processes, log }: Dependencies) {
   const pending = new Set<PendingAlert>()
 
   function take(matches: (chunk: Chunk) => boolean): PendingAlert[] {
@@ -49,29 +49,25 @@ export function createAlerts({ alertCommand, findProgram, processes, say }: Depe
   }
 
   /** Returns the problem, or undefined on success. */
-  async function run(sentence: string): Promise<string | undefined> {
+  async function run(message: string): Promise<string | undefined> {
     const program = alertCommand && (await findProgram(alertCommand.command))
     if (!program) return 'isn’t installed'
 
-    const { exitCode, cutShortBy } = await processes.run(
-      program,
-      [...alertCommand.args, sentence],
-      {
-        timeoutMs: ALERT_TIME_LIMIT_MS,
-      },
-    )
+    const { exitCode, cutShortBy } = await processes.run(program, [...alertCommand.args, message], {
+      timeoutMs: ALERT_TIME_LIMIT_MS,
+    })
     if (cutShortBy === 'time') return `was ended after ${ALERT_TIME_LIMIT_MS / 1000} seconds`
 
     return exitCode === 0 ? undefined : 'failed'
   }
 
   /** Sends one alert for all of a turn's pending ones. A request's message takes priority. */
-  async function raise({ turnId }: Chunk, sentence: string): Promise<void> {
+  async function raise({ turnId }: Chunk, message: string): Promise<void> {
     const covered = take((chunk) => chunk.turnId === turnId)
-    const needsAnswer = covered.some((alert) => alert.sentence === NEEDS_ANSWER)
+    const needsAnswer = covered.some((alert) => alert.message === NEEDS_ANSWER)
 
-    const problem = await run(needsAnswer ? NEEDS_ANSWER : sentence)
-    if (problem) say(`The alertCommand in config.json ${problem}.`)
+    const problem = await run(needsAnswer ? NEEDS_ANSWER : message)
+    if (problem) log(`The alertCommand in config.json ${problem}.`)
   }
 
   function observe(chunk: Chunk): void {
@@ -79,11 +75,11 @@ export function createAlerts({ alertCommand, findProgram, processes, say }: Depe
       take((asked) => 'requestId' in asked && asked.requestId === chunk.requestId)
     }
 
-    const sentence = alertCommand && chooseSentence(chunk)
-    if (!sentence) return
+    const message = alertCommand && chooseMessage(chunk)
+    if (!message) return
 
-    const onTimeout = () => void raise(chunk, sentence).catch(console.error)
-    pending.add({ chunk, sentence, timer: setTimeout(onTimeout, ACKNOWLEDGE_WITHIN_MS).unref() })
+    const onTimeout = () => void raise(chunk, message).catch(console.error)
+    pending.add({ chunk, message, timer: setTimeout(onTimeout, ACKNOWLEDGE_TIMEOUT_MS).unref() })
   }
 
   async function report(): Promise<string[]> {

@@ -7,7 +7,7 @@ import {
 } from '@farperch/protocol'
 
 import { openSession } from './acp/agentProcess'
-import { type ChatPlace, describeApproval } from './acp/approvals'
+import { type ChatPaths, describeApproval } from './acp/approvals'
 import {
   applyReport,
   applyUpdate,
@@ -21,12 +21,12 @@ import { createCopilotMessages } from './acp/copilotMessages'
 import type { KeepImage } from './acp/images'
 import { readIsBusy, steer } from './acp/steering'
 import { createTranslator } from './acp/translator'
+import type { Launch, AgentRegistry } from './agentRegistry'
 import type { Ask } from './requests'
-import type { Launch, Roster } from './roster'
 
 type Choices = Pick<Params<'agent.open'>, 'modelId' | 'modeId' | 'options'>
 
-export interface ChatRequest extends Omit<Launch, 'listener'>, ChatPlace, Choices {
+export interface ChatRequest extends Omit<Launch, 'listener'>, ChatPaths, Choices {
   remoteSessionId?: string
   onChunk: (chunk: ChunkBody) => void
   onBusy: (isBusy: boolean) => void
@@ -38,13 +38,11 @@ export interface ChatRequest extends Omit<Launch, 'listener'>, ChatPlace, Choice
 export type Chat = Awaited<ReturnType<typeof openChat>>
 
 /** One agent process, holding one chat. It lasts until the request's signal aborts. */
-export async function openChat(roster: Roster, request: ChatRequest) {
+export async function openChat(registry: AgentRegistry, request: ChatRequest) {
   const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, ask } = request
-  const { translate, fillOutRequest, restartClock, finishTurn } = createTranslator(
-    request.keepImage,
-  )
+  const { translate, mergeRequest, restartClock, finishTurn } = createTranslator(request.keepImage)
   const copilot = agentId === 'editorAssistant' ? createCopilotMessages() : undefined
-  const { askFirstModeId } = roster.slot(agentId)
+  const { askFirstModeId } = registry.slot(agentId)
   const chosen = new Map<string, string>()
   let config: ChatConfig = { commands: [], options: [] }
   let isOpen = false
@@ -62,14 +60,14 @@ export async function openChat(roster: Roster, request: ChatRequest) {
     else (copilot?.rewrite(update) ?? [update]).flatMap(translate).forEach(onChunk)
   }
 
-  const agent = await roster.start({
+  const agent = await registry.start({
     agentId,
     cwd,
     signal,
     listener: {
       onUpdate,
       onChunk,
-      describeApproval: (call) => describeApproval(call, fillOutRequest(call), request),
+      describeApproval: (call) => describeApproval(call, mergeRequest(call), request),
       onAllowed: (toolCallId) => restartClock(toolCallId).forEach(onChunk),
       ask,
     },

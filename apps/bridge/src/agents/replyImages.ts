@@ -14,7 +14,7 @@ import * as v from 'valibot'
 
 import { describeImage } from '../files/describeImage'
 import { readSmallFile } from '../files/readSmallFile'
-import { failedWrite, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../storage/ownerOnly'
+import { toWriteError, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../storage/ownerOnly'
 import type { Roots } from '../system/roots'
 import type { ImageSource } from './acp/images'
 import type { SessionFolders } from './sessionFolders'
@@ -77,7 +77,7 @@ export function createReplyImages({ roots, sessionFolders }: Dependencies) {
       await writeFile(`${path}.new`, jpeg, { mode: OWNER_ONLY_FILE })
       await rename(`${path}.new`, path)
     } catch (error) {
-      throw failedWrite(path, error)
+      throw toWriteError(path, error)
     }
   }
 

@@ -8,7 +8,7 @@ import { FarperchError, MAX_IMAGE_BYTES, type Params } from '@farperch/protocol'
 import { hasExpired, sweepDaily } from '../storage/expiry'
 import {
   attemptWrite,
-  failedWrite,
+  toWriteError,
   makeOwnerOnlyFolder,
   OWNER_ONLY_FILE,
   writeMarker,
@@ -35,7 +35,7 @@ export async function openSessionFolders(dataFolder: string) {
     return existsSync(path) ? readFileSync(path, 'utf8') : undefined
   }
 
-  function notePhone(sessionId: string, phoneId: string): void {
+  function setPhoneId(sessionId: string, phoneId: string): void {
     if (findPhoneId(sessionId) === phoneId) return
 
     const path = phonePath(sessionId)
@@ -43,7 +43,7 @@ export async function openSessionFolders(dataFolder: string) {
     attemptWrite(path, () => writeFileSync(path, phoneId, { mode: OWNER_ONLY_FILE }))
   }
 
-  function noteTurn(sessionId: string, turnId: string): void {
+  function recordTurn(sessionId: string, turnId: string): void {
     makeOwnerOnlyFolder(join(parent, sessionId))
     writeMarker(join(parent, sessionId, `${turnId}${TURN_MARKER}`))
   }
@@ -73,7 +73,7 @@ export async function openSessionFolders(dataFolder: string) {
       // On a full disk a single write can be silently partial. A stream retries, and so throws.
       await pipeline([bytes], file.createWriteStream({ start: offset }))
     } catch (error) {
-      throw failedWrite(path, error)
+      throw toWriteError(path, error)
     }
   }
 
@@ -97,8 +97,8 @@ export async function openSessionFolders(dataFolder: string) {
     imagePath,
     queuePath,
     findPhoneId,
-    notePhone,
-    noteTurn,
+    setPhoneId,
+    recordTurn,
     listTurnIds,
     saveImagePiece,
     readImageAsBase64,

@@ -10,8 +10,8 @@ import {
   type Params,
 } from '@farperch/protocol'
 
-import { createCursors } from '../server/cursors'
 import type { Peer } from '../server/handlers'
+import { createSubscriptions } from '../server/subscriptions'
 import { openJournals } from '../storage/journals'
 import { beginRun, type Run, type RunEntry, runEntrySchema } from './run'
 
@@ -92,7 +92,7 @@ async function sendTail({ peer, runId, afterSeq, signal }: Follower, run: Run): 
 export async function openRunArchive(dataFolder: string) {
   const format = { schema: runEntrySchema, finishInterrupted }
   const journals = await openJournals(join(dataFolder, 'builds'), format)
-  const cursors = createCursors()
+  const cursors = createSubscriptions()
   /** The active runs, and those that have ended since the last start. */
   let runsInMemory: Run[] = []
 

@@ -7,7 +7,7 @@ import * as v from 'valibot'
 import { readJsonFile } from '../storage/jsonFile'
 import type { Processes } from '../system/processes'
 import type { Roots } from '../system/roots'
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
 import type { FindFile } from './log/fileFinder'
 import { readOutput } from './log/readOutput'
 import { createScriptLogReader } from './log/scriptLog'
@@ -49,7 +49,7 @@ function quoteForShell(word: string): string {
 
 /** A package of a monorepo has its lockfile further up, at the top of the repository at most. */
 async function findManagerByLockfile(roots: Roots, folder: string): Promise<string> {
-  const names = await readdir(folder).catch(refuseUnopened)
+  const names = await readdir(folder).catch(throwOpenError)
   const lockfile = LOCKFILES.find(({ name }) => names.includes(name))
   if (lockfile) return lockfile.manager
 
@@ -63,7 +63,7 @@ export async function listPackageScripts(
   projectPath: string,
 ): Promise<PackageScript[]> {
   const folder = await roots.resolve(projectPath)
-  const names = await readdir(folder).catch(refuseUnopened)
+  const names = await readdir(folder).catch(throwOpenError)
   if (!names.includes('package.json')) return []
 
   const path = await roots.resolve(join(folder, 'package.json'))

@@ -12,7 +12,7 @@ import { dirname, join } from 'node:path'
 import { FarperchError } from '@farperch/protocol'
 
 import { isOnlyInICloud } from '../system/iCloud'
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
 
 // These calls are synchronous because a list can hold a thousand small files, and for those the
 // thread pool costs several times the work itself.
@@ -38,7 +38,7 @@ export function inspect(folder: string, name: string): Stats | undefined {
       ? lstat(name)
       : undefined
   } catch (error) {
-    return refuseUnopened(error)
+    return throwOpenError(error)
   }
 }
 
@@ -77,7 +77,7 @@ export function readWorkingFile(
       closeSync(file)
     }
   } catch (error) {
-    return refuseUnopened(error)
+    return throwOpenError(error)
   }
 }
 

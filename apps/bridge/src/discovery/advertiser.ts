@@ -55,7 +55,7 @@ interface Dependencies {
   advertise: Network['advertise']
   isBlocked: Network['isBlocked']
   listAddresses: () => OwnAddress[]
-  say: (line: string) => void
+  log: (line: string) => void
 }
 
 /** Keeps the service advertised at the Mac's current addresses, until it is stopped. */
@@ -64,7 +64,7 @@ export function startAdvertiser({
   advertise,
   isBlocked,
   listAddresses,
-  say,
+  log,
 }: Dependencies) {
   const moves = createWorkQueue()
   let advertised: Advertised | undefined
@@ -73,9 +73,9 @@ export function startAdvertiser({
   let repeatAt = Infinity
   let wasBlocked = false
 
-  function sayFailure(error: unknown): void {
+  function logFailure(error: unknown): void {
     repeatAt = Date.now() + RETRY_DELAY_MS
-    say(`Couldn’t advertise this Mac (${String(error)}). Phones can still scan its code.`)
+    log(`Couldn’t advertise this Mac (${String(error)}). Phones can still scan its code.`)
   }
 
   async function advertiseAt(addresses: OwnAddress[]): Promise<void> {
@@ -85,19 +85,19 @@ export function startAdvertiser({
     if (!addresses[0]) return
 
     advertised = advertise({ ...service, addresses })
-    advertised.announced.catch(sayFailure)
+    advertised.announced.catch(logFailure)
     await checkPermission(addresses[0])
   }
 
   async function checkPermission(address: OwnAddress): Promise<void> {
     const isBlockedNow = await isBlocked(address)
-    if (isBlockedNow !== wasBlocked) say(isBlockedNow ? BLOCKED : UNBLOCKED)
+    if (isBlockedNow !== wasBlocked) log(isBlockedNow ? BLOCKED : UNBLOCKED)
     if (isBlockedNow) repeatAt = Date.now() + RETRY_DELAY_MS
     wasBlocked = isBlockedNow
   }
 
   function moveTo(addresses: OwnAddress[]): Promise<void> {
-    return moves.add(() => advertiseAt(addresses)).catch(sayFailure)
+    return moves.add(() => advertiseAt(addresses)).catch(logFailure)
   }
 
   function check(): void {

@@ -21,7 +21,7 @@ const describeInterface = ([name, addresses]) => [
 /** A Mac with these addresses, by interface. Nothing real is opened. */
 async function start(addresses, { isBlocked = () => false, ...changes } = {}) {
   const onAir = new Set()
-  const said = []
+  const logged = []
   const network = {
     interfaces: () =>
       Object.fromEntries(Object.entries({ lo0: '127.0.0.1', ...addresses }).map(describeInterface)),
@@ -32,7 +32,7 @@ async function start(addresses, { isBlocked = () => false, ...changes } = {}) {
     }),
   }
   const discovery = createDiscoveryFeature(
-    { network, say: (line) => said.push(line) },
+    { network, log: (line) => logged.push(line) },
     { bridgeId: BRIDGE_ID, name: 'Studio Mac', port: 7420, ...changes },
   )
   afterTest(discovery.close)
@@ -40,7 +40,7 @@ async function start(addresses, { isBlocked = () => false, ...changes } = {}) {
 
   const advertisedHosts = () =>
     [...onAir].flatMap((each) => each.addresses.map(({ address }) => address))
-  return { discovery, network, addresses, onAir, advertisedHosts, said }
+  return { discovery, network, addresses, onAir, advertisedHosts, logged }
 }
 
 describe('the pairing code', () => {
@@ -161,9 +161,9 @@ describe('an advertisement that fails', () => {
   }
 
   test('is reported at the desk', async () => {
-    const { said } = await startFailingOnce()
+    const { logged } = await startFailingOnce()
 
-    expect(said).toEqual([expect.stringContaining('Couldn’t advertise this Mac')])
+    expect(logged).toEqual([expect.stringContaining('Couldn’t advertise this Mac')])
   })
 
   test('is tried again after 30 s', async () => {
@@ -177,20 +177,20 @@ describe('an advertisement that fails', () => {
 
 describe('with the local network denied', () => {
   test('the bridge says so, and not that phones will find it', async () => {
-    const { discovery, said } = await start({ en0: WIFI }, { isBlocked: () => true })
+    const { discovery, logged } = await start({ en0: WIFI }, { isBlocked: () => true })
 
-    expect([...said, ...(await discovery.report())]).toEqual([
+    expect([...logged, ...(await discovery.report())]).toEqual([
       expect.stringContaining('won’t find'),
     ])
   })
 
   test('it advertises again once that is allowed', async () => {
     const isBlocked = jest.fn().mockReturnValueOnce(true).mockReturnValue(false)
-    const { network, said } = await start({ en0: WIFI }, { isBlocked })
+    const { network, logged } = await start({ en0: WIFI }, { isBlocked })
 
     await jest.advanceTimersByTimeAsync(31_000)
 
     expect(network.advertise).toHaveBeenCalledTimes(2)
-    expect(said.at(-1)).toContain('allowed now')
+    expect(logged.at(-1)).toContain('allowed now')
   })
 })

@@ -22,7 +22,7 @@ function describeReach({ lan, vpnHost }: OwnAddresses): string {
 }
 
 export function createDiscoveryFeature(
-  { network, say }: { network: Network; say: (line: string) => void },
+  { network, log }: { network: Network; log: (line: string) => void },
   { listenHost, ...mac }: AdvertisedMac & { listenHost?: string },
 ): Discovery {
   const ownAddresses = () => findOwnAddresses(network.interfaces(), listenHost)
@@ -31,7 +31,7 @@ export function createDiscoveryFeature(
     advertise: network.advertise,
     isBlocked: network.isBlocked,
     listAddresses: () => ownAddresses().lan,
-    say,
+    log,
   })
 
   return {

@@ -19,7 +19,7 @@ export interface OwnAddresses {
   pairingHost: string
 }
 
-function listOutward(interfaces: ReturnType<Network['interfaces']>): OwnAddress[] {
+function listExternal(interfaces: ReturnType<Network['interfaces']>): OwnAddress[] {
   return Object.entries(interfaces).flatMap(([interfaceName, addresses = []]) =>
     addresses
       .filter(({ family, internal }) => family === 'IPv4' && !internal)
@@ -35,12 +35,12 @@ function isMesh({ interfaceName, address }: OwnAddress): boolean {
 }
 
 /** An office VPN can use 100.64.0.0/10 too, but only Tailscale has its IPv6 prefix. */
-function chooseVpn(outward: OwnAddress[], interfaces: ReturnType<Network['interfaces']>) {
+function chooseVpn(external: OwnAddress[], interfaces: ReturnType<Network['interfaces']>) {
   const isSurelyMesh = ({ interfaceName }: OwnAddress) =>
     MESH_INTERFACE.test(interfaceName) ||
     interfaces[interfaceName]?.some(({ address }) => TAILSCALE_IPV6.test(address))
 
-  return outward.find(isSurelyMesh) ?? outward.find(isMesh)
+  return external.find(isSurelyMesh) ?? external.find(isMesh)
 }
 
 function isPhysical({ interfaceName }: OwnAddress): boolean {
@@ -55,8 +55,8 @@ function likeliestFirst({ interfaceName: one }: OwnAddress, { interfaceName: oth
   return byKind || compareNaturally(one, other)
 }
 
-function chooseLan(outward: OwnAddress[]): OwnAddress[] {
-  const physical = outward.filter(isPhysical).sort(likeliestFirst)
+function chooseLan(external: OwnAddress[]): OwnAddress[] {
+  const physical = external.filter(isPhysical).sort(likeliestFirst)
   // A phone on a USB cable adds an interface with a self-assigned address.
   const assigned = physical.filter(({ address }) => !address.startsWith(SELF_ASSIGNED_PREFIX))
   return assigned.length > 0 ? assigned : physical
@@ -67,10 +67,10 @@ export function findOwnAddresses(
   interfaces: ReturnType<Network['interfaces']>,
   listenHost?: string,
 ): OwnAddresses {
-  const outward = listOutward(interfaces)
+  const external = listExternal(interfaces)
 
   if (listenHost !== undefined && !EVERY_INTERFACE.includes(listenHost)) {
-    const chosen = outward.filter(({ address }) => address === listenHost)
+    const chosen = external.filter(({ address }) => address === listenHost)
     return {
       lan: chosen.filter((each) => !isMesh(each)),
       vpnHost: chosen.find(isMesh)?.address,
@@ -78,7 +78,7 @@ export function findOwnAddresses(
     }
   }
 
-  const lan = chooseLan(outward)
-  const vpnHost = chooseVpn(outward, interfaces)?.address
+  const lan = chooseLan(external)
+  const vpnHost = chooseVpn(external, interfaces)?.address
   return { lan, vpnHost, pairingHost: lan[0]?.address ?? vpnHost ?? '127.0.0.1' }
 }

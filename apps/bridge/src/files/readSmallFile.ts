@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers'
 import { FarperchError, MAX_PREVIEW_BYTES } from '@farperch/protocol'
 
 import { isOnlyInICloud } from '../system/iCloud'
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
 
 const KB = 1024
 
@@ -30,7 +30,7 @@ function checkSize(bytes: number, maxBytes: number): void {
 }
 
 export async function inspectFile(realPath: string): Promise<Stats> {
-  const info = await stat(realPath).catch(refuseUnopened)
+  const info = await stat(realPath).catch(throwOpenError)
   if (info.isFile()) return info
 
   const kind = info.isDirectory() ? 'a folder' : 'a pipe, a socket or a device'
@@ -52,9 +52,9 @@ export async function readSmallFile(
     )
   }
 
-  const file = await open(realPath, WITHOUT_WAITING_OR_FOLLOWING).catch(refuseUnopened)
+  const file = await open(realPath, WITHOUT_WAITING_OR_FOLLOWING).catch(throwOpenError)
   // `end` is inclusive, so a file that has grown past the limit meanwhile is noticed.
-  const bytes = await buffer(file.createReadStream({ end: maxBytes })).catch(refuseUnopened)
+  const bytes = await buffer(file.createReadStream({ end: maxBytes })).catch(throwOpenError)
   checkSize(bytes.length, maxBytes)
   return bytes
 }

@@ -9,7 +9,7 @@ import { inspect, versionOf } from '../changes/workingFiles'
 const MAX_NAMED_FILES = 3
 
 /** Formats names as "a, b, c and 2 more files". */
-export function nameSome(names: string[]): string {
+export function formatFileNames(names: string[]): string {
   const named = names.slice(0, MAX_NAMED_FILES).join(', ')
   const rest = names.length - MAX_NAMED_FILES
   return rest > 0 ? `${named} and ${countOf(rest, 'more file')}` : named
@@ -23,7 +23,7 @@ function refuseStale(names: string[]): void {
 
   throw new FarperchError(
     'conflict',
-    `Nothing was done, because the changes in ${nameSome(names)} are no longer those that you saw. Look again first.`,
+    `Nothing was done, because the changes in ${formatFileNames(names)} are no longer those that you saw. Look again first.`,
   )
 }
 

@@ -7,7 +7,7 @@ import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol
 import { findBase } from '../changes/comparison'
 import { ignoreRefusal, inspect, listParents, versionOf } from '../changes/workingFiles'
 import { type Checkout, readLine, refuseDuringOperation, refuseOtherBranch } from './checkout'
-import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
+import { findChosenFiles, namesOf, formatFileNames } from './chosenFiles'
 import { openIndex, pickOverlapping } from './gitIndex'
 import type { Explanations } from './userGit'
 
@@ -34,7 +34,7 @@ function refuseConflicts(files: ChangedFile[]): void {
   const names = files.filter(({ mark }) => mark === 'conflicted').map(({ path }) => path)
   if (names.length === 0) return
 
-  throw new FarperchError('rejected', `Resolve the conflicts in ${nameSome(names)} first.`)
+  throw new FarperchError('rejected', `Resolve the conflicts in ${formatFileNames(names)} first.`)
 }
 
 /** A commit cannot hold a file and a folder of one name, so the removal must be included. */

@@ -2,10 +2,10 @@ import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol
 
 import { findBase } from '../changes/comparison'
 import { inspect, listParents } from '../changes/workingFiles'
-import { failedWrite } from '../storage/ownerOnly'
+import { toWriteError } from '../storage/ownerOnly'
 import { isOnlyInICloud } from '../system/iCloud'
 import { type Checkout, refuseDuringOperation } from './checkout'
-import { findChosenFiles, namesOf, nameSome } from './chosenFiles'
+import { findChosenFiles, namesOf, formatFileNames } from './chosenFiles'
 import type { DiscardArchive, DiscardRecord } from './discardArchive'
 import { copyBetween, hashContents, listFilesIn, removeFiles } from './fileCopies'
 import { openIndex, pickOverlapping, toInput } from './gitIndex'
@@ -113,8 +113,8 @@ async function findClashes(top: string, { left, copied }: DiscardRecord): Promis
     const filesAbove = listParents(name).filter(
       (parent) => inspect(top, parent)?.isDirectory() === false,
     )
-    for (const obstacle of [...filesAbove, ...(await listFilesIn(top, name))]) {
-      if (!touched.has(obstacle)) clashes.add(obstacle)
+    for (const blocker of [...filesAbove, ...(await listFilesIn(top, name))]) {
+      if (!touched.has(blocker)) clashes.add(blocker)
     }
   }
   return [...clashes]
@@ -160,7 +160,7 @@ export async function discardFiles(
   } catch (error) {
     await restore(checkout, archive, id, record)
     await archive.forget(id)
-    throw error instanceof FarperchError ? error : failedWrite(folder, error)
+    throw error instanceof FarperchError ? error : toWriteError(folder, error)
   }
 
   await archive.writeRecord(id, { ...record, left: await hashEach(top, [...names]) })
@@ -179,7 +179,7 @@ export async function undoDiscard(checkout: Checkout, archive: DiscardArchive, i
   if (clashes.length > 0) {
     throw new FarperchError(
       'conflict',
-      `Nothing was restored, because of later changes to ${nameSome(clashes)}. Your copy is in \`${archive.copiesOf(id)}\` on the Mac.`,
+      `Nothing was restored, because of later changes to ${formatFileNames(clashes)}. Your copy is in \`${archive.copiesOf(id)}\` on the Mac.`,
     )
   }
 

@@ -27,7 +27,7 @@ test.each([
   const request = jest.spyOn(session, 'requestPermissions')
   const { bridge } = await startTestBridge({ host: { createDesktop: () => desktop } })
 
-  await runTerminal({ bridge, wantsPairing: false, say: jest.fn(), keyboard })
+  await runTerminal({ bridge, wantsPairing: false, log: jest.fn(), keyboard })
 
   expect(request).toHaveBeenCalledTimes(prompts)
 })

@@ -30,7 +30,7 @@ async function startBridgeWithPhone() {
 async function startAdmission() {
   const identity = await openIdentity(makeTempFolder())
   const invitations = createInvitations()
-  const admit = createAdmission({ macName: 'Studio Mac', identity, invitations, say: jest.fn() })
+  const admit = createAdmission({ macName: 'Studio Mac', identity, invitations, log: jest.fn() })
   const codeHolder = readIdentity(invitations.create({ bridgeId: identity.bridgeId }).pairingString)
 
   async function admitCodeHolder() {
@@ -150,7 +150,7 @@ test('a phone’s name cannot drive the terminal', async () => {
 
   await mac.connect({ ...codeHolder, phoneName: '\u001B[2JPhone\n' })
 
-  expect(mac.said).toEqual(['Paired with [2JPhone.'])
+  expect(mac.logged).toEqual(['Paired with [2JPhone.'])
 })
 
 test.each(['.', 'identity.json'])('only the owner can read %s in the data folder', async (name) => {

@@ -20,7 +20,7 @@ interface Dependencies {
   macName: string
   identity: Identity
   invitations: Invitations
-  say: (line: string) => void
+  log: (line: string) => void
 }
 
 /** The name is printed in the bridge's terminal, which would interpret control characters. */
@@ -30,8 +30,8 @@ function printable(phoneName: string): string {
 }
 
 /** Decides who may connect: a phone that is paired, or one that holds the current pairing code. */
-export function createAdmission({ macName, identity, invitations, say }: Dependencies) {
-  const sayFailure = (error: unknown) => say(toFarperchError(error).message)
+export function createAdmission({ macName, identity, invitations, log }: Dependencies) {
+  const logFailure = (error: unknown) => log(toFarperchError(error).message)
 
   const findRecord = ({ channelKey }: PairedPhone) =>
     identity.phones().find((phone) => phone.channelKey === channelKey)
@@ -47,13 +47,13 @@ export function createAdmission({ macName, identity, invitations, say }: Depende
     const isPairing = requireRecord(phone).lastSeenAt === undefined
     invitations.spend(phone.id)
     // A full disk must not lock out a phone whose keys are already saved.
-    const saved = identity.markSeen(phone).catch(sayFailure)
+    const saved = identity.markSeen(phone).catch(logFailure)
     if (!isPairing) return
 
     await saved
     // Another phone with the same code may have replaced this record during the write.
     requireRecord(phone)
-    say(`Paired with ${phone.name}.`)
+    log(`Paired with ${phone.name}.`)
   }
 
   async function admitPaired(proof: Proof): Promise<AdmittedPhone | undefined> {
@@ -92,7 +92,7 @@ export function createAdmission({ macName, identity, invitations, say }: Depende
       replaces: previous && phoneIdOf(previous),
     }
     await identity.savePhone(phone).catch((error: unknown) => {
-      sayFailure(error)
+      logFailure(error)
       throw error
     })
 

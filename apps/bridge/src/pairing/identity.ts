@@ -11,7 +11,7 @@ import {
 import * as v from 'valibot'
 
 import { readJsonFile, writeJsonFile } from '../storage/jsonFile'
-import { failedWrite } from '../storage/ownerOnly'
+import { toWriteError } from '../storage/ownerOnly'
 
 const FORMAT_VERSION = 1
 
@@ -77,7 +77,7 @@ export async function openIdentity(dataFolder: string) {
       } catch (error) {
         throw new FarperchError(
           'unavailable',
-          `${failedWrite(path, error).message} The phone’s old key is refused for now, but a restart of the bridge may bring it back.`,
+          `${toWriteError(path, error).message} The phone’s old key is refused for now, but a restart of the bridge may bring it back.`,
         )
       }
     })

@@ -2,11 +2,11 @@ import { readdir } from 'node:fs/promises'
 
 import { type SharedRoot, toFarperchError } from '@farperch/protocol'
 
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
 
 async function checkRoot(path: string): Promise<SharedRoot> {
   try {
-    await readdir(path).catch(refuseUnopened)
+    await readdir(path).catch(throwOpenError)
     return { path }
   } catch (error) {
     return { path, problem: toFarperchError(error).message }

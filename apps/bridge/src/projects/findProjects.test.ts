@@ -4,8 +4,8 @@ import { join, relative } from 'node:path'
 import { makeUnreadable } from '../../../../test/support/awkwardFiles'
 import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { reportRoots } from './checkRoots'
+import { findDefaultRoots } from './defaultRoots'
 import { findProjects } from './findProjects'
-import { findUsualRoots } from './usualRoots'
 import { findXcodeContainer } from './xcodeContainer'
 
 const makeRoot = (...paths) => makeTempFolder(Object.fromEntries(paths.map((path) => [path, ''])))
@@ -120,7 +120,7 @@ test.each([
 test('the usual roots are the usual folders that exist, in any case', async () => {
   const home = makeRoot('code/x', 'Developer/x', 'Music/x', 'src')
 
-  expect(await findUsualRoots(home)).toEqual([join(home, 'Developer'), join(home, 'code')])
+  expect(await findDefaultRoots(home)).toEqual([join(home, 'Developer'), join(home, 'code')])
 })
 
 test('a root that cannot be read is reported at start', async () => {

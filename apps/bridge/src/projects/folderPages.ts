@@ -8,7 +8,7 @@ import { keepPerPeer } from '../server/perPeer'
 import { isOnlyInICloud } from '../system/iCloud'
 import { compareKeys, naturalKey } from '../system/naturalOrder'
 import type { Roots } from '../system/roots'
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
 
 const ENTRIES_PER_READ = 512
 
@@ -79,7 +79,7 @@ export function createFolderPager(roots: Roots) {
     const unfinished = unfinishedOf(peer)
 
     const kept = offset > 0 ? unfinished.get(folder) : undefined
-    const entries = kept ?? (await readOrderedEntries(roots, folder).catch(refuseUnopened))
+    const entries = kept ?? (await readOrderedEntries(roots, folder).catch(throwOpenError))
     const page = entries.slice(offset, offset + FOLDER_PAGE_SIZE)
 
     if (page.length === FOLDER_PAGE_SIZE) unfinished.set(folder, entries)

@@ -8,7 +8,7 @@ import { listWorktrees } from '../projects/listWorktrees'
 import { DEPENDENCY_AND_BUILD_FOLDERS } from '../projects/sourceFolders'
 import type { Processes } from '../system/processes'
 import { isWithin, type Roots } from '../system/roots'
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
 
 /** A sleeping or disconnected drive can block a read for ever. */
 export const SEARCH_TIMEOUT_MS = 10_000
@@ -58,7 +58,7 @@ export function createRipgrep(processes: Processes, roots: Roots): Ripgrep {
 
   return async function* ripgrep({ folder, args, targets = ['.'], separator, signal }) {
     // Checked first, because ripgrep reports an unreadable folder as having no matches.
-    const opened = await opendir(folder).catch(refuseUnopened)
+    const opened = await opendir(folder).catch(throwOpenError)
     await opened.close()
 
     const ignoreRules = await listIgnoreRules(folder)

@@ -3,34 +3,36 @@ import type { Socket } from 'node:net'
 export const HANDSHAKE_TIMEOUT_MS = 5000
 export const MAX_WAITING = 64
 
-type Visitor = Pick<Socket, 'remoteAddress' | 'destroy'>
+type PendingSocket = Pick<Socket, 'remoteAddress' | 'destroy'>
 
 /** Limits how many connections can be mid-handshake, and for how long. */
 export function createHandshakeLimiter() {
-  const deadlines = new Map<Visitor, NodeJS.Timeout>()
+  const deadlines = new Map<PendingSocket, NodeJS.Timeout>()
 
-  function leave(visitor: Visitor): void {
-    clearTimeout(deadlines.get(visitor))
-    deadlines.delete(visitor)
+  function leave(socket: PendingSocket): void {
+    clearTimeout(deadlines.get(socket))
+    deadlines.delete(socket)
   }
 
-  function turnAway(visitor: Visitor): void {
-    leave(visitor)
-    visitor.destroy()
+  function drop(socket: PendingSocket): void {
+    leave(socket)
+    socket.destroy()
   }
 
   /** Picks the oldest socket of the busiest address, so that a flood evicts only itself. */
-  function pickVisitorToDrop(): Visitor {
-    const visitors = [...deadlines.keys()]
-    const crowdOf = ({ remoteAddress }: Visitor) =>
-      visitors.filter((other) => other.remoteAddress === remoteAddress).length
+  function pickSocketToDrop(): PendingSocket {
+    const sockets = [...deadlines.keys()]
+    const countFromAddress = ({ remoteAddress }: PendingSocket) =>
+      sockets.filter((other) => other.remoteAddress === remoteAddress).length
 
-    return visitors.reduce((picked, next) => (crowdOf(next) > crowdOf(picked) ? next : picked))
+    return sockets.reduce((picked, next) =>
+      countFromAddress(next) > countFromAddress(picked) ? next : picked,
+    )
   }
 
-  function enter(visitor: Visitor): void {
-    deadlines.set(visitor, setTimeout(turnAway, HANDSHAKE_TIMEOUT_MS, visitor))
-    if (deadlines.size > MAX_WAITING) turnAway(pickVisitorToDrop())
+  function enter(socket: PendingSocket): void {
+    deadlines.set(socket, setTimeout(drop, HANDSHAKE_TIMEOUT_MS, socket))
+    if (deadlines.size > MAX_WAITING) drop(pickSocketToDrop())
   }
 
   return { enter, leave }

@@ -48,7 +48,7 @@ export function createServer({ admit, handlers }: Dependencies) {
       emit: (event, data) => channel.send({ event, data }),
     }
 
-    // Every cursor and search of this connection listens for its end.
+    // Every subscription and search of this connection listens for its end.
     setMaxListeners(0, lifetime.signal)
     connectedPhones.add(phone)
     try {

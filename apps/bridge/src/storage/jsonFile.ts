@@ -5,7 +5,7 @@ import * as v from 'valibot'
 import writeFileAtomic from 'write-file-atomic'
 
 import { describeSystemError, systemErrorCode } from '../system/systemError'
-import { failedWrite, OWNER_ONLY_FILE } from './ownerOnly'
+import { toWriteError, OWNER_ONLY_FILE } from './ownerOnly'
 
 function unusable(path: string, cause: string): FarperchError {
   return new FarperchError('bad_request', `Cannot use ${path}: ${cause.replace(/\s+/g, ' ')}.`)
@@ -41,6 +41,6 @@ export async function writeJsonFile(path: string, value: unknown): Promise<void>
   try {
     await writeFileAtomic(path, `${JSON.stringify(value, null, 2)}\n`, { mode: OWNER_ONLY_FILE })
   } catch (error) {
-    throw failedWrite(path, error)
+    throw toWriteError(path, error)
   }
 }

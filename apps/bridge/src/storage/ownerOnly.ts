@@ -7,7 +7,7 @@ import { describeSystemError } from '../system/systemError'
 export const OWNER_ONLY_FILE = 0o600
 const OWNER_ONLY_FOLDER = 0o700
 
-export function failedWrite(path: string, error: unknown): FarperchError {
+export function toWriteError(path: string, error: unknown): FarperchError {
   return new FarperchError(
     'unavailable',
     `The bridge can’t write to ${path}: ${describeSystemError(error)}.`,
@@ -18,7 +18,7 @@ export function attemptWrite<Outcome>(path: string, write: () => Outcome): Outco
   try {
     return write()
   } catch (error) {
-    throw failedWrite(path, error)
+    throw toWriteError(path, error)
   }
 }
 

@@ -3,8 +3,8 @@ const NUMBER = /\d+/g
 const NUMBER_WIDTH = 20
 
 /**
- * Sorts as the Finder does: "file2" before "File10", whatever the case or accents. Comparing such
- * keys is quick enough for a huge folder, where `Intl.Collator` would hold up every other call.
+ * Returns a key that sorts as the Finder does: "file2" before "File10", ignoring case and accents.
+ * On a huge folder, `Intl.Collator` would be slow enough to block other calls.
  */
 export function naturalKey(name: string): string {
   const folded = name.normalize('NFD').replace(COMBINING_ACCENTS, '').toLowerCase()
@@ -17,7 +17,7 @@ export function compareKeys(one: string, other: string): number {
   return one < other ? -1 : 1
 }
 
-/** For a short list, where making each key more than once costs nothing. */
+/** Only for short lists, since it rebuilds both keys on every comparison. */
 export function compareNaturally(one: string, other: string): number {
   return compareKeys(naturalKey(one), naturalKey(other))
 }

@@ -15,9 +15,9 @@ export interface StartOptions {
   cwd?: string
   /** Added to the environment of the terminal that started the bridge. */
   env?: NodeJS.ProcessEnv
-  /** Ends the process at once when it aborts. */
+  /** Kills the process at once when aborted. */
   signal?: AbortSignal
-  /** For a process that could run on for long if the bridge were killed outright. */
+  /** Adds a watchdog, so that the process ends even if the bridge is killed with SIGKILL. */
   isLongLived?: boolean
 }
 

@@ -3,7 +3,7 @@ import { dirname, join, resolve as resolvePath, sep } from 'node:path'
 
 import { FarperchError } from '@farperch/protocol'
 
-import { describeSystemError, refuseUnopened } from './systemError'
+import { describeSystemError, throwOpenError } from './systemError'
 
 /** The folders that a phone may see. */
 export interface Roots {
@@ -54,7 +54,7 @@ export function createRoots(folders: string[]): Roots {
   async function refuseUnreachable(path: string, error: unknown): Promise<never> {
     // Checking the parent first keeps a phone from learning what exists outside the roots.
     if (!folders.includes(path)) await resolve(dirname(path))
-    return refuseUnopened(error)
+    return throwOpenError(error)
   }
 
   return { folders, resolve }

@@ -1,5 +1,5 @@
-import { refuseUnopened } from './systemError'
+import { throwOpenError } from './systemError'
 
 test('a refusal by macOS says where to allow the folder', () => {
-  expect(() => refuseUnopened({ code: 'EPERM' })).toThrow('Files & Folders')
+  expect(() => throwOpenError({ code: 'EPERM' })).toThrow('Files & Folders')
 })

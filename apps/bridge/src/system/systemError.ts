@@ -18,7 +18,7 @@ export function describeSystemError(error: unknown): string {
 }
 
 /** Throws a user-facing error for a file or folder inside the roots that failed to open. */
-export function refuseUnopened(error: unknown): never {
+export function throwOpenError(error: unknown): never {
   const code = systemErrorCode(error)
   if (code === 'EPERM') {
     throw new FarperchError(

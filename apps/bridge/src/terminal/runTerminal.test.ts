@@ -16,7 +16,7 @@ async function start({ phoneCount = 1, wantsPairing = false, hasKeyboard = true 
 
   const printed = []
   const keyboard = hasKeyboard ? new PassThrough() : undefined
-  await runTerminal({ bridge, wantsPairing, keyboard, say: (text) => printed.push(text) })
+  await runTerminal({ bridge, wantsPairing, keyboard, log: (text) => printed.push(text) })
   const greeting = printed.splice(0).join('\n')
 
   function type(line) {

@@ -79,7 +79,7 @@ const COMMANDS = `
 interface Terminal {
   bridge: Bridge
   wantsPairing: boolean
-  say: (text: string) => void
+  log: (text: string) => void
   /** Absent when no terminal is attached. */
   keyboard?: NodeJS.ReadableStream
 }
@@ -87,18 +87,18 @@ interface Terminal {
 export async function runTerminal({
   bridge,
   wantsPairing,
-  say,
+  log,
   keyboard,
 }: Terminal): Promise<void> {
   const phones = createPhoneCommands(bridge)
 
   function showNewCode(): void {
     const invitation = bridge.invite()
-    say(drawInvitation(invitation))
+    log(drawInvitation(invitation))
     if (!keyboard) return
 
     setTimeout(() => {
-      if (bridge.invitation() === invitation) say(describeExpiry(invitation))
+      if (bridge.invitation() === invitation) log(describeExpiry(invitation))
     }, invitation.expires - Date.now()).unref()
   }
 
@@ -106,19 +106,19 @@ export async function runTerminal({
     const [command = '', argument = ''] = line.trim().toLowerCase().split(/\s+/)
 
     if (command === '') showNewCode()
-    else if (command === 'phones') say(phones.list())
-    else if (command === 'revoke') say(await phones.revoke(argument))
-    else say(`The commands are:${COMMANDS}`)
+    else if (command === 'phones') log(phones.list())
+    else if (command === 'revoke') log(await phones.revoke(argument))
+    else log(`The commands are:${COMMANDS}`)
   }
 
   const address = formatAddress({ host: bridge.lanHost(), port: bridge.port })
-  say(`Farperch bridge: ${bridge.name} is listening on ${address}.`)
-  for (const line of await bridge.report({ mayPrompt: keyboard !== undefined })) say(line)
+  log(`Farperch bridge: ${bridge.name} is listening on ${address}.`)
+  for (const line of await bridge.report({ mayPrompt: keyboard !== undefined })) log(line)
 
   if (keyboard) {
-    say(COMMANDS)
+    log(COMMANDS)
     createInterface({ input: keyboard }).on('line', (line) => {
-      runCommand(line).catch((error: unknown) => say(toFarperchError(error).message))
+      runCommand(line).catch((error: unknown) => log(toFarperchError(error).message))
     })
   }
 

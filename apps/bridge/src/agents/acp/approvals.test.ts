@@ -10,7 +10,7 @@ const isOutsideRoots = () => Promise.reject(new Error('Forbidden'))
 
 function ask(fields, { translator = createTranslator(), resolvePath = isOutsideRoots } = {}) {
   const request = { toolCallId: 'tool', ...fields }
-  return describeApproval(request, translator.fillOutRequest(request), {
+  return describeApproval(request, translator.mergeRequest(request), {
     cwd: PROJECT,
     resolvePath,
   })

@@ -19,7 +19,7 @@ export interface RequestedCall {
 }
 
 /** `resolvePath` rejects for a file outside the roots. */
-export interface ChatPlace {
+export interface ChatPaths {
   cwd: string
   resolvePath: (path: string) => Promise<string>
 }
@@ -81,7 +81,7 @@ function listPermissions({ network, fileSystem }: Permissions): Grant[] {
 }
 
 /** Merges grants that share a label, and makes paths inside the project relative. */
-function tidyGrants(grants: Grant[], cwd: string): Grant[] {
+function mergeGrants(grants: Grant[], cwd: string): Grant[] {
   return [...new Set(grants.map(({ label }) => label))].map((label) => {
     const values = grants
       .filter((each) => each.label === label)
@@ -112,7 +112,7 @@ function listGrants(
   const shown = [...grants.map(({ value }) => value), ...edits.map(({ path }) => path)]
   const otherPaths = tool.files.map(({ path }) => !shown.includes(path) && path)
 
-  return tidyGrants(
+  return mergeGrants(
     [...grants, ...grant(PATH_LABELS[tool.editKind ?? tool.action] ?? 'Touches', otherPaths)],
     cwd,
   )
@@ -163,7 +163,7 @@ function splitInput(rawInput: unknown): { input: Input; permissions: Permissions
 export async function describeApproval(
   request: ToolCallUpdate,
   call: RequestedCall,
-  { cwd, resolvePath }: ChatPlace,
+  { cwd, resolvePath }: ChatPaths,
 ): Promise<ApprovalSubject> {
   const { toolId, action, editKind, title, command } = call.tool
   const { input, permissions } = splitInput(call.rawInput)

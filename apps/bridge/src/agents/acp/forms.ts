@@ -63,7 +63,7 @@ function listOptions(field: Field): QuestionOption[] {
 }
 
 /** Agents put the question in different fields, but all end it with a question mark. */
-function findWording({ title, description }: Field, message: string): string {
+function findQuestionText({ title, description }: Field, message: string): string {
   const question = [title, description, message].find((text) => text?.trim().endsWith('?'))
   return question ?? [message, title, description].filter(Boolean).join('\n')
 }
@@ -77,7 +77,7 @@ function splitIntoSteps({
   for (const [name, property] of Object.entries(requestedSchema.properties ?? {})) {
     const field = { ...property, name }
     const previous = steps.at(-1)
-    const text = findWording(field, message)
+    const text = findQuestionText(field, message)
 
     if (listOptions(field).length > 0) steps.push({ text, choiceField: field })
     else if (previous && !previous.noteField && field.type === 'string') previous.noteField = field

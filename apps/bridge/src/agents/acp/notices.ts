@@ -2,7 +2,7 @@
 import type { CompactionSummaryChunk, CompactionUpdate, Notice } from '@agentclientprotocol/sdk'
 import { type ChunkBody, shorten } from '@farperch/protocol'
 
-import { readContent } from './prose'
+import { readContent } from './textChunker'
 
 type NoticeChunk = ChunkBody<'notice'>
 

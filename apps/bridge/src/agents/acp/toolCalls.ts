@@ -95,7 +95,7 @@ export function createToolCalls() {
   }
 
   /** A request can arrive before its tool call, so it is stored for later updates to merge into. */
-  function fillOutRequest(request: ToolCallUpdate): RequestedCall {
+  function mergeRequest(request: ToolCallUpdate): RequestedCall {
     const known = calls.get(request.toolCallId)
     const call = mergeCall(request, known)
     if (!known) calls.set(request.toolCallId, call)
@@ -125,5 +125,5 @@ export function createToolCalls() {
     return held
   }
 
-  return { apply, fillOutRequest, restartClock, appendOutput, finishTurn }
+  return { apply, mergeRequest, restartClock, appendOutput, finishTurn }
 }

@@ -9,7 +9,7 @@ const OVERLAP_LENGTH = 1000
 
 export type ToolOutput = ReturnType<typeof createToolOutput>
 
-const NO_OUTPUT = { room: KEPT_OUTPUT_LENGTH, tail: '', heldLength: 0, length: 0, end: '' }
+const NO_OUTPUT = { remaining: KEPT_OUTPUT_LENGTH, tail: '', heldLength: 0, length: 0, end: '' }
 
 /** Streams the start of a tool's output, then buffers only its tail until `flush`. */
 export function createToolOutput(toolId: string) {
@@ -22,12 +22,12 @@ export function createToolOutput(toolId: string) {
   }
 
   function append(text: string): ChunkBody<'output'>[] {
-    const { room, tail, heldLength, length, end } = output
-    const start = text.length <= room ? text : takeStart(text, room)
+    const { remaining, tail, heldLength, length, end } = output
+    const start = text.length <= remaining ? text : takeStart(text, remaining)
     const rest = text.slice(start.length)
 
     output = {
-      room: rest ? 0 : room - start.length,
+      remaining: rest ? 0 : remaining - start.length,
       tail: takeEnd(tail + rest, KEPT_OUTPUT_LENGTH),
       heldLength: heldLength + rest.length,
       length: length + text.length,

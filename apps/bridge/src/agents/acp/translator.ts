@@ -3,7 +3,7 @@ import type { ChunkBody, PlanStep } from '@farperch/protocol'
 
 import { createToolImages, findImage, type KeepImage } from './images'
 import { createCompactions, translateNotice } from './notices'
-import { createProse, readContent } from './prose'
+import { createTextChunker, readContent } from './textChunker'
 import { createToolCalls } from './toolCalls'
 import { readParentToolId } from './toolFields'
 import { translateUsage } from './usage'
@@ -17,13 +17,13 @@ const toPlanStep = ({ content, status }: PlanEntry): PlanStep => ({
 
 /** Translates one chat's ACP updates into chunks. */
 export function createTranslator(keepImage: KeepImage) {
-  const text = createProse('text')
-  const thought = createProse('thought')
+  const text = createTextChunker('text')
+  const thought = createTextChunker('thought')
   const toolCalls = createToolCalls()
   const toolImages = createToolImages(keepImage)
   const compactions = createCompactions()
 
-  function interruptProse(): void {
+  function interruptText(): void {
     text.interrupt()
     thought.interrupt()
   }
@@ -53,7 +53,7 @@ export function createTranslator(keepImage: KeepImage) {
       case 'agent_thought_chunk':
         return thought.apply(update)
       case 'tool_call':
-        interruptProse()
+        interruptText()
         return [...toolCalls.apply(update), ...toolImages.apply(update)]
       case 'tool_call_update':
         return [...toolCalls.apply(update), ...toolImages.apply(update)]
@@ -76,11 +76,11 @@ export function createTranslator(keepImage: KeepImage) {
   }
 
   function finishTurn(): ChunkBody[] {
-    interruptProse()
+    interruptText()
     toolImages.finishTurn()
     return [...toolCalls.finishTurn(), ...compactions.finishTurn()]
   }
 
-  const { fillOutRequest, restartClock } = toolCalls
-  return { translate, fillOutRequest, restartClock, finishTurn }
+  const { mergeRequest, restartClock } = toolCalls
+  return { translate, mergeRequest, restartClock, finishTurn }
 }

@@ -7,21 +7,20 @@ import {
   type TurnOutline,
 } from '@farperch/protocol'
 
+import { quoteForShell } from '../../system/quoteForShell'
 import type { Roots } from '../../system/roots'
-import { findChatFolder } from '../chatKeeper'
+import type { AgentRegistry } from '../agentRegistry'
+import { findChatFolder } from '../chatSupervisor'
 import type { ReplyImages } from '../replyImages'
-import type { Roster } from '../roster'
 import type { LiveSession } from '../turns/liveSession'
 import type { LiveSessions } from '../turns/liveSessions'
 import type { TurnArchive } from '../turns/turnArchive'
 import { listDeskChats } from './listDeskChats'
 import { findRest, outlineTurn, replayChat, type ReplayedTurn, splitIntoTurns } from './replay'
 
-const PLAIN_WORD = /^[\w./-]+$/
-
 interface Dependencies {
   sessions: LiveSessions
-  roster: Roster
+  registry: AgentRegistry
   roots: Roots
   archive: TurnArchive
   images: ReplyImages
@@ -35,9 +34,6 @@ interface History {
   outlines: TurnOutline[]
 }
 
-const quoteForShell = (word: string) =>
-  PLAIN_WORD.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`
-
 /** Returns as many leading turns as fit in `MAX_PIECE_BYTES`. */
 function takePiece<Each>(turns: Each[]): Each[] {
   const piece: Each[] = []
@@ -50,7 +46,7 @@ function takePiece<Each>(turns: Each[]): Each[] {
   return piece
 }
 
-function rejectUnsaved(): never {
+function throwSaveError(): never {
   throw new FarperchError(
     'unavailable',
     'The bridge could not save that chat. Is the Mac’s disk full?',
@@ -58,11 +54,12 @@ function rejectUnsaved(): never {
 }
 
 /** Transfers chats between the Mac's terminal and the phone. */
-export function createDeskChats({ sessions, roster, roots, archive, images }: Dependencies) {
+export function createDeskChats({ sessions, registry, roots, archive, images }: Dependencies) {
   /** Caches each session's last history read, for its later pages and for `save`. */
   const histories = new WeakMap<LiveSession, History>()
 
-  const list = (agentId: AgentId) => roster.consult(agentId, (agent) => listDeskChats(agent, roots))
+  const list = (agentId: AgentId) =>
+    registry.withAgent(agentId, (agent) => listDeskChats(agent, roots))
 
   function closeChat(sessionId: string): void {
     sessions.find(sessionId)?.refuseIfWorking()
@@ -87,7 +84,7 @@ export function createDeskChats({ sessions, roster, roots, archive, images }: De
       // An agent left running would not see the messages added on the Mac.
       closeChat(sessionId)
 
-      const updates = await replayChat(roster, agentId, { sessionId: remoteSessionId, cwd })
+      const updates = await replayChat(registry, agentId, { sessionId: remoteSessionId, cwd })
       const turns = splitIntoTurns(updates, (source) => images.keep(sessionId, source))
       histories.set(sessions.open(sessionId), {
         remoteSessionId,
@@ -111,8 +108,8 @@ export function createDeskChats({ sessions, roster, roots, archive, images }: De
       const chunks = known ? findRest(replayed.chunks, known) : replayed.chunks
       if (known && chunks.length === 0) continue
 
-      const turn = archive.begin({ sessionId, turnId }, { onWriteFailure: rejectUnsaved })
-      turn.noteChat(history.remoteSessionId)
+      const turn = archive.begin({ sessionId, turnId }, { onWriteFailure: throwSaveError })
+      turn.recordRemoteSessionId(history.remoteSessionId)
       chunks.forEach(turn.append)
       turn.end({ status: 'complete' })
       turn.close()
@@ -123,7 +120,7 @@ export function createDeskChats({ sessions, roster, roots, archive, images }: De
     return { turnIds }
   }
 
-  async function bringOver(params: Params<'agent.import'>): Promise<Result<'agent.import'>> {
+  async function importChat(params: Params<'agent.import'>): Promise<Result<'agent.import'>> {
     const { sessionId, offset } = params
     const { total, turns } = await outline(params)
     if (!offset) save({ sessionId, turns: requireHistory(sessionId).outlines })
@@ -135,7 +132,7 @@ export function createDeskChats({ sessions, roster, roots, archive, images }: De
     const folder = await findChatFolder(roots, params.projectPath)
     closeChat(params.sessionId)
 
-    const { resumeCommand } = roster.slot(params.agentId)
+    const { resumeCommand } = registry.slot(params.agentId)
     if (!resumeCommand) return {}
 
     return {
@@ -143,5 +140,5 @@ export function createDeskChats({ sessions, roster, roots, archive, images }: De
     }
   }
 
-  return { list, outline, save, bringOver, release }
+  return { list, outline, save, importChat, release }
 }

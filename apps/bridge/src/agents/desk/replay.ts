@@ -16,9 +16,9 @@ import {
 import * as v from 'valibot'
 
 import type { KeepImage } from '../acp/images'
-import { readContent } from '../acp/prose'
+import { readContent } from '../acp/textChunker'
 import { createTranslator } from '../acp/translator'
-import type { Roster } from '../roster'
+import type { AgentRegistry } from '../agentRegistry'
 
 /** Claude Code keeps these in its history as if the user had typed them. */
 const INTERRUPTION_NOTE = /^\[Request interrupted by user[^\]]*\]$/
@@ -34,7 +34,7 @@ export interface ReplayedTurn {
 
 /** Reads a chat in a short-lived process, so the chat is not left locked against a terminal. */
 export async function replayChat(
-  roster: Roster,
+  registry: AgentRegistry,
   agentId: AgentId,
   chat: { sessionId: string; cwd: string },
 ): Promise<SessionUpdate[]> {
@@ -43,7 +43,12 @@ export async function replayChat(
   const listener = { onUpdate: (update: SessionUpdate) => void updates.push(update) }
 
   try {
-    const agent = await roster.start({ agentId, cwd: chat.cwd, signal: lifetime.signal, listener })
+    const agent = await registry.start({
+      agentId,
+      cwd: chat.cwd,
+      signal: lifetime.signal,
+      listener,
+    })
     if (!agent.capabilities.loadSession) {
       throw new FarperchError('unavailable', `${agent.label} can’t reopen a chat.`)
     }
@@ -108,7 +113,7 @@ export function splitIntoTurns(updates: SessionUpdate[], keepImage: KeepImage): 
   return turns
 }
 
-const readWords = (chunks: ChunkBody[]) =>
+const readBareText = (chunks: ChunkBody[]) =>
   withoutWhitespace(chunks.map((chunk) => (chunk.kind === 'text' ? chunk.text : '')).join(''))
 
 const listToolIds = (chunks: ChunkBody[]) => [
@@ -118,24 +123,24 @@ const listToolIds = (chunks: ChunkBody[]) => [
 export function outlineTurn({ turnId, promptPieces, chunks }: ReplayedTurn): TurnOutline {
   const contents = promptPieces.map(({ content }) => content)
   const typed = contents[0]?.type === 'text' ? contents[0].text : ''
-  const words = readWords(chunks)
+  const bareText = readBareText(chunks)
 
   return {
     turnId,
     prompt: shorten(contents.map(readContent).join('').trim(), MAX_PROMPT_LENGTH),
     typedLength: typed.trim().length,
     reply: {
-      ...measureReply(words, listToolIds(chunks).length),
-      start: words.slice(0, REPLY_EXCERPT_LENGTH),
+      ...measureReply(bareText, listToolIds(chunks).length),
+      start: bareText.slice(0, REPLY_EXCERPT_LENGTH),
     },
   }
 }
 
-/** Returns how many characters of `text` the phone has: 0 if the reply was regenerated. */
-function countKnown(words: string, { length, end }: ReplyExtent): number {
-  if (words.slice(0, length).endsWith(end)) return length
+/** Returns how many characters of `bareText` the phone has: 0 if the reply was regenerated. */
+function countKnown(bareText: string, { length, end }: ReplyExtent): number {
+  if (bareText.slice(0, length).endsWith(end)) return length
 
-  const found = words.lastIndexOf(end)
+  const found = bareText.lastIndexOf(end)
   return found < 0 ? 0 : found + end.length
 }
 
@@ -151,7 +156,7 @@ export function findRest(chunks: ChunkBody[], known: ReplyExtent): ChunkBody[] {
   const isKnownStep = (chunk: ChunkBody) =>
     'toolId' in chunk && knownToolIds.has(chunk.toolId ?? '')
   const unknown = chunks.filter((chunk) => !isKnownStep(chunk))
-  let toSkip = countKnown(readWords(chunks), known)
+  let toSkip = countKnown(readBareText(chunks), known)
 
   for (const [index, chunk] of unknown.entries()) {
     if (chunk.kind === 'tool' && toSkip <= 0) return unknown.slice(index)

@@ -24,28 +24,28 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
   const commands = new Map<string, ChunkBody<'tool'>>()
   const requests = new Map<string, ChunkBody<'approval' | 'question'>>()
   let isBetweenTurns = false
-  let saysItIsBusy = false
+  let reportsBusy = false
   let quietTimer: NodeJS.Timeout | undefined
   /** Defined only while there is late work. */
-  let letMacSleep: (() => void) | undefined
+  let releaseSleepGuard: (() => void) | undefined
   let recording: Promise<void> | undefined
 
-  const isWorking = () => letMacSleep !== undefined
-  const isAgentBusy = () => requests.size > 0 || saysItIsBusy || quietTimer !== undefined
+  const isWorking = () => releaseSleepGuard !== undefined
+  const isAgentBusy = () => requests.size > 0 || reportsBusy || quietTimer !== undefined
   const hasWork = () => isAgentBusy() || commands.size > 0
 
   function begin(): void {
     if (isWorking()) return
 
-    void sleepGuard.during(new Promise<void>((resolve) => (letMacSleep = resolve)))
+    void sleepGuard.during(new Promise<void>((resolve) => (releaseSleepGuard = resolve)))
     append({ kind: 'lateWork', status: 'working' })
   }
 
   function finish(state: LateWorkState): void {
-    if (!letMacSleep) return
+    if (!releaseSleepGuard) return
 
-    letMacSleep()
-    letMacSleep = undefined
+    releaseSleepGuard()
+    releaseSleepGuard = undefined
     append({ kind: 'lateWork', ...state })
   }
 
@@ -73,7 +73,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
   function markAgentIdle(): void {
     clearTimeout(quietTimer)
     quietTimer = undefined
-    saysItIsBusy = false
+    reportsBusy = false
   }
 
   function waitForQuiet(): void {
@@ -118,7 +118,7 @@ export function createLateWork({ sleepGuard, append, onAgentIdle, appendChanges 
 
   /** Codex reports when it is busy between turns, which also covers long silent thinking. */
   function setBusy(isBusy: boolean): void {
-    if (isBusy) saysItIsBusy = true
+    if (isBusy) reportsBusy = true
     else markAgentIdle()
     update()
   }

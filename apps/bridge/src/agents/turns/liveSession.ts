@@ -2,12 +2,12 @@ import { type Chunk, FarperchError, type Params, type WirePrompt } from '@farper
 
 import type { Roots } from '../../system/roots'
 import type { SleepGuard } from '../../system/sleepGuard'
+import type { AgentRegistry } from '../agentRegistry'
 import type { Alerts } from '../alerts'
 import type { Chat } from '../chat'
-import { type ChatParams, createChatKeeper } from '../chatKeeper'
+import { type ChatParams, createChatSupervisor } from '../chatSupervisor'
 import type { ReplyImages } from '../replyImages'
 import type { Answer, Ask } from '../requests'
-import type { Roster } from '../roster'
 import type { SessionFolders } from '../sessionFolders'
 import { createLateWork, type LateWorkState } from './lateWork'
 import type { MessageQueues } from './messageQueues'
@@ -19,7 +19,7 @@ import type { TurnArchive } from './turnArchive'
 const STILL_WORKING = 'The agent is still working in this chat. Wait, or stop it.'
 
 export interface SessionDependencies {
-  roster: Roster
+  registry: AgentRegistry
   images: ReplyImages
   roots: Roots
   sleepGuard: SleepGuard
@@ -34,8 +34,8 @@ export type LiveSession = ReturnType<typeof createLiveSession>
 
 /** Runs one session's turns one after another, with its queue and the late work between them. */
 export function createLiveSession(sessionId: string, dependencies: SessionDependencies) {
-  const { roster, images, roots, sleepGuard, archive, sessionFolders, queues, alerts, watchTurn } =
-    dependencies
+  const { registry, images, roots, sleepGuard, archive, sessionFolders } = dependencies
+  const { queues, alerts, watchTurn } = dependencies
   let latest: RunningTurn | undefined
   /** The last turn whose prompt reached the agent, which gets all of the agent's output. */
   let prompted: RunningTurn | undefined
@@ -68,9 +68,9 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
     isAgentBusy: lateWork.isAgentBusy,
     beginTurn: (prompt) => chatParams && beginTurn(chatParams, prompt, { isFromQueue: true }),
   })
-  const keeper = createChatKeeper({
+  const supervisor = createChatSupervisor({
     sessionId,
-    roster,
+    registry,
     roots,
     listeners: {
       onChunk: (chunk) => prompted?.onChunk(chunk),
@@ -82,7 +82,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   })
 
   /** Returns the params with the agent's session id, which the phone may not have yet. */
-  function noteChat(params: ChatParams): ChatParams {
+  function updateChatParams(params: ChatParams): ChatParams {
     lastActiveAt = Date.now()
     chatParams = params
     return { ...params, remoteSessionId: promptedChat?.remoteSessionId ?? params.remoteSessionId }
@@ -99,18 +99,18 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
 
   function enqueue(params: Params<'agent.send'>): void {
     // A busy chat keeps its options, which the user may have changed since sending this.
-    if (!isWorking()) noteChat(params)
+    if (!isWorking()) updateChatParams(params)
     queue.add(params)
   }
 
   function sendNow(params: Params<'queue.sendNow'>): Promise<void> {
-    noteChat(params)
+    updateChatParams(params)
     return queue.sendNow(params.turnId)
   }
 
   function beginTurn(params: ChatParams, prompt: WirePrompt, { isFromQueue = false } = {}): void {
     const ids = { sessionId, turnId: prompt.turnId }
-    const chat = noteChat(params)
+    const chat = updateChatParams(params)
     const running: RunningTurn = runTurn({
       turn: archive.begin(ids, { onChunk: handleChunk, onWriteFailure: handleWriteFailure }),
       prompt,
@@ -118,7 +118,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
       remoteSessionId: chat.remoteSessionId,
       earlierTurn: latest?.finished,
       buildBlocks: (message) => buildPromptBlocks({ ...message, sessionId }, roots, sessionFolders),
-      openChat: () => keeper.openForPrompt(chat),
+      openChat: () => supervisor.openForPrompt(chat),
       closeChat,
       // Changes made by late work so far belong to the previous turn.
       watch: (folder) => lateWork.recordChanges().then(() => watchTurn({ ...ids, folder })),
@@ -192,7 +192,7 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   /** ACP cannot stop a background command, so the agent's process is ended instead. */
   function closeChat(): void {
     endLateWork({ status: 'stopped' })
-    keeper.close()
+    supervisor.close()
   }
 
   function stop(): void {
@@ -221,9 +221,9 @@ export function createLiveSession(sessionId: string, dependencies: SessionDepend
   return {
     id: sessionId,
     queue,
-    openChat: (params: ChatParams) => keeper.open(noteChat(params)),
-    watch: keeper.watch,
-    findFolder: keeper.findFolder,
+    openChat: (params: ChatParams) => supervisor.open(updateChatParams(params)),
+    watch: supervisor.watch,
+    findFolder: supervisor.findFolder,
     listOpenTurns,
     findWorkingTurn,
     isStoppedBy: (turnId: string) =>

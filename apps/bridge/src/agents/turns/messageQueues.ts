@@ -24,7 +24,7 @@ const FULL = `A chat can queue ${MAX_QUEUED_MESSAGES} messages. Remove one, or w
 interface Dependencies {
   sessionFolders: SessionFolders
   archive: TurnArchive
-  say: (line: string) => void
+  log: (line: string) => void
 }
 
 export type MessageQueues = Awaited<ReturnType<typeof openMessageQueues>>
@@ -37,7 +37,7 @@ export const isReady = (message: QueueEntry) => isWaiting(message) && !message.p
  * Each session's queued messages, on disk, and the phones that watch them. Writes are synchronous,
  * so that a message is never seen or started before it is saved.
  */
-export async function openMessageQueues({ sessionFolders, archive, say }: Dependencies) {
+export async function openMessageQueues({ sessionFolders, archive, log }: Dependencies) {
   const queues = new Map<string, QueueEntry[]>()
   const watchers = new Set<Peer>()
   const read = (sessionId: string) => queues.get(sessionId) ?? []
@@ -46,14 +46,14 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
   const listWatchers = (sessionId: string) =>
     [...watchers].filter((peer) => isOwner(peer, sessionId))
 
-  function announce(peer: Peer, sessionId: string): void {
+  function emitChanged(peer: Peer, sessionId: string): void {
     peer.emit('queue.changed', { sessionId, messages: read(sessionId) }).catch(console.error)
   }
 
   function publish(sessionId: string, messages: QueueEntry[]): void {
     if (messages.length > 0) queues.set(sessionId, messages)
     else queues.delete(sessionId)
-    for (const peer of listWatchers(sessionId)) announce(peer, sessionId)
+    for (const peer of listWatchers(sessionId)) emitChanged(peer, sessionId)
   }
 
   function write(sessionId: string, messages: QueueEntry[]): void {
@@ -74,7 +74,7 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
   function watch(peer: Peer, sessionIds: string[]): void {
     const queuedIds = [...queues.keys()].filter((sessionId) => isOwner(peer, sessionId))
     subscribe(peer)
-    for (const sessionId of new Set([...sessionIds, ...queuedIds])) announce(peer, sessionId)
+    for (const sessionId of new Set([...sessionIds, ...queuedIds])) emitChanged(peer, sessionId)
   }
 
   function of(sessionId: string) {
@@ -167,7 +167,7 @@ export async function openMessageQueues({ sessionFolders, archive, say }: Depend
       if (saved) queues.set(sessionId, saved.map(restore))
     } catch (error) {
       // One damaged queue must not keep the bridge from starting, and the phone has its own copy.
-      say(toFarperchError(error).message)
+      log(toFarperchError(error).message)
     }
   }
 

@@ -53,7 +53,7 @@ export interface TurnWatch {
   finish: (status: Ending['status']) => Promise<ChunkBody[]>
 }
 
-interface Work {
+interface TurnOptions {
   turn: Turn
   prompt: WirePrompt
   /** No call is waiting on a queued prompt, so a failure to start is reported in its turn. */
@@ -81,8 +81,8 @@ const toFailure = (error: unknown): Ending => ({
 })
 
 /** Runs one turn, from building its prompt to writing its `end` chunk. */
-export function runTurn(work: Work) {
-  const { turn, remoteSessionId, buildBlocks, closeChat } = work
+export function runTurn(options: TurnOptions) {
+  const { turn, remoteSessionId, buildBlocks, closeChat } = options
   /** Emits `step` when the agent makes progress, and `kill` when its time to stop runs out. */
   const events = new EventEmitter()
   const killed = once(events, 'kill').then(() => STOPPED)
@@ -102,17 +102,17 @@ export function runTurn(work: Work) {
   }
 
   async function prepare() {
-    const blocks = await buildBlocks(work.prompt)
-    await work.earlierTurn
+    const blocks = await buildBlocks(options.prompt)
+    await options.earlierTurn
     // The session may have been deleted meanwhile, which would leak a new process.
     throwIfStopped()
 
-    const chat = await work.openChat()
+    const chat = await options.openChat()
     refuseImagesIfUnsupported(chat, blocks)
-    turn.noteChat(chat.remoteSessionId)
+    turn.recordRemoteSessionId(chat.remoteSessionId)
     throwIfStopped()
 
-    watching = work.watch(chat.folder)
+    watching = options.watch(chat.folder)
     const { note } = await watching
     if (note) blocks.push({ type: 'text', text: note })
     return { chat, blocks }
@@ -129,7 +129,7 @@ export function runTurn(work: Work) {
 
     promptedChat = chat
     wasPrompted = true
-    work.onPrompt(chat)
+    options.onPrompt(chat)
     try {
       return EARLY_ENDINGS[await chat.prompt(blocks)] ?? { status: 'complete' }
     } catch (error) {
@@ -143,7 +143,7 @@ export function runTurn(work: Work) {
 
   /** Returns undefined if the failure should reject `agent.send` rather than end the turn. */
   function handleFailedStart(error: unknown): Ending | undefined {
-    return isStopped || work.isFromQueue ? toFailure(error) : undefined
+    return isStopped || options.isFromQueue ? toFailure(error) : undefined
   }
 
   async function run(): Promise<void> {
@@ -157,7 +157,7 @@ export function runTurn(work: Work) {
     if (hasUnansweredMessage && ending.status !== 'complete') turn.append(MESSAGE_UNANSWERED)
 
     await finishWatch(ending.status)
-    work.beforeEnd()
+    options.beforeEnd()
     turn.end(ending)
     // A turn whose prompt never reached the agent can have no late work.
     if (!wasPrompted) turn.close()
@@ -175,7 +175,7 @@ export function runTurn(work: Work) {
       await finished
       if (turn.hasEnded()) return {}
 
-      await work.onRejected()
+      await options.onRejected()
       throw error
     }
   }
@@ -214,8 +214,8 @@ export function runTurn(work: Work) {
   }
 
   function onChunk(chunk: ChunkBody): void {
-    const isUnwantedProse = isStopped && (chunk.kind === 'text' || chunk.kind === 'thought')
-    if (!isUnwantedProse) turn.append(chunk)
+    const isTextAfterStop = isStopped && (chunk.kind === 'text' || chunk.kind === 'thought')
+    if (!isTextAfterStop) turn.append(chunk)
     if (isAgentStep(chunk)) events.emit('step')
   }
 

@@ -1,7 +1,7 @@
 import { type Chunk, FarperchError, hasCode } from '@farperch/protocol'
 
-import { createCursors } from '../../server/cursors'
 import type { Peer } from '../../server/handlers'
+import { createSubscriptions } from '../../server/subscriptions'
 import type { SessionFolders } from '../sessionFolders'
 import {
   beginTurn,
@@ -40,10 +40,10 @@ export type TurnArchive = Awaited<ReturnType<typeof openTurnArchive>>
 /** Stores the last 30 days of turns. Phones read from it both live and when catching up. */
 export async function openTurnArchive(dataFolder: string, sessionFolders: SessionFolders) {
   const journals = await openTurnJournals(dataFolder)
-  const cursors = createCursors()
+  const cursors = createSubscriptions()
 
   function begin(ids: TurnIds, listeners: TurnListeners): Turn {
-    sessionFolders.noteTurn(ids.sessionId, ids.turnId)
+    sessionFolders.recordTurn(ids.sessionId, ids.turnId)
     try {
       return beginTurn(journals.create(ids.turnId), ids, listeners)
     } catch (error) {

@@ -101,7 +101,8 @@ export function beginTurn(journal: Journal<TurnEntry>, ids: TurnIds, listeners: 
     id: ids.turnId,
     requests,
     hasEnded: () => hasEnded,
-    noteChat: (remoteSessionId: string) => write({ kind: 'heading', ...ids, remoteSessionId }),
+    recordRemoteSessionId: (remoteSessionId: string) =>
+      write({ kind: 'heading', ...ids, remoteSessionId }),
     append,
     end,
     close,

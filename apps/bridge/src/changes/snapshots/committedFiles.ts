@@ -1,8 +1,8 @@
 import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
-import { failedWrite, makeOwnerOnlyFolder } from '../../storage/ownerOnly'
-import { refuseUnopened, systemErrorCode } from '../../system/systemError'
+import { toWriteError, makeOwnerOnlyFolder } from '../../storage/ownerOnly'
+import { throwOpenError, systemErrorCode } from '../../system/systemError'
 import { type IndexEntry, parseIndex } from '../gitOutput'
 import type { Repository } from '../repository'
 import type { RunGit } from '../safeGit'
@@ -18,7 +18,7 @@ const toInput = (names: string[]) => names.map((name) => `${name}\0`).join('')
 /** The bytes of git's index. Absent before anything is staged. */
 export function readIndex({ ownGitFolder }: Repository): Promise<Buffer | undefined> {
   return readFile(join(ownGitFolder, 'index')).catch((error: unknown) =>
-    systemErrorCode(error) === 'ENOENT' ? undefined : refuseUnopened(error),
+    systemErrorCode(error) === 'ENOENT' ? undefined : throwOpenError(error),
   )
 }
 
@@ -76,7 +76,7 @@ export async function readCommitted(
   makeOwnerOnlyFolder(scratchFolder)
   try {
     await writeFile(indexPath, index).catch((error: unknown) => {
-      throw failedWrite(indexPath, error)
+      throw toWriteError(indexPath, error)
     })
     const [entries, filtered] = await Promise.all([
       listEntries(run, names),

@@ -7,7 +7,7 @@ import { parsePatch } from 'diff'
 import * as v from 'valibot'
 
 import { attemptWrite, makeOwnerOnlyFolder, OWNER_ONLY_FILE } from '../../storage/ownerOnly'
-import { refuseUnopened } from '../../system/systemError'
+import { throwOpenError } from '../../system/systemError'
 import { type FileChange, joinSections, MODES } from '../fileChange'
 import { parseNumstat } from '../gitOutput'
 import type { Repositories } from '../repository'
@@ -80,7 +80,7 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
     try {
       return readFileSync(join(turnFolder, side, copyName))
     } catch (error) {
-      return refuseUnopened(error)
+      return throwOpenError(error)
     }
   }
 

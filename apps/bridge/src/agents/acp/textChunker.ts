@@ -11,7 +11,7 @@ export function readContent(content: ContentBlock): string {
 }
 
 /** Splits an agent's streamed text into small chunks, never inside a surrogate pair. */
-export function createProse(kind: 'text' | 'thought') {
+export function createTextChunker(kind: 'text' | 'thought') {
   let halfCharacter = ''
   let lastMessageId: ContentChunk['messageId']
 

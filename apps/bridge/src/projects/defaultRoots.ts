@@ -17,7 +17,7 @@ const USUAL_NAMES = [
 ]
 
 /** Finds the usual code folders in the home folder, ignoring case. */
-export async function findUsualRoots(homeFolder: string): Promise<string[]> {
+export async function findDefaultRoots(homeFolder: string): Promise<string[]> {
   const names = await readdir(homeFolder)
   const paths = USUAL_NAMES.flatMap((usualName) =>
     names.filter((name) => name.toLowerCase() === usualName),

@@ -27,10 +27,10 @@ interface Dependencies {
   dataFolder: string
 }
 
-export type Roster = ReturnType<typeof createRoster>
+export type AgentRegistry = ReturnType<typeof createAgentRegistry>
 
 /** Tracks which agents are installed and signed in, and starts them. */
-export function createRoster({ host, config, processes, dataFolder }: Dependencies) {
+export function createAgentRegistry({ host, config, processes, dataFolder }: Dependencies) {
   const signedOut = new Set<AgentId>()
   const signInChecks = new Map<AgentId, Promise<void>>()
   const slot = (agentId: AgentId) => slotFor(agentId, config)
@@ -56,7 +56,7 @@ export function createRoster({ host, config, processes, dataFolder }: Dependenci
   }
 
   /** Starts the agent for one short request, and then stops it. */
-  async function consult<Answer>(
+  async function withAgent<Answer>(
     agentId: AgentId,
     ask: (agent: AgentProcess) => Promise<Answer>,
   ): Promise<Answer> {
@@ -71,7 +71,7 @@ export function createRoster({ host, config, processes, dataFolder }: Dependenci
   async function checkSignIn(agentId: AgentId): Promise<void> {
     try {
       // An agent without `auth/status` reports a sign-out only when a session is created.
-      await consult(agentId, async (agent) => {
+      await withAgent(agentId, async (agent) => {
         if (!agent.capabilities.auth?.status) {
           await agent.request('session/new', { cwd: dataFolder, mcpServers: [] })
         }
@@ -95,5 +95,5 @@ export function createRoster({ host, config, processes, dataFolder }: Dependenci
     }
   }
 
-  return { slot, start, consult, list: () => Promise.all(AGENT_IDS.map(describe)) }
+  return { slot, start, withAgent, list: () => Promise.all(AGENT_IDS.map(describe)) }
 }

@@ -8,7 +8,7 @@ import { join } from 'node:path'
 import { FarperchError } from '@farperch/protocol'
 
 import { systemErrorCode } from '../system/systemError'
-import { failedWrite } from './ownerOnly'
+import { toWriteError } from './ownerOnly'
 
 const DIGEST_LENGTH = 16
 
@@ -26,7 +26,7 @@ async function listenIfFree(path: string): Promise<Server | undefined> {
     return server
   } catch (error) {
     if (systemErrorCode(error) === 'EADDRINUSE') return undefined
-    throw failedWrite(path, error)
+    throw toWriteError(path, error)
   }
 }
 
@@ -45,7 +45,7 @@ async function removeIfAbandoned(path: string): Promise<void> {
  * Locks the data folder against a second bridge. The lock is a listening Unix socket, so, unlike a
  * lock file, it is released even when the bridge is killed.
  */
-export async function claimFolder(folder: string): Promise<{ release: () => Promise<void> }> {
+export async function lockFolder(folder: string): Promise<{ release: () => Promise<void> }> {
   const path = await findSocketPath(folder)
   await removeIfAbandoned(path)
 

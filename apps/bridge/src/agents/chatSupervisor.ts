@@ -4,21 +4,21 @@ import { type ChatCapabilities, FarperchError, hasCode, type Params } from '@far
 
 import type { Peer } from '../server/handlers'
 import type { Roots } from '../system/roots'
-import { refuseUnopened } from '../system/systemError'
+import { throwOpenError } from '../system/systemError'
+import type { AgentRegistry } from './agentRegistry'
 import { type Chat, type ChatRequest, openChat } from './chat'
-import type { Roster } from './roster'
 
 export type ChatParams = Params<'agent.open'>
 
 interface Dependencies {
   sessionId: string
-  roster: Roster
+  registry: AgentRegistry
   roots: Roots
   listeners: Pick<ChatRequest, 'onChunk' | 'onBusy' | 'ask' | 'keepImage'>
   onExit: (chat: Chat) => void
 }
 
-interface KeptChat {
+interface LaunchedChat {
   params: ChatParams
   chat: Promise<Chat>
   lifetime: AbortController
@@ -45,25 +45,31 @@ export async function findChatFolder(
   }
 
   const folder = await roots.resolve(projectPath).catch(explainMissingFolder)
-  const info = await stat(folder).catch(refuseUnopened)
+  const info = await stat(folder).catch(throwOpenError)
   if (!info.isDirectory()) throw new FarperchError('bad_request', 'A project must be a folder.')
 
   return folder
 }
 
 /** A call with no `projectPath` matches the open chat in any project. */
-function isSameChat(kept: KeptChat, { agentId, projectPath }: ChatParams): boolean {
-  const isSameProject = projectPath === undefined || projectPath === kept.params.projectPath
-  return !kept.lifetime.signal.aborted && agentId === kept.params.agentId && isSameProject
+function isSameChat(launched: LaunchedChat, { agentId, projectPath }: ChatParams): boolean {
+  const isSameProject = projectPath === undefined || projectPath === launched.params.projectPath
+  return !launched.lifetime.signal.aborted && agentId === launched.params.agentId && isSameProject
 }
 
 /** Keeps one session's agent running between prompts, and restarts it after it exits. */
-export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }: Dependencies) {
-  let kept: KeptChat | undefined
+export function createChatSupervisor({
+  sessionId,
+  registry,
+  roots,
+  listeners,
+  onExit,
+}: Dependencies) {
+  let launched: LaunchedChat | undefined
   let lastOpened: Chat | undefined
   let watchers: Peer[] = []
 
-  function announce(peers: Peer[], offer: ChatCapabilities): void {
+  function emitCapabilities(peers: Peer[], offer: ChatCapabilities): void {
     for (const peer of peers) peer.emit('agent.offer', { sessionId, offer }).catch(console.error)
   }
 
@@ -72,21 +78,21 @@ export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }
     if (watchers.includes(peer)) return
 
     watchers = [...watchers.filter((other) => !other.signal.aborted), peer]
-    if (lastOpened) announce([peer], lastOpened.capabilities())
+    if (lastOpened) emitCapabilities([peer], lastOpened.capabilities())
   }
 
   function close(): void {
-    kept?.lifetime.abort(new FarperchError('unavailable', 'The chat was closed.'))
+    launched?.lifetime.abort(new FarperchError('unavailable', 'The chat was closed.'))
   }
 
   async function launch(params: ChatParams, lifetime: AbortController): Promise<Chat> {
-    const chat = await openChat(roster, {
+    const chat = await openChat(registry, {
       ...params,
       ...listeners,
       cwd: await findChatFolder(roots, params.projectPath),
       resolvePath: roots.resolve,
       signal: lifetime.signal,
-      onCapabilities: (capabilities) => announce(watchers, capabilities),
+      onCapabilities: (capabilities) => emitCapabilities(watchers, capabilities),
     })
 
     lastOpened = chat
@@ -101,13 +107,13 @@ export function createChatKeeper({ sessionId, roster, roots, listeners, onExit }
     close()
 
     const lifetime = new AbortController()
-    kept = { params, chat: launch(params, lifetime), lifetime }
-    kept.chat.catch(() => lifetime.abort())
-    return kept.chat
+    launched = { params, chat: launch(params, lifetime), lifetime }
+    launched.chat.catch(() => lifetime.abort())
+    return launched.chat
   }
 
   async function open(params: ChatParams): Promise<Chat> {
-    const chat = await (kept && isSameChat(kept, params) ? kept.chat : reopen(params))
+    const chat = await (launched && isSameChat(launched, params) ? launched.chat : reopen(params))
     await chat.chooseIfChanged(params)
     return chat
   }
