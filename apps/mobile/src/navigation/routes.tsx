@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { Dimensions } from 'react-native'
 
 import { SessionAlert } from '../components/chat/SessionAlert'
-import { guardScreen } from '../components/ui/ErrorBoundary'
+import { errorBoundaryLayout } from '../components/ui/ErrorBoundary'
 import { Toast } from '../components/ui/Toast'
 import { DeepLinkHandler } from '../components/widget/DeepLinkHandler'
 import { useHasMac } from '../hooks/common/useMac'
@@ -36,7 +36,7 @@ import { TabBar } from './TabBar'
 
 const homeTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  screenLayout: guardScreen,
+  screenLayout: errorBoundaryLayout,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Chat: ChatScreen,
@@ -72,7 +72,7 @@ const useHasNoMac = () => !useHasMac()
 export const rootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ children }) => <Overlays>{children}</Overlays>,
-  screenLayout: guardScreen,
+  screenLayout: errorBoundaryLayout,
   groups: {
     Paired: {
       if: useHasMac,

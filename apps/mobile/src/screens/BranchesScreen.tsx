@@ -37,7 +37,7 @@ export function BranchesScreen({ route: { params } }: Props) {
   }
 
   return (
-    <Screen reachesBottom={section === 'branches'}>
+    <Screen omitsBottomInset={section === 'branches'}>
       <ScreenHeader
         title={projectName}
         subtitle={shown && `${describeHead(shown)} · ${describeSync(shown)}`}

@@ -10,7 +10,7 @@ import { WithPinnedRequest } from '../components/chat/PinnedRequest'
 import { QueuedMessages } from '../components/chat/QueuedMessages'
 import { Transcript } from '../components/chat/Transcript'
 import { Composer } from '../components/composer/Composer'
-import { FirstPrompts } from '../components/composer/FirstPrompts'
+import { StarterPrompts } from '../components/composer/StarterPrompts'
 import { NewBranchOffer } from '../components/git/NewBranchOffer'
 import { SessionSheets } from '../components/history/SessionSheets'
 import { SessionsPane } from '../components/history/SessionsPane'
@@ -60,7 +60,7 @@ export function ChatScreen() {
   useKeepAwake(useStore(transcriptStore, ({ turns }) => turns.some(({ reply }) => isLive(reply))))
 
   return (
-    <Screen reachesBottom isFullWidth>
+    <Screen omitsBottomInset isFullWidth>
       <SplitView sidebar={<SessionsPane isSidebar onTask={setTask} />}>
         <View style={styles.chat}>
           <Header />
@@ -68,7 +68,7 @@ export function ChatScreen() {
           <WithPinnedRequest>
             <Transcript
               header={<AgentChips />}
-              whenEmpty={<FirstPrompts branchOffer={<NewBranchOffer />} />}
+              whenEmpty={<StarterPrompts branchOffer={<NewBranchOffer />} />}
             />
           </WithPinnedRequest>
           <QueuedMessages />

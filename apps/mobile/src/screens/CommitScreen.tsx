@@ -46,7 +46,7 @@ export function CommitScreen({ route: { params } }: Props) {
   })
 
   return (
-    <Screen reachesBottom>
+    <Screen omitsBottomInset>
       <ScreenHeader
         title="Commit"
         subtitle={`${fileNameOf(projectPath)} · ${shortCommitId(commitId)}`}
@@ -63,7 +63,7 @@ export function CommitScreen({ route: { params } }: Props) {
             <AskBar
               projectPath={projectPath}
               subject="this commit"
-              writeMention={() => mentionCommit(commit)}
+              getMention={() => mentionCommit(commit)}
             />
           </>
         )}

@@ -62,7 +62,7 @@ describe('a diff', () => {
     expect(await screen.findByLabelText('Line 1: a')).toBeOnTheScreen()
   })
 
-  test('follows an edit at the desk', async () => {
+  test('updates after an edit on the Mac', async () => {
     const { repository } = await renderDiff()
     repository.write({ 'Tide.swift': code('slack') })
 
@@ -79,7 +79,7 @@ describe('a diff', () => {
     expect(screen.getByRole('button', { name: 'Line 6: flow' })).toBeSelected()
   })
 
-  test('of an old commit opens no line of today’s file', async () => {
+  test('of an old commit opens the current file at the top', async () => {
     const { tap } = await renderDiff(({ commit, write }) => {
       const commitId = commit({ 'Tide.swift': code('flow') })
       write({ 'Tide.swift': code('unrelated') })
@@ -161,7 +161,7 @@ describe('comments', () => {
     })
   })
 
-  test('outlast a relaunch', async () => {
+  test('survive a relaunch', async () => {
     const app = await renderFinishedTurn()
     await app.tap('Review')
     await comment(app, 'added: flow', 'line 6', 'Too soon')

@@ -13,7 +13,7 @@ export function DiffScreen({ route: { params } }: Props) {
   const showFile = (path?: string) => navigation.dispatch(CommonActions.setParams({ path }))
 
   return (
-    <Screen reachesBottom isFullWidth>
+    <Screen omitsBottomInset isFullWidth>
       <SplitView sidebar={<ChangeSidebar {...params} onPathChange={showFile} />}>
         <Review {...params} onPathChange={showFile} />
       </SplitView>

@@ -20,16 +20,16 @@ import { useRoomForText } from '../hooks/common/useRoomForText'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import { space } from '../theme'
 
-const RADAR_SHARE_OF_HEIGHT = 0.21
+const RADAR_HEIGHT_FRACTION = 0.21
 
-const PATIENCE_MS = 5000
+const NOT_FOUND_DELAY_MS = 5000
 
 /** Mounted while the list is empty. It appears after a delay, to give discovery time. */
 function NothingFound() {
   const [isDue, setIsDue] = useState(false)
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsDue(true), PATIENCE_MS)
+    const timer = setTimeout(() => setIsDue(true), NOT_FOUND_DELAY_MS)
     return () => clearTimeout(timer)
   }, [])
 
@@ -55,7 +55,7 @@ export function DiscoveryScreen() {
   const [isTyping, setIsTyping] = useState(false)
 
   return (
-    <Screen isVivid>
+    <Screen hasShapes>
       <ScreenHeader>
         <IconButton
           label="Scan QR"
@@ -72,7 +72,7 @@ export function DiscoveryScreen() {
         ) : (
           <>
             <Status label="Looking on this Wi-Fi" tone="accent" />
-            {!isShortWindow && <Radar size={Math.round(height * RADAR_SHARE_OF_HEIGHT)} />}
+            {!isShortWindow && <Radar size={Math.round(height * RADAR_HEIGHT_FRACTION)} />}
             {macs.length > 0 && <NearbyMacList nearbyMacs={macs} />}
             {macs.length === 0 && isFocused && <NothingFound />}
           </>

@@ -71,7 +71,7 @@ test('Copy takes only the selected lines', async () => {
   expect(await phone.device.clipboard.read()).toBe('let high = tide(1)')
 })
 
-test('stepping back from the first match goes round to the last', async () => {
+test('stepping back from the first match wraps to the last', async () => {
   const { tap, user } = await renderFile()
   await tap('Find', 'switch')
   await user.paste(screen.getByLabelText('Find in file'), 'TIDE(')
@@ -106,7 +106,7 @@ test('an image is shown', async () => {
   })
 })
 
-test('a refused file gives the Mac’s reason', async () => {
+test('a refused file shows the Mac’s reason', async () => {
   const bridge = createFakeBridge()
   bridge.handlers['fs.read'] = () =>
     Promise.reject(new FarperchError('too_large', 'This file is 2 MB.'))
@@ -125,7 +125,7 @@ test('the open file shows what an agent has just written', async () => {
   expect(await screen.findByLabelText('Line 1: ebb')).toBeOnTheScreen()
 })
 
-test('a file that could not load offline loads when the link returns', async () => {
+test('a file that could not load offline loads on reconnect', async () => {
   const { bridge, mac } = await renderFile()
   bridge.projects.writeFiles({ 'Tide.swift': 'ebb' })
   const addresses = bridge.addresses.splice(0)
@@ -138,7 +138,7 @@ test('a file that could not load offline loads when the link returns', async () 
   expect(await screen.findByLabelText('Line 1: ebb')).toBeOnTheScreen()
 })
 
-test('a link to a folder leads on to its files', async () => {
+test('a link to a folder lists its files', async () => {
   const { tap } = await renderFile('docs/guide.md', 'See [the sources](../Sources).')
 
   await tap('the sources', 'link')

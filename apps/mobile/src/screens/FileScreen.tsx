@@ -14,7 +14,7 @@ import { TextFile } from '../components/projects/viewer/TextFile'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { SplitView } from '../components/ui/SplitView'
-import { useGitSummary } from '../hooks/changes/useGitStatus'
+import { useGitOverview } from '../hooks/changes/useGitStatus'
 import { useMac } from '../hooks/common/useMac'
 import type { Extent } from '../services/code/lineLayout'
 import { projectKey, shownData } from '../services/connection/queries'
@@ -29,7 +29,7 @@ type Props = StaticScreenProps<{
 
 /** The project's tree and search, beside the open file. */
 function Sidebar({ place: { path, projectPath, projectName } }: { place: FileLocation }) {
-  const git = useGitSummary(projectPath)
+  const git = useGitOverview(projectPath)
   const [query, setQuery] = useState<string>()
 
   return (
@@ -56,7 +56,7 @@ export function FileScreen({ route }: Props) {
   })
 
   return (
-    <Screen reachesBottom isFullWidth>
+    <Screen omitsBottomInset isFullWidth>
       <SplitView sidebar={<Sidebar key={place.projectPath} place={place} />}>
         {!shownData(query) && <FileHeader place={place} />}
         <FileQueryView key={path} query={query} subject="the file">

@@ -91,7 +91,7 @@ export function FolderScreen({ route }: StaticScreenProps<{ path: string } | und
   }))
 
   return (
-    <Screen reachesBottom={path !== undefined}>
+    <Screen omitsBottomInset={path !== undefined}>
       <ScreenHeader title="Choose a folder" subtitle={path && abbreviateHome(path, homeFolder)} />
       {path === undefined ? <FolderList folders={rootFolders} /> : <Subfolders path={path} />}
     </Screen>

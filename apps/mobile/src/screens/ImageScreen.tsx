@@ -11,7 +11,7 @@ export function ImageScreen({ route }: Props) {
   const { uri, width, height, bytes } = route.params
 
   return (
-    <Screen isFullWidth reachesBottom>
+    <Screen isFullWidth omitsBottomInset>
       <ScreenHeader title="Image" subtitle={`${width} × ${height} · ${formatBytes(bytes)}`} />
       <ZoomableImage uri={uri} aspectRatio={width / height} />
     </Screen>

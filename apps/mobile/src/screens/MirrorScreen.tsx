@@ -25,7 +25,7 @@ export function MirrorScreen() {
   )
 
   return (
-    <Screen isFullWidth reachesBottom>
+    <Screen isFullWidth omitsBottomInset>
       <MirrorView source={display} header={<MacHeader trailing={headerButtons} />} />
     </Screen>
   )

@@ -19,14 +19,14 @@ const SHORT_SCREEN_HEIGHT = 700
 export function OnboardingScreen() {
   const navigation = useNavigation()
   const isShort = useRoomForText().height < SHORT_SCREEN_HEIGHT
-  const isOnItsSide = useIsShortWindow()
-  const buttonStyle = isOnItsSide && buttonRow.button
+  const isLandscape = useIsShortWindow()
+  const buttonStyle = isLandscape && buttonRow.button
 
   return (
-    <Screen isVivid>
+    <Screen hasShapes>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={[styles.welcome, isShort && styles.tight]}>
-          {!isOnItsSide && <Logo size={isShort ? 48 : 92} />}
+          {!isLandscape && <Logo size={isShort ? 48 : 92} />}
           <Text variant="label" tone="warning">
             Farperch
           </Text>
@@ -52,7 +52,7 @@ export function OnboardingScreen() {
         </Card>
       </ScrollView>
 
-      <View style={[styles.footer, isOnItsSide && buttonRow.row]}>
+      <View style={[styles.footer, isLandscape && buttonRow.row]}>
         <Button
           kind="primary"
           label="Scan QR"

@@ -53,7 +53,7 @@ test('a failing hook shows its output, keeps the message and can go to the agent
   expect(draft.quotes).toEqual([{ source: 'git', text: 'README.md: no title' }])
 })
 
-test('a held file is discarded after a question, and Undo brings it back', async () => {
+test('a long press discards a file after confirmation, and Undo restores it', async () => {
   const { tap, at, read } = await renderChanges()
 
   await happen(() => fireEvent(screen.getByText('notes.md'), 'longPress'))

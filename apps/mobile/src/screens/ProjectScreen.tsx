@@ -16,7 +16,7 @@ import { IconButton } from '../components/ui/IconButton'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { Segments } from '../components/ui/Segments'
-import { useGitSummary } from '../hooks/changes/useGitStatus'
+import { useGitOverview } from '../hooks/changes/useGitStatus'
 import { useApp } from '../hooks/common/useApp'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useMac } from '../hooks/common/useMac'
@@ -49,7 +49,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const { toasts } = useApp()
   const mac = useMac()
   const { projects, homeFolder } = useStore(mac.projects.store)
-  const git = useGitSummary(path)
+  const git = useGitOverview(path)
   const chat = useChatInProject()
   const room = useRoomForText()
   const [typed, setTyped] = useState<string>()
@@ -80,7 +80,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   )
 
   return (
-    <Screen reachesBottom={showsDock || section === 'changes'}>
+    <Screen omitsBottomInset={showsDock || section === 'changes'}>
       <ScreenHeader title={title} subtitle={subtitle}>
         {hasSegmentsInHeader && segments}
         {project?.worktree && (

@@ -72,7 +72,7 @@ test('a plain repository has no Builds', async () => {
   expect(screen.getByLabelText('Section')).toHaveTextContent('FilesChangesScripts')
 })
 
-test('with large text on a small phone, the dock gives its room to the files', async () => {
+test('with large text on a small phone, the dock is hidden under Files', async () => {
   makeTextLargeOnSmallPhone()
 
   await renderTides()
@@ -150,7 +150,7 @@ test('a folder with no git can be chosen for a chat', async () => {
   ])
 })
 
-test('Cancel leaves a search for the tree', async () => {
+test('Cancel closes the search and shows the tree', async () => {
   const { tap } = await renderSearchFor('nothing like it')
 
   await tap('Cancel')

@@ -35,7 +35,7 @@ export function ProjectsScreen() {
   const [query, setQuery] = useState('')
 
   return (
-    <Screen reachesBottom>
+    <Screen omitsBottomInset>
       <MacHeader />
       {projectCount > 0 && <PairAgainBar />}
       <View style={styles.top}>

@@ -26,7 +26,7 @@ import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import type { PairingTarget, ScannedCode } from '../services/macs/scannedCode'
 
 /** Below this height, the QR code icon would push the buttons out of view. */
-const MIN_HEIGHT_FOR_PICTURE = 560
+const MIN_HEIGHT_FOR_ICON = 560
 
 /** Holds the scanned code until the user accepts or rejects it. */
 function useScannedCode(target?: PairingTarget) {
@@ -35,7 +35,7 @@ function useScannedCode(target?: PairingTarget) {
   const [mismatchedDigits, setMismatchedDigits] = useState<string>()
 
   /** Throws if the text is not a usable code. */
-  function takeCode(text: string): void {
+  function submitCode(text: string): void {
     const read = pairing.readCode(text, target)
     if (read.confirmationCode === mismatchedDigits) {
       throw new FarperchError(
@@ -54,28 +54,28 @@ function useScannedCode(target?: PairingTarget) {
     setCode(undefined)
   }
 
-  return { code, takeCode, rejectDigits, scanAgain: () => setCode(undefined) }
+  return { code, submitCode, rejectDigits, scanAgain: () => setCode(undefined) }
 }
 
 export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarget> | undefined>) {
   const target = route.params
   const navigation = useNavigation()
-  const { code, takeCode, rejectDigits, scanAgain } = useScannedCode(target)
+  const { code, submitCode, rejectDigits, scanAgain } = useScannedCode(target)
   const isShortWindow = useIsShortWindow()
-  const isCramped = useRoomForText().height < MIN_HEIGHT_FOR_PICTURE && !isShortWindow
+  const isCramped = useRoomForText().height < MIN_HEIGHT_FOR_ICON && !isShortWindow
   const [isPasting, setIsPasting] = useState(false)
   // Discovery triggers iOS's local network prompt now, which would otherwise fail the pairing.
   const { isDenied } = useNearbyMacs()
 
-  function takeText(text: string): void {
-    takeCode(text)
+  function submitText(text: string): void {
+    submitCode(text)
     setIsPasting(false)
   }
 
-  const scan = useAction(takeText, { showsOwnError: true })
+  const scan = useAction(submitText, { showsOwnError: true })
 
   return (
-    <Screen isVivid reachesBottom>
+    <Screen hasShapes omitsBottomInset>
       <HeaderBar>
         <IconButton label="Close scanner" icon={X} onPress={() => navigation.goBack()} />
       </HeaderBar>
@@ -85,7 +85,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
       >
         <View style={isShortWindow ? styles.half : styles.grows}>
           {code ? (
-            <ScanFrame tone="good" share={0.22} isHidden={isDenied || isCramped}>
+            <ScanFrame tone="good" heightFraction={0.22} isHidden={isDenied || isCramped}>
               <Icon glyph={QrCode} size={104} tone="faint" />
             </ScanFrame>
           ) : (
@@ -119,7 +119,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
           </Dock>
         </View>
       </ScrollView>
-      {isPasting && <PasteSheet onSubmit={takeText} onClose={() => setIsPasting(false)} />}
+      {isPasting && <PasteSheet onSubmit={submitText} onClose={() => setIsPasting(false)} />}
     </Screen>
   )
 }

@@ -105,7 +105,7 @@ function ConnectionSettings() {
 
 export function SettingsScreen() {
   return (
-    <Screen reachesBottom>
+    <Screen omitsBottomInset>
       <MacHeader />
       <PairAgainBar />
       <ScrollView contentContainerStyle={styles.content}>

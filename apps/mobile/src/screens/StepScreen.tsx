@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { AnswerButtons, AnswerSheet } from '../components/chat/AnswerButtons'
-import { ApprovalTerms } from '../components/chat/ApprovalBody'
+import { ApprovalSummary } from '../components/chat/ApprovalBody'
 import { EditRowView, listEditRows } from '../components/chat/DiffCard'
 import { QuestionBody } from '../components/chat/Question'
 import { DiffCounts } from '../components/code/DiffCounts'
@@ -39,7 +39,7 @@ function WholeStep({ part }: { part: ApprovalPart | ToolPart }) {
           data={rows}
           getItemType={({ kind }) => kind}
           indicatorStyle="white"
-          ListHeaderComponent={approval && <ApprovalTerms approval={approval} />}
+          ListHeaderComponent={approval && <ApprovalSummary approval={approval} />}
           renderItem={({ item }) => <EditRowView row={item} />}
         />
       </CodePane>
@@ -90,7 +90,7 @@ export function StepScreen({ route }: Props) {
   const isStep = part?.kind === 'approval' || part?.kind === 'tool'
 
   return (
-    <Screen reachesBottom={wasWaiting} isFullWidth>
+    <Screen omitsBottomInset={wasWaiting} isFullWidth>
       {wasWaiting && isRequest(part) && <WaitingRequest turnId={turnId} request={part} />}
       {!wasWaiting && isStep && <WholeStep part={part} />}
     </Screen>

@@ -26,7 +26,7 @@ export function ToolOutputScreen({ route }: Props) {
   const find = useFindInFile(document.lines)
 
   return (
-    <Screen reachesBottom={find.isOpen} isFullWidth>
+    <Screen omitsBottomInset={find.isOpen} isFullWidth>
       <ScreenHeader title="Output" subtitle={tool?.title}>
         <IconSwitch
           label="Find"

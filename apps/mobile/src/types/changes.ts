@@ -2,7 +2,7 @@ import type { ChangedFile, Result, UndoPreview } from '@farperch/protocol'
 
 export type GitMark = ChangedFile['mark']
 
-export interface GitSummary {
+export interface GitOverview {
   branch: string
   /** The number of changed files, including any that were cut from `marks`. */
   changeCount: number

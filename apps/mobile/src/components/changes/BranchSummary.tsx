@@ -1,13 +1,13 @@
 import GitBranch from 'lucide-react-native/icons/git-branch'
 import { StyleSheet, View } from 'react-native'
 
-import { useGitSummary } from '../../hooks/changes/useGitStatus'
+import { useGitOverview } from '../../hooks/changes/useGitStatus'
 import { row, space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 
 export function BranchSummary({ projectPath }: { projectPath: string }) {
-  const git = useGitSummary(projectPath)
+  const git = useGitOverview(projectPath)
   if (!git) return null
 
   return (
@@ -18,7 +18,7 @@ export function BranchSummary({ projectPath }: { projectPath: string }) {
         tone="faint"
         numberOfLines={1}
         ellipsizeMode="middle"
-        style={styles.words}
+        style={styles.text}
       >
         {git.branch} · {git.changeCount > 0 ? `${git.changeCount} changed` : 'no changes'}
       </Text>
@@ -28,5 +28,5 @@ export function BranchSummary({ projectPath }: { projectPath: string }) {
 
 const styles = StyleSheet.create({
   branch: { ...row, flexShrink: 1, gap: space.sm },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 })

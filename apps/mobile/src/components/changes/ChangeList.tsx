@@ -47,7 +47,7 @@ function TurnSummary({ projectPath, turn }: TurnSummaryProps) {
 
   return (
     <View style={styles.summary}>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text numberOfLines={1}>{title}</Text>
         <Text variant="small" tone={turn.isUndone ? 'warning' : 'faint'}>
           {turn.isUndone ? 'Undone' : `Ended ${formatAgo(turn.endedAt, now)}`}
@@ -85,7 +85,7 @@ function NoFiles({ scope, listing: { base } }: { scope: Scope; listing: ChangeLi
 function ScopedList({ projectPath, scope, onScopeChange, header, ...forUncommitted }: Props) {
   const query = useChanges(projectPath, { scope })
   const { queries } = useMac()
-  const pull = useAction(() => queries.invalidateProject(projectPath))
+  const refresh = useAction(() => queries.invalidateProject(projectPath))
   const listing = shownData(query)
 
   return (
@@ -120,7 +120,7 @@ function ScopedList({ projectPath, scope, onScopeChange, header, ...forUncommitt
           {(loaded) => <NoFiles scope={scope} listing={loaded} />}
         </QueryView>
       }
-      refreshControl={<PullToRefresh refreshing={pull.isRunning} onRefresh={pull.run} />}
+      refreshControl={<PullToRefresh refreshing={refresh.isRunning} onRefresh={refresh.run} />}
       {...(scope === 'uncommitted' && forUncommitted)}
     />
   )
@@ -149,6 +149,6 @@ const styles = StyleSheet.create({
   header: { gap: space.sm },
   scopes: { ...row, flexWrap: 'wrap', columnGap: space.sm },
   summary: { ...row, gap: space.md, paddingLeft: space.xs },
-  words: { flex: 1 },
+  text: { flex: 1 },
   base: { paddingLeft: space.xs },
 })

@@ -47,7 +47,7 @@ export function ChangedFileRow(props: Props) {
             <GitLetter mark={mark} />
           </View>
         )}
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text numberOfLines={2}>{name}</Text>
           <Text variant="small" tone={mark === 'conflicted' ? 'failed' : 'faint'} numberOfLines={2}>
             {description}
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.accentWash },
   inset: { paddingLeft: space.inset },
   letter: { minWidth: 20, alignItems: 'center' },
-  words: { flex: 1 },
+  text: { flex: 1 },
 })

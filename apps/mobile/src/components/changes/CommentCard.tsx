@@ -53,7 +53,7 @@ export function CommentCard({
 
   return (
     <View style={styles.card}>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="label" tone="accent">
           {isOrphaned ? 'On a line that isn’t in this diff' : 'Your comment'}
         </Text>
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.accentWash,
   },
-  words: { flex: 1, paddingLeft: 10, paddingTop: space.sm },
+  text: { flex: 1, paddingLeft: 10, paddingTop: space.sm },
   code: { paddingBottom: space.sm },
   input: {
     minHeight: TOUCH_TARGET,

@@ -62,7 +62,7 @@ const Line = memo(function Line({ line, onPress }: LineProps) {
   )
 })
 
-function Fold({ count, onPress }: { count: number; onPress: () => void }) {
+function ExpandButton({ count, onPress }: { count: number; onPress: () => void }) {
   const label = `Show ${countOf(count, 'more line')}`
 
   return (
@@ -89,7 +89,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
   const columnWidth = useColumnWidth()
   const list = useRef<FlashListRef<ReviewRow>>(null)
-  const sideways = useRef<ScrollView>(null)
+  const scroller = useRef<ScrollView>(null)
   const window = useWindowDimensions()
   const [size, setSize] = useState<{ width: number; height: number }>(window)
   const [unfolded, setUnfolded] = useState(new Set<number>())
@@ -110,7 +110,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
         .getState()
         .comments.find((each) => each.path === path && findCommentLine(lines, each) === line)
       setEditingId(existing?.id ?? review.begin(projectPath, toAnchor(path, line)))
-      sideways.current?.scrollTo({ x: 0, animated: false })
+      scroller.current?.scrollTo({ x: 0, animated: false })
     },
     [review, lines, projectPath, path],
   )
@@ -127,12 +127,12 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
   }, [isKeyboardOpen, editingId, size.height])
   useEffect(() => review.dropEmpty, [review])
   useEffect(() => {
-    if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
+    if (wrapsLines) scroller.current?.scrollTo({ x: 0, animated: false })
   }, [wrapsLines])
 
   function renderComment({ comment, isOrphaned }: Extract<ReviewRow, { type: 'comment' }>) {
     const canOpen = onOpenLine && !comment.isRemoved
-    const noteEditing = (isEditing: boolean) =>
+    const setEditing = (isEditing: boolean) =>
       setEditingId((id) => {
         if (isEditing) return comment.id
         return id === comment.id ? undefined : id
@@ -145,7 +145,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
           comment={comment}
           isOrphaned={isOrphaned}
           isEditing={comment.id === editingId}
-          onEditingChange={noteEditing}
+          onEditingChange={setEditing}
           onOpenLine={canOpen ? () => onOpenLine(comment.line) : undefined}
         />
       </View>
@@ -160,7 +160,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
         return renderComment(item)
       case 'fold':
         return (
-          <Fold
+          <ExpandButton
             count={item.numbersToUnfold.length}
             onPress={() => setUnfolded(new Set([...unfolded, ...item.numbersToUnfold]))}
           />
@@ -177,7 +177,7 @@ export function DiffList({ projectPath, diff, onOpenLine }: Props) {
   return (
     <CodePane>
       <ScrollView
-        ref={sideways}
+        ref={scroller}
         horizontal
         bounces={false}
         scrollEnabled={!wrapsLines}

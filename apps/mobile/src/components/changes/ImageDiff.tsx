@@ -35,7 +35,7 @@ function ImageSide({ change, file, side }: Props & { side: keyof typeof SIDE_LAB
       </Text>
       <FileQueryView query={query} subject="the image">
         {({ format, base64, width, height }) => (
-          <View style={styles.mat}>
+          <View style={styles.imageFrame}>
             <Image
               alt={`${fileNameOf(file.path)}, ${side}`}
               source={{ uri: `data:image/${format};base64,${base64}` }}
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   side: { flex: 1 },
   label: { paddingHorizontal: space.inset, paddingVertical: space.sm },
   // Lighter than the pane, so that a black icon with a transparent background is visible.
-  mat: { ...centered, flex: 1, padding: space.md, backgroundColor: colors.borderTop },
+  imageFrame: { ...centered, flex: 1, padding: space.md, backgroundColor: colors.borderTop },
   image: { width: '100%', height: '100%' },
 })

@@ -60,7 +60,7 @@ function FileReview({ projectPath, source, listing, file }: FileProps) {
   const change = toFileChange(projectPath, source, listing, file)
   const diff = shownData(useDiff(change, file))
 
-  const place = `file ${listing.files.indexOf(file) + 1} of ${countFiles(listing).toLocaleString('en-US')}`
+  const position = `file ${listing.files.indexOf(file) + 1} of ${countFiles(listing).toLocaleString('en-US')}`
   const isFolder = note === 'submodule' || note === 'repository'
   const canOpen = !isFolder && (mark !== 'deleted' || note === 'untracked')
   const openFile = (line?: number) => navigation.navigate('File', { path, line, projectPath })
@@ -71,7 +71,7 @@ function FileReview({ projectPath, source, listing, file }: FileProps) {
     <>
       <ScreenHeader
         title={fileNameOf(path)}
-        subtitle={`${describeSource(source, listing)} · ${place}`}
+        subtitle={`${describeSource(source, listing)} · ${position}`}
       >
         {canOpen && (
           <IconButton label="Open file" icon={FileCode} onPress={() => openFile(firstLine)} />

@@ -82,7 +82,7 @@ function SendCommentsSheet({ projectPath, onSend, onClose }: SheetProps) {
 
         return (
           <View key={comment.id} style={row}>
-            <View style={styles.words}>
+            <View style={styles.text}>
               <Text variant="smallStrong" tone="accent">
                 {label}
               </Text>
@@ -147,5 +147,5 @@ export function SendCommentsButton({ projectPath, sessionId, ...button }: Props)
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, paddingLeft: space.xs },
+  text: { flex: 1, paddingLeft: space.xs },
 })

@@ -142,10 +142,10 @@ export function AnswerSheet({ request, form }: Props) {
     return <OtherAnswersSheet approval={request} form={form} />
   }
 
-  const { label, optionIds, ...words } = describeNote(request, form.pickedIds)
+  const { label, optionIds, ...sheet } = describeNote(request, form.pickedIds)
   return (
     <EntrySheet
-      {...words}
+      {...sheet}
       initialText={form.note}
       field={{
         label,

@@ -30,7 +30,7 @@ export function ApprovalDetail({ detail }: { detail: string }) {
 }
 
 /** An approval without its diffs. Grants go above the command, so that they are seen first. */
-export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
+export function ApprovalSummary({ approval }: { approval: ApprovalPart }) {
   const { grants = [], command, detail, reason } = approval
   const title = findLongTitle(approval)
 
@@ -73,7 +73,7 @@ export function ApprovalTerms({ approval }: { approval: ApprovalPart }) {
 export function ApprovalBody({ turnId, approval }: { turnId: string; approval: ApprovalPart }) {
   return (
     <>
-      <ApprovalTerms approval={approval} />
+      <ApprovalSummary approval={approval} />
       {approval.diffs && <DiffCard turnId={turnId} part={approval} />}
     </>
   )

@@ -5,7 +5,7 @@ import type { Block } from '../../services/chat/transcript/blocks'
 import { space, tones } from '../../theme'
 import { FoundWords } from '../ui/Highlight'
 import { BlockView } from './BlockView'
-import { Fold } from './Fold'
+import { ExpansionContext } from './ExpansionContext'
 
 interface Props {
   block: Block
@@ -13,7 +13,7 @@ interface Props {
   isOpen?: boolean
   /** The search words to highlight, if this block is the match that the user opened. */
   foundWords?: string[]
-  onFold: (key: string, isOpen: boolean) => void
+  onToggle: (key: string, isOpen: boolean) => void
   onLongPress: (block: Block) => void
 }
 
@@ -31,13 +31,13 @@ export const BlockRow = memo(function BlockRow({
   block,
   isOpen,
   foundWords,
-  onFold,
+  onToggle,
   onLongPress,
 }: Props) {
   return (
     <View style={[styles.row, gapAbove(block)]}>
       {foundWords && <View testID="found" style={styles.foundMark} />}
-      <Fold value={{ isOpen, setIsOpen: (next) => onFold(block.key, next) }}>
+      <ExpansionContext value={{ isOpen, setIsOpen: (next) => onToggle(block.key, next) }}>
         <FoundWords value={foundWords}>
           <BlockView
             key={isPlainText(block) ? undefined : block.key}
@@ -45,7 +45,7 @@ export const BlockRow = memo(function BlockRow({
             onLongPress={() => onLongPress(block)}
           />
         </FoundWords>
-      </Fold>
+      </ExpansionContext>
     </View>
   )
 })

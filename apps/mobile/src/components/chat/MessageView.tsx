@@ -46,9 +46,9 @@ function MenuTarget({ hasControls, hitSlop, onLongPress, children }: MenuTargetP
   )
 }
 
-function PromptWords({ blocks }: { blocks: PromptBlock[] }) {
+function PromptText({ blocks }: { blocks: PromptBlock[] }) {
   return (
-    <View style={styles.words}>
+    <View style={styles.text}>
       {blocks.map((block, index) =>
         block.type === 'code' ? (
           <View key={index} style={codeSurface}>
@@ -65,8 +65,8 @@ function PromptWords({ blocks }: { blocks: PromptBlock[] }) {
 }
 
 function PromptBubble({ text, onLongPress }: { text: string; onLongPress: () => void }) {
-  const { text: words, quotes } = splitQuotes(text)
-  const blocks = parsePrompt(words)
+  const { text: body, quotes } = splitQuotes(text)
+  const blocks = parsePrompt(body)
   const hasCode = blocks.some(({ type }) => type === 'code')
 
   return (
@@ -80,7 +80,7 @@ function PromptBubble({ text, onLongPress }: { text: string; onLongPress: () => 
       )}
       {blocks.length > 0 && (
         <MenuTarget hitSlop={BUBBLE_GAP} onLongPress={onLongPress}>
-          <PromptWords blocks={blocks} />
+          <PromptText blocks={blocks} />
         </MenuTarget>
       )}
     </View>
@@ -133,5 +133,5 @@ const styles = StyleSheet.create({
   },
   wide: { width: '88%' },
   quotes: { ...row, flexWrap: 'wrap', columnGap: BUBBLE_GAP, marginVertical: -QUOTE_CHIP_INSET },
-  words: { gap: BUBBLE_GAP },
+  text: { gap: BUBBLE_GAP },
 })

@@ -9,23 +9,23 @@ import { space } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { LongText } from '../ui/LongText'
 import { Text } from '../ui/Text'
-import { Fold } from './Fold'
+import { ExpansionContext } from './ExpansionContext'
 import { STEP_ICON_SIZE, StepLine } from './StepLine'
 
-const LOOKS = {
+const SEVERITY_ICONS = {
   info: { icon: Info, tone: 'faint' },
   warning: { icon: TriangleAlert, tone: 'warning' },
   error: { icon: CircleAlert, tone: 'failed' },
 } as const
 
 export function NoticeLine({ notice }: { notice: ChunkBody<'notice'> }) {
-  const fold = use(Fold)
+  const expansion = use(ExpansionContext)
   const { text, detail, severity = 'warning' } = notice
-  const { icon, tone } = LOOKS[severity]
+  const { icon, tone } = SEVERITY_ICONS[severity]
 
   if (detail) {
     return (
-      <StepLine icon={icon} tone={tone} verb={text} {...fold}>
+      <StepLine icon={icon} tone={tone} verb={text} {...expansion}>
         <LongText variant="small" tone="secondary" selectable>
           {detail}
         </LongText>

@@ -21,8 +21,8 @@ import { RequestBar, RequestCard } from './RequestCard'
 
 /** Fits the card's heading, its buttons and three lines of the request. */
 const MIN_CARD_HEIGHT = 200
-const MIN_FLAT_CARD_HEIGHT = 140
-const MIN_FLAT_CARD_WIDTH = 530
+const MIN_COMPACT_CARD_HEIGHT = 140
+const MIN_COMPACT_CARD_WIDTH = 530
 const BAR_HEIGHT = 66
 
 function findWaiting(turns: Turn[]) {
@@ -51,10 +51,10 @@ interface Props {
   request: RequestPart
   count: number
   hasRoom: boolean
-  isFlat: boolean
+  isCompact: boolean
 }
 
-function PinnedRequest({ turnId, request, count, hasRoom, isFlat }: Props) {
+function PinnedRequest({ turnId, request, count, hasRoom, isCompact }: Props) {
   const navigation = useNavigation()
   const form = useAnswer(turnId, request)
   // The buttons move when a queued message leaves. Remounting them ignores taps meant for it.
@@ -75,7 +75,7 @@ function PinnedRequest({ turnId, request, count, hasRoom, isFlat }: Props) {
           request={request}
           count={count}
           onOpen={open}
-          isFlat={isFlat}
+          isCompact={isCompact}
           buttons={<AnswerButtons key={queuedCount} request={request} form={form} />}
         >
           {request.kind === 'approval' ? (
@@ -97,8 +97,8 @@ export function WithPinnedRequest({ children }: { children: ReactNode }) {
   const waiting = useWaitingRequest()
   const textScale = useTextScale()
   const { width } = useRoomForText()
-  const isFlat = useIsShortWindow() && width >= MIN_FLAT_CARD_WIDTH
-  const cardHeight = (isFlat ? MIN_FLAT_CARD_HEIGHT : MIN_CARD_HEIGHT) * textScale
+  const isCompact = useIsShortWindow() && width >= MIN_COMPACT_CARD_WIDTH
+  const cardHeight = (isCompact ? MIN_COMPACT_CARD_HEIGHT : MIN_CARD_HEIGHT) * textScale
   const barHeight = BAR_HEIGHT * Math.min(textScale, maxTextScales.tight)
   const [height, setHeight] = useState(Infinity)
 
@@ -114,7 +114,7 @@ export function WithPinnedRequest({ children }: { children: ReactNode }) {
           key={waiting.request.requestId}
           {...waiting}
           hasRoom={height >= cardHeight}
-          isFlat={isFlat}
+          isCompact={isCompact}
         />
       )}
     </View>

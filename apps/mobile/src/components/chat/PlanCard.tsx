@@ -9,18 +9,18 @@ import { StyleSheet, View } from 'react-native'
 import { row, space, type Tone } from '../../theme'
 import { type Glyph, Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
-import { Fold } from './Fold'
+import { ExpansionContext } from './ExpansionContext'
 import { StepLine } from './StepLine'
 
-const LOOKS: Record<PlanStep['status'], { icon: Glyph; tone: Tone; word: string }> = {
-  pending: { icon: Square, tone: 'faint', word: 'To do' },
-  running: { icon: SquareArrowRight, tone: 'accent', word: 'In progress' },
-  done: { icon: SquareCheck, tone: 'good', word: 'Done' },
+const STATUSES: Record<PlanStep['status'], { icon: Glyph; tone: Tone; label: string }> = {
+  pending: { icon: Square, tone: 'faint', label: 'To do' },
+  running: { icon: SquareArrowRight, tone: 'accent', label: 'In progress' },
+  done: { icon: SquareCheck, tone: 'good', label: 'Done' },
 }
 
 export function PlanCard({ steps }: { steps: PlanStep[] }) {
   const doneCount = steps.filter(({ status }) => status === 'done').length
-  const { isOpen = doneCount < steps.length, setIsOpen } = use(Fold)
+  const { isOpen = doneCount < steps.length, setIsOpen } = use(ExpansionContext)
 
   return (
     <StepLine
@@ -34,10 +34,10 @@ export function PlanCard({ steps }: { steps: PlanStep[] }) {
         <View
           key={index}
           accessible
-          aria-label={`${LOOKS[status].word}: ${text}`}
+          aria-label={`${STATUSES[status].label}: ${text}`}
           style={styles.step}
         >
-          <Icon glyph={LOOKS[status].icon} size={16} tone={LOOKS[status].tone} />
+          <Icon glyph={STATUSES[status].icon} size={16} tone={STATUSES[status].tone} />
           <Text
             variant="small"
             tone={status === 'running' ? 'primary' : 'secondary'}

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon'
 import { LongText } from '../ui/LongText'
 import { Row } from '../ui/Row'
 import { Text } from '../ui/Text'
-import { Fold } from './Fold'
+import { ExpansionContext } from './ExpansionContext'
 import { StepLine } from './StepLine'
 
 export function QuestionBody({ question, form }: { question: QuestionPart; form: AnswerForm }) {
@@ -65,7 +65,7 @@ function describeOutcome({ outcome, options, text }: QuestionPart) {
 }
 
 export function AnsweredQuestion({ question }: { question: QuestionPart }) {
-  const fold = use(Fold)
+  const expansion = use(ExpansionContext)
   const { verb, subject } = describeOutcome(question)
 
   return (
@@ -74,7 +74,7 @@ export function AnsweredQuestion({ question }: { question: QuestionPart }) {
       tone="secondary"
       verb={verb}
       subject={subject}
-      {...fold}
+      {...expansion}
     >
       <Text variant="smallStrong">{question.text}</Text>
       {subject !== question.text && <Text variant="small">{subject}</Text>}

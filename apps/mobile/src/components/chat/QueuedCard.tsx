@@ -54,13 +54,13 @@ function describeState({ message, messages }: Props, isOffline: boolean): State 
   }
 }
 
-function describePrompt(prompt: Prompt): { words: string; extras: string[] } {
+function describePrompt(prompt: Prompt): { preview: string; extras: string[] } {
   const { text, quotes } = splitQuotes(prompt.text)
   const extras = [
     ...(prompt.images.length > 0 ? [countOf(prompt.images.length, 'image')] : []),
     ...(quotes.length > 0 ? [countOf(quotes.length, 'quote')] : []),
   ]
-  return { words: shorten(text, MAX_SHOWN_LENGTH).replace(/\s+/g, ' '), extras }
+  return { preview: shorten(text, MAX_SHOWN_LENGTH).replace(/\s+/g, ' '), extras }
 }
 
 export function QueuedCard(props: Props) {
@@ -74,7 +74,7 @@ export function QueuedCard(props: Props) {
   const isOffline = offlineReason !== undefined
   const isLocked = message.status === 'sending' || (isOffline && !isUnsent)
   const { label, tone } = describeState(props, isOffline)
-  const { words, extras } = describePrompt(message.prompt)
+  const { preview, extras } = describePrompt(message.prompt)
   const heading = [label, ...extras].join(' · ')
   const isFirstWithReason = message === messages.find(({ reason }) => reason === message.reason)
   const sendLabel = isUnsent ? 'Retry' : 'Send now'
@@ -82,18 +82,18 @@ export function QueuedCard(props: Props) {
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={`Edit queued message. ${heading}. ${message.reason ?? ''} ${words}`}
+        aria-label={`Edit queued message. ${heading}. ${message.reason ?? ''} ${preview}`}
         disabled={message.status === 'sending'}
         onPress={onEdit}
         style={styles.message}
       >
         <Heading label={heading} tone={tone} />
-        {words !== '' && (
+        {preview !== '' && (
           <Text
             numberOfLines={messages.length === 1 ? 2 : 1}
             maxFontSizeMultiplier={maxTextScales.bar}
           >
-            {words}
+            {preview}
           </Text>
         )}
         {message.reason !== null && isFirstWithReason && (
@@ -162,7 +162,7 @@ export function QueueSummary({ messages, isOpen, onPress }: SummaryProps) {
         <Heading label={label} tone={tone} />
         {!isOpen && (
           <Text numberOfLines={1} maxFontSizeMultiplier={maxTextScales.bar}>
-            {messages.flatMap(({ prompt }) => describePrompt(prompt).words || []).join(' · ')}
+            {messages.flatMap(({ prompt }) => describePrompt(prompt).preview || []).join(' · ')}
           </Text>
         )}
       </View>

@@ -19,7 +19,7 @@ const MIN_HEIGHT_FOR_TWO_CARDS = 700
 function EditSheet({ message, onClose }: { message: QueuedMessage; onClose: () => void }) {
   const { queue } = useMac().chat
   const { toasts } = useApp()
-  const { text: words, quotes } = splitQuotes(message.prompt.text)
+  const { text: body, quotes } = splitQuotes(message.prompt.text)
 
   async function save(text: string): Promise<void> {
     const { isTooLate } = await queue.edit(message, joinQuotes({ text, quotes }))
@@ -35,7 +35,7 @@ function EditSheet({ message, onClose }: { message: QueuedMessage; onClose: () =
         onSubmitEditing: undefined,
         style: styles.field,
       }}
-      initialText={words}
+      initialText={body}
       submitLabel="Save"
       onSubmit={save}
       onClose={onClose}

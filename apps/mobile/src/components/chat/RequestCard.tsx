@@ -16,9 +16,9 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
 /** A fraction of the window's height, small enough to keep the conversation readable. */
-const MAX_BODY_SHARE = 0.3
+const MAX_BODY_FRACTION = 0.3
 /** The height limit in landscape, where that fraction would fit too few lines. */
-const SIDEWAYS_BODY_HEIGHT = 170
+const LANDSCAPE_BODY_HEIGHT = 170
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: maxTextScales.tight }
 
@@ -55,7 +55,10 @@ function Heading({ request, count, title }: Omit<Props, 'onOpen'> & { title?: st
 
 /** A scroll view with a "More below" hint, because iOS hides its scroll bars. */
 function Body({ children }: { children: ReactNode }) {
-  const maxHeight = Math.max(useWindowDimensions().height * MAX_BODY_SHARE, SIDEWAYS_BODY_HEIGHT)
+  const maxHeight = Math.max(
+    useWindowDimensions().height * MAX_BODY_FRACTION,
+    LANDSCAPE_BODY_HEIGHT,
+  )
   const [height, setHeight] = useState(Infinity)
   const [contentHeight, setContentHeight] = useState(0)
   const [offset, setOffset] = useState(0)
@@ -87,12 +90,12 @@ function Body({ children }: { children: ReactNode }) {
 
 interface CardProps extends Props {
   /** Moves the buttons into the heading's row, to leave more height for the body. */
-  isFlat: boolean
+  isCompact: boolean
   buttons: ReactNode
   children: ReactNode
 }
 
-export function RequestCard({ request, count, onOpen, isFlat, buttons, children }: CardProps) {
+export function RequestCard({ request, count, onOpen, isCompact, buttons, children }: CardProps) {
   const title = request.kind === 'approval' ? titleApproval(request) : undefined
 
   return (
@@ -101,10 +104,10 @@ export function RequestCard({ request, count, onOpen, isFlat, buttons, children 
         <View style={[row, title !== undefined && styles.ruled]}>
           <Heading request={request} count={count} title={title} />
           <IconButton label="Read it full screen" icon={Maximize2} kind="quiet" onPress={onOpen} />
-          {isFlat && <View style={styles.buttonsBeside}>{buttons}</View>}
+          {isCompact && <View style={styles.buttonsBeside}>{buttons}</View>}
         </View>
         <Body>{children}</Body>
-        {!isFlat && <View style={styles.buttonsBelow}>{buttons}</View>}
+        {!isCompact && <View style={styles.buttonsBelow}>{buttons}</View>}
       </View>
       <Brackets tone="warning" />
     </View>

@@ -54,7 +54,7 @@ export function StepLine(props: Props) {
           variant="small"
           tone={tone}
           numberOfLines={isWhole ? undefined : closedLines}
-          style={styles.words}
+          style={styles.text}
         >
           {verb}
           <Text variant={isCode ? 'code' : 'small'} tone={tone}>
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   icon: { ...centered, width: STEP_ICON_SIZE },
   // iOS has no spinner smaller than 20 pt.
   spinner: { transform: [{ scale: 0.75 }] },
-  words: { flexShrink: 1, paddingVertical: space.md },
+  text: { flexShrink: 1, paddingVertical: space.md },
   detail: { gap: 10, paddingTop: 10, paddingBottom: space.xs },
 })

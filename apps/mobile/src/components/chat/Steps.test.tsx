@@ -31,7 +31,7 @@ async function renderReply(...bodies) {
 }
 
 describe('steps', () => {
-  test('fold into one row, which opens to each step and then to its output', async () => {
+  test('collapse into one row, which expands to each step and then to its output', async () => {
     const read = toolChunk({ toolId: 'read', action: 'read', files: [{ path: '/Tide.swift' }] })
     const { tap } = await renderReply(
       read,
@@ -88,7 +88,7 @@ describe('an approval', () => {
   const second = approvalChunk({ requestId: 'second', command: 'rm -rf Sources' })
   const touchAtOnce = (name) => userEvent.press(screen.getByRole('button', { name }))
 
-  test('stays pinned, with its summary, while the agent goes on talking', async () => {
+  test('stays pinned, with its summary, while the agent keeps replying', async () => {
     const diffs = [diffOf('/One.swift', 2), diffOf('/Two.swift', 3)]
     await renderReply(approvalChunk({ command: undefined, diffs }), textChunk('Meanwhile'))
 
@@ -129,7 +129,7 @@ describe('an approval', () => {
     expect(bridge.received('agent.answer')).toMatchObject([{ optionId: 'yes' }])
   })
 
-  test('is the only one that a double tap allows', async () => {
+  test('is allowed by a double tap, but the next one is not', async () => {
     const { bridge, tap } = await renderReply(approvalChunk(), second)
 
     await tap('Allow once')
@@ -138,7 +138,7 @@ describe('an approval', () => {
     expect(bridge.received('agent.answer')).toMatchObject([{ requestId: 'request' }])
   })
 
-  test('that has just taken another’s place is not allowed by a tap meant for that one', async () => {
+  test('ignores a tap meant for the approval that it replaced', async () => {
     const { bridge, agent } = await renderReply(approvalChunk())
     await passTime(1000)
     await happen(() =>
@@ -150,7 +150,7 @@ describe('an approval', () => {
     expect(bridge.received('agent.answer')).toEqual([])
   })
 
-  test('that drops into a queued message’s place is not allowed by a tap meant for that', async () => {
+  test('ignores a tap meant for a queued message that has just left', async () => {
     const { bridge, tap, user } = await renderReply(approvalChunk())
     bridge.handlers['agent.send'] = () => Promise.reject(new FarperchError('busy', 'Not now.'))
     await user.paste(screen.getByLabelText('Message'), 'Then the tests')
@@ -210,7 +210,7 @@ describe('an approval', () => {
     expect(await screen.findByRole('button', { name: /^Withdrawn: swift test/ })).toBeOnTheScreen()
   })
 
-  test('offers its lasting answers in the agent’s own words', async () => {
+  test('shows the agent’s own labels for its "Always" options', async () => {
     const options = ['Yes, and accept edits', 'Yes, and bypass all'].map((label) => ({
       id: label,
       label,
@@ -236,7 +236,7 @@ describe('a question', () => {
     expect(bridge.received('agent.choose')).toMatchObject([{ optionIds: ['release'] }])
   })
 
-  test('can be answered in one’s own words', async () => {
+  test('can be answered with typed text', async () => {
     const { bridge, tap, user } = await renderReply(QUESTION)
 
     await tap('Write')

@@ -27,7 +27,7 @@ import { colors, space, type Tone } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'
 import type { Glyph } from '../ui/Icon'
 import { Text } from '../ui/Text'
-import { Fold } from './Fold'
+import { ExpansionContext } from './ExpansionContext'
 import { StepDetail } from './StepDetail'
 import { STEP_ICON_SIZE, StepLine } from './StepLine'
 
@@ -45,7 +45,7 @@ const ICONS: Record<StepKind, Glyph> = {
   other: Wrench,
 }
 
-function chooseLook({ part, state }: Step): { icon?: Glyph; tone?: Tone } {
+function chooseIcon({ part, state }: Step): { icon?: Glyph; tone?: Tone } {
   if (state === 'running') return { tone: 'accent' }
   if (state === 'failed') return { icon: CircleX, tone: 'failed' }
 
@@ -61,7 +61,7 @@ function Elapsed({ since }: { since: number }) {
 }
 
 /** Shows a running step's elapsed time, or a finished edit's line counts. */
-function StepFigures({ step }: { step: Step }) {
+function StepStats({ step }: { step: Step }) {
   const { part, state } = step
   if (part.kind !== 'tool') return null
   if (state === 'running' && part.startedAt) return <Elapsed since={part.startedAt} />
@@ -88,8 +88,8 @@ function StepRow({ turnId, step, isOpen, setIsOpen }: StepRowProps) {
   return (
     <StepLine
       {...describeStep(step)}
-      {...chooseLook(step)}
-      trailing={<StepFigures step={step} />}
+      {...chooseIcon(step)}
+      trailing={<StepStats step={step} />}
       isOpen={isOpen}
       setIsOpen={setIsOpen}
     >
@@ -98,14 +98,14 @@ function StepRow({ turnId, step, isOpen, setIsOpen }: StepRowProps) {
   )
 }
 
-const FoldedStep = memo(function FoldedStep({ turnId, ...step }: Step & { turnId: string }) {
-  const fold = use(Fold)
+const GroupedStep = memo(function GroupedStep({ turnId, ...step }: Step & { turnId: string }) {
+  const expansion = use(ExpansionContext)
   const [isOpen, setIsOpen] = useState(false)
   const isBySubAgent = step.part.kind === 'tool' && step.part.parentToolId !== undefined
 
   function toggle(next: boolean): void {
     // Stops the list from following its end, which would scroll the expanded step away.
-    fold.setIsOpen?.(true)
+    expansion.setIsOpen?.(true)
     setIsOpen(next)
   }
 
@@ -118,15 +118,15 @@ const FoldedStep = memo(function FoldedStep({ turnId, ...step }: Step & { turnId
 
 /** Renders one step, or several steps collapsed into a summary line. */
 export function Steps({ turnId, steps }: { turnId: string; steps: Step[] }) {
-  const fold = use(Fold)
+  const expansion = use(ExpansionContext)
   const [first] = steps
-  if (first && steps.length === 1) return <StepRow turnId={turnId} step={first} {...fold} />
+  if (first && steps.length === 1) return <StepRow turnId={turnId} step={first} {...expansion} />
 
   return (
-    <StepLine icon={Layers} verb={summariseSteps(steps)} {...fold}>
+    <StepLine icon={Layers} verb={summariseSteps(steps)} {...expansion}>
       <View style={styles.nested}>
         {steps.map((step) => (
-          <FoldedStep key={step.position} turnId={turnId} {...step} />
+          <GroupedStep key={step.position} turnId={turnId} {...step} />
         ))}
       </View>
     </StepLine>

@@ -146,7 +146,7 @@ describe('a session that is not on screen', () => {
     expect(screen.getByRole('tab', { name: 'Chat, 1 unread or waiting' })).toBeOnTheScreen()
   })
 
-  test('lets the phone lock, unlike one that works on screen', async () => {
+  test('does not keep the phone awake, but a working session on screen does', async () => {
     const { phone, tap } = await renderReply(textChunk('Working'))
     expect(phone.effects.keepAwakeCount).toBe(1)
 
@@ -155,7 +155,7 @@ describe('a session that is not on screen', () => {
     expect(phone.effects.keepAwakeCount).toBe(0)
   })
 
-  test('lets the phone lock, as does one on screen with only a server running', async () => {
+  test('does not keep the phone awake, nor does background work on screen', async () => {
     const { phone } = await renderReply({ kind: 'lateWork', status: 'working' }, END_CHUNK)
 
     expect(await screen.findByText('Still working in the background')).toBeOnTheScreen()
@@ -233,14 +233,14 @@ describe('an image', () => {
 })
 
 describe('the list', () => {
-  test('redraws only its own row for a chunk', async () => {
+  test('re-renders only the row that a chunk changes', async () => {
     const countRedrawnRows = watchRowRedraws()
     const { agent } = await renderReply(textChunk('First.\n\n- One\n- Two'))
 
     expect(await countRedrawnRows(() => happen(() => agent.send(textChunk(' more'))))).toBe(1)
   })
 
-  test('redraws no row for a keystroke', async () => {
+  test('re-renders no row on a keystroke', async () => {
     const countRedrawnRows = watchRowRedraws()
     const { user } = await renderReply(textChunk('First.\n\nSecond.'), END_CHUNK)
 

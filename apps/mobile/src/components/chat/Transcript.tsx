@@ -13,7 +13,7 @@ import {
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useReadingPlace } from '../../hooks/chat/useReadingPlace'
+import { useScrollAnchor } from '../../hooks/chat/useScrollAnchor'
 import { useAction } from '../../hooks/common/useAction'
 import { useFollowEnd } from '../../hooks/common/useFollowEnd'
 import { useMac } from '../../hooks/common/useMac'
@@ -33,7 +33,7 @@ const keyOf = (block: Block) => block.key
 const typeOf = (block: Block) => (block.kind === 'prose' ? block.markdown.type : block.kind)
 
 /** FlashList measures its recycle pool on each chunk, and the pool grows with each loaded page. */
-const MAX_SPARE_ROWS = 8
+const RECYCLE_POOL_SIZE = 8
 /** The offset is clamped to the list's end. Without it, a tall last row would open at its top. */
 const TO_THE_END = { viewOffset: 1_000_000 }
 
@@ -48,9 +48,9 @@ function TranscriptList({ header }: { header?: ReactNode }) {
     list,
     !landing,
   )
-  const { foundKey, ...readingPlace } = useReadingPlace(list, blocks, { landing, isFollowing })
+  const { foundKey, ...scrollAnchor } = useScrollAnchor(list, blocks, { landing, isFollowing })
   const slidingHeader = useSlidingHeader()
-  const [folds, setFolds] = useState<Record<string, boolean>>({})
+  const [isOpenByKey, setIsOpenByKey] = useState<Record<string, boolean>>({})
   const [menuBlock, setMenuBlock] = useState<Block>()
 
   const loadEarlier = useAction(transcript.loadEarlier)
@@ -61,7 +61,7 @@ function TranscriptList({ header }: { header?: ReactNode }) {
   })
 
   function showEnd(): void {
-    readingPlace.dropAnchor()
+    scrollAnchor.clearAnchor()
     jumpToEnd()
   }
 
@@ -71,11 +71,11 @@ function TranscriptList({ header }: { header?: ReactNode }) {
     if (isSending) showNewPrompt()
   }, [isSending])
 
-  const onFold = useCallback(
+  const onToggle = useCallback(
     (key: string, isOpen: boolean) => {
       // Following would push the top of the opened card off the screen.
       if (isOpen) stopFollowing()
-      setFolds((all) => ({ ...all, [key]: isOpen }))
+      setIsOpenByKey((all) => ({ ...all, [key]: isOpen }))
     },
     [stopFollowing],
   )
@@ -83,13 +83,13 @@ function TranscriptList({ header }: { header?: ReactNode }) {
     ({ item }: { item: Block }) => (
       <BlockRow
         block={item}
-        isOpen={folds[item.key]}
+        isOpen={isOpenByKey[item.key]}
         foundWords={item.key === foundKey ? landing?.words : undefined}
-        onFold={onFold}
+        onToggle={onToggle}
         onLongPress={setMenuBlock}
       />
     ),
-    [folds, foundKey, landing, onFold],
+    [isOpenByKey, foundKey, landing, onToggle],
   )
 
   return (
@@ -100,24 +100,24 @@ function TranscriptList({ header }: { header?: ReactNode }) {
         onScroll={(event) => {
           listProps.onScroll(event)
           slidingHeader.onScroll(event)
-          readingPlace.onScroll()
+          scrollAnchor.onScroll()
         }}
         testID="transcript"
         data={blocks}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        maxItemsInRecyclePool={MAX_SPARE_ROWS}
+        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         initialScrollIndex={blocks.length - 1}
         initialScrollIndexParams={TO_THE_END}
-        {...readingPlace.listProps}
+        {...scrollAnchor.listProps}
         onStartReached={loadEarlier.run}
         onEndReached={hasLater ? loadLater.run : undefined}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <SlidingHeader place={slidingHeader.place}>{header}</SlidingHeader>
+      <SlidingHeader state={slidingHeader.state}>{header}</SlidingHeader>
       {(isAwayFromEnd || hasLater) && (
         <JumpToEndButton onPress={hasLater ? loadEnd.run : showEnd} />
       )}

@@ -5,26 +5,26 @@ import Monitor from 'lucide-react-native/icons/monitor'
 import X from 'lucide-react-native/icons/x'
 import { StyleSheet, View } from 'react-native'
 
-import type { Attaching } from '../../hooks/composer/useAttaching'
+import type { AttachTrayState } from '../../hooks/composer/useAttachTray'
 import { row, space } from '../../theme'
 import { ErrorText } from '../ui/ErrorText'
 import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
-import { ExplanationSheet } from './ExplanationSheet'
+import { ErrorSheet } from './ErrorSheet'
 import { Tray, TrayNote, TrayRow } from './Tray'
 
 interface Props {
-  attaching: Attaching
+  tray: AttachTrayState
   agentLabel: string
   /** Undefined until the agent has reported its capabilities. */
   acceptsImages?: boolean
   onMention: () => void
 }
 
-export function AttachTray({ attaching, agentLabel, acceptsImages = true, onMention }: Props) {
-  const { error, rejections, pickFrom, close } = attaching
+export function AttachTray({ tray, agentLabel, acceptsImages = true, onMention }: Props) {
+  const { error, rejections, pickFrom, close } = tray
   if (error?.code === 'permission_missing') {
-    return <ExplanationSheet title="Can’t add an image" error={error} onClose={close} />
+    return <ErrorSheet title="Can’t add an image" error={error} onClose={close} />
   }
 
   const message = error?.message ?? rejections.join('\n')
@@ -32,7 +32,7 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true, onMent
     return (
       <Tray>
         <View style={styles.rejections}>
-          <View style={styles.words}>
+          <View style={styles.text}>
             <ErrorText error={{ message }} />
           </View>
           <IconButton kind="quiet" label="Dismiss" icon={X} onPress={close} />
@@ -75,5 +75,5 @@ export function AttachTray({ attaching, agentLabel, acceptsImages = true, onMent
 
 const styles = StyleSheet.create({
   rejections: { ...row, paddingLeft: space.inset, paddingRight: 6 },
-  words: { flex: 1, paddingVertical: space.sm },
+  text: { flex: 1, paddingVertical: space.sm },
 })

@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
-const WORDS = {
+const TEXT_PROPS = {
   variant: 'small',
   tone: 'secondary',
   numberOfLines: 1,
@@ -36,11 +36,11 @@ export function ChatOptionsButton({ session, isStacked, onPress }: Props) {
       style={styles.button}
     >
       <View style={[styles.shrinks, !isStacked && row]}>
-        <Text {...WORDS} style={styles.shrinks}>
+        <Text {...TEXT_PROPS} style={styles.shrinks}>
           {project}
         </Text>
         {mode !== undefined && (
-          <Text {...WORDS} style={!isStacked && styles.mode}>
+          <Text {...TEXT_PROPS} style={!isStacked && styles.mode}>
             {isStacked ? mode : `\u00A0· ${mode}`}
           </Text>
         )}

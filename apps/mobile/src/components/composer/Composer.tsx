@@ -6,8 +6,8 @@ import { useStore } from 'zustand'
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
 import { useTextScale } from '../../hooks/common/useTextScale'
-import { useAttaching } from '../../hooks/composer/useAttaching'
-import { useTyping } from '../../hooks/composer/useTyping'
+import { useAttachTray } from '../../hooks/composer/useAttachTray'
+import { useDraftField } from '../../hooks/composer/useDraftField'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import {
@@ -33,7 +33,7 @@ import { SendButton, SendStatus, StopButton } from './SendButton'
 import { Suggestions } from './Suggestions'
 import { ContextMeter, UsageSheet } from './Usage'
 
-const MIN_ROOMY_WIDTH = 360
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 360
 /** Below this width, not counting the Stop button, the mode goes under the project's name. */
 const MIN_WIDTH_FOR_ONE_LINE_OPTIONS = 310
 const FIELD_LINE_HEIGHT = 20
@@ -56,24 +56,24 @@ export function Composer() {
   const textScale = Math.min(useTextScale(), maxTextScales.bar)
 
   const field = useRef<TextInput>(null)
-  const { typing, isFocused, edit, fieldProps } = useTyping(session.id, draft.text)
-  const attaching = useAttaching(session.id)
+  const { typing, isFocused, edit, fieldProps } = useDraftField(session.id, draft.text)
+  const tray = useAttachTray(session.id)
   const [width, setWidth] = useState(Infinity)
   const [sheet, setSheet] = useState<SheetName>()
 
   const trigger = findTrigger(typing)
   const acceptsImages = capabilities?.acceptsImages
   const blocker = findSendBlocker(draft, { agentLabel, acceptsImages, offlineReason })
-  const canSend = !blocker && !isBlankDraft(draft) && !attaching.isRunning
+  const canSend = !blocker && !isBlankDraft(draft) && !tray.isRunning
   const isWorking = activity !== undefined
   const isActive = isFocused || activity === 'working' || session.isEmpty || draft !== EMPTY_DRAFT
   const isOneLine = !isActive || isShortWindow
-  const isCramped = width / textScale < MIN_ROOMY_WIDTH
+  const isNarrow = width / textScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER
   const hasRoomForMeter = !isOneLine || !(isActive || isWorking)
   const widthBesideStop = isWorking ? width - TOUCH_TARGET : width
 
   function editAndFocus(next: Typing, mentionedPath?: string): void {
-    attaching.close()
+    tray.close()
     edit(next, mentionedPath)
     field.current?.focus()
   }
@@ -88,9 +88,9 @@ export function Composer() {
       kind="quiet"
       label="Attach image"
       icon={ImagePlus}
-      tone={attaching.isOpen ? 'accent' : undefined}
-      aria-expanded={attaching.isOpen}
-      onPress={attaching.toggle}
+      tone={tray.isOpen ? 'accent' : undefined}
+      aria-expanded={tray.isOpen}
+      onPress={tray.toggle}
     />
   )
 
@@ -100,15 +100,15 @@ export function Composer() {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {activity !== 'waiting' && <ReadOnlyBar key={session.id} agentLabel={agentLabel} />}
-      {attaching.isOpen && (
+      {tray.isOpen && (
         <AttachTray
-          attaching={attaching}
+          tray={tray}
           agentLabel={agentLabel}
           acceptsImages={acceptsImages}
           onMention={() => editAndFocus(trigger?.kind === 'file' ? typing : startMention(typing))}
         />
       )}
-      {trigger && !attaching.isOpen && (
+      {trigger && !tray.isOpen && (
         <Suggestions
           key={`${session.id} ${session.agentId}`}
           trigger={trigger}
@@ -116,7 +116,7 @@ export function Composer() {
           onPick={(word, path) => editAndFocus(completeTrigger(typing, trigger, word), path)}
         />
       )}
-      <DraftImages sessionId={session.id} images={draft.images} isAdding={attaching.isRunning} />
+      <DraftImages sessionId={session.id} images={draft.images} isAdding={tray.isRunning} />
       <DraftQuotes sessionId={session.id} />
       <SendStatus blocker={blocker} length={describeLength(draft)} />
       <View style={isOneLine ? styles.oneLine : styles.twoLines}>
@@ -126,8 +126,8 @@ export function Composer() {
           ref={field}
           multiline
           aria-label="Message"
-          placeholder={isOneLine && isCramped ? 'Message' : `Message ${agentLabel}`}
-          onChange={attaching.close}
+          placeholder={isOneLine && isNarrow ? 'Message' : `Message ${agentLabel}`}
+          onChange={tray.close}
           maxFontSizeMultiplier={maxTextScales.bar}
           style={[
             styles.field,
@@ -155,12 +155,7 @@ export function Composer() {
           )}
           {isWorking && <StopButton key={session.id} sessionId={session.id} />}
           <DictateButton sessionId={session.id} />
-          <SendButton
-            session={session}
-            canSend={canSend}
-            blocker={blocker}
-            onSend={attaching.close}
-          />
+          <SendButton session={session} canSend={canSend} blocker={blocker} onSend={tray.close} />
         </View>
       </View>
       {sheet === 'options' && (

@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { tones, wash } from '../../theme'
 import { IconButton } from '../ui/IconButton'
-import { ExplanationSheet } from './ExplanationSheet'
+import { ErrorSheet } from './ErrorSheet'
 
 export function DictateButton({ sessionId }: { sessionId: string }) {
   const { dictation } = useMac().composer
@@ -37,11 +37,7 @@ export function DictateButton({ sessionId }: { sessionId: string }) {
     <>
       <IconButton kind="quiet" label="Dictate" icon={Mic} onPress={run} />
       {error && error !== dismissedError && (
-        <ExplanationSheet
-          title="Can’t dictate"
-          error={error}
-          onClose={() => setDismissedError(error)}
-        />
+        <ErrorSheet title="Can’t dictate" error={error} onClose={() => setDismissedError(error)} />
       )}
     </>
   )

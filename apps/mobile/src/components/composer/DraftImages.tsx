@@ -31,7 +31,7 @@ export function DraftImages({ sessionId, images, isAdding }: Props) {
       contentContainerStyle={styles.images}
     >
       {images.map((image, index) => (
-        <View key={image.id} style={styles.place}>
+        <View key={image.id} style={styles.item}>
           <Thumbnail image={image} label={`Attached image ${index + 1}`} size={THUMBNAIL_SIZE} />
           <Touchable
             aria-label={`Remove image ${index + 1}`}
@@ -45,7 +45,7 @@ export function DraftImages({ sessionId, images, isAdding }: Props) {
         </View>
       ))}
       {isAdding && (
-        <View style={styles.place}>
+        <View style={styles.item}>
           <ActivityIndicator
             aria-label="Adding images"
             color={tones.accent}
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   images: { paddingLeft: space.inset, paddingBottom: space.xs },
   // The padding lets the Remove button overhang the corner, clear of the thumbnail's centre.
-  place: { paddingTop: space.lg, paddingRight: space.lg },
+  item: { paddingTop: space.lg, paddingRight: space.lg },
   remove: { ...centered, position: 'absolute', top: 0, right: 0 },
   badge: {
     ...centered,

@@ -20,7 +20,7 @@ export function ReadOnlyBar({ agentLabel }: { agentLabel: string }) {
         variant="small"
         tone="secondary"
         maxFontSizeMultiplier={maxTextScales.tight}
-        style={styles.words}
+        style={styles.text}
       >
         {`Read-only. Once allowed, ${agentLabel} may edit without asking.`}
       </Text>
@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  words: { flex: 1, paddingVertical: space.sm },
+  text: { flex: 1, paddingVertical: space.sm },
 })

@@ -9,10 +9,10 @@ const BAR_WIDTH = 96
 
 /** Renders nothing unless the turn's images are uploading. */
 export function UploadProgress({ turnId }: { turnId: string }) {
-  const share = useStore(useMac().composer.uploadStore, (state) => state[turnId])
-  if (share === undefined) return null
+  const progress = useStore(useMac().composer.uploadStore, (state) => state[turnId])
+  if (progress === undefined) return null
 
-  const percent = Math.round(share * 100)
+  const percent = Math.round(progress * 100)
   return (
     <View
       accessible
@@ -27,12 +27,12 @@ export function UploadProgress({ turnId }: { turnId: string }) {
         variant="small"
         tone="faint"
         maxFontSizeMultiplier={maxTextScales.bar}
-        style={styles.words}
+        style={styles.text}
       >
         Uploading · {percent}%
       </Text>
       <View style={styles.track}>
-        <View style={[styles.bar, { width: share * BAR_WIDTH }]} />
+        <View style={[styles.bar, { width: progress * BAR_WIDTH }]} />
       </View>
     </View>
   )
@@ -40,7 +40,7 @@ export function UploadProgress({ turnId }: { turnId: string }) {
 
 const styles = StyleSheet.create({
   line: { ...row, gap: space.sm },
-  words: { fontVariant: ['tabular-nums'] },
+  text: { fontVariant: ['tabular-nums'] },
   track: {
     width: BAR_WIDTH,
     borderRadius: 2,

@@ -56,7 +56,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
     return commits.commit(projectPath, ticked, branch)
   })
 
-  function findObstacle(): string | undefined {
+  function findBlocker(): string | undefined {
     if (attempt?.status === 'unanswered') {
       return 'The connection dropped. The commit goes on when it’s back.'
     }
@@ -66,7 +66,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
     return ticked.length === 0 ? 'Tick the files to commit.' : undefined
   }
 
-  const obstacle = findObstacle()
+  const blocker = findBlocker()
   const tickAll = () => commits.tick(projectPath, files, true)
   const actions: SheetAction[] = [
     { label: 'Tick all', icon: SquareCheck, onPress: tickAll },
@@ -83,7 +83,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
       <Dock>
         <View style={[row, styles.buttons]}>
           <Text tone="secondary" maxFontSizeMultiplier={maxTextScales.tight} style={styles.fill}>
-            {obstacle}
+            {blocker}
           </Text>
           {!branch.operation && <Button label="Tick all" icon={SquareCheck} onPress={tickAll} />}
         </View>
@@ -93,9 +93,9 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
 
   return (
     <Dock>
-      {obstacle !== undefined && (
+      {blocker !== undefined && (
         <Text variant="small" tone="faint" maxFontSizeMultiplier={maxTextScales.tight}>
-          {obstacle}
+          {blocker}
         </Text>
       )}
       <View style={[styles.form, isOneRow && row]}>
@@ -125,7 +125,7 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
             label={ticked.length > 0 ? `Commit ${tickedCount}` : 'Commit'}
             icon={GitCommitHorizontal}
             isBusy={isCommitting}
-            disabled={isCommitting || obstacle !== undefined || draft.message.trim() === ''}
+            disabled={isCommitting || blocker !== undefined || draft.message.trim() === ''}
             onPress={commit.run}
             style={styles.fill}
           />

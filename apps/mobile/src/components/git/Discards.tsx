@@ -75,7 +75,7 @@ function DiscardRow({ projectPath, discard }: { projectPath: string; discard: Di
   return (
     <View style={styles.row}>
       <Icon glyph={Trash} size={18} tone="faint" />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text numberOfLines={2}>{name}</Text>
         <Text variant="small" tone="faint" numberOfLines={2}>
           {formatAgo(discard.discardedAt, now)}
@@ -137,6 +137,6 @@ export function DiscardList({ projectPath }: { projectPath: string }) {
 
 const styles = StyleSheet.create({
   row: { ...row, gap: 10, padding: 10, paddingLeft: space.inset },
-  words: { flex: 1 },
+  text: { flex: 1 },
   undo: { minHeight: TOUCH_TARGET },
 })

@@ -15,7 +15,7 @@ import { BranchNameSheet } from './BranchNameSheet'
 
 const NO_IGNORED_FILES = 'Ignored files, such as .env and installed packages,'
 
-function Offer({ projectPath }: { projectPath: string }) {
+function NewBranchButton({ projectPath }: { projectPath: string }) {
   const { git, sessions, composer } = useMac()
   const headId = shownData(useBranchState(projectPath))?.headId
   const [suggestion, setSuggestion] = useState<string>()
@@ -58,7 +58,7 @@ export function NewBranchOffer() {
     projects.some(({ path, worktree }) => path === projectPath && worktree),
   )
   if (!projectPath) return null
-  if (!isInWorktree) return <Offer projectPath={projectPath} />
+  if (!isInWorktree) return <NewBranchButton projectPath={projectPath} />
 
   return (
     <Text variant="small" tone="faint" style={styles.note}>

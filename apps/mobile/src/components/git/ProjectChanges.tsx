@@ -31,7 +31,7 @@ import { GitFailureSheet } from './GitFailure'
 
 const MAX_UNPUSHED_ROWS = 5
 
-function TickBox({ projectPath, file }: { projectPath: string; file: ChangedFile }) {
+function Checkbox({ projectPath, file }: { projectPath: string; file: ChangedFile }) {
   const { commits } = useMac()
   const isOn = useStore(commits.store, (state) => isTicked(selectDraft(state, projectPath), file))
 
@@ -41,7 +41,7 @@ function TickBox({ projectPath, file }: { projectPath: string; file: ChangedFile
       aria-label={`Commit ${relativeTo(projectPath, file.path)}`}
       aria-checked={isOn}
       onPress={() => commits.tick(projectPath, [file], !isOn)}
-      style={styles.tickBox}
+      style={styles.checkbox}
     >
       <Icon glyph={isOn ? SquareCheck : Square} size={22} tone={isOn ? 'accent' : 'faint'} />
     </Touchable>
@@ -108,7 +108,7 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
           header={header}
           footer={footer}
           renderLeading={(file) =>
-            canCommit(file) && <TickBox projectPath={projectPath} file={file} />
+            canCommit(file) && <Checkbox projectPath={projectPath} file={file} />
           }
           onLongPressFile={(file) => setDiscarding([file])}
         />
@@ -144,5 +144,5 @@ export function ProjectChanges({ projectPath }: { projectPath: string }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  tickBox: { ...centered, alignSelf: 'stretch' },
+  checkbox: { ...centered, alignSelf: 'stretch' },
 })

@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
 
 import type { Session } from '../../db/sessionTable'
-import { useDayNames } from '../../hooks/common/useDayNames'
+import { useDayFormatter } from '../../hooks/common/useDayFormatter'
 import { useDebouncedValue } from '../../hooks/common/useDebouncedValue'
 import { useMac } from '../../hooks/common/useMac'
 import { useScrollToTopOn } from '../../hooks/common/useScrollToTopOn'
@@ -14,7 +14,7 @@ import { FailureNotice } from '../ui/FailureNotice'
 import { Footnote } from '../ui/Footnote'
 import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
-import { FoundMessageRow } from './FoundMessageRow'
+import { MessageMatchRow } from './MessageMatchRow'
 
 interface Props {
   query: string
@@ -37,7 +37,7 @@ export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
   })
   const result = search.data
   const listRef = useScrollToTopOn<Match>(query)
-  const formatDay = useDayNames()
+  const formatDay = useDayFormatter()
 
   if (search.error) {
     return (
@@ -62,7 +62,7 @@ export function ChatSearchResults({ query, agentId, sessions, onTask }: Props) {
     }
 
     const day = formatDay(message.createdAt)
-    return <FoundMessageRow session={session} message={message} words={words} day={day} />
+    return <MessageMatchRow session={session} message={message} words={words} day={day} />
   }
 
   const moreNote = (

@@ -4,7 +4,7 @@ import MonitorDown from 'lucide-react-native/icons/monitor-down'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 
 import { useAction } from '../../hooks/common/useAction'
-import { useDayNames } from '../../hooks/common/useDayNames'
+import { useDayFormatter } from '../../hooks/common/useDayFormatter'
 import { useMac } from '../../hooks/common/useMac'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
@@ -38,7 +38,7 @@ export function DeskChatList({ agentId, onPick }: Props) {
     gcTime: 0,
   })
   const agentLabel = useAgentLabel(agentId)
-  const formatDay = useDayNames()
+  const formatDay = useDayFormatter()
   const refresh = useAction(() => query.refetch())
 
   if (shownData(query)?.length === 0) {

@@ -138,8 +138,8 @@ export function SessionSheets({ task, onTask }: Props) {
   const handBack = useMutation({ mutationFn: deskChats.handBack })
   const catchUp = useChatImport(async (session: SharedSession) => {
     const count = await deskChats.catchUp(session)
-    const news = count === 0 ? 'Nothing new' : countOf(count, 'new reply', 'new replies')
-    toasts.show(`${news} from your Mac`)
+    const summary = count === 0 ? 'Nothing new' : countOf(count, 'new reply', 'new replies')
+    toasts.show(`${summary} from your Mac`)
     return session.id
   })
   const handlers = { onTask, onHandBack: handBack.mutate, onCatchUp: catchUp.mutate }

@@ -18,11 +18,29 @@ import { AgentFilter, SessionList } from '../sessions/SessionList'
 import type { SessionTask } from '../sessions/SessionRow'
 import { Button } from '../ui/Button'
 import { IconButton } from '../ui/IconButton'
+import { IconTile } from '../ui/IconTile'
 import { Notice } from '../ui/Notice'
+import { Row } from '../ui/Row'
+import { RowGroup } from '../ui/RowGroup'
 import { ScreenHeader } from '../ui/ScreenHeader'
 import { SearchField } from '../ui/SearchField'
 import { ChatSearchResults } from './ChatSearchResults'
-import { DeskChatsLink } from './DeskChatsLink'
+
+function DeskChatsLink({ onPress }: { onPress: () => void }) {
+  return (
+    <View style={styles.footer}>
+      <RowGroup>
+        <Row
+          aria-label="Continue from your Mac"
+          title="Continue from your Mac"
+          subtitle="Pick up a chat begun at the desk"
+          leading={<IconTile glyph={MonitorDown} />}
+          onPress={onPress}
+        />
+      </RowGroup>
+    </View>
+  )
+}
 
 interface EmptyFilterProps {
   agentId: AgentId
@@ -76,7 +94,7 @@ export function SessionsPane({ isSidebar = false, onTask }: Props) {
         <SessionList
           key={agentId}
           sessions={shown}
-          footer={isSidebar ? undefined : <DeskChatsLink />}
+          footer={isSidebar ? undefined : <DeskChatsLink onPress={showDeskChats} />}
           onTask={onTask}
         />
       )
@@ -128,4 +146,5 @@ export function SessionsPane({ isSidebar = false, onTask }: Props) {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   search: { marginHorizontal: space.lg, marginVertical: 6 },
+  footer: { paddingTop: space.md },
 })

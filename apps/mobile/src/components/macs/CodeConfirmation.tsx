@@ -47,7 +47,7 @@ export function CodeConfirmation({ code, onMismatch, onScanAgain }: Props) {
   }
 
   const pair = useAction(startPairing, { showsOwnError: true })
-  const wayBack =
+  const cancelButton =
     pair.error || code.insteadOf
       ? { label: 'Scan again', onPress: onScanAgain }
       : { label: 'They don’t match', onPress: onMismatch }
@@ -75,7 +75,7 @@ export function CodeConfirmation({ code, onMismatch, onScanAgain }: Props) {
         isBusy={pair.isRunning}
         onPress={pair.run}
       />
-      <Button kind="quiet" disabled={pair.isRunning} {...wayBack} />
+      <Button kind="quiet" disabled={pair.isRunning} {...cancelButton} />
     </>
   )
 }

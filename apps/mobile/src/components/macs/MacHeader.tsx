@@ -14,7 +14,7 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
 /** Below this width, the Mac's name and state need tighter spacing to fit under a title. */
-const MIN_ROOMY_WIDTH = 360
+const MIN_REGULAR_WIDTH = 360
 /** Below this width, a connected Mac shows only its route, to leave room for its name. */
 const MIN_WIDTH_FOR_WHOLE_STATE = 320
 
@@ -38,7 +38,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
   const { macName, summary, routeName, tone } = useConnection()
   const isShortWindow = useIsShortWindow()
   const { width } = useRoomForText()
-  const isTight = title !== undefined && width < MIN_ROOMY_WIDTH
+  const isTight = title !== undefined && width < MIN_REGULAR_WIDTH
   const isStateShort = title !== undefined && width < MIN_WIDTH_FOR_WHOLE_STATE
   const chevron = (
     <View>

@@ -37,7 +37,7 @@ export function MacRow({
           style={styles.mac}
         >
           <IconTile glyph={macGlyph(name)} tone={tone} />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Text variant="strong" numberOfLines={3}>
               {name}
             </Text>
@@ -62,5 +62,5 @@ export function MacRow({
 const styles = StyleSheet.create({
   row: { ...row, paddingRight: 2 },
   mac: { ...row, flex: 1, gap: 10, paddingLeft: space.inset, paddingVertical: space.md },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 })

@@ -34,7 +34,7 @@ function NearbyMacRow({ nearby, name, paired, onPress }: RowProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>
       <IconTile glyph={macGlyph(name)} tone={paired ? 'good' : 'accent'} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <View style={styles.nameLine}>
           <Text variant="strong" numberOfLines={3}>
             {name}
@@ -89,6 +89,6 @@ export function NearbyMacList({ nearbyMacs }: { nearbyMacs: NearbyMac[] }) {
 
 const styles = StyleSheet.create({
   row: { ...row, gap: 10, ...rowPadding },
-  words: { flex: 1 },
+  text: { flex: 1 },
   nameLine: { ...row, flexWrap: 'wrap', columnGap: 10 },
 })

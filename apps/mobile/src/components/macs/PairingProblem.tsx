@@ -6,7 +6,7 @@ import { Text } from '../ui/Text'
 
 export function PairingProblem({ error }: { error: FarperchError }) {
   return (
-    <View role="alert" style={styles.sentences}>
+    <View role="alert" style={styles.messages}>
       <Text tone="failed">{error.message}</Text>
       {hasCode(error.cause, 'other_version') && <Text tone="warning">{error.cause.message}</Text>}
       {error.code === 'unauthorized' && (
@@ -19,5 +19,5 @@ export function PairingProblem({ error }: { error: FarperchError }) {
 }
 
 const styles = StyleSheet.create({
-  sentences: { gap: space.xs },
+  messages: { gap: space.xs },
 })

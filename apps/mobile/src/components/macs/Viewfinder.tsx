@@ -12,23 +12,23 @@ import { OpenSettingsButton } from '../ui/OpenSettingsButton'
 
 const MAX_SIDE = 400
 /** In landscape the frame is beside the text, so it can take most of the height. */
-const SHARE_OF_SHORT_WINDOW = 0.7
+const LANDSCAPE_HEIGHT_FRACTION = 0.7
 
 interface Props {
   tone: Tone
   /** The frame's maximum size in portrait, as a fraction of the window's height. */
-  share?: number
+  heightFraction?: number
   isHidden?: boolean
   children: ReactNode
 }
 
-export function ScanFrame({ tone, share = 0.38, isHidden, children }: Props) {
+export function ScanFrame({ tone, heightFraction = 0.38, isHidden, children }: Props) {
   const { width, height } = useWindowDimensions()
-  const maxHeight = height * (useIsShortWindow() ? SHARE_OF_SHORT_WINDOW : share)
+  const maxHeight = height * (useIsShortWindow() ? LANDSCAPE_HEIGHT_FRACTION : heightFraction)
   const side = Math.min(width - 2 * space.xxl, maxHeight, MAX_SIDE)
 
   return (
-    <View style={[styles.stage, isHidden && styles.hidden]}>
+    <View style={[styles.container, isHidden && styles.hidden]}>
       <View style={[centered, { width: side, height: side }]}>
         {children}
         <Brackets tone={tone} />
@@ -63,7 +63,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
       )}
       {/* The camera stays mounted, so that it notices when access is granted. */}
       <ScanFrame tone="accent" isHidden={problem !== undefined}>
-        <View style={[StyleSheet.absoluteFill, styles.lens]}>
+        <View style={[StyleSheet.absoluteFill, styles.camera]}>
           <QrCamera onScan={onScan} onProblem={setProblem} />
         </View>
       </ScanFrame>
@@ -72,7 +72,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { ...centered, flexGrow: 1, paddingVertical: space.md },
+  container: { ...centered, flexGrow: 1, paddingVertical: space.md },
   hidden: { display: 'none' },
-  lens: { borderRadius: radius.card, backgroundColor: colors.codeSurface, overflow: 'hidden' },
+  camera: { borderRadius: radius.card, backgroundColor: colors.codeSurface, overflow: 'hidden' },
 })

@@ -34,7 +34,7 @@ const FILE_TYPES: [glyph: Glyph, tone: Tone, extensions: string][] = [
   [PanelsTopLeft, 'warning', 'storyboard xib'],
 ]
 
-const LOOKS_BY_EXTENSION = new Map(
+const ICONS_BY_EXTENSION = new Map(
   FILE_TYPES.flatMap(([glyph, tone, extensions]) =>
     extensions.split(' ').map((extension) => [extension, { glyph, tone }]),
   ),
@@ -43,5 +43,5 @@ const LOOKS_BY_EXTENSION = new Map(
 /** A file with no extension, such as Podfile, is looked up by its whole name. */
 export function FileIcon({ name }: { name: string }) {
   const extension = name.slice(name.lastIndexOf('.') + 1).toLowerCase()
-  return <Icon glyph={File} tone="faint" size={18} {...LOOKS_BY_EXTENSION.get(extension)} />
+  return <Icon glyph={File} tone="faint" size={18} {...ICONS_BY_EXTENSION.get(extension)} />
 }

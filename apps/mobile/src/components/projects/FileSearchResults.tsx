@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { useScrollToTopOn } from '../../hooks/common/useScrollToTopOn'
-import { type FoundInProject, useFileSearch } from '../../hooks/projects/useFileSearch'
+import { type FileSearchData, useFileSearch } from '../../hooks/projects/useFileSearch'
 import { type SearchRow, toNameRows, toTextRows } from '../../services/projects/searchRows'
 import { space, tones } from '../../theme'
 import { QueryView } from '../connection/QueryView'
@@ -14,8 +14,8 @@ import { Loading } from '../ui/Loading'
 import { Notice } from '../ui/Notice'
 import { Row } from '../ui/Row'
 import { SectionLabel } from '../ui/SectionLabel'
-import { FoundFile } from './FoundFile'
-import { FoundText } from './FoundText'
+import { FileMatchRow } from './FileMatchRow'
+import { TextMatchRow } from './TextMatchRow'
 
 interface GapProps {
   leadingItem: SearchRow
@@ -38,7 +38,7 @@ function SearchRowView({ projectPath, row, onShowAllNames }: RowProps) {
 
   return (
     <GroupCell isFirst={row.isFirst} isLast={row.isLast}>
-      {row.kind === 'name' && <FoundFile projectPath={projectPath} {...row.match} />}
+      {row.kind === 'name' && <FileMatchRow projectPath={projectPath} {...row.match} />}
       {row.kind === 'moreNames' && (
         <Row
           title={`Show ${row.count} more`}
@@ -47,21 +47,21 @@ function SearchRowView({ projectPath, row, onShowAllNames }: RowProps) {
           onPress={onShowAllNames}
         />
       )}
-      {row.kind === 'file' && <FoundFile projectPath={projectPath} {...row} />}
-      {row.kind === 'text' && <FoundText projectPath={projectPath} {...row} />}
+      {row.kind === 'file' && <FileMatchRow projectPath={projectPath} {...row} />}
+      {row.kind === 'text' && <TextMatchRow projectPath={projectPath} {...row} />}
     </GroupCell>
   )
 }
 
 export function FileSearchResults({ projectPath, query }: { projectPath: string; query: string }) {
-  const found = useFileSearch(projectPath, query)
-  const isSearching = found.isFetching
-  const [unfoldedQuery, setUnfoldedQuery] = useState<string>()
+  const search = useFileSearch(projectPath, query)
+  const isSearching = search.isFetching
+  const [expandedQuery, setExpandedQuery] = useState<string>()
   const listRef = useScrollToTopOn<SearchRow>(query)
 
-  function renderFound({ names = [], text }: FoundInProject) {
+  function renderResults({ names = [], text }: FileSearchData) {
     // Names start collapsed, or the text results would collapse them just as the user taps one.
-    const showsAllNames = unfoldedQuery === query || text?.files.length === 0
+    const showsAllNames = expandedQuery === query || text?.files.length === 0
     const rows = [...toNameRows(names, showsAllNames), ...(text ? toTextRows(text) : [])]
 
     if (rows.length === 0 && isSearching) return <Loading label="Searching" />
@@ -80,7 +80,7 @@ export function FileSearchResults({ projectPath, query }: { projectPath: string;
             <SearchRowView
               projectPath={projectPath}
               row={item}
-              onShowAllNames={() => setUnfoldedQuery(query)}
+              onShowAllNames={() => setExpandedQuery(query)}
             />
           )}
           getItemType={({ kind }) => kind}
@@ -98,8 +98,8 @@ export function FileSearchResults({ projectPath, query }: { projectPath: string;
   }
 
   return (
-    <QueryView query={found} subject="the matches">
-      {renderFound}
+    <QueryView query={search} subject="the matches">
+      {renderResults}
     </QueryView>
   )
 }

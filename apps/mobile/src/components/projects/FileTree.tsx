@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
+import Copy from 'lucide-react-native/icons/copy'
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
+import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
+import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { useTreeRows } from '../../hooks/projects/useTreeRows'
+import { relativeTo } from '../../services/common/paths'
 import {
   countByFolder,
   type EntryRow,
@@ -13,22 +18,23 @@ import {
   type NoteRow,
   type TreeRow,
 } from '../../services/projects/treeRows'
+import { mentionFile } from '../../services/projects/viewer/askAbout'
 import { glassSurface, radius, row, space, TOUCH_TARGET } from '../../theme'
-import type { GitSummary } from '../../types/changes'
+import type { GitOverview } from '../../types/changes'
 import { OfflineNotice } from '../connection/OfflineNotice'
+import { ActionSheet } from '../ui/ActionSheet'
 import { ErrorText } from '../ui/ErrorText'
 import { Loading } from '../ui/Loading'
 import { PullToRefresh } from '../ui/PullToRefresh'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
-import { EntryMenu } from './EntryMenu'
 import { TreeEntry, treeIndent } from './TreeEntry'
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 }
 
 interface Props {
   projectPath: string
-  git?: GitSummary
+  git?: GitOverview
   /** The file that is open beside the tree. */
   openPath?: string
 }
@@ -36,7 +42,7 @@ interface Props {
 function TreeNote({ depth, error, onRetry }: NoteRow & { onRetry: () => void }) {
   return (
     <View style={[styles.note, { paddingLeft: treeIndent(depth) + space.xl }]}>
-      <View style={styles.words}>
+      <View style={styles.text}>
         {error ? (
           <ErrorText error={error} />
         ) : (
@@ -47,6 +53,37 @@ function TreeNote({ depth, error, onRetry }: NoteRow & { onRetry: () => void }) 
       </View>
       {error && <TextButton label="Retry" onPress={onRetry} />}
     </View>
+  )
+}
+
+interface MenuProps {
+  projectPath: string
+  row: EntryRow
+  onClose: () => void
+}
+
+function EntryMenu({ projectPath, row: { path, entry }, onClose }: MenuProps) {
+  const { device, toasts } = useApp()
+  const ask = useAskInProject(projectPath)
+
+  function copyPath(): void {
+    device.clipboard.write(path)
+    toasts.show('Path copied')
+  }
+
+  return (
+    <ActionSheet
+      title={entry.name}
+      onClose={onClose}
+      actions={[
+        {
+          label: `Ask about this ${entry.kind}`,
+          icon: MessageSquarePlus,
+          onPress: () => ask.run(mentionFile(relativeTo(projectPath, path))),
+        },
+        { label: 'Copy path', icon: Copy, onPress: copyPath },
+      ]}
+    />
   )
 }
 
@@ -115,7 +152,7 @@ export function FileTree({ projectPath, git, openPath }: Props) {
 
 const styles = StyleSheet.create({
   note: { ...row, minHeight: TOUCH_TARGET, paddingRight: space.inset },
-  words: { flex: 1, paddingVertical: space.xs },
+  text: { flex: 1, paddingVertical: space.xs },
   frame: {
     flex: 1,
     marginHorizontal: space.lg,

@@ -8,7 +8,7 @@ import type { Tone } from '../../theme'
 import type { Glyph } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
 
-const LOOKS: Record<Project['kind'], { glyph: Glyph; tone: Tone }> = {
+const ICONS: Record<Project['kind'], { glyph: Glyph; tone: Tone }> = {
   workspace: { glyph: Layers, tone: 'accent' },
   project: { glyph: Hammer, tone: 'failed' },
   package: { glyph: Package, tone: 'warning' },
@@ -16,5 +16,5 @@ const LOOKS: Record<Project['kind'], { glyph: Glyph; tone: Tone }> = {
 }
 
 export function ProjectTile({ kind }: Pick<Project, 'kind'>) {
-  return <IconTile {...LOOKS[kind]} />
+  return <IconTile {...ICONS[kind]} />
 }

@@ -35,7 +35,7 @@ export function RecentProject({ project, branch, lastBuild, runButton }: Props) 
       <Touchable onPress={() => navigation.navigate('Project', { path })} style={styles.summary}>
         <View style={styles.title}>
           <ProjectTile kind={kind} />
-          <View style={styles.words}>
+          <View style={styles.text}>
             <Text variant="heading" numberOfLines={2}>
               {name}
             </Text>
@@ -68,7 +68,7 @@ export function RecentProject({ project, branch, lastBuild, runButton }: Props) 
 const styles = StyleSheet.create({
   summary: { gap: 10 },
   title: { ...row, gap: 10 },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   states: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
 
   actions: { flexDirection: 'row', gap: space.sm, paddingTop: 2 },

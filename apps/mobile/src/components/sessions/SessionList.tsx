@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 
 import type { Session } from '../../db/sessionTable'
-import { useDayNames } from '../../hooks/common/useDayNames'
+import { useDayFormatter } from '../../hooks/common/useDayFormatter'
 import { useMac } from '../../hooks/common/useMac'
 import { formatTimeOfDay } from '../../services/common/days'
 import { Chip } from '../ui/Chip'
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function SessionList({ sessions, footer, onTask }: Props) {
-  const formatDay = useDayNames()
+  const formatDay = useDayFormatter()
   const activities = useStore(useMac().chat.activityStore, ({ bySession }) => bySession)
 
   const isWaiting = ({ id }: Session) => activities[id] === 'waiting'

@@ -35,10 +35,10 @@ function Glow() {
 }
 
 /** The screen background. Only onboarding and pairing show shapes, which distract behind text. */
-export function Backdrop({ isVivid }: { isVivid: boolean }) {
+export function Backdrop({ hasShapes }: { hasShapes: boolean }) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      {isVivid ? <LargeShapes /> : <Glow />}
+      {hasShapes ? <LargeShapes /> : <Glow />}
     </View>
   )
 }

@@ -30,7 +30,7 @@ export function Banner({ label, onPress, onTimeout, children }: Props) {
   return (
     <Animated.View
       entering={FadeInUp.duration(MOTION_MS)}
-      style={[styles.place, { top: top + space.xs, left, right }]}
+      style={[styles.container, { top: top + space.xs, left, right }]}
     >
       <Touchable aria-label={label} onPress={onPress} style={styles.banner}>
         {children}
@@ -40,7 +40,7 @@ export function Banner({ label, onPress, onTimeout, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', marginHorizontal: space.md },
+  container: { position: 'absolute', marginHorizontal: space.md },
   banner: {
     ...glassSurface,
     ...readableColumn,

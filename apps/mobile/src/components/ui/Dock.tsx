@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, space } from '../../theme'
 import { Glass } from './Glass'
 
-/** A bottom panel. It adds the safe-area inset itself, so set `reachesBottom` on its Screen. */
+/** A bottom panel. It adds the safe-area inset itself, so set `omitsBottomInset` on its Screen. */
 export function Dock({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets()
   return (

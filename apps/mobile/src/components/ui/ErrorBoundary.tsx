@@ -38,6 +38,6 @@ export class ErrorBoundary extends Component<Props> {
 }
 
 /** A navigator's `screenLayout`, so that a crash in one screen does not unmount the others. */
-export function guardScreen({ navigation, children }: Props) {
+export function errorBoundaryLayout({ navigation, children }: Props) {
   return <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
 }

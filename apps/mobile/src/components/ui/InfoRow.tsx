@@ -16,7 +16,7 @@ export function InfoRow({ icon, title, text }: Props) {
   return (
     <View accessible style={styles.row}>
       <IconTile glyph={icon} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         <Text variant="small" tone="secondary">
           {text}
@@ -28,5 +28,5 @@ export function InfoRow({ icon, title, text }: Props) {
 
 const styles = StyleSheet.create({
   row: { ...rowPadding, flexDirection: 'row', gap: space.md },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 })

@@ -24,10 +24,10 @@ export function Notice({ icon, tone, title, message, children }: Props) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>
       {tone ? <IconTile glyph={icon} tone={tone} /> : <Shapes glyph={icon} />}
-      <Text role="heading" variant="heading" style={styles.words}>
+      <Text role="heading" variant="heading" style={styles.text}>
         {title}
       </Text>
-      {message !== undefined && <Sentence style={styles.words}>{message}</Sentence>}
+      {message !== undefined && <Sentence style={styles.text}>{message}</Sentence>}
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   )
@@ -35,6 +35,6 @@ export function Notice({ icon, tone, title, message, children }: Props) {
 
 const styles = StyleSheet.create({
   notice: { ...centered, flexGrow: 1, gap: space.md, padding: space.xl },
-  words: { maxWidth: 340, textAlign: 'center' },
+  text: { maxWidth: 340, textAlign: 'center' },
   actions: { gap: space.sm, width: '100%', maxWidth: 280, paddingTop: space.xs },
 })

@@ -37,7 +37,7 @@ export function Row(props: RowProps) {
     <Touchable style={styles.row} {...touchable}>
       {leading}
       <View style={styles.line}>
-        <View style={styles.words}>
+        <View style={styles.text}>
           <Text variant={subtitle === undefined ? 'body' : 'strong'} tone={tone} numberOfLines={3}>
             {title}
           </Text>
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   row: { ...row, gap: 10, minHeight: 52, ...rowPadding },
   // The value wraps under the title when it does not fit beside it, as with large text.
   line: { ...row, flex: 1, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10 },
-  words: { flexShrink: 1 },
+  text: { flexShrink: 1 },
   value: { flexShrink: 1 },
 })

@@ -8,23 +8,23 @@ import { Backdrop } from './Backdrop'
 
 interface Props {
   /** Shows large shapes in the background, for onboarding and pairing. */
-  isVivid?: boolean
+  hasShapes?: boolean
   /** Omits the bottom safe-area inset, for a screen whose tab bar or Dock adds it. */
-  reachesBottom?: boolean
+  omitsBottomInset?: boolean
   /** Removes the maximum width that keeps content readable on a tablet. */
   isFullWidth?: boolean
   children: ReactNode
 }
 
 /** The root of every screen: background, safe-area insets and keyboard avoidance. */
-export function Screen({ isVivid = false, reachesBottom, isFullWidth, children }: Props) {
+export function Screen({ hasShapes = false, omitsBottomInset, isFullWidth, children }: Props) {
   const insets = useSafeAreaInsets()
-  const paddingBottom = reachesBottom ? 0 : insets.bottom
+  const paddingBottom = omitsBottomInset ? 0 : insets.bottom
   const topAndBottom = { paddingTop: insets.top, paddingBottom }
 
   return (
     <View style={styles.fill}>
-      <Backdrop isVivid={isVivid} />
+      <Backdrop hasShapes={hasShapes} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-paddingBottom}

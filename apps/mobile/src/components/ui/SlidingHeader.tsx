@@ -2,15 +2,15 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
-import type { HeaderPlace } from '../../hooks/common/useSlidingHeader'
+import type { HeaderState } from '../../hooks/common/useSlidingHeader'
 import { colors, MOTION_MS, space, TOUCH_TARGET } from '../../theme'
 
 /** Use this as the list's top padding. */
 export const SLIDING_HEADER_HEIGHT = TOUCH_TARGET + space.sm
 
 /** Overlays the top of a list, so that the rows do not shift when it slides in or out. */
-export function SlidingHeader({ place, children }: { place: HeaderPlace; children: ReactNode }) {
-  const isHidden = place === 'hidden'
+export function SlidingHeader({ state, children }: { state: HeaderState; children: ReactNode }) {
+  const isHidden = state === 'hidden'
   const slide = useAnimatedStyle(() => ({
     transform: [
       { translateY: withTiming(isHidden ? -SLIDING_HEADER_HEIGHT : 0, { duration: MOTION_MS }) },
@@ -19,10 +19,10 @@ export function SlidingHeader({ place, children }: { place: HeaderPlace; childre
 
   return (
     <View aria-hidden={isHidden} style={[styles.frame, isHidden && styles.untouchable]}>
-      <Animated.View style={[styles.header, place === 'floating' && styles.floating, slide]}>
+      <Animated.View style={[styles.header, state === 'floating' && styles.floating, slide]}>
         {children}
       </Animated.View>
-      {place !== 'resting' && <View style={styles.edge} />}
+      {state !== 'resting' && <View style={styles.edge} />}
     </View>
   )
 }

@@ -17,7 +17,7 @@ function renderAndLook(...controls) {
   look()
 }
 
-test('a control that has just taken another’s place ignores a touch', async () => {
+test('a control that has just replaced another ignores a touch', async () => {
   renderAndLook(control('Allow', 'first request'))
   screen.rerender(<View>{[control('Allow', 'second request')]}</View>)
 
@@ -26,7 +26,7 @@ test('a control that has just taken another’s place ignores a touch', async ()
   expect(pressed()).toEqual([])
 })
 
-test('a control that ignored an early touch takes the next', async () => {
+test('a control that ignored an early touch accepts the next one', async () => {
   render(control('Allow'))
   await touch('Allow')
   look()
@@ -46,7 +46,7 @@ test('a double tap does not reach a control that moved under the finger', async 
   expect(pressed()).toEqual(['Remove first'])
 })
 
-test('a double tap does not reach a control’s next meaning', async () => {
+test('a double tap does not reach a control whose label changed between the taps', async () => {
   renderAndLook(control('Build', 'button'))
 
   await touch('Build')

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react'
 
 /** The default suits times that are shown in minutes. */
-const USUAL_INTERVAL_MS = 30_000
+const DEFAULT_INTERVAL_MS = 30_000
 
 /** Returns the current time, and re-renders at the given interval. */
-export function useNow(intervalMs = USUAL_INTERVAL_MS): number {
+export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
   const [now, setNow] = useState(Date.now)
 
   useEffect(() => {

@@ -5,11 +5,11 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 const MIN_SCROLL_POINTS = 8
 
 /** `resting` is above the list's first row, and `floating` overlays the rows. */
-export type HeaderPlace = 'resting' | 'floating' | 'hidden'
+export type HeaderState = 'resting' | 'floating' | 'hidden'
 
 /** Hides a list's header on a scroll down, and shows it again on a scroll up. */
 export function useSlidingHeader() {
-  const [place, setPlace] = useState<HeaderPlace>('resting')
+  const [state, setState] = useState<HeaderState>('resting')
   const lastOffset = useRef(0)
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -22,9 +22,9 @@ export function useSlidingHeader() {
     lastOffset.current = offset
     // At the end of the list, a bounce or a shrinking row also lowers the offset.
     const isScrollingUp = moved < 0 && toEnd > MIN_SCROLL_POINTS
-    if (isAtStart) setPlace('resting')
-    else setPlace(isScrollingUp ? 'floating' : 'hidden')
+    if (isAtStart) setState('resting')
+    else setState(isScrollingUp ? 'floating' : 'hidden')
   }
 
-  return { place, onScroll }
+  return { state, onScroll }
 }

@@ -16,10 +16,10 @@ export function useConnection(): ConnectionDescription & { macName: string } {
     (state) => state.macs.find(({ id }) => id === macId)?.name ?? 'Your Mac',
   )
   const isDenied = useStore(macDiscovery.store, (nearby) => nearby.isDenied)
-  const words = useStore(
+  const description = useStore(
     connectionStore,
     useShallow((state) => describeConnection(state, macName, isDenied)),
   )
 
-  return { ...words, macName }
+  return { ...description, macName }
 }

@@ -6,7 +6,7 @@ import { useDebouncedValue } from '../common/useDebouncedValue'
 import { useMac } from '../common/useMac'
 
 /** Each field is undefined until its search first returns. */
-export interface FoundInProject {
+export interface FileSearchData {
   names?: NameMatch[]
   text?: Result<'fs.search'>
 }
@@ -31,7 +31,7 @@ export function useFileSearch(projectPath: string, typed: string) {
     queryFn: () => files.findText(projectPath, query),
     placeholderData: keepPreviousData,
   })
-  const data: FoundInProject = { names: names.data, text: text.data }
+  const data: FileSearchData = { names: names.data, text: text.data }
   const error = names.error ?? text.error
 
   return {

@@ -16,13 +16,13 @@ interface Props {
   /** Completes the button's label, as in "Ask about lines 8–10". */
   subject: string
   /** Returns the text or quote to add to the draft. */
-  writeMention: () => string | Quote
+  getMention: () => string | Quote
   hint?: ReactNode
   /** Icon buttons, rendered before the Ask button. */
   children?: ReactNode
 }
 
-export function AskBar({ projectPath, subject, writeMention, hint, children }: Props) {
+export function AskBar({ projectPath, subject, getMention, hint, children }: Props) {
   const hasRoomForIcon = useRoomForText().width >= MIN_WIDTH_FOR_ICON
   const ask = useAskInProject(projectPath)
 
@@ -33,7 +33,7 @@ export function AskBar({ projectPath, subject, writeMention, hint, children }: P
         kind="primary"
         icon={hasRoomForIcon ? MessageSquarePlus : undefined}
         label={`Ask about ${subject}`}
-        onPress={() => ask.run(writeMention())}
+        onPress={() => ask.run(getMention())}
         style={styles.ask}
       />
     </BottomBar>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, maxTextScales, readableColumn, row, space } from '../../../theme'
 import { Text } from '../../ui/Text'
 
-/** A file's toolbar. It adds the safe-area inset itself, so set `reachesBottom` on its Screen. */
+/** A file's toolbar. It adds the safe-area inset, so set `omitsBottomInset` on its Screen. */
 export function BottomBar({ hint, children }: { hint?: ReactNode; children: ReactNode }) {
   const { bottom } = useSafeAreaInsets()
   const isOnKeyboard = useKeyboardState(({ isVisible }) => isVisible)

@@ -18,7 +18,7 @@ import { countGutterColumns } from './NumberedLine'
 import { ReflowingList } from './ReflowingList'
 
 /** How much of the preceding code stays visible above a line that is scrolled to. */
-const CONTEXT_ABOVE = 48
+const CONTEXT_ABOVE_POINTS = 48
 
 interface Props {
   document: CodeDocument
@@ -51,19 +51,19 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
     const index = findRowIndex(document, place.line, place.start)
     const start = document.rows[index]?.start ?? 0
     const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
-    const overhang = Math.max(rightEdge - paneWidth, 0)
+    const overflowX = Math.max(rightEdge - paneWidth, 0)
 
     // A wrapped row can be taller than the screen, so scroll to the visual line within it.
-    const wrapsAbove = wrapsLines ? Math.ceil(overhang / (paneWidth - widthUpTo(0))) : 0
-    return { index, overhang, viewOffset: wrapsAbove * lineHeight - CONTEXT_ABOVE }
+    const wrapsAbove = wrapsLines ? Math.ceil(overflowX / (paneWidth - widthUpTo(0))) : 0
+    return { index, overflowX, viewOffset: wrapsAbove * lineHeight - CONTEXT_ABOVE_POINTS }
   }
 
   const [firstScroll] = useState(() => destination && locate(destination))
   const [hasLoaded, setHasLoaded] = useState(false)
 
   const show = useEffectEvent((place: LineSegment) => {
-    const { index, overhang, viewOffset } = locate(place)
-    if (!wrapsLines) sideways.current?.scrollTo({ x: overhang, animated: false })
+    const { index, overflowX, viewOffset } = locate(place)
+    if (!wrapsLines) scroller.current?.scrollTo({ x: overflowX, animated: false })
     void list.current?.scrollToIndex({ index, animated: false, viewOffset })
   })
 
@@ -76,12 +76,12 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   }, [hasLoaded, currentMatch])
 
   useEffect(() => {
-    if (wrapsLines) sideways.current?.scrollTo({ x: 0, animated: false })
+    if (wrapsLines) scroller.current?.scrollTo({ x: 0, animated: false })
   }, [wrapsLines])
 
   return (
     <ScrollView
-      ref={sideways}
+      ref={scroller}
       horizontal
       bounces={false}
       scrollEnabled={!wrapsLines}

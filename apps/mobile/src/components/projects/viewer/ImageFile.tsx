@@ -22,7 +22,7 @@ export function ImageFile({ place, size, image: { format, width, height, base64 
     <>
       <FileHeader place={place} size={size} />
       <CodePane>
-        <View style={styles.mat}>
+        <View style={styles.imageFrame}>
           <Image
             alt={name}
             source={{ uri: `data:image/${format};base64,${base64}` }}
@@ -35,7 +35,7 @@ export function ImageFile({ place, size, image: { format, width, height, base64 
         projectPath={place.projectPath}
         subject="this image"
         hint={`${format.toUpperCase()} · ${width} × ${height}`}
-        writeMention={() => mentionFile(name)}
+        getMention={() => mentionFile(name)}
       />
     </>
   )
@@ -43,6 +43,6 @@ export function ImageFile({ place, size, image: { format, width, height, base64 
 
 const styles = StyleSheet.create({
   // Lighter than the pane, so that a black icon with a transparent background is visible.
-  mat: { ...centered, flex: 1, padding: space.lg, backgroundColor: colors.borderTop },
+  imageFrame: { ...centered, flex: 1, padding: space.lg, backgroundColor: colors.borderTop },
   image: { width: '100%', height: '100%' },
 })

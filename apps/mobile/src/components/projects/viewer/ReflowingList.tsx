@@ -3,11 +3,17 @@ import { type RefObject, useRef, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 type ListProps<Row> = FlashListProps<Row> & { ref?: RefObject<FlashListRef<Row> | null> }
-type Place = Pick<FlashListProps<unknown>, 'initialScrollIndex' | 'initialScrollIndexParams'>
+type InitialScroll = Pick<
+  FlashListProps<unknown>,
+  'initialScrollIndex' | 'initialScrollIndexParams'
+>
 
-function ListAtPlace<Row>({ readPlace, ...props }: ListProps<Row> & { readPlace: () => Place }) {
-  const [place] = useState(readPlace)
-  return <FlashList {...props} {...place} />
+function ListWithInitialScroll<Row>({
+  getInitialScroll,
+  ...props
+}: ListProps<Row> & { getInitialScroll: () => InitialScroll }) {
+  const [initialScroll] = useState(getInitialScroll)
+  return <FlashList {...props} {...initialScroll} />
 }
 
 /**
@@ -24,19 +30,19 @@ export function ReflowingList<Row>({
   const { width, fontScale } = useWindowDimensions()
   const ownRef = useRef<FlashListRef<Row>>(null)
   const list = ref ?? ownRef
-  const place = useRef<Place>({ initialScrollIndex, initialScrollIndexParams })
+  const initialScroll = useRef<InitialScroll>({ initialScrollIndex, initialScrollIndexParams })
 
-  function notePlace(): void {
-    place.current = { initialScrollIndex: list.current?.getFirstVisibleIndex() }
+  function recordTopRow(): void {
+    initialScroll.current = { initialScrollIndex: list.current?.getFirstVisibleIndex() }
   }
 
   return (
-    <ListAtPlace
+    <ListWithInitialScroll
       key={[width, fontScale, layoutKey].join()}
       {...props}
       ref={list}
-      readPlace={() => place.current}
-      onScroll={notePlace}
+      getInitialScroll={() => initialScroll.current}
+      onScroll={recordTopRow}
     />
   )
 }

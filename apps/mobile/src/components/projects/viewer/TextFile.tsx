@@ -26,9 +26,9 @@ import { TextFileBar } from './TextFileBar'
 /** Rendering parses the whole file first, so longer Markdown opens as source. */
 const MAX_LENGTH_TO_OPEN_RENDERED = 100_000
 
-type Form = 'rendered' | 'source'
+type ViewMode = 'rendered' | 'source'
 
-const FORMS: { id: Form; label: string }[] = [
+const VIEW_MODES: { id: ViewMode; label: string }[] = [
   { id: 'rendered', label: 'Rendered' },
   { id: 'source', label: 'Source' },
 ]
@@ -56,11 +56,11 @@ export function TextFile({ place, size, text, line, match }: Props) {
 
   const isMarkdown = language?.id === 'markdown'
   const opensRendered = isMarkdown && !line && text.length <= MAX_LENGTH_TO_OPEN_RENDERED
-  const [form, setForm] = useState<Form>(opensRendered ? 'rendered' : 'source')
-  const shown = text === '' ? 'nothing' : form
+  const [viewMode, setViewMode] = useState<ViewMode>(opensRendered ? 'rendered' : 'source')
+  const shown = text === '' ? 'nothing' : viewMode
 
   function toggleFind(): void {
-    setForm('source')
+    setViewMode('source')
     find.setIsOpen(!find.isOpen)
   }
 
@@ -91,8 +91,13 @@ export function TextFile({ place, size, text, line, match }: Props) {
         )}
       </FileHeader>
       {isMarkdown && shown !== 'nothing' && !find.isOpen && (
-        <View style={styles.forms}>
-          <Segments label="Show as" segments={FORMS} selectedId={form} onSelect={setForm} />
+        <View style={styles.viewModes}>
+          <Segments
+            label="Show as"
+            segments={VIEW_MODES}
+            selectedId={viewMode}
+            onSelect={setViewMode}
+          />
         </View>
       )}
 
@@ -127,5 +132,5 @@ export function TextFile({ place, size, text, line, match }: Props) {
 }
 
 const styles = StyleSheet.create({
-  forms: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: 6 },
+  viewModes: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: 6 },
 })

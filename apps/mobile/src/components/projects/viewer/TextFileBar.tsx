@@ -29,7 +29,7 @@ export function TextFileBar({ place: { projectPath, path }, text, lines, selecti
         projectPath={projectPath}
         subject="this file"
         hint={selection && 'Tap a line to select it'}
-        writeMention={() => mentionFile(name)}
+        getMention={() => mentionFile(name)}
       >
         <CopyButton label="Copy file" kind="secondary" readText={() => text} />
         {selection && <GoToLineButton lineCount={lines.length} onGo={selection.goTo} />}
@@ -43,7 +43,7 @@ export function TextFileBar({ place: { projectPath, path }, text, lines, selecti
       projectPath={projectPath}
       subject={describeRange(range)}
       hint="Tap another line to select up to it"
-      writeMention={() => quoteLines(name, range.first, range.last, readRange(lines, range))}
+      getMention={() => quoteLines(name, range.first, range.last, readRange(lines, range))}
     >
       <CopyButton
         label={`Copy ${describeRange(range)}`}

@@ -29,7 +29,7 @@ const PROMPTS = [
 ]
 
 /** The empty chat's suggestions. A tap puts one in the draft, to edit before sending. */
-export function FirstPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
+export function StarterPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
   const { sessions, composer } = useMac()
   const session = useStore(sessions.store, (state) => state.current)
   const agentLabel = useAgentLabel(session.agentId)
@@ -45,7 +45,7 @@ export function FirstPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
       style={styles.fill}
       contentContainerStyle={styles.content}
     >
-      <View style={styles.words}>
+      <View style={styles.text}>
         {hasRoom && <Shapes glyph={MessageSquare} />}
         <Text role="heading" variant={hasRoom ? 'title' : 'heading'} style={styles.centeredText}>
           What shall we work on?
@@ -81,6 +81,6 @@ export function FirstPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
-  words: { ...centered, flexGrow: 1, gap: space.sm },
+  text: { ...centered, flexGrow: 1, gap: space.sm },
   centeredText: { textAlign: 'center' },
 })

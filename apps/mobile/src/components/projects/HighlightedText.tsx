@@ -7,7 +7,7 @@ interface Props {
 }
 
 /** Highlights the characters that a search matched. Nest it in a Text, whose font it inherits. */
-export function Marked({ text, isMarkedAt }: Props) {
+export function HighlightedText({ text, isMarkedAt }: Props) {
   return toMarkedRuns(text, isMarkedAt).map((run, index) =>
     run.isMarked ? <Highlight key={index}>{run.text}</Highlight> : run.text,
   )

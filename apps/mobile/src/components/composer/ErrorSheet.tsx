@@ -7,7 +7,7 @@ import { Sentence } from '../ui/Sentence'
 import { Sheet, type SheetProps } from '../ui/Sheet'
 
 /** Explains why the microphone or the camera can't be used. */
-export function ExplanationSheet({ error, ...sheet }: SheetProps & { error: FarperchError }) {
+export function ErrorSheet({ error, ...sheet }: SheetProps & { error: FarperchError }) {
   // The composer's keyboard would cover the sheet.
   useEffect(() => Keyboard.dismiss(), [])
 

@@ -8,7 +8,7 @@ import { row, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { FileIcon } from './FileIcon'
-import { Marked } from './Marked'
+import { HighlightedText } from './HighlightedText'
 
 interface Props {
   projectPath: string
@@ -19,7 +19,7 @@ interface Props {
   countLabel?: string
 }
 
-export function FoundFile({ projectPath, path, firstMatch, indexes = [], countLabel }: Props) {
+export function FileMatchRow({ projectPath, path, firstMatch, indexes = [], countLabel }: Props) {
   const navigation = useNavigation()
   const place = firstMatch && locateMatch(firstMatch)
   const relativePath = relativeTo(projectPath, path).normalize('NFC')
@@ -33,13 +33,16 @@ export function FoundFile({ projectPath, path, firstMatch, indexes = [], countLa
       style={styles.file}
     >
       <FileIcon name={name} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text numberOfLines={1} ellipsizeMode="middle">
-          <Marked text={name} isMarkedAt={(index) => indexes.includes(nameStart + index)} />
+          <HighlightedText
+            text={name}
+            isMarkedAt={(index) => indexes.includes(nameStart + index)}
+          />
         </Text>
         {nameStart > 0 && (
           <Text variant="small" tone="faint" numberOfLines={1} ellipsizeMode="head">
-            <Marked
+            <HighlightedText
               text={relativePath.slice(0, nameStart - 1)}
               isMarkedAt={(index) => indexes.includes(index)}
             />
@@ -55,5 +58,5 @@ export function FoundFile({ projectPath, path, firstMatch, indexes = [], countLa
 
 const styles = StyleSheet.create({
   file: { ...row, gap: 10, paddingHorizontal: space.inset, paddingVertical: space.sm },
-  words: { flex: 1 },
+  text: { flex: 1 },
 })

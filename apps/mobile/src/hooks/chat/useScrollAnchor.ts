@@ -17,7 +17,7 @@ type Anchor = LandingPlace & { pointsAbove: number }
  * FlashList loses its scroll position when it measures many rows at once: on opening at a search
  * match, and on rotation. This restores the position once the anchor row's layout is stable.
  */
-export function useReadingPlace(
+export function useScrollAnchor(
   list: RefObject<FlashListRef<Block> | null>,
   blocks: Block[],
   { landing, isFollowing }: { landing?: Landing; isFollowing: boolean },
@@ -26,10 +26,10 @@ export function useReadingPlace(
   const [anchor, setAnchor] = useState(match && { ...match, pointsAbove: POINTS_ABOVE_MATCH })
   const [rowTop, setRowTop] = useState<number>()
   const [viewOffset, setViewOffset] = useState(-POINTS_ABOVE_MATCH)
-  const topPlace = useRef<Anchor>(undefined)
+  const topAnchor = useRef<Anchor>(undefined)
   const indexOf = (place: LandingPlace) => blocks.findIndex(({ key }) => key === place.key)
 
-  function noteTopPlace(): void {
+  function recordTopAnchor(): void {
     if (!list.current) return
 
     const index = list.current.getFirstVisibleIndex()
@@ -38,7 +38,7 @@ export function useReadingPlace(
     const key = blocks[index]?.key
     if (!row?.height || !key) return
 
-    topPlace.current = { key, depth: (top - row.y) / row.height, pointsAbove: 0 }
+    topAnchor.current = { key, depth: (top - row.y) / row.height, pointsAbove: 0 }
   }
 
   function measureAnchor(): void {
@@ -49,13 +49,13 @@ export function useReadingPlace(
     setViewOffset(anchor.depth * row.height - anchor.pointsAbove)
   }
 
-  function dropAnchor(): void {
+  function clearAnchor(): void {
     setAnchor(undefined)
     setRowTop(undefined)
   }
 
   const anchorAtTop = useEffectEvent(() => {
-    if (!isFollowing) setAnchor(anchor ?? topPlace.current)
+    if (!isFollowing) setAnchor(anchor ?? topAnchor.current)
   })
   useEffect(() => {
     const subscription = Dimensions.addEventListener('change', () => anchorAtTop())
@@ -68,7 +68,7 @@ export function useReadingPlace(
     const timer = setTimeout(() => {
       const offset = rowTop + viewOffset
       list.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false })
-      dropAnchor()
+      clearAnchor()
     }, SETTLE_MS)
     return () => clearTimeout(timer)
   }, [list, rowTop, viewOffset])
@@ -76,8 +76,8 @@ export function useReadingPlace(
   const found = landing && match
   const listProps = {
     onCommitLayoutEffect: measureAnchor,
-    onTouchStart: dropAnchor,
+    onTouchStart: clearAnchor,
     ...(found && { initialScrollIndex: indexOf(found), initialScrollIndexParams: { viewOffset } }),
   }
-  return { foundKey: found?.key, onScroll: noteTopPlace, dropAnchor, listProps }
+  return { foundKey: found?.key, onScroll: recordTopAnchor, clearAnchor, listProps }
 }

@@ -8,7 +8,7 @@ import { locateMatch } from '../../services/projects/searchRows'
 import { colors, space } from '../../theme'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
-import { Marked } from './Marked'
+import { HighlightedText } from './HighlightedText'
 
 const MIN_GUTTER_DIGITS = 3
 
@@ -49,7 +49,7 @@ interface Props {
   match: TextMatch
 }
 
-export function FoundText({ projectPath, path, match }: Props) {
+export function TextMatchRow({ projectPath, path, match }: Props) {
   const navigation = useNavigation()
   const { line, text, start, end, lineBefore, lineAfter } = match
   const gutterWidth = useColumnWidth() * Math.max(MIN_GUTTER_DIGITS, String(line + 1).length)
@@ -64,7 +64,7 @@ export function FoundText({ projectPath, path, match }: Props) {
         {lineBefore}
       </Line>
       <Line number={line} gutterWidth={gutterWidth} isMatch>
-        <Marked text={text} isMarkedAt={(index) => index >= start && index < end} />
+        <HighlightedText text={text} isMarkedAt={(index) => index >= start && index < end} />
       </Line>
       <Line number={line + 1} gutterWidth={gutterWidth}>
         {lineAfter}

@@ -10,14 +10,14 @@ const BLUR_DELAY_MS = 250
 
 interface FieldState extends Typing {
   /** True when the app moved the cursor, so the field's `selection` must be set. */
-  isPlaced?: boolean
+  setsCursor?: boolean
 }
 
 /** Binds a text field to a session's draft, and tracks its cursor and focus. */
-export function useTyping(sessionId: string, text: string) {
+export function useDraftField(sessionId: string, text: string) {
   const { runInBackground } = useApp().toasts
   const { drafts } = useMac().composer
-  const [seen, setSeen] = useState<FieldState>()
+  const [field, setField] = useState<FieldState>()
   const [focus, setFocus] = useState<'focused' | 'leaving' | 'blurred'>('blurred')
 
   // Blur is delayed, so that the composer does not move under the tap that caused it.
@@ -29,13 +29,14 @@ export function useTyping(sessionId: string, text: string) {
   }, [focus])
 
   // When the text changes from outside the field, as with dictation, the cursor goes to the end.
-  const { cursor, isPlaced } = seen?.text === text ? seen : { cursor: text.length, isPlaced: true }
+  const { cursor, setsCursor } =
+    field?.text === text ? field : { cursor: text.length, setsCursor: true }
   const typing: Typing = { text, cursor }
   // Memoised, because a new object on each render would reset the user's selection.
   const selection = useMemo(() => ({ start: cursor, end: cursor }), [cursor])
 
   function edit(next: Typing, mentionedPath?: string): void {
-    setSeen({ ...next, isPlaced: true })
+    setField({ ...next, setsCursor: true })
     runInBackground(
       mentionedPath
         ? drafts.addMention(sessionId, next.text, mentionedPath)
@@ -46,15 +47,15 @@ export function useTyping(sessionId: string, text: string) {
   const fieldProps: TextInputProps = {
     value: text,
     // A permanently controlled `selection` would conflict with the keyboard's cursor moves.
-    selection: isPlaced ? selection : undefined,
+    selection: setsCursor ? selection : undefined,
     onFocus: () => setFocus('focused'),
     onBlur: () => setFocus('leaving'),
     onChangeText(typed) {
-      setSeen(followEdit(typing, typed))
+      setField(followEdit(typing, typed))
       runInBackground(drafts.change(sessionId, { text: typed }))
     },
     onSelectionChange({ nativeEvent }) {
-      setSeen({ text: drafts.read(sessionId).text, cursor: nativeEvent.selection.end })
+      setField({ text: drafts.read(sessionId).text, cursor: nativeEvent.selection.end })
     },
   }
 

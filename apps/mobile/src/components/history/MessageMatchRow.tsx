@@ -20,7 +20,7 @@ interface Props {
   day: string
 }
 
-export function FoundMessageRow({ session, message, words, day }: Props) {
+export function MessageMatchRow({ session, message, words, day }: Props) {
   const { history } = useMac()
   const agentLabel = useAgentLabel(session.agentId)
   const snippet = useMemo(() => makeSnippet(message.text, words), [message.text, words])

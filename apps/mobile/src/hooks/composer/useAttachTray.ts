@@ -6,7 +6,7 @@ import type { ImageSource } from '../../services/composer/draftImageService'
 import { useAction } from '../common/useAction'
 import { useMac } from '../common/useMac'
 
-export interface Attaching {
+export interface AttachTrayState {
   /** True while the tray shows the image sources, or the errors from the last pick. */
   isOpen: boolean
   isRunning: boolean
@@ -20,7 +20,7 @@ export interface Attaching {
 type Step = 'closed' | 'choosing' | 'picked'
 
 /** The attach tray's state: choosing a source, adding the images and reporting rejected ones. */
-export function useAttaching(sessionId: string): Attaching {
+export function useAttachTray(sessionId: string): AttachTrayState {
   const { draftImages } = useMac().composer
   const [step, setStep] = useState<Step>('closed')
   const [rejections, setRejections] = useState<string[]>([])
