@@ -24,19 +24,19 @@ export interface Picture extends WholeFrame {
   patches: KeyedPatch[]
 }
 
-/** No frame has this id, so asking for the one after it brings a whole frame at once. */
+/** No frame has this id, so requesting the frame after it returns a whole frame immediately. */
 export const NO_FRAME_ID = 0
 
 interface MirrorState {
   feed: Feed
   quality: ScreenQuality
   source: ScreenSource
-  /** Back to front. They stay in memory after the feed stops, so the tab reopens with a picture. */
+  /** Ordered back to front. They are kept after the feed stops, so the tab reopens with one. */
   pictures: Picture[]
   /** The newest frame that the user can see. */
   drawnFrameId: number
   framesPerSecond: number
-  /** The Mac is slow to confirm input, as it is just after the connection drops. */
+  /** True while the Mac is slow to confirm input, as it is just after the connection drops. */
   isInputLate: boolean
   /** What was typed but never confirmed, until the user dismisses it. */
   unconfirmedText: string
@@ -56,7 +56,7 @@ export const createMirrorStore = (quality: ScreenQuality): MirrorStore =>
     unconfirmedText: '',
   }))
 
-/** Without Accessibility alone, the screen can still be watched. */
+/** The screen can still be watched if only the Accessibility permission is missing. */
 export function isSendingFrames(feed: Feed): boolean {
   if (feed.status === 'denied') return !feed.missingPermissions.includes('screenRecording')
 

@@ -5,14 +5,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 export type Fit = 'whole' | 'fill'
 
 export interface ViewportState {
-  /** The room for the picture, in points. */
+  /** The area available for the picture, in points. */
   stage: { width: number; height: number }
-  /** Absent until the source's first frame. */
+  /** Undefined until the source's first frame. */
   aspectRatio?: number
   fit: Fit
-  /** 1 shows all of the picture. Until the user zooms, `fit` decides. */
+  /** A zoom of 1 shows the whole picture. Until the user zooms, `fit` decides it. */
   zoom?: number
-  /** The place to keep in the middle of the stage, as far as the picture's edges allow. */
+  /** The position to keep centred on the stage, as far as the picture's edges allow. */
   focus: ScreenPoint
 }
 

@@ -25,7 +25,7 @@ export function centreOf(points: Point[]): Point {
   return { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) }
 }
 
-/** For two points, the distance between them. */
+/** Twice the mean distance from the centre. For two points, that is the distance between them. */
 export function spreadOf(points: Point[]): number {
   const centre = centreOf(points)
   return 2 * mean(points.map((point) => distance(centre, point)))

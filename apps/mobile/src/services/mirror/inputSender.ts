@@ -27,7 +27,7 @@ export function createInputSender(dependencies: Dependencies) {
   }
 
   function noteFailure(events: MacInput[], error: unknown): void {
-    // The field must not show as typed what the Mac may not have.
+    // Clear the field, because the Mac may not have received its text.
     macKeyboardStore.setState({ typed: '' })
     if (!hasCode(error, 'offline')) return
 
@@ -38,7 +38,7 @@ export function createInputSender(dependencies: Dependencies) {
   async function deliver(events: MacInput[]): Promise<void> {
     const lateTimer = setTimeout(noteLateness, INPUT_LATE_MS)
     try {
-      // Input is never kept for later, when it would land on some other screen.
+      // Input is never queued while offline, because the screen may have changed by then.
       if (mirrorStore.getState().feed.status !== 'live') throw offlineError()
       await connection.call('input.event', { events })
     } catch (error) {

@@ -42,7 +42,7 @@ export function createMacKeyboard({ macKeyboardStore: store, sendInput }: Depend
     spendModifiers()
   }
 
-  /** Makes on the Mac the change that the phone's keyboard has made to the typed text. */
+  /** Replays on the Mac the edit that the phone's keyboard made to the typed text. */
   function changeTyped(text: string): void {
     const { typed, modifiers } = store.getState()
     const { deleted, added } = findEdit(typed, text)
@@ -58,11 +58,11 @@ export function createMacKeyboard({ macKeyboardStore: store, sendInput }: Depend
       sendInput({ kind: 'key', key: 'delete', modifiers: [] })
     }
     toTypingEvents(added).forEach(sendInput)
-    // Return and Tab take the Mac's caret away from what came before them.
+    // Return and Tab move the Mac's caret, so the text before them can no longer be edited.
     store.setState({ typed: text.split(/[\r\n\t]/).at(-1) ?? '' })
   }
 
-  /** For a click, which also takes the Mac's caret away from what was typed. */
+  /** Consumes the modifiers for a click, and clears the typed text because the caret moves. */
   function takeModifiers(): Modifier[] {
     const { modifiers } = store.getState()
     forgetTyped()

@@ -5,9 +5,9 @@ import { clamp, distance } from './geometry'
 import type { SendInput } from './inputSender'
 
 const DOUBLE_TAP_MS = 350
-/** As a share of the picture: about a fingertip, on a phone. */
+/** A fraction of the picture's size. It is about a fingertip on a phone. */
 const DOUBLE_TAP_DISTANCE = 0.04
-/** For this long after a move, the Mac may still report places that the finger has left. */
+/** For this long after a move, the Mac may still report older cursor positions. */
 const ECHO_MS = 1000
 
 interface Dependencies {
@@ -18,7 +18,7 @@ interface Dependencies {
 
 export type MacPointer = ReturnType<typeof createMacPointer>
 
-/** The phone moves its own cursor at once, and tells the Mac where. Places are fractions. */
+/** Moves the phone's cursor immediately, and sends it to the Mac. Positions run from 0 to 1. */
 export function createMacPointer({ pointerStore, sendInput, takeModifiers }: Dependencies) {
   let movedAt = -Infinity
   let lastClick: { at: number; place: ScreenPoint } | undefined
@@ -40,7 +40,7 @@ export function createMacPointer({ pointerStore, sendInput, takeModifiers }: Dep
     if (Date.now() - movedAt > ECHO_MS) pointerStore.setState({ cursor: place })
   }
 
-  /** At the touch, or else at the cursor. */
+  /** Sends a button event at the touch or, with no touch, at the cursor. */
   function sendButton(kind: ButtonInput['kind'], touch?: ScreenTouch): void {
     if (touch) placeCursor(touch)
     // The Mac's own pointer may be outside the picture, so it is brought to where the phone shows it.
@@ -49,7 +49,7 @@ export function createMacPointer({ pointerStore, sendInput, takeModifiers }: Dep
     sendInput({ kind, modifiers: takeModifiers(), touch })
   }
 
-  /** The first click goes at once, with no wait to see whether a second follows. */
+  /** The first click is sent immediately, without waiting to see whether a second follows. */
   function click(touch?: ScreenTouch): void {
     const place = touch ?? cursor()
     const isSecond =

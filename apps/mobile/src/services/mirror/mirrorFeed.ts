@@ -38,7 +38,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
   /** False until the Mac has answered `screen.start`. An earlier frame shows the previous source. */
   let expectsFrames = false
   let framesThisSecond = 0
-  /** Absent until a run's first frame, which shows everything and fills in during later pans. */
+  /** Undefined until the first frame, which covers the whole source as a backdrop for pans. */
   let region: Rect | undefined
   let regionTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -73,7 +73,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
   async function run(signal: AbortSignal): Promise<void> {
     try {
       const { missingPermissions } = await sendView()
-      // Asking now would take the first frame from a run that has started since.
+      // Requesting a frame now would steal the first frame of a newer run.
       if (signal.aborted) return
 
       const feed: Feed =
@@ -126,7 +126,7 @@ export function createMirrorFeed(dependencies: Dependencies) {
     viewport.resetFor(source)
   }
 
-  /** Gives back the function that stops watching. */
+  /** Streams the source until the returned function is called. */
   function watch(source: ScreenSource): () => void {
     if (!shallow(source, mirrorStore.getState().source)) changeSource(source)
     viewerCount += 1

@@ -1,6 +1,6 @@
 import { centreOf, distance, lengthOf, type Point, scale, shift, spreadOf } from './geometry'
 
-/** In points. */
+/** These three distances are in points. */
 const TAP_SLOP = 6
 const PINCH_SLOP = 24
 const SWIPE_DISTANCE = 48
@@ -11,7 +11,7 @@ const MIN_ELAPSED_MS = 16
 
 const GLIDE_STEP_MS = 16
 const SPEED_KEPT_EACH_STEP = 0.9
-/** In points a millisecond. */
+/** These two speeds are in points per millisecond. */
 const MIN_FLICK_SPEED = 0.4
 const RESTING_SPEED = 0.02
 
@@ -21,7 +21,7 @@ export interface Finger extends Point {
 
 export type Direction = 'left' | 'right' | 'up' | 'down'
 
-/** The middle of the fingers, in the stage's points. Velocity is in points a millisecond. */
+/** The fingers' centre, in stage points. Velocity is in points per millisecond. */
 export interface Motion {
   landedAt: Point
   at: Point
@@ -36,14 +36,14 @@ interface StrokeListener {
   onHold: (at: Point) => void
   onMove: (motion: Motion) => void
   onScrollStart?: (at: Point) => void
-  /** After a flick it carries on, slower and slower. */
+  /** Keeps firing after a flick, with decaying momentum. */
   onScroll: (step: Point) => void
   onPinch: (factor: number, motion: Motion) => void
   onSwipe?: (direction: Direction) => void
   onEnd: () => void
 }
 
-/** Lasts from when a finger lands until any lifts or another lands. */
+/** One gesture, from when a finger touches down until any finger lifts or another touches down. */
 interface Stroke {
   kind?: 'move' | 'scroll' | 'pinch' | 'swipe'
   mayBeTap: boolean
@@ -122,7 +122,7 @@ export function createStrokeReader(listener: StrokeListener) {
     }, GLIDE_STEP_MS)
   }
 
-  /** `fingers` are all that are down, here and in `move`. */
+  /** Here and in `move`, `fingers` lists every finger that is down. */
   function land(fingers: Finger[]): void {
     const mayBeTap = stroke?.mayBeTap ?? !hasFingersLeftOver
     cancel()

@@ -7,9 +7,9 @@ import type { MacPointer } from './macPointer'
 import { createStrokeReader, type Finger, type Motion, type StrokeReader } from './strokeReader'
 import type { Viewport } from './viewport'
 
-/** Just long enough to tell one finger from two. The Mac's app then times the hold for itself. */
+/** Just long enough to tell one finger from two. The Mac's app then times the hold itself. */
 export const TOUCH_HOLD_MS = 250
-/** In points. Less than this is left over from a pan only by rounding. */
+/** A distance in points. Anything smaller is only a rounding error left over from a pan. */
 const MIN_SCROLL = 0.01
 
 interface Dependencies {
@@ -25,7 +25,7 @@ export function createTouchscreen(dependencies: Dependencies): StrokeReader {
   /** The frame that the user saw when the fingers landed. */
   let frameId = NO_FRAME_ID
 
-  /** Gives nothing for a point beside the picture. */
+  /** Returns undefined for a point outside the picture. */
   function toTouch(point: Point): ScreenTouch | undefined {
     const place = viewport.toPlace(point)
     const isOnPicture = containsRect(WHOLE_REGION, { ...place, width: 0, height: 0 })

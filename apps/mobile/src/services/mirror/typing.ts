@@ -30,8 +30,8 @@ function plain(text: string): string {
 }
 
 /**
- * How to get from one text to the other by typing at its end. Keyboards for Chinese, Japanese
- * and Korean rewrite what is already in the field, and this follows them.
+ * Finds the deletions and typing that turn `before` into `after`. Chinese, Japanese and Korean
+ * keyboards need this, because they rewrite text that is already in the field.
  */
 export function findEdit(before: string, after: string): { deleted: number; added: string } {
   const old = split(plain(before))

@@ -18,7 +18,7 @@ const MAX_ZOOM = 5
 const READING_ZOOM = 2.5
 /** How far the cursor goes from the middle before the view follows, as a share of the view. */
 const CURSOR_LEEWAY = 0.3
-/** Asked for on each side of the view, as a share of it, so that a small pan needs no new frame. */
+/** A margin around the view, as a fraction of it, so that a small pan needs no new frame. */
 const REGION_MARGIN = 0.1
 /** A region this many times larger than it needs to be looks blurred, and is asked for again. */
 const MAX_REGION_EXCESS = 1.4
@@ -37,7 +37,7 @@ function centreOn(room: number, length: number, focus: number): number {
   return clamp(room / 2 - focus * length, room - length, 0)
 }
 
-/** Where the whole source lies, in the stage's points. */
+/** Returns the whole picture's rectangle, in stage points. */
 export function placePicture(state: ViewportState): Rect {
   const { stage, aspectRatio = USUAL_ASPECT_RATIO, focus } = state
   const width = Math.min(stage.width, stage.height * aspectRatio) * findZoom(state)
@@ -64,11 +64,11 @@ interface Dependencies {
   pointerStore: PointerStore
 }
 
-/** Which part of the source the stage shows. Points are the stage's, and places the source's. */
+/** Zooms and pans the picture. A point is in stage points, and a place is 0 to 1 on the source. */
 export function createViewport({ viewportStore: store, pointerStore }: Dependencies) {
   const locatePicture = () => placePicture(store.getState())
 
-  /** The place is outside 0 to 1 for a point beside the picture. */
+  /** The result is outside 0 to 1 for a point outside the picture. */
   function toPlace(point: Point): ScreenPoint {
     const { x, y, width, height } = locatePicture()
     return { x: (point.x - x) / width, y: (point.y - y) / height }
@@ -91,7 +91,7 @@ export function createViewport({ viewportStore: store, pointerStore }: Dependenc
     store.setState({ focus: { x: place.x + toMiddle.x, y: place.y + toMiddle.y } })
   }
 
-  /** Gives what is left of the step once the picture has reached its edge. */
+  /** Returns the part of the step that is left over once the picture reaches its edge. */
   function panBy(step: Point): Point {
     const before = locatePicture()
     putPlaceAt(toPlace({ x: 0, y: 0 }), step)
@@ -114,7 +114,7 @@ export function createViewport({ viewportStore: store, pointerStore }: Dependenc
     store.setState({ zoom, focus: pointerStore.getState().cursor })
   }
 
-  /** What is at `point` stays there. Without one, the view centres on the cursor. */
+  /** Zooms around `point` or, without one, centres on the cursor. */
   function zoomBy(factor: number, point?: Point): void {
     const place = point && toPlace(point)
     zoomOnCursor(clamp(findZoom(store.getState()) * factor, 1, MAX_ZOOM))
