@@ -34,7 +34,7 @@ interface Props {
 export function CodeList({ wrapsLines, selected, currentMatch, destination, ...shared }: Props) {
   const { document } = shared
   const list = useRef<FlashListRef<LineSegment>>(null)
-  const sideways = useRef<ScrollView>(null)
+  const scroller = useRef<ScrollView>(null)
   const paneWidth = usePane().width
   const columnWidth = useColumnWidth()
   const lineHeight = textVariants.code.lineHeight * useTextScale()
