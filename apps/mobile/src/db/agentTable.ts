@@ -3,8 +3,6 @@ import type { Agent } from '@farperch/protocol'
 import type { Database } from '../device/database'
 import { sql } from './sql'
 
-export type AgentTable = ReturnType<typeof createAgentTable>
-
 /** Caches the Mac's agent list, so that the app launches with the right agent chips. */
 export function createAgentTable({ query }: Database, macId: string) {
   async function read(): Promise<Agent[] | undefined> {

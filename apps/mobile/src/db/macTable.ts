@@ -21,7 +21,6 @@ export interface Mac {
 
 export type MacChanges = Partial<Omit<Mac, 'id' | 'bridgeId' | 'isActive'>>
 export type NewMac = Pick<Mac, 'id' | 'bridgeId' | 'name' | 'host' | 'port'>
-export type MacTable = ReturnType<typeof createMacTable>
 
 export function createMacTable({ query }: Database) {
   async function list(): Promise<Mac[]> {

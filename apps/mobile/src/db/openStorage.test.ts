@@ -52,7 +52,7 @@ test('a damaged database is only read', async () => {
   expect(prepare.mock.calls).toEqual([['PRAGMA user_version', []]])
 })
 
-test('a statement that fails later has a sentence for the user', async () => {
+test('a statement that fails later has a user-facing message', async () => {
   captureErrors()
   const storage = await (await createFile()).open()
 

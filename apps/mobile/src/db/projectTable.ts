@@ -6,8 +6,6 @@ import { sql } from './sql'
 /** The cached list of a Mac's projects, and the folders that the bridge searched. */
 type ProjectList = Result<'project.roots'> & { projects: FoundProject[] }
 
-export type ProjectTable = ReturnType<typeof createProjectTable>
-
 export function createProjectTable({ query }: Database, macId: string) {
   async function readList(): Promise<ProjectList | undefined> {
     const [row] = await query<{ json: string }>(

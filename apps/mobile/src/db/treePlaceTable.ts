@@ -8,8 +8,6 @@ export interface SavedTree {
   topPath?: string
 }
 
-export type TreePlaceTable = ReturnType<typeof createTreePlaceTable>
-
 export function createTreePlaceTable({ query }: Database, macId: string) {
   async function readAll(): Promise<Record<string, SavedTree>> {
     const rows = await query<{ projectPath: string; json: string }>(

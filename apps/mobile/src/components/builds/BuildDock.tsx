@@ -9,7 +9,7 @@ import { useBuildObstacle, useProjectBuilds } from '../../hooks/builds/useProjec
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useRoomForText } from '../../hooks/common/useRoomForText'
-import { ACTION_WORDS, describeStatus } from '../../services/builds/runWords'
+import { ACTION_LABELS, describeStatus } from '../../services/builds/describeRun'
 import { codeSurface, maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Button } from '../ui/Button'
@@ -119,7 +119,7 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
             {ACTIONS.map((action) => (
               <Button
                 key={action}
-                label={ACTION_WORDS[action].verb}
+                label={ACTION_LABELS[action].verb}
                 kind={action === 'run' ? 'primary' : 'secondary'}
                 icon={hasIcons ? ACTION_ICONS[action] : undefined}
                 disabled={obstacle !== undefined}

@@ -16,7 +16,7 @@ import { useRoomForText } from '../../hooks/common/useRoomForText'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { quoteLog } from '../../services/builds/logTexts'
 import { isScript } from '../../services/builds/runStates'
-import { ACTION_WORDS } from '../../services/builds/runWords'
+import { ACTION_LABELS } from '../../services/builds/describeRun'
 import type { BuildRun } from '../../types/builds'
 import { Button, type ButtonProps } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
@@ -74,8 +74,8 @@ function AgentButton({ run, lines }: Pick<Props, 'run' | 'lines'>) {
   if (!hasSomethingToQuote) return null
 
   function addToDraft(): void {
-    const { words, quote } = quoteLog(run, lines)
-    ask.run(words, quote)
+    const { instruction, quote } = quoteLog(run, lines)
+    ask.run(instruction, quote)
   }
 
   return (
@@ -111,7 +111,7 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
         {!isActive && (
           <LogButton
             isMinor
-            label={`${ACTION_WORDS[run.request.action].verb} again`}
+            label={`${ACTION_LABELS[run.request.action].verb} again`}
             icon={RotateCw}
             disabled={obstacle !== undefined}
             onPress={repeat.run}

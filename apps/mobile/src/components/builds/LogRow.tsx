@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { wordingOf } from '../../services/builds/logLines'
+import { displayTextOf } from '../../services/builds/logLines'
 import { row, space, tones, wash } from '../../theme'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -22,7 +22,7 @@ interface Props {
 export const LogRow = memo(function LogRow({ line, isFull, isMarked }: Props) {
   const navigation = useNavigation()
   const { level, location } = line
-  const wording = isFull ? line.text : wordingOf(line)
+  const wording = isFull ? line.text : displayTextOf(line)
 
   if (level === 'info' && !location) {
     return (

@@ -8,7 +8,7 @@ import { useMac } from '../../hooks/common/useMac'
 import { useNow } from '../../hooks/common/useNow'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { describeMissingChoice } from '../../services/builds/choiceService'
-import { describeLatest } from '../../services/builds/runWords'
+import { describeLatest } from '../../services/builds/describeRun'
 import { Button } from '../ui/Button'
 import { Status } from '../ui/Status'
 

@@ -10,11 +10,11 @@ import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import type { Rerun } from '../../services/builds/runStates'
 import {
-  ACTION_WORDS,
+  ACTION_LABELS,
   describeOutcome,
   describeRequest,
   describeStatus,
-} from '../../services/builds/runWords'
+} from '../../services/builds/describeRun'
 import { row, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -45,7 +45,7 @@ export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
 
   return (
     <Button
-      label={ACTION_WORDS[request.action].verb}
+      label={ACTION_LABELS[request.action].verb}
       aria-label={`${request.action === 'script' ? 'Run ' : ''}${describeRequest(request)}`}
       icon={ACTION_ICONS[request.action]}
       disabled={obstacle !== undefined}

@@ -7,7 +7,7 @@ import {
   describeOutcome,
   describeRequest,
   describeStatus,
-} from '../../services/builds/runWords'
+} from '../../services/builds/describeRun'
 import { row, rowPadding, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Sentence } from '../ui/Sentence'

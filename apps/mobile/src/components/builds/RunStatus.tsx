@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet, View } from 'react-native'
 
 import { useNow } from '../../hooks/common/useNow'
-import { describeCounts, describeStatus, describeTimes } from '../../services/builds/runWords'
+import { describeCounts, describeStatus, describeTimes } from '../../services/builds/describeRun'
 import { maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Icon } from '../ui/Icon'

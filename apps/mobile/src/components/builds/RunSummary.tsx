@@ -2,9 +2,9 @@ import { isBuildActive, type LogLine } from '@farperch/protocol'
 import { StyleSheet, View } from 'react-native'
 
 import { useConnection } from '../../hooks/connection/useConnection'
-import { wordingOf } from '../../services/builds/logLines'
+import { displayTextOf } from '../../services/builds/logLines'
 import { isScript } from '../../services/builds/runStates'
-import { describeTests } from '../../services/builds/runWords'
+import { describeTests } from '../../services/builds/describeRun'
 import { maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Card } from '../ui/Card'
@@ -21,7 +21,7 @@ function describeLostConnection(run: BuildRun, offlineReason: string): string {
 export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: LogLine }) {
   const { offlineReason } = useConnection()
   // The log opens at its first error, so a reason that repeats that error is hidden.
-  const reason = firstError && run.reason === wordingOf(firstError) ? null : run.reason
+  const reason = firstError && run.reason === displayTextOf(firstError) ? null : run.reason
   const note =
     offlineReason && isBuildActive(run) ? describeLostConnection(run, offlineReason) : reason
   const tests = describeTests(run)

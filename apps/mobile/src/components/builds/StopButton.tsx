@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { describeRequest } from '../../services/builds/runWords'
+import { describeRequest } from '../../services/builds/describeRun'
 import type { BuildRun } from '../../types/builds'
 import { Button } from '../ui/Button'
 

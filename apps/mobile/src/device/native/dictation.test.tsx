@@ -50,7 +50,7 @@ test('a revision replaces the words before it', async () => {
   expect(heard.at(-1)).toBe('120')
 })
 
-test('a recogniser that starts afresh after a pause loses nothing', async () => {
+test('a recogniser that restarts after a pause loses nothing', async () => {
   const { heard } = await startListening()
   report('partial-result', 'Sort the tides')
   jest.advanceTimersByTime(2000)
@@ -60,7 +60,7 @@ test('a recogniser that starts afresh after a pause loses nothing', async () => 
   expect(heard.at(-1)).toBe('Sort the tides Then')
 })
 
-test('the last partial result stands when the final one is empty', async () => {
+test('the last partial result is kept when the final one is empty', async () => {
   const { heard, ended } = await startListening()
   report('partial-result', 'Run the tests')
 

@@ -55,7 +55,7 @@ test('stopping ends the native scan', () => {
   expect(native.stop).toHaveBeenCalledWith(scanId)
 })
 
-test('nothing is heard after stopping', () => {
+test('no event is reported after stopping', () => {
   const { heard, stop, emit } = startBrowsing()
   stop()
 

@@ -129,7 +129,7 @@ test('a system prompt does not count as leaving the foreground', () => {
   expect(heard).toEqual([false, true])
 })
 
-test('the screen stays on until its last holder lets go', () => {
+test('the screen stays on until the last caller releases it', () => {
   const { deactivate } = TurboModuleRegistry.get('ReactNativeKCKeepAwake')
   const [releaseChat, releaseBuild] = [keepAwake(), keepAwake()]
 

@@ -18,7 +18,7 @@ import {
   withGaps,
   withoutDetail,
   withoutErrors,
-  wordingOf,
+  displayTextOf,
 } from '../../services/builds/logLines'
 import { useFollowEnd } from '../common/useFollowEnd'
 
@@ -110,7 +110,7 @@ export function useLogScroll(
 
     setMarkedSeq(next.seq)
     showLine(next.seq)
-    AccessibilityInfo.announceForAccessibility(wordingOf(next))
+    AccessibilityInfo.announceForAccessibility(displayTextOf(next))
   }
 
   const listProps = {

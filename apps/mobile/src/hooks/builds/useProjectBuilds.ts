@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 
 import { describeMissingChoice, NO_CHOICE } from '../../services/builds/choiceService'
 import { isXcodeRun } from '../../services/builds/runStates'
-import { describeBlockingRun, describeOffline } from '../../services/builds/runWords'
+import { describeBlockingRun, describeOffline } from '../../services/builds/describeRun'
 import { useMac } from '../common/useMac'
 import { useConnection } from '../connection/useConnection'
 

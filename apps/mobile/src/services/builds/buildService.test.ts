@@ -31,7 +31,7 @@ describe('starting', () => {
     await expect(mac.builds.startRemembered(TIDES.path, 'build')).rejects.toThrow('Choose a scheme')
   })
 
-  test('twice at once makes one build, of the namesake scheme on the booted simulator', async () => {
+  test('twice at once makes one build, of the scheme named after the project, on the booted simulator', async () => {
     const { mac, bridge } = await startPairedApp()
     const start = () => mac.builds.startRemembered(TIDES.path, 'build')
 
@@ -195,7 +195,7 @@ describe('a worktree', () => {
     ])
   })
 
-  test('saves a typed command with its project, which outlasts it', async () => {
+  test('saves a typed command on its main project', async () => {
     const { mac } = await startWithWorktree()
 
     await mac.builds.scripts.startTyped(WORKTREE.path, 'make')

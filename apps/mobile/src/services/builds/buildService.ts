@@ -9,7 +9,7 @@ import type { Outbox } from '../connection/outbox'
 import type { ChoiceService } from './choiceService'
 import type { RunFollower } from './runFollower'
 import { findBlockingRun, isScript, queueRun } from './runStates'
-import { describeBlockingRun } from './runWords'
+import { describeBlockingRun } from './describeRun'
 
 /** Builds and scripts are counted separately. */
 export const KEPT_RUNS_PER_PROJECT = 30
@@ -42,7 +42,7 @@ export function createBuildService(dependencies: Dependencies) {
     await runTable.remove(runId)
   }
 
-  async function forgetOldestLike(newest: BuildRun): Promise<void> {
+  async function pruneOldRuns(newest: BuildRun): Promise<void> {
     const isAlike = (run: BuildRun) =>
       run.request.projectPath === newest.request.projectPath && isScript(run) === isScript(newest)
 
@@ -83,7 +83,7 @@ export function createBuildService(dependencies: Dependencies) {
       throw error
     }
 
-    runInBackground(forgetOldestLike(run))
+    runInBackground(pruneOldRuns(run))
     return run.id
   }
 

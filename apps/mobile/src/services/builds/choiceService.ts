@@ -35,8 +35,8 @@ export function matchSchemes(schemes: string[], query: string): string[] {
 /** The only scheme, or the one that has the project's name. */
 function findObviousScheme(schemes: string[], projectPath: string): string | undefined {
   const folderName = foldForSearch(fileNameOf(projectPath))
-  const namesake = schemes.find((scheme) => foldForSearch(scheme) === folderName)
-  return schemes.length === 1 ? schemes[0] : namesake
+  const sameName = schemes.find((scheme) => foldForSearch(scheme) === folderName)
+  return schemes.length === 1 ? schemes[0] : sameName
 }
 
 export type ChoiceService = ReturnType<typeof createChoiceService>

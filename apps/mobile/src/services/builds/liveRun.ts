@@ -63,7 +63,7 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
     autosave.saveSoon()
   }
 
-  function noteProgress(progress: BuildProgress): void {
+  function handleProgress(progress: BuildProgress): void {
     if (!isBuildActive(run)) return
 
     setRun(applyProgress(run, progress))
@@ -77,7 +77,7 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
   }
 
   function fail(reason: string): void {
-    noteProgress({ status: 'failed', errors: run.errors, warnings: run.warnings, reason })
+    handleProgress({ status: 'failed', errors: run.errors, warnings: run.warnings, reason })
   }
 
   async function markStopping(): Promise<void> {
@@ -97,7 +97,7 @@ export function createLiveRun(saved: BuildRun, savedLines: LogLine[], dependenci
     isActive: () => isBuildActive(run),
     lastSeq: log.lastSeq,
     addLines,
-    noteProgress,
+    handleProgress,
     fail,
     markStopping,
     close,

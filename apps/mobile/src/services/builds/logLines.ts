@@ -3,7 +3,7 @@ import type { LogLine } from '@farperch/protocol'
 /** A log row: a line, or a placeholder for `missingCount` lines that the phone does not have. */
 export type LogItem = LogLine & { missingCount?: number }
 
-export const wordingOf = ({ summary, text }: LogLine) => summary ?? text
+export const displayTextOf = ({ summary, text }: LogLine) => summary ?? text
 export const listErrors = (lines: LogLine[]) => lines.filter(({ level }) => level === 'error')
 export const withoutDetail = (lines: LogItem[]) => lines.filter(({ isDetail }) => !isDetail)
 

@@ -3,8 +3,8 @@ import { countOf, type LogLine, shorten } from '@farperch/protocol'
 import type { BuildRun, ScriptRequest, XcodeRequest } from '../../types/builds'
 import type { Quote } from '../../types/draft'
 import { relativeTo } from '../common/paths'
-import { listErrors, withoutDetail, wordingOf } from './logLines'
-import { describeCounts, describeRequest, describeStatus } from './runWords'
+import { listErrors, withoutDetail, displayTextOf } from './logLines'
+import { describeCounts, describeRequest, describeStatus } from './describeRun'
 
 // Together these keep a quote to about half of the longest prompt.
 const MAX_QUOTED_ERRORS = 20
@@ -23,7 +23,7 @@ const INDENTED = /^\s/
 const TEST_DETAIL = /^\u200b?[↳\u{100135}]/u
 
 interface LogQuote {
-  words: string
+  instruction: string
   quote: Quote
 }
 
@@ -31,7 +31,7 @@ const shortenLine = (text: string) => shorten(text, MAX_QUOTED_LINE_LENGTH)
 
 /** A summary starts with the file's bare name. An agent needs its path within the project. */
 function describeError(error: LogLine, projectPath: string): string {
-  if (!error.location || !error.summary) return wordingOf(error)
+  if (!error.location || !error.summary) return displayTextOf(error)
 
   const path = relativeTo(projectPath, error.location.path)
   return path.slice(0, path.lastIndexOf('/') + 1) + error.summary
@@ -51,7 +51,7 @@ function findContext(error: LogLine, lines: LogLine[]): LogLine[] {
   const index = lines.indexOf(error)
   const above = lines.slice(0, index)
   const stepIndex = above.findLastIndex(
-    (line) => isStep(line) && wordingOf(error).startsWith(`${wordingOf(line)} failed`),
+    (line) => isStep(line) && displayTextOf(error).startsWith(`${displayTextOf(line)} failed`),
   )
   if (stepIndex !== -1) {
     return takeWhile(above.slice(stepIndex + 1), (line) => !isStep(line)).slice(-MAX_CONTEXT_LINES)
@@ -66,7 +66,7 @@ function findContext(error: LogLine, lines: LogLine[]): LogLine[] {
 function describeErrors(lines: LogLine[], projectPath: string): string[] {
   const errors = listErrors(lines)
   const entries = errors.slice(0, MAX_QUOTED_ERRORS).map((error) => {
-    const context = findContext(error, lines).map((line) => `  ${wordingOf(line).trim()}`)
+    const context = findContext(error, lines).map((line) => `  ${displayTextOf(line).trim()}`)
     return [describeError(error, projectPath), ...context].map(shortenLine).join('\n')
   })
 
@@ -80,12 +80,12 @@ function quoteErrors(request: XcodeRequest, lines: LogLine[]): LogQuote {
   const { action, projectPath, scheme, simulatorName } = request
   const text = describeErrors(lines, projectPath).join('\n')
   if (action === 'test') {
-    const words = `Testing the ${scheme} scheme on ${simulatorName} fails. Fix these failures.`
-    return { words, quote: { source: `Test failures in ${scheme}`, text } }
+    const instruction = `Testing the ${scheme} scheme on ${simulatorName} fails. Fix these failures.`
+    return { instruction, quote: { source: `Test failures in ${scheme}`, text } }
   }
 
-  const words = `The ${scheme} scheme fails to build for ${simulatorName}. Fix these errors.`
-  return { words, quote: { source: `Build errors in ${scheme}`, text } }
+  const instruction = `The ${scheme} scheme fails to build for ${simulatorName}. Fix these errors.`
+  return { instruction, quote: { source: `Build errors in ${scheme}`, text } }
 }
 
 function takeFirstThatFit(texts: string[], maxLength: number): string[] {
@@ -124,8 +124,9 @@ function quoteOutput(run: BuildRun, { command }: ScriptRequest, lines: LogLine[]
   const texts = [`$ ${shortenLine(command)}`, ...excerptOutput(lines)]
   if (run.reason !== null) texts.push(`(${run.reason})`)
 
-  const words = run.status === 'failed' ? 'This command fails. Find the cause and fix it.' : ''
-  return { words, quote: { source, text: texts.join('\n') } }
+  const instruction =
+    run.status === 'failed' ? 'This command fails. Find the cause and fix it.' : ''
+  return { instruction, quote: { source, text: texts.join('\n') } }
 }
 
 /** What Fix with agent, or a script's Send to agent, adds to the draft. */

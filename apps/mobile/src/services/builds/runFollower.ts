@@ -6,7 +6,7 @@ import type { RunInBackground } from '../common/toasts'
 import type { Connection } from '../connection/connection'
 import type { LiveRun } from './liveRun'
 
-const NOT_ON_THE_MAC = 'Your Mac has no record of this run. Start it again.'
+const RUN_NOT_FOUND_MESSAGE = 'Your Mac has no record of this run. Start it again.'
 
 interface Dependencies {
   connection: Connection
@@ -61,7 +61,7 @@ export function createRunFollower({
       await connection.call('build.follow', { runId: run.id, afterSeq, tailOnly: true })
     } catch (error) {
       const { code, message } = toFarperchError(error)
-      if (code !== 'offline') run.fail(code === 'not_found' ? NOT_ON_THE_MAC : message)
+      if (code !== 'offline') run.fail(code === 'not_found' ? RUN_NOT_FOUND_MESSAGE : message)
       markCaughtUp(run.id)
     }
   }
@@ -73,13 +73,13 @@ export function createRunFollower({
     for (const run of activeRuns) runInBackground(follow(run))
   }
 
-  function noteProgress(progress: BuildProgress & { runId: string }): void {
-    findActive(progress.runId)?.noteProgress(progress)
+  function handleProgress(progress: BuildProgress & { runId: string }): void {
+    findActive(progress.runId)?.handleProgress(progress)
     markCaughtUp(progress.runId)
   }
 
   connection.on('build.log', ({ runId, lines }) => findActive(runId)?.addLines(lines))
-  connection.on('build.status', noteProgress)
+  connection.on('build.status', handleProgress)
   connection.onConnect(catchUp)
   connection.onDisconnect(() => idsCatchingUp.forEach(markCaughtUp))
   onClose(async () => {

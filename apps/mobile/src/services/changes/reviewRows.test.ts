@@ -51,7 +51,7 @@ test('a long fold opens from the end beside the change', () => {
   expect(listRows(makeDiff(numbered(101), numbered(100)))[0]).toBe('fold 80–99')
 })
 
-test('without the file’s text, a note stands for the lines between hunks', () => {
+test('without the file’s text, a note replaces the lines between hunks', () => {
   const diff = makeDiff(numbered(9), numbered(9).with(0, 'first').with(8, 'last'))
 
   expect(listRows({ ...diff, newText: undefined })).toContain('5 unchanged lines')

@@ -14,7 +14,7 @@ async function startReview() {
   return { mac, bridge, comment, listTexts }
 }
 
-test('a comment left empty goes when the next is begun', async () => {
+test('an empty comment is removed when another is started', async () => {
   const { comment, listTexts } = await startReview()
   await comment(' ')
 

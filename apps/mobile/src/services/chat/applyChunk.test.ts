@@ -16,7 +16,7 @@ test.each([
   expect(applyChunk(reply, { seq, kind: 'text', text: 'Other' })).toBe(reply)
 })
 
-test('text goes on across a chunk of an unknown kind', () => {
+test('text continues across a chunk of an unknown kind', () => {
   expect(replyTo([textChunk('One '), { kind: 'unknown' }, textChunk('two')]).parts).toEqual([
     textChunk('One two'),
   ])
@@ -69,14 +69,14 @@ test('a new plan replaces the old one', () => {
   expect(replyTo([planOf('running'), planOf('done')]).parts).toEqual([planOf('done')])
 })
 
-test('words after the end are a paragraph of their own', () => {
+test('text after the end starts a new paragraph', () => {
   expect(replyTo([textChunk('Done.'), END_CHUNK, textChunk('Also')]).parts).toMatchObject([
     { text: 'Done.' },
     { text: 'Also' },
   ])
 })
 
-test('words after the end leave the reply complete', () => {
+test('text after the end leaves the reply complete', () => {
   expect(replyTo([END_CHUNK, textChunk('Also')]).status).toBe('complete')
 })
 

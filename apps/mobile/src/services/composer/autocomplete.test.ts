@@ -54,7 +54,7 @@ test('the @ button starts a mention wherever the cursor is', () => {
   )
 })
 
-test('a mention started before a word stands apart from it', () => {
+test('a mention started before a word gets a space after it', () => {
   expect(startMention(typingBetween('is ', 'slow'))).toEqual(typingBetween('is @', ' slow'))
 })
 

@@ -136,7 +136,7 @@ test('a chat keeps its mode through a relaunch', async () => {
   expect(relaunched.composer.chatOptions.currentChat().modeId).toBe('auto')
 })
 
-test('the model and effort seed the next chat, and the mode does not', async () => {
+test('the model and effort carry over to the next chat, and the mode does not', async () => {
   const { mac } = await startTyping()
   await mac.composer.chatOptions.choose('model', SMALL)
   await mac.composer.chatOptions.choose('effort', HIGH)

@@ -22,7 +22,7 @@ test('revised words replace the spoken ones, and leave the typed ones', async ()
   expect(draft().text).toBe('Hello. Explain housing')
 })
 
-test('its own words do not end the listening', async () => {
+test('dictated text does not end the listening', async () => {
   const { isListening } = await startDictating()
 
   expect(isListening()).toBe(true)

@@ -90,7 +90,7 @@ test('an image for a session that has gone leaves no file', async () => {
   expect(listFiles()).toEqual([])
 })
 
-test('progress rises piece by piece, and then goes', async () => {
+test('progress rises piece by piece, and is then cleared', async () => {
   const { mac, bridge, send } = await startWithLargeImage()
   const shares = []
   mac.composer.uploadStore.subscribe((uploads) => shares.push(Object.values(uploads)[0]))

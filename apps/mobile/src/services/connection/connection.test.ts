@@ -101,7 +101,7 @@ describe('retries', () => {
     expect(state()).toMatchObject({ status: 'offline', isTrying: true })
   })
 
-  test('a link that keeps dropping as soon as it is made waits too', async () => {
+  test('a connection that keeps dropping immediately backs off too', async () => {
     const { moveMac, state } = await startConnected()
 
     for (let drop = 0; drop < 4; drop += 1) await moveMac(HOME)
@@ -144,7 +144,7 @@ describe('retries', () => {
     expect(state().nextTryAt).toBe(Date.now() + 1000)
   })
 
-  test('with auto-reconnect off, a lost link is not dialled again', async () => {
+  test('with auto-reconnect off, a lost connection is not dialled again', async () => {
     const { app, moveMac, phone, network } = await startConnected()
     app.settings.change({ autoReconnect: false })
 
@@ -170,7 +170,7 @@ describe('retries', () => {
   })
 })
 
-describe('a link that dies in silence', () => {
+describe('a connection that dies silently', () => {
   test('is offline within 19 s', async () => {
     const { phone, state } = await startConnected()
 

@@ -41,15 +41,18 @@ test('an answer gives the latency', async () => {
 test.each([
   ['lan', 3000],
   ['vpn', 10_000],
-])('on the %s, two pings in a row that each wait %d ms end the link', async (route, timeoutMs) => {
-  const { link } = startLink(route)
+])(
+  'on the %s, two pings in a row that each wait %d ms close the connection',
+  async (route, timeoutMs) => {
+    const { link } = startLink(route)
 
-  await jest.advanceTimersByTimeAsync(60_000)
+    await jest.advanceTimersByTimeAsync(60_000)
 
-  expect(link).toMatchObject({ pingedAt: [0, timeoutMs], closedAt: 2 * timeoutMs })
-})
+    expect(link).toMatchObject({ pingedAt: [0, timeoutMs], closedAt: 2 * timeoutMs })
+  },
+)
 
-test('any bytes count as an answer, so a slow download keeps its link', async () => {
+test('any bytes count as an answer, so a slow download stays connected', async () => {
   const { link } = startLink('lan')
   setInterval(() => (link.bytes += 100), 2000)
 
@@ -58,7 +61,7 @@ test('any bytes count as an answer, so a slow download keeps its link', async ()
   expect(link.closedAt).toBeUndefined()
 })
 
-test('checking a dead link again and again does not keep it alive', async () => {
+test('checking a dead connection repeatedly does not keep it alive', async () => {
   const { link, heartbeat } = startLink('lan')
   setInterval(heartbeat.pingNow, 2500)
 

@@ -17,7 +17,7 @@ function watchStatus({ queries, changes }) {
   return () => until(() => !observer.getCurrentResult().isFetching && observer.getCurrentResult())
 }
 
-test('all who ask at once share one call', async () => {
+test('concurrent queries share one call', async () => {
   const { mac, bridge } = await startPairedApp()
 
   await Promise.all([watchStatus(mac)(), watchStatus(mac)()])
@@ -34,7 +34,7 @@ test('an edit during the first call leads to one more', async () => {
   expect(bridge.received('git.status')).toHaveLength(2)
 })
 
-test('the last answer outlasts a lost connection', async () => {
+test('cached data stays visible while offline', async () => {
   const { mac, bridge } = await startPairedApp()
   bridge.changes.setStatus(TIDES.path, { branch: 'spring' })
   const settled = watchStatus(mac)

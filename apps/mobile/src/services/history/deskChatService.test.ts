@@ -48,7 +48,7 @@ const readTranscript = (mac) =>
 const listBroughtOver = (mac) =>
   mac.sessions.store.getState().sessions.filter((each) => each.remoteSessionId === 'desk-1')
 
-describe('bringing a desk chat over', () => {
+describe('importing a desk chat', () => {
   test('shows its history', async () => {
     const { mac, importChat } = await startWithDeskChat()
 
@@ -88,7 +88,7 @@ describe('bringing a desk chat over', () => {
     expect(await mac.history.deskChats.list('cliAgent')).toEqual([])
   })
 
-  test('asks on until every piece of the history has come', async () => {
+  test('fetches every page of the history', async () => {
     const { mac, bridge, importChat } = await startWithDeskChat()
     const importAll = bridge.handlers['agent.import']
     bridge.handlers['agent.import'] = ({ offset = 0, ...chat }) => {
@@ -119,7 +119,7 @@ describe('bringing a desk chat over', () => {
     expect(listBroughtOver(mac)).toHaveLength(1)
   })
 
-  test('again, after the link dropped half way, makes no second session', async () => {
+  test('again, after the connection dropped half way, makes no second session', async () => {
     const { mac, bridge, importChat } = await startWithDeskChat()
     jest.spyOn(bridge.handlers, 'agent.follow').mockImplementationOnce(() => {
       bridge.drop()

@@ -148,7 +148,7 @@ describe('the VPN address', () => {
 })
 
 describe('unpairing', () => {
-  test('delivers the deletions that an idle Mac was still owed', async () => {
+  test('delivers the deletions that were still in an idle Mac’s outbox', async () => {
     const { app, bridge, saved } = await startConnected(createFakeBridge(), createTravelBridge())
     await app.historyEraser.eraseAll()
     await elapse()

@@ -56,7 +56,7 @@ test('any address that the app shows can be typed back, in capitals and padded',
   )
 })
 
-test('any text gives a clean host or a sentence', () => {
+test('any text gives a clean host or an error message', () => {
   const texts = fc.oneof(fc.string(), fc.string({ unit: 'binary' }), fc.webUrl())
 
   fc.assert(

@@ -48,7 +48,7 @@ test('an agent that was installed meanwhile shows up on coming back to the app',
   expect(listAvailable(paired.mac)).toEqual(['terminalAgent', 'cliAgent'])
 })
 
-test('coming back asks nothing when every agent is available', async () => {
+test('returning to the app makes no call when every agent is available', async () => {
   const paired = await startPairedApp()
 
   await leaveAndComeBack(paired)
@@ -56,7 +56,7 @@ test('coming back asks nothing when every agent is available', async () => {
   expect(paired.bridge.received('agent.list')).toHaveLength(1)
 })
 
-test('a launch with no link knows the agents as they last were', async () => {
+test('an offline launch uses the cached agents', async () => {
   const { app, phone } = await startWithOnly('cliAgent')
   await app.close()
   phone.conditions.setState({ isWifiOff: true })

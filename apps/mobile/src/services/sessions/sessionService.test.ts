@@ -85,7 +85,7 @@ describe('a title', () => {
     expect(current().title).toBe(title)
   })
 
-  test('of the user’s own outlasts the first prompt', async () => {
+  test('that the user typed is not replaced by the first prompt', async () => {
     const started = await startEmpty()
     await started.sessions.rename(started.firstId, 'Mine')
 
@@ -94,7 +94,7 @@ describe('a title', () => {
     expect(started.current().title).toBe('Mine')
   })
 
-  test('of the user’s own outlasts the agent’s, even one that comes at the same moment', async () => {
+  test('that the user typed is not replaced by the agent’s, even one that comes at the same moment', async () => {
     const { sessions, current, firstId } = await startAfterPrompt()
 
     await Promise.all([sessions.rename(firstId, 'Mine'), sessions.setAgentTitle(firstId, 'Its')])

@@ -21,7 +21,7 @@ test.each([undefined, '', '{"haptics":', 'null', '7'])('%p gives the defaults', 
   expect(readSettings(createDevice(saved))).toEqual(DEFAULTS)
 })
 
-test('one unreadable setting costs none of the others', () => {
+test('one unreadable setting does not reset the others', () => {
   const device = createDevice('{"screenQuality":"huge","haptics":false}')
 
   expect(readSettings(device)).toEqual({ ...DEFAULTS, haptics: false })
@@ -47,7 +47,7 @@ test('wrapping that release 1.0 saved as off stays off', () => {
   expect(readSettings({ preferences }).wrapsLines).toBe(false)
 })
 
-test('with Haptics on, a reply that finishes is felt', async () => {
+test('with Haptics on, a finished reply plays a haptic', async () => {
   const paired = await startPairedApp()
 
   await exchange(paired, 'Sort the tides')

@@ -14,7 +14,7 @@ test('the widget shows the Mac that was paired', async () => {
   })
 })
 
-test('the widget says when its words were true', async () => {
+test('the widget has the time of its last update', async () => {
   const startedAt = Date.now()
 
   const { phone } = await startPairedApp()
@@ -43,7 +43,7 @@ test('the widget shows how the last build ended', async () => {
 test.each([
   [{ first: 'working' }, 'Reply pending'],
   [{ first: 'working', second: 'waiting' }, 'An agent needs you'],
-])('the widget words the sessions %j as “%s”', async (bySession, words) => {
+])('the widget describes the sessions %j as “%s”', async (bySession, words) => {
   const { phone, mac } = await startPairedApp()
 
   mac.chat.activityStore.setState({ bySession })

@@ -170,7 +170,7 @@ describe('text that runs past a full part', () => {
     expect(replyTo(bodies).parts).toHaveLength(2)
   })
 
-  test('is shown with no seam', () => {
+  test('is shown without a break', () => {
     const read = createTurnReader('turn')
     read(turnWith(replyTo(bodies.slice(0, 1))), true)
 
@@ -179,7 +179,7 @@ describe('text that runs past a full part', () => {
     expect(blocks.at(-1).markdown.content).toEqual([{ text: 'High tide', isBold: true }])
   })
 
-  test('is copied with no seam', () => {
+  test('is copied without a break', () => {
     expect(readProse(replyTo(bodies).parts)).toBe(`${start} tide**`)
   })
 })

@@ -8,7 +8,7 @@ test.each(['\n', '\r\n'])('front matter with %j line ends is code, not a heading
   ])
 })
 
-test('the lines of a paragraph flow together, but for a break that was asked for', () => {
+test('the lines of a paragraph flow together, except at a hard break', () => {
   expect(plainTextOf(parseMarkdownFile('High\nand low<br>tides')[0])).toBe('High and low\ntides')
 })
 

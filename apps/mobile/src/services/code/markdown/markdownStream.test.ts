@@ -106,7 +106,7 @@ test('a reply reads the same however it was cut into chunks', () => {
   )
 })
 
-test('no character of the words is lost or doubled, whatever marks stand around them', () => {
+test('no text is lost or duplicated, whatever marks surround it', () => {
   const wordsIn = (text) => text.replace(/[^word😀结]/gu, '')
 
   fc.assert(

@@ -5,12 +5,12 @@ import type { BuildRun, RunRequest } from '../../types/builds'
 import { formatAgo } from '../common/format'
 import { isScript } from './runStates'
 
-interface StatusWords {
+interface StatusLabel {
   label: string
   tone: Tone
 }
 
-export const ACTION_WORDS = {
+export const ACTION_LABELS = {
   build: { verb: 'Build', during: 'Building', after: 'Built' },
   run: { verb: 'Run', during: 'Building', after: 'Built' },
   test: { verb: 'Test', during: 'Testing', after: 'Tested' },
@@ -23,7 +23,7 @@ const STEP_LABELS: Record<RunStep, string> = {
   launching: 'Launching',
 }
 
-export function describeStatus({ request, status, step, isStopping }: BuildRun): StatusWords {
+export function describeStatus({ request, status, step, isStopping }: BuildRun): StatusLabel {
   if (isStopping) return { label: 'Stopping', tone: 'warning' }
   if (step) return { label: STEP_LABELS[step], tone: 'accent' }
 
@@ -31,7 +31,7 @@ export function describeStatus({ request, status, step, isStopping }: BuildRun):
     case 'queued':
       return { label: 'Queued', tone: 'warning' }
     case 'running':
-      return { label: ACTION_WORDS[request.action].during, tone: 'accent' }
+      return { label: ACTION_LABELS[request.action].during, tone: 'accent' }
     case 'succeeded':
       return { label: 'Succeeded', tone: 'good' }
     case 'failed':
@@ -42,11 +42,11 @@ export function describeStatus({ request, status, step, isStopping }: BuildRun):
 }
 
 /** "Built 4 min ago", "Failed just now", "Building". */
-export function describeLatest(run: BuildRun, now: number): StatusWords {
+export function describeLatest(run: BuildRun, now: number): StatusLabel {
   const { label, tone } = describeStatus(run)
   if (run.endedAt === null) return { label, tone }
 
-  const outcome = run.status === 'succeeded' ? ACTION_WORDS[run.request.action].after : label
+  const outcome = run.status === 'succeeded' ? ACTION_LABELS[run.request.action].after : label
   return { label: `${outcome} ${formatAgo(run.endedAt, now)}`, tone }
 }
 
@@ -95,13 +95,13 @@ export function describeRequest(request: RunRequest): string {
   if (request.action === 'script') return request.command
 
   const { action, scheme, simulatorName } = request
-  return `${ACTION_WORDS[action].verb} ${scheme} ${action === 'build' ? 'for' : 'on'} ${simulatorName}`
+  return `${ACTION_LABELS[action].verb} ${scheme} ${action === 'build' ? 'for' : 'on'} ${simulatorName}`
 }
 
 export function describeBlockingRun({ request }: BuildRun): string {
   if (request.action === 'script') return 'That command is already running.'
 
-  const activity = ACTION_WORDS[request.action].during.toLowerCase()
+  const activity = ACTION_LABELS[request.action].during.toLowerCase()
   return `${request.scheme} is ${activity}. One build at a time.`
 }
 

@@ -1,5 +1,5 @@
 import { applyProgress, findRerun, queueRun } from './runStates'
-import { describeBlockingRun, describeLatest, describeTests, describeTimes } from './runWords'
+import { describeBlockingRun, describeLatest, describeTests, describeTimes } from './describeRun'
 
 const BUILD = { action: 'build', projectPath: '/Tides', scheme: 'Tides' }
 const SCRIPT = { action: 'script', projectPath: '/Tides', command: 'npm start' }
@@ -41,8 +41,8 @@ test.each([
   ['12 tests passed', { passed: 12, failed: 0 }],
   ['1 test failed, 11 passed', { passed: 11, failed: 1 }],
   ['No tests ran', { passed: 0, failed: 0 }],
-])('a test run reads "%s"', (words, tests) => {
-  expect(describeTests({ ...RUNNING, tests })).toBe(words)
+])('a test run reads "%s"', (expected, tests) => {
+  expect(describeTests({ ...RUNNING, tests })).toBe(expected)
 })
 
 test('a script that may be a test watcher shows no totals', () => {
