@@ -10,12 +10,12 @@ import { layOutScratchProjects } from './scratchProjects'
 import { createStandInHost } from './standInHost'
 import { createDemoXcode } from './xcode/demoXcode'
 
-/** The other Mac lacks it, to show an agent that is unavailable. */
+/** Only this Mac has Cursor, so that the other shows an unavailable agent. */
 const MAC_WITH_CURSOR = 'Travel MacBook'
 
 export type DemoMac = Awaited<ReturnType<typeof startDemoMac>>
 
-/** The real bridge on loopback, with a home folder of its own and a stand-in for each tool. */
+/** Starts the real bridge on loopback, with its own home folder and a stand-in for each tool. */
 export async function startDemoMac(homeFolder: string, name: string, port: number) {
   const projectsFolder = join(homeFolder, 'Developer')
   await layOutScratchProjects(projectsFolder)
@@ -45,7 +45,7 @@ export async function startDemoMac(homeFolder: string, name: string, port: numbe
     log: (line) => console.log(`${name}: ${line}`),
   })
 
-  /** What the preview can ask of this Mac, by name. */
+  /** The actions that the preview can trigger on this Mac, by name. */
   const controls: Record<string, () => unknown> = {
     ...desktopControls,
     'show-code': () => bridge.invite().pairingString,

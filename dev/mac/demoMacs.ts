@@ -7,7 +7,7 @@ import getPort, { portNumbers } from 'get-port'
 import { startDemoMac } from './demoMac'
 
 const MAC_NAMES = ['Studio Mac', 'Travel MacBook']
-/** Clear of the real bridge's port, so that both can run at once. */
+/** Differs from the real bridge's port, so that both can run at once. */
 const FIRST_PORT = 7431
 
 /** The bridge's own advice is about --data-dir, which the demo does not take. */
@@ -32,7 +32,7 @@ export async function startDemoMacs(folder: string) {
 
   const startAll = () =>
     Promise.all(places.map(({ name, port }) => startDemoMac(join(folder, name), name, port)))
-  // Two of these at once would fight over the same folders and ports.
+  // Restarts and stops run one at a time, since they share folders and ports.
   const startsAndStops = createWorkQueue()
   let macs = await startAll().catch(explainFailedStart)
 

@@ -29,7 +29,7 @@ const PLANTED_ERRORS = [
   },
 ]
 
-/** Those that are still in the project's files, each with its place. */
+/** Returns the planted errors that remain in the project, with their locations. */
 export async function findPlantedErrors(projectPath: string) {
   const found = []
   for (const planted of PLANTED_ERRORS) {

@@ -54,7 +54,7 @@ export async function layOutScratchProjects(folder: string): Promise<void> {
     const remote = join(folder, '../.remotes', `${name}.git`)
     if (existsSync(path)) continue
 
-    // It is made elsewhere and then moved, so a demo that is stopped early leaves no half project.
+    // Built elsewhere and then moved, so that an interrupted demo leaves no partial project.
     const draft = join(folder, '../.new-project')
     for (const leftover of [draft, remote]) await rm(leftover, { recursive: true, force: true })
     await cp(join(__dirname, 'projects', name), draft, { recursive: true })

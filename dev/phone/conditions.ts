@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
 
-/** What can be wrong with a stand-in phone. The preview's panel and the tests switch these. */
+/** Faults that the preview's panel and the tests can switch on for a stand-in phone. */
 export const FAIR_CONDITIONS = {
   isWifiOff: false,
   isCodeOld: false,

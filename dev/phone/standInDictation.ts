@@ -5,7 +5,7 @@ import type { Surroundings } from './surroundings'
 export const SPOKEN_SENTENCE = 'Explain how the next tide is found'
 export const WORD_MS = 300
 
-/** Opens no microphone, and hears the same sentence each time, word by word. */
+/** Uses no microphone, and always recognises the same sentence, word by word. */
 export function createStandInDictation({ conditions }: Surroundings): Dictation {
   return {
     async listen(onWords, signal) {

@@ -4,7 +4,7 @@ import type { Surroundings } from './surroundings'
 
 export const JPEG_URI_START = 'data:image/jpeg;base64,'
 
-/** Where a file's bytes are on the shelf, as base64. */
+/** The storage key of a file, whose bytes are stored as base64. */
 export const shelfNameOf = (path: string) => `files/${path}`
 
 export function createStandInFiles({ shelf }: Surroundings): Files {

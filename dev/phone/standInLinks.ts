@@ -29,7 +29,7 @@ export function createStandInLinks({ conditions }: Surroundings, open: (url: str
     },
   }
 
-  /** Hands the app a link. One that isn't running gets it at its launch. */
+  /** Delivers a deep link. If the app isn't running, it gets the link at launch. */
   function deliver(url: string): void {
     if (listener) listener(url)
     else launchUrls.push(url)

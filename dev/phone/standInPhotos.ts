@@ -15,7 +15,7 @@ export function toPickedPhoto({ name, base64 }: { name: string; base64: string }
   return { name, uri: JPEG_URI_START + base64, bytes: atob(base64).length }
 }
 
-/** Each pick gives the next of a few small drawings, which are JPEGs that need no scaling. */
+/** Each pick returns the next of a few sample JPEGs, which are too small to need scaling. */
 export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos {
   let pickCount = 0
 

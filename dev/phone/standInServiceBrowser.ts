@@ -15,7 +15,7 @@ interface StandInServiceBrowser extends ServiceBrowser {
   isBrowsing: () => boolean
 }
 
-/** What a bridge at that address would advertise. */
+/** Builds the mDNS record that a bridge at that address would advertise. */
 export function recordFor(
   { bridgeId, name }: { bridgeId: string; name: string },
   { host, port }: Address,
@@ -23,7 +23,7 @@ export function recordFor(
   return { name, addresses: [host], port, txt: { id: bridgeId, name, v: String(PROTOCOL_VERSION) } }
 }
 
-/** Finds the records that the preview or a test puts on the air. */
+/** Finds the records that the preview or a test advertises. */
 export function createStandInServiceBrowser({ conditions }: Surroundings): StandInServiceBrowser {
   const records = new Map<string, ServiceRecord>()
   const listeners = new Set<BrowseListener>()

@@ -10,7 +10,7 @@ export function createStandInWidget({ shelf }: Surroundings) {
     clear: () => shelf.delete(WIDGET_SHELF_NAME),
   }
 
-  /** What is on the Home Screen. */
+  /** Returns what the widget currently shows. */
   function look(): WidgetSnapshot | undefined {
     const json = shelf.get(WIDGET_SHELF_NAME)
     return json ? (JSON.parse(json) as WidgetSnapshot) : undefined

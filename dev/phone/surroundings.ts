@@ -1,6 +1,6 @@
 import type { Conditions } from './conditions'
 
-/** What outlives a relaunch: the browser's localStorage in the preview, and a Map in tests. */
+/** Storage that survives a relaunch: localStorage in the preview, and a Map in tests. */
 export interface Shelf {
   get: (name: string) => string | undefined
   set: (name: string, value: string) => unknown
@@ -8,7 +8,7 @@ export interface Shelf {
   keys: () => Iterable<string>
 }
 
-/** What every stand-in is given. */
+/** The dependencies that all stand-ins share. */
 export interface Surroundings {
   conditions: Conditions
   shelf: Shelf

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http'
 
-/** Any port, because a tunnel or a container may forward the preview from another. */
+/** Allows any port, because a tunnel or a container may forward the preview from another. */
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/
 
 /**

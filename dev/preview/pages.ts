@@ -46,7 +46,9 @@ function findControl(
   return macs.list()[Number(first)]?.controls[macControl]
 }
 
-/** Serves the two pages, their files and the demo's controls. Gives false for what is Metro's. */
+/**
+ * Serves the two pages, their files and the demo's controls. Returns false for Metro's requests.
+ */
 export function createPageServer(macs: DemoMacs, readProgress: () => number) {
   async function runControl(
     name: string,

@@ -6,7 +6,7 @@ import { WebSocketServer } from 'ws'
 
 import { isFromPreview } from './ownOrigin'
 
-/** Carries the preview's bytes to a bridge. It dials only loopback, whatever the Mac's address. */
+/** Relays the preview's WebSocket to a bridge. It connects only to loopback. */
 export function createRelay(): WebSocketServer {
   const relay = new WebSocketServer({
     noServer: true,

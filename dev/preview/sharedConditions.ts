@@ -11,7 +11,7 @@ function readSaved(): typeof FAIR_CONDITIONS {
   }
 }
 
-/** The panel and the app are two pages, which stay in step through localStorage. */
+/** The panel and the app are two pages, which sync through localStorage. */
 export const conditions = createStore(readSaved)
 
 conditions.subscribe((current) => localStorage.setItem(STORAGE_NAME, JSON.stringify(current)))

@@ -9,7 +9,7 @@ import type { DemoMacs } from '../mac/demoMacs'
 import { createPageServer } from './pages'
 import { createRelay } from './relay'
 
-/** Clear of 8081, where Metro serves the app to a simulator. */
+/** Avoids 8081, where Metro serves the app to a simulator. */
 const FIRST_PORT = 8090
 
 export async function startPreview(macs: DemoMacs, onProgress: (fraction: number) => void) {

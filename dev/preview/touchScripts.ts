@@ -1,4 +1,4 @@
-/** Where every finger is, step by step. The panel and the browser tests both play these. */
+/** Each finger's position at each step of a gesture, for the panel and the browser tests. */
 export type TouchScript = { x: number; y: number }[][]
 
 const STEPS = 12
@@ -6,7 +6,7 @@ const FINGER_GAP = 50
 
 const steps = () => Array.from({ length: STEPS + 1 }, (_, step) => step / STEPS)
 
-/** Places are measured from the middle of the trackpad. */
+/** Positions are relative to the middle of the trackpad. */
 function fingersAt(count: number, x: number, y: number, gap = FINGER_GAP) {
   return Array.from({ length: count }, (_, index) => ({
     x: x + (index - (count - 1) / 2) * gap,

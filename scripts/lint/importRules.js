@@ -1,4 +1,4 @@
-/** From the top down. A layer may import only those after it. */
+/** In order from the top: a layer may import only those after it. */
 const LAYERS = [
   'navigation',
   'screens',
@@ -12,7 +12,7 @@ const LAYERS = [
 ]
 const FIRST_LAYER_WITHOUT_REACT = LAYERS.indexOf('services')
 
-/** From the top down, too. In every layer, a feature's folder may import only those after it. */
+/** In order from the top: in every layer, a feature may import only those after it. */
 const FEATURES = [
   'settings',
   'widget',

@@ -26,7 +26,7 @@ export function createAgentScript(emit: Emit) {
   const turns: FakeTurn[] = []
   const findTurn = (turnId: string) => turns.find((turn) => turn.turnId === turnId)
 
-  /** To the latest turn, unless another is given. */
+  /** Sends to the latest turn by default. */
   function send(body: ChunkBody, turn = turns.at(-1)): void {
     if (!turn) throw new Error('No prompt has reached the fake bridge')
 

@@ -11,7 +11,7 @@ import {
 
 import type { Emit } from './script'
 
-/** A string stands for a plain line. */
+/** A string is shorthand for an `info` line. */
 type ScriptedLine = string | Omit<LogLine, 'seq'>
 
 function createScriptedRun(runId: string, emit: Emit) {
@@ -40,7 +40,7 @@ function createScriptedRun(runId: string, emit: Emit) {
   return { runId, report, sendAfter, print }
 }
 
-/** Sends the lines and statuses that a test gives it, and sends them again to a follower. */
+/** Sends the lines and statuses that a test scripts, and replays them to a follower. */
 export function createBuildScript(emit: Emit) {
   const schemes = ['Tides', 'Tides Widget']
   const simulators: Simulator[] = [

@@ -27,7 +27,7 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
     statuses.set(projectPath, { ...CLEAN, ...status })
   }
 
-  /** Commits Tides' files. From then on the bridge's own handlers answer, through real git. */
+  /** Commits Tides' files, and switches to the bridge's real handlers and real git. */
   async function putUnderGit() {
     const repository = makeGitProject(TIDES.path)
     repository.commit({})

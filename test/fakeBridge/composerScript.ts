@@ -52,7 +52,7 @@ export function createComposerScript(emit: Emit) {
   return {
     handlers,
     abilities,
-    /** The agent changes its mode by itself. */
+    /** Simulates the agent changing its own mode. */
     enterMode: (sessionId: string, modeId: string) =>
       emit('agent.offer', { sessionId, offer: makeCapabilities({ modeId }) }),
   }

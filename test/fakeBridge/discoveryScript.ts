@@ -3,7 +3,7 @@ export function createDiscoveryScript() {
 
   return {
     handlers: { 'bridge.vpn': () => ({ host: vpnHost }) },
-    /** What the Mac says from the next connection on. */
+    /** Sets the VPN address that the Mac reports on later connections. */
     reportVpnHost: (host?: string) => void (vpnHost = host),
   }
 }

@@ -101,7 +101,7 @@ export function createFakeBridge({
     bridgeId,
     handlers,
     emit,
-    /** Where the fake network finds it. Empty this to take the Mac away. */
+    /** The bridge's addresses on the fake network. Empty this to take the Mac offline. */
     addresses: [{ host, port: DEFAULT_PORT }],
     accept: (stream: ByteStream) => void serve(stream).catch(stream.close),
     invite: () => invitations.create({ bridgeId, name, host, port: DEFAULT_PORT }).pairingString,
@@ -109,7 +109,7 @@ export function createFakeBridge({
     resetKeys: () => phones.clear(),
     /** Closes every connection. */
     drop: () => channels.forEach((channel) => channel.close()),
-    /** Leaves every connection open, and never speaks on it again. */
+    /** Leaves every connection open, but stops responding on it. */
     stall: () => channels.clear(),
     received: <Name extends CallName>(call: Name) =>
       calls.filter((each) => each.call === call).map((each) => each.params as Params<Name>),

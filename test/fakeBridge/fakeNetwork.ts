@@ -3,7 +3,7 @@ import type { Address, OpenSocket } from '@farperch/mobile/src/device/sockets'
 import type { FakeBridge } from './fakeBridge'
 import { createSocketPair } from './socketPair'
 
-/** Joins a phone to fake bridges, by their addresses. A dial to any other address gets silence. */
+/** Connects a phone to fake bridges by address. Any other address never responds. */
 export function createFakeNetwork(...bridges: FakeBridge[]) {
   const dials: (Address & { at: number })[] = []
 

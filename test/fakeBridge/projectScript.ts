@@ -26,7 +26,7 @@ const TIDES_FILES = {
 }
 
 /**
- * Scripts the project list, which a test may change in place. Files and search are the bridge's own
+ * Scripts the project list, which a test may mutate. Files and search use the bridge's real
  * handlers, on a temporary folder.
  */
 export function createProjectScript() {

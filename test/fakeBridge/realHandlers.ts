@@ -3,7 +3,7 @@ import type { Handlers } from '@farperch/bridge/src/server/handlers'
 /** The calls made since a test last waited for them. */
 const newCalls: Promise<unknown>[] = []
 
-/** Wraps the bridge's own handlers, so that a test on fake timers can wait for their real I/O. */
+/** Wraps the bridge's real handlers, so that a test on fake timers can wait for their I/O. */
 export function trackCalls<Real extends Partial<Handlers>>(handlers: Real): Real {
   const entries = Object.entries(handlers as Record<string, (...inputs: unknown[]) => unknown>)
 

@@ -11,7 +11,7 @@ import { openFrames } from '../support/wireClient'
 import { startBridgeProcess } from './bridgeProcess'
 
 const SIX_MEGABYTES = script({ repeat: { times: 600, steps: [{ say: 'x'.repeat(10_000) }] } })
-/** 2 MB or 4 MB, by the shell's idea of a block. */
+/** 2 MB or 4 MB, depending on the shell's block size. */
 const SMALL_DISK_BLOCKS = '4096'
 
 async function startChat(maxFileBlocks?) {
@@ -23,7 +23,7 @@ async function startChat(maxFileBlocks?) {
   return { bridge, phone, ...openWireSession(phone) }
 }
 
-/** Real calls, with anything at all under each of their real keys. */
+/** Real call names and param keys, with arbitrary values. */
 function makeMalformedCalls(count) {
   const calls = Object.entries(callSchemas).flatMap(([name, { params }]) => {
     const keys = Object.keys(params.entries ?? {})

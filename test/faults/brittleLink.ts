@@ -2,7 +2,7 @@ import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
 
 import { openNodeSocket } from '../support/nodeSocket'
 
-/** Each connection takes the next of `byteBudgets`, and is cut at that very byte, in either direction. */
+/** Each connection takes the next of `byteBudgets`, and is cut after exactly that many bytes. */
 export function createBrittleLink() {
   const byteBudgets: number[] = []
 

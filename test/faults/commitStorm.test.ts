@@ -10,7 +10,7 @@ import { startFragilePhone } from './fragilePhone'
 import { SEEDS } from './storm'
 
 const COMMITS_IN_A_STORM = 4
-/** About as long as a commit takes with these hooks, so faults strike before, during and after it. */
+/** Roughly a commit's duration with these hooks, so faults occur before, during and after it. */
 const MAX_PAUSE_MS = 400
 
 async function startCommitting() {
@@ -21,7 +21,8 @@ async function startCommitting() {
   project.commit({ 'ticked.txt': '', 'staged.txt': '' })
   project.write({ 'staged.txt': 'not ticked' })
   project.git('add', 'staged.txt')
-  for (const hook of ['pre-commit', 'post-commit']) project.writeScript(`.git/hooks/${hook}`, 'sleep 0.1')
+  for (const hook of ['pre-commit', 'post-commit'])
+    project.writeScript(`.git/hooks/${hook}`, 'sleep 0.1')
   const phone = await startFragilePhone(await bridge.invite())
 
   const untilIdle = () =>
@@ -33,7 +34,7 @@ async function startCommitting() {
       return connection.isConnected() && (status === undefined || status === 'failed')
     })
 
-  /** Does as a user would: looks at the list, and commits the file if it is still there. */
+  /** Acts as a user would: checks the list, and commits the file if it is still there. */
   async function tapCommit(message) {
     const { changes, git, commits } = phone.mac()
     const { repository } = await changes.fetchStatus(projectPath)
@@ -49,7 +50,8 @@ async function startCommitting() {
   return { ...project, projectPath, bridge, phone, tapCommit, untilIdle }
 }
 
-const pausesFor = (seed) => fc.sample(fc.noBias(fc.nat(MAX_PAUSE_MS)), { seed, numRuns: COMMITS_IN_A_STORM })
+const pausesFor = (seed) =>
+  fc.sample(fc.noBias(fc.nat(MAX_PAUSE_MS)), { seed, numRuns: COMMITS_IN_A_STORM })
 
 const EACH_ONCE = 'Edit 3\nEdit 2\nEdit 1\nEdit 0\nStart'
 

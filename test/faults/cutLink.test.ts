@@ -22,7 +22,7 @@ async function startChatOnBrittleLink(cutPoints) {
   return { agent, mac: mac(), cutsLeft: () => link.byteBudgets.length }
 }
 
-/** As an impatient user would: Try now whenever offline, and Retry whenever it is offered. */
+/** Acts as an impatient user: taps Try now whenever offline, and Retry whenever it shows. */
 async function seeTurnThrough(mac) {
   const { send, retry, lastTurn } = chatOn(mac)
   const earlierId = lastTurn()?.id

@@ -11,7 +11,7 @@ import { createTestPhone } from '../support/testPhone'
 const FAULT_MS = 400
 const TRICKLE_BYTES = 200
 
-/** The app's services on a real socket, with each thing that can go wrong at the phone's end. */
+/** Starts the app's services on a real socket, with functions that inject the phone's faults. */
 export async function startFragilePhone(pairingString: string) {
   let socket: Socket
   const openSocket: OpenSocket = ({ host, port, onOpen }) =>

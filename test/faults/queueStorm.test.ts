@@ -25,7 +25,7 @@ const writeMessage = (number) => script({ say: `#${number} as typed` }, { pause:
 const readNumber = (text) => Number(/#(\d+)/.exec(text)[1])
 const listRepeats = (numbers) => numbers.filter((number, index) => numbers.indexOf(number) < index)
 
-/** Does what the queue's cards offer, and remembers what the app said had worked. */
+/** Performs the queue cards' actions, and records which ones the app reported as done. */
 function createUser(phone) {
   const [kept, removed] = [new Set(), new Set()]
   const queue = () => phone.mac().chat.queue
@@ -62,7 +62,7 @@ function createUser(phone) {
     return Promise.allSettled([actions[card ? action : 'send'](card)])
   }
 
-  /** Sends whatever is left, and gives each of the user's messages that the chat then holds. */
+  /** Sends whatever is left, and returns the user messages that the chat then holds. */
   async function finishAndRead() {
     const { macId, sessions } = phone.mac()
     const turnTable = createTurnTable(await phone.database(), macId)
@@ -87,7 +87,7 @@ function createUser(phone) {
   return { kept, removed, untilConnected, act, finishAndRead }
 }
 
-/** A fault strikes half of the user's actions, within milliseconds of the tap. */
+/** Injects a fault into half of the user's actions, within milliseconds of the tap. */
 async function runStorm(seed, quirks, faultNames) {
   captureErrors()
   const agent = createTestAgent(quirks)

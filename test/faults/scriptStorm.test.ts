@@ -12,11 +12,11 @@ import { startBridgeProcess } from './bridgeProcess'
 import { startFragilePhone } from './fragilePhone'
 import { SEEDS } from './storm'
 
-// storm.test.ts strikes while scripts print. Here each fault strikes at a start or a Stop.
+// storm.test.ts injects faults while scripts print. These tests do so at a start or a Stop.
 
-/** About as long as a start takes, so that faults strike before, during and after it. */
+/** Roughly a start's duration, so that faults occur before, during and after it. */
 const MAX_PAUSE_MS = 8
-/** It outlasts a test's time limit, so that it cannot pass by ending by itself. */
+/** The script runs longer than a test's timeout, so no test passes by waiting it out. */
 const SERVER = 'exec sleep 200'
 
 async function startScripting() {

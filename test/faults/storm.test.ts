@@ -8,7 +8,7 @@ import { RESULT_COUNT, RUN_COUNT, SEEDS, startStorm, WHOLE_TEXT } from './storm'
 
 const AT_THE_PHONE = ['cutLink', 'stallLink', 'slowLink', 'failWrites', 'killApp']
 
-/** Each fault strikes once, in an order and at moments that the seed decides. */
+/** Injects each fault once, in an order and at times that the seed decides. */
 async function weather(seed, listFaults) {
   captureErrors()
   const storm = await startStorm()

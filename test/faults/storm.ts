@@ -13,7 +13,7 @@ import { until } from '../support/until'
 import { startBridgeProcess } from './bridgeProcess'
 import { startFragilePhone } from './fragilePhone'
 
-/** Raise STORMS for a longer hunt. */
+/** Set STORMS to try more seeds. */
 export const SEEDS = Array.from(
   { length: Number(process.env.STORMS ?? 3) },
   (_, index) => index + 1,
@@ -38,7 +38,7 @@ export const WHOLE_TEXT = STEPS.map((step) => `${step}\n`).join('')
 
 type Phone = Awaited<ReturnType<typeof startFragilePhone>>
 
-/** The first step does nothing but say which prompt this is. Queued prompts go faster than the first. */
+/** The first step only identifies the prompt. Queued prompts run faster than the first. */
 function writePrompt(sessionId: string, position: number): string {
   const pause = position === 0 ? 30 : 5
   return script(
@@ -59,7 +59,7 @@ async function startChats(phone: Phone): Promise<void> {
   }
 }
 
-/** Does what the user would with a queue that waits for them: sends its first message. */
+/** Resumes each paused queue as a user would, by sending its first message. */
 async function resumeQueues(phone: Phone): Promise<void> {
   const { queue, activityStore } = phone.mac().chat
   const { messages } = queue.store.getState()
@@ -79,7 +79,7 @@ async function startScripts(phone: Phone, projectPath: string): Promise<void> {
   }
 }
 
-/** What the phone has on disk, once none of it is still working. */
+/** Waits for all work to finish, and then reads the results from the phone's database. */
 async function readWhenSettled(phone: Phone) {
   const { macId, connection, connectionStore, sessions, chat } = phone.mac()
   const turnTable = createTurnTable(await phone.database(), macId)

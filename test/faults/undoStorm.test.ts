@@ -10,7 +10,7 @@ import { makeRepository } from '../support/testRepository'
 import { openWireSession } from '../support/wireChat'
 import { startBridgeProcess } from './bridgeProcess'
 
-/** Raise STORMS for a longer hunt. */
+/** Set STORMS to try more seeds. */
 const SEEDS = Array.from({ length: Number(process.env.STORMS ?? 3) }, (_, index) => index + 1)
 const FILE_COUNT = 300
 
@@ -40,7 +40,7 @@ async function startAfterTurn(committed, changed, maxFileBlocks?) {
   return { ...repository, agent, bridge, phone, sessionId, before, turnId: turn.turnId }
 }
 
-/** Starts an undo of 600 files, and strikes while the bridge is writing them. */
+/** Starts an undo of 600 files, and injects a fault while the bridge is writing them. */
 async function strikeDuringUndo(seed, strike) {
   // Merged twice, this file would lose two more of its repeated lines.
   const repeats = (letters) => ({ 'Old/(repeats)': letters.replace(/./g, '$&\n') })

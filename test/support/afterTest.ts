@@ -1,6 +1,6 @@
 const cleanups: (() => unknown)[] = []
 
-/** Lets a helper undo its own work, so that no test has to. */
+/** Registers a clean-up, so that helpers can tear down what they set up. */
 export function afterTest(cleanup: () => unknown): void {
   cleanups.push(cleanup)
 }

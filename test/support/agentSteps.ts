@@ -16,7 +16,7 @@ export const ASK_TO_RUN = {
   },
 }
 
-/** A step that the agent waits at until the test opens it. */
+/** Creates a step that blocks the agent until the test calls `open`. */
 export function createGate() {
   const folder = makeTempFolder()
   return {

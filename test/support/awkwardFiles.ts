@@ -10,7 +10,7 @@ export function makePipe(path: string): void {
   execFileSync('mkfifo', [path])
 }
 
-/** A file with a size and no blocks, which is how one that is only in iCloud looks. */
+/** Makes a file with a size and no blocks, like an iCloud placeholder. */
 export function makeDataless(path: string, size: number): void {
   writeFileSync(path, '')
   truncateSync(path, size)

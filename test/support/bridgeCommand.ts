@@ -14,7 +14,7 @@ export async function startBridgeCommand(given: Partial<Record<AgentId, Program>
   return startOnFolders(dataFolder, makeTempFolder())
 }
 
-/** Starts it on the folders of an earlier run too, where `config.json` still fills every slot. */
+/** Starts the bridge on existing folders, whose `config.json` must fill every slot. */
 export async function startOnFolders(dataFolder: string, root: string) {
   const command = startNpmScript('bridge', [
     '--host',

@@ -1,4 +1,4 @@
-/** For a test that expects errors to be logged. Gives the list that they go to. */
+/** Allows a test to log errors, and returns the list that collects them. */
 export function captureErrors(): unknown[] {
   const errors: unknown[] = []
   console.error = (error: unknown) => errors.push(error)

@@ -4,7 +4,7 @@ import { chatOn } from './chatApp'
 import type { PairedApp } from './testApp'
 import { until } from './until'
 
-/** Sends a prompt in the current session, and gives that session once the agent is at work. */
+/** Sends a prompt in the current session, and returns the session once the turn has started. */
 export async function startTurn({ mac, bridge }: PairedApp, text: string): Promise<Session> {
   const readCurrent = () => mac.sessions.store.getState().current
   const turnCount = bridge.agent.turns.length
@@ -14,7 +14,7 @@ export async function startTurn({ mac, bridge }: PairedApp, text: string): Promi
   return readCurrent()
 }
 
-/** The same, once the agent's whole reply has been saved. */
+/** Like `startTurn`, but also waits until the whole reply has been saved. */
 export async function exchange(paired: PairedApp, text: string, reply = 'Done.'): Promise<Session> {
   const session = await startTurn(paired, text)
   paired.bridge.agent.say(reply)

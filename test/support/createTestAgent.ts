@@ -9,7 +9,7 @@ export interface Quirks {
   steerAnswerDelayMs?: number
   /** The values of each option, by its id, which is also its category. */
   options?: Record<string, string[]>
-  /** By method: the `result` or the `error` to give in place of the usual answer. */
+  /** Overrides by method: the `result` or the `error` to respond with. */
   answers?: Record<string, object>
   /** Updates to replay on `session/load`. */
   history?: object[]
@@ -21,13 +21,13 @@ interface LoggedRequest {
   params: Record<string, unknown>
 }
 
-/** A prompt that the test agent acts out. The steps are listed in `testAgent.js`. */
+/** Builds a prompt whose steps the test agent runs. They are listed in `testAgent.js`. */
 export const script = (...steps: object[]) => JSON.stringify(steps)
 
 export function createTestAgent(quirks: Quirks = {}) {
   const folder = makeTempFolder({ 'log.jsonl': '', 'quirks.json': JSON.stringify(quirks) })
 
-  /** What every process of this agent has been sent. */
+  /** Lists the requests of this method that any of the agent's processes has received. */
   function received(method: string): LoggedRequest[] {
     const lines = readFileSync(join(folder, 'log.jsonl'), 'utf8').split('\n').slice(0, -1)
     return lines

@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process'
 
-/** A zombie has ended. It only waits for its parent to notice. */
+/** A zombie process counts as ended. */
 export function isRunning(pid: number): boolean {
   const state = spawnSync('ps', ['-o', 'stat=', '-p', String(pid)], {
     encoding: 'utf8',

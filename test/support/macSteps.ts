@@ -6,7 +6,7 @@ import { happen, type renderUnpairedApp } from './renderApp'
 
 type RenderedApp = Awaited<ReturnType<typeof renderUnpairedApp>>
 
-/** The bridge answers at that host from now on, and says so on the air. */
+/** Makes the bridge reachable at that host, and advertises it there. */
 export function advertise(
   { phone }: RenderedApp,
   bridge: FakeBridge,

@@ -5,7 +5,7 @@ import sharp, { type Sharp } from 'sharp'
 
 const toPath = (uri: string) => uri.replace('file://', '')
 
-/** What we use of react-native-fs, on the real disk. A test sets `DocumentDirectoryPath`. */
+/** Fakes react-native-fs on the real disk. A test sets `DocumentDirectoryPath`. */
 export const fakeFs = {
   DocumentDirectoryPath: '',
   exists: (uri: string) => Promise.resolve(existsSync(toPath(uri))),
@@ -38,5 +38,5 @@ async function toBitmap(source: Sharp): Promise<object> {
   }
 }
 
-/** What we use of nitro-image, as it is on Android: bare pixels, with the orientation ignored. */
+/** Fakes nitro-image as it behaves on Android, where EXIF orientation is ignored. */
 export const fakeImages = { loadFromFileAsync: (uri: string) => toBitmap(sharp(toPath(uri))) }

@@ -26,7 +26,7 @@ export function startNpmScript(
     stream.setEncoding('utf8').on('data', (text: string) => (output += text))
   }
 
-  /** Waits for the pattern to be printed, and gives its first group. */
+  /** Waits for the pattern to be printed, and returns its first group. */
   async function printed(pattern: RegExp): Promise<string> {
     while (!pattern.test(output)) {
       const hasEnded = await Promise.race([
@@ -38,7 +38,7 @@ export function startNpmScript(
     return pattern.exec(output)?.[1] ?? ''
   }
 
-  /** As Ctrl-C does. */
+  /** Sends SIGINT to the process group, as Ctrl-C does. */
   async function interrupt(): Promise<void> {
     if (child.pid && child.exitCode === null && !child.signalCode) {
       process.kill(-child.pid, 'SIGINT')

@@ -88,7 +88,7 @@ export function applyEdits(repository: Repository, edits: (Target & { kind: stri
   for (const edit of edits) EDITS[edit.kind]?.(repository, edit)
 }
 
-/** Every file outside `.git`, with its bytes and its kind. */
+/** Reads every file outside `.git`, with its bytes and its kind. */
 export function readAllFiles(folder: string, prefix = ''): Record<string, string> {
   const entries = readdirSync(join(folder, prefix), { withFileTypes: true }).flatMap((entry) => {
     const name = join(prefix, entry.name)

@@ -13,7 +13,7 @@ import { createTestPhone, type TestPhone } from './testPhone'
 
 const A_FEW_FRAMES_MS = 50
 
-/** Does something from outside the app, such as the bridge speaking, and lets the screens catch up. */
+/** Runs an external event, such as a bridge message, and waits for the screens to update. */
 export async function happen(event?: () => unknown): Promise<void> {
   async function runFrames(): Promise<void> {
     await nextTurnOfLoop()
@@ -24,7 +24,7 @@ export async function happen(event?: () => unknown): Promise<void> {
     await event?.()
     await runFrames()
   })
-  // A render can start a real call, and its answer another, as a folder's does for those open in it.
+  // A render can start a real call whose result starts another, as with nested open folders.
   for (;;) {
     await act(() => nextTurnOfLoop())
     if (!hasRealCalls()) return
@@ -45,7 +45,7 @@ export function createUser() {
   }
   const user = { ...instant, press }
 
-  /** Presses a button, or a control of another role, and lets what follows happen. */
+  /** Presses a button, or a control of another role, and waits for the screens to update. */
   async function tap(name: string | RegExp, role = 'button'): Promise<void> {
     await user.press(await screen.findByRole(role, { name }))
     await happen()
@@ -82,7 +82,7 @@ export async function renderPairedApp(given?: FakeBridge) {
   return { ...(await renderApp(phone)), phone, bridge, network }
 }
 
-/** The prompt has reached the fake bridge, whose agent has yet to say anything. */
+/** Resolves once the prompt has reached the fake bridge, before any reply. */
 export async function renderChatAfterPrompt(text = 'explain main.swift', bridge?: FakeBridge) {
   const app = await renderPairedApp(bridge)
   await app.user.paste(screen.getByLabelText('Message'), text)

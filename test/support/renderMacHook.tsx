@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 
 import { happen } from './renderApp'
 
-/** Runs a hook against an open Mac, and waits for its first answers. */
+/** Renders a hook against an open Mac, and waits for its first results. */
 export async function renderMacHook<Value>(mac: OpenMac, useValue: () => Value) {
   const { result } = renderHook(useValue, {
     wrapper: ({ children }: { children: ReactNode }) => (

@@ -12,12 +12,12 @@ import { type PairedApp, startPairedApp } from './testApp'
 
 const Navigation = createStaticNavigation(rootStack)
 
-/** Opens a connected app straight at one screen, which is far quicker than tapping through to it. */
+/** Opens a connected app directly at one screen, which is far quicker than navigating to it. */
 export async function renderScreen(name: string, params: object, bridge: FakeBridge) {
   return renderScreenOf(await startPairedApp(bridge), name, params)
 }
 
-/** For a screen whose params come from something that the app has done, such as a run. */
+/** Like `renderScreen`, for params that come from a running app, such as a run's id. */
 export async function renderScreenOf(
   paired: Omit<PairedApp, 'network'>,
   name: string,
@@ -33,7 +33,7 @@ export async function renderScreenOf(
       </AppServices>
     </GestureHandlerRootView>,
   )
-  // The screens go before the app closes, which would redraw them.
+  // Unmounts before the app closes, which would re-render the screens.
   afterTest(unmount)
   await happen()
 

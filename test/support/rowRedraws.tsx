@@ -3,7 +3,7 @@ import { Profiler } from 'react'
 
 import { afterTest } from './afterTest'
 
-/** Puts a profiler around each row of the chat. Call it before the app is rendered. */
+/** Wraps each chat row in a profiler. Call it before the app is rendered. */
 export function watchRowRedraws() {
   const module = jest.requireActual<typeof BlockViewModule>(
     '@farperch/mobile/src/components/chat/BlockView',

@@ -2,7 +2,7 @@ import { chatOn } from './chatApp'
 import { startApp, startPairedApp } from './testApp'
 import { until } from './until'
 
-/** The app's services on the fake bridge, where the test speaks for the agent. */
+/** Starts the app's services on the fake bridge, where the test scripts the agent. */
 export async function startScriptedChat() {
   const started = await startPairedApp()
   const { app, mac, phone, bridge } = started

@@ -2,7 +2,7 @@ import { format } from 'node:util'
 
 import { cleanUpTest } from './afterTest'
 
-// Whatever is logged fails the test. One that expects an error takes it with `captureErrors`.
+// Any logged error or warning fails the test, unless it calls `captureErrors`.
 let complaints: string[] = []
 
 function complain(...words: unknown[]): void {

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path'
 
 import { afterTest } from './afterTest'
 
-/** By relative path. */
+/** File contents by relative path. */
 export type FileTree = Record<string, string | Uint8Array>
 
 export function writeFiles(folder: string, files: FileTree): void {

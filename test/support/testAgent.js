@@ -1,5 +1,5 @@
-// An ACP agent for tests, in plain JavaScript so that it starts at once. A prompt that is a JSON
-// list of steps is acted out, and any other is echoed. Its folder holds its log and its quirks.
+// An ACP agent for tests, in plain JavaScript so that it starts at once. It runs a prompt that is a
+// JSON list of steps, and echoes any other. Its folder holds its log and its quirks.
 const { randomUUID } = require('node:crypto')
 const { appendFileSync, existsSync, readFileSync } = require('node:fs')
 const { join } = require('node:path')
@@ -48,7 +48,7 @@ const STEPS = {
   say,
   update: sendUpdate,
   pause: (ms) => sleep(ms),
-  // Says the client's answer, as JSON.
+  // Sends a request, and replies with the client's response as JSON.
   request: async ({ method, params }) => say(JSON.stringify(await request(method, params))),
   async repeat({ times, steps }) {
     for (let count = 0; count < times; count += 1) await act(steps)
@@ -57,7 +57,7 @@ const STEPS = {
   stdout: (text) => process.stdout.write(text),
   stderr: (bytes) => new Promise((resolve) => process.stderr.write(Buffer.alloc(bytes), resolve)),
   waitForCancel: () => new Promise((resolve) => (onCancel = resolve)),
-  // Says the message that is steered into the turn.
+  // Waits for a steered message, and echoes it.
   waitForSteer: async () => say(await new Promise((resolve) => (onSteer = resolve))),
   // Lets the test decide when the agent goes on.
   async waitForFile(path) {

@@ -13,7 +13,7 @@ import { connectWireClient, readIdentity } from './wireClient'
 interface Setup extends Partial<BridgeOptions> {
   /** Written into the root. */
   files?: FileTree
-  /** All that the bridge can find, besides git. Changes to it are seen at once. */
+  /** The only programs that the bridge can find, besides git. Mutations take effect at once. */
   programs?: Record<string, Program | undefined>
   host?: Partial<Host>
 }

@@ -38,7 +38,7 @@ export function runsOn(phone: Phone, projectPath: string) {
     startScript,
     lines: () => phone.events('build.log').flatMap((event) => event.lines),
     untilEnded,
-    /** Gives the last status. */
+    /** Runs a build to its end, and returns the final status. */
     build: (changes?: Partial<Params<'build.start'>>) => start(changes).then(untilEnded),
   }
 }
@@ -58,7 +58,7 @@ function callWithoutSocket(handlers: Handlers): Phone {
   return { events, call: async (name, params) => handlers[name](params, peer) }
 }
 
-/** The bridge's real builds and processes without the rest of it, which takes far longer to start. */
+/** Starts only the bridge's build feature, which is far quicker than starting all of it. */
 export async function startBuilds({ files, ...scripts }: ToolScripts & { files?: FileTree } = {}) {
   const { programs, toolCalls } = createTestXcode(scripts)
   const root = makeTempFolder(files ?? { 'Package.swift': '' })

@@ -9,7 +9,7 @@ import { createRoots } from '@farperch/bridge/src/system/roots'
 import { afterTest } from './afterTest'
 import { makeTempFolder } from './tempFolder'
 
-/** The bridge's own access to the repositories in one root. With no `git`, the Mac has none. */
+/** Opens the bridge's real repositories for one root. Omit `git` for a Mac without it. */
 export function shareRoot(root: string, git?: Program) {
   const host = { findProgram: () => Promise.resolve(git) }
   const processes = createProcesses()
@@ -19,7 +19,7 @@ export function shareRoot(root: string, git?: Program) {
   return { processes, roots, repositories: createRepositories({ host, processes, roots }) }
 }
 
-/** The bridge's own changes, snapshots and undo. A test's function plays the agent of each turn. */
+/** Opens the bridge's real changes, snapshots and undo. A test's callback acts as the agent. */
 export async function openTestChanges(
   { roots, repositories }: ReturnType<typeof shareRoot>,
   folder: string,

@@ -37,7 +37,7 @@ export function driveComposer(mac: OpenMac, phone: TestPhone) {
   }
 }
 
-/** Paired with the fake bridge, whose projects have arrived. */
+/** Starts an app that is paired with the fake bridge and has loaded its projects. */
 export async function startComposer() {
   const started = await startPairedApp()
   await until(() => started.mac.projects.store.getState().projects.length > 0)

@@ -23,14 +23,14 @@ export function createBridgeOnVpn(): FakeBridge {
   return bridge
 }
 
-/** Moves the fake clock on, and lets everything that was waiting happen. */
+/** Advances the fake clock, and flushes pending work. */
 export async function elapse(ms = 0): Promise<void> {
   await nextTurnOfLoop()
   await jest.advanceTimersByTimeAsync(ms)
   await nextTurnOfLoop()
 }
 
-/** The app's services on a fake clock, with the bridges on its network and none of them paired. */
+/** Starts the app's services on a fake clock, with these bridges reachable but unpaired. */
 export async function startBeside(...bridges: FakeBridge[]) {
   jest.useFakeTimers({
     doNotFake: [
@@ -60,14 +60,14 @@ export async function startBeside(...bridges: FakeBridge[]) {
   }
 }
 
-/** Paired with each bridge, and connected to the last. The dials so far are forgotten. */
+/** Pairs with each bridge, stays connected to the last, and clears the recorded dials. */
 export async function startConnected(bridge = createFakeBridge(), ...others: FakeBridge[]) {
   const started = await startBeside(bridge, ...others)
   for (const each of [bridge, ...others]) await started.pair(each.invite())
   await elapse()
   started.network.dials.length = 0
 
-  /** The first Mac drops the link, and from then on answers only at these addresses. */
+  /** The first Mac drops the connection, and is then reachable only at these addresses. */
   async function moveMac(...addresses: Address[]): Promise<void> {
     bridge.addresses.splice(0, Infinity, ...addresses)
     bridge.drop()

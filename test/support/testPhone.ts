@@ -14,12 +14,12 @@ import { createStandInLinks } from '../../dev/phone/standInLinks'
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>
 
-/** A Device whose storage outlives each app that is started on it. */
+/** Creates a Device whose storage persists across app launches. */
 export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uint8Array) {
   const conditions = createStore(() => FAIR_CONDITIONS)
   const surroundings = { conditions, shelf: new Map<string, string>() }
   const sqlite = new (await initSqlJs()).Database(databaseFile)
-  /** What the app has done to the phone. */
+  /** The app's side effects on the device, for tests to check. */
   const effects = {
     haptics: [] as Haptic[],
     shared: [] as string[],

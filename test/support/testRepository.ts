@@ -37,7 +37,7 @@ export function makeRepository(folder: string) {
   const write = (files: FileTree) => writeFiles(folder, files)
   const at = (name: string) => join(folder, name)
 
-  /** Commits everything in the folder, and gives the commit's id. */
+  /** Commits everything in the folder, and returns the commit's id. */
   function commit(files: FileTree, message = 'Start'): string {
     write(files)
     return run('/bin/sh', ['-c', COMMIT_ALL, message])
@@ -48,7 +48,9 @@ export function makeRepository(folder: string) {
   return { git, write, commit, at }
 }
 
-/** The bridge's own handlers for one repository. Given `onlyFolder`, they share no more of it. */
+/**
+ * Opens the bridge's real handlers on one repository. `onlyFolder` limits the root to a subfolder.
+ */
 export async function openTestProject({ onlyFolder = '', hasGit = true } = {}) {
   const repository = makeRepository(join(makeTempFolder(), 'Tides'))
   const projectPath = repository.at(onlyFolder)

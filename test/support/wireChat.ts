@@ -7,7 +7,7 @@ import { startTestBridge } from './testBridge'
 import { until } from './until'
 import type { WireClient } from './wireClient'
 
-/** One turn, as the given connection has seen it. */
+/** Reads one turn's chunks as this connection has received them. */
 export function watchTurn(phone: WireClient, turnId: string) {
   const chunks = () => phone.events('agent.chunk').filter((chunk) => chunk.turnId === turnId)
 
@@ -16,7 +16,6 @@ export function watchTurn(phone: WireClient, turnId: string) {
     chunks,
     text: () =>
       chunks().reduce((text, chunk) => (chunk.kind === 'text' ? text + chunk.text : text), ''),
-    /** Waits for the turn's first chunk of this kind. */
     chunk: (kind: Chunk['kind']) => until(() => chunks().find((chunk) => chunk.kind === kind)),
   }
 }

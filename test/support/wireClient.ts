@@ -32,7 +32,7 @@ export function openFrames(port: number) {
   return { socket, frames: createFrameStream(toByteStream(socket)) }
 }
 
-/** Goes as far as the end of the handshake. The identity that comes back has the channel key. */
+/** Runs only the handshake. The returned identity includes the channel key. */
 export async function shakeHands(port: number, given: PhoneIdentity) {
   const { socket, frames } = openFrames(port)
   const { channel, channelKey = given.channelKey } = await greetBridge(frames, tools, given)
@@ -41,7 +41,7 @@ export async function shakeHands(port: number, given: PhoneIdentity) {
 
 export type WireClient = Awaited<ReturnType<typeof connectWireClient>>
 
-/** A phone with no app: it makes calls, and keeps every event that it is sent. */
+/** A protocol client with no app, which makes calls and records every event. */
 export async function connectWireClient(port: number, given: PhoneIdentity) {
   const { socket, channel, identity } = await shakeHands(port, given)
   const received: Partial<Record<string, unknown[]>> = {}

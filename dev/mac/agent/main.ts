@@ -24,7 +24,7 @@ const memory = openMemory(memoryFolder, projectsFolder)
 
 const chosen = { ...FIRST_CHOICES }
 const steering = createSteering()
-/** As with the real agents, only Claude Code and Codex can be steered. These are their modes. */
+/** Only Claude Code and Codex can be steered. They are recognised by their ask-first modes. */
 const canSteer = ['default', 'read-only'].includes(askFirstModeId)
 let chat: SavedChat
 let turn = new AbortController()
@@ -46,7 +46,7 @@ async function answer(
   client: AgentContext,
   { sessionId, prompt }: PromptRequest,
 ): Promise<PromptResponse> {
-  // A later text block is the bridge's note of an undo, which must cue no scene.
+  // Later text blocks are the bridge's undo notes, which must not trigger a scene.
   const text = prompt.find((block) => block.type === 'text')?.text ?? ''
   const { signal } = (turn = new AbortController())
 

@@ -30,7 +30,7 @@ const DESK_CHAT = {
   ],
 }
 
-/** The demo agent's chats, a file each. A new memory starts with one that was begun at the desk. */
+/** Stores the demo agent's chats, one per file, starting with one sample desk chat. */
 export function openMemory(folder: string, projectsFolder: string) {
   const pathOf = (sessionId: string) => join(folder, basename(sessionId))
 

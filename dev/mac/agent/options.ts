@@ -19,7 +19,7 @@ const SPEEDS = [
 
 export type Chosen = Record<string, string | boolean>
 
-/** Like the real agents, it starts in a mode that does not ask. */
+/** Like the real agents, the demo agent starts in a mode that does not ask. */
 export const FIRST_CHOICES: Chosen = {
   model: 'careful',
   mode: 'auto',
@@ -27,7 +27,7 @@ export const FIRST_CHOICES: Chosen = {
   speed: 'standard',
 }
 
-/** With no `askFirstModeId` it stands in for Cursor, which has no mode that asks first. */
+/** With no `askFirstModeId`, the agent imitates Cursor, which has no ask-first mode. */
 export function describeOptions(chosen: Chosen, askFirstModeId: string): SessionConfigOption[] {
   function select(id: string, name: string, options: SessionConfigSelectOption[]) {
     const currentValue = String(chosen[id])

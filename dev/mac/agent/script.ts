@@ -38,7 +38,7 @@ const WALKTHROUGH = `1. **Change.** Say \`refactor\`, and allow each step.
 4. **Test.** Open Tides under Projects, and tap Test. If it fails, tap Fix with agent.
 5. **Push.** Tap Commit and push under my last reply.`
 
-/** A scene is cued by its name, or by the pattern in `otherCues`. */
+/** A scene is triggered by its name, or by the pattern in `otherCues`. */
 function scene(
   topic: Scene['topic'],
   name: string,

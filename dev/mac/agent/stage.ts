@@ -8,7 +8,7 @@ const WORD_DELAY_MS = 18
 const WORDS = /\s*\S+\s*/g
 const SENTENCE_END = /[.?!\n]\s*$/
 
-/** What a scene works with: the prompt, the project, and the line back to the bridge. */
+/** A scene's context: the prompt, the project, and the connection to the bridge. */
 export interface Stage {
   client: AgentContext
   sessionId: string
@@ -16,11 +16,11 @@ export interface Stage {
   prompt: ContentBlock[]
   text: string
   asksFirst: boolean
-  /** Moves to the mode that asks first. Absent for an agent that has none. */
+  /** Switches to the ask-first mode. Undefined for an agent that has none. */
   startAsking?: () => Promise<void>
   /** Aborts when the user taps Stop. */
   signal: AbortSignal
-  /** Aborts when a message joins the turn. The scene then ends with its sentence. */
+  /** Aborts when a message joins the turn. The scene then stops at the end of its sentence. */
   steerSignal?: AbortSignal
   send: (update: SessionUpdate) => Promise<void>
 }

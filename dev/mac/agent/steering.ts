@@ -5,7 +5,7 @@ import type { ContentBlock } from '@agentclientprotocol/sdk'
 import { userSays } from './memory'
 import { pause, say, type Stage } from './stage'
 
-/** A scene that waits for an answer has no sentence to finish. */
+/** Caps the wait for a sentence to end, since a scene may be waiting for the user instead. */
 const MAX_SENTENCE_MS = 1000
 
 type Scene = (stage: Stage) => Promise<void>
@@ -16,7 +16,7 @@ async function acknowledge(stage: Stage): Promise<void> {
   await say(stage, 'I’ll change course.', '')
 }
 
-/** Lets a message cut the playing scene short. The turn then goes on with that message's scene. */
+/** Lets a message interrupt the current scene. The turn continues with that message's scene. */
 export function createSteering() {
   let interruption: AbortController | undefined
   let playing: Promise<void> | undefined
@@ -45,7 +45,7 @@ export function createSteering() {
 
     steered.push(...prompt)
     interruption.abort()
-    // The message shows where this is answered, which should not be in mid-sentence.
+    // The message appears in the reply when this returns, so wait for the sentence to end.
     await Promise.race([Promise.allSettled([playing]), sleep(MAX_SENTENCE_MS)])
     return { outcome: 'injected' }
   }

@@ -38,7 +38,7 @@ async function isAllowed(
   return outcome.optionId !== 'no'
 }
 
-/** Shows a tool call, asks if it must, and does the work. Gives nothing if the user said no. */
+/** Reports a tool call, asks if needed, and runs it. Returns undefined if the user denies it. */
 export async function callTool(
   stage: Stage,
   tool: Tool,
@@ -69,7 +69,7 @@ export async function read(stage: Stage, path: string): Promise<string> {
   return (await callTool(stage, tool, () => readFile(path, 'utf8'))) ?? ''
 }
 
-/** Gives whether the edit was made. */
+/** Returns whether the edit was made. */
 export async function edit(
   stage: Stage,
   path: string,

@@ -1,4 +1,4 @@
-/** Codex wants a key. The mock model never checks it. */
+/** Codex requires an API key, but the mock model never checks it. */
 export const MOCK_KEY_VARIABLE = 'MOCK_API_KEY=made-up'
 
 // With plugins on, Codex would call github.com and chatgpt.com.

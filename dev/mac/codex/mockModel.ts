@@ -1,6 +1,6 @@
-// A model for the real Codex, speaking OpenAI's Responses API. "run COMMAND" has it ask to run that,
-// "which effort" names the effort that it was sent, and "exceed the limit" is refused until RESETS_AT.
-// A prompt that is a patch has it apply that patch.
+// A mock of OpenAI's Responses API, for the real Codex. "run COMMAND" requests that command, "which
+// effort" echoes the effort setting, and "exceed the limit" fails until RESETS_AT. A prompt that is
+// a patch is applied.
 import { randomUUID } from 'node:crypto'
 import { createServer, type ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'

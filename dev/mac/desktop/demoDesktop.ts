@@ -19,10 +19,10 @@ import {
   windowsIn,
 } from './scene'
 
-/** A window's id is its place here. */
+/** A window's id is its index in this list. */
 const WINDOW_NAMES: WindowName[] = ['editor', 'simulator', 'macApp', 'terminal']
 
-/** The stand-ins for Xcode's tools each leave a file that says what they last launched. */
+/** The stand-ins for Xcode's tools each write what they last launched to a file. */
 function showLaunchedApps(scene: Scene, homeFolder: string): void {
   const read = (name: string) =>
     existsSync(join(homeFolder, name)) ? readFileSync(join(homeFolder, name), 'utf8') : ''
@@ -73,7 +73,7 @@ function switchOn() {
   return { scene, pointer, react }
 }
 
-/** A drawn Mac. Nothing is read or loaded until a phone looks at it. */
+/** A simulated desktop, drawn as SVG. Nothing is loaded until a phone views it. */
 export function createDemoDesktop(homeFolder?: string) {
   const denied = new Set<ScreenPermission>()
   let running: ReturnType<typeof switchOn> | undefined

@@ -101,7 +101,7 @@ function drawDock(): string {
   return rect({ x, y: 720, width, height: 72 }, '#ffffff30', 20) + icons.join('')
 }
 
-/** An SVG of part of the screen. As on a real Mac, the cursor is not in it. */
+/** Returns an SVG of part of the screen. As on a real Mac, it omits the cursor. */
 export function drawScene(scene: Scene, { x, y, width, height }: Box): string {
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" xml:space="preserve" width="${width}" height="${height}" viewBox="${x} ${y} ${width} ${height}">`,

@@ -4,7 +4,7 @@ import { type Scene, textOf } from './scene'
 
 const TYPED_BY_KEY: Partial<Record<string, string>> = { return: '\n', tab: '  ', space: ' ' }
 
-/** Deletes that many characters before the caret, then types. */
+/** Deletes `deleted` characters before the caret, then inserts `typed`. */
 export function edit(scene: Scene, deleted: number, typed: string): void {
   if (scene.space === 'terminal') {
     const line = scene.terminalLines.pop() ?? ''
@@ -54,7 +54,7 @@ function runShortcut(scene: Scene, shortcut: string): void {
   Object.assign(scene, changes[shortcut], { lastShortcut: shortcut })
 }
 
-/** What the drawn Mac does with a key. */
+/** Handles a key press on the simulated desktop. */
 export function pressKey(scene: Scene, key: string, modifiers: Modifier[]): void {
   const typed = TYPED_BY_KEY[key]
   const isShortcut = modifiers.length > 0 || /^(f\d|page)/.test(key)

@@ -21,7 +21,7 @@ async function render(svg: string, pixelsPerPoint: number): Promise<Pixels> {
   return { bytes: data, width: info.width, height: info.height, order: 'rgba' }
 }
 
-/** Paints a scene for the bridge's own encoder. */
+/** Renders the scene to pixels, and passes them to the bridge's real encoder. */
 export function createPainter(scene: Scene) {
   const encoder = createFrameEncoder()
   let last = ''

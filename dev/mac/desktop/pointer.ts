@@ -21,7 +21,7 @@ import {
 
 const LINES_LEFT_AT_END = 4
 
-/** What the drawn Mac does with the pointer. */
+/** Handles the pointer on the simulated desktop. */
 export function createPointer(scene: Scene) {
   let cursor: Point = { x: 320, y: 400 }
   let pressedAt: Point | undefined

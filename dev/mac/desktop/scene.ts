@@ -34,7 +34,7 @@ function openFile(name: string): OpenFile {
   return { name, text: readFileSync(join(__dirname, '../projects/Tides/Sources', name), 'utf8') }
 }
 
-/** All that is on the drawn Mac: an editor and a simulator on one desktop, a terminal on the next. */
+/** The simulated Mac's state: an editor and a simulator on one desktop, a terminal on the next. */
 export function createScene() {
   return {
     space: 'editor' as 'editor' | 'terminal',
@@ -92,7 +92,7 @@ export const TIDE_ROW_HEIGHT = 56
 export const TIDE_LIST: Box = { x: PHONE.x + 24, y: PHONE.y + 304, width: 236, height: 262 }
 export const TIDES = ['04:12', '10:31', '16:48', '23:02', '05:01', '11:19', '17:36', '23:50']
 
-/** Where the editor's parts are, for drawing them and for telling what a click has hit. */
+/** Computes the editor's layout, for both drawing and hit testing. */
 export function layOut({ window: { x, y, width, height }, files, menuAt }: Scene) {
   const top = y + TITLE_HEIGHT
   return {

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import type { Program } from '@farperch/bridge/src/system/processes'
 import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
 
-/** For the drawn desktop, which then shows the app's window. */
+/** Records the launched app, so that the simulated desktop shows its window. */
 const NOTE_LAUNCHED_APP = '[ "$1" != -n ] || printf %s "$2" > "$0"'
 const DO_NOTHING: Program = { command: 'true', args: [] }
 

@@ -7,7 +7,7 @@ import { findPlantedErrors } from '../plantedErrors'
 const TEST_MS = 300
 const TEST_FUNCTION = /^@Test func (\w+\(\))/
 
-/** Each `@Test` function, with the line below it, which holds its expectation. */
+/** Finds each `@Test` function, and its expectation on the next line. */
 export async function findTests(projectPath: string) {
   const names = await readdir(projectPath, { recursive: true })
   const tests = []

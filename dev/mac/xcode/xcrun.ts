@@ -26,7 +26,7 @@ function listDevices(): void {
   console.log(JSON.stringify({ devices: Object.fromEntries(runtimes) }, null, 2))
 }
 
-/** For the drawn desktop, which gives its simulator this name. */
+/** Records the device's name, for the simulated desktop's simulator window. */
 function noteLaunch(): void {
   const devices = Object.values(DEVICE_NAMES).flat().map(describeDevice)
   const name = devices.find(({ udid }) => udid === process.argv.at(-2))?.name ?? ''

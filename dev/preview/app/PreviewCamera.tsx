@@ -9,10 +9,10 @@ import { useStore } from 'zustand'
 import { askDemo, listDemoMacs } from '../askDemo'
 import { conditions } from '../sharedConditions'
 
-/** Long enough to choose the pairing string instead. */
+/** The delay before scanning, which leaves time to paste a pairing string instead. */
 const AIMING_MS = 1500
 
-/** Aims as a person would: at the Mac that the screen names, or else at one still to be paired. */
+/** Picks the Mac that the screen names, or else one that is not yet paired. */
 async function chooseMacIndex(): Promise<number> {
   const macs = await listDemoMacs()
   const headings = [...document.querySelectorAll<HTMLElement>('[role=heading]')]
@@ -33,7 +33,7 @@ async function readCode(): Promise<string> {
     : code
 }
 
-/** Finds a demo Mac's code after a moment, or at a tap. */
+/** Scans a demo Mac's code after a delay, or on a tap. */
 export function PreviewCamera({ onScan, onProblem }: QrCameraProps) {
   const { isCameraDenied, isCodeOld } = useStore(conditions)
   const scan = () => void readCode().then(onScan)

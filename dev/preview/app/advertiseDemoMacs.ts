@@ -2,7 +2,7 @@ import { recordFor } from '../../phone/standInServiceBrowser'
 import { listDemoMacs } from '../askDemo'
 import type { previewDevice } from './previewDevice'
 
-/** A browser hears no multicast, so the preview's server says which Macs are running. */
+/** A browser cannot use mDNS, so the preview's server lists the running Macs. */
 export function advertiseDemoMacs({ serviceBrowser }: typeof previewDevice): void {
   listDemoMacs()
     .then((macs) => {

@@ -1,6 +1,6 @@
 import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
 
-/** A browser has no TCP, so the preview's server dials for it. */
+/** A browser has no TCP sockets, so the preview's server relays the connection. */
 export const openRelaySocket: OpenSocket = ({ port, onOpen }) => {
   const socket = new WebSocket(`ws://${location.host}/relay?port=${port}`)
   socket.binaryType = 'arraybuffer'

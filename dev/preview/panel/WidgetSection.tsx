@@ -58,7 +58,7 @@ function NoMacView() {
   )
 }
 
-/** The snapshot that the app wrote, drawn as ios/FarperchWidget draws it. */
+/** Renders the app's widget snapshot as ios/FarperchWidget does. */
 export function WidgetSection() {
   const json = useSyncExternalStore(watchStorage, () => localStorage.getItem(WIDGET_SHELF_NAME))
 

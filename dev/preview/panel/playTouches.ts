@@ -1,7 +1,7 @@
 import type { TouchScript } from '../touchScripts'
 
 const STEP_MS = 20
-/** Clear of the mouse's own. */
+/** High enough not to collide with the mouse's pointer id. */
 const FIRST_POINTER_ID = 100
 
 export function findTrackpad(): HTMLElement | undefined {
@@ -20,7 +20,7 @@ export async function playTouches(trackpad: HTMLElement, script: TouchScript): P
     })
   }
 
-  // A browser throws when asked to capture a pointer that is not really there.
+  // A browser throws when asked to capture a synthetic pointer.
   const captureMethods = {
     setPointerCapture: () => undefined,
     releasePointerCapture: () => undefined,

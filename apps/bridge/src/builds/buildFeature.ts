@@ -32,7 +32,7 @@ export async function createBuildFeature(dependencies: Dependencies) {
   const archive = await openRunArchive(dataFolder)
   const runner = createRunner(archive, sleepGuard)
 
-  // Calls run side by side, so a stop or a follow could otherwise overtake its own start.
+  // Calls run concurrently, so a stop or a follow could otherwise overtake its own start.
   const pendingStarts = new Map<string, Promise<unknown>>()
 
   async function trackStart(runId: string, starting: Promise<void>) {

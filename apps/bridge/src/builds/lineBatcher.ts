@@ -3,12 +3,11 @@ import type { LogLine } from '@farperch/protocol'
 const BATCH_INTERVAL_MS = 40
 const BATCH_BYTES = 48 * 1024
 
-/** A line that has yet to get its number. */
 export type NewLine = Omit<LogLine, 'seq'>
 
 const bytesOf = (line: NewLine) => Buffer.byteLength(JSON.stringify(line))
 
-/** As many of the first lines as make one event. */
+/** Returns as many leading lines as fit in one event. */
 export function takeBatch(lines: LogLine[]): LogLine[] {
   const batch: LogLine[] = []
   let bytes = 0
@@ -20,7 +19,7 @@ export function takeBatch(lines: LogLine[]): LogLine[] {
   return batch
 }
 
-/** Numbers lines, and hands them on in batches that are small enough for one event. */
+/** Numbers lines, and emits them in batches that each fit in one event. */
 export function createLineBatcher(onBatch: (lines: LogLine[], bytes: number) => void) {
   let batch: LogLine[] = []
   let bytes = 0

@@ -19,26 +19,29 @@ import { createSecretMask } from './log/secrets'
 
 const MAX_LINE_LENGTH = 2000
 const MIN_CLOCK_INTERVAL_MS = 1000
-/** The clock is written less often as a run gets older, and stays within this share of the truth. */
+/** The elapsed time is saved less often as a run gets longer, but stays this accurate. */
 const CLOCK_TOLERANCE = 0.02
 
 export const runEntrySchema = v.variant('kind', [
   v.object({ kind: v.literal('log'), lines: v.array(logLineSchema) }),
   v.object({ kind: v.literal('status'), progress: buildProgressSchema }),
-  // Tells how long a run lasted if the bridge is killed before it ends.
+  // Records how long a run lasted, in case the bridge is killed before it ends.
   v.object({ kind: v.literal('clock'), elapsedMs: v.number() }),
 ])
 
 export type RunEntry = v.InferOutput<typeof runEntrySchema>
 export type Run = ReturnType<typeof beginRun>
-/** Where a log reader puts what it finds. */
+/** The part of a run that log readers write to. */
 export type RunLog = Pick<Run, 'addLine' | 'addTests'>
 export type Ending =
   | { status: 'succeeded'; launched?: LaunchedApp }
   | { status: 'stopped' }
   | { status: 'failed'; reason: string }
 
-/** Writes one run's lines and statuses down, with secrets masked. A failed write fails the run. */
+/**
+ * Appends one run's lines and statuses to its journal, masking secrets. A failed write fails the
+ * run.
+ */
 export function beginRun(id: string, journal: Journal<RunEntry>, maxLogBytes = Infinity) {
   const startedAt = performance.now()
   const elapsedMs = () => Math.round(performance.now() - startedAt)
@@ -106,7 +109,7 @@ export function beginRun(id: string, journal: Journal<RunEntry>, maxLogBytes = I
     }
   }
 
-  /** Masking comes before cutting, which could leave half a secret that nothing would match. */
+  /** Masks before truncating, which could otherwise leave half a secret unmatched. */
   function addLine(line: NewLine): void {
     const text = cutOutMiddle(mask.nextLine(line.text), MAX_LINE_LENGTH)
     const summary = line.summary && cutOutMiddle(mask.text(line.summary), MAX_LINE_LENGTH)
@@ -122,21 +125,21 @@ export function beginRun(id: string, journal: Journal<RunEntry>, maxLogBytes = I
     writeStatus(changes)
   }
 
-  /** Writes the status again, for a new follower. Gives the number of outdated ones before it. */
+  /** Writes the status again for a new follower. Returns how many outdated ones precede it. */
   function repeatStatus(): number {
     report({})
     return statusCount - 1
   }
 
   function describeEnding(ending: Ending): Partial<BuildProgress> {
-    // Tools print "error:" for things that they then get past.
+    // Tools print "error:" for problems that they recover from.
     if (ending.status === 'succeeded') return { ...ending, errors: 0 }
     if (ending.status === 'stopped') return ending
 
     return { ...ending, reason: cutOutMiddle(mask.text(ending.reason), MAX_LINE_LENGTH) }
   }
 
-  /** Only the first ending counts. */
+  /** Only the first call counts. */
   function end(ending: Ending): void {
     clearTimeout(clock)
     if (!isBuildActive(progress)) return
@@ -152,13 +155,12 @@ export function beginRun(id: string, journal: Journal<RunEntry>, maxLogBytes = I
   return {
     id,
     isCapped: maxLogBytes !== Infinity,
-    /** Aborts when the run should stop. */
     signal: stopping.signal,
     stop: () => stopping.abort(),
     addLine,
     addTests,
     progress: () => progress,
-    /** One event's worth of the lines that a phone keeps, or none if there are no later ones. */
+    /** Returns one event's worth of the log's tail after `afterSeq`. */
     readBatchAfter: (afterSeq: number) => takeBatch(readTailAfter(afterSeq)),
     markRunning: (step?: RunStep) => report({ status: 'running', step }),
     repeatStatus,

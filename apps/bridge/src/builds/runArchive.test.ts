@@ -14,7 +14,7 @@ async function beginArchivedRun(dataFolder = makeTempFolder()) {
   return { archive, dataFolder, run: archive.begin(randomUUID()) }
 }
 
-/** Gives what a new follower is sent, up to its first status. */
+/** Returns what a new follower is sent, up to its first status. */
 async function follow(archive, params) {
   const sent = []
   const emit = async (_event, data) => void sent.push(data)

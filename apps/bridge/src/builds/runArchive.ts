@@ -16,7 +16,7 @@ import { openJournals } from '../storage/journals'
 import { beginRun, type Run, type RunEntry, runEntrySchema } from './run'
 
 export const CUT_BY_RESTART = 'The bridge stopped before this finished. Start it again.'
-/** A phone's socket takes bytes faster than the app can use them, and Stop would wait behind them. */
+/** Paces events, or they would pile up in the phone's socket and delay the reply to Stop. */
 const BETWEEN_EVENTS_MS = 30
 
 export type RunArchive = Awaited<ReturnType<typeof openRunArchive>>
@@ -38,7 +38,7 @@ function finishInterrupted(entries: RunEntry[]): RunEntry[] {
   return [{ kind: 'status', progress: { ...ending, errors, warnings, tests } }]
 }
 
-/** Sends every later line. Of the statuses, it leaves out the first `outdatedStatuses`. */
+/** Sends every line after `afterSeq`, and every status except the first `outdatedStatuses`. */
 async function sendJournal(
   { peer, runId, afterSeq, signal }: Follower,
   batches: AsyncIterable<RunEntry[]>,
@@ -88,12 +88,12 @@ async function sendTail({ peer, runId, afterSeq, signal }: Follower, run: Run): 
   }
 }
 
-/** Every run of the last 30 days. Phones read only from here, so a run never waits for one. */
+/** Stores the last 30 days of runs. Phones read only from here, so a run never waits for one. */
 export async function openRunArchive(dataFolder: string) {
   const format = { schema: runEntrySchema, finishInterrupted }
   const journals = await openJournals(join(dataFolder, 'builds'), format)
   const cursors = createSubscriptions()
-  /** The active runs, and those that have ended since the last start. */
+  /** The active runs, and those that have ended since the latest run began. */
   let runsInMemory: Run[] = []
 
   function begin(runId: string, maxLogBytes?: number): Run {
@@ -120,7 +120,7 @@ export async function openRunArchive(dataFolder: string) {
     })
   }
 
-  /** Those of the next 500 lines that the journal holds. */
+  /** Reads up to `LOG_PAGE_LINES` lines after `afterSeq` from the journal. */
   async function readPage({ runId, afterSeq }: Params<'build.lines'>, signal: AbortSignal) {
     checkIsKnown(runId)
 

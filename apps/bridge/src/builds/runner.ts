@@ -9,7 +9,7 @@ import type { SleepGuard } from '../system/sleepGuard'
 import type { Ending, Run } from './run'
 import { CUT_BY_RESTART, type RunArchive } from './runArchive'
 
-/** A dev server can print for days. Past this, a script's journal gets only the log's end. */
+/** A dev server can print for days. Past this size, only the tail of a script's log is saved. */
 const MAX_SCRIPT_LOG_BYTES = 8 * 1024 * 1024
 
 type Work = (run: Run) => Promise<Ending>
@@ -25,19 +25,19 @@ async function perform(run: Run, work: Work): Promise<Ending> {
   try {
     return await work(run)
   } catch (error) {
-    // A tool that is stopped may exit with any code, so only our own flag tells.
+    // A stopped tool may exit with any code, so only the signal shows that it was stopped.
     if (run.signal.aborted) return { status: 'stopped' }
 
     return { status: 'failed', reason: toFarperchError(error).message }
   }
 }
 
-/** Holds the Mac's slots, one for a build and four for scripts. A known run never starts again. */
+/** Runs at most one build and four scripts at a time. A repeated run id is ignored. */
 export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
   const activeRuns = new Map<string, ActiveRun>()
   const revokedPhoneIds = new Set<string>()
 
-  /** A start can still be on its way when its phone is revoked. */
+  /** A phone can be revoked while its start call is still in flight. */
   function begin(runId: string, phoneId: string, maxLogBytes?: number): Run {
     if (revokedPhoneIds.has(phoneId)) {
       throw new FarperchError('unauthorized', 'This phone is no longer paired with the Mac.')
@@ -76,7 +76,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     void runToEnd({ run, phoneId, script }, work)
   }
 
-  /** For a phone that has been revoked. It can start nothing more. */
+  /** Stops a revoked phone's runs, and rejects any more from it. */
   function stopRunsOf(phoneId: string): void {
     revokedPhoneIds.add(phoneId)
     for (const active of activeRuns.values()) {

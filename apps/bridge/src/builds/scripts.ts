@@ -47,7 +47,7 @@ function quoteForShell(word: string): string {
   return NEEDS_NO_QUOTES.test(word) ? word : `'${word.replaceAll("'", String.raw`'\''`)}'`
 }
 
-/** A package of a monorepo has its lockfile further up, at the top of the repository at most. */
+/** A monorepo's lockfile is above its packages, so this searches up to the repository's root. */
 async function findManagerByLockfile(roots: Roots, folder: string): Promise<string> {
   const names = await readdir(folder).catch(throwOpenError)
   const lockfile = LOCKFILES.find(({ name }) => names.includes(name))
@@ -57,7 +57,7 @@ async function findManagerByLockfile(roots: Roots, folder: string): Promise<stri
   return isTop ? 'npm' : findManagerByLockfile(roots, dirname(folder))
 }
 
-/** The scripts of a project's package.json, in its order. None if it has no such file. */
+/** Lists the scripts in a project's package.json, in order, or none if it has no such file. */
 export async function listPackageScripts(
   roots: Roots,
   projectPath: string,
@@ -86,7 +86,7 @@ function describeFailure(exitCode: number | null): string {
   return 'It exited with code 127: a command wasn’t found. Scripts get the PATH of the terminal that started the bridge, but not its aliases.'
 }
 
-/** Runs a command into the run's log. Only its exit code decides the result. */
+/** Runs a command and logs its output. Only the exit code decides the result. */
 export async function runScript(job: Job): Promise<Ending> {
   const { run, processes, folder, command, findFile } = job
   run.signal.throwIfAborted()

@@ -9,7 +9,7 @@ import { CUT_BY_RESTART } from './runArchive'
 const WAIT_FOR_GO = 'until [ -e go ]; do sleep 0.01; done'
 const PRINT_PID = `sh -c 'echo $$; exec sleep 60'`
 
-/** A build that has printed its first line, and has yet to end. */
+/** Starts a build, and waits for its first line. */
 async function startBuilding(build = `echo one; ${WAIT_FOR_GO}; echo two; sleep 60`) {
   const { programs } = createTestXcode({ build })
   const mac = await startTestBridge({ programs, files: { 'Package.swift': '' } })

@@ -14,7 +14,7 @@ import { isSkipped } from './snapshots/turnStore'
 import { createUndo, REDO, UNDO } from './snapshots/undo'
 import { readBranchChanges, readChanges, toChangeList } from './status'
 
-/** As base64, such an image still fits in one frame. */
+/** An image of this size still fits in one frame as base64. */
 const MAX_IMAGE_BYTES = 2 * 1024 * 1024
 
 interface Dependencies {

@@ -3,10 +3,10 @@ import type { Repository } from './repository'
 import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
 import { ignoreRefusal } from './workingFiles'
 
-// Only git's plumbing compares here. `git diff` would run the config's diff and text conversion
-// programs, and it rewrites the index even when it is told to take no locks.
+// Comparisons use only git's plumbing. `git diff` would run the config's diff and textconv
+// programs, and it rewrites the index even when told to take no locks.
 
-/** More changed files than this are counted, and not listed. */
+/** Changed files beyond this many are counted but not listed. */
 export const MAX_LISTED_FILES = 1000
 
 const OPTIONS = ['--relative', '--find-renames', SKIP_INSIDE_SUBMODULES]
@@ -18,7 +18,7 @@ function compareWith(git: Git, command: string[], base: string) {
   const compare = async (formats: string[], names = ['.']) =>
     (await git(...command, ...OPTIONS, ...formats, '-z', base, '--', ...names)).toString()
 
-  /** Git counts all or nothing: it stops at a pipe, or at a file that it may not read. */
+  /** `--numstat` fails outright on a pipe or an unreadable file, so this retries without counts. */
   async function listFiles() {
     const output = await compare(['--raw', '--numstat']).catch(ignoreRefusal)
     if (output !== undefined) return parseComparison(output)
@@ -33,12 +33,12 @@ export function compareCommit(git: Git, commitId: string): Comparison {
   return compareWith(git, ['diff-tree', ...AGAINST_FIRST_PARENT], commitId)
 }
 
-/** The commit or, before the first one, the empty tree. */
+/** Returns the commit's id, or the empty tree's before the first commit. */
 export async function findBase(git: Git, commitId?: string): Promise<string> {
   return commitId ?? (await git('hash-object', '-t', 'tree', '--stdin')).toString().trim()
 }
 
-/** The tracked files in the folder against a commit: by default, the last. */
+/** Compares the folder's tracked files with a commit, HEAD by default. */
 export async function compareFolder(
   { git, headId }: Repository,
   baseId = headId,

@@ -5,7 +5,7 @@ import { dirname, join, relative, resolve } from 'node:path'
 import type { Setting } from './safeGit'
 import { listParents, versionOf } from './workingFiles'
 
-/** Git and Node resolve such a path alike. With `..`, `~user` or bytes that are not UTF-8 they may not. */
+/** Paths that git and Node resolve alike. With `..`, `~user` or invalid UTF-8 they may differ. */
 const PLAIN_PATH = /^(~\/)?(?!.*\.\.)[\w ./-]+$/
 
 interface Location {
@@ -25,8 +25,8 @@ function stat(path: string) {
 }
 
 /**
- * Gives a check, which starts no process, that git would still find the same repository and read
- * the same config as it did at `readAt`. In doubt it says no.
+ * Returns a check, which starts no process, that git would still find the same repository and
+ * config as at `readAt`. The check returns false when it cannot be sure.
  */
 export function watchConfig(
   settings: Setting[],

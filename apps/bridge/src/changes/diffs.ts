@@ -6,10 +6,10 @@ import { type FileChange, MODES } from './fileChange'
 import { fitDiff, markLines, type UnifiedHunk } from './fitDiff'
 import { ignoreRefusal } from './workingFiles'
 
-/** A diff made here, and not by git, holds up every other call while it runs. */
+/** A diff computed in JavaScript blocks every other call, so its size is capped. */
 const OWN_DIFF_OPTIONS = { context: 3, maxEditLength: 1000 }
 
-/** Git takes UTF-16 for binary, and Xcode saves `.strings` in it. What is truly binary is refused. */
+/** Git treats UTF-16, as in Xcode's `.strings` files, as binary. Real binary files throw. */
 async function diffAsText({ before, after }: FileChange): Promise<UnifiedHunk[]> {
   const oldText = before ? decodeText(await before()) : ''
   const newText = after ? decodeText(await after()) : ''
@@ -32,7 +32,7 @@ function explainModes({ oldMode, newMode }: FileChange): string[] {
   return [`The file is ${newMode === MODES.executable ? 'now' : 'no longer'} executable.`]
 }
 
-/** Says why a removed line and an added one can look the same. */
+/** Explains changes that make a removed line and an added one look the same. */
 function explainInvisibleChanges(hunks: UnifiedHunk[]): string[] {
   const lines = hunks.flatMap((hunk) => hunk.lines)
   const listSide = (sign: string) =>
@@ -44,7 +44,7 @@ function explainInvisibleChanges(hunks: UnifiedHunk[]): string[] {
   const addReturn = (line: string) => `${line}\r`
   const addBom = (line: string) => `\uFEFF${line}`
 
-  // Git follows a last line that has no line end with a line that starts with a backslash.
+  // Git marks a missing final newline with a line that starts with a backslash.
   const unended = lines.filter((_line, index) => lines[index + 1]?.startsWith('\\'))
   const isEdit = removed.size > 0 && added.size > 0
   const unendedSigns = isEdit ? unended.map((line) => line.charAt(0)).join('') : ''

@@ -8,9 +8,9 @@ import { inspect, readWorkingFile } from './workingFiles'
 
 type ReadBytes = () => Buffer | Promise<Buffer>
 
-/** What happened to one file. A side is absent where the file is. */
+/** One file's change. `before` is undefined for a new file, and `after` for a deleted one. */
 export interface FileChange {
-  /** Absent where git compared no lines: the file is untracked, or git takes it for binary. */
+  /** Undefined if git made no diff, because the file is untracked or looks binary. */
   hunks?: StructuredPatch['hunks']
   before?: ReadBytes
   after?: ReadBytes
@@ -26,7 +26,7 @@ export interface Names {
 
 export const MODES = { file: '100644', executable: '100755', symlink: '120000' }
 
-/** Git prints two sections for a file that became a link, and none for one that has not changed. */
+/** Git prints two sections for a file that became a symlink, and none for an unchanged one. */
 export function joinSections(
   sections: StructuredPatch[],
   sides: Pick<FileChange, 'before' | 'after'>,
@@ -43,7 +43,7 @@ export function joinSections(
   }
 }
 
-/** A name also matches all that is in a folder of that name, so a patch can hold other files. */
+/** A pathspec also matches a folder's contents, so a patch can include other files. */
 function pickSections(patch: string, name: string): StructuredPatch[] {
   return parsePatch(patch).filter(({ isDelete, oldFileName, newFileName }) => {
     const prefixedName = isDelete ? oldFileName : newFileName
@@ -68,7 +68,7 @@ export async function findCommitChange(
   })
 }
 
-/** The working file against a commit: by default, the last. */
+/** Compares the working file with a commit, HEAD by default. */
 export async function findWorkingChange(
   repository: Repository,
   { name, oldName }: Names,
@@ -87,7 +87,8 @@ export async function findWorkingChange(
     }
     if (!sections.at(-1)?.isDelete || !inspect(folder, name)) return false
 
-    // Git calls it deleted, yet it is there: a new file after `git mv`, or the same after `git rm --cached`.
+    // Git reports it deleted, yet it exists: a new file after `git mv`, or the same one after `git
+    // rm --cached`.
     const { files } = await listUncommitted(repository, baseId)
     return files.some(({ path, mark }) => path === name && mark === 'added')
   }

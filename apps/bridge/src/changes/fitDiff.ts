@@ -6,7 +6,7 @@ import {
   shorten,
 } from '@farperch/protocol'
 
-/** A hunk as a unified diff has it: each line starts with a space, `+` or `-`. */
+/** A hunk in unified diff format: each line starts with a space, `+` or `-`. */
 export interface UnifiedHunk {
   newStart?: number
   lines: string[]
@@ -19,15 +19,15 @@ const LINE_KINDS: Record<string, DiffLine['kind'] | undefined> = {
 }
 const JSON_BYTES_AROUND_A_LINE = 32
 
-/** Whole, one line of minified code could take the room of all the others. */
+/** Lines are truncated, or one line of minified code could crowd out all the others. */
 const MAX_LINE_LENGTH = 20_000
 
-/** A last line counts whether or not it has its line end. */
+/** The last line counts with or without a final newline. */
 export function splitLines(text: string): string[] {
   return text === '' ? [] : text.replace(/\n$/, '').split('\n')
 }
 
-/** All of the text, as a unified diff's added or removed lines. */
+/** Formats the whole text as a unified diff's added or removed lines. */
 export function markLines(sign: '+' | '-', text: string): string[] {
   return splitLines(text).map((line) => sign + line)
 }
@@ -40,7 +40,7 @@ function toDiffLines(unifiedLines: string[]): DiffLine[] {
   })
 }
 
-/** Keeps as much of a diff as fits in `maxBytes`, and counts all of it. */
+/** Truncates a diff to `maxBytes`. The counts still cover all of it. */
 export function fitDiff(
   path: string,
   unifiedHunks: UnifiedHunk[],

@@ -1,6 +1,6 @@
 import { type ChangedFile, FarperchError, shortCommitId } from '@farperch/protocol'
 
-// All of this reads git's `-z` output, where a NUL ends each field and no name is quoted.
+// These parse git's `-z` output, where a NUL ends each field and no name is quoted.
 
 const MARKS: Record<string, ChangedFile['mark'] | undefined> = {
   A: 'added',
@@ -65,7 +65,7 @@ export function parseStatus(output: string, depth = 0): Status {
   }
 }
 
-/** Reads a plain list, such as `--name-only` gives. */
+/** Parses a plain list, such as that of `--name-only`. */
 export function parseList(output: Buffer | string): string[] {
   return output.toString().split('\0').slice(0, -1)
 }
@@ -73,7 +73,7 @@ export function parseList(output: Buffer | string): string[] {
 /** Reads `ls-files -v --stage --debug`. */
 export function parseIndex(output: string): IndexEntry[] {
   const matches = [...output.matchAll(INDEX_ENTRY)]
-  // Git does not promise this format, and a file that was missed here would pass for a new one.
+  // This format is not stable, and a file missed here would be mistaken for a new one.
   if (matches.length !== parseList(output).length) {
     throw new FarperchError('unavailable', 'The bridge can’t read this version of git’s index.')
   }
@@ -96,7 +96,7 @@ export function parseNumstat(output: string): Omit<ChangedFile, 'mark'>[] {
   }))
 }
 
-/** Reads `--raw`, and the `--numstat` after it by each file's new name. */
+/** Parses `--raw` and the `--numstat` that follows it. Counts are keyed by each file's new name. */
 export function parseComparison(output: string) {
   const entries = [...output.matchAll(RAW_ENTRY)]
   const rawLength = entries.reduce((length, [entry]) => length + entry.length, 0)

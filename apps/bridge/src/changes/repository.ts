@@ -14,13 +14,13 @@ interface Dependencies {
   host: Pick<Host, 'findProgram'>
 }
 
-/** A project's view of the repository that it is in. A name is a path from the project's folder. */
+/** A project's view of its repository. A "name" is a path relative to the project's folder. */
 export interface Repository {
-  /** Only looks, and runs in the project's folder. */
+  /** Runs a read-only git command in the project's folder. */
   git: Git
-  /** The same git, for a command that needs input or an environment. */
+  /** Like `git`, for a command that needs input or an environment. */
   run: RunGit
-  /** The real paths of the project, of the working tree's top, and of the `.git` that all worktrees share. */
+  /** Real paths of the project, the working tree's root and the `.git` that worktrees share. */
   folder: string
   top: string
   gitFolder: string
@@ -28,15 +28,15 @@ export interface Repository {
   ownGitFolder: string
   /** Absent before the first commit. */
   headId?: string
-  /** The way from the repository's top to the project. Usually they are one, and it is empty. */
+  /** The project's path relative to the repository's root, which is usually empty. */
   prefix: string
   /** False where `core.fileMode` tells git to ignore the executable bit. */
   tracksModes: boolean
   /** Rejects with `forbidden` outside the project. The file need not exist any more. */
   nameOf: (path: string) => Promise<string>
-  /** Turns a file's names into paths under the project's, as the phone gave it. */
+  /** Makes a file's names absolute, under the project path that the phone sent. */
   locate: (file: ChangedFile) => ChangedFile
-  /** False once the config may name other filters, or another repository may hold the project. */
+  /** False once the config's filters, or the project's repository, may have changed. */
   hasSameConfig: () => boolean
   /** Opens a repository inside this one, such as a submodule. */
   openInner: (name: string) => Promise<Repository | undefined>
@@ -71,7 +71,7 @@ async function hasCommittedFiles(git: Git, commitId?: string): Promise<boolean> 
 }
 
 async function findName(roots: Roots, projectPath: string, path: string): Promise<string> {
-  // Only the folder is resolved: git never follows a link that is the file itself.
+  // Only the folder is resolved, because git does not follow a file that is a symlink.
   await roots.resolve(dirname(path)).catch((error: unknown) => {
     if (!hasCode(error, 'not_found')) throw error
   })
@@ -106,7 +106,7 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
 
   const gitIn = async (folder: string) => createGitRunner(processes, await requireGit(), folder)
 
-  /** Absent for a project that is not under git. */
+  /** Returns undefined for a project that is not under git. */
   async function find(projectPath: string): Promise<Repository | undefined> {
     const folder = await roots.resolve(projectPath)
     const openedAt = Date.now()
@@ -124,7 +124,7 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
       throw new FarperchError('unavailable', 'This repository has a line break in its path.')
     }
 
-    // `core.worktree` or a `.git` file can lead out of the roots, as a link can.
+    // Like a symlink, `core.worktree` or a `.git` file can point outside the roots.
     const leadsOut = !isWithin(top, folder) || (isShared(top) && !isShared(gitFolder))
     if (leadsOut) {
       throw new FarperchError(
@@ -133,7 +133,7 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
       )
     }
 
-    // A home folder that is under git for its dotfiles is not the repository of all that lies in it.
+    // A dotfiles repository in the home folder must not claim every project below it.
     if (!isShared(top) && !(await hasCommittedFiles(git, headId))) return undefined
 
     const repository: Repository = {
@@ -159,7 +159,7 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
     return repository
   }
 
-  /** Starts no process while git's config is as it was, so the `headId` may be an old one. */
+  /** Returns the cached repository while its config is unchanged, so `headId` may be stale. */
   async function findAgain(projectPath: string): Promise<Repository | undefined> {
     const known = lastFound.get(projectPath)
     return known?.hasSameConfig() ? known : find(projectPath)

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path'
 import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { makeRepository, openTestProject } from '../../../../test/support/testRepository'
 
-/** A program that only leaves a mark. Its name makes it a hook too. */
+/** Writes a program that only records that it ran. Its name also makes it a hook. */
 function makeTripwire() {
   const folder = makeTempFolder({ 'post-index-change': '#!/bin/sh\ntouch "$0.ran"\n' })
   const path = join(folder, 'post-index-change')
@@ -12,7 +12,7 @@ function makeTripwire() {
   return { path, command: `'${path}'`, hasRun: () => existsSync(`${path}.ran`) }
 }
 
-/** `edited` keeps its size and `touched` its text, so git must read both to judge them. */
+/** `edited` keeps its size and `touched` its text, so git must read both to compare them. */
 async function startWithEdits() {
   const project = await openTestProject()
   const commitId = project.commit({ edited: 'old\n', touched: 'same\n' })

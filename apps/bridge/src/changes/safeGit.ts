@@ -11,7 +11,7 @@ const ERROR_OR_FATAL = /(?<=^error: |^fatal: ).+/gm
 const ENVIRONMENT = {
   // An agent's `git add` would fail while we held the index's lock.
   GIT_OPTIONAL_LOCKS: '0',
-  // A partial clone fetches what it lacks, through a program that its config may name.
+  // A partial clone fetches missing objects, possibly through a program named in its config.
   GIT_NO_LAZY_FETCH: '1',
   GIT_ALLOW_PROTOCOL: '',
   GIT_LITERAL_PATHSPECS: '1',
@@ -24,10 +24,9 @@ const ENVIRONMENT = {
   GIT_CONFIG: undefined,
 }
 
-/** Git would run itself in each submodule, under that one's config, to see if it is dirty. */
+/** Git would otherwise run in each submodule, under its config, to see if it is dirty. */
 export const SKIP_INSIDE_SUBMODULES = '--ignore-submodules=dirty'
 
-/** Runs one git command, and gives its output. */
 export type Git = (...args: string[]) => Promise<Buffer>
 
 interface GitOptions {
@@ -52,13 +51,13 @@ const FIXED_OPTIONS = [
   blankSetting('diff.suppressBlankEmpty'),
 ]
 
-/** The cause is often in an `error:` line, and the `fatal:` one says only what it stopped. */
+/** The cause is often in an `error:` line, while the `fatal:` line says only what failed. */
 function describeGitError(stderr: string): string {
   const causes = stderr.match(ERROR_OR_FATAL)?.join('; ') ?? stderr.trim()
   return `Git stopped on the Mac: ${shorten(causes, MAX_ERROR_LENGTH)}`
 }
 
-/** A git that takes no locks and runs no hooks. It still runs filters if it reads a working file. */
+/** Runs git with no locks or hooks. Filters still run if it reads a working file. */
 export function createGitRunner(processes: Processes, program: Program, folder: string): RunGit {
   return async (args, { input, env, maxExitCode = 0 } = {}) => {
     const { stdout, stderr, exitCode, cutShortBy } = await processes.run(
@@ -80,7 +79,7 @@ export function createGitRunner(processes: Processes, program: Program, folder: 
 }
 
 export interface Setting {
-  /** The file that sets it, as git names that from the repository's top. */
+  /** The config file that sets it, possibly relative to the repository's root. */
   file?: string
   key: string
   value: string
@@ -92,7 +91,7 @@ export async function listSettings(run: RunGit): Promise<Setting[]> {
   return Array.from(matches, ([, file, key = '', value = '']) => ({ file, key, value }))
 }
 
-/** A git that runs no program that any config names. No switch turns filters off, so each is blanked. */
+/** Stops git from running filter programs. No flag does that, so each filter is blanked. */
 export function turnFiltersOff(run: RunGit, settings: Setting[]): RunGit {
   const filterKeys = settings.map(({ key }) => key).filter((key) => key.startsWith('filter.'))
   if (filterKeys.some((key) => key.includes('\uFFFD'))) {

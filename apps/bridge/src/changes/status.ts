@@ -18,7 +18,7 @@ const LIST_BASES = [
   'refs/remotes/*/HEAD',
 ]
 
-/** Lists the first files, and adds up the lines of all. */
+/** Lists the first `maxFiles` files, with line totals for all of them. */
 export function toChangeList(
   files: ChangedFile[],
   isPartial: boolean,
@@ -34,7 +34,7 @@ export function toChangeList(
   }
 }
 
-/** The counts of the files that could be read. A binary file is among them, with no counts. */
+/** Counts the lines of each readable file. A binary file maps to undefined. */
 function countNewLines(folder: string, newFiles: ChangedFile[]) {
   const counts = new Map<string, ChangedFile['counts']>()
   let bytesLeft = MAX_COUNTED_BYTES
@@ -54,7 +54,7 @@ function countNewLines(folder: string, newFiles: ChangedFile[]) {
   return counts
 }
 
-/** The working folder against a commit: by default, the last. */
+/** Compares the working tree with a commit, HEAD by default. */
 export async function readChanges(repository: Repository, baseId?: string) {
   const { branch, files, untrackedNames, hasCounts } = await listUncommitted(repository, baseId)
 
@@ -69,7 +69,7 @@ export async function readChanges(repository: Repository, baseId?: string) {
   return { ...list, branch, files: list.files.map(repository.locate) }
 }
 
-/** Git does not record where a branch began, so this takes the nearest of the usual bases. */
+/** Git does not record where a branch began, so this picks the nearest of the usual bases. */
 async function findBranchBase({ git, run, headId }: Repository) {
   if (!headId) return undefined
 

@@ -27,12 +27,12 @@ const hashOf = (value: unknown) =>
   createHash('sha1').update(JSON.stringify(value)).digest('base64url')
 
 export async function runStatus({ git, prefix }: Repository): Promise<Status> {
-  // Unlike a comparison, a status names files from the repository's top.
+  // Unlike a comparison's, a status's paths are relative to the repository's root.
   const depth = prefix === '' ? 0 : prefix.split('/').length
   return parseStatus((await git(...STATUS, '--', '.')).toString(), depth)
 }
 
-/** Each submodule with edits inside. It is opened by itself, so that its own filters are off too. */
+/** Lists submodules with edits. Each is opened separately, so that its filters are off too. */
 export async function listEditedSubmodules(repository: Repository): Promise<ChangedFile[]> {
   const { git, folder, openInner } = repository
   if (!inspect(folder, '.gitmodules')?.isFile()) return []
@@ -52,7 +52,7 @@ export async function listEditedSubmodules(repository: Repository): Promise<Chan
   return found.flatMap((files) => files ?? [])
 }
 
-/** Git names a repository inside this one as `folder/`. A worktree is no change at all. */
+/** Git lists a nested repository as `folder/`. A nested worktree does not count as a change. */
 export function describeUntracked(folder: string, name: string): ChangedFile[] {
   if (!name.endsWith('/')) return [{ path: name, mark: 'added' }]
 
@@ -62,15 +62,15 @@ export function describeUntracked(folder: string, name: string): ChangedFile[] {
 
 function addVersion(folder: string, file: ChangedFile): ChangedFile {
   const info = inspect(folder, file.path)
-  // The same bytes under another mark are another change, as after `git rm --cached`.
+  // The mark is hashed too, since `git rm --cached` changes it without changing the file.
   const version = hashOf([file.mark, file.oldPath, file.version ?? versionOf(info)])
 
   return { note: info?.isSymbolicLink() ? 'symlink' : undefined, ...file, version }
 }
 
 /**
- * Every file that differs from a commit, by default the last, with conflicts first. Marks and counts
- * come from the same comparison as each file's diff. Files past those that are listed have no version.
+ * Lists the files that differ from a commit (HEAD by default), conflicts first. Marks and counts
+ * come from the same comparison as the diffs. Files past `MAX_LISTED_FILES` get no version.
  */
 export async function listUncommitted(repository: Repository, baseId = repository.headId) {
   const { git, folder, headId } = repository
@@ -85,7 +85,7 @@ export async function listUncommitted(repository: Repository, baseId = repositor
   const byName = new Map<string, ChangedFile>()
   const add = (file: ChangedFile) => byName.set(file.path, { ...file, ...byName.get(file.path) })
 
-  // With no lock on the index, the comparison also names files that were only touched.
+  // The index is never refreshed, so the comparison also lists files that were only touched.
   const changedNames = new Set([...status.changed, ...status.conflicted, ...committedNames])
   const differs = ({ path }: ChangedFile) => changedNames.has(path) && (counts?.has(path) ?? true)
 

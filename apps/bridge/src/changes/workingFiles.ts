@@ -29,7 +29,7 @@ export function listParents(name: string): string[] {
   return parent === '.' ? [] : [...listParents(parent), parent]
 }
 
-/** What is at this name, as git sees it: nothing lies beyond a link. */
+/** Stats a name as git sees it: a path through a symlink does not exist. */
 export function inspect(folder: string, name: string): Stats | undefined {
   const lstat = (each: string) => lstatSync(join(folder, each), { throwIfNoEntry: false })
 
@@ -42,14 +42,14 @@ export function inspect(folder: string, name: string): Stats | undefined {
   }
 }
 
-/** It changes with every write, even one that keeps the size and puts the modification time back. */
+/** A version changes with every write, even one that keeps the size and restores the mtime. */
 export function versionOf(info?: Stats): string {
   if (!info) return 'absent'
 
   return info.isDirectory() ? 'folder' : [info.ino, info.size, info.mtimeMs, info.ctimeMs].join('-')
 }
 
-/** A file's bytes or, for a link, where it points. */
+/** Reads a file's bytes, or a symlink's target path. */
 export function readWorkingFile(
   folder: string,
   name: string,
@@ -81,7 +81,7 @@ export function readWorkingFile(
   }
 }
 
-/** For work that goes on without a file that cannot be read. A bug is still thrown. */
+/** Swallows a FarperchError, such as for an unreadable file. Any other error is rethrown. */
 export function ignoreRefusal(error: unknown): undefined {
   if (!(error instanceof FarperchError)) throw error
 }

@@ -1,7 +1,7 @@
-/** One frame's time at the full rate. */
+/** The duration of one frame at the full rate. */
 export const FRESH_FOR_MS = 33
 
-/** Lets the next capture run while the last is encoded and sent, and never hands over a stale one. */
+/** Prefetches the next capture while the last is encoded and sent. Stale ones are dropped. */
 export function createCaptureAhead<Picture>(capture: (displayId: number) => Promise<Picture>) {
   let next: { displayId: number; picture: Promise<Picture>; staleAt: number } | undefined
 
@@ -22,7 +22,7 @@ export function createCaptureAhead<Picture>(capture: (displayId: number) => Prom
   }
 
   return async (displayId: number, { expectsMore }: { expectsMore: boolean }): Promise<Picture> => {
-    // A capture that starts only now is waited for, as the next would take the same picture.
+    // A capture that starts now is awaited first, or the prefetch would capture the same picture.
     const picture = takeIfFresh(displayId) ?? (await capture(displayId))
     if (expectsMore) startNext(displayId)
 

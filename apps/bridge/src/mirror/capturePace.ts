@@ -3,18 +3,18 @@ import type { CaptureRequest } from './desktop'
 /** 30 frames a second. */
 const MIN_FRAME_GAP_MS = 33
 
-/** For `lastsMs`, the waits between captures of the recent area, and between those of everything. */
+/** The waits between captures of the recent area and of the whole view, in force for `lastsMs`. */
 const AFTER_INPUT = { lastsMs: 300, recentMs: 5, allMs: 50 }
 const AFTER_CHANGE = { lastsMs: 2000, recentMs: 33, allMs: 250 }
 
-/** A typed character usually appears by the last one, so for this long only that area is captured. */
+/** A typed character usually appears next to the last, so only that area is captured at first. */
 const ECHO_MS = 20
 
-/** A still screen spends about this share of the time in capture, however slow a capture is. */
+/** On a still screen, capturing takes about this share of the time, however slow it is. */
 const STILL_CAPTURE_SHARE = 0.05
 const MAX_STILL_WAIT_MS = 1000
 
-/** Decides when to capture next, and how much. Capturing is most of what the mirror costs the Mac. */
+/** Decides when to capture next, and how much. Capturing is most of the mirror's cost. */
 export function createCapturePace() {
   let inputAt = -Infinity
   let changedAt = performance.now()
@@ -33,7 +33,7 @@ export function createCapturePace() {
 
   function planNext(): { waitMs: number; scope: CaptureRequest['scope'] } {
     const now = performance.now()
-    // Each capture of everything is postponed only once, or steady input would starve it.
+    // A full capture is postponed only once, or steady input would starve it.
     if (hasNewInput && !isAllPostponed) {
       dueAt.all = Math.max(nextFrameAt, now) + ECHO_MS
       isAllPostponed = true

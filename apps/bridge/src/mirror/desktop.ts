@@ -10,7 +10,7 @@ import type {
 import type { Host } from '../host'
 import type { Processes } from '../system/processes'
 
-/** Places and bounds on the desktop are in points, from the main display's top left corner. */
+/** Desktop coordinates are in points, from the main display's top left corner. */
 export interface Point {
   x: number
   y: number
@@ -43,15 +43,15 @@ export interface Layout {
 
 export interface CaptureArea {
   display: Display
-  /** Lies inside the display. */
+  /** Always inside the display's bounds. */
   area: Rect
 }
 
 export interface EncodeRequest {
   quality: ScreenQuality
   /**
-   * `patches` gives a whole frame instead when most of the picture has changed. `smallPatchesFirst`
-   * is the same, but if there are small changes it leaves the large ones for the next frame.
+   * `patches` falls back to a whole frame when most of the picture has changed. `smallPatchesFirst`
+   * also defers large changes to the next frame if there are small ones.
    */
   form: 'patches' | 'smallPatchesFirst' | 'wholeIfChanged' | 'whole'
 }
@@ -63,22 +63,22 @@ export interface CaptureRequest extends CaptureArea, EncodeRequest {
 
 export type EncodedFrame = ScreenImage | { patches: ScreenPatch[] }
 
-/** The displays, the windows, the pointer and the keys, for as long as one phone uses them. */
+/** Access to the displays, windows, pointer and keyboard, while one phone uses them. */
 export interface DesktopSession {
   findMissingPermissions: () => Promise<ScreenPermission[]>
-  /** Makes macOS ask the user at the desk. */
+  /** Shows macOS's permission prompts. */
   requestPermissions: () => Promise<void>
   /**
-   * Reading every window is slow on macOS. With `onlyIds`, it reads just those and the front one,
-   * unless a window has opened, closed or changed its place in the order.
+   * Reading every window is slow on macOS. With `onlyIds`, only those and the front one are read,
+   * unless a window has opened, closed or been reordered.
    */
   readLayout: (onlyIds?: number[]) => Promise<Layout>
   raise: (window: DesktopWindow) => Promise<void>
-  /** Gives nothing while the picture is as it was at the last capture. */
+  /** Returns undefined if nothing has changed since the last capture. */
   capture: (request: CaptureRequest) => Promise<EncodedFrame | undefined>
   snapshot: (area: CaptureArea) => Promise<ScreenImage>
   findCursor: () => Promise<Point>
-  /** The event's places and distances are fractions of `bounds`. */
+  /** The event's coordinates and distances are fractions of `bounds`. */
   perform: (event: MacInput, bounds: Rect) => Promise<void>
   close: () => Promise<void>
 }
@@ -89,7 +89,7 @@ export interface Desktop {
   open: () => DesktopSession
 }
 
-/** What the real desktop needs of the computer that it runs on. */
+/** What the real desktop needs from its host. */
 export interface Machine {
   processes: Processes
   findProgram: Host['findProgram']

@@ -15,7 +15,7 @@ function fill(width, height, order = 'rgba') {
   return { bytes, width, height, order }
 }
 
-/** A copy with a black square on it. */
+/** Returns a copy with a black square on it. */
 function mark(pixels, x, y, side = 10) {
   const bytes = Buffer.from(new Uint8Array(pixels.bytes).buffer)
   for (let row = y; row < y + side; row += 1) {

@@ -29,7 +29,7 @@ export const FRAME_SETTINGS: Record<ScreenQuality, Settings> = {
 /** The largest image that a prompt may have. */
 const SNAPSHOT_SETTINGS: Settings = { maxSide: 2048, jpegQuality: 90 }
 
-/** Past this share of the frame, a whole one costs little more and empties the phone's stack. */
+/** Past this share, a whole frame costs little more than patches, and clears the phone's stack. */
 const MAX_PATCHED_SHARE = 0.6
 /** A patch is small up to this share of the frame: about a few lines of text. */
 const MAX_SMALL_SHARE = 0.04
@@ -37,10 +37,10 @@ const MAX_SMALL_SHARE = 0.04
 const MAX_RECENT_SHARE = 0.5
 const RECENT_MS = 1000
 const RECENT_MARGIN_PX = 8 * CELL_PX
-/** The recent area lies on this grid, so that it stays the same from one key to the next. */
+/** The recent area snaps to this grid, so that it stays the same from one key to the next. */
 const RECENT_GRID_PX = 32 * CELL_PX
 
-/** One whole frame, and the changes that follow it. It keeps `captured`, and writes into it. */
+/** Tracks one whole frame and the changes to it. It keeps and mutates `captured`. */
 function createPicture(captured: Pixels, settings: Settings) {
   const rgb = toRgb(captured, settings.maxSide)
   const scale = Math.min(settings.maxSide / Math.max(rgb.width, rgb.height), 1)
@@ -116,7 +116,7 @@ function createPicture(captured: Pixels, settings: Settings) {
 export const encodeSnapshot = (pixels: Pixels) =>
   createPicture(pixels, SNAPSHOT_SETTINGS).encodeWhole()
 
-/** Turns each capture into what has changed since the one before. It gives nothing for no change. */
+/** Encodes what has changed since the previous capture, or returns undefined for no change. */
 export function createFrameEncoder() {
   let picture: ReturnType<typeof createPicture> | undefined
   let recentChanges: { rect: Rect; at: number }[] = []
@@ -126,7 +126,7 @@ export function createFrameEncoder() {
     recentChanges = [...recentChanges.filter(({ at }) => now - at < RECENT_MS), { rect, at: now }]
   }
 
-  /** Where the next change is likely, in captured pixels: by the last key, or the latest changes. */
+  /** Predicts the next change's area, in captured pixels: near the last key or recent changes. */
   function findRecentArea(form: EncodeRequest['form']): Rect | undefined {
     if (!picture || recentChanges.length === 0) return undefined
 

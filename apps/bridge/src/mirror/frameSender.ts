@@ -7,9 +7,9 @@ import { createCapturePace } from './capturePace'
 import type { CaptureRequest, DesktopSession, Layout } from './desktop'
 import { type PlacedView, placeView, toFractions } from './sources'
 
-/** Captures share one list of windows for this long. */
+/** The window list is cached for this long. */
 const LAYOUT_LIFE_MS = 250
-/** Enough for a touch that spends seconds on a slow connection. */
+/** Enough history for a touch that is delayed by seconds on a slow connection. */
 const REMEMBERED_FRAMES = 128
 
 interface View {
@@ -70,7 +70,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     await peer.emit('screen.cursor', cursor)
   }
 
-  /** Only a whole frame can bring a new region or size. */
+  /** A new region or size needs a whole frame. */
   function chooseForm(place: PlacedView, shown?: PlacedView): CaptureRequest['form'] {
     const isSameShape = shown && isDeepStrictEqual(shapeOf(shown), shapeOf(place))
     if (needsWholeFrame || !isSameShape) return 'whole'
@@ -80,7 +80,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     return isEchoAwaited && sentForm !== 'smallPatchesFirst' ? 'smallPatchesFirst' : 'patches'
   }
 
-  /** True after a capture if the view changed during it, or the phone lost the frame under it. */
+  /** True if the view changed during a capture, or the phone lacks the frame being patched. */
   const isOutdated = () => needsWholeFrame
 
   async function sendIfChanged(wanted: View, plannedScope: CaptureRequest['scope']) {
@@ -110,7 +110,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     }
 
     if (frame) newestId += 1
-    // An unchanged picture also stands for the new layout, so a touch on it is still accepted.
+    // An unchanged frame is mapped to the new layout, so that a touch on it is still accepted.
     scenes.set(newestId, { layout, place })
     scenes.delete(newestId - REMEMBERED_FRAMES)
     if (!frame) return false
@@ -144,7 +144,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     wake?.()
   }
 
-  /** `after` is the frame that the phone shows. Asking again before the next has gone adds none. */
+  /** `after` is the frame that the phone shows. Concurrent calls share one frame. */
   function sendNext(after?: number): Promise<void> {
     takesPatches = after !== undefined
     if (takesPatches && after !== newestId) requireWholeFrame()
@@ -160,7 +160,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     requireWholeFrame()
   }
 
-  /** Answers the waiting call with no frame. Nothing is captured until the next `show`. */
+  /** Resolves the pending call with no frame. Nothing is captured until the next `show`. */
   async function pause(): Promise<void> {
     view = undefined
     requireWholeFrame()

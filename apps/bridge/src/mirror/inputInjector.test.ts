@@ -2,7 +2,7 @@ import { createInputInjector } from './inputInjector'
 
 const BOUNDS = { x: 0, y: 0, width: 1001, height: 501 }
 
-/** robotjs as its macOS source behaves: a move is posted, and takes effect a moment later. */
+/** A fake of robotjs on macOS: a move is posted, and takes effect a moment later. */
 async function performOnMac(...events) {
   const calls = []
   let pointer = { x: 0, y: 0 }

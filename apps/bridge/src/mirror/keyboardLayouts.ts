@@ -10,14 +10,14 @@ const US = `1! 2@ 3# 4$ 5% 6^ 7& 8* 9( 0) -_ =+ [{ ]} \\| ;: '" ,< .> /? \`~`
 const BRITISH = US.replace('3#', '3')
 const US_INTERNATIONAL = '1! 2@ 3# 4$ 5% 6 7& 8* 9( 0) -_ =+ [{ ]} \\| ;: ,< .> /?'
 const GERMAN = `1! 2" 3 4$ 5% 6& 7/ 8( 9) 0= +* #' ,; .: -_ <>`
-/** The digits above its accented letters come from the keypad. */
+/** Digits that share a key with an accented letter are typed on the keypad instead. */
 const FRENCH = `&1 2 "3 '4 (5 6 7 !8 9 0 ) -_ $* ,? ;. :/ =+ @# <>`
 const SPANISH = `1! 2" 3 4$ 5% 6& 7/ 8( 9) 0= '? +* ,; .: -_ <>`
 const NORDIC = `1! 2" 3# 4 5% 6& 7/ 8( 9) 0= +? ,; .: -_ <>`
-/** Every layout has these, so they serve the Latin layouts whose other symbols are not listed here. */
+/** Every layout has the keypad, so it is the fallback for Latin layouts not detailed here. */
 const KEYPAD = '1 2 3 4 5 6 7 8 9 0 + - * / ='
 
-/** By the ids that macOS gives them. robotjs finds a key by its character, wherever it lies. */
+/** Layouts by their macOS ids. robotjs finds a key by its character, not its position. */
 const LAYOUTS: [LayoutKeys, string[]][] = [
   [US, ['US', 'ABC', 'Australian', 'Canadian', 'Colemak', 'Dvorak', 'PolishPro']],
   [BRITISH, ['British', 'Irish']],
@@ -33,12 +33,14 @@ const LAYOUTS: [LayoutKeys, string[]][] = [
 const CURRENT_LAYOUT = /AppleCurrentKeyboardLayoutInputSourceID = "com\.apple\.keylayout\.(.+)";/
 const SELECTED_INPUT_METHOD = /AppleSelectedInputSources = +\([^)]*"Input Mode"/
 
-/** From `defaults read com.apple.HIToolbox`. None under an input method, which converts the keys. */
+/**
+ * Parses `defaults read com.apple.HIToolbox`. Undefined under an input method, which converts keys.
+ */
 export function parseLayoutName(preferences: string): string | undefined {
   return SELECTED_INPUT_METHOD.test(preferences) ? undefined : CURRENT_LAYOUT.exec(preferences)?.[1]
 }
 
-/** The key press that types the character, if the layout is known to have one. */
+/** Returns the key press that types the character, if the layout is known to have one. */
 export function findKeyPress(character: string, layoutName = ''): MacInput | undefined {
   const [keys] = LAYOUTS.find(([, names]) => names.includes(layoutName)) ?? []
   if (!keys) return undefined

@@ -7,7 +7,7 @@ import { reportPermissions, requirePermissions } from './permissions'
 import { placeView } from './sources'
 import { startWatch, type Watch } from './watch'
 
-/** Gives each connection one watch at most, and stops it when the connection ends. */
+/** Keeps at most one watch per connection, and stops it when the connection ends. */
 function createWatches(desktop: Desktop) {
   const watches = new Map<Peer, { watch: Watch; onGone: () => void }>()
   const stopping = new Set<Promise<void>>()
@@ -44,7 +44,7 @@ function createWatches(desktop: Desktop) {
     await stopped.finally(() => stopping.delete(stopped))
   }
 
-  /** Also waits for those already stopping, which may have a button still to release. */
+  /** Also waits for watches that are already stopping, which may still have a button to release. */
   async function stopAll(): Promise<void> {
     await Promise.all([...stopping, ...[...watches.keys()].map(stop)])
   }
@@ -59,7 +59,7 @@ export function createMirrorFeature({
 }): Feature<typeof mirrorCalls> {
   const watches = createWatches(desktop)
 
-  /** Uses the phone's watch, or else opens the desktop for just this work. */
+  /** Uses the phone's open session, or else a temporary one. */
   async function readScreen<Result>(
     peer: Peer,
     work: (session: DesktopSession) => Promise<Result>,

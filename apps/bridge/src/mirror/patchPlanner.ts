@@ -16,7 +16,7 @@ import { boundsOf } from './pixels'
 
 /** JPEG works in blocks of this size. A patch on their grid decodes as the whole frame would. */
 const JPEG_BLOCK_PX = 16
-/** Scaling, by sharp or on the phone, spreads a changed pixel this far. A patch ends beyond that. */
+/** Scaling spreads a changed pixel this far, so patches are padded by this much. */
 const MARGIN_PX = 3
 const MAX_PATCHES_A_FRAME = 4
 
@@ -28,7 +28,7 @@ export function growToGrid(rect: Rect, step: number): Rect {
   return rectBetween(down(rect.x), down(rect.y), up(rightOf(rect)), up(bottomOf(rect)))
 }
 
-/** The blocks of the frame that a change to the captured pixels can reach. */
+/** Returns the JPEG blocks of the frame that a change to the captured pixels can affect. */
 export function toFrameBlocks({ x, y, width, height }: Rect, captured: Size, frame: Size): Rect {
   const across = frame.width / captured.width
   const down = frame.height / captured.height
@@ -37,7 +37,7 @@ export function toFrameBlocks({ x, y, width, height }: Rect, captured: Size, fra
   return intersectRects(growToGrid(padRect(change, MARGIN_PX), JPEG_BLOCK_PX), boundsOf(frame))
 }
 
-/** Patches that touch become one. Scaled on the phone, their shared edge could show the old picture. */
+/** Touching patches are merged, or scaling on the phone could show old pixels at their seam. */
 function addPatch(patches: Rect[], added: Rect): Rect[] {
   if (patches.some((patch) => containsRect(patch, added))) return patches
 
@@ -49,7 +49,7 @@ function addPatch(patches: Rect[], added: Rect): Rect[] {
   return addPatch(others, uniteRects(touched, added))
 }
 
-/** Covers two of the candidates with one patch: the two that add least to what is being sent. */
+/** Merges the two candidates whose union adds the least area to what is sent. */
 function mergeCheapestPair(patches: Rect[], candidates: Rect[]): Rect[] {
   const areaBeingSent = (rect: Rect) => (patches.includes(rect) ? areaOf(rect) : 0)
   const merges = candidates.flatMap((one, index) =>
@@ -66,7 +66,7 @@ function mergeCheapestPair(patches: Rect[], candidates: Rect[]): Rect[] {
 const keepFew = (patches: Rect[]) =>
   patches.length > MAX_PATCHES_A_FRAME ? mergeCheapestPair(patches, patches) : patches
 
-/** A few rectangles that cover all the blocks. */
+/** Returns a few rectangles that cover all the blocks. */
 export function planPatches(blocks: Rect[]): Rect[] {
   return blocks.reduce<Rect[]>((patches, block) => keepFew(addPatch(patches, block)), [])
 }

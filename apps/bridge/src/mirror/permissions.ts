@@ -9,7 +9,7 @@ import {
 
 import type { Desktop } from './desktop'
 
-/** Without them macOS gives no error: it ignores input, and shows only the wallpaper. */
+/** macOS reports no error without these: it ignores input, and captures only the wallpaper. */
 export function requirePermissions(
   missing: ScreenPermission[],
   needed: readonly ScreenPermission[],

@@ -10,7 +10,7 @@ export interface Pixels {
   order: 'rgba' | 'bgra'
 }
 
-/** The same with three-byte pixels, as sharp spends most of its time on an alpha channel. */
+/** Three-byte pixels, since sharp would spend most of its time on an alpha channel. */
 export type RgbPixels = Omit<Pixels, 'order'>
 
 /** Changes are found in squares of this many pixels. */
@@ -69,7 +69,7 @@ export function copyToRgb(source: Pixels, rgb: RgbPixels, rects: Rect[]): void {
   }
 }
 
-/** It is halved if that leaves `leastSide`, since sharp is slow on a Retina display's many pixels. */
+/** Halves the size if that leaves at least `leastSide`, since sharp is slow at Retina sizes. */
 export function toRgb(source: Pixels, leastSide: number): RgbPixels {
   const divisor = Math.max(source.width, source.height) >= 2 * leastSide ? 2 : 1
   const width = Math.floor(source.width / divisor)
@@ -89,7 +89,7 @@ function markChangedCells(before: Int32Array, after: Int32Array, cells: Uint8Arr
   }
 }
 
-/** Gives each run of marked cells, as its first cell and the one after its last. */
+/** Yields each run of marked cells as `[start, end)`. */
 function* runsOf(cells: Uint8Array): Generator<[number, number]> {
   let start = cells.indexOf(1)
   while (start !== -1) {
@@ -100,7 +100,7 @@ function* runsOf(cells: Uint8Array): Generator<[number, number]> {
   }
 }
 
-/** Writes `part` into `canvas` at a cell's corner, and gives the places where that changed it. */
+/** Writes `part` into `canvas` at a cell's corner, and returns the rects that changed. */
 export function overwrite(canvas: Pixels, part: Pixels, at: Point): Rect[] {
   const canvasWords = asWords(canvas)
   const partWords = asWords(part)

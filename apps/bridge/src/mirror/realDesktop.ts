@@ -11,7 +11,7 @@ import type { InputMethods } from './workers/input'
 const isMac = process.platform === 'darwin'
 const APP_OF_EXECUTABLE = /^\/.*\.app(?=\/Contents\/MacOS\/)/
 
-/** By its path, since `open -a NAME` could launch an installed copy of an app that was just built. */
+/** Opens the app by path, since `open -a NAME` could launch an installed copy, not the build. */
 async function raiseApp({ pid }: DesktopWindow, { processes, findProgram }: Machine) {
   const [ps, open] = await Promise.all([findProgram('ps'), findProgram('open')])
   if (!ps || !open) return

@@ -24,7 +24,7 @@ const WORKER_PROGRAM: Program = {
     require.resolve('./workers/capture'),
   ],
 }
-/** One thread captures and one encodes. The allocator would keep freed captures for each extra one. */
+/** One thread captures and one encodes. Each extra thread's allocator would hold freed captures. */
 const WORKER_ENV = { UV_THREADPOOL_SIZE: '2' }
 
 /** Captures with the libraries, or with macOS's own slower tool where they fail. */
@@ -66,7 +66,7 @@ export function createScreenCapture({ processes, findProgram }: Machine) {
     }
   }
 
-  /** `encode` captures for itself, unless it is given a screenshot's path. */
+  /** `encode` makes its own capture, unless it is given a screenshot's path. */
   async function withFallback<Result>(area: Rect, encode: (path?: string) => Promise<Result>) {
     const wokenAt = await (waking ??= wakeDisplay())
     if (fallback) return captureWithTool(fallback, area, encode)
@@ -77,7 +77,7 @@ export function createScreenCapture({ processes, findProgram }: Machine) {
       const screencapture = await findProgram('screencapture')
       if (!screencapture || lifetime.signal.aborted) throw error
 
-      // A display that is still waking is no reason to give up on the library.
+      // A failure while the display is still waking does not disable the library.
       if (performance.now() - wokenAt > WAKING_MS) fallback = screencapture
       return captureWithTool(screencapture, area, encode)
     }

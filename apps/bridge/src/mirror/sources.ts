@@ -23,9 +23,9 @@ const MIN_AREA_SIDE = 16
 
 type WindowSource = Extract<ScreenSource, { kind: 'window' }>
 
-/** Where a view is on the desktop just now. */
+/** A view's current position on the desktop. */
 export interface PlacedView extends CaptureArea {
-  /** The whole source, less any of a window that hangs over its display's edge. */
+  /** The source's bounds, clipped to its display. */
   bounds: Rect
   /** `area`, as fractions of `bounds`. */
   region: Rect
@@ -60,7 +60,7 @@ function refuseMissing({ app, title = app }: WindowSource): never {
   )
 }
 
-/** Brings a window's app to the front. The source gains its id, so no later window takes its place. */
+/** Brings a window's app to the front, and pins the source to that window's id. */
 export async function openSource(
   session: DesktopSession,
   source: ScreenSource,
@@ -98,7 +98,7 @@ function locateWindow(layout: Layout, source: WindowSource) {
   return largestPart ?? refuseMissing(source)
 }
 
-/** From fractions of `total` to whole points inside it. */
+/** Converts a span from fractions of `total` to whole points inside it. */
 function toSpan(start: number, length: number, total: number): [number, number] {
   const points = Math.min(Math.max(Math.round(length * total), MIN_AREA_SIDE), total)
   return [Math.min(Math.round(start * total), total - points), points]
@@ -123,14 +123,14 @@ export function placeView(layout: Layout, source: ScreenSource, region: Rect): P
   }
 }
 
-/** What a click at the point could hit: the windows there and their places, front to back. */
+/** Lists the windows under the point, with their bounds, front to back. */
 export function findWindowsAt({ windows }: Layout, point: Point) {
   return windows
     .filter(({ bounds }) => containsRect(bounds, { ...point, width: 1, height: 1 }))
     .map(({ id, bounds }) => ({ id, bounds }))
 }
 
-/** The app that keys would go to, if none of its windows shows within the bounds. */
+/** Returns the active app if none of its windows is within the bounds. */
 export function findHiddenActiveApp({ windows }: Layout, bounds: Rect): string | undefined {
   const active = windows.filter(({ isAppActive }) => isAppActive)
   const isInView = active.some((window) => areaOf(intersectRects(window.bounds, bounds)) > 0)

@@ -5,14 +5,14 @@ import { CHARACTER_KEY, FarperchError, type MacInput } from '@farperch/protocol'
 import type { Machine } from './desktop'
 import { findKeyPress, parseLayoutName } from './keyboardLayouts'
 
-// robotjs cuts a character to 16 bits on macOS, which halves most emoji, and to 8 bits on X11.
+// robotjs truncates a character to 16 bits on macOS, breaking most emoji, and to 8 on X11.
 const BEYOND_16_BITS = /[\u{10000}-\u{10ffff}]/u
 const BEYOND_ASCII = /[^ -~]/
 
-/** Reading the layout starts a process, so a run of keystrokes shares one reading. */
+/** Reading the keyboard layout starts a process, so it is cached for this long. */
 const LAYOUT_LIFE_MS = 1000
 
-/** AppleScript's names for the forms of plain text, which is all that pbcopy can put back. */
+/** AppleScript's names for plain text types, which are all that pbcopy can restore. */
 const PLAIN_TEXT_TYPE = /^(string|Unicode text|«class ut(f8|16|xt)»)$/
 /** An app reads the clipboard a moment after ⌘V. */
 const PASTE_MS = 200
@@ -23,7 +23,7 @@ type Inject = (event: MacInput) => Promise<void>
 interface Dependencies extends Machine {
   isMac: boolean
   isSimulatorActive: () => Promise<boolean>
-  /** robotjs reads the layout once, so its process must start again after a change. */
+  /** robotjs reads the layout once, so its process must restart after a change. */
   onLayoutChange: () => Promise<void>
 }
 
@@ -37,7 +37,7 @@ export function createTextTyper(dependencies: Dependencies) {
   let layoutName: string | undefined
   let layoutReadAt = -Infinity
 
-  /** Gives nothing if the tool is missing or fails. */
+  /** Returns undefined if the tool is missing or fails. */
   async function runTool(name: string, args: string[], input?: string) {
     const tool = await findProgram(name)
     const result = tool && (await processes.run(tool, args, { env: IN_UTF8, input }))
@@ -59,7 +59,7 @@ export function createTextTyper(dependencies: Dependencies) {
     refuse('The Mac’s clipboard couldn’t be used to type that.')
 
   async function paste(text: string, inject: Inject): Promise<void> {
-    // It lists each type with its size: "«class utf8», 5, string, 5".
+    // The output lists each type with its size: "«class utf8», 5, string, 5".
     const info = await runClipboardTool('osascript', ['-e', 'clipboard info'])
     const types = info.split(/, \d+,?\s*/).filter((type) => type.trim() !== '')
     if (!types.every((type) => PLAIN_TEXT_TYPE.test(type))) {
@@ -81,7 +81,7 @@ export function createTextTyper(dependencies: Dependencies) {
     const characters = Array.from(text)
     const keyless = characters.find((character) => !findKeyPress(character, layoutName))
 
-    // Such a character goes out with key code 0, which the Simulator would type as "a".
+    // A character with no key is sent with key code 0, which the Simulator would type as "a".
     if (keyless && (await isSimulatorActive())) {
       refuse(`“${keyless}” can’t be typed into the Simulator from here. Use its own keyboard (⌘K).`)
     }
@@ -104,7 +104,7 @@ export function createTextTyper(dependencies: Dependencies) {
     if (!isPlainKey) layoutReadAt = -Infinity
   }
 
-  /** It takes every event, not only text, to know when the layout may have changed. */
+  /** Handles every event, not only text, to know when the layout may have changed. */
   async function perform(event: MacInput, inject: Inject): Promise<void> {
     if (isMac) return performOnMac(event, inject)
     if (event.kind === 'text' && BEYOND_ASCII.test(event.text)) {

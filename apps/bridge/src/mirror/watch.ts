@@ -36,7 +36,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
   const input = createInputQueue(deliver)
   let chosen = choose(MAIN_DISPLAY)
   let viewChange: Promise<unknown> = Promise.resolve()
-  /** A drag keeps the bounds that it began in. Bounds that followed a dragged window would never stop. */
+  /** A drag keeps its starting bounds. If they followed a dragged window, it would never stop. */
   let dragBounds: Rect | undefined
 
   function choose(source: ScreenSource) {
@@ -56,7 +56,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
     }
 
     const { opened, choice } = chosen
-    // After a failure, asking again looks for the window again.
+    // After a failure, the next call looks for the window again.
     opened.catch(() => choice.abort())
     const view = { source: await opened, region, quality }
     if (!choice.signal.aborted) frames.show(view)
@@ -69,7 +69,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
     return result
   }
 
-  /** Gives the bounds that the touched frame showed, if the same windows still lie under the touch. */
+  /** Returns the touched frame's bounds. Throws if the windows under the touch have changed. */
   async function checkTouch(touch: ScreenTouch): Promise<Rect> {
     const scene = frames.sceneOf(touch.frameId)
     if (!scene) throw new FarperchError('busy', STALE_TOUCH)
@@ -83,7 +83,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
     return scene.place.bounds
   }
 
-  /** A phone that shows one window must not type into another that it cannot see, such as a terminal. */
+  /** A phone that shows one window must not type into a hidden one, such as a terminal. */
   async function checkKeyboardFocus(bounds: Rect): Promise<void> {
     const source = await chosen.opened
     if (source.kind === 'display') return
@@ -127,7 +127,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
     try {
       for (const event of events) await perform(event)
     } catch (error) {
-      // The rest of the batch is dropped, and may have held the end of a drag.
+      // The rest of the batch is dropped, and may have included a drag's release.
       await release()
       throw error
     } finally {

@@ -8,14 +8,14 @@ import type { WorkerAnswer, WorkerMethods } from './workers/answerRequests'
 
 export const WORKER_TIMEOUT_MS = 10_000
 
-/** JSON leaves these two bare, and `readline` may end a line at them. */
+/** JSON does not escape these two, and `readline` may treat them as line ends. */
 const UNICODE_LINE_ENDS = /[\u2028\u2029]/g
 
 interface Setup {
   processes: Pick<Processes, 'start'>
   program: Program
   env?: NodeJS.ProcessEnv
-  /** Begins the sentence that tells of a failure, such as "The screen couldn’t be captured". */
+  /** The start of each error message, such as "The screen couldn’t be captured". */
   failureWords: string
 }
 
@@ -25,8 +25,8 @@ function toLine(request: unknown): string {
 }
 
 /**
- * Runs native code in a child process, where a crash or a hang cannot take the bridge with it.
- * The child starts on the first request, and again on the first after it has died.
+ * Runs native code in a child process, so that a crash or a hang cannot affect the bridge. The
+ * child starts on the first request, and restarts on the first one after it dies.
  */
 export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
   const exchanges = createWorkQueue()
@@ -38,7 +38,7 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
 
   function start() {
     const child = setup.processes.start(setup.program, [], { env: setup.env, isLongLived: true })
-    // Only this says why a library crashed or did not load.
+    // Only stderr shows why a library crashed or did not load.
     createInterface({ input: child.stderr }).on('line', (line) => console.error(line))
     return { child, lines: createInterface({ input: child.stdout })[Symbol.asyncIterator]() }
   }

@@ -27,7 +27,7 @@ const toggleTest = (text: string) =>
   text.includes(NEW_TEST) ? text.replace(NEW_TEST, '') : text + NEW_TEST
 
 async function recolour(path: string): Promise<string> {
-  // Its native library is slow to load, and no other scene needs it.
+  // Imported lazily, because sharp is slow to load and few scenes need it.
   const { default: sharp } = await import('sharp')
   await writeFile(
     path,

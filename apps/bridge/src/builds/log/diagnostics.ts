@@ -67,7 +67,7 @@ function parseLinkerForm(text: string): Diagnostic | undefined {
   return summary === undefined ? undefined : { level: 'error', key: summary, summary }
 }
 
-/** The error or warning that a line of the log reports, if it reports one. */
+/** Parses a log line as an error or a warning. Returns undefined for any other line. */
 export function parseDiagnostic(text: string): Diagnostic | undefined {
   if (restatesFailure(text)) return undefined
 

@@ -5,15 +5,15 @@ import { listFiles } from '../../search/listFiles'
 import type { Ripgrep } from '../../search/ripgrep'
 import { isWithin } from '../../system/roots'
 
-/** Gives the project's file that a log names, if there is exactly one. */
+/** Resolves a path printed in a log, if it matches exactly one file of the project. */
 export type FindFile = (printedPath: string) => string | undefined
 
 /**
- * A tool prints a path from wherever it runs, such as one package of a monorepo, and Swift Testing
- * prints a bare name. So a path that is not found from the project's folder is matched by its end.
+ * Tools print paths relative to where they run, and Swift Testing prints a bare name. So a path
+ * that does not resolve from the project's folder is matched by its suffix.
  */
 export async function openFileFinder(ripgrep: Ripgrep, folder: string): Promise<FindFile> {
-  // A project that cannot be listed loses some links, but still runs.
+  // If the files cannot be listed, the run still starts, with fewer file links.
   const relativePaths = await listFiles(ripgrep, folder).catch(() => [])
   const pathsByName = new Map<string, string[]>()
   for (const relativePath of relativePaths) {

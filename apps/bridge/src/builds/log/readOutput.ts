@@ -8,13 +8,13 @@ import type { Child } from '../../system/child'
 
 const STOP_GRACE_MS = 5000
 const PIPE_GRACE_MS = 2000
-/** Output with no line break must not fill the memory. A private key on one line still fits whole. */
+/** Caps the memory used by output with no line break. A one-line private key still fits. */
 export const MAX_READ_LENGTH = 16_000
 const SHARE_KEPT_OF_END = 0.1
 /** A progress bar starts its line again with a bare carriage return. */
 const LINE_BREAK = /[\r\n]/
 
-/** The end stays, because a step that lists many files is known only by its "(in target …)". */
+/** The end is kept, because a step that lists many files is recognised by its "(in target …)". */
 export function cutOutMiddle(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text
 
@@ -22,7 +22,7 @@ export function cutOutMiddle(text: string, maxLength: number): string {
   return shorten(text, maxLength - endLength) + takeEnd(text, endLength)
 }
 
-/** Gives each line that is not blank, with no colour. */
+/** Calls `onLine` for each non-blank line, with colour codes removed. */
 export async function readLines(output: Readable, onLine: (text: string) => void): Promise<void> {
   let unfinished = ''
 
@@ -36,7 +36,7 @@ export async function readLines(output: Readable, onLine: (text: string) => void
     unfinished = cutOutMiddle(lines.pop() ?? '', MAX_READ_LENGTH)
     lines.forEach(give)
 
-    // Node would read megabytes of a flood in one go, and keep every call waiting meanwhile.
+    // Yields to the event loop, or a flood of output would block every other call.
     output.pause()
     setImmediate(() => output.resume())
   })
@@ -44,7 +44,7 @@ export async function readLines(output: Readable, onLine: (text: string) => void
   give(unfinished)
 }
 
-/** Reads a child's lines until it exits, and gives its exit code. An abort ends it, and throws. */
+/** Reads a child's lines, and returns its exit code. An abort kills the child and throws. */
 export async function readOutput(
   child: Child,
   signal: AbortSignal,

@@ -29,14 +29,14 @@ const ERRORS = [
   /^(?:[A-Z]\w*)?Error(?: \[\w+\])?: |^error\[\w+\]: /,
 ]
 const ESLINT_WARNING = /^ +\d+:\d+ +warning {2}/
-/** ESLint names a file once, and then gives only positions. */
+/** ESLint names a file once, and then prints only positions. */
 const ESLINT_POSITION = /^ +(\d{1,9}):\d+ +(?:error|warning) {2}/
 const FILE_HEADING = /^(?:FAIL +(.+?)(?: \([\d.]+ m?s\))?|(\/[^:]+\.\w+))$/
 
 const LIBRARY_FRAME = /^\s+at .*(?:\bnode:|node_modules\/).*[\d)]$/
 const FOLDER_OF_FRAME = /(?<=^\s+at (?:[^(]*\()?)(?:file:\/\/)?\/.*\//
 
-/** Jest's and Vitest's totals, or one of the lines that Node's runner has for them. */
+/** Jest's and Vitest's totals line, or the pass or fail line of Node's test runner. */
 const TEST_TOTALS = /^ *Tests:? +\d+ (?:passed|failed|skipped|todo)|^[#ℹ] (?:pass|fail) \d+$/
 const PASSED_COUNT = /\d{1,9}(?= passed)|(?<=pass )\d{1,9}/
 const FAILED_COUNT = /\d{1,9}(?= failed)|(?<=fail )\d{1,9}/

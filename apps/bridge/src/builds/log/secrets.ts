@@ -102,9 +102,9 @@ export function createSecretMask(environment: NodeJS.ProcessEnv) {
   }
 
   return {
-    /** For a log's lines, in order. It learns from them, and follows a key from line to line. */
+    /** Masks a log's lines in order, remembering new secrets and tracking multi-line keys. */
     nextLine: maskNextLine,
-    /** For text that is made from those lines, such as a summary or a reason. */
+    /** Masks text derived from the log, such as a summary or a reason. */
     text: maskText,
   }
 }

@@ -10,7 +10,7 @@ const BETWEEN_WORDS = /(?<!\\) /
 const ESCAPE = /\\(.)/g
 const SOURCE_FILE = /\.(?:swift|mm?|c|cc|cpp|metal)$/
 
-/** Steps of which a build has hundreds, and which say nothing of how far it has got. */
+/** Steps that occur hundreds of times in a build and say nothing about its progress. */
 const HOUSEKEEPING =
   /^(?:Copy|Cp|CreateBuildDirectory|Emit|Extract|MkDir|ProcessProductPackaging|Register|ScanDependencies|SwiftDriver|SwiftMerge|SymLink|Touch|WriteAuxiliaryFile)/
 
@@ -30,7 +30,7 @@ function findSubject(name: string, words: string[]): string | undefined {
   return path && basename(path)
 }
 
-/** The step that a line of the log begins, if it begins one. */
+/** Parses a log line as the start of a build step. Returns undefined for any other line. */
 export function parseStep(text: string): Step | undefined {
   if (!STEP_NAME.test(text) || !TARGET_SUFFIX.test(text)) return undefined
 
@@ -39,7 +39,7 @@ export function parseStep(text: string): Step | undefined {
     .split(BETWEEN_WORDS)
     .map((word) => word.replace(ESCAPE, '$1'))
   const subject = findSubject(name, words)
-  // Each file of a batch goes on to get a step of its own.
+  // A batch step is redundant, since each of its files then gets its own step.
   const isBatch = words.some((word) => word.startsWith('Compiling '))
 
   return {

@@ -24,7 +24,7 @@ const SWIFT_CRASH =
 const RESTART_AFTER_CRASH = 'Restarting after unexpected exit'
 const UNKNOWN_TEST = 'A test'
 
-/** Counts the tests of XCTest and Swift Testing. For a line that tells of a failure, gives its error. */
+/** Counts XCTest and Swift Testing results. The reader returns an error for a failure line. */
 export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: FindFile) {
   const testsWithError = new Set<string>()
   let runningTest = UNKNOWN_TEST
@@ -62,7 +62,7 @@ export function createSwiftTestReader(addTests: RunLog['addTests'], findFile?: F
       return errorAt(file, line, `${test}${testArguments}: ${message}`)
     }
 
-    // XCTest words a failure as a compiler would, so the caller finds that error itself.
+    // XCTest prints a failure in the compiler's format, so the caller parses that error itself.
     const failedTest = XCTEST_FAILURE.exec(text)?.[1]
     if (failedTest) testsWithError.add(failedTest)
 

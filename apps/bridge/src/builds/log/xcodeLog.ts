@@ -6,7 +6,7 @@ import type { FindFile } from './fileFinder'
 import { parseStep, SCRIPT_STEP, type Step } from './steps'
 import { createSwiftTestReader } from './swiftTests'
 
-/** Indented text and its closing brace, numbered source and notes belong to the line above them. */
+/** Indented text, closing braces, numbered source and notes continue the previous line. */
 const CONTINUATION = /^[\s}]|^\d+ \||:\d+: note: /
 const FOLDER_OF_NOTE = /(?<=^(?:`- )?)\/[^:]*\/(?=[^/:]+:[\d:]+ note: )/
 /** The compiler echoes a line of source, indented or not, after each place that it names. */
@@ -36,7 +36,7 @@ const MAX_LINES_BEFORE_ORIGIN = 12
 interface StepOutput extends Step {
   hasError: boolean
   lastLine?: string
-  /** The last line that sounds like the cause of a failure. */
+  /** The last line that looks like the cause of a failure. */
   cause?: string
 }
 
@@ -52,7 +52,7 @@ function explainFailure(text: string, step?: StepOutput): Diagnostic {
   return { level: 'error', key: summary, summary }
 }
 
-/** Moves a diagnostic from a macro's generated code to the place that the note gives. */
+/** Moves a diagnostic from a macro's generated code to the source location in the note. */
 function placeAtOrigin(diagnostic: Diagnostic, note: string): Diagnostic | undefined {
   const [, path, line = '', column = ''] = MACRO_ORIGIN.exec(note) ?? []
   if (!path) return undefined
@@ -66,14 +66,14 @@ function placeAtOrigin(diagnostic: Diagnostic, note: string): Diagnostic | undef
 export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
   const readTestLine = createSwiftTestReader(log.addTests, findFile)
   const seenKeys = new Set<string>()
-  /** By name and by summary, since a failure names its step in either way. */
+  /** Keyed by both name and summary, since a failure can refer to its step by either. */
   const latestSteps = new Map<string, StepOutput>()
   let step: StepOutput | undefined
   let firstError: string | undefined
-  /** What to call the error of a failed build whose log turns out to have no other. */
+  /** Reported if the build fails and its log has no other error. */
   let fallbackError: Diagnostic | undefined
   let lastScriptError: Diagnostic | undefined
-  /** A diagnostic in a macro waits here, with the lines below it, for the note that places it. */
+  /** Buffers a macro's diagnostic and the lines after it, until a note says where it came from. */
   let macro: { text: string; diagnostic: Diagnostic; linesBelow: string[] } | undefined
   let isTesting = false
   let isUnderDetail = false
@@ -139,7 +139,7 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
     addPlain(text)
   }
 
-  /** Scripts and apps under test print "error:" for things that they then get past. */
+  /** Scripts and apps under test print "error:" for problems that they recover from. */
   function isOnlyOutput(text: string, { level, location }: Diagnostic): boolean {
     if (level !== 'error' || location || !(isTesting || step?.name === SCRIPT_STEP)) return false
 
@@ -183,7 +183,7 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
     else addDiagnostic(text, diagnostic)
   }
 
-  /** Call at the log's end. Gives the first error. */
+  /** Call this at the log's end. Returns the first error. */
   function finish({ hasFailed }: { hasFailed: boolean }): string | undefined {
     releaseMacro()
     const error = fallbackError ?? lastScriptError

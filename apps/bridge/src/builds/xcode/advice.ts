@@ -23,7 +23,7 @@ export const ADVICE = {
     'It built, but this scheme has no app to run. Choose an app’s scheme, or use Build.',
 } as const
 
-/** The first that matches wins, so a cause comes before its symptom. */
+/** The first match wins, so a cause is listed before its symptom. */
 const SIGNS: [RegExp, string][] = [
   [/xcodebuild'? requires Xcode|unable to find utility "simctl"/, ADVICE.onlyCommandLineTools],
   [/no developer tools were found|invalid active developer path/i, ADVICE.noXcode],
@@ -43,7 +43,7 @@ const ADVICE_BY_EXIT_CODE = new Map<number | null, string>([
 ])
 
 const NO_SUCH_DESTINATION = /Unable to find a (?:destination|device) matching/
-/** Xcode lists the destination that was asked for, then the available and the ineligible ones. */
+/** Xcode lists the requested destination, then the available and the ineligible ones. */
 const DESTINATION = /\{ (?:generic:\d, )?platform:(\w+).*/g
 const MISSING_PLATFORM = /\b([a-z]+OS) [\d.]+ (?:is not|must be) installed/
 
@@ -51,7 +51,7 @@ export function adviseDownload(platform: string): string {
   return `The ${platform} platform is missing. Add it in Xcode’s Settings, or run \`xcodebuild -downloadPlatform ${platform}\` on the Mac.`
 }
 
-/** A platform that is not installed is to blame only if it is the one that was asked for. */
+/** A missing platform is blamed only if it is the requested one. */
 function adviseOnDestination(output: string): string {
   const [wanted, ...listed] = [...output.matchAll(DESTINATION)].map(([text, platform = '']) => ({
     platform,
@@ -67,11 +67,11 @@ function adviseOnDestination(output: string): string {
   return isOnlyForMac && wanted?.platform !== 'macOS' ? ADVICE.onlyForMac : ADVICE.wrongDestination
 }
 
-/** What to do about a tool's failure, where the Mac's set-up is to blame. */
+/** Returns advice if a tool's failure was caused by the Mac's set-up. */
 export function findAdvice(output: string, exitCode: number | null): string | undefined {
   if (NO_SUCH_DESTINATION.test(output)) return adviseOnDestination(output)
 
-  // Xcode lists what is wrong with destinations that nobody asked for.
+  // Xcode also lists problems with destinations that were not requested.
   const relevant = output.replace(DESTINATION, '')
   const missingPlatform = MISSING_PLATFORM.exec(relevant)?.[1]
   if (missingPlatform) return adviseDownload(missingPlatform)

@@ -12,7 +12,7 @@ const listSchema = v.object({ project: containerSchema, workspace: containerSche
 export interface Buildable {
   /** Where `xcodebuild` runs. */
   folder: string
-  /** What names the workspace or the project. A package needs only its folder. */
+  /** The `-workspace` or `-project` arguments. A package needs none. */
   args: string[]
 }
 
@@ -27,13 +27,13 @@ export async function findBuildable(roots: Roots, projectPath: string): Promise<
   return { folder, args: kind === 'package' ? [] : [`-${kind}`, path] }
 }
 
-/** A package answers as a workspace. */
+/** `xcodebuild -list` reports a package as a workspace. */
 export function parseSchemes(output: string): string[] {
   const { project, workspace } = parseToolJson(listSchema, output)
   return [...new Set((workspace ?? project)?.schemes)]
 }
 
-/** Listing can take 20 s, so whoever asks meanwhile shares the answer. */
+/** Listing can take 20 s, so concurrent calls for one folder are deduplicated. */
 export function createSchemeLister(tools: XcodeTools) {
   const pendingByFolder = new Map<string, Promise<string[]>>()
 

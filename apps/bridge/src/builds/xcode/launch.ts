@@ -34,7 +34,7 @@ interface Launch {
   app: ReturnType<typeof parseBuiltApp>
 }
 
-/** Finds the app among a scheme's targets. Of several, it takes the one with the scheme's name. */
+/** Finds the app among a scheme's targets, preferring the one with the scheme's name. */
 export function parseBuiltApp(buildSettings: string, scheme: string) {
   const targets = parseToolJson(v.array(v.unknown()), buildSettings)
   const apps = targets.filter((target) => v.is(appTargetSchema, target))
@@ -60,7 +60,7 @@ function allowAlreadyBooted(error: unknown): void {
   if (!isBooted) throw error
 }
 
-/** Opens the simulator's window, and gives the app that shows it. A run does not depend on it. */
+/** Opens the simulator's window, and returns the name of its app. Failures are ignored. */
 async function showSimulator({ run: { signal }, tools }: Launch, { id }: Simulator) {
   const developerFolder = await tools.ask('xcode-select', ['-p'], { signal }).catch(() => undefined)
   // From Xcode 27, DeviceHub shows simulators, and opens a device's window only for its URL.
@@ -94,7 +94,7 @@ export async function launchOnSimulator(
   return { app: viewer, title: simulator.name }
 }
 
-/** Goes by the built app's path, so that a copy in /Applications keeps running. */
+/** Matches by the built app's path, so that a copy in /Applications keeps running. */
 async function quitEarlierBuild({ run, tools, app }: Launch): Promise<void> {
   const processList = await tools.ask('ps', ['-xww', '-o', 'pid=', '-o', 'comm='], {
     signal: run.signal,
@@ -104,7 +104,7 @@ async function quitEarlierBuild({ run, tools, app }: Launch): Promise<void> {
     try {
       if (executable?.startsWith(`${app.path}/`)) process.kill(Number(pid))
     } catch {
-      // It has quit by itself meanwhile.
+      // The process has already exited.
     }
   }
 }

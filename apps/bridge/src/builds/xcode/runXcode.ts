@@ -11,7 +11,7 @@ import { destinationOf, listSimulators } from './simulators'
 import type { XcodeTools } from './tools'
 
 const BUILD_FAILED_EXIT_CODE = 65
-/** When the set-up is at fault, `xcodebuild` says so within its last lines. */
+/** `xcodebuild` reports set-up problems within its last lines. */
 const LINES_KEPT_FOR_ADVICE = 200
 
 /** Without this, Xcode prints the whole environment, secrets included, before each script. */
@@ -38,7 +38,7 @@ async function findSimulator({ run, tools, simulatorId }: Job) {
 }
 
 function findCause(exitCode: number | null, firstError: string | undefined, lastLines: string[]) {
-  // The end of an ordinary failure's log is the project's own text, which could say anything.
+  // After an ordinary failure, the last lines are the project's own and could match by chance.
   if (firstError && exitCode === BUILD_FAILED_EXIT_CODE) {
     return findAdvice(firstError, exitCode) ?? firstError
   }
@@ -47,7 +47,7 @@ function findCause(exitCode: number | null, firstError: string | undefined, last
   return advice ?? firstError ?? describeExit('xcodebuild', exitCode)
 }
 
-/** Builds or tests into the run's log. Throws the cause unless `xcodebuild` exits with 0. */
+/** Builds or tests, and logs the output. Throws the cause unless `xcodebuild` exits with 0. */
 async function runXcodebuild(job: Job, targetArgs: string[]): Promise<void> {
   const { run, tools, buildable, action, findFile } = job
   const args = [...targetArgs, HIDE_ENVIRONMENT, ...(action === 'test' ? TEST_ARGS : ['build'])]
@@ -79,7 +79,7 @@ export async function runXcode(job: Job): Promise<Ending> {
   const targetArgs = [...buildable.args, '-scheme', scheme, '-destination', destination]
 
   await runXcodebuild(job, targetArgs)
-  // A run in which no test ran says so, with counts of 0.
+  // Sets counts of 0, so that the phone can show that no tests ran.
   if (action === 'test') run.addTests({})
   if (action !== 'run') return { status: 'succeeded' }
 

@@ -29,7 +29,7 @@ function compareSimulators(one: Simulator, other: Simulator): number {
   )
 }
 
-/** Booted ones first, then by system, with its newest runtime first. */
+/** Sorts booted simulators first, then by system, then by newest runtime. */
 export function parseSimulators(output: string): Simulator[] {
   const { devices } = parseToolJson(deviceListSchema, output)
   const simulators = Object.entries(devices).flatMap(([identifier, runtimeDevices]) =>

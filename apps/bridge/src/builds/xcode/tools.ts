@@ -37,7 +37,7 @@ export function parseToolJson<Output>(
   )
 }
 
-/** The programs that a build needs. No shell stands between, so an argument stays whole. */
+/** Runs Xcode's tools without a shell, so arguments need no quoting. */
 export function createXcodeTools(host: Pick<Host, 'findProgram'>, processes: Processes) {
   async function find(tool: ToolName): Promise<Program> {
     const program = await host.findProgram(tool)
@@ -52,7 +52,7 @@ export function createXcodeTools(host: Pick<Host, 'findProgram'>, processes: Pro
     return processes.start(await find(tool), args, options)
   }
 
-  /** Gives what the tool printed. A failure is thrown, with advice or the tool's own words. */
+  /** Returns the tool's stdout. On failure, throws advice or the tool's own error text. */
   async function ask(tool: ToolName, args: string[], options: StartOptions = {}): Promise<string> {
     const outcome = await processes.run(await find(tool), args, {
       ...options,

@@ -15,7 +15,7 @@ const FILTERED_NAME = /([^\0]+)\0filter\0([^\0]*)\0/gy
 
 const toInput = (names: string[]) => names.map((name) => `${name}\0`).join('')
 
-/** The bytes of git's index. Absent before anything is staged. */
+/** Reads git's index file. Returns undefined if nothing was ever staged. */
 export function readIndex({ ownGitFolder }: Repository): Promise<Buffer | undefined> {
   return readFile(join(ownGitFolder, 'index')).catch((error: unknown) =>
     systemErrorCode(error) === 'ENOENT' ? undefined : throwOpenError(error),
@@ -30,12 +30,14 @@ async function listEntries(run: RunGit, names: string[]): Promise<IndexEntry[]> 
     batches.push(parseIndex(stdout.toString()))
   }
 
-  // A name also matches all that is in a folder of that name.
+  // A pathspec also matches a folder's contents.
   const asked = new Set(names)
   return batches.flat().filter(({ name }) => asked.has(name))
 }
 
-/** What a filter such as Git LFS makes of a file is unknown, because the bridge runs no filter. */
+/**
+ * Files with a filter, such as Git LFS, cannot be recreated, because the bridge runs no filters.
+ */
 async function listFiltered(run: RunGit, names: string[]): Promise<Set<string>> {
   const { stdout } = await run(['check-attr', '--stdin', '-z', 'filter'], { input: toInput(names) })
 
@@ -45,8 +47,8 @@ async function listFiltered(run: RunGit, names: string[]): Promise<Set<string>> 
 }
 
 /**
- * Where git converts line endings, a file is unchanged with either kind. The size that the index
- * noted says which kind was on disk. An entry that git has not yet compared with the disk has none.
+ * Where git converts line endings, the size in the index shows whether the file had LF or CRLF. An
+ * entry that git has not yet compared with the disk has a size of 0.
  */
 function matchSizeOnDisk(state: FileState, { size }: IndexEntry): FileState {
   if (state.kind !== 'file' || size === 0 || size === state.bytes.length) return state
@@ -60,7 +62,7 @@ function matchSizeOnDisk(state: FileState, { size }: IndexEntry): FileState {
 
 export type CommittedFile = IndexEntry & { state: FileState }
 
-/** Files that matched HEAD when `index` was read, as they then were on disk. */
+/** Recreates the files that matched HEAD when `index` was read, as they then were on disk. */
 export async function readCommitted(
   repository: Repository,
   index: Buffer | undefined,

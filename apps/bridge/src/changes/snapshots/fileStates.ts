@@ -17,7 +17,7 @@ export interface FileCopy {
   bytes: Buffer
 }
 
-/** `unknown` is whatever the bridge keeps no copy of, such as a large file or a submodule. */
+/** `unknown` means that no copy is kept, as for a large file or a submodule. */
 export type FileState = FileCopy | { kind: 'absent' } | { kind: 'unknown' }
 
 export const ABSENT: FileState = { kind: 'absent' }
@@ -47,7 +47,7 @@ export function isSameState(one: FileState, other: FileState): boolean {
   )
 }
 
-/** Says, for one file after another, whether a snapshot still has room for it. */
+/** Returns a function that reserves room in a snapshot for a file, or returns false. */
 export function createBudget(): (size?: number) => boolean {
   let bytesLeft = MAX_SNAPSHOT_BYTES
   let filesLeft = MAX_SNAPSHOT_FILES
@@ -92,8 +92,8 @@ export interface FoundFile {
 }
 
 /**
- * Looks at each name, and reads none yet. After `tide.swift` becomes `Tide.swift`, a Mac's disk
- * finds the file under both names, so names that differ only in case are checked letter by letter.
+ * Stats each name without reading it. After `tide.swift` is renamed to `Tide.swift`, a Mac's disk
+ * finds it under both names, so names that differ only in case are matched exactly.
  */
 export function findFiles(folder: string, names: string[]): FoundFile[] {
   const spellings = new Map<string, number>()

@@ -19,7 +19,7 @@ import {
 
 /** Some disks round a file's times down by this much. */
 const FILE_TIME_SLACK_MS = 2000
-/** The index keeps only the low 32 bits of an inode's number. */
+/** The index keeps only the low 32 bits of an inode number. */
 const INODE_RANGE = 2 ** 32
 
 /** A project at one moment: HEAD, the index, and the raw bytes of each file that differs from them. */
@@ -29,7 +29,7 @@ export interface FileEdit {
   name: string
   before: FileState
   after: FileState
-  /** The file is older than the turn, which moved it here from a place that undo cannot restore. */
+  /** The turn moved this older file here from a place that undo cannot restore. */
   isMovedIn?: boolean
 }
 
@@ -75,18 +75,18 @@ export async function takeSnapshot(repository: Repository) {
     index,
     files,
     submodules,
-    /** Files and folders that git did not look at, so nothing there is known to be absent. */
+    /** Files and folders that git did not scan, where no file is known to be absent. */
     unseenNames: unseen.map((name) => name.replace(/\/$/, '')),
   }
 }
 
-/** An edit in place keeps a file's birth time, so that counts only at a new name. */
+/** An edit in place keeps a file's birth time, so it is checked only for a new name. */
 function isOlderThan(takenAt: number, { before, info }: FoundEdit): boolean {
   const times = before === ABSENT ? [info?.mtimeMs, info?.birthtimeMs] : [info?.mtimeMs]
   return !info?.isDirectory() && times.some((time) => time && time < takenAt)
 }
 
-/** Removing a file that was moved from an ignored folder, or from outside the project, would lose it. */
+/** Flags files moved in from an ignored folder or from outside, which an undo must not delete. */
 function markMovedIn(edits: FoundEdit[], takenAt: number): FileEdit[] {
   const oldFiles = edits.filter((edit) => !edit.isMovedIn && isOlderThan(takenAt, edit))
   if (oldFiles.length === 0) return edits
@@ -102,19 +102,19 @@ function markMovedIn(edits: FoundEdit[], takenAt: number): FileEdit[] {
   const movedIn = new Set(oldFiles.filter((edit) => !hasRestorableSource(edit)))
   if (movedIn.size === 0) return edits
 
-  // A name that keeps its file is not restored, so the file that moved away from it must stay too.
+  // A flagged name is not restored, so the file that was moved away from it must be kept too.
   const marked = edits.map((edit) => (movedIn.has(edit) ? { ...edit, isMovedIn: true } : edit))
   return markMovedIn(marked, takenAt)
 }
 
-/** With `core.fileMode` off, git's mode says nothing of the one that the file had. */
+/** With `core.fileMode` off, git's mode says nothing about the file's real permissions. */
 function withModeOf(after: FileState, committed: FileState): FileState {
   return committed.kind === 'file' && after.kind === 'file'
     ? { ...committed, permissions: after.permissions }
     : committed
 }
 
-/** Each file that is no longer as the snapshot found it, and where HEAD is now. */
+/** Returns the files that have changed since the snapshot, and the current HEAD. */
 export async function listEditsSince(
   repository: Repository,
   snapshot: Snapshot,
@@ -142,14 +142,14 @@ export async function listEditsSince(
       (each) => unseenNames.has(each) || earlier.get(each)?.state === UNKNOWN,
     )
 
-  // Tracked files come first, so that a flood of new ones cannot use up their room.
+  // Tracked files come first, so that many new files cannot use up the budget.
   const names = [...trackedNames, ...snapshot.files.keys(), ...listUntrackedNames(folder, status)]
   const hasRoom = createBudget()
   const edits = new Map<string, FoundEdit>()
   for (const { name, info, version, read } of findFiles(folder, [...new Set(names)])) {
     if (snapshot.files.get(name)?.version === version) continue
 
-    // A change to `.gitignore` brings files into view that the turn never touched.
+    // A change to `.gitignore` can expose files that the turn never touched.
     const cameIntoView = !earlier.has(name) && wasUnseen(name)
     if (cameIntoView && (info?.ctimeMs ?? 0) < snapshot.takenAt - FILE_TIME_SLACK_MS) continue
 

@@ -30,7 +30,7 @@ function describeForAgent({ isUndone, edits }: TurnRecord): string {
 }
 
 function explainFailure(error: unknown): ChunkBody[] {
-  // Changes already explains a repository outside the roots, and every turn need not repeat it.
+  // The Changes screen already explains a repository outside the roots, so turns need not.
   if (hasCode(error, 'forbidden')) return []
 
   const { message } = toFarperchError(error)
@@ -53,7 +53,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     )
   }
 
-  /** Absent where there is no git. */
+  /** Returns undefined if git is missing or the project is not under git. */
   async function takeFirstSnapshot(folder: string): Promise<Snapshot | undefined> {
     if (!(await repositories.hasGit())) return undefined
 
@@ -64,7 +64,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
   async function record(turn: WatchedTurn, snapshot?: Snapshot): Promise<ChunkBody[]> {
     const { turnId, sessionId, folder } = turn
     const earlier = store.find(turnId)
-    // An undone turn's copies are all that a redo has.
+    // An undone turn's copies are kept, because a redo needs them.
     if (!snapshot || earlier?.isUndone) return []
 
     const repository = await repositories.openAgain(folder)
@@ -97,7 +97,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     return [{ kind: 'changes', projectPath: folder, ...list }]
   }
 
-  /** Call it just before the prompt goes out, and `finish` when the turn ends and when its late work does. */
+  /** Call this before the prompt is sent, and `finish` when the turn or its late work ends. */
   async function watchTurn(turn: WatchedTurn) {
     workingTurns.add(turn)
     const snapshot = takeFirstSnapshot(turn.folder)
@@ -110,7 +110,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
       )
 
     async function finish(status: ChunkBody<'end'>['status']): Promise<ChunkBody[]> {
-      // The prompt of a stopped or failed turn may never have been read, so its note is sent again.
+      // A stopped or failed turn's prompt may never have been read, so its note is sent again.
       const heard = status === 'complete' ? news : []
 
       try {
@@ -119,7 +119,8 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
         }
         return await record(turn, await snapshot)
       } catch (error) {
-        // After late work, whatever the turn's end said still stands.
+        // A failure after late work is not reported, since the turn's earlier record is still
+        // valid.
         return workingTurns.has(turn) ? explainFailure(error) : []
       } finally {
         workingTurns.delete(turn)
@@ -148,7 +149,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     return openTurnCopies(repositories, store.folderOf(turnId)).readChange(edit, source)
   }
 
-  /** The real paths of the files that turns have made. */
+  /** Lists the real paths of the files that turns have created. */
   function listMadeFiles(): Set<string> {
     const standing = store.list().filter(({ isUndone }) => !isUndone)
     const paths = standing.flatMap(({ folder, edits }) =>

@@ -38,14 +38,14 @@ function modeOf(state: StoredEdit[Side]): string | undefined {
 const copyPath = (side: Side, edit: StoredEdit) =>
   edit[side].kind === 'absent' ? NO_FILE : join(side, edit.copyName)
 
-/** It is synchronous because, for many small files, the thread pool costs more than the writing. */
+/** Synchronous, because for many small files the thread pool costs more than the writes. */
 function writeOwnerOnly(path: string, bytes: Buffer): void {
   attemptWrite(path, () => writeFileSync(path, bytes, { mode: OWNER_ONLY_FILE }))
 }
 
 export type TurnCopies = ReturnType<typeof openTurnCopies>
 
-/** One turn's files, before and after. Git compares them outside any repository, with no config. */
+/** Copies of one turn's files, before and after. Git diffs them with no repository or config. */
 export function openTurnCopies(repositories: Repositories, turnFolder: string) {
   const env = {
     HOME: turnFolder,
@@ -72,7 +72,7 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
         if (isCopy(state)) writeOwnerOnly(join(turnFolder, side, copyName), state.bytes)
       }
     }
-    // Parsing leaves the bytes out.
+    // Parsing strips the `bytes` fields.
     return v.parse(v.array(storedEditSchema), named)
   }
 
@@ -89,7 +89,7 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
     return 'permissions' in state ? { ...state, bytes: readCopy(side, edit) } : state
   }
 
-  /** The edits as rows: a removed file and a like new one become one move. */
+  /** Lists the edits for the phone, pairing a deleted file and a similar new one as a rename. */
   async function listFiles(projectFolder: string, edits: StoredEdit[]): Promise<ChangedFile[]> {
     const pairs = parseNumstat(await diff('--numstat', '--find-renames', '-z', 'before', 'after'))
     const byCopyName = new Map(edits.map((edit) => [edit.copyName, edit]))
@@ -127,7 +127,7 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
     return { ...change, oldMode: modeOf(source.before), newMode: modeOf(edit.after) }
   }
 
-  /** Makes the change from one side to the other in `current`. Undefined if they clash, or are binary. */
+  /** Applies the change from `from` to `to` onto `current`. Undefined on a conflict or binary. */
   async function merge(current: Buffer, edit: StoredEdit, from: Side, to: Side) {
     const path = join(turnFolder, 'merging')
     writeOwnerOnly(path, current)

@@ -21,7 +21,7 @@ const storedStateSchema = v.variant('kind', [
 
 export const storedEditSchema = v.object({
   name: v.string(),
-  /** The name of its copy in each side's folder. A number is safe on any disk, and a name is not. */
+  /** The copy's file name in each side's folder: a number, which is valid on any disk. */
   copyName: v.string(),
   before: storedStateSchema,
   after: storedStateSchema,
@@ -44,8 +44,8 @@ const turnRecordSchema = v.object({
   isUndone: v.boolean(),
   agentThinksUndone: v.boolean(),
   /**
-   * What an undo or a redo that has begun makes of the files that it merges. A second try after a
-   * crash leaves those files alone, because merging twice can remove a repeated line twice.
+   * The merge results of an undo or redo in progress. A retry after a crash skips those files,
+   * because merging twice can remove a repeated line twice.
    */
   unfinishedMerges: v.array(v.object({ name: v.string(), hash: v.string() })),
 })
@@ -66,7 +66,7 @@ export async function openTurnStore(dataFolder: string) {
   const listFolders = () => readdir(parent).catch(() => [])
   const records = new Map<string, TurnRecord>()
 
-  /** `fill` writes a turn's copies into a folder, which then takes the place of any earlier one. */
+  /** `fill` writes a turn's copies into a new folder, which then replaces any earlier one. */
   async function replace(turnId: string, fill: (folder: string) => Promise<TurnRecord>) {
     const newFolder = `${folderOf(turnId)}.new`
     try {

@@ -46,7 +46,7 @@ function listMerges(steps: UndoStep[]): TurnRecord['unfinishedMerges'] {
   )
 }
 
-/** A detached HEAD has no name, so it counts as one branch for as long as it only gains commits. */
+/** A detached HEAD counts as the same branch as long as it has only gained commits. */
 async function isSameBranch({ run }: Repository, from: Head, to: Head): Promise<boolean> {
   if (from.branch || to.branch || !from.id || !to.id) return from.branch === to.branch
 
@@ -85,7 +85,7 @@ function toPreview({ folder, wasShared }: TurnRecord, { steps, hasNewCommits }: 
   }
 }
 
-/** Undoes a turn in the working folder, or does it again. HEAD and the index are never touched. */
+/** Undoes or redoes a turn in the working tree. HEAD and the index are never touched. */
 export function createUndo(
   repositories: Repositories,
   store: TurnStore,
@@ -99,7 +99,7 @@ export function createUndo(
     throw new FarperchError('busy', 'An agent is working in this project. Wait for it, or stop it.')
   }
 
-  /** A call that is repeated after a lost answer finds its work done. */
+  /** Makes the calls idempotent, for a retry after a lost response. */
   const isDone = ({ isUndone }: TurnRecord, direction: Direction) =>
     isUndone === (direction === UNDO)
 

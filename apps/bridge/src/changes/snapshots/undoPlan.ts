@@ -16,7 +16,7 @@ export interface UndoStep {
   action: UndoPreview['files'][number]['action']
   /** The file's version when the step was planned. */
   version: string
-  /** What the file becomes. Absent if it is left alone. */
+  /** The file's new state. Undefined if it is left alone. */
   target?: FileState
 }
 
@@ -26,14 +26,14 @@ export interface Direction {
   to: Side
 }
 
-/** A file keeps its permissions. If the change was to its executable bits, only those change. */
+/** Keeps the file's current permissions, except for executable bits that the turn changed. */
 function withPermissions(target: FileState, source: FileState, current: FileState): FileState {
   if (target.kind !== 'file' || source.kind !== 'file' || current.kind !== 'file') return target
 
   const { permissions } = current
   if (isExecutable(source) === isExecutable(target)) return { ...target, permissions }
 
-  // Whoever may read the file may run it.
+  // Sets the execute bit wherever the read bit is set.
   const executeBits = isExecutable(target) ? (permissions & READ_BITS) >> 2 : 0
   return { ...target, permissions: (permissions & ~EXECUTE_BITS) | executeBits }
 }
@@ -47,8 +47,8 @@ function listFilesUnder(folder: string, name: string): string[] {
 }
 
 /**
- * What stands in the way of a file that is missing: files where its folders must go, the files in a
- * folder of its name or, on a Mac's disk, a file whose name differs from it only in case.
+ * Lists what blocks recreating a missing file: files where its folders must go, files in a folder
+ * of its name or, on a Mac's disk, a file whose name differs only in case.
  */
 function listObstacles(folder: string, name: string): string[] {
   if (inspect(folder, name)) return listFilesUnder(folder, name)
@@ -56,7 +56,7 @@ function listObstacles(folder: string, name: string): string[] {
   return listParents(name).filter((parent) => inspect(folder, parent)?.isDirectory() === false)
 }
 
-/** What must happen to each of a turn's files. One that is already as it should be has no step. */
+/** Plans a step for each of a turn's files that is not already in its target state. */
 export async function planUndo(
   { folder, edits, unfinishedMerges }: TurnRecord,
   { from, to }: Direction,
@@ -92,7 +92,7 @@ export async function planUndo(
   const editsByName = new Map(edits.map((edit) => [edit.name, edit]))
   const steps: UndoStep[] = []
   const missingNames = new Set<string>()
-  // Git and the disk may spell one name with other accents or case, so files are told by inode.
+  // Git and the disk may differ in a name's accents or case, so files are matched by inode.
   const deletedInodes = new Set<number | undefined>()
 
   for (const { name, info, version, read } of findFiles(folder, [...editsByName.keys()])) {

@@ -17,7 +17,7 @@ import { inspect, listParents } from '../workingFiles'
 import { type FileCopy, findFiles, isCopy } from './fileStates'
 import type { UndoStep } from './undoPlan'
 
-/** It is in the project because a file can be renamed into place only from the same disk. */
+/** Staged inside the project, because a rename works only within one disk. */
 const STAGING_FOLDER = '.farperch-undo'
 
 function writeCopy(path: string, { kind, permissions, bytes }: FileCopy): void {
@@ -35,13 +35,13 @@ function removeFile(folder: string, name: string): void {
   try {
     for (const parent of listParents(name).reverse()) rmdirSync(join(folder, parent))
   } catch {
-    // That folder holds other files.
+    // The folder is not empty.
   }
 }
 
 function moveIntoPlace(stagedPath: string, folder: string, name: string): void {
   const path = join(folder, name)
-  // The plan found that such a folder holds no file but those just removed.
+  // The plan checked that such a folder holds only the files just removed.
   if (inspect(folder, name)?.isDirectory()) rmSync(path, { recursive: true })
 
   mkdirSync(dirname(path), { recursive: true })
@@ -69,8 +69,8 @@ function changeFile(name: string, change: () => void): void {
 }
 
 /**
- * Writes every new version first, so that a full disk changes nothing. If the bridge is killed part
- * of the way, each file is whole, and the same call again does the rest.
+ * Stages every new version first, so that a full disk changes nothing. If the bridge is killed
+ * part-way, each file is intact, and repeating the call finishes the job.
  */
 export function applySteps(folder: string, steps: UndoStep[]): void {
   const staging = join(folder, STAGING_FOLDER)

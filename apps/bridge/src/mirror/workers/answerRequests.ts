@@ -13,7 +13,7 @@ async function answer(methods: WorkerMethods, line: string): Promise<WorkerAnswe
   }
 }
 
-/** A worker's end of its pipes: one line of JSON out for each line in, until the bridge has gone. */
+/** A worker's main loop: one line of JSON out for each line in, until stdin closes. */
 export async function answerRequests(methods: WorkerMethods): Promise<void> {
   for await (const line of createInterface({ input: process.stdin })) {
     console.log(JSON.stringify(await answer(methods, line)))

@@ -6,10 +6,10 @@ import type { DesktopWindow, Display, Layout } from '../desktop'
 
 /** Anything smaller is a menu bar item, a tooltip or the like. */
 const MIN_WINDOW_SIDE = 64
-/** These draw parts of macOS itself, some in clear windows that cover a whole display. */
+/** Parts of macOS itself, some with transparent windows that cover a whole display. */
 const SYSTEM_APPS = /^(Dock|Window ?Server|WindowManager|Notification Cent(er|re))$/
 
-/** `ids` includes the windows that were left out. */
+/** `ids` also includes the windows that were filtered out. */
 let lastList: { ids: number[]; windows: DesktopWindow[] } = { ids: [], windows: [] }
 
 const readBounds = (item: Monitor | Window) => ({
@@ -19,7 +19,7 @@ const readBounds = (item: Monitor | Window) => ({
   height: item.height(),
 })
 
-/** On macOS each getter but `id` lists all windows again, so the cheapest tests come first. */
+/** On macOS each getter but `id` lists all windows again, so the cheapest checks come first. */
 function describeWindow(window: Window): DesktopWindow[] {
   try {
     if (window.height() < MIN_WINDOW_SIDE) return []
