@@ -8,13 +8,13 @@ import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
 import { useRunObstacle } from '../../hooks/builds/useRerun'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import type { Rerun } from '../../services/builds/runStates'
 import {
   ACTION_LABELS,
   describeOutcome,
   describeRequest,
   describeStatus,
 } from '../../services/builds/describeRun'
+import type { Rerun } from '../../services/builds/runStates'
 import { row, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'

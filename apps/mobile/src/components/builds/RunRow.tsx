@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
-import { isScript } from '../../services/builds/runStates'
 import {
   describeCounts,
   describeOutcome,
   describeRequest,
   describeStatus,
 } from '../../services/builds/describeRun'
+import { isScript } from '../../services/builds/runStates'
 import { row, rowPadding, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Sentence } from '../ui/Sentence'

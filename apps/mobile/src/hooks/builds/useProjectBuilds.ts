@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
 import { describeMissingChoice, NO_CHOICE } from '../../services/builds/choiceService'
-import { isXcodeRun } from '../../services/builds/runStates'
 import { describeBlockingRun, describeOffline } from '../../services/builds/describeRun'
+import { isXcodeRun } from '../../services/builds/runStates'
 import { useMac } from '../common/useMac'
 import { useConnection } from '../connection/useConnection'
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 
-import { findBlockingRun, findRerun, mainPathOf, type Rerun } from '../../services/builds/runStates'
 import { describeBlockingRun, describeOffline } from '../../services/builds/describeRun'
+import { findBlockingRun, findRerun, mainPathOf, type Rerun } from '../../services/builds/runStates'
 import type { RunRequest } from '../../types/builds'
 import { useMac } from '../common/useMac'
 import { useConnection } from '../connection/useConnection'

@@ -7,9 +7,9 @@ import type { RunInBackground } from '../common/toasts'
 import { type Connection, offlineError } from '../connection/connection'
 import type { Outbox } from '../connection/outbox'
 import type { ChoiceService } from './choiceService'
+import { describeBlockingRun } from './describeRun'
 import type { RunFollower } from './runFollower'
 import { findBlockingRun, isScript, queueRun } from './runStates'
-import { describeBlockingRun } from './describeRun'
 
 /** Builds and scripts are counted separately. */
 export const KEPT_RUNS_PER_PROJECT = 30

@@ -1,5 +1,5 @@
-import { applyProgress, findRerun, queueRun } from './runStates'
 import { describeBlockingRun, describeLatest, describeTests, describeTimes } from './describeRun'
+import { applyProgress, findRerun, queueRun } from './runStates'
 
 const BUILD = { action: 'build', projectPath: '/Tides', scheme: 'Tides' }
 const SCRIPT = { action: 'script', projectPath: '/Tides', command: 'npm start' }

@@ -3,8 +3,8 @@ import { countOf, type LogLine, shorten } from '@farperch/protocol'
 import type { BuildRun, ScriptRequest, XcodeRequest } from '../../types/builds'
 import type { Quote } from '../../types/draft'
 import { relativeTo } from '../common/paths'
-import { listErrors, withoutDetail, displayTextOf } from './logLines'
 import { describeCounts, describeRequest, describeStatus } from './describeRun'
+import { listErrors, withoutDetail, displayTextOf } from './logLines'
 
 // Together these keep a quote to about half of the longest prompt.
 const MAX_QUOTED_ERRORS = 20
