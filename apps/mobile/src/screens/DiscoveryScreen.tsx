@@ -16,7 +16,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { Status } from '../components/ui/Status'
 import { Text } from '../components/ui/Text'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
-import { useRoomForText } from '../hooks/common/useRoomForText'
+import { useScaledSize } from '../hooks/common/useScaledSize'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import { space } from '../theme'
 
@@ -36,7 +36,7 @@ function NothingFound() {
   if (!isDue) return null
 
   return (
-    <Card role="alert" attention="warning">
+    <Card role="alert" bracketTone="warning">
       <Text variant="strong">No Macs found. Is the bridge running on the same Wi-Fi?</Text>
       <Text tone="secondary">
         Farperch keeps looking. Some guest and office networks hide devices from each other, so you
@@ -49,7 +49,7 @@ function NothingFound() {
 export function DiscoveryScreen() {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
-  const { height } = useRoomForText()
+  const { height } = useScaledSize()
   const isShortWindow = useIsShortWindow()
   const { macs, isDenied } = useNearbyMacs()
   const [isTyping, setIsTyping] = useState(false)

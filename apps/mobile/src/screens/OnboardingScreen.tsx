@@ -11,14 +11,14 @@ import { Logo } from '../components/ui/Logo'
 import { Screen } from '../components/ui/Screen'
 import { Text } from '../components/ui/Text'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
-import { useRoomForText } from '../hooks/common/useRoomForText'
+import { useScaledSize } from '../hooks/common/useScaledSize'
 import { space } from '../theme'
 
 const SHORT_SCREEN_HEIGHT = 700
 
 export function OnboardingScreen() {
   const navigation = useNavigation()
-  const isShort = useRoomForText().height < SHORT_SCREEN_HEIGHT
+  const isShort = useScaledSize().height < SHORT_SCREEN_HEIGHT
   const isLandscape = useIsShortWindow()
   const buttonStyle = isLandscape && buttonRow.button
 
@@ -40,7 +40,7 @@ export function OnboardingScreen() {
             </Text>
           )}
         </View>
-        <Card attention="warning">
+        <Card bracketTone="warning">
           <Text variant="label" tone="faint">
             First, on your Mac
           </Text>

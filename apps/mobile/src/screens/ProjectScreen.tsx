@@ -20,7 +20,7 @@ import { useGitOverview } from '../hooks/changes/useGitStatus'
 import { useApp } from '../hooks/common/useApp'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
 import { useMac } from '../hooks/common/useMac'
-import { useRoomForText } from '../hooks/common/useRoomForText'
+import { useScaledSize } from '../hooks/common/useScaledSize'
 import { useChatInProject } from '../hooks/projects/useChatInProject'
 import { useProjectName } from '../hooks/projects/useProjectName'
 import { fileNameOf } from '../services/common/paths'
@@ -51,7 +51,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   const { projects, homeFolder } = useStore(mac.projects.store)
   const git = useGitOverview(path)
   const chat = useChatInProject()
-  const room = useRoomForText()
+  const size = useScaledSize()
   const [typed, setTyped] = useState<string>()
 
   const project = projects.find((each) => each.path === path)
@@ -63,9 +63,9 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
   // Searching hides the segments and the dock, because the keyboard takes half the screen.
   const isSearching = section === 'files' && typed !== undefined
   const query = isSearching && typed.trim() !== '' ? typed : ''
-  const hasRoomForDock = room.height >= MIN_HEIGHT_FOR_DOCK && !isSearching
+  const hasRoomForDock = size.height >= MIN_HEIGHT_FOR_DOCK && !isSearching
   const showsDock = canBuild && (section === 'builds' || (section === 'files' && hasRoomForDock))
-  const hasSegmentsInHeader = useIsShortWindow() && room.width >= MIN_WIDTH_FOR_SEGMENTS_IN_HEADER
+  const hasSegmentsInHeader = useIsShortWindow() && size.width >= MIN_WIDTH_FOR_SEGMENTS_IN_HEADER
 
   useEffect(() => toasts.runInBackground(mac.projects.markUsed(path)), [toasts, mac, path])
 

@@ -21,7 +21,7 @@ import { Text } from '../components/ui/Text'
 import { useAction } from '../hooks/common/useAction'
 import { useApp } from '../hooks/common/useApp'
 import { useIsShortWindow } from '../hooks/common/useIsShortWindow'
-import { useRoomForText } from '../hooks/common/useRoomForText'
+import { useScaledSize } from '../hooks/common/useScaledSize'
 import { useNearbyMacs } from '../hooks/macs/useNearbyMacs'
 import type { PairingTarget, ScannedCode } from '../services/macs/scannedCode'
 
@@ -62,7 +62,7 @@ export function ScannerScreen({ route }: StaticScreenProps<Readonly<PairingTarge
   const navigation = useNavigation()
   const { code, submitCode, rejectDigits, scanAgain } = useScannedCode(target)
   const isShortWindow = useIsShortWindow()
-  const isCramped = useRoomForText().height < MIN_HEIGHT_FOR_ICON && !isShortWindow
+  const isCramped = useScaledSize().height < MIN_HEIGHT_FOR_ICON && !isShortWindow
   const [isPasting, setIsPasting] = useState(false)
   // Discovery triggers iOS's local network prompt now, which would otherwise fail the pairing.
   const { isDenied } = useNearbyMacs()

@@ -5,10 +5,10 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
-import { useBuildObstacle, useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
+import { useBuildBlocker, useProjectBuilds } from '../../hooks/builds/useProjectBuilds'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { ACTION_LABELS, describeStatus } from '../../services/builds/describeRun'
 import { codeSurface, maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
@@ -20,9 +20,9 @@ import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { ACTION_ICONS } from './actionIcons'
 import { DestinationSheet } from './DestinationSheet'
-import { Explanation } from './Explanation'
 import { RunStatus } from './RunStatus'
 import { SchemeSheet } from './SchemeSheet'
+import { ScrollingMessage } from './ScrollingMessage'
 import { StopButton } from './StopButton'
 
 /** Below this width, icons would push Stop onto a row of its own. */
@@ -44,7 +44,7 @@ function ChoiceField({ label, value, onPress }: ChoiceFieldProps) {
       onPress={onPress}
       style={styles.field}
     >
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text
           variant="label"
           tone="faint"
@@ -87,8 +87,8 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
   const navigation = useNavigation()
   const { builds } = useMac()
   const { runs, activeRun, choice } = useProjectBuilds(projectPath)
-  const obstacle = useBuildObstacle(projectPath)
-  const room = useRoomForText()
+  const blocker = useBuildBlocker(projectPath)
+  const size = useScaledSize()
   useKeepAwakeDuring(activeRun)
   const [sheet, setSheet] = useState<'scheme' | 'destination'>()
 
@@ -96,8 +96,8 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
     navigation.navigate('BuildLog', { runId: await builds.startRemembered(projectPath, action) })
   })
 
-  const isWide = room.width >= MIN_WIDTH_FOR_ONE_ROW
-  const hasIcons = room.width >= MIN_WIDTH_FOR_ICONS && !isWide
+  const isWide = size.width >= MIN_WIDTH_FOR_ONE_ROW
+  const hasIcons = size.width >= MIN_WIDTH_FOR_ICONS && !isWide
   const shownRun = activeRun ?? runs[0]
   const sheetProps = { projectPath, onClose: () => setSheet(undefined) }
 
@@ -105,7 +105,7 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
     <>
       <Dock>
         {shownRun && <LatestRunLink run={shownRun} />}
-        {obstacle !== undefined && <Explanation>{obstacle}</Explanation>}
+        {blocker !== undefined && <ScrollingMessage>{blocker}</ScrollingMessage>}
         <View style={isWide ? styles.sideBySide : styles.stacked}>
           <View style={[buttonRow.row, isWide && styles.half]}>
             <ChoiceField label="Scheme" value={choice.scheme} onPress={() => setSheet('scheme')} />
@@ -122,7 +122,7 @@ export function BuildDock({ projectPath }: { projectPath: string }) {
                 label={ACTION_LABELS[action].verb}
                 kind={action === 'run' ? 'primary' : 'secondary'}
                 icon={hasIcons ? ACTION_ICONS[action] : undefined}
-                disabled={obstacle !== undefined}
+                disabled={blocker !== undefined}
                 onPress={() => start.run(action)}
                 style={buttonRow.button}
               />
@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
   sideBySide: { ...row, gap: space.sm },
   half: { flex: 1 },
   field: { ...codeSurface, ...row, flex: 1, paddingHorizontal: space.md, paddingVertical: 6 },
-  words: { flex: 1 },
+  text: { flex: 1 },
   // Negative margins keep a 44 pt touch target without making the dock taller.
   link: { ...row, gap: space.sm, marginTop: -space.md, marginBottom: -space.sm },
 })

@@ -9,10 +9,10 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import { StyleSheet, View } from 'react-native'
 
 import type { IssueStepper } from '../../hooks/builds/useLogScroll'
-import { useRunObstacle } from '../../hooks/builds/useRerun'
+import { useRunBlocker } from '../../hooks/builds/useRerun'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { ACTION_LABELS } from '../../services/builds/describeRun'
 import { quoteLog } from '../../services/builds/logTexts'
@@ -22,7 +22,7 @@ import { Button, type ButtonProps } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
 import type { Glyph } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
-import { Sentence } from '../ui/Sentence'
+import { TextWithCode } from '../ui/TextWithCode'
 import { StopButton } from './StopButton'
 
 interface Props {
@@ -34,12 +34,12 @@ interface Props {
 }
 
 /** Below this size, two rows of buttons would take up most of the log's height. */
-const MIN_ROOM_FOR_WORDS = { width: 340, height: 380 }
+const MIN_SIZE_FOR_FULL_BUTTONS = { width: 340, height: 380 }
 
 /** On a small screen, a minor button shows only its icon, and the others only their labels. */
 function LogButton({ isMinor, icon, ...props }: ButtonProps & { icon: Glyph; isMinor?: boolean }) {
-  const { width, height } = useRoomForText()
-  if (width >= MIN_ROOM_FOR_WORDS.width && height >= MIN_ROOM_FOR_WORDS.height) {
+  const { width, height } = useScaledSize()
+  if (width >= MIN_SIZE_FOR_FULL_BUTTONS.width && height >= MIN_SIZE_FOR_FULL_BUTTONS.height) {
     return <Button {...props} icon={icon} style={styles.button} />
   }
 
@@ -92,7 +92,7 @@ function AgentButton({ run, lines }: Pick<Props, 'run' | 'lines'>) {
 export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
   const navigation = useNavigation()
   const { builds } = useMac()
-  const obstacle = useRunObstacle(run.request)
+  const blocker = useRunBlocker(run.request)
   const isActive = isBuildActive(run)
   const { launched } = run
 
@@ -102,8 +102,8 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
 
   return (
     <>
-      {!isActive && obstacle !== undefined && !repeat.isRunning && (
-        <Sentence variant="small">{obstacle}</Sentence>
+      {!isActive && blocker !== undefined && !repeat.isRunning && (
+        <TextWithCode variant="small">{blocker}</TextWithCode>
       )}
       <View style={buttonRow.row}>
         <StepButton kind="Error" stepper={errors} />
@@ -113,7 +113,7 @@ export function LogActions({ run, lines, errors, warnings, onOpenApp }: Props) {
             isMinor
             label={`${ACTION_LABELS[run.request.action].verb} again`}
             icon={RotateCw}
-            disabled={obstacle !== undefined}
+            disabled={blocker !== undefined}
             onPress={repeat.run}
           />
         )}

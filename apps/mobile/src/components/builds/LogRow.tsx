@@ -22,12 +22,12 @@ interface Props {
 export const LogRow = memo(function LogRow({ line, isFull, isMarked }: Props) {
   const navigation = useNavigation()
   const { level, location } = line
-  const wording = isFull ? line.text : displayTextOf(line)
+  const text = isFull ? line.text : displayTextOf(line)
 
   if (level === 'info' && !location) {
     return (
       <Text variant="code" tone={line.isDetail ? 'faint' : 'secondary'} style={styles.plain}>
-        {wording}
+        {text}
       </Text>
     )
   }
@@ -35,21 +35,21 @@ export const LogRow = memo(function LogRow({ line, isFull, isMarked }: Props) {
   const tone = LEVEL_TONES[level]
   const marks = isMarked && { borderTopColor: tones[tone], borderBottomColor: tones[tone] }
   const style = [styles.issue, styles[level], marks]
-  const words = (
-    <Text variant="code" tone={tone} selectable={!location} style={styles.words}>
-      {wording}
+  const content = (
+    <Text variant="code" tone={tone} selectable={!location} style={styles.text}>
+      {text}
     </Text>
   )
-  if (!location) return <View style={style}>{words}</View>
+  if (!location) return <View style={style}>{content}</View>
 
   return (
     <Touchable
-      aria-label={wording}
+      aria-label={text}
       accessibilityHint="Opens the file at this line"
       onPress={() => navigation.navigate('File', location)}
       style={style}
     >
-      {words}
+      {content}
       <Icon glyph={ChevronRight} size={16} tone={tone} />
     </Touchable>
   )
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   info: {},
   error: { backgroundColor: wash('failed'), borderLeftColor: tones.failed },
   warning: { backgroundColor: wash('warning'), borderLeftColor: tones.warning },
-  words: { flex: 1, minWidth: 0 },
+  text: { flex: 1, minWidth: 0 },
 })

@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { useStore } from 'zustand'
 
 import { useKeepAwakeDuring } from '../../hooks/builds/useKeepAwakeDuring'
-import { useRunObstacle } from '../../hooks/builds/useRerun'
+import { useRunBlocker } from '../../hooks/builds/useRerun'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import {
@@ -19,10 +19,10 @@ import { row, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { Icon } from '../ui/Icon'
-import { Sentence } from '../ui/Sentence'
 import { Status } from '../ui/Status'
 import { Text } from '../ui/Text'
 import { TextButton } from '../ui/TextButton'
+import { TextWithCode } from '../ui/TextWithCode'
 import { Touchable } from '../ui/Touchable'
 import { ACTION_ICONS } from './actionIcons'
 import { StopButton } from './StopButton'
@@ -39,7 +39,7 @@ interface ResultProps {
 
 /** Repeats a run without leaving the chat. */
 export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
-  const obstacle = useRunObstacle(request)
+  const blocker = useRunBlocker(request)
   const start = useAction(useMac().builds.start)
   if (run && isBuildActive(run)) return <StopButton activeRun={run} isNamed style={style} />
 
@@ -48,7 +48,7 @@ export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
       label={ACTION_LABELS[request.action].verb}
       aria-label={`${request.action === 'script' ? 'Run ' : ''}${describeRequest(request)}`}
       icon={ACTION_ICONS[request.action]}
-      disabled={obstacle !== undefined}
+      disabled={blocker !== undefined}
       isBusy={start.isRunning}
       onPress={() => start.run(request)}
       style={style}
@@ -59,23 +59,23 @@ export function RerunButton({ rerun: { request, run }, style }: ButtonProps) {
 /** Shows what RerunButton will run, and then that run's status. */
 export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps) {
   const navigation = useNavigation()
-  const obstacle = useRunObstacle(request)
+  const blocker = useRunBlocker(request)
   const name = describeRequest(request)
   useKeepAwakeDuring(run)
 
   if (!run) {
     return (
-      <Card style={[styles.card, styles.words]}>
+      <Card style={[styles.card, styles.text]}>
         <View style={styles.heading}>
           <Status label="Not run yet" tone="faint" />
           <Text variant="small" tone="secondary">
             {name}
           </Text>
         </View>
-        {obstacle !== undefined && (
-          <Sentence variant="small" tone="faint">
-            {obstacle}
-          </Sentence>
+        {blocker !== undefined && (
+          <TextWithCode variant="small" tone="faint">
+            {blocker}
+          </TextWithCode>
         )}
       </Card>
     )
@@ -92,7 +92,7 @@ export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps)
         aria-label={[`${name}: ${label}`, outcome].filter(Boolean).join(', ')}
         accessibilityHint="Opens the log"
         onPress={openLog}
-        style={[styles.words, styles.link]}
+        style={[styles.text, styles.link]}
       >
         <View aria-live="polite" style={styles.heading}>
           <Status label={launched ? 'Launched' : label} tone={tone} />
@@ -101,9 +101,9 @@ export function RerunResult({ rerun: { request, run }, onOpenApp }: ResultProps)
           </Text>
         </View>
         {outcome !== undefined && (
-          <Sentence variant="small" selectable={false} numberOfLines={3}>
+          <TextWithCode variant="small" selectable={false} numberOfLines={3}>
             {outcome}
-          </Sentence>
+          </TextWithCode>
         )}
       </Touchable>
       {launched ? (
@@ -140,7 +140,7 @@ export function FirstRunLink({ projectPath }: { projectPath: string }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
   result: { ...row, gap: space.md },
-  words: { gap: 2, justifyContent: 'center', paddingVertical: space.md },
+  text: { gap: 2, justifyContent: 'center', paddingVertical: space.md },
   firstRun: { ...row, gap: space.sm },
   link: { flex: 1 },
   heading: { ...row, flexWrap: 'wrap', columnGap: space.sm },

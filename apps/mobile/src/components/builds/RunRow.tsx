@@ -10,8 +10,8 @@ import {
 import { isScript } from '../../services/builds/runStates'
 import { row, rowPadding, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
-import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
+import { TextWithCode } from '../ui/TextWithCode'
 import { Touchable } from '../ui/Touchable'
 import { IssueCounter, RunStatus } from './RunStatus'
 
@@ -41,9 +41,9 @@ export function RunRow({ run, note = describeOutcome(run), style }: Props) {
         {run.errors + run.warnings > 0 && <IssueCounter run={run} />}
       </View>
       {note !== undefined && (
-        <Sentence variant="small" selectable={false} numberOfLines={2}>
+        <TextWithCode variant="small" selectable={false} numberOfLines={2}>
           {note}
-        </Sentence>
+        </TextWithCode>
       )}
     </Touchable>
   )

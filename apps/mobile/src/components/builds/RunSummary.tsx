@@ -9,8 +9,8 @@ import { maxTextScales, row, space } from '../../theme'
 import type { BuildRun } from '../../types/builds'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
-import { Explanation } from './Explanation'
 import { IssueCounter, RunStatus } from './RunStatus'
+import { ScrollingMessage } from './ScrollingMessage'
 
 function describeLostConnection(run: BuildRun, offlineReason: string): string {
   return run.isStopping
@@ -39,7 +39,7 @@ export function RunSummary({ run, firstError }: { run: BuildRun; firstError?: Lo
           {tests}
         </Text>
       )}
-      {note !== null && <Explanation role="alert">{note}</Explanation>}
+      {note !== null && <ScrollingMessage role="alert">{note}</ScrollingMessage>}
     </Card>
   )
 }

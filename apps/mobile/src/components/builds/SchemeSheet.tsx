@@ -13,7 +13,7 @@ import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 
 /** The list can be long, because CocoaPods adds a scheme for every pod. */
-const SEARCHABLE_FROM = 9
+const MIN_SCHEMES_TO_SEARCH = 9
 
 interface Props {
   projectPath: string
@@ -40,7 +40,7 @@ export function SchemeSheet({ projectPath, onClose }: Props) {
 
     return (
       <>
-        {schemes.length >= SEARCHABLE_FROM && (
+        {schemes.length >= MIN_SCHEMES_TO_SEARCH && (
           <SearchField placeholder="Find a scheme" value={query} onChangeText={setQuery} />
         )}
         {matches.length === 0 && <Text tone="faint">No scheme has that name.</Text>}

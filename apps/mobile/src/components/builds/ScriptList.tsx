@@ -21,13 +21,13 @@ import { fonts, row, rowPadding, space } from '../../theme'
 import { QueryView } from '../connection/QueryView'
 import { ActionSheet } from '../ui/ActionSheet'
 import { Button } from '../ui/Button'
-import { EntrySheet } from '../ui/EntrySheet'
 import { Footnote } from '../ui/Footnote'
 import { IconButton } from '../ui/IconButton'
 import { RowGroup } from '../ui/RowGroup'
 import { SectionLabel } from '../ui/SectionLabel'
 import { Text } from '../ui/Text'
-import { RunningScripts } from './RunningScripts'
+import { TextInputSheet } from '../ui/TextInputSheet'
+import { ActiveScriptList } from './ActiveScriptList'
 import { RunRow } from './RunRow'
 
 interface ScriptRowProps {
@@ -80,7 +80,7 @@ function CommandSheet({ projectPath, initialText, onClose }: CommandSheetProps) 
   }
 
   return (
-    <EntrySheet
+    <TextInputSheet
       title="Run a command"
       explanation="It runs in this project, in your shell, with no input."
       field={{
@@ -120,7 +120,7 @@ export function ScriptList({ projectPath }: { projectPath: string }) {
         <RowGroup>
           {scripts.map(({ name, body, command }) => (
             <ScriptRow key={name} projectPath={projectPath} command={command}>
-              <View style={styles.words}>
+              <View style={styles.text}>
                 <Text variant="strong" numberOfLines={2}>
                   {name}
                 </Text>
@@ -147,16 +147,16 @@ export function ScriptList({ projectPath }: { projectPath: string }) {
         {offlineReason !== undefined && (
           <Footnote>{describeOffline(offlineReason, 'script')}</Footnote>
         )}
-        <RunningScripts
+        <ActiveScriptList
           projectPath={projectPath}
           runs={running}
-          ofOtherPhones={runningForOtherPhones}
+          fromOtherPhones={runningForOtherPhones}
         />
         {savedCommands.length > 0 && <SectionLabel>Your commands</SectionLabel>}
         <RowGroup>
           {savedCommands.map((saved) => (
             <ScriptRow key={saved.command} projectPath={projectPath} command={saved.command}>
-              <View style={styles.words}>
+              <View style={styles.text}>
                 <Text variant="code" numberOfLines={3}>
                   {saved.command}
                 </Text>
@@ -214,6 +214,6 @@ export function ScriptList({ projectPath }: { projectPath: string }) {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingVertical: space.md },
   script: { ...row, minHeight: 60, paddingRight: space.md },
-  words: { flex: 1, ...rowPadding },
+  text: { flex: 1, ...rowPadding },
   field: { fontFamily: fonts.code },
 })

@@ -11,7 +11,7 @@ import { useWrittenComments } from '../../hooks/changes/useWrittenComments'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { usePane } from '../../hooks/common/usePane'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useAskInProject } from '../../hooks/projects/useAskInProject'
 import { useOpenSession } from '../../hooks/sessions/useOpenSession'
 import { describeFile, hasTextDiff, mentionChange } from '../../services/changes/describeChanges'
@@ -76,7 +76,7 @@ export function ReviewBar(props: Props) {
   const hasComments = useWrittenComments(projectPath).length > 0
   const { hasSidebar } = usePane()
   const isKeyboardOpen = useKeyboardState(({ isVisible }) => isVisible)
-  const isShort = useRoomForText().height < MIN_HEIGHT_FOR_BAR_ON_KEYBOARD
+  const isShort = useScaledSize().height < MIN_HEIGHT_FOR_BAR_ON_KEYBOARD
   if (isKeyboardOpen && isShort) return null
 
   const index = listing.files.indexOf(file)

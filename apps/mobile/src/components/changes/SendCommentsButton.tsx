@@ -11,7 +11,7 @@ import { useWrittenComments } from '../../hooks/changes/useWrittenComments'
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
 import { useNow } from '../../hooks/common/useNow'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useShowTab } from '../../hooks/common/useShowTab'
 import { toQuote } from '../../services/changes/reviewService'
 import { labelOfQuote } from '../../services/code/quotes'
@@ -113,7 +113,7 @@ interface Props extends Pick<ButtonProps, 'kind' | 'style'> {
 export function SendCommentsButton({ projectPath, sessionId, ...button }: Props) {
   const { review } = useMac()
   const comments = useWrittenComments(projectPath)
-  const hasRoomForIcon = useRoomForText().width >= MIN_WIDTH_FOR_ICON
+  const hasRoomForIcon = useScaledSize().width >= MIN_WIDTH_FOR_ICON
   const showTab = useShowTab()
   const [isChoosing, setIsChoosing] = useState(false)
 

@@ -84,8 +84,8 @@ function UndoSheet(props: Props & { onClose: () => void }) {
 
   const verb = isRedo ? 'Redo' : 'Undo'
   const preview = query.error ? undefined : query.data
-  const obstacle = preview && findUndoBlocker(preview)
-  const isRefused = query.isError || obstacle !== undefined
+  const blocker = preview && findUndoBlocker(preview)
+  const isRefused = query.isError || blocker !== undefined
   const title = isRefused ? `Can’t ${verb.toLowerCase()} this turn` : `${verb} this turn?`
 
   return (
@@ -94,12 +94,12 @@ function UndoSheet(props: Props & { onClose: () => void }) {
       {preview && <FileGroups projectPath={projectPath} preview={preview} />}
       {preview && (
         <Text variant="small" tone="secondary" style={styles.advice}>
-          {obstacle ??
+          {blocker ??
             (isRedo ? 'The turn’s changes come back.' : describeUndo(preview, reportedPaths))}
         </Text>
       )}
       <ErrorText error={query.error ? toFarperchError(query.error) : confirm.error} />
-      {preview && !obstacle && (
+      {preview && !blocker && (
         <Button
           kind="primary"
           label={`${verb} the turn`}

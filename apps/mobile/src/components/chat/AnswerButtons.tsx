@@ -9,11 +9,11 @@ import { centered, maxTextScales, TOUCH_TARGET } from '../../theme'
 import type { ApprovalPart, RequestPart } from '../../types/chat'
 import { Button, type ButtonProps } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
-import { EntrySheet } from '../ui/EntrySheet'
 import { ErrorText } from '../ui/ErrorText'
 import { IconButton } from '../ui/IconButton'
-import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
+import { TextInputSheet } from '../ui/TextInputSheet'
+import { TextWithCode } from '../ui/TextWithCode'
 
 interface Props {
   request: RequestPart
@@ -52,9 +52,9 @@ export function AnswerButtons({ request, form }: Props) {
   if (offlineReason) {
     return (
       <View style={[centered, styles.button]}>
-        <Sentence variant="small" maxFontSizeMultiplier={maxTextScales.tight}>
+        <TextWithCode variant="small" maxFontSizeMultiplier={maxTextScales.tight}>
           {`Can’t answer: ${offlineReason}`}
-        </Sentence>
+        </TextWithCode>
       </View>
     )
   }
@@ -144,7 +144,7 @@ export function AnswerSheet({ request, form }: Props) {
 
   const { label, optionIds, ...sheet } = describeNote(request, form.pickedIds)
   return (
-    <EntrySheet
+    <TextInputSheet
       {...sheet}
       initialText={form.note}
       field={{

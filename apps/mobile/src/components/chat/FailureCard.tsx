@@ -8,8 +8,8 @@ import { Button } from '../ui/Button'
 import { buttonRow } from '../ui/buttonRow'
 import { Card } from '../ui/Card'
 import { RetryButton } from '../ui/RetryButton'
-import { Sentence } from '../ui/Sentence'
 import { Status } from '../ui/Status'
+import { TextWithCode } from '../ui/TextWithCode'
 
 const HEADLINES: Record<Failure['cause'], string> = {
   link: 'Connection lost',
@@ -36,11 +36,11 @@ export function FailureCard({ turnId, failure, canRetry }: Props) {
   const canEdit = failure.cause === 'unsent'
 
   return (
-    <Card attention={canRetry ? 'failed' : undefined}>
+    <Card bracketTone={canRetry ? 'failed' : undefined}>
       <Status label={HEADLINES[failure.cause]} tone="failed" />
-      <Sentence>
+      <TextWithCode>
         {'reason' in failure ? failure.reason : CONNECTION_SENTENCES[failure.cause]}
-      </Sentence>
+      </TextWithCode>
       {(canRetry || canEdit) && (
         <View style={buttonRow.row}>
           {canEdit && (

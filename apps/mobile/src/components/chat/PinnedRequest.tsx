@@ -8,7 +8,7 @@ import { requestKey } from '../../db/partList'
 import { useAnswer } from '../../hooks/chat/useAnswer'
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useTextScale } from '../../hooks/common/useTextScale'
 import { listWaiting } from '../../services/chat/applyChunk'
 import { readActivity } from '../../services/chat/replyStates'
@@ -96,7 +96,7 @@ function PinnedRequest({ turnId, request, count, hasRoom, isCompact }: Props) {
 export function WithPinnedRequest({ children }: { children: ReactNode }) {
   const waiting = useWaitingRequest()
   const textScale = useTextScale()
-  const { width } = useRoomForText()
+  const { width } = useScaledSize()
   const isCompact = useIsShortWindow() && width >= MIN_COMPACT_CARD_WIDTH
   const cardHeight = (isCompact ? MIN_COMPACT_CARD_HEIGHT : MIN_CARD_HEIGHT) * textScale
   const barHeight = BAR_HEIGHT * Math.min(textScale, maxTextScales.tight)

@@ -5,11 +5,11 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { useApp } from '../../hooks/common/useApp'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { joinQuotes, splitQuotes } from '../../services/code/quotes'
 import { space } from '../../theme'
 import type { QueuedMessage } from '../../types/chat'
-import { EntrySheet } from '../ui/EntrySheet'
+import { TextInputSheet } from '../ui/TextInputSheet'
 import { QueuedCard, QueueSummary } from './QueuedCard'
 
 /** Fits four and a half cards. The clipped card shows that the list scrolls. */
@@ -27,7 +27,7 @@ function EditSheet({ message, onClose }: { message: QueuedMessage; onClose: () =
   }
 
   return (
-    <EntrySheet
+    <TextInputSheet
       title="Edit queued message"
       field={{
         label: 'Queued message',
@@ -56,7 +56,7 @@ export function QueuedMessages() {
   // Held here and not in the card, so that an edit survives if the agent takes the message.
   const [edited, setEdited] = useState<QueuedMessage>()
   const [isOpen, setIsOpen] = useState(false)
-  const isLong = queued.length > (useRoomForText().height < MIN_HEIGHT_FOR_TWO_CARDS ? 1 : 2)
+  const isLong = queued.length > (useScaledSize().height < MIN_HEIGHT_FOR_TWO_CARDS ? 1 : 2)
   if (isOpen && !isLong) setIsOpen(false)
 
   function toggle(): void {

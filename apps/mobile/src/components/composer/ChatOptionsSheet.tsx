@@ -17,9 +17,9 @@ import { Loading } from '../ui/Loading'
 import { RetryButton } from '../ui/RetryButton'
 import { Row } from '../ui/Row'
 import { RowGroup } from '../ui/RowGroup'
-import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
+import { TextWithCode } from '../ui/TextWithCode'
 import { ProjectChoices } from './ProjectChoices'
 
 interface Props {
@@ -32,13 +32,14 @@ function AgentOptions({ agentLabel, onOpen }: Props) {
   const { offlineReason } = useConnection()
   const { capabilities, isStarting, error, start } = useChatCapabilities()
 
-  if (offlineReason) return <Sentence>{`Can’t change the options: ${offlineReason}.`}</Sentence>
+  if (offlineReason)
+    return <TextWithCode>{`Can’t change the options: ${offlineReason}.`}</TextWithCode>
   if (error) {
     return (
       <>
-        <Sentence role="alert" tone="failed">
+        <TextWithCode role="alert" tone="failed">
           {error.message}
-        </Sentence>
+        </TextWithCode>
         <RetryButton onPress={start} />
       </>
     )
@@ -58,7 +59,7 @@ function AgentOptions({ agentLabel, onOpen }: Props) {
   }
 
   const options = listOptions(capabilities)
-  if (options.length === 0) return <Sentence>{`${agentLabel} has no options.`}</Sentence>
+  if (options.length === 0) return <TextWithCode>{`${agentLabel} has no options.`}</TextWithCode>
 
   return (
     <>

@@ -3,8 +3,8 @@ import { useEffect } from 'react'
 import { Keyboard } from 'react-native'
 
 import { OpenSettingsButton } from '../ui/OpenSettingsButton'
-import { Sentence } from '../ui/Sentence'
 import { Sheet, type SheetProps } from '../ui/Sheet'
+import { TextWithCode } from '../ui/TextWithCode'
 
 /** Explains why the microphone or the camera can't be used. */
 export function ErrorSheet({ error, ...sheet }: SheetProps & { error: FarperchError }) {
@@ -13,7 +13,7 @@ export function ErrorSheet({ error, ...sheet }: SheetProps & { error: FarperchEr
 
   return (
     <Sheet {...sheet}>
-      <Sentence>{error.message}</Sentence>
+      <TextWithCode>{error.message}</TextWithCode>
       {error.code === 'permission_missing' && <OpenSettingsButton />}
     </Sheet>
   )

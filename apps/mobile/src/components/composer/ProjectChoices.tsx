@@ -9,8 +9,8 @@ import { OtherFolderButton } from '../projects/OtherFolderButton'
 import { ChoiceRows } from '../ui/ChoiceRows'
 import { ErrorText } from '../ui/ErrorText'
 import { SearchField } from '../ui/SearchField'
-import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
+import { TextWithCode } from '../ui/TextWithCode'
 
 /** Only the most recently used projects are listed. The search field finds the rest. */
 const MAX_ROWS = 8
@@ -33,10 +33,10 @@ export function ProjectChoices({ onPicked }: { onPicked: () => void }) {
   if (projects.length === 0) {
     return (
       <>
-        <Sentence>
+        <TextWithCode>
           No projects found on this Mac. The agent works in the bridge’s first folder, unless you
           choose another.
-        </Sentence>
+        </TextWithCode>
         <OtherFolderButton onLeave={onPicked} />
       </>
     )

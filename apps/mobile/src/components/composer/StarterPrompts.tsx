@@ -8,7 +8,7 @@ import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { useProjectName } from '../../hooks/projects/useProjectName'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
@@ -35,7 +35,7 @@ export function StarterPrompts({ branchOffer }: { branchOffer?: ReactNode }) {
   const agentLabel = useAgentLabel(session.agentId)
   const project = useProjectName(useChatProjectPath() ?? null)
   const { macName } = useConnection()
-  const hasRoom = useRoomForText().height >= MIN_HEIGHT_FOR_LARGE_TITLE
+  const hasRoom = useScaledSize().height >= MIN_HEIGHT_FOR_LARGE_TITLE
   const write = useAction((text: string) => composer.drafts.change(session.id, { text }))
 
   return (

@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useRef } from 'react'
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, row, space, tones, TOUCH_TARGET } from '../../theme'
-import { Sentence } from '../ui/Sentence'
 import { Text } from '../ui/Text'
+import { TextWithCode } from '../ui/TextWithCode'
 import { Touchable } from '../ui/Touchable'
 
 /** The half row shows that there is more to scroll to. */
@@ -50,9 +50,9 @@ export function TrayNote({ isBusy, children }: { isBusy?: boolean; children: str
   return (
     <View style={styles.line}>
       {isBusy && <ActivityIndicator color={tones.accent} />}
-      <Sentence variant="small" style={styles.rest}>
+      <TextWithCode variant="small" style={styles.rest}>
         {children}
-      </Sentence>
+      </TextWithCode>
     </View>
   )
 }

@@ -1,5 +1,5 @@
-import { EntrySheet } from '../ui/EntrySheet'
 import type { SheetProps } from '../ui/Sheet'
+import { TextInputSheet } from '../ui/TextInputSheet'
 
 interface Props extends Omit<SheetProps, 'children'> {
   explanation: string
@@ -9,7 +9,7 @@ interface Props extends Omit<SheetProps, 'children'> {
 
 export function BranchNameSheet(props: Props) {
   return (
-    <EntrySheet
+    <TextInputSheet
       field={{
         label: 'Branch name',
         placeholder: 'fix-login',

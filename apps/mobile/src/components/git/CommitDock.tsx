@@ -15,7 +15,7 @@ import { useStore } from 'zustand'
 
 import { useAction } from '../../hooks/common/useAction'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { isTicked } from '../../services/git/commitService'
 import { selectDraft, selectIsCommitting } from '../../stores/commitStore'
@@ -44,11 +44,11 @@ export function CommitDock({ projectPath, files, branch, onDiscard }: Props) {
   const draft = useStore(commits.store, (state) => selectDraft(state, projectPath))
   const attempt = useStore(commits.store, ({ attempts }) => attempts[projectPath])
   const isCommitting = useStore(commits.store, (state) => selectIsCommitting(state, projectPath))
-  const room = useRoomForText()
+  const size = useScaledSize()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
-  const isTall = room.height >= MIN_HEIGHT_FOR_TALL_FIELD
-  const isOneRow = !isTall && room.width >= MIN_WIDTH_FOR_ONE_ROW
+  const isTall = size.height >= MIN_HEIGHT_FOR_TALL_FIELD
+  const isOneRow = !isTall && size.width >= MIN_WIDTH_FOR_ONE_ROW
   const ticked = files.filter((file) => isTicked(draft, file))
   const tickedCount = countOf(ticked.length, 'file')
   const commit = useAction(() => {

@@ -7,8 +7,8 @@ import { splitFailure, toFailureTitle } from '../../services/git/describeGit'
 import { codeSurface, space } from '../../theme'
 import { Button } from '../ui/Button'
 import { LongText } from '../ui/LongText'
-import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
+import { TextWithCode } from '../ui/TextWithCode'
 
 interface Props {
   projectPath: string
@@ -45,9 +45,9 @@ export function GitFailure({ projectPath, error, attempt, onClose }: Props) {
 
   return (
     <>
-      <Sentence role="alert" tone="failed">
+      <TextWithCode role="alert" tone="failed">
         {sentence}
-      </Sentence>
+      </TextWithCode>
       {error.code === 'rejected' && (
         <Button kind="primary" label="Ask the agent" icon={MessageSquarePlus} onPress={askAgent} />
       )}

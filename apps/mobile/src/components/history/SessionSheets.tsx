@@ -15,8 +15,8 @@ import { MacCommand } from '../code/MacCommand'
 import type { SessionTask } from '../sessions/SessionRow'
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
-import { EntrySheet } from '../ui/EntrySheet'
 import { Text } from '../ui/Text'
+import { TextInputSheet } from '../ui/TextInputSheet'
 import { TransferSheet } from './TransferSheet'
 
 interface Props {
@@ -109,7 +109,7 @@ function TaskSheet({
       )
     case 'rename':
       return (
-        <EntrySheet
+        <TextInputSheet
           title="Rename session"
           field={{ label: 'Title', selectTextOnFocus: true, enterKeyHint: 'done' }}
           initialText={session.title}

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react'
 
 import { Loading } from '../ui/Loading'
 import { RetryButton } from '../ui/RetryButton'
-import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
+import { TextWithCode } from '../ui/TextWithCode'
 
 interface Props<Data, Input> {
   title: string
@@ -28,9 +28,9 @@ export function TransferSheet<Data, Input>({
       {transfer.isSuccess && children?.(transfer.data)}
       {transfer.isError && (
         <>
-          <Sentence role="alert" tone="failed">
+          <TextWithCode role="alert" tone="failed">
             {toFarperchError(transfer.error).message}
-          </Sentence>
+          </TextWithCode>
           <RetryButton onPress={() => transfer.mutate(transfer.variables)} />
         </>
       )}

@@ -6,11 +6,11 @@ import type { Address } from '../../device/sockets'
 import { useApp } from '../../hooks/common/useApp'
 import { type AddressFormErrors, readAddressForm } from '../../services/macs/typedAddress'
 import { Button } from '../ui/Button'
-import { EntrySheet } from '../ui/EntrySheet'
 import type { InputProps } from '../ui/Input'
 import { Sheet } from '../ui/Sheet'
 import { Text } from '../ui/Text'
 import { TextField } from '../ui/TextField'
+import { TextInputSheet } from '../ui/TextInputSheet'
 
 const ADDRESS_INPUT = {
   inputMode: 'url',
@@ -71,7 +71,7 @@ export function VpnAddressSheet({ mac, onClose }: { mac: Mac; onClose: () => voi
   const { macs } = useApp()
 
   return (
-    <EntrySheet
+    <TextInputSheet
       title={`Reach ${mac.name} from elsewhere`}
       explanation="Farperch tries this address when the Mac doesn’t answer on Wi-Fi. Your VPN’s app shows it. Leave it empty to use Wi-Fi only."
       field={{ ...ADDRESS_INPUT, label: 'VPN address', placeholder: 'IP address or host name' }}

@@ -4,7 +4,7 @@ import { Text } from '../ui/Text'
 
 export function LocalNetworkDenied() {
   return (
-    <Card attention="warning">
+    <Card bracketTone="warning">
       <Text role="heading" variant="strong">
         Local network access is off
       </Text>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useConnection } from '../../hooks/connection/useConnection'
 import { maxTextScales, row, space } from '../../theme'
 import { Dot } from '../ui/Dot'
@@ -37,7 +37,7 @@ export function MacHeader({ title, leading, trailing }: Props) {
   const navigation = useNavigation()
   const { macName, summary, routeName, tone } = useConnection()
   const isShortWindow = useIsShortWindow()
-  const { width } = useRoomForText()
+  const { width } = useScaledSize()
   const isTight = title !== undefined && width < MIN_REGULAR_WIDTH
   const isStateShort = title !== undefined && width < MIN_WIDTH_FOR_WHOLE_STATE
   const chevron = (

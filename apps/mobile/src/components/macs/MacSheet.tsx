@@ -6,7 +6,7 @@ import type { Mac } from '../../db/macTable'
 import { useApp } from '../../hooks/common/useApp'
 import { ActionSheet } from '../ui/ActionSheet'
 import { ConfirmSheet } from '../ui/ConfirmSheet'
-import { EntrySheet } from '../ui/EntrySheet'
+import { TextInputSheet } from '../ui/TextInputSheet'
 import { VpnAddressSheet } from './AddressSheets'
 
 export type MacSheetKind = 'menu' | 'rename' | 'vpn' | 'unpair'
@@ -44,7 +44,7 @@ export function MacSheet({ mac, shownName, kind, onOpen, onClose }: Props) {
       )
     case 'rename':
       return (
-        <EntrySheet
+        <TextInputSheet
           title="Rename this Mac"
           explanation="The name changes on this phone only."
           field={{ label: 'Name', autoCapitalize: 'words', selectTextOnFocus: true }}

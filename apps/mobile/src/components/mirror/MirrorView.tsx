@@ -9,7 +9,7 @@ import { useStore } from 'zustand'
 
 import { useIsShortWindow } from '../../hooks/common/useIsShortWindow'
 import { useMac } from '../../hooks/common/useMac'
-import { useRoomForText } from '../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../hooks/common/useScaledSize'
 import { useTypingOnMac } from '../../hooks/mirror/useMirrorStatus'
 import { useShowAgent } from '../../hooks/mirror/useShowAgent'
 import { isWide } from '../../services/mirror/viewport'
@@ -79,7 +79,7 @@ export function MirrorView({ source, projectPath, header }: Props) {
   const typing = useTypingOnMac()
   const isShortWindow = useIsShortWindow()
   const trayPlace = useTrayPlace()
-  const isNarrow = useRoomForText().width < MIN_WIDTH_FOR_ICON
+  const isNarrow = useScaledSize().width < MIN_WIDTH_FOR_ICON
 
   const offersFullScreen = useStore(mirror.viewport.store, isWide) || source.kind === 'display'
   const controlsDisplay = source.kind === 'display' && feed.status !== 'denied'

@@ -46,7 +46,7 @@ export function PermissionNotice({ missing }: Props) {
 export function PermissionCard({ missing }: Props) {
   return (
     <ScrollView style={styles.scroller} contentContainerStyle={styles.room}>
-      <Card attention="warning">
+      <Card bracketTone="warning">
         <Status label="View only" tone="warning" />
         <Text variant="strong">{GRANT_PERMISSIONS_SENTENCE}</Text>
         <Text variant="small" tone="secondary">

@@ -17,7 +17,7 @@ export function UnconfirmedText() {
 
   return (
     <View style={styles.room}>
-      <Card attention="warning" style={styles.card}>
+      <Card bracketTone="warning" style={styles.card}>
         <View role="alert" style={styles.words}>
           <Text variant="smallStrong" tone="warning">
             This may not have reached the Mac

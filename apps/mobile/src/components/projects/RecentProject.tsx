@@ -31,7 +31,7 @@ export function RecentProject({ project, branch, lastBuild, runButton }: Props) 
   const canBuild = kind !== 'folder'
 
   return (
-    <Card attention="accent">
+    <Card bracketTone="accent">
       <Touchable onPress={() => navigation.navigate('Project', { path })} style={styles.summary}>
         <View style={styles.title}>
           <ProjectTile kind={kind} />

@@ -6,9 +6,9 @@ import { useMac } from '../../hooks/common/useMac'
 import { MacCommand } from '../code/MacCommand'
 import { Button } from '../ui/Button'
 import { ErrorText } from '../ui/ErrorText'
-import { Sentence } from '../ui/Sentence'
 import { Sheet } from '../ui/Sheet'
 import { Status } from '../ui/Status'
+import { TextWithCode } from '../ui/TextWithCode'
 
 const COMMAND_TO_RUN = /\brun `([^`]+)`/i
 
@@ -40,7 +40,7 @@ export function AvailabilitySheet({ agent, onPick, onClose }: Props) {
 
   return (
     <Sheet title={`${label} is unavailable`} onClose={onClose}>
-      <Sentence>{reason}</Sentence>
+      <TextWithCode>{reason}</TextWithCode>
       {command !== undefined && <MacCommand command={command} />}
       {check.error && !isChecking ? (
         <ErrorText error={toFarperchError(check.error)} />

@@ -4,14 +4,14 @@ import { glassSurface, radius, space, type Tone } from '../../theme'
 import { Brackets } from './Brackets'
 
 interface Props extends ViewProps {
-  attention?: Tone
+  bracketTone?: Tone
 }
 
-export function Card({ attention, style, children, ...props }: Props) {
+export function Card({ bracketTone, style, children, ...props }: Props) {
   return (
     <View style={[styles.card, style]} {...props}>
       {children}
-      {attention && <Brackets tone={attention} />}
+      {bracketTone && <Brackets tone={bracketTone} />}
     </View>
   )
 }

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { centered, space, type Tone } from '../../theme'
 import type { Glyph } from './Icon'
 import { IconTile } from './IconTile'
-import { Sentence } from './Sentence'
 import { Shapes } from './Shapes'
 import { Text } from './Text'
+import { TextWithCode } from './TextWithCode'
 
 interface Props {
   icon: Glyph
@@ -27,7 +27,7 @@ export function Notice({ icon, tone, title, message, children }: Props) {
       <Text role="heading" variant="heading" style={styles.text}>
         {title}
       </Text>
-      {message !== undefined && <Sentence style={styles.text}>{message}</Sentence>}
+      {message !== undefined && <TextWithCode style={styles.text}>{message}</TextWithCode>}
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   )

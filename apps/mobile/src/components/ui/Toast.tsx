@@ -2,8 +2,8 @@ import { useStore } from 'zustand'
 
 import { useApp } from '../../hooks/common/useApp'
 import { Banner } from './Banner'
-import { Sentence } from './Sentence'
 import { Status } from './Status'
+import { TextWithCode } from './TextWithCode'
 
 export function Toast() {
   const { toasts } = useApp()
@@ -13,9 +13,9 @@ export function Toast() {
   return (
     <Banner label={toast.text} onPress={toasts.dismiss} onTimeout={toasts.dismiss}>
       {toast.isFailure && <Status label="That didn’t work" tone="failed" />}
-      <Sentence tone="primary" selectable={false}>
+      <TextWithCode tone="primary" selectable={false}>
         {toast.text}
-      </Sentence>
+      </TextWithCode>
     </Banner>
   )
 }

@@ -23,7 +23,7 @@ export function useProjectBuilds(projectPath: string) {
 }
 
 /** Returns why the project cannot build now, or undefined. Also fills in its default choices. */
-export function useBuildObstacle(projectPath: string): string | undefined {
+export function useBuildBlocker(projectPath: string): string | undefined {
   const { builds } = useMac()
   const { offlineReason } = useConnection()
   const { activeRun, choice } = useProjectBuilds(projectPath)

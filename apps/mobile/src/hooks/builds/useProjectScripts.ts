@@ -14,7 +14,7 @@ export function useProjectScripts(projectPath: string) {
   const mainPath = useStore(projects.store, (state) => mainPathOf(state.projects, projectPath))
   const { runs, commands } = useStore(builds.store)
   const scriptRuns = runs.filter(isScript)
-  const isOfOtherPhone = ({ runId }: { runId: string }) => !runs.some(({ id }) => id === runId)
+  const isFromOtherPhone = ({ runId }: { runId: string }) => !runs.some(({ id }) => id === runId)
 
   const packageScripts = useQuery({
     queryKey: projectKey(projectPath, 'packageScripts'),
@@ -24,7 +24,7 @@ export function useProjectScripts(projectPath: string) {
     queryKey: ['runningScripts'],
     queryFn: builds.scripts.fetchRunning,
     refetchInterval: ({ state }) =>
-      state.data?.some(isOfOtherPhone) ? OTHER_PHONES_POLL_MS : false,
+      state.data?.some(isFromOtherPhone) ? OTHER_PHONES_POLL_MS : false,
   })
 
   return {
@@ -32,7 +32,7 @@ export function useProjectScripts(projectPath: string) {
     savedCommands: commands.filter((saved) => saved.projectPath === mainPath),
     /** Includes other projects' scripts, because they count towards the same limit. */
     running: scriptRuns.filter(isBuildActive),
-    runningForOtherPhones: runningOnMac.data?.filter(isOfOtherPhone) ?? [],
+    runningForOtherPhones: runningOnMac.data?.filter(isFromOtherPhone) ?? [],
     ended: scriptRuns.filter(
       (run) => !isBuildActive(run) && run.request.projectPath === projectPath,
     ),

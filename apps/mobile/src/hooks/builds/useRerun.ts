@@ -7,7 +7,7 @@ import { useMac } from '../common/useMac'
 import { useConnection } from '../connection/useConnection'
 
 /** Returns why the request cannot start now, or undefined if it can. */
-export function useRunObstacle(request: RunRequest): string | undefined {
+export function useRunBlocker(request: RunRequest): string | undefined {
   const { offlineReason } = useConnection()
   const blocking = useStore(useMac().builds.store, ({ runs }) => findBlockingRun(runs, request))
   if (offlineReason) return describeOffline(offlineReason, request.action)

@@ -2,7 +2,7 @@ import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { useRoomForText } from '../../../hooks/common/useRoomForText'
+import { useScaledSize } from '../../../hooks/common/useScaledSize'
 import { useAskInProject } from '../../../hooks/projects/useAskInProject'
 import type { Quote } from '../../../types/draft'
 import { Button } from '../../ui/Button'
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function AskBar({ projectPath, subject, getMention, hint, children }: Props) {
-  const hasRoomForIcon = useRoomForText().width >= MIN_WIDTH_FOR_ICON
+  const hasRoomForIcon = useScaledSize().width >= MIN_WIDTH_FOR_ICON
   const ask = useAskInProject(projectPath)
 
   return (

@@ -17,7 +17,7 @@ import { RunRow } from './RunRow'
 interface Props {
   projectPath: string
   runs: BuildRun[]
-  ofOtherPhones: RunningScript[]
+  fromOtherPhones: RunningScript[]
 }
 
 function StopIcon({ runId, command }: { runId: string; command: string }) {
@@ -41,7 +41,7 @@ function OwnScript({ run, isInOtherProject }: { run: BuildRun; isInOtherProject:
       <RunRow
         run={run}
         note={isInOtherProject ? `In ${projectName}` : undefined}
-        style={styles.words}
+        style={styles.text}
       />
       <StopIcon runId={run.id} command={describeRequest(run.request)} />
     </View>
@@ -53,7 +53,7 @@ function OtherPhonesScript({ script: { runId, command, projectPath } }: { script
 
   return (
     <View style={styles.script}>
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text variant="code" numberOfLines={2}>
           {command}
         </Text>
@@ -67,8 +67,8 @@ function OtherPhonesScript({ script: { runId, command, projectPath } }: { script
 }
 
 /** Lists the running scripts of every project and phone, as all count towards the Mac's limit. */
-export function RunningScripts({ projectPath, runs, ofOtherPhones }: Props) {
-  const count = runs.length + ofOtherPhones.length
+export function ActiveScriptList({ projectPath, runs, fromOtherPhones }: Props) {
+  const count = runs.length + fromOtherPhones.length
   if (count === 0) return null
 
   return (
@@ -82,7 +82,7 @@ export function RunningScripts({ projectPath, runs, ofOtherPhones }: Props) {
             isInOtherProject={run.request.projectPath !== projectPath}
           />
         ))}
-        {ofOtherPhones.map((script) => (
+        {fromOtherPhones.map((script) => (
           <OtherPhonesScript key={script.runId} script={script} />
         ))}
       </RowGroup>
@@ -92,5 +92,5 @@ export function RunningScripts({ projectPath, runs, ofOtherPhones }: Props) {
 
 const styles = StyleSheet.create({
   script: { ...row, paddingRight: space.md },
-  words: { flex: 1, ...rowPadding },
+  text: { flex: 1, ...rowPadding },
 })

@@ -1,7 +1,7 @@
 import { Text, type TextProps } from './Text'
 
 /** Renders a message from the app or the bridge. Text between backticks is styled as code. */
-export function Sentence({ children, ...props }: TextProps & { children: string }) {
+export function TextWithCode({ children, ...props }: TextProps & { children: string }) {
   return (
     <Text tone="secondary" selectable {...props}>
       {children.split('`').map((piece, index) =>

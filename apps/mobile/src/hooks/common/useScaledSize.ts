@@ -4,7 +4,7 @@ import { usePane } from './usePane'
 import { useTextScale } from './useTextScale'
 
 /** Returns the pane's size divided by the font scale, so that breakpoints allow for large text. */
-export function useRoomForText(): { width: number; height: number } {
+export function useScaledSize(): { width: number; height: number } {
   const { width } = usePane()
   const { height } = useWindowDimensions()
   const textScale = useTextScale()

@@ -16,7 +16,7 @@ interface Props extends Omit<SheetProps, 'children'> {
 }
 
 /** A sheet with one text field and a submit button. */
-export function EntrySheet({
+export function TextInputSheet({
   explanation,
   field,
   initialText = '',
