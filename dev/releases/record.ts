@@ -15,14 +15,41 @@ import { until } from '../../test/support/until'
 import { startDemoMac } from '../mac/demoMac'
 
 const HOME_FOLDER = '/tmp/demo-mac'
+const TIDES = join(HOME_FOLDER, 'Developer/Tides')
 const OUTPUT = join(__dirname, version)
 
-async function failABuild({ projects, builds }: OpenMac): Promise<void> {
-  const tides = await until(() =>
-    projects.store.getState().projects.find(({ name }) => name === 'Tides'),
-  )
-  await builds.startRemembered(tides.path, 'build')
-  await until(() => builds.store.getState().runs[0]?.status === 'failed')
+async function runScriptAndFailBuild({ builds }: OpenMac): Promise<void> {
+  const hasEnded = (status: string) => builds.store.getState().runs[0]?.status === status
+
+  await builds.scripts.startTyped(TIDES, 'echo calm')
+  await until(() => hasEnded('succeeded'))
+  await builds.startRemembered(TIDES, 'build')
+  await until(() => hasEnded('failed'))
+}
+
+async function discardChanges({ changes, git }: OpenMac): Promise<void> {
+  const { repository } = await changes.fetchStatus(TIDES)
+  await git.discard(TIDES, repository?.files ?? [])
+}
+
+async function pauseQueuedMessage(mac: OpenMac): Promise<void> {
+  const hasStatus = (status: string) =>
+    mac.chat.queue.store.getState().messages[0]?.status === status
+
+  await chatOn(mac).send('long')
+  await chatOn(mac).reply('streaming')
+  await chatOn(mac).send('Then add a test')
+  await until(() => hasStatus('waiting'))
+  await chatOn(mac).stop()
+  await until(() => hasStatus('paused') && chatOn(mac).lastTurn()?.reply.isSettled)
+}
+
+async function draftCommentAndCommit({ review, commits }: OpenMac): Promise<void> {
+  const anchor = { path: join(TIDES, 'README.md'), line: 1, isRemoved: false, code: '# Tides' }
+  const id = review.begin(TIDES, anchor)
+
+  await review.write({ ...anchor, id, projectPath: TIDES, text: '' }, 'Name the port')
+  commits.writeMessage(TIDES, 'Fix the build')
 }
 
 async function allowUntilComplete(mac: OpenMac): Promise<void> {
@@ -47,9 +74,15 @@ async function record(): Promise<void> {
 
   const composer = driveComposer(mac(), phone)
   app.settings.change({ screenQuality: 'high' })
-  await failABuild(mac())
+  await until(() => mac().projects.store.getState().projects.length > 0)
+  await discardChanges(mac())
+  await pauseQueuedMessage(mac())
+
+  await mac().sessions.startNew({ projectPath: TIDES })
+  await runScriptAndFailBuild(mac())
   await chatOn(mac()).send('Fix the build')
   await allowUntilComplete(mac())
+  await draftCommentAndCommit(mac())
 
   await composer.type('What is this?')
   await composer.attach(makePhoto('chart.jpg'))
