@@ -28,7 +28,7 @@ type Props = StaticScreenProps<{
 }>
 
 /** The project's tree and search, beside the open file. */
-function Sidebar({ place: { path, projectPath, projectName } }: { place: FileLocation }) {
+function Sidebar({ location: { path, projectPath, projectName } }: { location: FileLocation }) {
   const git = useGitOverview(projectPath)
   const [query, setQuery] = useState<string>()
 
@@ -49,22 +49,24 @@ export function FileScreen({ route }: Props) {
   const { path, line, match, projectPath } = route.params
   const mac = useMac()
   const projects = useStore(mac.projects.store, (state) => state.projects)
-  const place = toFileLocation(projects, path, projectPath)
+  const location = toFileLocation(projects, path, projectPath)
   const query = useQuery({
-    queryKey: projectKey(place.projectPath, 'file', path),
+    queryKey: projectKey(location.projectPath, 'file', path),
     queryFn: () => mac.files.read(path),
   })
 
   return (
     <Screen omitsBottomInset isFullWidth>
-      <SplitView sidebar={<Sidebar key={place.projectPath} place={place} />}>
-        {!shownData(query) && <FileHeader place={place} />}
+      <SplitView sidebar={<Sidebar key={location.projectPath} location={location} />}>
+        {!shownData(query) && <FileHeader location={location} />}
         <FileQueryView key={path} query={query} subject="the file">
           {(content) => {
-            if ('entries' in content) return <FolderView place={place} {...content} />
-            if ('image' in content) return <ImageFile place={place} {...content} />
+            if ('entries' in content) return <FolderView location={location} {...content} />
+            if ('image' in content) return <ImageFile location={location} {...content} />
 
-            return <TextFile key={line} place={place} line={line} match={match} {...content} />
+            return (
+              <TextFile key={line} location={location} line={line} match={match} {...content} />
+            )
           }}
         </FileQueryView>
       </SplitView>

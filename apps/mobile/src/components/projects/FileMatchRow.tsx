@@ -21,7 +21,7 @@ interface Props {
 
 export function FileMatchRow({ projectPath, path, firstMatch, indexes = [], countLabel }: Props) {
   const navigation = useNavigation()
-  const place = firstMatch && locateMatch(firstMatch)
+  const position = firstMatch && locateMatch(firstMatch)
   const relativePath = relativeTo(projectPath, path).normalize('NFC')
   const name = fileNameOf(relativePath)
   const nameStart = relativePath.length - name.length
@@ -29,7 +29,7 @@ export function FileMatchRow({ projectPath, path, firstMatch, indexes = [], coun
   return (
     <Touchable
       aria-label={countLabel ? `${relativePath}, ${countLabel} found` : relativePath}
-      onPress={() => navigation.navigate('File', { path, projectPath, ...place })}
+      onPress={() => navigation.navigate('File', { path, projectPath, ...position })}
       style={styles.file}
     >
       <FileIcon name={name} />

@@ -66,14 +66,14 @@ export function SessionRow({ session, when, onTask }: Props) {
   const askToDelete = () => onTask({ name: 'delete', session })
 
   const state = describeSessionState(session, activity)
-  const place = projectName ? `${agentLabel} · ${projectName}` : agentLabel
+  const byline = projectName ? `${agentLabel} · ${projectName}` : agentLabel
 
   // The list recycles rows. The key keeps a row's swipe state from passing to another session.
   return (
     <SwipeRow key={session.id} action={{ label: 'Delete', icon: Trash, onPress: askToDelete }}>
       <View style={[row, isCurrent && styles.current]}>
         <Touchable
-          aria-label={`${session.title}, ${place}, ${state?.label ?? when}`}
+          aria-label={`${session.title}, ${byline}, ${state?.label ?? when}`}
           aria-selected={isCurrent}
           accessibilityHint={preview}
           onPress={() => openSession(session.id)}
@@ -92,8 +92,8 @@ export function SessionRow({ session, when, onTask }: Props) {
             {preview}
           </Text>
           <View style={styles.details}>
-            <Text variant="small" tone="faint" numberOfLines={1} style={styles.place}>
-              {place}
+            <Text variant="small" tone="faint" numberOfLines={1} style={styles.byline}>
+              {byline}
             </Text>
             {state ? (
               <Status {...state} />
@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
   // The row keeps its height while its last message loads.
   preview: { minHeight: textVariants.small.lineHeight, marginBottom: 2 },
   details: { ...row, flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
-  place: { flexShrink: 1 },
+  byline: { flexShrink: 1 },
   options: { alignSelf: 'stretch' },
 })

@@ -26,16 +26,16 @@ export function DeepLinkHandler() {
   const isReady = useIsNavigationReady()
   const showTab = useShowTab()
 
-  const goTo = useEffectEvent((place: Destination) => {
+  const goTo = useEffectEvent((target: Destination) => {
     deepLinks.clearDestination()
-    switch (place.screen) {
+    switch (target.screen) {
       case 'Chat':
         return showTab('Chat')
       case 'Project':
         showTab('Projects')
-        return navigation.navigate('Project', { path: place.path })
+        return navigation.navigate('Project', { path: target.path })
       case 'BuildLog':
-        return navigation.navigate('BuildLog', { runId: place.runId })
+        return navigation.navigate('BuildLog', { runId: target.runId })
     }
   })
 

@@ -46,11 +46,11 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const widthUpTo = (columns: number) =>
     (countGutterColumns(document.lines.length) + columns) * columnWidth + space.xl
 
-  /** Returns the row index and the scroll offsets that bring `place` into view. */
-  function locate(place: LineSegment) {
-    const index = findRowIndex(document, place.line, place.start)
+  /** Returns the row index and the scroll offsets that bring `segment` into view. */
+  function locate(segment: LineSegment) {
+    const index = findRowIndex(document, segment.line, segment.start)
     const start = document.rows[index]?.start ?? 0
-    const rightEdge = widthUpTo(countColumns(document, { ...place, start }))
+    const rightEdge = widthUpTo(countColumns(document, { ...segment, start }))
     const overflowX = Math.max(rightEdge - paneWidth, 0)
 
     // A wrapped row can be taller than the screen, so scroll to the visual line within it.
@@ -61,8 +61,8 @@ export function CodeList({ wrapsLines, selected, currentMatch, destination, ...s
   const [firstScroll] = useState(() => destination && locate(destination))
   const [hasLoaded, setHasLoaded] = useState(false)
 
-  const show = useEffectEvent((place: LineSegment) => {
-    const { index, overflowX, viewOffset } = locate(place)
+  const show = useEffectEvent((segment: LineSegment) => {
+    const { index, overflowX, viewOffset } = locate(segment)
     if (!wrapsLines) scroller.current?.scrollTo({ x: overflowX, animated: false })
     void list.current?.scrollToIndex({ index, animated: false, viewOffset })
   })

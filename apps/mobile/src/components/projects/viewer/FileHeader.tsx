@@ -5,14 +5,14 @@ import { describeLocation, type FileLocation } from '../../../services/projects/
 import { ScreenHeader } from '../../ui/ScreenHeader'
 
 interface Props {
-  place: FileLocation
+  location: FileLocation
   size?: number
   children?: ReactNode
 }
 
-export function FileHeader({ place, size, children }: Props) {
+export function FileHeader({ location, size, children }: Props) {
   return (
-    <ScreenHeader title={fileNameOf(place.path)} subtitle={describeLocation(place, size)}>
+    <ScreenHeader title={fileNameOf(location.path)} subtitle={describeLocation(location, size)}>
       {children}
     </ScreenHeader>
   )

@@ -15,12 +15,18 @@ import { FileHeader } from './FileHeader'
 const FOLDER_ICON = <Icon glyph={Folder} size={18} tone="accent" />
 
 /** Lists a folder's entries, for a link that points to a folder. */
-export function FolderView({ place, entries }: { place: FileLocation; entries: FolderEntry[] }) {
-  const pushFile = usePushFile(place.projectPath)
+export function FolderView({
+  location,
+  entries,
+}: {
+  location: FileLocation
+  entries: FolderEntry[]
+}) {
+  const pushFile = usePushFile(location.projectPath)
 
   return (
     <>
-      <FileHeader place={place} />
+      <FileHeader location={location} />
       {entries.length === 0 ? (
         <Notice icon={Folder} title="This folder is empty" />
       ) : (
@@ -32,7 +38,7 @@ export function FolderView({ place, entries }: { place: FileLocation; entries: F
               <Row
                 title={name}
                 leading={kind === 'folder' ? FOLDER_ICON : <FileIcon name={name} />}
-                onPress={() => pushFile({ path: `${place.path}/${name}` })}
+                onPress={() => pushFile({ path: `${location.path}/${name}` })}
               />
             )}
           />

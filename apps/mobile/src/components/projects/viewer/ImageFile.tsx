@@ -10,17 +10,17 @@ import { CodePane } from './CodePane'
 import { FileHeader } from './FileHeader'
 
 interface Props {
-  place: FileLocation
+  location: FileLocation
   size: number
   image: FileImage
 }
 
-export function ImageFile({ place, size, image: { format, width, height, base64 } }: Props) {
-  const name = relativeTo(place.projectPath, place.path)
+export function ImageFile({ location, size, image: { format, width, height, base64 } }: Props) {
+  const name = relativeTo(location.projectPath, location.path)
 
   return (
     <>
-      <FileHeader place={place} size={size} />
+      <FileHeader location={location} size={size} />
       <CodePane>
         <View style={styles.imageFrame}>
           <Image
@@ -32,7 +32,7 @@ export function ImageFile({ place, size, image: { format, width, height, base64 
         </View>
       </CodePane>
       <AskBar
-        projectPath={place.projectPath}
+        projectPath={location.projectPath}
         subject="this image"
         hint={`${format.toUpperCase()} · ${width} × ${height}`}
         getMention={() => mentionFile(name)}

@@ -15,15 +15,15 @@ import { MarkdownView } from '../../code/markdown/MarkdownView'
 import { type LinkHandler, MarkdownLinks } from '../../code/markdown/Runs'
 import { ReflowingList } from './ReflowingList'
 
-export function RenderedMarkdown({ place, text }: { place: FileLocation; text: string }) {
-  const { projectPath } = place
+export function RenderedMarkdown({ location, text }: { location: FileLocation; text: string }) {
+  const { projectPath } = location
   const pushFile = usePushFile(projectPath)
   const list = useRef<FlashListRef<MarkdownBlock>>(null)
   const blocks = useMemo(() => parseMarkdownFile(text), [text])
 
   const links: LinkHandler = {
     projectPath,
-    openFile: (file) => pushFile({ ...file, path: resolveLink(file.path, place) }),
+    openFile: (file) => pushFile({ ...file, path: resolveLink(file.path, location) }),
     showHeading(anchor) {
       const index = findHeading(blocks, anchor)
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true })

@@ -34,7 +34,7 @@ const VIEW_MODES: { id: ViewMode; label: string }[] = [
 ]
 
 interface Props {
-  place: FileLocation
+  location: FileLocation
   size: number
   text: string
   /** The line to open at. */
@@ -43,10 +43,10 @@ interface Props {
   match?: Extent
 }
 
-export function TextFile({ place, size, text, line, match }: Props) {
+export function TextFile({ location, size, text, line, match }: Props) {
   const { settings } = useApp()
   const { wrapsLines } = useStore(settings.store)
-  const language = findLanguageOfFile(place.path)
+  const language = findLanguageOfFile(location.path)
   const document = useMemo(() => openDocument(text, language), [text, language])
   const selection = useLineSelection(document.lines.length, line, match)
   const find = useFindInFile(document.lines)
@@ -77,7 +77,7 @@ export function TextFile({ place, size, text, line, match }: Props) {
 
   return (
     <>
-      <FileHeader place={place} size={size}>
+      <FileHeader location={location} size={size}>
         {shown !== 'nothing' && (
           <IconSwitch label="Find" icon={Search} isOn={find.isOpen} onPress={toggleFind} />
         )}
@@ -102,7 +102,7 @@ export function TextFile({ place, size, text, line, match }: Props) {
       )}
 
       {shown === 'nothing' && <Notice icon={File} title="This file is empty" />}
-      {shown === 'rendered' && <RenderedMarkdown place={place} text={text} />}
+      {shown === 'rendered' && <RenderedMarkdown location={location} text={text} />}
       {shown === 'source' && (
         <CodePane>
           <CodeList
@@ -121,7 +121,7 @@ export function TextFile({ place, size, text, line, match }: Props) {
         <FindBar find={find} />
       ) : (
         <TextFileBar
-          place={place}
+          location={location}
           text={text}
           lines={document.lines}
           selection={shown === 'source' ? selection : undefined}

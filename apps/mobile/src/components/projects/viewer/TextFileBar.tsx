@@ -12,7 +12,7 @@ import { AskBar } from './AskBar'
 import { GoToLineButton } from './GoToLineButton'
 
 interface Props {
-  place: FileLocation
+  location: FileLocation
   text: string
   lines: string[]
   /** Undefined for rendered Markdown and for an empty file. */
@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** Copy and Ask buttons for the selected lines, or for the whole file if none are selected. */
-export function TextFileBar({ place: { projectPath, path }, text, lines, selection }: Props) {
+export function TextFileBar({ location: { projectPath, path }, text, lines, selection }: Props) {
   const name = relativeTo(projectPath, path)
 
   if (!selection?.range) {
