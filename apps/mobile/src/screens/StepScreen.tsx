@@ -15,7 +15,11 @@ import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { isRequest } from '../db/partList'
 import { useAnswer } from '../hooks/chat/useAnswer'
 import { usePart } from '../hooks/chat/usePart'
-import { countChanges, describeVerdict, titleApproval } from '../services/chat/transcript/stepWords'
+import {
+  countChanges,
+  describeVerdict,
+  toApprovalTitle,
+} from '../services/chat/transcript/describeStep'
 import { space } from '../theme'
 import type { ApprovalPart, RequestPart, ToolPart } from '../types/chat'
 
@@ -29,7 +33,7 @@ function WholeStep({ part }: { part: ApprovalPart | ToolPart }) {
   return (
     <>
       <ScreenHeader
-        title={approval ? titleApproval(approval) : 'Edit'}
+        title={approval ? toApprovalTitle(approval) : 'Edit'}
         subtitle={approval && verdict}
       >
         {part.diffs && <DiffCounts {...countChanges(part.diffs)} />}

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Turn } from '../types/chat'
 
 /** A search result to open at. */
-export interface Landing {
+export interface SearchTarget {
   turnId: string
   role: 'user' | 'agent'
   /** The search's words, after `foldForSearch`. */
@@ -16,7 +16,7 @@ export interface TranscriptState {
   turns: Turn[]
   hasEarlier: boolean
   hasLater: boolean
-  landing?: Landing
+  searchTarget?: SearchTarget
   /** Incremented on each full load. It is the list's React key, so the list remounts. */
   loadCount: number
 }

@@ -2,7 +2,7 @@ import type { Grant } from '@farperch/protocol'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { findLongTitle } from '../../services/chat/transcript/stepWords'
+import { findLongTitle } from '../../services/chat/transcript/describeStep'
 import { parseMarkdown } from '../../services/code/markdown/markdownStream'
 import { colors, row, space } from '../../theme'
 import type { ApprovalPart } from '../../types/chat'

@@ -4,7 +4,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { countChanges, titleApproval } from '../../services/chat/transcript/stepWords'
+import { countChanges, toApprovalTitle } from '../../services/chat/transcript/describeStep'
 import { colors, glassSurface, maxTextScales, radius, row, space } from '../../theme'
 import type { RequestPart } from '../../types/chat'
 import { DiffCounts } from '../code/DiffCounts'
@@ -96,7 +96,7 @@ interface CardProps extends Props {
 }
 
 export function RequestCard({ request, count, onOpen, isCompact, buttons, children }: CardProps) {
-  const title = request.kind === 'approval' ? titleApproval(request) : undefined
+  const title = request.kind === 'approval' ? toApprovalTitle(request) : undefined
 
   return (
     <View testID="pinned-request" style={[styles.card, styles.shrinks]}>
@@ -116,7 +116,7 @@ export function RequestCard({ request, count, onOpen, isCompact, buttons, childr
 
 /** Replaces RequestCard when that does not fit. A tap opens the request full screen. */
 export function RequestBar({ request, count, onOpen }: Props) {
-  const title = request.kind === 'approval' ? titleApproval(request) : request.text
+  const title = request.kind === 'approval' ? toApprovalTitle(request) : request.text
 
   return (
     <Touchable

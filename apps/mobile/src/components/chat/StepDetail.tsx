@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { readDiffs, type Step } from '../../services/chat/transcript/steps'
-import { describeVerdict, withoutBold } from '../../services/chat/transcript/stepWords'
+import { describeVerdict, withoutBold } from '../../services/chat/transcript/describeStep'
 import { previewOutput, readOutput } from '../../services/chat/transcript/toolOutput'
 import { codeSurface, space } from '../../theme'
 import type { ToolPart } from '../../types/chat'

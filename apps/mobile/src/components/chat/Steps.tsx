@@ -21,7 +21,7 @@ import {
   kindOf,
   type StepKind,
   summariseSteps,
-} from '../../services/chat/transcript/stepWords'
+} from '../../services/chat/transcript/describeStep'
 import { formatElapsed } from '../../services/common/format'
 import { colors, space, type Tone } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'

@@ -39,16 +39,16 @@ const TO_THE_END = { viewOffset: 1_000_000 }
 
 function TranscriptList({ header }: { header?: ReactNode }) {
   const { transcriptStore, transcript } = useMac().chat
-  const { turns, hasLater, landing } = useStore(transcriptStore)
+  const { turns, hasLater, searchTarget } = useStore(transcriptStore)
   const [readBlocks] = useState(createTranscriptReader)
   const blocks = useMemo(() => readBlocks({ turns, hasLater }), [readBlocks, turns, hasLater])
 
   const list = useRef<FlashListRef<Block>>(null)
   const { isFollowing, isAwayFromEnd, jumpToEnd, stopFollowing, listProps } = useFollowEnd(
     list,
-    !landing,
+    !searchTarget,
   )
-  const { foundKey, ...scrollAnchor } = useScrollAnchor(list, blocks, { landing, isFollowing })
+  const { foundKey, ...scrollAnchor } = useScrollAnchor(list, blocks, { searchTarget, isFollowing })
   const slidingHeader = useSlidingHeader()
   const [isOpenByKey, setIsOpenByKey] = useState<Record<string, boolean>>({})
   const [menuBlock, setMenuBlock] = useState<Block>()
@@ -84,12 +84,12 @@ function TranscriptList({ header }: { header?: ReactNode }) {
       <BlockRow
         block={item}
         isOpen={isOpenByKey[item.key]}
-        foundWords={item.key === foundKey ? landing?.words : undefined}
+        foundWords={item.key === foundKey ? searchTarget?.words : undefined}
         onToggle={onToggle}
         onLongPress={setMenuBlock}
       />
     ),
-    [isOpenByKey, foundKey, landing, onToggle],
+    [isOpenByKey, foundKey, searchTarget, onToggle],
   )
 
   return (

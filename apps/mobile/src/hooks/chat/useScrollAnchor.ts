@@ -3,15 +3,15 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { Dimensions } from 'react-native'
 
 import type { Block } from '../../services/chat/transcript/blocks'
-import { findLandingPlace, type LandingPlace } from '../../services/chat/transcript/landing'
-import type { Landing } from '../../stores/transcriptStore'
+import { findMatchPosition, type MatchPosition } from '../../services/chat/transcript/matchPosition'
+import type { SearchTarget } from '../../stores/transcriptStore'
 
 const POINTS_ABOVE_MATCH = 120
 /** Must exceed the 100 ms in which FlashList repeats its initial scroll with stale offsets. */
 const SETTLE_MS = 300
 
 /** A position within a row, and its wanted distance from the top of the viewport. */
-type Anchor = LandingPlace & { pointsAbove: number }
+type Anchor = MatchPosition & { pointsAbove: number }
 
 /**
  * FlashList loses its scroll position when it measures many rows at once: on opening at a search
@@ -20,14 +20,14 @@ type Anchor = LandingPlace & { pointsAbove: number }
 export function useScrollAnchor(
   list: RefObject<FlashListRef<Block> | null>,
   blocks: Block[],
-  { landing, isFollowing }: { landing?: Landing; isFollowing: boolean },
+  { searchTarget, isFollowing }: { searchTarget?: SearchTarget; isFollowing: boolean },
 ) {
-  const [match] = useState(() => landing && findLandingPlace(blocks, landing))
+  const [match] = useState(() => searchTarget && findMatchPosition(blocks, searchTarget))
   const [anchor, setAnchor] = useState(match && { ...match, pointsAbove: POINTS_ABOVE_MATCH })
   const [rowTop, setRowTop] = useState<number>()
   const [viewOffset, setViewOffset] = useState(-POINTS_ABOVE_MATCH)
   const topAnchor = useRef<Anchor>(undefined)
-  const indexOf = (place: LandingPlace) => blocks.findIndex(({ key }) => key === place.key)
+  const indexOf = (place: MatchPosition) => blocks.findIndex(({ key }) => key === place.key)
 
   function recordTopAnchor(): void {
     if (!list.current) return
@@ -73,7 +73,7 @@ export function useScrollAnchor(
     return () => clearTimeout(timer)
   }, [list, rowTop, viewOffset])
 
-  const found = landing && match
+  const found = searchTarget && match
   const listProps = {
     onCommitLayoutEffect: measureAnchor,
     onTouchStart: clearAnchor,

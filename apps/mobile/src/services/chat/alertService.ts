@@ -18,7 +18,7 @@ import { listWaiting } from './applyChunk'
 import type { LiveTurns } from './liveTurns'
 import type { QueueService } from './queueService'
 import { isStopPending, readActivity } from './replyStates'
-import { findLongTitle, titleApproval } from './transcript/stepWords'
+import { findLongTitle, toApprovalTitle } from './transcript/describeStep'
 import type { TurnService } from './turnService'
 
 const HAPTICS: Record<Alert['kind'], Haptic> = {
@@ -55,7 +55,7 @@ function describeRequest(request: RequestPart): string {
 
   return request.command
     ? `Run ${request.command}?`
-    : (findLongTitle(request) ?? titleApproval(request))
+    : (findLongTitle(request) ?? toApprovalTitle(request))
 }
 
 /** Tracks each session's activity and unread mark, and raises its banners and haptics. */

@@ -1,10 +1,10 @@
-import { countOf, type DiffLine, type FileDiff, type Hunk, takeStart } from '@farperch/protocol'
+import { countOf, type DiffLine, type FileDiff, type Hunk } from '@farperch/protocol'
 
 import { findChangedWords, pairRewrittenLines } from './changedWords'
 import type { Span } from './highlight'
 import { highlightLazily } from './highlightLazily'
 import { findLanguageOfFile } from './languages'
-import { type Extent, layOutLine, type LineLayout } from './lineLayout'
+import { layOutLine, type LineLayout, splitIntoExtents } from './lineLayout'
 
 /** iOS renders a very tall Text as blank, so a longer line is split into several. */
 const MAX_PIECE_LENGTH = 2000
@@ -23,18 +23,6 @@ export type DiffRow = LineRow | { kind: 'note'; text: string; line?: undefined }
 /** In a diff green means added, so strings take the colour of the other literals. */
 const withoutGreen = (span: Span): Span =>
   span.tone === 'good' ? { ...span, tone: 'warning' } : span
-
-function splitIntoPieces(text: string): Extent[] {
-  const pieces: Extent[] = []
-  let start = 0
-  while (text.length - start > MAX_PIECE_LENGTH) {
-    const end =
-      start + takeStart(text.slice(start, start + MAX_PIECE_LENGTH), MAX_PIECE_LENGTH).length
-    pieces.push({ start, end })
-    start = end
-  }
-  return [...pieces, { start, end: text.length }]
-}
 
 function countGutterDigits(lastHunk?: Hunk): number {
   if (lastHunk?.newStart === undefined) return 0
@@ -63,7 +51,9 @@ export function listLineRows(path: string, hunk: Hunk, lastHunk = hunk): LineRow
       const otherVersion = pairs.get(index)
       const marks = otherVersion ? findChangedWords(text, otherVersion.text) : []
       const spans = spansOf(count).map(withoutGreen)
-      return splitIntoPieces(text).map((piece) => layOutLine(text, spans, piece, marks))
+      return splitIntoExtents(text, MAX_PIECE_LENGTH).map((piece) =>
+        layOutLine(text, spans, piece, marks),
+      )
     }
 
     const isNumbered = newStart !== undefined && kind !== 'removed'

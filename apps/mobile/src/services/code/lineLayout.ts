@@ -1,3 +1,5 @@
+import { takeStart } from '@farperch/protocol'
+
 import type { Span } from './highlight'
 
 /** Deeper indentation than this would leave a wrapped line no room. */
@@ -18,6 +20,19 @@ export interface LineLayout {
 
 /** iOS and Android render tabs differently. */
 export const expandTabs = (text: string) => text.replaceAll('\t', '    ')
+
+/** Splits a line into ranges of at most `maxLength`, never through an emoji. */
+export function splitIntoExtents(text: string, maxLength: number): Extent[] {
+  const extents: Extent[] = []
+  let start = 0
+  while (text.length - start > maxLength) {
+    const end = start + takeStart(text.slice(start, start + maxLength), maxLength).length
+    extents.push({ start, end })
+    start = end
+  }
+  extents.push({ start, end: text.length })
+  return extents
+}
 
 function cutSpans(spans: Span[], start: number, end: number): Span[] {
   let offset = 0

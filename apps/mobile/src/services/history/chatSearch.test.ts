@@ -150,7 +150,7 @@ test('a result opens its session at that message', async () => {
 
   expect(mac.chat.transcriptStore.getState()).toMatchObject({
     sessionId: messages[0].sessionId,
-    landing: { turnId: 'turn-1' },
+    searchTarget: { turnId: 'turn-1' },
     hasLater: true,
   })
 })

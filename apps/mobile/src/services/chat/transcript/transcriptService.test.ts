@@ -4,7 +4,7 @@ import { startPairedApp } from '../../../../../../test/support/testApp'
 import { until } from '../../../../../../test/support/until'
 import { createTurnTable } from '../../../db/turnTable'
 import { plainTextOf } from '../../code/markdown/blocks'
-import { findLandingPlace } from './landing'
+import { findMatchPosition } from './matchPosition'
 import { createTranscriptReader } from './transcriptBlocks'
 import { PAGE_TURNS } from './transcriptService'
 
@@ -62,7 +62,7 @@ test('sending from an earlier page goes to the end', async () => {
   expect(shown()).toEqual([...range(TURN_COUNT - PAGE_TURNS + 1, TURN_COUNT), 99])
 })
 
-test('a landing has the turns on both sides of it, and later pages follow on', async () => {
+test('a search result opens with the turns on both sides of it, and later pages can be loaded', async () => {
   const { load, loadLater, shown } = await startLongSession()
   await load({ turnId: idOf(3), role: 'user', words: [] })
 
@@ -71,7 +71,7 @@ test('a landing has the turns on both sides of it, and later pages follow on', a
   expect(shown()).toEqual(range(0, 3 + 2 * PAGE_TURNS))
 })
 
-test('a landing in the last reply has a page of history above it', async () => {
+test('a search result in the last reply has a page of history above it', async () => {
   const { load, shown } = await startLongSession()
 
   await load({ turnId: idOf(TURN_COUNT - 1), role: 'agent', words: [] })
@@ -83,18 +83,18 @@ function landIn(markdown, words) {
   const reply = replyTo([textChunk(markdown), END_CHUNK])
   const turn = { id: 'turn', prompt: { text: words.join(' '), images: [] }, reply }
   const blocks = createTranscriptReader()({ turns: [turn], hasLater: false })
-  const { key, depth } = findLandingPlace(blocks, { turnId: 'turn', role: 'agent', words })
+  const { key, depth } = findMatchPosition(blocks, { turnId: 'turn', role: 'agent', words })
 
   return { text: plainTextOf(blocks.find((block) => block.key === key).markdown), depth }
 }
 
-test('a landing is on the paragraph that holds the most of its words', () => {
+test('a search result opens at the paragraph with the most of its words', () => {
   const { text } = landIn('A tide.\n\n- One\n- The **café’s** tide\n\nA tide.', ['cafe', 'tide'])
 
   expect(text).toBe('The café’s tide')
 })
 
-test('a landing in a long block of code is at the matching line', () => {
+test('a search result in a long block of code opens at the matching line', () => {
   const code = `${'let a = 1\n'.repeat(150)}tide()${'\n}'.repeat(49)}`
 
   expect(landIn(`~~~\n${code}\n~~~`, ['tide']).depth).toBe(0.75)

@@ -1,7 +1,7 @@
 import { readProse } from '../../../db/readProse'
 import type { TurnTable } from '../../../db/turnTable'
 import type { SessionStore } from '../../../stores/sessionStore'
-import type { Landing, TranscriptStore } from '../../../stores/transcriptStore'
+import type { SearchTarget, TranscriptStore } from '../../../stores/transcriptStore'
 import type { Turn } from '../../../types/chat'
 import type { RunInBackground } from '../../common/toasts'
 import type { Connection } from '../../connection/connection'
@@ -27,7 +27,7 @@ export type TranscriptService = Awaited<ReturnType<typeof createTranscriptServic
 export async function createTranscriptService(dependencies: Dependencies) {
   const { connection, turnTable, transcriptStore, sessionStore } = dependencies
   const { liveTurns, turnService, runInBackground } = dependencies
-  const freshen = (turns: Turn[]) => turns.map((turn) => liveTurns.find(turn.id) ?? turn)
+  const withLiveTurns = (turns: Turn[]) => turns.map((turn) => liveTurns.find(turn.id) ?? turn)
   let latestReading: Promise<unknown> | undefined
 
   /** An agent can say more after its turn has ended. */
@@ -62,9 +62,11 @@ export async function createTranscriptService(dependencies: Dependencies) {
   }
 
   /** Loads the end of the current session or, given a search result, the pages around it. */
-  async function load(landing?: Landing): Promise<void> {
+  async function load(searchTarget?: SearchTarget): Promise<void> {
     const sessionId = sessionStore.getState().current.id
-    const reading = landing ? readPagesAround(sessionId, landing.turnId) : readLastPage(sessionId)
+    const reading = searchTarget
+      ? readPagesAround(sessionId, searchTarget.turnId)
+      : readLastPage(sessionId)
     latestReading = reading
     const pages = await reading
     if (reading !== latestReading) return
@@ -72,8 +74,8 @@ export async function createTranscriptService(dependencies: Dependencies) {
     transcriptStore.setState(({ loadCount }) => ({
       ...pages,
       sessionId,
-      turns: freshen(pages.turns),
-      landing,
+      turns: withLiveTurns(pages.turns),
+      searchTarget,
       loadCount: loadCount + 1,
     }))
     followLastTurn()
@@ -88,7 +90,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
     if (turns[0]?.id !== first.id) return
 
     transcriptStore.setState({
-      turns: [...freshen(earlier), ...turns],
+      turns: [...withLiveTurns(earlier), ...turns],
       hasEarlier: earlier.length === PAGE_TURNS,
     })
   }
@@ -102,7 +104,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
     if (turns.at(-1)?.id !== last.id) return
 
     transcriptStore.setState({
-      turns: [...turns, ...freshen(later)],
+      turns: [...turns, ...withLiveTurns(later)],
       hasLater: later.length === PAGE_TURNS,
     })
     followLastTurn()
@@ -113,7 +115,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
     if (sessionId !== turn.sessionId || turns.some(({ id }) => id === turn.id)) return
 
     if (!hasLater) {
-      transcriptStore.setState({ turns: [...freshen(turns), turn], landing: undefined })
+      transcriptStore.setState({ turns: [...withLiveTurns(turns), turn], searchTarget: undefined })
     } else if (turn.reply.status === 'sending') {
       // Only the user's own Send leaves an earlier page. A turn that the queue starts does not.
       runInBackground(load())
@@ -122,7 +124,7 @@ export async function createTranscriptService(dependencies: Dependencies) {
 
   function showChanges(): void {
     const { turns } = transcriptStore.getState()
-    const fresh = freshen(turns)
+    const fresh = withLiveTurns(turns)
     if (fresh.some((turn, index) => turn !== turns[index])) {
       transcriptStore.setState({ turns: fresh })
     }

@@ -6,12 +6,12 @@ import { createMarkdownStream } from '../../code/markdown/markdownStream'
 import { isLive, isUnfinished } from '../replyStates'
 import type { Block, BlockContent } from './blocks'
 import { listClosingBlocks } from './closingBlocks'
-import { createPassageReader } from './passages'
+import { createPartGroupReader } from './partGroups'
 import { groupSteps, isStepPart, type Step } from './steps'
 
 /** What a reply's blocks depend on, besides its parts. */
 interface Phase {
-  isArriving: boolean
+  isStreaming: boolean
   canRun: boolean
 }
 
@@ -30,7 +30,7 @@ function isSameBlock(one: Block, other: Block): boolean {
 const isRunningStep = (block?: Block) =>
   block?.kind === 'steps' && block.steps[0]?.state === 'running'
 
-type ProseReader = (pieces: string[], isArriving: boolean) => Block[]
+type ProseReader = (pieces: string[], isStreaming: boolean) => Block[]
 
 /** Parses consecutive text parts incrementally, as they stream in. */
 function createProseReader(turnId: string, start: number): ProseReader {
@@ -38,7 +38,7 @@ function createProseReader(turnId: string, start: number): ProseReader {
   /** The first block that mentions each image. The image is shown only there. */
   const firstMentions = new Map<string, number>()
   let readUpTo = { piece: 0, length: 0 }
-  let last = { isArriving: false, blocks: stream.read(false) }
+  let last = { isStreaming: false, blocks: stream.read(false) }
 
   function toBlock(markdown: MarkdownBlock, index: number): Block {
     const imageNames = listImageNames(markdown).filter(
@@ -49,13 +49,13 @@ function createProseReader(turnId: string, start: number): ProseReader {
     return { kind: 'prose', key: `${turnId}/${start}/${index}`, turnId, markdown, imageNames }
   }
 
-  return (pieces, isArriving) => {
+  return (pieces, isStreaming) => {
     const newText = pieces.slice(readUpTo.piece).join('').slice(readUpTo.length)
     readUpTo = { piece: pieces.length - 1, length: pieces.at(-1)?.length ?? 0 }
-    if (newText === '' && isArriving === last.isArriving) return last.blocks
+    if (newText === '' && isStreaming === last.isStreaming) return last.blocks
 
     stream.append(newText)
-    last = { isArriving, blocks: stream.read(isArriving) }
+    last = { isStreaming, blocks: stream.read(isStreaming) }
     return last.blocks
   }
 }
@@ -66,10 +66,10 @@ export type TurnReader = (turn: Turn, isLastTurn: boolean) => Block[]
 export function createTurnReader(turnId: string): TurnReader {
   const proseReaders = new Map<number, ProseReader>()
   const knownBlocks = new Map<string | number, Block>()
-  let passages: { phase: Phase; read: (parts: Part[]) => Block[] } | undefined
+  let groupReader: { phase: Phase; read: (parts: Part[]) => Block[] } | undefined
   let last: { turn: Turn; isLastTurn: boolean; blocks: Block[] } | undefined
 
-  function place(name: string | number, content: BlockContent): Block {
+  function toCachedBlock(name: string | number, content: BlockContent): Block {
     const block = { ...content, key: `${turnId}/${name}`, turnId }
     const known = knownBlocks.get(name)
     if (known && isSameBlock(known, block)) return known
@@ -78,43 +78,43 @@ export function createTurnReader(turnId: string): TurnReader {
     return block
   }
 
-  function readPassage(all: Part[], start: number, end: number, phase: Phase): Block[] {
+  function readGroup(all: Part[], start: number, end: number, phase: Phase): Block[] {
     const parts = all.slice(start, end)
     const [first] = parts
     if (!first) return []
 
     if (isStepPart(first)) {
       return groupSteps(parts.filter(isStepPart), start, phase.canRun).map(({ name, steps }) =>
-        place(name, { kind: 'steps', steps }),
+        toCachedBlock(name, { kind: 'steps', steps }),
       )
     }
     if (first.kind === 'text') {
       const readProse = proseReaders.get(start) ?? createProseReader(turnId, start)
       const pieces = parts.filter((part) => part.kind === 'text').map(({ text }) => text)
       proseReaders.set(start, readProse)
-      return readProse(pieces, phase.isArriving && end === all.length)
+      return readProse(pieces, phase.isStreaming && end === all.length)
     }
     if (first.kind === 'steer') {
       const prompt = { text: first.text, images: first.images ?? [], filePaths: [] }
-      return [knownBlocks.get(start) ?? place(start, { kind: 'prompt', prompt })]
+      return [knownBlocks.get(start) ?? toCachedBlock(start, { kind: 'prompt', prompt })]
     }
     if (first.kind === 'question') {
       // An unanswered question is pinned above the composer instead.
-      return first.outcome ? [place(start, { kind: 'question', question: first })] : []
+      return first.outcome ? [toCachedBlock(start, { kind: 'question', question: first })] : []
     }
     // The changes card is a closing block, so that it stays below any late work.
     if (first.kind === 'changes') return []
 
-    return [place(start, first)]
+    return [toCachedBlock(start, first)]
   }
 
   function readParts({ reply }: Turn): Block[] {
-    const phase = { isArriving: isLive(reply), canRun: isUnfinished(reply) }
-    if (!passages || !shallow(phase, passages.phase)) {
-      const read = createPassageReader((parts, start, end) => readPassage(parts, start, end, phase))
-      passages = { phase, read }
+    const phase = { isStreaming: isLive(reply), canRun: isUnfinished(reply) }
+    if (!groupReader || !shallow(phase, groupReader.phase)) {
+      const read = createPartGroupReader((parts, start, end) => readGroup(parts, start, end, phase))
+      groupReader = { phase, read }
     }
-    return passages.read(reply.parts)
+    return groupReader.read(reply.parts)
   }
 
   return (turn, isLastTurn) => {
@@ -124,9 +124,12 @@ export function createTurnReader(turnId: string): TurnReader {
     // A running step already says what the agent is doing.
     const closing = listClosingBlocks(turn, isLastTurn)
       .filter(({ kind }) => kind !== 'progress' || !isRunningStep(body.at(-1)))
-      .map((content) => place(content.kind, content))
+      .map((content) => toCachedBlock(content.kind, content))
 
-    const blocks = [place('prompt', { kind: 'prompt', prompt: turn.prompt })].concat(body, closing)
+    const blocks = [toCachedBlock('prompt', { kind: 'prompt', prompt: turn.prompt })].concat(
+      body,
+      closing,
+    )
     last = { turn, isLastTurn, blocks }
     return blocks
   }

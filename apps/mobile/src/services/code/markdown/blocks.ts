@@ -74,9 +74,9 @@ function markerOf({ type, startsHere, number, isChecked }: Container): string {
 }
 
 export function toPlainText(blocks: MarkdownBlock[]): string {
-  const passages = blocks.map((block) => {
+  const texts = blocks.map((block) => {
     const gap = block.containers.some(({ type }) => type === 'item') ? '\n' : '\n\n'
     return gap + block.containers.map(markerOf).join('') + plainTextOf(block)
   })
-  return passages.join('').replace(/^\n+/, '')
+  return texts.join('').replace(/^\n+/, '')
 }

@@ -98,7 +98,7 @@ export function createMarkdownStream<Row>(toRow: (block: MarkdownBlock, index: n
     return row
   }
 
-  function noteDefinition(block?: SourceBlock): void {
+  function recordDefinition(block?: SourceBlock): void {
     if (block?.type !== 'definition') return
 
     const { href } = block
@@ -124,7 +124,7 @@ export function createMarkdownStream<Row>(toRow: (block: MarkdownBlock, index: n
         )
       }
     }
-    noteDefinition(next.open)
+    recordDefinition(next.open)
 
     state = { ...next, finished: [] }
   }
@@ -157,9 +157,9 @@ export function createMarkdownStream<Row>(toRow: (block: MarkdownBlock, index: n
     })
   }
 
-  function read(isArriving: boolean): Row[] {
-    const tail = isArriving ? previewBlocks(state, line) : listLastBlocks(state, line)
-    if (!isArriving) noteDefinition(tail.at(-1))
+  function read(isStreaming: boolean): Row[] {
+    const tail = isStreaming ? previewBlocks(state, line) : listLastBlocks(state, line)
+    if (!isStreaming) recordDefinition(tail.at(-1))
 
     return finishedRows.concat(
       tail.map((block, offset) => rowOf(block, finishedRows.length + offset)),

@@ -1,8 +1,7 @@
-import { takeStart } from '@farperch/protocol'
-
 import type { Span } from '../../code/highlight'
 import { highlightLazily } from '../../code/highlightLazily'
 import type { Language } from '../../code/languages'
+import { splitIntoExtents } from '../../code/lineLayout'
 
 /** A longer line is split across rows, so that no row is slow to lay out. */
 export const MAX_ROW_LENGTH = 500
@@ -26,14 +25,9 @@ function listRows(lines: string[]): LineSegment[] {
   const rows: LineSegment[] = []
 
   lines.forEach((text, index) => {
-    let start = 0
-    while (text.length - start > MAX_ROW_LENGTH) {
-      const end =
-        start + takeStart(text.slice(start, start + MAX_ROW_LENGTH), MAX_ROW_LENGTH).length
+    for (const { start, end } of splitIntoExtents(text, MAX_ROW_LENGTH)) {
       rows.push({ line: index + 1, start, end })
-      start = end
     }
-    rows.push({ line: index + 1, start, end: text.length })
   })
   return rows
 }

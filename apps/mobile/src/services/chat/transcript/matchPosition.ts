@@ -1,10 +1,10 @@
 import { foldForSearch } from '../../../db/foldForSearch'
-import type { Landing } from '../../../stores/transcriptStore'
+import type { SearchTarget } from '../../../stores/transcriptStore'
 import { listRuns, plainTextOf } from '../../code/markdown/blocks'
 import { findWords } from '../../common/searchWords'
 import type { Block } from './blocks'
 
-export interface LandingPlace {
+export interface MatchPosition {
   /** The key of the block that contains the most search words. */
   key: string
   /** The first match's vertical position in that block, from 0 to 1. */
@@ -35,10 +35,10 @@ function measureDepth(text: string, words: string[]): number {
   return (linesBefore.length + column / (lineLength + 1)) / lines.length
 }
 
-export function findLandingPlace(
+export function findMatchPosition(
   blocks: Block[],
-  { turnId, role, words }: Landing,
-): LandingPlace | undefined {
+  { turnId, role, words }: SearchTarget,
+): MatchPosition | undefined {
   const turnBlocks = blocks.filter((block) => block.turnId === turnId)
   const message = role === 'user' ? turnBlocks.slice(0, 1) : turnBlocks.slice(1)
   const wordCounts = message.map((block) => countWords(block, words))

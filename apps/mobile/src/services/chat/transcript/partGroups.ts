@@ -4,10 +4,10 @@ import type { Block } from './blocks'
 import { isStepPart } from './steps'
 
 /** This limit bounds the work for each chunk, and the height of an expanded row. */
-const MAX_PASSAGE_STEPS = 50
+const MAX_GROUP_STEPS = 50
 
 /** Parts that are converted together: consecutive text, consecutive steps, or any single part. */
-interface Passage {
+interface PartGroup {
   start: number
   end: number
   blocks: Block[]
@@ -16,7 +16,7 @@ interface Passage {
 function findEnd(parts: Part[], start: number): number {
   let end = start + 1
   if (isStepPart(parts[start])) {
-    while (isStepPart(parts[end]) && end - start < MAX_PASSAGE_STEPS) end += 1
+    while (isStepPart(parts[end]) && end - start < MAX_GROUP_STEPS) end += 1
     // An approval stays with the call that it is about.
     while (parts[end]?.kind === 'approval') end += 1
   }
@@ -25,40 +25,40 @@ function findEnd(parts: Part[], start: number): number {
 }
 
 /**
- * Converts each version of a reply's parts to blocks, redoing only the ranges that changed. The
+ * Converts each version of a reply's parts to blocks, redoing only the groups that changed. The
  * next call mutates the returned array, so copy it to keep it.
  */
-export function createPassageReader(
-  readPassage: (parts: Part[], start: number, end: number) => Block[],
+export function createPartGroupReader(
+  readGroup: (parts: Part[], start: number, end: number) => Block[],
 ) {
-  const passages: (Passage & { firstBlock: number })[] = []
+  const groups: (PartGroup & { firstBlock: number })[] = []
   let last: { parts: Part[]; blocks: Block[] } = { parts: [], blocks: [] }
 
-  function read(parts: Part[], start: number): Passage {
+  function read(parts: Part[], start: number): PartGroup {
     const end = findEnd(parts, start)
-    return { start, end, blocks: readPassage(parts, start, end) }
+    return { start, end, blocks: readGroup(parts, start, end) }
   }
 
   return (parts: Part[]): Block[] => {
     if (parts === last.parts) return last.blocks
 
-    // The part after a passage's end counts too, as it may join that passage.
+    // The part just after a group counts too, because it may join that group.
     const changed = [...listChangedPositions(last.parts, parts), parts.length]
     const [firstChanged = 0] = changed
-    const isIntact = ({ start, end }: Passage) => !changed.some((at) => at >= start && at <= end)
+    const isIntact = ({ start, end }: PartGroup) => !changed.some((at) => at >= start && at <= end)
 
-    const later = passages.splice(passages.findLastIndex(({ end }) => end < firstChanged) + 1)
-    const intact = new Map(later.filter(isIntact).map((passage) => [passage.start, passage]))
+    const later = groups.splice(groups.findLastIndex(({ end }) => end < firstChanged) + 1)
+    const intact = new Map(later.filter(isIntact).map((group) => [group.start, group]))
     let firstBlock = later[0]?.firstBlock ?? 0
     last.blocks.length = firstBlock
 
     const added: Block[][] = []
     for (let start = later[0]?.start ?? 0; start < parts.length;) {
-      const passage = intact.get(start) ?? read(parts, start)
-      passages.push({ ...passage, firstBlock })
-      added.push(passage.blocks)
-      firstBlock += passage.blocks.length
-      start = passage.end
+      const group = intact.get(start) ?? read(parts, start)
+      groups.push({ ...group, firstBlock })
+      added.push(group.blocks)
+      firstBlock += group.blocks.length
+      start = group.end
     }
 
     last = { parts, blocks: last.blocks.concat(...added) }

@@ -26,7 +26,7 @@ const VERBS: Partial<Record<StepKind, Partial<Record<Step['state'], string>>>> =
 }
 
 /** Prefixes for a step with no verb, such as one that only has the agent's title. */
-const STATE_WORDS: Partial<Record<Step['state'], string>> = {
+const STATE_PREFIXES: Partial<Record<Step['state'], string>> = {
   failed: 'Failed:',
   unfinished: 'No result:',
 }
@@ -103,7 +103,7 @@ export function describeStep({ part, state }: Step) {
   const verb = part.kind === 'approval' ? `${describeVerdict(part)}:${asked}` : ownVerb
 
   return {
-    verb: verb ?? STATE_WORDS[state] ?? '',
+    verb: verb ?? STATE_PREFIXES[state] ?? '',
     subject: toLine(files ?? command ?? part.title),
     isCode: command !== undefined,
   }
@@ -166,7 +166,7 @@ export function findLongTitle(approval: ApprovalPart): string | undefined {
 }
 
 /** A request's heading: "Edit 3 files". */
-export function titleApproval(approval: ApprovalPart): string {
+export function toApprovalTitle(approval: ApprovalPart): string {
   const title = findLongTitle(approval) ? REQUESTS[kindOf(approval)] : approval.title
   return summariseBody(approval) ?? title ?? 'Use a tool'
 }
