@@ -13,12 +13,16 @@ import { isDisplayUnchanged, readLayout } from './readLayout'
 /** With a `path`, the area has been captured already, into that file. */
 type Captured<Request> = Request & { path?: string }
 
+const MAX_STREAM_GAP_MS = 50
+
 const encoder = createFrameEncoder()
 const takeDisplayImage = createCaptureAhead(captureDisplay)
-let changedCapturesInARow = 0
+let framesInARow = 0
+let lastFrameAt = -Infinity
 let lastSample: Buffer | undefined
 
-const isScreenMoving = () => changedCapturesInARow > 1
+/** The screen keeps changing, and the phone asks again soon enough to use a capture made ahead. */
+const isStreaming = () => framesInARow > 1
 
 /** robotjs captures just a region, but on a Retina display it drops three pixels in four. */
 const canCaptureRegion = (display: Display) => display.pixelsPerPoint === 1
@@ -41,16 +45,15 @@ async function captureDisplay(displayId: number) {
   const monitor = Monitor.all().find((each) => each.id() === displayId)
   if (!monitor) throw new Error('no display is on')
 
-  const image = monitor.captureImage()
   // Only a full collection frees this library's images. It is slow, so it runs during the capture.
-  globalThis.gc?.()
-  return image
+  setImmediate(() => globalThis.gc?.())
+  return monitor.captureImage()
 }
 
 /** `part` is in the area's pixels. */
 async function captureAndCrop({ display, area }: CaptureArea, part?: Rect): Promise<Pixels> {
   const { id, bounds } = display
-  const whole = await takeDisplayImage(id, { expectsMore: isScreenMoving() })
+  const whole = await takeDisplayImage(id, { expectsMore: isStreaming() })
 
   const areaPixels = scaleRect(offsetRect(area, -bounds.x, -bounds.y), whole.width / bounds.width)
   const { x, y, width, height } = part ? offsetRect(part, areaPixels.x, areaPixels.y) : areaPixels
@@ -93,14 +96,17 @@ async function captureChanges(request: Captured<CaptureRequest>) {
   if (canCaptureRegion(display)) {
     return encoder.encodePart(await captureRegion(offsetRect(part, area.x, area.y)), part, form)
   }
-  if (!isScreenMoving() && !(await mayHaveChanged(request, part))) return encoder.encodeUnsent(form)
+  if (!isStreaming() && !(await mayHaveChanged(request, part))) return encoder.encodeUnsent(form)
 
   return encoder.encodePart(await captureAndCrop(request, part), part, form)
 }
 
 async function captureFrame(request: Captured<CaptureRequest>) {
+  if (performance.now() - lastFrameAt > MAX_STREAM_GAP_MS) framesInARow = 0
+
   const frame = await captureChanges(request)
-  changedCapturesInARow = frame ? changedCapturesInARow + 1 : 0
+  if (frame) lastFrameAt = performance.now()
+  framesInARow = frame ? framesInARow + 1 : 0
   return frame
 }
 
