@@ -14,7 +14,6 @@ import { memo, use, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useNow } from '../../hooks/common/useNow'
-import { readDiffs, type Step } from '../../services/chat/transcript/steps'
 import {
   countChanges,
   describeStep,
@@ -22,6 +21,7 @@ import {
   type StepKind,
   summariseSteps,
 } from '../../services/chat/transcript/describeStep'
+import { readDiffs, type Step } from '../../services/chat/transcript/steps'
 import { formatElapsed } from '../../services/common/format'
 import { colors, space, type Tone } from '../../theme'
 import { DiffCounts } from '../code/DiffCounts'

@@ -94,8 +94,9 @@ export function createAlertService(dependencies: Dependencies) {
     }
 
     const shown = activityStore.getState()
-    if (shallow(bySession, shown.bySession) && shallow(pendingRequests, shown.pendingRequests))
+    if (shallow(bySession, shown.bySession) && shallow(pendingRequests, shown.pendingRequests)) {
       return
+    }
 
     activityStore.setState({ bySession, pendingRequests })
     removeAlerts((alert) => needsAnswer(alert) && !isWaiting(alert.sessionId))

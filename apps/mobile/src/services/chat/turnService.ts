@@ -112,8 +112,9 @@ export async function createTurnService(dependencies: Dependencies) {
     const isOutdated = turn.reply.isSettled && session?.remoteSessionId
     if (!session || !remoteSessionId || isOutdated) return
 
-    if (remoteSessionId !== session.remoteSessionId)
+    if (remoteSessionId !== session.remoteSessionId) {
       liveTurns.setRemoteSessionId(session.id, remoteSessionId)
+    }
     runInBackground(agents.refreshIfUnavailable(session.agentId))
   }
 

@@ -1,6 +1,6 @@
 import { approvalChunk, toolChunk } from '../../../../../../test/support/replies'
-import { groupSteps } from './steps'
 import { describeStep, summariseSteps } from './describeStep'
+import { groupSteps } from './steps'
 
 const on = (path, action, changes = {}) => toolChunk({ action, files: [{ path }], ...changes })
 const stepsOf = (...parts) => groupSteps(parts, 0, true)[0].steps
