@@ -32,8 +32,9 @@ function AgentOptions({ agentLabel, onOpen }: Props) {
   const { offlineReason } = useConnection()
   const { capabilities, isStarting, error, start } = useChatCapabilities()
 
-  if (offlineReason)
+  if (offlineReason) {
     return <TextWithCode>{`Can’t change the options: ${offlineReason}.`}</TextWithCode>
+  }
   if (error) {
     return (
       <>
