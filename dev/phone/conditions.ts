@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 /** Faults that the preview's panel and the tests can switch on for a stand-in phone. */
-export const FAIR_CONDITIONS = {
+export const NORMAL_CONDITIONS = {
   isWifiOff: false,
   isCodeOld: false,
   isCameraDenied: false,
@@ -11,4 +11,4 @@ export const FAIR_CONDITIONS = {
   isInBackground: false,
 }
 
-export type Conditions = StoreApi<typeof FAIR_CONDITIONS>
+export type Conditions = StoreApi<typeof NORMAL_CONDITIONS>

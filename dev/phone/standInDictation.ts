@@ -1,12 +1,12 @@
 import { microphoneDeniedError, type Dictation } from '@farperch/mobile/src/device/dictation'
 
-import type { Surroundings } from './surroundings'
+import type { StandInContext } from './standInContext'
 
 export const SPOKEN_SENTENCE = 'Explain how the next tide is found'
 export const WORD_MS = 300
 
 /** Uses no microphone, and always recognises the same sentence, word by word. */
-export function createStandInDictation({ conditions }: Surroundings): Dictation {
+export function createStandInDictation({ conditions }: StandInContext): Dictation {
   return {
     async listen(onWords, signal) {
       if (conditions.getState().isMicrophoneDenied) throw microphoneDeniedError()

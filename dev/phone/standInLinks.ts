@@ -1,9 +1,9 @@
 import type { Links } from '@farperch/mobile/src/device/device'
 
-import { FAIR_CONDITIONS } from './conditions'
-import type { Surroundings } from './surroundings'
+import { NORMAL_CONDITIONS } from './conditions'
+import type { StandInContext } from './standInContext'
 
-export function createStandInLinks({ conditions }: Surroundings, open: (url: string) => unknown) {
+export function createStandInLinks({ conditions }: StandInContext, open: (url: string) => unknown) {
   let listener: ((url: string) => void) | undefined
   const launchUrls: string[] = []
 
@@ -15,7 +15,7 @@ export function createStandInLinks({ conditions }: Surroundings, open: (url: str
     /** As if the user had gone to Settings and allowed everything. */
     openSettings() {
       conditions.setState(({ isWifiOff, isCodeOld }) => ({
-        ...FAIR_CONDITIONS,
+        ...NORMAL_CONDITIONS,
         isWifiOff,
         isCodeOld,
       }))

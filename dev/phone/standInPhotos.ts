@@ -6,8 +6,8 @@ import {
 } from '@farperch/mobile/src/device/photos'
 
 import samplePhotos from './samplePhotos.json'
-import { JPEG_URI_START, shelfNameOf } from './standInFiles'
-import type { Surroundings } from './surroundings'
+import type { StandInContext } from './standInContext'
+import { JPEG_URI_START, storageKeyOf } from './standInFiles'
 
 const SAMPLE_SIZE = { width: 480, height: 360 }
 
@@ -16,7 +16,7 @@ export function toPickedPhoto({ name, base64 }: { name: string; base64: string }
 }
 
 /** Each pick returns the next of a few sample JPEGs, which are too small to need scaling. */
-export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos {
+export function createStandInPhotos({ conditions, storage }: StandInContext): Photos {
   let pickCount = 0
 
   return {
@@ -35,7 +35,7 @@ export function createStandInPhotos({ conditions, shelf }: Surroundings): Photos
       const { uri, bytes } = photo
       if (!uri.startsWith(JPEG_URI_START)) return Promise.reject(unreadablePhotoError(photo))
 
-      shelf.set(shelfNameOf(path), uri.slice(JPEG_URI_START.length))
+      storage.set(storageKeyOf(path), uri.slice(JPEG_URI_START.length))
       return Promise.resolve({ ...SAMPLE_SIZE, bytes })
     },
 

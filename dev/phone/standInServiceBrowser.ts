@@ -6,7 +6,7 @@ import type {
 import type { Address } from '@farperch/mobile/src/device/sockets'
 import { PROTOCOL_VERSION } from '@farperch/protocol'
 
-import type { Surroundings } from './surroundings'
+import type { StandInContext } from './standInContext'
 
 interface StandInServiceBrowser extends ServiceBrowser {
   /** Replaces any record of the same name. */
@@ -24,18 +24,18 @@ export function recordFor(
 }
 
 /** Finds the records that the preview or a test advertises. */
-export function createStandInServiceBrowser({ conditions }: Surroundings): StandInServiceBrowser {
+export function createStandInServiceBrowser({ conditions }: StandInContext): StandInServiceBrowser {
   const records = new Map<string, ServiceRecord>()
   const listeners = new Set<BrowseListener>()
 
-  function canHear(): boolean {
+  function canBrowse(): boolean {
     const { isWifiOff, isLocalNetworkDenied } = conditions.getState()
     return !isWifiOff && !isLocalNetworkDenied
   }
 
-  function tellEverything(listener: BrowseListener): void {
+  function reportAll(listener: BrowseListener): void {
     for (const record of records.values()) {
-      if (canHear()) listener.onFound(record)
+      if (canBrowse()) listener.onFound(record)
       else listener.onLost(record.name)
     }
     if (conditions.getState().isLocalNetworkDenied) listener.onDenied()
@@ -43,7 +43,7 @@ export function createStandInServiceBrowser({ conditions }: Surroundings): Stand
 
   conditions.subscribe(({ isWifiOff, isLocalNetworkDenied }, before) => {
     if (isWifiOff !== before.isWifiOff || isLocalNetworkDenied !== before.isLocalNetworkDenied) {
-      listeners.forEach(tellEverything)
+      listeners.forEach(reportAll)
     }
   })
 
@@ -51,13 +51,13 @@ export function createStandInServiceBrowser({ conditions }: Surroundings): Stand
     browse(listener) {
       listeners.add(listener)
       queueMicrotask(() => {
-        if (listeners.has(listener)) tellEverything(listener)
+        if (listeners.has(listener)) reportAll(listener)
       })
       return () => listeners.delete(listener)
     },
     advertise(record) {
       records.set(record.name, record)
-      if (canHear()) listeners.forEach((listener) => listener.onFound(record))
+      if (canBrowse()) listeners.forEach((listener) => listener.onFound(record))
     },
     withdraw(name) {
       records.delete(name)

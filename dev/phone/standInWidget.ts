@@ -1,18 +1,18 @@
 import type { Widget, WidgetSnapshot } from '@farperch/mobile/src/device/widget'
 
-import type { Surroundings } from './surroundings'
+import type { StandInContext } from './standInContext'
 
-export const WIDGET_SHELF_NAME = 'widget'
+export const WIDGET_STORAGE_KEY = 'widget'
 
-export function createStandInWidget({ shelf }: Surroundings) {
+export function createStandInWidget({ storage }: StandInContext) {
   const widget: Widget = {
-    show: (snapshot) => shelf.set(WIDGET_SHELF_NAME, JSON.stringify(snapshot)),
-    clear: () => shelf.delete(WIDGET_SHELF_NAME),
+    show: (snapshot) => storage.set(WIDGET_STORAGE_KEY, JSON.stringify(snapshot)),
+    clear: () => storage.delete(WIDGET_STORAGE_KEY),
   }
 
   /** Returns what the widget currently shows. */
   function look(): WidgetSnapshot | undefined {
-    const json = shelf.get(WIDGET_SHELF_NAME)
+    const json = storage.get(WIDGET_STORAGE_KEY)
     return json ? (JSON.parse(json) as WidgetSnapshot) : undefined
   }
 

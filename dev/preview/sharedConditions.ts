@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla'
 
-import { FAIR_CONDITIONS } from '../phone/conditions'
+import { NORMAL_CONDITIONS } from '../phone/conditions'
 
 const STORAGE_NAME = 'conditions'
 
-function readSaved(): typeof FAIR_CONDITIONS {
+function readSaved(): typeof NORMAL_CONDITIONS {
   return {
-    ...FAIR_CONDITIONS,
+    ...NORMAL_CONDITIONS,
     ...(JSON.parse(localStorage.getItem(STORAGE_NAME) ?? '{}') as object),
   }
 }

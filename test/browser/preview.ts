@@ -2,7 +2,7 @@ import { REACTION_MS } from '@farperch/mobile/src/theme'
 import { chromium, type Locator, type Page } from 'playwright-core'
 import which from 'which'
 
-import type { FAIR_CONDITIONS } from '../../dev/phone/conditions'
+import type { NORMAL_CONDITIONS } from '../../dev/phone/conditions'
 import { afterTest } from '../support/afterTest'
 
 interface Size {
@@ -74,7 +74,7 @@ export async function openPreview({ width, height, top, bottom, sides = 0 } = PH
   const text = (words: string | RegExp) =>
     withHumanTap(page.getByText(words).filter({ visible: true }).last())
 
-  async function setConditions(changes: Partial<typeof FAIR_CONDITIONS>): Promise<void> {
+  async function setConditions(changes: Partial<typeof NORMAL_CONDITIONS>): Promise<void> {
     const saved = JSON.stringify(changes)
     await page.evaluate((value) => {
       localStorage.setItem('conditions', value)

@@ -5,7 +5,7 @@ import {
   FarperchError,
   type LogLine,
   type PackageScript,
-  type RunningScript,
+  type ScriptRun,
   type Simulator,
 } from '@farperch/protocol'
 
@@ -48,7 +48,7 @@ export function createBuildScript(emit: Emit) {
     { id: 'iphone-16', name: 'iPhone 16', runtime: 'iOS 18.6', isBooted: false },
   ]
   const packageScripts: PackageScript[] = [{ name: 'test', body: 'jest', command: 'npm run test' }]
-  const runningScripts: RunningScript[] = []
+  const runningScripts: ScriptRun[] = []
   const runs: ReturnType<typeof createScriptedRun>[] = []
   const find = (runId: string) => runs.find((run) => run.runId === runId)
 

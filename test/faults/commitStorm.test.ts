@@ -6,7 +6,7 @@ import { fc } from '../support/properties'
 import { createTestGit, makeGitProject } from '../support/testGit'
 import { until } from '../support/until'
 import { startBridgeProcess } from './bridgeProcess'
-import { startFragilePhone } from './fragilePhone'
+import { startFaultyPhone } from './faultyPhone'
 import { SEEDS } from './storm'
 
 const COMMITS_IN_A_STORM = 4
@@ -21,9 +21,10 @@ async function startCommitting() {
   project.commit({ 'ticked.txt': '', 'staged.txt': '' })
   project.write({ 'staged.txt': 'not ticked' })
   project.git('add', 'staged.txt')
-  for (const hook of ['pre-commit', 'post-commit'])
+  for (const hook of ['pre-commit', 'post-commit']) {
     project.writeScript(`.git/hooks/${hook}`, 'sleep 0.1')
-  const phone = await startFragilePhone(await bridge.invite())
+  }
+  const phone = await startFaultyPhone(await bridge.invite())
 
   const untilIdle = () =>
     until(() => {
@@ -63,7 +64,7 @@ describe.each(SEEDS)('with seed %i', (seed) => {
       write({ 'ticked.txt': `edit ${index}` })
       await tapCommit(`Edit ${index}`)
       await sleep(pauseMs)
-      phone.cutLink()
+      phone.dropConnection()
       await sleep(20)
       await untilIdle()
 

@@ -9,12 +9,12 @@ import { isRunning } from '../support/isRunning'
 import { fc } from '../support/properties'
 import { until } from '../support/until'
 import { startBridgeProcess } from './bridgeProcess'
-import { startFragilePhone } from './fragilePhone'
+import { startFaultyPhone } from './faultyPhone'
 import { SEEDS } from './storm'
 
 const MOVE_COUNT = 60
 const ACTIONS = ['send', 'send', 'send', 'edit', 'remove', 'sendNow', 'sendNow', 'stop']
-const AT_THE_PHONE = ['cutLink', 'stallLink', 'failWrites', 'killApp']
+const AT_THE_PHONE = ['dropConnection', 'stallConnection', 'failWrites', 'killApp']
 const STEERABLE = {
   canSteer: true,
   answers: { '_session/steering': { result: { outcome: 'injected' } } },
@@ -92,7 +92,7 @@ async function runStorm(seed, quirks, faultNames) {
   captureErrors()
   const agent = createTestAgent(quirks)
   const bridge = await startBridgeProcess({ 'claude-agent-acp': agent.program })
-  const phone = await startFragilePhone(await bridge.invite())
+  const phone = await startFaultyPhone(await bridge.invite())
   const user = createUser(phone)
 
   function killAgent() {
@@ -138,7 +138,7 @@ describe.each(SEEDS)('with seed %i', (seed) => {
   test.each([
     ['steers, with faults at the phone', STEERABLE, AT_THE_PHONE],
     ['does not steer, and dies with its bridge', {}, [...AT_THE_PHONE, 'killAgent', 'killBridge']],
-  ])('the queue stays true with an agent that %s', async (_name, quirks, faultNames) => {
+  ])('the queue stays consistent with an agent that %s', async (_name, quirks, faultNames) => {
     expect(await runStorm(seed, quirks, faultNames)).toEqual({
       lost: [],
       shownTwice: [],

@@ -9,7 +9,7 @@ import { isRunning } from '../support/isRunning'
 import { fc } from '../support/properties'
 import { until } from '../support/until'
 import { startBridgeProcess } from './bridgeProcess'
-import { startFragilePhone } from './fragilePhone'
+import { startFaultyPhone } from './faultyPhone'
 import { SEEDS } from './storm'
 
 // storm.test.ts injects faults while scripts print. These tests do so at a start or a Stop.
@@ -22,7 +22,7 @@ const SERVER = 'exec sleep 200'
 async function startScripting() {
   captureErrors()
   const bridge = await startBridgeProcess({})
-  const phone = await startFragilePhone(await bridge.invite())
+  const phone = await startFaultyPhone(await bridge.invite())
   const pidFileOf = (name) => join(bridge.root, `${name}.pid`)
   const listRuns = () => phone.mac().builds.store.getState().runs
 
@@ -42,7 +42,7 @@ async function startScripting() {
       return connection.isConnected() && !listRuns().some(isBuildActive)
     })
 
-  const faults = [phone.cutLink, phone.killApp, bridge.killAndRestart, phone.failWrites]
+  const faults = [phone.dropConnection, phone.killApp, bridge.killAndRestart, phone.failWrites]
   return { bridge, phone, faults, listRuns, start, readPids, untilIdle }
 }
 
@@ -80,21 +80,21 @@ describe.each(SEEDS)('with seed %i', (seed) => {
   })
 })
 
-test('a Stop that is tapped as the link dies arrives on the next connection', async () => {
+test('a Stop that is tapped as the connection drops arrives on the next connection', async () => {
   const { phone, listRuns, start, untilIdle } = await startScripting()
   const runId = await start('server', SERVER)
 
-  phone.cutLink()
+  phone.dropConnection()
   await phone.mac().builds.stop(runId)
   await untilIdle()
 
   expect(listRuns()).toMatchObject([{ status: 'stopped' }])
 })
 
-test('a start that is lost with the link fails, and never runs later', async () => {
+test('a start that is lost with the connection fails, and never runs later', async () => {
   const { phone, listRuns, start, readPids, untilIdle } = await startScripting()
 
-  phone.cutLink()
+  phone.dropConnection()
   await start('lost', 'true')
   await untilIdle()
 

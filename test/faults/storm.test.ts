@@ -6,7 +6,13 @@ import { fc } from '../support/properties'
 import { until } from '../support/until'
 import { RESULT_COUNT, RUN_COUNT, SEEDS, startStorm, WHOLE_TEXT } from './storm'
 
-const AT_THE_PHONE = ['cutLink', 'stallLink', 'slowLink', 'failWrites', 'killApp']
+const AT_THE_PHONE = [
+  'dropConnection',
+  'stallConnection',
+  'slowConnection',
+  'failWrites',
+  'killApp',
+]
 
 /** Injects each fault once, in an order and at times that the seed decides. */
 async function weather(seed, listFaults) {

@@ -11,7 +11,7 @@ import { isRunning } from '../support/isRunning'
 import { createTestXcode } from '../support/testXcode'
 import { until } from '../support/until'
 import { startBridgeProcess } from './bridgeProcess'
-import { startFragilePhone } from './fragilePhone'
+import { startFaultyPhone } from './faultyPhone'
 
 /** Set STORMS to try more seeds. */
 export const SEEDS = Array.from(
@@ -36,7 +36,7 @@ export const RUN_COUNT = 5
 export const RESULT_COUNT = 2 * CHATS_ON_EACH_PHONE * PROMPTS_IN_EACH_CHAT + RUN_COUNT
 export const WHOLE_TEXT = STEPS.map((step) => `${step}\n`).join('')
 
-type Phone = Awaited<ReturnType<typeof startFragilePhone>>
+type Phone = Awaited<ReturnType<typeof startFaultyPhone>>
 
 /** The first step only identifies the prompt. Queued prompts run faster than the first. */
 function writePrompt(sessionId: string, position: number): string {
@@ -122,8 +122,8 @@ export async function startStorm() {
     'claude-agent-acp': agent.program,
     ...createTestXcode({ build: PRINT_STEPS }).programs,
   })
-  const builder = await startFragilePhone(await bridge.invite())
-  const phones = [builder, await startFragilePhone(await bridge.invite())]
+  const builder = await startFaultyPhone(await bridge.invite())
+  const phones = [builder, await startFaultyPhone(await bridge.invite())]
   const agentPids = () => agent.received('initialize').map(({ pid }) => pid)
   const pidFile = join(bridge.root, 'runs.pid')
   const runPids = () => readFileSync(pidFile, 'utf8').trim().split('\n').map(Number)

@@ -3,18 +3,18 @@ import { format } from 'node:util'
 import { cleanUpTest } from './afterTest'
 
 // Any logged error or warning fails the test, unless it calls `captureErrors`.
-let complaints: string[] = []
+let logged: string[] = []
 
-function complain(...words: unknown[]): void {
-  complaints.push(format(...words))
+function record(...args: unknown[]): void {
+  logged.push(format(...args))
 }
 
 beforeEach(() => {
-  complaints = []
-  Object.assign(console, { error: complain, warn: complain })
+  logged = []
+  Object.assign(console, { error: record, warn: record })
 })
 
 afterEach(async () => {
   await cleanUpTest()
-  if (complaints.length > 0) throw new Error(`The test logged:\n${complaints.join('\n')}`)
+  if (logged.length > 0) throw new Error(`The test logged:\n${logged.join('\n')}`)
 })

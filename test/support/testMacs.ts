@@ -31,7 +31,7 @@ export async function elapse(ms = 0): Promise<void> {
 }
 
 /** Starts the app's services on a fake clock, with these bridges reachable but unpaired. */
-export async function startBeside(...bridges: FakeBridge[]) {
+export async function startUnpaired(...bridges: FakeBridge[]) {
   jest.useFakeTimers({
     doNotFake: [
       'nextTick',
@@ -62,7 +62,7 @@ export async function startBeside(...bridges: FakeBridge[]) {
 
 /** Pairs with each bridge, stays connected to the last, and clears the recorded dials. */
 export async function startConnected(bridge = createFakeBridge(), ...others: FakeBridge[]) {
-  const started = await startBeside(bridge, ...others)
+  const started = await startUnpaired(bridge, ...others)
   for (const each of [bridge, ...others]) await started.pair(each.invite())
   await elapse()
   started.network.dials.length = 0

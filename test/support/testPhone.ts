@@ -6,18 +6,18 @@ import { useEffect } from 'react'
 import initSqlJs from 'sql.js'
 import { createStore, useStore } from 'zustand'
 
-import { FAIR_CONDITIONS } from '../../dev/phone/conditions'
+import { NORMAL_CONDITIONS } from '../../dev/phone/conditions'
 import { overWifi } from '../../dev/phone/overWifi'
 import { adaptSqlJs } from '../../dev/phone/sqlJsDatabase'
-import { createStandInAbilities } from '../../dev/phone/standInAbilities'
+import { createStandInDeviceParts } from '../../dev/phone/standInDevice'
 import { createStandInLinks } from '../../dev/phone/standInLinks'
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>
 
 /** Creates a Device whose storage persists across app launches. */
 export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uint8Array) {
-  const conditions = createStore(() => FAIR_CONDITIONS)
-  const surroundings = { conditions, shelf: new Map<string, string>() }
+  const conditions = createStore(() => NORMAL_CONDITIONS)
+  const context = { conditions, storage: new Map<string, string>() }
   const sqlite = new (await initSqlJs()).Database(databaseFile)
   /** The app's side effects on the device, for tests to check. */
   const effects = {
@@ -37,7 +37,7 @@ export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uin
   }
 
   const device = {
-    ...createStandInAbilities(surroundings),
+    ...createStandInDeviceParts(context),
     phoneName: 'Test phone',
     byteTools: nodeByteTools,
     openSocket: overWifi(openSocket, conditions),
@@ -52,13 +52,14 @@ export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uin
       write: (text) => (effects.clipboard = text),
     },
     share: (text) => Promise.resolve(void effects.shared.push(text)),
-    links: createStandInLinks(surroundings, (url) => effects.openedUrls.push(url)),
+    links: createStandInLinks(context, (url) => effects.openedUrls.push(url)),
     QrCamera,
     Blur: () => null,
   } satisfies Device
 
   return {
-    ...surroundings,
+    conditions,
+    shelf: context.storage,
     device,
     sqlite,
     effects,

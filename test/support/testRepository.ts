@@ -6,7 +6,6 @@ import { readCommit } from '@farperch/bridge/src/git/history'
 import type { Program } from '@farperch/bridge/src/system/processes'
 import type { Params } from '@farperch/protocol'
 
-import { afterTest } from './afterTest'
 import { type FileTree, makeTempFolder, writeFiles } from './tempFolder'
 import { openTestChanges, shareRoot } from './testChanges'
 

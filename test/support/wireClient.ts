@@ -33,7 +33,7 @@ export function openFrames(port: number) {
 }
 
 /** Runs only the handshake. The returned identity includes the channel key. */
-export async function shakeHands(port: number, given: PhoneIdentity) {
+export async function runHandshake(port: number, given: PhoneIdentity) {
   const { socket, frames } = openFrames(port)
   const { channel, channelKey = given.channelKey } = await greetBridge(frames, tools, given)
   return { socket, channel, identity: { ...given, channelKey } }
@@ -43,7 +43,7 @@ export type WireClient = Awaited<ReturnType<typeof connectWireClient>>
 
 /** A protocol client with no app, which makes calls and records every event. */
 export async function connectWireClient(port: number, given: PhoneIdentity) {
-  const { socket, channel, identity } = await shakeHands(port, given)
+  const { socket, channel, identity } = await runHandshake(port, given)
   const received: Partial<Record<string, unknown[]>> = {}
   const listeners = new Map<string, (data: never) => void>()
 

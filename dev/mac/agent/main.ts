@@ -14,7 +14,7 @@ import {
 
 import { openMemory, type SavedChat, userSays } from './memory'
 import { describeOptions, FIRST_CHOICES } from './options'
-import { proposePlan } from './scenes/stepScenes'
+import { askToApprovePlan } from './scenes/stepScenes'
 import { reportUsage } from './scenes/usageScenes'
 import { COMMANDS, playScript } from './script'
 import { createSteering } from './steering'
@@ -78,7 +78,7 @@ async function answer(
       send,
     }
     await reportUsage(stage, chosen)
-    await steering.play(stage, chosen.mode === 'plan' ? proposePlan : playScript)
+    await steering.play(stage, chosen.mode === 'plan' ? askToApprovePlan : playScript)
     return { stopReason: 'end_turn' }
   } catch (error) {
     if (signal.aborted) return { stopReason: 'cancelled' }

@@ -18,7 +18,7 @@ import {
   compact,
   delegate,
   editThreeFiles,
-  proposePlan,
+  askToApprovePlan,
   workInSteps,
 } from './scenes/stepScenes'
 import { reachLimit } from './scenes/usageScenes'
@@ -52,7 +52,7 @@ function scene(
 
 /** The first scene whose cue is in the prompt is played. */
 const SCENES = [
-  scene('Approvals', 'plan', 'Ask to carry out a plan', proposePlan),
+  scene('Approvals', 'plan', 'Ask to carry out a plan', askToApprovePlan),
   scene('Work', 'refactor', 'Change three files', refactor),
   scene('Work', 'steps', 'Read, edit, and fail a test', workInSteps, /sort/),
   scene('Approvals', 'big', 'Ask to write 5,000 lines', editThreeFiles),

@@ -58,7 +58,7 @@ function readLayout(scene: Scene): Layout {
   }
 }
 
-function switchOn() {
+function createDesktopState() {
   const scene = createScene()
   const pointer = createPointer(scene)
 
@@ -76,8 +76,8 @@ function switchOn() {
 /** A simulated desktop, drawn as SVG. Nothing is loaded until a phone views it. */
 export function createDemoDesktop(homeFolder?: string) {
   const denied = new Set<ScreenPermission>()
-  let running: ReturnType<typeof switchOn> | undefined
-  const mac = () => (running ??= switchOn())
+  let running: ReturnType<typeof createDesktopState> | undefined
+  const mac = () => (running ??= createDesktopState())
 
   function open(): DesktopSession {
     let painter: ReturnType<typeof createPainter> | undefined

@@ -10,9 +10,9 @@ const { x, y, width, height } = PHONE
 function drawTides({ tidesScrolled, chosenTide }: Scene): string {
   const rows = TIDES.map((time, index) => {
     const top = index * TIDE_ROW_HEIGHT - tidesScrolled
-    const [ground, fill] = index === chosenTide ? [BLUE, '#ffffff'] : ['#ffffff', INK]
+    const [background, fill] = index === chosenTide ? [BLUE, '#ffffff'] : ['#ffffff', INK]
     return [
-      rect({ x: 0, y: top, width: TIDE_LIST.width, height: 48 }, ground, 12),
+      rect({ x: 0, y: top, width: TIDE_LIST.width, height: 48 }, background, 12),
       label(index % 2 === 0 ? 'High' : 'Low', 16, top + 30, { size: 16, fill, weight: 'bold' }),
       label(time, TIDE_LIST.width - 16, top + 30, { size: 16, fill, anchor: 'end' }),
     ].join('')
@@ -30,17 +30,21 @@ function drawSearchField({ stationSearch }: Scene): string {
 
 function drawAlert(): string {
   const middle = x + width / 2
-  const words = { size: 15, fill: INK, weight: 'bold', anchor: 'middle' }
+  const textStyle = { size: 15, fill: INK, weight: 'bold', anchor: 'middle' }
   const buttonsY = ALERT_BUTTONS.y
 
   return [
     rect({ x: x + 8, y: y + 8, width: width - 16, height: height - 16 }, '#00000055', 38),
     rect({ ...ALERT_BUTTONS, y: buttonsY - 80, height: 80 + ALERT_BUTTONS.height }, '#f4f4f7', 16),
-    label('Allow “Tides” to use', middle, buttonsY - 46, words),
-    label('your location?', middle, buttonsY - 25, words),
+    label('Allow “Tides” to use', middle, buttonsY - 46, textStyle),
+    label('your location?', middle, buttonsY - 25, textStyle),
     rect({ ...ALERT_BUTTONS, height: 1 }, '#c9c9d0'),
-    label('Don’t Allow', middle - 56, buttonsY + 27, { ...words, fill: BLUE, weight: 'normal' }),
-    label('Allow', middle + 56, buttonsY + 27, { ...words, fill: BLUE }),
+    label('Don’t Allow', middle - 56, buttonsY + 27, {
+      ...textStyle,
+      fill: BLUE,
+      weight: 'normal',
+    }),
+    label('Allow', middle + 56, buttonsY + 27, { ...textStyle, fill: BLUE }),
   ].join('')
 }
 

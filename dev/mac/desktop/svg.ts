@@ -12,13 +12,13 @@ export function rect({ x, y, width, height }: Box, fill: string, radius = 0): st
 }
 
 export function label(
-  words: string,
+  text: string,
   x: number,
   y: number,
   { size = 14, fill = '#e8e8ed', weight = 'normal', anchor = 'start' } = {},
 ): string {
   const style = `${SANS} font-size="${size}" font-weight="${weight}" text-anchor="${anchor}"`
-  return `<text x="${x}" y="${y}" fill="${fill}" ${style}>${escapeText(words)}</text>`
+  return `<text x="${x}" y="${y}" fill="${fill}" ${style}>${escapeText(text)}</text>`
 }
 
 export function windowFrame(box: Box, title: string): string {

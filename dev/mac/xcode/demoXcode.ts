@@ -4,7 +4,7 @@ import type { Program } from '@farperch/bridge/src/system/processes'
 import { scriptProgram } from '@farperch/bridge/src/system/scriptProgram'
 
 /** Records the launched app, so that the simulated desktop shows its window. */
-const NOTE_LAUNCHED_APP = '[ "$1" != -n ] || printf %s "$2" > "$0"'
+const RECORD_LAUNCHED_APP = '[ "$1" != -n ] || printf %s "$2" > "$0"'
 const DO_NOTHING: Program = { command: 'true', args: [] }
 
 /** Scripts that print what Xcode's tools would. They compile and launch nothing. */
@@ -12,7 +12,7 @@ export function createDemoXcode(homeFolder: string): Record<string, Program> {
   return {
     xcodebuild: scriptProgram(join(__dirname, 'xcodebuild.ts'), homeFolder),
     xcrun: scriptProgram(join(__dirname, 'xcrun.ts'), homeFolder),
-    open: { command: 'sh', args: ['-c', NOTE_LAUNCHED_APP, join(homeFolder, '.launched-app')] },
+    open: { command: 'sh', args: ['-c', RECORD_LAUNCHED_APP, join(homeFolder, '.launched-app')] },
     ps: DO_NOTHING,
   }
 }

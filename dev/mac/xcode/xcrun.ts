@@ -27,13 +27,13 @@ function listDevices(): void {
 }
 
 /** Records the device's name, for the simulated desktop's simulator window. */
-function noteLaunch(): void {
+function recordLaunch(): void {
   const devices = Object.values(DEVICE_NAMES).flat().map(describeDevice)
   const name = devices.find(({ udid }) => udid === process.argv.at(-2))?.name ?? ''
   writeFileSync(join(homeFolder, '.launched-simulator'), name)
 }
 
-if (command === 'launch') noteLaunch()
+if (command === 'launch') recordLaunch()
 
 if (command === 'list') listDevices()
 else if (command === 'boot') writeFileSync(bootMarkerOf(deviceId), '')

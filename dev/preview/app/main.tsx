@@ -2,9 +2,10 @@ import { Root } from '@farperch/mobile/src/Root'
 import { TrueSheetProvider } from '@lodev09/react-native-true-sheet'
 import { AppRegistry } from 'react-native'
 
-import { advertiseDemoMacs } from './advertiseDemoMacs'
+import { recordFor } from '../../phone/standInServiceBrowser'
+import { listDemoMacs } from '../askDemo'
+import { widgetLinks } from '../widgetLinks'
 import { previewDevice } from './previewDevice'
-import { receiveWidgetLinks } from './receiveWidgetLinks'
 
 // Sheets need their provider only in a browser.
 function Preview() {
@@ -15,8 +16,21 @@ function Preview() {
   )
 }
 
+/** A browser cannot use mDNS, so the preview's server lists the running Macs. */
+function advertiseDemoMacs({ serviceBrowser }: typeof previewDevice): void {
+  listDemoMacs()
+    .then((macs) => {
+      for (const mac of macs) {
+        serviceBrowser.advertise(recordFor(mac, { host: '127.0.0.1', port: mac.port }))
+      }
+    })
+    .catch((error: unknown) => {
+      alert(`The preview could not list its demo Macs. ${String(error)}`)
+    })
+}
+
 advertiseDemoMacs(previewDevice)
-receiveWidgetLinks(previewDevice)
+widgetLinks.addEventListener('message', ({ data }) => previewDevice.links.deliver(String(data)))
 
 AppRegistry.registerComponent('Farperch', () => Preview)
 AppRegistry.runApplication('Farperch', { rootTag: document.getElementById('root') })

@@ -1,26 +1,26 @@
 import type { Device } from '@farperch/mobile/src/device/device'
 
 import { overWifi } from '../../phone/overWifi'
-import { createStandInAbilities } from '../../phone/standInAbilities'
+import type { KeyValueStorage } from '../../phone/standInContext'
+import { createStandInDeviceParts } from '../../phone/standInDevice'
 import { createStandInLinks } from '../../phone/standInLinks'
-import type { Shelf } from '../../phone/surroundings'
 import { conditions } from '../sharedConditions'
 import { byteTools } from './byteTools'
 import { PreviewCamera } from './PreviewCamera'
 import { openRelaySocket } from './relaySocket'
 import { openSavedDatabase } from './savedDatabase'
 
-const shelf: Shelf = {
+const storage: KeyValueStorage = {
   get: (name) => localStorage.getItem(name) ?? undefined,
   set: (name, value) => localStorage.setItem(name, value),
   delete: (name) => localStorage.removeItem(name),
   keys: () => Object.keys(localStorage),
 }
 
-const surroundings = { conditions, shelf }
+const context = { conditions, storage }
 
 export const previewDevice = {
-  ...createStandInAbilities(surroundings),
+  ...createStandInDeviceParts(context),
   phoneName: 'Browser preview',
   byteTools,
   openSocket: overWifi(openRelaySocket, conditions),
@@ -36,7 +36,7 @@ export const previewDevice = {
   },
   // A desktop browser has no share sheet.
   share: (text) => navigator.clipboard.writeText(text),
-  links: createStandInLinks(surroundings, (url) => window.open(url, '_blank', 'noopener')),
+  links: createStandInLinks(context, (url) => window.open(url, '_blank', 'noopener')),
   QrCamera: PreviewCamera,
   Blur: () => <div style={{ position: 'absolute', inset: 0, backdropFilter: 'blur(22px)' }} />,
 } satisfies Device

@@ -2,7 +2,7 @@ import type { Fact, WidgetSnapshot } from '@farperch/mobile/src/device/widget'
 import { colors, tones } from '@farperch/mobile/src/theme'
 import { type CSSProperties, useSyncExternalStore } from 'react'
 
-import { WIDGET_SHELF_NAME } from '../../phone/standInWidget'
+import { WIDGET_STORAGE_KEY } from '../../phone/standInWidget'
 import { widgetLinks } from '../widgetLinks'
 
 function watchStorage(onChange: () => void): () => void {
@@ -60,7 +60,7 @@ function NoMacView() {
 
 /** Renders the app's widget snapshot as ios/FarperchWidget does. */
 export function WidgetSection() {
-  const json = useSyncExternalStore(watchStorage, () => localStorage.getItem(WIDGET_SHELF_NAME))
+  const json = useSyncExternalStore(watchStorage, () => localStorage.getItem(WIDGET_STORAGE_KEY))
 
   return (
     <section>

@@ -42,18 +42,21 @@ test.each([
   ['An agent has finished in Farperch.', [END]],
   ['An agent has failed in Farperch.', [{ ...END, status: 'failed' }]],
   ['An agent needs your answer in Farperch.', [END, APPROVAL]],
-])('news that nobody acknowledges runs the command with only “%s”', async (sentence, chunks) => {
-  const { alerts, untilRaised } = startAlerts()
+])(
+  'a chunk that no phone acknowledges runs the command with only “%s”',
+  async (sentence, chunks) => {
+    const { alerts, untilRaised } = startAlerts()
 
-  chunks.forEach(alerts.observe)
+    chunks.forEach(alerts.observe)
 
-  expect(await untilRaised()).toBe(`${sentence}\n`)
-})
+    expect(await untilRaised()).toBe(`${sentence}\n`)
+  },
+)
 
 test.each([
   ['acknowledged', (alerts) => alerts.acknowledge('turn', 1)],
   ['answered', (alerts) => alerts.observe({ kind: 'resolved', requestId: 'request' })],
-])('a request that was %s raises no alert, though later news does', async (_name, settle) => {
+])('a request that was %s raises no alert, though a later chunk does', async (_name, settle) => {
   const { alerts, untilRaised } = startAlerts()
   alerts.observe(APPROVAL)
   alerts.observe(END)

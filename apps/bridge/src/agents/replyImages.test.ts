@@ -98,7 +98,7 @@ test('an SVG with a PNG’s name is refused', async () => {
   await expect(read({ path })).rejects.toMatchObject({ code: 'not_text' })
 })
 
-test('an image goes with its session', async () => {
+test('an image is deleted with its session', async () => {
   const { phone, sessionId, play, read } = await startChat()
   const [{ imageId }] = imagesIn(await play(fromAgent(asImage(await drawPng(8, 8)))))
   await read({ imageId })

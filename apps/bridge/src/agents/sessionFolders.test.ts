@@ -8,7 +8,7 @@ import { openSessionFolders } from './sessionFolders'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
-test('images go after 30 days, though the bridge never restarts', async () => {
+test('images are deleted after 30 days, though the bridge never restarts', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
   afterTest(jest.useRealTimers)
   const dataFolder = makeTempFolder({ 'sessions/one/photo.jpg': '' })

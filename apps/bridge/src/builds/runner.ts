@@ -1,7 +1,7 @@
 import {
   FarperchError,
   MAX_RUNNING_SCRIPTS,
-  type RunningScript,
+  type ScriptRun,
   toFarperchError,
 } from '@farperch/protocol'
 
@@ -18,7 +18,7 @@ interface ActiveRun {
   run: Run
   phoneId: string
   /** Absent for a build. */
-  script?: RunningScript
+  script?: ScriptRun
 }
 
 async function perform(run: Run, work: Work): Promise<Ending> {
@@ -53,7 +53,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     activeRuns.delete(run.id)
   }
 
-  function listScripts(): RunningScript[] {
+  function listScripts(): ScriptRun[] {
     return [...activeRuns.values()].flatMap(({ script }) => script ?? [])
   }
 
@@ -66,7 +66,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     void runToEnd({ run: begin(runId, phoneId), phoneId }, work)
   }
 
-  function startScript(script: RunningScript, phoneId: string, work: Work): void {
+  function startScript(script: ScriptRun, phoneId: string, work: Work): void {
     if (archive.has(script.runId)) return
     if (listScripts().length >= MAX_RUNNING_SCRIPTS) {
       throw new FarperchError('busy', 'Four scripts are running on this Mac. Stop one first.')

@@ -54,7 +54,7 @@ export function createChangeFeature(dependencies: Dependencies): Feature<typeof 
           readChanges(repository),
           listUnpushed(repository),
         ])
-        const madeFiles = snapshots.listMadeFiles()
+        const madeFiles = snapshots.listCreatedFiles()
         const files = changes.files.map((file) => {
           const realPath = join(repository.folder, relative(projectPath, file.path))
           return file.mark === 'added' ? { ...file, isFromTurn: madeFiles.has(realPath) } : file

@@ -1,7 +1,7 @@
 import { parseComparison, parseList } from './gitOutput'
 import type { Repository } from './repository'
 import { type Git, SKIP_INSIDE_SUBMODULES } from './safeGit'
-import { ignoreRefusal } from './workingFiles'
+import { ignoreExpectedError } from './workingFiles'
 
 // Comparisons use only git's plumbing. `git diff` would run the config's diff and textconv
 // programs, and it rewrites the index even when told to take no locks.
@@ -20,7 +20,7 @@ function compareWith(git: Git, command: string[], base: string) {
 
   /** `--numstat` fails outright on a pipe or an unreadable file, so this retries without counts. */
   async function listFiles() {
-    const output = await compare(['--raw', '--numstat']).catch(ignoreRefusal)
+    const output = await compare(['--raw', '--numstat']).catch(ignoreExpectedError)
     if (output !== undefined) return parseComparison(output)
 
     return { files: parseComparison(await compare(['--raw'])).files, counts: undefined }

@@ -4,7 +4,7 @@ import { structuredPatch } from 'diff'
 import { decodeText } from '../files/decodeText'
 import { type FileChange, MODES } from './fileChange'
 import { fitDiff, markLines, type UnifiedHunk } from './fitDiff'
-import { ignoreRefusal } from './workingFiles'
+import { ignoreExpectedError } from './workingFiles'
 
 /** A diff computed in JavaScript blocks every other call, so its size is capped. */
 const OWN_DIFF_OPTIONS = { context: 3, maxEditLength: 1000 }
@@ -75,7 +75,7 @@ export async function describeDiff(
 
   // A new file's diff already holds all of its text.
   const needsText = withText && change.before !== undefined && hunks.length > 0
-  const newText = needsText ? await readNewText(change).catch(ignoreRefusal) : undefined
+  const newText = needsText ? await readNewText(change).catch(ignoreExpectedError) : undefined
 
   return { ...fitDiff(path, hunks), notes, newText }
 }

@@ -83,7 +83,7 @@ async function findName(roots: Roots, projectPath: string, path: string): Promis
   return name
 }
 
-function refuseMissing(repository?: Repository): Repository {
+function requireRepository(repository?: Repository): Repository {
   if (!repository) throw new FarperchError('not_found', 'This project isn’t under git.')
 
   return repository
@@ -160,16 +160,16 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
   }
 
   /** Returns the cached repository while its config is unchanged, so `headId` may be stale. */
-  async function findAgain(projectPath: string): Promise<Repository | undefined> {
+  async function findCached(projectPath: string): Promise<Repository | undefined> {
     const known = lastFound.get(projectPath)
     return known?.hasSameConfig() ? known : find(projectPath)
   }
 
   return {
     find,
-    findAgain,
-    open: (projectPath: string) => find(projectPath).then(refuseMissing),
-    openAgain: (projectPath: string) => findAgain(projectPath).then(refuseMissing),
+    findCached,
+    open: (projectPath: string) => find(projectPath).then(requireRepository),
+    openCached: (projectPath: string) => findCached(projectPath).then(requireRepository),
     hasGit,
     requireGit,
     gitIn,

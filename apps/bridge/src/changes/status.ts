@@ -5,7 +5,7 @@ import { MAX_LISTED_FILES } from './comparison'
 import { splitLines } from './fitDiff'
 import type { Repository } from './repository'
 import { listUncommitted } from './uncommitted'
-import { ignoreRefusal, readWorkingFile } from './workingFiles'
+import { ignoreExpectedError, readWorkingFile } from './workingFiles'
 
 /** Git does not count an untracked file's lines, so each count costs a read. */
 const MAX_COUNTED_BYTES = 16 * 1024 * 1024
@@ -47,7 +47,7 @@ function countNewLines(folder: string, newFiles: ChangedFile[]) {
       bytesLeft -= bytes.length
       counts.set(path, { added: splitLines(decodeText(bytes)).length, removed: 0 })
     } catch (error) {
-      ignoreRefusal(error)
+      ignoreExpectedError(error)
       if (hasCode(error, 'not_text')) counts.set(path, undefined)
     }
   }

@@ -7,7 +7,7 @@ import { compareFolder, listNamesBetween, MAX_LISTED_FILES } from './comparison'
 import { describeHead, parseList, parseStatus, type Status } from './gitOutput'
 import type { Repository } from './repository'
 import { SKIP_INSIDE_SUBMODULES } from './safeGit'
-import { ignoreRefusal, inspect, versionOf } from './workingFiles'
+import { ignoreExpectedError, inspect, versionOf } from './workingFiles'
 
 const STATUS = [
   'status',
@@ -46,9 +46,9 @@ export async function listEditedSubmodules(repository: Repository): Promise<Chan
     return [{ path: name, mark: 'modified', note: 'submodule', version: hashOf(files) }]
   }
 
-  const settings = parseList((await git(...SUBMODULE_SETTINGS).catch(ignoreRefusal)) ?? '')
+  const settings = parseList((await git(...SUBMODULE_SETTINGS).catch(ignoreExpectedError)) ?? '')
   const names = settings.flatMap((setting) => SUBMODULE_PATH.exec(setting)?.[1] ?? [])
-  const found = await Promise.all(names.map((name) => describe(name).catch(ignoreRefusal)))
+  const found = await Promise.all(names.map((name) => describe(name).catch(ignoreExpectedError)))
   return found.flatMap((files) => files ?? [])
 }
 

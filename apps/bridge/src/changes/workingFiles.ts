@@ -82,6 +82,6 @@ export function readWorkingFile(
 }
 
 /** Swallows a FarperchError, such as for an unreadable file. Any other error is rethrown. */
-export function ignoreRefusal(error: unknown): undefined {
+export function ignoreExpectedError(error: unknown): undefined {
   if (!(error instanceof FarperchError)) throw error
 }

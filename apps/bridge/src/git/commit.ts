@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { type ChangedFile, FarperchError, type Params } from '@farperch/protocol'
 
 import { findBase } from '../changes/comparison'
-import { ignoreRefusal, inspect, listParents, versionOf } from '../changes/workingFiles'
+import { ignoreExpectedError, inspect, listParents, versionOf } from '../changes/workingFiles'
 import { type Checkout, readLine, refuseDuringOperation, refuseOtherBranch } from './checkout'
 import { findChosenFiles, namesOf, formatFileNames } from './chosenFiles'
 import { openIndex, pickOverlapping } from './gitIndex'
@@ -147,7 +147,7 @@ async function commitFiles(checkout: Checkout, params: Params<'git.commit'>) {
 
 async function isInHistory({ git }: Checkout, commitId: string): Promise<boolean> {
   const missing = ['--max-count=1', commitId, '--not', 'HEAD', '--']
-  return (await readLine(git, 'rev-list', ...missing).catch(ignoreRefusal)) === ''
+  return (await readLine(git, 'rev-list', ...missing).catch(ignoreExpectedError)) === ''
 }
 
 /** Makes commits idempotent: a retried request returns the commit that it already made. */

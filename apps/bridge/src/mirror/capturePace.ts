@@ -44,7 +44,7 @@ export function createCapturePace() {
     return { waitMs: startAt - now, scope: dueAt.all <= startAt ? 'all' : 'recent' }
   }
 
-  function noteCapture(scope: CaptureRequest['scope'], startedAt: number, hasChanged: boolean) {
+  function recordCapture(scope: CaptureRequest['scope'], startedAt: number, hasChanged: boolean) {
     const now = performance.now()
     if (hasChanged) {
       changedAt = now
@@ -59,7 +59,7 @@ export function createCapturePace() {
     isAllPostponed = false
   }
 
-  function noteInput(): void {
+  function recordInput(): void {
     inputAt = changedAt = dueAt.recent = performance.now()
     hasNewInput = true
   }
@@ -68,5 +68,5 @@ export function createCapturePace() {
     dueAt.all = -Infinity
   }
 
-  return { planNext, noteCapture, noteInput, captureAllNext }
+  return { planNext, recordCapture, recordInput, captureAllNext }
 }

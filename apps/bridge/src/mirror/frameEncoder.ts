@@ -121,7 +121,7 @@ export function createFrameEncoder() {
   let picture: ReturnType<typeof createPicture> | undefined
   let recentChanges: { rect: Rect; at: number }[] = []
 
-  function noteChange(rect: Rect): void {
+  function recordChange(rect: Rect): void {
     const now = performance.now()
     recentChanges = [...recentChanges.filter(({ at }) => now - at < RECENT_MS), { rect, at: now }]
   }
@@ -132,8 +132,8 @@ export function createFrameEncoder() {
 
     const echo = form === 'smallPatchesFirst' ? picture.findEcho() : undefined
     const changed = echo ?? recentChanges.map(({ rect }) => rect).reduce(uniteRects)
-    const surroundings = growToGrid(padRect(changed, RECENT_MARGIN_PX), RECENT_GRID_PX)
-    const area = intersectRects(surroundings, picture.bounds)
+    const padded = growToGrid(padRect(changed, RECENT_MARGIN_PX), RECENT_GRID_PX)
+    const area = intersectRects(padded, picture.bounds)
     return areaOf(area) <= MAX_RECENT_SHARE * areaOf(picture.bounds) ? area : undefined
   }
 
@@ -141,7 +141,7 @@ export function createFrameEncoder() {
 
   function encodePart(part: Pixels, at: Point, form: EncodeRequest['form']) {
     const changes = picture?.update(part, at) ?? []
-    if (changes.length > 0) noteChange(changes.reduce(uniteRects))
+    if (changes.length > 0) recordChange(changes.reduce(uniteRects))
 
     return encodeUnsent(form)
   }

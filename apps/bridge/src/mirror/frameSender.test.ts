@@ -60,7 +60,7 @@ test('a still screen that is slow to capture is captured less often', async () =
 test('input is followed at once by a capture of the recent area, and soon by one of all', async () => {
   const { sender, scopes } = await waitOnStillScreen()
 
-  sender.noteInput([{ kind: 'click' }])
+  sender.recordInput([{ kind: 'click' }])
   await jest.advanceTimersByTimeAsync(30)
 
   expect(scopes()[0]).toBe('recent')
@@ -71,7 +71,7 @@ test('steady input still lets everything be captured', async () => {
   const { sender, scopes } = await waitOnStillScreen()
 
   for (let step = 0; step < 5; step += 1) {
-    sender.noteInput([{ kind: 'move' }])
+    sender.recordInput([{ kind: 'move' }])
     await jest.advanceTimersByTimeAsync(10)
   }
 
@@ -83,7 +83,7 @@ test('steady typing lets large changes through in every second frame', async () 
   capture.mockResolvedValue({ patches: [] })
 
   for (const text of 'abc') {
-    sender.noteInput([{ kind: 'text', text }])
+    sender.recordInput([{ kind: 'text', text }])
     sender.sendNext(sent('screen.frame').at(-1).id)
     await jest.advanceTimersByTimeAsync(100)
   }

@@ -8,7 +8,7 @@ import type { CaptureRequest, DesktopSession, Layout } from './desktop'
 import { type PlacedView, placeView, toFractions } from './sources'
 
 /** The window list is cached for this long. */
-const LAYOUT_LIFE_MS = 250
+const LAYOUT_CACHE_MS = 250
 /** Enough history for a touch that is delayed by seconds on a slow connection. */
 const REMEMBERED_FRAMES = 128
 
@@ -87,7 +87,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     const startedAt = performance.now()
     const layout = await readLayout(
       wanted.source,
-      plannedScope === 'all' ? LAYOUT_LIFE_MS : Infinity,
+      plannedScope === 'all' ? LAYOUT_CACHE_MS : Infinity,
     )
     const place = placeView(layout, wanted.source, wanted.region)
     const shown = scenes.get(newestId)
@@ -103,7 +103,7 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     ])
     if (isOutdated()) return false
 
-    pace.noteCapture(scope, startedAt, frame !== undefined)
+    pace.recordCapture(scope, startedAt, frame !== undefined)
     if (!frame && form === 'whole') {
       needsWholeFrame = true
       return false
@@ -168,11 +168,11 @@ export function createFrameSender(session: DesktopSession, peer: Pick<Peer, 'emi
     listed = sentCursor = undefined
   }
 
-  function noteInput(events: MacInput[]): void {
+  function recordInput(events: MacInput[]): void {
     isEchoAwaited = events.some(({ kind }) => kind === 'text' || kind === 'key')
-    pace.noteInput()
+    pace.recordInput()
     wake?.()
   }
 
-  return { sendNext, show, pause, noteInput, readLayout, sceneOf: (id: number) => scenes.get(id) }
+  return { sendNext, show, pause, recordInput, readLayout, sceneOf: (id: number) => scenes.get(id) }
 }

@@ -27,7 +27,7 @@ function openSession({ processes, findProgram }: Machine): DesktopSession {
   const input = createWorker<InputMethods>({
     processes,
     program: scriptProgram(require.resolve('./workers/input')),
-    failureWords: 'The Mac’s desktop couldn’t be reached',
+    errorPrefix: 'The Mac’s desktop couldn’t be reached',
   })
   const textTyper = createTextTyper({
     processes,

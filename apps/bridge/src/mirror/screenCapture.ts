@@ -12,7 +12,7 @@ import type { CaptureMethods } from './workers/capture'
 const WAKE_AND_KEEP_DISPLAY_ON = ['-u', '-d']
 const SILENT_JPEG = ['-x', '-t', 'jpg']
 const WAKING_MS = 3000
-const FAILURE_WORDS = 'The screen couldn’t be captured'
+const ERROR_PREFIX = 'The screen couldn’t be captured'
 
 /** tsx's CommonJS hook takes 20 MB less than its full loader. */
 const WORKER_PROGRAM: Program = {
@@ -33,7 +33,7 @@ export function createScreenCapture({ processes, findProgram }: Machine) {
     processes,
     program: WORKER_PROGRAM,
     env: WORKER_ENV,
-    failureWords: FAILURE_WORDS,
+    errorPrefix: ERROR_PREFIX,
   })
   const lifetime = new AbortController()
   let waking: Promise<number> | undefined
@@ -58,7 +58,7 @@ export function createScreenCapture({ processes, findProgram }: Machine) {
       const options = [...SILENT_JPEG, `-R${x},${y},${width},${height}`]
       const { exitCode } = await processes.run(screencapture, [...options, path])
       if (exitCode !== 0) {
-        throw new FarperchError('unavailable', `${FAILURE_WORDS}. Is the Mac’s display on?`)
+        throw new FarperchError('unavailable', `${ERROR_PREFIX}. Is the Mac’s display on?`)
       }
       return await encode(path)
     } finally {

@@ -10,7 +10,7 @@ const BEYOND_16_BITS = /[\u{10000}-\u{10ffff}]/u
 const BEYOND_ASCII = /[^ -~]/
 
 /** Reading the keyboard layout starts a process, so it is cached for this long. */
-const LAYOUT_LIFE_MS = 1000
+const LAYOUT_CACHE_MS = 1000
 
 /** AppleScript's names for plain text types, which are all that pbcopy can restore. */
 const PLAIN_TEXT_TYPE = /^(string|Unicode text|«class ut(f8|16|xt)»)$/
@@ -45,7 +45,7 @@ export function createTextTyper(dependencies: Dependencies) {
   }
 
   async function refreshLayout(): Promise<void> {
-    if (performance.now() - layoutReadAt < LAYOUT_LIFE_MS) return
+    if (performance.now() - layoutReadAt < LAYOUT_CACHE_MS) return
 
     const before = layoutName
     const preferences = await runTool('defaults', ['read', 'com.apple.HIToolbox'])

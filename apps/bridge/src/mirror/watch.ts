@@ -131,7 +131,7 @@ export function startWatch(session: DesktopSession, peer: Peer) {
       await release()
       throw error
     } finally {
-      frames.noteInput(events)
+      frames.recordInput(events)
     }
   }
 

@@ -15,7 +15,7 @@ const SCRIPT = `require(${JSON.stringify(require.resolve('./workers/answerReques
 })`
 
 function startWorker(program) {
-  const worker = createWorker({ processes: createProcesses(), program, failureWords: 'It failed' })
+  const worker = createWorker({ processes: createProcesses(), program, errorPrefix: 'It failed' })
   afterTest(worker.close)
   return worker
 }

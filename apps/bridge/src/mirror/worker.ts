@@ -16,7 +16,7 @@ interface Setup {
   program: Program
   env?: NodeJS.ProcessEnv
   /** The start of each error message, such as "The screen couldn’t be captured". */
-  failureWords: string
+  errorPrefix: string
 }
 
 function toLine(request: unknown): string {
@@ -34,7 +34,7 @@ export function createWorker<Methods extends WorkerMethods>(setup: Setup) {
   let isClosed = false
 
   const fail = (cause: string) =>
-    new FarperchError('unavailable', `${setup.failureWords}: ${cause}.`)
+    new FarperchError('unavailable', `${setup.errorPrefix}: ${cause}.`)
 
   function start() {
     const child = setup.processes.start(setup.program, [], { env: setup.env, isLongLived: true })

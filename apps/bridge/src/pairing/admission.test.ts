@@ -7,7 +7,7 @@ import { createSocketPair } from '../../../../test/fakeBridge/socketPair'
 import { afterTest } from '../../../../test/support/afterTest'
 import { makeTempFolder } from '../../../../test/support/tempFolder'
 import { startTestBridge } from '../../../../test/support/testBridge'
-import { readIdentity, shakeHands } from '../../../../test/support/wireClient'
+import { readIdentity, runHandshake } from '../../../../test/support/wireClient'
 import { nodeByteTools } from '../server/byteTools'
 import { createAdmission } from './admission'
 import { openIdentity } from './identity'
@@ -100,7 +100,7 @@ test('a code is refused after those 60 s', async () => {
 describe('when the link drops before the first encrypted frame', () => {
   test('the same code pairs again, in place of the half-made record', async () => {
     const { mac, codeHolder } = await startBridgeShowingCode()
-    await shakeHands(mac.bridge.port, codeHolder)
+    await runHandshake(mac.bridge.port, codeHolder)
 
     await mac.connect({ ...codeHolder, phoneName: 'Second try' })
 
@@ -109,7 +109,7 @@ describe('when the link drops before the first encrypted frame', () => {
 
   test('the keys that the phone has saved still work', async () => {
     const { mac, codeHolder } = await startBridgeShowingCode()
-    const { identity } = await shakeHands(mac.bridge.port, codeHolder)
+    const { identity } = await runHandshake(mac.bridge.port, codeHolder)
 
     const phone = await mac.connect(identity)
 
@@ -119,7 +119,7 @@ describe('when the link drops before the first encrypted frame', () => {
 
 test('of two phones that race with one code, the replaced one is cut off', async () => {
   const { mac, codeHolder } = await startBridgeShowingCode()
-  const { channel } = await shakeHands(mac.bridge.port, codeHolder)
+  const { channel } = await runHandshake(mac.bridge.port, codeHolder)
   await mac.connect(codeHolder)
 
   await channel.send({ id: 1, call: 'ping', params: {} })
@@ -186,7 +186,7 @@ describe('a phone that pairs again', () => {
   test('keeps its old key until it has used the new one', async () => {
     const { mac, phone } = await startBridgeWithPhone()
 
-    await shakeHands(mac.bridge.port, readNewCode(mac, phone.identity.channelKey))
+    await runHandshake(mac.bridge.port, readNewCode(mac, phone.identity.channelKey))
 
     await expect(mac.connect(phone.identity)).resolves.toBeDefined()
   })

@@ -61,7 +61,7 @@ test.each([
   ['a broken link', (path) => symlinkSync('nowhere', path), 'broken_link'],
   ['a looping link', (path) => symlinkSync(path, path), 'broken_link'],
   ['a file that is only in iCloud', (path) => makeDataless(path, 4096), 'in_icloud'],
-])('%s is marked, and spoils nothing beside it', async (_case, make, obstacle) => {
+])('%s is marked, and does not affect other entries', async (_case, make, obstacle) => {
   const { root, list } = await openFolderOf('plain')
   make(join(root, 'odd'))
 
@@ -75,7 +75,7 @@ test('a link that leads out gives away neither the kind nor the size of its targ
   expect(await list()).toEqual([{ name: 'out', kind: 'file', size: 0, obstacle: 'outside_link' }])
 })
 
-test('a link to a shared folder stands among the folders', async () => {
+test('a link to a shared folder is sorted with the folders', async () => {
   const { root, list } = await openFolderOf('a.txt', 'real/x')
   symlinkSync('real', join(root, 'shortcut'))
 

@@ -1,12 +1,20 @@
 import { join } from 'node:path'
 
-import type { MatchedFile } from '@farperch/protocol'
+import {
+  type MatchedFile,
+  shorten,
+  takeEnd,
+  type TextMatch,
+  toQueryPattern,
+} from '@farperch/protocol'
 
 import { compareKeys, naturalKey } from '../system/naturalOrder'
-import { excerptContext, excerptMatch, patternFor } from './excerpts'
 
 const MAX_MATCHES = 200
 export const MAX_MATCHES_PER_FILE = 20
+const EXCERPT_LENGTH = 120
+/** The text before a match is kept short, so that the match shows on a narrow phone. */
+const MAX_LEAD_LENGTH = 24
 
 /** The path, a NUL, the line's number, then `:` before a match or `-` before its context. */
 const OUTPUT_LINE = /^(\.\/[^\0]+)\0(\d+)([:-])(.*)$/s
@@ -16,6 +24,39 @@ interface OutputLine {
   line: number
   isMatch: boolean
   text: string
+}
+
+/** Locates the match in a line. Asking ripgrep for offsets can print megabytes for one long line. */
+function patternFor(query: string): RegExp {
+  return new RegExp(toQueryPattern(query), 'iu')
+}
+
+function excerptContext(line: string): string {
+  return shorten(line.trim(), EXCERPT_LENGTH)
+}
+
+function shortenLead(lead: string): string {
+  if (lead.length <= MAX_LEAD_LENGTH) return lead
+
+  return `…${takeEnd(lead, MAX_LEAD_LENGTH - 1)}`
+}
+
+function excerptMatch(
+  line: string,
+  pattern: RegExp,
+): Pick<TextMatch, 'column' | 'text' | 'start' | 'end'> {
+  const found = pattern.exec(line)
+  const index = found?.index ?? 0
+  const matched = found?.[0] ?? ''
+
+  const lead = shortenLead(line.slice(0, index).trimStart())
+  const rest = shorten(line.slice(index + matched.length).trimEnd(), EXCERPT_LENGTH)
+  return {
+    column: index,
+    text: lead + matched + rest,
+    start: lead.length,
+    end: lead.length + matched.length,
+  }
 }
 
 /** Groups ripgrep's output into matches with context, by file, up to the limits. */

@@ -4,7 +4,7 @@ import { encodeFrame, MAX_FRAME_BYTES, MAX_HANDSHAKE_FRAME_BYTES } from '@farper
 
 import { afterTest } from '../../../../test/support/afterTest'
 import { startTestBridge } from '../../../../test/support/testBridge'
-import { openFrames, shakeHands } from '../../../../test/support/wireClient'
+import { openFrames, runHandshake } from '../../../../test/support/wireClient'
 import { MAX_WAITING } from './handshakeLimiter'
 import { SILENCE_TIMEOUT_MS } from './server'
 
@@ -13,7 +13,7 @@ const lengthOnly = (length) => encodeFrame(new Uint8Array(length)).subarray(0, 4
 async function openChannel() {
   const mac = await startTestBridge()
   const bystander = await mac.connect()
-  const { socket, channel } = await shakeHands(mac.bridge.port, bystander.identity)
+  const { socket, channel } = await runHandshake(mac.bridge.port, bystander.identity)
 
   async function exchange(message) {
     await channel.send(message)
@@ -79,7 +79,7 @@ test('the connection lives on after a message that cannot be answered', async ()
   expect(await exchange({ id: 8, call: 'ping', params: {} })).toEqual({ id: 8, result: {} })
 })
 
-test('waiting strangers do not lock a paired phone out', async () => {
+test('pending handshakes do not lock a paired phone out', async () => {
   const mac = await startTestBridge()
   const { identity } = await mac.connect()
   const strangers = Array.from({ length: 2 * MAX_WAITING }, () => openFrames(mac.bridge.port))

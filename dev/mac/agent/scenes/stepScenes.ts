@@ -118,7 +118,7 @@ export async function askForAccess(stage: Stage): Promise<void> {
 }
 
 /** Asks to carry out a plan. Once it is approved, the agent changes its own mode. */
-export async function proposePlan(stage: Stage): Promise<void> {
+export async function askToApprovePlan(stage: Stage): Promise<void> {
   const { client, sessionId, startAsking } = stage
   if (!startAsking) return say(stage, PLAN, 'Tap **Allow edits**, and then say `refactor`.')
 

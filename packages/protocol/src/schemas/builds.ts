@@ -33,7 +33,7 @@ const packageScriptSchema = v.object({
   command: v.string(),
 })
 
-const runningScriptSchema = v.object({
+const scriptRunSchema = v.object({
   runId: idSchema,
   projectPath: pathSchema,
   command: commandSchema,
@@ -114,8 +114,8 @@ export const buildCalls = {
     params: v.object({ projectPath: pathSchema }),
     result: v.array(packageScriptSchema),
   },
-  'script.start': { params: runningScriptSchema, result: emptySchema },
-  'script.running': { params: emptySchema, result: v.array(runningScriptSchema) },
+  'script.start': { params: scriptRunSchema, result: emptySchema },
+  'script.running': { params: emptySchema, result: v.array(scriptRunSchema) },
 }
 
 export const buildEvents = {
@@ -129,7 +129,7 @@ export type BuildStatus = v.InferOutput<typeof buildStatusSchema>
 export type LaunchedApp = v.InferOutput<typeof launchedAppSchema>
 export type LogLine = v.InferOutput<typeof logLineSchema>
 export type PackageScript = v.InferOutput<typeof packageScriptSchema>
-export type RunningScript = v.InferOutput<typeof runningScriptSchema>
+export type ScriptRun = v.InferOutput<typeof scriptRunSchema>
 export type RunStep = v.InferOutput<typeof runStepSchema>
 export type Simulator = v.InferOutput<typeof simulatorSchema>
 export type TestCounts = v.InferOutput<typeof testCountsSchema>

@@ -67,7 +67,7 @@ test('an option that the agent stops reporting is gone', () => {
   expect(optionIds(config)).toEqual([])
 })
 
-test('modes in ACP’s older form outlast a report of the other options', () => {
+test('modes in ACP’s older form survive a report of the other options', () => {
   const modes = { currentModeId: 'plan', availableModes: [{ id: 'plan', name: 'Plan' }] }
 
   const config = applyReport(applyReport(NOTHING, { modes }), { configOptions: [] })

@@ -17,7 +17,7 @@ test('a turn that Copilot ends with an error has failed', async () => {
   expect(end).toMatchObject({ status: 'failed', reason: 'Copilot failed: 400 Bad request' })
 })
 
-test('words that look like an error stay in the reply when it goes on', () => {
+test('text that looks like an error stays in the reply if the reply continues', () => {
   const reply = [says('Error: no such module'), says(' means this.')]
 
   expect(rewriteAll(...reply)).toEqual(reply)

@@ -5,7 +5,7 @@ function translateAll(...updates) {
   return [...updates.flatMap(translator.translate), ...translator.finishTurn()]
 }
 
-test('a notice keeps its severity and all its words', () => {
+test('a notice keeps its severity and all its text', () => {
   const notice = {
     sessionUpdate: 'notice',
     severity: 'warning',
@@ -34,7 +34,7 @@ describe('a compaction', () => {
     ])
   })
 
-  test('does not outlast its turn', () => {
+  test('is cancelled when its turn ends', () => {
     expect(translateAll(compacts('in_progress')).at(-1).text).toBe('Compacting was cancelled')
   })
 })

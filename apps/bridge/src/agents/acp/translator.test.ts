@@ -193,7 +193,7 @@ test.each([
 describe('a sub-agent’s', () => {
   const bySubAgent = (update) => ({ ...update, _meta: { claudeCode: { parentToolUseId: 'tool' } } })
 
-  test('words are its call’s output, and no part of the reply', () => {
+  test('text is its call’s output, and not part of the reply', () => {
     const { joined } = translateAll(
       starts({ kind: 'think' }),
       bySubAgent(says('Looking')),

@@ -4,7 +4,7 @@ import { quotaSchema, translateQuota } from './usage'
 
 const readLimits = (pool) => translateQuota(v.parse(quotaSchema, { pools: [pool] })).limits
 
-test('a limit has its pool’s name, its share and the time that it resets', () => {
+test('a limit has its pool’s name, its percentage and the time that it resets', () => {
   const meter = { label: '5-hour limit', usedPercent: 42, resetsAt: '1970-01-01T00:00:01Z' }
 
   expect(readLimits({ label: 'Plan', meters: [meter] })).toEqual([
@@ -12,7 +12,7 @@ test('a limit has its pool’s name, its share and the time that it resets', () 
   ])
 })
 
-test('a limit that is exceeded is full, though the agent gives no share', () => {
+test('a limit that is exceeded is full, though the agent reports no percentage', () => {
   expect(readLimits({ meters: [{ status: 'exceeded' }] })).toMatchObject([{ usedPercent: 100 }])
 })
 

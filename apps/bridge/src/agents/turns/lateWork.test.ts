@@ -164,7 +164,7 @@ test('a request that outlives its turn can be answered, and holds the queue unti
   expect(await until(turn.text)).toContain('"optionId":"yes"')
 })
 
-describe('words with no prompt open', () => {
+describe('text between turns', () => {
   function speakLate({ saysItIsBusy }) {
     jest.useFakeTimers()
     afterTest(jest.useRealTimers)
@@ -180,7 +180,7 @@ describe('words with no prompt open', () => {
     return lateWork
   }
 
-  test('are work until the agent falls silent', async () => {
+  test('is work until the agent falls silent', async () => {
     const lateWork = speakLate({ saysItIsBusy: false })
     expect(lateWork.isWorking()).toBe(true)
 
@@ -189,7 +189,7 @@ describe('words with no prompt open', () => {
     expect(lateWork.isWorking()).toBe(false)
   })
 
-  test('are work through a silence, if the agent says that it is busy', async () => {
+  test('is work through a silence, if the agent says that it is busy', async () => {
     const lateWork = speakLate({ saysItIsBusy: true })
 
     await jest.advanceTimersByTimeAsync(QUIET_MS)

@@ -18,7 +18,7 @@ const TOOL_OR_PROJECT = /^(?:[\w.+-]*|[^\s"|][^"|]*\.xc(?:odeproj|workspace))$/
 
 const UNDEFINED_SYMBOL = /^ {2}"?(\S.*?)"?, referenced from:$/
 const DUPLICATE_SYMBOL = /^duplicate symbol '?(.+?)'? in:?$/
-const LINKER_COMPLAINT = /^ld: (?!note: )/
+const LINKER_ERROR = /^ld: (?!note: )/
 
 const RESTATEMENTS = [
   /^(?:error: )?Command \S+ (?:failed with a nonzero exit code|emitted errors)/,
@@ -59,7 +59,7 @@ function describeLinkerError(text: string): string | undefined {
   const [, duplicateSymbol] = DUPLICATE_SYMBOL.exec(text) ?? []
   if (duplicateSymbol) return `error: Duplicate symbol: ${duplicateSymbol}`
 
-  return LINKER_COMPLAINT.test(text) ? text : undefined
+  return LINKER_ERROR.test(text) ? text : undefined
 }
 
 function parseLinkerForm(text: string): Diagnostic | undefined {

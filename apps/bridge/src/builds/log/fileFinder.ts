@@ -18,9 +18,9 @@ export async function openFileFinder(ripgrep: Ripgrep, folder: string): Promise<
   const pathsByName = new Map<string, string[]>()
   for (const relativePath of relativePaths) {
     const name = basename(relativePath).normalize()
-    const namesakes = pathsByName.get(name) ?? []
-    namesakes.push(`/${relativePath}`)
-    pathsByName.set(name, namesakes)
+    const sameName = pathsByName.get(name) ?? []
+    sameName.push(`/${relativePath}`)
+    pathsByName.set(name, sameName)
   }
 
   return (printedPath) => {

@@ -26,7 +26,7 @@ export function cutOutMiddle(text: string, maxLength: number): string {
 export async function readLines(output: Readable, onLine: (text: string) => void): Promise<void> {
   let unfinished = ''
 
-  function give(line: string): void {
+  function emitLine(line: string): void {
     const text = stripVTControlCharacters(cutOutMiddle(line, MAX_READ_LENGTH)).trimEnd()
     if (text !== '') onLine(text)
   }
@@ -34,14 +34,14 @@ export async function readLines(output: Readable, onLine: (text: string) => void
   output.setEncoding('utf8').on('data', (text: string) => {
     const lines = (unfinished + text).split(LINE_BREAK)
     unfinished = cutOutMiddle(lines.pop() ?? '', MAX_READ_LENGTH)
-    lines.forEach(give)
+    lines.forEach(emitLine)
 
     // Yields to the event loop, or a flood of output would block every other call.
     output.pause()
     setImmediate(() => output.resume())
   })
   await once(output, 'close')
-  give(unfinished)
+  emitLine(unfinished)
 }
 
 /** Reads a child's lines, and returns its exit code. An abort kills the child and throws. */

@@ -12,7 +12,7 @@ const FOLDER_OF_NOTE = /(?<=^(?:`- )?)\/[^:]*\/(?=[^/:]+:[\d:]+ note: )/
 /** The compiler echoes a line of source, indented or not, after each place that it names. */
 const BEFORE_SOURCE = /:\d+:\d+: (?:error|warning|note): /
 const SCRIPT_COMMAND = /^ {4}\/bin\/sh -c /
-const CHATTER = [
+const NOISE = [
   /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\.\d+ /,
   /^(?:Command line invocation|Failed frontend command|The following build commands failed):/,
   /^(?:--- xcodebuild: WARNING|\{ platform:|\(\d+ failures?\)|note: |Build description )/,
@@ -113,7 +113,7 @@ export function createXcodeLogReader(log: RunLog, findFile?: FindFile) {
     const isDetail =
       isSource || CONTINUATION.test(text)
         ? isUnderDetail
-        : CHATTER.some((chatter) => chatter.test(text))
+        : NOISE.some((pattern) => pattern.test(text))
     // What follows a script's command is the script's own output.
     isUnderDetail = isDetail && !SCRIPT_COMMAND.test(text)
     textAbove = text

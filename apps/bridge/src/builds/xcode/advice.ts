@@ -24,7 +24,7 @@ export const ADVICE = {
 } as const
 
 /** The first match wins, so a cause is listed before its symptom. */
-const SIGNS: [RegExp, string][] = [
+const ADVICE_BY_PATTERN: [RegExp, string][] = [
   [/xcodebuild'? requires Xcode|unable to find utility "simctl"/, ADVICE.onlyCommandLineTools],
   [/no developer tools were found|invalid active developer path/i, ADVICE.noXcode],
   [/(?:not agreed|Agreeing) to the Xcode.{0,30} license/, ADVICE.licence],
@@ -76,7 +76,10 @@ export function findAdvice(output: string, exitCode: number | null): string | un
   const missingPlatform = MISSING_PLATFORM.exec(relevant)?.[1]
   if (missingPlatform) return adviseDownload(missingPlatform)
 
-  return SIGNS.find(([sign]) => sign.test(relevant))?.[1] ?? ADVICE_BY_EXIT_CODE.get(exitCode)
+  return (
+    ADVICE_BY_PATTERN.find(([pattern]) => pattern.test(relevant))?.[1] ??
+    ADVICE_BY_EXIT_CODE.get(exitCode)
+  )
 }
 
 export function describeExit(tool: string, exitCode: number | null): string {

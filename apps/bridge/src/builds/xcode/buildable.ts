@@ -38,7 +38,7 @@ export function createSchemeLister(tools: XcodeTools) {
   const pendingByFolder = new Map<string, Promise<string[]>>()
 
   async function list({ folder, args }: Buildable): Promise<string[]> {
-    const output = await tools.ask('xcodebuild', ['-list', '-json', ...args], { cwd: folder })
+    const output = await tools.exec('xcodebuild', ['-list', '-json', ...args], { cwd: folder })
     const schemes = parseSchemes(output)
     if (schemes.length === 0) throw new FarperchError('unavailable', ADVICE.noSchemes)
 

@@ -49,7 +49,7 @@ export function parseBuiltApp(buildSettings: string, scheme: string) {
   }
 }
 
-function announce(run: Run, step: RunStep, text: string): void {
+function beginStep(run: Run, step: RunStep, text: string): void {
   run.signal.throwIfAborted()
   run.addLine({ text, level: 'info' })
   run.markRunning(step)
@@ -62,13 +62,15 @@ function allowAlreadyBooted(error: unknown): void {
 
 /** Opens the simulator's window, and returns the name of its app. Failures are ignored. */
 async function showSimulator({ run: { signal }, tools }: Launch, { id }: Simulator) {
-  const developerFolder = await tools.ask('xcode-select', ['-p'], { signal }).catch(() => undefined)
+  const developerFolder = await tools
+    .exec('xcode-select', ['-p'], { signal })
+    .catch(() => undefined)
   // From Xcode 27, DeviceHub shows simulators, and opens a device's window only for its URL.
   const deviceHub = developerFolder && join(developerFolder.trim(), '../Applications/DeviceHub.app')
   const hasDeviceHub = deviceHub && existsSync(deviceHub)
   const args = hasDeviceHub ? [deviceHub, `devices://device/open?id=${id}`] : ['Simulator']
 
-  await tools.ask('open', ['-a', ...args], { signal }).catch(() => undefined)
+  await tools.exec('open', ['-a', ...args], { signal }).catch(() => undefined)
   return hasDeviceHub ? 'DeviceHub' : 'Simulator'
 }
 
@@ -78,17 +80,17 @@ export async function launchOnSimulator(
 ): Promise<LaunchedApp> {
   const { run, tools, app } = launch
   const simctl = (...args: string[]) =>
-    tools.ask('xcrun', ['simctl', ...args], { signal: run.signal })
+    tools.exec('xcrun', ['simctl', ...args], { signal: run.signal })
 
-  announce(run, 'booting', `Booting ${simulator.name}`)
+  beginStep(run, 'booting', `Booting ${simulator.name}`)
   await simctl('boot', simulator.id).catch(allowAlreadyBooted)
   await simctl('bootstatus', simulator.id, '-b')
   const viewer = await showSimulator(launch, simulator)
 
-  announce(run, 'installing', `Installing ${app.fileName}`)
+  beginStep(run, 'installing', `Installing ${app.fileName}`)
   await simctl('install', simulator.id, app.path)
 
-  announce(run, 'launching', `Launching ${app.bundleId}`)
+  beginStep(run, 'launching', `Launching ${app.bundleId}`)
   await simctl('launch', '--terminate-running-process', simulator.id, app.bundleId)
   run.addLine({ text: `${app.fileName} is running on ${simulator.name}`, level: 'info' })
   return { app: viewer, title: simulator.name }
@@ -96,7 +98,7 @@ export async function launchOnSimulator(
 
 /** Matches by the built app's path, so that a copy in /Applications keeps running. */
 async function quitEarlierBuild({ run, tools, app }: Launch): Promise<void> {
-  const processList = await tools.ask('ps', ['-xww', '-o', 'pid=', '-o', 'comm='], {
+  const processList = await tools.exec('ps', ['-xww', '-o', 'pid=', '-o', 'comm='], {
     signal: run.signal,
   })
 
@@ -113,10 +115,10 @@ export async function launchOnMac(launch: Launch): Promise<LaunchedApp> {
   const { run, tools, app } = launch
   if (app.platform === 'iphoneos') throw new FarperchError('unavailable', ADVICE.notAMacApp)
 
-  announce(run, 'launching', `Launching ${app.bundleId}`)
+  beginStep(run, 'launching', `Launching ${app.bundleId}`)
   await quitEarlierBuild(launch)
   // Without -n, `open` would only bring forward a copy that is still running.
-  await tools.ask('open', ['-n', app.path], { signal: run.signal })
+  await tools.exec('open', ['-n', app.path], { signal: run.signal })
   run.addLine({ text: `${app.fileName} is running on ${MY_MAC.name}`, level: 'info' })
   return { app: basename(app.fileName, '.app') }
 }

@@ -83,7 +83,7 @@ export async function runXcode(job: Job): Promise<Ending> {
   if (action === 'test') run.addTests({})
   if (action !== 'run') return { status: 'succeeded' }
 
-  const settings = await tools.ask('xcodebuild', [...targetArgs, '-showBuildSettings', '-json'], {
+  const settings = await tools.exec('xcodebuild', [...targetArgs, '-showBuildSettings', '-json'], {
     cwd: buildable.folder,
     signal: run.signal,
   })

@@ -47,7 +47,7 @@ export function parseSimulators(output: string): Simulator[] {
 
 export async function listSimulators(tools: XcodeTools, signal?: AbortSignal) {
   const args = ['simctl', 'list', 'devices', 'available', '--json']
-  const simulators = parseSimulators(await tools.ask('xcrun', args, { signal }))
+  const simulators = parseSimulators(await tools.exec('xcrun', args, { signal }))
   if (simulators.length === 0) throw new FarperchError('unavailable', ADVICE.noRuntime)
 
   return simulators

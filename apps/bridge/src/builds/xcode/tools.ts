@@ -10,7 +10,7 @@ import { ADVICE, describeExit, findAdvice } from './advice'
 
 /** A simulator's first boot, or a project's first fetch of its packages, can take minutes. */
 const TOOL_TIMEOUT_MS = 5 * 60_000
-const MAX_COMPLAINT_LENGTH = 400
+const MAX_STDERR_LENGTH = 400
 
 type ToolName = 'xcodebuild' | 'xcrun' | 'xcode-select' | 'open' | 'ps'
 export type XcodeTools = ReturnType<typeof createXcodeTools>
@@ -53,7 +53,7 @@ export function createXcodeTools(host: Pick<Host, 'findProgram'>, processes: Pro
   }
 
   /** Returns the tool's stdout. On failure, throws advice or the tool's own error text. */
-  async function ask(tool: ToolName, args: string[], options: StartOptions = {}): Promise<string> {
+  async function exec(tool: ToolName, args: string[], options: StartOptions = {}): Promise<string> {
     const outcome = await processes.run(await find(tool), args, {
       ...options,
       timeoutMs: TOOL_TIMEOUT_MS,
@@ -66,10 +66,10 @@ export function createXcodeTools(host: Pick<Host, 'findProgram'>, processes: Pro
       throw new FarperchError('unavailable', 'Xcode didn’t answer in five minutes. Try again.')
     }
 
-    const complaint = shorten(stderr.trim(), MAX_COMPLAINT_LENGTH)
-    const failure = `${describeExit(tool, exitCode)} ${complaint}`.trim()
+    const detail = shorten(stderr.trim(), MAX_STDERR_LENGTH)
+    const failure = `${describeExit(tool, exitCode)} ${detail}`.trim()
     throw new FarperchError('unavailable', findAdvice(stdout + stderr, exitCode) ?? failure)
   }
 
-  return { find, start, ask }
+  return { find, start, exec }
 }

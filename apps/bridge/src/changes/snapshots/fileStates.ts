@@ -3,7 +3,7 @@ import { readdirSync, type Stats } from 'node:fs'
 import { basename, dirname, join } from 'node:path'
 
 import {
-  ignoreRefusal,
+  ignoreExpectedError,
   inspect,
   listParents,
   MAX_FILE_BYTES,
@@ -79,7 +79,7 @@ function readState(folder: string, name: string, info?: Stats): FileState {
     const kind = info.isSymbolicLink() ? 'symlink' : 'file'
     return { kind, permissions: info.mode & PERMISSION_BITS, bytes }
   } catch (error) {
-    ignoreRefusal(error)
+    ignoreExpectedError(error)
     return UNKNOWN
   }
 }

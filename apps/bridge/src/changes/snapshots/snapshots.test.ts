@@ -204,13 +204,13 @@ describe('a snapshot', () => {
     return store
   }
 
-  test('outlasts a restart', async () => {
+  test('survives a restart', async () => {
     const { dataFolder, turnId } = await startWithTurn()
 
     expect((await reopen(dataFolder)).get(turnId).edits).toMatchObject([{ name: 'Tide.swift' }])
   })
 
-  test('goes after 30 days', async () => {
+  test('is deleted after 30 days', async () => {
     const { dataFolder, turnId, listStored } = await startWithTurn()
     utimesSync(join(dataFolder, 'snapshots', turnId, 'after'), 1, 1)
 
@@ -228,7 +228,7 @@ describe('a snapshot', () => {
     expect(listStored()).toEqual([turnId])
   })
 
-  test('goes with its chat', async () => {
+  test('is deleted with its chat', async () => {
     const { snapshots, sessionId, listStored } = await startWithTurn()
 
     await snapshots.forgetSession(sessionId)

@@ -57,7 +57,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
   async function takeFirstSnapshot(folder: string): Promise<Snapshot | undefined> {
     if (!(await repositories.hasGit())) return undefined
 
-    const repository = await repositories.findAgain(folder)
+    const repository = await repositories.findCached(folder)
     return repository && takeSnapshot(repository)
   }
 
@@ -67,7 +67,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     // An undone turn's copies are kept, because a redo needs them.
     if (!snapshot || earlier?.isUndone) return []
 
-    const repository = await repositories.openAgain(folder)
+    const repository = await repositories.openCached(folder)
     const scratchFolder = `${store.folderOf(turnId)}.scratch`
     const { head, edits } = await listEditsSince(repository, snapshot, scratchFolder)
     if (edits.length === 0) {
@@ -103,7 +103,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
     const snapshot = takeFirstSnapshot(turn.folder)
     await Promise.allSettled([snapshot])
 
-    const news = store
+    const unreported = store
       .list()
       .filter(
         (each) => each.sessionId === turn.sessionId && each.isUndone !== each.agentThinksUndone,
@@ -111,10 +111,10 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
 
     async function finish(status: ChunkBody<'end'>['status']): Promise<ChunkBody[]> {
       // A stopped or failed turn's prompt may never have been read, so its note is sent again.
-      const heard = status === 'complete' ? news : []
+      const reported = status === 'complete' ? unreported : []
 
       try {
-        for (const { turnId, isUndone } of heard) {
+        for (const { turnId, isUndone } of reported) {
           await store.update(turnId, { agentThinksUndone: isUndone })
         }
         return await record(turn, await snapshot)
@@ -127,7 +127,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
       }
     }
 
-    return { note: news.map(describeForAgent).join('\n') || undefined, finish }
+    return { note: unreported.map(describeForAgent).join('\n') || undefined, finish }
   }
 
   async function forgetSession(sessionId: string): Promise<void> {
@@ -150,13 +150,13 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
   }
 
   /** Lists the real paths of the files that turns have created. */
-  function listMadeFiles(): Set<string> {
-    const standing = store.list().filter(({ isUndone }) => !isUndone)
-    const paths = standing.flatMap(({ folder, edits }) =>
+  function listCreatedFiles(): Set<string> {
+    const applied = store.list().filter(({ isUndone }) => !isUndone)
+    const paths = applied.flatMap(({ folder, edits }) =>
       edits.filter(({ before }) => before.kind === 'absent').map(({ name }) => join(folder, name)),
     )
     return new Set(paths)
   }
 
-  return { store, watchTurn, forgetSession, findChange, listMadeFiles }
+  return { store, watchTurn, forgetSession, findChange, listCreatedFiles }
 }

@@ -11,7 +11,7 @@ import { throwOpenError } from '../../system/systemError'
 import { type FileChange, joinSections, MODES } from '../fileChange'
 import { parseNumstat } from '../gitOutput'
 import type { Repositories } from '../repository'
-import { ignoreRefusal } from '../workingFiles'
+import { ignoreExpectedError } from '../workingFiles'
 import { type FileState, isCopy, isExecutable } from './fileStates'
 import type { FileEdit } from './snapshot'
 import { isSkipped, type Side, type StoredEdit, storedEditSchema } from './turnStore'
@@ -140,7 +140,7 @@ export function openTurnCopies(repositories: Repositories, turnFolder: string) {
       copyPath(from, edit),
       copyPath(to, edit),
     ])
-      .catch(ignoreRefusal)
+      .catch(ignoreExpectedError)
       .finally(() => rm(path, { force: true }))
   }
 

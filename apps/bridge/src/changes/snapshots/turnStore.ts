@@ -7,7 +7,7 @@ import * as v from 'valibot'
 
 import { hasExpired, sweepDaily } from '../../storage/expiry'
 import { readJsonFile, writeJsonFile } from '../../storage/jsonFile'
-import { ignoreRefusal } from '../workingFiles'
+import { ignoreExpectedError } from '../workingFiles'
 
 const RECORD_FILE = 'turn.json'
 
@@ -116,7 +116,7 @@ export async function openTurnStore(dataFolder: string) {
     if (extname(name) !== '') await remove(name)
 
     const path = join(folderOf(name), RECORD_FILE)
-    const record = await readJsonFile(path, turnRecordSchema).catch(ignoreRefusal)
+    const record = await readJsonFile(path, turnRecordSchema).catch(ignoreExpectedError)
     if (record) records.set(name, record)
   }
   const stopSweeping = await sweepDaily(removeExpired)

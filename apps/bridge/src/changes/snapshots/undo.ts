@@ -105,7 +105,7 @@ export function createUndo(
 
   async function makePlan(record: TurnRecord, direction: Direction): Promise<Plan> {
     refuseIfWorking(record)
-    const repository = await repositories.openAgain(record.folder)
+    const repository = await repositories.openCached(record.folder)
     const { head } = await runStatus(repository)
     await refuseOtherBranch(repository, record.heads, head)
 

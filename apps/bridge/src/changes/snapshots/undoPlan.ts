@@ -50,7 +50,7 @@ function listFilesUnder(folder: string, name: string): string[] {
  * Lists what blocks recreating a missing file: files where its folders must go, files in a folder
  * of its name or, on a Mac's disk, a file whose name differs only in case.
  */
-function listObstacles(folder: string, name: string): string[] {
+function listBlockers(folder: string, name: string): string[] {
   if (inspect(folder, name)) return listFilesUnder(folder, name)
 
   return listParents(name).filter((parent) => inspect(folder, parent)?.isDirectory() === false)
@@ -105,7 +105,7 @@ export async function planUndo(
 
   const isBlocked = (name: string) =>
     missingNames.has(name) &&
-    listObstacles(folder, name).some((each) => !deletedInodes.has(inspect(folder, each)?.ino))
+    listBlockers(folder, name).some((each) => !deletedInodes.has(inspect(folder, each)?.ino))
 
   return steps.map((step) => (isBlocked(step.name) ? { ...step, action: 'clash' } : step))
 }

@@ -1,5 +1,5 @@
-// A worker process. The bridge imports only its types. The capture libraries are loaded where they
-// are used, so that a screenshot's file can still be read where they do not load.
+// A worker process. The bridge imports only its types. The capture libraries are imported lazily,
+// so that screenshot files can still be read if they fail to load.
 import type { Rect } from '@farperch/protocol'
 import sharp from 'sharp'
 
@@ -29,7 +29,7 @@ const canCaptureRegion = (display: Display) => display.pixelsPerPoint === 1
 
 const offsetRect = (rect: Rect, x: number, y: number) => ({ ...rect, x: rect.x + x, y: rect.y + y })
 
-/** Left to itself, V8 lets gigabytes of dead captures pile up. A minor collection frees buffers. */
+/** Without this, V8 lets gigabytes of dead captures pile up. A minor collection frees buffers. */
 function freeBuffersSoon(): void {
   setImmediate(() => globalThis.gc?.(true))
 }
@@ -74,7 +74,7 @@ function captureArea({ display, area, path }: Captured<CaptureArea>): Promise<Pi
   return canCaptureRegion(display) ? captureRegion(area) : captureAndCrop({ display, area })
 }
 
-/** robotjs's quick, coarse capture of a Retina display shows whether the slow, sharp one is needed. */
+/** robotjs's quick, low-resolution capture shows whether the slow Retina one is needed. */
 async function mayHaveChanged({ display, area }: CaptureArea, part: Rect): Promise<boolean> {
   const { pixelsPerPoint = 1 } = display
   const points = offsetRect(scaleRect(part, 1 / pixelsPerPoint), area.x, area.y)
@@ -115,6 +115,6 @@ const snapshot = (request: Captured<CaptureArea>) => captureArea(request).then(e
 const methods = { captureFrame, snapshot, readLayout }
 export type CaptureMethods = typeof methods
 
-// sharp's cache would hold old frames, and would answer for pixels that have since been replaced.
+// sharp's cache would retain old frames, and return stale results for overwritten pixels.
 sharp.cache(false)
 void answerRequests(methods)

@@ -1,4 +1,4 @@
-import { MAX_RUNNING_SCRIPTS, type RunningScript } from '@farperch/protocol'
+import { MAX_RUNNING_SCRIPTS, type ScriptRun } from '@farperch/protocol'
 import Square from 'lucide-react-native/icons/square'
 import { StyleSheet, View } from 'react-native'
 
@@ -17,7 +17,7 @@ import { RunRow } from './RunRow'
 interface Props {
   projectPath: string
   runs: BuildRun[]
-  fromOtherPhones: RunningScript[]
+  fromOtherPhones: ScriptRun[]
 }
 
 function StopIcon({ runId, command }: { runId: string; command: string }) {
@@ -48,7 +48,7 @@ function OwnScript({ run, isInOtherProject }: { run: BuildRun; isInOtherProject:
   )
 }
 
-function OtherPhonesScript({ script: { runId, command, projectPath } }: { script: RunningScript }) {
+function OtherPhonesScript({ script: { runId, command, projectPath } }: { script: ScriptRun }) {
   const projectName = useProjectName(projectPath)
 
   return (

@@ -6,7 +6,7 @@ import { startApp } from '../../../../../test/support/testApp'
 import { startTestBridge } from '../../../../../test/support/testBridge'
 import {
   elapse,
-  startBeside,
+  startUnpaired,
   startConnected,
   VPN_ADDRESS,
 } from '../../../../../test/support/testMacs'
@@ -18,7 +18,7 @@ const STUDIO = { bridgeId: 'studio-mac', name: 'Studio Mac' }
 async function startAlsoAt(...addresses) {
   const bridge = createFakeBridge()
   bridge.addresses.push(...addresses)
-  const started = await startBeside(bridge)
+  const started = await startUnpaired(bridge)
   const { pairing } = started.app
 
   return {

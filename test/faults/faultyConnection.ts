@@ -3,7 +3,7 @@ import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
 import { openNodeSocket } from '../support/nodeSocket'
 
 /** Each connection takes the next of `byteBudgets`, and is cut after exactly that many bytes. */
-export function createBrittleLink() {
+export function createFaultyConnection() {
   const byteBudgets: number[] = []
 
   const openSocket: OpenSocket = (request) => {

@@ -5,7 +5,7 @@ import { startApp } from '../support/testApp'
 import { startTestBridge } from '../support/testBridge'
 import { createTestPhone } from '../support/testPhone'
 import { until } from '../support/until'
-import { createBrittleLink } from './brittleLink'
+import { createFaultyConnection } from './faultyConnection'
 
 const WORDS = Array.from({ length: 40 }, (_, index) => `word ${index} 🌊 `)
 const PROMPT = script(...WORDS.map((say) => ({ say })))
@@ -13,7 +13,7 @@ const PROMPT = script(...WORDS.map((say) => ({ say })))
 async function startChatOnBrittleLink(cutPoints) {
   const agent = createTestAgent()
   const { bridge } = await startTestBridge({ programs: { 'claude-agent-acp': agent.program } })
-  const link = createBrittleLink()
+  const link = createFaultyConnection()
   const { app, mac, pair } = await startApp(await createTestPhone(link.openSocket))
   await pair(bridge.invite().pairingString)
 
@@ -38,7 +38,7 @@ async function seeTurnThrough(mac) {
   })
 }
 
-test('a link cut at 200 random points always gives the exact reply, from one prompt', async () => {
+test('a connection cut at 200 random points always gives the exact reply, from one prompt', async () => {
   const { agent, mac, cutsLeft } = await startChatOnBrittleLink(
     fc.sample(fc.noBias(fc.nat(8000)), 200),
   )

@@ -1,7 +1,7 @@
 import type { Conditions } from './conditions'
 
 /** Storage that survives a relaunch: localStorage in the preview, and a Map in tests. */
-export interface Shelf {
+export interface KeyValueStorage {
   get: (name: string) => string | undefined
   set: (name: string, value: string) => unknown
   delete: (name: string) => unknown
@@ -9,7 +9,7 @@ export interface Shelf {
 }
 
 /** The dependencies that all stand-ins share. */
-export interface Surroundings {
+export interface StandInContext {
   conditions: Conditions
-  shelf: Shelf
+  storage: KeyValueStorage
 }

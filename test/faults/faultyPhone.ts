@@ -12,7 +12,7 @@ const FAULT_MS = 400
 const TRICKLE_BYTES = 200
 
 /** Starts the app's services on a real socket, with functions that inject the phone's faults. */
-export async function startFragilePhone(pairingString: string) {
+export async function startFaultyPhone(pairingString: string) {
   let socket: Socket
   const openSocket: OpenSocket = ({ host, port, onOpen }) =>
     toByteStream((socket = connect({ host, port }, onOpen)))
@@ -21,7 +21,7 @@ export async function startFragilePhone(pairingString: string) {
   let running = await startApp(phone)
   await running.pair(pairingString)
 
-  async function holdBackLink(bytesAtATime: number): Promise<void> {
+  async function throttle(bytesAtATime: number): Promise<void> {
     const held = socket.pause()
     for (let elapsedMs = 0; elapsedMs < FAULT_MS; elapsedMs += 10) {
       held.read(Math.min(bytesAtATime, held.readableLength))
@@ -52,9 +52,9 @@ export async function startFragilePhone(pairingString: string) {
   return {
     mac: () => running.mac(),
     database: () => phone.device.openDatabase(),
-    cutLink: () => socket.destroy(),
-    stallLink: () => holdBackLink(0),
-    slowLink: () => holdBackLink(TRICKLE_BYTES),
+    dropConnection: () => socket.destroy(),
+    stallConnection: () => throttle(0),
+    slowConnection: () => throttle(TRICKLE_BYTES),
     failWrites,
     killApp,
   }
