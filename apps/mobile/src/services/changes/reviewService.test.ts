@@ -50,3 +50,13 @@ test('comments too long for one prompt are refused', async () => {
 
   await expect(mac.review.send(TIDES.path)).rejects.toThrow('too long for one prompt')
 })
+
+test('an emoji in a comment counts as one character', async () => {
+  const { mac, bridge, comment } = await startReview()
+  await comment('🌊'.repeat(15_000))
+
+  await mac.review.send(TIDES.path)
+
+  const { text } = await until(() => bridge.received('agent.send')[0])
+  expect(text).toContain('🌊'.repeat(15_000))
+})

@@ -1,4 +1,4 @@
-import { FarperchError, MAX_PROMPT_LENGTH } from '@farperch/protocol'
+import { countCharacters, FarperchError, MAX_PROMPT_LENGTH } from '@farperch/protocol'
 
 import { createReviewCommentTable } from '../../db/reviewCommentTable'
 import type { Session } from '../../db/sessionTable'
@@ -37,7 +37,7 @@ function writePrompt(comments: ReviewComment[]): Prompt {
   const request =
     comments.length === 1 ? 'Address this review comment.' : 'Address these review comments.'
   const text = joinQuotes({ text: request, quotes: comments.map(toQuote) })
-  if (text.length > MAX_PROMPT_LENGTH) {
+  if (countCharacters(text) > MAX_PROMPT_LENGTH) {
     throw new FarperchError(
       'too_large',
       'These comments are too long for one prompt. Shorten or delete some.',
