@@ -106,7 +106,6 @@ export const agentEvents = {
 
 export type Agent = v.InferOutput<typeof agentSchema>
 export type Choice = v.InferOutput<typeof choiceSchema>
-export type ChoiceList = v.InferOutput<typeof choiceListSchema>
 export type ChatOption = v.InferOutput<typeof chatOptionSchema>
 export type SlashCommand = v.InferOutput<typeof slashCommandSchema>
 export type ChatCapabilities = v.InferOutput<typeof chatCapabilitiesSchema>
