@@ -48,7 +48,7 @@ test('the last line of a 5,000-line file can be read before it is allowed', asyn
 test('a file that a step names opens in the viewer', async () => {
   const { send, tap, read } = await openPairedPreview()
   await send('explain TideTable.swift')
-  await read('I can show.')
+  await read('piece of work.')
 
   await tap(/^Thought, read/)
   await tap('Read TideTable.swift')

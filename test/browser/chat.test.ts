@@ -35,7 +35,7 @@ test('a reload in mid-reply heals the reply', async () => {
 
   await page.reload()
 
-  expect(await read('I can show.')).toBe(' to see what else I can show.')
+  expect(await read('piece of work.')).toBe(' for a tour of a whole piece of work.')
 })
 
 test('a reader who scrolls up from a streaming reply can jump back to its end', async () => {

@@ -14,7 +14,7 @@ test('a chat begun at the desk goes on from the phone', async () => {
 
   await send('explain main.swift')
 
-  expect(await read('I can show.')).toBe(' to see what else I can show.')
+  expect(await read('piece of work.')).toBe(' for a tour of a whole piece of work.')
 })
 
 test('a search result opens its chat at that message', async () => {

@@ -32,11 +32,12 @@ interface Scene extends AvailableCommand {
 
 const TOPICS = ['Work', 'Approvals', 'Replies', 'After a turn', 'Trouble'] as const
 
-const WALKTHROUGH = `1. **Change.** Say \`refactor\`, and allow each step.
-2. **Review.** Tap Review under my reply, and then a line to comment on it.
-3. **Undo.** Tap Undo to put the files back. Say \`refactor\` again to go on.
-4. **Test.** Open Tides under Projects, and tap Test. If it fails, tap Fix with agent.
-5. **Push.** Tap Commit and push under my last reply.`
+const WALKTHROUGH = `1. **Steer.** Say \`long\`. While I talk, say \`refactor\` and tap Send now. Allow each step.
+2. **Review.** Tap Review under my reply, then a line, and send me a comment on it.
+3. **Undo.** Tap Undo to put back the files of my last turn.
+4. **Test.** Tap Test or run it, then Test. It fails, so tap Fix with agent.
+5. **Try the app.** Under Projects, tap Run, then Open the app. Touch it, and tap Show the agent.
+6. **Push.** Tap Commit and push under my last changes.`
 
 /** A scene is triggered by its name, or by the pattern in `otherCues`. */
 function scene(
@@ -61,7 +62,7 @@ const SCENES = [
   scene('Trouble', 'compact', 'Compact the conversation', compact),
   scene('Work', 'fix', 'Fix the build’s errors', fixBuild, /errors?/),
   scene('Work', 'edit', 'Add a comment to a file', addComment, /comment|lines? \d+|swift:\d+/),
-  scene('Replies', 'explain', 'Read a file and show its code', explain, /tour|summari[sz]e/),
+  scene('Replies', 'explain', 'Read a file and show its code', explain, /summari[sz]e/),
   scene('Work', 'search', 'Look for a word', search, /find/),
   scene('Approvals', 'run', 'Ask to run a command', runCommand, /tests?|changes?d?/),
   scene('Approvals', 'ask', 'Ask you a question', askQuestion, /question/),

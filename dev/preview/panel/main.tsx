@@ -12,10 +12,8 @@ function Panel() {
       <h2>A tour</h2>
       <ol>
         <li>Tap Scan QR, then Codes match.</li>
-        <li>Send “explain main.swift”.</li>
-        <li>In Projects, open Tides and build it. It fails.</li>
-        <li>Tap Fix with agent, send, allow both edits and see Changes.</li>
-        <li>Run it, then drive the Mac from the Screen tab.</li>
+        <li>Tap “Give me a tour of this project”, and send it.</li>
+        <li>Follow the reply: steer, review, undo, test, try the app and push.</li>
       </ol>
       <TroubleSection />
       <ScreenSection />

@@ -12,6 +12,8 @@ import { callTool, edit, listSwiftFiles, read } from '../tools'
 const DECLARED_NAME = /\b(?:struct|func|let|var) (\w+)/g
 const LINE_NUMBER = /(?:lines? |\.swift:)(\d+)/i
 const EXCERPT_LINES = 12
+/** Ends each scene that a newcomer is likely to meet first, such as an empty chat's suggestions. */
+const HELP_HINT = 'I’m the **demo agent**. Say `help` for a tour of a whole piece of work.'
 
 /** The file that the prompt names, or else the project's first. */
 async function findSubject(stage: Stage): Promise<string> {
@@ -41,7 +43,7 @@ export async function explain(stage: Stage): Promise<void> {
     `\`${basename(path)}\` has ${lines.length} lines, and declares ${names.join(', ')}. It starts like this:`,
     ['```swift', ...lines.slice(0, EXCERPT_LINES), '```'].join('\n'),
     '## One thing to know',
-    'I’m the **demo agent**, and I follow a script. Say `help` to see what else I can show.',
+    HELP_HINT,
   )
 }
 
@@ -61,7 +63,11 @@ export async function fixBuild(stage: Stage): Promise<void> {
   }
 
   await showPlan(stage, steps, steps.length)
-  await say(stage, `I fixed ${countOf(errors.length, 'error')}. The next build should pass.`)
+  await say(
+    stage,
+    `I fixed ${countOf(errors.length, 'error')}. The next build should pass.`,
+    HELP_HINT,
+  )
 }
 
 export async function addComment(stage: Stage): Promise<void> {
@@ -115,5 +121,6 @@ export async function runCommand(stage: Stage): Promise<void> {
     output === undefined
       ? 'I didn’t run it.'
       : 'That is the one command in my script. Tap its step for the output.',
+    HELP_HINT,
   )
 }
