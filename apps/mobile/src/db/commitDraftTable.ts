@@ -1,10 +1,19 @@
+import type { Params } from '@farperch/protocol'
+
 import type { Database } from '../device/database'
 import { sql } from './sql'
+
+export interface CommitRequest {
+  params: Params<'git.commit'>
+  headIdBefore?: string
+}
 
 export interface CommitDraft {
   message: string
   /** The files that the user has ticked or unticked, by path. Other files use the default. */
   ticks: Record<string, boolean | undefined>
+  /** A commit that the Mac has not answered. It is sent again after a relaunch or a change of Mac. */
+  pending?: CommitRequest
 }
 
 export function createCommitDraftTable({ query }: Database, macId: string) {

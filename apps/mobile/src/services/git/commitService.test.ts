@@ -59,6 +59,26 @@ test('a commit whose answer is lost is made once, and its message is cleared', a
   expect(mac.commits.store.getState().drafts[TIDES.path].message).toBe('')
 })
 
+test('a commit that ends while the app is closed has its message cleared at the next launch', async () => {
+  const bridge = createFakeBridge()
+  const { git, write } = await bridge.changes.putUnderGit()
+  const { app, mac, phone } = await startPairedApp(bridge)
+  const commit = bridge.handlers['git.commit']
+  jest
+    .spyOn(bridge.handlers, 'git.commit')
+    .mockImplementationOnce((params) => app.close().then(() => commit(params)))
+  write({ 'README.md': 'edited\n' })
+  const { repository } = await mac.changes.fetchStatus(TIDES.path)
+  mac.commits.writeMessage(TIDES.path, 'Sort tides')
+  void mac.commits.commit(TIDES.path, repository.files, { name: 'main' })
+  await until(() => git('log', '-1', '--format=%s') === 'Sort tides')
+
+  const { store } = (await startApp(phone)).mac().commits
+  await until(() => !store.getState().attempts[TIDES.path])
+
+  expect(store.getState().drafts[TIDES.path]).toEqual({ message: '', ticks: {} })
+})
+
 test('a push whose answer is lost is not called a failure', async () => {
   const bridge = createFakeBridge()
   const { mac } = await startPairedApp(bridge)

@@ -1,12 +1,10 @@
-import {
-  type BranchState,
-  type ChangedFile,
-  hasCode,
-  type Params,
-  toFarperchError,
-} from '@farperch/protocol'
+import { type BranchState, type ChangedFile, hasCode, toFarperchError } from '@farperch/protocol'
 
-import { type CommitDraft, createCommitDraftTable } from '../../db/commitDraftTable'
+import {
+  type CommitDraft,
+  type CommitRequest,
+  createCommitDraftTable,
+} from '../../db/commitDraftTable'
 import type { Database } from '../../device/database'
 import type { PlayHaptic } from '../../device/haptics'
 import { type CommitAttempt, createCommitStore, selectDraft } from '../../stores/commitStore'
@@ -77,23 +75,22 @@ export async function createCommitService(dependencies: Dependencies) {
   }
 
   /** A restarted bridge has forgotten the request, so this checks the git log instead. */
-  async function wasCommitted(
-    { projectPath, message }: Params<'git.commit'>,
-    headIdBefore?: string,
-  ) {
+  async function wasCommitted({ params: { projectPath, message }, headIdBefore }: CommitRequest) {
     const { headId, commits } = await connection.call('git.log', { projectPath })
     const [firstLine = ''] = message.trim().split('\n')
     return headId !== headIdBefore && commits[0]?.subject.includes(firstLine.trim()) === true
   }
 
   /** Retrying is safe: the bridge answers a repeated request with the commit that it made. */
-  async function sendUntilAnswered(params: Params<'git.commit'>, headIdBefore?: string) {
-    for (let isRepeat = false; ; isRepeat = true) {
+  async function sendUntilAnswered(request: CommitRequest, isResumed: boolean) {
+    const { params } = request
+
+    for (let isRepeat = isResumed; ; isRepeat = true) {
       try {
         setAttempt(params.projectPath, { status: 'running' })
         await connection.call('git.commit', params).catch(async (error: unknown) => {
           const mayBeDone = isRepeat && hasCode(error, 'conflict')
-          if (!mayBeDone || !(await wasCommitted(params, headIdBefore))) throw error
+          if (!mayBeDone || !(await wasCommitted(request))) throw error
         })
         return
       } catch (error) {
@@ -106,22 +103,36 @@ export async function createCommitService(dependencies: Dependencies) {
   }
 
   /** A failure goes in the store, because the user may leave the screen during a slow hook. */
-  async function commit(projectPath: string, files: ChangedFile[], shown: BranchState) {
-    const { message } = draftOf(projectPath)
-    const params = { projectPath, ...toChosenFiles(files), message, branch: shown.name }
+  async function send(request: CommitRequest, { isResumed = false } = {}) {
+    const { projectPath, paths } = request.params
     let outcome: CommitAttempt | undefined
 
     try {
-      await sendUntilAnswered(params, shown.headId)
-      changeDraft(projectPath, { message: '' })
-      tick(projectPath, files)
+      await sendUntilAnswered(request, isResumed)
+      const ticks = { ...draftOf(projectPath).ticks }
+      for (const path of paths) ticks[path] = undefined
+      changeDraft(projectPath, { message: '', ticks })
     } catch (error) {
       outcome = { status: 'failed', error: toFarperchError(error) }
     }
 
+    changeDraft(projectPath, { pending: undefined })
     await queries.invalidateProject(projectPath)
     setAttempt(projectPath, outcome)
     playHaptic(outcome ? 'failure' : 'success')
+  }
+
+  function commit(projectPath: string, files: ChangedFile[], shown: BranchState): Promise<void> {
+    const { message } = draftOf(projectPath)
+    const params = { projectPath, ...toChosenFiles(files), message, branch: shown.name }
+    const pending = { params, headIdBefore: shown.headId }
+
+    changeDraft(projectPath, { pending })
+    return send(pending)
+  }
+
+  for (const draft of Object.values(store.getState().drafts)) {
+    if (draft?.pending) runInBackground(send(draft.pending, { isResumed: true }))
   }
 
   connection.onConnect(() => waitingForConnection.splice(0).forEach((resume) => resume()))
