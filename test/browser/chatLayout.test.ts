@@ -51,3 +51,13 @@ test('a double tap on Stop does not send the draft', async () => {
   await preview.read('Stopped')
   expect(await field.inputValue()).toBe('half a thought')
 })
+
+test('a sheet that a double tap opens stays open', async () => {
+  const preview = await openPairedPreview()
+
+  await doubleTap(preview, 'On a new branch')
+  await preview.control('Branch name', 'textbox').fill('sort tides')
+  await preview.tap('Create branch')
+
+  expect(await preview.read('This is a worktree')).toContain('worktree')
+})

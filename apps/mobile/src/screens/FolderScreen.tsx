@@ -1,4 +1,4 @@
-import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
+import type { StaticScreenProps } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useQuery } from '@tanstack/react-query'
 import Folder from 'lucide-react-native/icons/folder'
@@ -17,6 +17,7 @@ import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { useAction } from '../hooks/common/useAction'
 import { useMac } from '../hooks/common/useMac'
+import { usePushScreen } from '../hooks/common/usePushScreen'
 import { useShowTab } from '../hooks/common/useShowTab'
 import { fileNameOf } from '../services/common/paths'
 import { abbreviateHome } from '../services/projects/describeProject'
@@ -25,7 +26,7 @@ import { space } from '../theme'
 const NO_FOLDERS = <Notice icon={Folder} title="No folders in here" />
 
 function FolderList({ folders }: { folders: { path: string; name: string }[] }) {
-  const navigation = useNavigation()
+  const push = usePushScreen()
 
   return (
     <FlashList
@@ -36,7 +37,7 @@ function FolderList({ folders }: { folders: { path: string; name: string }[] }) 
           <Row
             title={name}
             leading={<Icon glyph={Folder} tone="accent" />}
-            onPress={() => navigation.dispatch(StackActions.push('Folder', { path }))}
+            onPress={() => push('Folder', { path })}
           />
         </GroupCell>
       )}

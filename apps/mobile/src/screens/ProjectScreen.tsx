@@ -1,5 +1,5 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native'
-import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
+import MessageSquare from 'lucide-react-native/icons/message-square'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -90,11 +90,7 @@ function Project({ path, section = 'files' }: Props['route']['params']) {
             onRemoved={() => navigation.goBack()}
           />
         )}
-        <IconButton
-          label={`Chat in ${name}`}
-          icon={MessageSquarePlus}
-          onPress={() => chat.run(path)}
-        />
+        <IconButton label={`Chat in ${name}`} icon={MessageSquare} onPress={() => chat.run(path)} />
       </ScreenHeader>
       {!hasSegmentsInHeader && segments}
       {section === 'files' && <FileSearchBar query={typed} onChange={setTyped} />}

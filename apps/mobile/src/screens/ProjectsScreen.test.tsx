@@ -135,6 +135,22 @@ test('a text search keeps the spaces that were typed', async () => {
   expect(bridge.received('fs.search')).toMatchObject([{ query: ' station ' }])
 })
 
+test('a double tap on a folder opens it once', async () => {
+  const { tap, bridge } = await renderProjects()
+  bridge.projects.writeFiles({ '../Notes/ideas.md': '' })
+  await tap('Chat in another folder')
+  const folder = screen.getByRole('button', { name: 'Notes' })
+
+  await happen(async () => {
+    await fireEvent.press(folder)
+    await fireEvent.press(folder)
+  })
+  await tap('Back')
+
+  expect(screen.queryByRole('button', { name: 'Chat in Notes' })).toBeNull()
+  expect(screen.getByRole('button', { name: 'Notes' })).toBeOnTheScreen()
+})
+
 test('a folder with no git can be chosen for a chat', async () => {
   const { tap, user, bridge } = await renderProjects()
   bridge.projects.writeFiles({ '../Notes/ideas.md': '' })

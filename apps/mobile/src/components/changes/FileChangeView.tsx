@@ -1,10 +1,10 @@
 import type { ChangedFile, ExplainedDiff } from '@farperch/protocol'
-import { StackActions, useNavigation } from '@react-navigation/native'
 import Equal from 'lucide-react-native/icons/equal'
 import FileX from 'lucide-react-native/icons/file-x'
 import FolderGit2 from 'lucide-react-native/icons/folder-git-2'
 
 import { useDiff } from '../../hooks/changes/useChanges'
+import { usePushScreen } from '../../hooks/common/usePushScreen'
 import type { FileChange } from '../../services/changes/changeService'
 import { hasTextDiff } from '../../services/changes/describeChanges'
 import { relativeTo } from '../../services/common/paths'
@@ -54,7 +54,7 @@ function TextDiff({ change, file, onOpenLine }: Props) {
 /** Renders a file's text diff or image diff, or explains why it has neither. */
 export function FileChangeView(props: Props) {
   const { path, note } = props.file
-  const navigation = useNavigation()
+  const push = usePushScreen()
 
   if (hasTextDiff(props.file)) return <TextDiff {...props} />
 
@@ -76,10 +76,7 @@ export function FileChangeView(props: Props) {
         title="A repository of its own"
         message="Its files are committed there, not in this project."
       >
-        <Button
-          label="Show its changes"
-          onPress={() => navigation.dispatch(StackActions.push('Diff', inside))}
-        />
+        <Button label="Show its changes" onPress={() => push('Diff', inside)} />
       </Notice>
     )
   }

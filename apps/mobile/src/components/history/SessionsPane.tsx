@@ -125,7 +125,7 @@ export function SessionsPane({ isSidebar = false, onTask }: Props) {
         hasBackButton={!isSidebar}
       >
         <IconButton label="Desk chats" icon={MonitorDown} onPress={showDeskChats} />
-        {!isSidebar && <IconButton label="New session" icon={SquarePen} onPress={startNew.run} />}
+        {!isSidebar && <IconButton label="New chat" icon={SquarePen} onPress={startNew.run} />}
       </ScreenHeader>
       {(listed.length > 0 || isSearching) && (
         <>

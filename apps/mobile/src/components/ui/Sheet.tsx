@@ -1,7 +1,15 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet'
 import { NavigationContext } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
-import { type ReactNode, type Ref, use, useEffect, useImperativeHandle, useRef } from 'react'
+import {
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, radius, row, space } from '../../theme'
@@ -33,6 +41,9 @@ export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Re
   const screen = use(NavigationContext)
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose])
 
+  // The second tap of a double tap lands on the backdrop, which must not close the opening sheet.
+  const [isPresented, setIsPresented] = useState(false)
+
   return (
     <TrueSheet
       ref={sheet}
@@ -42,6 +53,8 @@ export function Sheet({ title, onClose, children, ref }: SheetProps & { ref?: Re
       backgroundColor={colors.sheet}
       grabberOptions={{ color: colors.borderTop }}
       scrollableRef={scroller}
+      dismissible={isPresented}
+      onDidPresent={() => setIsPresented(true)}
       onDidDismiss={onClose}
     >
       <ScrollView

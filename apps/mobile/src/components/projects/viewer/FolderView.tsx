@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list'
 import Folder from 'lucide-react-native/icons/folder'
 import { StyleSheet, View } from 'react-native'
 
-import { usePushFile } from '../../../hooks/projects/usePushFile'
+import { usePushScreen } from '../../../hooks/common/usePushScreen'
 import type { FileLocation } from '../../../services/projects/viewer/fileLocation'
 import { glassSurface, radius, space } from '../../../theme'
 import { Icon } from '../../ui/Icon'
@@ -22,7 +22,7 @@ export function FolderView({
   location: FileLocation
   entries: FolderEntry[]
 }) {
-  const pushFile = usePushFile(location.projectPath)
+  const push = usePushScreen()
 
   return (
     <>
@@ -38,7 +38,12 @@ export function FolderView({
               <Row
                 title={name}
                 leading={kind === 'folder' ? FOLDER_ICON : <FileIcon name={name} />}
-                onPress={() => pushFile({ path: `${location.path}/${name}` })}
+                onPress={() =>
+                  push('File', {
+                    projectPath: location.projectPath,
+                    path: `${location.path}/${name}`,
+                  })
+                }
               />
             )}
           />

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { useMemo, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { usePushFile } from '../../../hooks/projects/usePushFile'
+import { usePushScreen } from '../../../hooks/common/usePushScreen'
 import type { MarkdownBlock } from '../../../services/code/markdown/blocks'
 import {
   findHeading,
@@ -17,13 +17,14 @@ import { ReflowingList } from './ReflowingList'
 
 export function RenderedMarkdown({ location, text }: { location: FileLocation; text: string }) {
   const { projectPath } = location
-  const pushFile = usePushFile(projectPath)
+  const push = usePushScreen()
   const list = useRef<FlashListRef<MarkdownBlock>>(null)
   const blocks = useMemo(() => parseMarkdownFile(text), [text])
 
   const links: LinkHandler = {
     projectPath,
-    openFile: (file) => pushFile({ ...file, path: resolveLink(file.path, location) }),
+    openFile: (file) =>
+      push('File', { ...file, projectPath, path: resolveLink(file.path, location) }),
     showHeading(anchor) {
       const index = findHeading(blocks, anchor)
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true })
