@@ -40,7 +40,7 @@ async function openRelease(version, extraRowsSql = '') {
   const phone = await createTestPhone(openSocket, read('farperch.sqlite'))
   phone.sqlite.run(extraRowsSql)
   for (const [name, value] of Object.entries(JSON.parse(read('shelf.json')))) {
-    phone.shelf.set(name, value)
+    phone.storage.set(name, value)
   }
 
   const { app, mac } = await startApp(phone)

@@ -95,7 +95,7 @@ async function record(): Promise<void> {
   writeFileSync(join(OUTPUT, 'farperch.sqlite'), phone.sqlite.export())
   writeFileSync(
     join(OUTPUT, 'shelf.json'),
-    JSON.stringify(Object.fromEntries(phone.shelf), null, 2),
+    JSON.stringify(Object.fromEntries(phone.storage), null, 2),
   )
 
   await chatOn((await startApp(phone)).mac()).reply('complete')

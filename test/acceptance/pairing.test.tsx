@@ -51,7 +51,7 @@ test('a code older than 120 s shows the expiry message', async () => {
 test('a code older than 120 s saves nothing', async () => {
   const { phone } = await scanOldCode()
 
-  const keys = [...phone.shelf.keys()].filter((name) => name.includes('farperch.mac'))
+  const keys = [...phone.storage.keys()].filter((name) => name.includes('farperch.mac'))
   expect([...phone.sqlite.exec('SELECT * FROM macs'), ...keys]).toEqual([])
 })
 

@@ -45,7 +45,7 @@ export async function startFaultyPhone(pairingString: string) {
     await running.app.close()
 
     phone = await createTestPhone(openSocket, databaseFile)
-    for (const [name, value] of killed.shelf) phone.shelf.set(name, value)
+    for (const [name, value] of killed.storage) phone.storage.set(name, value)
     running = await startApp(phone)
   }
 

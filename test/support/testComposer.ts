@@ -33,7 +33,7 @@ export function driveComposer(mac: OpenMac, phone: TestPhone) {
     type: (text: string) => mac.composer.drafts.change(session().id, { text }),
     attach,
     send,
-    listFiles: () => [...phone.shelf.keys()].filter((name) => name.startsWith('files/')),
+    listFiles: () => [...phone.storage.keys()].filter((name) => name.startsWith('files/')),
   }
 }
 

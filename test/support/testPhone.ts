@@ -59,7 +59,7 @@ export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uin
 
   return {
     conditions,
-    shelf: context.storage,
+    storage: context.storage,
     device,
     sqlite,
     effects,

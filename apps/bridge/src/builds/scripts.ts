@@ -6,6 +6,7 @@ import * as v from 'valibot'
 
 import { readJsonFile } from '../storage/jsonFile'
 import type { Processes } from '../system/processes'
+import { quoteForShell } from '../system/quoteForShell'
 import type { Roots } from '../system/roots'
 import { throwOpenError } from '../system/systemError'
 import type { FindFile } from './log/fileFinder'
@@ -21,7 +22,6 @@ const LOCKFILES = [
   { name: 'package-lock.json', manager: 'npm' },
 ]
 const DECLARED_MANAGER = /^(?:npm|pnpm|yarn|bun)(?=@|$)/
-const NEEDS_NO_QUOTES = /^[\w:./@+-]+$/
 
 const manifestSchema = v.object({
   packageManager: v.fallback(v.string(), ''),
@@ -41,10 +41,6 @@ interface Job {
   folder: string
   command: string
   findFile: FindFile
-}
-
-function quoteForShell(word: string): string {
-  return NEEDS_NO_QUOTES.test(word) ? word : `'${word.replaceAll("'", String.raw`'\''`)}'`
 }
 
 /** A monorepo's lockfile is above its packages, so this searches up to the repository's root. */

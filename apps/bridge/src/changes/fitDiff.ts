@@ -32,42 +32,44 @@ export function markLines(sign: '+' | '-', text: string): string[] {
   return splitLines(text).map((line) => sign + line)
 }
 
-function toDiffLines(unifiedLines: string[]): DiffLine[] {
-  return unifiedLines.flatMap((line) => {
-    const kind = LINE_KINDS[line.charAt(0)]
-    const text = shorten(line.slice(1).replace(/\r$/, ''), MAX_LINE_LENGTH)
-    return kind ? [{ kind, text }] : []
-  })
+/** `showText` prepares each line's text for the screen. */
+export function toHunk({ newStart, lines }: UnifiedHunk, showText: (text: string) => string): Hunk {
+  return {
+    newStart,
+    lines: lines.flatMap((line) => {
+      const kind = LINE_KINDS[line.charAt(0)]
+      return kind ? [{ kind, text: showText(line.slice(1)) }] : []
+    }),
+  }
 }
 
-/** Truncates a diff to `maxBytes`. The counts still cover all of it. */
-export function fitDiff(
-  path: string,
-  unifiedHunks: UnifiedHunk[],
-  maxBytes = MAX_PIECE_BYTES,
-): FileDiff {
-  const wholeHunks = unifiedHunks.map(({ newStart, lines }) => ({
-    newStart,
-    lines: toDiffLines(lines),
-  }))
-  const allLines = wholeHunks.flatMap((hunk) => hunk.lines)
-  let bytesLeft = maxBytes
+export function toFileDiff(path: string, hunks: Hunk[]): FileDiff {
+  const lines = hunks.flatMap((hunk) => hunk.lines)
+  const count = (kind: DiffLine['kind']) => lines.filter((line) => line.kind === kind).length
+  return { path, added: count('added'), removed: count('removed'), hunks }
+}
 
-  function fits(line: DiffLine): boolean {
-    bytesLeft -= Buffer.byteLength(line.text) + JSON_BYTES_AROUND_A_LINE
+/** Keeps a diff's first `maxBytes`. The counts still cover all of it. */
+export function truncateDiff(diff: FileDiff, maxBytes: number): FileDiff {
+  let bytesLeft = maxBytes
+  let omittedLines = 0
+
+  function fits({ text }: DiffLine): boolean {
+    bytesLeft -= Buffer.byteLength(text) + JSON_BYTES_AROUND_A_LINE
+    if (bytesLeft < 0) omittedLines += 1
     return bytesLeft >= 0
   }
 
-  const hunks: Hunk[] = wholeHunks
+  const hunks = diff.hunks
     .map((hunk) => ({ ...hunk, lines: hunk.lines.filter(fits) }))
-    .filter((hunk) => hunk.lines.length > 0)
-  const omittedLines = allLines.length - hunks.flatMap((hunk) => hunk.lines).length
+    .filter(({ lines }) => lines.length > 0)
+  return { ...diff, hunks, omittedLines: omittedLines || undefined }
+}
 
-  return {
-    path,
-    added: allLines.filter((line) => line.kind === 'added').length,
-    removed: allLines.filter((line) => line.kind === 'removed').length,
-    hunks,
-    omittedLines: omittedLines || undefined,
-  }
+/** Turns git's hunks into a diff that fits in one answer. */
+export function fitDiff(path: string, unifiedHunks: UnifiedHunk[]): FileDiff {
+  const showText = (text: string) => shorten(text.replace(/\r$/, ''), MAX_LINE_LENGTH)
+  const hunks = unifiedHunks.map((hunk) => toHunk(hunk, showText))
+
+  return truncateDiff(toFileDiff(path, hunks), MAX_PIECE_BYTES)
 }

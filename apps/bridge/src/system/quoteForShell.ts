@@ -1,4 +1,4 @@
-const PLAIN_WORD = /^[\w./-]+$/
+const PLAIN_WORD = /^[\w:./@+-]+$/
 
 /** Quotes an argument as it would be typed in a terminal. */
 export function quoteForShell(word: string): string {

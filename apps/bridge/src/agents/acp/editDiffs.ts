@@ -3,30 +3,21 @@ import { readFile, stat } from 'node:fs/promises'
 import { resolve } from 'node:path'
 
 import type { Diff } from '@agentclientprotocol/sdk'
-import {
-  type DiffLine,
-  type FileDiff,
-  type Hunk,
-  MAX_FRAME_BYTES,
-  MAX_PIECE_BYTES,
-} from '@farperch/protocol'
+import { type FileDiff, type Hunk, MAX_FRAME_BYTES, MAX_PIECE_BYTES } from '@farperch/protocol'
 import { structuredPatch } from 'diff'
 
+import { splitLines, toFileDiff, toHunk, truncateDiff } from '../../changes/fitDiff'
 import { revealHidden } from './revealHidden'
 
 /** Comparing takes quadratic time, so a larger change shows as all removed and all added. */
 const MAX_COMPARED_CHANGES = 1000
 const CONTEXT_LINES = 3
-const JSON_BYTES_AROUND_A_LINE = 32
-
-const LINE_KINDS: Record<string, DiffLine['kind']> = { '+': 'added', '-': 'removed' }
 
 function groupByPath(edits: Diff[]): [string, Diff[]][] {
   const paths = new Set(edits.map(({ path }) => path))
   return [...paths].map((path) => [path, edits.filter((edit) => edit.path === path)])
 }
 
-const splitLines = (text: string) => (text === '' ? [] : text.replace(/\n$/, '').split('\n'))
 const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('')
 
 function compare(oldText: string, newText: string): Hunk[] {
@@ -45,13 +36,7 @@ function compare(oldText: string, newText: string): Hunk[] {
       lines: [...before.map((line) => `-${line}`), ...after.map((line) => `+${line}`)],
     },
   ]
-  return hunks.map(({ newStart, lines }) => ({
-    newStart,
-    lines: lines.map((line) => ({
-      kind: LINE_KINDS[line.charAt(0)] ?? 'context',
-      text: revealHidden(line.slice(1)),
-    })),
-  }))
+  return hunks.map((hunk) => toHunk(hunk, revealHidden))
 }
 
 /** A fragment's line numbers are not the file's, so they are left out. */
@@ -61,33 +46,11 @@ function compareFragments(edits: Diff[]): Hunk[] {
   )
 }
 
-function toFileDiff(path: string, hunks: Hunk[]): FileDiff {
-  const lines = hunks.flatMap((hunk) => hunk.lines)
-  const count = (kind: DiffLine['kind']) => lines.filter((line) => line.kind === kind).length
-  return { path, added: count('added'), removed: count('removed'), hunks }
-}
-
-function keepStart(diff: FileDiff, maxBytes: number): FileDiff {
-  let bytesLeft = maxBytes
-  let omittedLines = 0
-
-  function fits({ text }: DiffLine): boolean {
-    bytesLeft -= Buffer.byteLength(text) + JSON_BYTES_AROUND_A_LINE
-    if (bytesLeft < 0) omittedLines += 1
-    return bytesLeft >= 0
-  }
-
-  const hunks = diff.hunks
-    .map((hunk) => ({ ...hunk, lines: hunk.lines.filter(fits) }))
-    .filter(({ lines }) => lines.length > 0)
-  return { ...diff, hunks, omittedLines: omittedLines || undefined }
-}
-
 /** Returns one diff per file, truncated so that together they fit in `MAX_PIECE_BYTES`. */
 export function toRecordedDiffs(edits: Diff[]): FileDiff[] {
   const files = groupByPath(edits)
   return files.map(([path, ofFile]) =>
-    keepStart(toFileDiff(path, compareFragments(ofFile)), MAX_PIECE_BYTES / files.length),
+    truncateDiff(toFileDiff(path, compareFragments(ofFile)), MAX_PIECE_BYTES / files.length),
   )
 }
 

@@ -46,7 +46,7 @@ const EARLY_ENDINGS: Partial<Record<StopReason, Ending>> = {
 /** Lets another feature run just before a prompt is sent, and just before its turn ends. */
 export type WatchTurn = (turn: TurnIds & { folder: string }) => Promise<TurnWatch>
 
-export interface TurnWatch {
+interface TurnWatch {
   /** Appended to the prompt, after the user's text. */
   note?: string
   /** Returns chunks to append before the turn or its late work ends. It must not reject. */

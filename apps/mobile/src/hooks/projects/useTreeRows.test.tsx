@@ -64,7 +64,7 @@ test('a folder of several pages is listed whole', async () => {
 })
 
 test('an agent’s edit refreshes the open folders', async () => {
-  const { bridge, shownNames, noteEdit } = await openTreeAtSources()
+  const { shownNames, noteEdit } = await openTreeAtSources()
   rmSync(`${SOURCES}/main.swift`)
 
   await noteEdit()

@@ -191,7 +191,7 @@ describe('unpairing', () => {
 
     const [tables] = phone.sqlite.exec(`SELECT name FROM sqlite_master WHERE type = 'table'`)
     const rows = tables.values.map(([table]) => phone.sqlite.exec(`SELECT * FROM ${table}`))
-    expect(JSON.stringify([rows, [...phone.shelf]])).not.toContain(id)
+    expect(JSON.stringify([rows, [...phone.storage]])).not.toContain(id)
   })
 
   test('removes that Mac’s files, and no other’s', async () => {
@@ -234,7 +234,7 @@ describe('unpairing', () => {
 
   test('works for a Mac whose keys are lost', async () => {
     const { app, phone, saved } = await startConnected()
-    phone.shelf.clear()
+    phone.storage.clear()
 
     await app.macs.unpair(saved())
 

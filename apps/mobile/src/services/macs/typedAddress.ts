@@ -55,7 +55,7 @@ function checkHost(host: string): string {
 }
 
 /** Empty text means the bridge's usual port. */
-export function parseTypedPort(text: string): number {
+function parseTypedPort(text: string): number {
   const digits = normalise(text)
   if (digits === '') return DEFAULT_PORT
   if (DIGITS.test(digits) && v.is(portSchema, Number(digits))) return Number(digits)
