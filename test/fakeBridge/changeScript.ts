@@ -38,6 +38,7 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
       ...shared,
       dataFolder: makeTempFolder(),
       isTurnWorkingIn: () => false,
+      isScriptRunningIn: () => false,
     })
     afterTest(() => git.close?.())
     replaceHandlers(trackCalls({ ...handlers, ...git.handlers }))

@@ -74,14 +74,15 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     snapshots,
     isTurnWorkingIn: agents.isWorkingIn,
   })
+  const builds = await createBuildFeature({ host, roots, processes, sleepGuard, dataFolder })
   const git = await createGitFeature({
     repositories,
     processes,
     roots,
     dataFolder,
     isTurnWorkingIn: agents.isWorkingIn,
+    isScriptRunningIn: builds.isScriptRunningIn,
   })
-  const builds = await createBuildFeature({ host, roots, processes, sleepGuard, dataFolder })
   const mirror = createMirrorFeature({ desktop: host.createDesktop(processes) })
   const discovery = createDiscoveryFeature({ network: host.network, log }, { ...mac, listenHost })
   const features = [discovery, agents, projects, files, changes, git, builds, mirror]

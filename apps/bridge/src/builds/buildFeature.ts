@@ -4,7 +4,7 @@ import type { Host } from '../host'
 import { createRipgrep } from '../search/ripgrep'
 import type { HandlersFor, Peer } from '../server/handlers'
 import type { Processes } from '../system/processes'
-import type { Roots } from '../system/roots'
+import { isWithin, type Roots } from '../system/roots'
 import type { SleepGuard } from '../system/sleepGuard'
 import { openFileFinder } from './log/fileFinder'
 import { openRunArchive } from './runArchive'
@@ -89,6 +89,10 @@ export async function createBuildFeature(dependencies: Dependencies) {
     },
   }
 
+  function isScriptRunningIn(folder: string): boolean {
+    return runner.listScripts().some(({ projectPath }) => isWithin(folder, projectPath))
+  }
+
   async function report(): Promise<string[]> {
     return (await host.findProgram('xcodebuild')) ? [] : [`  ✗ ${ADVICE.noXcode}`]
   }
@@ -98,5 +102,5 @@ export async function createBuildFeature(dependencies: Dependencies) {
     archive.close()
   }
 
-  return { handlers, stopRunsOf: runner.stopRunsOf, report, close }
+  return { handlers, stopRunsOf: runner.stopRunsOf, isScriptRunningIn, report, close }
 }

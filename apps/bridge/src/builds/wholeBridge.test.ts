@@ -1,7 +1,10 @@
+import { join } from 'node:path'
+
 import { isRunning } from '../../../../test/support/isRunning'
 import { writeFiles } from '../../../../test/support/tempFolder'
 import { startTestBridge } from '../../../../test/support/testBridge'
 import { runsOn } from '../../../../test/support/testBuilds'
+import { createTestGit, makeGitProject } from '../../../../test/support/testGit'
 import { createTestXcode } from '../../../../test/support/testXcode'
 import { until } from '../../../../test/support/until'
 import { CUT_BY_RESTART } from './runArchive'
@@ -43,6 +46,20 @@ test('a build that a restart cuts ends as failed, with the reason', async () => 
 
   const { untilEnded } = await followAgain()
   expect(await untilEnded()).toMatchObject({ status: 'failed', reason: CUT_BY_RESTART })
+})
+
+test('a worktree is not removed while a script runs in it', async () => {
+  const mac = await startTestBridge({ programs: { git: createTestGit() } })
+  const phone = await mac.connect()
+  const tides = join(mac.root, 'Tides')
+  makeGitProject(tides).commit({ 'a.txt': '' })
+  const worktree = await phone.call('git.addWorktree', { projectPath: tides, branch: 'sort' })
+  const { version } = await phone.call('git.worktree', worktree)
+  await runsOn(phone, worktree.projectPath).startScript('sleep 60')
+
+  const removal = phone.call('git.removeWorktree', { ...worktree, version })
+
+  await expect(removal).rejects.toThrow('A script is running in this worktree')
 })
 
 describe('revoking a phone', () => {

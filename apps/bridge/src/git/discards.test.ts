@@ -149,3 +149,11 @@ describe('nothing is discarded', () => {
     await expect(discard('inner')).rejects.toThrow('inner is a repository of its own')
   })
 })
+
+test('a discard and its undo wait for a turn, which would count them as its own changes', async () => {
+  const { call, discard, discarded, turn } = await changeEverything()
+  turn.isWorking = true
+
+  await expect(discard('kept')).rejects.toMatchObject({ code: 'busy' })
+  await expect(call('git.undoDiscard', discarded)).rejects.toMatchObject({ code: 'busy' })
+})

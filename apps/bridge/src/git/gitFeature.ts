@@ -21,12 +21,14 @@ interface Dependencies {
   roots: Roots
   dataFolder: string
   isTurnWorkingIn: (folder: string) => boolean
+  isScriptRunningIn: (folder: string) => boolean
 }
 
 export async function createGitFeature(
   dependencies: Dependencies,
 ): Promise<Feature<typeof gitCalls>> {
-  const { repositories, processes, roots, dataFolder, isTurnWorkingIn } = dependencies
+  const { repositories, processes, roots, dataFolder, isTurnWorkingIn, isScriptRunningIn } =
+    dependencies
   const { open, requireGit } = repositories
   const queues = new Map<string, ReturnType<typeof createWorkQueue>>()
   const commitOnce = createCommitter()
@@ -54,6 +56,13 @@ export async function createGitFeature(
     return {}
   }
 
+  /** A change to the files during a turn would count as that turn's, and be undone with it. */
+  function refuseDuringTurn(folder: string): void {
+    if (!isTurnWorkingIn(folder)) return
+
+    throw new FarperchError('busy', 'An agent is working in this project. Wait for it, or stop it.')
+  }
+
   /** Switching, pulling and removing a worktree rewrite files all over the repository. */
   function refuseUnlessRewritable({ top }: Checkout): void {
     if (!roots.folders.some((root) => isWithin(root, top))) {
@@ -62,12 +71,7 @@ export async function createGitFeature(
         `That would change files outside the folders that the bridge shares. Add ${top} with \`--root\`.`,
       )
     }
-    if (isTurnWorkingIn(top)) {
-      throw new FarperchError(
-        'busy',
-        'An agent is working in these files. Wait for it, or stop it first.',
-      )
-    }
+    refuseDuringTurn(top)
   }
 
   return {
@@ -89,11 +93,15 @@ export async function createGitFeature(
           commitId: await commitOnce(checkout, params),
         })),
       'git.discard': (params) =>
-        change(params.projectPath, async (checkout) => ({
-          discardId: await discardFiles(checkout, discards, params),
-        })),
+        change(params.projectPath, async (checkout) => {
+          refuseDuringTurn(checkout.folder)
+          return { discardId: await discardFiles(checkout, discards, params) }
+        }),
       'git.undoDiscard': ({ projectPath, discardId }) =>
-        act(projectPath, (checkout) => undoDiscard(checkout, discards, discardId)),
+        act(projectPath, (checkout) => {
+          refuseDuringTurn(checkout.folder)
+          return undoDiscard(checkout, discards, discardId)
+        }),
       'git.createBranch': ({ projectPath, branch }) =>
         act(projectPath, (checkout) => createBranch(checkout, branch)),
       'git.switch': (params) =>
@@ -114,6 +122,9 @@ export async function createGitFeature(
       'git.removeWorktree': ({ projectPath, version }) =>
         act(projectPath, (checkout) => {
           refuseUnlessRewritable(checkout)
+          if (isScriptRunningIn(checkout.top)) {
+            throw new FarperchError('busy', 'A script is running in this worktree. Stop it first.')
+          }
           return removeWorktree(checkout, version)
         }),
     },

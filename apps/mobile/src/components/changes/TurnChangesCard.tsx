@@ -102,7 +102,7 @@ export function TurnChangesCard(props: Props) {
             />
           </View>
         )}
-        {isLatest && !isUndone && (
+        {isLatest && !isUndone && !hasExpired && (
           <View style={styles.commit}>
             <Row
               title="Commit and push"
