@@ -103,6 +103,7 @@ function ScopedList({ projectPath, scope, onScopeChange, header, ...forUncommitt
                 key={each}
                 label={SCOPE_LABELS[each]}
                 isSelected={each === scope}
+                isQuiet
                 onPress={() => onScopeChange(each)}
               />
             ))}

@@ -11,12 +11,15 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'aria-label'> {
   label: string
   isSelected: boolean
   isGreyed?: boolean
+  /** A quiet chip is not blue when selected, for a screen that has a blue button. */
+  isQuiet?: boolean
   dot?: Tone
 }
 
-export function Chip({ label, isSelected, isGreyed, dot, ...props }: Props) {
+export function Chip({ label, isSelected, isGreyed, isQuiet, dot, ...props }: Props) {
   const reportSelected = use(ReportSelectedChip)
   const [middleX, setMiddleX] = useState(0)
+  const selectedStyle = isQuiet ? styles.selectedQuiet : styles.selected
 
   useEffect(() => {
     if (isSelected) reportSelected?.(middleX)
@@ -31,7 +34,7 @@ export function Chip({ label, isSelected, isGreyed, dot, ...props }: Props) {
       style={styles.target}
       {...props}
     >
-      <View style={[styles.chip, isSelected && styles.selected, isGreyed && styles.greyed]}>
+      <View style={[styles.chip, isSelected && selectedStyle, isGreyed && styles.greyed]}>
         {dot && <Dot tone={isSelected ? 'onFill' : dot} />}
         <Text
           variant="smallStrong"
@@ -61,5 +64,6 @@ const styles = StyleSheet.create({
     borderColor: colors.accentFill,
     borderTopColor: colors.accentFill,
   },
+  selectedQuiet: { backgroundColor: colors.glassRaised },
   greyed: { opacity: 0.55 },
 })
