@@ -11,8 +11,8 @@ const AFTER_CHANGE = { lastsMs: 2000, recentMs: 33, allMs: 250 }
 const ECHO_MS = 20
 
 /** On a still screen, capturing takes about this share of the time, however slow it is. */
-const STILL_CAPTURE_SHARE = 0.05
-const MAX_STILL_WAIT_MS = 1000
+const STILL_CAPTURE_SHARE = 0.04
+const MAX_STILL_WAIT_MS = 1500
 
 /** Decides when to capture next, and how much. Capturing is most of the mirror's cost. */
 export function createCapturePace() {

@@ -14,9 +14,11 @@ import { isDisplayUnchanged, readLayout } from './readLayout'
 type Captured<Request> = Request & { path?: string }
 
 const MAX_STREAM_GAP_MS = 50
+const CAPTURES_PER_COLLECTION = 3
 
 const encoder = createFrameEncoder()
 const takeDisplayImage = createCaptureAhead(captureDisplay)
+let displayCaptureCount = 0
 let framesInARow = 0
 let lastFrameAt = -Infinity
 let lastSample: Buffer | undefined
@@ -46,7 +48,8 @@ async function captureDisplay(displayId: number) {
   if (!monitor) throw new Error('no display is on')
 
   // Only a full collection frees this library's images. It is slow, so it runs during the capture.
-  setImmediate(() => globalThis.gc?.())
+  displayCaptureCount += 1
+  if (displayCaptureCount % CAPTURES_PER_COLLECTION === 0) setImmediate(() => globalThis.gc?.())
   return monitor.captureImage()
 }
 
