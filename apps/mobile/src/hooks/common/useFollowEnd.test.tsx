@@ -44,6 +44,15 @@ test('a list that moves up because its rows shrank goes back to its end', async 
   expect(scrollToEnd).toHaveBeenCalled()
 })
 
+test('a list that slips back by one row keeps following', async () => {
+  const { scrollTo, grow, scrollToEnd } = await renderListAtItsEnd()
+  await scrollTo(1500 - 44)
+
+  await grow()
+
+  expect(scrollToEnd).toHaveBeenCalled()
+})
+
 test.each([
   ['that was scrolled up', ({ scrollTo }) => scrollTo(1400)],
   ['that a screen reader scrolled up as it grew', ({ scrollTo }) => scrollTo(1000, 2050)],

@@ -2,7 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useCallback, useRef, useState } from 'react'
 import type { ScrollViewProps } from 'react-native'
 
-const NEAR_END_POINTS = 32
+/** More than a status row, because swapping that for another row can pull the offset back by its height. */
+const NEAR_END_POINTS = 64
 
 interface Viewport {
   offset: number
