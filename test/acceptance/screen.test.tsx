@@ -71,6 +71,14 @@ test('a window from the picker fills a screen of its own, and takes touches', as
   expect(screen.getByLabelText('Touchscreen')).toBeOnTheScreen()
 })
 
+test('one control switches from the trackpad to touch', async () => {
+  const { tap } = await renderLiveScreen()
+
+  await tap('Input: Trackpad')
+
+  expect(screen.getByLabelText('Touchscreen')).toBeOnTheScreen()
+})
+
 test('"Show the agent" opens the chat with the picture in its draft', async () => {
   const { tap } = await renderLiveScreen()
 
