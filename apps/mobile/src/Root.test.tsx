@@ -56,6 +56,16 @@ test('a link to another tab closes the sheet that was open', async () => {
   expect(screen.queryByText('Clear chat history?', { includeHiddenElements: true })).toBeNull()
 })
 
+test('a build link closes the sheet of the tab that it covers', async () => {
+  const app = await renderPairedApp()
+  await app.tap(/^Chat options/)
+
+  await openWhileRunning(app, 'farperch://build')
+  await app.tap('Build')
+
+  expect(screen.queryByTestId('sheet-content', { includeHiddenElements: true })).toBeNull()
+})
+
 describe('a build link from elsewhere', () => {
   test.each([
     ['Build', 1],

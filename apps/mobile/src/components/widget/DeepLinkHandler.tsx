@@ -32,7 +32,8 @@ export function DeepLinkHandler() {
       case 'Chat':
         return showTab('Chat')
       case 'Project':
-        showTab('Projects')
+        // The tab stays as it is. If it changed under the new screen, it would get no blur event.
+        navigation.navigate('Home', undefined, { pop: true })
         return navigation.navigate('Project', { path: target.path })
       case 'BuildLog':
         return navigation.navigate('BuildLog', { runId: target.runId })
