@@ -34,8 +34,10 @@ export const previewDevice = {
     read: () => navigator.clipboard.readText(),
     write: (text) => void navigator.clipboard.writeText(text),
   },
-  // A desktop browser has no share sheet.
-  share: (text) => navigator.clipboard.writeText(text),
+  async share(text) {
+    await navigator.clipboard.writeText(text)
+    window.alert('A phone opens its share sheet here. The preview has copied the text instead.')
+  },
   links: createStandInLinks(context, (url) => window.open(url, '_blank', 'noopener')),
   QrCamera: PreviewCamera,
   Blur: () => <div style={{ position: 'absolute', inset: 0, backdropFilter: 'blur(22px)' }} />,

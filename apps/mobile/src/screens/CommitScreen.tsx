@@ -4,8 +4,9 @@ import { useQuery } from '@tanstack/react-query'
 
 import { FileList } from '../components/changes/FileList'
 import { QueryView } from '../components/connection/QueryView'
-import { AskBar } from '../components/projects/viewer/AskBar'
+import { AskButton } from '../components/projects/viewer/AskBar'
 import { Card } from '../components/ui/Card'
+import { Dock } from '../components/ui/Dock'
 import { Screen } from '../components/ui/Screen'
 import { ScreenHeader } from '../components/ui/ScreenHeader'
 import { Text } from '../components/ui/Text'
@@ -60,11 +61,13 @@ export function CommitScreen({ route: { params } }: Props) {
               list={commit}
               header={<CommitCard commit={commit} />}
             />
-            <AskBar
-              projectPath={projectPath}
-              subject="this commit"
-              getMention={() => mentionCommit(commit)}
-            />
+            <Dock>
+              <AskButton
+                projectPath={projectPath}
+                subject="this commit"
+                getMention={() => mentionCommit(commit)}
+              />
+            </Dock>
           </>
         )}
       </QueryView>

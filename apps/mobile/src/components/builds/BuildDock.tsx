@@ -27,6 +27,8 @@ import { StopButton } from './StopButton'
 
 /** Below this width, icons would push Stop onto a row of its own. */
 const MIN_WIDTH_FOR_ICONS = 360
+/** Below this width, a field's icon would cut off the word "Destination". */
+const MIN_WIDTH_FOR_FIELD_ICON = 300
 /** From this width, the dock uses one row, because a phone in landscape is too short for two. */
 const MIN_WIDTH_FOR_ONE_ROW = 560
 const ACTIONS = ['build', 'test', 'run'] as const
@@ -38,6 +40,8 @@ interface ChoiceFieldProps {
 }
 
 function ChoiceField({ label, value, onPress }: ChoiceFieldProps) {
+  const hasIcon = useScaledSize().width >= MIN_WIDTH_FOR_FIELD_ICON
+
   return (
     <Touchable
       aria-label={`${label}: ${value ?? 'not chosen'}`}
@@ -61,7 +65,7 @@ function ChoiceField({ label, value, onPress }: ChoiceFieldProps) {
           {value ?? 'Choose'}
         </Text>
       </View>
-      <Icon glyph={ChevronsUpDown} size={16} tone="faint" />
+      {hasIcon && <Icon glyph={ChevronsUpDown} size={16} tone="faint" />}
     </Touchable>
   )
 }

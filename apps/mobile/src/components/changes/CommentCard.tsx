@@ -1,5 +1,5 @@
 import FileCode from 'lucide-react-native/icons/file-code'
-import Trash2 from 'lucide-react-native/icons/trash-2'
+import Trash from 'lucide-react-native/icons/trash'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet, type TextInput, View } from 'react-native'
@@ -87,7 +87,7 @@ export function CommentCard({
       <IconButton
         kind="quiet"
         label={`Delete the comment on ${lineName}`}
-        icon={isEmpty ? X : Trash2}
+        icon={isEmpty ? X : Trash}
         onPress={isEmpty ? remove.run : () => setIsConfirming(true)}
       />
       {isConfirming && (

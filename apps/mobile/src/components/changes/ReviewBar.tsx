@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import List from 'lucide-react-native/icons/list'
-import MessageSquare from 'lucide-react-native/icons/message-square'
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import { StyleSheet } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
@@ -59,7 +59,7 @@ function NextStep({ projectPath, source, sessionId, listing: { files, turn }, fi
 
   return (
     <>
-      <IconButton label="Ask about this diff" icon={MessageSquare} onPress={ask.run} />
+      <IconButton label="Ask about this diff" icon={MessageSquarePlus} onPress={ask.run} />
       <Button
         kind="primary"
         label="Commit…"

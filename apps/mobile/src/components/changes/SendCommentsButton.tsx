@@ -1,8 +1,8 @@
 import { countOf } from '@farperch/protocol'
 import MessageSquare from 'lucide-react-native/icons/message-square'
-import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus'
 import Send from 'lucide-react-native/icons/send'
-import Trash2 from 'lucide-react-native/icons/trash-2'
+import SquarePen from 'lucide-react-native/icons/square-pen'
+import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -73,7 +73,7 @@ function SendCommentsSheet({ projectPath, onSend, onClose }: SheetProps) {
         <Row
           aria-label="Send to a new chat"
           title="New chat"
-          leading={<Icon glyph={MessageSquarePlus} size={18} tone="accent" />}
+          leading={<Icon glyph={SquarePen} size={18} tone="accent" />}
           onPress={() => send.run()}
         />
       </RowGroup>
@@ -93,7 +93,7 @@ function SendCommentsSheet({ projectPath, onSend, onClose }: SheetProps) {
             <IconButton
               kind="quiet"
               label={`Delete the comment on ${label}`}
-              icon={Trash2}
+              icon={Trash}
               onPress={() => remove.run(comment)}
             />
           </View>

@@ -24,7 +24,7 @@ import { PermissionCard } from './PermissionAdvice'
 import { Stage } from './Stage'
 import { UnconfirmedText } from './UnconfirmedText'
 
-/** Below this width, a toolbar of four buttons has no room for the last button's icon. */
+/** Below this width, the toolbar has no room for its main button's icon. */
 const MIN_WIDTH_FOR_ICON = 360
 const MIN_WIDTH_FOR_TRAY_IN_TOOLBAR = 620
 
@@ -46,7 +46,8 @@ function DesktopTray({ style }: { style?: StyleProp<ViewStyle> }) {
   )
 }
 
-function ShowAgentButton({ projectPath, hasIcon }: { projectPath?: string; hasIcon: boolean }) {
+function ShowAgentButton({ projectPath }: { projectPath?: string }) {
+  const hasIcon = useScaledSize().width >= MIN_WIDTH_FOR_ICON
   const { run, isRunning, isReady } = useShowAgent(projectPath)
   const button = { label: 'Show the agent', kind: 'primary', onPress: run } as const
 
@@ -79,7 +80,6 @@ export function MirrorView({ source, projectPath, header }: Props) {
   const typing = useTypingOnMac()
   const isShortWindow = useIsShortWindow()
   const trayPlace = useTrayPlace()
-  const isNarrow = useScaledSize().width < MIN_WIDTH_FOR_ICON
 
   const offersFullScreen = useStore(mirror.viewport.store, isWide) || source.kind === 'display'
   const controlsDisplay = source.kind === 'display' && feed.status !== 'denied'
@@ -102,7 +102,7 @@ export function MirrorView({ source, projectPath, header }: Props) {
           onPress={() => navigation.navigate('MirrorFull', { source, projectPath })}
         />
       )}
-      <ShowAgentButton projectPath={projectPath} hasIcon={!(offersFullScreen && isNarrow)} />
+      <ShowAgentButton projectPath={projectPath} />
     </View>
   )
 
