@@ -37,13 +37,13 @@ export function MirrorFullScreen({ route }: Props) {
 
   // A tablet may stay upright. Trays at its sides would then narrow the picture.
   const { width, height } = useWindowDimensions()
-  const isUpright = height > width
-  const trayStyle = isUpright ? styles.flatTray : styles.sideTray
+  const isPortrait = height > width
+  const trayStyle = isPortrait ? styles.horizontalTray : styles.sideTray
 
   return (
     <Screen isFullWidth>
       <StatusBar hidden />
-      <View style={isUpright ? styles.uprightRoom : styles.wideRoom}>
+      <View style={isPortrait ? styles.portrait : styles.landscape}>
         {!typing.isOpen && (
           <ButtonTray style={trayStyle}>
             {source.kind === 'display' && <DesktopButtons />}
@@ -98,11 +98,11 @@ export function MirrorFullScreen({ route }: Props) {
 }
 
 const styles = StyleSheet.create({
-  uprightRoom: { flex: 1, paddingVertical: space.sm },
-  wideRoom: { flex: 1, flexDirection: 'row' },
+  portrait: { flex: 1, paddingVertical: space.sm },
+  landscape: { flex: 1, flexDirection: 'row' },
   middle: { flex: 1 },
   reason: { padding: space.xs, textAlign: 'center' },
   frameRate: { minWidth: 56 },
-  flatTray: { ...row, alignSelf: 'center', gap: space.xs },
+  horizontalTray: { ...row, alignSelf: 'center', gap: space.xs },
   sideTray: { alignSelf: 'center', width: 58, marginHorizontal: space.sm },
 })

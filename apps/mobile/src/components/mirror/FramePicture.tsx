@@ -47,18 +47,18 @@ interface Props {
   picture: Picture
   hasRoundCorners: boolean
   /** The rectangle of the whole display or window, in stage coordinates. */
-  place: SharedValue<Rect>
+  sourceRect: SharedValue<Rect>
 }
 
 /** A frame and its patches, scaled as one view so that no seams show between them. */
-export function FramePicture({ picture, hasRoundCorners, place }: Props) {
+export function FramePicture({ picture, hasRoundCorners, sourceRect }: Props) {
   const { key, jpeg, width, height, region, sourceSize, patches } = picture
   const size = { width: toPoints(width), height: toPoints(height) }
   const macPointSize = size.width / (region.width * sourceSize.width)
   const borderRadius = hasRoundCorners ? WINDOW_RADIUS * macPointSize : 0
 
   const position = useAnimatedStyle(() => {
-    const source = place.get()
+    const source = sourceRect.get()
     return {
       transform: [
         { translateX: source.x + region.x * source.width },

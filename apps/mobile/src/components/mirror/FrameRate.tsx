@@ -16,7 +16,7 @@ export function FrameRate({ isStacked = false }: { isStacked?: boolean }) {
       style={isStacked ? styles.stack : styles.badge}
     >
       <Dot tone={rate === 'Waiting' ? 'warning' : 'good'} />
-      <Text variant="code" maxFontSizeMultiplier={isStacked ? 1 : 1.3} style={styles.words}>
+      <Text variant="code" maxFontSizeMultiplier={isStacked ? 1 : 1.3} style={styles.text}>
         {rate}
       </Text>
     </View>
@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   stack: { ...centered, gap: space.xs, paddingVertical: space.sm },
-  words: { textAlign: 'center' },
+  text: { textAlign: 'center' },
 })

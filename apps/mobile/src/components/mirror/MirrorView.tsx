@@ -65,7 +65,7 @@ function ShowAgentButton({ projectPath }: { projectPath?: string }) {
   )
 }
 
-function useTrayPlace(): 'side' | 'inToolbar' | 'aboveToolbar' {
+function useTrayPosition(): 'side' | 'inToolbar' | 'aboveToolbar' {
   const { width } = useWindowDimensions()
   if (useIsShortWindow()) return 'side'
 
@@ -79,11 +79,11 @@ export function MirrorView({ source, projectPath, header }: Props) {
   const feed = useStore(mirror.store, (state) => state.feed)
   const typing = useTypingOnMac()
   const isShortWindow = useIsShortWindow()
-  const trayPlace = useTrayPlace()
+  const trayPosition = useTrayPosition()
 
   const offersFullScreen = useStore(mirror.viewport.store, isWide) || source.kind === 'display'
   const controlsDisplay = source.kind === 'display' && feed.status !== 'denied'
-  const tray = controlsDisplay && !typing.isOpen ? trayPlace : undefined
+  const tray = controlsDisplay && !typing.isOpen ? trayPosition : undefined
 
   const toolbar = (
     <View style={isShortWindow ? styles.sideToolbar : styles.toolbar}>
@@ -113,7 +113,7 @@ export function MirrorView({ source, projectPath, header }: Props) {
       <MirrorGate source={source}>
         <View style={isShortWindow ? styles.sideBySide : styles.stacked}>
           {tray === 'side' && <DesktopTray style={styles.sideTray} />}
-          <View style={styles.room}>
+          <View style={styles.container}>
             {/* "fill" crops the picture, so it is used only when the user can pan. */}
             <Stage fit={typing.isOpen || controlsDisplay ? 'fill' : 'whole'} />
             {feed.status === 'denied' && <PermissionCard missing={feed.missingPermissions} />}
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
-  room: { flex: 1 },
+  container: { flex: 1 },
   tray: { alignSelf: 'center', marginTop: space.sm },
   sideTray: {
     alignSelf: 'center',

@@ -45,7 +45,7 @@ export function PermissionNotice({ missing }: Props) {
 /** Shown under the picture when the Mac can capture its screen but not accept input. */
 export function PermissionCard({ missing }: Props) {
   return (
-    <ScrollView style={styles.scroller} contentContainerStyle={styles.room}>
+    <ScrollView style={styles.scroller} contentContainerStyle={styles.container}>
       <Card bracketTone="warning">
         <Status label="View only" tone="warning" />
         <Text variant="strong">{GRANT_PERMISSIONS_SENTENCE}</Text>
@@ -60,5 +60,5 @@ export function PermissionCard({ missing }: Props) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, maxHeight: '70%', marginVertical: space.md },
-  room: { ...readableColumn, paddingHorizontal: space.lg },
+  container: { ...readableColumn, paddingHorizontal: space.lg },
 })

@@ -12,14 +12,14 @@ import { TouchSurface } from './TouchSurface'
 import { Viewport } from './Viewport'
 
 /** A stage at least this wide and tall can show a whole display at a readable size. */
-const ROOMY_SIDE = 600
+const MIN_SIDE_FOR_WHOLE_DISPLAY = 600
 
 /** The mirrored screen. The whole stage accepts touches, even outside the picture. */
 export function Stage({ fit }: { fit: Fit }) {
   const { store, viewport } = useMac().mirror
   const status = useStore(store, ({ feed }) => feed.status)
   const hasPicture = useStore(store, ({ pictures }) => pictures.length > 0)
-  const isOfWindow = useStore(store, ({ source }) => source.kind === 'window')
+  const isWindow = useStore(store, ({ source }) => source.kind === 'window')
   const [size, setSize] = useState<Size>()
   // A covered screen stays mounted, and would otherwise decode each frame a second time.
   const isFocused = useIsFocused()
@@ -27,7 +27,10 @@ export function Stage({ fit }: { fit: Fit }) {
   useLayoutEffect(() => {
     if (!isFocused || !size?.width || !size.height) return
 
-    viewport.setStage(size, Math.min(size.width, size.height) >= ROOMY_SIDE ? 'whole' : fit)
+    viewport.setStage(
+      size,
+      Math.min(size.width, size.height) >= MIN_SIDE_FOR_WHOLE_DISPLAY ? 'whole' : fit,
+    )
   }, [viewport, isFocused, size, fit])
 
   return (
@@ -40,7 +43,7 @@ export function Stage({ fit }: { fit: Fit }) {
       {isFocused && status === 'live' && <TouchSurface />}
       {status === 'starting' && (
         <View style={styles.waiting}>
-          <Loading label={isOfWindow ? 'Finding the window' : 'Waking the screen'} />
+          <Loading label={isWindow ? 'Finding the window' : 'Waking the screen'} />
         </View>
       )}
     </View>

@@ -10,19 +10,27 @@ import { useStore } from 'zustand'
 import { useMac } from '../../hooks/common/useMac'
 import type { MacPointer } from '../../services/mirror/macPointer'
 
-const NUDGE = 0.04
-const PAGE = 0.4
+const MOVE_FRACTION = 0.04
+const SCROLL_FRACTION = 0.4
 
 /** Alternatives to the gestures, which a screen reader intercepts. */
 const ACTIONS: { name: string; label: string; run: (pointer: MacPointer) => void }[] = [
   { name: 'activate', label: 'Click', run: ({ click }) => click() },
   { name: 'rightClick', label: 'Right click', run: ({ rightClick }) => rightClick() },
-  { name: 'left', label: 'Move left', run: ({ moveBy }) => moveBy({ x: -NUDGE, y: 0 }) },
-  { name: 'right', label: 'Move right', run: ({ moveBy }) => moveBy({ x: NUDGE, y: 0 }) },
-  { name: 'up', label: 'Move up', run: ({ moveBy }) => moveBy({ x: 0, y: -NUDGE }) },
-  { name: 'down', label: 'Move down', run: ({ moveBy }) => moveBy({ x: 0, y: NUDGE }) },
-  { name: 'pageUp', label: 'Scroll up', run: ({ scrollBy }) => scrollBy({ x: 0, y: PAGE }) },
-  { name: 'pageDown', label: 'Scroll down', run: ({ scrollBy }) => scrollBy({ x: 0, y: -PAGE }) },
+  { name: 'left', label: 'Move left', run: ({ moveBy }) => moveBy({ x: -MOVE_FRACTION, y: 0 }) },
+  { name: 'right', label: 'Move right', run: ({ moveBy }) => moveBy({ x: MOVE_FRACTION, y: 0 }) },
+  { name: 'up', label: 'Move up', run: ({ moveBy }) => moveBy({ x: 0, y: -MOVE_FRACTION }) },
+  { name: 'down', label: 'Move down', run: ({ moveBy }) => moveBy({ x: 0, y: MOVE_FRACTION }) },
+  {
+    name: 'pageUp',
+    label: 'Scroll up',
+    run: ({ scrollBy }) => scrollBy({ x: 0, y: SCROLL_FRACTION }),
+  },
+  {
+    name: 'pageDown',
+    label: 'Scroll down',
+    run: ({ scrollBy }) => scrollBy({ x: 0, y: -SCROLL_FRACTION }),
+  },
 ]
 
 const fingersOf = ({ allTouches }: GestureTouchEvent) =>

@@ -16,9 +16,9 @@ export function UnconfirmedText() {
   if (text.trim() === '') return null
 
   return (
-    <View style={styles.room}>
+    <View style={styles.container}>
       <Card bracketTone="warning" style={styles.card}>
-        <View role="alert" style={styles.words}>
+        <View role="alert" style={styles.text}>
           <Text variant="smallStrong" tone="warning">
             This may not have reached the Mac
           </Text>
@@ -39,7 +39,7 @@ export function UnconfirmedText() {
 }
 
 const styles = StyleSheet.create({
-  room: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  container: { ...readableColumn, paddingHorizontal: space.lg, paddingVertical: space.xs },
   card: { ...row, gap: 0, paddingVertical: space.sm, paddingRight: space.xs },
-  words: { flex: 1 },
+  text: { flex: 1 },
 })

@@ -16,14 +16,14 @@ import { FramePicture } from './FramePicture'
 /** How far the arrow's tip is from the corner of its box, which leaves room for the outline. */
 const CURSOR_TIP = 2
 
-function Cursor({ place }: { place: SharedValue<Rect> }) {
+function Cursor({ sourceRect }: { sourceRect: SharedValue<Rect> }) {
   const { store } = useMac().mirror.pointer
   const isDragging = useStore(store, (pointer) => pointer.isDragging)
   const cursor = useSharedValue(store.getState().cursor)
   useEffect(() => store.subscribe((pointer) => cursor.set(pointer.cursor)), [cursor, store])
 
   const position = useAnimatedStyle(() => {
-    const { x, y, width, height } = place.get()
+    const { x, y, width, height } = sourceRect.get()
     return {
       transform: [
         { translateX: x + cursor.get().x * width },
@@ -51,15 +51,15 @@ function Cursor({ place }: { place: SharedValue<Rect> }) {
 export function Viewport() {
   const { store, viewport, pointer } = useMac().mirror
   const pictures = useStore(store, (mirror) => mirror.pictures)
-  const isOfWindow = useStore(store, ({ source }) => source.kind === 'window')
+  const isWindow = useStore(store, ({ source }) => source.kind === 'window')
   const showsCursor = useStore(pointer.store, ({ mode }) => mode === 'trackpad')
-  const place = useSharedValue(viewport.locatePicture())
+  const sourceRect = useSharedValue(viewport.locatePicture())
 
   useEffect(() => {
-    const follow = () => place.set(viewport.locatePicture())
+    const follow = () => sourceRect.set(viewport.locatePicture())
     follow()
     return viewport.store.subscribe(follow)
-  }, [place, viewport])
+  }, [sourceRect, viewport])
 
   return (
     <View style={styles.viewport}>
@@ -67,11 +67,11 @@ export function Viewport() {
         <FramePicture
           key={picture.key}
           picture={picture}
-          hasRoundCorners={isOfWindow}
-          place={place}
+          hasRoundCorners={isWindow}
+          sourceRect={sourceRect}
         />
       ))}
-      {showsCursor && <Cursor place={place} />}
+      {showsCursor && <Cursor sourceRect={sourceRect} />}
     </View>
   )
 }

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useCallback, useRef, useState } from 'react'
 import type { ScrollViewProps } from 'react-native'
 
-/** More than a status row, because swapping that for another row can pull the offset back by its height. */
+/** Taller than a status row, because replacing that row can lower the offset by its height. */
 const NEAR_END_POINTS = 64
 
 interface Viewport {
