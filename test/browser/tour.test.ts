@@ -24,9 +24,11 @@ test('the demo agent’s tour leads from the first suggestion to a pushed commit
 
   await tap('Undo')
   await tap('Undo the turn')
-  await read(/^Undone$/)
+  await tap('Redo')
+  await tap('Redo the turn')
 
-  await tap('Test or run it')
+  await tap('Projects', 'tab')
+  await tap(/^Tides/)
   await control('Scheme: Tides').waitFor()
   await tap('Test')
   await tap('Fix with agent')

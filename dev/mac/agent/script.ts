@@ -34,8 +34,8 @@ const TOPICS = ['Work', 'Approvals', 'Replies', 'After a turn', 'Trouble'] as co
 
 const WALKTHROUGH = `1. **Steer.** Say \`long\`. While I talk, say \`refactor\` and tap Send now. Allow each step.
 2. **Review.** Tap Review under my reply, then a line, and send me a comment on it.
-3. **Undo.** Tap Undo to put back the files of my last turn.
-4. **Test.** Tap Test or run it, then Test. It fails, so tap Fix with agent.
+3. **Undo.** Tap Undo to put back the files of my last turn, and then Redo.
+4. **Test.** Under Projects, open Tides and tap Test. If it fails, tap Fix with agent.
 5. **Try the app.** Under Projects, tap Run, then Open the app. Touch it, and tap Show the agent.
 6. **Push.** Tap Commit and push under my last changes.`
 

@@ -10,6 +10,8 @@ const SORTS = [
   'decoded.sorted()',
   'decoded.sorted { $0.time < $1.time }\n    loadedAt = Date()',
 ] as const
+/** The "fix" scene may have rewritten the sort already. */
+const ANY_SORT = /decoded\.sorted.*/
 const NEW_TEST = `
 @Test func anEmptyTableHasNoNextTide() throws {
   let table = try TideTable(.nearest(), Data("[]".utf8))
@@ -20,7 +22,7 @@ const NEW_TEST = `
 /** Each edit reverses itself when it is played again, so the scene always has something to change. */
 function swapSort(text: string): string {
   const [plain, byTime] = SORTS
-  return text.includes(plain) ? text.replace(plain, () => byTime) : text.replace(byTime, plain)
+  return text.includes(byTime) ? text.replace(byTime, plain) : text.replace(ANY_SORT, () => byTime)
 }
 
 const toggleTest = (text: string) =>
