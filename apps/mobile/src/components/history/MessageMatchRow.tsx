@@ -9,7 +9,7 @@ import { useShowTab } from '../../hooks/common/useShowTab'
 import { useAgentLabel } from '../../hooks/sessions/useAgentLabel'
 import { makeSnippet } from '../../services/history/snippets'
 import { row, rowPadding, space } from '../../theme'
-import { Highlight } from '../ui/Highlight'
+import { highlightPieces } from '../ui/Highlight'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 
@@ -46,9 +46,7 @@ export function MessageMatchRow({ session, message, words, day }: Props) {
         <Text variant="small" tone="faint">
           {message.role === 'user' ? 'You' : agentLabel}:{' '}
         </Text>
-        {snippet.map(({ text, isMatch }, index) =>
-          isMatch ? <Highlight key={index}>{text}</Highlight> : text,
-        )}
+        {highlightPieces(snippet)}
       </Text>
     </Touchable>
   )

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { fileNameOf, relativeTo } from '../../services/common/paths'
-import { locateMatch } from '../../services/projects/searchRows'
+import { locateMatch, splitAtMatches } from '../../services/projects/searchRows'
 import { row, space } from '../../theme'
+import { highlightPieces } from '../ui/Highlight'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
 import { FileIcon } from './FileIcon'
-import { HighlightedText } from './HighlightedText'
 
 interface Props {
   projectPath: string
@@ -25,6 +25,10 @@ export function FileMatchRow({ projectPath, path, firstMatch, indexes = [], coun
   const relativePath = relativeTo(projectPath, path).normalize('NFC')
   const name = fileNameOf(relativePath)
   const nameStart = relativePath.length - name.length
+  const highlight = (start: number, end?: number) =>
+    highlightPieces(
+      splitAtMatches(relativePath.slice(start, end), (index) => indexes.includes(start + index)),
+    )
 
   return (
     <Touchable
@@ -35,17 +39,11 @@ export function FileMatchRow({ projectPath, path, firstMatch, indexes = [], coun
       <FileIcon name={name} />
       <View style={styles.text}>
         <Text numberOfLines={1} ellipsizeMode="middle">
-          <HighlightedText
-            text={name}
-            isMarkedAt={(index) => indexes.includes(nameStart + index)}
-          />
+          {highlight(nameStart)}
         </Text>
         {nameStart > 0 && (
           <Text variant="small" tone="faint" numberOfLines={1} ellipsizeMode="head">
-            <HighlightedText
-              text={relativePath.slice(0, nameStart - 1)}
-              isMarkedAt={(index) => indexes.includes(index)}
-            />
+            {highlight(0, nameStart - 1)}
           </Text>
         )}
       </View>

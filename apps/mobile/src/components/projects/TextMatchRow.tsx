@@ -4,11 +4,11 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useColumnWidth } from '../../hooks/code/useColumnWidth'
-import { locateMatch } from '../../services/projects/searchRows'
+import { locateMatch, splitAtMatches } from '../../services/projects/searchRows'
 import { colors, space } from '../../theme'
+import { highlightPieces } from '../ui/Highlight'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
-import { HighlightedText } from './HighlightedText'
 
 const MIN_GUTTER_DIGITS = 3
 
@@ -64,7 +64,7 @@ export function TextMatchRow({ projectPath, path, match }: Props) {
         {lineBefore}
       </Line>
       <Line number={line} gutterWidth={gutterWidth} isMatch>
-        <HighlightedText text={text} isMarkedAt={(index) => index >= start && index < end} />
+        {highlightPieces(splitAtMatches(text, (index) => index >= start && index < end))}
       </Line>
       <Line number={line + 1} gutterWidth={gutterWidth}>
         {lineAfter}

@@ -50,8 +50,9 @@ export function createLiveTurns({ turnTable, sessions, runInBackground, onClose 
   async function saveAll(): Promise<void> {
     for (const [sessionId, remoteSessionId] of unsavedRemoteSessionIds) {
       await sessions.update(sessionId, { remoteSessionId })
-      if (unsavedRemoteSessionIds.get(sessionId) === remoteSessionId)
+      if (unsavedRemoteSessionIds.get(sessionId) === remoteSessionId) {
         unsavedRemoteSessionIds.delete(sessionId)
+      }
     }
     await Promise.all([...unsaved.values()].map(save))
   }

@@ -80,8 +80,9 @@ export function createQueueService(dependencies: Dependencies) {
   /** Resolves once the message is saved. */
   async function add(session: Session, id: string, prompt: Prompt): Promise<void> {
     const queued = listIn(session.id).filter(({ status }) => status !== 'joined')
-    if (queued.length >= MAX_QUEUED_MESSAGES)
+    if (queued.length >= MAX_QUEUED_MESSAGES) {
       throw new FarperchError('too_large', QUEUE_FULL_MESSAGE)
+    }
 
     const message: QueuedMessage = {
       id,

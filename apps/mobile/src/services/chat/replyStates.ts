@@ -55,10 +55,11 @@ export function markStopped(reply: Reply): Reply {
 /** Handles a failed send or follow. Any error but `offline` means the bridge lacks the turn. */
 export function markRejected(reply: Reply, { code, message: reason }: FarperchError): Reply {
   if (code === 'offline') return markCutOff(reply)
-  if (reply.isSettled)
+  if (reply.isSettled) {
     return reply.lateWork
       ? applyLateWork(reply, { status: 'failed', reason: REPLY_LOST_MESSAGE })
       : reply
+  }
   if (reply.status === 'stopped') return endReply(reply, { status: 'stopped' })
   if (reply.lastSeq > 0) return endReply(reply, { status: 'failed', reason: REPLY_LOST_MESSAGE })
 

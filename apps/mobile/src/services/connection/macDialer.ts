@@ -69,8 +69,9 @@ export function createMacDialer({
     failedLastTime = outcome.failures.map(({ address }) => address)
     if (outcome.reached) recordSuccess(outcome.reached.address)
     // A rejection is not authenticated, so it only flags the Mac and deletes nothing.
-    else if (hasErrorAtSavedAddress('unauthorized', outcome.failures))
+    else if (hasErrorAtSavedAddress('unauthorized', outcome.failures)) {
       updateMac({ needsPairing: true })
+    }
 
     return outcome
   }

@@ -6,7 +6,7 @@ import type { RunInBackground } from '../common/toasts'
 import { type Connection, offlineError } from '../connection/connection'
 import { applyTyping } from './typing'
 
-export const INPUT_LATE_MS = 1000
+const INPUT_LATE_MS = 1000
 
 export type SendInput = (event: MacInput) => void
 
@@ -21,12 +21,12 @@ export function createInputSender(dependencies: Dependencies) {
   const { connection, mirrorStore, macKeyboardStore, runInBackground } = dependencies
   const queue = createInputQueue(deliver)
 
-  function noteLateness(): void {
+  function updateLateness(): void {
     mirrorStore.setState({ isInputLate: true })
     connection.tryIfAllowed()
   }
 
-  function noteFailure(events: MacInput[], error: unknown): void {
+  function recordFailure(events: MacInput[], error: unknown): void {
     // Clear the field, because the Mac may not have received its text.
     macKeyboardStore.setState({ typed: '' })
     if (!hasCode(error, 'offline')) return
@@ -36,13 +36,13 @@ export function createInputSender(dependencies: Dependencies) {
   }
 
   async function deliver(events: MacInput[]): Promise<void> {
-    const lateTimer = setTimeout(noteLateness, INPUT_LATE_MS)
+    const lateTimer = setTimeout(updateLateness, INPUT_LATE_MS)
     try {
       // Input is never queued while offline, because the screen may have changed by then.
       if (mirrorStore.getState().feed.status !== 'live') throw offlineError()
       await connection.call('input.event', { events })
     } catch (error) {
-      noteFailure(events, error)
+      recordFailure(events, error)
       throw error
     } finally {
       clearTimeout(lateTimer)

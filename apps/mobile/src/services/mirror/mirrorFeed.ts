@@ -19,7 +19,7 @@ import { chooseRegion, type Viewport } from './viewport'
 
 const SECOND_MS = 1000
 /** Each new region costs a whole frame, so a pan or a pinch asks for one only this often. */
-export const REGION_INTERVAL_MS = 200
+const REGION_INTERVAL_MS = 200
 
 interface Dependencies {
   connection: Connection

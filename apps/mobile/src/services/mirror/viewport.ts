@@ -38,7 +38,7 @@ function centreOn(room: number, length: number, focus: number): number {
 }
 
 /** Returns the whole picture's rectangle, in stage points. */
-export function placePicture(state: ViewportState): Rect {
+function placePicture(state: ViewportState): Rect {
   const { stage, aspectRatio = USUAL_ASPECT_RATIO, focus } = state
   const width = Math.min(stage.width, stage.height * aspectRatio) * findZoom(state)
   const height = width / aspectRatio

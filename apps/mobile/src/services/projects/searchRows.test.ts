@@ -1,4 +1,4 @@
-import { toMarkedRuns, toNameRows, toTextRows } from './searchRows'
+import { splitAtMatches, toNameRows, toTextRows } from './searchRows'
 
 const matchAt = (line) => ({
   line,
@@ -32,7 +32,7 @@ test.each([
 })
 
 test('marking never splits an emoji', () => {
-  const runs = toMarkedRuns('a🌊bc', (index) => index === 1)
+  const runs = splitAtMatches('a🌊bc', (index) => index === 1)
 
   expect(runs.map(({ text }) => text)).toEqual(['a', '🌊', 'bc'])
 })

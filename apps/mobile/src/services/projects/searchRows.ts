@@ -6,6 +6,8 @@ import {
   type TextMatch,
 } from '@farperch/protocol'
 
+import type { TextPiece } from '../common/searchWords'
+
 /** This is low enough for the first text match to show without scrolling. */
 const COLLAPSED_NAME_COUNT = 3
 
@@ -81,23 +83,18 @@ export function toTextRows({ files, cutShortBy, inICloudCount }: Result<'fs.sear
   return [{ kind: 'label', text: label }, ...rows]
 }
 
-interface MarkedRun {
-  text: string
-  isMarked: boolean
-}
-
-/** Splits the text where its marking changes, never through an emoji. Indexes count UTF-16 units. */
-export function toMarkedRuns(text: string, isMarkedAt: (index: number) => boolean): MarkedRun[] {
-  const runs: MarkedRun[] = []
+/** Splits the text where a match starts or ends, never inside an emoji. Indexes count UTF-16 units. */
+export function splitAtMatches(text: string, isMatchAt: (index: number) => boolean): TextPiece[] {
+  const pieces: TextPiece[] = []
   let index = 0
 
   for (const character of text) {
-    const isMarked = isMarkedAt(index)
-    const lastRun = runs.at(-1)
-    if (lastRun?.isMarked === isMarked) lastRun.text += character
-    else runs.push({ text: character, isMarked })
+    const isMatch = isMatchAt(index)
+    const last = pieces.at(-1)
+    if (last?.isMatch === isMatch) last.text += character
+    else pieces.push({ text: character, isMatch })
 
     index += character.length
   }
-  return runs
+  return pieces
 }
