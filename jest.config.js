@@ -6,6 +6,7 @@ const OTHER_SUITES = ['/node_modules/', '/test/browser/', '/test/faults/', '/tes
 module.exports = {
   testTimeout: 30_000,
   maxWorkers: '100%',
+  testSequencer: './test/support/testSequencer.js',
   projects: [
     {
       ...nodeProject,

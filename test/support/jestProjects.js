@@ -23,13 +23,8 @@ const REACT_NATIVE = [
 
 const compileOnly = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`]
 
-const compileForNode = [
-  'babel-jest',
-  {
-    configFile: false,
-    presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
-  },
-]
+// SWC keeps a run with a cold cache short. React Native's code needs its own Babel preset.
+const compileForNode = ['@swc/jest', { jsc: { target: 'es2022' } }]
 
 const shared = {
   rootDir: path.resolve(__dirname, '../..'),
