@@ -1,6 +1,7 @@
-import { rmSync, symlinkSync } from 'node:fs'
+import { readdirSync, rmSync, symlinkSync } from 'node:fs'
 
 import { makeTempFolder } from '../../../../test/support/tempFolder'
+import { openTestChanges, shareRoot } from '../../../../test/support/testChanges'
 import { makeRepository, openTestProject } from '../../../../test/support/testRepository'
 
 const FORBIDDEN = { code: 'forbidden' }
@@ -105,4 +106,14 @@ describe('the boundary', () => {
 
     await expect(diff('file', { oldPath: outside.at('diary') })).rejects.toMatchObject(FORBIDDEN)
   })
+})
+
+test('a turn in a folder with no repository does not wait for git', async () => {
+  const folder = makeTempFolder()
+  const git = { command: 'sh', args: ['-c', 'touch started'] }
+  const { turn } = await openTestChanges(shareRoot(folder, git), folder)
+
+  await turn(() => undefined)
+
+  expect(readdirSync(folder)).toEqual([])
 })
