@@ -12,9 +12,9 @@ test('a text match opens its file at that line', async () => {
   const { tap, control, read } = await openTides()
   await control('Find a file or text', 'searchbox').fill('FORECAST.NEXT')
 
-  await tap(/^Line 19:/)
+  await tap(/^Line 20:/)
 
-  expect(await read(/^Ask about/)).toBe('Ask about line 19')
+  expect(await read(/^Ask about/)).toBe('Ask about line 20')
 })
 
 test('the tree opens where it was left', async () => {

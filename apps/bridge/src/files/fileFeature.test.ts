@@ -156,7 +156,9 @@ describe('images', () => {
   })
 
   test('a JPEG that its EXIF tag turns has the size that it is drawn at', async () => {
-    const photo = sharp(await drawPng(4, 2)).jpeg().withMetadata({ orientation: 6 })
+    const photo = sharp(await drawPng(4, 2))
+      .jpeg()
+      .withMetadata({ orientation: 6 })
     const { call, at } = await startWith(await photo.toBuffer())
 
     expect(await call('fs.image', { path: at('file') })).toMatchObject({ width: 2, height: 4 })

@@ -33,7 +33,15 @@ test('a match has its line, its place in that line and the lines around it', asy
   const { files } = await search('TIDE')
 
   expect(files[0].matches).toEqual([
-    { line: 3, column: 6, text: 'let tide = 1', start: 4, end: 8, lineBefore: 'struct A {', lineAfter: '}' },
+    {
+      line: 3,
+      column: 6,
+      text: 'let tide = 1',
+      start: 4,
+      end: 8,
+      lineBefore: 'struct A {',
+      lineAfter: '}',
+    },
   ])
 })
 
