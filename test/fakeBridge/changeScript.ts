@@ -5,7 +5,7 @@ import type { Handlers } from '@farperch/bridge/src/server/handlers'
 import { FarperchError, type RepositoryStatus } from '@farperch/protocol'
 
 import { afterTest } from '../support/afterTest'
-import { makeTempFolder } from '../support/tempFolder'
+import { type FileTree, makeTempFolder } from '../support/tempFolder'
 import { openTestChanges, shareRoot } from '../support/testChanges'
 import { createTestGit, makeGitProject } from '../support/testGit'
 import { TIDES } from './projectScript'
@@ -27,10 +27,10 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
     statuses.set(projectPath, { ...CLEAN, ...status })
   }
 
-  /** Commits Tides' files, and switches to the bridge's real handlers and real git. */
-  async function putUnderGit() {
+  /** Commits Tides' files and these, and switches to the bridge's real handlers and real git. */
+  async function putUnderGit(files: FileTree = {}) {
     const repository = makeGitProject(TIDES.path)
-    repository.commit({})
+    repository.commit(files)
 
     const shared = shareRoot(dirname(TIDES.path), createTestGit())
     const { handlers, turn } = await openTestChanges(shared, TIDES.path)
@@ -38,7 +38,7 @@ export function createChangeScript(replaceHandlers: (handlers: Partial<Handlers>
       ...shared,
       dataFolder: makeTempFolder(),
       isTurnWorkingIn: () => false,
-      isScriptRunningIn: () => false,
+      isRunActiveIn: () => false,
     })
     afterTest(() => git.close?.())
     replaceHandlers(trackCalls({ ...handlers, ...git.handlers }))

@@ -129,7 +129,7 @@ export async function openGitProject(files?: FileTree, { onlyFolder = '', isPush
     ...shared,
     dataFolder,
     isTurnWorkingIn: () => turn.isWorking,
-    isScriptRunningIn: () => false,
+    isRunActiveIn: () => false,
   })
   const handlers = feature.handlers as Handlers
   afterTest(() => feature.close?.())

@@ -81,7 +81,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     roots,
     dataFolder,
     isTurnWorkingIn: agents.isWorkingIn,
-    isScriptRunningIn: builds.isScriptRunningIn,
+    isRunActiveIn: builds.isRunningIn,
   })
   const mirror = createMirrorFeature({ desktop: host.createDesktop(processes) })
   const discovery = createDiscoveryFeature({ network: host.network, log }, { ...mac, listenHost })

@@ -4,7 +4,7 @@ import type { Host } from '../host'
 import { createRipgrep } from '../search/ripgrep'
 import type { HandlersFor, Peer } from '../server/handlers'
 import type { Processes } from '../system/processes'
-import { isWithin, type Roots } from '../system/roots'
+import type { Roots } from '../system/roots'
 import type { SleepGuard } from '../system/sleepGuard'
 import { openFileFinder } from './log/fileFinder'
 import { openRunArchive } from './runArchive'
@@ -46,7 +46,7 @@ export async function createBuildFeature(dependencies: Dependencies) {
     const buildable = await findBuildable(roots, projectPath)
     await tools.find('xcodebuild')
 
-    runner.startBuild(runId, peer.phoneId, async (run) => {
+    runner.startBuild(runId, peer.phoneId, buildable.folder, async (run) => {
       // Only Swift Testing names a file without its folder.
       const findFile =
         action === 'test' ? await openFileFinder(ripgrep, buildable.folder) : undefined
@@ -59,7 +59,7 @@ export async function createBuildFeature(dependencies: Dependencies) {
     const { runId, projectPath, command } = script
     const folder = await roots.resolve(projectPath)
 
-    runner.startScript(script, peer.phoneId, async (run) => {
+    runner.startScript(script, peer.phoneId, folder, async (run) => {
       const findFile = await openFileFinder(ripgrep, folder)
       return runScript({ run, processes, folder, command, findFile })
     })
@@ -89,10 +89,6 @@ export async function createBuildFeature(dependencies: Dependencies) {
     },
   }
 
-  function isScriptRunningIn(folder: string): boolean {
-    return runner.listScripts().some(({ projectPath }) => isWithin(folder, projectPath))
-  }
-
   async function report(): Promise<string[]> {
     return (await host.findProgram('xcodebuild')) ? [] : [`  ✗ ${ADVICE.noXcode}`]
   }
@@ -102,5 +98,6 @@ export async function createBuildFeature(dependencies: Dependencies) {
     archive.close()
   }
 
-  return { handlers, stopRunsOf: runner.stopRunsOf, isScriptRunningIn, report, close }
+  const { stopRunsOf, isRunningIn } = runner
+  return { handlers, stopRunsOf, isRunningIn, report, close }
 }

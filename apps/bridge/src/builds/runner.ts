@@ -5,6 +5,7 @@ import {
   toFarperchError,
 } from '@farperch/protocol'
 
+import { isWithin } from '../system/roots'
 import type { SleepGuard } from '../system/sleepGuard'
 import type { Ending, Run } from './run'
 import { CUT_BY_RESTART, type RunArchive } from './runArchive'
@@ -17,6 +18,8 @@ type Work = (run: Run) => Promise<Ending>
 interface ActiveRun {
   run: Run
   phoneId: string
+  /** The real path of the folder that it runs in. */
+  folder: string
   /** Absent for a build. */
   script?: ScriptRun
 }
@@ -57,23 +60,27 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     return [...activeRuns.values()].flatMap(({ script }) => script ?? [])
   }
 
-  function startBuild(runId: string, phoneId: string, work: Work): void {
+  function isRunningIn(folder: string): boolean {
+    return [...activeRuns.values()].some((active) => isWithin(folder, active.folder))
+  }
+
+  function startBuild(runId: string, phoneId: string, folder: string, work: Work): void {
     if (archive.has(runId)) return
     if ([...activeRuns.values()].some(({ script }) => !script)) {
       throw new FarperchError('busy', 'This Mac is already building. Wait for that build to end.')
     }
 
-    void runToEnd({ run: begin(runId, phoneId), phoneId }, work)
+    void runToEnd({ run: begin(runId, phoneId), phoneId, folder }, work)
   }
 
-  function startScript(script: ScriptRun, phoneId: string, work: Work): void {
+  function startScript(script: ScriptRun, phoneId: string, folder: string, work: Work): void {
     if (archive.has(script.runId)) return
     if (listScripts().length >= MAX_RUNNING_SCRIPTS) {
       throw new FarperchError('busy', 'Four scripts are running on this Mac. Stop one first.')
     }
 
     const run = begin(script.runId, phoneId, MAX_SCRIPT_LOG_BYTES)
-    void runToEnd({ run, phoneId, script }, work)
+    void runToEnd({ run, phoneId, folder, script }, work)
   }
 
   /** Stops a revoked phone's runs, and rejects any more from it. */
@@ -95,6 +102,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     startBuild,
     startScript,
     listScripts,
+    isRunningIn,
     stop: (runId: string) => activeRuns.get(runId)?.run.stop(),
     stopRunsOf,
     close,

@@ -48,18 +48,22 @@ test('a build that a restart cuts ends as failed, with the reason', async () => 
   expect(await untilEnded()).toMatchObject({ status: 'failed', reason: CUT_BY_RESTART })
 })
 
-test('a worktree is not removed while a script runs in it', async () => {
-  const mac = await startTestBridge({ programs: { git: createTestGit() } })
+test.each([
+  ['build', (runs) => runs.start()],
+  ['script', (runs) => runs.startScript('sleep 60')],
+])('a worktree is not removed while a %s runs in it', async (_kind, start) => {
+  const { programs } = createTestXcode({ build: 'sleep 60' })
+  const mac = await startTestBridge({ programs: { ...programs, git: createTestGit() } })
   const phone = await mac.connect()
   const tides = join(mac.root, 'Tides')
-  makeGitProject(tides).commit({ 'a.txt': '' })
+  makeGitProject(tides).commit({ 'Package.swift': '' })
   const worktree = await phone.call('git.addWorktree', { projectPath: tides, branch: 'sort' })
   const { version } = await phone.call('git.worktree', worktree)
-  await runsOn(phone, worktree.projectPath).startScript('sleep 60')
+  await start(runsOn(phone, worktree.projectPath))
 
   const removal = phone.call('git.removeWorktree', { ...worktree, version })
 
-  await expect(removal).rejects.toThrow('A script is running in this worktree')
+  await expect(removal).rejects.toThrow('is running in this worktree')
 })
 
 describe('revoking a phone', () => {

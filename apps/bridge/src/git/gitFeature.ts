@@ -21,13 +21,13 @@ interface Dependencies {
   roots: Roots
   dataFolder: string
   isTurnWorkingIn: (folder: string) => boolean
-  isScriptRunningIn: (folder: string) => boolean
+  isRunActiveIn: (folder: string) => boolean
 }
 
 export async function createGitFeature(
   dependencies: Dependencies,
 ): Promise<Feature<typeof gitCalls>> {
-  const { repositories, processes, roots, dataFolder, isTurnWorkingIn, isScriptRunningIn } =
+  const { repositories, processes, roots, dataFolder, isTurnWorkingIn, isRunActiveIn } =
     dependencies
   const { open, requireGit } = repositories
   const queues = new Map<string, ReturnType<typeof createWorkQueue>>()
@@ -122,8 +122,11 @@ export async function createGitFeature(
       'git.removeWorktree': ({ projectPath, version }) =>
         act(projectPath, (checkout) => {
           refuseUnlessRewritable(checkout)
-          if (isScriptRunningIn(checkout.top)) {
-            throw new FarperchError('busy', 'A script is running in this worktree. Stop it first.')
+          if (isRunActiveIn(checkout.top)) {
+            throw new FarperchError(
+              'busy',
+              'A build or a script is running in this worktree. Stop it first.',
+            )
           }
           return removeWorktree(checkout, version)
         }),

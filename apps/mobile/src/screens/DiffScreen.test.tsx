@@ -12,8 +12,7 @@ const code = (sixth) => `${['a', 'b', 'c', 'd', 'e', sixth, 'g'].join('\n')}\n`
 
 async function startRepository() {
   const bridge = createFakeBridge()
-  const repository = await bridge.changes.putUnderGit()
-  repository.commit({ 'Tide.swift': code('ebb') })
+  const repository = await bridge.changes.putUnderGit({ 'Tide.swift': code('ebb') })
   return { bridge, repository }
 }
 
