@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs'
 import { dirname, join, relative } from 'node:path'
 
 import { type ChangedFile, FarperchError, hasCode } from '@farperch/protocol'
@@ -52,6 +53,12 @@ const LOCATION = [
   'HEAD',
 ]
 const THREE_FOLDERS_AND_ANY_ID = /^(.+)\n(.+)\n(.+)\n(?:([0-9a-f]+)\n)?$/
+
+/** Saves the two processes that git would take to say that there is no repository. */
+function mayBeUnderGit(folder: string): boolean {
+  const parent = dirname(folder)
+  return existsSync(join(folder, '.git')) || (parent !== folder && mayBeUnderGit(parent))
+}
 
 async function readLocation(run: RunGit): Promise<string | undefined> {
   try {
@@ -109,6 +116,8 @@ export function createRepositories({ host, processes, roots }: Dependencies) {
   /** Returns undefined for a project that is not under git. */
   async function find(projectPath: string): Promise<Repository | undefined> {
     const folder = await roots.resolve(projectPath)
+    if (!mayBeUnderGit(folder)) return undefined
+
     const openedAt = Date.now()
     const runWithFilters = await gitIn(folder)
     const [settings, location] = await Promise.all([

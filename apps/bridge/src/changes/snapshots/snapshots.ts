@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs'
-import { dirname, join, relative } from 'node:path'
+import { join, relative } from 'node:path'
 
 import { type ChunkBody, FarperchError, hasCode, toFarperchError } from '@farperch/protocol'
 
@@ -38,12 +37,6 @@ function explainFailure(error: unknown): ChunkBody[] {
   return [{ kind: 'notice', text: `This turn has no snapshot, so it can’t be undone. ${message}` }]
 }
 
-/** Asking git would delay each first word by two processes, only to learn that there is no repository. */
-function mayBeUnderGit(folder: string): boolean {
-  const parent = dirname(folder)
-  return existsSync(join(folder, '.git')) || (parent !== folder && mayBeUnderGit(parent))
-}
-
 export type Snapshots = Awaited<ReturnType<typeof openSnapshots>>
 
 /** Records what each turn changes in its project. A failure here never fails the turn. */
@@ -62,7 +55,7 @@ export async function openSnapshots(repositories: Repositories, dataFolder: stri
 
   /** Returns undefined if git is missing or the project is not under git. */
   async function takeFirstSnapshot(folder: string): Promise<Snapshot | undefined> {
-    if (!mayBeUnderGit(folder) || !(await repositories.hasGit())) return undefined
+    if (!(await repositories.hasGit())) return undefined
 
     const repository = await repositories.findCached(folder)
     return repository && takeSnapshot(repository)
