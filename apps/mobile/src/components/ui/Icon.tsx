@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { type Tone, tones } from '../../theme'
@@ -11,10 +12,11 @@ interface Props {
   tone?: Tone
 }
 
-export function Icon({ glyph: Shape, size = 20, tone = 'secondary' }: Props) {
+/** Memoized, because an SVG costs far more to render than the row or button around it. */
+export const Icon = memo(function Icon({ glyph: Shape, size = 20, tone = 'secondary' }: Props) {
   return (
     <View aria-hidden>
       <Shape size={size} color={tones[tone]} strokeWidth={1.8} />
     </View>
   )
-}
+})
