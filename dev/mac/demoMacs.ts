@@ -21,12 +21,12 @@ function explainFailedStart(error: unknown): never {
 
 export type DemoMacs = Awaited<ReturnType<typeof startDemoMacs>>
 
-export async function startDemoMacs(folder: string) {
+export async function startDemoMacs(folder: string, firstPort = FIRST_PORT) {
   const places: { name: string; port: number }[] = []
   for (const name of MAC_NAMES) {
     places.push({
       name,
-      port: await getPort({ host: '127.0.0.1', port: portNumbers(FIRST_PORT, FIRST_PORT + 99) }),
+      port: await getPort({ host: '127.0.0.1', port: portNumbers(firstPort, firstPort + 99) }),
     })
   }
 

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process'
 import { existsSync } from 'node:fs'
-import { cp, mkdir, rename, rm, writeFile } from 'node:fs/promises'
+import { appendFile, cp, mkdir, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 
@@ -8,12 +8,17 @@ import { promisify } from 'node:util'
 const PROJECT_NAMES = ['Buoys', 'Logbook', 'HarborKit', 'Tides']
 
 /** The bridge commits as the user would, so each project overrides their identity, signing and hooks. */
-const SETTINGS = {
-  'user.name': 'Demo',
-  'user.email': 'demo@example.com',
-  'commit.gpgSign': 'false',
-  'core.hooksPath': '.git/hooks',
-}
+const SETTINGS = `
+[user]
+  name = Demo
+  email = demo@example.com
+[commit]
+  gpgSign = false
+[core]
+  hooksPath = .git/hooks
+[maintenance]
+  auto = false
+`
 
 const WIDGET_COMMIT = `Show the next tide in a widget
 
@@ -58,10 +63,10 @@ export async function layOutScratchProjects(folder: string): Promise<void> {
     const draft = join(folder, '../.new-project')
     for (const leftover of [draft, remote]) await rm(leftover, { recursive: true, force: true })
     await cp(join(__dirname, 'projects', name), draft, { recursive: true })
-    await git(draft, 'init', '--initial-branch=main')
-    await git(draft, 'init', '--bare', '--initial-branch=main', remote)
+    await git(draft, 'init', '--template=', '--initial-branch=main')
+    await git(draft, 'init', '--bare', '--template=', '--initial-branch=main', remote)
     await git(draft, 'remote', 'add', 'origin', remote)
-    for (const setting of Object.entries(SETTINGS)) await git(draft, 'config', ...setting)
+    await appendFile(join(draft, '.git/config'), SETTINGS)
     await writeHistory(draft, name)
 
     await mkdir(folder, { recursive: true })
