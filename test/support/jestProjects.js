@@ -30,6 +30,8 @@ const shared = {
   rootDir: path.resolve(__dirname, '../..'),
   roots: ['apps', 'packages', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`),
   clearMocks: true,
+  // Looking up a global is slow in Jest's sandbox, and React and the handshake do it constantly.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Math', 'Reflect', 'BigInt'],
 }
 
 /** For the protocol, the bridge and the phone's services, none of which import React Native. */

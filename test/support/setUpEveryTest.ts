@@ -2,6 +2,9 @@ import { format } from 'node:util'
 
 import { cleanUpTest } from './afterTest'
 
+// Each Node child would parse these certificates as it starts, and no test uses TLS.
+delete process.env.NODE_EXTRA_CA_CERTS
+
 // Any logged error or warning fails the test, unless it calls `captureErrors`.
 let logged: string[] = []
 

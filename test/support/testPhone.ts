@@ -1,4 +1,5 @@
 import { nodeByteTools } from '@farperch/bridge/src/server/byteTools'
+import { migrate } from '@farperch/mobile/src/db/migrate'
 import type { Device, QrCameraProps } from '@farperch/mobile/src/device/device'
 import type { Haptic } from '@farperch/mobile/src/device/haptics'
 import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
@@ -14,11 +15,21 @@ import { createStandInLinks } from '../../dev/phone/standInLinks'
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>
 
+async function createEmptyDatabase(): Promise<Uint8Array> {
+  const sqlite = new (await initSqlJs()).Database()
+  await migrate(adaptSqlJs(sqlite))
+  return sqlite.export()
+}
+
+/** The migrations take longer than most tests, so each test file runs them once. */
+let emptyDatabase: Promise<Uint8Array> | undefined
+
 /** Creates a Device whose storage persists across app launches. */
 export async function createTestPhone(openSocket: OpenSocket, databaseFile?: Uint8Array) {
   const conditions = createStore(() => NORMAL_CONDITIONS)
   const context = { conditions, storage: new Map<string, string>() }
-  const sqlite = new (await initSqlJs()).Database(databaseFile)
+  const file = databaseFile ?? (await (emptyDatabase ??= createEmptyDatabase()))
+  const sqlite = new (await initSqlJs()).Database(file)
   /** The app's side effects on the device, for tests to check. */
   const effects = {
     haptics: [] as Haptic[],

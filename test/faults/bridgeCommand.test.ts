@@ -1,10 +1,10 @@
-import { startBridgeCommand, startOnFolders } from '../../../test/support/bridgeCommand'
-import { createTestAgent, script } from '../../../test/support/createTestAgent'
-import { isRunning } from '../../../test/support/isRunning'
-import { startNpmScript } from '../../../test/support/npmScript'
-import { until } from '../../../test/support/until'
-import { openWireSession } from '../../../test/support/wireChat'
-import { connectWireClient, readIdentity } from '../../../test/support/wireClient'
+import { startBridgeCommand, startOnFolders } from '../support/bridgeCommand'
+import { createTestAgent, script } from '../support/createTestAgent'
+import { isRunning } from '../support/isRunning'
+import { startNpmScript } from '../support/npmScript'
+import { until } from '../support/until'
+import { openWireSession } from '../support/wireChat'
+import { connectWireClient, readIdentity } from '../support/wireClient'
 
 async function startBridgeWithStubbornAgent() {
   const agent = createTestAgent()
