@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 
+import { afterTest } from '../../../../test/support/afterTest'
 import { script } from '../../../../test/support/createTestAgent'
 import { isRunning } from '../../../../test/support/isRunning'
 import { writeFiles } from '../../../../test/support/tempFolder'
 import { until } from '../../../../test/support/until'
 import { openWireSession, startWireChat } from '../../../../test/support/wireChat'
-import { MAX_IDLE_SESSIONS } from './turns/liveSessions'
+import { IDLE_TIMEOUT_MS, MAX_IDLE_SESSIONS } from './turns/liveSessions'
 
 const settingsSentTo = (agent) =>
   agent.received('session/set_config_option').map(({ params }) => params.value)
@@ -49,6 +50,17 @@ test('the chat that has been idle longest is closed to make room', async () => {
   for (let count = 0; count < MAX_IDLE_SESSIONS + 2; count += 1) {
     await phone.call('agent.open', openWireSession(phone).chat)
   }
+
+  await expect(until(() => !isRunning(agent.received('initialize')[0].pid))).resolves.toBe(true)
+})
+
+test('a chat that has been idle for too long is closed, though there is room', async () => {
+  const { agent, phone, ask } = await startWireChat()
+  await ask('Hello')
+  const later = Date.now() + IDLE_TIMEOUT_MS + 1
+  afterTest(jest.spyOn(Date, 'now').mockReturnValue(later).mockRestore)
+
+  await phone.call('agent.open', openWireSession(phone).chat)
 
   await expect(until(() => !isRunning(agent.received('initialize')[0].pid))).resolves.toBe(true)
 })

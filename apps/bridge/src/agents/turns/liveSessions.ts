@@ -1,7 +1,7 @@
 import { isWithin } from '../../system/roots'
 import { createLiveSession, type LiveSession, type SessionDependencies } from './liveSession'
 
-const IDLE_TIMEOUT_MS = 15 * 60_000
+export const IDLE_TIMEOUT_MS = 15 * 60_000
 /** Each open chat uses well over 100 MB of memory. */
 export const MAX_IDLE_SESSIONS = 6
 
