@@ -52,3 +52,11 @@ test('a prompt past Codex’s usage limit says when it resets', async () => {
 
   expect(end.reason).toMatch(/^Codex has reached a usage limit\..* Mar 1[56]/)
 })
+
+test('a request that Codex’s model rejects fails with the model’s own words', async () => {
+  const { ask } = await startCodexChat()
+
+  const { end } = await ask('send a bad request')
+
+  expect(end.reason).toBe('Codex failed: That model does not exist.')
+})

@@ -1,6 +1,6 @@
 // A mock of OpenAI's Responses API, for the real Codex. "run COMMAND" requests that command, "which
-// effort" echoes the effort setting, and "exceed the limit" fails until RESETS_AT. A prompt that is
-// a patch is applied.
+// effort" echoes the effort setting, and "exceed the limit" fails until RESETS_AT. "send a bad
+// request" is rejected, and a prompt that is a patch is applied.
 import { randomUUID } from 'node:crypto'
 import { createServer, type ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
@@ -71,12 +71,17 @@ function stream(request: ModelRequest, response: ServerResponse): void {
 }
 
 function answer(request: ModelRequest, response: ServerResponse): void {
-  if (request.input.at(-1)?.content?.[0]?.text !== 'exceed the limit') {
-    return stream(request, response)
-  }
+  const prompt = request.input.at(-1)?.content?.[0]?.text
 
-  response.writeHead(429, { ...LIMIT_HEADERS, 'x-codex-primary-used-percent': 100 })
-  response.end(JSON.stringify({ error: { type: 'usage_limit_reached', resets_at: RESETS_AT } }))
+  if (prompt === 'exceed the limit') {
+    response.writeHead(429, { ...LIMIT_HEADERS, 'x-codex-primary-used-percent': 100 })
+    response.end(JSON.stringify({ error: { type: 'usage_limit_reached', resets_at: RESETS_AT } }))
+  } else if (prompt === 'send a bad request') {
+    const error = { type: 'invalid_request_error', message: 'That model does not exist.' }
+    response.writeHead(400).end(JSON.stringify({ error }))
+  } else {
+    stream(request, response)
+  }
 }
 
 const server = createServer((request, response) => {

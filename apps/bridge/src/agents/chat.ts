@@ -17,8 +17,8 @@ import {
   findStartModeId,
   hasChoice,
 } from './acp/chatOptions'
-import { createCopilotMessages } from './acp/copilotMessages'
 import type { KeepImage } from './acp/images'
+import { createOwnMessages } from './acp/ownMessages'
 import { readIsBusy, steer } from './acp/steering'
 import { createTranslator } from './acp/translator'
 import type { Launch, AgentRegistry } from './agentRegistry'
@@ -41,7 +41,7 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 export async function openChat(registry: AgentRegistry, request: ChatRequest) {
   const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, ask } = request
   const { translate, mergeRequest, restartClock, finishTurn } = createTranslator(request.keepImage)
-  const copilot = agentId === 'editorAssistant' ? createCopilotMessages() : undefined
+  const ownMessages = createOwnMessages(agentId)
   const { askFirstModeId } = registry.slot(agentId)
   const chosen = new Map<string, string>()
   let config: ChatConfig = { commands: [], options: [] }
@@ -57,7 +57,7 @@ export async function openChat(registry: AgentRegistry, request: ChatRequest) {
     if (!isOpen) return
 
     if (config !== before) onCapabilities(capabilities())
-    else (copilot?.rewrite(update) ?? [update]).flatMap(translate).forEach(onChunk)
+    else ownMessages.rewrite(update).flatMap(translate).forEach(onChunk)
   }
 
   const agent = await registry.start({
@@ -117,13 +117,16 @@ export async function openChat(registry: AgentRegistry, request: ChatRequest) {
     return chooseIfChanged(choices)
   }
 
+  /** Copilot reports success after its error, and Codex a failure with no cause. */
+  function throwOwnError(): void {
+    const error = ownMessages.takeError()
+    if (error) throw new FarperchError('internal', `${agent.label} failed: ${error}`)
+  }
+
   async function prompt(blocks: ContentBlock[]): Promise<StopReason> {
     try {
-      const { stopReason } = await agent.request('session/prompt', { sessionId, prompt: blocks })
-      const error = copilot?.takeError()
-      if (error) throw new FarperchError('internal', `${agent.label} failed: ${error}`)
-
-      return stopReason
+      const answer = agent.request('session/prompt', { sessionId, prompt: blocks })
+      return (await answer.finally(throwOwnError)).stopReason
     } finally {
       finishTurn().forEach(onChunk)
     }
