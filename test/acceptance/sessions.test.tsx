@@ -220,6 +220,14 @@ describe('an unavailable agent', () => {
     expect(phone.effects.clipboard).toBe('cursor-agent login')
   })
 
+  test('says so when another check finds no change', async () => {
+    const { tap } = await renderSignedOutCursor()
+
+    await tap('Check again')
+
+    expect(screen.getByText('Still not ready')).toBeOnTheScreen()
+  })
+
   test('can be used as soon as it is fixed', async () => {
     const { cursor, tap } = await renderSignedOutCursor()
     cursor.available = true

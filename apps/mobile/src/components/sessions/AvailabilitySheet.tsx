@@ -1,6 +1,7 @@
 import { type Agent, toFarperchError } from '@farperch/protocol'
 import { useQuery } from '@tanstack/react-query'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
+import { useState } from 'react'
 
 import { useMac } from '../../hooks/common/useMac'
 import { MacCommand } from '../code/MacCommand'
@@ -25,6 +26,15 @@ export function AvailabilitySheet({ agent, onPick, onClose }: Props) {
   const isChecking = check.isFetching
   const command = COMMAND_TO_RUN.exec(reason)?.[1]
 
+  // The Mac can answer before the spinner shows, so the label changes too.
+  const [wasCheckedAgain, setWasCheckedAgain] = useState(false)
+  const notReady = wasCheckedAgain ? 'Still not ready' : 'Not ready yet'
+
+  function checkAgain(): void {
+    setWasCheckedAgain(true)
+    void check.refetch()
+  }
+
   function pick(): void {
     onClose()
     onPick()
@@ -45,14 +55,14 @@ export function AvailabilitySheet({ agent, onPick, onClose }: Props) {
       {check.error && !isChecking ? (
         <ErrorText error={toFarperchError(check.error)} />
       ) : (
-        <Status label={isChecking ? 'Checking your Mac' : 'Not ready yet'} tone="faint" />
+        <Status label={isChecking ? 'Checking your Mac' : notReady} tone="faint" />
       )}
       <Button
         kind="primary"
         label="Check again"
         icon={RotateCw}
         isBusy={isChecking}
-        onPress={() => void check.refetch()}
+        onPress={checkAgain}
       />
     </Sheet>
   )
