@@ -1,5 +1,5 @@
 import { MAX_RUNNING_SCRIPTS, type ScriptRun } from '@farperch/protocol'
-import Square from 'lucide-react-native/icons/square'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import { StyleSheet, View } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
@@ -26,7 +26,7 @@ function StopIcon({ runId, command }: { runId: string; command: string }) {
   return (
     <IconButton
       label={`Stop ${command}`}
-      icon={Square}
+      icon={CircleStop}
       kind="destructive"
       onPress={() => stop.run(runId)}
     />

@@ -1,4 +1,4 @@
-import Square from 'lucide-react-native/icons/square'
+import CircleStop from 'lucide-react-native/icons/circle-stop'
 import type { StyleProp, ViewStyle } from 'react-native'
 
 import { useAction } from '../../hooks/common/useAction'
@@ -23,7 +23,7 @@ export function StopButton({ activeRun, hasIcon = true, isNamed, style }: Props)
     <Button
       label="Stop"
       aria-label={isNamed && activeRun ? `Stop: ${describeRequest(activeRun.request)}` : 'Stop'}
-      icon={hasIcon ? Square : undefined}
+      icon={hasIcon ? CircleStop : undefined}
       kind={activeRun ? 'destructive' : 'secondary'}
       accessibilityHint={activeRun ? undefined : 'Nothing is building'}
       disabled={!activeRun}
