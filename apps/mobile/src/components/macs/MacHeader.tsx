@@ -65,7 +65,10 @@ export function MacHeader({ title, leading, trailing }: Props) {
         <View style={styles.line}>
           <Dot tone={tone} />
           {title !== undefined && (
-            <Text {...STATE_TEXT} style={styles.macName}>{`${macName} ·`}</Text>
+            <Text
+              {...STATE_TEXT}
+              style={[styles.macName, isShortWindow && styles.besideTitle]}
+            >{`${macName} ·`}</Text>
           )}
           <Text
             {...STATE_TEXT}
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
   // The Mac's name shrinks first, so that its state and route are not truncated.
   macName: { flexShrink: 1, maxWidth: 160 },
+  besideTitle: { maxWidth: 96 },
   summary: { flexShrink: 0, maxWidth: '80%' },
 })
