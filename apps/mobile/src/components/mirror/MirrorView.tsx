@@ -113,10 +113,12 @@ export function MirrorView({ source, projectPath, header }: Props) {
       <MirrorGate source={source}>
         <View style={isShortWindow ? styles.sideBySide : styles.stacked}>
           {tray === 'side' && <DesktopTray style={styles.sideTray} />}
-          <View style={styles.container}>
+          <View style={[styles.container, isShortWindow && styles.containerOnItsSide]}>
             {/* "fill" crops the picture, so it is used only when the user can pan. */}
             <Stage fit={typing.isOpen || controlsDisplay ? 'fill' : 'whole'} />
-            {feed.status === 'denied' && <PermissionCard missing={feed.missingPermissions} />}
+            {feed.status === 'denied' && (
+              <PermissionCard missing={feed.missingPermissions} isBeside={isShortWindow} />
+            )}
           </View>
           {tray === 'aboveToolbar' && <DesktopTray style={styles.tray} />}
           {!typing.isOpen && toolbar}
@@ -137,6 +139,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   container: { flex: 1 },
+  containerOnItsSide: { flexDirection: 'row' },
   tray: { alignSelf: 'center', marginTop: space.sm },
   sideTray: {
     alignSelf: 'center',

@@ -42,10 +42,13 @@ export function PermissionNotice({ missing }: Props) {
   )
 }
 
-/** Shown under the picture when the Mac can capture its screen but not accept input. */
-export function PermissionCard({ missing }: Props) {
+/** Shown under or beside the picture when the Mac can capture its screen but not accept input. */
+export function PermissionCard({ missing, isBeside }: Props & { isBeside: boolean }) {
   return (
-    <ScrollView style={styles.scroller} contentContainerStyle={styles.container}>
+    <ScrollView
+      style={isBeside ? styles.beside : styles.under}
+      contentContainerStyle={styles.container}
+    >
       <Card bracketTone="warning">
         <Status label="View only" tone="warning" />
         <Text variant="strong">{GRANT_PERMISSIONS_SENTENCE}</Text>
@@ -59,6 +62,7 @@ export function PermissionCard({ missing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, maxHeight: '70%', marginVertical: space.md },
+  under: { flexGrow: 0, maxHeight: '60%', marginVertical: space.md },
+  beside: { flex: 1 },
   container: { ...readableColumn, paddingHorizontal: space.lg },
 })
