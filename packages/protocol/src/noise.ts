@@ -84,7 +84,8 @@ function createSymmetricState({ tools, preSharedKey, prologue }: NoiseInput) {
 
 function createEphemeral(tools: ByteTools) {
   const secretKey = tools.randomBytes(KEY_BYTES)
-  return { secretKey, publicKey: x25519.getPublicKey(secretKey) }
+  // `getPublicKey` gives the same key, but first builds a table that delays the app's first connection.
+  return { secretKey, publicKey: x25519.scalarMult(secretKey, x25519.GuBytes) }
 }
 
 function splitMessage(message: Uint8Array) {
