@@ -4,12 +4,9 @@ import { createWorkQueue, FarperchError } from '@farperch/protocol'
 
 import type { Child } from '../system/child'
 import type { Processes, Program } from '../system/processes'
-import type { WorkerAnswer, WorkerMethods } from './workers/answerRequests'
+import { toLine, type WorkerAnswer, type WorkerMethods } from './workers/answerRequests'
 
 export const WORKER_TIMEOUT_MS = 10_000
-
-/** JSON does not escape these two, and `readline` may treat them as line ends. */
-const UNICODE_LINE_ENDS = /[\u2028\u2029]/g
 
 interface Setup {
   processes: Pick<Processes, 'start'>
@@ -17,11 +14,6 @@ interface Setup {
   env?: NodeJS.ProcessEnv
   /** The start of each error message, such as "The screen couldn’t be captured". */
   errorPrefix: string
-}
-
-function toLine(request: unknown): string {
-  const escape = (character: string) => `\\u${character.charCodeAt(0).toString(16)}`
-  return `${JSON.stringify(request).replace(UNICODE_LINE_ENDS, escape)}\n`
 }
 
 /**
