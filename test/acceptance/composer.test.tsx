@@ -144,7 +144,8 @@ test('a file picked after @ goes with the prompt', async () => {
 test('the cursor lands after a file picked in mid-sentence', async () => {
   const { tap } = await renderPairedApp()
   await write('@main is slow')
-  await fireEvent(field(), 'selectionChange', { nativeEvent: { selection: { start: 5, end: 5 } } })
+  const selection = { start: 5, end: 5 }
+  await happen(() => fireEvent(field(), 'selectionChange', { nativeEvent: { selection } }))
 
   await tap('main.swift')
 
