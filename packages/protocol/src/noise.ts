@@ -84,7 +84,7 @@ function createSymmetricState({ tools, preSharedKey, prologue }: NoiseInput) {
 
 function createEphemeral(tools: ByteTools) {
   const secretKey = tools.randomBytes(KEY_BYTES)
-  // `getPublicKey` gives the same key, but first builds a table that delays the app's first connection.
+  // `getPublicKey` gives the same key, but builds a table that delays the first connection.
   return { secretKey, publicKey: x25519.scalarMult(secretKey, x25519.GuBytes) }
 }
 

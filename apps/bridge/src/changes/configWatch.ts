@@ -3,7 +3,7 @@ import { homedir } from 'node:os'
 import { dirname, join, relative, resolve } from 'node:path'
 
 import type { Setting } from './safeGit'
-import { listParents, versionOf } from './workingFiles'
+import { FILE_CLOCK_LAG_MS, listParents, versionOf } from './workingFiles'
 
 /** Paths that git and Node resolve alike. With `..`, `~user` or invalid UTF-8 they may differ. */
 const PLAIN_PATH = /^(~\/)?(?!.*\.\.)[\w ./-]+$/
@@ -49,7 +49,9 @@ export function watchConfig(
   ]
   const found = paths.map(stat)
 
-  const changedWhileRead = found.some((info) => info?.isFile() && info.ctimeMs >= readAt)
+  const changedWhileRead = found.some(
+    (info) => info?.isFile() && info.ctimeMs >= readAt - FILE_CLOCK_LAG_MS,
+  )
   const cannotBeWatched = ({ key, value }: Setting) =>
     key.startsWith('includeif.onbranch') || !PLAIN_PATH.test(value)
   if (changedWhileRead || includes.some(cannotBeWatched)) return () => false

@@ -18,6 +18,8 @@ import { throwOpenError } from '../system/systemError'
 // thread pool costs several times the work itself.
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024
+/** The kernel stamps files from a coarse clock, so a change can seem this much older than it is. */
+export const FILE_CLOCK_LAG_MS = 20
 
 // The file may be swapped for a pipe or a link after it was checked.
 const WITHOUT_WAITING_OR_FOLLOWING =

@@ -4,7 +4,7 @@ import { listNamesBetween } from '../comparison'
 import type { Head, Status } from '../gitOutput'
 import type { Repository } from '../repository'
 import { describeUntracked, listEditedSubmodules, runStatus } from '../uncommitted'
-import { listParents } from '../workingFiles'
+import { FILE_CLOCK_LAG_MS, listParents } from '../workingFiles'
 import { readCommitted, readIndex } from './committedFiles'
 import {
   ABSENT,
@@ -83,7 +83,7 @@ export async function takeSnapshot(repository: Repository) {
 /** An edit in place keeps a file's birth time, so it is checked only for a new name. */
 function isOlderThan(takenAt: number, { before, info }: FoundEdit): boolean {
   const times = before === ABSENT ? [info?.mtimeMs, info?.birthtimeMs] : [info?.mtimeMs]
-  return !info?.isDirectory() && times.some((time) => time && time < takenAt)
+  return !info?.isDirectory() && times.some((time) => time && time < takenAt - FILE_CLOCK_LAG_MS)
 }
 
 /** Flags files moved in from an ignored folder or from outside, which an undo must not delete. */

@@ -1,15 +1,26 @@
-import fs, { chmodSync, readFileSync, renameSync, rmSync, statSync, symlinkSync } from 'node:fs'
+import fs, {
+  chmodSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+  utimesSync,
+} from 'node:fs'
 import { basename, dirname, join } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 import { afterTest } from '../../../../../test/support/afterTest'
 import { readAllFiles } from '../../../../../test/support/randomEdits'
 import { makeTempFolder } from '../../../../../test/support/tempFolder'
 import { openTestProject } from '../../../../../test/support/testRepository'
-import { MAX_FILE_BYTES } from '../workingFiles'
+import { FILE_CLOCK_LAG_MS, MAX_FILE_BYTES } from '../workingFiles'
 
 async function startCommitted(files = {}, options?) {
   const project = await openTestProject(options)
   project.commit({ tide: 'ebb\n', 'Kit/berth': 'berth\n', ...files })
+  // These files must count as older than the turn.
+  await sleep(FILE_CLOCK_LAG_MS + 2)
   return { ...project, read: (name) => readFileSync(project.at(name), 'utf8') }
 }
 
@@ -126,6 +137,20 @@ test('a file that the turn moved out of an ignored folder, and edited, is kept',
   await undo(turnId)
 
   expect(read('key')).toBe('KEY=1\nMORE=2\n')
+})
+
+test('a new file that the disk stamps just before the turn’s start is deleted', async () => {
+  const { write, turn, undo, at } = await startCommitted()
+  const now = Date.now()
+  afterTest(jest.spyOn(Date, 'now').mockReturnValue(now).mockRestore)
+  const { turnId } = await turn(() => {
+    write({ made: 'new\n' })
+    utimesSync(at('made'), new Date(now - 4), new Date(now - 4))
+  })
+
+  await undo(turnId)
+
+  expect(readAllFiles(at('.'))).not.toHaveProperty('made')
 })
 
 test('a file that the turn moved in from beside the project is named as kept', async () => {
