@@ -12,6 +12,8 @@ export interface BridgeSetup extends Omit<BridgeOptions, 'log'> {
 export type Question = 'port' | 'pairingString' | 'memoryBytes'
 
 function measureMemory(): number {
+  // V8 frees array buffers on another thread, and a second collection waits for that.
+  gc?.()
   gc?.()
   const { heapUsed, arrayBuffers } = process.memoryUsage()
   return heapUsed + arrayBuffers

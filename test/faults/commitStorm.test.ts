@@ -26,14 +26,13 @@ async function startCommitting() {
   }
   const phone = await startFaultyPhone(await bridge.invite())
 
-  const untilIdle = () =>
-    until(() => {
-      const { connection, connectionStore, commits } = phone.mac()
-      if (connectionStore.getState().status === 'offline') connection.tryNow()
-
-      const status = commits.store.getState().attempts[projectPath]?.status
-      return connection.isConnected() && (status === undefined || status === 'failed')
+  async function untilIdle() {
+    await phone.untilConnected()
+    await until(() => {
+      const status = phone.mac().commits.store.getState().attempts[projectPath]?.status
+      return status === undefined || status === 'failed'
     })
+  }
 
   /** Acts as a user would: checks the list, and commits the file if it is still there. */
   async function tapCommit(message) {
@@ -65,7 +64,6 @@ describe.each(SEEDS)('with seed %i', (seed) => {
       await tapCommit(`Edit ${index}`)
       await sleep(pauseMs)
       phone.dropConnection()
-      await sleep(20)
       await untilIdle()
 
       expect(phone.mac().commits.store.getState().drafts[projectPath].message).toBe('')

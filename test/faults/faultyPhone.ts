@@ -6,6 +6,7 @@ import type { OpenSocket } from '@farperch/mobile/src/device/sockets'
 
 import { startApp } from '../support/testApp'
 import { createTestPhone } from '../support/testPhone'
+import { until } from '../support/until'
 
 /** Longer than the pause between two saves of a reply. */
 const FAULT_MS = 400
@@ -49,6 +50,16 @@ export async function startFaultyPhone(pairingString: string) {
     running = await startApp(phone)
   }
 
+  /** Waits for the bridge to answer, since the app may not have noticed the last fault yet. */
+  async function untilConnected(): Promise<void> {
+    await until(() => {
+      const { connection, connectionStore } = running.mac()
+      if (connectionStore.getState().status === 'offline') connection.tryNow()
+
+      return connection.call('ping', {}).catch(() => undefined)
+    })
+  }
+
   return {
     mac: () => running.mac(),
     database: () => phone.device.openDatabase(),
@@ -57,5 +68,6 @@ export async function startFaultyPhone(pairingString: string) {
     slowConnection: () => throttle(TRICKLE_BYTES),
     failWrites,
     killApp,
+    untilConnected,
   }
 }

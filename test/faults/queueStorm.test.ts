@@ -48,14 +48,6 @@ function createUser(phone) {
     stop: () => chatOn(phone.mac()).stop(),
   }
 
-  async function untilConnected() {
-    const { connection, connectionStore } = phone.mac()
-    await until(() => {
-      if (connectionStore.getState().status === 'offline') connection.tryNow()
-      return connection.isConnected()
-    })
-  }
-
   /** With no card to act on, the user sends another message. */
   function act(action) {
     const card = listCards().findLast(({ status }) => status !== 'sending')
@@ -67,7 +59,7 @@ function createUser(phone) {
     const { macId, sessions } = phone.mac()
     const turnTable = createTurnTable(await phone.database(), macId)
     await until(async () => {
-      await untilConnected()
+      await phone.untilConnected()
       const [card] = listCards()
       if (card?.status === 'paused' || card?.status === 'unsent') {
         await Promise.allSettled([actions.sendNow(card)])
@@ -84,7 +76,7 @@ function createUser(phone) {
     ])
   }
 
-  return { kept, removed, untilConnected, act, finishAndRead }
+  return { kept, removed, act, finishAndRead }
 }
 
 /** Injects a fault into half of the user's actions, within milliseconds of the tap. */
@@ -111,7 +103,7 @@ async function runStorm(seed, quirks, faultNames) {
     seed,
     numRuns: MOVE_COUNT,
   })) {
-    await user.untilConnected()
+    await phone.untilConnected()
     const acted = user.act(action)
     // A killed app tells the user nothing, so it is killed only after it has answered.
     await (fault === 'killApp' ? acted : sleep(pauseMs % 4))

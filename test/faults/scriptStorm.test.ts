@@ -34,13 +34,11 @@ async function startScripting() {
     })
   const readPids = (name) =>
     existsSync(pidFileOf(name)) ? (readFileSync(pidFileOf(name), 'utf8').match(/\d+/g) ?? []) : []
-  const untilIdle = () =>
-    until(() => {
-      const { connection, connectionStore } = phone.mac()
-      if (connectionStore.getState().status === 'offline') connection.tryNow()
 
-      return connection.isConnected() && !listRuns().some(isBuildActive)
-    })
+  async function untilIdle() {
+    await phone.untilConnected()
+    await until(() => !listRuns().some(isBuildActive))
+  }
 
   const faults = [phone.dropConnection, phone.killApp, bridge.killAndRestart, phone.failWrites]
   return { bridge, phone, faults, listRuns, start, readPids, untilIdle }
