@@ -63,7 +63,7 @@ test.each([
 
   const removal = phone.call('git.removeWorktree', { ...worktree, version })
 
-  await expect(removal).rejects.toThrow('is running in this worktree')
+  await expect(removal).rejects.toThrow('A build or a script is running in this worktree')
 })
 
 describe('revoking a phone', () => {
