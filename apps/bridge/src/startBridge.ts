@@ -81,7 +81,7 @@ export async function startBridge(host: Host, options: BridgeOptions) {
     roots,
     dataFolder,
     isTurnWorkingIn: agents.isWorkingIn,
-    isRunActiveIn: builds.isRunningIn,
+    isRunActiveIn: builds.isRunActiveIn,
   })
   const mirror = createMirrorFeature({ desktop: host.createDesktop(processes) })
   const discovery = createDiscoveryFeature({ network: host.network, log }, { ...mac, listenHost })

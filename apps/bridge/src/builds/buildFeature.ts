@@ -98,6 +98,6 @@ export async function createBuildFeature(dependencies: Dependencies) {
     archive.close()
   }
 
-  const { stopRunsOf, isRunningIn } = runner
-  return { handlers, stopRunsOf, isRunningIn, report, close }
+  const { stopRunsOf, isRunActiveIn } = runner
+  return { handlers, stopRunsOf, isRunActiveIn, report, close }
 }

@@ -60,7 +60,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     return [...activeRuns.values()].flatMap(({ script }) => script ?? [])
   }
 
-  function isRunningIn(folder: string): boolean {
+  function isRunActiveIn(folder: string): boolean {
     return [...activeRuns.values()].some((active) => isWithin(folder, active.folder))
   }
 
@@ -102,7 +102,7 @@ export function createRunner(archive: RunArchive, sleepGuard: SleepGuard) {
     startBuild,
     startScript,
     listScripts,
-    isRunningIn,
+    isRunActiveIn,
     stop: (runId: string) => activeRuns.get(runId)?.run.stop(),
     stopRunsOf,
     close,
