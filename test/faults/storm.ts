@@ -81,13 +81,13 @@ async function startScripts(phone: Phone, projectPath: string): Promise<void> {
 
 /** Waits for all work to finish, and then reads the results from the phone's database. */
 async function readWhenSettled(phone: Phone) {
-  const { macId, connection, connectionStore, sessions, chat } = phone.mac()
+  const { macId, sessions, chat } = phone.mac()
   const turnTable = createTurnTable(await phone.database(), macId)
   const runTable = createBuildRunTable(await phone.database(), macId)
 
   await until(async () => {
-    if (connectionStore.getState().status === 'offline') connection.tryNow()
-    if (connection.isConnected()) await Promise.allSettled([resumeQueues(phone)])
+    await phone.untilConnected()
+    await Promise.allSettled([resumeQueues(phone)])
 
     return (
       chat.queue.store.getState().messages.length === 0 &&
