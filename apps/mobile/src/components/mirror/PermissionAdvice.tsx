@@ -62,7 +62,7 @@ export function PermissionCard({ missing, isBeside }: Props & { isBeside: boolea
 }
 
 const styles = StyleSheet.create({
-  under: { flexGrow: 0, maxHeight: '60%', marginVertical: space.md },
+  under: { flexGrow: 0, maxHeight: '70%', marginVertical: space.md },
   beside: { flex: 1 },
   container: { ...readableColumn, paddingHorizontal: space.lg },
 })
