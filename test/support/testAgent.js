@@ -15,6 +15,7 @@ const waitingRequests = new Map()
 let sessionId
 let onCancel
 let onSteer
+let promptError
 
 const send = (message) =>
   process.stdout.write(`${JSON.stringify({ jsonrpc: '2.0', ...message })}\n`)
@@ -63,6 +64,7 @@ const STEPS = {
   async waitForFile(path) {
     while (!existsSync(path)) await sleep(5)
   },
+  endWithError: (error) => (promptError = error),
   endAsCancelled: () => (onCancel = () => undefined),
   hang() {
     process.on('SIGTERM', () => undefined)
@@ -112,6 +114,7 @@ const METHODS = {
   },
   async 'session/prompt'({ prompt: [{ text = '' }] }) {
     onCancel = undefined
+    promptError = undefined
     await act(text.startsWith('[') ? JSON.parse(text) : [{ say: `You said: ${text}` }])
     return { stopReason: onCancel ? 'cancelled' : 'end_turn' }
   },
@@ -127,5 +130,6 @@ createInterface({ input: process.stdin }).on('line', async (line) => {
   )
   if (method === 'session/cancel') return onCancel?.()
 
-  send({ id, ...(quirks.answers?.[method] ?? { result: await METHODS[method](params) }) })
+  const answer = quirks.answers?.[method] ?? { result: await METHODS[method](params) }
+  send(method === 'session/prompt' && promptError ? { id, error: promptError } : { id, ...answer })
 })

@@ -60,3 +60,12 @@ test('a request that Codex’s model rejects fails with the model’s own words'
 
   expect(end.reason).toBe('Codex failed: That model does not exist.')
 })
+
+test('a reply that Codex’s model cuts off fails with Codex’s own words, and no text', async () => {
+  const { ask } = await startCodexChat()
+
+  const turn = await ask('cut the stream')
+
+  expect(turn.end.reason).toMatch(/^Codex failed: stream disconnected before completion/)
+  expect(turn.text()).toBe('')
+})

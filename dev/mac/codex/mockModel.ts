@@ -1,6 +1,6 @@
 // A mock of OpenAI's Responses API, for the real Codex. "run COMMAND" requests that command, "which
 // effort" echoes the effort setting, and "exceed the limit" fails until RESETS_AT. "send a bad
-// request" is rejected, and a prompt that is a patch is applied.
+// request" is rejected, "cut the stream" gets no reply, and a prompt that is a patch is applied.
 import { randomUUID } from 'node:crypto'
 import { createServer, type ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
@@ -79,6 +79,8 @@ function answer(request: ModelRequest, response: ServerResponse): void {
   } else if (prompt === 'send a bad request') {
     const error = { type: 'invalid_request_error', message: 'That model does not exist.' }
     response.writeHead(400).end(JSON.stringify({ error }))
+  } else if (prompt === 'cut the stream') {
+    response.writeHead(200, { 'content-type': 'text/event-stream' }).end()
   } else {
     stream(request, response)
   }

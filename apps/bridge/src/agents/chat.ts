@@ -1,10 +1,5 @@
 import type { ContentBlock, SessionUpdate, StopReason } from '@agentclientprotocol/sdk'
-import {
-  type ChatCapabilities,
-  type ChunkBody,
-  FarperchError,
-  type Params,
-} from '@farperch/protocol'
+import type { ChatCapabilities, ChunkBody, Params } from '@farperch/protocol'
 
 import { openSession } from './acp/agentProcess'
 import { type ChatPaths, describeApproval } from './acp/approvals'
@@ -41,8 +36,10 @@ export type Chat = Awaited<ReturnType<typeof openChat>>
 export async function openChat(registry: AgentRegistry, request: ChatRequest) {
   const { agentId, cwd, signal, remoteSessionId, onChunk, onCapabilities, ask } = request
   const { translate, mergeRequest, restartClock, finishTurn } = createTranslator(request.keepImage)
-  const ownMessages = createOwnMessages(agentId)
-  const { askFirstModeId } = registry.slot(agentId)
+  const { label, askFirstModeId } = registry.slot(agentId)
+  const ownMessages = createOwnMessages(agentId, label, (update) =>
+    translate(update).forEach(onChunk),
+  )
   const chosen = new Map<string, string>()
   let config: ChatConfig = { commands: [], options: [] }
   let isOpen = false
@@ -57,7 +54,7 @@ export async function openChat(registry: AgentRegistry, request: ChatRequest) {
     if (!isOpen) return
 
     if (config !== before) onCapabilities(capabilities())
-    else ownMessages.rewrite(update).flatMap(translate).forEach(onChunk)
+    else ownMessages.handleUpdate(update)
   }
 
   const agent = await registry.start({
@@ -117,16 +114,10 @@ export async function openChat(registry: AgentRegistry, request: ChatRequest) {
     return chooseIfChanged(choices)
   }
 
-  /** Copilot reports success after its error, and Codex a failure with no cause. */
-  function throwOwnError(): void {
-    const error = ownMessages.takeError()
-    if (error) throw new FarperchError('internal', `${agent.label} failed: ${error}`)
-  }
-
   async function prompt(blocks: ContentBlock[]): Promise<StopReason> {
     try {
       const answer = agent.request('session/prompt', { sessionId, prompt: blocks })
-      return (await answer.finally(throwOwnError)).stopReason
+      return (await ownMessages.watchTurn(answer)).stopReason
     } finally {
       finishTurn().forEach(onChunk)
     }
