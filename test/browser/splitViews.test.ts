@@ -4,6 +4,15 @@ import { openPairedPreview, PHONE, PHONE_ON_ITS_SIDE, TABLET } from './preview'
 const SETTLING_MS = 1000
 const LINE_HEIGHT = 24
 
+/** Types a search, turns the phone upright and back, and gives the field's text. */
+async function searchAndTurn({ page, control }, field, query) {
+  await control(field, 'searchbox').fill(query)
+  await page.setViewportSize(PHONE)
+  await control(field, 'searchbox').waitFor({ state: 'hidden' })
+  await page.setViewportSize(PHONE_ON_ITS_SIDE)
+  return control(field, 'searchbox').inputValue()
+}
+
 test('turning the phone puts Sessions beside the chat, and keeps the draft', async () => {
   const { page, control } = await openPairedPreview(PHONE)
   await control('Message', 'textbox').fill('Half a thought')
@@ -45,6 +54,22 @@ test('a title that is being typed outlasts the sidebar that it began in', async 
 
   await page.getByPlaceholder('Search all chats').waitFor({ state: 'detached' })
   expect(await control('Title', 'textbox').inputValue()).toBe('Half a title')
+})
+
+test('a search of the chats outlasts the sidebar that it began in', async () => {
+  const preview = await openPairedPreview(PHONE_ON_ITS_SIDE)
+  await preview.control('Message', 'textbox').fill('Half a thought')
+
+  expect(await searchAndTurn(preview, 'Search all chats', 'thought')).toBe('thought')
+})
+
+test('a search of the files outlasts the sidebar that it began in', async () => {
+  const preview = await openPairedPreview(PHONE_ON_ITS_SIDE)
+  await preview.tap('Projects', 'tab')
+  for (const name of [/^Tides/, /^Sources/, /^Station.swift/]) await preview.tap(name)
+  await preview.read(/struct Station/)
+
+  expect(await searchAndTurn(preview, 'Find a file or text', 'tide')).toBe('tide')
 })
 
 test('on a tablet, the tree beside a file opens the next one in its place', async () => {

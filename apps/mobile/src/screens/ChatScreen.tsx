@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import PanelLeft from 'lucide-react-native/icons/panel-left'
 import SquarePen from 'lucide-react-native/icons/square-pen'
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useStore } from 'zustand'
@@ -53,15 +53,28 @@ function Header() {
   )
 }
 
+/** Holds the sidebar's search and sheets, because a rotation can unmount the sidebar. */
+function WithSidebar({ children }: { children: ReactNode }) {
+  const [query, setQuery] = useState('')
+  const [task, setTask] = useState<SessionTask>()
+  const sidebar = <SessionsPane isSidebar query={query} onQueryChange={setQuery} onTask={setTask} />
+
+  return (
+    <>
+      <SplitView sidebar={sidebar}>{children}</SplitView>
+      <SessionSheets task={task} onTask={setTask} />
+    </>
+  )
+}
+
 export function ChatScreen() {
   const { transcriptStore } = useMac().chat
-  const [task, setTask] = useState<SessionTask>()
   // Background work does not keep the phone awake, because it may be a server that never exits.
   useKeepAwake(useStore(transcriptStore, ({ turns }) => turns.some(({ reply }) => isLive(reply))))
 
   return (
     <Screen omitsBottomInset isFullWidth>
-      <SplitView sidebar={<SessionsPane isSidebar onTask={setTask} />}>
+      <WithSidebar>
         <View style={styles.chat}>
           <Header />
           <PairAgainBar />
@@ -74,8 +87,7 @@ export function ChatScreen() {
           <QueuedMessages />
           <Composer />
         </View>
-      </SplitView>
-      <SessionSheets task={task} onTask={setTask} />
+      </WithSidebar>
     </Screen>
   )
 }

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { FileSearchBar } from '../components/projects/FileSearchBar'
@@ -27,15 +27,21 @@ type Props = StaticScreenProps<{
   projectPath?: string
 }>
 
+interface SidebarProps {
+  location: FileLocation
+  query?: string
+  onQueryChange: (query: string | undefined) => void
+}
+
 /** The project's tree and search, beside the open file. */
-function Sidebar({ location: { path, projectPath, projectName } }: { location: FileLocation }) {
+function Sidebar({ location, query, onQueryChange }: SidebarProps) {
+  const { path, projectPath, projectName } = location
   const git = useGitOverview(projectPath)
-  const [query, setQuery] = useState<string>()
 
   return (
     <>
       <ScreenHeader title={projectName} subtitle={git?.branch} />
-      <FileSearchBar query={query} onChange={setQuery} />
+      <FileSearchBar query={query} onChange={onQueryChange} />
       {query?.trim() ? (
         <FileSearchResults projectPath={projectPath} query={query} />
       ) : (
@@ -43,6 +49,21 @@ function Sidebar({ location: { path, projectPath, projectName } }: { location: F
       )}
     </>
   )
+}
+
+/** Holds the sidebar's search, because a rotation can unmount the sidebar. */
+function WithSidebar({ location, children }: { location: FileLocation; children: ReactNode }) {
+  const [query, setQuery] = useState<string>()
+  const sidebar = (
+    <Sidebar
+      key={location.projectPath}
+      location={location}
+      query={query}
+      onQueryChange={setQuery}
+    />
+  )
+
+  return <SplitView sidebar={sidebar}>{children}</SplitView>
 }
 
 export function FileScreen({ route }: Props) {
@@ -57,7 +78,7 @@ export function FileScreen({ route }: Props) {
 
   return (
     <Screen omitsBottomInset isFullWidth>
-      <SplitView sidebar={<Sidebar key={location.projectPath} location={location} />}>
+      <WithSidebar location={location}>
         {!shownData(query) && <FileHeader location={location} />}
         <FileQueryView key={path} query={query} subject="the file">
           {(content) => {
@@ -69,7 +90,7 @@ export function FileScreen({ route }: Props) {
             )
           }}
         </FileQueryView>
-      </SplitView>
+      </WithSidebar>
     </Screen>
   )
 }

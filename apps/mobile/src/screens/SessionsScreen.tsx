@@ -6,11 +6,12 @@ import type { SessionTask } from '../components/sessions/SessionRow'
 import { Screen } from '../components/ui/Screen'
 
 export function SessionsScreen() {
+  const [query, setQuery] = useState('')
   const [task, setTask] = useState<SessionTask>()
 
   return (
     <Screen>
-      <SessionsPane onTask={setTask} />
+      <SessionsPane query={query} onQueryChange={setQuery} onTask={setTask} />
       <SessionSheets task={task} onTask={setTask} />
     </Screen>
   )

@@ -62,17 +62,17 @@ function EmptyFilter({ agentId, onStart, onShowAll }: EmptyFilterProps) {
 interface Props {
   /** Hides the Mac's name and New chat, which the chat beside the sidebar already shows. */
   isSidebar?: boolean
-  /** The screen renders the sheets, so they stay open when a rotation unmounts the sidebar. */
+  query: string
+  onQueryChange: (query: string) => void
   onTask: (task: SessionTask) => void
 }
 
 /** The session list with its header and search, as a full screen or as the chat's sidebar. */
-export function SessionsPane({ isSidebar = false, onTask }: Props) {
+export function SessionsPane({ isSidebar = false, query, onQueryChange, onTask }: Props) {
   const navigation = useNavigation()
   const { sessions } = useMac()
   const { macName } = useConnection()
   const showTab = useShowTab()
-  const [query, setQuery] = useState('')
   const [agentId, setAgentId] = useState<AgentId>()
 
   const listed = useStore(sessions.store).sessions.filter((session) => !isBlank(session))
@@ -132,7 +132,7 @@ export function SessionsPane({ isSidebar = false, onTask }: Props) {
           <SearchField
             placeholder="Search all chats"
             value={query}
-            onChangeText={setQuery}
+            onChangeText={onQueryChange}
             style={styles.search}
           />
           <AgentFilter sessions={listed} selectedId={agentId} onSelect={setAgentId} />
