@@ -67,6 +67,8 @@ export async function openPreview({ width, height, top, bottom, sides = 0 } = PH
   page.on('console', (message) => {
     if (message.type() === 'error' || message.type() === 'warning') console.error(message.text())
   })
+  // environment.js describes this page if the test fails.
+  Object.assign(globalThis, { previewPage: page })
   await page.goto(`${process.env.PREVIEW_ADDRESS}/app`)
 
   const control = (name: string | RegExp, role: Role = 'button') =>
