@@ -117,7 +117,7 @@ export async function openChat(registry: AgentRegistry, request: ChatRequest) {
   async function prompt(blocks: ContentBlock[]): Promise<StopReason> {
     try {
       const answer = agent.request('session/prompt', { sessionId, prompt: blocks })
-      return (await ownMessages.watchTurn(answer)).stopReason
+      return (await ownMessages.awaitAnswer(answer)).stopReason
     } finally {
       finishTurn().forEach(onChunk)
     }

@@ -14,11 +14,11 @@ const CODEX_FAILURE = {
 /** Gives what is shown of a turn that has these updates, and then succeeds. */
 async function playTurn(agentId, ...updates) {
   const shown = []
-  const { handleUpdate, watchTurn } = createOwnMessages(agentId, 'Agent', (update) =>
+  const { handleUpdate, awaitAnswer } = createOwnMessages(agentId, 'Agent', (update) =>
     shown.push(update),
   )
 
-  await watchTurn(Promise.resolve().then(() => updates.forEach(handleUpdate)))
+  await awaitAnswer(Promise.resolve().then(() => updates.forEach(handleUpdate)))
   return shown
 }
 

@@ -82,7 +82,7 @@ export function createOwnMessages(
   }
 
   /** Copilot reports success after its error, and Codex a failure with no cause. */
-  async function watchTurn<Answer>(answer: Promise<Answer>): Promise<Answer> {
+  async function awaitAnswer<Answer>(answer: Promise<Answer>): Promise<Answer> {
     isInTurn = true
     try {
       return await answer.finally(() => {
@@ -97,5 +97,5 @@ export function createOwnMessages(
     }
   }
 
-  return { handleUpdate, watchTurn }
+  return { handleUpdate, awaitAnswer }
 }
